@@ -1,0 +1,6 @@
+/** Jest settings for the tests that run in plain Node. */
+module.exports = {
+	testEnvironment: require.resolve("./timeZoneEnvironment"),
+	transform: { "\\.[jt]s$": "@swc/jest" },
+	testMatch: ["<rootDir>/**/*.test.ts"],
+};
