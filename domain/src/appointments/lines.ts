@@ -1,0 +1,29 @@
+import { shiftInstant, type Instant } from "../calendar/span";
+import { sumOf } from "../money/sum";
+import type { Appointment, AppointmentService } from "../records/appointment";
+import type { Service } from "../records/service";
+
+export function snapshotOf(service: Service, id: string): AppointmentService {
+	const { name, durationMin, priceCents } = service;
+	return { id, serviceId: service.id, nameSnapshot: name, durationMin, priceCents };
+}
+
+export function minutesOfLines(lines: readonly { durationMin: number }[]): number {
+	return sumOf(lines, (line) => line.durationMin);
+}
+
+export function priceOfLines(lines: readonly { priceCents: number }[]): number {
+	return sumOf(lines, (line) => line.priceCents);
+}
+
+export function endOfLines(start: Instant, lines: readonly { durationMin: number }[]): Instant {
+	return shiftInstant(start, minutesOfLines(lines));
+}
+
+export function namesOfLines(lines: readonly { nameSnapshot: string }[]): string {
+	return lines.map((line) => line.nameSnapshot).join(", ");
+}
+
+export function hasCustomPrice({ customPrice, priceCents, services }: Appointment): boolean {
+	return customPrice === true || priceCents !== priceOfLines(services);
+}

@@ -1,0 +1,92 @@
+import { remember } from "../book/remember";
+import type { Shard, Table } from "../book/table";
+import { shiftInstant, type Instant, type Span } from "../calendar/span";
+import type { Appointment } from "../records/appointment";
+import { shardOfInstant } from "../records/collections";
+import { limits } from "../records/limits";
+
+export type Appointments = Table<Appointment>;
+
+const LONGEST_VISIT_MIN = limits.servicesPerAppointment * limits.maxDurationMin;
+const END_OF_TIME: Instant = "9999-12-31T00:00:00.000Z";
+
+export function compareStrings(a: string, b: string): number {
+	return a < b ? -1 : a > b ? 1 : 0;
+}
+
+/** The one order of appointments, on which all devices agree. */
+export function byStart(a: Appointment, b: Appointment): number {
+	return (
+		compareStrings(a.start, b.start) ||
+		compareStrings(a.createdAt, b.createdAt) ||
+		compareStrings(a.id, b.id)
+	);
+}
+
+/** Scheduled and completed appointments take up their time; the others do not. */
+export function holdsSlot({ status }: Pick<Appointment, "status">): boolean {
+	return status === "scheduled" || status === "completed";
+}
+
+export const sortedShard = remember((shard: Shard<Appointment>): readonly Appointment[] =>
+	[...shard.values()].sort(byStart),
+);
+
+/** Each month's shard with its key, oldest first. */
+export const shardsInOrder = remember(
+	(appointments: Appointments): readonly (readonly [string, Shard<Appointment>])[] =>
+		[...appointments.shards].sort(([a], [b]) => compareStrings(a, b)),
+);
+
+/** Appointments of any status that start within the span, in order. */
+export function startingIn(appointments: Appointments, { start, end }: Span): Appointment[] {
+	const [first, last] = [shardOfInstant(start), shardOfInstant(end)];
+	return shardsInOrder(appointments)
+		.filter(([key]) => first <= key && key <= last)
+		.flatMap(([, shard]) =>
+			sortedShard(shard).filter((each) => start <= each.start && each.start < end),
+		);
+}
+
+export function startingFrom(appointments: Appointments, start: Instant): Appointment[] {
+	return startingIn(appointments, { start, end: END_OF_TIME });
+}
+
+/** Appointments of any status that overlap the span, in order. */
+export function overlapping(appointments: Appointments, span: Span): Appointment[] {
+	const earliest = shiftInstant(span.start, -LONGEST_VISIT_MIN);
+	return startingIn(appointments, { start: earliest, end: span.end }).filter(
+		({ end }) => end > span.start,
+	);
+}
+
+/** One shard's appointments by client id, in order. */
+export const shardByClient = remember(
+	(shard: Shard<Appointment>): ReadonlyMap<string, readonly Appointment[]> => {
+		const byClient = new Map<string, Appointment[]>();
+		for (const appointment of sortedShard(shard)) {
+			const theirs = byClient.get(appointment.clientId);
+			if (theirs) theirs.push(appointment);
+			else byClient.set(appointment.clientId, [appointment]);
+		}
+		return byClient;
+	},
+);
+
+/** A client's appointments of any status, oldest first. */
+export function appointmentsOfClient(appointments: Appointments, clientId: string): Appointment[] {
+	return shardsInOrder(appointments).flatMap(
+		([, shard]) => shardByClient(shard).get(clientId) ?? [],
+	);
+}
+
+/** A client's latest completed appointment. */
+export function lastVisitOf(appointments: Appointments, clientId: string): Appointment | undefined {
+	for (const [, shard] of [...shardsInOrder(appointments)].reverse()) {
+		const visits = shardByClient(shard)
+			.get(clientId)
+			?.filter(({ status }) => status === "completed");
+		if (visits?.length) return visits.at(-1);
+	}
+	return undefined;
+}

@@ -1,0 +1,54 @@
+import {
+	collections,
+	type Collection,
+	type Kind,
+	type RecordOf,
+	type Versioned,
+} from "../records/collections";
+import { findRecord, type Book } from "./book";
+import type { Table } from "./table";
+
+/** A record put or, where `record` is null, deleted. */
+export type Change<K extends Kind = Kind> = {
+	[P in K]: { kind: P; id: string; record: RecordOf<P> | null };
+}[K];
+
+/** What a rule needs from outside to stay pure. */
+export interface EditContext {
+	/** The device's clock, corrected by the server's. */
+	now: string;
+	newId(): string;
+}
+
+/** What an action would change, or why it may not. */
+export type Plan<Refusal = never> = readonly Change[] | { refused: Refusal };
+export type Planner<Refusal = never> = (book: Book, context: EditContext) => Plan<Refusal>;
+
+export function put<K extends Kind>(kind: K, record: RecordOf<K>): Change {
+	return { kind, id: record.id, record } as Change;
+}
+
+export function remove(kind: Collection, id: string): Change {
+	return { kind, id, record: null };
+}
+
+export function applyChanges(book: Book, changes: readonly Change[]): Book {
+	let next = book;
+	for (const change of changes) {
+		if (change.kind === "owner" && change.record) next = { ...next, owner: change.record };
+	}
+	for (const name of collections) {
+		const edits = changes
+			.filter((change) => change.kind === name)
+			.map(({ id, record }) => [id, record] as const);
+		if (edits.length > 0) next = { ...next, [name]: (book[name] as Table<Versioned>).with(edits) };
+	}
+	return next;
+}
+
+/** The changes that bring `book` back once `changes` have been applied to it. */
+export function inverseOf(book: Book, changes: readonly Change[]): Change[] {
+	return changes.map(
+		({ kind, id }) => ({ kind, id, record: findRecord(book, kind, id) ?? null }) as Change,
+	);
+}

@@ -1,0 +1,78 @@
+import type { Book } from "../book/book";
+import type { OpenHours, Owner } from "../records/owner";
+import type { TimeOff } from "../records/timeOff";
+import { endMinutesOf, minutesOf } from "./clock";
+import { dayOf, instantAt, shiftDay, weekdayOf, type Day } from "./days";
+import { overlaps, type Span } from "./span";
+
+export type Schedule = Pick<Book, "owner" | "timeOff">;
+export type TimeOffSpan = Span & { timeOff: TimeOff };
+
+/** Why booking a time needs the owner's say-so. */
+export type HoursConflict =
+	| { kind: "closed" }
+	| { kind: "outsideHours"; hours: OpenHours }
+	| { kind: "timeOff"; timeOff: TimeOff };
+
+function spanOn(day: Day, { start, end }: OpenHours): Span {
+	return { start: instantAt(day, minutesOf(start)), end: instantAt(day, endMinutesOf(end)) };
+}
+
+/** Null on a closed day. */
+export function hoursOn(owner: Owner, day: Day): OpenHours | null {
+	const hours = owner.weekHours?.[weekdayOf(day)];
+	return hours === "closed" ? null : (hours ?? { start: owner.workStart, end: owner.workEnd });
+}
+
+export function timeOffOn(all: readonly TimeOff[], day: Day): TimeOffSpan[] {
+	return all
+		.filter((off) => off.firstDay <= day && day <= (off.lastDay ?? day))
+		.filter((off) => off.weekdays?.includes(weekdayOf(day)) ?? true)
+		.map((timeOff) => ({
+			...spanOn(day, { start: timeOff.startTime, end: timeOff.endTime }),
+			timeOff,
+		}));
+}
+
+export function timeOffDuring(all: readonly TimeOff[], span: Span): TimeOff | undefined {
+	for (let day = dayOf(span.start); day <= dayOf(span.end); day = shiftDay(day, 1)) {
+		const covering = timeOffOn(all, day).find((off) => overlaps(off, span));
+		if (covering) return covering.timeOff;
+	}
+	return undefined;
+}
+
+/** What is left of `spans` outside every one of `taken`. */
+export function withoutSpans(spans: readonly Span[], taken: readonly Span[]): readonly Span[] {
+	return taken.reduce(
+		(left, cut) =>
+			left
+				.flatMap((span) =>
+					overlaps(span, cut)
+						? [
+								{ start: span.start, end: cut.start },
+								{ start: cut.end, end: span.end },
+							]
+						: span,
+				)
+				.filter(({ start, end }) => start < end),
+		spans,
+	);
+}
+
+/** The day's working hours less its time off, in order. */
+export function workingSpansOn({ owner, timeOff }: Schedule, day: Day): readonly Span[] {
+	const hours = hoursOn(owner, day);
+	return hours ? withoutSpans([spanOn(day, hours)], timeOffOn(timeOff.all(), day)) : [];
+}
+
+export function hoursConflict(schedule: Schedule, span: Span): HoursConflict | null {
+	const timeOff = timeOffDuring(schedule.timeOff.all(), span);
+	if (timeOff) return { kind: "timeOff", timeOff };
+
+	const day = dayOf(span.start);
+	const hours = hoursOn(schedule.owner, day);
+	if (!hours) return { kind: "closed" };
+	const open = spanOn(day, hours);
+	return span.start < open.start || span.end > open.end ? { kind: "outsideHours", hours } : null;
+}

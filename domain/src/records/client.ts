@@ -1,0 +1,36 @@
+import * as z from "zod/mini";
+import { cleanFigures } from "../text/clean";
+import * as field from "./fields";
+
+const LEAP_YEAR = "2000";
+
+export const phoneSchema = field.blankAsNull(
+	z
+		.string()
+		.check(
+			z.overwrite(cleanFigures),
+			z.regex(/^$|^(?=\D*\d)[\d +()-]{6,20}$/, field.problem("phoneInvalid")),
+		),
+);
+
+/** `YYYY-MM-DD`, or `--MM-DD` when the year is not known. */
+export const birthdaySchema = z
+	.string()
+	.check(
+		z.refine(
+			(text) => field.day.safeParse(text.replace(/^-(?=-)/, LEAP_YEAR)).success,
+			field.problem("dateInvalid"),
+		),
+	);
+
+export const clientSchema = z.object({
+	id: field.id,
+	name: field.name,
+	phone: phoneSchema,
+	notes: field.notes,
+	birthday: field.orNull(birthdaySchema),
+	createdAt: field.instant,
+	updatedAt: field.instant,
+});
+
+export type Client = z.output<typeof clientSchema>;

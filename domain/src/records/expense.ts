@@ -1,0 +1,36 @@
+import * as z from "zod/mini";
+import * as field from "./fields";
+
+export const expenseCategories = [
+	"supplies",
+	"rent",
+	"equipment",
+	"marketing",
+	"training",
+	"fees",
+	"other",
+] as const;
+
+export const expenseSchema = z
+	.object({
+		id: field.id,
+		/** For a monthly expense, its first payment. */
+		date: field.day,
+		amountCents: field.cents,
+		category: z.enum(expenseCategories),
+		note: field.notes,
+		monthly: z._default(z.boolean(), false),
+		/** The last month that a monthly expense is paid. Null goes on for good. */
+		lastMonth: field.orNull(field.month),
+		updatedAt: field.instant,
+	})
+	.check(
+		field.ruleOn(
+			"lastMonth",
+			"endBeforeStart",
+			({ date, lastMonth }) => !lastMonth || lastMonth >= date.slice(0, 7),
+		),
+	);
+
+export type Expense = z.output<typeof expenseSchema>;
+export type ExpenseCategory = (typeof expenseCategories)[number];

@@ -1,0 +1,60 @@
+import * as z from "zod/mini";
+import { endsAfter } from "../calendar/clock";
+import { isCurrencyCode } from "../money/currencies";
+import * as field from "./fields";
+import { limits } from "./limits";
+
+export const themeChoices = ["light", "dark", "system"] as const;
+export const messageKinds = ["reminder", "comeBack", "birthday"] as const;
+
+export const currencySchema = z
+	.string()
+	.check(z.trim(), z.toUpperCase(), z.refine(isCurrencyCode, field.problem("currencyUnknown")));
+
+const openHoursSchema = z
+	.object({ start: field.clockTime, end: field.clockTime })
+	.check(field.ruleOn("end", "endBeforeStart", ({ start, end }) => endsAfter(start, end)));
+
+const templateSchema = field.paragraphs(limits.templateLength, "templateTooLong");
+
+export const ownerSchema = z
+	.object({
+		id: field.id,
+		email: z.string(),
+		businessName: field.title,
+		currency: currencySchema,
+		workStart: field.clockTime,
+		workEnd: field.clockTime,
+		slotMinutes: field.wholeNumber(5, 60, "invalid"),
+		theme: z.enum(themeChoices),
+		/** Sunday first. A null day keeps `workStart` and `workEnd`. */
+		weekHours: field.orNull(
+			z.array(z.nullable(z.union([openHoursSchema, z.literal("closed")]))).check(z.length(7)),
+		),
+		/** A null template is the app's own wording. */
+		templates: field.orNull(
+			z.object({ reminder: templateSchema, comeBack: templateSchema, birthday: templateSchema }),
+		),
+		createdAt: field.instant,
+		updatedAt: field.instant,
+	})
+	.check(
+		field.ruleOn("workEnd", "endBeforeStart", (owner) => endsAfter(owner.workStart, owner.workEnd)),
+	);
+
+export type Owner = z.output<typeof ownerSchema>;
+export type OpenHours = z.output<typeof openHoursSchema>;
+export type ThemeChoice = (typeof themeChoices)[number];
+export type MessageKind = (typeof messageKinds)[number];
+export type OwnerSettings = Omit<Owner, "id" | "email" | "createdAt" | "updatedAt">;
+
+export const defaultOwnerSettings: OwnerSettings = {
+	businessName: "",
+	currency: "USD",
+	workStart: "09:00",
+	workEnd: "18:00",
+	slotMinutes: 15,
+	theme: "system",
+	weekHours: null,
+	templates: null,
+};

@@ -1,0 +1,40 @@
+/** Why a field was refused. The API sends these keys and the app translates them. */
+export const problemKeys = [
+	"required",
+	"invalid",
+	"nameTooLong",
+	"notesTooLong",
+	"unitTooLong",
+	"templateTooLong",
+	"phoneInvalid",
+	"emailInvalid",
+	"passwordLength",
+	"passwordCommon",
+	"dateInvalid",
+	"timeInvalid",
+	"endBeforeStart",
+	"endMismatch",
+	"currencyUnknown",
+	"numberInvalid",
+	"numberAmbiguous",
+	"tooManyDecimals",
+	"minutesInvalid",
+	"durationRange",
+	"cleanupRange",
+	"priceRange",
+	"percentRange",
+	"quantityRange",
+	"servicesRequired",
+	"tooManyServices",
+	"tooManySupplies",
+] as const;
+
+export type ProblemKey = (typeof problemKeys)[number];
+
+/** Problems by field path, such as `name` or `services.0.durationMin`. */
+export type FieldProblems = Record<string, ProblemKey>;
+
+/** Stands in a record for typed text that could not be read, so one check reports every field. */
+export class InputProblem {
+	constructor(readonly key: ProblemKey) {}
+}

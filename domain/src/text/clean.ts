@@ -1,0 +1,33 @@
+// Control characters and halves of an emoji: PostgreSQL refuses NUL and the halves.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/gu;
+// Invisible marks that come along with pasted text. Joiners stay: emoji and some scripts need them.
+const PASTED_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
+
+export function cleanText(text: string): string {
+	return text
+		.replace(UNSTORABLE, "")
+		.replace(PASTED_MARKS, "")
+		.replace(/\r\n?/g, "\n")
+		.normalize("NFC")
+		.trim();
+}
+
+export function cleanLine(text: string): string {
+	return cleanText(text).replace(/\s+/g, " ");
+}
+
+/** A phone number or an amount, with full-width digits and typographic dashes made plain. */
+export function cleanFigures(text: string): string {
+	return cleanLine(text.normalize("NFKC")).replace(DASHES, "-");
+}
+
+/** Text without case or accents, for searching and matching. */
+export function foldText(text: string): string {
+	return text
+		.normalize("NFD")
+		.replace(/[\u0300-\u036f]/g, "")
+		.replace(/[‘’`´]/g, "'")
+		.toLowerCase();
+}

@@ -1,0 +1,31 @@
+import { applyChanges, inverseOf, put, remove } from "../../src/book/changes";
+import { aBook, aClient, anAppointment } from "../builders";
+
+test("a move to another month leaves one copy and shares what it did not touch", () => {
+	const [moved, still] = [anAppointment(), anAppointment({ start: "2026-05-01T10:00" })];
+	const book = aBook({ appointments: [moved, still] });
+	const next = applyChanges(book, [
+		put("appointments", anAppointment({ id: moved.id, start: "2027-03-01T10:00" })),
+	]);
+
+	expect([...next.appointments.shards.keys()].sort()).toEqual(["2026-05", "2027-03"]);
+	expect(next.appointments.size).toBe(2);
+	expect(next.appointments.shards.get("2026-05")).toBe(book.appointments.shards.get("2026-05"));
+	expect(next.clients).toBe(book.clients);
+	expect(book.appointments.get(moved.id)).toBe(moved);
+});
+
+test("the inverse of some changes brings the book back", () => {
+	const [edited, deleted] = [aClient(), aClient()];
+	const book = aBook({ clients: [edited, deleted] });
+	const changes = [
+		put("clients", { ...edited, name: "Bea" }),
+		remove("clients", deleted.id),
+		put("clients", aClient()),
+		put("owner", { ...book.owner, theme: "dark" }),
+	];
+	const back = applyChanges(applyChanges(book, changes), inverseOf(book, changes));
+
+	expect(new Set(back.clients.all())).toEqual(new Set([edited, deleted]));
+	expect(back.owner).toBe(book.owner);
+});

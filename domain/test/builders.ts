@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+import { endOfLines, priceOfLines, snapshotOf } from "../src/appointments/lines";
+import { emptyBook } from "../src/book/book";
+import { applyChanges, put } from "../src/book/changes";
+import { declarations } from "../src/records/collections";
+import { defaultOwnerSettings } from "../src/records/owner";
+
+const LONG_AGO = "2020-01-01T00:00:00.000Z";
+
+function builder(kind, defaults) {
+	return (fields = {}) =>
+		declarations[kind].schema.parse({
+			id: randomUUID(),
+			createdAt: LONG_AGO,
+			updatedAt: LONG_AGO,
+			...defaults,
+			...fields,
+		});
+}
+
+export const anOwner = builder("owner", { ...defaultOwnerSettings, email: "owner@halfmoon.test" });
+export const aClient = builder("clients", { name: "Ana Test" });
+export const aService = builder("services", {
+	name: "Gel nails",
+	durationMin: 60,
+	priceCents: 4000,
+});
+export const aSupply = builder("supplies", {
+	name: "Top coat",
+	unit: "bottles",
+	quantity: 10,
+	countedAt: LONG_AGO,
+});
+export const aTimeOff = builder("timeOff", {
+	label: "Lunch",
+	firstDay: "2020-01-01",
+	startTime: "12:00",
+	endTime: "13:00",
+});
+export const aFollowUpMark = builder("followUpMarks", {
+	kind: "overdue",
+	subjectId: randomUUID(),
+	until: "2027-02-01",
+});
+export const anExpense = builder("expenses", {
+	date: "2027-01-01",
+	amountCents: 2500,
+	category: "supplies",
+});
+export const aSalonShare = builder("salonShares", { firstMonth: "2027-01", basisPoints: 3000 });
+
+export const aLine = (service = aService()) => snapshotOf(service, randomUUID());
+
+/** `start` may be local time, such as "2027-01-07T10:00". The end and price follow the lines. */
+export function anAppointment({
+	start = "2027-01-07T10:00",
+	services = [aLine()],
+	...fields
+} = {}) {
+	const instant = new Date(start).toISOString();
+	return builder("appointments", {
+		clientId: randomUUID(),
+		status: "scheduled",
+		start: instant,
+		end: endOfLines(instant, services),
+		priceCents: priceOfLines(services),
+		services,
+	})(fields);
+}
+
+export const builders = {
+	clients: aClient,
+	services: aService,
+	appointments: anAppointment,
+	supplies: aSupply,
+	timeOff: aTimeOff,
+	followUpMarks: aFollowUpMark,
+	expenses: anExpense,
+	salonShares: aSalonShare,
+};
+
+/** `aBook({ owner, clients: [...], appointments: [...] })` */
+export function aBook({ owner = anOwner(), ...records } = {}) {
+	const changes = Object.entries(records).flatMap(([kind, list]) =>
+		list.map((record) => put(kind, record)),
+	);
+	return applyChanges(emptyBook(owner), changes);
+}
+
+export const contextAt = (now = "2027-01-07T08:00") => ({
+	now: new Date(now).toISOString(),
+	newId: randomUUID,
+});
