@@ -1,0 +1,59 @@
+import { hoursConflict } from "@halfmoon/domain/calendar/availability";
+import { dayOf, daysBetween, instantAt } from "@halfmoon/domain/calendar/days";
+import { checkRecord } from "@halfmoon/domain/records/check";
+import { aBook, anOwner } from "../../domain/test/builders";
+import { generateBook } from "../sampleBook/generateBook";
+
+const usual = { seed: 1, clients: 300, appointments: 2000, today: "2027-01-07" };
+
+describe.each([
+	["a usual book", "America/New_York", usual],
+	["a book made on a Sunday", "Australia/Sydney", { ...usual, seed: 2, today: "2027-03-14" }],
+	["a tiny book", "UTC", { seed: 3, clients: 3, appointments: 40, today: "2028-02-29" }],
+])("%s", (_, zone, options) => {
+	let settings, records;
+	beforeEach(() => {
+		setTimeZone(zone);
+		({ settings, records } = generateBook(options));
+	});
+
+	test("has the size asked for", () => {
+		expect(records.clients).toHaveLength(options.clients);
+		expect(records.appointments).toHaveLength(options.appointments);
+	});
+
+	test("holds only valid records, none edited in the future", () => {
+		for (const [collection, list] of Object.entries(records)) {
+			for (const record of list) {
+				expect(checkRecord(collection, record)).toEqual({ ok: true, value: record });
+				expect(record.updatedAt <= instantAt(options.today, 0)).toBe(true);
+			}
+		}
+	});
+
+	test("has no double booking, and nothing outside working hours", () => {
+		const visits = records.appointments;
+		const book = aBook({ owner: anOwner(settings), timeOff: records.timeOff });
+		expect(visits.filter((visit, index) => visit.start < visits[index - 1]?.end)).toEqual([]);
+		expect(visits.filter((visit) => hoursConflict(book, visit))).toEqual([]);
+	});
+
+	test("fills today, and leaves two past visits to write up", () => {
+		const days = records.appointments
+			.filter((visit) => visit.status === "scheduled")
+			.map((visit) => dayOf(visit.start));
+		expect(days.filter((day) => day === options.today)).toHaveLength(6);
+		expect(days.filter((day) => day < options.today)).toHaveLength(2);
+	});
+});
+
+test("the seed decides the book", () => {
+	expect(generateBook(usual)).toEqual(generateBook(usual));
+	expect(generateBook({ ...usual, seed: 2 })).not.toEqual(generateBook(usual));
+});
+
+test("20,000 appointments make about ten years", () => {
+	const { records } = generateBook({ ...usual, clients: 3000, appointments: 20_000 });
+	const years = daysBetween(dayOf(records.appointments[0].start), usual.today) / 365;
+	expect(years).toBeCloseTo(10, 0);
+});
