@@ -1,0 +1,34 @@
+const message = "Hermes, the phone's engine, lacks this, although browsers and Node have it.";
+
+const missingStatics = {
+	Array: ["fromAsync"],
+	Map: ["groupBy"],
+	Object: ["groupBy"],
+};
+
+const missingMethods = [
+	"toSorted",
+	"toReversed",
+	"toSpliced",
+	"formatToParts",
+	"formatRange",
+	"formatRangeToParts",
+];
+
+module.exports = {
+	files: ["domain/src/**", "mobile/src/**", "mobile/*.{ts,tsx}"],
+	rules: {
+		"no-restricted-properties": [
+			"error",
+			{
+				object: "Intl",
+				allowProperties: ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"],
+				message,
+			},
+			...Object.entries(missingStatics).flatMap(([object, properties]) =>
+				properties.map((property) => ({ object, property, message })),
+			),
+			...missingMethods.map((property) => ({ property, message })),
+		],
+	},
+};

@@ -1,0 +1,20 @@
+import NetInfo from "@react-native-community/netinfo";
+import type { Network } from "../platform";
+
+export function createNetwork(apiUrl: string): Network {
+	// Left alone, NetInfo probes a Google address, which some working networks block.
+	NetInfo.configure({
+		reachabilityUrl: `${apiUrl}/health`,
+		reachabilityTest: async (response) => response.status === 200,
+		useNativeReachability: false,
+	});
+
+	return {
+		watch: (onChange) =>
+			NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+				// Null means that NetInfo has not found out yet.
+				const online = isConnected && isInternetReachable;
+				if (typeof online === "boolean") onChange(online);
+			}),
+	};
+}
