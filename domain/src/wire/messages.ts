@@ -25,6 +25,8 @@ export interface ErrorBody {
 	fields?: FieldProblems;
 	/** With `clock_ahead`. */
 	serverTime?: Instant;
+	/** With `throttled`: the seconds until the next try. */
+	retryAfter?: number;
 }
 
 export interface SessionGrant {

@@ -1,0 +1,1 @@
+module.exports = { ...require("../test/support/nodeProject"), displayName: "api" };

@@ -1,0 +1,15 @@
+import { beginNewEpoch } from "./application/restore";
+import { openDatabase } from "./infrastructure/database";
+import { settings } from "./settings";
+import { exitWith } from "./setupError";
+
+async function afterRestore(): Promise<void> {
+	const database = await openDatabase(settings.databaseUrl());
+	const accounts = await beginNewEpoch(database);
+	await database.sequelize.close();
+	console.log(
+		`Accounts restored: ${accounts}. Phones will sign in and send what the backup lacks.`,
+	);
+}
+
+afterRestore().catch(exitWith);

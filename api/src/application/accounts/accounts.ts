@@ -1,0 +1,91 @@
+import { randomUUID } from "node:crypto";
+import { UniqueConstraintError } from "sequelize";
+import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
+import type { SignIn, SignUp } from "@halfmoon/domain/wire/credentials";
+import type { SessionGrant } from "@halfmoon/domain/wire/messages";
+import type { Database } from "../../infrastructure/database";
+import type { Account, Caller } from "../../infrastructure/models/accountModels";
+import type { Dependencies } from "../dependencies";
+import { Refusal } from "../refusal";
+import { cutoffOf } from "./lifetimes";
+import { withAccount } from "./lock";
+import { hashNewPassword, matches } from "./passwords";
+import { digestOf } from "./secrets";
+import { openSession } from "./sessions";
+
+export async function newAccount(form: SignUp): Promise<Account> {
+	const now = new Date();
+	return {
+		...defaultOwnerSettings,
+		id: randomUUID(),
+		email: form.email,
+		passwordHash: await hashNewPassword(form.password),
+		businessName: form.businessName ?? defaultOwnerSettings.businessName,
+		currency: form.currency ?? defaultOwnerSettings.currency,
+		createdAt: now,
+		updatedAt: now,
+		stamp: now,
+		head: now,
+		epoch: randomUUID(),
+	};
+}
+
+export async function signUp(
+	{ database, throttle }: Dependencies,
+	address: string,
+	form: SignUp,
+): Promise<SessionGrant> {
+	await throttle.spend("signUpByAddress", address);
+	const account = await newAccount(form);
+	try {
+		return await database.sequelize.transaction(async (transaction) => {
+			await database.accounts.create(account, { transaction });
+			return openSession(database, account.id, transaction);
+		});
+	} catch (error) {
+		throw error instanceof UniqueConstraintError ? new Refusal("email_taken") : error;
+	}
+}
+
+export async function signIn(
+	{ database, throttle }: Dependencies,
+	address: string,
+	{ email, password }: SignIn,
+): Promise<SessionGrant> {
+	await throttle.spend("signInByAddressAndEmail", address, email);
+	await throttle.spend("signInByAddress", address);
+
+	const account = await database.accounts.findOne({ where: { email } });
+	const isRight = await matches(account?.passwordHash, password);
+	if (!account || !isRight) throw new Refusal("wrong_credentials");
+
+	const { id, passwordHash } = account;
+	const grant = await withAccount(database, { id, passwordHash }, (_, transaction) =>
+		openSession(database, id, transaction),
+	);
+	if (!grant) throw new Refusal("wrong_credentials");
+	await throttle.forgive("signInByAddressAndEmail", address, email);
+	return grant;
+}
+
+export async function deleteAccount(
+	database: Database,
+	{ ownerId, sessionId }: Caller,
+): Promise<void> {
+	await withAccount(database, { id: ownerId }, async ({ email }, transaction) => {
+		const session = await database.sessions.findByPk(sessionId, { transaction });
+		if (!session || session.signedInAt < cutoffOf("recentSignIn")) {
+			throw new Refusal("sign_in_again");
+		}
+		const hashes = await database.grants.findAll({
+			attributes: ["refreshHash"],
+			where: { ownerId },
+			raw: true,
+			transaction,
+		});
+		await database.deletedGrants.bulkCreate(hashes, { transaction });
+		await database.resetCodes.destroy({ where: { emailHash: digestOf(email) }, transaction });
+		// Every other table cascades from this row.
+		await database.accounts.destroy({ where: { id: ownerId }, transaction });
+	});
+}

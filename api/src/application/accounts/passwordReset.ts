@@ -1,0 +1,66 @@
+import { hash } from "@node-rs/argon2";
+import { literal, Op } from "sequelize";
+import type { ResetConfirm, ResetRequest } from "@halfmoon/domain/wire/credentials";
+import type { Dependencies } from "../dependencies";
+import { Refusal } from "../refusal";
+import { cutoffOf } from "./lifetimes";
+import { withAccount } from "./lock";
+import { hashNewPassword, matches, replacePassword } from "./passwords";
+import { resetMail } from "./resetMail";
+import { digestOf, newResetCode } from "./secrets";
+
+const TRIES_PER_CODE = 5;
+
+/** An unknown email gets a code too, never sent, so that both cases do the same work. */
+export async function requestReset(
+	{ database, throttle, outbox }: Dependencies,
+	address: string,
+	{ email, language }: ResetRequest,
+): Promise<void> {
+	await throttle.spend("resetByAddressAndEmail", address, email);
+	await throttle.spend("resetByAddress", address);
+	await throttle.spend("resetByEmail", email);
+
+	const code = newResetCode();
+	await database.resetCodes.destroy({ where: { issuedAt: { [Op.lt]: cutoffOf("resetCode") } } });
+	await database.resetCodes.upsert({
+		emailHash: digestOf(email),
+		codeHash: await hash(code),
+		tries: 0,
+		issuedAt: new Date(),
+	});
+	const isKnown = await database.accounts.count({ where: { email } });
+	if (isKnown) outbox.post(resetMail(email, code, language));
+}
+
+export async function confirmReset(
+	{ database, throttle }: Dependencies,
+	address: string,
+	{ email, code, password }: ResetConfirm,
+): Promise<void> {
+	await throttle.spend("codeByAddress", address);
+	// First, so that a refused password does not cost one of the code's tries.
+	const passwordHash = await hashNewPassword(password);
+
+	// The try is counted before it is checked, so parallel guesses get no extra ones.
+	const emailHash = digestOf(email);
+	const usable = {
+		tries: { [Op.lt]: TRIES_PER_CODE },
+		issuedAt: { [Op.gte]: cutoffOf("resetCode") },
+	};
+	const [, [stored]] = await database.resetCodes.update(
+		{ tries: literal("tries + 1") },
+		{ where: { emailHash, ...usable }, returning: true },
+	);
+	const isRight = await matches(stored?.codeHash, code);
+	if (!stored || !isRight) throw new Refusal("wrong_code");
+
+	const replaced = await withAccount(database, { email }, async (account, transaction) => {
+		const where = { emailHash, codeHash: stored.codeHash };
+		const wasUnused = await database.resetCodes.destroy({ where, transaction });
+		return wasUnused > 0 && replacePassword(database, account, { passwordHash }, transaction);
+	});
+	if (!replaced) throw new Refusal("wrong_code");
+	// The wrong guesses that led to the reset must not hold up the new password.
+	await throttle.forgive("signInByAddressAndEmail", address, email);
+}

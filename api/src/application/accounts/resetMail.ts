@@ -1,0 +1,21 @@
+import { RESET_CODE_MINUTES, type MailLanguage } from "@halfmoon/domain/wire/credentials";
+import type { Mail } from "../mail";
+
+const wording: Record<MailLanguage, { subject: string; opening: string; closing: string }> = {
+	en: {
+		subject: "Your Halfmoon code",
+		opening: "Enter this code in Halfmoon to choose a new password:",
+		closing: `It works once, for ${RESET_CODE_MINUTES} minutes. If you didn't ask for it, ignore this message: your password has not changed.`,
+	},
+	es: {
+		subject: "Tu código de Halfmoon",
+		opening: "Escribe este código en Halfmoon para elegir una contraseña nueva:",
+		closing: `Sirve una sola vez, durante ${RESET_CODE_MINUTES} minutos. Si no lo pediste, ignora este mensaje: tu contraseña no ha cambiado.`,
+	},
+};
+
+export function resetMail(to: string, code: string, language: MailLanguage = "en"): Mail {
+	const { subject, opening, closing } = wording[language];
+	const inFours = code.replace(/\d{4}(?=\d)/g, "$& ");
+	return { to, subject, text: `${opening}\n\n${inFours}\n\n${closing}\n` };
+}

@@ -1,0 +1,11 @@
+import type { Logger } from "pino";
+import type { Database } from "../infrastructure/database";
+import type { Outbox } from "./mail";
+import type { Throttle } from "./throttle";
+
+export interface Dependencies {
+	database: Database;
+	outbox: Outbox;
+	throttle: Throttle;
+	log: Logger;
+}

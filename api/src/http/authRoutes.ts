@@ -1,0 +1,47 @@
+import { Router } from "express";
+import {
+	passwordChangeSchema,
+	refreshSchema,
+	resetConfirmSchema,
+	resetRequestSchema,
+	signInSchema,
+	signUpSchema,
+} from "@halfmoon/domain/wire/credentials";
+import { signIn, signUp } from "../application/accounts/accounts";
+import { confirmReset, requestReset } from "../application/accounts/passwordReset";
+import { changePassword } from "../application/accounts/passwords";
+import { endSession, refreshSession } from "../application/accounts/sessions";
+import type { Dependencies } from "../application/dependencies";
+import { accessOf, addressOf, bearerOf, bodyOf } from "./request";
+
+export function authRoutes(dependencies: Dependencies): Router {
+	const { database } = dependencies;
+	return Router()
+		.post("/signup", async (request, response) => {
+			const form = bodyOf(request, signUpSchema);
+			response.status(201).json(await signUp(dependencies, addressOf(request), form));
+		})
+		.post("/login", async (request, response) => {
+			response.json(await signIn(dependencies, addressOf(request), bodyOf(request, signInSchema)));
+		})
+		.post("/refresh", async (request, response) => {
+			response.json(await refreshSession(database, bodyOf(request, refreshSchema).refreshToken));
+		})
+		.post("/logout", async (request, response) => {
+			await endSession(database, bearerOf(request));
+			response.sendStatus(204);
+		})
+		.post("/reset", async (request, response) => {
+			await requestReset(dependencies, addressOf(request), bodyOf(request, resetRequestSchema));
+			response.sendStatus(204);
+		})
+		.post("/reset/confirm", async (request, response) => {
+			await confirmReset(dependencies, addressOf(request), bodyOf(request, resetConfirmSchema));
+			response.sendStatus(204);
+		})
+		.post("/password", async (request, response) => {
+			const { caller } = await accessOf(request, database);
+			await changePassword(dependencies, caller, bodyOf(request, passwordChangeSchema));
+			response.sendStatus(204);
+		});
+}

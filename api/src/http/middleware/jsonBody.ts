@@ -1,0 +1,20 @@
+import { json, type RequestHandler } from "express";
+import { Refusal } from "../../application/refusal";
+
+const MAX_DEPTH = 8;
+
+// The API speaks only JSON, so a missing or mistaken Content-Type changes nothing.
+const parse = json({ limit: "64kb", type: () => true });
+
+function isDeeperThan(depth: number, value: unknown): boolean {
+	if (typeof value !== "object" || value === null) return false;
+	return depth === 0 || Object.values(value).some((inner) => isDeeperThan(depth - 1, inner));
+}
+
+export const jsonBody: RequestHandler = (request, response, next) => {
+	parse(request, response, (error?: { status?: number }) => {
+		if (error?.status === 413) return next(new Refusal("too_large"));
+		const isUnreadable = error || isDeeperThan(MAX_DEPTH, request.body);
+		next(isUnreadable ? new Refusal("invalid", { fields: { body: "invalid" } }) : undefined);
+	});
+};

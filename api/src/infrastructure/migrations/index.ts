@@ -1,0 +1,6 @@
+import { accounts } from "./001-accounts";
+import { book } from "./002-book";
+import type { Migration } from "./migration";
+
+/** In order. A released migration is never edited: add another. */
+export const migrations: Migration[] = [accounts, book];

@@ -1,0 +1,35 @@
+import { DataTypes, Utils, type Model, type ModelStatic, type Sequelize } from "sequelize";
+import { collections, type Kind } from "@halfmoon/domain/records/collections";
+import { columnsOf, key } from "./columns";
+
+const { DATE, TEXT, UUID } = DataTypes;
+
+/** A table whose rows carry stamps: one for each kind of record, and the tombstones. */
+export type Source = Kind | "deleted";
+
+/** `changes` is a view of every source's stamps. */
+export type BookModels = Record<Source | "changes", ModelStatic<Model>>;
+
+export function defineBookModels(sequelize: Sequelize): BookModels {
+	const collectionModels = collections.map((collection) => [
+		collection,
+		sequelize.define(
+			collection,
+			{ ownerId: key(UUID), ...columnsOf(collection) },
+			{ tableName: Utils.underscoredIf(collection, true) },
+		),
+	]);
+	return {
+		...Object.fromEntries(collectionModels),
+		// The account's row without its secrets, which so cannot reach a reply.
+		owner: sequelize.define("owner", columnsOf("owner")),
+		deleted: sequelize.define("tombstones", {
+			ownerId: key(UUID),
+			collection: key(TEXT),
+			id: key(UUID),
+			updatedAt: DATE,
+			stamp: DATE,
+		}),
+		changes: sequelize.define("changes", { ownerId: key(UUID), stamp: key(DATE), source: TEXT }),
+	};
+}

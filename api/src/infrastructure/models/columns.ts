@@ -1,0 +1,96 @@
+import {
+	DataTypes,
+	type DataType,
+	type Model,
+	type ModelAttributeColumnOptions,
+	type ModelStatic,
+} from "sequelize";
+import type { Kind, RecordOf } from "@halfmoon/domain/records/collections";
+
+const { BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+
+export type Table<Row extends object> = ModelStatic<Model<Row> & Row>;
+
+export function key(type: DataType): ModelAttributeColumnOptions {
+	return { type, primaryKey: true };
+}
+
+type OwnColumns<K extends Kind> = Record<Exclude<keyof RecordOf<K>, "id" | "updatedAt">, DataType>;
+
+// Typed by the records, so a field without a column does not compile. Migrations hold constraints.
+const ownColumns: { [K in Kind]: OwnColumns<K> } = {
+	owner: {
+		email: TEXT,
+		businessName: TEXT,
+		currency: TEXT,
+		workStart: TEXT,
+		workEnd: TEXT,
+		slotMinutes: INTEGER,
+		theme: TEXT,
+		weekHours: JSONB,
+		templates: JSONB,
+		createdAt: DATE,
+	},
+	clients: { name: TEXT, phone: TEXT, notes: TEXT, birthday: TEXT, createdAt: DATE },
+	services: {
+		name: TEXT,
+		durationMin: INTEGER,
+		priceCents: INTEGER,
+		color: TEXT,
+		archived: BOOLEAN,
+		cleanupMin: INTEGER,
+		supplyUse: JSONB,
+		createdAt: DATE,
+	},
+	appointments: {
+		clientId: UUID,
+		start: DATE,
+		end: DATE,
+		status: TEXT,
+		priceCents: INTEGER,
+		customPrice: BOOLEAN,
+		notes: TEXT,
+		services: JSONB,
+		seriesId: UUID,
+		seriesEveryWeeks: INTEGER,
+		paymentMethod: TEXT,
+		tipCents: INTEGER,
+		completedAt: DATE,
+		supplyUse: JSONB,
+		createdAt: DATE,
+	},
+	supplies: {
+		name: TEXT,
+		unit: TEXT,
+		quantity: DOUBLE,
+		countedAt: DATE,
+		lowStockThreshold: DOUBLE,
+		notes: TEXT,
+	},
+	timeOff: {
+		label: TEXT,
+		firstDay: DATEONLY,
+		lastDay: DATEONLY,
+		startTime: TEXT,
+		endTime: TEXT,
+		weekdays: JSONB,
+	},
+	followUpMarks: { kind: TEXT, subjectId: UUID, occasion: TEXT, until: DATEONLY },
+	expenses: {
+		date: DATEONLY,
+		amountCents: INTEGER,
+		category: TEXT,
+		note: TEXT,
+		monthly: BOOLEAN,
+		lastMonth: TEXT,
+	},
+	salonShares: { firstMonth: TEXT, basisPoints: INTEGER },
+};
+
+type Column = DataType | ModelAttributeColumnOptions;
+
+export function columnsOf<K extends Kind>(
+	kind: K,
+): OwnColumns<K> & Record<"id" | "updatedAt" | "stamp", Column> {
+	return { id: key(UUID), ...ownColumns[kind], updatedAt: DATE, stamp: DATE };
+}

@@ -1,0 +1,45 @@
+import * as z from "zod/mini";
+import { SetupError } from "./setupError";
+
+function setting<T>(name: string, schema: z.ZodMiniType<T>, advice: string): () => T {
+	return () => {
+		const result = schema.safeParse(process.env[name]?.trim() || undefined);
+		if (!result.success) throw new SetupError(`Set ${name} to ${advice}`);
+		return result.data;
+	};
+}
+
+const addressList = z.pipe(
+	z.transform((text: string | undefined) => text?.split(/[\s,]+/).filter(Boolean) ?? []),
+	z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+);
+
+/** Each reads one environment variable. */
+export const settings = {
+	databaseUrl: setting(
+		"DATABASE_URL",
+		z.url({ protocol: /^postgres(ql)?$/ }),
+		"PostgreSQL's address, such as postgres://user:password@localhost:5432/halfmoon",
+	),
+	smtpUrl: setting(
+		"SMTP_URL",
+		z.url({ protocol: /^smtps?$/ }),
+		"the mail server's address, such as smtps://user:password@mail.example.com:465",
+	),
+	mailFrom: setting(
+		"MAIL_FROM",
+		z.string().check(z.includes("@")),
+		'the sender of reset codes, such as "Halfmoon <no-reply@example.com>"',
+	),
+	host: setting("HOST", z._default(z.string(), "127.0.0.1"), "the address to listen on"),
+	port: setting(
+		"PORT",
+		z._default(z.pipe(z.coerce.number(), z.int().check(z.gte(0), z.lte(65_535))), 4000),
+		"a port number, such as 4000",
+	),
+	trustedProxies: setting(
+		"TRUSTED_PROXIES",
+		addressList,
+		"the addresses of your reverse proxies, such as 127.0.0.1,10.0.0.0/8",
+	),
+};
