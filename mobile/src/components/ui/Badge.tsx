@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "../../theme/theme";
+import { radius, space, type Tone } from "../../theme/tokens";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+export interface BadgeProps {
+	label: string;
+	tone: Tone;
+	icon?: IconName;
+}
+
+export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
+	const { colors } = useTheme();
+	return (
+		<View style={[styles.badge, { borderColor: colors[tone] }]}>
+			{icon && <Icon name={icon} tone={tone} size={12} />}
+			<Text variant="tag" tone={tone}>
+				{label}
+			</Text>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	badge: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.xs,
+		paddingHorizontal: space.sm,
+		paddingVertical: 1,
+		borderWidth: 1,
+		borderRadius: radius.round,
+	},
+});

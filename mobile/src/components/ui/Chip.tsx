@@ -1,0 +1,89 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { themedStyles } from "../../theme/theme";
+import { radius, size, space } from "../../theme/tokens";
+import { layout } from "./layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface ChipProps {
+	label: string;
+	spokenLabel?: string;
+	onPress(): void;
+	role?: "button" | "checkbox" | "radio";
+	checked?: boolean;
+	swatch?: string | null;
+}
+
+export function Chip({
+	label,
+	spokenLabel,
+	onPress,
+	role = "button",
+	checked,
+	swatch,
+}: ChipProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<Touchable
+			role={role}
+			aria-label={spokenLabel ?? label}
+			aria-checked={checked}
+			onPress={() => onPress()}
+			style={[styles.chip, checked && styles.checked]}
+		>
+			{swatch ? <View style={[styles.swatch, { backgroundColor: swatch }]} /> : null}
+			<Text variant="label" tone={checked ? "onGold" : "text"} style={layout.shrink}>
+				{label}
+			</Text>
+		</Touchable>
+	);
+}
+
+interface ChipChoiceProps<Value> {
+	label: string;
+	options: readonly (Pick<ChipProps, "label" | "spokenLabel" | "swatch"> & { value: Value })[];
+	value: Value;
+	onChange(value: Value): void;
+}
+
+/** One choice among a few. */
+export function ChipChoice<Value>({
+	label,
+	options,
+	value,
+	onChange,
+}: ChipChoiceProps<Value>): ReactNode {
+	return (
+		<View role="radiogroup" aria-label={label} style={layout.wrap}>
+			{options.map(({ value: option, ...chip }) => (
+				<Chip
+					key={String(option)}
+					{...chip}
+					role="radio"
+					checked={option === value}
+					onPress={() => onChange(option)}
+				/>
+			))}
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	chip: {
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 6,
+		maxWidth: "100%",
+		minWidth: size.touch,
+		minHeight: size.touch,
+		paddingVertical: space.xs,
+		paddingHorizontal: space.gutter,
+		borderWidth: 1,
+		borderRadius: size.touch / 2,
+		borderColor: colors.outline,
+	},
+	checked: { backgroundColor: colors.gold, borderColor: colors.gold },
+	swatch: { width: 12, height: 12, borderRadius: radius.round },
+}));

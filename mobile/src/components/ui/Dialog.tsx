@@ -1,0 +1,53 @@
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, ScrollView, View } from "react-native";
+import { Dialog as PaperDialog, Portal } from "react-native-paper";
+import { themedStyles } from "../../theme/theme";
+import { radius, space } from "../../theme/tokens";
+import { layout } from "./layout";
+import { Text } from "./Text";
+
+interface DialogProps {
+	title: string;
+	/** Buttons, stacked, the main one first. */
+	actions: ReactNode;
+	onDismiss(): void;
+	children?: ReactNode;
+}
+
+/** Open while it is mounted. */
+export function Dialog({ title, actions, onDismiss, children }: DialogProps): ReactNode {
+	const styles = useStyles();
+	// An open keyboard would cover the buttons.
+	useEffect(() => Keyboard.dismiss(), []);
+
+	return (
+		<Portal>
+			<PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+				<View role="dialog" aria-modal aria-label={title} style={styles.content}>
+					<ScrollView contentContainerStyle={styles.body}>
+						<Text variant="title" role="heading">
+							{title}
+						</Text>
+						{children}
+					</ScrollView>
+					<View style={layout.stack}>{actions}</View>
+				</View>
+			</PaperDialog>
+		</Portal>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	dialog: {
+		alignSelf: "center",
+		width: "92%",
+		maxWidth: 420,
+		maxHeight: "90%",
+		marginHorizontal: 0,
+		borderWidth: 1,
+		borderRadius: radius.panel,
+		borderColor: colors.border,
+	},
+	content: { flexShrink: 1, gap: space.md, marginTop: 0, padding: space.md },
+	body: { gap: space.gutter, paddingTop: space.xs },
+}));

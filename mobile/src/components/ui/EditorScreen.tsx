@@ -1,0 +1,79 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+	KeyboardAwareScrollView,
+	KeyboardStickyView,
+	type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useText } from "../../context/LocaleContext";
+import { space } from "../../theme/tokens";
+import { Button, type ButtonProps } from "./Button";
+import { layout } from "./layout";
+import { Panel } from "./Panel";
+import { StackScreen, type StackScreenProps } from "./Screen";
+
+const USUAL_FOOTER_HEIGHT = 66;
+
+interface EditorScreenProps extends StackScreenProps {
+	onSave(): void;
+	/** For a main action other than a plain Save. */
+	button?: Partial<ButtonProps>;
+	/** Stands beside Save. */
+	summary?: ReactNode;
+	scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+/** A form whose fields and Save both stay clear of the keyboard. */
+export function EditorScreen({
+	onSave,
+	button,
+	summary,
+	scrollRef,
+	children,
+	...screen
+}: EditorScreenProps): ReactNode {
+	const t = useText();
+	const { bottom } = useSafeAreaInsets();
+	const [footerHeight, setFooterHeight] = useState(USUAL_FOOTER_HEIGHT);
+	return (
+		<StackScreen {...screen}>
+			<KeyboardAwareScrollView
+				ref={scrollRef}
+				bottomOffset={footerHeight + space.xl}
+				keyboardShouldPersistTaps="handled"
+				style={layout.fill}
+				contentContainerStyle={layout.stack}
+			>
+				{children}
+			</KeyboardAwareScrollView>
+			<KeyboardStickyView offset={{ opened: bottom }}>
+				<Panel
+					style={styles.footer}
+					onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+				>
+					{summary ? <View style={styles.summary}>{summary}</View> : null}
+					<Button
+						kind="primary"
+						label={t("common.save")}
+						{...button}
+						onPress={onSave}
+						style={styles.save}
+					/>
+				</Panel>
+			</KeyboardStickyView>
+		</StackScreen>
+	);
+}
+
+const styles = StyleSheet.create({
+	footer: {
+		flexDirection: "row",
+		alignItems: "center",
+		marginBottom: space.sm,
+		paddingVertical: space.sm,
+		paddingHorizontal: space.sm,
+	},
+	summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingLeft: space.sm },
+	save: { flexGrow: 1 },
+});

@@ -1,0 +1,112 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { themedStyles } from "../../theme/theme";
+import { radius, space, type Tone } from "../../theme/tokens";
+import { layout } from "./layout";
+import { Panel } from "./Panel";
+import { Hint, Text } from "./Text";
+
+export interface Figure {
+	label: string;
+	value: string;
+}
+
+/** A screen reader says a figure and its label as one. */
+function spoken({ label, value }: Figure): {
+	accessible: true;
+	role: "group";
+	"aria-label": string;
+} {
+	return { accessible: true, role: "group", "aria-label": `${label}: ${value}` };
+}
+
+export function Headline(figure: Figure): ReactNode {
+	return (
+		<View {...spoken(figure)} style={layout.shrink}>
+			<Hint>{figure.label}</Hint>
+			<Text variant="display" maxFontSizeMultiplier={1.4}>
+				{figure.value}
+			</Text>
+		</View>
+	);
+}
+
+export function Tiles({ figures }: { figures: readonly Figure[] }): ReactNode {
+	const styles = useStyles();
+	return (
+		<View style={layout.wrap}>
+			{figures.map((figure) => (
+				<Panel key={figure.label} {...spoken(figure)} style={styles.tile}>
+					<Hint>{figure.label}</Hint>
+					<Text variant="title">{figure.value}</Text>
+				</Panel>
+			))}
+		</View>
+	);
+}
+
+interface FigureRowProps extends Figure {
+	/** The last row of a sum. */
+	total?: boolean;
+	tone?: Tone;
+	/** Draws a bar of this length, 0 to 1, beneath. */
+	fraction?: number;
+}
+
+export function FigureRow({ total, tone, fraction, ...figure }: FigureRowProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<View {...spoken(figure)} style={[styles.figure, total && styles.total]}>
+			<View style={layout.spread}>
+				<Text variant={total ? "heading" : "body"} numberOfLines={2} style={styles.label}>
+					{figure.label}
+				</Text>
+				<Text variant={total ? "heading" : "label"} tone={tone ?? "goldText"} style={layout.shrink}>
+					{figure.value}
+				</Text>
+			</View>
+			{fraction !== undefined && <Bar fraction={fraction} />}
+		</View>
+	);
+}
+
+function Bar({ fraction }: { fraction: number }): ReactNode {
+	const styles = useStyles();
+	return (
+		<View style={styles.track}>
+			<View style={[styles.bar, { width: `${Math.min(1, fraction || 0) * 100}%` }]} />
+		</View>
+	);
+}
+
+export function Progress({ label, fraction }: { label: string; fraction: number }): ReactNode {
+	const styles = useStyles();
+	return (
+		<View
+			accessible
+			role="progressbar"
+			aria-label={label}
+			aria-valuemin={0}
+			aria-valuemax={100}
+			aria-valuenow={Math.round(Math.min(1, fraction) * 100)}
+			style={styles.figure}
+		>
+			<Text variant="label">{label}</Text>
+			<Bar fraction={fraction} />
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	tile: { flexGrow: 1, gap: 0, paddingHorizontal: space.gutter },
+	figure: { gap: space.xs },
+	label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+	total: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
+	track: {
+		height: 8,
+		overflow: "hidden",
+		borderRadius: radius.round,
+		backgroundColor: colors.goldWash,
+	},
+	bar: { height: 8, borderRadius: radius.round, backgroundColor: colors.gold },
+}));

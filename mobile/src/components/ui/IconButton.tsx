@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { themedStyles } from "../../theme/theme";
+import { radius, size, space, type Tone } from "../../theme/tokens";
+import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
+import { Text, TIGHT_TEXT_SCALE } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface AddButtonProps {
+	label: string;
+	onPress(): void;
+}
+
+interface IconButtonProps extends AddButtonProps {
+	icon: IconName;
+	tone?: Tone;
+	borderless?: boolean;
+	disabled?: boolean;
+	count?: number;
+}
+
+export function IconButton({
+	icon,
+	label,
+	onPress,
+	tone,
+	borderless,
+	disabled,
+	count = 0,
+}: IconButtonProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<Touchable
+			aria-label={label}
+			disabled={disabled}
+			onPress={() => onPress()}
+			style={[layout.centered, styles.button, !borderless && styles.bordered]}
+		>
+			<Icon name={icon} tone={tone} />
+			{count > 0 && (
+				<View style={[layout.centered, styles.count]}>
+					<Text
+						variant="tag"
+						tone="onGold"
+						numberOfLines={1}
+						maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+					>
+						{count > 99 ? "99+" : count}
+					</Text>
+				</View>
+			)}
+		</Touchable>
+	);
+}
+
+/** The floating "+". */
+export function AddButton({ label, onPress }: AddButtonProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<Touchable aria-label={label} onPress={() => onPress()} style={[layout.centered, styles.add]}>
+			<Icon name="add" tone="onGold" size={28} />
+		</Touchable>
+	);
+}
+
+/** The room that a list leaves at its end to scroll clear of the "+". */
+export const ADD_BUTTON_CLEARANCE = size.addButton + space.lg;
+
+const useStyles = themedStyles((colors) => ({
+	button: { width: size.touch, height: size.touch, borderRadius: radius.card },
+	bordered: { borderWidth: 1, borderColor: colors.border },
+	count: {
+		position: "absolute",
+		top: -6,
+		right: -6,
+		minWidth: 20,
+		height: 20,
+		paddingHorizontal: space.xs,
+		borderRadius: radius.round,
+		backgroundColor: colors.gold,
+	},
+	add: {
+		position: "absolute",
+		right: space.gutter + space.sm,
+		bottom: space.sm,
+		width: size.addButton,
+		height: size.addButton,
+		borderRadius: radius.round,
+		backgroundColor: colors.gold,
+		boxShadow: "0 3px 10px rgba(0, 0, 0, 0.3)",
+	},
+}));

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { themedStyles } from "../../theme/theme";
+import { radius } from "../../theme/tokens";
+import { layout } from "./layout";
+import { Text } from "./Text";
+
+export function Initials({ name, large }: { name: string; large?: boolean }): ReactNode {
+	const styles = useStyles();
+	const [first = "", ...others] = name.split(" ").map((word) => [...word][0]);
+	return (
+		<View aria-hidden style={[layout.centered, styles.ring, large && styles.large]}>
+			<Text variant={large ? "title" : "label"} tone="goldText" allowFontScaling={false}>
+				{(first + (others.at(-1) ?? "")).toUpperCase()}
+			</Text>
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	ring: {
+		width: 40,
+		height: 40,
+		borderWidth: 2,
+		borderRadius: radius.round,
+		borderColor: colors.gold,
+	},
+	large: { width: 56, height: 56 },
+}));

@@ -1,0 +1,122 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Card } from "react-native-paper";
+import { themedStyles } from "../../theme/theme";
+import { radius, size, space } from "../../theme/tokens";
+import { layout } from "./layout";
+import { Hint, Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface RecordCardProps {
+	title: string;
+	/** A time or an amount, in gold opposite the title. */
+	figure?: string;
+	lines?: readonly (string | null | false | undefined)[];
+	/** How many rows each line may wrap to. */
+	lineRows?: number;
+	badges?: ReactNode;
+	/** Gold unless given. */
+	stripe?: string | null;
+	leading?: ReactNode;
+	/** Buttons beside and beneath the part that `onPress` covers. */
+	trailing?: ReactNode;
+	footer?: ReactNode;
+	onPress?(): void;
+}
+
+/** The one card of appointments, clients, services and supplies. */
+export function RecordCard({
+	title,
+	figure,
+	lines = [],
+	lineRows = 2,
+	badges,
+	stripe,
+	leading,
+	trailing,
+	footer,
+	onPress,
+}: RecordCardProps): ReactNode {
+	const styles = useCardStyles();
+	const body = (
+		<>
+			{leading}
+			<View style={layout.fill}>
+				<View style={layout.spread}>
+					<Text variant="heading" numberOfLines={2} style={styles.lead}>
+						{title}
+					</Text>
+					{figure ? (
+						<Text variant="label" tone="goldText">
+							{figure}
+						</Text>
+					) : null}
+				</View>
+				<View style={layout.spread}>
+					<View style={styles.lead}>
+						{lines.map((line, index) =>
+							line ? (
+								<Hint key={index} numberOfLines={lineRows}>
+									{line}
+								</Hint>
+							) : null,
+						)}
+					</View>
+					{badges ? <View style={styles.badges}>{badges}</View> : null}
+				</View>
+			</View>
+		</>
+	);
+
+	return (
+		<Card mode="contained" style={styles.frame}>
+			<View role="group" aria-label={title}>
+				<View style={[styles.stripe, stripe ? { backgroundColor: stripe } : null]} />
+				<View style={styles.main}>
+					{onPress ? (
+						<Touchable onPress={() => onPress()} style={styles.body}>
+							{body}
+						</Touchable>
+					) : (
+						<View style={styles.body}>{body}</View>
+					)}
+					{trailing}
+				</View>
+				{footer ? <View style={[layout.wrap, styles.footer]}>{footer}</View> : null}
+			</View>
+		</Card>
+	);
+}
+
+/** The agenda's grid draws its cards with the same frame and stripe. */
+export const useCardStyles = themedStyles((colors) => ({
+	frame: {
+		overflow: "hidden",
+		borderWidth: 1,
+		borderRadius: radius.card,
+		borderColor: colors.border,
+		backgroundColor: colors.raised,
+	},
+	stripe: {
+		position: "absolute",
+		top: 0,
+		bottom: 0,
+		left: 0,
+		width: 4,
+		backgroundColor: colors.gold,
+	},
+	main: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
+	body: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.gutter,
+		minHeight: size.touch,
+		paddingVertical: 10,
+		paddingLeft: space.md,
+		paddingRight: space.sm,
+	},
+	lead: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+	badges: { alignItems: "flex-end", gap: 2, paddingTop: 2 },
+	footer: { paddingLeft: space.md, paddingRight: space.gutter, paddingBottom: 10 },
+}));

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useText } from "../../context/LocaleContext";
+import { size, space } from "../../theme/tokens";
+import { IconButton } from "./IconButton";
+import { layout } from "./layout";
+import { Text } from "./Text";
+
+/** The frame of a tab. The tab bar takes care of the bottom edge. */
+export function TabScreen({ wide, children }: { wide?: boolean; children: ReactNode }): ReactNode {
+	return (
+		<View role="main" style={[layout.readable, styles.screen, wide && styles.wide]}>
+			{children}
+		</View>
+	);
+}
+
+export interface StackScreenProps {
+	title: string;
+	actions?: ReactNode;
+	children: ReactNode;
+}
+
+/** The frame of a screen that opens over the tabs. */
+export function StackScreen({ title, actions, children }: StackScreenProps): ReactNode {
+	const t = useText();
+	const navigation = useNavigation();
+	const { bottom } = useSafeAreaInsets();
+	return (
+		<View role="main" style={[layout.readable, styles.screen, { paddingBottom: bottom }]}>
+			<View style={layout.row}>
+				<IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />
+				<Text
+					variant="title"
+					role="heading"
+					numberOfLines={2}
+					maxFontSizeMultiplier={1.4}
+					style={layout.fill}
+				>
+					{title}
+				</Text>
+				{actions}
+			</View>
+			{children}
+		</View>
+	);
+}
+
+export function Scroll({ children }: { children: ReactNode }): ReactNode {
+	// A keyboard must be able to scroll a page that holds only figures.
+	return (
+		<ScrollView
+			tabIndex={0}
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={styles.content}
+		>
+			{children}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	screen: { flex: 1, gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.gutter },
+	wide: { maxWidth: size.wide },
+	content: { gap: space.sm, paddingBottom: space.md },
+});

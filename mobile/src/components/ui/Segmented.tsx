@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { Platform } from "react-native";
+import { SegmentedButtons } from "react-native-paper";
+import { useText } from "../../context/LocaleContext";
+import { themedStyles, useTheme } from "../../theme/theme";
+import { fontFamily, radius } from "../../theme/tokens";
+import { TIGHT_TEXT_SCALE } from "./Text";
+
+interface SegmentedProps<Value extends string> {
+	options: readonly { value: Value; label: string }[];
+	value: Value;
+	onChange(value: Value): void;
+}
+
+export function Segmented<Value extends string>({
+	options,
+	value,
+	onChange,
+}: SegmentedProps<Value>): ReactNode {
+	const styles = useStyles();
+	const { colors } = useTheme();
+	const t = useText();
+	const buttons = options.map((option) => ({
+		...option,
+		// Paper's checked state reaches a phone's screen reader, but not a browser's.
+		accessibilityLabel:
+			Platform.OS === "web" && option.value === value
+				? t("common.selected", { label: option.label })
+				: option.label,
+		uncheckedColor: colors.muted,
+		style: styles.segment,
+		labelStyle: styles.label,
+		labelMaxFontSizeMultiplier: TIGHT_TEXT_SCALE,
+	}));
+	return (
+		<SegmentedButtons
+			value={value}
+			onValueChange={onChange}
+			buttons={buttons}
+			style={styles.track}
+		/>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	track: {
+		borderWidth: 1,
+		borderRadius: radius.card,
+		borderColor: colors.border,
+		backgroundColor: colors.raised,
+	},
+	// Paper squares the inner corners one by one.
+	segment: {
+		minWidth: 0,
+		borderWidth: 0,
+		borderTopLeftRadius: radius.input,
+		borderTopRightRadius: radius.input,
+		borderBottomLeftRadius: radius.input,
+		borderBottomRightRadius: radius.input,
+	},
+	// The margins take back Paper's padding, which would cut "Semana" short on a narrow phone.
+	label: {
+		fontFamily: fontFamily.semiBold,
+		fontSize: 13,
+		paddingVertical: 3,
+		marginHorizontal: -16,
+		maxWidth: 200,
+	},
+}));

@@ -1,0 +1,114 @@
+import { useState, type ReactNode, type Ref } from "react";
+import {
+	StyleSheet,
+	View,
+	type StyleProp,
+	type TextInput as NativeTextInput,
+	type TextInputProps,
+	type ViewStyle,
+} from "react-native";
+import { TextInput } from "react-native-paper";
+import { useText } from "../../context/LocaleContext";
+import { radius, space } from "../../theme/tokens";
+import { IconButton } from "./IconButton";
+import { ErrorText, Hint } from "./Text";
+
+const secret = { autoCapitalize: "none", autoCorrect: false } as const;
+
+const keyboards = {
+	text: {},
+	name: { autoCapitalize: "words", autoCorrect: false },
+	search: { autoCapitalize: "words", autoCorrect: false, returnKeyType: "search" },
+	paragraphs: { multiline: true },
+	phone: { inputMode: "tel" },
+	whole: { inputMode: "numeric" },
+	decimal: { inputMode: "decimal" },
+	code: { inputMode: "numeric", autoComplete: "one-time-code" },
+	email: { ...secret, inputMode: "email", autoComplete: "email" },
+	password: { ...secret, autoComplete: "current-password" },
+	newPassword: { ...secret, autoComplete: "new-password" },
+} satisfies Record<string, TextInputProps>;
+
+export interface TextFieldProps extends Pick<
+	TextInputProps,
+	"autoFocus" | "onSelectionChange" | "placeholder"
+> {
+	label: string;
+	/** Where several fields share one label. */
+	spokenLabel?: string;
+	value: string;
+	onChangeText(text: string): void;
+	onSubmit?(): void;
+	kind?: keyof typeof keyboards;
+	hint?: string;
+	error?: string;
+	style?: StyleProp<ViewStyle>;
+	ref?: Ref<NativeTextInput>;
+}
+
+export function TextField({
+	label,
+	spokenLabel,
+	kind = "text",
+	hint,
+	error,
+	style,
+	onSubmit,
+	...input
+}: TextFieldProps): ReactNode {
+	const t = useText();
+	const [revealed, setRevealed] = useState(false);
+	const isPassword = kind === "password" || kind === "newPassword";
+	const canClear = kind === "search" && input.value !== "";
+
+	return (
+		<View style={[styles.field, style]}>
+			<View>
+				<TextInput
+					mode="outlined"
+					{...keyboards[kind]}
+					{...input}
+					{...(kind === "search" ? { placeholder: label } : { label })}
+					aria-label={spokenLabel ?? label}
+					error={Boolean(error)}
+					secureTextEntry={isPassword && !revealed}
+					onSubmitEditing={onSubmit && (() => onSubmit())}
+					outlineStyle={styles.outline}
+					contentStyle={[
+						(isPassword || canClear) && styles.besideButton,
+						kind === "paragraphs" && styles.tall,
+					]}
+				/>
+				<View style={styles.button}>
+					{isPassword && (
+						<IconButton
+							borderless
+							tone="muted"
+							icon={revealed ? "eye-off-outline" : "eye-outline"}
+							label={t(revealed ? "common.conceal" : "common.reveal")}
+							onPress={() => setRevealed(!revealed)}
+						/>
+					)}
+					{canClear && (
+						<IconButton
+							borderless
+							tone="muted"
+							icon="close"
+							label={t("common.clear")}
+							onPress={() => input.onChangeText("")}
+						/>
+					)}
+				</View>
+			</View>
+			{error ? <ErrorText>{error}</ErrorText> : hint ? <Hint>{hint}</Hint> : null}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	field: { gap: space.xs },
+	outline: { borderRadius: radius.input },
+	besideButton: { paddingRight: 48 },
+	tall: { minHeight: 92 },
+	button: { position: "absolute", right: 2, bottom: 3 },
+});

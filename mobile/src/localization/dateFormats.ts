@@ -1,0 +1,100 @@
+import { clockTimeAt, MINUTE_MS, minutesOf } from "@halfmoon/domain/calendar/clock";
+import {
+	dayOf,
+	firstDayOf,
+	wallMinutesOf,
+	type Day,
+	type Month,
+} from "@halfmoon/domain/calendar/days";
+import type { Instant, Span } from "@halfmoon/domain/calendar/span";
+import type { OpenHours } from "@halfmoon/domain/records/owner";
+
+export interface DateFormats {
+	/** Minutes on the wall clock, as "13:30" or "1:30 PM". */
+	clock(minutes: number): string;
+	/** The same without AM or PM, where the place on the grid says which. */
+	bareClock(minutes: number): string;
+	hour(hour: number): string;
+	time(instant: Instant): string;
+	times(span: Span): string;
+	hours(hours: OpenHours): string;
+	/** "Jan 7". These three add the year when it is not this one. */
+	date(day: Day): string;
+	/** "Thu, Jan 7" */
+	day(day: Day): string;
+	/** "Thursday, January 7" */
+	fullDay(day: Day): string;
+	dayAndTime(instant: Instant): string;
+	month(month: Month): string;
+	monthName(month: Month, width: Width): string;
+	weekday(weekday: number, width: Width): string;
+	birthday(birthday: string): string;
+}
+
+type Width = "long" | "short" | "narrow";
+
+const A_SUNDAY = Date.UTC(2023, 0, 1);
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const CLOCK_DIGITS = /\d+[:.]\d+/;
+
+function capitalised(text: string): string {
+	return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormats {
+	const formatters = new Map<string, Intl.DateTimeFormat>();
+	// Local values are written as if in UTC, so a kept formatter outlives a change of time zone.
+	const write = (utcMs: number, options: Intl.DateTimeFormatOptions): string => {
+		const key = JSON.stringify(options);
+		const formatter =
+			formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+		formatters.set(key, formatter);
+		return formatter.format(utcMs);
+	};
+	const writeDay = (day: Day, options: Intl.DateTimeFormatOptions): string => {
+		const isThisYear = day.startsWith(String(new Date().getFullYear()));
+		return write(Date.parse(day), {
+			...options,
+			day: "numeric",
+			...(!isThisYear && { year: "numeric" }),
+		});
+	};
+	const clock = (minutes: number): string =>
+		uses24Hours
+			? clockTimeAt(minutes)
+			: write(minutes * MINUTE_MS, { hour: "numeric", minute: "2-digit", hour12: true });
+	const bareClock = (minutes: number): string =>
+		CLOCK_DIGITS.exec(clock(minutes))?.[0] ?? clock(minutes);
+	const range = (from: number, to: number): string => {
+		const sharesHalfOfDay = from < to && Math.floor(from / 720) === Math.floor(to / 720);
+		return `${sharesHalfOfDay ? bareClock(from) : clock(from)}–${clock(to)}`;
+	};
+	const day = (value: Day): string => writeDay(value, { weekday: "short", month: "short" });
+	const time = (instant: Instant): string => clock(wallMinutesOf(instant));
+
+	return {
+		clock,
+		bareClock,
+		time,
+		day,
+		hour: (hour) =>
+			uses24Hours
+				? clock(hour * 60)
+				: write(hour * 60 * MINUTE_MS, { hour: "numeric", hour12: true }),
+		times: ({ start, end }) => range(wallMinutesOf(start), wallMinutesOf(end)),
+		hours: ({ start, end }) => range(minutesOf(start), minutesOf(end)),
+		date: (value) => writeDay(value, { month: "short" }),
+		fullDay: (value) => writeDay(value, { weekday: "long", month: "long" }),
+		dayAndTime: (instant) => `${day(dayOf(instant))} · ${time(instant)}`,
+		month: (month) =>
+			capitalised(write(Date.parse(firstDayOf(month)), { month: "long", year: "numeric" })),
+		monthName: (month, width) =>
+			capitalised(write(Date.parse(firstDayOf(month)), { month: width })),
+		weekday: (weekday, width) =>
+			capitalised(write(A_SUNDAY + weekday * DAY_MS, { weekday: width })),
+		birthday: (birthday) =>
+			birthday.startsWith("--")
+				? write(Date.parse(`2000${birthday.slice(1)}`), { month: "long", day: "numeric" })
+				: write(Date.parse(birthday), { month: "long", day: "numeric", year: "numeric" }),
+	};
+}

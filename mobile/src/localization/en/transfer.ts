@@ -1,0 +1,4 @@
+export const transfer = {
+	importClients: "Import clients",
+	exportBook: "Export my book",
+};

@@ -1,0 +1,61 @@
+import type { Weekday } from "@halfmoon/domain/calendar/days";
+import type { Calendar, Locale as PhoneLocale } from "expo-localization";
+import { dateFormatsFor, type DateFormats } from "./dateFormats";
+import { numberFormatsFor, type NumberFormats } from "./numberFormats";
+import { languages, translatorFor, type Language, type Translator } from "./translator";
+
+export type Formats = DateFormats & NumberFormats;
+
+export interface Locale {
+	language: Language;
+	/** The app's language in the phone's region. */
+	tag: string;
+	uses24Hours: boolean;
+	weekStartsOn: Weekday;
+	t: Translator;
+	format: Formats;
+}
+
+export interface PhoneSettings {
+	locales: readonly [PhoneLocale, ...PhoneLocale[]];
+	calendar: Calendar;
+}
+
+function preferredLanguage(locales: readonly PhoneLocale[]): Language {
+	const spoken = locales.flatMap(({ languageCode }) =>
+		languages.filter((code) => code === languageCode),
+	);
+	return spoken[0] ?? "en";
+}
+
+export function localeFor(
+	{ locales, calendar }: PhoneSettings,
+	chosen: Language | "system",
+	currency: string,
+): Locale {
+	const [phone] = locales;
+	const language = chosen === "system" ? preferredLanguage(locales) : chosen;
+	const inRegion = (code: string): string =>
+		phone.regionCode ? `${code}-${phone.regionCode}` : code;
+	const phoneTag = inRegion(phone.languageCode ?? language);
+	const uses24Hours =
+		calendar.uses24hourClock ??
+		!new Intl.DateTimeFormat(phoneTag, { hour: "numeric" }).resolvedOptions().hour12;
+	const separators = {
+		group: phone.digitGroupingSeparator ?? ",",
+		decimal: phone.decimalSeparator ?? ".",
+	};
+
+	return {
+		language,
+		tag: inRegion(language),
+		uses24Hours,
+		// The library counts from Sunday as 1.
+		weekStartsOn: calendar.firstWeekday ? ((calendar.firstWeekday - 1) as Weekday) : 1,
+		t: translatorFor(language),
+		format: {
+			...dateFormatsFor(inRegion(language), uses24Hours),
+			...numberFormatsFor(phoneTag, separators, currency),
+		},
+	};
+}
