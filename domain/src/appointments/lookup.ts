@@ -52,12 +52,19 @@ export function startingFrom(appointments: Appointments, start: Instant): Appoin
 	return startingIn(appointments, { start, end: END_OF_TIME });
 }
 
+/** The starts of all appointments that could overlap the span. */
+function reachOf({ start, end }: Span): Span {
+	return { start: shiftInstant(start, -LONGEST_VISIT_MIN), end };
+}
+
 /** Appointments of any status that overlap the span, in order. */
 export function overlapping(appointments: Appointments, span: Span): Appointment[] {
-	const earliest = shiftInstant(span.start, -LONGEST_VISIT_MIN);
-	return startingIn(appointments, { start: earliest, end: span.end }).filter(
-		({ end }) => end > span.start,
-	);
+	return startingIn(appointments, reachOf(span)).filter(({ end }) => end > span.start);
+}
+
+/** The first and last shard that `overlapping` looks in. */
+export function monthsRead(span: Span): [first: string, last: string] {
+	return [shardOfInstant(reachOf(span).start), shardOfInstant(span.end)];
 }
 
 /** One shard's appointments by client id, in order. */

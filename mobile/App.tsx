@@ -1,0 +1,48 @@
+import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect, type ComponentType, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { Appearance } from "./src/components/shell/Appearance";
+import { AppLock } from "./src/components/shell/AppLock";
+import { ErrorBoundary, Trouble } from "./src/components/shell/ErrorBoundary";
+import { DeviceContext, PlatformContext } from "./src/context/DeviceContext";
+import { useDeviceLife } from "./src/features/book/useDeviceLife";
+import { SessionNavigator } from "./src/navigation/SessionNavigator";
+import { newId } from "./src/services/ids";
+import type { Platform } from "./src/services/platform";
+import { createDevice } from "./src/store/device";
+
+/** Makes the app from what an entry point hands in. */
+export function createApp(platform: Platform): ComponentType {
+	const { api, storage, secrets, network } = platform;
+	const device = createDevice({ api, storage, secrets, newId });
+	void preventAutoHideAsync();
+
+	return function App(): ReactNode {
+		const { launch, retry } = useDeviceLife(device, network);
+		useEffect(() => {
+			if (launch !== "starting") hideSplash();
+		}, [launch]);
+
+		return (
+			<PlatformContext value={platform}>
+				<DeviceContext value={device}>
+					<GestureHandlerRootView>
+						<KeyboardProvider>
+							<Appearance>
+								{launch === "failed" && <Trouble onRetry={retry} />}
+								{launch === "ready" && (
+									<AppLock>
+										<ErrorBoundary>
+											<SessionNavigator />
+										</ErrorBoundary>
+									</AppLock>
+								)}
+							</Appearance>
+						</KeyboardProvider>
+					</GestureHandlerRootView>
+				</DeviceContext>
+			</PlatformContext>
+		);
+	};
+}

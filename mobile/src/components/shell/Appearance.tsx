@@ -1,0 +1,52 @@
+import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
+import { useCalendars, useLocales } from "expo-localization";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useMemo, type ReactNode } from "react";
+import { Appearance as PhoneAppearance, Platform, useColorScheme, View } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { useStore } from "zustand";
+import { useDevice } from "../../context/DeviceContext";
+import { LocaleContext } from "../../context/LocaleContext";
+import { localeFor } from "../../localization/locale";
+import { paperThemeFor } from "../../theme/libraryThemes";
+import { SchemeContext } from "../../theme/theme";
+import { palettes } from "../../theme/tokens";
+import { layout } from "../ui/layout";
+
+/** Provides the theme and locale that follow from the owner's choices and the phone's settings. */
+export function Appearance({ children }: { children: ReactNode }): ReactNode {
+	const device = useDevice();
+	const theme = useStore(device.book, ({ book }) => (book?.owner ?? defaultOwnerSettings).theme);
+	const currency = useStore(
+		device.book,
+		({ book }) => (book?.owner ?? defaultOwnerSettings).currency,
+	);
+	const language = useStore(device.preferences, (preferences) => preferences.language);
+	const locales = useLocales();
+	const [calendar] = useCalendars();
+	const phoneScheme = useColorScheme() === "dark" ? "dark" : "light";
+
+	const scheme = theme === "system" ? phoneScheme : theme;
+	const paperTheme = useMemo(() => paperThemeFor(scheme), [scheme]);
+	const locale = useMemo(
+		() => localeFor({ locales, calendar }, language, currency),
+		[locales, calendar, language, currency],
+	);
+
+	useEffect(() => {
+		// The phone's own pickers and keyboard follow the choice too.
+		if (Platform.OS !== "web")
+			PhoneAppearance.setColorScheme(theme === "system" ? "unspecified" : theme);
+	}, [theme]);
+
+	return (
+		<SchemeContext value={scheme}>
+			<LocaleContext value={locale}>
+				<PaperProvider theme={paperTheme}>
+					<StatusBar style={scheme === "dark" ? "light" : "dark"} />
+					<View style={[layout.fill, { backgroundColor: palettes[scheme].page }]}>{children}</View>
+				</PaperProvider>
+			</LocaleContext>
+		</SchemeContext>
+	);
+}

@@ -1,0 +1,124 @@
+import { Fragment, useMemo, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+import { useText } from "../../context/LocaleContext";
+import {
+	PromptContext,
+	type Choice,
+	type NoticeAction,
+	type Prompts,
+	type Question,
+} from "../../context/PromptContext";
+import { radius, size, space } from "../../theme/tokens";
+import { Button } from "../ui/Button";
+import { Dialog } from "../ui/Dialog";
+import { layout } from "../ui/layout";
+import { Text } from "../ui/Text";
+
+const NOTICE_MS = 8_000;
+
+interface ChoiceDialogProps<Value> extends Question {
+	choices: Choice<Value>[];
+	answer(value: Value | null): void;
+}
+
+function ChoiceDialog<Value>({
+	title,
+	message,
+	detail,
+	dismissLabel,
+	choices,
+	answer,
+}: ChoiceDialogProps<Value>): ReactNode {
+	const t = useText();
+	const dismiss = (): void => answer(null);
+	const actions = (
+		<>
+			{choices.map(({ value, label, destructive }, index) => (
+				<Button
+					key={label}
+					label={label}
+					kind={destructive ? "destructive" : index === 0 ? "primary" : "secondary"}
+					onPress={() => answer(value)}
+				/>
+			))}
+			<Button
+				kind={choices.length > 0 ? "plain" : "primary"}
+				label={dismissLabel ?? t(choices.length > 0 ? "common.cancel" : "common.ok")}
+				onPress={dismiss}
+			/>
+		</>
+	);
+	return (
+		<Dialog title={title} actions={actions} onDismiss={dismiss}>
+			{message ? <Text tone="muted">{message}</Text> : null}
+			{detail}
+		</Dialog>
+	);
+}
+
+/** Draws the dialogs and notices that `usePrompts` asks for. */
+export function PromptHost({ children }: { children: ReactNode }): ReactNode {
+	const [dialogs, setDialogs] = useState<{ key: number; content: ReactNode }[]>([]);
+	const [notice, setNotice] = useState<{
+		key: number;
+		message: string;
+		action?: NoticeAction;
+	} | null>(null);
+
+	const prompts = useMemo((): Prompts => {
+		const counter = { next: 0 };
+		const open: Prompts["open"] = (draw) =>
+			new Promise((resolve) => {
+				const key = counter.next++;
+				const content = draw((value) => {
+					setDialogs((all) => all.filter((dialog) => dialog.key !== key));
+					resolve(value);
+				});
+				setDialogs((all) => [...all, { key, content }]);
+			});
+		const choose = <Value,>(
+			question: Question & { choices: Choice<Value>[] },
+		): Promise<Value | null> =>
+			open<Value>((answer) => <ChoiceDialog {...question} answer={answer} />);
+		return {
+			open,
+			choose,
+			confirm: async ({ label, destructive, ...question }) =>
+				(await choose({ ...question, choices: [{ value: true, label, destructive }] })) ?? false,
+			explain: async (question) => void (await choose({ ...question, choices: [] })),
+			notify: (message, action) => setNotice({ key: counter.next++, message, action }),
+		};
+	}, []);
+
+	const [dialog] = dialogs;
+	return (
+		<PromptContext value={prompts}>
+			{children}
+			{notice && (
+				<Snackbar
+					key={notice.key}
+					visible
+					action={notice.action}
+					duration={NOTICE_MS}
+					onDismiss={() => setNotice((shown) => (shown === notice ? null : shown))}
+					wrapperStyle={[layout.readable, styles.noticeArea]}
+					style={styles.notice}
+				>
+					{notice.message}
+				</Snackbar>
+			)}
+			{dialog && <Fragment key={dialog.key}>{dialog.content}</Fragment>}
+		</PromptContext>
+	);
+}
+
+// A notice covers neither the tab bar, an editor's Save, nor the "+".
+const styles = StyleSheet.create({
+	noticeArea: { bottom: 84 },
+	notice: {
+		marginLeft: space.gutter + space.sm,
+		marginRight: size.addButton + space.gutter + space.md,
+		borderRadius: radius.card,
+	},
+});

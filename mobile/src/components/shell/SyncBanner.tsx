@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { useDevice } from "../../context/DeviceContext";
+import { useText } from "../../context/LocaleContext";
+import { themedStyles } from "../../theme/theme";
+import { radius, space } from "../../theme/tokens";
+import { Progress } from "../ui/Figures";
+import { Icon } from "../ui/Icon";
+import { layout } from "../ui/layout";
+import { Text } from "../ui/Text";
+
+/** Stands above every screen while the book is offline, out of room or still arriving. */
+export function SyncBanner(): ReactNode {
+	const t = useText();
+	const styles = useStyles();
+	const device = useDevice();
+	const offline = useStore(device.sync, (sync) => sync.offline);
+	const storageFull = useStore(device.sync, (sync) => sync.storageFull);
+	const download = useStore(device.book, (state) => state.download);
+	if (!offline && !storageFull && !download) return null;
+
+	return (
+		<View style={[layout.readable, styles.area]}>
+			{(offline || storageFull) && (
+				<View role="status" aria-live="polite" style={[layout.row, styles.banner]}>
+					<Icon
+						name={storageFull ? "warning-outline" : "cloud-offline-outline"}
+						tone="warning"
+						size={16}
+					/>
+					<Text variant="label" tone="warning" style={layout.shrink}>
+						{t(storageFull ? "sync.storageFull" : "sync.offline")}
+					</Text>
+				</View>
+			)}
+			{download && (
+				<Progress
+					label={t("sync.downloading")}
+					fraction={download.total ? download.received / download.total : 0}
+				/>
+			)}
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	area: { gap: space.xs, paddingTop: space.sm, paddingHorizontal: space.gutter },
+	banner: {
+		justifyContent: "center",
+		padding: 6,
+		borderWidth: 1,
+		borderRadius: radius.input,
+		borderColor: colors.warning,
+		backgroundColor: colors.card,
+	},
+}));

@@ -1,0 +1,44 @@
+import type { Book } from "@halfmoon/domain/book/book";
+import { monthsRead } from "@halfmoon/domain/appointments/lookup";
+import type { Span } from "@halfmoon/domain/calendar/span";
+import { NavigationContext } from "@react-navigation/native";
+import { useCallback, useContext, useSyncExternalStore } from "react";
+import { useStore } from "zustand";
+import { useDevice } from "../../context/DeviceContext";
+
+/** The signed-in owner's book. A screen out of sight catches up when it comes back, not on each edit. */
+export function useBook(): Book {
+	const store = useDevice().book;
+	const screen = useContext(NavigationContext);
+	const subscribe = useCallback(
+		(redraw: () => void) => {
+			const stopWatchingBook = store.subscribe(() => (screen?.isFocused() ?? true) && redraw());
+			const stopWatchingFocus = screen?.addListener("focus", redraw);
+			return () => {
+				stopWatchingBook();
+				stopWatchingFocus?.();
+			};
+		},
+		[store, screen],
+	);
+	const book = useSyncExternalStore(subscribe, () => store.getState().book);
+	if (!book) throw new Error("The book is read while signed out");
+	return book;
+}
+
+/** False while old months are being read or the first download is running. */
+export function useBookIsWhole(): boolean {
+	return useStore(
+		useDevice().book,
+		({ unreadMonths, download }) => unreadMonths.size === 0 && !download,
+	);
+}
+
+/** Whether every appointment that touches the span has been read from disk. */
+export function useSpanIsRead(span: Span): boolean {
+	const [first, last] = monthsRead(span);
+	return useStore(
+		useDevice().book,
+		({ unreadMonths }) => ![...unreadMonths].some((month) => first <= month && month <= last),
+	);
+}

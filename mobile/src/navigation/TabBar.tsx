@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Icon } from "../components/ui/Icon";
+import { layout } from "../components/ui/layout";
+import { Panel } from "../components/ui/Panel";
+import { Text, TIGHT_TEXT_SCALE } from "../components/ui/Text";
+import { Touchable } from "../components/ui/Touchable";
+import { useText } from "../context/LocaleContext";
+import { themedStyles } from "../theme/theme";
+import { radius, space } from "../theme/tokens";
+import type { TabRoutes } from "./routes";
+
+const icons = {
+	Agenda: "calendar",
+	Clients: "people",
+	Finance: "bar-chart",
+	Business: "briefcase",
+	Settings: "settings",
+} as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+	const t = useText();
+	const styles = useStyles();
+	return (
+		<View
+			role="navigation"
+			style={[layout.readable, styles.area, { paddingBottom: insets.bottom + space.sm }]}
+		>
+			<Panel role="tablist" style={styles.bar}>
+				{state.routes.map((route, index) => {
+					const name = route.name as keyof TabRoutes;
+					const selected = index === state.index;
+					const tone = selected ? "goldText" : "muted";
+					const label = t(`common.tabs.${name}`);
+					return (
+						<Touchable
+							key={route.key}
+							role="tab"
+							aria-label={label}
+							aria-selected={selected}
+							onPress={() => navigation.navigate(name)}
+							style={styles.tab}
+						>
+							<View style={[layout.centered, styles.pill, selected && styles.selected]}>
+								<Icon name={selected ? icons[name] : `${icons[name]}-outline`} tone={tone} />
+							</View>
+							<Text
+								variant="tag"
+								tone={tone}
+								numberOfLines={1}
+								maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+							>
+								{label}
+							</Text>
+						</Touchable>
+					);
+				})}
+			</Panel>
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	area: { paddingTop: space.sm, paddingHorizontal: space.gutter },
+	bar: { flexDirection: "row", gap: 0, paddingVertical: 0, paddingHorizontal: space.xs },
+	tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: space.sm },
+	pill: { width: 46, height: 32, overflow: "hidden", borderRadius: radius.input },
+	selected: { backgroundColor: colors.goldWash },
+}));

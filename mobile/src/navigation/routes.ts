@@ -1,0 +1,78 @@
+import type { Day, Month } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
+import type {
+	NativeStackNavigationProp,
+	NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+
+/** No id means a new record. */
+type EditorParams = { id?: string };
+
+export interface AppointmentEditorParams extends EditorParams {
+	/** A new appointment opens at `start`, or at the first free time of `day`. */
+	start?: Instant;
+	day?: Day;
+	clientId?: string;
+	/** Starts from a copy of another appointment, some weeks on. */
+	rebook?: { id: string; weeks: number; continueSeries?: boolean };
+}
+
+export type WelcomeRoutes = {
+	SignIn: { email: string; passwordWasReset: true } | undefined;
+	SignUp: { email: string };
+	ResetPassword: { email: string };
+};
+
+export type TabRoutes = {
+	Agenda: { show: { day: Day } } | undefined;
+	Clients: undefined;
+	Finance: undefined;
+	Business: undefined;
+	Settings: undefined;
+};
+
+export type BookRoutes = {
+	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+	AppointmentEditor: AppointmentEditorParams;
+	FollowUps: undefined;
+	ClientDetail: { id: string };
+	ClientEditor: EditorParams;
+	ClientImport: undefined;
+	ServiceEditor: EditorParams;
+	SupplyEditor: EditorParams;
+	Restock: { id: string };
+	MonthVisits: { month: Month };
+	Reports: { month: Month };
+	CloseOut: { day: Day };
+	Expenses: { month: Month };
+	ExpenseEditor: EditorParams & { month?: Month };
+	SalonShare: undefined;
+	YearSummary: { year: number };
+	BusinessName: undefined;
+	WorkingHours: undefined;
+	TimeOff: undefined;
+	TimeOffEditor: EditorParams;
+	Currency: undefined;
+	Templates: undefined;
+	Export: undefined;
+	SyncStatus: undefined;
+	ChangePassword: undefined;
+	DeleteAccount: undefined;
+};
+
+export type WelcomeScreenProps<Name extends keyof WelcomeRoutes> = NativeStackScreenProps<
+	WelcomeRoutes,
+	Name
+>;
+export type TabScreenProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
+export type BookScreenProps<Name extends keyof BookRoutes> = NativeStackScreenProps<
+	BookRoutes,
+	Name
+>;
+export type BookNavigation = NativeStackNavigationProp<BookRoutes>;
+
+export function useBookNavigation(): BookNavigation {
+	return useNavigation<BookNavigation>();
+}

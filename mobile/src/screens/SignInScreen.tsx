@@ -1,0 +1,74 @@
+import { signInSchema } from "@halfmoon/domain/wire/credentials";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { WelcomeFrame } from "../components/account/WelcomeFrame";
+import { Button } from "../components/ui/Button";
+import { FormText } from "../components/ui/FormText";
+import { layout } from "../components/ui/layout";
+import { ErrorText, Text } from "../components/ui/Text";
+import { useDevice } from "../context/DeviceContext";
+import { useText } from "../context/LocaleContext";
+import { useAccountForm } from "../features/account/useAccountForm";
+import type { WelcomeScreenProps } from "../navigation/routes";
+
+export function SignInScreen({
+	navigation,
+	route: { params },
+}: WelcomeScreenProps<"SignIn">): ReactNode {
+	const t = useText();
+	const { account, session } = useDevice();
+	const { endedBy, kept } = useStore(session);
+	const { form, submit, busy, failure } = useAccountForm({
+		initial: { email: params?.email ?? kept?.email ?? "", password: "" },
+		schema: signInSchema,
+		send: (credentials) => account.signIn(credentials),
+	});
+
+	const open = (screen: "SignUp" | "ResetPassword"): void =>
+		navigation.navigate(screen, { email: form.getValues("email") });
+
+	return (
+		<WelcomeFrame title={t("account.signIn")}>
+			{params && (
+				<Text variant="label" tone="completed">
+					{t("account.passwordWasReset")}
+				</Text>
+			)}
+			{endedBy && (
+				<Text variant="label" tone="warning">
+					{t(`account.endedBy.${endedBy}`)}
+				</Text>
+			)}
+			{kept && kept.unsentEdits > 0 && (
+				<Text variant="label" tone="warning">
+					{t("account.keptEdits", { count: kept.unsentEdits })}
+				</Text>
+			)}
+			<FormText
+				form={form}
+				name="email"
+				kind="email"
+				label={t("account.email")}
+				onSubmit={() => form.setFocus("password")}
+			/>
+			<FormText
+				form={form}
+				name="password"
+				kind="password"
+				label={t("account.password")}
+				onSubmit={submit}
+			/>
+			<ErrorText>{failure}</ErrorText>
+			<Button kind="primary" label={t("account.signIn")} busy={busy} onPress={submit} />
+			<View style={layout.spread}>
+				<Button
+					kind="plain"
+					label={t("account.resetPassword")}
+					onPress={() => open("ResetPassword")}
+				/>
+				<Button kind="plain" label={t("account.signUp")} onPress={() => open("SignUp")} />
+			</View>
+		</WelcomeFrame>
+	);
+}
