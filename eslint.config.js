@@ -38,6 +38,11 @@ module.exports = defineConfig(
 		plugins: { "react-hooks": reactHooks },
 		rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
 	},
+	{
+		// Playwright reads a fixture's needs from its first parameter, even when it has none.
+		files: ["test/**"],
+		rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+	},
 	importRules,
 	hermesLimits,
 );

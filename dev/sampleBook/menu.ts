@@ -1,5 +1,6 @@
 import type { Instant } from "@halfmoon/domain/calendar/span";
 import type { Service } from "@halfmoon/domain/records/service";
+import { serviceColors } from "@halfmoon/mobile/src/theme/tokens";
 import type { Random } from "./random";
 import type { SupplyIds, SupplyKey } from "./supplies";
 
@@ -7,20 +8,22 @@ type Row = [
 	name: string,
 	durationMin: number,
 	price: number,
-	color: string,
+	color: string | null,
 	cleanupMin: number | null,
 	use: { [K in SupplyKey]?: number },
 ];
 
+const { rose, coral, mint, sky, lilac, cocoa } = serviceColors;
+
 const rows = {
-	gel: ["Gel nails", 60, 40, "#E58FA8", 10, { gelPolish: 1.5, topCoat: 0.5, files: 1 }],
-	acrylic: ["Acrylic nails", 90, 60, "#B592E0", 15, { powder: 6, topCoat: 0.5, files: 1 }],
-	extensions: ["Nail extensions", 120, 75, "#F0956B", 15, { tips: 10, powder: 8, files: 1 }],
-	french: ["French manicure", 45, 30, "#D2B05A", 5, { topCoat: 0.5, files: 1 }],
-	maniPedi: ["Manicure and pedicure", 90, 55, "#6FAFE8", 10, { footSoak: 30, files: 2 }],
-	pedicure: ["Spa pedicure", 75, 45, "#5FC2B0", 15, { footSoak: 50, files: 1 }],
-	brows: ["Eyebrow design", 30, 22, "#B08968", null, { wax: 10 }],
-	paraffin: ["Paraffin treatment", 15, 12, "#9AA56B", null, {}],
+	gel: ["Gel nails", 60, 40, rose, 10, { gelPolish: 1.5, topCoat: 0.5, files: 1 }],
+	acrylic: ["Acrylic nails", 90, 60, lilac, 15, { powder: 6, topCoat: 0.5, files: 1 }],
+	extensions: ["Nail extensions", 120, 75, coral, 15, { tips: 10, powder: 8, files: 1 }],
+	french: ["French manicure", 45, 30, null, 5, { topCoat: 0.5, files: 1 }],
+	maniPedi: ["Manicure and pedicure", 90, 55, sky, 10, { footSoak: 30, files: 2 }],
+	pedicure: ["Spa pedicure", 75, 45, mint, 15, { footSoak: 50, files: 1 }],
+	brows: ["Eyebrow design", 30, 22, cocoa, null, { wax: 10 }],
+	paraffin: ["Paraffin treatment", 15, 12, mint, null, {}],
 } satisfies Record<string, Row>;
 
 export type ServiceKey = keyof typeof rows;

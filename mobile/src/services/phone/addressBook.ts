@@ -14,7 +14,7 @@ function birthdayText({ year, month, day }: ContactDate): string {
 }
 
 function mobileFirst(phones: ExistingPhone[]): string[] {
-	const isMobile = ({ label }: ExistingPhone): boolean => /m[oó][bv]il|iphone/i.test(label ?? "");
+	const isMobile = ({ label }: ExistingPhone): boolean => /mobile|iphone/i.test(label ?? "");
 	return [...phones.filter(isMobile), ...phones.filter((phone) => !isMobile(phone))].flatMap(
 		({ number }) => number || [],
 	);

@@ -12,9 +12,9 @@ export function createNetwork(apiUrl: string): Network {
 	return {
 		watch: (onChange) =>
 			NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-				// Null means that NetInfo has not found out yet.
-				const online = isConnected && isInternetReachable;
-				if (typeof online === "boolean") onChange(online);
+				// "Connected but unreachable" is often wrong, so a failed request is left to say that.
+				if (isConnected === false) onChange(false);
+				else if (isInternetReachable) onChange(true);
 			}),
 	};
 }

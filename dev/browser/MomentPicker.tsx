@@ -1,0 +1,55 @@
+import { clockTimeAt, minutesOf } from "@halfmoon/domain/calendar/clock";
+import { dateAt, dayOf, wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { PickerDialog } from "@halfmoon/mobile/src/components/phone/PickerDialog";
+import type { MomentPickerProps } from "@halfmoon/mobile/src/services/platform";
+import { useTheme } from "@halfmoon/mobile/src/theme/theme";
+import { fontFamily, radius, space } from "@halfmoon/mobile/src/theme/tokens";
+import { useRef, type ReactNode } from "react";
+
+/** The years that Android's picker offers. */
+const DAY_RANGE = { min: "1900-01-01", max: "2100-12-31" };
+
+export function MomentPicker({
+	mode,
+	value,
+	title,
+	onPick,
+	onCancel,
+}: MomentPickerProps): ReactNode {
+	const { scheme, colors } = useTheme();
+	const input = useRef<HTMLInputElement>(null);
+	const shown = { date: dayOf(value), time: clockTimeAt(wallMinutesOf(value)) };
+
+	const confirm = (): void => {
+		if (!input.current?.reportValidity()) return;
+		const { date, time } = { ...shown, [mode]: input.current.value };
+		onPick(dateAt(date, minutesOf(time)));
+	};
+
+	return (
+		<PickerDialog title={title} onConfirm={confirm} onCancel={onCancel}>
+			<form action={confirm} style={{ display: "grid" }}>
+				<input
+					ref={input}
+					type={mode}
+					aria-label={title}
+					defaultValue={shown[mode]}
+					required
+					autoFocus
+					{...(mode === "date" && DAY_RANGE)}
+					style={{
+						padding: space.gutter,
+						border: `1px solid ${colors.outline}`,
+						borderRadius: radius.input,
+						outlineColor: colors.goldText,
+						outlineOffset: -1,
+						background: colors.raised,
+						color: colors.text,
+						colorScheme: scheme,
+						font: `17px ${fontFamily.regular}`,
+					}}
+				/>
+			</form>
+		</PickerDialog>
+	);
+}

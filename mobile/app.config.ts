@@ -1,0 +1,12 @@
+// Lets this file import other TypeScript files.
+import "tsx/cjs";
+import type { ExpoConfig } from "expo/config";
+import { readApiUrl } from "./config/apiUrl";
+import { createAppConfig } from "./config/appConfig";
+
+const config: ExpoConfig = {
+	...createAppConfig("."),
+	extra: { apiUrl: readApiUrl(process.env.EXPO_PUBLIC_API_URL) },
+};
+
+export default config;

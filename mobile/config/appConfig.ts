@@ -1,0 +1,95 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "../package.json";
+import { palettes, type Tone } from "../src/theme/tokens";
+
+const APP_ID = "app.halfmoon.book";
+
+const permissionTexts = {
+	en: {
+		NSContactsUsageDescription:
+			"Halfmoon shows your contacts so that you can choose which to add as clients.",
+		NSFaceIDUsageDescription: "Halfmoon uses Face ID to unlock your appointment book.",
+	},
+	es: {
+		NSContactsUsageDescription:
+			"Halfmoon muestra tus contactos para que elijas cuáles añadir como clientes.",
+		NSFaceIDUsageDescription: "Halfmoon usa Face ID para desbloquear tu agenda.",
+	},
+};
+
+/** Added by Expo's template or by a library, and not used. */
+const unusedPermissions = [
+	"ACCESS_WIFI_STATE",
+	"READ_EXTERNAL_STORAGE",
+	"SYSTEM_ALERT_WINDOW",
+	"VIBRATE",
+	"WRITE_CONTACTS",
+	"WRITE_EXTERNAL_STORAGE",
+];
+
+const themed = (tone: Tone): object => ({ light: palettes.light[tone], dark: palettes.dark[tone] });
+
+const androidPickerColors = {
+	datePicker: {
+		colorAccent: themed("goldText"),
+		textColorPrimary: themed("text"),
+		textColorSecondary: themed("muted"),
+		textColorPrimaryInverse: themed("card"),
+		textColorSecondaryInverse: themed("card"),
+		windowBackground: themed("card"),
+	},
+	timePicker: {
+		background: themed("card"),
+		headerBackground: themed("goldText"),
+		numbersBackgroundColor: themed("raised"),
+		numbersSelectorColor: themed("gold"),
+		numbersTextColor: themed("text"),
+	},
+};
+
+/** `root` is the path to mobile/ from the Expo project that is being built. */
+export function createAppConfig(root: string): ExpoConfig {
+	const asset = (name: string): string => `${root}/assets/${name}.png`;
+	const splash = (scheme: keyof typeof palettes): object => ({
+		image: asset("splash-icon"),
+		backgroundColor: palettes[scheme].page,
+	});
+
+	return {
+		name: "Halfmoon",
+		slug: "halfmoon",
+		version,
+		platforms: ["android", "ios"],
+		orientation: "portrait",
+		userInterfaceStyle: "automatic",
+		icon: asset("icon"),
+		locales: { en: { ios: permissionTexts.en }, es: { ios: permissionTexts.es } },
+		ios: {
+			bundleIdentifier: APP_ID,
+			supportsTablet: true,
+			config: { usesNonExemptEncryption: false },
+			infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionTexts.en },
+		},
+		android: {
+			package: APP_ID,
+			adaptiveIcon: {
+				foregroundImage: asset("adaptive-icon"),
+				monochromeImage: asset("monochrome-icon"),
+				backgroundColor: palettes.dark.card,
+			},
+			blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
+			// React Navigation must see the back gesture, to ask before a draft is lost.
+			predictiveBackGestureEnabled: false,
+		},
+		web: { favicon: asset("favicon") },
+		plugins: [
+			["@react-native-community/datetimepicker", { android: androidPickerColors }],
+			"expo-contacts",
+			"expo-local-authentication",
+			["expo-localization", { supportedLocales: Object.keys(permissionTexts) }],
+			"expo-secure-store",
+			["expo-splash-screen", { imageWidth: 120, ...splash("light"), dark: splash("dark") }],
+			`${root}/plugins/withStorageSize`,
+		],
+	};
+}

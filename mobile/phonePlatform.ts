@@ -1,0 +1,28 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { MomentPicker } from "./src/components/phone/MomentPicker";
+import { createHttpApi } from "./src/services/api/httpApi";
+import { addressBook } from "./src/services/phone/addressBook";
+import { dialer } from "./src/services/phone/dialer";
+import { filePicker } from "./src/services/phone/filePicker";
+import { lock } from "./src/services/phone/lock";
+import { createNetwork } from "./src/services/phone/network";
+import { secrets } from "./src/services/phone/secrets";
+import { shareSheet } from "./src/services/phone/shareSheet";
+import { sms } from "./src/services/phone/sms";
+import type { Platform } from "./src/services/platform";
+
+export function createPhonePlatform(apiUrl: string): Platform {
+	return {
+		api: createHttpApi(apiUrl),
+		storage: AsyncStorage,
+		secrets,
+		network: createNetwork(apiUrl),
+		MomentPicker,
+		shareSheet,
+		sms,
+		dialer,
+		addressBook,
+		filePicker,
+		lock,
+	};
+}

@@ -1,0 +1,97 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { NativeModules, Platform } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { MomentPicker } from "../../src/components/phone/MomentPicker";
+import { LocaleContext } from "../../src/context/LocaleContext";
+import { translatorFor } from "../../src/localization/translator";
+import { nativePicker } from "../setup/nativePicker";
+
+jest.useFakeTimers();
+
+const { RNCDatePicker, RNCTimePicker } = NativeModules;
+const chosen = new Date(2027, 0, 21, 12);
+const onPick = jest.fn();
+const onCancel = jest.fn();
+
+// Every draw makes a new date and new handlers, as a screen's does.
+const picker = (props) => (
+	<LocaleContext value={{ t: translatorFor("en") }}>
+		<PaperProvider>
+			<MomentPicker
+				mode="date"
+				title="Date"
+				value={new Date(2027, 0, 7, 12)}
+				locale="es-MX"
+				uses24Hours
+				weekStartsOn={1}
+				onPick={(date) => onPick(date)}
+				onCancel={() => onCancel()}
+				{...props}
+			/>
+		</PaperProvider>
+	</LocaleContext>
+);
+
+test("gives the chosen date to the handler of the latest draw", async () => {
+	const outdated = jest.fn();
+	render(picker({ onPick: outdated }));
+	screen.rerender(picker());
+	await nativePicker.choose(chosen);
+
+	expect(onPick.mock.calls).toEqual([[chosen]]);
+	expect(outdated).not.toHaveBeenCalled();
+	expect(onCancel).not.toHaveBeenCalled();
+});
+
+test("Cancel changes nothing", async () => {
+	render(picker());
+	await nativePicker.cancel();
+
+	expect(onCancel).toHaveBeenCalledTimes(1);
+	expect(onPick).not.toHaveBeenCalled();
+});
+
+if (Platform.OS === "android") {
+	test("opens one dialog however often a sync redraws the screen", () => {
+		render(picker());
+		screen.rerender(picker());
+		screen.rerender(picker({ value: new Date(2027, 5, 1) }));
+
+		expect(RNCDatePicker.open).toHaveBeenCalledTimes(1);
+		expect(RNCDatePicker.open).toHaveBeenCalledWith(expect.objectContaining({ firstDayOfWeek: 1 }));
+		expect(RNCDatePicker.dismiss).not.toHaveBeenCalled();
+	});
+
+	test("closes the dialog, without an answer, when its screen goes away", async () => {
+		render(picker({ mode: "time" }));
+		expect(RNCTimePicker.open).toHaveBeenCalledWith(expect.objectContaining({ is24Hour: true }));
+		await screen.unmountAsync();
+
+		expect(RNCTimePicker.isOpen).toBe(false);
+		expect(onCancel).not.toHaveBeenCalled();
+	});
+
+	test("a dialog that fails to open counts as cancelled", async () => {
+		RNCDatePicker.open.mockRejectedValueOnce(new Error("Not attached to an Activity"));
+		render(picker());
+		await jest.advanceTimersByTimeAsync(0);
+
+		expect(onCancel).toHaveBeenCalledTimes(1);
+	});
+} else {
+	const wheels = () => screen.UNSAFE_getByType("RNDateTimePicker");
+
+	test("turned wheels hold through a redraw, and answer nothing until OK", () => {
+		render(picker());
+		fireEvent(wheels(), "change", { nativeEvent: { timestamp: chosen.getTime() } });
+		screen.rerender(picker());
+
+		expect(wheels().props.date).toBe(chosen.getTime());
+		expect(onPick).not.toHaveBeenCalled();
+	});
+
+	test("shows times in the app's language and the phone's hour cycle", () => {
+		render(picker({ mode: "time" }));
+		expect(wheels().props).toMatchObject({ displayIOS: "spinner", locale: "es_MX@hours=h23" });
+	});
+}

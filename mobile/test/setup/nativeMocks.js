@@ -1,0 +1,74 @@
+/* global jest */
+const { NativeModules } = require("react-native");
+require("react-native-gesture-handler/jestSetup");
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+	require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+	"react-native-safe-area-context",
+	() => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+// NetInfo's own JavaScript runs, probe and all. Only its native half is replaced.
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({
+	type: "wifi",
+	isConnected: true,
+});
+globalThis.fetch = jest.fn(async () => ({ status: 200 }));
+
+// expo-contacts publishes no mock, and cannot load without its native half.
+jest.mock("expo-contacts", () => ({
+	ContactField: { FULL_NAME: "fullName", PHONES: "phones", BIRTHDAY: "birthday", DATES: "dates" },
+	Contact: { getAllDetails: jest.fn() },
+	requestPermissionsAsync: jest.fn(),
+}));
+
+jest.mock("expo-local-authentication", () => ({
+	...jest.requireActual("expo-local-authentication"),
+	getEnrolledLevelAsync: jest.fn(async () => 1),
+	authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+
+jest.mock("expo-secure-store", () => {
+	const actual = jest.requireActual("expo-secure-store");
+	const keychain = new Map();
+	// The real function runs first, since it refuses the keys and values that a phone would.
+	const after = (name, effect) =>
+		jest.fn((key, ...rest) => actual[name](key, ...rest).then(() => effect(key, ...rest)));
+	return {
+		AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+		getItemAsync: after("getItemAsync", (key) => keychain.get(key) ?? null),
+		setItemAsync: after("setItemAsync", (key, value) => void keychain.set(key, value)),
+		deleteItemAsync: after("deleteItemAsync", (key) => void keychain.delete(key)),
+		keychain,
+	};
+});
+
+// Android's picker dialogs: `open` settles when the dialog closes.
+for (const name of [
+	"RNCDatePicker",
+	"RNCTimePicker",
+	"RNCMaterialDatePicker",
+	"RNCMaterialTimePicker",
+]) {
+	let settle;
+	const dialog = {
+		isOpen: false,
+		open: jest.fn(() => {
+			dialog.isOpen = true;
+			return new Promise((resolve) => (settle = resolve));
+		}),
+		close(result) {
+			dialog.isOpen = false;
+			settle(result);
+		},
+		dismiss: jest.fn(async () => dialog.close({ action: "dismissedAction" })),
+	};
+	Object.defineProperty(NativeModules, name, { value: dialog });
+}

@@ -1,0 +1,58 @@
+import { test as base, expect } from "@playwright/test";
+import { startTestApi } from "../api";
+import { createAccount, signIn } from "./accounts";
+import { watchForFaults } from "./faults";
+import { pointAtApi } from "./preview";
+
+export { expect, signIn };
+
+async function connect(context, api, faults) {
+	await pointAtApi(context, api.url);
+	watchForFaults(context, api.url, faults);
+	return context;
+}
+
+export const test = base.extend({
+	/** The real API, on a database that lasts as long as the worker. */
+	api: [
+		async ({}, use) => {
+			const api = await startTestApi();
+			await use(api);
+			await api.close();
+		},
+		{ scope: "worker" },
+	],
+
+	/** Whatever is left in this list at the end fails the test. */
+	faults: async ({}, use) => {
+		const faults = [];
+		await use(faults);
+		expect(faults, "console errors, uncaught errors and outside calls").toEqual([]);
+	},
+
+	context: async ({ context, api, faults }, use) => use(await connect(context, api, faults)),
+
+	createAccount: ({ api }, use) => use((seed) => createAccount(api, seed)),
+
+	/** Creates an account from `{ settings, records }`, signs `page` in and gives the login. */
+	openBook: ({ page, createAccount }, use) =>
+		use(async (seed) => {
+			const login = await createAccount(seed);
+			await signIn(page, login);
+			return login;
+		}),
+
+	/** Opens the app on another device, signed in if given a login. */
+	openDevice: async ({ browser, api, faults }, use) => {
+		const contexts = [];
+		await use(async (login, contextOptions) => {
+			const context = await connect(await browser.newContext(contextOptions), api, faults);
+			contexts.push(context);
+			const page = await context.newPage();
+			await page.goto("/");
+			if (login) await signIn(page, login);
+			return page;
+		});
+		await Promise.all(contexts.map((context) => context.close()));
+	},
+});
