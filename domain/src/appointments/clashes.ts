@@ -1,8 +1,17 @@
 import type { Book } from "../book/book";
 import { applyChanges, type Change } from "../book/changes";
-import type { Span } from "../calendar/span";
+import { remember } from "../book/remember";
+import type { Shard } from "../book/table";
+import type { Instant, Span } from "../calendar/span";
 import type { Appointment } from "../records/appointment";
-import { byStart, holdsSlot, overlapping, type Appointments } from "./lookup";
+import {
+	byStart,
+	holdsSlot,
+	overlapping,
+	shardsInOrder,
+	sortedShard,
+	type Appointments,
+} from "./lookup";
 
 export interface Clash {
 	appointment: Appointment;
@@ -27,7 +36,10 @@ export function flaggedClash(
 	return other && byStart(other, appointment) < 0 ? other : undefined;
 }
 
-function takesNewTime(before: Appointment | undefined, after: Appointment): boolean {
+export function takesNewTime(
+	before: Appointment | undefined,
+	after: Span & Pick<Appointment, "status">,
+): boolean {
 	if (!holdsSlot(after)) return false;
 	return !before || !holdsSlot(before) || after.start < before.start || after.end > before.end;
 }
@@ -48,4 +60,33 @@ export function clashMadeBy(book: Book, changes: readonly Change[]): Clash | und
 		if (holder) return { appointment: record, holder };
 	}
 	return undefined;
+}
+
+/** Those that begin before an earlier one has ended, and the latest end of all. */
+function sweep(
+	inOrder: readonly Appointment[],
+	takenUntil: Instant,
+): { flagged: Appointment[]; takenUntil: Instant } {
+	const flagged: Appointment[] = [];
+	for (const appointment of inOrder.filter(holdsSlot)) {
+		if (appointment.start < takenUntil) flagged.push(appointment);
+		if (appointment.end > takenUntil) takenUntil = appointment.end;
+	}
+	return { flagged, takenUntil };
+}
+
+const sweepShard = remember((shard: Shard<Appointment>) => sweep(sortedShard(shard), ""));
+
+/** Every flagged appointment in the book, in order. */
+export function allClashes(appointments: Appointments): Clash[] {
+	let takenUntil = "";
+	return shardsInOrder(appointments).flatMap(([month, shard]) => {
+		const spillsIn = takenUntil > month;
+		const swept = spillsIn ? sweep(sortedShard(shard), takenUntil) : sweepShard(shard);
+		takenUntil = swept.takenUntil;
+		return swept.flagged.flatMap((appointment) => {
+			const holder = flaggedClash(appointments, appointment);
+			return holder ? { appointment, holder } : [];
+		});
+	});
 }

@@ -1,18 +1,16 @@
+import { groupBy } from "../book/groupBy";
 import { remember } from "../book/remember";
 import type { Shard, Table } from "../book/table";
 import { shiftInstant, type Instant, type Span } from "../calendar/span";
 import type { Appointment } from "../records/appointment";
 import { shardOfInstant } from "../records/collections";
 import { limits } from "../records/limits";
+import { compareStrings } from "../text/order";
 
 export type Appointments = Table<Appointment>;
 
 const LONGEST_VISIT_MIN = limits.servicesPerAppointment * limits.maxDurationMin;
 const END_OF_TIME: Instant = "9999-12-31T00:00:00.000Z";
-
-export function compareStrings(a: string, b: string): number {
-	return a < b ? -1 : a > b ? 1 : 0;
-}
 
 /** The one order of appointments, on which all devices agree. */
 export function byStart(a: Appointment, b: Appointment): number {
@@ -26,6 +24,14 @@ export function byStart(a: Appointment, b: Appointment): number {
 /** Scheduled and completed appointments take up their time; the others do not. */
 export function holdsSlot({ status }: Pick<Appointment, "status">): boolean {
 	return status === "scheduled" || status === "completed";
+}
+
+export function isCompleted({ status }: Appointment): boolean {
+	return status === "completed";
+}
+
+export function isScheduled({ status }: Appointment): boolean {
+	return status === "scheduled";
 }
 
 export const sortedShard = remember((shard: Shard<Appointment>): readonly Appointment[] =>
@@ -68,16 +74,8 @@ export function monthsRead(span: Span): [first: string, last: string] {
 }
 
 /** One shard's appointments by client id, in order. */
-export const shardByClient = remember(
-	(shard: Shard<Appointment>): ReadonlyMap<string, readonly Appointment[]> => {
-		const byClient = new Map<string, Appointment[]>();
-		for (const appointment of sortedShard(shard)) {
-			const theirs = byClient.get(appointment.clientId);
-			if (theirs) theirs.push(appointment);
-			else byClient.set(appointment.clientId, [appointment]);
-		}
-		return byClient;
-	},
+const shardByClient = remember((shard: Shard<Appointment>) =>
+	groupBy(sortedShard(shard), ({ clientId }) => clientId),
 );
 
 /** A client's appointments of any status, oldest first. */
@@ -90,10 +88,17 @@ export function appointmentsOfClient(appointments: Appointments, clientId: strin
 /** A client's latest completed appointment. */
 export function lastVisitOf(appointments: Appointments, clientId: string): Appointment | undefined {
 	for (const [, shard] of [...shardsInOrder(appointments)].reverse()) {
-		const visits = shardByClient(shard)
-			.get(clientId)
-			?.filter(({ status }) => status === "completed");
+		const visits = shardByClient(shard).get(clientId)?.filter(isCompleted);
 		if (visits?.length) return visits.at(-1);
 	}
 	return undefined;
+}
+
+const scheduledInShard = remember((shard: Shard<Appointment>) =>
+	sortedShard(shard).filter(isScheduled),
+);
+
+/** Every scheduled appointment, past ones too, in order. */
+export function allScheduled(appointments: Appointments): Appointment[] {
+	return shardsInOrder(appointments).flatMap(([, shard]) => scheduledInShard(shard));
 }

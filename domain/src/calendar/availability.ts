@@ -1,4 +1,6 @@
+import { allScheduled } from "../appointments/lookup";
 import type { Book } from "../book/book";
+import type { Appointment } from "../records/appointment";
 import type { OpenHours, Owner } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
 import { endMinutesOf, minutesOf } from "./clock";
@@ -75,4 +77,12 @@ export function hoursConflict(schedule: Schedule, span: Span): HoursConflict | n
 	if (!hours) return { kind: "closed" };
 	const open = spanOn(day, hours);
 	return span.start < open.start || span.end > open.end ? { kind: "outsideHours", hours } : null;
+}
+
+/** The scheduled appointments that fall in this time off. */
+export function coveredBy(
+	timeOff: TimeOff,
+	{ appointments }: Pick<Book, "appointments">,
+): Appointment[] {
+	return allScheduled(appointments).filter((appointment) => timeOffDuring([timeOff], appointment));
 }

@@ -56,8 +56,36 @@ export function shiftDay(day: Day, days: number): Day {
 	return dayOf(addDays(dateAt(day), days));
 }
 
+/** The same date in another month, or that month's last where it is shorter. */
+export function shiftDayByMonths(day: Day, months: number): Day {
+	return dayOf(addMonths(dateAt(day), months));
+}
+
 export function shiftMonth(month: Month, months: number): Month {
-	return monthOf(dayOf(addMonths(dateAt(firstDayOf(month)), months)));
+	return monthOf(shiftDayByMonths(firstDayOf(month), months));
+}
+
+export function lastDayOf(month: Month): Day {
+	return shiftDay(firstDayOf(shiftMonth(month, 1)), -1);
+}
+
+/** The day of `month` with the same date as `day`, or its last where it is shorter. */
+export function sameDateIn(month: Month, day: Day): Day {
+	const [wanted, last] = [month + day.slice(7), lastDayOf(month)];
+	return wanted < last ? wanted : last;
+}
+
+export function daysFrom(first: Day, count: number): Day[] {
+	return Array.from({ length: count }, (_, offset) => shiftDay(first, offset));
+}
+
+export function daysOfMonth(month: Month): Day[] {
+	return daysFrom(firstDayOf(month), Number(lastDayOf(month).slice(8)));
+}
+
+/** The same time on the wall clock, some days on. */
+export function sameTimeInDays(instant: Instant, days: number): Instant {
+	return instantAt(shiftDay(dayOf(instant), days), wallMinutesOf(instant));
 }
 
 export function daysBetween(earlier: Day, later: Day): number {
@@ -65,8 +93,7 @@ export function daysBetween(earlier: Day, later: Day): number {
 }
 
 export function weekOf(day: Day, weekStartsOn: Weekday): Day[] {
-	const first = dayOf(startOfWeek(dateAt(day), { weekStartsOn }));
-	return Array.from({ length: 7 }, (_, offset) => shiftDay(first, offset));
+	return daysFrom(dayOf(startOfWeek(dateAt(day), { weekStartsOn })), 7);
 }
 
 export function spanOfDays(first: Day, last: Day = first): Span {

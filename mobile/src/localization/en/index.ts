@@ -1,9 +1,33 @@
 import { account } from "./account";
+import { agenda } from "./agenda";
+import { booking } from "./booking";
+import { business } from "./business";
+import { clients } from "./clients";
 import { common } from "./common";
+import { finance } from "./finance";
+import { followUps } from "./followUps";
+import { messages } from "./messages";
 import { problems } from "./problems";
+import { reports } from "./reports";
+import { settings } from "./settings";
 import { sync } from "./sync";
 import { transfer } from "./transfer";
 
-export const en = { account, common, problems, sync, transfer };
+export const en = {
+	account,
+	agenda,
+	booking,
+	business,
+	clients,
+	common,
+	finance,
+	followUps,
+	messages,
+	problems,
+	reports,
+	settings,
+	sync,
+	transfer,
+};
 
 export type Dictionary = typeof en;

@@ -1,8 +1,32 @@
 import type { Dictionary } from "../en";
 import { account } from "./account";
+import { agenda } from "./agenda";
+import { booking } from "./booking";
+import { business } from "./business";
+import { clients } from "./clients";
 import { common } from "./common";
+import { finance } from "./finance";
+import { followUps } from "./followUps";
+import { messages } from "./messages";
 import { problems } from "./problems";
+import { reports } from "./reports";
+import { settings } from "./settings";
 import { sync } from "./sync";
 import { transfer } from "./transfer";
 
-export const es: Dictionary = { account, common, problems, sync, transfer };
+export const es: Dictionary = {
+	account,
+	agenda,
+	booking,
+	business,
+	clients,
+	common,
+	finance,
+	followUps,
+	messages,
+	problems,
+	reports,
+	settings,
+	sync,
+	transfer,
+};

@@ -1,0 +1,196 @@
+import type { Book } from "../book/book";
+import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
+import { changedFields } from "../book/edit";
+import { hoursConflict, type HoursConflict } from "../calendar/availability";
+import type { Appointment, Status } from "../records/appointment";
+import { checkRecord, type Checked } from "../records/check";
+import type { Client } from "../records/client";
+import type { FieldProblems } from "../records/problems";
+import { clashMadeBy, takesNewTime, type Clash } from "./clashes";
+import { isScheduled } from "./lookup";
+import {
+	createAppointment,
+	fieldsOf,
+	movedTo,
+	reviseAppointment,
+	type BookingFields,
+} from "./revise";
+import {
+	followMove,
+	laterInSeries,
+	repeatStarts,
+	troubledDates,
+	type DateDecisions,
+	type Repeat,
+	type Scope,
+	type TroubledDate,
+} from "./series";
+import { nextStatuses, withStatus } from "./status";
+
+/** Every way of making or changing an appointment: Save, a drag, a status button. */
+export interface BookingRequest {
+	/** The appointment as the owner saw it, unless it is new. */
+	opened?: Appointment;
+	/** For an existing appointment, only what she changed. */
+	fields?: Partial<BookingFields>;
+	status?: Status;
+	newClient?: { name: string; phone: string };
+	repeat?: Repeat & { seriesId?: string | null };
+
+	// Her answers to earlier refusals of this request.
+	scope?: Scope;
+	hoursAgreed?: boolean;
+	decisions?: DateDecisions;
+}
+
+export type BookingRefusal =
+	| { kind: "invalid"; problems: FieldProblems }
+	| { kind: "statusChanged" }
+	| { kind: "clash" | "clashLaterInSeries"; clash: Clash }
+	| { kind: "askScope" }
+	| { kind: "askHours"; conflict: HoursConflict }
+	| { kind: "askDates"; dates: TroubledDate[] };
+
+function checkNewClient(
+	{ now, newId }: EditContext,
+	typed: { name: string; phone: string },
+): Checked<Client> {
+	const checked = checkRecord("clients", { ...typed, id: newId(), createdAt: now, updatedAt: now });
+	if (checked.ok) return checked;
+	const problems = Object.entries(checked.problems).map(
+		([field, key]) => [`newClient.${field}`, key] as const,
+	);
+	return { ok: false, problems: Object.fromEntries(problems) };
+}
+
+function refuseInvalid(...checks: (Checked<unknown> | undefined)[]): { refused: BookingRefusal } {
+	const problems = Object.assign(
+		{},
+		...checks.map((each) => (each?.ok === false ? each.problems : {})),
+	) as FieldProblems;
+	return { refused: { kind: "invalid", problems } };
+}
+
+/** The dates of a new series after its first. */
+function repeatsOf(
+	first: Appointment,
+	repeat: Repeat,
+	context: EditContext,
+): Checked<Appointment>[] {
+	const { seriesId, seriesEveryWeeks } = first;
+	const shared = {
+		...fieldsOf(first),
+		seriesId,
+		seriesEveryWeeks,
+		paymentMethod: null,
+		tipCents: null,
+	};
+	return repeatStarts(first.start, repeat).map((start) =>
+		createAppointment(context, { ...shared, start }),
+	);
+}
+
+/** The later dates of a series, changed as this one was. Empty where the change is this visit's alone. */
+function editsOfLater(
+	book: Book,
+	before: Appointment,
+	after: Appointment,
+	{ newId }: EditContext,
+): Checked<Appointment>[] {
+	const fields = changedFields(fieldsOf(before), fieldsOf(after));
+	const carriesOn =
+		isScheduled(before) &&
+		(after.status === "cancelled" || (isScheduled(after) && Object.keys(fields).length > 0));
+	if (!carriesOn) return [];
+
+	return laterInSeries(book.appointments, before)
+		.filter(isScheduled)
+		.map((later) =>
+			reviseAppointment(
+				{ ...later, status: after.status },
+				{
+					...fields,
+					start: followMove(later.start, before.start, after.start),
+					services: fields.services?.map((line) => ({ ...line, id: newId() })) ?? later.services,
+				},
+			),
+		);
+}
+
+function planFollowers(
+	book: Book,
+	first: Appointment,
+	checks: Checked<Appointment>[],
+	decisions: DateDecisions = {},
+): Plan<BookingRefusal> {
+	const followers = checks.flatMap((checked) => (checked.ok ? checked.value : []));
+	if (followers.length < checks.length) return refuseInvalid(...checks);
+
+	const dates = troubledDates(book, first, followers);
+	if (dates.some(({ appointment }) => !decisions[appointment.start]))
+		return { refused: { kind: "askDates", dates } };
+	return followers.flatMap((follower) => {
+		const decision = decisions[follower.start] ?? follower.start;
+		return decision === "skip" ? [] : put("appointments", movedTo(follower, decision));
+	});
+}
+
+export function planBooking(
+	book: Book,
+	context: EditContext,
+	request: BookingRequest,
+): Plan<BookingRefusal> {
+	const { opened, newClient, repeat, scope } = request;
+	const stored = opened && book.appointments.get(opened.id);
+	const before = stored ?? opened;
+
+	const client = newClient && checkNewClient(context, newClient);
+	const fields = {
+		...request.fields,
+		...(client && { clientId: client.ok ? client.value.id : context.newId() }),
+	};
+	const checked = before ? reviseAppointment(before, fields) : createAppointment(context, fields);
+	if (!checked.ok || client?.ok === false) return refuseInvalid(client, checked);
+
+	let first = checked.value;
+	const { status = first.status } = request;
+	if (status !== first.status && !nextStatuses(first.status).includes(status))
+		return { refused: { kind: "statusChanged" } };
+	if (status !== first.status || fields.services)
+		first = withStatus(book, first, status, context.now);
+	if (repeat)
+		first = {
+			...first,
+			seriesId: repeat.seriesId ?? context.newId(),
+			seriesEveryWeeks: repeat.everyWeeks,
+		};
+
+	const own = [...(client ? [put("clients", client.value)] : []), put("appointments", first)];
+	const clash = clashMadeBy(book, own);
+	const later =
+		before && !repeat && scope !== "thisOne" ? editsOfLater(book, before, first, context) : [];
+	// Moving a whole series on by its own interval lands on a date that moves too.
+	const holderMovesToo = later.some((each) => each.ok && each.value.id === clash?.holder.id);
+	if (clash && !holderMovesToo) return { refused: { kind: "clash", clash } };
+	if (later.length > 0 && !scope) return { refused: { kind: "askScope" } };
+
+	const timeIsNew = takesNewTime(before && { ...before, status: "scheduled" }, first);
+	const conflict = timeIsNew && !request.hoursAgreed ? hoursConflict(book, first) : null;
+	if (conflict) return { refused: { kind: "askHours", conflict } };
+
+	const followers = repeat ? repeatsOf(first, repeat, context) : later;
+	if (followers.length === 0) return own;
+	const planned = planFollowers(book, first, followers, request.decisions);
+	if ("refused" in planned) return planned;
+	const laterClash = clashMadeBy(book, [...own, ...planned]);
+	return laterClash
+		? { refused: { kind: "clashLaterInSeries", clash: laterClash } }
+		: [...own, ...planned];
+}
+
+export function planDeletion(book: Book, id: string, scope: Scope): Change[] {
+	const appointment = book.appointments.get(id);
+	if (!appointment) return [];
+	const later = scope === "thisAndLater" ? laterInSeries(book.appointments, appointment) : [];
+	return [appointment, ...later].map((each) => remove("appointments", each.id));
+}

@@ -1,0 +1,102 @@
+import type { Book } from "../book/book";
+import { hoursOn, workingSpansOn } from "../calendar/availability";
+import { MINUTE_MS, MINUTES_IN_DAY, minutesOf } from "../calendar/clock";
+import { dayOf, instantAt, shiftDay, spanOfDays, wallMinutesOf, type Day } from "../calendar/days";
+import type { Instant } from "../calendar/span";
+import { holdsSlot, overlapping } from "./lookup";
+
+const OFFERED = 6;
+const OFFERED_ON_WANTED_DAY = 3;
+const OFFERED_ON_OTHER_DAY = 2;
+const DAYS_SEARCHED = 60;
+const SHORT_VISIT_MIN = 30;
+
+export interface Wanted {
+	/** The appointment being moved, whose own time is free. */
+	id?: string;
+	start: Instant;
+	minutes: number;
+	services: readonly { serviceId: string }[];
+}
+
+/** One clean-up follows a visit: the longest that any of its services needs. */
+function cleanupMs(book: Book, lines: Wanted["services"]): number {
+	return (
+		Math.max(0, ...lines.map(({ serviceId }) => book.services.get(serviceId)?.cleanupMin ?? 0)) *
+		MINUTE_MS
+	);
+}
+
+/** Each start on that day, in milliseconds and in order, at which the visit fits. */
+function fittingStarts(book: Book, day: Day, wanted: Omit<Wanted, "start">): number[] {
+	const length = wanted.minutes * MINUTE_MS;
+	const cleanup = cleanupMs(book, wanted.services);
+	const taken = overlapping(book.appointments, spanOfDays(day))
+		.filter((other) => holdsSlot(other) && other.id !== wanted.id)
+		.map((other) => ({
+			from: Date.parse(other.start),
+			to: Date.parse(other.end) + cleanupMs(book, other.services),
+		}));
+
+	return workingSpansOn(book, day).flatMap((span) => {
+		const [opens, closes] = [Date.parse(span.start), Date.parse(span.end)];
+		// Straight after another visit too, or a gap that fits exactly could fall between two slots.
+		const starts = new Set(taken.map(({ to }) => to).filter((to) => to >= opens));
+		for (let slot = opens; slot < closes; slot += book.owner.slotMinutes * MINUTE_MS)
+			starts.add(slot);
+		// Clean-up must end before the next visit, but may run past closing.
+		return [...starts]
+			.filter(
+				(start) =>
+					start + length <= closes &&
+					!taken.some(({ from, to }) => start < to && from < start + length + cleanup),
+			)
+			.sort((a, b) => a - b);
+	});
+}
+
+/** A few real alternatives around the wanted start, in order. None is past, unless the wanted day is. */
+export function freeTimesNear(book: Book, wanted: Wanted, now: Instant): Instant[] {
+	const wantedDay = dayOf(wanted.start);
+	const earliest = wantedDay < dayOf(now) ? instantAt(wantedDay, 0) : now;
+	const apart = Math.max(wanted.minutes, SHORT_VISIT_MIN) * MINUTE_MS;
+	const offered: number[] = [];
+
+	for (let step = 0; step <= 2 * DAYS_SEARCHED && offered.length < OFFERED; step++) {
+		// The day itself, the day after, the day before, and so outwards.
+		const day = shiftDay(wantedDay, step % 2 ? (step + 1) / 2 : -step / 2);
+		if (day < dayOf(earliest)) continue;
+		const ideal = Date.parse(instantAt(day, wallMinutesOf(wanted.start)));
+		const full = Math.min(
+			OFFERED,
+			offered.length + (step === 0 ? OFFERED_ON_WANTED_DAY : OFFERED_ON_OTHER_DAY),
+		);
+		const nearestFirst = fittingStarts(book, day, wanted)
+			.filter((start) => start >= Date.parse(earliest))
+			.sort((a, b) => Math.abs(a - ideal) - Math.abs(b - ideal));
+		for (const start of nearestFirst) {
+			if (offered.length < full && offered.every((other) => Math.abs(other - start) >= apart))
+				offered.push(start);
+		}
+	}
+	return offered.sort((a, b) => a - b).map((start) => new Date(start).toISOString());
+}
+
+/** Where a new appointment on that day starts until the owner says otherwise. */
+export function firstFreeStart(book: Book, day: Day, now: Instant): Instant {
+	const isToday = day === dayOf(now);
+	const free = fittingStarts(book, day, { minutes: SHORT_VISIT_MIN, services: [] }).find(
+		(start) => !isToday || start >= Date.parse(now),
+	);
+	if (free) return new Date(free).toISOString();
+
+	const { slotMinutes, workStart } = book.owner;
+	const nextSlot = Math.min(
+		Math.ceil(wallMinutesOf(now) / slotMinutes) * slotMinutes,
+		MINUTES_IN_DAY - slotMinutes,
+	);
+	return instantAt(
+		day,
+		isToday ? nextSlot : minutesOf(hoursOn(book.owner, day)?.start ?? workStart),
+	);
+}

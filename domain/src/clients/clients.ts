@@ -1,0 +1,50 @@
+import { appointmentsOfClient, isScheduled } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { remove, type Change } from "../book/changes";
+import { twoDigits } from "../calendar/clock";
+import type { Instant } from "../calendar/span";
+import type { Appointment } from "../records/appointment";
+import { cleanFigures } from "../text/clean";
+
+export function upcomingOf(book: Book, clientId: string, now: Instant): Appointment[] {
+	return appointmentsOfClient(book.appointments, clientId).filter(
+		(each) => isScheduled(each) && each.start > now,
+	);
+}
+
+/** Future scheduled appointments go with the client. Past ones stay, for the figures. */
+export function planClientDeletion(book: Book, clientId: string, now: Instant): Change[] {
+	return [
+		remove("clients", clientId),
+		...upcomingOf(book, clientId, now).map(({ id }) => remove("appointments", id)),
+	];
+}
+
+/** The number as a dialer takes it. The "(0)" of "+44 (0)20…" is not dialled. */
+export function dialable(phone: string): string {
+	const isInternational = /^\D*\+/.test(phone);
+	return isInternational
+		? `+${phone.replace("(0)", "").replace(/\D/g, "")}`
+		: phone.replace(/\D/g, "");
+}
+
+export interface BirthdayParts {
+	day: string;
+	/** 1 to 12, or 0 for none. */
+	month: number;
+	year: string;
+}
+
+export function splitBirthday(birthday: string | null): BirthdayParts {
+	const [, year = "", month = "0", day = ""] =
+		/^(\d{4})?-+(\d\d)-0?(\d+)$/.exec(birthday ?? "") ?? [];
+	return { day, month: Number(month), year };
+}
+
+/** The stored form of what was typed, for the client's schema to judge. */
+export function joinBirthday(parts: BirthdayParts): string | null {
+	const [day, year] = [cleanFigures(parts.day), cleanFigures(parts.year)];
+	return day || parts.month || year
+		? `${year || "-"}-${twoDigits(parts.month)}-${day.padStart(2, "0")}`
+		: null;
+}

@@ -1,0 +1,110 @@
+import { minutesOfLines } from "../appointments/lines";
+import { appointmentsOfClient, holdsSlot, isCompleted, overlapping } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { groupBy } from "../book/groupBy";
+import { withoutSpans, workingSpansOn } from "../calendar/availability";
+import {
+	dayOf,
+	daysOfMonth,
+	spanOfMonth,
+	weekdayOf,
+	type Month,
+	type Weekday,
+} from "../calendar/days";
+import { minutesIn } from "../calendar/span";
+import { allocate } from "../money/allocate";
+import { sumOf } from "../money/sum";
+import type { Appointment } from "../records/appointment";
+import { priceOfAll, tallyOfMonth, type Tally } from "./tally";
+
+export interface Ranked {
+	count: number;
+	revenueCents: number;
+}
+
+export interface ServiceFigures extends Ranked {
+	id: string;
+	name: string;
+	perHourCents: number;
+}
+
+export interface ClientFigures extends Ranked {
+	id: string;
+	/** Their first completed visit is in this month. */
+	isNew: boolean;
+}
+
+export interface Report extends Tally {
+	/** Services and clients are in order of revenue, weekdays of visits. */
+	services: ServiceFigures[];
+	clients: ClientFigures[];
+	weekdays: (Ranked & { weekday: Weekday })[];
+	newClientCount: number;
+	/** Null in a month without working time. */
+	bookedShare: number | null;
+}
+
+export function byCount(a: Ranked, b: Ranked): number {
+	return b.count - a.count || b.revenueCents - a.revenueCents;
+}
+
+function byRevenue(a: Ranked, b: Ranked): number {
+	return b.revenueCents - a.revenueCents || b.count - a.count;
+}
+
+function rank(visits: readonly Appointment[]): Ranked {
+	return { count: visits.length, revenueCents: priceOfAll(visits) };
+}
+
+function serviceFigures(book: Book, visits: readonly Appointment[]): ServiceFigures[] {
+	const earned = visits.flatMap(({ services, priceCents }) => {
+		const parts = allocate(
+			priceCents,
+			services.map((line) => line.priceCents),
+		);
+		return services.map((line, index) => ({ ...line, earnedCents: parts[index] ?? 0 }));
+	});
+	return [...groupBy(earned, ({ serviceId }) => serviceId)].map(([id, lines]) => {
+		const revenueCents = sumOf(lines, ({ earnedCents }) => earnedCents);
+		const name = book.services.get(id)?.name ?? lines[0].nameSnapshot;
+		return {
+			id,
+			name,
+			count: lines.length,
+			revenueCents,
+			perHourCents: Math.round((revenueCents * 60) / minutesOfLines(lines)),
+		};
+	});
+}
+
+function bookedShareOf(book: Book, month: Month): number | null {
+	const working = daysOfMonth(month).flatMap((day) => workingSpansOn(book, day));
+	const free = working.flatMap((span) =>
+		withoutSpans([span], overlapping(book.appointments, span).filter(holdsSlot)),
+	);
+	return working.length > 0 ? 1 - sumOf(free, minutesIn) / sumOf(working, minutesIn) : null;
+}
+
+export function reportOf(book: Book, month: Month): Report {
+	const tally = tallyOfMonth(book.appointments, month);
+	const { start } = spanOfMonth(month);
+	const clients = [...groupBy(tally.visits, ({ clientId }) => clientId)].map(([id, visits]) => ({
+		id,
+		...rank(visits),
+		isNew: !appointmentsOfClient(book.appointments, id).some(
+			(each) => isCompleted(each) && each.start < start,
+		),
+	}));
+	const weekdays = groupBy(tally.visits, (visit) => weekdayOf(dayOf(visit.start)));
+
+	return {
+		...tally,
+		services: serviceFigures(book, tally.visits).sort(byRevenue),
+		clients: clients.sort(byRevenue),
+		weekdays: [...weekdays]
+			.map(([weekday, visits]) => ({ weekday, ...rank(visits) }))
+			.sort(byCount),
+		newClientCount: clients.filter(({ isNew }) => isNew).length,
+		bookedShare: bookedShareOf(book, month),
+	};
+}

@@ -1,0 +1,39 @@
+import type { Book } from "../book/book";
+import type { EditContext, Plan } from "../book/changes";
+import { planEdit } from "../book/edit";
+import { groupBy } from "../book/groupBy";
+import { dayOf, monthOf, type Month } from "../calendar/days";
+import type { Typed } from "../money/typedNumbers";
+import type { FieldProblems } from "../records/problems";
+import type { SalonShare } from "../records/salonShare";
+import { compareStrings } from "../text/order";
+
+export const WHOLE_IN_BASIS_POINTS = 10_000;
+
+/** Newest first. Where two devices set a share for one month, the later edit holds. */
+export function shareHistory({ salonShares }: Pick<Book, "salonShares">): SalonShare[] {
+	const rankOf = ({ firstMonth, updatedAt, id }: SalonShare): string => firstMonth + updatedAt + id;
+	const newestFirst = [...salonShares.all()].sort((a, b) => compareStrings(rankOf(b), rankOf(a)));
+	return [...groupBy(newestFirst, ({ firstMonth }) => firstMonth).values()].map(([share]) => share);
+}
+
+export function shareIn(book: Pick<Book, "salonShares">, month: Month): SalonShare | undefined {
+	return shareHistory(book).find(({ firstMonth }) => firstMonth <= month);
+}
+
+/** A new share holds from this month on. */
+export function planShare(
+	book: Book,
+	context: EditContext,
+	basisPoints: Typed,
+): Plan<FieldProblems> {
+	const firstMonth = monthOf(dayOf(context.now));
+	const current = shareIn(book, firstMonth);
+	if ((basisPoints ?? 0) === (current?.basisPoints ?? 0)) return [];
+	const opened = current?.firstMonth === firstMonth ? current : undefined;
+	return planEdit(book, context, {
+		kind: "salonShares",
+		opened,
+		fields: { firstMonth, basisPoints: basisPoints ?? 0 },
+	});
+}

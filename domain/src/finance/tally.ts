@@ -1,0 +1,78 @@
+import {
+	isCompleted,
+	isScheduled,
+	shardsInOrder,
+	sortedShard,
+	startingIn,
+	type Appointments,
+} from "../appointments/lookup";
+import { groupBy } from "../book/groupBy";
+import { dayOf, monthOf, shiftMonth, spanOfMonth, type Month } from "../calendar/days";
+import { sumOf } from "../money/sum";
+import { paymentMethods, type Appointment, type PaymentMethod } from "../records/appointment";
+
+/** The figures of any set of appointments: a day's, a month's or a client's. */
+export interface Tally {
+	visits: Appointment[];
+	open: Appointment[];
+	cancelledCount: number;
+	noShowCount: number;
+	revenueCents: number;
+	/** Null without visits. */
+	averageTicketCents: number | null;
+	tipsCents: number;
+	noShowCents: number;
+}
+
+export function priceOfAll(appointments: readonly Appointment[]): number {
+	return sumOf(appointments, ({ priceCents }) => priceCents);
+}
+
+export function tallyOf(appointments: readonly Appointment[]): Tally {
+	const visits = appointments.filter(isCompleted);
+	const noShows = appointments.filter(({ status }) => status === "no_show");
+	const revenueCents = priceOfAll(visits);
+	return {
+		visits,
+		open: appointments.filter(isScheduled),
+		cancelledCount: appointments.filter(({ status }) => status === "cancelled").length,
+		noShowCount: noShows.length,
+		revenueCents,
+		averageTicketCents: visits.length > 0 ? Math.round(revenueCents / visits.length) : null,
+		tipsCents: sumOf(visits, ({ tipCents }) => tipCents ?? 0),
+		noShowCents: priceOfAll(noShows),
+	};
+}
+
+export function tallyOfMonth(appointments: Appointments, month: Month): Tally {
+	return tallyOf(startingIn(appointments, spanOfMonth(month)));
+}
+
+/** Each method that was used. Null is "not recorded". */
+export function takingsByMethod(
+	visits: readonly Appointment[],
+): (Tally & { method: PaymentMethod | null })[] {
+	const paid = groupBy(visits, ({ paymentMethod }) => paymentMethod);
+	return [...paymentMethods, null]
+		.filter((method) => paid.has(method))
+		.map((method) => ({ method, ...tallyOf(paid.get(method) ?? []) }));
+}
+
+/** Every month from the first visit to this month or the last visit, newest first. */
+export function billingMonths(appointments: Appointments, thisMonth: Month): Month[] {
+	const shards = shardsInOrder(appointments)
+		.map(([, shard]) => sortedShard(shard))
+		.filter((shard) => shard.some(isCompleted));
+	const [first, last] = [shards[0]?.find(isCompleted), shards.at(-1)?.filter(isCompleted).at(-1)];
+	if (!first || !last) return [];
+
+	const [oldest, newest] = [monthOf(dayOf(first.start)), monthOf(dayOf(last.start))];
+	const months: Month[] = [];
+	for (
+		let month = newest > thisMonth ? newest : thisMonth;
+		month >= oldest;
+		month = shiftMonth(month, -1)
+	)
+		months.push(month);
+	return months;
+}

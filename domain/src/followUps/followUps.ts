@@ -1,0 +1,124 @@
+import { allClashes, type Clash } from "../appointments/clashes";
+import { allScheduled, isScheduled, startingFrom, startingIn } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { groupBy } from "../book/groupBy";
+import { remember } from "../book/remember";
+import type { Table } from "../book/table";
+import { workingSpansOn } from "../calendar/availability";
+import { dayOf, daysFrom, instantAt, shiftDay, spanOfDays, type Day } from "../calendar/days";
+import type { Instant } from "../calendar/span";
+import { overdueClients, type Rhythm } from "../clients/rhythm";
+import type { Appointment } from "../records/appointment";
+import type { Client } from "../records/client";
+import type { Supply } from "../records/supply";
+import { isLow, stockOf } from "../supplies/stock";
+import { sortedByName } from "../text/order";
+import { isMarked, type Mark } from "./marks";
+
+const SNOOZE_DAYS = 14;
+const SERIES_NOTICE_DAYS = 28;
+const LONGEST_BREAK_DAYS = 31;
+
+export type FollowUp =
+	| ({ kind: "clash" } & Clash)
+	| { kind: "reminder"; appointment: Appointment; mark: Mark; sent: boolean }
+	| { kind: "unfinished"; appointment: Appointment }
+	| { kind: "seriesEnding"; appointment: Appointment; mark: Mark }
+	| { kind: "birthday"; client: Client; day: Day; mark: Mark }
+	| { kind: "lowStock"; supply: Supply; stock: number }
+	| ({ kind: "overdue"; mark: Mark } & Rhythm);
+
+function reminders(book: Book, today: Day): FollowUp[] {
+	const tomorrow = shiftDay(today, 1);
+	const nextWorkingDay = daysFrom(tomorrow, LONGEST_BREAK_DAYS).find(
+		(day) => workingSpansOn(book, day).length > 0,
+	);
+	return startingIn(book.appointments, spanOfDays(tomorrow, nextWorkingDay))
+		.filter(isScheduled)
+		.map((appointment) => {
+			const mark: Mark = {
+				kind: "reminder",
+				subjectId: appointment.id,
+				occasion: appointment.start,
+				until: dayOf(appointment.start),
+			};
+			return { kind: "reminder", appointment, mark, sent: isMarked(book, mark, today) };
+		});
+}
+
+function endingSeries(book: Book, today: Day): FollowUp[] {
+	const coming = startingFrom(book.appointments, instantAt(today, 0));
+	const noticeEnds = shiftDay(today, SERIES_NOTICE_DAYS);
+	return [...groupBy(coming.reverse(), ({ seriesId }) => seriesId)].flatMap(
+		([subjectId, [last]]): FollowUp[] => {
+			const until = dayOf(last.start);
+			if (!subjectId || !isScheduled(last) || until > noticeEnds) return [];
+			return [
+				{
+					kind: "seriesEnding",
+					appointment: last,
+					mark: { kind: "seriesEnding", subjectId, occasion: last.id, until },
+				},
+			];
+		},
+	);
+}
+
+const clientsByBirthday = remember((clients: Table<Client>) =>
+	groupBy(clients.all(), ({ birthday }) => birthday?.slice(-5)),
+);
+
+function birthdays(book: Book, today: Day): FollowUp[] {
+	return daysFrom(today, 7).flatMap((day) => {
+		const standsInForLeapDay = day.endsWith("02-28") && shiftDay(day, 1).endsWith("03-01");
+		return [day.slice(5), ...(standsInForLeapDay ? ["02-29"] : [])]
+			.flatMap((date) => clientsByBirthday(book.clients).get(date) ?? [])
+			.map((client): FollowUp => ({
+				kind: "birthday",
+				client,
+				day,
+				mark: { kind: "birthday", subjectId: client.id, occasion: day, until: day },
+			}));
+	});
+}
+
+function lowStock(book: Book): FollowUp[] {
+	return sortedByName(book.supplies.all())
+		.map((supply) => ({ kind: "lowStock" as const, supply, stock: stockOf(book, supply) }))
+		.filter(({ supply, stock }) => isLow(supply, stock));
+}
+
+function overdue(book: Book, today: Day): FollowUp[] {
+	const until = shiftDay(today, SNOOZE_DAYS);
+	return overdueClients(book, today).map((rhythm) => ({
+		kind: "overdue",
+		...rhythm,
+		mark: { kind: "overdue", subjectId: rhythm.client.id, occasion: rhythm.lastVisit.id, until },
+	}));
+}
+
+/** What needs the owner, the most pressing kinds first. A sent reminder stays, to show that it was. */
+export function followUpsOf(book: Book, now: Instant): FollowUp[] {
+	const today = dayOf(now);
+	const all: FollowUp[] = [
+		// Two visits that both took place leave nothing to resolve.
+		...allClashes(book.appointments)
+			.filter(({ appointment, holder }) => isScheduled(appointment) || isScheduled(holder))
+			.map((clash) => ({ kind: "clash" as const, ...clash })),
+		...reminders(book, today),
+		...allScheduled(book.appointments)
+			.filter(({ end }) => end <= now)
+			.map((appointment) => ({ kind: "unfinished" as const, appointment })),
+		...endingSeries(book, today),
+		...birthdays(book, today),
+		...lowStock(book),
+		...overdue(book, today),
+	];
+	return all.filter(
+		(item) => item.kind === "reminder" || !("mark" in item) || !isMarked(book, item.mark, today),
+	);
+}
+
+export function countToDo(followUps: readonly FollowUp[]): number {
+	return followUps.filter((item) => item.kind !== "reminder" || !item.sent).length;
+}

@@ -1,0 +1,48 @@
+import { hasCustomPrice } from "../appointments/lines";
+import { isScheduled, startingFrom, type Appointments } from "../appointments/lookup";
+import { reviseAppointment } from "../appointments/revise";
+import type { Book } from "../book/book";
+import { put, remove, type Change } from "../book/changes";
+import { remember } from "../book/remember";
+import type { Shard } from "../book/table";
+import type { Instant } from "../calendar/span";
+import type { Appointment } from "../records/appointment";
+
+const servicesInShard = remember(
+	(shard: Shard<Appointment>) =>
+		new Set([...shard.values()].flatMap(({ services }) => services.map((line) => line.serviceId))),
+);
+
+export function isServiceInUse(appointments: Appointments, serviceId: string): boolean {
+	return [...appointments.shards.values()].some((shard) => servicesInShard(shard).has(serviceId));
+}
+
+/** A service in use is archived rather than deleted. */
+export function planServiceDeletion(book: Book, id: string): Change[] {
+	const service = book.services.get(id);
+	if (!service) return [];
+	return [
+		isServiceInUse(book.appointments, id)
+			? put("services", { ...service, archived: true })
+			: remove("services", id),
+	];
+}
+
+/** Gives the service's price to its future scheduled appointments that have no custom one. */
+export function planRepricing(book: Book, serviceId: string, now: Instant): Change[] {
+	const priceCents = book.services.get(serviceId)?.priceCents;
+	if (priceCents === undefined) return [];
+
+	return startingFrom(book.appointments, now)
+		.filter((appointment) => isScheduled(appointment) && !hasCustomPrice(appointment))
+		.filter(({ services }) =>
+			services.some((line) => line.serviceId === serviceId && line.priceCents !== priceCents),
+		)
+		.flatMap((appointment) => {
+			const services = appointment.services.map((line) =>
+				line.serviceId === serviceId ? { ...line, priceCents } : line,
+			);
+			const repriced = reviseAppointment(appointment, { services });
+			return repriced.ok ? put("appointments", repriced.value) : [];
+		});
+}

@@ -1,0 +1,54 @@
+import { isScheduled, startingFrom } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { dayOf, instantAt, shiftDay, type Day } from "../calendar/days";
+import type { Supply } from "../records/supply";
+import { sortedByName } from "../text/order";
+import { asQuantity, isLow, quantityOf, stockOf, suppliesUsedBy } from "./stock";
+
+const SOON_DAYS = 14;
+
+export interface SupplyOutlook {
+	supply: Supply;
+	stock: number;
+	low: boolean;
+	usedByServices: boolean;
+	/** The day of the booked visit that takes the last of it. */
+	runsOutOn: Day | null;
+	/** Low now, or low or gone after the next two weeks' bookings. */
+	toBuy: boolean;
+}
+
+/** Each supply, by name, with what the appointments already booked will do to it. */
+export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
+	const soon = instantAt(shiftDay(today, SOON_DAYS + 1), 0);
+	const booked = startingFrom(book.appointments, instantAt(today, 0))
+		.filter(isScheduled)
+		.map((visit) => ({ start: visit.start, uses: suppliesUsedBy(book, visit) }));
+	const named = new Set(
+		book.services
+			.all()
+			.flatMap(({ supplyUse }) => supplyUse?.map(({ supplyId }) => supplyId) ?? []),
+	);
+
+	return sortedByName(book.supplies.all()).map((supply) => {
+		const stock = stockOf(book, supply);
+		const low = isLow(supply, stock);
+		const outlook: SupplyOutlook = {
+			supply,
+			stock,
+			low,
+			usedByServices: named.has(supply.id),
+			runsOutOn: null,
+			toBuy: low,
+		};
+		let left = stock;
+		for (const { start, uses } of booked) {
+			const used = quantityOf(uses, supply.id);
+			if (used === 0) continue;
+			left = asQuantity(left - used);
+			if (start < soon && (left === 0 || isLow(supply, left))) outlook.toBuy = true;
+			if (left === 0) return { ...outlook, runsOutOn: dayOf(start) };
+		}
+		return outlook;
+	});
+}

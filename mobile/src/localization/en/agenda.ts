@@ -1,0 +1,18 @@
+export const agenda = {
+	views: { day: "Day", week: "Week", month: "Month" },
+	current: { day: "Today", week: "This week", month: "This month" },
+	previous: { day: "Previous day", week: "Previous week", month: "Previous month" },
+	next: { day: "Next day", week: "Next week", month: "Next month" },
+	goToToday: "Go to today",
+	goToDate: "Go to date",
+	count: { one: "1 appointment", other: "%{count} appointments" },
+	nextAt: "next at %{time}",
+	empty: "No appointments this day",
+	add: "Add appointment",
+	bookAt: "Book %{time}",
+	bookOn: "Book on %{day}",
+	closed: "Closed",
+	firstServiceTitle: "Add your first service",
+	firstServiceHint: "With its price and duration in place, a booking takes a few taps.",
+	notNow: "Not now",
+};
