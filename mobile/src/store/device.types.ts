@@ -2,8 +2,12 @@ import type { Clash } from "@halfmoon/domain/appointments/clashes";
 import type { Book } from "@halfmoon/domain/book/book";
 import type { Change, Planner } from "@halfmoon/domain/book/changes";
 import type { Instant } from "@halfmoon/domain/calendar/span";
-import type { FieldProblems } from "@halfmoon/domain/records/problems";
 import type { StoreApi } from "zustand/vanilla";
+import type { LostEdit } from "../services/sync/lostEdits";
+import type { CommitOptions } from "../services/sync/queueEdits";
+import type { RefusedEdit } from "../services/sync/queueEntry";
+
+export type { CommitOptions, LostEdit, RefusedEdit };
 
 export interface SessionState {
 	status: "starting" | "signedOut" | "signedIn";
@@ -20,18 +24,6 @@ export interface BookState {
 	unreadMonths: ReadonlySet<string>;
 	/** Set until a download from the start has ended, across restarts too. */
 	download: { received: number; total: number | null } | null;
-}
-
-export type RefusedEdit = Change & { problems: FieldProblems };
-
-export interface LostEdit {
-	key: string;
-	/** This device's edit lost to a later one, or it overwrote another device's. */
-	madeOn: "thisDevice" | "anotherDevice";
-	/** The version that was lost. Its record is null where a deletion lost. */
-	lost: Change;
-	/** The fields whose values were lost. Empty where either side is a deletion. */
-	fields: readonly string[];
 }
 
 export interface SyncState {
@@ -55,12 +47,6 @@ export interface Preferences {
 }
 
 export type Outcome<Refusal> = { ok: true; undo: Change[] } | { ok: false; refused: Refusal };
-
-export interface CommitOptions {
-	/** An import: sent after the owner's own edits, and written in steps that let the screen draw. */
-	bulk?: boolean;
-	onProgress?(fraction: number): void;
-}
 
 /** Each call rejects with `ApiError` when the server refuses, or `UnreachableError`. */
 export interface Account {
