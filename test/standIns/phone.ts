@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+import { createDevice } from "../../mobile/src/store/device";
+import { createMemoryDisk } from "./memoryStorage";
+
+/**
+ * A phone that runs the real device code. Its disk and clock outlive the app, which can be killed.
+ * `connect` makes the API client for one run of the app, given a way to ask whether that run lives.
+ */
+export function createPhone({ clock, connect, disk = createMemoryDisk(), newId = randomUUID }) {
+	const phone = {
+		disk,
+		/** Null while the app is not running. */
+		device: null,
+		clockErrorMs: 0,
+		/** The app is killed in place of the write after this many more. */
+		writesUntilKill: Infinity,
+
+		kill() {
+			phone.device = null;
+			phone.writesUntilKill = Infinity;
+		},
+
+		/** Starts the app afresh, killing it first if it is running. */
+		launch() {
+			const isAlive = () => phone.device === device;
+			const device = createDevice({
+				api: connect(isAlive),
+				newId,
+				clock: {
+					now: () => clock.now() + phone.clockErrorMs,
+					after: (delayMs, run) => clock.after(delayMs, () => isAlive() && run()),
+				},
+				...disk.connect(() => {
+					if (isAlive() && phone.writesUntilKill-- <= 0) phone.kill();
+					return isAlive();
+				}),
+			});
+			phone.device = device;
+			return device.start();
+		},
+	};
+	return phone;
+}
