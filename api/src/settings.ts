@@ -9,22 +9,33 @@ function setting<T>(name: string, schema: z.ZodMiniType<T>, advice: string): () 
 	};
 }
 
+const STRAY_PERCENT = /%(?![\da-f]{2})/i;
+const ESCAPE_ADVICE = "(percent-encode any symbols in the password)";
+
+function serverUrl(protocol: RegExp): z.ZodMiniType<string> {
+	return z.url({ protocol }).check(z.refine((url) => !STRAY_PERCENT.test(url)));
+}
+
 const addressList = z.pipe(
 	z.transform((text: string | undefined) => text?.split(/[\s,]+/).filter(Boolean) ?? []),
-	z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+	z.array(
+		z
+			.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+			.check(z.refine((range) => !range.endsWith("/0"))),
+	),
 );
 
 /** Each reads one environment variable. */
 export const settings = {
 	databaseUrl: setting(
 		"DATABASE_URL",
-		z.url({ protocol: /^postgres(ql)?$/ }),
-		"PostgreSQL's address, such as postgres://user:password@localhost:5432/halfmoon",
+		serverUrl(/^postgres(ql)?$/),
+		`PostgreSQL's address, such as postgres://user:password@localhost:5432/halfmoon ${ESCAPE_ADVICE}`,
 	),
 	smtpUrl: setting(
 		"SMTP_URL",
-		z.url({ protocol: /^smtps?$/ }),
-		"the mail server's address, such as smtps://user:password@mail.example.com:465",
+		serverUrl(/^smtps?$/),
+		`the mail server's address, such as smtps://user:password@mail.example.com:465 ${ESCAPE_ADVICE}`,
 	),
 	mailFrom: setting(
 		"MAIL_FROM",

@@ -15,6 +15,12 @@ export async function createTestDatabase() {
 
 	return {
 		url,
+		name,
+		/** Replaces this database with a copy of another, which nobody may be connected to. */
+		async copyFrom(original) {
+			await this.drop();
+			await onServer(`CREATE DATABASE ${name} TEMPLATE ${original.name}`);
+		},
 		query: (sql, values = undefined) => queryOnce(url, sql, values),
 		allowConnections: (allowed) => onServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS ${allowed}`),
 		dropConnections: () =>

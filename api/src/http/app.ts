@@ -1,6 +1,6 @@
 import compression from "compression";
 import cors from "cors";
-import express, { type Express } from "express";
+import express, { type Express, type Router } from "express";
 import helmet from "helmet";
 import { collections } from "@halfmoon/domain/records/collections";
 import type { Dependencies } from "../application/dependencies";
@@ -13,22 +13,27 @@ import { jsonBody } from "./middleware/jsonBody";
 import { noStore } from "./middleware/noStore";
 import { syncRoutes } from "./syncRoutes";
 
+/** By the first segment of the path. */
+export function routersOf(dependencies: Dependencies): Record<string, Router> {
+	const { database } = dependencies;
+	return {
+		sync: syncRoutes(database),
+		...Object.fromEntries(collections.map((name) => [name, collectionRoutes(database, name)])),
+		account: accountRoutes(database),
+		auth: authRoutes(dependencies),
+		health: healthRoutes(database),
+	};
+}
+
 export function createApp(dependencies: Dependencies, trustedProxies: string[]): Express {
-	const { database, log } = dependencies;
 	const app = express();
 	app.set("trust proxy", trustedProxies);
 	app.disable("etag").disable("x-powered-by");
 
 	// Any origin may call: there are no cookies, so a page gains nothing without a token.
 	app.use(helmet(), cors({ maxAge: 7200 }), noStore, compression(), jsonBody);
-
-	app.use("/sync", syncRoutes(database));
-	for (const collection of collections) {
-		app.use(`/${collection}`, collectionRoutes(database, collection));
+	for (const [segment, router] of Object.entries(routersOf(dependencies))) {
+		app.use(`/${segment}`, router);
 	}
-	app.use("/account", accountRoutes(database));
-	app.use("/auth", authRoutes(dependencies));
-	app.use("/health", healthRoutes(database));
-
-	return app.use(notFound, errorReplies(log));
+	return app.use(notFound, errorReplies(dependencies.log));
 }

@@ -1,4 +1,5 @@
 import { BaseError, Sequelize } from "sequelize";
+import { MigrationError } from "umzug";
 import { SetupError } from "../setupError";
 import { migrate } from "./migrate";
 import { defineAccountModels, type AccountModels } from "./models/accountModels";
@@ -31,7 +32,7 @@ export async function openDatabase(url: string): Promise<Database> {
 		await migrate(sequelize);
 	} catch (error) {
 		await sequelize.close();
-		if (!(error instanceof BaseError)) throw error;
+		if (!(error instanceof BaseError || error instanceof MigrationError)) throw error;
 		const { host, pathname } = new URL(url);
 		throw new SetupError(
 			`Can't use the database at ${host}${pathname} (${error.message || "no answer"}). ` +

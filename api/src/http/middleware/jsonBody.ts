@@ -1,10 +1,11 @@
 import { json, type RequestHandler } from "express";
 import { Refusal } from "../../application/refusal";
 
+const MAX_BYTES = 64 * 1024;
 const MAX_DEPTH = 8;
 
 // The API speaks only JSON, so a missing or mistaken Content-Type changes nothing.
-const parse = json({ limit: "64kb", type: () => true });
+const parse = json({ limit: MAX_BYTES, type: () => true });
 
 function isDeeperThan(depth: number, value: unknown): boolean {
 	if (typeof value !== "object" || value === null) return false;
@@ -12,6 +13,9 @@ function isDeeperThan(depth: number, value: unknown): boolean {
 }
 
 export const jsonBody: RequestHandler = (request, response, next) => {
+	// The parser would read an oversized body to its end before refusing it.
+	if (Number(request.headers["content-length"]) > MAX_BYTES) return next(new Refusal("too_large"));
+
 	parse(request, response, (error?: { status?: number }) => {
 		if (error?.status === 413) return next(new Refusal("too_large"));
 		const isUnreadable = error || isDeeperThan(MAX_DEPTH, request.body);

@@ -1,0 +1,47 @@
+import { randomUUID } from "node:crypto";
+import { aLine, builders } from "../../../domain/test/builders";
+
+const supplyUse = [{ supplyId: randomUUID(), quantity: 0.1 }];
+
+const optionalFields = {
+	clients: {
+		name: "João O'Hara 💅",
+		phone: "+1 202-555-0100",
+		notes: 'Pays $1 extra\n"always" \\ 100%',
+		birthday: "--02-29",
+	},
+	services: { color: "#A1B2C3", archived: true, cleanupMin: 10, supplyUse },
+	appointments: {
+		services: [aLine(), aLine()],
+		status: "completed",
+		priceCents: 100_000_000,
+		customPrice: true,
+		notes: "'); DROP TABLE clients; --",
+		seriesId: randomUUID(),
+		seriesEveryWeeks: 3,
+		paymentMethod: "card",
+		tipCents: 500,
+		completedAt: "2027-01-07T12:00:00.123Z",
+		supplyUse,
+	},
+	supplies: { quantity: 0.3, lowStockThreshold: 2.5, notes: "Top shelf" },
+	timeOff: { firstDay: "1900-01-01", lastDay: "2999-12-31", weekdays: [1, 5] },
+	followUpMarks: { occasion: "2027-01-07T10:00:00.000Z" },
+	expenses: { note: "Chair", monthly: true, lastMonth: "2027-12" },
+	salonShares: {},
+};
+
+/** A record with no field left null. */
+export const fullRecord = (collection, fields = {}) =>
+	builders[collection]({ ...optionalFields[collection], ...fields });
+
+export const fullSettings = {
+	businessName: "Uñas & Co",
+	currency: "EUR",
+	workStart: "08:30",
+	workEnd: "20:00",
+	slotMinutes: 30,
+	theme: "dark",
+	weekHours: ["closed", null, null, null, null, null, { start: "10:00", end: "14:00" }],
+	templates: { reminder: "See you soon", comeBack: "Come back", birthday: "¡Felicidades!" },
+};
