@@ -27,6 +27,7 @@ describe.each(collections)("%s", (collection) => {
 			updatedAt: TEN,
 			record: owned(record),
 			replaced: null,
+			replacedAt: null,
 		});
 		expect(await ana.book()).toEqual({ [`${collection}/${id}`]: owned(record) });
 	});
@@ -43,6 +44,7 @@ describe.each(collections)("%s", (collection) => {
 			updatedAt: TEN,
 			record: null,
 			replaced: owned(at(NINE)),
+			replacedAt: NINE,
 		});
 		expect(await ana.put(collection, at(TEN))).toMatchObject({ applied: false, record: null });
 		expect(await ana.pull()).toMatchObject({
@@ -50,7 +52,11 @@ describe.each(collections)("%s", (collection) => {
 			deleted: [{ collection, id, updatedAt: TEN }],
 		});
 
-		expect(await ana.put(collection, at(ELEVEN))).toMatchObject({ applied: true, replaced: null });
+		expect(await ana.put(collection, at(ELEVEN))).toMatchObject({
+			applied: true,
+			replaced: null,
+			replacedAt: TEN,
+		});
 		expect(await ana.pull()).toMatchObject({ [collection]: [{ id }], deleted: [] });
 	});
 });
@@ -64,6 +70,7 @@ test("only a strictly newer edit wins, and the reply says what it replaced", asy
 		updatedAt: TEN,
 		record: owned(first),
 		replaced: null,
+		replacedAt: null,
 	};
 	expect(await ana.put("clients", { ...first, name: "Older", updatedAt: NINE })).toEqual(kept);
 	expect(await ana.put("clients", { ...first, name: "Tie" })).toEqual(kept);
@@ -206,7 +213,14 @@ describe("PUT /account", () => {
 		const updatedAt = minutesFromNow(1);
 		const { body } = await ana.send("PUT /account", { ...fullSettings, updatedAt });
 		const record = { ...ana.owner, ...fullSettings, updatedAt };
-		expect(body).toEqual({ id: record.id, applied: true, updatedAt, record, replaced: ana.owner });
+		expect(body).toEqual({
+			id: record.id,
+			applied: true,
+			updatedAt,
+			record,
+			replaced: ana.owner,
+			replacedAt: ana.owner.updatedAt,
+		});
 
 		await ana.send("PUT /account", { theme: "light", updatedAt: TEN });
 		expect((await ana.pull()).owner).toEqual(record);

@@ -4,20 +4,23 @@ import type { Collection, Kind, RecordOf } from "../records/collections";
 import type { Owner } from "../records/owner";
 import type { FieldProblems } from "../records/problems";
 
-export type ErrorCode =
-	| "invalid"
-	| "too_large"
-	| "clock_ahead"
-	| "email_taken"
-	| "wrong_credentials"
-	| "wrong_password"
-	| "wrong_code"
-	| "unauthorized"
-	| "account_deleted"
-	| "sign_in_again"
-	| "throttled"
-	| "not_found"
-	| "unavailable";
+export const errorCodes = [
+	"invalid",
+	"too_large",
+	"clock_ahead",
+	"email_taken",
+	"wrong_credentials",
+	"wrong_password",
+	"wrong_code",
+	"unauthorized",
+	"account_deleted",
+	"sign_in_again",
+	"throttled",
+	"not_found",
+	"unavailable",
+] as const;
+
+export type ErrorCode = (typeof errorCodes)[number];
 
 export interface ErrorBody {
 	code: ErrorCode;
@@ -43,6 +46,8 @@ export interface WriteResult<K extends Kind = Kind> {
 	/** Null once deleted. An appointment comes with its `services`. */
 	record: RecordOf<K> | null;
 	replaced: RecordOf<K> | null;
+	/** When the replaced version was made. With a null `replaced`, that version was a deletion. */
+	replacedAt: Instant | null;
 }
 
 export interface Tombstone {

@@ -34,7 +34,8 @@ async function lastWriteWins<K extends Kind>(
 		return stored && stored.updatedAt >= proposed.updatedAt ? stored : proposed;
 	});
 	const applied = after !== before;
-	return { id, applied, ...after, replaced: applied ? (before?.record ?? null) : null };
+	const replaced = (applied && before) || { record: null, updatedAt: null };
+	return { id, applied, ...after, replaced: replaced.record, replacedAt: replaced.updatedAt };
 }
 
 /** Lays `fields` over the stored record, so that an older app erases nothing it has not heard of. */
