@@ -2,5 +2,6 @@
 module.exports = {
 	testEnvironment: require.resolve("./timeZoneEnvironment"),
 	transform: { "\\.[jt]s$": "@swc/jest" },
+	transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes)"],
 	testMatch: ["<rootDir>/**/*.test.ts"],
 };

@@ -4,6 +4,7 @@ const UNCOMPILED_PACKAGES = [
 	"@react-navigation",
 	"standard-navigation",
 	"@shopify/flash-list",
+	"@exodus/bytes",
 	"gifted-charts-core",
 	"uuid",
 ];
