@@ -26,7 +26,7 @@ export function createPreferences(folder: Folder): StoredPreferences {
 	return {
 		store,
 		async load() {
-			const [stored] = await folder.read([NAME]);
+			const stored = await folder.read(NAME);
 			setIfChanged(store, preferencesSchema.safeParse(stored).data ?? {});
 		},
 		set(changed) {

@@ -72,7 +72,10 @@ export class Sessions {
 				if (unsentEditsOf(other) === 0) await books.wipe(other.owner.id);
 			}
 			const stored = await books.openFor(grant.owner);
-			if (isNewAccount) stored.files.moveCursor({ download: null });
+			if (isNewAccount) {
+				stored.files.moveCursor({ download: null });
+				await stored.files.save().catch(ignoreStorageError);
+			}
 			await keepTokens(secrets, tokensOf(grant));
 			await preferences.set({ promptFirstService: isNewAccount }).catch(ignoreStorageError);
 			await this.open(stored, tokensOf(grant));

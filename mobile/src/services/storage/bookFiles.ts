@@ -47,8 +47,8 @@ export class BookFiles {
 	/** Reads everything but the records, given the names that the folder holds. */
 	async open(names: readonly string[]): Promise<void> {
 		for (const shelf of [this.records, this.queue, this.lost]) await shelf.find(names);
-		const [[cursor]] = await Promise.all([
-			this.folder.read([CURSOR]),
+		const [cursor] = await Promise.all([
+			this.folder.read(CURSOR),
 			this.queue.read(),
 			this.lost.read(),
 		]);

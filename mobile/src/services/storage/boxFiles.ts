@@ -1,5 +1,5 @@
 import { inSlices, type Clock } from "../sync/timing";
-import type { Folder } from "./folder";
+import { parseValue, type Folder } from "./folder";
 import { ignoreStorageError } from "./storageError";
 
 const BOXES_PER_WRITE = 12;
@@ -42,11 +42,14 @@ export class BoxFiles<Box extends BoxLabel> {
 		return { boxes: [...boxes.values()], lastNumber };
 	}
 
-	/** Every copy of each box, as stored. */
+	/** Each box as stored, followed by its spare if that differs. */
 	async read(boxes: readonly BoxLabel[]): Promise<unknown[][]> {
 		const names = boxes.map((box) => this.namesOf(box));
-		const values = await this.folder.read(names.flat());
-		return names.map((copies) => values.splice(0, copies.length));
+		const texts = await this.folder.readTexts(names.flat());
+		return names.map(({ length }) => {
+			const copies = texts.splice(0, length);
+			return copies.filter((text, index) => index === 0 || text !== copies[0]).map(parseValue);
+		});
 	}
 
 	/** An empty box is removed. */

@@ -3,7 +3,8 @@ import { onDisk } from "./storageError";
 
 const FORMAT_VERSION = 1;
 
-function parse(text: string | null | undefined): unknown {
+/** Undefined where the value is missing or unreadable. */
+export function parseValue(text: string | null): unknown {
 	try {
 		return text ? JSON.parse(text) : undefined;
 	} catch {
@@ -11,7 +12,7 @@ function parse(text: string | null | undefined): unknown {
 	}
 }
 
-/** The JSON values whose keys share a prefix. Whatever fails rejects with `StorageError`. */
+/** The JSON values whose keys share a prefix. A failed write rejects with `StorageError`. */
 export class Folder {
 	constructor(
 		private readonly storage: KeyValueStorage,
@@ -29,17 +30,22 @@ export class Folder {
 			.map((key) => key.slice(this.prefix.length));
 	}
 
-	/** The values in the order asked for: undefined where one is missing or unreadable. */
-	async read(names: readonly string[]): Promise<unknown[]> {
+	async read(name: string): Promise<unknown> {
+		const [text = null] = await this.readTexts([name]);
+		return parseValue(text);
+	}
+
+	/** In the order asked for, with null for a value that is missing or that the storage fails on. */
+	async readTexts(names: readonly string[]): Promise<(string | null)[]> {
 		if (names.length === 0) return [];
 		const keys = names.map((name) => this.prefix + name);
 		try {
 			const texts = new Map(await this.storage.multiGet(keys));
-			return keys.map((key) => parse(texts.get(key)));
+			return keys.map((key) => texts.get(key) ?? null);
 		} catch {
-			if (names.length === 1) return [undefined];
+			if (names.length === 1) return [null];
 			// One bad value fails the whole call on Android.
-			return Promise.all(names.map(async (name) => (await this.read([name]))[0]));
+			return (await Promise.all(names.map((name) => this.readTexts([name])))).flat();
 		}
 	}
 

@@ -74,8 +74,8 @@ export class Shelf<Row> {
 			}
 			const box: Box<Row> = { ...label, rows: new Map() };
 			this.shelve(box, rows);
-			// The spare may be damaged, or a write behind: the next save makes the two alike.
-			if (this.layout.withSpare) this.changed.add(box);
+			// One copy is damaged, or a write behind: the next save makes the two alike.
+			if (copies.length > 1) this.changed.add(box);
 			return rows;
 		});
 	}

@@ -27,7 +27,7 @@ export class StoredBooks {
 	/** Null unless the device holds this owner's book and can tell who she is. */
 	async open(ownerId: string): Promise<StoredBook | null> {
 		const folder = this.books.folder(ownerId);
-		const [names, [cover]] = await Promise.all([folder.list(), folder.read([COVER])]);
+		const [names, cover] = await Promise.all([folder.list(), folder.read(COVER)]);
 		if (!names.includes(COVER)) return null;
 
 		const files = await this.openFiles(folder, names);
