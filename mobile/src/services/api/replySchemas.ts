@@ -1,14 +1,14 @@
 import { instant } from "@halfmoon/domain/records/fields";
 import { ownerSchema } from "@halfmoon/domain/records/owner";
 import { problemKeys } from "@halfmoon/domain/records/problems";
-import type { ErrorCode } from "@halfmoon/domain/wire/messages";
+import { errorCodes } from "@halfmoon/domain/wire/messages";
 import * as z from "zod/mini";
 
 // These tell our API's replies from a proxy's. Sync checks the records inside them one by one, so
 // that a bad record does not spoil its page.
 
 export const errorSchema = z.object({
-	code: z.custom<ErrorCode>((code) => typeof code === "string" && /^[a-z_]+$/.test(code)),
+	code: z.enum(errorCodes),
 	message: z.string(),
 	fields: z.optional(z.record(z.string(), z.catch(z.enum(problemKeys), "invalid"))),
 	serverTime: z.optional(instant),

@@ -54,9 +54,5 @@ export function readWriteResult(sent: RecordRef, result: WriteResult): Answer {
 
 	const kept = read(result.record, result.updatedAt);
 	if (result.id !== sent.id || kept?.id !== sent.id) throw new UnreachableError();
-	return {
-		applied: result.applied,
-		kept,
-		replaced: read(result.replaced, Reflect.get(result, "replacedAt")),
-	};
+	return { applied: result.applied, kept, replaced: read(result.replaced, result.replacedAt) };
 }

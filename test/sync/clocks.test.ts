@@ -1,0 +1,69 @@
+import { aClient } from "../../domain/test/builders";
+import { HOUR, isWrite, losingReplies, MINUTE, twoPhones, YEAR } from "./salon";
+
+const client = aClient();
+
+test("an edit on a phone an hour slow holds, also after a restart offline", async () => {
+	const { a, b, clock, serverBook } = await twoPhones({ clients: [client] });
+	a.clockErrorMs = -HOUR;
+	await a.sync();
+	a.api.offline = true;
+	await a.restart();
+	await b.edit("clients", client, { name: "Earlier" });
+	await clock.pass(MINUTE);
+	await a.edit("clients", client, { name: "Later" });
+	await a.reconnect();
+	expect(serverBook.get("clients", client.id).name).toBe("Later");
+});
+
+test("an edit is dated after the version it was made on, whatever the clock says", async () => {
+	const { a, b, serverBook } = await twoPhones();
+	await b.add("clients", client);
+	await a.sync();
+	a.clockErrorMs = -YEAR;
+	await a.edit("clients", client, { name: "Renamed" });
+	expect(serverBook.get("clients", client.id).name).toBe("Renamed");
+});
+
+test("an edit from a phone a year fast takes its true time, and loses to a later one", async () => {
+	const { a, b, clock, serverBook } = await twoPhones({ clients: [client] });
+	const [added, madeAt] = [aClient(), new Date(clock.now()).toISOString()];
+	a.api.offline = true;
+	a.clockErrorMs = YEAR;
+	await a.add("clients", added);
+	await a.edit("clients", client, { name: "Earlier" });
+	await clock.pass(MINUTE);
+	await b.edit("clients", client, { name: "Later" });
+	await a.reconnect();
+	expect(serverBook.get("clients", added.id).updatedAt).toBe(madeAt);
+	expect(a.get("clients", client).name).toBe("Later");
+});
+
+test("a time is corrected once, so a retry after a restart cannot beat a later edit", async () => {
+	const { a, b, clock, serverBook } = await twoPhones({ clients: [client] });
+	a.api.offline = true;
+	a.clockErrorMs = YEAR;
+	await a.edit("clients", client, { name: "Earlier" });
+	a.clockErrorMs = 0;
+	Object.assign(a.api, { offline: false, intercept: losingReplies(isWrite) });
+	await a.sync();
+	expect(serverBook.get("clients", client.id).name).toBe("Earlier");
+
+	a.kill();
+	await clock.pass(MINUTE);
+	await b.edit("clients", client, { name: "Later" });
+	await a.restart();
+	await a.reconnect();
+	expect(serverBook.get("clients", client.id).name).toBe("Later");
+});
+
+test("a reply that is read an hour late does not set the clock back", async () => {
+	const { a, clock } = await twoPhones();
+	a.api.delayMs = 1_000;
+	const syncing = a.device.syncNow();
+	await clock.pass(0);
+	clock.skip(HOUR);
+	await clock.until(syncing);
+	const { refused: now } = await a.device.commit((_book, { now }) => ({ refused: now }));
+	expect(Date.parse(now)).toBe(clock.now());
+});

@@ -1,0 +1,98 @@
+import { put, remove } from "@halfmoon/domain/book/changes";
+import { collections } from "@halfmoon/domain/records/collections";
+import { aClient, anAppointment, builders } from "../../domain/test/builders";
+import { StorageError } from "../../mobile/src/services/storage/storageError";
+import { many, MINUTE, twoPhones } from "./salon";
+
+const client = aClient();
+
+test("edits of every kind outlast a restart offline, then reach the other phone", async () => {
+	const { a, b } = await twoPhones();
+	a.api.offline = true;
+	const changes = collections.map((kind) => put(kind, builders[kind]()));
+	changes.push(put("owner", { ...a.state().book.owner, theme: "dark" }));
+	await a.commit(changes);
+	await a.restart();
+	expect(a.state()).toMatchObject({ waitingCount: changes.length, offline: true });
+	expect(a.state().nextWaiting).toMatchObject(changes.map(({ kind, id }) => ({ kind, id })));
+
+	await a.reconnect();
+	await b.sync();
+	for (const { kind, record } of changes) {
+		expect(b.get(kind, record)).toEqual({ ...record, updatedAt: a.get(kind, record).updatedAt });
+	}
+	expect([...a.disk.values.keys()].join()).not.toContain("/queue/");
+});
+
+test.each([0, 1, 4])("a disk with room for %i values refuses a whole action", async (room) => {
+	const { a, serverBook } = await twoPhones();
+	const { book } = a.state();
+	a.disk.room = room;
+	const changes = many(30, () => put("clients", aClient({ notes: "x".repeat(5_000) })));
+	await expect(a.commit(changes)).rejects.toThrow(StorageError);
+	expect(a.state().book).toBe(book);
+
+	a.disk.room = Infinity;
+	await a.add("clients", client);
+	await a.restart();
+	expect(a.state().book.clients.size).toBe(1);
+	expect(serverBook.rows()).toHaveLength(2);
+});
+
+test("planners run one at a time, each on the other's result", async () => {
+	const { a, settle } = await twoPhones();
+	const addOnce = (book) =>
+		book.clients.size ? { refused: "taken" } : [put("clients", aClient())];
+	expect(await settle(Promise.all(many(2, () => a.device.commit(addOnce))))).toMatchObject([
+		{ ok: true },
+		{ ok: false, refused: "taken" },
+	]);
+});
+
+test("a planner waits for the months that are still on disk", async () => {
+	const old = anAppointment({ start: "2021-05-03T10:00" });
+	const { a, clock } = await twoPhones({ appointments: [old, anAppointment()] });
+	await clock.until(a.launch());
+	expect([...a.state().unreadMonths]).toEqual(["2021-05"]);
+	expect(a.state().book.appointments.size).toBe(1);
+
+	const counted = a.device.commit((book) => ({ refused: book.appointments.size }));
+	expect(await clock.until(counted)).toEqual({ ok: false, refused: 2 });
+	expect(a.state().unreadMonths.size).toBe(0);
+});
+
+test("a plan that changes nothing writes and sends nothing", async () => {
+	const { a } = await twoPhones({ clients: [client] });
+	const [{ bytesWritten }, { book }] = [a.disk, a.state()];
+	const unchanged = put("clients", { ...client, updatedAt: "2027-01-01T00:00:00.000Z" });
+	const thereAndBack = [remove("clients", client.id), unchanged];
+	for (const plan of [[], [unchanged], [remove("clients", aClient().id)], thereAndBack]) {
+		expect(await a.commit(plan)).toEqual({ ok: true, undo: [] });
+	}
+	expect([a.disk.bytesWritten, a.api.calls]).toEqual([bytesWritten, []]);
+	expect(a.state().book).toBe(book);
+});
+
+test("undo brings back a deletion that has synced", async () => {
+	const { a, b } = await twoPhones({ clients: [client] });
+	const { undo } = await a.remove("clients", client);
+	await b.sync();
+	await a.commit(undo);
+	await b.sync();
+	expect(b.get("clients", client).name).toBe(client.name);
+	expect(a.state().lost).toEqual([]);
+});
+
+test("neither the echo of an edit nor an empty poll redraws anything", async () => {
+	const { a, clock } = await twoPhones();
+	a.api.delayMs = 100;
+	await a.add("appointments", anAppointment());
+	const shown = a.device.book.getState();
+	await clock.pass(MINUTE);
+	const { lastSyncAt, ...rest } = a.device.sync.getState();
+	await clock.pass(MINUTE);
+
+	expect(a.device.book.getState()).toBe(shown);
+	expect(a.state().lastSyncAt > lastSyncAt).toBe(true);
+	for (const [field, value] of Object.entries(rest)) expect(a.state()[field]).toBe(value);
+});

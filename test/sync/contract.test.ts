@@ -1,0 +1,211 @@
+import { randomUUID } from "node:crypto";
+import { collections } from "@halfmoon/domain/records/collections";
+import { aClient, aLine, anAppointment, builders } from "../../domain/test/builders";
+import { createHttpApi } from "../../mobile/src/services/api/httpApi";
+import { createMemoryApi } from "../standIns/memoryApi";
+import { createMemoryServer } from "../standIns/memoryServer";
+import { startTestApi } from "../support/api";
+import { ANA, many, MINUTE } from "./salon";
+
+const NEW_PASSWORD = "a quite different phrase";
+const inMinutes = (minutes) => new Date(Date.now() + minutes * MINUTE).toISOString();
+const refused = (call, status, code, details = {}) =>
+	expect(call).rejects.toMatchObject({ name: "ApiError", status, code, ...details });
+
+const backends = {
+	"the stand-in": async () => {
+		const server = createMemoryServer();
+		return {
+			api: createMemoryApi(server),
+			codeFor: server.codeFor,
+			expireTokens: server.expireTokens,
+			restore: (email) => server.bookOf(email).backUp()(),
+		};
+	},
+	"the real API": async () => {
+		const server = await startTestApi();
+		return {
+			...server,
+			api: createHttpApi(server.url),
+			expireTokens: (email) => server.letTimePass(email, 16),
+			restore: server.beginNewEpoch,
+		};
+	},
+};
+
+describe.each(Object.keys(backends))("%s", (name) => {
+	let backend, api, login, grant, token;
+
+	beforeAll(async () => {
+		backend = await backends[name]();
+		({ api } = backend);
+	});
+	afterAll(() => backend.close?.());
+	beforeEach(async () => {
+		login = { ...ANA, email: `${randomUUID()}@halfmoon.test` };
+		grant = await api.signup({ ...login, businessName: "Luna", currency: "eur" });
+		({ token } = grant);
+	});
+
+	test("a new account holds only its owner", async () => {
+		expect(grant.owner).toMatchObject({ email: login.email, currency: "EUR", workStart: "09:00" });
+		expect(await api.sync(token, null)).toEqual({
+			...Object.fromEntries(collections.map((kind) => [kind, []])),
+			owner: grant.owner,
+			appointmentServices: [],
+			deleted: [],
+			hasMore: false,
+			total: 1,
+			syncedAt: expect.any(String),
+			serverTime: expect.any(String),
+			epoch: expect.any(String),
+		});
+	});
+
+	test("sign-up and sign-in refuse what they must", async () => {
+		await refused(api.signup({ ...login, email: login.email.toUpperCase() }), 409, "email_taken");
+		await refused(api.signup({ email: "ana", password: "short" }), 422, "invalid", {
+			fields: { email: "emailInvalid", password: "passwordLength" },
+		});
+		await refused(api.login({ ...login, password: "wrong" }), 401, "wrong_credentials");
+		await refused(api.login({ ...login, email: "nobody@halfmoon.test" }), 401, "wrong_credentials");
+		expect((await api.login(login)).owner).toEqual(grant.owner);
+	});
+
+	test.each(collections)("%s are put, pulled and deleted", async (kind) => {
+		const record = builders[kind]();
+		const { services, ...listed } = record;
+		const [{ id }, updatedAt] = [record, inMinutes(0)];
+		expect(await api.put(token, kind, record)).toMatchObject({
+			id,
+			applied: true,
+			record,
+			replaced: null,
+			replacedAt: null,
+		});
+		const first = await api.sync(token, null);
+		expect(first[kind]).toMatchObject([listed]);
+
+		expect(await api.delete(token, kind, id, updatedAt)).toMatchObject({
+			applied: true,
+			updatedAt,
+			record: null,
+			replaced: record,
+		});
+		expect(await api.sync(token, first.syncedAt)).toMatchObject({
+			owner: null,
+			[kind]: [],
+			deleted: [{ collection: kind, id, updatedAt }],
+		});
+	});
+
+	test("the owner's settings change, and her email does not", async () => {
+		const edit = { ...grant.owner, theme: "dark", email: "x@y.test", updatedAt: inMinutes(1) };
+		expect((await api.put(token, "owner", edit)).record).toEqual({ ...edit, email: login.email });
+	});
+
+	test("only a strictly newer write wins, over a tombstone too", async () => {
+		const client = aClient({ updatedAt: inMinutes(-9) });
+		const deletedAt = inMinutes(-5);
+		const write = (updatedAt) => api.put(token, "clients", { ...client, name: "Other", updatedAt });
+		await api.put(token, "clients", client);
+		for (const updatedAt of [client.updatedAt, inMinutes(-20)]) {
+			expect(await write(updatedAt)).toMatchObject({
+				applied: false,
+				record: client,
+				replaced: null,
+			});
+		}
+		await api.delete(token, "clients", client.id, deletedAt);
+		expect(await write(inMinutes(-7))).toMatchObject({ record: null, updatedAt: deletedAt });
+		expect(await write(inMinutes(0))).toMatchObject({ applied: true, replacedAt: deletedAt });
+	});
+
+	test("an absent field keeps its value and null clears it", async () => {
+		const { notes, ...client } = aClient({ notes: "Almond", phone: "555 0100" });
+		await api.put(token, "clients", { ...client, notes });
+		const edit = { ...client, phone: null, updatedAt: inMinutes(0) };
+		expect((await api.put(token, "clients", edit)).record).toMatchObject({ notes, phone: null });
+	});
+
+	test("an appointment's services are one ordered set", async () => {
+		const { id } = (await api.put(token, "appointments", anAppointment())).record;
+		const services = many(3, () => aLine());
+		await api.put(token, "appointments", anAppointment({ id, services, updatedAt: inMinutes(0) }));
+		expect((await api.sync(token, null)).appointmentServices).toEqual(
+			services.map((line) => ({ ...line, appointmentId: id })),
+		);
+	});
+
+	test("an invalid record and a clock ahead are refused", async () => {
+		const write = (fields) => api.put(token, "clients", { ...aClient(), ...fields });
+		await refused(write({ name: "" }), 422, "invalid", { fields: { name: "required" } });
+		await refused(write({ updatedAt: inMinutes(6) }), 409, "clock_ahead", {
+			serverTime: expect.any(String),
+		});
+		expect(await write({ updatedAt: inMinutes(4) })).toMatchObject({ applied: true });
+	});
+
+	test("a long pull comes in pages, in the order of arrival", async () => {
+		const ids = many(501, () => randomUUID());
+		for (const [index, id] of ids.entries())
+			await api.delete(token, "clients", id, inMinutes(-index));
+		const first = await api.sync(token, null);
+		const second = await api.sync(token, first.syncedAt);
+		expect([first.total, first.hasMore, second.hasMore]).toEqual([502, true, false]);
+		expect(new Set([...first.deleted, ...second.deleted].map(({ id }) => id))).toEqual(
+			new Set(ids),
+		);
+		expect(second.deleted.map(({ id }) => id).sort()).toEqual(ids.slice(-2).sort());
+		expect((await api.sync(token, second.syncedAt)).deleted).toEqual([]);
+	});
+
+	test("a restore changes the epoch", async () => {
+		const { epoch, syncedAt } = await api.sync(token, null);
+		await backend.restore(login.email);
+		expect((await api.sync((await api.login(login)).token, syncedAt)).epoch).not.toBe(epoch);
+	});
+
+	test("a refresh token works until its successor is used", async () => {
+		await backend.expireTokens(login.email);
+		await refused(api.sync(token, null), 401, "unauthorized");
+		await api.refresh(grant.refreshToken);
+		const second = await api.refresh(grant.refreshToken);
+		const third = await api.refresh(second.refreshToken);
+		await api.sync(third.token, null);
+		await refused(api.refresh(grant.refreshToken), 401, "unauthorized");
+		await refused(api.sync(third.token, null), 401, "unauthorized");
+	});
+
+	test("logout ends its session, even with an expired token", async () => {
+		await backend.expireTokens(login.email);
+		await api.logout(token);
+		await refused(api.refresh(grant.refreshToken), 401, "unauthorized");
+	});
+
+	test("a password change ends the other sessions", async () => {
+		const other = await api.login(login);
+		const change = (currentPassword) =>
+			api.changePassword(token, { currentPassword, password: NEW_PASSWORD });
+		await refused(change("wrong"), 403, "wrong_password");
+		await change(login.password);
+		await api.sync(token, null);
+		await refused(api.sync(other.token, null), 401, "unauthorized");
+	});
+
+	test("a reset code works once", async () => {
+		const { email } = login;
+		await api.requestReset({ email });
+		const request = { email, code: backend.codeFor(email), password: NEW_PASSWORD };
+		await api.confirmReset(request);
+		await api.login({ email, password: NEW_PASSWORD });
+		await refused(api.confirmReset(request), 403, "wrong_code");
+		await refused(api.sync(token, null), 401, "unauthorized");
+	});
+
+	test("a deleted account's other devices learn of it when they refresh", async () => {
+		await api.deleteAccount((await api.login(login)).token);
+		await refused(api.sync(token, null), 401, "unauthorized");
+		await refused(api.refresh(grant.refreshToken), 401, "account_deleted");
+	});
+});

@@ -1,0 +1,147 @@
+import { checkRecord } from "@halfmoon/domain/records/check";
+import {
+	aClient,
+	aFollowUpMark,
+	aLine,
+	anAppointment,
+	aService,
+	aSupply,
+} from "../../domain/test/builders";
+import { dropping, HOUR, isWrite, losingReplies, twoPhones } from "./salon";
+
+const client = aClient();
+const visit = anAppointment();
+const completed = { status: "completed", completedAt: "2027-01-07T11:00:00.000Z" };
+const atNoon = { start: "2027-01-07T12:00:00.000Z", end: "2027-01-07T13:00:00.000Z" };
+const isPull = ({ name }) => name === "sync";
+
+/** Phone A is offline. */
+async function apart(records = { appointments: [visit], clients: [client] }) {
+	const salon = await twoPhones(records);
+	salon.a.api.offline = true;
+	return { ...salon, putBack: () => salon.settle(salon.a.device.putBack(salon.a.state().lost[0])) };
+}
+
+/** A edits a record offline, B edits it later, and A reconnects. */
+async function beaten(kind, record, mine, theirs) {
+	const salon = await apart({ [kind]: [record] });
+	await salon.a.edit(kind, record, mine);
+	await salon.b.edit(kind, record, theirs);
+	await salon.a.reconnect();
+	return salon;
+}
+
+test.each([
+	["all goes well", (_call, answer) => answer()],
+	["only the write gets through", dropping(isPull)],
+	["the write's reply is lost", losingReplies(isWrite)],
+])("a note saved over 'completed' is reported and mended when %s", async (_, intercept) => {
+	const { a, b, putBack } = await apart();
+	await b.edit("appointments", visit, completed);
+	await a.edit("appointments", visit, { notes: "Almond" });
+	Object.assign(a.api, { offline: false, intercept });
+	await a.sync();
+	await a.restart();
+	await a.reconnect();
+	expect(a.state().lost).toMatchObject([{ madeOn: "anotherDevice", fields: ["status"] }]);
+
+	await putBack();
+	await b.sync();
+	expect(b.get("appointments", visit)).toMatchObject({ ...completed, notes: "Almond" });
+	expect([a.state().lost, b.state().lost]).toEqual([[], []]);
+});
+
+test("an edit that loses is kept for review until it is dismissed", async () => {
+	const { a, settle } = await beaten("clients", client, { notes: "Almond" }, { name: "Ana B" });
+	await a.restart();
+	expect(a.get("clients", client)).toMatchObject({ name: "Ana B", notes: null });
+	expect(a.state().lost).toMatchObject([
+		{ madeOn: "thisDevice", fields: ["notes"], lost: { record: { notes: "Almond" } } },
+	]);
+	await settle(a.device.dismissLost(a.state().lost[0]));
+	await a.restart();
+	expect(a.state().lost).toEqual([]);
+});
+
+test("an older edit sent weeks after a deletion does not bring the client back", async () => {
+	const { a, b, clock, putBack } = await apart();
+	await a.edit("clients", client, { notes: "Almond" });
+	await b.remove("clients", client);
+	clock.skip(21 * 24 * HOUR);
+	await a.reconnect();
+	await b.sync();
+	expect([a.get("clients", client), b.get("clients", client)]).toEqual([undefined, undefined]);
+
+	await putBack();
+	await b.sync();
+	expect(b.get("clients", client).notes).toBe("Almond");
+});
+
+test("an edit saved over a deletion is reported from the reply alone", async () => {
+	const { a, b } = await twoPhones({ clients: [client] });
+	a.api.intercept = dropping(isPull);
+	await b.remove("clients", client);
+	await a.edit("clients", client, { notes: "Almond" });
+	expect(a.state().lost).toMatchObject([{ madeOn: "anotherDevice", lost: { record: null } }]);
+});
+
+test("putting back refuses to double-book", async () => {
+	const { a, putBack } = await beaten("appointments", visit, atNoon, { notes: "Almond" });
+	const holder = anAppointment(atNoon);
+	await a.add("appointments", holder);
+	expect(await putBack()).toMatchObject({ ok: false, refused: { holder: { id: holder.id } } });
+	expect(a.state().lost).toHaveLength(1);
+});
+
+test("lost services come back with their price, at the time the visit was moved to", async () => {
+	const services = [aLine(aService({ durationMin: 90, priceCents: 5500 }))];
+	const longer = { services, priceCents: 5500, end: "2027-01-07T11:30:00.000Z" };
+	const { a, putBack } = await beaten("appointments", visit, longer, atNoon);
+	await putBack();
+	expect(checkRecord("appointments", a.get("appointments", visit))).toMatchObject({
+		value: { ...longer, start: atNoon.start, end: "2027-01-07T13:30:00.000Z" },
+	});
+});
+
+test("a lost recount comes back with its quantity", async () => {
+	const [supply, countedAt] = [aSupply({ quantity: 10 }), "2027-01-07T08:00:00.000Z"];
+	const { a, putBack } = await beaten("supplies", supply, { countedAt }, { quantity: 4 });
+	await putBack();
+	expect(a.get("supplies", supply)).toMatchObject({ quantity: 10, countedAt });
+});
+
+describe("nothing is reported", () => {
+	test("when both phones did the same thing", async () => {
+		const service = aService({ name: "French" });
+		const same = (completedAt) => ({ ...completed, completedAt, services: [aLine(service)] });
+		const { a } = await beaten("appointments", visit, same(atNoon.start), same(atNoon.end));
+		expect(a.state()).toMatchObject({ waitingCount: 0, lost: [] });
+	});
+
+	test("for a follow-up mark", async () => {
+		const edits = [{ until: "2027-03-01" }, { until: "2027-04-01" }];
+		const { a } = await beaten("followUpMarks", aFollowUpMark(), ...edits);
+		expect(a.state()).toMatchObject({ waitingCount: 0, lost: [] });
+	});
+
+	test("when an edit replaces this phone's own, whose reply was lost", async () => {
+		const { a } = await twoPhones({ clients: [client] });
+		a.api.intercept = losingReplies(() => true);
+		await a.edit("clients", client, { name: "One" });
+		a.api.offline = true;
+		for (const name of ["Two", "Three"]) await a.edit("clients", client, { name });
+		Object.assign(a.api, { offline: false, intercept: dropping(isPull) });
+		await a.restart();
+		expect(a.state()).toMatchObject({ waitingCount: 0, lost: [] });
+	});
+
+	test("when another phone built on an edit whose reply was lost", async () => {
+		const { a, b } = await twoPhones({ clients: [client] });
+		a.api.intercept = losingReplies(isWrite);
+		await a.edit("clients", client, { name: "Ana B" });
+		await b.sync();
+		await b.edit("clients", client, { notes: "Almond" });
+		await a.reconnect();
+		expect(a.state()).toMatchObject({ waitingCount: 0, lost: [] });
+	});
+});

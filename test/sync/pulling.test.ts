@@ -1,0 +1,108 @@
+import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
+import { aClient, anAppointment } from "../../domain/test/builders";
+import { ANA, dropping, many, openSalon, twoPhones } from "./salon";
+
+const client = aClient();
+
+function afterPages(count) {
+	let left = count;
+	return dropping(({ name }) => name === "sync" && left-- <= 0);
+}
+
+test("a first download shows its progress, and goes on from there after a restart", async () => {
+	const phone = await openSalon({ pageSize: 10, clients: many(34, () => aClient()) }).addPhone(
+		null,
+	);
+	phone.api.intercept = afterPages(0);
+	await phone.signIn(ANA);
+	expect(phone.state().download).toEqual({ received: 0, total: null });
+
+	phone.api.intercept = afterPages(2);
+	await phone.sync();
+	await phone.restart();
+	expect(phone.state()).toMatchObject({ download: { received: 20, total: 35 }, lastSyncAt: null });
+
+	phone.api.calls.length = 0;
+	await phone.reconnect();
+	expect(phone.api.calls.map(({ name }) => name)).toEqual(["sync", "sync"]);
+	expect([phone.state().download, phone.state().book.clients.size]).toEqual([null, 34]);
+});
+
+test("two phones that book one time both flag the later visit, and write nothing for it", async () => {
+	const { a, b } = await twoPhones();
+	const visits = [anAppointment(), anAppointment({ start: "2027-01-07T10:30" })];
+	a.api.offline = true;
+	await a.add("appointments", visits[1]);
+	await b.add("appointments", visits[0]);
+	await a.reconnect();
+	await b.sync();
+	for (const phone of [a, b]) {
+		const { appointments } = phone.state().book;
+		const flags = visits.map((visit) => flaggedClash(appointments, visit)?.id);
+		expect(flags).toEqual([undefined, visits[0].id]);
+	}
+	expect(b.callsTo("put")).toHaveLength(1);
+});
+
+test("what this version cannot read is passed over, and the rest of the page is taken", async () => {
+	const { a, b } = await twoPhones();
+	a.api.intercept = (_call, answer) => {
+		const page = answer();
+		const clients = page.clients.map((each) => ({ ...each, pronouns: "she" }));
+		const deleted = [{ collection: "giftCards", id: client.id, updatedAt: page.serverTime }];
+		return { ...page, giftCards: [client], deleted, clients: [null, { id: "x" }, ...clients] };
+	};
+	await b.add("clients", client);
+	await a.sync();
+	expect(a.state().book.clients.all()).toEqual([b.get("clients", client)]);
+});
+
+describe("after the server is restored from a backup", () => {
+	async function restored() {
+		const kept = many(9, () => aClient());
+		const salon = await twoPhones({ pageSize: 3, clients: kept });
+		const { a, serverBook } = salon;
+		const restore = serverBook.backUp();
+		await a.add("clients", client);
+		await a.edit("clients", kept[0], { name: "Renamed" });
+		await a.remove("clients", kept[1]);
+		await a.edit("owner", {}, { theme: "dark" });
+		const versions = () => new Set(serverBook.rows().map(({ stamp, ...version }) => version));
+		const before = versions();
+		restore();
+		a.api.calls.length = 0;
+		return { ...salon, kept, before, versions };
+	}
+
+	test("the phone gives back just what the server forgot, with its own times", async () => {
+		const { a, before, versions } = await restored();
+		await a.sync();
+		expect(versions()).toEqual(before);
+		expect([a.callsTo("put").length, a.callsTo("delete").length]).toEqual([3, 1]);
+		expect(a.state()).toMatchObject({ waitingCount: 0, lost: [], download: null });
+	});
+
+	test("a restart part way through forgets none of it", async () => {
+		const { a, before, versions } = await restored();
+		a.api.intercept = afterPages(3);
+		await a.sync();
+		await a.restart();
+		await a.reconnect();
+		expect(versions()).toEqual(before);
+	});
+
+	test("it does so after signing in again, too", async () => {
+		const { a, server, before, versions } = await restored();
+		server.endSessions();
+		await a.sync();
+		await a.signIn(ANA);
+		expect(versions()).toEqual(before);
+	});
+
+	test("an edit made since the restore wins", async () => {
+		const { a, b, kept } = await restored();
+		await b.edit("clients", kept[0], { name: "Newest" });
+		await a.sync();
+		expect(a.get("clients", kept[0]).name).toBe("Newest");
+	});
+});

@@ -1,0 +1,83 @@
+import { findRecord } from "@halfmoon/domain/book/book";
+import { put, remove } from "@halfmoon/domain/book/changes";
+import { UnreachableError } from "../../mobile/src/services/api/errors";
+import { createMemoryApi } from "../standIns/memoryApi";
+import { createMemoryServer } from "../standIns/memoryServer";
+import { createPhone } from "../standIns/phone";
+import { createVirtualClock } from "../standIns/virtualClock";
+
+export const ANA = { email: "ana@halfmoon.test", password: "lilac almond coffin" };
+export const BEA = { email: "bea@halfmoon.test", password: "chrome square ombre" };
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const YEAR = 365 * 24 * HOUR;
+
+export const many = (length, make) => Array.from({ length }, (_, index) => make(index));
+export const isWrite = ({ name }) => name === "put" || name === "delete";
+
+/** For `api.intercept`: the matching requests never reach the server. */
+export const dropping = (matches) => (call, answer) => {
+	if (matches(call)) throw new UnreachableError();
+	return answer();
+};
+
+/** For `api.intercept`: the server acts on the matching requests, but no reply comes. */
+export const losingReplies = (matches) => (call, answer) => {
+	const reply = answer();
+	return dropping(matches)(call, () => reply);
+};
+
+/** An in-memory server where Ana and Bea have accounts, on a virtual clock. */
+export function openSalon({ pageSize = 500, ...records } = {}) {
+	const clock = createVirtualClock();
+	const server = createMemoryServer({ clock, pageSize });
+	for (const login of [ANA, BEA]) server.calls.logout(server.calls.signup(login).token);
+	const serverBook = server.bookOf(ANA.email);
+	for (const [kind, list] of Object.entries(records)) {
+		for (const record of list) serverBook.put(kind, record);
+	}
+
+	/** Waits for the promise, then a moment more for whatever it set off. */
+	const settle = (promise) => clock.until(promise).finally(() => clock.pass(10));
+
+	async function addPhone(login = ANA, { disk = undefined } = {}) {
+		const api = createMemoryApi(server);
+		const phone = createPhone({ clock, disk, connect: () => api });
+		Object.assign(phone, {
+			api,
+			state: () => ({
+				...phone.device.session.getState(),
+				...phone.device.book.getState(),
+				...phone.device.sync.getState(),
+				...phone.device.preferences.getState(),
+			}),
+			get: (kind, { id }) => findRecord(phone.state().book, kind, id),
+			callsTo: (name) => api.calls.filter((call) => call.name === name),
+			commit: (changes, options) => settle(phone.device.commit(() => changes, options)),
+			add: (kind, record) => phone.commit([put(kind, record)]),
+			edit: (kind, record, fields) => phone.add(kind, { ...phone.get(kind, record), ...fields }),
+			remove: (kind, { id }) => phone.commit([remove(kind, id)]),
+			signIn: (details) => settle(phone.device.account.signIn(details)),
+			signOut: () => settle(phone.device.account.signOut()),
+			restart: () => clock.until(phone.launch()).then(() => clock.pass(1_000)),
+			sync: () => settle(phone.device.syncNow()),
+			/** Ends every network fault, then syncs. */
+			reconnect() {
+				Object.assign(api, { offline: false, intercept: (_call, answer) => answer() });
+				return phone.sync();
+			},
+		});
+		await settle(phone.launch());
+		if (login) await phone.signIn(login);
+		api.calls.length = 0;
+		return phone;
+	}
+
+	return { clock, server, serverBook, settle, addPhone };
+}
+
+/** The same, with two of Ana's phones signed in and up to date. */
+export async function twoPhones(records = {}) {
+	const salon = openSalon(records);
+	return { ...salon, a: await salon.addPhone(), b: await salon.addPhone() };
+}

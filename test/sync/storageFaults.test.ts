@@ -1,0 +1,134 @@
+import { put } from "@halfmoon/domain/book/changes";
+import { aClient, anAppointment } from "../../domain/test/builders";
+import { many, MINUTE, twoPhones } from "./salon";
+
+const client = aClient();
+const visit = anAppointment({ start: "2026-03-02T10:00" });
+const moved = anAppointment({ id: visit.id, start: "2027-01-08T10:00" });
+const longNoted = () => aClient({ notes: "x".repeat(5_000) });
+
+/** Runs a scene again and again, killing phone A at each of its writes in turn. */
+async function atEveryKill({ records, prepare, act, check }) {
+	for (let writes = 0, wasKilled = true; wasKilled; writes++) {
+		const salon = await twoPhones(records);
+		const { a, clock } = salon;
+		await prepare?.(salon);
+		a.writesUntilKill = writes;
+		let hasEnded = false;
+		act(salon).then(() => (hasEnded = true));
+		await clock.pass(1_000);
+
+		wasKilled = a.device === null;
+		expect(wasKilled || writes > 2).toBe(true);
+		a.kill();
+		a.api.offline = true;
+		await a.restart();
+		await check({ ...salon, hasEnded });
+	}
+}
+
+test("an action on many records lands whole or not at all", () =>
+	atEveryKill({
+		act: ({ a }) => a.device.commit(() => many(20, () => put("clients", longNoted()))),
+		async check({ a, serverBook, hasEnded }) {
+			const { size } = a.state().book.clients;
+			expect(size).toBe(hasEnded ? 20 : 0);
+			await a.reconnect();
+			expect(serverBook.rows()).toHaveLength(1 + size);
+		},
+	}));
+
+test("a kill while sending never uncovers an earlier edit", () =>
+	atEveryKill({
+		records: { appointments: [visit] },
+		async prepare({ a }) {
+			a.device.stop();
+			await a.edit("appointments", visit, { notes: "First thought" });
+			await a.add("appointments", moved);
+		},
+		act: ({ a }) => a.device.start(),
+		async check({ a, serverBook }) {
+			expect(a.state().book.appointments.all()).toMatchObject([
+				{ start: moved.start, notes: null },
+			]);
+			await a.reconnect();
+			expect(serverBook.get("appointments", visit.id)).toEqual(a.get("appointments", visit));
+			expect(a.state()).toMatchObject({ waitingCount: 0, lost: [] });
+		},
+	}));
+
+test("a kill while storing a pull loses no record, even as two swap months", () => {
+	const other = anAppointment();
+	return atEveryKill({
+		records: { appointments: [visit, other] },
+		prepare: ({ b }) =>
+			b.commit([
+				put("appointments", moved),
+				put("appointments", { ...visit, id: other.id }),
+				put("clients", client),
+			]),
+		act: ({ a }) => a.device.syncNow(),
+		async check({ a }) {
+			expect(a.state().book.appointments.all()).toHaveLength(2);
+			await a.reconnect();
+			expect(a.get("appointments", visit).start).toBe(moved.start);
+			expect(a.get("appointments", other).start).toBe(visit.start);
+			expect(a.state().book.clients.size).toBe(1);
+		},
+	});
+});
+
+test("a kill while signing out leaves the whole book or none of it", () =>
+	atEveryKill({
+		records: { appointments: [visit], clients: [client] },
+		act: ({ a }) => a.device.account.signOut(),
+		check({ a }) {
+			const { book } = a.state();
+			if (book) expect([book.clients.size, book.appointments.size]).toEqual([1, 1]);
+			else expect([...a.disk.values.keys()]).toEqual(["halfmoon/1/preferences"]);
+			expect(a.disk.secrets.size).toBe(book ? 1 : 0);
+		},
+	}));
+
+test.each([
+	["cut short", (text) => text.slice(0, -9)],
+	["of another shape", () => "[{}]"],
+	["too large to read", () => "x".repeat(3_000_000)],
+])("any one stored value %s costs neither a record nor an edit", async (_, spoil) => {
+	for (let index = 0, count = 1; index < count; index++) {
+		const { a, serverBook } = await twoPhones({ appointments: [visit], clients: [client] });
+		a.api.offline = true;
+		const unsent = aClient();
+		await a.add("clients", unsent);
+		count = a.disk.values.size;
+		const [key, text] = [...a.disk.values][index];
+		a.disk.values.set(key, spoil(text));
+
+		await a.restart();
+		const { book, download } = a.state();
+		expect(a.get("clients", unsent)).toBeDefined();
+		expect(book.clients.size + book.appointments.size === 3 || download !== null).toBe(true);
+
+		await a.reconnect();
+		a.api.offline = true;
+		await a.restart();
+		expect([a.get("clients", client), a.get("appointments", visit)]).toEqual([client, visit]);
+		expect(a.state().download).toBeNull();
+		expect(serverBook.get("clients", unsent.id)).toBeDefined();
+	}
+});
+
+test("a pull that the disk refuses is shown, said, and stored once there is room", async () => {
+	const { a, b, clock } = await twoPhones();
+	a.disk.room = 0;
+	await b.add("clients", client);
+	await a.sync();
+	expect([a.state().storageFull, a.state().book.clients.size]).toEqual([true, 1]);
+
+	a.disk.room = Infinity;
+	await clock.pass(MINUTE);
+	expect(a.state().storageFull).toBe(false);
+	a.api.offline = true;
+	await a.restart();
+	expect(a.state().book.clients.size).toBe(1);
+});
