@@ -31,6 +31,8 @@ import { nextStatuses, withStatus } from "./status";
 export interface BookingRequest {
 	/** The appointment as the owner saw it, unless it is new. */
 	opened?: Appointment;
+	/** Id for a new appointment. The editor generates it first, to exclude it from the clash check. */
+	id?: string;
 	/** For an existing appointment, only what she changed. */
 	fields?: Partial<BookingFields>;
 	status?: Status;
@@ -149,7 +151,9 @@ export function planBooking(
 		...request.fields,
 		...(client && { clientId: client.ok ? client.value.id : context.newId() }),
 	};
-	const checked = before ? reviseAppointment(before, fields) : createAppointment(context, fields);
+	const checked = before
+		? reviseAppointment(before, fields)
+		: createAppointment(context, fields, request.id);
 	if (!checked.ok || client?.ok === false) return refuseInvalid(client, checked);
 
 	let first = checked.value;

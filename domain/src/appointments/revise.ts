@@ -51,10 +51,11 @@ function assemble(
 export function createAppointment(
 	{ now, newId }: EditContext,
 	fields: Partial<BookingFields>,
+	id: string = newId(),
 ): Checked<Appointment> {
 	const services = fields.services?.map((line) => ({ ...line, id: newId() }));
 	return assemble(
-		{ id: newId(), status: "scheduled", createdAt: now, updatedAt: now },
+		{ id, status: "scheduled", createdAt: now, updatedAt: now },
 		{ ...fields, services },
 	);
 }

@@ -21,7 +21,8 @@ export interface Repeat {
 	months: number;
 }
 
-export type Scope = "thisOne" | "thisAndLater";
+export const scopes = ["thisOne", "thisAndLater"] as const;
+export type Scope = (typeof scopes)[number];
 
 /** A date of a series that cannot simply be booked. */
 export interface TroubledDate {

@@ -92,6 +92,10 @@ export function daysBetween(earlier: Day, later: Day): number {
 	return differenceInCalendarDays(dateAt(later), dateAt(earlier));
 }
 
+export function listWeekdaysFrom(firstWeekday: Weekday): Weekday[] {
+	return Array.from({ length: 7 }, (_, offset) => ((firstWeekday + offset) % 7) as Weekday);
+}
+
 export function weekOf(day: Day, weekStartsOn: Weekday): Day[] {
 	return daysFrom(dayOf(startOfWeek(dateAt(day), { weekStartsOn })), 7);
 }

@@ -27,8 +27,13 @@ const indexTable = remember((clients: Table<Client>) =>
 	[...clients.shards.values()].flatMap(indexShard).sort((a, b) => compareStrings(a.words, b.words)),
 );
 
-export function looksLikePhone(typed: string): boolean {
+function looksLikePhone(typed: string): boolean {
 	return /^[\d +().-]+$/.test(cleanFigures(typed)) && /\d/.test(cleanFigures(typed));
+}
+
+/** Prefills a new client with `query`, as the phone if it is numeric and otherwise as the name. */
+export function buildClientFromQuery(query: string): { name: string; phone: string } {
+	return looksLikePhone(query) ? { name: "", phone: query } : { name: query, phone: "" };
 }
 
 /** By name in any order, case and accents, or by phone however it is written. Best matches first. */

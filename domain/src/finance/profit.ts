@@ -51,6 +51,8 @@ export interface MonthChange {
 	/** The part of the month before that this one is compared with. */
 	firstDay: Day;
 	lastDay: Day;
+	/** False if `firstDay`..`lastDay` has no visits or the month is in the future. */
+	isComparable: boolean;
 	revenueCents: number;
 	profitCents: number;
 }
@@ -67,6 +69,7 @@ export function changeOnMonthBefore(book: Book, month: Month, today: Day): Month
 	return {
 		firstDay: firstDayOf(previous),
 		lastDay,
+		isComparable: then.visitCount > 0 && month <= monthOf(today),
 		revenueCents: now.revenueCents - then.revenueCents,
 		profitCents: now.profitCents - then.profitCents,
 	};

@@ -35,7 +35,7 @@ function splitNumber(
 }
 
 /** Reads a number as a whole count of its smallest part, so that no float rounding can creep in. */
-export function parseScaled(typed: string, style: NumberStyle, decimals: number): Typed {
+function parseScaled(typed: string, style: NumberStyle, decimals: number): Typed {
 	const text = cleanFigures(typed);
 	if (!text) return null;
 
@@ -68,6 +68,11 @@ export function parseMoney(typed: string, style: NumberStyle): Typed {
 export function parseQuantity(typed: string, style: NumberStyle): Typed {
 	const thousandths = parseScaled(typed, style, 3);
 	return typeof thousandths === "number" ? thousandths / 1000 : thousandths;
+}
+
+/** Parses `input` as a percentage and returns basis points (12.5% is 1250). */
+export function parsePercent(input: string, style: NumberStyle): Typed {
+	return parseScaled(input.replace(/%\s*$/, ""), style, 2);
 }
 
 /** Minutes, typed as `90`, `90 min`, `1h30` or `1:30`. */
