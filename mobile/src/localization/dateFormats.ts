@@ -2,6 +2,7 @@ import { clockTimeAt, MINUTE_MS, minutesOf } from "@halfmoon/domain/calendar/clo
 import {
 	dayOf,
 	firstDayOf,
+	monthOf,
 	wallMinutesOf,
 	type Day,
 	type Month,
@@ -24,6 +25,9 @@ export interface DateFormats {
 	day(day: Day): string;
 	/** "Thursday, January 7" */
 	fullDay(day: Day): string;
+	dayTitle(day: Day): string;
+	/** "Jan 4 – 10" */
+	dateRange(first: Day, last: Day): string;
 	dayAndTime(instant: Instant): string;
 	month(month: Month): string;
 	monthName(month: Month, width: Width): string;
@@ -70,6 +74,18 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 		return `${sharesHalfOfDay ? bareClock(from) : clock(from)}–${clock(to)}`;
 	};
 	const day = (value: Day): string => writeDay(value, { weekday: "short", month: "short" });
+	const date = (value: Day): string => writeDay(value, { month: "short" });
+	const formatDateRange = (firstDay: Day, lastDay: Day): string => {
+		if (firstDay === lastDay) return date(firstDay);
+		if (monthOf(firstDay) !== monthOf(lastDay)) {
+			return `${write(Date.parse(firstDay), { month: "short", day: "numeric" })} – ${date(lastDay)}`;
+		}
+		// Expands the day number in place, which keeps the locale's order of day and month.
+		return date(lastDay).replace(
+			/\d+/,
+			(lastDayNumber) => `${Number(firstDay.slice(8))} – ${lastDayNumber}`,
+		);
+	};
 	const time = (instant: Instant): string => clock(wallMinutesOf(instant));
 
 	return {
@@ -83,7 +99,9 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 				: write(hour * 60 * MINUTE_MS, { hour: "numeric", hour12: true }),
 		times: ({ start, end }) => range(wallMinutesOf(start), wallMinutesOf(end)),
 		hours: ({ start, end }) => range(minutesOf(start), minutesOf(end)),
-		date: (value) => writeDay(value, { month: "short" }),
+		date,
+		dateRange: formatDateRange,
+		dayTitle: (value) => capitalised(day(value)),
 		fullDay: (value) => writeDay(value, { weekday: "long", month: "long" }),
 		dayAndTime: (instant) => `${day(dayOf(instant))} · ${time(instant)}`,
 		month: (month) =>

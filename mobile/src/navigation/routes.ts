@@ -38,7 +38,7 @@ export type BookRoutes = {
 	AppointmentEditor: AppointmentEditorParams;
 	FollowUps: undefined;
 	ClientDetail: { id: string };
-	ClientEditor: EditorParams;
+	ClientEditor: EditorParams & { query?: string };
 	ClientImport: undefined;
 	ServiceEditor: EditorParams;
 	SupplyEditor: EditorParams;

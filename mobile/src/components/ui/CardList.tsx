@@ -1,35 +1,59 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type RefreshControlProps } from "react-native";
 import { space } from "../../theme/tokens";
 import { ADD_BUTTON_CLEARANCE } from "./IconButton";
+import { SectionTitle } from "./Panel";
 
-interface CardListProps<Item> extends Pick<FlashListProps<Item>, "refreshControl" | "getItemType"> {
+interface CardListProps<Item> {
 	items: readonly Item[];
-	keyOf(item: Item): string;
-	draw(item: Item): ReactElement;
+	renderItem(item: Item): ReactElement;
+	/** A section header is rendered wherever the returned title changes. */
+	getSectionTitle?(item: Item): string;
+	/** The active filter. Changing it scrolls to the top. */
+	query?: string;
 	/** Scrolls with the cards. */
 	header?: ReactNode;
 	empty?: ReactElement;
+	refreshControl?: ReactElement<RefreshControlProps>;
 }
 
-/** A list of any length: only the cards in view are drawn. */
+/** A virtualized list. Rows are recycled by index, so items must not hold local state. */
 export function CardList<Item>({
 	items,
-	keyOf,
-	draw,
+	renderItem,
+	getSectionTitle,
+	query,
 	header,
 	empty,
-	...list
+	refreshControl,
 }: CardListProps<Item>): ReactNode {
+	const listRef = useRef<FlashListRef<Item>>(null);
+	useEffect(() => {
+		if (query) listRef.current?.scrollToTop({ animated: false });
+	}, [query]);
+
+	const renderRow = ({ item, index }: { item: Item; index: number }): ReactElement => {
+		const [section, previous] = [getSectionTitle?.(item), items[index - 1]];
+		return (
+			<View style={styles.row}>
+				{section && (previous === undefined || getSectionTitle?.(previous) !== section) ? (
+					<SectionTitle>{section}</SectionTitle>
+				) : null}
+				{renderItem(item)}
+			</View>
+		);
+	};
+
 	return (
 		<FlashList
-			{...list}
+			ref={listRef}
 			data={items}
-			keyExtractor={keyOf}
-			renderItem={({ item }) => <View style={styles.item}>{draw(item)}</View>}
-			ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+			renderItem={renderRow}
+			getItemType={getSectionTitle}
+			ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
 			ListEmptyComponent={empty}
+			refreshControl={refreshControl}
 			// Left on, it would scroll past a card that is added above the first one.
 			maintainVisibleContentPosition={{ disabled: true }}
 			keyboardShouldPersistTaps="handled"
@@ -39,7 +63,6 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
-	item: { paddingBottom: space.sm },
-	header: { gap: space.sm, paddingBottom: space.sm },
+	row: { gap: space.sm, paddingBottom: space.sm },
 	content: { paddingBottom: ADD_BUTTON_CLEARANCE },
 });

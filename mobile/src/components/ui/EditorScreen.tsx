@@ -9,14 +9,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "../../context/LocaleContext";
 import { space } from "../../theme/tokens";
 import { Button, type ButtonProps } from "./Button";
+import { DeleteButton } from "./IconButton";
 import { layout } from "./layout";
 import { Panel } from "./Panel";
 import { StackScreen, type StackScreenProps } from "./Screen";
 
 const USUAL_FOOTER_HEIGHT = 66;
 
-interface EditorScreenProps extends StackScreenProps {
+interface EditorScreenProps extends Omit<StackScreenProps, "actions"> {
 	onSave(): void;
+	onDelete?(): void;
 	/** For a main action other than a plain Save. */
 	button?: Partial<ButtonProps>;
 	/** Stands beside Save. */
@@ -26,18 +28,19 @@ interface EditorScreenProps extends StackScreenProps {
 
 /** A form whose fields and Save both stay clear of the keyboard. */
 export function EditorScreen({
+	title,
 	onSave,
+	onDelete,
 	button,
 	summary,
 	scrollRef,
 	children,
-	...screen
 }: EditorScreenProps): ReactNode {
 	const t = useText();
 	const { bottom } = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(USUAL_FOOTER_HEIGHT);
 	return (
-		<StackScreen {...screen}>
+		<StackScreen title={title} actions={onDelete && <DeleteButton onPress={onDelete} />}>
 			<KeyboardAwareScrollView
 				ref={scrollRef}
 				bottomOffset={footerHeight + space.xl}

@@ -1,12 +1,11 @@
 import type { ProblemKey } from "@halfmoon/domain/records/problems";
 import type { ReactNode } from "react";
 import {
+	get,
 	useController,
 	useFormState,
-	get,
 	type FieldError,
 	type FieldPath,
-	type FieldPathByValue,
 	type FieldValues,
 	type UseFormReturn,
 } from "react-hook-form";
@@ -24,7 +23,7 @@ interface FormTextProps<Draft extends FieldValues> extends Omit<
 	"value" | "onChangeText" | "error"
 > {
 	form: UseFormReturn<Draft>;
-	name: FieldPathByValue<Draft, string>;
+	name: FieldPath<Draft>;
 }
 
 /** A text field bound to one field of a draft. */

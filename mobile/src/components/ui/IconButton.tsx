@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useText } from "../../context/LocaleContext";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space, type Tone } from "../../theme/tokens";
 import { Icon, type IconName } from "./Icon";
@@ -51,6 +52,13 @@ export function IconButton({
 				</View>
 			)}
 		</Touchable>
+	);
+}
+
+export function DeleteButton({ onPress }: { onPress(): void }): ReactNode {
+	const t = useText();
+	return (
+		<IconButton icon="trash-outline" tone="error" label={t("common.delete")} onPress={onPress} />
 	);
 }
 

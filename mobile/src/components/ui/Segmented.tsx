@@ -9,7 +9,7 @@ import { TIGHT_TEXT_SCALE } from "./Text";
 interface SegmentedProps<Value extends string> {
 	options: readonly { value: Value; label: string }[];
 	value: Value;
-	onChange(value: Value): void;
+	onChange(value: NoInfer<Value>): void;
 }
 
 export function Segmented<Value extends string>({

@@ -20,6 +20,7 @@ const keyboards = {
 	name: { autoCapitalize: "words", autoCorrect: false },
 	search: { autoCapitalize: "words", autoCorrect: false, returnKeyType: "search" },
 	paragraphs: { multiline: true },
+	letter: { multiline: true },
 	phone: { inputMode: "tel" },
 	whole: { inputMode: "numeric" },
 	decimal: { inputMode: "decimal" },
@@ -77,6 +78,7 @@ export function TextField({
 					contentStyle={[
 						(isPassword || canClear) && styles.besideButton,
 						kind === "paragraphs" && styles.tall,
+						kind === "letter" && styles.taller,
 					]}
 				/>
 				<View style={styles.button}>
@@ -110,5 +112,6 @@ const styles = StyleSheet.create({
 	outline: { borderRadius: radius.input },
 	besideButton: { paddingRight: 48 },
 	tall: { minHeight: 92 },
+	taller: { minHeight: 140 },
 	button: { position: "absolute", right: 2, bottom: 3 },
 });

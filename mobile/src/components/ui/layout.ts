@@ -6,7 +6,13 @@ export const layout = StyleSheet.create({
 	grow: { flexGrow: 1 },
 	shrink: { flexShrink: 1 },
 	row: { flexDirection: "row", alignItems: "center", gap: space.sm },
-	wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
+	wrap: {
+		maxWidth: "100%",
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		gap: space.sm,
+	},
 	/** Two ends of a line, stacked when large text leaves no room. */
 	spread: {
 		flexDirection: "row",

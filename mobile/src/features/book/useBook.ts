@@ -34,6 +34,10 @@ export function useBookIsWhole(): boolean {
 	);
 }
 
+export function useIsDownloading(): boolean {
+	return useStore(useDevice().book, ({ download }) => download !== null);
+}
+
 /** Whether every appointment that touches the span has been read from disk. */
 export function useSpanIsRead(span: Span): boolean {
 	const [first, last] = monthsRead(span);

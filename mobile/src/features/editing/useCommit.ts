@@ -1,31 +1,30 @@
 import type { Planner } from "@halfmoon/domain/book/changes";
-import { useCallback } from "react";
 import { useDevice } from "../../context/DeviceContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { StorageError } from "../../services/storage/storageError";
-import type { CommitOptions, Outcome } from "../../store/device.types";
+import type { CommitOptions } from "../../services/sync/queueEdits";
+import type { Outcome } from "../../store/device.types";
 
-/** Resolves to null, once the owner has been told, when the disk refuses the edit. */
-export type Commit = <Refusal = never>(
-	planner: Planner<Refusal>,
-	options?: CommitOptions,
-) => Promise<Outcome<Refusal> | null>;
-
-export function useCommit(): Commit {
-	const device = useDevice();
+/** Awaits `pendingWrite`. On a `StorageError`, shows an alert and resolves to null. */
+export function useStorageErrorAlert(): <Result>(
+	pendingWrite: Promise<Result>,
+) => Promise<Result | null> {
 	const { explain } = usePrompts();
 	const t = useText();
-	return useCallback<Commit>(
-		async (planner, options) => {
-			try {
-				return await device.commit(planner, options);
-			} catch (error) {
-				if (!(error instanceof StorageError)) throw error;
-				await explain({ title: t("common.notSaved"), message: t("common.diskFull") });
-				return null;
-			}
-		},
-		[device, explain, t],
-	);
+	return (pendingWrite) =>
+		pendingWrite.catch(async (error: unknown) => {
+			if (!(error instanceof StorageError)) throw error;
+			await explain({ title: t("common.notSaved"), message: t("common.diskFull") });
+			return null;
+		});
+}
+
+export function useCommit(): <Refusal = never>(
+	planner: Planner<Refusal>,
+	options?: CommitOptions,
+) => Promise<Outcome<Refusal> | null> {
+	const device = useDevice();
+	const alertOnStorageError = useStorageErrorAlert();
+	return (planner, options) => alertOnStorageError(device.commit(planner, options));
 }

@@ -1,3 +1,5 @@
+import type { Planner } from "@halfmoon/domain/book/changes";
+import type { FieldProblems } from "@halfmoon/domain/records/problems";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import {
@@ -10,12 +12,16 @@ import {
 } from "react-hook-form";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
+import { showProblems } from "./showProblems";
+import { useCommit } from "./useCommit";
 import { useSingleFlight } from "./useSingleFlight";
 
 export interface DraftControls<Draft extends FieldValues> {
 	form: UseFormReturn<Draft>;
 	/** Changes a field that is picked rather than typed. */
 	set<Name extends FieldPath<Draft>>(name: Name, value: FieldPathValue<Draft, Name>): void;
+	/** Commits `planner`, or sets its validation errors on the form. Resolves to true on success. */
+	commitPlan(planner: Planner<FieldProblems>): Promise<boolean>;
 	/** Runs a save or a deletion, once however often it is tapped, and leaves if it answers true. */
 	finish(action: () => Promise<boolean | undefined>, leave?: () => void): Promise<void>;
 }
@@ -24,8 +30,9 @@ export interface DraftControls<Draft extends FieldValues> {
 export function useDraft<Draft extends FieldValues>(initial: Draft): DraftControls<Draft> {
 	const t = useText();
 	const navigation = useNavigation();
-	const { confirm } = usePrompts();
-	const once = useSingleFlight();
+	const { confirm, notify } = usePrompts();
+	const commit = useCommit();
+	const runSingleFlight = useSingleFlight();
 	const form = useForm<Draft>({ defaultValues: initial as DefaultValues<Draft> });
 	const finished = useRef(false);
 
@@ -45,8 +52,19 @@ export function useDraft<Draft extends FieldValues>(initial: Draft): DraftContro
 			form.setValue(name, value, { shouldDirty: true });
 			form.clearErrors(name);
 		},
+		commitPlan: async (planner) => {
+			const outcome = await commit(planner);
+			if (outcome?.ok === false) {
+				showProblems(form, outcome.refused);
+				// Only text fields receive focus on error. Other fields can be off screen.
+				const [name, problem] = Object.entries(outcome.refused)[0] ?? [];
+				if (problem && typeof form.getValues(name as FieldPath<Draft>) !== "string")
+					notify(`${t("common.notSaved")}. ${t(`problems.${problem}`)}`);
+			}
+			return outcome?.ok ?? false;
+		},
 		finish: (action, leave = navigation.goBack) =>
-			once(async () => {
+			runSingleFlight(async () => {
 				if (finished.current || !(await action())) return;
 				finished.current = true;
 				leave();

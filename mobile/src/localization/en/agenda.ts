@@ -1,8 +1,13 @@
 export const agenda = {
 	views: { day: "Day", week: "Week", month: "Month" },
 	current: { day: "Today", week: "This week", month: "This month" },
-	previous: { day: "Previous day", week: "Previous week", month: "Previous month" },
-	next: { day: "Next day", week: "Next week", month: "Next month" },
+	previous: {
+		day: "Previous day",
+		week: "Previous week",
+		month: "Previous month",
+		year: "Previous year",
+	},
+	next: { day: "Next day", week: "Next week", month: "Next month", year: "Next year" },
 	goToToday: "Go to today",
 	goToDate: "Go to date",
 	count: { one: "1 appointment", other: "%{count} appointments" },
@@ -15,4 +20,6 @@ export const agenda = {
 	firstServiceTitle: "Add your first service",
 	firstServiceHint: "With its price and duration in place, a booking takes a few taps.",
 	notNow: "Not now",
+	addOne: "Add one",
+	now: "Now, %{time}",
 };

@@ -74,4 +74,11 @@ export const booking = {
 	changedSince: "This appointment has changed since",
 	changedSinceHint: "Open it to see how it stands now.",
 	hasNotes: "has notes",
+	weeksShort: "%{count} wk",
+	nowStatus: {
+		scheduled: "Back on the agenda",
+		completed: "Marked completed",
+		cancelled: "Appointment cancelled",
+		no_show: "Marked as a no-show",
+	},
 };

@@ -58,4 +58,5 @@ export const business = {
 	shoppingList: "Shopping list",
 	shareShoppingList: "Share shopping list (%{count})",
 	left: "%{stock} left",
+	noServices: "No services yet",
 };

@@ -27,10 +27,11 @@ export const clients = {
 	birthMonth: "Month",
 	birthDay: "Day",
 	birthYear: "Year (optional)",
-	duplicate: "Already in your book?",
 	deleteUpcoming: {
 		one: "1 future appointment is deleted too.",
 		other: "%{count} future appointments are deleted too.",
 	},
 	deleteKeepsPast: "Past appointments stay in your figures, under “Deleted client”.",
+	duplicate: "Already in your book? %{who}",
+	bringList: "Bring in my list",
 };

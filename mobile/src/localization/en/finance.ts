@@ -1,5 +1,4 @@
 export const finance = {
-	revenue: "Revenue",
 	averageTicket: "Average ticket",
 	completed: "Completed",
 	cancelled: "Cancelled",
@@ -19,7 +18,6 @@ export const finance = {
 		tipsCents: "Tips",
 	},
 	tipsApart: "Tips, on top",
-	change: "Against %{first} – %{last}: revenue %{revenue}, profit %{profit}",
 	methods: {
 		cash: "Cash",
 		card: "Card",
@@ -67,8 +65,8 @@ export const finance = {
 	shareHint: "What you owe the salon from your revenue. Tips are left out.",
 	shareFrom: "From %{month}",
 	yearSummary: "Year summary",
-	previousYear: "Previous year",
-	nextYear: "Next year",
 	profitByMonth: "Profit by month",
 	exportCsv: "Export CSV",
+	change: "Against %{days}",
+	whatIsLeft: "What is left",
 };

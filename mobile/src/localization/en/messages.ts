@@ -3,7 +3,7 @@ export const messages = {
 	to: "Message %{name}",
 	bySms: "Text message",
 	byApp: "Another app",
-	noSms: "This device can't send text messages",
+	notSent: "This device could not send it that way",
 	didSend: "Did you send it?",
 	yesSent: "Yes, it's sent",
 	notYet: "Not yet",

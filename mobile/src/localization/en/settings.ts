@@ -36,4 +36,6 @@ export const settings = {
 	languages: { system: "Phone's", en: "English", es: "Español" },
 	data: "Your data",
 	account: "Account",
+	businessNameHint: "It appears in your messages to clients.",
+	past: "Past",
 };

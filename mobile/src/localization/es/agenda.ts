@@ -3,8 +3,18 @@ import type { Dictionary } from "../en";
 export const agenda: Dictionary["agenda"] = {
 	views: { day: "Día", week: "Semana", month: "Mes" },
 	current: { day: "Hoy", week: "Esta semana", month: "Este mes" },
-	previous: { day: "Día anterior", week: "Semana anterior", month: "Mes anterior" },
-	next: { day: "Día siguiente", week: "Semana siguiente", month: "Mes siguiente" },
+	previous: {
+		day: "Día anterior",
+		week: "Semana anterior",
+		month: "Mes anterior",
+		year: "Año anterior",
+	},
+	next: {
+		day: "Día siguiente",
+		week: "Semana siguiente",
+		month: "Mes siguiente",
+		year: "Año siguiente",
+	},
 	goToToday: "Ir a hoy",
 	goToDate: "Ir a la fecha",
 	count: { one: "1 cita", other: "%{count} citas" },
@@ -17,4 +27,6 @@ export const agenda: Dictionary["agenda"] = {
 	firstServiceTitle: "Añade tu primer servicio",
 	firstServiceHint: "Con su precio y su duración, agendar una cita lleva unos pocos toques.",
 	notNow: "Ahora no",
+	addOne: "Añadir una",
+	now: "Ahora, %{time}",
 };

@@ -76,4 +76,11 @@ export const booking: Dictionary["booking"] = {
 	changedSince: "Esta cita ha cambiado desde entonces",
 	changedSinceHint: "Ábrela para ver cómo está ahora.",
 	hasNotes: "tiene notas",
+	weeksShort: "%{count} sem",
+	nowStatus: {
+		scheduled: "Cita agendada de nuevo",
+		completed: "Cita completada",
+		cancelled: "Cita cancelada",
+		no_show: "Marcada como ausencia",
+	},
 };

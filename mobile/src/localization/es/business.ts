@@ -61,4 +61,5 @@ export const business: Dictionary["business"] = {
 	shoppingList: "Lista de compras",
 	shareShoppingList: "Compartir lista de compras (%{count})",
 	left: "quedan %{stock}",
+	noServices: "Aún no hay servicios",
 };

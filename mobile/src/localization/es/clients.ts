@@ -29,10 +29,11 @@ export const clients: Dictionary["clients"] = {
 	birthMonth: "Mes",
 	birthDay: "Día",
 	birthYear: "Año (opcional)",
-	duplicate: "¿Ya está en tu agenda?",
 	deleteUpcoming: {
 		one: "También se elimina 1 cita futura.",
 		other: "También se eliminan %{count} citas futuras.",
 	},
 	deleteKeepsPast: "Las citas pasadas siguen en tus cifras, como «Cliente eliminado».",
+	duplicate: "¿Ya está en tu agenda? %{who}",
+	bringList: "Traer mi lista",
 };

@@ -1,7 +1,6 @@
 import type { Dictionary } from "../en";
 
 export const finance: Dictionary["finance"] = {
-	revenue: "Ingresos",
 	averageTicket: "Ticket medio",
 	completed: "Completadas",
 	cancelled: "Canceladas",
@@ -21,7 +20,6 @@ export const finance: Dictionary["finance"] = {
 		tipsCents: "Propinas",
 	},
 	tipsApart: "Propinas, aparte",
-	change: "Frente a %{first} – %{last}: ingresos %{revenue}, ganancia %{profit}",
 	methods: {
 		cash: "Efectivo",
 		card: "Tarjeta",
@@ -69,8 +67,8 @@ export const finance: Dictionary["finance"] = {
 	shareHint: "Lo que debes al salón de tus ingresos. No incluye las propinas.",
 	shareFrom: "Desde %{month}",
 	yearSummary: "Resumen del año",
-	previousYear: "Año anterior",
-	nextYear: "Año siguiente",
 	profitByMonth: "Ganancia por mes",
 	exportCsv: "Exportar CSV",
+	change: "Frente a %{days}",
+	whatIsLeft: "Lo que queda",
 };

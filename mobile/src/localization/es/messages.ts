@@ -5,7 +5,7 @@ export const messages: Dictionary["messages"] = {
 	to: "Mensaje para %{name}",
 	bySms: "Mensaje de texto",
 	byApp: "Otra aplicación",
-	noSms: "Este dispositivo no puede enviar mensajes de texto",
+	notSent: "Este dispositivo no pudo enviarlo de esa forma",
 	didSend: "¿Lo enviaste?",
 	yesSent: "Sí, lo envié",
 	notYet: "Todavía no",

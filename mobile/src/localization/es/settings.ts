@@ -39,4 +39,6 @@ export const settings: Dictionary["settings"] = {
 	languages: { system: "Del teléfono", en: "English", es: "Español" },
 	data: "Tus datos",
 	account: "Cuenta",
+	businessNameHint: "Aparece en tus mensajes a clientes.",
+	past: "Pasado",
 };
