@@ -1,0 +1,69 @@
+import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
+import { namesOfLines } from "@halfmoon/domain/appointments/lines";
+import { dayOf } from "@halfmoon/domain/calendar/days";
+import type { Appointment } from "@halfmoon/domain/records/appointment";
+import type { ReactNode } from "react";
+import { useLocale } from "../../context/LocaleContext";
+import { useBook } from "../../features/book/useBook";
+import { getClientName } from "../../features/clients/clientName";
+import { useBookNavigation } from "../../navigation/routes";
+import { useTheme } from "../../theme/theme";
+import { RefusalBadge } from "../sync/Refusal";
+import { RecordCard, type RecordCardProps } from "../ui/RecordCard";
+import { ClashBadge, StatusBadge } from "./AppointmentBadges";
+import { statusStyles } from "./statusStyles";
+
+interface AppointmentCardProps extends Partial<RecordCardProps> {
+	appointment: Appointment;
+	/** Uses the date as the title and shows the notes, for a client's history. */
+	isHistoryItem?: boolean;
+}
+
+/** A list item that opens the appointment editor when pressed. */
+export function AppointmentCard({
+	appointment,
+	isHistoryItem,
+	...card
+}: AppointmentCardProps): ReactNode {
+	const { t, format } = useLocale();
+	const { colors } = useTheme();
+	const book = useBook();
+	const navigation = useBookNavigation();
+	const { id, clientId, start, status, services, notes, priceCents } = appointment;
+	const startLabel = format.dayAndTime(start);
+
+	return (
+		<RecordCard
+			title={isHistoryItem ? startLabel : getClientName(t, book, clientId)}
+			figure={format.money(priceCents)}
+			lines={isHistoryItem ? [namesOfLines(services), notes] : [startLabel, namesOfLines(services)]}
+			lineRows={isHistoryItem ? 4 : 2}
+			stripe={colors[statusStyles[status].tone]}
+			badges={
+				<>
+					<StatusBadge status={status} />
+					{flaggedClash(book.appointments, appointment) && <ClashBadge />}
+					<RefusalBadge id={id} />
+				</>
+			}
+			onPress={() => navigation.navigate("AppointmentEditor", { id })}
+			{...card}
+		/>
+	);
+}
+
+/** Shows the existing appointment that a booking overlaps. */
+export function ClashingAppointmentCard({ appointment, ...card }: AppointmentCardProps): ReactNode {
+	const { t, format } = useLocale();
+	const { colors } = useTheme();
+	const book = useBook();
+	return (
+		<RecordCard
+			title={getClientName(t, book, appointment.clientId)}
+			figure={format.times(appointment)}
+			lines={[`${format.day(dayOf(appointment.start))} · ${namesOfLines(appointment.services)}`]}
+			stripe={colors.error}
+			{...card}
+		/>
+	);
+}

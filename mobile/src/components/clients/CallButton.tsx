@@ -1,0 +1,30 @@
+import { dialable } from "@halfmoon/domain/clients/clients";
+import type { ReactNode } from "react";
+import { usePlatform } from "../../context/DeviceContext";
+import { useText } from "../../context/LocaleContext";
+import { usePrompts } from "../../context/PromptContext";
+import { IconButton } from "../ui/IconButton";
+
+export function CallButton({
+	phone,
+	borderless,
+}: {
+	phone: string;
+	borderless?: boolean;
+}): ReactNode {
+	const t = useText();
+	const { dialer } = usePlatform();
+	const { explain } = usePrompts();
+	const openDialer = (): void =>
+		void dialer
+			.open(`tel:${dialable(phone)}`)
+			.catch(() => explain({ title: t("clients.cannotCall"), message: phone }));
+	return (
+		<IconButton
+			icon="call-outline"
+			label={t("clients.call")}
+			borderless={borderless}
+			onPress={openDialer}
+		/>
+	);
+}

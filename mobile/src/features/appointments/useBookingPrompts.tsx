@@ -1,0 +1,68 @@
+import type { BookingRefusal, BookingRequest } from "@halfmoon/domain/appointments/booking";
+import { type DateDecisions, scopes } from "@halfmoon/domain/appointments/series";
+import type { HoursConflict } from "@halfmoon/domain/calendar/availability";
+import { SeriesConflictsDialog } from "../../components/appointments/SeriesConflictsDialog";
+import { useLocale } from "../../context/LocaleContext";
+import { usePrompts } from "../../context/PromptContext";
+import type { Locale } from "../../localization/locale";
+import { useClashAlert } from "./useClashAlert";
+
+function describeHoursConflict({ t, format }: Locale, conflict: HoursConflict): string | undefined {
+	if (conflict.kind === "outsideHours")
+		return t("booking.workHours", { hours: format.hours(conflict.hours) });
+	if (conflict.kind === "timeOff") return conflict.timeOff.label ?? undefined;
+	return undefined;
+}
+
+/** Shows the dialog for `refusal`. Resolves to the request fields to retry with, or null to stop. */
+export function useBookingPrompts(): (
+	refusal: BookingRefusal,
+) => Promise<Partial<BookingRequest> | null> {
+	const locale = useLocale();
+	const { t } = locale;
+	const prompts = usePrompts();
+	const showClashAlert = useClashAlert();
+
+	return async (refusal) => {
+		switch (refusal.kind) {
+			case "askScope": {
+				const scope = await prompts.choose({
+					title: t("booking.scopeTitle"),
+					message: t("booking.scopeHint"),
+					dismissLabel: t("common.back"),
+					choices: scopes.map((value) => ({ value, label: t(`booking.scope.${value}`) })),
+				});
+				return scope && { scope };
+			}
+			case "askHours": {
+				const isConfirmed = await prompts.confirm({
+					title: t(`booking.hours.${refusal.conflict.kind}`),
+					message: describeHoursConflict(locale, refusal.conflict),
+					label: t("booking.bookAnyway"),
+				});
+				return isConfirmed ? { hoursAgreed: true } : null;
+			}
+			case "askDates": {
+				const decisions = await prompts.open<DateDecisions>((answer) => (
+					<SeriesConflictsDialog dates={refusal.dates} answer={answer} />
+				));
+				return decisions && { decisions };
+			}
+			case "clash":
+			case "clashLaterInSeries":
+				await showClashAlert(refusal.clash);
+				return null;
+			case "statusChanged":
+				await prompts.explain({
+					title: t("booking.changedSince"),
+					message: t("booking.changedSinceHint"),
+				});
+				return null;
+			case "invalid": {
+				const messages = Object.values(refusal.problems).map((key) => t(`problems.${key}`));
+				await prompts.explain({ title: t("common.notSaved"), message: messages.join("\n") });
+				return null;
+			}
+		}
+	};
+}

@@ -1,0 +1,31 @@
+import { findClash, takesNewTime } from "@halfmoon/domain/appointments/clashes";
+import { spanOfLines } from "@halfmoon/domain/appointments/revise";
+import type { Span } from "@halfmoon/domain/calendar/span";
+import type { Appointment } from "@halfmoon/domain/records/appointment";
+import { useWatch } from "react-hook-form";
+import { useBook, useSpanIsRead } from "../book/useBook";
+import { parseDraftLines, type DraftLine } from "./appointmentDraft";
+import type { AppointmentEditor } from "./useAppointmentEditor";
+
+interface DraftTime {
+	span: Span;
+	services: DraftLine[];
+	/** The overlapping appointment that would block the save. */
+	clashingAppointment: Appointment | undefined;
+}
+
+/** The draft's time span and clash, recomputed on each edit. */
+export function useDraftTime({ form, id, stored }: AppointmentEditor): DraftTime {
+	const { appointments } = useBook();
+	const [start, services] = useWatch({ control: form.control, name: ["start", "services"] });
+	const span = spanOfLines(start, parseDraftLines(services));
+	const isLoaded = useSpanIsRead(span);
+	const needsClashCheck =
+		isLoaded &&
+		takesNewTime(appointments.get(id), { ...span, status: stored?.status ?? "scheduled" });
+	return {
+		span,
+		services,
+		clashingAppointment: needsClashCheck ? findClash(appointments, { ...span, id }) : undefined,
+	};
+}

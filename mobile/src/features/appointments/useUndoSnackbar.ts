@@ -1,0 +1,28 @@
+import { planUndo } from "@halfmoon/domain/appointments/undo";
+import type { Change } from "@halfmoon/domain/book/changes";
+import { useDevice } from "../../context/DeviceContext";
+import { useText } from "../../context/LocaleContext";
+import { usePrompts } from "../../context/PromptContext";
+import { useCommit } from "../editing/useCommit";
+import { useClashAlert } from "./useClashAlert";
+
+/** Shows `message` in a snackbar whose Undo button commits `undoChanges`. */
+export function useUndoSnackbar(): (message: string, undoChanges: readonly Change[]) => void {
+	const t = useText();
+	const device = useDevice();
+	const commit = useCommit();
+	const showClashAlert = useClashAlert();
+	const { notify, explain } = usePrompts();
+
+	return (message, undoChanges) => {
+		const { book: bookAfterAction } = device.book.getState();
+		const undoAction = async (): Promise<void> => {
+			const outcome = await commit((book) => planUndo(book, bookAfterAction ?? book, undoChanges));
+			if (outcome?.ok !== false) return;
+			if (outcome.refused.kind === "clash") await showClashAlert(outcome.refused.clash);
+			else
+				await explain({ title: t("booking.changedSince"), message: t("booking.changedSinceHint") });
+		};
+		notify(message, { label: t("common.undo"), onPress: () => void undoAction() });
+	};
+}

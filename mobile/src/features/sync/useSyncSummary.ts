@@ -1,0 +1,18 @@
+import { useStore } from "zustand";
+import { useDevice } from "../../context/DeviceContext";
+import { useLocale } from "../../context/LocaleContext";
+import { useReviewCount } from "./useRefusals";
+
+/** Status lines: the last sync time, the queue length and any edits to review. */
+export function useSyncSummary(): string[] {
+	const { t, format } = useLocale();
+	const { sync } = useDevice();
+	const when = useStore(sync, ({ lastSyncAt }) => lastSyncAt && format.dayAndTime(lastSyncAt));
+	const count = useStore(sync, ({ waitingCount }) => waitingCount);
+	const reviewCount = useReviewCount();
+	return [
+		when ? t("sync.lastSync", { when }) : t("sync.never"),
+		count > 0 ? t("sync.waiting", { count }) : t("sync.upToDate"),
+		...(reviewCount > 0 ? [t("sync.toReview", { count: reviewCount })] : []),
+	];
+}

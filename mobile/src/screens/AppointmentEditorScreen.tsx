@@ -1,0 +1,61 @@
+import { isScheduled } from "@halfmoon/domain/appointments/lookup";
+import { type ReactNode, useRef } from "react";
+import { Keyboard, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { ClientPanel } from "../components/appointments/ClientPanel";
+import { DraftSummary } from "../components/appointments/DraftSummary";
+import { PaymentPanel } from "../components/appointments/PaymentPanel";
+import { RepeatPanel } from "../components/appointments/RepeatPanel";
+import { ServicesPanel } from "../components/appointments/ServicesPanel";
+import { StatusPanel } from "../components/appointments/StatusPanel";
+import { WhenPanel } from "../components/appointments/WhenPanel";
+import { RefusalNotice } from "../components/sync/Refusal";
+import { EditorScreen } from "../components/ui/EditorScreen";
+import { FormText } from "../components/ui/FormText";
+import { layout } from "../components/ui/layout";
+import { Panel } from "../components/ui/Panel";
+import { useText } from "../context/LocaleContext";
+import { useAppointmentEditor } from "../features/appointments/useAppointmentEditor";
+import { useClientSelection } from "../features/appointments/useClientSelection";
+import type { BookScreenProps } from "../navigation/routes";
+
+export function AppointmentEditorScreen({
+	route,
+}: BookScreenProps<"AppointmentEditor">): ReactNode {
+	const t = useText();
+	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+	const timeSectionOffset = useRef(0);
+	const editor = useAppointmentEditor(route.params, (section) => {
+		Keyboard.dismiss();
+		scrollRef.current?.scrollTo({ y: section === "when" ? timeSectionOffset.current : 0 });
+	});
+	const { selectClient, areServicesPrefilled } = useClientSelection(editor);
+	const { form, stored } = editor;
+
+	return (
+		<EditorScreen
+			title={t(stored ? "booking.title" : "booking.newTitle")}
+			onDelete={stored && editor.confirmDelete}
+			onSave={editor.save}
+			summary={<DraftSummary editor={editor} />}
+			scrollRef={scrollRef}
+		>
+			<View
+				style={layout.stack}
+				onLayout={({ nativeEvent }) => (timeSectionOffset.current = nativeEvent.layout.height)}
+			>
+				<RefusalNotice id={editor.id} />
+				{stored && <StatusPanel editor={editor} appointment={stored} />}
+				<ClientPanel editor={editor} onSelect={selectClient} />
+				{stored?.status === "completed" && <PaymentPanel editor={editor} />}
+				<ServicesPanel editor={editor} areServicesPrefilled={areServicesPrefilled} />
+			</View>
+			<WhenPanel editor={editor} />
+			<Panel>
+				<FormText form={form} name="priceCents" kind="decimal" label={t("booking.customPrice")} />
+				<FormText form={form} name="notes" kind="paragraphs" label={t("common.notes")} />
+			</Panel>
+			{(!stored || (isScheduled(stored) && !stored.seriesId)) && <RepeatPanel editor={editor} />}
+		</EditorScreen>
+	);
+}
