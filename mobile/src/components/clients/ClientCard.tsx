@@ -1,0 +1,50 @@
+import { lastVisitOf, type Appointments } from "@halfmoon/domain/appointments/lookup";
+import { dayOf, type Day } from "@halfmoon/domain/calendar/days";
+import type { Client } from "@halfmoon/domain/records/client";
+import { memo, type ReactNode } from "react";
+import { useLocale } from "../../context/LocaleContext";
+import { useRefusedEdit } from "../../features/sync/useRefusals";
+import { useBookNavigation } from "../../navigation/routes";
+import { RefusalBadge } from "../sync/Refusal";
+import { IconButton } from "../ui/IconButton";
+import { Initials } from "../ui/Initials";
+import { RecordCard } from "../ui/RecordCard";
+
+interface ClientCardProps {
+	client: Client;
+	/** Null until every month is loaded. */
+	appointments: Appointments | null;
+	today: Day;
+}
+
+export const ClientCard = memo(function ClientCard({
+	client: { id, name, phone },
+	appointments,
+	today,
+}: ClientCardProps): ReactNode {
+	const { t, format } = useLocale();
+	const navigation = useBookNavigation();
+	const visit = appointments && lastVisitOf(appointments, id);
+	const day = visit && dayOf(visit.start);
+	const lastVisit = day
+		? t("clients.lastVisit", { day: day === today ? t("clients.today") : format.date(day) })
+		: t(appointments ? "clients.noVisits" : "common.loading");
+
+	return (
+		<RecordCard
+			title={name}
+			lines={[phone ?? t("clients.noPhone"), lastVisit]}
+			leading={<Initials name={name} />}
+			badges={useRefusedEdit(id) && <RefusalBadge id={id} />}
+			trailing={
+				<IconButton
+					borderless
+					icon="calendar-outline"
+					label={t("clients.bookNamed", { name })}
+					onPress={() => navigation.navigate("AppointmentEditor", { clientId: id })}
+				/>
+			}
+			onPress={() => navigation.navigate("ClientDetail", { id })}
+		/>
+	);
+});

@@ -1,0 +1,54 @@
+import type { Client } from "@halfmoon/domain/records/client";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLocale } from "../../context/LocaleContext";
+import { useSendMessage } from "../../features/messages/useSendMessage";
+import { useBookNavigation } from "../../navigation/routes";
+import { space } from "../../theme/tokens";
+import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
+import { Initials } from "../ui/Initials";
+import { layout } from "../ui/layout";
+import { Panel } from "../ui/Panel";
+import { Hint, Text } from "../ui/Text";
+import { CallButton } from "./CallButton";
+
+export function ClientProfile({ client }: { client: Client }): ReactNode {
+	const { t, format } = useLocale();
+	const navigation = useBookNavigation();
+	const sendMessage = useSendMessage();
+	const { id, name, phone, notes, birthday } = client;
+	return (
+		<Panel style={styles.panel}>
+			<View style={[layout.row, styles.panel]}>
+				<Initials large name={name} />
+				<View style={layout.fill}>
+					<Text variant="title" role="heading">
+						{name}
+					</Text>
+					<Hint selectable>{phone ?? t("clients.noPhone")}</Hint>
+					{birthday ? (
+						<Hint>{t("clients.birthdayOn", { day: format.birthday(birthday) })}</Hint>
+					) : null}
+				</View>
+			</View>
+			{notes ? <Text selectable>{notes}</Text> : null}
+			<View style={layout.row}>
+				<Button
+					kind="primary"
+					label={t("clients.book")}
+					onPress={() => navigation.navigate("AppointmentEditor", { clientId: id })}
+					style={layout.fill}
+				/>
+				{phone ? <CallButton phone={phone} /> : null}
+				<IconButton
+					icon="chatbubble-outline"
+					label={t("messages.message")}
+					onPress={() => void sendMessage({ client })}
+				/>
+			</View>
+		</Panel>
+	);
+}
+
+const styles = StyleSheet.create({ panel: { gap: space.gutter } });

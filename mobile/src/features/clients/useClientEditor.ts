@@ -1,0 +1,25 @@
+import { joinBirthday, splitBirthday, type BirthdayParts } from "@halfmoon/domain/clients/clients";
+import { buildClientFromQuery } from "@halfmoon/domain/clients/search";
+import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
+
+export interface ClientDraft {
+	name: string;
+	phone: string;
+	notes: string;
+	birthday: BirthdayParts;
+}
+
+export type ClientEditor = RecordEditor<"clients", ClientDraft>;
+
+export function useClientEditor(id: string | undefined, query: string = ""): ClientEditor {
+	return useRecordEditor({
+		kind: "clients",
+		id,
+		toDraft: (client) => ({
+			...(client ? { name: client.name, phone: client.phone ?? "" } : buildClientFromQuery(query)),
+			notes: client?.notes ?? "",
+			birthday: splitBirthday(client?.birthday ?? null),
+		}),
+		toFields: (draft) => ({ ...draft, birthday: joinBirthday(draft.birthday) }),
+	});
+}

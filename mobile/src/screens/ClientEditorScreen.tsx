@@ -1,0 +1,55 @@
+import { likelyDuplicate } from "@halfmoon/domain/clients/duplicates";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { BirthdayPanel } from "../components/clients/BirthdayPanel";
+import { RefusalNotice } from "../components/sync/Refusal";
+import { EditorScreen } from "../components/ui/EditorScreen";
+import { FormText } from "../components/ui/FormText";
+import { Panel } from "../components/ui/Panel";
+import { Text } from "../components/ui/Text";
+import { useText } from "../context/LocaleContext";
+import { useBook } from "../features/book/useBook";
+import { useClientEditor, type ClientEditor } from "../features/clients/useClientEditor";
+import type { BookScreenProps } from "../navigation/routes";
+
+function DuplicateWarning({ editor: { form, id } }: { editor: ClientEditor }): ReactNode {
+	const t = useText();
+	const [name, phone] = useWatch({ control: form.control, name: ["name", "phone"] });
+	const duplicate = likelyDuplicate(useBook().clients, { id, name, phone });
+	return (
+		duplicate && (
+			<Text variant="label" tone="warning" role="status">
+				{t("clients.duplicate", {
+					who: [duplicate.name, duplicate.phone].filter(Boolean).join(", "),
+				})}
+			</Text>
+		)
+	);
+}
+
+export function ClientEditorScreen({
+	route: { params },
+}: BookScreenProps<"ClientEditor">): ReactNode {
+	const t = useText();
+	const editor = useClientEditor(params.id, params.query);
+	const { form, opened } = editor;
+	return (
+		<EditorScreen title={t(opened ? "clients.editTitle" : "clients.newTitle")} onSave={editor.save}>
+			<RefusalNotice id={editor.id} />
+			<Panel>
+				<FormText
+					form={form}
+					name="name"
+					kind="name"
+					label={t("common.name")}
+					autoFocus={!opened}
+					onSubmit={() => form.setFocus("phone")}
+				/>
+				<FormText form={form} name="phone" kind="phone" label={t("clients.phone")} />
+				<DuplicateWarning editor={editor} />
+				<FormText form={form} name="notes" kind="paragraphs" label={t("common.notes")} />
+			</Panel>
+			<BirthdayPanel editor={editor} />
+		</EditorScreen>
+	);
+}
