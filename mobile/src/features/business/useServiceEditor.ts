@@ -1,0 +1,94 @@
+import type { Fields } from "@halfmoon/domain/book/edit";
+import { parseMinutes, parseMoney, parseQuantity } from "@halfmoon/domain/money/typedNumbers";
+import {
+	isServiceInUse,
+	planRepricing,
+	planServiceDeletion,
+} from "@halfmoon/domain/services/services";
+import { useDevice } from "../../context/DeviceContext";
+import { useLocale } from "../../context/LocaleContext";
+import { usePrompts } from "../../context/PromptContext";
+import { useBook, useBookIsWhole } from "../book/useBook";
+import { useCommit } from "../editing/useCommit";
+import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
+
+export interface ServiceDraft {
+	name: string;
+	durationMin: string;
+	priceCents: string;
+	cleanupMin: string;
+	color: string | null;
+	supplyUse: { supplyId: string; quantity: string }[];
+}
+
+export interface ServiceEditor extends RecordEditor<"services", ServiceDraft> {
+	toggleArchived(): void;
+	/** Undefined for a service that is new or in use. */
+	deleteUnusedService?(): void;
+}
+
+export function useServiceEditor(id: string | undefined): ServiceEditor {
+	const { t, format } = useLocale();
+	const { confirm } = usePrompts();
+	const device = useDevice();
+	const commit = useCommit();
+	const { supplies, appointments } = useBook();
+	const isFullyLoaded = useBookIsWhole();
+
+	const editor = useRecordEditor<"services", ServiceDraft>({
+		kind: "services",
+		id,
+		toDraft: (service) => ({
+			name: service?.name ?? "",
+			durationMin: String(service?.durationMin ?? ""),
+			priceCents: format.moneyInput(service?.priceCents ?? null),
+			cleanupMin: String(service?.cleanupMin ?? ""),
+			color: service?.color ?? null,
+			supplyUse: (service?.supplyUse ?? [])
+				.filter(({ supplyId }) => supplies.get(supplyId))
+				.map((usage) => ({ ...usage, quantity: format.numberInput(usage.quantity) })),
+		}),
+		toFields: (draft) => ({
+			...draft,
+			durationMin: parseMinutes(draft.durationMin),
+			priceCents: parseMoney(draft.priceCents, format.numberStyle),
+			cleanupMin: parseMinutes(draft.cleanupMin),
+			supplyUse: draft.supplyUse.map((usage) => ({
+				...usage,
+				quantity: parseQuantity(usage.quantity, format.numberStyle),
+			})),
+		}),
+	});
+	const { opened } = editor;
+
+	const promptRepricing = async (): Promise<void> => {
+		const { book } = device.book.getState();
+		if (!book || book.services.get(editor.id)?.priceCents === opened?.priceCents) return;
+		const count = planRepricing(book, editor.id, new Date().toISOString()).length;
+		const question = {
+			title: t("business.repriceTitle", { count }),
+			message: t("business.repriceHint"),
+			label: t("business.reprice"),
+			dismissLabel: t("business.keepPrices"),
+		};
+		if (count > 0 && (await confirm(question)))
+			await commit((currentBook, { now }) => planRepricing(currentBook, editor.id, now));
+	};
+
+	const saveWithFields = (extraFields: Fields<"services">): Promise<void> =>
+		editor.finish(async () => {
+			const saved = await editor.commitDraft(extraFields);
+			if (saved) await promptRepricing();
+			return saved;
+		});
+
+	const isUnused = opened && isFullyLoaded && !isServiceInUse(appointments, opened.id);
+	return {
+		...editor,
+		save: () => saveWithFields({}),
+		toggleArchived: () => void saveWithFields({ archived: !opened?.archived }),
+		deleteUnusedService: isUnused
+			? () => void editor.confirmDelete(opened.name, planServiceDeletion)
+			: undefined,
+	};
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { SupplyUsePanel } from "../components/business/SupplyUsePanel";
+import { RefusalNotice } from "../components/sync/Refusal";
+import { Button } from "../components/ui/Button";
+import { ChipChoice } from "../components/ui/Chip";
+import { EditorScreen } from "../components/ui/EditorScreen";
+import { FormText } from "../components/ui/FormText";
+import { Panel } from "../components/ui/Panel";
+import { Hint } from "../components/ui/Text";
+import { useText } from "../context/LocaleContext";
+import { useServiceEditor } from "../features/business/useServiceEditor";
+import type { BookScreenProps } from "../navigation/routes";
+import { serviceColors } from "../theme/tokens";
+
+const colorNames = Object.keys(serviceColors) as (keyof typeof serviceColors)[];
+
+export function ServiceEditorScreen({ route }: BookScreenProps<"ServiceEditor">): ReactNode {
+	const t = useText();
+	const editor = useServiceEditor(route.params.id);
+	const { form, opened } = editor;
+	const color = useWatch({ control: form.control, name: "color" });
+	const colors = colorNames.map((name) => ({
+		value: serviceColors[name],
+		swatch: serviceColors[name],
+		label: t(`business.colors.${name}`),
+	}));
+
+	return (
+		<EditorScreen
+			title={t(opened ? "business.editService" : "business.newService")}
+			onSave={editor.save}
+			onDelete={editor.deleteUnusedService}
+		>
+			<RefusalNotice id={editor.id} />
+			<Panel>
+				<FormText
+					form={form}
+					name="name"
+					label={t("common.name")}
+					autoFocus={!opened}
+					onSubmit={() => form.setFocus("durationMin")}
+				/>
+				<FormText form={form} name="durationMin" kind="whole" label={t("business.duration")} />
+				<FormText form={form} name="priceCents" kind="decimal" label={t("business.price")} />
+				<FormText
+					form={form}
+					name="cleanupMin"
+					kind="whole"
+					label={t("business.cleanup")}
+					hint={t("business.cleanupHint")}
+				/>
+			</Panel>
+			<Panel title={t("business.color")}>
+				<ChipChoice
+					label={t("business.color")}
+					options={[{ value: null, label: t("common.none") }, ...colors]}
+					value={color}
+					onChange={(selected) => editor.set("color", selected)}
+				/>
+			</Panel>
+			<SupplyUsePanel editor={editor} />
+			{opened && (
+				<Panel>
+					<Hint>{t("business.archiveHint")}</Hint>
+					<Button
+						icon="archive-outline"
+						label={t(opened.archived ? "business.restore" : "business.archive")}
+						onPress={editor.toggleArchived}
+					/>
+				</Panel>
+			)}
+		</EditorScreen>
+	);
+}

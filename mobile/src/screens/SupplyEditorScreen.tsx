@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { RefusalNotice } from "../components/sync/Refusal";
+import { EditorScreen } from "../components/ui/EditorScreen";
+import { FormText } from "../components/ui/FormText";
+import { layout } from "../components/ui/layout";
+import { Panel } from "../components/ui/Panel";
+import { useText } from "../context/LocaleContext";
+import { useSupplyEditor } from "../features/business/useSupplyEditor";
+import type { BookScreenProps } from "../navigation/routes";
+
+export function SupplyEditorScreen({ route }: BookScreenProps<"SupplyEditor">): ReactNode {
+	const t = useText();
+	const { id, form, opened, save, confirmDelete } = useSupplyEditor(route.params.id);
+	return (
+		<EditorScreen
+			title={t(opened ? "business.editSupply" : "business.newSupply")}
+			onSave={save}
+			onDelete={opened && (() => confirmDelete(opened.name))}
+		>
+			<RefusalNotice id={id} />
+			<Panel>
+				<FormText
+					form={form}
+					name="name"
+					label={t("common.name")}
+					autoFocus={!opened}
+					onSubmit={() => form.setFocus("quantity")}
+				/>
+				<View style={layout.columns}>
+					<FormText
+						form={form}
+						name="quantity"
+						kind="decimal"
+						label={t("business.quantity")}
+						style={layout.fill}
+					/>
+					<FormText
+						form={form}
+						name="unit"
+						label={t("business.unit")}
+						hint={t("business.unitHint")}
+						style={layout.fill}
+					/>
+				</View>
+				<FormText
+					form={form}
+					name="lowStockThreshold"
+					kind="decimal"
+					label={t("business.threshold")}
+					hint={t("business.thresholdHint")}
+				/>
+				<FormText form={form} name="notes" kind="paragraphs" label={t("common.notes")} />
+			</Panel>
+		</EditorScreen>
+	);
+}
