@@ -1,0 +1,79 @@
+import { lastVisitOf } from "@halfmoon/domain/appointments/lookup";
+import type { Client } from "@halfmoon/domain/records/client";
+import type { ReactNode } from "react";
+import { useLocale, useText } from "../../context/LocaleContext";
+import { useBook } from "../../features/book/useBook";
+import { useFollowUpActions } from "../../features/followUps/useFollowUpActions";
+import { useBookNavigation } from "../../navigation/routes";
+import { Button } from "../ui/Button";
+import { Initials } from "../ui/Initials";
+import { RecordCard } from "../ui/RecordCard";
+import type { FollowUpCardProps } from "./FollowUpCardProps";
+
+interface ClientFollowUpCardProps {
+	client: Client;
+	description: string;
+	children: ReactNode;
+}
+
+function ClientFollowUpCard({
+	client: { id, name },
+	description,
+	children,
+}: ClientFollowUpCardProps): ReactNode {
+	const navigation = useBookNavigation();
+	return (
+		<RecordCard
+			title={name}
+			lines={[description]}
+			leading={<Initials name={name} />}
+			footer={children}
+			onPress={() => navigation.navigate("ClientDetail", { id })}
+		/>
+	);
+}
+
+export function BirthdayCard({
+	item: { client, day, mark },
+}: FollowUpCardProps<"birthday">): ReactNode {
+	const { t, format } = useLocale();
+	const { appointments } = useBook();
+	const { saveMark, sendAndMark } = useFollowUpActions();
+	const sendGreeting = (): Promise<void> =>
+		sendAndMark(
+			{ client, kind: "birthday", appointment: lastVisitOf(appointments, client.id) },
+			mark,
+		);
+
+	return (
+		<ClientFollowUpCard client={client} description={format.fullDay(day)}>
+			<Button label={t("messages.message")} onPress={sendGreeting} />
+			<Button label={t("common.done")} onPress={() => saveMark(mark)} />
+		</ClientFollowUpCard>
+	);
+}
+
+export function OverdueCard({
+	item: { client, lastVisit, usualDays, daysSince, mark },
+}: FollowUpCardProps<"overdue">): ReactNode {
+	const t = useText();
+	const navigation = useBookNavigation();
+	const { snoozeFollowUp, sendAndMark } = useFollowUpActions();
+
+	return (
+		<ClientFollowUpCard
+			client={client}
+			description={t("followUps.usually", { usual: usualDays ?? 0, since: daysSince })}
+		>
+			<Button
+				label={t("messages.message")}
+				onPress={() => sendAndMark({ client, kind: "comeBack", appointment: lastVisit }, mark)}
+			/>
+			<Button
+				label={t("followUps.book")}
+				onPress={() => navigation.navigate("AppointmentEditor", { clientId: client.id })}
+			/>
+			<Button label={t("followUps.snooze")} onPress={() => snoozeFollowUp(mark)} />
+		</ClientFollowUpCard>
+	);
+}

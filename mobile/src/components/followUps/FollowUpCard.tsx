@@ -1,0 +1,59 @@
+import type { FollowUp } from "@halfmoon/domain/followUps/followUps";
+import type { ReactNode } from "react";
+import { useLocale } from "../../context/LocaleContext";
+import { formatStock } from "../../features/business/formatStock";
+import { useBookNavigation } from "../../navigation/routes";
+import { useTheme } from "../../theme/theme";
+import { AppointmentCard } from "../appointments/AppointmentCard";
+import { AttendanceButtons } from "../appointments/AttendanceButtons";
+import { Button } from "../ui/Button";
+import { RecordCard } from "../ui/RecordCard";
+import { ClashCard, ReminderCard, SeriesEndingCard } from "./AppointmentFollowUpCards";
+import { BirthdayCard, OverdueCard } from "./ClientFollowUpCards";
+import type { FollowUpCardProps } from "./FollowUpCardProps";
+
+function LowStockCard({ item }: FollowUpCardProps<"lowStock">): ReactNode {
+	const { t, format } = useLocale();
+	const { colors } = useTheme();
+	const navigation = useBookNavigation();
+	const { id, name } = item.supply;
+
+	return (
+		<RecordCard
+			title={name}
+			figure={formatStock(format, item)}
+			stripe={colors.warning}
+			footer={
+				<Button
+					label={t("business.restock")}
+					onPress={() => navigation.navigate("Restock", { id })}
+				/>
+			}
+			onPress={() => navigation.navigate("SupplyEditor", { id })}
+		/>
+	);
+}
+
+export function FollowUpCard({ item }: { item: FollowUp }): ReactNode {
+	switch (item.kind) {
+		case "clash":
+			return <ClashCard item={item} />;
+		case "reminder":
+			return <ReminderCard item={item} />;
+		case "unfinished":
+			return (
+				<AppointmentCard
+					appointment={item.appointment}
+					footer={<AttendanceButtons appointment={item.appointment} />}
+				/>
+			);
+		case "seriesEnding":
+			return <SeriesEndingCard item={item} />;
+		case "birthday":
+			return <BirthdayCard item={item} />;
+		case "overdue":
+			return <OverdueCard item={item} />;
+		case "lowStock":
+			return <LowStockCard item={item} />;
+	}
+}

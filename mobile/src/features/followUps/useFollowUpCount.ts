@@ -1,0 +1,23 @@
+import { countToDo, followUpsOf } from "@halfmoon/domain/followUps/followUps";
+import { useEffect, useState } from "react";
+import { useBook, useBookIsWhole } from "../book/useBook";
+import { useNow } from "../book/useNow";
+import { useReviewCount } from "../sync/useRefusals";
+
+const DEBOUNCE_MS = 300;
+
+/** The badge count on the follow-ups button. Debounced, so that it never delays a render. */
+export function useFollowUpCount(): number {
+	const book = useBook();
+	const now = useNow();
+	const isFullyLoaded = useBookIsWhole();
+	const [count, setCount] = useState(0);
+
+	useEffect(() => {
+		if (!isFullyLoaded) return;
+		const timer = setTimeout(() => setCount(countToDo(followUpsOf(book, now))), DEBOUNCE_MS);
+		return () => clearTimeout(timer);
+	}, [book, now, isFullyLoaded]);
+
+	return count + useReviewCount();
+}
