@@ -3,6 +3,7 @@ import { createApp } from "@halfmoon/mobile/App";
 import { registerRootComponent } from "expo";
 import { becomeActiveTab } from "./activeTab";
 import { createBrowserPlatform } from "./browserPlatform";
+import { emulatePhoneTouch } from "./touchEmulation";
 
 declare global {
 	/** Set before the page loads by tests, which each run an API of their own. */
@@ -12,4 +13,5 @@ declare global {
 const apiUrl =
 	globalThis.halfmoonApiUrl ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
+emulatePhoneTouch();
 void becomeActiveTab().then(() => registerRootComponent(createApp(createBrowserPlatform(apiUrl))));

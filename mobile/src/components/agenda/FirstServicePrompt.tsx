@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useText } from "../../context/LocaleContext";
+import { usePreferences } from "../../features/account/usePreferences";
+import { useBook } from "../../features/book/useBook";
+import { useBookNavigation } from "../../navigation/routes";
+import { Button } from "../ui/Button";
+import { layout } from "../ui/layout";
+import { Panel } from "../ui/Panel";
+import { Hint, Text } from "../ui/Text";
+
+/** Shown after sign-up until it is accepted or dismissed. */
+export function FirstServicePrompt(): ReactNode {
+	const t = useText();
+	const navigation = useBookNavigation();
+	const { services } = useBook();
+	const [{ promptFirstService }, setPreferences] = usePreferences();
+	if (!promptFirstService || services.size > 0) return null;
+
+	const dismiss = (): void => setPreferences({ promptFirstService: false });
+	const accept = (): void => {
+		dismiss();
+		navigation.navigate("ServiceEditor", {});
+	};
+	return (
+		<Panel>
+			<Text variant="heading">{t("agenda.firstServiceTitle")}</Text>
+			<Hint>{t("agenda.firstServiceHint")}</Hint>
+			<View style={layout.wrap}>
+				<Button
+					kind="primary"
+					label={t("business.addService")}
+					onPress={accept}
+					style={layout.grow}
+				/>
+				<Button kind="plain" label={t("agenda.notNow")} onPress={dismiss} />
+			</View>
+		</Panel>
+	);
+}
