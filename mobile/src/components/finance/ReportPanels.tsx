@@ -1,0 +1,95 @@
+import { byCount, type Report } from "@halfmoon/domain/finance/report";
+import type { ReactNode } from "react";
+import { useLocale } from "../../context/LocaleContext";
+import { useBook } from "../../features/book/useBook";
+import { getClientName } from "../../features/clients/clientName";
+import type { TextKey } from "../../localization/translator";
+import { type Figure, FigureRow } from "../ui/Figures";
+import { Panel } from "../ui/Panel";
+import { NoRevenue } from "./NoRevenue";
+import { PaymentMethodRanking } from "./PaymentMethodRanking";
+import { Ranking } from "./Ranking";
+
+const MAX_RANKING_ROWS = 5;
+
+export function ReportPanels({ report }: { report: Report }): ReactNode {
+	const { t, format } = useLocale();
+	const book = useBook();
+	const { services, clients, weekdays, newClientCount, bookedShare, noShowCents, noShowCount } =
+		report;
+	const createVisitsRow = (label: string, count: number): Figure & { magnitude: number } => ({
+		label,
+		value: t("reports.visits", { count }),
+		magnitude: count,
+	});
+	const createMoneyRow = (label: string, cents: number): Figure & { magnitude: number } => ({
+		label,
+		value: format.money(cents),
+		magnitude: cents,
+	});
+	const createCountRow = (label: TextKey, count: number): Figure & { magnitude: number } => ({
+		label: t(label),
+		value: format.number(count),
+		magnitude: count,
+	});
+
+	return (
+		<>
+			{report.visits.length === 0 && <NoRevenue />}
+			<Ranking
+				title={t("reports.servicesByCount")}
+				rows={[...services]
+					.sort(byCount)
+					.slice(0, MAX_RANKING_ROWS)
+					.map(({ name, count }) => createVisitsRow(name, count))}
+			/>
+			<Ranking
+				title={t("reports.servicesByRevenue")}
+				rows={services
+					.slice(0, MAX_RANKING_ROWS)
+					.map(({ name, revenueCents }) => createMoneyRow(name, revenueCents))}
+			/>
+			<Ranking
+				title={t("reports.topClients")}
+				rows={clients
+					.slice(0, MAX_RANKING_ROWS)
+					.map(({ id, revenueCents }) => createMoneyRow(getClientName(t, book, id), revenueCents))}
+			/>
+			<Ranking
+				title={t("reports.busiestWeekday")}
+				rows={weekdays.map(({ weekday, count }) =>
+					createVisitsRow(format.weekday(weekday, "long"), count),
+				)}
+			/>
+			<Ranking
+				title={t("reports.perHour")}
+				rows={services
+					.map(({ name, perHourCents }) => createMoneyRow(name, perHourCents))
+					.sort((a, b) => b.magnitude - a.magnitude)}
+			/>
+			{clients.length > 0 && (
+				<Ranking
+					title={t("reports.newAndReturning")}
+					rows={[
+						createCountRow("reports.newClients", newClientCount),
+						createCountRow("reports.returningClients", clients.length - newClientCount),
+					]}
+				/>
+			)}
+			{report.visits.some(({ paymentMethod }) => paymentMethod) && (
+				<PaymentMethodRanking visits={report.visits} />
+			)}
+			<Panel title={t("reports.time")}>
+				<FigureRow
+					label={t("reports.booked")}
+					value={bookedShare === null ? "—" : format.percent(bookedShare)}
+					fraction={bookedShare ?? 0}
+				/>
+				<FigureRow
+					label={t("reports.noShowCost")}
+					value={`${format.money(noShowCents)} (${noShowCount})`}
+				/>
+			</Panel>
+		</>
+	);
+}

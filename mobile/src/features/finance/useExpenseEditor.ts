@@ -1,0 +1,75 @@
+import { firstDayOf, monthOf, type Day, type Month } from "@halfmoon/domain/calendar/days";
+import {
+	planExpenseEdit,
+	planExpenseRemoval,
+	reachOfChange,
+	type Reach,
+} from "@halfmoon/domain/finance/expenses";
+import { parseMoney } from "@halfmoon/domain/money/typedNumbers";
+import type { ExpenseCategory } from "@halfmoon/domain/records/expense";
+import { useLocale } from "../../context/LocaleContext";
+import { usePrompts } from "../../context/PromptContext";
+import type { BookRoutes } from "../../navigation/routes";
+import { useToday } from "../book/useNow";
+import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
+
+interface ExpenseDraft {
+	amountCents: string;
+	category: ExpenseCategory;
+	date: Day;
+	note: string;
+	monthly: boolean;
+}
+
+interface ExpenseEditor extends RecordEditor<"expenses", ExpenseDraft> {
+	/** The month that the editor was opened from. `reach` is the range of months that an edit affects. */
+	month: Month;
+	reach: Reach;
+	confirmExpenseDelete(): void;
+}
+
+export function useExpenseEditor(params: BookRoutes["ExpenseEditor"]): ExpenseEditor {
+	const { t, format } = useLocale();
+	const { choose } = usePrompts();
+	const today = useToday();
+	const month = params.month ?? monthOf(today);
+
+	const editor = useRecordEditor<"expenses", ExpenseDraft>({
+		kind: "expenses",
+		id: params.id,
+		plan: (book, context, edit) => planExpenseEdit(book, context, edit, month),
+		toDraft: (expense) => ({
+			amountCents: format.moneyInput(expense?.amountCents ?? null),
+			category: expense?.category ?? "supplies",
+			date: expense?.date ?? (month === monthOf(today) ? today : firstDayOf(month)),
+			note: expense?.note ?? "",
+			monthly: expense?.monthly ?? false,
+		}),
+		toFields: (draft) => ({
+			...draft,
+			amountCents: parseMoney(draft.amountCents, format.numberStyle),
+		}),
+	});
+	const { opened } = editor;
+	const reach = reachOfChange(opened, month, monthOf(today));
+
+	const confirmExpenseDelete = (): Promise<void> =>
+		editor.finish(async () => {
+			const getChoiceLabel = (value: Reach): string =>
+				opened?.monthly
+					? t(`finance.deleteReach.${value}`, { month: format.month(month) })
+					: t("common.delete");
+			const choices = [...new Set<Reach>([reach, "all"])].map((value) => ({
+				value,
+				label: getChoiceLabel(value),
+				destructive: true,
+			}));
+			const selected = await choose({ title: t("finance.deleteExpense"), choices });
+			if (!selected || !opened) return false;
+			return editor.commitPlan((book) =>
+				planExpenseRemoval(book.expenses.get(opened.id) ?? opened, month, selected),
+			);
+		});
+
+	return { ...editor, month, reach, confirmExpenseDelete };
+}

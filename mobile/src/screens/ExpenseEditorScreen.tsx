@@ -1,0 +1,70 @@
+import { expenseCategories } from "@halfmoon/domain/records/expense";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { RefusalNotice } from "../components/sync/Refusal";
+import { ChipChoice } from "../components/ui/Chip";
+import { EditorScreen } from "../components/ui/EditorScreen";
+import { FormProblem, FormText } from "../components/ui/FormText";
+import { DayField } from "../components/ui/MomentField";
+import { Panel } from "../components/ui/Panel";
+import { SwitchRow } from "../components/ui/Rows";
+import { Hint } from "../components/ui/Text";
+import { useLocale } from "../context/LocaleContext";
+import { useExpenseEditor } from "../features/finance/useExpenseEditor";
+import type { BookScreenProps } from "../navigation/routes";
+
+export function ExpenseEditorScreen({ route }: BookScreenProps<"ExpenseEditor">): ReactNode {
+	const { t, format } = useLocale();
+	const { id, form, opened, month, reach, set, save, confirmExpenseDelete } = useExpenseEditor(
+		route.params,
+	);
+	const [category, date, monthly] = useWatch({
+		control: form.control,
+		name: ["category", "date", "monthly"],
+	});
+
+	return (
+		<EditorScreen
+			title={t(opened ? "finance.editExpense" : "finance.newExpense")}
+			onSave={save}
+			onDelete={opened && confirmExpenseDelete}
+		>
+			<RefusalNotice id={id} />
+			<Panel>
+				<FormText
+					form={form}
+					name="amountCents"
+					kind="decimal"
+					label={t("finance.amount")}
+					autoFocus={!opened}
+				/>
+				{reach === "all" ? (
+					<>
+						<DayField label={t("common.date")} value={date} onChange={(day) => set("date", day)} />
+						<FormProblem form={form} name="date" />
+						<SwitchRow
+							icon="repeat"
+							label={t("finance.monthly")}
+							value={monthly}
+							onChange={(isEnabled) => set("monthly", isEnabled)}
+						/>
+					</>
+				) : (
+					<Hint>{t(`finance.reach.${reach}`, { month: format.month(month) })}</Hint>
+				)}
+			</Panel>
+			<Panel title={t("finance.category")}>
+				<ChipChoice
+					label={t("finance.category")}
+					options={expenseCategories.map((value) => ({
+						value,
+						label: t(`finance.categories.${value}`),
+					}))}
+					value={category}
+					onChange={(selected) => set("category", selected)}
+				/>
+				<FormText form={form} name="note" kind="paragraphs" label={t("finance.note")} />
+			</Panel>
+		</EditorScreen>
+	);
+}

@@ -1,0 +1,101 @@
+import { shiftMonth } from "@halfmoon/domain/calendar/days";
+import { expensesIn } from "@halfmoon/domain/finance/expenses";
+import { earningsIn } from "@halfmoon/domain/finance/profit";
+import { shareIn, WHOLE_IN_BASIS_POINTS } from "@halfmoon/domain/finance/salonShare";
+import type { Expense } from "@halfmoon/domain/records/expense";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { WholeBook } from "../components/shell/WholeBook";
+import { RefusalBadge } from "../components/sync/Refusal";
+import { Badge } from "../components/ui/Badge";
+import { Button } from "../components/ui/Button";
+import { CardList } from "../components/ui/CardList";
+import { EmptyState } from "../components/ui/EmptyState";
+import { AddButton } from "../components/ui/IconButton";
+import { layout } from "../components/ui/layout";
+import { SummaryPanel } from "../components/ui/Panel";
+import { PeriodStepper } from "../components/ui/PeriodStepper";
+import { RecordCard } from "../components/ui/RecordCard";
+import { LinkRow } from "../components/ui/Rows";
+import { StackScreen } from "../components/ui/Screen";
+import { useLocale } from "../context/LocaleContext";
+import { useBook } from "../features/book/useBook";
+import type { BookScreenProps } from "../navigation/routes";
+
+export function ExpensesScreen({
+	navigation,
+	route: {
+		params: { month },
+	},
+}: BookScreenProps<"Expenses">): ReactNode {
+	const { t, format } = useLocale();
+	const book = useBook();
+	const share = shareIn(book, month)?.basisPoints;
+	const openNewEditor = (): void => navigation.navigate("ExpenseEditor", { month });
+
+	const header = (
+		<SummaryPanel
+			eyebrow={format.month(month)}
+			title={format.money(earningsIn(book, month).expensesCents)}
+			actions={
+				<PeriodStepper
+					unit="month"
+					onStep={(delta) => navigation.setParams({ month: shiftMonth(month, delta) })}
+				/>
+			}
+		>
+			<LinkRow
+				icon="storefront-outline"
+				label={t("finance.figures.salonShareCents")}
+				detail={format.percent((share ?? 0) / WHOLE_IN_BASIS_POINTS, 2)}
+				onPress={() => navigation.navigate("SalonShare")}
+			/>
+		</SummaryPanel>
+	);
+	const renderItem = ({
+		id,
+		category,
+		amountCents,
+		date,
+		note,
+		monthly,
+	}: Expense): ReactElement => (
+		<RecordCard
+			title={t(`finance.categories.${category}`)}
+			figure={format.money(amountCents)}
+			lines={[format.day(date), note]}
+			badges={
+				<>
+					{monthly && <Badge icon="repeat" tone="muted" label={t("finance.monthly")} />}
+					<RefusalBadge id={id} />
+				</>
+			}
+			onPress={() => navigation.navigate("ExpenseEditor", { id, month })}
+		/>
+	);
+	const empty = (
+		<EmptyState
+			icon="wallet-outline"
+			title={t("finance.noExpenses")}
+			hint={t("finance.noExpensesHint")}
+		>
+			<Button kind="primary" label={t("finance.newExpense")} onPress={openNewEditor} />
+		</EmptyState>
+	);
+
+	return (
+		<StackScreen title={t("finance.figures.expensesCents")}>
+			<WholeBook>
+				<View style={layout.fill}>
+					<CardList
+						header={header}
+						items={expensesIn(book, month)}
+						renderItem={renderItem}
+						empty={empty}
+					/>
+					<AddButton label={t("finance.addExpense")} onPress={openNewEditor} />
+				</View>
+			</WholeBook>
+		</StackScreen>
+	);
+}

@@ -1,0 +1,59 @@
+import { monthOf } from "@halfmoon/domain/calendar/days";
+import {
+	planShare,
+	shareHistory,
+	shareIn,
+	WHOLE_IN_BASIS_POINTS,
+} from "@halfmoon/domain/finance/salonShare";
+import { parsePercent } from "@halfmoon/domain/money/typedNumbers";
+import { useState, type ReactNode } from "react";
+import { RefusalBadge } from "../components/sync/Refusal";
+import { EditorScreen } from "../components/ui/EditorScreen";
+import { FormText } from "../components/ui/FormText";
+import { Panel } from "../components/ui/Panel";
+import { RecordCard } from "../components/ui/RecordCard";
+import { Text } from "../components/ui/Text";
+import { useLocale } from "../context/LocaleContext";
+import { useBook } from "../features/book/useBook";
+import { useToday } from "../features/book/useNow";
+import { useDraft } from "../features/editing/useDraft";
+
+export function SalonShareScreen(): ReactNode {
+	const { t, format } = useLocale();
+	const book = useBook();
+	const month = monthOf(useToday());
+	const [initialBasisPoints] = useState(() => shareIn(book, month)?.basisPoints);
+	const { form, finish, commitPlan } = useDraft({
+		basisPoints: format.numberInput(initialBasisPoints ? initialBasisPoints / 100 : null),
+	});
+
+	const save = (): void => {
+		const basisPoints = parsePercent(form.getValues("basisPoints"), format.numberStyle);
+		void finish(() =>
+			commitPlan((currentBook, context) => planShare(currentBook, context, basisPoints)),
+		);
+	};
+
+	return (
+		<EditorScreen title={t("finance.figures.salonShareCents")} onSave={save}>
+			<Panel>
+				<Text tone="muted">{t("finance.shareHint")}</Text>
+				<FormText
+					form={form}
+					name="basisPoints"
+					kind="decimal"
+					label={t("finance.sharePercent")}
+					hint={t("finance.reach.fromThatMonth", { month: format.month(month) })}
+				/>
+			</Panel>
+			{shareHistory(book).map(({ id, firstMonth, basisPoints }) => (
+				<RecordCard
+					key={id}
+					title={t("finance.shareFrom", { month: format.month(firstMonth) })}
+					figure={format.percent(basisPoints / WHOLE_IN_BASIS_POINTS, 2)}
+					badges={<RefusalBadge id={id} />}
+				/>
+			))}
+		</EditorScreen>
+	);
+}

@@ -1,0 +1,62 @@
+import { monthOf } from "@halfmoon/domain/calendar/days";
+import { summaryOfYear } from "@halfmoon/domain/finance/profit";
+import type { ReactNode } from "react";
+import { ProfitBreakdown } from "../components/finance/ProfitBreakdown";
+import { Ranking } from "../components/finance/Ranking";
+import { WholeBook } from "../components/shell/WholeBook";
+import { Button } from "../components/ui/Button";
+import { SummaryPanel } from "../components/ui/Panel";
+import { PeriodStepper } from "../components/ui/PeriodStepper";
+import { Scroll, StackScreen } from "../components/ui/Screen";
+import { useLocale } from "../context/LocaleContext";
+import { useBook } from "../features/book/useBook";
+import { useToday } from "../features/book/useNow";
+import { buildYearRows } from "../features/finance/csvRows";
+import { useShareCsv } from "../features/transfer/useShareCsv";
+import type { BookScreenProps } from "../navigation/routes";
+
+export function YearSummaryScreen({
+	navigation,
+	route: {
+		params: { year },
+	},
+}: BookScreenProps<"YearSummary">): ReactNode {
+	const { t, format } = useLocale();
+	const book = useBook();
+	const shareCsv = useShareCsv();
+	const summary = summaryOfYear(book, year, monthOf(useToday()));
+	const months = summary.months.map(({ month, profitCents }) => ({
+		label: format.monthName(month, "long"),
+		value: format.money(profitCents),
+		magnitude: profitCents,
+	}));
+
+	return (
+		<StackScreen title={t("finance.yearSummary")}>
+			<WholeBook>
+				<Scroll>
+					<SummaryPanel
+						eyebrow={t("finance.completedCount", { count: summary.total.visitCount })}
+						title={String(year)}
+						actions={
+							<PeriodStepper
+								unit="year"
+								onStep={(delta) => navigation.setParams({ year: year + delta })}
+							/>
+						}
+					>
+						<ProfitBreakdown earnings={summary.total} />
+						<Button
+							icon="share-outline"
+							label={t("finance.exportCsv")}
+							onPress={() =>
+								shareCsv(`halfmoon-${year}.csv`, buildYearRows(t, book.owner.currency, summary))
+							}
+						/>
+					</SummaryPanel>
+					<Ranking title={t("finance.profitByMonth")} rows={months} />
+				</Scroll>
+			</WholeBook>
+		</StackScreen>
+	);
+}
