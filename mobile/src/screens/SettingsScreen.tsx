@@ -1,0 +1,116 @@
+import { themeChoices } from "@halfmoon/domain/records/owner";
+import type { ReactNode } from "react";
+import { Panel, SummaryPanel } from "../components/ui/Panel";
+import { LinkRow, SwitchRow } from "../components/ui/Rows";
+import { Scroll, TabScreen } from "../components/ui/Screen";
+import { Segmented } from "../components/ui/Segmented";
+import { Hint } from "../components/ui/Text";
+import { useLocale } from "../context/LocaleContext";
+import { usePreferences } from "../features/account/usePreferences";
+import { useBook } from "../features/book/useBook";
+import { useSettingsActions } from "../features/settings/useSettingsActions";
+import { useSyncSummary } from "../features/sync/useSyncSummary";
+import { languages } from "../localization/translator";
+import { useBookNavigation } from "../navigation/routes";
+
+const languageChoices = ["system", ...languages] as const;
+
+export function SettingsScreen(): ReactNode {
+	const { t, format } = useLocale();
+	const { navigate } = useBookNavigation();
+	const { owner } = useBook();
+	const [{ language, appLock }, setPreferences] = usePreferences();
+	const { setTheme, setAppLock, signOut } = useSettingsActions();
+	const syncSummary = useSyncSummary();
+
+	return (
+		<TabScreen>
+			<Scroll>
+				<SummaryPanel
+					eyebrow={t("common.tabs.Settings")}
+					title={owner.businessName || t("settings.yourBusiness")}
+				>
+					<LinkRow
+						icon="storefront-outline"
+						label={t("settings.businessName")}
+						onPress={() => navigate("BusinessName")}
+					/>
+					<LinkRow
+						icon="time-outline"
+						label={t("settings.workingHours")}
+						detail={format.hours({ start: owner.workStart, end: owner.workEnd })}
+						onPress={() => navigate("WorkingHours")}
+					/>
+					<LinkRow
+						icon="cafe-outline"
+						label={t("settings.timeOff")}
+						onPress={() => navigate("TimeOff")}
+					/>
+					<LinkRow
+						icon="cash-outline"
+						label={t("settings.currency")}
+						detail={owner.currency}
+						onPress={() => navigate("Currency")}
+					/>
+					<LinkRow
+						icon="chatbubble-outline"
+						label={t("messages.templates")}
+						onPress={() => navigate("Templates")}
+					/>
+				</SummaryPanel>
+				<Panel title={t("settings.theme")}>
+					<Segmented
+						options={themeChoices.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+						value={owner.theme}
+						onChange={setTheme}
+					/>
+				</Panel>
+				<Panel title={t("settings.language")}>
+					<Segmented
+						options={languageChoices.map((value) => ({
+							value,
+							label: t(`settings.languages.${value}`),
+						}))}
+						value={language}
+						onChange={(selected) => setPreferences({ language: selected })}
+					/>
+				</Panel>
+				<Panel title={t("settings.data")}>
+					<LinkRow
+						icon="sync-outline"
+						label={t("sync.title")}
+						detail={syncSummary.join("\n")}
+						onPress={() => navigate("SyncStatus")}
+					/>
+					<LinkRow
+						icon="share-outline"
+						label={t("transfer.exportBook")}
+						onPress={() => navigate("Export")}
+					/>
+					<SwitchRow
+						icon="finger-print-outline"
+						label={t("account.appLock")}
+						detail={t("account.appLockHint")}
+						value={appLock}
+						onChange={setAppLock}
+					/>
+				</Panel>
+				<Panel title={t("settings.account")}>
+					<Hint>{owner.email}</Hint>
+					<LinkRow
+						icon="key-outline"
+						label={t("account.changePassword")}
+						onPress={() => navigate("ChangePassword")}
+					/>
+					<LinkRow icon="log-out-outline" label={t("account.signOut")} onPress={signOut} />
+					<LinkRow
+						icon="trash-outline"
+						tone="error"
+						label={t("account.delete")}
+						onPress={() => navigate("DeleteAccount")}
+					/>
+				</Panel>
+			</Scroll>
+		</TabScreen>
+	);
+}

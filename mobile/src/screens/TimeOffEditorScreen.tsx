@@ -1,0 +1,96 @@
+import { listWeekdaysFrom, type Day } from "@halfmoon/domain/calendar/days";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { HoursFields } from "../components/settings/HoursFields";
+import { RefusalNotice } from "../components/sync/Refusal";
+import { Chip } from "../components/ui/Chip";
+import { EditorScreen } from "../components/ui/EditorScreen";
+import { FormProblem, FormText } from "../components/ui/FormText";
+import { layout } from "../components/ui/layout";
+import { DayField } from "../components/ui/MomentField";
+import { Panel } from "../components/ui/Panel";
+import { SwitchRow } from "../components/ui/Rows";
+import { useLocale } from "../context/LocaleContext";
+import { useTimeOffEditor } from "../features/settings/useTimeOffEditor";
+import type { BookScreenProps } from "../navigation/routes";
+
+export function TimeOffEditorScreen({ route }: BookScreenProps<"TimeOffEditor">): ReactNode {
+	const { t, format, weekStartsOn } = useLocale();
+	const { id, form, opened, set, save, confirmDelete } = useTimeOffEditor(route.params.id);
+	const [firstDay, lastDay, weekly, weekdays, allDay, hours] = useWatch({
+		control: form.control,
+		name: ["firstDay", "lastDay", "weekly", "weekdays", "allDay", "hours"],
+	});
+
+	const setFirstDay = (day: Day): void => {
+		set("firstDay", day);
+		set("lastDay", day > lastDay ? day : lastDay);
+	};
+	const toggleWeekday = (weekday: number): void =>
+		set(
+			"weekdays",
+			listWeekdaysFrom(0).filter((day) => weekdays.includes(day) !== (day === weekday)),
+		);
+
+	return (
+		<EditorScreen
+			title={t(opened ? "settings.timeOff" : "settings.newTimeOff")}
+			onSave={save}
+			onDelete={opened && (() => confirmDelete(opened.label ?? t("settings.timeOff")))}
+		>
+			<RefusalNotice id={id} />
+			<Panel>
+				<FormText form={form} name="label" label={t("settings.label")} />
+				<SwitchRow
+					icon="sunny-outline"
+					label={t("settings.allDay")}
+					value={allDay}
+					onChange={(isEnabled) => set("allDay", isEnabled)}
+				/>
+				{!allDay && (
+					<HoursFields
+						labels={[t("settings.from"), t("settings.until")]}
+						value={hours}
+						onChange={(changed) => set("hours", changed)}
+					/>
+				)}
+			</Panel>
+			<Panel title={t("settings.days")}>
+				<View style={layout.wrap}>
+					<DayField label={t("settings.firstDay")} value={firstDay} onChange={setFirstDay} />
+					{!weekly && (
+						<DayField
+							label={t("settings.lastDay")}
+							value={lastDay}
+							onChange={(day) => set("lastDay", day)}
+						/>
+					)}
+				</View>
+				<FormProblem form={form} name="firstDay" />
+				<FormProblem form={form} name="lastDay" />
+				<SwitchRow
+					icon="repeat"
+					label={t("settings.everyWeek")}
+					value={weekly}
+					onChange={(isEnabled) => set("weekly", isEnabled)}
+				/>
+				{(weekly || weekdays.length < 7) && (
+					<View style={layout.wrap}>
+						{listWeekdaysFrom(weekStartsOn).map((day) => (
+							<Chip
+								key={day}
+								role="checkbox"
+								label={format.weekday(day, "short")}
+								spokenLabel={format.weekday(day, "long")}
+								checked={weekdays.includes(day)}
+								onPress={() => toggleWeekday(day)}
+							/>
+						))}
+					</View>
+				)}
+				<FormProblem form={form} name="weekdays" />
+			</Panel>
+		</EditorScreen>
+	);
+}

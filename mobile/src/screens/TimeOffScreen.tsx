@@ -1,0 +1,79 @@
+import { listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
+import type { TimeOff } from "@halfmoon/domain/records/timeOff";
+import { compareStrings } from "@halfmoon/domain/text/order";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { RefusalBadge } from "../components/sync/Refusal";
+import { Button } from "../components/ui/Button";
+import { CardList } from "../components/ui/CardList";
+import { EmptyState } from "../components/ui/EmptyState";
+import { AddButton } from "../components/ui/IconButton";
+import { layout } from "../components/ui/layout";
+import { RecordCard } from "../components/ui/RecordCard";
+import { StackScreen } from "../components/ui/Screen";
+import { useLocale } from "../context/LocaleContext";
+import { useBook } from "../features/book/useBook";
+import { useToday } from "../features/book/useNow";
+import type { BookScreenProps } from "../navigation/routes";
+
+export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): ReactNode {
+	const { t, format, weekStartsOn } = useLocale();
+	const today = useToday();
+	const all = [...useBook().timeOff.all()].sort((a, b) =>
+		compareStrings(a.firstDay + a.startTime, b.firstDay + b.startTime),
+	);
+	const isPast = ({ lastDay }: TimeOff): boolean => lastDay !== null && lastDay < today;
+	const openNewEditor = (): void => navigation.navigate("TimeOffEditor", {});
+
+	const renderItem = ({
+		id,
+		label,
+		firstDay,
+		lastDay,
+		weekdays,
+		startTime,
+		endTime,
+	}: TimeOff): ReactElement => (
+		<RecordCard
+			title={label ?? t("settings.timeOff")}
+			figure={
+				startTime === endTime
+					? t("settings.allDay")
+					: format.hours({ start: startTime, end: endTime })
+			}
+			lines={[
+				lastDay ? format.dateRange(firstDay, lastDay) : !weekdays && t("settings.everyDay"),
+				weekdays &&
+					listWeekdaysFrom(weekStartsOn)
+						.filter((day) => weekdays.includes(day))
+						.map((day) => format.weekday(day, "short"))
+						.join(", "),
+			]}
+			badges={<RefusalBadge id={id} />}
+			onPress={() => navigation.navigate("TimeOffEditor", { id })}
+		/>
+	);
+	const empty = (
+		<EmptyState
+			icon="cafe-outline"
+			title={t("settings.noTimeOff")}
+			hint={t("settings.noTimeOffHint")}
+		>
+			<Button kind="primary" label={t("settings.newTimeOff")} onPress={openNewEditor} />
+		</EmptyState>
+	);
+
+	return (
+		<StackScreen title={t("settings.timeOff")}>
+			<View style={layout.fill}>
+				<CardList
+					items={[...all.filter((timeOff) => !isPast(timeOff)), ...all.filter(isPast).reverse()]}
+					getSectionTitle={(timeOff) => (isPast(timeOff) ? t("settings.past") : "")}
+					renderItem={renderItem}
+					empty={empty}
+				/>
+				<AddButton label={t("settings.addTimeOff")} onPress={openNewEditor} />
+			</View>
+		</StackScreen>
+	);
+}
