@@ -54,8 +54,8 @@ function placeCards(appointments: readonly Appointment[], day: Day): PlacedCard[
 		const { from, to } = stretchOn(day, appointment);
 		const card = {
 			appointment,
-			from,
-			to: Math.max(to, from + SHORTEST_CARD_MIN),
+			from: Math.min(from, MINUTES_IN_DAY - SHORTEST_CARD_MIN),
+			to: Math.min(MINUTES_IN_DAY, Math.max(to, from + SHORTEST_CARD_MIN)),
 			lane: -1,
 			lanes: 1,
 		};

@@ -2,11 +2,13 @@ import type { Book } from "../book/book";
 import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
 import { changedFields } from "../book/edit";
 import { hoursConflict, type HoursConflict } from "../calendar/availability";
+import { overlaps } from "../calendar/span";
 import type { Appointment, Status } from "../records/appointment";
-import { checkRecord, type Checked } from "../records/check";
+import { check, checkRecord, type Checked } from "../records/check";
 import type { Client } from "../records/client";
 import type { FieldProblems } from "../records/problems";
 import { clashMadeBy, takesNewTime, type Clash } from "./clashes";
+import { hasSameServices } from "./lines";
 import { isScheduled } from "./lookup";
 import {
 	createAppointment,
@@ -16,8 +18,10 @@ import {
 	type BookingFields,
 } from "./revise";
 import {
+	applyServiceEdit,
 	followMove,
 	laterInSeries,
+	repeatSchema,
 	repeatStarts,
 	troubledDates,
 	type DateDecisions,
@@ -113,7 +117,7 @@ function editsOfLater(
 				{
 					...fields,
 					start: followMove(later.start, before.start, after.start),
-					services: fields.services?.map((line) => ({ ...line, id: newId() })) ?? later.services,
+					services: applyServiceEdit(later.services, before.services, after.services, newId),
 				},
 			),
 		);
@@ -131,10 +135,19 @@ function planFollowers(
 	const dates = troubledDates(book, first, followers);
 	if (dates.some(({ appointment }) => !decisions[appointment.start]))
 		return { refused: { kind: "askDates", dates } };
-	return followers.flatMap((follower) => {
+	const saved = followers.flatMap((follower) => {
 		const decision = decisions[follower.start] ?? follower.start;
-		return decision === "skip" ? [] : put("appointments", movedTo(follower, decision));
+		return decision === "skip" ? [] : movedTo(follower, decision);
 	});
+	// A skipped date keeps its old time, unless another date of the series has moved onto it.
+	const displaced = followers
+		.filter(({ start }) => decisions[start] === "skip")
+		.flatMap(({ id }) => book.appointments.get(id) ?? [])
+		.filter((skipped) => [first, ...saved].some((other) => overlaps(other, skipped)));
+	return [
+		...saved.map((appointment) => put("appointments", appointment)),
+		...displaced.map(({ id }) => remove("appointments", id)),
+	];
 }
 
 export function planBooking(
@@ -143,6 +156,8 @@ export function planBooking(
 	request: BookingRequest,
 ): Plan<BookingRefusal> {
 	const { opened, newClient, repeat, scope } = request;
+	const isAlreadyCreated = !opened && request.id && book.appointments.get(request.id);
+	if (isAlreadyCreated) return [];
 	const stored = opened && book.appointments.get(opened.id);
 	const before = stored ?? opened;
 
@@ -154,13 +169,18 @@ export function planBooking(
 	const checked = before
 		? reviseAppointment(before, fields)
 		: createAppointment(context, fields, request.id);
-	if (!checked.ok || client?.ok === false) return refuseInvalid(client, checked);
+	const checkedRepeat = repeat && check(repeatSchema, repeat);
+	if (!checked.ok || client?.ok === false || checkedRepeat?.ok === false)
+		return refuseInvalid(client, checked, checkedRepeat);
+	// Another device may have deleted the chosen client while the editor was open.
+	if (!client && fields.clientId && !book.clients.get(fields.clientId))
+		return { refused: { kind: "invalid", problems: { clientId: "required" } } };
 
 	let first = checked.value;
 	const { status = first.status } = request;
 	if (status !== first.status && !nextStatuses(first.status).includes(status))
 		return { refused: { kind: "statusChanged" } };
-	if (status !== first.status || fields.services)
+	if (status !== first.status || (before && !hasSameServices(before, first)))
 		first = withStatus(book, first, status, context.now);
 	if (repeat)
 		first = {

@@ -1,7 +1,15 @@
 import type { Book } from "../book/book";
 import { hoursOn, workingSpansOn } from "../calendar/availability";
 import { MINUTE_MS, MINUTES_IN_DAY, minutesOf } from "../calendar/clock";
-import { dayOf, instantAt, shiftDay, spanOfDays, wallMinutesOf, type Day } from "../calendar/days";
+import {
+	dayOf,
+	daysBetween,
+	instantAt,
+	shiftDay,
+	spanOfDays,
+	wallMinutesOf,
+	type Day,
+} from "../calendar/days";
 import type { Instant } from "../calendar/span";
 import { holdsSlot, overlapping } from "./lookup";
 
@@ -55,29 +63,40 @@ function fittingStarts(book: Book, day: Day, wanted: Omit<Wanted, "start">): num
 	});
 }
 
-/** A few real alternatives around the wanted start, in order. None is past, unless the wanted day is. */
+/** `requestedDay`, then the days around it, nearest first. Other past days are left out. */
+function* iterateSearchDays(requestedDay: Day, today: Day): Generator<Day> {
+	yield requestedDay;
+	const origin = requestedDay < today ? today : requestedDay;
+	if (origin !== requestedDay) yield origin;
+	for (let offset = 1; offset <= DAYS_SEARCHED; offset++) {
+		yield shiftDay(origin, offset);
+		if (offset <= daysBetween(today, origin)) yield shiftDay(origin, -offset);
+	}
+}
+
+/** A few free starts around `wanted.start`, in order. Only those on a past requested day are past. */
 export function freeTimesNear(book: Book, wanted: Wanted, now: Instant): Instant[] {
-	const wantedDay = dayOf(wanted.start);
-	const earliest = wantedDay < dayOf(now) ? instantAt(wantedDay, 0) : now;
-	const apart = Math.max(wanted.minutes, SHORT_VISIT_MIN) * MINUTE_MS;
+	const [requestedDay, today] = [dayOf(wanted.start), dayOf(now)];
+	const minSpacingMs = Math.max(wanted.minutes, SHORT_VISIT_MIN) * MINUTE_MS;
 	const offered: number[] = [];
 
-	for (let step = 0; step <= 2 * DAYS_SEARCHED && offered.length < OFFERED; step++) {
-		// The day itself, the day after, the day before, and so outwards.
-		const day = shiftDay(wantedDay, step % 2 ? (step + 1) / 2 : -step / 2);
-		if (day < dayOf(earliest)) continue;
+	for (const day of iterateSearchDays(requestedDay, today)) {
 		const ideal = Date.parse(instantAt(day, wallMinutesOf(wanted.start)));
-		const full = Math.min(
+		const maxCount = Math.min(
 			OFFERED,
-			offered.length + (step === 0 ? OFFERED_ON_WANTED_DAY : OFFERED_ON_OTHER_DAY),
+			offered.length + (day === requestedDay ? OFFERED_ON_WANTED_DAY : OFFERED_ON_OTHER_DAY),
 		);
 		const nearestFirst = fittingStarts(book, day, wanted)
-			.filter((start) => start >= Date.parse(earliest))
+			.filter((start) => day !== today || start >= Date.parse(now))
 			.sort((a, b) => Math.abs(a - ideal) - Math.abs(b - ideal));
 		for (const start of nearestFirst) {
-			if (offered.length < full && offered.every((other) => Math.abs(other - start) >= apart))
+			if (
+				offered.length < maxCount &&
+				offered.every((other) => Math.abs(other - start) >= minSpacingMs)
+			)
 				offered.push(start);
 		}
+		if (offered.length === OFFERED) break;
 	}
 	return offered.sort((a, b) => a - b).map((start) => new Date(start).toISOString());
 }

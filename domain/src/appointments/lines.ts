@@ -27,3 +27,13 @@ export function namesOfLines(lines: readonly { nameSnapshot: string }[]): string
 export function hasCustomPrice({ customPrice, priceCents, services }: Appointment): boolean {
 	return customPrice === true || priceCents !== priceOfLines(services);
 }
+
+/** Compares service ids only, ignoring their order, minutes and prices. */
+export function hasSameServices(a: Appointment, b: Appointment): boolean {
+	const joinIds = ({ services }: Appointment): string =>
+		services
+			.map(({ serviceId }) => serviceId)
+			.sort()
+			.join();
+	return joinIds(a) === joinIds(b);
+}

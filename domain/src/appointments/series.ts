@@ -1,7 +1,8 @@
+import * as z from "zod/mini";
 import type { Book } from "../book/book";
 import { applyChanges, put } from "../book/changes";
 import { sameValue } from "../book/edit";
-import { hoursConflict, type HoursConflict } from "../calendar/availability";
+import { listHoursConflicts, type HoursConflict } from "../calendar/availability";
 import {
 	dayOf,
 	daysBetween,
@@ -12,14 +13,19 @@ import {
 	wallMinutesOf,
 } from "../calendar/days";
 import type { Instant } from "../calendar/span";
-import type { Appointment } from "../records/appointment";
+import type { Appointment, AppointmentService } from "../records/appointment";
+import { wholeNumber } from "../records/fields";
+import { limits } from "../records/limits";
+import type { TimeOff } from "../records/timeOff";
 import { findClash, takesNewTime } from "./clashes";
 import { startingFrom, type Appointments } from "./lookup";
 
-export interface Repeat {
-	everyWeeks: number;
-	months: number;
-}
+export const repeatSchema = z.object({
+	everyWeeks: wholeNumber(1, limits.maxRepeatWeeks, "invalid"),
+	months: wholeNumber(1, limits.maxRepeatMonths, "invalid"),
+});
+
+export type Repeat = z.output<typeof repeatSchema>;
 
 export const scopes = ["thisOne", "thisAndLater"] as const;
 export type Scope = (typeof scopes)[number];
@@ -42,21 +48,68 @@ export function repeatStarts(first: Instant, { everyWeeks, months }: Repeat): In
 	);
 }
 
-/** The later appointments of the same series. Completed visits are history and never among them. */
+/** The later appointments of the same series, without the visits and no-shows that figures count. */
 export function laterInSeries(
 	appointments: Appointments,
 	{ id, seriesId, start, status }: Appointment,
 ): Appointment[] {
 	if (!seriesId || status === "completed") return [];
 	return startingFrom(appointments, start).filter(
-		(other) => other.seriesId === seriesId && other.id !== id && other.status !== "completed",
+		(other) =>
+			other.seriesId === seriesId &&
+			other.id !== id &&
+			(other.status === "scheduled" || other.status === "cancelled"),
 	);
 }
 
 /** Moves a later date as the edited one moved. One with a time of its own keeps it if only the day changed. */
 export function followMove(start: Instant, from: Instant, to: Instant): Instant {
+	if (from === to) return start;
 	const day = shiftDay(dayOf(start), daysBetween(dayOf(from), dayOf(to)));
 	return instantAt(day, wallMinutesOf(wallMinutesOf(from) === wallMinutesOf(to) ? start : to));
+}
+
+/** Applies the difference between `before` and `after` to the `lines` of a later date. */
+export function applyServiceEdit(
+	lines: readonly AppointmentService[],
+	before: readonly AppointmentService[],
+	after: readonly AppointmentService[],
+	newId: () => string,
+): AppointmentService[] {
+	const kept = lines.flatMap((line) => {
+		const [oldLine, newLine] = [findSameService(before, line), findSameService(after, line)];
+		if (!oldLine || oldLine.durationMin === newLine?.durationMin) return line;
+		return newLine ? { ...line, durationMin: newLine.durationMin } : [];
+	});
+	const added =
+		kept.length === 0
+			? after
+			: after.filter((line) => !findSameService([...before, ...kept], line));
+	return [...kept, ...added.map((line) => ({ ...line, id: newId() }))];
+}
+
+function findSameService(
+	lines: readonly AppointmentService[],
+	{ serviceId }: AppointmentService,
+): AppointmentService | undefined {
+	return lines.find((line) => line.serviceId === serviceId);
+}
+
+function isHoliday({ lastDay, startTime, endTime }: TimeOff): boolean {
+	return lastDay !== null && startTime === "00:00" && endTime === "00:00";
+}
+
+/** Agreeing to a late hour or a break on the first date covers the series, but a holiday does not. */
+function findUnagreedConflict(
+	book: Book,
+	appointment: Appointment,
+	agreed: readonly HoursConflict[],
+): HoursConflict | undefined {
+	return listHoursConflicts(book, appointment).find(
+		(conflict) =>
+			(conflict.kind === "timeOff" && isHoliday(conflict.timeOff)) ||
+			!agreed.some((other) => sameValue(other, conflict)),
+	);
 }
 
 export function troubledDates(
@@ -68,14 +121,13 @@ export function troubledDates(
 		book,
 		[first, ...followers].map((each) => put("appointments", each)),
 	);
-	// The owner has agreed to the first date's hours, and so to the same on every other.
-	const agreed = hoursConflict(book, first);
+	const agreed = listHoursConflicts(book, first);
 
 	return followers.flatMap((appointment): TroubledDate[] => {
 		if (!takesNewTime(book.appointments.get(appointment.id), appointment)) return [];
 		const holder = findClash(appointments, appointment);
 		if (holder) return [{ appointment, trouble: { kind: "clash", holder } }];
-		const trouble = hoursConflict(book, appointment);
-		return trouble && !sameValue(trouble, agreed) ? [{ appointment, trouble }] : [];
+		const trouble = findUnagreedConflict(book, appointment, agreed);
+		return trouble ? [{ appointment, trouble }] : [];
 	});
 }

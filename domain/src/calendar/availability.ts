@@ -4,8 +4,8 @@ import type { Appointment } from "../records/appointment";
 import type { OpenHours, Owner } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
 import { endMinutesOf, minutesOf } from "./clock";
-import { dayOf, instantAt, shiftDay, weekdayOf, type Day } from "./days";
-import { overlaps, type Span } from "./span";
+import { dayOf, daysBetween, daysFrom, instantAt, weekdayOf, type Day } from "./days";
+import { minutesIn, overlaps, type Span } from "./span";
 
 export type Schedule = Pick<Book, "owner" | "timeOff">;
 export type TimeOffSpan = Span & { timeOff: TimeOff };
@@ -33,15 +33,18 @@ export function timeOffOn(all: readonly TimeOff[], day: Day): TimeOffSpan[] {
 		.map((timeOff) => ({
 			...spanOn(day, { start: timeOff.startTime, end: timeOff.endTime }),
 			timeOff,
-		}));
+		}))
+		.filter(({ start, end }) => start < end);
 }
 
-export function timeOffDuring(all: readonly TimeOff[], span: Span): TimeOff | undefined {
-	for (let day = dayOf(span.start); day <= dayOf(span.end); day = shiftDay(day, 1)) {
-		const covering = timeOffOn(all, day).find((off) => overlaps(off, span));
-		if (covering) return covering.timeOff;
-	}
-	return undefined;
+/** The time off that overlaps `span`, longest first, so that lunch never hides a day away. */
+function listTimeOffDuring(all: readonly TimeOff[], span: Span): TimeOff[] {
+	const firstDay = dayOf(span.start);
+	return daysFrom(firstDay, daysBetween(firstDay, dayOf(span.end)) + 1)
+		.flatMap((day) => timeOffOn(all, day))
+		.filter((timeOffSpan) => overlaps(timeOffSpan, span))
+		.sort((a, b) => minutesIn(b) - minutesIn(a))
+		.map(({ timeOff }) => timeOff);
 }
 
 /** What is left of `spans` outside every one of `taken`. */
@@ -68,15 +71,23 @@ export function workingSpansOn({ owner, timeOff }: Schedule, day: Day): readonly
 	return hours ? withoutSpans([spanOn(day, hours)], timeOffOn(timeOff.all(), day)) : [];
 }
 
-export function hoursConflict(schedule: Schedule, span: Span): HoursConflict | null {
-	const timeOff = timeOffDuring(schedule.timeOff.all(), span);
-	if (timeOff) return { kind: "timeOff", timeOff };
-
+/** Every reason that booking `span` needs confirmation, most significant first. */
+export function listHoursConflicts({ owner, timeOff }: Schedule, span: Span): HoursConflict[] {
+	const conflicts = listTimeOffDuring(timeOff.all(), span).map((record): HoursConflict => ({
+		kind: "timeOff",
+		timeOff: record,
+	}));
 	const day = dayOf(span.start);
-	const hours = hoursOn(schedule.owner, day);
-	if (!hours) return { kind: "closed" };
+	const hours = hoursOn(owner, day);
+	if (!hours) return [{ kind: "closed" }, ...conflicts];
+
 	const open = spanOn(day, hours);
-	return span.start < open.start || span.end > open.end ? { kind: "outsideHours", hours } : null;
+	const isOutside = span.start < open.start || span.end > open.end;
+	return isOutside ? [...conflicts, { kind: "outsideHours", hours }] : conflicts;
+}
+
+export function hoursConflict(schedule: Schedule, span: Span): HoursConflict | null {
+	return listHoursConflicts(schedule, span)[0] ?? null;
 }
 
 /** The scheduled appointments that fall in this time off. */
@@ -84,5 +95,7 @@ export function coveredBy(
 	timeOff: TimeOff,
 	{ appointments }: Pick<Book, "appointments">,
 ): Appointment[] {
-	return allScheduled(appointments).filter((appointment) => timeOffDuring([timeOff], appointment));
+	return allScheduled(appointments).filter(
+		(appointment) => listTimeOffDuring([timeOff], appointment).length > 0,
+	);
 }

@@ -1,8 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { startOfWeek } from "date-fns/startOfWeek";
-import { MINUTES_IN_DAY, twoDigits } from "./clock";
+import { MINUTE_MS, MINUTES_IN_DAY, twoDigits } from "./clock";
 import type { Instant, Span } from "./span";
 
 /** A day in the device's time zone, `YYYY-MM-DD`. */
@@ -89,7 +88,8 @@ export function sameTimeInDays(instant: Instant, days: number): Instant {
 }
 
 export function daysBetween(earlier: Day, later: Day): number {
-	return differenceInCalendarDays(dateAt(later), dateAt(earlier));
+	// A date without a time parses as UTC, where every day has 24 hours.
+	return (Date.parse(later) - Date.parse(earlier)) / (MINUTES_IN_DAY * MINUTE_MS);
 }
 
 export function listWeekdaysFrom(firstWeekday: Weekday): Weekday[] {

@@ -34,7 +34,7 @@ export const appointmentSchema = z
 				z.maxLength(limits.servicesPerAppointment, field.problem("tooManyServices")),
 			),
 		seriesId: field.orNull(field.id),
-		seriesEveryWeeks: field.orNull(field.wholeNumber(1, 8, "invalid")),
+		seriesEveryWeeks: field.orNull(field.wholeNumber(1, limits.maxRepeatWeeks, "invalid")),
 		paymentMethod: field.orNull(z.enum(paymentMethods)),
 		tipCents: field.orNull(field.cents),
 		completedAt: field.orNull(field.instant),

@@ -8,6 +8,8 @@ export const limits = {
 	minDurationMin: 5,
 	maxDurationMin: 600,
 	maxCleanupMin: 120,
+	maxRepeatWeeks: 8,
+	maxRepeatMonths: 12,
 	maxPriceCents: 100_000_000,
 	maxQuantity: 1_000_000_000,
 } as const;

@@ -14,7 +14,7 @@ export interface SupplyOutlook {
 	usedByServices: boolean;
 	/** The day of the booked visit that takes the last of it. */
 	runsOutOn: Day | null;
-	/** Low now, or low or gone after the next two weeks' bookings. */
+	/** True if stock is low or zero, now or after the next two weeks' bookings. */
 	toBuy: boolean;
 }
 
@@ -39,7 +39,7 @@ export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
 			low,
 			usedByServices: named.has(supply.id),
 			runsOutOn: null,
-			toBuy: low,
+			toBuy: low || stock === 0,
 		};
 		let left = stock;
 		for (const { start, uses } of booked) {

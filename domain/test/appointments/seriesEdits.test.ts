@@ -1,0 +1,226 @@
+import { randomUUID } from "node:crypto";
+import { planDeletion } from "../../src/appointments/booking";
+import { namesOfLines } from "../../src/appointments/lines";
+import { aBook, aLine, aService } from "../builders";
+import {
+	applyPlan,
+	buildAppointment,
+	getRefusal,
+	listAppointments,
+	listField,
+	listStarts,
+	putRecord,
+	saveBooking,
+	toInstant,
+} from "../helpers";
+
+const gel = aService();
+const art = aService({ name: "Nail art", durationMin: 30, priceCents: 1500 });
+const brows = aService({ name: "Brows", durationMin: 15, priceCents: 1000 });
+const STARTS = ["2027-03-05T10:00", "2027-03-12T10:00", "2027-03-19T10:00", "2027-03-26T10:00"];
+
+/** Builds a weekly series with `overrides` by index. `opened` is its second appointment. */
+function buildSeries(overrides = {}) {
+	const shared = { seriesId: randomUUID(), seriesEveryWeeks: 1, clientId: randomUUID() };
+	const appointments = STARTS.map((defaultStart, index) => {
+		const { start = defaultStart, ...fields } = overrides[index] ?? {};
+		return buildAppointment(start, { ...shared, services: [aLine(gel)], ...fields });
+	});
+	return { book: aBook({ appointments }), opened: appointments[1] };
+}
+
+const editLater = ({ book, opened }, request) =>
+	saveBooking(book, { opened, scope: "thisAndLater", ...request });
+const deleteLater = ({ book, opened }) =>
+	applyPlan(book, planDeletion(book, opened.id, "thisAndLater"));
+const buildMove = (start) => ({ fields: { start: toInstant(start) } });
+const addHolder = ({ book, opened }, start) => ({
+	opened,
+	book: putRecord(book, "appointments", buildAppointment(start)),
+});
+
+test.each([
+	[{ fields: { notes: "Red" } }, "askScope"],
+	[{ status: "cancelled" }, "askScope"],
+	[{ status: "completed" }, undefined],
+	[{ status: "no_show" }, undefined],
+	[{ fields: {} }, undefined],
+])("the question for %j is %s", (request, expected) => {
+	const { book, opened } = buildSeries();
+	expect(getRefusal(book, { opened, ...request })?.kind).toBe(expected);
+});
+
+test("editing the last date asks nothing", () => {
+	const { book } = buildSeries();
+	expect(
+		getRefusal(book, { opened: listAppointments(book)[3], fields: { notes: "Red" } }),
+	).toBeUndefined();
+});
+
+describe("this one", () => {
+	test("moves alone", () => {
+		const { book, opened } = buildSeries();
+		expect(
+			listStarts(saveBooking(book, { opened, scope: "thisOne", ...buildMove("2027-03-12T14:00") })),
+		).toEqual(STARTS.with(1, "2027-03-12T14:00"));
+	});
+
+	test("cannot move onto the next date", () => {
+		const { book, opened } = buildSeries();
+		expect(getRefusal(book, { opened, scope: "thisOne", ...buildMove(STARTS[2]) }).kind).toBe(
+			"clash",
+		);
+	});
+
+	test("is deleted alone", () => {
+		const { book, opened } = buildSeries();
+		expect(listStarts(applyPlan(book, planDeletion(book, opened.id, "thisOne")))).toEqual(
+			STARTS.toSpliced(1, 1),
+		);
+	});
+});
+
+describe("moving this and later ones", () => {
+	test("gives each the new weekday and local time across a clock change", () => {
+		setTimeZone("America/New_York");
+		expect(listStarts(editLater(buildSeries(), buildMove("2027-03-11T14:00")))).toEqual([
+			STARTS[0],
+			"2027-03-11T14:00",
+			"2027-03-18T14:00",
+			"2027-03-25T14:00",
+		]);
+	});
+
+	test("to another weekday keeps a time that one date was given", () => {
+		const series = buildSeries({ 2: { start: "2027-03-19T15:00" } });
+		expect(listStarts(editLater(series, buildMove("2027-03-11T10:00")))[2]).toBe(
+			"2027-03-18T15:00",
+		);
+	});
+
+	test.each(["completed", "cancelled", "no_show"])("leaves a %s date where it is", (status) => {
+		expect(
+			listStarts(editLater(buildSeries({ 2: { status } }), buildMove("2027-03-12T14:00"))),
+		).toEqual([STARTS[0], "2027-03-12T14:00", STARTS[2], "2027-03-26T14:00"]);
+	});
+
+	test("by the series' own interval does not clash with itself", () => {
+		expect(listStarts(editLater(buildSeries(), buildMove(STARTS[2])))).toEqual([
+			STARTS[0],
+			STARTS[2],
+			STARTS[3],
+			"2027-04-02T10:00",
+		]);
+	});
+
+	test("leaves a skipped date at its old time", () => {
+		const series = addHolder(buildSeries(), "2027-03-26T14:30");
+		const decisions = { [toInstant("2027-03-26T14:00")]: "skip" };
+		expect(
+			listStarts(editLater(series, { ...buildMove("2027-03-12T14:00"), decisions })).slice(2),
+		).toEqual(["2027-03-19T14:00", STARTS[3], "2027-03-26T14:30"]);
+	});
+
+	test("drops a skipped date whose old time the previous date takes over", () => {
+		const series = addHolder(buildSeries(), "2027-04-02T10:30");
+		const decisions = { [toInstant("2027-04-02T10:00")]: "skip" };
+		expect(listStarts(editLater(series, { ...buildMove(STARTS[2]), decisions }))).toEqual([
+			STARTS[0],
+			STARTS[2],
+			STARTS[3],
+			"2027-04-02T10:30",
+		]);
+	});
+});
+
+describe("editing this and later ones", () => {
+	const buildLongerVisit = ({ opened }) => ({
+		fields: { services: [{ ...opened.services[0], durationMin: 75 }] },
+	});
+
+	test("changes only the edited field", () => {
+		const book = editLater(buildSeries({ 2: { notes: "Wedding" } }), {
+			fields: { customPriceCents: 3000 },
+		});
+		expect(listField(book, "priceCents")).toEqual([4000, 3000, 3000, 3000]);
+		expect(listField(book, "notes")).toEqual([null, null, "Wedding", null]);
+	});
+
+	test("does not move a date in the hour that the clocks repeat", () => {
+		setTimeZone("America/New_York");
+		const start = "2027-11-07T06:30:00.000Z";
+		expect(
+			listField(editLater(buildSeries({ 3: { start } }), { fields: { notes: "Red" } }), "start")[3],
+		).toBe(start);
+	});
+
+	test("carries changed minutes on", () => {
+		const series = buildSeries();
+		const services = listField(editLater(series, buildLongerVisit(series)), "services");
+		expect(services.map(([line]) => line.durationMin)).toEqual([60, 75, 75, 75]);
+	});
+
+	test("keeps the price snapshot of a later date when minutes change", () => {
+		const series = buildSeries({ 3: { services: [aLine({ ...gel, priceCents: 5000 })] } });
+		expect(listField(editLater(series, buildLongerVisit(series)), "priceCents")).toEqual([
+			4000, 4000, 4000, 5000,
+		]);
+	});
+
+	test("swaps a service and keeps an extra that one date has", () => {
+		const series = buildSeries({ 2: { services: [aLine(gel), aLine(art)] } });
+		const book = editLater(series, { fields: { services: [aLine(brows)] } });
+		expect(listField(book, "services").map(namesOfLines)).toEqual([
+			"Gel nails",
+			"Brows",
+			"Nail art, Brows",
+			"Brows",
+		]);
+	});
+
+	test("does not add a service twice to a date that has it", () => {
+		const series = buildSeries({ 2: { services: [aLine(gel), aLine(art)] } });
+		const book = editLater(series, {
+			fields: { services: [...series.opened.services, aLine(art)] },
+		});
+		expect(listField(book, "priceCents")).toEqual([4000, 5500, 5500, 5500]);
+	});
+
+	test("gives the edited services to a date that would have none left", () => {
+		const series = buildSeries({ 1: { services: [aLine(gel), aLine(art)] } });
+		const book = editLater(series, { fields: { services: series.opened.services.slice(1) } });
+		expect(listField(book, "priceCents")).toEqual([4000, 1500, 1500, 1500]);
+	});
+
+	test("lists a date that no longer fits", () => {
+		const series = addHolder(buildSeries(), "2027-03-19T11:00");
+		const request = { opened: series.opened, scope: "thisAndLater", ...buildLongerVisit(series) };
+		expect(getRefusal(series.book, request).dates).toMatchObject([
+			{ appointment: { start: toInstant(STARTS[2]) }, trouble: { kind: "clash" } },
+		]);
+	});
+});
+
+test("cancelling this and later ones leaves earlier dates and completed visits", () => {
+	const book = editLater(buildSeries({ 2: { status: "completed" } }), { status: "cancelled" });
+	expect(listField(book, "status")).toEqual(["scheduled", "cancelled", "completed", "cancelled"]);
+});
+
+describe("deleting this and later ones", () => {
+	test.each(["completed", "no_show"])("keeps a %s date, which the figures count", (status) => {
+		expect(listStarts(deleteLater(buildSeries({ 2: { status } })))).toEqual([STARTS[0], STARTS[2]]);
+	});
+
+	test("clears cancelled dates", () => {
+		expect(listStarts(deleteLater(buildSeries({ 2: { status: "cancelled" } })))).toEqual([
+			STARTS[0],
+		]);
+	});
+
+	test("leaves another series alone", () => {
+		expect(listStarts(deleteLater(buildSeries({ 3: { seriesId: randomUUID() } })))).toEqual([
+			STARTS[0],
+			STARTS[3],
+		]);
+	});
+});

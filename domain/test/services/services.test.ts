@@ -1,0 +1,60 @@
+import { planRepricing, planServiceDeletion } from "../../src/services/services";
+import { aBook, aLine, anAppointment, aService } from "../builders";
+import { applyPlan, listAppointments, toInstant } from "../helpers";
+
+const gel = aService();
+const buildBooking = (fields = {}) =>
+	anAppointment({ start: "2027-01-08T10:00", services: [aLine(gel)], ...fields });
+
+describe("deleting a service", () => {
+	function deleteGel(appointment) {
+		const book = aBook({ services: [gel], appointments: [appointment] });
+		return applyPlan(book, planServiceDeletion(book, gel.id)).services.get(gel.id);
+	}
+
+	test("removes it if it is unused", () => {
+		expect(deleteGel(anAppointment())).toBeUndefined();
+	});
+
+	test.each(["scheduled", "completed", "cancelled", "no_show"])(
+		"archives it if a %s appointment uses it",
+		(status) => {
+			expect(deleteGel(buildBooking({ status }))).toEqual({ ...gel, archived: true });
+		},
+	);
+
+	test("does nothing if it is already deleted", () => {
+		expect(planServiceDeletion(aBook(), gel.id)).toEqual([]);
+	});
+});
+
+describe("repricing from 40.00 to 50.00", () => {
+	const now = toInstant("2027-01-07T12:00");
+	const buildBook = (appointment) =>
+		aBook({
+			services: [{ ...gel, name: "Gel", durationMin: 90, priceCents: 5000 }],
+			appointments: [appointment],
+		});
+
+	test("changes only that service's price on a future appointment", () => {
+		const [gelLine, otherLine] = [aLine(gel), aLine(aService({ priceCents: 1500 }))];
+		const appointment = buildBooking({ services: [gelLine, otherLine] });
+		const book = buildBook(appointment);
+		expect(listAppointments(applyPlan(book, planRepricing(book, gel.id, now)))).toEqual([
+			{ ...appointment, priceCents: 6500, services: [{ ...gelLine, priceCents: 5000 }, otherLine] },
+		]);
+	});
+
+	test.each([
+		["is past", { start: "2027-01-06T10:00" }],
+		["is under way", { start: "2027-01-07T11:30" }],
+		["is completed", { status: "completed" }],
+		["is cancelled", { status: "cancelled" }],
+		["has a custom price", { priceCents: 3000 }],
+		["has a custom price equal to the old one", { customPrice: true }],
+		["has another service", { services: [aLine()] }],
+		["already has the new price", { services: [aLine({ ...gel, priceCents: 5000 })] }],
+	])("skips an appointment that %s", (_, fields) => {
+		expect(planRepricing(buildBook(buildBooking(fields)), gel.id, now)).toEqual([]);
+	});
+});

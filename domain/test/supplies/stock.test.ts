@@ -1,0 +1,169 @@
+import { planAdjustment, planRestock, planSupplyEdit } from "../../src/supplies/counting";
+import { isLow, stockOf } from "../../src/supplies/stock";
+import { aBook, aLine, aService, aSupply, contextAt } from "../builders";
+import { applyPlan, buildAppointment, putRecord, saveBooking, toInstant } from "../helpers";
+
+const topCoat = aSupply({ quantity: 10 });
+const buildUse = (quantity) => [{ supplyId: topCoat.id, quantity }];
+const gel = aService({ supplyUse: buildUse(2) });
+const art = aService({ durationMin: 15, supplyUse: buildUse(0.5) });
+const first = buildAppointment("2027-01-07T10:00", { services: [aLine(gel)] });
+const second = buildAppointment("2027-01-07T14:00", { services: [aLine(gel), aLine(art)] });
+const initial = aBook({ supplies: [topCoat], services: [gel, art], appointments: [first, second] });
+const [MORNING, AFTERNOON, EVENING] = ["08:00", "16:00", "19:00"].map(
+	(time) => `2027-01-07T${time}`,
+);
+
+const getStock = (book) => stockOf(book, book.supplies.get(topCoat.id));
+const setQuantity = (quantity) => putRecord(initial, "supplies", { ...topCoat, quantity });
+const completeVisit = (book, opened, now = AFTERNOON) =>
+	saveBooking(book, { opened, status: "completed" }, now);
+const syncVisit = (target, source, { id }) =>
+	putRecord(target, "appointments", source.appointments.get(id));
+const adjustStock = (book, delta, now = EVENING) =>
+	applyPlan(book, planAdjustment(book, topCoat.id, delta, toInstant(now)));
+const editSupply = (book, fields, now = EVENING) =>
+	applyPlan(
+		book,
+		planSupplyEdit(book, contextAt(now), { kind: "supplies", opened: topCoat, fields }),
+	);
+
+const completed = completeVisit(initial, first);
+
+describe("completing a visit", () => {
+	test("deducts what all its services use", () => {
+		expect(getStock(completeVisit(initial, second))).toBe(7.5);
+	});
+
+	test("does not edit the supply", () => {
+		expect(completed.supplies).toBe(initial.supplies);
+	});
+
+	test("is reversed by reopening it", () => {
+		expect(getStock(saveBooking(completed, { opened: first, status: "scheduled" }))).toBe(10);
+	});
+
+	test("with too little stock succeeds and shows zero", () => {
+		expect(getStock(completeVisit(setQuantity(1), first))).toBe(0);
+	});
+
+	test("deducts from a count made on a device whose clock is ahead", () => {
+		expect(
+			getStock(completeVisit(editSupply(initial, { quantity: 20 }, EVENING), first, AFTERNOON)),
+		).toBe(18);
+	});
+});
+
+test.each(["cancelled", "no_show"])("a %s appointment uses nothing", (status) => {
+	expect(getStock(saveBooking(initial, { opened: first, status }))).toBe(10);
+});
+
+describe("after a service's use changes from 2 to 5, a visit completed earlier", () => {
+	const book = putRecord(completed, "services", { ...gel, supplyUse: buildUse(5) });
+
+	test("still deducts 2", () => {
+		expect(getStock(book)).toBe(8);
+	});
+
+	test("still deducts 2 when its minutes are corrected", () => {
+		const fields = { services: [{ ...first.services[0], durationMin: 75 }] };
+		expect(getStock(saveBooking(book, { opened: first, fields }))).toBe(8);
+	});
+});
+
+test("a service added to a completed visit is deducted too", () => {
+	const fields = { services: [...first.services, aLine(art)] };
+	expect(getStock(saveBooking(completed, { opened: first, fields }))).toBe(7.5);
+});
+
+describe("two offline devices", () => {
+	test("that complete different visits deduct both", () => {
+		expect(getStock(syncVisit(completed, completeVisit(initial, second), second))).toBe(5.5);
+	});
+
+	test("that complete the same visit deduct once", () => {
+		expect(getStock(syncVisit(completed, completeVisit(initial, first, EVENING), first))).toBe(8);
+	});
+
+	test.each([
+		["before", MORNING, 18],
+		["after", EVENING, 20],
+	])("where one counts 20 %s the other's completion", (_, now, expected) => {
+		expect(getStock(syncVisit(editSupply(initial, { quantity: 20 }, now), completed, first))).toBe(
+			expected,
+		);
+	});
+});
+
+describe("counting", () => {
+	test.each([EVENING, AFTERNOON, MORNING])(
+		"a quantity set at device time %s replaces the use before it",
+		(now) => {
+			expect(getStock(editSupply(completed, { quantity: 10 }, now))).toBe(10);
+		},
+	);
+
+	test("renaming a supply is not a count", () => {
+		expect(getStock(editSupply(completed, { name: "Gloss" }))).toBe(8);
+	});
+
+	test.each([
+		[1, 9],
+		[-1, 7],
+		[-9, 0],
+	])("adjusting a shown stock of 8 by %i gives %i", (delta, expected) => {
+		expect(getStock(adjustStock(completed, delta))).toBe(expected);
+	});
+
+	test("0.3 less 0.1 three times is 0", () => {
+		expect(
+			getStock(
+				[-0.1, -0.1, -0.1].reduce((book, delta) => adjustStock(book, delta), setQuantity(0.3)),
+			),
+		).toBe(0);
+	});
+
+	test("adding to overdrawn stock starts from zero", () => {
+		expect(getStock(adjustStock(completeVisit(setQuantity(1), first), 1))).toBe(1);
+	});
+});
+
+describe("restocking", () => {
+	const planPurchase = (added, costCents) =>
+		planRestock(completed, contextAt(EVENING), topCoat.id, { added, costCents });
+
+	test("adds to the shown stock", () => {
+		expect(getStock(applyPlan(completed, planPurchase(5, null)))).toBe(13);
+	});
+
+	test("records its cost as an expense on the local day", () => {
+		setTimeZone("America/Los_Angeles");
+		expect(applyPlan(completed, planPurchase(5, 2450)).expenses.all()).toMatchObject([
+			{
+				date: "2027-01-07",
+				amountCents: 2450,
+				category: "supplies",
+				note: "Top coat",
+				monthly: false,
+			},
+		]);
+	});
+
+	test("without a cost records no expense", () => {
+		expect(applyPlan(completed, planPurchase(5, null)).expenses.size).toBe(0);
+	});
+
+	test("reports each invalid field", () => {
+		expect(planPurchase(null, -1).refused).toEqual({ added: "required", costCents: "priceRange" });
+	});
+});
+
+test.each([
+	[1, 2, true],
+	[2, 2, true],
+	[10, 2, false],
+	[0, 0, true],
+	[0, null, false],
+])("quantity %d with threshold %j is low: %s", (stock, lowStockThreshold, expected) => {
+	expect(isLow(aSupply({ lowStockThreshold }), stock)).toBe(expected);
+});
