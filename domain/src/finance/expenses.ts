@@ -1,11 +1,12 @@
 import type { Book } from "../book/book";
 import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
 import { planEdit, type Edit } from "../book/edit";
-import { dayOf, monthOf, sameDateIn, shiftMonth, type Month } from "../calendar/days";
+import { dayOf, monthOf, shiftMonth, type Month } from "../calendar/days";
 import { checkRecord } from "../records/check";
 import type { Expense } from "../records/expense";
 import type { FieldProblems } from "../records/problems";
 import { compareStrings } from "../text/order";
+import { derivePartId, getDueDate, listParts } from "./expenseParts";
 
 /** Which months a change to an expense reaches, when it is made while looking at one month. */
 export type Reach = "all" | "thatMonth" | "fromThatMonth";
@@ -21,7 +22,12 @@ export function expensesIn({ expenses }: Pick<Book, "expenses">, month: Month): 
 	return expenses
 		.all()
 		.filter((expense) => isPaidIn(expense, month))
-		.map((expense) => ({ ...expense, date: sameDateIn(month, expense.date) }))
+		.flatMap((expense) => {
+			// Parts overlap after offline devices have split one expense at different months.
+			const parts = listParts(expenses, expense);
+			const applies = parts.find((part) => isPaidIn(part, month)) === expense;
+			return applies ? { ...expense, date: getDueDate(parts, expense, month) } : [];
+		})
 		.sort((a, b) => compareStrings(b.date, a.date) || compareStrings(a.id, b.id));
 }
 
@@ -32,31 +38,49 @@ export function reachOfChange(expense: Expense | undefined, month: Month, thisMo
 	return month > monthOf(expense.date) ? "fromThatMonth" : "all";
 }
 
-/**
- * The id of the part of a monthly expense that begins in a month. It is derived, so that two devices
- * making the same change offline end with one rent and not two.
- */
-function idOfPart({ id }: Expense, month: Month): string {
-	return id.slice(0, -6) + month.replace("-", "");
+/** Removes the months within `reach` from one of an expense's `parts` and keeps its other months. */
+export function planExpenseRemoval(
+	part: Expense,
+	month: Month,
+	reach: Reach,
+	parts: readonly Expense[] = [part],
+): Change[] {
+	if (reach === "all" || (reach === "fromThatMonth" && monthOf(part.date) >= month))
+		return [remove("expenses", part.id)];
+	if (!isPaidIn(part, month)) return [];
+
+	const [previous, next] = [shiftMonth(month, -1), shiftMonth(month, 1)];
+	const earlier = isPaidIn(part, previous)
+		? put("expenses", { ...part, lastMonth: previous })
+		: remove("expenses", part.id);
+	const remainder = { ...part, id: derivePartId(part, next), date: getDueDate(parts, part, next) };
+	const needsRemainder =
+		reach === "thatMonth" && isPaidIn(part, next) && !parts.some(({ id }) => id === remainder.id);
+	return needsRemainder ? [earlier, put("expenses", remainder)] : [earlier];
 }
 
-/** Takes the months within reach out of an expense and keeps the rest as they were. */
-export function planExpenseRemoval(expense: Expense, month: Month, reach: Reach): Change[] {
-	const [previous, next] = [shiftMonth(month, -1), shiftMonth(month, 1)];
-	if (reach !== "all" && !isPaidIn(expense, month)) return [];
-	const earlier =
-		reach !== "all" && isPaidIn(expense, previous)
-			? put("expenses", { ...expense, lastMonth: previous })
-			: remove("expenses", expense.id);
-	if (reach !== "thatMonth" || !isPaidIn(expense, next)) return [earlier];
-	return [
-		earlier,
-		put("expenses", {
-			...expense,
-			id: idOfPart(expense, next),
-			date: sameDateIn(next, expense.date),
-		}),
-	];
+/** Deletes the months within `reach` from the expense `id`, including those with another amount. */
+export function planExpenseDeletion(book: Book, id: string, month: Month, reach: Reach): Change[] {
+	const expense = book.expenses.get(id);
+	const parts = expense ? listParts(book.expenses, expense) : [];
+	// Oldest first: overlapping parts write the same remainder id, and the last write applies.
+	return [...parts].reverse().flatMap((part) => planExpenseRemoval(part, month, reach, parts));
+}
+
+/** Edits a record in place. A part whose `date` moves to another month takes that month's id. */
+function planWholeEdit(
+	book: Book,
+	context: EditContext,
+	edit: Edit<"expenses">,
+	expense: Expense,
+): Plan<FieldProblems> {
+	const { date } = edit.fields;
+	if (typeof date !== "string" || expense.id !== derivePartId(expense, monthOf(expense.date)))
+		return planEdit(book, context, edit);
+
+	const id = derivePartId(expense, monthOf(date));
+	const plan = planEdit(book, context, { ...edit, fields: { ...edit.fields, id } });
+	return "refused" in plan || id === expense.id ? plan : [remove("expenses", expense.id), ...plan];
 }
 
 export function planExpenseEdit(
@@ -66,18 +90,21 @@ export function planExpenseEdit(
 	month: Month,
 ): Plan<FieldProblems> {
 	const { opened, fields } = edit;
+	if (!opened || Object.keys(fields).length === 0) return planEdit(book, context, edit);
 	const reach = reachOfChange(opened, month, monthOf(dayOf(context.now)));
-	if (!opened || reach === "all" || Object.keys(fields).length === 0)
-		return planEdit(book, context, edit);
+	if (reach === "all") return planWholeEdit(book, context, edit, opened);
 
-	const part = checkRecord("expenses", {
-		...opened,
+	const parts = listParts(book.expenses, book.expenses.get(opened.id) ?? opened);
+	const stored = parts.find((part) => isPaidIn(part, month));
+	const current = stored ?? opened;
+	const edited = checkRecord("expenses", {
+		...current,
 		...fields,
-		id: idOfPart(opened, month),
-		date: sameDateIn(month, opened.date),
-		lastMonth: reach === "thatMonth" ? month : opened.lastMonth,
+		id: derivePartId(current, month),
+		date: getDueDate(parts, current, month),
+		lastMonth: reach === "thatMonth" ? month : current.lastMonth,
 	});
-	if (!part.ok) return { refused: part.problems };
-	const rest = planExpenseRemoval(book.expenses.get(opened.id) ?? opened, month, reach);
-	return [...rest.filter(({ id }) => id !== part.value.id), put("expenses", part.value)];
+	if (!edited.ok) return { refused: edited.problems };
+	const rest = stored ? planExpenseRemoval(stored, month, reach, parts) : [];
+	return [...rest.filter(({ id }) => id !== edited.value.id), put("expenses", edited.value)];
 }
