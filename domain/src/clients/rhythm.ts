@@ -7,7 +7,9 @@ import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
 import { compareStrings } from "../text/order";
 
-const DAYS_REMEMBERED = 365;
+const HISTORY_DAYS = 540;
+const RECENT_GAP_COUNT = 5;
+const MIN_SINGLE_GAP_DAYS = 7;
 const COMMON_INTERVAL_DAYS = 21;
 const GRACE_DAYS = 3;
 const GONE_AFTER_DAYS = 120;
@@ -16,22 +18,26 @@ export interface Rhythm {
 	client: Client;
 	lastVisit: Appointment;
 	daysSince: number;
-	/** The median gap between their visits. Null after a single visit. */
+	/** The median of the recent gaps between their visits, or null if there is no pattern yet. */
 	usualDays: number | null;
 }
 
-function usualGap(visits: readonly Appointment[]): number | null {
-	const days = visits.map(({ start }) => Date.parse(start) / (MINUTES_IN_DAY * MINUTE_MS));
+function computeUsualGap(visits: readonly Appointment[]): number | null {
+	const days = visits
+		.slice(-RECENT_GAP_COUNT - 1)
+		.map(({ start }) => Date.parse(start) / (MINUTES_IN_DAY * MINUTE_MS));
 	const gaps = days
 		.map((day, index) => Math.round(day - (days[index - 1] ?? day)))
 		.filter((gap) => gap > 0)
 		.sort((a, b) => a - b);
-	return gaps[Math.floor(gaps.length / 2)] ?? null;
+	const median = gaps[Math.floor(gaps.length / 2)] ?? 0;
+	// A single return within days is usually a repair.
+	return gaps.length > 1 || median >= MIN_SINGLE_GAP_DAYS ? median : null;
 }
 
-/** The clients seen in the past year who have nothing booked after their last visit. */
+/** The clients seen within `HISTORY_DAYS` who have nothing booked after their last visit. */
 function unbookedRhythms(book: Book, day: Day): Rhythm[] {
-	const recent = startingFrom(book.appointments, instantAt(shiftDay(day, -DAYS_REMEMBERED), 0));
+	const recent = startingFrom(book.appointments, instantAt(shiftDay(day, -HISTORY_DAYS), 0));
 	return [...groupBy(recent, ({ clientId }) => clientId)].flatMap(([clientId, appointments]) => {
 		const client = book.clients.get(clientId);
 		const visits = appointments.filter(isCompleted);
@@ -46,7 +52,7 @@ function unbookedRhythms(book: Book, day: Day): Rhythm[] {
 			client,
 			lastVisit,
 			daysSince: daysBetween(dayOf(lastVisit.start), day),
-			usualDays: usualGap(visits),
+			usualDays: computeUsualGap(visits),
 		};
 	});
 }

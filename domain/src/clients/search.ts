@@ -3,11 +3,12 @@ import type { Shard, Table } from "../book/table";
 import type { Client } from "../records/client";
 import { cleanFigures, cleanLine, foldText } from "../text/clean";
 import { compareStrings } from "../text/order";
+import { dialable } from "./clients";
 
 const SHORTEST_WHOLE_NUMBER = 7;
 
-function digitsOf(text: string): string {
-	return text.replace(/\D/g, "");
+function extractDigits(phone: string): string {
+	return dialable(phone).replace("+", "");
 }
 
 /** Folded, with a space before each word and no apostrophes: "O'Neil-Díaz" is " oneil diaz". */
@@ -19,7 +20,7 @@ const indexShard = remember((shard: Shard<Client>) =>
 	[...shard.values()].map((client) => ({
 		client,
 		words: wordsOf(client.name),
-		digits: digitsOf(client.phone ?? ""),
+		digits: extractDigits(client.phone ?? ""),
 	})),
 );
 
@@ -42,19 +43,23 @@ export function searchClients(clients: Table<Client>, typed: string): Client[] {
 	const beginnings = words.map((word) => ` ${word}`);
 	// A leading 0 is the trunk prefix, which a number stored with its country code lacks.
 	const digits = looksLikePhone(typed)
-		? digitsOf(cleanFigures(typed)).replace(/^0+(?=\d{6})/, "")
+		? extractDigits(cleanFigures(typed)).replace(/^0+(?=\d{6})/, "")
 		: "";
-	const [best, others]: [Client[], Client[]] = [[], []];
+	const prefix = beginnings.join("");
+	const prefixMatches: Client[] = [];
+	const wordMatches: Client[] = [];
+	const otherMatches: Client[] = [];
 
 	for (const entry of indexTable(clients)) {
-		if (beginnings.every((word) => entry.words.includes(word))) best.push(entry.client);
+		if (entry.words.startsWith(prefix)) prefixMatches.push(entry.client);
+		else if (beginnings.every((word) => entry.words.includes(word))) wordMatches.push(entry.client);
 		else if (
 			words.every((word) => entry.words.includes(word)) ||
 			(digits && matchesPhone(entry.digits, digits))
 		)
-			others.push(entry.client);
+			otherMatches.push(entry.client);
 	}
-	return best.concat(others);
+	return prefixMatches.concat(wordMatches, otherMatches);
 }
 
 function matchesPhone(stored: string, typed: string): boolean {

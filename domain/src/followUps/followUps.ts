@@ -1,5 +1,11 @@
 import { allClashes, type Clash } from "../appointments/clashes";
-import { allScheduled, isScheduled, startingFrom, startingIn } from "../appointments/lookup";
+import {
+	allScheduled,
+	holdsSlot,
+	isScheduled,
+	startingFrom,
+	startingIn,
+} from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { remember } from "../book/remember";
@@ -46,13 +52,16 @@ function reminders(book: Book, today: Day): FollowUp[] {
 		});
 }
 
-function endingSeries(book: Book, today: Day): FollowUp[] {
-	const coming = startingFrom(book.appointments, instantAt(today, 0));
+function listEndingSeries(book: Book, today: Day): FollowUp[] {
+	const upcoming = startingFrom(book.appointments, instantAt(today, 0));
 	const noticeEnds = shiftDay(today, SERIES_NOTICE_DAYS);
-	return [...groupBy(coming.reverse(), ({ seriesId }) => seriesId)].flatMap(
-		([subjectId, [last]]): FollowUp[] => {
+	return [...groupBy(upcoming.reverse(), ({ seriesId }) => seriesId)].flatMap(
+		([subjectId, [last, previous]]): FollowUp[] => {
 			const until = dayOf(last.start);
-			if (!subjectId || !isScheduled(last) || until > noticeEnds) return [];
+			// Cancelling only the last date does not end a series whose previous date still stands.
+			const isCancelled = last.status === "cancelled" && !(previous && holdsSlot(previous));
+			if (!subjectId || isCancelled || until > noticeEnds || !book.clients.get(last.clientId))
+				return [];
 			return [
 				{
 					kind: "seriesEnding",
@@ -109,7 +118,7 @@ export function followUpsOf(book: Book, now: Instant): FollowUp[] {
 		...allScheduled(book.appointments)
 			.filter(({ end }) => end <= now)
 			.map((appointment) => ({ kind: "unfinished" as const, appointment })),
-		...endingSeries(book, today),
+		...listEndingSeries(book, today),
 		...birthdays(book, today),
 		...lowStock(book),
 		...overdue(book, today),

@@ -4,6 +4,16 @@ const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/
 // Invisible marks that come along with pasted text. Joiners stay: emoji and some scripts need them.
 const PASTED_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
+// Letters that NFD does not decompose, as they are typed on a keyboard that lacks them.
+const ASCII_SPELLINGS: Record<string, string> = {
+	ß: "ss",
+	æ: "ae",
+	œ: "oe",
+	ø: "o",
+	ł: "l",
+	đ: "d",
+	ı: "i",
+};
 
 export function cleanText(text: string): string {
 	return text
@@ -29,5 +39,6 @@ export function foldText(text: string): string {
 		.normalize("NFD")
 		.replace(/[\u0300-\u036f]/g, "")
 		.replace(/[‘’`´]/g, "'")
-		.toLowerCase();
+		.toLowerCase()
+		.replace(/[\u00df-\u0153]/g, (letter) => ASCII_SPELLINGS[letter] ?? letter);
 }
