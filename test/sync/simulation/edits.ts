@@ -8,6 +8,7 @@ import { StorageError } from "../../../mobile/src/services/storage/storageError"
 import { planPutBack } from "../../../mobile/src/services/sync/lostEdits";
 import { sameContent } from "./invariants";
 import { REFUSED_NOTES } from "./network";
+import { planners } from "./planners";
 
 /** Two fields of each kind. An edit gives one a value never used before, so it can be traced. */
 const TRACED_FIELDS = {
@@ -69,8 +70,9 @@ async function commit(world, phone, plan, options = {}) {
 	const { device } = phone;
 	const action = { phone, outcome: "inDoubt", edits: [] };
 	try {
-		const result = await device.commit((book, { now }) => {
-			const changes = plan(book);
+		const result = await device.commit((book, context) => {
+			const { now } = context;
+			const changes = plan(book, context);
 			if ("refused" in changes) return changes;
 			action.edits = changes
 				.map((change) => ({ ...change, action, now, on: findRecord(book, change.kind, change.id) }))
@@ -103,6 +105,19 @@ export const edits = {
 		const client = () => created(world, "clients", { notes: "x".repeat(5_000) });
 		return commit(world, phone, () => Array.from({ length }, client), { bulk: true });
 	},
+
+	/** Runs one of the domain's planners, which change several related records in one action. */
+	runPlanner: (world, phone) =>
+		commit(world, phone, (book, context) => {
+			const plan = world.random.pick(Object.values(planners))(world.random, book, context);
+			if ("refused" in plan) return plan;
+			return plan.map((change) => {
+				const { kind, id, record } = change;
+				return record
+					? { ...traced(world, kind, record), isNew: !findRecord(book, kind, id) }
+					: change;
+			});
+		}),
 
 	undo: (world, phone) => commit(world, phone, () => phone.undo ?? []),
 

@@ -1,6 +1,8 @@
 import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
 import { remember } from "@halfmoon/domain/book/remember";
+import { earningsIn } from "@halfmoon/domain/finance/profit";
 import { collections } from "@halfmoon/domain/records/collections";
+import { stockOf } from "@halfmoon/domain/supplies/stock";
 import { REFUSED_NOTES } from "./network";
 
 const LONGEST_LEAD_MS = 5 * 60_000;
@@ -17,11 +19,19 @@ function byKey(items) {
 	return groups;
 }
 
-/** Every phone holds exactly the server's records, has nothing left to do, and flags the same. */
+/** The clash badges, stock levels and earnings, which must not depend on arrival order. */
+function serializeDerivedValues(book) {
+	const { appointments, supplies } = book;
+	const clashes = appointments.all().map((each) => [each.id, flaggedClash(appointments, each)?.id]);
+	const stock = supplies.all().map((supply) => [supply.id, stockOf(book, supply)]);
+	return JSON.stringify([clashes.sort(), stock.sort(), earningsIn(book, "2027-01")]);
+}
+
+/** Every phone holds exactly the server's records, is idle, and derives the same values. */
 export function* disagreements({ phones, book: serverBook }) {
 	const rows = serverBook.rows().filter(({ record }) => record);
 	const expected = new Map(rows.map((row) => [keyOf(row), textOf(row.record)]));
-	const flagSets = new Set();
+	const derivedValues = new Set();
 	for (const { name, device } of phones) {
 		const { book, download, unreadMonths } = device.book.getState();
 		const { waitingCount, refused } = device.sync.getState();
@@ -36,12 +46,9 @@ export function* disagreements({ phones, book: serverBook }) {
 		for (const key of new Set([...held.keys(), ...expected.keys()])) {
 			if (held.get(key) !== expected.get(key)) yield `${name} and the server differ on ${key}`;
 		}
-		const flags = book.appointments
-			.all()
-			.map((each) => `${each.id} ${flaggedClash(book.appointments, each)?.id}`);
-		flagSets.add(flags.sort().join());
+		derivedValues.add(serializeDerivedValues(book));
 	}
-	if (flagSets.size > 1) yield "The phones flag different clashes";
+	if (derivedValues.size > 1) yield "The phones derive different clashes, stock or earnings";
 }
 
 /** Whether the server's last version is the edit itself, or one that may replace it. */

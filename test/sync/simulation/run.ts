@@ -8,7 +8,7 @@ async function run([count = 10_000, firstSeed = 1]) {
 	let failed = 0;
 	for (let done = 1; done <= count; done++) {
 		const seed = firstSeed + done - 1;
-		const problems = await simulate(seed, count === 1 ? console.log : undefined);
+		const { problems } = await simulate(seed, count === 1 ? console.log : undefined);
 		for (const problem of problems) console.log(`Seed ${seed}: ${problem}`);
 		if (problems.length > 0) failed++;
 		if (done % 1_000 === 0 || done === count) console.log(`${done} seeds run, ${failed} failed`);

@@ -104,7 +104,11 @@ async function live(world, log) {
 	const { random, clock, phones } = world;
 	// Each seed has its own mix of faults, so that some go deep with a few.
 	const troubles = Object.values(faults).filter(() => random.chance(0.7));
-	const uses = [...Array(12).fill(edits.editOne), ...Object.values({ ...edits, ...habits })];
+	const uses = [
+		...Array(10).fill(edits.editOne),
+		...Array(6).fill(edits.runPlanner),
+		...Object.values({ ...edits, ...habits }),
+	];
 	for (let count = 0; count < STEPS; count++) {
 		const phone = random.pick(phones);
 		const step =
@@ -127,7 +131,10 @@ async function comeToRest(world) {
 	}
 }
 
-/** Three phones share a book through faults that the seed picks. Returns what went wrong. */
+/**
+ * Runs three phones on one book through the faults that `seed` selects. Returns the violated
+ * invariants as `problems`, and every write that the server answered as `arrivals`.
+ */
 export async function simulate(seed, log = undefined) {
 	const world = createWorld(seed);
 	await onEveryPhone(world, stepToGetIn, 0);
@@ -146,5 +153,5 @@ export async function simulate(seed, log = undefined) {
 
 	for (const phone of world.phones) phone.kill();
 	await world.clock.pass(60_000);
-	return world.problems;
+	return { problems: world.problems, arrivals: world.arrivals };
 }
