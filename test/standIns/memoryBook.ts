@@ -78,11 +78,11 @@ export function createMemoryBook(owner, { clock, newId, pageSize }) {
 		},
 		delete: (kind, id, updatedAt) => write(kind, id, updatedAt, null),
 
-		/** Returns a function that restores the book as it is now, under a new epoch. */
+		/** Returns a function that restores the book as it is now, by default under a new epoch. */
 		backUp() {
 			const backup = { rows: new Map(rows), head };
-			return () => {
-				[rows, head, epoch] = [new Map(backup.rows), backup.head, newId()];
+			return ({ keepEpoch = false } = {}) => {
+				[rows, head, epoch] = [new Map(backup.rows), backup.head, keepEpoch ? epoch : newId()];
 			};
 		},
 	};

@@ -106,3 +106,14 @@ describe("after the server is restored from a backup", () => {
 		expect(a.get("clients", kept[0]).name).toBe("Newest");
 	});
 });
+
+test("a rollback that keeps the epoch is detected from the server's head", async () => {
+	const { a, serverBook } = await twoPhones();
+	const restore = serverBook.backUp();
+	await a.add("clients", client);
+	await a.sync();
+	restore({ keepEpoch: true });
+
+	await a.sync();
+	expect(serverBook.get("clients", client.id)).toEqual(a.get("clients", client));
+});

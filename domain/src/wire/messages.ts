@@ -1,4 +1,4 @@
-import type { Instant } from "../calendar/span";
+import type { Instant, Span } from "../calendar/span";
 import type { Appointment, AppointmentService } from "../records/appointment";
 import type { Collection, Kind, RecordOf } from "../records/collections";
 import type { Owner } from "../records/owner";
@@ -36,6 +36,8 @@ export interface SessionGrant {
 	token: string;
 	refreshToken: string;
 	owner: Owner;
+	/** On sign-up and sign-in after a restore: accounts created within these spans were dropped. */
+	restoreGaps?: Span[];
 }
 
 /** What the server holds after a write, and the version that the write replaced. */

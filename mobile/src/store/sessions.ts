@@ -11,6 +11,7 @@ import {
 import type { SecretStore } from "../services/platform";
 import { ignoreStorageError } from "../services/storage/storageError";
 import type { StoredBook, StoredBooks } from "../services/storage/storedBooks";
+import { copyBook, isReplacementAccount } from "../services/sync/accountRecovery";
 import { takeTurns, type InTurn } from "../services/sync/timing";
 import type { SessionState } from "./device.types";
 import { openBook, type BookSetting, type OpenBook } from "./openBook";
@@ -69,7 +70,9 @@ export class Sessions {
 		return this.inTurn(async () => {
 			await this.closeCurrent();
 			for (const other of await books.openOthers(grant.owner.id)) {
-				if (unsentEditsOf(other) === 0) await books.wipe(other.owner.id);
+				const isReplaced = isReplacementAccount(grant, other.owner);
+				if (isReplaced) await copyBook(other, await books.openFor(grant.owner));
+				if (isReplaced || unsentEditsOf(other) === 0) await books.wipe(other.owner.id);
 			}
 			const stored = await books.openFor(grant.owner);
 			if (isNewAccount) {

@@ -4,6 +4,7 @@ import type { SessionGrant } from "@halfmoon/domain/wire/messages";
 import type { Database } from "../../infrastructure/database";
 import type { Caller, Grant, Session } from "../../infrastructure/models/accountModels";
 import { Refusal } from "../refusal";
+import { listRestoreGaps } from "../restore";
 import { cutoffOf } from "./lifetimes";
 import { withAccount } from "./lock";
 import { digestOf, newToken } from "./secrets";
@@ -44,7 +45,9 @@ export async function openSession(
 		{ id: randomUUID(), ownerId, signedInAt: now, refreshedAt: now, lastRefreshHash: null },
 		{ transaction },
 	);
-	return issueGrant(database, session, transaction);
+	const grant = await issueGrant(database, session, transaction);
+	const restoreGaps = await listRestoreGaps(database, transaction);
+	return restoreGaps.length > 0 ? { ...grant, restoreGaps } : grant;
 }
 
 /** A refresh token works until a successor is used. After that, only a copy would come back. */

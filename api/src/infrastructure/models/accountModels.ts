@@ -46,6 +46,13 @@ interface ResetCode {
 	issuedAt: Date;
 }
 
+/** From the last sign-up in a backup until its restore. */
+interface RestoreGap {
+	epoch: string;
+	start: Date;
+	end: Date;
+}
+
 export interface AccountModels {
 	accounts: Table<Account>;
 	sessions: Table<Session>;
@@ -54,6 +61,7 @@ export interface AccountModels {
 	/** All that is left of deleted accounts. */
 	deletedGrants: Table<Pick<Grant, "refreshHash">>;
 	resetCodes: Table<ResetCode>;
+	restoreGaps: Table<RestoreGap>;
 }
 
 export function defineAccountModels(sequelize: Sequelize): AccountModels {
@@ -86,5 +94,6 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
 			tries: INTEGER,
 			issuedAt: DATE,
 		}),
+		restoreGaps: sequelize.define("restoreGaps", { epoch: key(UUID), start: DATE, end: DATE }),
 	};
 }

@@ -19,6 +19,7 @@ export const grantSchema = z.object({
 	token: z.string(),
 	refreshToken: z.string(),
 	owner: ownerSchema,
+	restoreGaps: z.optional(z.array(z.object({ start: instant, end: instant }))),
 });
 
 export const pageSchema = z.looseObject({

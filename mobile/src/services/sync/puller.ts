@@ -31,7 +31,9 @@ export class Puller {
 		const sentAt = clock.now();
 		const page = await this.remote.pull(since);
 		const receivedAt = clock.now();
-		const wasRestored = since !== null && page.epoch !== files.cursor.epoch;
+		// A head behind the cursor reveals a rollback that kept its epoch, such as a failover.
+		const wasRestored =
+			since !== null && (page.epoch !== files.cursor.epoch || page.syncedAt < since);
 
 		await this.replica.update(() => {
 			correctClock(this.replica, { serverTime: page.serverTime, sentAt, receivedAt });
