@@ -54,7 +54,7 @@ export function parseMoney(typed: string, style: NumberStyle): Typed {
 		const isMark =
 			CURRENCY_SIGN.test(word) ||
 			isCurrencyCode(word) ||
-			word === style.currencyMark?.toUpperCase();
+			word === cleanFigures(style.currencyMark ?? "").toUpperCase();
 		return isMark ? "" : mark;
 	};
 	const text = cleanFigures(typed)
