@@ -44,14 +44,28 @@ export const shardsInOrder = remember(
 		[...appointments.shards].sort(([a], [b]) => compareStrings(a, b)),
 );
 
+/** Binary search for the first index in `sorted` whose appointment starts at or after `instant`. */
+function findLowerBound(sorted: readonly Appointment[], instant: Instant): number {
+	let [low, high] = [0, sorted.length];
+	while (low < high) {
+		const middle = Math.floor((low + high) / 2);
+		if ((sorted[middle]?.start ?? END_OF_TIME) < instant) low = middle + 1;
+		else high = middle;
+	}
+	return low;
+}
+
 /** Appointments of any status that start within the span, in order. */
 export function startingIn(appointments: Appointments, { start, end }: Span): Appointment[] {
-	const [first, last] = [shardOfInstant(start), shardOfInstant(end)];
+	const sliceShard = (shard: Shard<Appointment> | undefined): Appointment[] => {
+		const sorted = shard ? sortedShard(shard) : [];
+		return sorted.slice(findLowerBound(sorted, start), findLowerBound(sorted, end));
+	};
+	const [firstKey, lastKey] = [shardOfInstant(start), shardOfInstant(end)];
+	if (firstKey === lastKey) return sliceShard(appointments.shards.get(firstKey));
 	return shardsInOrder(appointments)
-		.filter(([key]) => first <= key && key <= last)
-		.flatMap(([, shard]) =>
-			sortedShard(shard).filter((each) => start <= each.start && each.start < end),
-		);
+		.filter(([key]) => firstKey <= key && key <= lastKey)
+		.flatMap(([, shard]) => sliceShard(shard));
 }
 
 export function startingFrom(appointments: Appointments, start: Instant): Appointment[] {
@@ -85,17 +99,24 @@ export function appointmentsOfClient(appointments: Appointments, clientId: strin
 	);
 }
 
-/** A client's latest completed appointment. */
-export function lastVisitOf(appointments: Appointments, clientId: string): Appointment | undefined {
-	for (const [, shard] of [...shardsInOrder(appointments)].reverse()) {
-		const visits = shardByClient(shard).get(clientId)?.filter(isCompleted);
+/** A client's latest completed appointment that starts earlier than `before`. */
+export function lastVisitOf(
+	appointments: Appointments,
+	clientId: string,
+	before: Instant = END_OF_TIME,
+): Appointment | undefined {
+	for (const [key, shard] of [...shardsInOrder(appointments)].reverse()) {
+		if (key > before) continue;
+		const visits = shardByClient(shard)
+			.get(clientId)
+			?.filter((visit) => isCompleted(visit) && visit.start < before);
 		if (visits?.length) return visits.at(-1);
 	}
 	return undefined;
 }
 
 const scheduledInShard = remember((shard: Shard<Appointment>) =>
-	sortedShard(shard).filter(isScheduled),
+	[...shard.values()].filter(isScheduled).sort(byStart),
 );
 
 /** Every scheduled appointment, past ones too, in order. */

@@ -1,5 +1,5 @@
 import { minutesOfLines } from "../appointments/lines";
-import { appointmentsOfClient, holdsSlot, isCompleted, overlapping } from "../appointments/lookup";
+import { holdsSlot, lastVisitOf, overlapping } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { withoutSpans, workingSpansOn } from "../calendar/availability";
@@ -91,9 +91,7 @@ export function reportOf(book: Book, month: Month): Report {
 	const clients = [...groupBy(tally.visits, ({ clientId }) => clientId)].map(([id, visits]) => ({
 		id,
 		...rank(visits),
-		isNew: !appointmentsOfClient(book.appointments, id).some(
-			(each) => isCompleted(each) && each.start < start,
-		),
+		isNew: !lastVisitOf(book.appointments, id, start),
 	}));
 	const weekdays = groupBy(tally.visits, (visit) => weekdayOf(dayOf(visit.start)));
 

@@ -92,7 +92,9 @@ function birthdays(book: Book, today: Day): FollowUp[] {
 }
 
 function lowStock(book: Book): FollowUp[] {
-	return sortedByName(book.supplies.all())
+	return sortedByName(
+		book.supplies.all().filter(({ lowStockThreshold }) => lowStockThreshold !== null),
+	)
 		.map((supply) => ({ kind: "lowStock" as const, supply, stock: stockOf(book, supply) }))
 		.filter(({ supply, stock }) => isLow(supply, stock));
 }

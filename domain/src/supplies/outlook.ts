@@ -1,9 +1,10 @@
 import { isScheduled, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
+import { groupBy } from "../book/groupBy";
 import { dayOf, instantAt, shiftDay, type Day } from "../calendar/days";
 import type { Supply } from "../records/supply";
 import { sortedByName } from "../text/order";
-import { asQuantity, isLow, quantityOf, stockOf, suppliesUsedBy } from "./stock";
+import { asQuantity, isLow, stockOf, suppliesUsedBy } from "./stock";
 
 const SOON_DAYS = 14;
 
@@ -23,7 +24,8 @@ export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
 	const soon = instantAt(shiftDay(today, SOON_DAYS + 1), 0);
 	const booked = startingFrom(book.appointments, instantAt(today, 0))
 		.filter(isScheduled)
-		.map((visit) => ({ start: visit.start, uses: suppliesUsedBy(book, visit) }));
+		.flatMap((visit) => suppliesUsedBy(book, visit).map((use) => ({ ...use, start: visit.start })));
+	const bookedBySupply = groupBy(booked, ({ supplyId }) => supplyId);
 	const named = new Set(
 		book.services
 			.all()
@@ -41,13 +43,12 @@ export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
 			runsOutOn: null,
 			toBuy: low || stock === 0,
 		};
-		let left = stock;
-		for (const { start, uses } of booked) {
-			const used = quantityOf(uses, supply.id);
-			if (used === 0) continue;
-			left = asQuantity(left - used);
-			if (start < soon && (left === 0 || isLow(supply, left))) outlook.toBuy = true;
-			if (left === 0) return { ...outlook, runsOutOn: dayOf(start) };
+		let remaining = stock;
+		for (const { start, quantity } of bookedBySupply.get(supply.id) ?? []) {
+			if (quantity === 0) continue;
+			remaining = asQuantity(remaining - quantity);
+			if (start < soon && (remaining === 0 || isLow(supply, remaining))) outlook.toBuy = true;
+			if (remaining === 0) return { ...outlook, runsOutOn: dayOf(start) };
 		}
 		return outlook;
 	});

@@ -21,12 +21,38 @@ function latest(instants: readonly Instant[]): Instant {
 	return instants.reduce((a, b) => (a > b ? a : b), "");
 }
 
-const takenInShard = remember((shard: Shard<Appointment>) => {
-	const visits = [...shard.values()].flatMap(({ status, completedAt, supplyUse }) =>
-		status === "completed" && completedAt && supplyUse ? { completedAt, supplyUse } : [],
-	);
-	return { visits, lastAt: latest(visits.map(({ completedAt }) => completedAt)) };
+type StockVisit = Appointment & { completedAt: Instant; supplyUse: SupplyUse[] };
+
+function usesStock(visit: Appointment): visit is StockVisit {
+	return visit.status === "completed" && visit.completedAt !== null && visit.supplyUse !== null;
+}
+
+const indexStockVisits = remember((shard: Shard<Appointment>) => {
+	const visits = [...shard.values()].filter(usesStock);
+	const instants = visits.map(({ completedAt }) => completedAt);
+	const lastAt = latest(instants);
+	return { visits, lastAt, firstAt: instants.reduce((a, b) => (a < b ? a : b), lastAt) };
 });
+
+const sumUseBySupply = remember((visits: readonly StockVisit[]) => {
+	const totals = new Map<string, number>();
+	for (const { supplyUse } of visits) {
+		for (const { supplyId, quantity } of supplyUse)
+			totals.set(supplyId, (totals.get(supplyId) ?? 0) + quantity);
+	}
+	return totals;
+});
+
+/** Reads single visits only in a shard whose completions lie on both sides of `since`. */
+function sumUseSince(shard: Shard<Appointment>, supplyId: string, since: Instant): number {
+	const { visits, firstAt, lastAt } = indexStockVisits(shard);
+	if (lastAt <= since) return 0;
+	const total = sumUseBySupply(visits).get(supplyId) ?? 0;
+	if (total === 0 || firstAt > since) return total;
+	return sumOf(visits, ({ completedAt, supplyUse }) =>
+		completedAt > since ? quantityOf(supplyUse, supplyId) : 0,
+	);
+}
 
 export function quantityOf(uses: readonly SupplyUse[], supplyId: string): number {
 	return sumOf(uses, (use) => (use.supplyId === supplyId ? use.quantity : 0));
@@ -43,13 +69,10 @@ export function suppliesUsedBy(book: Book, { services }: Appointment): SupplyUse
 /** The last count less what completed visits have used since. Visits never edit the supply itself. */
 export function stockOf({ appointments }: Pick<Book, "appointments">, supply: Supply): number {
 	const countedAt = countedAtOf(supply);
-	const visits = [...appointments.shards.values()]
-		.map(takenInShard)
-		.flatMap(({ visits, lastAt }) => (lastAt > countedAt ? visits : []))
-		.filter(({ completedAt }) => completedAt > countedAt);
-	return asQuantity(
-		supply.quantity - sumOf(visits, ({ supplyUse }) => quantityOf(supplyUse, supply.id)),
+	const used = sumOf(appointments.shards.values(), (shard) =>
+		sumUseSince(shard, supply.id, countedAt),
 	);
+	return asQuantity(supply.quantity - used);
 }
 
 export function isLow({ lowStockThreshold }: Supply, stock: number): boolean {
@@ -66,6 +89,6 @@ export function momentAfterCounts(book: Book, now: Instant): Instant {
 export function momentAfterVisits(book: Book, now: Instant): Instant {
 	return latest([
 		now,
-		...[...book.appointments.shards.values()].map((shard) => takenInShard(shard).lastAt),
+		...[...book.appointments.shards.values()].map((shard) => indexStockVisits(shard).lastAt),
 	]);
 }

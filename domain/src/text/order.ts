@@ -5,5 +5,8 @@ export function compareStrings(a: string, b: string): number {
 }
 
 export function sortedByName<T extends { name: string }>(records: readonly T[]): T[] {
-	return [...records].sort((a, b) => compareStrings(foldText(a.name), foldText(b.name)));
+	return records
+		.map((record) => ({ record, sortKey: foldText(record.name) }))
+		.sort((a, b) => compareStrings(a.sortKey, b.sortKey))
+		.map(({ record }) => record);
 }
