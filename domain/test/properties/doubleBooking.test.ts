@@ -1,0 +1,152 @@
+import fc from "fast-check";
+import { planBooking, planDeletion } from "../../src/appointments/booking";
+import { scopes } from "../../src/appointments/series";
+import { planUndo } from "../../src/appointments/undo";
+import { servicesAsOfToday } from "../../src/appointments/usualServices";
+import { applyChanges, inverseOf, put } from "../../src/book/changes";
+import { instantAt, sameTimeInDays, shiftDay } from "../../src/calendar/days";
+import { shiftInstant } from "../../src/calendar/span";
+import { checkRecord } from "../../src/records/check";
+import { planRepricing } from "../../src/services/services";
+import { aBook, aClient, aLine, aService, aTimeOff } from "../builders";
+import { listAppointments, TIME_ZONES } from "../helpers";
+import { anyStatus, generateInteger } from "./arbitraries";
+
+const FIRST_SATURDAY = "2027-03-06";
+const NOW = "2027-03-01T00:00:00.000Z";
+const client = aClient();
+const services = [30, 60, 240].map((durationMin) => aService({ durationMin }));
+
+// Few days and times, so that requests collide. These weekends include the zones' clock changes.
+const anyStart = fc
+	.tuple(fc.nat(4), fc.constantFrom(11 * 60, 23 * 60), fc.nat(8))
+	.map(([week, baseMinute, slot]) =>
+		instantAt(shiftDay(FIRST_SATURDAY, week * 7), baseMinute + slot * 15),
+	);
+
+/** Answers each question of `planBooking` with the step's own choices, which may be taken times. */
+function planWithAnswers({ book, context, scope, moveMinutes }, request) {
+	const answered = { ...request, scope, hoursAgreed: true };
+	const plan = planBooking(book, context, answered);
+	if (plan.refused?.kind !== "askDates") return plan;
+	const decisions = plan.refused.dates.map(({ appointment: { start } }) => [
+		start,
+		moveMinutes === null ? "skip" : shiftInstant(start, moveMinutes),
+	]);
+	return planBooking(book, context, { ...answered, decisions: Object.fromEntries(decisions) });
+}
+
+const planCreation = (step, repeat?) =>
+	planWithAnswers(step, {
+		fields: { clientId: client.id, start: step.start, services: step.services.map(aLine) },
+		repeat,
+	});
+const planUpdate = (step, request) => planWithAnswers(step, { opened: step.target, ...request });
+
+const ACTIONS = {
+	create: (step) => planCreation(step),
+	createSeries: (step) => planCreation(step, { everyWeeks: step.weeks, months: 1 }),
+	startSeries: (step) => planUpdate(step, { repeat: { everyWeeks: step.weeks, months: 1 } }),
+	rebook: (step) =>
+		planCreation({
+			...step,
+			start: sameTimeInDays(step.target.start, step.weeks * 7),
+			services: servicesAsOfToday(step.book, step.target),
+		}),
+	move: (step) => planUpdate(step, { fields: { start: step.start } }),
+	postpone: (step) =>
+		planUpdate(step, { fields: { start: sameTimeInDays(step.target.start, step.weeks * 7) } }),
+	changeServices: (step) => planUpdate(step, { fields: { services: step.services.map(aLine) } }),
+	changeMinutes: (step) =>
+		planUpdate(step, {
+			fields: {
+				services: step.target.services.map((line) => ({ ...line, durationMin: step.minutes })),
+			},
+		}),
+	changeStatus: (step) => planUpdate(step, { status: step.status }),
+	restore: (step) => planUpdate(step, { status: "scheduled" }),
+	delete: ({ book, target, scope }) => planDeletion(book, target.id, scope),
+	reprice({ book, services: [service], priceCents }) {
+		const change = put("services", { ...service, priceCents });
+		return [change, ...planRepricing(applyChanges(book, [change]), service.id, NOW)];
+	},
+	undo({ book, history, index }) {
+		const { afterAction, inverse } = history[index % history.length];
+		return planUndo(book, afterAction, inverse);
+	},
+};
+
+const anyStep = fc.record({
+	action: fc.constantFrom(...Object.keys(ACTIONS)),
+	index: fc.nat(1000),
+	start: anyStart,
+	services: fc.subarray(services, { minLength: 1 }),
+	weeks: generateInteger(1, 2),
+	minutes: generateInteger(5, 600),
+	priceCents: fc.nat(9000),
+	status: anyStatus,
+	scope: fc.constantFrom(...scopes),
+	moveMinutes: fc.constantFrom(null, null, -60, 30, 240, 7 * 24 * 60),
+});
+
+/** Sequential ids keep the order of equal starts, and so each seeded run, reproducible. */
+function createContext() {
+	let idCount = 0;
+	return {
+		now: NOW,
+		newId: () => `${String(idCount++).padStart(8, "0")}-0000-4000-8000-000000000000`,
+	};
+}
+
+/** Returns the book after each step that the rules accept. */
+function runSteps(steps) {
+	const context = createContext();
+	const history = [];
+	let book = aBook({ clients: [client], services, timeOff: [aTimeOff()] });
+	for (const step of steps) {
+		const target = listAppointments(book)[step.index % book.appointments.size];
+		const plan = ACTIONS[target ? step.action : "createSeries"]({
+			...step,
+			book,
+			context,
+			target,
+			history,
+		});
+		if ("refused" in plan) continue;
+		const inverse = inverseOf(book, plan);
+		book = applyChanges(book, plan);
+		history.push({ afterAction: book, inverse });
+	}
+	return history.map(({ afterAction }) => afterAction);
+}
+
+function listOverlaps(book) {
+	const active = book.appointments
+		.all()
+		.filter(({ status }) => ["scheduled", "completed"].includes(status));
+	return active.filter((a) => active.some((b) => a !== b && a.start < b.end && b.start < a.end));
+}
+
+const anySteps = fc.array(anyStep, { minLength: 1, maxLength: 60, size: "max" });
+
+test.each(TIME_ZONES)("no sequence of actions on one device double-books in %s", (zone) => {
+	setTimeZone(zone);
+	fc.assert(
+		fc.property(anySteps, (steps) => {
+			expect(runSteps(steps).flatMap(listOverlaps)).toEqual([]);
+		}),
+		{ seed: TIME_ZONES.indexOf(zone), numRuns: 50 },
+	);
+});
+
+test("every sequence of actions leaves appointments that the API's schema accepts", () => {
+	fc.assert(
+		fc.property(anySteps, (steps) => {
+			const appointments = listAppointments(runSteps(steps).at(-1));
+			expect(appointments.map((record) => checkRecord("appointments", record).value)).toEqual(
+				appointments,
+			);
+		}),
+		{ seed: 1 },
+	);
+});

@@ -1,0 +1,179 @@
+import fc from "fast-check";
+import { startingIn } from "../../src/appointments/lookup";
+import { daysOfMonth, instantAt, lastDayOf, shiftMonth, spanOfDays } from "../../src/calendar/days";
+import { expensesIn, planExpenseDeletion, planExpenseEdit } from "../../src/finance/expenses";
+import { earningsIn, summaryOfYear } from "../../src/finance/profit";
+import { reportOf } from "../../src/finance/report";
+import { planShare } from "../../src/finance/salonShare";
+import { takingsByMethod, tallyOf, tallyOfMonth } from "../../src/finance/tally";
+import { paymentMethods } from "../../src/records/appointment";
+import {
+	aBook,
+	aClient,
+	aLine,
+	anAppointment,
+	anExpense,
+	aSalonShare,
+	aService,
+	contextAt,
+} from "../builders";
+import { applyPlan, buildVisit, TIME_ZONES } from "../helpers";
+import { anyStatus, generateDay, generateInteger } from "./arbitraries";
+
+const MONTHS = Array.from({ length: 12 }, (_, index) => shiftMonth("2027-01", index));
+const BOUNDARY_DAYS = [
+	"2026-12-31",
+	"2028-01-01",
+	...MONTHS.flatMap((month) => [`${month}-01`, lastDayOf(month)]),
+];
+const CLOCK_CHANGE_DAYS = ["2027-03-14", "2027-04-03", "2027-04-04", "2027-09-05", "2027-11-07"];
+
+const anyDay = fc.oneof(
+	fc.constantFrom(...BOUNDARY_DAYS),
+	fc.constantFrom(...CLOCK_CHANGE_DAYS),
+	generateDay("2027-01-01", 365),
+);
+// Elapsed time from midnight, unlike a clock reading, reaches both occurrences of a repeated hour.
+const anyStart = fc
+	.tuple(anyDay, fc.oneof(generateInteger(-8, 8), fc.nat(96)))
+	.map(([day, quarters]) => Date.parse(instantAt(day, 0)) + quarters * 15 * 60_000);
+const anyLine = fc
+	.tuple(
+		fc.constantFrom(aService(), aService(), aService()),
+		fc.oneof(fc.constant(0), fc.nat(9999)),
+	)
+	.map(([service, priceCents]) => aLine({ ...service, priceCents }));
+const anyAppointment = fc
+	.record(
+		{
+			start: anyStart,
+			status: fc.oneof(fc.constant("completed"), anyStatus),
+			services: fc.array(anyLine, { minLength: 1, maxLength: 4 }),
+			clientId: fc.constantFrom(aClient().id, aClient().id),
+			priceCents: fc.nat(100_000_000),
+			tipCents: fc.nat(2000),
+			paymentMethod: fc.constantFrom(...paymentMethods),
+		},
+		{ requiredKeys: ["start", "status", "services"] },
+	)
+	.map(anAppointment);
+const anyBook = fc
+	.record({
+		appointments: fc.array(anyAppointment, { maxLength: 80, size: "max" }),
+		expenses: fc.array(
+			fc
+				.record({ date: anyDay, amountCents: fc.nat(99_999), monthly: fc.boolean() })
+				.map(anExpense),
+		),
+		salonShares: fc.array(
+			fc
+				.record({ firstMonth: fc.constantFrom(...MONTHS), basisPoints: fc.nat(10_000) })
+				.map(aSalonShare),
+		),
+	})
+	.map(aBook);
+
+const sumField = (records, name) => records.reduce((sum, record) => sum + record[name], 0);
+
+describe.each(TIME_ZONES)("in %s", (timeZone) => {
+	const isoDateFormat = new Intl.DateTimeFormat("sv-SE", { timeZone });
+
+	/** Sums revenue over `period`, such as "2027" or "2027-03", without the app's calendar code. */
+	function computeRevenue(book, period) {
+		const visits = book.appointments
+			.all()
+			.filter(
+				({ status, start }) =>
+					status === "completed" && isoDateFormat.format(new Date(start)).startsWith(period),
+			);
+		return sumField(visits, "priceCents");
+	}
+
+	function checkBooks(assertion) {
+		setTimeZone(timeZone);
+		fc.assert(fc.property(anyBook, assertion), { seed: TIME_ZONES.indexOf(timeZone), numRuns: 15 });
+	}
+
+	test("days add up to the month", () => {
+		checkBooks((book) => {
+			for (const month of MONTHS) {
+				const days = daysOfMonth(month).map((day) =>
+					tallyOf(startingIn(book.appointments, spanOfDays(day))),
+				);
+				const { revenueCents, tipsCents } = tallyOfMonth(book.appointments, month);
+				expect(revenueCents).toBe(computeRevenue(book, month));
+				expect(sumField(days, "revenueCents")).toBe(revenueCents);
+				expect(sumField(days, "tipsCents")).toBe(tipsCents);
+			}
+		});
+	});
+
+	test("months add up to the year", () => {
+		checkBooks((book) => {
+			const { total } = summaryOfYear(book, 2027, "2028-01");
+			const months = MONTHS.map((month) => earningsIn(book, month));
+			expect(total.revenueCents).toBe(computeRevenue(book, "2027"));
+			expect(total.profitCents).toBe(
+				total.revenueCents - total.expensesCents - total.salonShareCents,
+			);
+			for (const [figure, value] of Object.entries(total))
+				expect(sumField(months, figure)).toBe(value);
+		});
+	});
+
+	test("the splits by service, client, weekday and payment method each equal revenue", () => {
+		checkBooks((book) => {
+			for (const month of MONTHS) {
+				const { services, clients, weekdays, visits } = reportOf(book, month);
+				const totals = [services, clients, weekdays, takingsByMethod(visits)].map((split) =>
+					sumField(split, "revenueCents"),
+				);
+				expect(totals).toEqual(Array(4).fill(computeRevenue(book, month)));
+			}
+		});
+	});
+});
+
+test("a change to the rent or the share never rewrites another past month's earnings", () => {
+	const initial = aBook({
+		appointments: MONTHS.map((month) => buildVisit(`${month}-10T10:00`)),
+		expenses: [anExpense({ date: "2027-01-31", monthly: true })],
+	});
+	const anyChange = fc.record({
+		action: fc.constantFrom("editRent", "editRent", "editRent", "deleteRent", "editShare"),
+		month: fc.constantFrom(...MONTHS),
+		value: fc.nat(10_000),
+	});
+
+	function planChange(book, thisMonth, { action, month, value }) {
+		const context = contextAt(`${thisMonth}-15T12:00`);
+		const opened = book.expenses.get(expensesIn(book, month)[0]?.id);
+		if (action === "editShare" || !opened) return planShare(book, context, value);
+		return action === "editRent"
+			? planExpenseEdit(
+					book,
+					context,
+					{ kind: "expenses", opened, fields: { amountCents: value } },
+					month,
+				)
+			: planExpenseDeletion(
+					book,
+					opened.id,
+					month,
+					month < thisMonth ? "thatMonth" : "fromThatMonth",
+				);
+	}
+
+	fc.assert(
+		fc.property(fc.array(anyChange, { maxLength: 12, size: "max" }), (changes) => {
+			let book = initial;
+			for (const [index, change] of changes.entries()) {
+				const before = book;
+				book = applyPlan(book, planChange(book, MONTHS[index], change));
+				for (const month of MONTHS.slice(0, index).filter((past) => past !== change.month))
+					expect(earningsIn(book, month)).toEqual(earningsIn(before, month));
+			}
+		}),
+		{ seed: 1, numRuns: 200 },
+	);
+});
