@@ -66,7 +66,7 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 	const clock = (minutes: number): string =>
 		uses24Hours
 			? clockTimeAt(minutes)
-			: write(minutes * MINUTE_MS, { hour: "numeric", minute: "2-digit", hour12: true });
+			: write(minutes * MINUTE_MS, { hour: "numeric", minute: "2-digit", hourCycle: "h12" });
 	const bareClock = (minutes: number): string =>
 		CLOCK_DIGITS.exec(clock(minutes))?.[0] ?? clock(minutes);
 	const range = (from: number, to: number): string => {
@@ -96,7 +96,7 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 		hour: (hour) =>
 			uses24Hours
 				? clock(hour * 60)
-				: write(hour * 60 * MINUTE_MS, { hour: "numeric", hour12: true }),
+				: write(hour * 60 * MINUTE_MS, { hour: "numeric", hourCycle: "h12" }),
 		times: ({ start, end }) => range(wallMinutesOf(start), wallMinutesOf(end)),
 		hours: ({ start, end }) => range(minutesOf(start), minutesOf(end)),
 		date,

@@ -4,7 +4,6 @@ import { earningsIn } from "@halfmoon/domain/finance/profit";
 import { shareIn, WHOLE_IN_BASIS_POINTS } from "@halfmoon/domain/finance/salonShare";
 import type { Expense } from "@halfmoon/domain/records/expense";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { WholeBook } from "../components/shell/WholeBook";
 import { RefusalBadge } from "../components/sync/Refusal";
 import { Badge } from "../components/ui/Badge";
@@ -12,7 +11,6 @@ import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
 import { AddButton } from "../components/ui/IconButton";
-import { layout } from "../components/ui/layout";
 import { SummaryPanel } from "../components/ui/Panel";
 import { PeriodStepper } from "../components/ui/PeriodStepper";
 import { RecordCard } from "../components/ui/RecordCard";
@@ -86,15 +84,13 @@ export function ExpensesScreen({
 	return (
 		<StackScreen title={t("finance.figures.expensesCents")}>
 			<WholeBook>
-				<View style={layout.fill}>
-					<CardList
-						header={header}
-						items={expensesIn(book, month)}
-						renderItem={renderItem}
-						empty={empty}
-					/>
-					<AddButton label={t("finance.addExpense")} onPress={openNewEditor} />
-				</View>
+				<CardList
+					header={header}
+					items={expensesIn(book, month)}
+					renderItem={renderItem}
+					empty={empty}
+				/>
+				<AddButton withoutTabBar label={t("finance.addExpense")} onPress={openNewEditor} />
 			</WholeBook>
 		</StackScreen>
 	);

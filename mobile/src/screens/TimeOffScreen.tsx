@@ -2,13 +2,11 @@ import { listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
 import type { TimeOff } from "@halfmoon/domain/records/timeOff";
 import { compareStrings } from "@halfmoon/domain/text/order";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { RefusalBadge } from "../components/sync/Refusal";
 import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
 import { AddButton } from "../components/ui/IconButton";
-import { layout } from "../components/ui/layout";
 import { RecordCard } from "../components/ui/RecordCard";
 import { StackScreen } from "../components/ui/Screen";
 import { useLocale } from "../context/LocaleContext";
@@ -65,15 +63,13 @@ export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): React
 
 	return (
 		<StackScreen title={t("settings.timeOff")}>
-			<View style={layout.fill}>
-				<CardList
-					items={[...all.filter((timeOff) => !isPast(timeOff)), ...all.filter(isPast).reverse()]}
-					getSectionTitle={(timeOff) => (isPast(timeOff) ? t("settings.past") : "")}
-					renderItem={renderItem}
-					empty={empty}
-				/>
-				<AddButton label={t("settings.addTimeOff")} onPress={openNewEditor} />
-			</View>
+			<CardList
+				items={[...all.filter((timeOff) => !isPast(timeOff)), ...all.filter(isPast).reverse()]}
+				getSectionTitle={(timeOff) => (isPast(timeOff) ? t("settings.past") : "")}
+				renderItem={renderItem}
+				empty={empty}
+			/>
+			<AddButton withoutTabBar label={t("settings.addTimeOff")} onPress={openNewEditor} />
 		</StackScreen>
 	);
 }

@@ -52,7 +52,7 @@ export const DayColumn = memo(function DayColumn({
 				slotMinutes={book.owner.slotMinutes}
 				onOpenEditor={onOpenEditor}
 			/>
-			{isToday && <CurrentTimeLine grid={grid} columnIndex={columnIndex} />}
+
 			{dayLayout.cards.map((card) => (
 				<GridCard
 					key={card.appointment.id}
@@ -64,6 +64,7 @@ export const DayColumn = memo(function DayColumn({
 					onPress={() => onOpenEditor({ id: card.appointment.id })}
 				/>
 			))}
+			{isToday && <CurrentTimeLine grid={grid} columnIndex={columnIndex} />}
 		</>
 	);
 });

@@ -90,7 +90,11 @@ export function WideCardContent(props: GridCardContentProps): ReactNode {
 	return (
 		<>
 			<View style={styles.row}>
-				<ClientName {...singleLine} variant="heading" appointment={appointment}>
+				<ClientName
+					{...singleLine}
+					variant={rowCount > 2 ? "heading" : "label"}
+					appointment={appointment}
+				>
 					{clientName}
 				</ClientName>
 				<NotesIcon {...props} />

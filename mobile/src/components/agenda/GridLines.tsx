@@ -51,8 +51,10 @@ export function CurrentTimeLine({
 		<View
 			role="img"
 			aria-label={t("agenda.now", { time: format.clock(minute) })}
-			style={[styles.now, { left: left - 5, top: top - 1, width: width + 10 }]}
-		/>
+			style={[styles.currentTimeLine, { left, top, width }]}
+		>
+			<View style={styles.currentTimeDot} />
+		</View>
 	);
 }
 
@@ -71,11 +73,18 @@ const useStyles = themedStyles((colors) => ({
 		width: HOUR_LABEL_WIDTH,
 		textAlign: "center",
 	},
-	now: {
+	currentTimeLine: {
 		position: "absolute",
-		height: 2,
-		borderRadius: radius.round,
+		height: 1,
 		backgroundColor: colors.goldText,
 		pointerEvents: "none",
+	},
+	currentTimeDot: {
+		top: -4,
+		left: -5,
+		width: 9,
+		height: 9,
+		borderRadius: radius.round,
+		backgroundColor: colors.goldText,
 	},
 }));

@@ -1,51 +1,76 @@
+import type { Service } from "@halfmoon/domain/records/service";
 import { sortedByName } from "@halfmoon/domain/text/order";
-import { useState, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { createDraftLine, type DraftLine } from "../../features/appointments/appointmentDraft";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { useBook } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
+import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
-import { Chip } from "../ui/Chip";
 import { FormProblem, FormText } from "../ui/FormText";
 import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
+import { ServiceOption } from "./ServiceOption";
+
+/** Above this many services, an existing selection hides the rest to keep the time fields near. */
+const COLLAPSE_THRESHOLD = 8;
+
+interface ServicesPanelProps {
+	editor: AppointmentEditor;
+	areServicesPrefilled: boolean;
+}
 
 export function ServicesPanel({
 	editor: { form, set, stored },
 	areServicesPrefilled,
-}: {
-	editor: AppointmentEditor;
-	areServicesPrefilled: boolean;
-}): ReactNode {
+}: ServicesPanelProps): ReactNode {
 	const t = useText();
 	const { services } = useBook();
 	const navigation = useBookNavigation();
 	const lines = useWatch({ control: form.control, name: "services" });
 	const [isEditingMinutes, setIsEditingMinutes] = useState(false);
+	const [isExpanded, setIsExpanded] = useState(false);
 
 	const activeServices = sortedByName(services.all()).filter(({ archived }) => !archived);
 	const inactiveLines = lines.filter(
 		({ serviceId }) => !activeServices.some(({ id }) => id === serviceId),
 	);
-	const formatChipLabel = (name: string, minutes: string | number): string =>
-		`${name} · ${t("common.minutes", { count: minutes })}`;
-	const renderSelectedChip = (line: DraftLine): ReactNode => (
-		<Chip
+	const isCollapsed = !isExpanded && lines.length > 0 && activeServices.length > COLLAPSE_THRESHOLD;
+
+	const setLines = (newLines: DraftLine[]): void => {
+		setIsExpanded(true);
+		set("services", newLines);
+	};
+
+	const renderLine = (line: DraftLine): ReactNode => (
+		<ServiceOption
 			key={line.serviceId}
-			role="checkbox"
-			checked
-			label={formatChipLabel(line.nameSnapshot, line.durationMin)}
-			onPress={() =>
-				set(
-					"services",
-					lines.filter(({ id }) => id !== line.id),
-				)
-			}
+			name={line.nameSnapshot}
+			durationMin={line.durationMin}
+			priceCents={line.priceCents}
+			isSelected
+			onToggle={() => setLines(lines.filter(({ id }) => id !== line.id))}
 		/>
 	);
+
+	const renderService = (service: Service): ReactNode => {
+		const line = lines.find(({ serviceId }) => serviceId === service.id);
+		if (line) return renderLine(line);
+		if (isCollapsed) return null;
+		return (
+			<ServiceOption
+				key={service.id}
+				name={service.name}
+				durationMin={service.durationMin}
+				priceCents={service.priceCents}
+				isSelected={false}
+				onToggle={() => setLines([...lines, createDraftLine(service, stored?.services)])}
+			/>
+		);
+	};
 
 	return (
 		<Panel
@@ -53,24 +78,9 @@ export function ServicesPanel({
 			aside={areServicesPrefilled ? t("booking.asLastVisit") : undefined}
 		>
 			<FormProblem form={form} name="services" />
-			<View style={layout.wrap}>
-				{inactiveLines.map(renderSelectedChip)}
-				{activeServices.map((service) => {
-					const line = lines.find(({ serviceId }) => serviceId === service.id);
-					const addService = (): void =>
-						set("services", [...lines, createDraftLine(service, stored?.services)]);
-					return line ? (
-						renderSelectedChip(line)
-					) : (
-						<Chip
-							key={service.id}
-							role="checkbox"
-							checked={false}
-							label={formatChipLabel(service.name, service.durationMin)}
-							onPress={addService}
-						/>
-					);
-				})}
+			<View style={styles.grid}>
+				{inactiveLines.map(renderLine)}
+				{activeServices.map(renderService)}
 				{activeServices.length === 0 && (
 					<Button
 						icon="add"
@@ -78,15 +88,27 @@ export function ServicesPanel({
 						onPress={() => navigation.navigate("ServiceEditor", {})}
 					/>
 				)}
-				{lines.length > 0 && !isEditingMinutes && (
-					<Button
-						kind="plain"
-						icon="timer-outline"
-						label={t("booking.adjustMinutes")}
-						onPress={() => setIsEditingMinutes(true)}
-					/>
-				)}
 			</View>
+			{lines.length > 0 && (
+				<View style={layout.spread}>
+					{!isEditingMinutes && (
+						<Button
+							kind="plain"
+							icon="timer-outline"
+							label={t("booking.adjustMinutes")}
+							onPress={() => setIsEditingMinutes(true)}
+						/>
+					)}
+					{isCollapsed && (
+						<Button
+							kind="plain"
+							icon="chevron-down"
+							label={t("booking.allServices")}
+							onPress={() => setIsExpanded(true)}
+						/>
+					)}
+				</View>
+			)}
 			{isEditingMinutes &&
 				lines.map(({ id, nameSnapshot }, index) => (
 					<FormText
@@ -100,3 +122,7 @@ export function ServicesPanel({
 		</Panel>
 	);
 }
+
+const styles = StyleSheet.create({
+	grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+});

@@ -36,7 +36,7 @@ export function SupplyCard({ outlook }: { outlook: SupplyOutlook }): ReactNode {
 					stock > 0 &&
 					(runsOutOn ? t("business.runsOut", { day: format.day(runsOutOn) }) : t("business.lasts")),
 			]}
-			stripe={low ? colors.warning : null}
+			stripe={outlook.toBuy ? colors.warning : null}
 			badges={
 				<>
 					{low && <Badge icon="warning" tone="warning" label={t("business.low")} />}

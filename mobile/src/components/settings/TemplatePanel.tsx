@@ -50,7 +50,7 @@ export function TemplatePanel({
 			<FormText
 				form={form}
 				name={name}
-				kind="letter"
+				kind="message"
 				label={t("messages.wording")}
 				onSelectionChange={({ nativeEvent }) => setCursorIndex(nativeEvent.selection.end)}
 			/>

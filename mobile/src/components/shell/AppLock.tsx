@@ -16,7 +16,12 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
 	const { covered, locked, unlock } = useAppLock();
 	return (
 		<>
-			<View aria-hidden={covered} style={[layout.fill, covered && styles.hidden]}>
+			{/* `collapsable` stops Fabric from reparenting the native stack on each lock. */}
+			<View
+				collapsable={false}
+				aria-hidden={covered}
+				style={[layout.fill, covered && styles.hidden]}
+			>
 				{children}
 			</View>
 			{covered && (

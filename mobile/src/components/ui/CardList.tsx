@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View, type RefreshControlProps } from "react-native";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { Keyboard, type RefreshControlProps, StyleSheet, View } from "react-native";
 import { space } from "../../theme/tokens";
 import { ADD_BUTTON_CLEARANCE } from "./IconButton";
 import { SectionTitle } from "./Panel";
@@ -57,6 +57,7 @@ export function CardList<Item>({
 			// Left on, it would scroll past a card that is added above the first one.
 			maintainVisibleContentPosition={{ disabled: true }}
 			keyboardShouldPersistTaps="handled"
+			onScrollBeginDrag={Keyboard.dismiss}
 			contentContainerStyle={styles.content}
 		/>
 	);

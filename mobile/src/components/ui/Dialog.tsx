@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Keyboard, ScrollView, View } from "react-native";
 import { Dialog as PaperDialog, Portal } from "react-native-paper";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
 import { layout } from "./layout";
@@ -17,12 +18,15 @@ interface DialogProps {
 /** Open while it is mounted. */
 export function Dialog({ title, actions, onDismiss, children }: DialogProps): ReactNode {
 	const styles = useStyles();
+	const insets = useSafeAreaInsets();
+	// Not a percentage: on iOS it would resolve against Paper's content-sized wrapper.
+	const maxHeight = useSafeAreaFrame().height - insets.top - insets.bottom - space.xl;
 	// An open keyboard would cover the buttons.
 	useEffect(() => Keyboard.dismiss(), []);
 
 	return (
 		<Portal>
-			<PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+			<PaperDialog visible onDismiss={onDismiss} style={[styles.dialog, { maxHeight }]}>
 				<View role="dialog" aria-modal aria-label={title} style={styles.content}>
 					<ScrollView contentContainerStyle={styles.body}>
 						<Text variant="title" role="heading">
@@ -42,7 +46,7 @@ const useStyles = themedStyles((colors) => ({
 		alignSelf: "center",
 		width: "92%",
 		maxWidth: 420,
-		maxHeight: "90%",
+
 		marginHorizontal: 0,
 		borderWidth: 1,
 		borderRadius: radius.panel,

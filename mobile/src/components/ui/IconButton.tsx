@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "../../context/LocaleContext";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space, type Tone } from "../../theme/tokens";
@@ -62,11 +63,20 @@ export function DeleteButton({ onPress }: { onPress(): void }): ReactNode {
 	);
 }
 
-/** The floating "+". */
-export function AddButton({ label, onPress }: AddButtonProps): ReactNode {
+/** The floating action button. Set `withoutTabBar` on a stack screen, to clear the bottom inset. */
+export function AddButton({
+	label,
+	onPress,
+	withoutTabBar,
+}: AddButtonProps & { withoutTabBar?: boolean }): ReactNode {
 	const styles = useStyles();
+	const insets = useSafeAreaInsets();
 	return (
-		<Touchable aria-label={label} onPress={() => onPress()} style={[layout.centered, styles.add]}>
+		<Touchable
+			aria-label={label}
+			onPress={() => onPress()}
+			style={[layout.centered, styles.add, withoutTabBar && { bottom: insets.bottom + space.md }]}
+		>
 			<Icon name="add" tone="onGold" size={28} />
 		</Touchable>
 	);

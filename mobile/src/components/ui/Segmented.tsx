@@ -28,7 +28,7 @@ export function Segmented<Value extends string>({
 				? t("common.selected", { label: option.label })
 				: option.label,
 		uncheckedColor: colors.muted,
-		style: styles.segment,
+		style: segmentStyle,
 		labelStyle: styles.label,
 		labelMaxFontSizeMultiplier: TIGHT_TEXT_SCALE,
 	}));
@@ -42,21 +42,24 @@ export function Segmented<Value extends string>({
 	);
 }
 
+// Overrides each corner radius that Paper sets inline, so it must be an inline style too.
+const segmentStyle = {
+	minWidth: 0,
+	borderWidth: 0,
+	borderRadius: radius.input,
+	borderTopLeftRadius: radius.input,
+	borderTopRightRadius: radius.input,
+	borderBottomLeftRadius: radius.input,
+	borderBottomRightRadius: radius.input,
+	overflow: "hidden",
+} as const;
+
 const useStyles = themedStyles((colors) => ({
 	track: {
 		borderWidth: 1,
 		borderRadius: radius.card,
 		borderColor: colors.border,
 		backgroundColor: colors.raised,
-	},
-	// Paper squares the inner corners one by one.
-	segment: {
-		minWidth: 0,
-		borderWidth: 0,
-		borderTopLeftRadius: radius.input,
-		borderTopRightRadius: radius.input,
-		borderBottomLeftRadius: radius.input,
-		borderBottomRightRadius: radius.input,
 	},
 	// The margins take back Paper's padding, which would cut "Semana" short on a narrow phone.
 	label: {

@@ -1,15 +1,16 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import {
-	StyleSheet,
-	View,
 	type StyleProp,
+	StyleSheet,
 	type TextInput as NativeTextInput,
 	type TextInputProps,
+	View,
 	type ViewStyle,
 } from "react-native";
 import { TextInput } from "react-native-paper";
 import { useText } from "../../context/LocaleContext";
 import { radius, space } from "../../theme/tokens";
+import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { ErrorText, Hint } from "./Text";
 
@@ -20,7 +21,7 @@ const keyboards = {
 	name: { autoCapitalize: "words", autoCorrect: false },
 	search: { autoCapitalize: "words", autoCorrect: false, returnKeyType: "search" },
 	paragraphs: { multiline: true },
-	letter: { multiline: true },
+	message: { multiline: true },
 	phone: { inputMode: "tel" },
 	whole: { inputMode: "numeric" },
 	decimal: { inputMode: "decimal" },
@@ -77,10 +78,16 @@ export function TextField({
 					outlineStyle={styles.outline}
 					contentStyle={[
 						(isPassword || canClear) && styles.besideButton,
+						kind === "search" && styles.searchText,
 						kind === "paragraphs" && styles.tall,
-						kind === "letter" && styles.taller,
+						kind === "message" && styles.messageText,
 					]}
 				/>
+				{kind === "search" && (
+					<View style={styles.searchIcon}>
+						<Icon name="search-outline" tone="muted" />
+					</View>
+				)}
 				<View style={styles.button}>
 					{isPassword && (
 						<IconButton
@@ -111,7 +118,16 @@ const styles = StyleSheet.create({
 	field: { gap: space.xs },
 	outline: { borderRadius: radius.input },
 	besideButton: { paddingRight: 48 },
+	searchText: { paddingLeft: 42 },
+	searchIcon: {
+		position: "absolute",
+		top: 0,
+		bottom: 0,
+		left: 14,
+		justifyContent: "center",
+		pointerEvents: "none",
+	},
 	tall: { minHeight: 92 },
-	taller: { minHeight: 140 },
+	messageText: { minHeight: 140 },
 	button: { position: "absolute", right: 2, bottom: 3 },
 });

@@ -3,13 +3,14 @@ import type { FieldProblems } from "@halfmoon/domain/records/problems";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import {
-	useForm,
 	type DefaultValues,
 	type FieldPath,
 	type FieldPathValue,
 	type FieldValues,
+	useForm,
 	type UseFormReturn,
 } from "react-hook-form";
+import { Keyboard } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { showProblems } from "./showProblems";
@@ -58,8 +59,10 @@ export function useDraft<Draft extends FieldValues>(initial: Draft): DraftContro
 				showProblems(form, outcome.refused);
 				// Only text fields receive focus on error. Other fields can be off screen.
 				const [name, problem] = Object.entries(outcome.refused)[0] ?? [];
-				if (problem && typeof form.getValues(name as FieldPath<Draft>) !== "string")
+				if (problem && typeof form.getValues(name as FieldPath<Draft>) !== "string") {
+					Keyboard.dismiss();
 					notify(`${t("common.notSaved")}. ${t(`problems.${problem}`)}`);
+				}
 			}
 			return outcome?.ok ?? false;
 		},

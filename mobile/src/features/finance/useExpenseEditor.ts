@@ -1,9 +1,9 @@
-import { firstDayOf, monthOf, type Day, type Month } from "@halfmoon/domain/calendar/days";
+import { type Day, firstDayOf, type Month, monthOf } from "@halfmoon/domain/calendar/days";
 import {
+	planExpenseDeletion,
 	planExpenseEdit,
-	planExpenseRemoval,
-	reachOfChange,
 	type Reach,
+	reachOfChange,
 } from "@halfmoon/domain/finance/expenses";
 import { parseMoney } from "@halfmoon/domain/money/typedNumbers";
 import type { ExpenseCategory } from "@halfmoon/domain/records/expense";
@@ -11,7 +11,7 @@ import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import type { BookRoutes } from "../../navigation/routes";
 import { useToday } from "../book/useNow";
-import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
+import { type RecordEditor, useRecordEditor } from "../editing/useRecordEditor";
 
 interface ExpenseDraft {
 	amountCents: string;
@@ -66,9 +66,7 @@ export function useExpenseEditor(params: BookRoutes["ExpenseEditor"]): ExpenseEd
 			}));
 			const selected = await choose({ title: t("finance.deleteExpense"), choices });
 			if (!selected || !opened) return false;
-			return editor.commitPlan((book) =>
-				planExpenseRemoval(book.expenses.get(opened.id) ?? opened, month, selected),
-			);
+			return editor.commitPlan((book) => planExpenseDeletion(book, opened.id, month, selected));
 		});
 
 	return { ...editor, month, reach, confirmExpenseDelete };

@@ -22,7 +22,7 @@ export const booking = {
 	changeClient: "Change client",
 	services: "Services",
 	asLastVisit: "As last visit",
-	noServices: "Add a service to book it.",
+	allServices: "All services",
 	adjustMinutes: "Change minutes",
 	minutes: "Minutes",
 	minutesOf: "Minutes for %{name}",

@@ -24,7 +24,7 @@ export const booking: Dictionary["booking"] = {
 	changeClient: "Cambiar de cliente",
 	services: "Servicios",
 	asLastVisit: "Como la última vez",
-	noServices: "Añade un servicio para poder agendarlo.",
+	allServices: "Todos los servicios",
 	adjustMinutes: "Cambiar minutos",
 	minutes: "Minutos",
 	minutesOf: "Minutos de %{name}",

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useLocale } from "../../context/LocaleContext";
+import { themedStyles } from "../../theme/theme";
+import { radius, size, space } from "../../theme/tokens";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+interface ServiceOptionProps {
+	name: string;
+	durationMin: number | string;
+	priceCents: number;
+	isSelected: boolean;
+	onToggle(): void;
+}
+
+/** One checkbox in the appointment editor's two-column service grid. */
+export function ServiceOption({
+	name,
+	durationMin,
+	priceCents,
+	isSelected,
+	onToggle,
+}: ServiceOptionProps): ReactNode {
+	const { t, format } = useLocale();
+	const styles = useStyles();
+	const detail = `${t("common.minutes", { count: durationMin })} · ${format.money(priceCents)}`;
+
+	return (
+		<Touchable
+			role="checkbox"
+			aria-label={`${name}, ${detail}`}
+			aria-checked={isSelected}
+			onPress={onToggle}
+			style={[styles.option, isSelected && styles.selected]}
+		>
+			<Text variant="label" tone={isSelected ? "onGold" : "text"} numberOfLines={3}>
+				{name}
+			</Text>
+			<Text variant="caption" tone={isSelected ? "onGold" : "muted"}>
+				{detail}
+			</Text>
+		</Touchable>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	option: {
+		flexGrow: 1,
+		flexBasis: "40%",
+		justifyContent: "center",
+		minHeight: size.touch,
+		paddingVertical: space.xs,
+		paddingHorizontal: 10,
+		borderWidth: 1,
+		borderRadius: radius.card,
+		borderColor: colors.outline,
+	},
+	selected: { backgroundColor: colors.gold, borderColor: colors.gold },
+}));
