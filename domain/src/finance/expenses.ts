@@ -35,7 +35,8 @@ export function expensesIn({ expenses }: Pick<Book, "expenses">, month: Month): 
 export function reachOfChange(expense: Expense | undefined, month: Month, thisMonth: Month): Reach {
 	if (!expense?.monthly) return "all";
 	if (month < thisMonth) return "thatMonth";
-	return month > monthOf(expense.date) ? "fromThatMonth" : "all";
+	const continuesEarlierPart = expense.id === derivePartId(expense, month);
+	return month > monthOf(expense.date) || continuesEarlierPart ? "fromThatMonth" : "all";
 }
 
 /** Removes the months within `reach` from one of an expense's `parts` and keeps its other months. */
@@ -67,20 +68,16 @@ export function planExpenseDeletion(book: Book, id: string, month: Month, reach:
 	return [...parts].reverse().flatMap((part) => planExpenseRemoval(part, month, reach, parts));
 }
 
-/** Edits a record in place. A part whose `date` moves to another month takes that month's id. */
+/** Edits a record in place. The editor has no `lastMonth` field, so its problem goes on `date`. */
 function planWholeEdit(
 	book: Book,
 	context: EditContext,
 	edit: Edit<"expenses">,
-	expense: Expense,
 ): Plan<FieldProblems> {
-	const { date } = edit.fields;
-	if (typeof date !== "string" || expense.id !== derivePartId(expense, monthOf(expense.date)))
-		return planEdit(book, context, edit);
-
-	const id = derivePartId(expense, monthOf(date));
-	const plan = planEdit(book, context, { ...edit, fields: { ...edit.fields, id } });
-	return "refused" in plan || id === expense.id ? plan : [remove("expenses", expense.id), ...plan];
+	const plan = planEdit(book, context, edit);
+	if (!("refused" in plan)) return plan;
+	const { lastMonth, ...problems } = plan.refused;
+	return lastMonth ? { refused: { date: lastMonth, ...problems } } : plan;
 }
 
 export function planExpenseEdit(
@@ -92,7 +89,7 @@ export function planExpenseEdit(
 	const { opened, fields } = edit;
 	if (!opened || Object.keys(fields).length === 0) return planEdit(book, context, edit);
 	const reach = reachOfChange(opened, month, monthOf(dayOf(context.now)));
-	if (reach === "all") return planWholeEdit(book, context, edit, opened);
+	if (reach === "all") return planWholeEdit(book, context, edit);
 
 	const parts = listParts(book.expenses, book.expenses.get(opened.id) ?? opened);
 	const stored = parts.find((part) => isPaidIn(part, month));

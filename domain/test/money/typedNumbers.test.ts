@@ -1,5 +1,10 @@
 import fc from "fast-check";
-import { parseMinutes, parseMoney, parseQuantity } from "../../src/money/typedNumbers";
+import {
+	parseMinutes,
+	parseMoney,
+	parsePercent,
+	parseQuantity,
+} from "../../src/money/typedNumbers";
 
 const us = { group: ",", decimal: "." };
 const spain = { group: ".", decimal: "," };
@@ -83,3 +88,12 @@ test.each([
 	["1.5", "minutesInvalid"],
 	["soon", "minutesInvalid"],
 ])("the duration %j is %j", (text, minutes) => expect(plain(parseMinutes(text))).toBe(minutes));
+
+test.each([
+	["30", 3000],
+	["12,5 %", 1250],
+	["", null],
+	["half", "numberInvalid"],
+])("the percentage %j is %j", (text, expected) => {
+	expect(plain(parsePercent(text, us))).toBe(expected);
+});
