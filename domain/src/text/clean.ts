@@ -15,13 +15,14 @@ const ASCII_SPELLINGS: Record<string, string> = {
 	ı: "i",
 };
 
+/** Skips ASCII text, which is already normalized: on Hermes each `normalize` is a slow native call. */
+function normalizeText(text: string, form: "NFC" | "NFD" | "NFKC"): string {
+	return /[\u0080-\uffff]/.test(text) ? text.normalize(form) : text;
+}
+
 export function cleanText(text: string): string {
-	return text
-		.replace(UNSTORABLE, "")
-		.replace(PASTED_MARKS, "")
-		.replace(/\r\n?/g, "\n")
-		.normalize("NFC")
-		.trim();
+	const storable = text.replace(UNSTORABLE, "").replace(PASTED_MARKS, "").replace(/\r\n?/g, "\n");
+	return normalizeText(storable, "NFC").trim();
 }
 
 export function cleanLine(text: string): string {
@@ -30,13 +31,12 @@ export function cleanLine(text: string): string {
 
 /** A phone number or an amount, with full-width digits and typographic dashes made plain. */
 export function cleanFigures(text: string): string {
-	return cleanLine(text.normalize("NFKC")).replace(DASHES, "-");
+	return cleanLine(normalizeText(text, "NFKC")).replace(DASHES, "-");
 }
 
 /** Text without case or accents, for searching and matching. */
 export function foldText(text: string): string {
-	return text
-		.normalize("NFD")
+	return normalizeText(text, "NFD")
 		.replace(/[\u0300-\u036f]/g, "")
 		.replace(/[‘’`´]/g, "'")
 		.toLowerCase()
