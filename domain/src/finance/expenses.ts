@@ -40,11 +40,11 @@ export function reachOfChange(expense: Expense | undefined, month: Month, thisMo
 }
 
 /** Removes the months within `reach` from one of an expense's `parts` and keeps its other months. */
-export function planExpenseRemoval(
+function planPartRemoval(
 	part: Expense,
 	month: Month,
 	reach: Reach,
-	parts: readonly Expense[] = [part],
+	parts: readonly Expense[],
 ): Change[] {
 	if (reach === "all" || (reach === "fromThatMonth" && monthOf(part.date) >= month))
 		return [remove("expenses", part.id)];
@@ -65,7 +65,7 @@ export function planExpenseDeletion(book: Book, id: string, month: Month, reach:
 	const expense = book.expenses.get(id);
 	const parts = expense ? listParts(book.expenses, expense) : [];
 	// Oldest first: overlapping parts write the same remainder id, and the last write applies.
-	return [...parts].reverse().flatMap((part) => planExpenseRemoval(part, month, reach, parts));
+	return [...parts].reverse().flatMap((part) => planPartRemoval(part, month, reach, parts));
 }
 
 /** Edits a record in place. The editor has no `lastMonth` field, so its problem goes on `date`. */
@@ -102,6 +102,6 @@ export function planExpenseEdit(
 		lastMonth: reach === "thatMonth" ? month : current.lastMonth,
 	});
 	if (!edited.ok) return { refused: edited.problems };
-	const rest = stored ? planExpenseRemoval(stored, month, reach, parts) : [];
+	const rest = stored ? planPartRemoval(stored, month, reach, parts) : [];
 	return [...rest.filter(({ id }) => id !== edited.value.id), put("expenses", edited.value)];
 }
