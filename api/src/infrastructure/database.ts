@@ -1,6 +1,7 @@
 import { BaseError, Sequelize } from "sequelize";
 import { MigrationError } from "umzug";
 import { SetupError } from "../setupError";
+import { createCallerLoader, type CallerLoader } from "./callerLoader";
 import { migrate } from "./migrate";
 import { defineAccountModels, type AccountModels } from "./models/accountModels";
 import { defineBookModels } from "./models/bookModels";
@@ -8,6 +9,7 @@ import { OwnerBook } from "./ownerBook";
 
 export interface Database extends AccountModels {
 	sequelize: Sequelize;
+	loadCaller: CallerLoader;
 	/** The only way to an owner's records. */
 	bookOf(ownerId: string): OwnerBook;
 }
@@ -39,5 +41,10 @@ export async function openDatabase(url: string): Promise<Database> {
 				"Check that PostgreSQL is running and that DATABASE_URL is right.",
 		);
 	}
-	return { ...accountModels, sequelize, bookOf: (ownerId) => new OwnerBook(tables, ownerId) };
+	return {
+		...accountModels,
+		sequelize,
+		loadCaller: createCallerLoader(accountModels.callers),
+		bookOf: (ownerId) => new OwnerBook(tables, ownerId),
+	};
 }

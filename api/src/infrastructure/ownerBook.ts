@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import {
 	literal,
 	Op,
@@ -38,6 +39,14 @@ const NEXT_STAMP = literal(
 
 function within({ after, until }: StampRange): WhereAttributeHash {
 	return { stamp: { ...(after && { [Op.gt]: after }), [Op.lte]: until } };
+}
+
+/** Sequelize's cost per UPDATE grows with each column, and most edits change one or two. */
+function pickChangedColumns(row: object, stored: object): object {
+	const changed = Object.entries(row).filter(
+		([name, value]) => !isDeepStrictEqual(value, Reflect.get(stored, name)),
+	);
+	return Object.fromEntries(changed);
 }
 
 /** One owner's records. Every query takes its `where` from `scope`. */
@@ -98,7 +107,8 @@ export class OwnerBook {
 			const [oldSource, oldKey] = before ? placeOf(before) : [];
 
 			if (oldSource === source) {
-				await this.tables[source].update(row, { where, transaction, validate: false });
+				const columns = pickChangedColumns(row, before?.record ?? {});
+				await this.tables[source].update(columns, { where, transaction, validate: false });
 			} else {
 				await this.tables[source].create(row, { transaction, validate: false, returning: false });
 				if (oldSource) {

@@ -87,23 +87,20 @@ export async function refreshSession(
 	throw new Refusal(wasDeleted ? "account_deleted" : "unauthorized");
 }
 
-async function holderOf(database: Database, token: string): Promise<Caller> {
-	const [caller] = await database.callers.findAll({
-		where: { tokenHash: digestOf(token) },
-		raw: true,
-	});
+async function requireCaller(database: Database, token: string): Promise<Caller> {
+	const caller = await database.loadCaller(digestOf(token));
 	if (!caller) throw new Refusal("unauthorized");
 	return caller;
 }
 
 export async function authenticate(database: Database, token: string): Promise<Caller> {
-	const caller = await holderOf(database, token);
+	const caller = await requireCaller(database, token);
 	if (caller.issuedAt < cutoffOf("accessToken")) throw new Refusal("unauthorized");
 	return caller;
 }
 
 /** Takes an expired token too, so that signing out never needs a refresh first. */
 export async function endSession(database: Database, token: string): Promise<void> {
-	const { sessionId } = await holderOf(database, token);
+	const { sessionId } = await requireCaller(database, token);
 	await database.sessions.destroy({ where: { id: sessionId } });
 }
