@@ -3,13 +3,15 @@ import { remember } from "@halfmoon/domain/book/remember";
 import { earningsIn } from "@halfmoon/domain/finance/profit";
 import { collections } from "@halfmoon/domain/records/collections";
 import { stockOf } from "@halfmoon/domain/supplies/stock";
+import { compareStrings } from "@halfmoon/domain/text/order";
 import { REFUSED_NOTES } from "./network";
 
 const LONGEST_LEAD_MS = 5 * 60_000;
 
 const keyOf = ({ kind, id }) => `${kind}/${id}`;
-const textOf = (record) => JSON.stringify(record && Object.entries(record).sort());
-const contentOf = remember((record) => textOf({ ...record, updatedAt: null }));
+const serializeRecord = (record) =>
+	JSON.stringify(record && Object.entries(record).sort(([a], [b]) => compareStrings(a, b)));
+const contentOf = remember((record) => serializeRecord({ ...record, updatedAt: null }));
 
 export const sameContent = (a, b) => (a && b ? contentOf(a) === contentOf(b) : !a && !b);
 
@@ -30,7 +32,7 @@ function serializeDerivedValues(book) {
 /** Every phone holds exactly the server's records, is idle, and derives the same values. */
 export function* disagreements({ phones, book: serverBook }) {
 	const rows = serverBook.rows().filter(({ record }) => record);
-	const expected = new Map(rows.map((row) => [keyOf(row), textOf(row.record)]));
+	const expected = new Map(rows.map((row) => [keyOf(row), serializeRecord(row.record)]));
 	const derivedValues = new Set();
 	for (const { name, device } of phones) {
 		const { book, download, unreadMonths } = device.book.getState();
@@ -39,9 +41,10 @@ export function* disagreements({ phones, book: serverBook }) {
 			yield `${name} has not come to rest`;
 			continue;
 		}
-		const held = new Map([[`owner/${book.owner.id}`, textOf(book.owner)]]);
+		const held = new Map([[`owner/${book.owner.id}`, serializeRecord(book.owner)]]);
 		for (const kind of collections) {
-			for (const record of book[kind].all()) held.set(`${kind}/${record.id}`, textOf(record));
+			for (const record of book[kind].all())
+				held.set(`${kind}/${record.id}`, serializeRecord(record));
 		}
 		for (const key of new Set([...held.keys(), ...expected.keys()])) {
 			if (held.get(key) !== expected.get(key)) yield `${name} and the server differ on ${key}`;
