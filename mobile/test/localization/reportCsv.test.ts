@@ -1,0 +1,28 @@
+import { toCsv } from "@halfmoon/domain/csv/write";
+import { reportOf } from "@halfmoon/domain/finance/report";
+import { aBook, aClient, anOwner } from "../../../domain/test/builders";
+import { buildVisit } from "../../../domain/test/helpers";
+import { buildReportRows } from "../../src/features/finance/csvRows";
+import { localeFor } from "../../src/localization/locale";
+
+function exportReport(clientName, currency, priceCents) {
+	const client = aClient({ name: clientName });
+	const book = aBook({
+		owner: anOwner({ currency }),
+		clients: [client],
+		appointments: [buildVisit("2027-01-07T10:00", { clientId: client.id, priceCents })],
+	});
+	const locale = localeFor({ locales: [{ languageCode: "en" }], calendar: {} }, "system", currency);
+	return toCsv(buildReportRows(locale, book, reportOf(book, "2027-01")), locale.format.numberStyle);
+}
+
+test.each([
+	["JPY", 500_000, "5000"],
+	["USD", 123_456, "1234.56"],
+])("%s %i is exported as the number %s", (currency, priceCents, expected) => {
+	expect(exportReport("João", currency, priceCents)).toContain(`,João,1,${expected},`);
+});
+
+test("a client named =1+1 is exported as text", () => {
+	expect(exportReport("=1+1", "USD", 4000)).toContain(",'=1+1,1,40,");
+});
