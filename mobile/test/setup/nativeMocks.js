@@ -3,7 +3,11 @@ const { NativeModules } = require("react-native");
 require("react-native-gesture-handler/jestSetup");
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
-jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("react-native-reanimated", () => ({
+	...require("react-native-reanimated/mock"),
+	// The published mock's `clamp` returns undefined.
+	clamp: (value, min, max) => Math.min(Math.max(value, min), max),
+}));
 jest.mock("react-native-keyboard-controller", () =>
 	require("react-native-keyboard-controller/jest"),
 );
@@ -14,6 +18,28 @@ jest.mock(
 jest.mock("@react-native-async-storage/async-storage", () =>
 	require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+
+// FlashList's published jestSetup replaces the list with an export that 2.0.2 does not have.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+	...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+	measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+	measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+	measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+
+// The published mock leaves the array zeroed, which would give every record the same id.
+jest.mock("expo-crypto", () => ({
+	getRandomValues: (array) => require("node:crypto").randomFillSync(array),
+}));
+
+// The real AppState runs, driven by the native `appStateDidChange` event.
+jest.unmock("react-native/Libraries/AppState/AppState");
+NativeModules.AppState = {
+	getConstants: () => ({ initialAppState: "active" }),
+	getCurrentAppState() {},
+	addListener() {},
+	removeListeners() {},
+};
 
 // NetInfo's own JavaScript runs, probe and all. Only its native half is replaced.
 NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({

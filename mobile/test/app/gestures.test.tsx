@@ -1,0 +1,92 @@
+import { act, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { aClient, anAppointment } from "../../../domain/test/builders";
+import { launchSignedIn, listServerRecords, setUpPhoneTests } from "../setup/phoneApp";
+import { advanceTime, pressButton, queryButton, queryHeading } from "../setup/userActions";
+
+setUpPhoneTests();
+
+const ana = aClient({ name: "Ana Test" });
+const bea = aClient({ name: "Bea Test" });
+const draggedAppointment = anAppointment({ clientId: ana.id, start: "2027-01-07T10:00" });
+const otherAppointment = anAppointment({ clientId: bea.id, start: "2027-01-07T14:00" });
+
+beforeEach(() =>
+	launchSignedIn({ clients: [ana, bea], appointments: [draggedAppointment, otherAppointment] }),
+);
+
+const getCardRect = () => StyleSheet.flatten(queryButton(/^Ana Test, /).props.style);
+
+function getSyncedStart() {
+	const appointments = listServerRecords("appointments");
+	return new Date(appointments.find(({ id }) => id === draggedAppointment.id).start);
+}
+
+async function fireGesture(testId, events) {
+	await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+	await advanceTime();
+}
+
+/** The card is one hour high and one day wide, which gives the grid's scale. */
+function dragCard({ hours = 0, days = 0, finalState = State.END }) {
+	const { left, top, width, height } = getCardRect();
+	const origin = { x: left + width / 2, y: top + height / 2 };
+	const target = { x: origin.x + days * width, y: origin.y + hours * height };
+	return fireGesture("cardDrag", [
+		{ state: State.BEGAN, ...origin },
+		{ state: State.ACTIVE, ...origin },
+		{ state: State.ACTIVE, ...target },
+		{ state: finalState, ...target },
+	]);
+}
+
+const swipe = (translationX) => fireGesture("periodSwipe", [{ state: State.END, translationX }]);
+
+test("dragging a card down moves the appointment to a later slot", async () => {
+	await dragCard({ hours: 1.5 });
+
+	expect(queryButton(/^Ana Test, 11:30/)).toBeVisible();
+	expect(getSyncedStart()).toEqual(new Date(2027, 0, 7, 11, 30));
+});
+
+test("dragging a card sideways in the Week view changes its day", async () => {
+	await pressButton("Week");
+	await dragCard({ days: 1 });
+
+	expect(getSyncedStart()).toEqual(new Date(2027, 0, 8, 10));
+});
+
+test("a drop on a booked slot is blocked", async () => {
+	await dragCard({ hours: 4 });
+
+	expect(queryHeading(/is already booked$/)).toBeVisible();
+	expect(getSyncedStart()).toEqual(new Date(2027, 0, 7, 10));
+});
+
+test("a drag that the system cancels moves nothing", async () => {
+	await dragCard({ hours: 1.5, finalState: State.CANCELLED });
+
+	expect(screen.queryByTestId("dropPreview")).toBeNull();
+	expect(getSyncedStart()).toEqual(new Date(2027, 0, 7, 10));
+});
+
+test("a long press with no movement opens the appointment", async () => {
+	await dragCard({});
+
+	expect(queryHeading("Appointment")).toBeVisible();
+});
+
+test.each([
+	["Day", -120, "Fri, Jan 8"],
+	["Day", 120, "Wed, Jan 6"],
+	["Day", -25, "Thu, Jan 7"],
+	["Week", -120, "Jan 10 – 16"],
+	["Month", -120, "February 2027"],
+])("in the %s view, a swipe of %i points shows %s", async (view, translationX, expectedTitle) => {
+	await pressButton(view);
+	await swipe(translationX);
+
+	expect(queryButton(`Go to date: ${expectedTitle}`)).toBeVisible();
+});

@@ -1,0 +1,82 @@
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { NativeModules, Platform, RefreshControl } from "react-native";
+import { aClient, anAppointment, aService } from "../../../domain/test/builders";
+import { nativePicker } from "../setup/nativePicker";
+import {
+	launchSignedIn,
+	listServerRecords,
+	putServerRecords,
+	setNetworkConnected,
+	setUpPhoneTests,
+} from "../setup/phoneApp";
+import { advanceTime, pressButton, queryButton, setAppState } from "../setup/userActions";
+
+setUpPhoneTests();
+
+const POLL_INTERVAL_MS = 10_000;
+const client = aClient();
+const booking = { clients: [client], appointments: [anAppointment({ clientId: client.id })] };
+
+test("returning to the foreground syncs at once", async () => {
+	await launchSignedIn();
+	await setAppState("background");
+	putServerRecords(booking);
+	await advanceTime(3 * POLL_INTERVAL_MS);
+	expect(queryButton(/^Ana Test, /)).toBeNull();
+
+	await setAppState("active");
+	expect(queryButton(/^Ana Test, /)).toBeVisible();
+});
+
+test("pull-to-refresh syncs and then stops its spinner", async () => {
+	await launchSignedIn();
+	putServerRecords(booking);
+	await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), "refresh");
+	await advanceTime();
+
+	expect(queryButton(/^Ana Test, /)).toBeVisible();
+	expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+});
+
+test("an edit made in airplane mode is sent when the connection returns", async () => {
+	await launchSignedIn(booking);
+	await setNetworkConnected(false);
+	await pressButton(/^Ana Test, /);
+	await pressButton("Mark completed");
+	expect(screen.getByText("Offline – changes will sync")).toBeVisible();
+	expect(listServerRecords("appointments")).toMatchObject([{ status: "scheduled" }]);
+
+	await setNetworkConnected(true);
+	expect(screen.queryByText("Offline – changes will sync")).toBeNull();
+	expect(listServerRecords("appointments")).toMatchObject([{ status: "completed" }]);
+});
+
+describe("when a sync re-renders the editor under an open date picker", () => {
+	beforeEach(async () => {
+		await launchSignedIn();
+		await pressButton("Add appointment");
+		await pressButton("Date: Thu, Jan 7");
+		putServerRecords({ services: [aService()] });
+		await advanceTime(POLL_INTERVAL_MS);
+		expect(screen.getByText(/^Gel nails/, { includeHiddenElements: true })).toBeOnTheScreen();
+	});
+
+	test("the chosen date is applied", async () => {
+		await nativePicker.choose(new Date(2027, 0, 21, 12));
+
+		expect(queryButton("Date: Thu, Jan 21")).toBeVisible();
+	});
+
+	test("Cancel changes nothing", async () => {
+		await nativePicker.cancel();
+
+		expect(queryButton("Date: Thu, Jan 7")).toBeVisible();
+	});
+
+	if (Platform.OS === "android") {
+		test("the native dialog is opened once", () => {
+			expect(NativeModules.RNCDatePicker.open).toHaveBeenCalledTimes(1);
+			expect(NativeModules.RNCDatePicker.dismiss).not.toHaveBeenCalled();
+		});
+	}
+});

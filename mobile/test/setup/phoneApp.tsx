@@ -1,0 +1,86 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { renderAsync, screen } from "@testing-library/react-native";
+import { keychain } from "expo-secure-store";
+import { AppState } from "react-native";
+import { callOf, respond, responseOf } from "../../../test/standIns/memoryHttp";
+import { createMemoryServer } from "../../../test/standIns/memoryServer";
+import { createApp } from "../../App";
+import { createPhonePlatform } from "../../phonePlatform";
+import { advanceTime, emitNativeEvent, fillFields, pressButton } from "./userActions";
+
+const API_URL = "https://api.halfmoon.test";
+
+/** Thursday, January 7, 2027, 08:00 in the local time zone. */
+export const START_TIME = new Date(2027, 0, 7, 8);
+export const credentials = { email: "owner@halfmoon.test", password: "gel-and-acrylic" };
+
+let server;
+
+async function handleRequest(url, request) {
+	if (url === `${API_URL}/health`) return responseOf(200, "{}");
+	const { name, args } = callOf(url, request);
+	return respond(() => server.calls[name](...args));
+}
+
+/** Gives each test a new install and an empty server, and fails it on any `console.error`. */
+export function setUpPhoneTests() {
+	beforeEach(async () => {
+		jest.useFakeTimers({ now: START_TIME });
+		jest.spyOn(console, "error").mockImplementation(() => {});
+		server = createMemoryServer();
+		fetch.mockImplementation(handleRequest);
+		AppState.currentState = "active";
+		keychain.clear();
+		await AsyncStorage.clear();
+	});
+
+	afterEach(() => {
+		jest.clearAllTimers();
+		expect(console.error.mock.calls).toEqual([]);
+	});
+}
+
+/** Renders the app as mobile/index.ts does, with the phone's own adapters. */
+export async function launchApp() {
+	const App = createApp(createPhonePlatform(API_URL));
+	await renderAsync(<App />);
+	await advanceTime();
+}
+
+/** Only AsyncStorage, the keychain and the server keep their state. */
+export async function restartApp() {
+	await screen.unmountAsync();
+	await launchApp();
+}
+
+/** Switches both `fetch` and the state that NetInfo's native module reports. */
+export async function setNetworkConnected(isConnected) {
+	if (isConnected) fetch.mockImplementation(handleRequest);
+	else fetch.mockRejectedValue(new TypeError("Network request failed"));
+	const type = isConnected ? "cellular" : "none";
+	await emitNativeEvent("netInfo.networkStatusDidChange", { type, isConnected });
+}
+
+/** Writes `{ clients: [...], ... }` to the server, as a second device would. */
+export function putServerRecords(recordsByCollection) {
+	const book = server.bookOf(credentials.email);
+	for (const [collection, records] of Object.entries(recordsByCollection)) {
+		for (const record of records) book.put(collection, record);
+	}
+}
+
+export function listServerRecords(collection) {
+	return server
+		.bookOf(credentials.email)
+		.rows()
+		.filter(({ kind, record }) => kind === collection && record)
+		.map(({ record }) => record);
+}
+
+export async function launchSignedIn(recordsByCollection = {}) {
+	server.calls.signup(credentials);
+	putServerRecords(recordsByCollection);
+	await launchApp();
+	await fillFields({ Email: credentials.email, Password: credentials.password });
+	await pressButton("Sign in");
+}

@@ -1,0 +1,53 @@
+import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { nativePicker } from "./nativePicker";
+
+/** Long enough for storage, requests and transitions, and well under the sync poll interval. */
+const STEP_DURATION_MS = 300;
+
+/** A browser renders a string outside `<Text>`, and React Native does not. */
+function listBareStrings() {
+	return screen.UNSAFE_root.findAll(
+		({ type }) => typeof type === "string" && type !== "Text",
+	).flatMap(({ children }) => children.filter((child) => typeof child === "string"));
+}
+
+export async function advanceTime(durationMs = STEP_DURATION_MS) {
+	await act(() => jest.advanceTimersByTimeAsync(durationMs));
+	expect(listBareStrings()).toEqual([]);
+}
+
+export async function pressControl(role, name) {
+	fireEvent.press(screen.getByRole(role, { name }));
+	await advanceTime();
+}
+
+export const pressButton = (name) => pressControl("button", name);
+export const openTab = (name) => pressControl("tab", name);
+export const queryButton = (name) => screen.queryByRole("button", { name });
+export const queryHeading = (name) => screen.queryByRole("heading", { name });
+
+export function getField(label) {
+	return screen.getAllByLabelText(label).find(({ type }) => type === "TextInput");
+}
+
+export async function fillFields(valuesByLabel) {
+	for (const [label, value] of Object.entries(valuesByLabel)) {
+		await fireEventAsync.changeText(getField(label), value);
+	}
+}
+
+/** Sets the date or time field labelled `label` through the native picker. */
+export async function pickValue(label, date) {
+	await pressButton(new RegExp(`^${label}: `));
+	await nativePicker.choose(date);
+	await advanceTime();
+}
+
+export async function emitNativeEvent(name, payload) {
+	await act(async () => DeviceEventEmitter.emit(name, payload));
+	await advanceTime();
+}
+
+export const setAppState = (state) => emitNativeEvent("appStateDidChange", { app_state: state });
+export const pressHardwareBack = () => emitNativeEvent("hardwareBackPress");
