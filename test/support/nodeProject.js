@@ -2,6 +2,6 @@
 module.exports = {
 	testEnvironment: require.resolve("./timeZoneEnvironment"),
 	transform: { "\\.[jt]s$": "@swc/jest" },
-	transformIgnorePatterns: ["/node_modules/(?!@exodus/bytes)"],
+	transformIgnorePatterns: ["/node_modules/(?!ensure-string)"],
 	testMatch: ["<rootDir>/**/*.test.ts"],
 };

@@ -5,6 +5,7 @@ const UNCOMPILED_PACKAGES = [
 	"standard-navigation",
 	"@shopify/flash-list",
 	"@exodus/bytes",
+	"ensure-string",
 	"gifted-charts-core",
 	"uuid",
 ];
