@@ -3,69 +3,71 @@ import type { Shard, Table } from "../book/table";
 import type { Client } from "../records/client";
 import { cleanFigures, cleanLine, foldText } from "../text/clean";
 
-const SHORTEST_NUMBER = 6;
-const SHORTEST_LOCAL_NUMBER = 7;
-/** A country code, with the mobile or area code that some numbers are written without. */
-const LONGEST_PREFIX = 4;
+const PHONE_KEY_LENGTH = 6;
+const MIN_LOCAL_NUMBER_LENGTH = 7;
+/** A country code, plus the mobile or area code that some numbers omit. */
+const MAX_PREFIX_LENGTH = 4;
 
-export function nameKey(name: string): string {
+export function getNameKey(name: string): string {
 	return foldText(cleanLine(name));
 }
 
-function dialled(phone: string): { digits: string; hasCountry: boolean } {
-	// "+44 (0) 20…" shows the 0 that is dialled only from within the country.
-	const figures = phone.replace("(0)", "").replace(/[^\d+]/g, "");
+/** Returns the trailing digits, which are the same in every format of one number. */
+export function getPhoneKey(phone: string): string {
+	return phone.replace(/\D/g, "").slice(-PHONE_KEY_LENGTH);
+}
+
+function parseDigits(phone: string): { digits: string; hasCountryCode: boolean } {
+	// In "+44 (0) 20…", the 0 is a trunk prefix and not part of the number.
+	const dialString = phone.replace("(0)", "").replace(/[^\d+]/g, "");
 	return {
-		digits: figures.replace(/\D/g, "").replace(/^0+/, ""),
-		hasCountry: /^(\+|00)/.test(figures),
+		digits: dialString.replace(/\D/g, "").replace(/^0+/, ""),
+		hasCountryCode: /^(\+|00)/.test(dialString),
 	};
 }
 
-/** Whether two cleaned numbers ring one phone, with or without the country code. */
-export function sameNumber(a: string, b: string): boolean {
-	const [one, other] = [dialled(a), dialled(b)];
-	const [short, long] = one.digits.length <= other.digits.length ? [one, other] : [other, one];
+/** Compares two cleaned phone numbers, either of which may omit the country code. */
+export function isSamePhone(a: string, b: string): boolean {
+	const [first, second] = [parseDigits(a), parseDigits(b)];
+	const [shorter, longer] =
+		first.digits.length <= second.digits.length ? [first, second] : [second, first];
 	return (
-		short.digits === long.digits ||
-		(!short.hasCountry &&
-			short.digits.length >= SHORTEST_LOCAL_NUMBER &&
-			long.digits.length - short.digits.length <= LONGEST_PREFIX &&
-			long.digits.endsWith(short.digits))
+		shorter.digits === longer.digits ||
+		(!shorter.hasCountryCode &&
+			shorter.digits.length >= MIN_LOCAL_NUMBER_LENGTH &&
+			longer.digits.length - shorter.digits.length <= MAX_PREFIX_LENGTH &&
+			longer.digits.endsWith(shorter.digits))
 	);
 }
 
-/** The last digits, which every way of writing one number shares. */
-export function numberKey(phone: string): string {
-	return phone.replace(/\D/g, "").slice(-SHORTEST_NUMBER);
-}
-
-const keyedClients = remember((shard: Shard<Client>) =>
+const indexShard = remember((shard: Shard<Client>) =>
 	[...shard.values()].map((client) => ({
 		client,
-		name: foldText(client.name),
-		number: client.phone && numberKey(client.phone),
+		nameKey: foldText(client.name),
+		phoneKey: client.phone && getPhoneKey(client.phone),
 	})),
 );
 
-/** Another client with this name or this number. One who has both comes first. */
+/** Finds another client with the name or phone of `draft`, preferring one that matches both. */
 export function likelyDuplicate(
 	clients: Table<Client>,
 	draft: { id?: string; name: string; phone: string | null },
 ): Client | undefined {
-	const name = nameKey(draft.name);
-	const phone = cleanFigures(draft.phone ?? "");
-	const number = numberKey(phone);
-	if (!name && !number) return undefined;
+	const draftPhone = cleanFigures(draft.phone ?? "");
+	const draftNameKey = getNameKey(draft.name);
+	const draftPhoneKey = getPhoneKey(draftPhone);
+	if (!draftNameKey && !draftPhoneKey) return undefined;
 
-	let partial: Client | undefined;
+	let partialMatch: Client | undefined;
 	for (const shard of clients.shards.values()) {
-		for (const { client, name: theirName, number: theirNumber } of keyedClients(shard)) {
+		for (const { client, nameKey, phoneKey } of indexShard(shard)) {
 			if (client.id === draft.id) continue;
-			const hasName = theirName === name;
-			const hasNumber = theirNumber === number && sameNumber(phone, client.phone ?? "");
-			if (hasName && hasNumber) return client;
-			if (hasName || hasNumber) partial ??= client;
+			const nameMatches = nameKey === draftNameKey;
+			const phoneMatches =
+				phoneKey === draftPhoneKey && isSamePhone(draftPhone, client.phone ?? "");
+			if (nameMatches && phoneMatches) return client;
+			if (nameMatches || phoneMatches) partialMatch ??= client;
 		}
 	}
-	return partial;
+	return partialMatch;
 }

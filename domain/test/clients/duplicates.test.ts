@@ -1,4 +1,4 @@
-import { likelyDuplicate, sameNumber } from "../../src/clients/duplicates";
+import { likelyDuplicate, isSamePhone } from "../../src/clients/duplicates";
 import { aBook, aClient } from "../builders";
 
 test.each([
@@ -12,7 +12,7 @@ test.each([
 	["+1 202 555 0102", "+51 202 555 0102", false],
 	["550102", "202 555 0102", false],
 ])("%s and %s are one number: %s", (a, b, same) => {
-	expect([sameNumber(a, b), sameNumber(b, a)]).toEqual([same, same]);
+	expect([isSamePhone(a, b), isSamePhone(b, a)]).toEqual([same, same]);
 });
 
 describe("a likely duplicate", () => {

@@ -1,0 +1,84 @@
+import * as z from "zod/mini";
+import { check } from "../records/check";
+import { clientSchema } from "../records/client";
+import type { FieldProblems } from "../records/problems";
+import { isAmbiguous, resolveBirthday, type DateOrder, type ParsedBirthday } from "./birthdays";
+import { parsePhones } from "./phones";
+import type { RawClient } from "./rawClients";
+
+const detailsSchema = z.pick(clientSchema, {
+	name: true,
+	phone: true,
+	notes: true,
+	birthday: true,
+});
+
+export type ClientDetails = z.output<typeof detailsSchema>;
+
+/** A value that could not be stored in its field. The client is still imported. */
+interface RowWarning {
+	code: "phoneInvalid" | "phoneOmitted" | "birthdayInvalid" | "birthdayAmbiguous" | "yearAmbiguous";
+	text: string;
+}
+
+type RowError = "nameMissing" | "nameTooLong" | "notesTooLong";
+
+/** A validated `RawClient`. */
+export interface Candidate {
+	rowNumber: number | undefined;
+	details: ClientDetails;
+	/** Valid numbers after the first. They are also in `details.notes`. */
+	otherPhones: readonly string[];
+	warnings: readonly RowWarning[];
+	/** Set if the row cannot be imported. */
+	error: RowError | null;
+}
+
+/** Localized prefixes for values that are moved to the notes. */
+export interface NoteLabels {
+	phone: string;
+	birthday: string;
+}
+
+function getBirthdayWarning(parsed: ParsedBirthday, birthday: string | null): RowWarning | null {
+	const { text, isYearAmbiguous } = parsed;
+	if (birthday) return isYearAmbiguous ? { code: "yearAmbiguous", text } : null;
+	return { code: isAmbiguous(parsed) ? "birthdayAmbiguous" : "birthdayInvalid", text };
+}
+
+/** The phone and birthday are already valid or null, so only the name or the notes can fail. */
+function getRowError(problems: FieldProblems): RowError {
+	if (problems.name === "required") return "nameMissing";
+	return problems.name ? "nameTooLong" : "notesTooLong";
+}
+
+export function buildCandidate(
+	{ rowNumber, name, phones, notes = [] }: RawClient,
+	parsedBirthday: ParsedBirthday | undefined,
+	dateOrder: DateOrder | null,
+	labels: NoteLabels,
+): Candidate {
+	const { valid, invalid, omitted } = parsePhones(phones);
+	const [phone = null, ...otherPhones] = valid;
+	const noteLines = [
+		...notes,
+		...[...otherPhones, ...invalid].map((text) => `${labels.phone}: ${text}`),
+	];
+	const warnings = [
+		...invalid.map((text): RowWarning => ({ code: "phoneInvalid", text })),
+		...omitted.map((text): RowWarning => ({ code: "phoneOmitted", text })),
+	];
+
+	const birthday = parsedBirthday ? resolveBirthday(parsedBirthday, dateOrder) : null;
+	const birthdayWarning = parsedBirthday && getBirthdayWarning(parsedBirthday, birthday);
+	if (birthdayWarning) {
+		warnings.push(birthdayWarning);
+		noteLines.push(`${labels.birthday}: ${birthdayWarning.text}`);
+	}
+
+	const details = { name, phone, birthday, notes: noteLines.join("\n") };
+	const result = check(detailsSchema, details);
+	return result.ok
+		? { rowNumber, otherPhones, details: result.value, warnings, error: null }
+		: { rowNumber, otherPhones, details, warnings: [], error: getRowError(result.problems) };
+}

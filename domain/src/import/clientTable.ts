@@ -1,0 +1,59 @@
+import type { CsvRow } from "../csv/read";
+import { matchColumns, type Column } from "./columnMatching";
+import { findHeaderIndex } from "./headerRow";
+import { isClientHeader, matchHeaderRole, type ColumnRole } from "./headers";
+
+/** A parsed client file and its column mapping. */
+export interface ClientTable {
+	allRows: readonly CsvRow[];
+	/** `allRows` without titles and headers. */
+	dataRows: readonly CsvRow[];
+	hasHeader: boolean;
+	columns: readonly Column[];
+}
+
+/** `headerIndex` is an index into `allRows`, or null if the file has no header. */
+export function buildClientTable(
+	allRows: readonly CsvRow[],
+	headerIndex: number | null,
+): ClientTable {
+	if (headerIndex === null) {
+		return { allRows, dataRows: allRows, hasHeader: false, columns: matchColumns([], allRows) };
+	}
+	const headers = allRows[headerIndex]?.cells ?? [];
+	// Concatenated files repeat their header.
+	const isRepeatedHeader = ({ cells }: CsvRow): boolean =>
+		headers.every((header, index) => cells[index] === header);
+	const dataRows = allRows.slice(headerIndex + 1).filter((row) => !isRepeatedHeader(row));
+	return { allRows, dataRows, hasHeader: true, columns: matchColumns(headers, dataRows) };
+}
+
+export function setHasHeader({ allRows }: ClientTable, hasHeader: boolean): ClientTable {
+	return buildClientTable(allRows, hasHeader ? (findHeaderIndex(allRows) ?? 0) : null);
+}
+
+export function setColumnRole(table: ClientTable, index: number, role: ColumnRole): ClientTable {
+	const columns = table.columns.map((column) =>
+		column.index === index ? { ...column, role } : column,
+	);
+	return { ...table, columns };
+}
+
+export function hasNameColumn({ columns }: ClientTable): boolean {
+	return columns.some(({ role }) => role === "name" || role === "firstName" || role === "lastName");
+}
+
+function isRoleInferred({ header, role }: Column): boolean {
+	if (role === "ignored" || (role === "name" && isClientHeader(header))) return false;
+	return role !== matchHeaderRole(header);
+}
+
+/** True if the user should confirm the mapping, because no header backs some part of it. */
+export function needsColumnReview(table: ClientTable): boolean {
+	return !hasNameColumn(table) || table.columns.some(isRoleInferred);
+}
+
+/** Detects this app's client export by its "Added to Halfmoon" header, in any language. */
+export function isHalfmoonExport({ columns }: ClientTable): boolean {
+	return columns.some(({ header }) => header.endsWith(" Halfmoon"));
+}

@@ -1,0 +1,61 @@
+import { needsColumnReview, setColumnRole, setHasHeader } from "../../src/import/clientTable";
+import { previewSource, readNewClients, readTable } from "./helpers";
+
+const readRoles = (file) => readTable(file).columns.map(({ role }) => role);
+
+describe("header detection", () => {
+	test.each([
+		["a list of names only", "Ana\nBea"],
+		["a title that resembles the header", "Clients\nName\nAna\nBea"],
+		["a header in another language", "Kundin;Handy\nAna;\nBea;0151 5550111"],
+		["a first row whose note resembles a header", "Ana,,allergy to latex\nBea,4155550111,"],
+		["a later row whose note resembles a header", "Ana,4155550111,\nBea,,client"],
+	])("imports exactly the clients from %s", (_, file) => {
+		expect(readNewClients(file).map(({ name }) => name)).toEqual(["Ana", "Bea"]);
+	});
+
+	test("can be overridden", () => {
+		expect(setHasHeader(readTable("Name\nAna"), false).dataRows).toHaveLength(2);
+	});
+});
+
+describe("column roles", () => {
+	test("are inferred from the values when there is no header", () => {
+		expect(readRoles("Ana,Ruiz,4155550111")).toEqual(["firstName", "lastName", "phone"]);
+	});
+
+	test("never infer a birthday from a date without a header", () => {
+		expect(readRoles("Ana,2026-03-25")).toEqual(["name", "notes"]);
+	});
+
+	test.each(["Client #", "Reference ID", "Emergency phone", "Fax", "Zip", "Total spent"])(
+		"ignore the numbers under %s",
+		(header) => {
+			expect(readRoles(`${header},Name\n1000001,Ana`)).toEqual(["ignored", "name"]);
+		},
+	);
+
+	test("prefer a Name column to a Contact column", () => {
+		expect(readRoles("Contact,Name\nInstagram,Ana")).toEqual(["ignored", "name"]);
+	});
+
+	test("put allergies in the notes, prefixed with their header", () => {
+		const [client] = readNewClients("Name,Allergies,Notes\nAna,Latex,Short");
+		expect(client.notes).toBe("Allergies: Latex\nShort");
+	});
+
+	test("can be overridden", () => {
+		const table = setColumnRole(readTable("Name,Email\nAna,ana@halfmoon.test"), 1, "notes");
+		expect(previewSource({ table }).rows[0].details.notes).toBe("Email: ana@halfmoon.test");
+	});
+});
+
+test.each([
+	["Name,Phone,Email\nAna,4155550111,ana@halfmoon.test", false],
+	["Client,Mobile\nAna,4155550111", false],
+	["Ana,4155550111", true],
+	["Name,Number\nAna,4155550111", true],
+	["Phone\n4155550111", true],
+])("needsColumnReview for %j is %s", (file, expected) => {
+	expect(needsColumnReview(readTable(file))).toBe(expected);
+});
