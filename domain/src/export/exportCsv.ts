@@ -1,0 +1,42 @@
+import type { Book } from "../book/book";
+import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
+import { toCsv, toCsvLines } from "../csv/write";
+import type { NumberStyle } from "../money/typedNumbers";
+import type { Collection, Kind, RecordOf } from "../records/collections";
+import { compareStrings } from "../text/order";
+import type { ExportLabels } from "./labels";
+import { defineSheets, type Sheet } from "./sheets";
+
+const ROWS_PER_BATCH = 50;
+const SORT_PROGRESS = 0.1;
+
+function listRecords<K extends Kind>(book: Book, kind: K): readonly RecordOf<K>[] {
+	const records = kind === "owner" ? [book.owner] : book[kind as Collection].all();
+	return records as readonly RecordOf<K>[];
+}
+
+/** Serializes one collection, or the owner's settings, as human-readable CSV. */
+export function* exportCsv<K extends Kind>(
+	book: Book,
+	kind: K,
+	labels: ExportLabels,
+	numberStyle: NumberStyle,
+): IncrementalTask<string> {
+	const { getSortKey, columns }: Sheet<RecordOf<K>> = defineSheets(book, labels)[kind];
+	const keyTask = mapIncrementally(listRecords(book, kind), (record) => ({
+		record,
+		sortKey: getSortKey(record),
+	}));
+	const entries = yield* scaleProgress(0, SORT_PROGRESS, keyTask);
+	entries.sort((a, b) => compareStrings(a.sortKey, b.sortKey));
+
+	const chunks = [toCsv([columns.map(([header]) => header)], numberStyle)];
+	for (let offset = 0; offset < entries.length; offset += ROWS_PER_BATCH) {
+		yield SORT_PROGRESS + (1 - SORT_PROGRESS) * (offset / entries.length);
+		const rows = entries
+			.slice(offset, offset + ROWS_PER_BATCH)
+			.map(({ record }) => columns.map(([, getCell]) => getCell(record)));
+		chunks.push(toCsvLines(rows, numberStyle));
+	}
+	return chunks.join("");
+}

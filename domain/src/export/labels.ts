@@ -1,0 +1,67 @@
+import type { PaymentMethod, Status } from "../records/appointment";
+import type { ExpenseCategory } from "../records/expense";
+import type { FollowUpMark } from "../records/followUpMark";
+import type { MessageKind, ThemeChoice } from "../records/owner";
+
+type HeaderKey =
+	| "name"
+	| "phone"
+	| "birthday"
+	| "notes"
+	| "added"
+	| "date"
+	| "start"
+	| "end"
+	| "client"
+	| "services"
+	| "minutes"
+	| "status"
+	| "servicePrices"
+	| "price"
+	| "tip"
+	| "currency"
+	| "paidBy"
+	| "everyWeeks"
+	| "suppliesUsed"
+	| "cleanupMinutes"
+	| "color"
+	| "archived"
+	| "stock"
+	| "unit"
+	| "lowStock"
+	| "firstDay"
+	| "lastDay"
+	| "weekdays"
+	| "followUp"
+	| "until"
+	| "amount"
+	| "category"
+	| "monthly"
+	| "firstMonth"
+	| "lastMonth"
+	| "percent"
+	| "business"
+	| "email"
+	| "slotMinutes"
+	| "theme";
+
+/** The localized text of an export. */
+export interface ExportLabels {
+	yes: string;
+	no: string;
+	closed: string;
+	everyDay: string;
+	deletedClient: string;
+	deletedSupply: string;
+	formatHeader(key: HeaderKey): string;
+	formatTemplateHeader(kind: MessageKind): string;
+	formatStatus(status: Status): string;
+	formatPaymentMethod(method: PaymentMethod): string;
+	formatCategory(category: ExpenseCategory): string;
+	formatFollowUp(kind: FollowUpMark["kind"]): string;
+	formatTheme(theme: ThemeChoice): string;
+	formatWeekday(weekday: number): string;
+	formatBirthday(birthday: string): string;
+	/** For a number inside a text cell. The CSV writer formats numeric cells. */
+	formatNumber(value: number): string;
+}

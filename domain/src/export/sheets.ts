@@ -1,0 +1,207 @@
+import { minutesOfLines, namesOfLines } from "../appointments/lines";
+import type { Appointments } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { remember } from "../book/remember";
+import { hoursOn } from "../calendar/availability";
+import { clockTimeAt } from "../calendar/clock";
+import { dayOf, wallMinutesOf, weekdayOf, weekOf, type Day } from "../calendar/days";
+import type { CsvCell } from "../csv/write";
+import type { AppointmentService } from "../records/appointment";
+import type { Kind, RecordOf } from "../records/collections";
+import { messageKinds, type Owner } from "../records/owner";
+import type { SupplyUse } from "../records/supply";
+import { stockOf } from "../supplies/stock";
+import { foldText } from "../text/clean";
+import type { ExportLabels } from "./labels";
+
+type SheetColumn<T> = readonly [header: string, getCell: (record: T) => CsvCell];
+
+export interface Sheet<T> {
+	getSortKey(record: T): string;
+	columns: readonly SheetColumn<T>[];
+}
+
+const LIST_SEPARATOR = " · ";
+const MONDAY_TO_SUNDAY = weekOf("2024-01-01", 1);
+
+const toMajorUnits = (cents: number): number => cents / 100;
+const formatTime = (instant: string): string => clockTimeAt(wallMinutesOf(instant));
+const getNameSortKey = ({ name }: { name: string }): string => foldText(name);
+
+/** Maps each appointment id and series id to its client id. */
+const indexClientIds = remember((appointments: Appointments) => {
+	const ids = new Map<string, string>();
+	for (const { id, seriesId, clientId } of appointments.all()) {
+		ids.set(id, clientId);
+		if (seriesId) ids.set(seriesId, clientId);
+	}
+	return ids;
+});
+
+/** The return type makes a collection without a sheet a compile error. */
+export function defineSheets(
+	book: Book,
+	labels: ExportLabels,
+): { [K in Kind]: Sheet<RecordOf<K>> } {
+	const { formatHeader } = labels;
+	const currencyColumn: SheetColumn<unknown> = [
+		formatHeader("currency"),
+		() => book.owner.currency,
+	];
+	const formatBoolean = (value: boolean): string => (value ? labels.yes : labels.no);
+	const getClientName = (id: string): string => book.clients.get(id)?.name ?? labels.deletedClient;
+	const formatServicePrice = ({ nameSnapshot, priceCents }: AppointmentService): string =>
+		`${nameSnapshot}: ${labels.formatNumber(toMajorUnits(priceCents))}`;
+	const formatSupplyUse = ({ supplyId, quantity }: SupplyUse): string => {
+		const { name = labels.deletedSupply, unit = "" } = book.supplies.get(supplyId) ?? {};
+		return `${name}: ${labels.formatNumber(quantity)} ${unit}`.trim();
+	};
+	const supplyUseColumn: SheetColumn<{ supplyUse: SupplyUse[] | null }> = [
+		formatHeader("suppliesUsed"),
+		({ supplyUse }) => supplyUse?.map(formatSupplyUse).join(LIST_SEPARATOR) ?? null,
+	];
+	const createHoursColumn = (day: Day): SheetColumn<Owner> => [
+		labels.formatWeekday(weekdayOf(day)),
+		(owner) => {
+			const hours = hoursOn(owner, day);
+			return hours ? `${hours.start}–${hours.end}` : labels.closed;
+		},
+	];
+
+	return {
+		clients: {
+			getSortKey: getNameSortKey,
+			columns: [
+				[formatHeader("name"), ({ name }) => name],
+				[formatHeader("phone"), ({ phone }) => phone],
+				[
+					formatHeader("birthday"),
+					({ birthday }) =>
+						birthday?.startsWith("--") ? labels.formatBirthday(birthday) : birthday,
+				],
+				[formatHeader("notes"), ({ notes }) => notes],
+				[formatHeader("added"), ({ createdAt }) => dayOf(createdAt)],
+			],
+		},
+		appointments: {
+			getSortKey: ({ start }) => start,
+			columns: [
+				[formatHeader("date"), ({ start }) => dayOf(start)],
+				[formatHeader("start"), ({ start }) => formatTime(start)],
+				[formatHeader("end"), ({ end }) => formatTime(end)],
+				[formatHeader("client"), ({ clientId }) => getClientName(clientId)],
+				[formatHeader("phone"), ({ clientId }) => book.clients.get(clientId)?.phone ?? null],
+				[formatHeader("services"), ({ services }) => namesOfLines(services)],
+				[formatHeader("minutes"), ({ services }) => minutesOfLines(services)],
+				[
+					formatHeader("servicePrices"),
+					({ services }) => services.map(formatServicePrice).join(LIST_SEPARATOR),
+				],
+				[formatHeader("status"), ({ status }) => labels.formatStatus(status)],
+				[formatHeader("price"), ({ priceCents }) => toMajorUnits(priceCents)],
+				[
+					formatHeader("tip"),
+					({ tipCents }) => (tipCents === null ? null : toMajorUnits(tipCents)),
+				],
+				currencyColumn,
+				[
+					formatHeader("paidBy"),
+					({ paymentMethod: method }) => method && labels.formatPaymentMethod(method),
+				],
+				[formatHeader("everyWeeks"), ({ seriesEveryWeeks }) => seriesEveryWeeks],
+				supplyUseColumn,
+				[formatHeader("notes"), ({ notes }) => notes],
+			],
+		},
+		services: {
+			getSortKey: getNameSortKey,
+			columns: [
+				[formatHeader("name"), ({ name }) => name],
+				[formatHeader("minutes"), ({ durationMin }) => durationMin],
+				[formatHeader("cleanupMinutes"), ({ cleanupMin }) => cleanupMin],
+				[formatHeader("price"), ({ priceCents }) => toMajorUnits(priceCents)],
+				currencyColumn,
+				supplyUseColumn,
+				[formatHeader("color"), ({ color }) => color],
+				[formatHeader("archived"), ({ archived }) => formatBoolean(archived)],
+			],
+		},
+		supplies: {
+			getSortKey: getNameSortKey,
+			columns: [
+				[formatHeader("name"), ({ name }) => name],
+				[formatHeader("stock"), (supply) => stockOf(book, supply)],
+				[formatHeader("unit"), ({ unit }) => unit],
+				[formatHeader("lowStock"), ({ lowStockThreshold }) => lowStockThreshold],
+				[formatHeader("notes"), ({ notes }) => notes],
+			],
+		},
+		expenses: {
+			getSortKey: ({ date }) => date,
+			columns: [
+				[formatHeader("date"), ({ date }) => date],
+				[formatHeader("category"), ({ category }) => labels.formatCategory(category)],
+				[formatHeader("amount"), ({ amountCents }) => toMajorUnits(amountCents)],
+				currencyColumn,
+				[formatHeader("monthly"), ({ monthly }) => formatBoolean(monthly)],
+				[formatHeader("lastMonth"), ({ lastMonth }) => lastMonth],
+				[formatHeader("notes"), ({ note }) => note],
+			],
+		},
+		salonShares: {
+			getSortKey: ({ firstMonth }) => firstMonth,
+			columns: [
+				[formatHeader("firstMonth"), ({ firstMonth }) => firstMonth],
+				[formatHeader("percent"), ({ basisPoints }) => basisPoints / 100],
+			],
+		},
+		timeOff: {
+			getSortKey: ({ firstDay, startTime }) => firstDay + startTime,
+			columns: [
+				[formatHeader("name"), ({ label }) => label],
+				[formatHeader("firstDay"), ({ firstDay }) => firstDay],
+				[formatHeader("lastDay"), ({ lastDay }) => lastDay],
+				[formatHeader("start"), ({ startTime }) => startTime],
+				[formatHeader("end"), ({ endTime }) => (endTime === "00:00" ? "24:00" : endTime)],
+				[
+					formatHeader("weekdays"),
+					({ weekdays }) =>
+						weekdays?.map((day) => labels.formatWeekday(day)).join(", ") ?? labels.everyDay,
+				],
+			],
+		},
+		followUpMarks: {
+			getSortKey: ({ updatedAt }) => updatedAt,
+			columns: [
+				[formatHeader("date"), ({ updatedAt }) => dayOf(updatedAt)],
+				[formatHeader("followUp"), ({ kind }) => labels.formatFollowUp(kind)],
+				[
+					formatHeader("client"),
+					({ kind, subjectId }) => {
+						const isClientSubject = kind === "overdue" || kind === "birthday";
+						const id = isClientSubject
+							? subjectId
+							: indexClientIds(book.appointments).get(subjectId);
+						return id ? getClientName(id) : null;
+					},
+				],
+				[formatHeader("until"), ({ until }) => until],
+			],
+		},
+		owner: {
+			getSortKey: ({ id }) => id,
+			columns: [
+				[formatHeader("business"), ({ businessName }) => businessName],
+				[formatHeader("email"), ({ email }) => email],
+				currencyColumn,
+				...MONDAY_TO_SUNDAY.map(createHoursColumn),
+				[formatHeader("slotMinutes"), ({ slotMinutes }) => slotMinutes],
+				[formatHeader("theme"), ({ theme }) => labels.formatTheme(theme)],
+				...messageKinds.map((kind): SheetColumn<Owner> => [
+					labels.formatTemplateHeader(kind),
+					({ templates }) => templates?.[kind] ?? null,
+				]),
+			],
+		},
+	};
+}
