@@ -17,12 +17,13 @@ const tabs: Record<keyof TabRoutes, () => ComponentType> = {
 	Settings: () => require("../screens/SettingsScreen").SettingsScreen,
 };
 
-const screens: Record<string, () => ComponentType> = {
+const screens: Record<keyof BookRoutes, () => ComponentType> = {
 	Tabs: () => Tabs,
 	AppointmentEditor: () => require("../screens/AppointmentEditorScreen").AppointmentEditorScreen,
 	FollowUps: () => require("../screens/FollowUpsScreen").FollowUpsScreen,
 	ClientDetail: () => require("../screens/ClientDetailScreen").ClientDetailScreen,
 	ClientEditor: () => require("../screens/ClientEditorScreen").ClientEditorScreen,
+	ClientImport: () => require("../screens/ClientImportScreen").ClientImportScreen,
 	ServiceEditor: () => require("../screens/ServiceEditorScreen").ServiceEditorScreen,
 	SupplyEditor: () => require("../screens/SupplyEditorScreen").SupplyEditorScreen,
 	Restock: () => require("../screens/RestockScreen").RestockScreen,
@@ -39,6 +40,7 @@ const screens: Record<string, () => ComponentType> = {
 	TimeOffEditor: () => require("../screens/TimeOffEditorScreen").TimeOffEditorScreen,
 	Currency: () => require("../screens/CurrencyScreen").CurrencyScreen,
 	Templates: () => require("../screens/TemplatesScreen").TemplatesScreen,
+	Export: () => require("../screens/ExportScreen").ExportScreen,
 	SyncStatus: () => require("../screens/SyncStatusScreen").SyncStatusScreen,
 	ChangePassword: () => require("../screens/ChangePasswordScreen").ChangePasswordScreen,
 	DeleteAccount: () => require("../screens/DeleteAccountScreen").DeleteAccountScreen,

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { useLocale } from "../../context/LocaleContext";
+import { useBookNavigation } from "../../navigation/routes";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { Scroll } from "../ui/Screen";
+
+export function DoneStep({ addedCount }: { addedCount: number }): ReactNode {
+	const { t, format } = useLocale();
+	const navigation = useBookNavigation();
+	return (
+		<Scroll>
+			<EmptyState
+				icon="checkmark"
+				title={t("transfer.added", {
+					count: addedCount,
+					formattedCount: format.number(addedCount),
+				})}
+				hint={t("transfer.addedHint")}
+			>
+				<Button kind="primary" label={t("common.done")} onPress={navigation.goBack} />
+			</EmptyState>
+		</Scroll>
+	);
+}

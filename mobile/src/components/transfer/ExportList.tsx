@@ -1,0 +1,60 @@
+import type { Kind } from "@halfmoon/domain/records/collections";
+import type { ReactNode } from "react";
+import { useLocale } from "../../context/LocaleContext";
+import { useBook } from "../../features/book/useBook";
+import { useExport } from "../../features/transfer/useExport";
+import type { IconName } from "../ui/Icon";
+import { Panel } from "../ui/Panel";
+import { LinkRow } from "../ui/Rows";
+import { Scroll } from "../ui/Screen";
+import { Hint, Text } from "../ui/Text";
+import { Footer } from "./Footer";
+
+/** In display order. */
+const SHEET_ICONS: Record<Kind, IconName> = {
+	clients: "people-outline",
+	appointments: "calendar-outline",
+	services: "sparkles-outline",
+	supplies: "cube-outline",
+	expenses: "receipt-outline",
+	salonShares: "pie-chart-outline",
+	timeOff: "cafe-outline",
+	followUpMarks: "notifications-outline",
+	owner: "settings-outline",
+};
+
+export function ExportList(): ReactNode {
+	const { t, format } = useLocale();
+	const book = useBook();
+	const { progress, exportSheet } = useExport();
+	const describeSheet = (kind: Kind): string =>
+		kind === "owner"
+			? t("transfer.settingsHint")
+			: t("transfer.rowCount", {
+					count: book[kind].size,
+					formattedCount: format.number(book[kind].size),
+				});
+
+	return (
+		<>
+			<Scroll>
+				<Panel>
+					<Text variant="heading">{t("transfer.exportTitle")}</Text>
+					<Hint>{t("transfer.exportHint")}</Hint>
+				</Panel>
+				<Panel title={t("transfer.files")}>
+					{(Object.keys(SHEET_ICONS) as Kind[]).map((kind) => (
+						<LinkRow
+							key={kind}
+							icon={SHEET_ICONS[kind]}
+							label={t(`transfer.sheets.${kind}`)}
+							detail={describeSheet(kind)}
+							onPress={() => exportSheet(kind)}
+						/>
+					))}
+				</Panel>
+			</Scroll>
+			<Footer progress={progress} />
+		</>
+	);
+}

@@ -1,0 +1,92 @@
+import { isRowSelected } from "@halfmoon/domain/import/plan";
+import {
+	previewGroups,
+	type ImportSource,
+	type Preview,
+	type PreviewGroup,
+} from "@halfmoon/domain/import/preview";
+import { useMemo, useState, type ReactNode } from "react";
+import { useLocale } from "../../context/LocaleContext";
+import type { ImportFlow } from "../../features/transfer/useClientImport";
+import { useSelection } from "../../features/transfer/useSelection";
+import { useBookNavigation } from "../../navigation/routes";
+import { Button } from "../ui/Button";
+import { CardList } from "../ui/CardList";
+import { ChipChoice } from "../ui/Chip";
+import { EmptyState } from "../ui/EmptyState";
+import { layout } from "../ui/layout";
+import { Hint } from "../ui/Text";
+import { FileOptions } from "./FileOptions";
+import { Footer } from "./Footer";
+import { PreviewCard } from "./PreviewCard";
+
+interface PreviewStepProps {
+	flow: ImportFlow;
+	source: ImportSource;
+	preview: Preview;
+}
+
+export function PreviewStep({ flow, source, preview }: PreviewStepProps): ReactNode {
+	const { t, format } = useLocale();
+	const navigation = useBookNavigation();
+	const { rows, groups, ambiguousBirthday } = preview;
+	const [activeGroup, setActiveGroup] = useState<PreviewGroup>(
+		previewGroups.find((group) => groups[group].length > 0) ?? "new",
+	);
+	const { selectedKeys: toggledIndexes, toggleKey } = useSelection<number>();
+	const selectedCount = useMemo(
+		() => rows.filter((row) => isRowSelected(row, toggledIndexes)).length,
+		[rows, toggledIndexes],
+	);
+
+	const header = (
+		<>
+			{"table" in source && (
+				<FileOptions flow={flow} source={source} ambiguousBirthday={ambiguousBirthday} />
+			)}
+			<ChipChoice
+				label={t("transfer.preview")}
+				options={previewGroups.map((value) => ({
+					value,
+					label: `${t(`transfer.groups.${value}`)} · ${format.number(groups[value].length)}`,
+				}))}
+				value={activeGroup}
+				onChange={setActiveGroup}
+			/>
+		</>
+	);
+
+	return (
+		<>
+			<CardList
+				header={header}
+				items={groups[activeGroup]}
+				renderItem={(row) => (
+					<PreviewCard
+						row={row}
+						checked={isRowSelected(row, toggledIndexes)}
+						onToggle={() => toggleKey(row.index)}
+					/>
+				)}
+				empty={<EmptyState icon="checkmark" title={t(`transfer.emptyGroups.${activeGroup}`)} />}
+			/>
+			<Footer progress={flow.progress}>
+				{selectedCount > 0 ? (
+					<Button
+						kind="primary"
+						label={t("transfer.add", {
+							count: selectedCount,
+							formattedCount: format.number(selectedCount),
+						})}
+						onPress={() => flow.saveClients(preview, toggledIndexes)}
+					/>
+				) : (
+					<>
+						<Hint style={layout.centeredText}>{t("transfer.nobodyToAdd")}</Hint>
+						<Button label={t("common.done")} onPress={() => navigation.popToTop()} />
+					</>
+				)}
+			</Footer>
+		</>
+	);
+}

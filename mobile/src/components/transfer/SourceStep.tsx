@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { useText } from "../../context/LocaleContext";
+import type { ImportFlow } from "../../features/transfer/useClientImport";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { Panel } from "../ui/Panel";
+import { Scroll } from "../ui/Screen";
+import { Hint } from "../ui/Text";
+import { Footer } from "./Footer";
+
+export function SourceStep({ flow }: { flow: ImportFlow }): ReactNode {
+	const t = useText();
+	return (
+		<>
+			<Scroll>
+				<EmptyState
+					icon="people-outline"
+					title={t("transfer.intro")}
+					hint={t("transfer.introHint")}
+				/>
+				<Panel title={t("transfer.fromContacts")}>
+					<Hint>{t("transfer.fromContactsHint")}</Hint>
+					<Button
+						kind="primary"
+						icon="person-add-outline"
+						label={t("transfer.chooseContacts")}
+						onPress={flow.openContacts}
+					/>
+				</Panel>
+				<Panel title={t("transfer.fromFile")}>
+					<Hint>{t("transfer.fromFileHint")}</Hint>
+					<Button
+						icon="document-text-outline"
+						label={t("transfer.chooseFile")}
+						onPress={flow.openFile}
+					/>
+				</Panel>
+			</Scroll>
+			<Footer progress={flow.progress} />
+		</>
+	);
+}

@@ -1,0 +1,152 @@
+import "./textDecoderPolyfill";
+import { CsvFileError } from "@halfmoon/domain/csv/fileError";
+import { assertFileSize, readClientFile } from "@halfmoon/domain/import/clientFile";
+import { needsColumnReview, type ClientTable } from "@halfmoon/domain/import/clientTable";
+import { planImport } from "@halfmoon/domain/import/plan";
+import {
+	previewImport,
+	type FileSource,
+	type ImportSource,
+	type Preview,
+} from "@halfmoon/domain/import/preview";
+import { usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+import { usePlatform } from "../../context/DeviceContext";
+import { useText } from "../../context/LocaleContext";
+import { usePrompts } from "../../context/PromptContext";
+import { useBookNavigation } from "../../navigation/routes";
+import type { PhoneContact } from "../../services/platform";
+import { useBook } from "../book/useBook";
+import { useCommit } from "../editing/useCommit";
+import { useSingleFlight } from "../editing/useSingleFlight";
+import { useTaskRunner, type TaskProgress } from "./useTaskRunner";
+
+type ImportStep = (
+	| { name: "source" }
+	| { name: "contacts"; contacts: readonly PhoneContact[]; selectedIds: readonly string[] }
+	| { name: "columns"; table: ClientTable }
+	| { name: "preview"; source: ImportSource; preview: Preview }
+	| { name: "done"; addedCount: number }
+) & {
+	/** The target of Back. Without one, Back closes the screen. */
+	previousStep?: ImportStep;
+};
+
+const SOURCE_STEP: ImportStep = { name: "source" };
+
+export interface ImportFlow {
+	step: ImportStep;
+	progress: TaskProgress | null;
+	openContacts(): Promise<void>;
+	openFile(): Promise<void>;
+	previewContacts(selectedContacts: readonly PhoneContact[]): Promise<void>;
+	previewFile(source: FileSource): Promise<void>;
+	editColumns(table: ClientTable): void;
+	saveClients(preview: Preview, toggledIndexes: ReadonlySet<number>): Promise<void>;
+}
+
+/** The state machine of the import screen. Only `saveClients` changes the book, in one commit. */
+export function useClientImport(): ImportFlow {
+	const t = useText();
+	const navigation = useBookNavigation();
+	const { clients } = useBook();
+	const { addressBook, filePicker } = usePlatform();
+	const { confirm, explain } = usePrompts();
+	const commit = useCommit();
+	const runSingleFlight = useSingleFlight();
+	const { progress, runTask, cancelTask } = useTaskRunner();
+	const [step, setStep] = useState<ImportStep>(SOURCE_STEP);
+	const [saveProgress, setSaveProgress] = useState<TaskProgress | null>(null);
+
+	function showStep(nextStep: ImportStep): void {
+		cancelTask();
+		setStep(nextStep);
+	}
+
+	usePreventRemove(step.previousStep !== undefined, ({ data: { action } }) => {
+		// Done dispatches POP_TO_TOP. Any other removal comes from a Back button or gesture.
+		if (action.type === "POP_TO_TOP") navigation.dispatch(action);
+		else if (step.previousStep && !saveProgress) showStep(step.previousStep);
+	});
+
+	async function showFailure(message: string): Promise<null> {
+		await explain({ title: t("transfer.notImported"), message });
+		return null;
+	}
+
+	async function showPreview(source: ImportSource, previousStep: ImportStep): Promise<void> {
+		const labels = { phone: t("transfer.headers.phone"), birthday: t("transfer.headers.birthday") };
+		const task = previewImport(source, clients, { labels, currentYear: new Date().getFullYear() });
+		const preview = await runTask(t("transfer.progress.comparing"), task);
+		if (preview) showStep({ name: "preview", source, preview, previousStep });
+	}
+
+	async function offerPermissionSettings(): Promise<void> {
+		const isConfirmed = await confirm({
+			title: t("transfer.permissionDenied"),
+			message: t("transfer.permissionDeniedHint"),
+			label: t("transfer.openSettings"),
+		});
+		if (isConfirmed) await addressBook.openPermissionSettings();
+	}
+
+	async function openContacts(): Promise<void> {
+		const contacts = await addressBook
+			.read()
+			.catch(() => showFailure(t("transfer.contactsUnreadable")));
+		if (contacts === "refused") await offerPermissionSettings();
+		else if (contacts)
+			showStep({ name: "contacts", contacts, selectedIds: [], previousStep: SOURCE_STEP });
+	}
+
+	async function previewContacts(contacts: readonly PhoneContact[]): Promise<void> {
+		if (step.name !== "contacts") return;
+		await showPreview({ contacts }, { ...step, selectedIds: contacts.map(({ id }) => id) });
+	}
+
+	/** Resolves to null if the user cancels or the file is rejected. */
+	async function pickClientFile(): Promise<ClientTable | null> {
+		try {
+			const file = await filePicker.pick();
+			if (!file) return null;
+			assertFileSize(file.size);
+			return await runTask(t("transfer.progress.reading"), readClientFile(await file.readBytes()));
+		} catch (error) {
+			return showFailure(
+				error instanceof CsvFileError
+					? t(`transfer.fileErrors.${error.code}`, { rowNumber: error.rowNumber ?? "" })
+					: t("transfer.fileErrors.unreadable"),
+			);
+		}
+	}
+
+	async function openFile(): Promise<void> {
+		const table = await pickClientFile();
+		if (!table) return;
+		if (needsColumnReview(table)) showStep({ name: "columns", table, previousStep: SOURCE_STEP });
+		else await showPreview({ table, dateOrder: null }, SOURCE_STEP);
+	}
+
+	async function saveClients(preview: Preview, toggledIndexes: ReadonlySet<number>): Promise<void> {
+		const reportProgress = (fraction: number): void =>
+			setSaveProgress({ label: t("transfer.progress.saving"), fraction });
+		reportProgress(0);
+		const outcome = await commit(
+			(book, context) => planImport(book, context, preview, toggledIndexes),
+			{ bulk: true, onProgress: reportProgress },
+		).finally(() => setSaveProgress(null));
+		if (outcome?.ok) showStep({ name: "done", addedCount: outcome.undo.length });
+	}
+
+	return {
+		step,
+		progress: saveProgress ?? progress,
+		openContacts: () => runSingleFlight(openContacts),
+		openFile: () => runSingleFlight(openFile),
+		previewContacts,
+		previewFile: (source) => showPreview(source, SOURCE_STEP),
+		editColumns: (table) => showStep({ name: "columns", table, previousStep: step }),
+		saveClients: (preview, toggledIndexes) =>
+			runSingleFlight(() => saveClients(preview, toggledIndexes)),
+	};
+}

@@ -1,0 +1,33 @@
+import { exportCsv } from "@halfmoon/domain/export/exportCsv";
+import type { Kind } from "@halfmoon/domain/records/collections";
+import { foldText } from "@halfmoon/domain/text/clean";
+import { useLocale } from "../../context/LocaleContext";
+import { useBook } from "../book/useBook";
+import { useToday } from "../book/useNow";
+import { createExportLabels } from "./exportLabels";
+import { useShareCsvText } from "./useShareCsv";
+import { useTaskRunner, type TaskProgress } from "./useTaskRunner";
+
+interface BookExport {
+	progress: TaskProgress | null;
+	exportSheet(kind: Kind): Promise<void>;
+}
+
+export function useExport(): BookExport {
+	const locale = useLocale();
+	const { t, format } = locale;
+	const book = useBook();
+	const today = useToday();
+	const shareCsvText = useShareCsvText();
+	const { progress, runTask } = useTaskRunner();
+
+	async function exportSheet(kind: Kind): Promise<void> {
+		const name = t(`transfer.sheets.${kind}`);
+		const task = exportCsv(book, kind, createExportLabels(locale), format.numberStyle);
+		const csvText = await runTask(t("transfer.progress.exporting", { name }), task);
+		const slug = foldText(name).replace(/\W+/g, "-");
+		if (csvText !== null) await shareCsvText(`halfmoon-${slug}-${today}.csv`, csvText);
+	}
+
+	return { progress, exportSheet };
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { WholeBook } from "../components/shell/WholeBook";
+import { ColumnsStep } from "../components/transfer/ColumnsStep";
+import { ContactsStep } from "../components/transfer/ContactsStep";
+import { DoneStep } from "../components/transfer/DoneStep";
+import { PreviewStep } from "../components/transfer/PreviewStep";
+import { SourceStep } from "../components/transfer/SourceStep";
+import { StackScreen } from "../components/ui/Screen";
+import { useText } from "../context/LocaleContext";
+import { useClientImport } from "../features/transfer/useClientImport";
+
+export function ClientImportScreen(): ReactNode {
+	const t = useText();
+	const flow = useClientImport();
+	const { step } = flow;
+	return (
+		<StackScreen title={t("transfer.importClients")}>
+			<WholeBook>
+				{step.name === "source" && <SourceStep flow={flow} />}
+				{step.name === "contacts" && (
+					<ContactsStep
+						flow={flow}
+						contacts={step.contacts}
+						initialSelectedIds={step.selectedIds}
+					/>
+				)}
+				{step.name === "columns" && <ColumnsStep flow={flow} initialTable={step.table} />}
+				{step.name === "preview" && (
+					<PreviewStep flow={flow} source={step.source} preview={step.preview} />
+				)}
+				{step.name === "done" && <DoneStep addedCount={step.addedCount} />}
+			</WholeBook>
+		</StackScreen>
+	);
+}

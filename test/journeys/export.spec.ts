@@ -1,0 +1,92 @@
+import { readFile } from "node:fs/promises";
+import { aClient, anAppointment, builders } from "../../domain/test/builders";
+import { openTab, pressButton } from "../support/browser/actions";
+import { expect, test } from "../support/browser/fixtures";
+
+async function openExport(page) {
+	await openTab(page, "Settings");
+	await pressButton(page, /Export my book/);
+}
+
+async function downloadSheet(page, sheetName) {
+	const pendingDownload = page.waitForEvent("download");
+	await pressButton(page, new RegExp(`^${sheetName} `));
+	const download = await pendingDownload;
+	const filePath = await download.path();
+	return {
+		fileName: download.suggestedFilename(),
+		filePath,
+		text: await readFile(filePath, "utf8"),
+	};
+}
+
+test("every collection exports while offline", async ({ page, context, openBook }) => {
+	const records = Object.fromEntries(
+		Object.entries(builders).map(([kind, buildRecord]) => [kind, [buildRecord()]]),
+	);
+	records.appointments = [
+		anAppointment({ status: "completed", paymentMethod: "card", tipCents: 550 }),
+	];
+	const expectedTextBySheet = {
+		Clients: "Ana Test",
+		Appointments: "Completed,40,5.5,USD,Card",
+		Services: "Gel nails,60,,40,USD",
+		Supplies: "Top coat,10,bottles",
+		Expenses: "2027-01-01,Supplies,25,USD",
+		"Salon share": "2027-01,30",
+		"Time off": "Lunch,2020-01-01,,12:00,13:00",
+		"Handled follow-ups": "Overdue client snoozed",
+		Settings: "USD,09:00–18:00",
+	};
+	await openBook({ records });
+	await openExport(page);
+	await page.getByRole("group", { name: "CSV files" }).waitFor();
+	await context.setOffline(true);
+
+	for (const [sheetName, expectedText] of Object.entries(expectedTextBySheet)) {
+		expect((await downloadSheet(page, sheetName)).text).toContain(expectedText);
+	}
+});
+
+test("the file name contains the collection and the date", async ({ page, openBook }) => {
+	await openBook();
+	await openExport(page);
+	const { fileName } = await downloadSheet(page, "Time off");
+	expect(fileName).toMatch(/^halfmoon-time-off-\d{4}-\d\d-\d\d\.csv$/);
+});
+
+test("a name that looks like a formula stays text", async ({ page, openBook }) => {
+	await openBook({ records: { clients: [aClient({ name: "=1+1" })] } });
+	await openExport(page);
+	expect((await downloadSheet(page, "Clients")).text).toContain("\r\n'=1+1,");
+});
+
+test("exported clients import into another account unchanged", async ({
+	page,
+	openBook,
+	createAccount,
+	openDevice,
+}) => {
+	const clients = [
+		aClient({ name: "=1+1", phone: "07700 900123", birthday: "--02-29" }),
+		aClient({ name: "João", phone: "+1 202-555-0100", birthday: "1990-03-04" }),
+		aClient({ name: "Ruiz, Ana", notes: '- "short"; square\nColour 214' }),
+	];
+	await openBook({ records: { clients } });
+	await openExport(page);
+	const original = await downloadSheet(page, "Clients");
+
+	const secondDevice = await openDevice(await createAccount());
+	await openTab(secondDevice, "Clients");
+	await pressButton(secondDevice, "Import clients");
+	secondDevice.once("filechooser", (fileChooser) => fileChooser.setFiles(original.filePath));
+	await pressButton(secondDevice, "Choose a CSV file");
+	await pressButton(secondDevice, "Add 3 clients");
+	await pressButton(secondDevice, "Done");
+	await openExport(secondDevice);
+	const reexported = await downloadSheet(secondDevice, "Clients");
+
+	// The last column is the day on which the client was added to that account.
+	const removeAddedDates = (text) => text.replace(/,[\d-]{10}\r\n/g, "\r\n");
+	expect(removeAddedDates(reexported.text)).toBe(removeAddedDates(original.text));
+});
