@@ -1,0 +1,1 @@
+module.exports = require("@halfmoon/mobile/config/metroConfig").createMetroConfig(__dirname);
