@@ -11,9 +11,13 @@ const unthrottled = Object.fromEntries(
 
 export const codeIn = (text) => text.match(/\d{4} \d{4}/)[0];
 
-/** The real API on loopback, over a throw-away database. Takes any option of `startServer`. */
-export async function startTestApi({ port = 0, ...options } = {}) {
+/**
+ * Starts the real API on loopback, over a temporary database. `initialSql` runs before the
+ * migrations, and other options go to `startServer`.
+ */
+export async function startTestApi({ port = 0, initialSql = "", ...options } = {}) {
 	const postgres = await createTestDatabase();
+	if (initialSql) await postgres.query(initialSql);
 	const mails = [];
 	const logLines = [];
 	const server = await startServer({
