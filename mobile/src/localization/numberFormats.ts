@@ -4,6 +4,8 @@ export interface NumberFormats {
 	/** For reading what the owner types. */
 	numberStyle: NumberStyle;
 	money(cents: number): string;
+	/** Rounds `cents` to the currency's minor unit, for averages and rates. */
+	roundedMoney(cents: number): string;
 	number(value: number): string;
 	percent(fraction: number, decimals?: number): string;
 	/** These two fill a field, in a form that reads back as the same value. */
@@ -44,6 +46,7 @@ export function numberFormatsFor(
 					: formatterFor({ style: "currency", currency, minimumFractionDigits: 2 });
 			return formatter.format(cents / 100);
 		},
+		roundedMoney: (cents) => usual.format(cents / 100),
 		number: (value) => formatterFor({}).format(value),
 		percent: (fraction, decimals = 0) =>
 			formatterFor({ style: "percent", maximumFractionDigits: decimals }).format(fraction),

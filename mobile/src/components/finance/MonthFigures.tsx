@@ -59,7 +59,7 @@ export function MonthFigures({ month, today, onSelect }: MonthFiguresProps): Rea
 							label={t("finance.figures.revenueCents")}
 							value={format.money(revenueCents)}
 						/>
-						<Hint>{`${t("finance.averageTicket")} ${averageTicketCents === null ? "—" : format.money(averageTicketCents)}`}</Hint>
+						<Hint>{`${t("finance.averageTicket")} ${averageTicketCents === null ? "—" : format.roundedMoney(averageTicketCents)}`}</Hint>
 					</View>
 					<Button
 						kind="primary"

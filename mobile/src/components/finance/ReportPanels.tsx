@@ -64,7 +64,11 @@ export function ReportPanels({ report }: { report: Report }): ReactNode {
 			<Ranking
 				title={t("reports.perHour")}
 				rows={services
-					.map(({ name, perHourCents }) => createMoneyRow(name, perHourCents))
+					.map(({ name, perHourCents }) => ({
+						label: name,
+						value: format.roundedMoney(perHourCents),
+						magnitude: perHourCents,
+					}))
 					.sort((a, b) => b.magnitude - a.magnitude)}
 			/>
 			{clients.length > 0 && (

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from "react";
-import { AppState, BackHandler, Keyboard } from "react-native";
+import { AppState, BackHandler, Keyboard, Platform } from "react-native";
 import { useStore } from "zustand";
 import { useDevice, usePlatform } from "../../context/DeviceContext";
 import { useText } from "../../context/LocaleContext";
@@ -49,11 +49,12 @@ export function useAppLock(): { covered: boolean; locked: boolean; unlock(): voi
 		if (!locked) return;
 		Keyboard.dismiss();
 		if (inFront && prompt.current === "due") unlock();
-		const back = BackHandler.addEventListener("hardwareBackPress", () => {
+		if (Platform.OS !== "android") return;
+		const backSubscription = BackHandler.addEventListener("hardwareBackPress", () => {
 			BackHandler.exitApp();
 			return true;
 		});
-		return () => back.remove();
+		return () => backSubscription.remove();
 	}, [locked, inFront, unlock]);
 
 	return { covered: locked || (enabled && !inFront), locked, unlock };

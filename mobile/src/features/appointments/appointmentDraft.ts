@@ -1,12 +1,13 @@
 import { firstFreeStart } from "@halfmoon/domain/appointments/freeTimes";
 import { snapshotOf } from "@halfmoon/domain/appointments/lines";
-import { fieldsOf, type BookingFields, type TypedLine } from "@halfmoon/domain/appointments/revise";
+import { getRebookStart } from "@halfmoon/domain/appointments/rebook";
+import { type BookingFields, fieldsOf, type TypedLine } from "@halfmoon/domain/appointments/revise";
 import type { Repeat } from "@halfmoon/domain/appointments/series";
 import { servicesAsOfToday, usualServicesOf } from "@halfmoon/domain/appointments/usualServices";
 import type { Book } from "@halfmoon/domain/book/book";
-import { dayOf, sameTimeInDays } from "@halfmoon/domain/calendar/days";
+import { dayOf } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/span";
-import { parseMinutes, parseMoney, type NumberStyle } from "@halfmoon/domain/money/typedNumbers";
+import { type NumberStyle, parseMinutes, parseMoney } from "@halfmoon/domain/money/typedNumbers";
 import type {
 	Appointment,
 	AppointmentService,
@@ -87,9 +88,10 @@ export function createNewAppointmentDraft(
 	book: Book,
 	{ start, day, clientId, rebook }: AppointmentEditorParams,
 ): AppointmentDraft {
+	const now = new Date().toISOString();
 	const source = rebook && book.appointments.get(rebook.id);
 	if (source) {
-		const rebookStart = sameTimeInDays(source.start, rebook.weeks * 7);
+		const rebookStart = getRebookStart(source.start, rebook.weeks, dayOf(now));
 		const draft = createBlankDraft(source.clientId, rebookStart, servicesAsOfToday(book, source));
 		if (!rebook.continueSeries) return draft;
 		return {
@@ -98,7 +100,6 @@ export function createNewAppointmentDraft(
 		};
 	}
 
-	const now = new Date().toISOString();
 	const services = clientId ? usualServicesOf(book, clientId) : [];
 	return createBlankDraft(
 		clientId ?? null,
