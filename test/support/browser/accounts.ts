@@ -1,13 +1,21 @@
 import { seedAccount } from "@halfmoon/dev/server/seedAccount";
 import { randomUUID } from "node:crypto";
+import { fillFields, pressButton } from "./actions";
 
-/** Takes `settings` and `records`, and gives the new account's login. */
+function generateLogin() {
+	return { email: `owner-${randomUUID().slice(0, 8)}@halfmoon.test`, password: "gel-and-glitter" };
+}
+
+async function waitForInitialSync(page) {
+	await page.getByRole("tab", { name: "Agenda" }).waitFor();
+	await page.getByRole("progressbar", { name: "Downloading" }).waitFor({ state: "hidden" });
+}
+
+/** Creates an account from `seed.settings` and `seed.records`, and returns its credentials. */
 export async function createAccount(api, seed = {}) {
-	const { email = `owner-${randomUUID().slice(0, 8)}@halfmoon.test` } = seed;
-	const { password = "gel-and-glitter" } = seed;
-	if (!(await seedAccount(api, { ...seed, email, password })))
-		throw new Error(`${email} is taken.`);
-	return { email, password };
+	const login = generateLogin();
+	await seedAccount(api, { ...seed, ...login });
+	return login;
 }
 
 /** Signs in through the form, opening the app first if the page is blank. */
@@ -16,5 +24,16 @@ export async function signIn(page, { email, password }) {
 	await page.getByRole("textbox", { name: "Email", exact: true }).fill(email);
 	await page.getByRole("textbox", { name: "Password", exact: true }).fill(password);
 	await page.getByRole("button", { name: "Sign in", exact: true }).click();
-	await page.getByRole("tab", { name: "Agenda" }).waitFor();
+	await waitForInitialSync(page);
+}
+
+/** Creates an account through the form and returns its credentials. */
+export async function signUp(page) {
+	const login = generateLogin();
+	await page.goto("/");
+	await pressButton(page, "Sign up");
+	await fillFields(page, { Email: login.email, Password: login.password });
+	await pressButton(page, "Create account");
+	await waitForInitialSync(page);
+	return login;
 }

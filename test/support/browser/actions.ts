@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
 
 // A string matches the whole accessible name; a RegExp matches part of it.
@@ -11,9 +12,6 @@ export const getRadio = (scope, name) => getControl(scope, "radio", name);
 export const getCheckbox = (scope, name) => getControl(scope, "checkbox", name);
 export const getSwitch = (scope, name) => getControl(scope, "switch", name);
 export const getHeading = (scope, name) => getControl(scope, "heading", name);
-
-/** The focused screen. Screens beneath it stay mounted but are hidden from role queries. */
-export const getScreen = (page) => page.getByRole("main");
 
 /** Cards on the agenda's grid, whose accessible names start with the client's name. */
 export const getAgendaCard = (page, clientName) => getButton(page, new RegExp(`^${clientName}, `));
@@ -39,4 +37,12 @@ export async function pickValue(page, label, value) {
 	await dialog.getByLabel(label).fill(value);
 	await pressButton(dialog, "OK");
 	await expect(dialog).toBeHidden();
+}
+
+/** Presses the button named `buttonName` and returns the text of the file that it downloads. */
+export async function downloadText(page, buttonName) {
+	const pendingDownload = page.waitForEvent("download");
+	await pressButton(page, buttonName);
+	const download = await pendingDownload;
+	return readFile(await download.path(), "utf8");
 }

@@ -1,0 +1,130 @@
+import { aTimeOff } from "../../domain/test/builders";
+import {
+	fillFields,
+	getButton,
+	getDialog,
+	getGroup,
+	getRadio,
+	getSwitch,
+	goBack,
+	openTab,
+	pickValue,
+	pressButton,
+} from "../support/browser/actions";
+import { fillNewAppointment, saveEditor } from "../support/browser/bookingActions";
+import { expect, test } from "../support/browser/fixtures";
+import { ana, bea, buildAppointment, buildSeed, getDay } from "../support/browser/seedData";
+import { flushSyncQueue, goOffline } from "../support/browser/syncActions";
+
+async function openTimeOffEditor(page) {
+	await openTab(page, "Settings");
+	await pressButton(page, "Time off");
+	await pressButton(page, "Add time off");
+}
+
+async function openWorkingHours(page) {
+	await openTab(page, "Settings");
+	await pressButton(page, /^Working hours/);
+}
+
+async function openWednesday(page) {
+	await openTab(page, "Agenda");
+	await pickValue(page, "Go to date", "2030-05-15");
+}
+
+const getSlots = (page) => getButton(page, /^Book \d/);
+
+test("the Day view runs from the opening to the closing time", async ({ page, openBook }) => {
+	await openBook();
+	await openWorkingHours(page);
+	await pickValue(page, "Opens", "08:00");
+	await pickValue(page, "Closes", "12:00");
+	await saveEditor(page);
+	await openTab(page, "Agenda");
+	await expect(getSlots(page).first()).toHaveAccessibleName("Book 8:00 AM");
+	await expect(getSlots(page).last()).toHaveAccessibleName("Book 11:45 AM");
+});
+
+test("a closing time before the opening time is not saved", async ({ page, openBook }) => {
+	await openBook();
+	await openWorkingHours(page);
+	await pickValue(page, "Closes", "08:00");
+	await pressButton(page, "Save");
+	await expect(page.getByText("Not saved. The end must come after the start")).toBeVisible();
+});
+
+test("a weekday can have different hours", async ({ page, openBook }) => {
+	await openBook();
+	await openWorkingHours(page);
+	await pressButton(getGroup(page, "Wednesday"), "Different");
+	await pickValue(page, "Wednesday, Opens", "13:00");
+	await saveEditor(page);
+	await openWednesday(page);
+	await expect(getSlots(page).first()).toHaveAccessibleName("Book 1:00 PM");
+	await pressButton(page, "Next day");
+	await expect(getSlots(page).first()).toHaveAccessibleName("Book 9:00 AM");
+});
+
+test("booking on a closed day asks for confirmation", async ({ page, openBook }) => {
+	await openBook(buildSeed());
+	await openWorkingHours(page);
+	await pressButton(getGroup(page, "Wednesday"), "Closed");
+	await saveEditor(page);
+	await openWednesday(page);
+	await fillNewAppointment(page, "Ana Test", "10:00");
+	await pressButton(page, "Save");
+	await expect(getDialog(page, "You are closed that day")).toBeVisible();
+});
+
+test("a daily break added offline is shown on a second device's agenda", async ({
+	page,
+	openBook,
+	openDevice,
+}) => {
+	const login = await openBook();
+	await goOffline(page);
+	await openTimeOffEditor(page);
+	await fillFields(page, { "Label (optional)": "Lunch" });
+	await getSwitch(page, "All day").click();
+	await getSwitch(page, "Every week").click();
+	await saveEditor(page);
+	await goBack(page);
+	await flushSyncQueue(page);
+
+	const secondDevice = await openDevice(login);
+	await pressButton(secondDevice, "Week");
+	await pressButton(secondDevice, "Next week");
+	await expect(secondDevice.getByText("Lunch")).toHaveCount(7);
+});
+
+test("adding time off lists the appointments that it covers", async ({ page, openBook }) => {
+	await openBook(
+		buildSeed({
+			appointments: [buildAppointment(ana, 5, "10:00"), buildAppointment(bea, 20, "10:00")],
+		}),
+	);
+	await openTimeOffEditor(page);
+	await pickValue(page, "First day", getDay(1));
+	await pickValue(page, "Last day", getDay(14));
+	await pressButton(page, "Save");
+	await expect(getDialog(page, "This covers 1 appointment")).toContainText("Ana Test");
+});
+
+test.describe("booking during a lunch break", () => {
+	test.beforeEach(async ({ page, openBook }) => {
+		await openBook(buildSeed({ timeOff: [aTimeOff({ startTime: "12:00", endTime: "13:00" })] }));
+		await pressButton(page, "Next day");
+		await fillNewAppointment(page, "Ana Test", "12:00");
+	});
+
+	test("asks for confirmation", async ({ page }) => {
+		await pressButton(page, "Save");
+		await expect(getDialog(page, "This falls in your time off")).toContainText("Lunch");
+	});
+
+	test("suggests times outside the break", async ({ page }) => {
+		await expect(getRadio(page, "11:00 AM")).toBeVisible();
+		await expect(getRadio(page, "1:00 PM")).toBeVisible();
+		await expect(getRadio(page, /12:\d\d PM/)).toHaveCount(0);
+	});
+});

@@ -1,0 +1,57 @@
+import {
+	fillFields,
+	getAgendaCard,
+	getGroup,
+	getRadio,
+	openTab,
+	pressButton,
+} from "../support/browser/actions";
+import { saveEditor } from "../support/browser/bookingActions";
+import { expect, test } from "../support/browser/fixtures";
+import {
+	ana,
+	bea,
+	brows,
+	buildAppointment,
+	buildCompletedAppointment,
+	buildSeed,
+} from "../support/browser/seedData";
+import { goOffline } from "../support/browser/syncActions";
+
+test.beforeEach(async ({ page, openBook }) => {
+	await openBook(
+		buildSeed({
+			appointments: [
+				buildCompletedAppointment(ana, 0, "10:00"),
+				buildAppointment(bea, 0, "12:00", { service: brows }),
+			],
+		}),
+	);
+	await goOffline(page);
+});
+
+test("a payment method and tip entered in the editor appear in the close-out", async ({ page }) => {
+	await getAgendaCard(page, "Ana Test").click();
+	await getRadio(page, "Card").click();
+	await fillFields(page, { "Tip (optional)": "7,50" });
+	await saveEditor(page);
+	await pressButton(page, "Close-out");
+	await expect(getGroup(page, "Takings: $40.00")).toBeVisible();
+	await expect(getGroup(page, "Card: $40.00 + $7.50 in tips")).toBeVisible();
+});
+
+test("a payment method can be set from the close-out", async ({ page }) => {
+	await pressButton(page, "Close-out");
+	await expect(getGroup(page, "Not recorded: $40.00")).toBeVisible();
+	await getRadio(page, "Cash").click();
+	await expect(getGroup(page, "Cash: $40.00")).toBeVisible();
+});
+
+test("completing an open visit moves its price to the takings", async ({ page }) => {
+	await openTab(page, "Finance");
+	await pressButton(page, "Today's close-out");
+	await expect(getGroup(page, "Still open: $20.00")).toBeVisible();
+	await pressButton(page, "Mark completed");
+	await expect(getGroup(page, "Takings: $60.00")).toBeVisible();
+	await expect(getGroup(page, "Still open: $0.00")).toBeVisible();
+});

@@ -1,0 +1,92 @@
+import {
+	fillFields,
+	getButton,
+	getDialog,
+	getGroup,
+	getHeading,
+	getRadio,
+	openCard,
+	openTab,
+	pressButton,
+} from "../support/browser/actions";
+import { openClientDetail, openServiceEditor, saveEditor } from "../support/browser/bookingActions";
+import { expect, test } from "../support/browser/fixtures";
+import {
+	ana,
+	brows,
+	buildAppointment,
+	buildCompletedAppointment,
+	buildSeed,
+	gelNails,
+} from "../support/browser/seedData";
+
+test("out-of-range values show an error beside each field", async ({ page, openBook }) => {
+	await openBook(buildSeed());
+	await openServiceEditor(page, "Gel nails");
+	await fillFields(page, { "Duration (minutes)": "4", Price: "1000000.01" });
+	await pressButton(page, "Save");
+	await expect(page.getByRole("alert")).toHaveText([
+		"Use 5 to 600 minutes",
+		"Use an amount from 0 to 1,000,000",
+	]);
+});
+
+test("a service keeps its colour", async ({ page, openBook }) => {
+	await openBook(buildSeed());
+	await openServiceEditor(page, "Gel nails");
+	await getRadio(page, "Mint").click();
+	await saveEditor(page);
+	await openCard(page, "Gel nails");
+	await expect(getRadio(page, "Mint")).toBeChecked();
+});
+
+test("an unused service can be deleted", async ({ page, openBook }) => {
+	await openBook(buildSeed());
+	await openServiceEditor(page, "Brows");
+	await pressButton(page, "Delete");
+	await pressButton(getDialog(page, "Delete Brows?"), "Delete");
+	await expect(getHeading(page, "1 service")).toBeVisible();
+	await expect(getGroup(page, "Brows")).toBeHidden();
+});
+
+test("a service in use offers Archive but not Delete", async ({ page, openBook }) => {
+	await openBook(buildSeed({ appointments: [buildCompletedAppointment(ana, -7, "10:00")] }));
+	await openServiceEditor(page, "Gel nails");
+	await expect(getButton(page, "Archive")).toBeVisible();
+	await expect(getButton(page, "Delete")).toBeHidden();
+});
+
+for (const [action, archived, expectedOptions] of [
+	["Archive", false, [/Brows/]],
+	["Restore", true, [/Brows/, /Gel nails/]],
+]) {
+	test(`${action} updates the appointment editor's services`, async ({ page, openBook }) => {
+		await openBook(buildSeed({ services: [{ ...gelNails, archived }, brows] }));
+		await openServiceEditor(page, "Gel nails");
+		await pressButton(page, action);
+		await openTab(page, "Agenda");
+		await pressButton(page, "Add appointment");
+		await expect(page.getByRole("checkbox")).toHaveText(expectedOptions);
+	});
+}
+
+test("repricing changes only future appointments without a custom price", async ({
+	page,
+	openBook,
+}) => {
+	await openBook(
+		buildSeed({
+			appointments: [
+				buildAppointment(ana, -7, "10:00"),
+				buildAppointment(ana, 7, "10:00", { customPrice: true, priceCents: 3000 }),
+				buildAppointment(ana, 14, "10:00"),
+			],
+		}),
+	);
+	await openServiceEditor(page, "Gel nails");
+	await fillFields(page, { Price: "50" });
+	await pressButton(page, "Save");
+	await pressButton(getDialog(page, "Reprice 1 future appointment?"), "Use the new price");
+	await openClientDetail(page, "Ana Test");
+	await expect(getButton(page, /Gel nails/)).toHaveText([/\$50.00/, /\$30.00/, /\$40.00/]);
+});

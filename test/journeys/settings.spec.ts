@@ -1,0 +1,129 @@
+import {
+	downloadText,
+	fillFields,
+	getAgendaCard,
+	getButton,
+	getDialog,
+	getField,
+	getGroup,
+	getHeading,
+	getSwitch,
+	openCard,
+	openTab,
+	pressButton,
+} from "../support/browser/actions";
+import { saveEditor } from "../support/browser/bookingActions";
+import { expect, test } from "../support/browser/fixtures";
+import { ana, buildAppointment, buildSeed } from "../support/browser/seedData";
+import { flushSyncQueue } from "../support/browser/syncActions";
+
+test("the business name and theme reach a second device", async ({
+	page,
+	openBook,
+	openDevice,
+}) => {
+	const login = await openBook();
+	await openTab(page, "Settings");
+	await pressButton(page, "Dark");
+	await pressButton(page, "Business name");
+	await fillFields(page, { "Business name": "Luna" });
+	await saveEditor(page);
+	await flushSyncQueue(page);
+
+	const secondDevice = await openDevice(login);
+	await openTab(secondDevice, "Settings");
+	await expect(getHeading(secondDevice, "Luna")).toBeVisible();
+	await expect(getButton(secondDevice, "Dark, selected")).toBeVisible();
+});
+
+test("changing the currency warns, then relabels amounts without converting them", async ({
+	page,
+	openBook,
+}) => {
+	await openBook(buildSeed());
+	await openTab(page, "Settings");
+	await pressButton(page, /^Currency/);
+	await fillFields(page, { "Search by name or code": "eur" });
+	await openCard(page, "Euro");
+	await expect(getDialog(page, "Change to EUR?")).toContainText("relabelled, not converted");
+	await pressButton(page, "Change currency");
+	await openTab(page, "Business");
+	await expect(getGroup(page, "Gel nails")).toContainText("€40.00");
+});
+
+test("5000 yen is ¥5,000 on the card and in totals, and 5000 in the CSV", async ({
+	page,
+	openBook,
+}) => {
+	await openBook(
+		buildSeed({ settings: { currency: "JPY" }, appointments: [buildAppointment(ana, 0, "10:00")] }),
+	);
+	await getAgendaCard(page, "Ana Test").click();
+	await fillFields(page, { "Custom price (optional)": "5000" });
+	await pressButton(page, "Mark completed");
+	await expect(getAgendaCard(page, "Ana Test")).toContainText("¥5,000");
+	await openTab(page, "Finance");
+	await expect(getGroup(page, "Revenue: ¥5,000")).toBeVisible();
+	await pressButton(page, "Reports");
+	expect(await downloadText(page, "Export CSV")).toContain("Summary,Revenue,1,5000,");
+});
+
+test("the selected language persists across a reload", async ({ page, openBook }) => {
+	await openBook();
+	await openTab(page, "Settings");
+	await pressButton(page, "Español");
+	await expect(page.getByRole("tab", { name: "Clientes" })).toBeVisible();
+	await page.reload();
+	await expect(page.getByRole("tab", { name: "Clientes" })).toBeVisible();
+});
+
+test("a Spanish device gets Spanish text, 24-hour times and its number format", async ({
+	createAccount,
+	openDevice,
+}) => {
+	const login = await createAccount(
+		buildSeed({ settings: { currency: "EUR" }, appointments: [buildAppointment(ana, 0, "15:00")] }),
+	);
+	const device = await openDevice(undefined, { locale: "es-ES" });
+	await getField(device, /^Correo/).fill(login.email);
+	await getField(device, "Contraseña").fill(login.password);
+	await device.keyboard.press("Enter");
+	await expect(getAgendaCard(device, "Ana Test")).toHaveAccessibleName(
+		"Ana Test, 15:00–16:00, Gel nails, 40,00 €, Agendada",
+	);
+});
+
+test.describe("with the app lock enabled", () => {
+	function setVisibilityState(page, state) {
+		return page.evaluate((value) => {
+			Object.defineProperty(document, "visibilityState", { value, configurable: true });
+			document.dispatchEvent(new Event("visibilitychange"));
+		}, state);
+	}
+
+	test.beforeEach(async ({ page, openBook }) => {
+		await openBook();
+		await openTab(page, "Settings");
+		await getSwitch(page, /^App lock/).click();
+		await pressButton(getDialog(page, "Phone lock"), "Unlock");
+		await expect(getSwitch(page, /^App lock/)).toBeChecked();
+	});
+
+	test("a failed authentication at launch keeps the book hidden", async ({ page }) => {
+		await page.reload();
+		await pressButton(getDialog(page, "Phone lock"), "Fail");
+		await expect(getHeading(page, "Halfmoon is locked")).toBeVisible();
+		await expect(page.getByRole("tab")).toHaveCount(0);
+	});
+
+	test("an open draft survives locking and unlocking", async ({ page }) => {
+		await openTab(page, "Clients");
+		await pressButton(page, "Add client");
+		await fillFields(page, { Name: "Cora Te" });
+		await setVisibilityState(page, "hidden");
+		await expect(getDialog(page, "Halfmoon is locked")).toBeVisible();
+		await setVisibilityState(page, "visible");
+		await pressButton(getDialog(page, "Phone lock"), "Unlock");
+		await expect(getField(page, "Name")).toHaveValue("Cora Te");
+	});
+});
