@@ -1,10 +1,10 @@
 import { exitWith, SetupError } from "@halfmoon/api/setupError";
 import { lanNetwork } from "lan-network";
 import { renderUnicodeCompact } from "uqr";
-import { testLogin, testLoginBook } from "../sampleBook/testLogin";
-import { seedAccount } from "../server/seedAccount";
+import { testLogin } from "../sampleBook/testLogin";
 import { startDevServer } from "../server/startDevServer";
 import { startPreview } from "./preview";
+import { seedTestLogin } from "./seedTestLogin";
 
 function portFrom(setting: string, usual: number): number {
 	const port = Number(process.env[setting] || usual);
@@ -25,7 +25,7 @@ async function main(): Promise<void> {
 	const phoneLink = openToPhones && `exp://${await wifiAddress()}:${port}`;
 
 	const api = await startDevServer({ host: openToPhones ? "0.0.0.0" : "127.0.0.1", port: apiPort });
-	await seedAccount(api, { ...testLogin, ...testLoginBook(new Date()) });
+	await seedTestLogin(api.database, new Date());
 	await startPreview({ port, apiPort, openToPhones });
 
 	if (phoneLink) {

@@ -1,0 +1,24 @@
+import { deleteAccount } from "@halfmoon/api/application/accounts/accounts";
+import { withAccount } from "@halfmoon/api/application/accounts/lock";
+import { authenticate, openSession } from "@halfmoon/api/application/accounts/sessions";
+import type { Database } from "@halfmoon/api/infrastructure/database";
+import { dayOf } from "@halfmoon/domain/calendar/days";
+import { testLogin, testLoginBook } from "../sampleBook/testLogin";
+import { seedAccount } from "../server/seedAccount";
+
+/** Uses the API's own deletion, which also makes signed-in devices erase their copy of the book. */
+async function deleteStaleTestLogin(database: Database, now: Date): Promise<void> {
+	const grant = await withAccount(
+		database,
+		{ email: testLogin.email },
+		async ({ id, createdAt }, transaction) =>
+			dayOf(createdAt) === dayOf(now) ? null : openSession(database, id, transaction),
+	);
+	if (grant) await deleteAccount(database, await authenticate(database, grant.token));
+}
+
+/** Gives the test login a book dated around `now`. A book made that same day keeps its edits. */
+export async function seedTestLogin(database: Database, now: Date): Promise<void> {
+	await deleteStaleTestLogin(database, now);
+	await seedAccount({ database }, { ...testLogin, ...testLoginBook(now) });
+}
