@@ -41,6 +41,9 @@ export function findHeaderIndex(rows: readonly CsvRow[]): number | null {
 
 	const maxScore = Math.max(0, ...scores);
 	if (maxScore === 0) return findHeaderAbovePhone(leadingRows, phoneRowIndex);
-	// A title such as "Clients" can tie with the header directly below it.
-	return scores.findIndex((score, index) => score === maxScore && scores[index + 1] !== maxScore);
+	const bestIndex = scores.indexOf(maxScore);
+	// The title "Clients" ties with a header directly below it that names only one field.
+	const isTitle =
+		rows[bestIndex]?.cells.every(isClientHeader) && scores[bestIndex + 1] === maxScore;
+	return isTitle ? bestIndex + 1 : bestIndex;
 }

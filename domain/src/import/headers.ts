@@ -56,7 +56,7 @@ export function matchHeaderRole(header: string): ColumnRole | null {
 
 /** A header such as "Client", whose column may hold names or reference numbers. */
 export function isClientHeader(header: string): boolean {
-	return CLIENT_HEADER.test(normalizeHeader(header));
+	return !/\d/.test(header) && CLIENT_HEADER.test(normalizeHeader(header));
 }
 
 /** A header such as "Contact" or "Number", whose column may hold phone numbers. */

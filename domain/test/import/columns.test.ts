@@ -14,6 +14,13 @@ describe("header detection", () => {
 		expect(readNewClients(file).map(({ name }) => name)).toEqual(["Ana", "Bea"]);
 	});
 
+	test.each(["Name\nName 1\nName 2", "Client\nClient 1\nClient 2", "Client 1\nClient 2"])(
+		"keeps the numbered names in %j as data",
+		(file) => {
+			expect(readTable(file).dataRows).toHaveLength(2);
+		},
+	);
+
 	test("can be overridden", () => {
 		expect(setHasHeader(readTable("Name\nAna"), false).dataRows).toHaveLength(2);
 	});
