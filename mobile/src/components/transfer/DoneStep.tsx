@@ -4,22 +4,26 @@ import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Scroll } from "../ui/Screen";
+import { Footer } from "./Footer";
 
 export function DoneStep({ addedCount }: { addedCount: number }): ReactNode {
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
 	return (
-		<Scroll>
-			<EmptyState
-				icon="checkmark"
-				title={t("transfer.added", {
-					count: addedCount,
-					formattedCount: format.number(addedCount),
-				})}
-				hint={t("transfer.addedHint")}
-			>
+		<>
+			<Scroll>
+				<EmptyState
+					icon="checkmark"
+					title={t("transfer.added", {
+						count: addedCount,
+						formattedCount: format.number(addedCount),
+					})}
+					hint={t("transfer.addedHint")}
+				/>
+			</Scroll>
+			<Footer>
 				<Button kind="primary" label={t("common.done")} onPress={navigation.goBack} />
-			</EmptyState>
-		</Scroll>
+			</Footer>
+		</>
 	);
 }

@@ -7,7 +7,7 @@ import { Panel } from "../ui/Panel";
 
 interface FooterProps {
 	/** Replaces `children` while a task runs. */
-	progress: TaskProgress | null;
+	progress?: TaskProgress | null;
 	children?: ReactNode;
 }
 

@@ -40,7 +40,7 @@ export function PreviewCard({ row, ...checkboxProps }: PreviewCardProps): ReactN
 		lines: [
 			details.phone ?? t("clients.noPhone"),
 			details.birthday && t("clients.birthdayOn", { day: format.birthday(details.birthday) }),
-			details.notes?.replaceAll("\n", " · "),
+			details.notes && t("transfer.notesLine", { notes: details.notes.replaceAll("\n", " · ") }),
 		],
 		stripe: colors[tone],
 		footer: message ? (

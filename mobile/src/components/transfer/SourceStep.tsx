@@ -2,10 +2,9 @@ import type { ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
 import type { ImportFlow } from "../../features/transfer/useClientImport";
 import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
 import { Panel } from "../ui/Panel";
 import { Scroll } from "../ui/Screen";
-import { Hint } from "../ui/Text";
+import { Hint, Text } from "../ui/Text";
 import { Footer } from "./Footer";
 
 export function SourceStep({ flow }: { flow: ImportFlow }): ReactNode {
@@ -13,11 +12,10 @@ export function SourceStep({ flow }: { flow: ImportFlow }): ReactNode {
 	return (
 		<>
 			<Scroll>
-				<EmptyState
-					icon="people-outline"
-					title={t("transfer.intro")}
-					hint={t("transfer.introHint")}
-				/>
+				<Panel>
+					<Text variant="heading">{t("transfer.intro")}</Text>
+					<Hint>{t("transfer.introHint")}</Hint>
+				</Panel>
 				<Panel title={t("transfer.fromContacts")}>
 					<Hint>{t("transfer.fromContactsHint")}</Hint>
 					<Button

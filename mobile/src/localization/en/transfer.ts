@@ -71,6 +71,7 @@ export const transfer = {
 		problems: "No problems found",
 	},
 	noName: "No name",
+	notesLine: "Notes: “%{notes}”",
 	rowReason: "Row %{rowNumber} · %{reason}",
 	reasons: {
 		existing: "Already in your book.",

@@ -75,6 +75,7 @@ export const transfer: Dictionary["transfer"] = {
 		problems: "No se encontraron problemas",
 	},
 	noName: "Sin nombre",
+	notesLine: "Notas: «%{notes}»",
 	rowReason: "Fila %{rowNumber} · %{reason}",
 	reasons: {
 		existing: "Ya está en tu agenda.",
