@@ -6,18 +6,18 @@ const missingStatics = {
 	Object: ["groupBy"],
 };
 
-const missingMethods = [
-	"toSorted",
-	"toReversed",
-	"toSpliced",
-	"formatToParts",
-	"formatRange",
-	"formatRangeToParts",
-];
+const missingMethods = ["toSorted", "formatToParts", "formatRange", "formatRangeToParts"];
 
 module.exports = {
 	files: ["domain/src/**", "mobile/src/**", "mobile/*.{ts,tsx}"],
 	rules: {
+		"no-restricted-syntax": [
+			"error",
+			{
+				selector: "ObjectExpression > Property[key.name='hour12']",
+				message: "Use hourCycle. With hour12, Hermes formats 12:30 as 0:30 in 24-hour locales.",
+			},
+		],
 		"no-restricted-properties": [
 			"error",
 			{

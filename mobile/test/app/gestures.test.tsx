@@ -78,6 +78,21 @@ test("a long press with no movement opens the appointment", async () => {
 	expect(queryHeading("Appointment")).toBeVisible();
 });
 
+test("only a touch on a card can start a drag", () => {
+	const { left, top } = getCardRect();
+	const { onTouchesDown } = getByGestureTestId("cardDrag").handlers;
+	const stateManager = { fail: jest.fn() };
+
+	onTouchesDown({ changedTouches: [{ x: left + 10, y: top + 10 }] }, stateManager);
+	expect(stateManager.fail).not.toHaveBeenCalled();
+	onTouchesDown({ changedTouches: [{ x: left + 10, y: top - 10 }] }, stateManager);
+	expect(stateManager.fail).toHaveBeenCalledTimes(1);
+});
+
+test("Babel compiles the drag's callbacks to worklets, which stateManager.fail requires", () => {
+	expect(getByGestureTestId("cardDrag").handlers.isWorklet).not.toContain(false);
+});
+
 test.each([
 	["Day", -120, "Fri, Jan 8"],
 	["Day", 120, "Wed, Jan 6"],
