@@ -32,6 +32,15 @@ jest.mock("expo-crypto", () => ({
 	getRandomValues: (array) => require("node:crypto").randomFillSync(array),
 }));
 
+// With Node's Buffer in scope, this library mistakes Expo's UTF-8-only TextDecoder for Node's.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+	const { Buffer, HermesInternal } = globalThis;
+	Object.assign(globalThis, { Buffer: undefined, HermesInternal: {} });
+	const actual = jest.requireActual("@exodus/bytes/encoding-lite.js");
+	Object.assign(globalThis, { Buffer, HermesInternal });
+	return actual;
+});
+
 // The real AppState runs, driven by the native `appStateDidChange` event.
 jest.unmock("react-native/Libraries/AppState/AppState");
 NativeModules.AppState = {
