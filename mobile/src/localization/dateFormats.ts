@@ -30,6 +30,8 @@ export interface DateFormats {
 	dateRange(first: Day, last: Day): string;
 	dayAndTime(instant: Instant): string;
 	month(month: Month): string;
+	/** Not capitalised, for use inside a sentence. */
+	inlineMonth(month: Month): string;
 	monthName(month: Month, width: Width): string;
 	weekday(weekday: number, width: Width): string;
 	birthday(birthday: string): string;
@@ -86,6 +88,8 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 			(lastDayNumber) => `${Number(firstDay.slice(8))} – ${lastDayNumber}`,
 		);
 	};
+	const formatMonth = (month: Month): string =>
+		write(Date.parse(firstDayOf(month)), { month: "long", year: "numeric" });
 	const time = (instant: Instant): string => clock(wallMinutesOf(instant));
 
 	return {
@@ -104,8 +108,8 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 		dayTitle: (value) => capitalised(day(value)),
 		fullDay: (value) => writeDay(value, { weekday: "long", month: "long" }),
 		dayAndTime: (instant) => `${day(dayOf(instant))} · ${time(instant)}`,
-		month: (month) =>
-			capitalised(write(Date.parse(firstDayOf(month)), { month: "long", year: "numeric" })),
+		month: (month) => capitalised(formatMonth(month)),
+		inlineMonth: formatMonth,
 		monthName: (month, width) =>
 			capitalised(write(Date.parse(firstDayOf(month)), { month: width })),
 		weekday: (weekday, width) =>

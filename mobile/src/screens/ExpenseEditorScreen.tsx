@@ -50,7 +50,7 @@ export function ExpenseEditorScreen({ route }: BookScreenProps<"ExpenseEditor">)
 						/>
 					</>
 				) : (
-					<Hint>{t(`finance.reach.${reach}`, { month: format.month(month) })}</Hint>
+					<Hint>{t(`finance.reach.${reach}`, { month: format.inlineMonth(month) })}</Hint>
 				)}
 			</Panel>
 			<Panel title={t("finance.category")}>

@@ -43,13 +43,13 @@ export function SalonShareScreen(): ReactNode {
 					name="basisPoints"
 					kind="decimal"
 					label={t("finance.sharePercent")}
-					hint={t("finance.reach.fromThatMonth", { month: format.month(month) })}
+					hint={t("finance.reach.fromThatMonth", { month: format.inlineMonth(month) })}
 				/>
 			</Panel>
 			{shareHistory(book).map(({ id, firstMonth, basisPoints }) => (
 				<RecordCard
 					key={id}
-					title={t("finance.shareFrom", { month: format.month(firstMonth) })}
+					title={t("finance.shareFrom", { month: format.inlineMonth(firstMonth) })}
 					figure={format.percent(basisPoints / WHOLE_IN_BASIS_POINTS, 2)}
 					badges={<RefusalBadge id={id} />}
 				/>

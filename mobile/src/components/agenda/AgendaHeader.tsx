@@ -2,7 +2,7 @@ import { countedIn } from "@halfmoon/domain/agenda/layout";
 import { isScheduled } from "@halfmoon/domain/appointments/lookup";
 import { monthOf } from "@halfmoon/domain/calendar/days";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
 import { type AgendaPeriod, agendaViews } from "../../features/agenda/useAgendaPeriod";
 import { useBook, useIsDownloading, useSpanIsRead } from "../../features/book/useBook";
@@ -19,12 +19,18 @@ import { Segmented } from "../ui/Segmented";
 import { Hint, Text, TIGHT_TEXT_SCALE } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
+const FULL_TITLE_MIN_WIDTH = 360;
+
 function formatPeriodTitle(
 	{ view, selectedDay, visibleDays }: AgendaPeriod,
 	format: Formats,
+	isCompact: boolean,
 ): string {
 	if (view === "day") return format.dayTitle(selectedDay);
-	if (view === "month") return format.month(monthOf(selectedDay));
+	if (view === "month") {
+		const monthName = format.monthName(monthOf(selectedDay), isCompact ? "short" : "long");
+		return `${monthName} ${selectedDay.slice(0, 4)}`;
+	}
 	return format.dateRange(visibleDays[0] ?? selectedDay, visibleDays.at(-1) ?? selectedDay);
 }
 
@@ -73,7 +79,11 @@ export function AgendaHeader({ period }: { period: AgendaPeriod }): ReactNode {
 		value: selectedDay,
 		onChange: period.selectDay,
 	});
-	const title = formatPeriodTitle(period, format);
+	const title = formatPeriodTitle(
+		period,
+		format,
+		useWindowDimensions().width < FULL_TITLE_MIN_WIDTH,
+	);
 
 	return (
 		<Panel>

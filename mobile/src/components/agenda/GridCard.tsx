@@ -90,6 +90,7 @@ export function GridCard({
 				clientName={clientName}
 				warning={warning}
 				rowCount={rowCount}
+				width={rect.width}
 			/>
 		</Touchable>
 	);

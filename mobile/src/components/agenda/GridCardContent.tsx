@@ -16,6 +16,9 @@ import { layout } from "../ui/layout";
 import { Hint, Text, type TextProps } from "../ui/Text";
 
 const ICON_SIZE = 13;
+const INLINE_BADGE_MIN_WIDTH = 290;
+const FULL_NAME_MIN_WIDTH = 38;
+const ABBREVIATED_NAME_LENGTH = 3;
 const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: GRID_MAX_FONT_SCALE };
 const unscaledSingleLine = { numberOfLines: 1, allowFontScaling: false };
 
@@ -27,6 +30,7 @@ export interface GridCardContentProps {
 	warning: CardWarning | null;
 	/** Number of text rows that fit in the card's height. */
 	rowCount: number;
+	width: number;
 }
 
 function ClientName({
@@ -67,7 +71,11 @@ function CardBadge({ appointment, warning }: GridCardContentProps): ReactNode {
 
 export function WideCardContent(props: GridCardContentProps): ReactNode {
 	const { format } = useLocale();
-	const { appointment, clientName, warning, rowCount } = props;
+	const { appointment, clientName, warning, rowCount, width } = props;
+	const serviceNames = namesOfLines(appointment.services);
+	const price = format.money(appointment.priceCents);
+	const hasServicesRow = rowCount > 3;
+	const hasBadge = hasServicesRow || width >= INLINE_BADGE_MIN_WIDTH;
 
 	if (rowCount < 2) {
 		return (
@@ -77,7 +85,7 @@ export function WideCardContent(props: GridCardContentProps): ReactNode {
 				</ClientName>
 				<NotesIcon {...props} />
 				<Hint {...singleLine} style={layout.fill}>
-					{namesOfLines(appointment.services)}
+					{serviceNames}
 				</Hint>
 				<Text {...singleLine} variant="label" tone="goldText" style={styles.trailing}>
 					{format.time(appointment.start)}
@@ -101,18 +109,20 @@ export function WideCardContent(props: GridCardContentProps): ReactNode {
 				<Text {...singleLine} variant="label" tone="goldText" style={styles.trailing}>
 					{format.times(appointment)}
 				</Text>
-				{warning && <StatusIcons {...props} warning={null} />}
+				{warning && hasBadge && <StatusIcons {...props} warning={null} />}
 			</View>
+			{hasServicesRow && <Hint {...singleLine}>{serviceNames}</Hint>}
 			<View style={styles.row}>
-				<Hint {...singleLine} style={layout.shrink}>
-					{namesOfLines(appointment.services)}
+				{!hasServicesRow && (
+					<Hint {...singleLine} style={layout.shrink}>
+						{serviceNames}
+					</Hint>
+				)}
+				<Hint {...singleLine} style={styles.price}>
+					{hasServicesRow ? price : `· ${price}`}
 				</Hint>
-				<Hint
-					{...singleLine}
-					style={styles.price}
-				>{`· ${format.money(appointment.priceCents)}`}</Hint>
-				<View style={styles.trailing}>
-					<CardBadge {...props} />
+				<View style={[styles.row, styles.trailing]}>
+					{hasBadge ? <CardBadge {...props} /> : <StatusIcons {...props} />}
 				</View>
 			</View>
 		</>
@@ -147,11 +157,14 @@ export function MediumCardContent(props: GridCardContentProps): ReactNode {
 
 export function NarrowCardContent(props: GridCardContentProps): ReactNode {
 	const { format } = useLocale();
-	const { appointment, clientName, warning, rowCount } = props;
+	const { appointment, clientName, warning, rowCount, width } = props;
+	const isAbbreviated = width < FULL_NAME_MIN_WIDTH;
 	const hasIcons = warning !== null || appointment.status !== "scheduled";
 	const firstName = (
 		<ClientName {...unscaledSingleLine} variant="tag" appointment={appointment}>
-			{getFirstName(clientName)}
+			{isAbbreviated
+				? [...clientName].slice(0, ABBREVIATED_NAME_LENGTH).join("")
+				: getFirstName(clientName)}
 		</ClientName>
 	);
 
@@ -167,7 +180,7 @@ export function NarrowCardContent(props: GridCardContentProps): ReactNode {
 	return (
 		<>
 			{firstName}
-			{(rowCount > 2 || !hasIcons) && (
+			{!isAbbreviated && (rowCount > 2 || !hasIcons) && (
 				<Text {...unscaledSingleLine} variant="caption" tone="muted">
 					{format.bareClock(wallMinutesOf(appointment.start))}
 				</Text>

@@ -7,6 +7,7 @@ import { useLocale, useText } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { useBook } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
+import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { Chip } from "../ui/Chip";
 import { layout } from "../ui/layout";
@@ -70,7 +71,7 @@ export function StatusPanel({
 			{clients.get(clientId) && (
 				<View style={layout.wrap}>
 					<Hint style={layout.grow}>{t("booking.rebook")}</Hint>
-					<View style={layout.wrap}>
+					<View style={[layout.wrap, { gap: space.xs }]}>
 						{REBOOK_WEEKS.map((count) => (
 							<Chip
 								key={count}

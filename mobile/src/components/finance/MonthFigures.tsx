@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
+import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { FigureRow, Headline, Tiles } from "../ui/Figures";
 import { layout } from "../ui/layout";
@@ -53,7 +54,7 @@ export function MonthFigures({ month, today, onSelect }: MonthFiguresProps): Rea
 					<PeriodStepper unit="month" onStep={(delta) => onSelect(shiftMonth(month, delta))} />
 				}
 			>
-				<View style={layout.spread}>
+				<View style={[layout.spread, { rowGap: space.sm }]}>
 					<View style={layout.shrink}>
 						<Headline
 							label={t("finance.figures.revenueCents")}

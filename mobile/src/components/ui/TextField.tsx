@@ -14,6 +14,7 @@ import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { ErrorText, Hint } from "./Text";
 
+const ADORNMENT_WIDTH = 42;
 const secret = { autoCapitalize: "none", autoCorrect: false } as const;
 
 const keyboards = {
@@ -77,8 +78,8 @@ export function TextField({
 					onSubmitEditing={onSubmit && (() => onSubmit())}
 					outlineStyle={styles.outline}
 					contentStyle={[
-						(isPassword || canClear) && styles.besideButton,
-						kind === "search" && styles.searchText,
+						(isPassword || canClear) && { paddingRight: ADORNMENT_WIDTH },
+						kind === "search" && { paddingLeft: ADORNMENT_WIDTH },
 						kind === "paragraphs" && styles.tall,
 						kind === "message" && styles.messageText,
 					]}
@@ -117,8 +118,6 @@ export function TextField({
 const styles = StyleSheet.create({
 	field: { gap: space.xs },
 	outline: { borderRadius: radius.input },
-	besideButton: { paddingRight: 48 },
-	searchText: { paddingLeft: 42 },
 	searchIcon: {
 		position: "absolute",
 		top: 0,

@@ -57,7 +57,7 @@ export function useExpenseEditor(params: BookRoutes["ExpenseEditor"]): ExpenseEd
 		editor.finish(async () => {
 			const getChoiceLabel = (value: Reach): string =>
 				opened?.monthly
-					? t(`finance.deleteReach.${value}`, { month: format.month(month) })
+					? t(`finance.deleteReach.${value}`, { month: format.inlineMonth(month) })
 					: t("common.delete");
 			const choices = [...new Set<Reach>([reach, "all"])].map((value) => ({
 				value,

@@ -2,7 +2,7 @@ import type { Dictionary } from "../en";
 
 export const clients: Dictionary["clients"] = {
 	count: { one: "1 cliente", other: "%{count} clientes" },
-	search: "Buscar por nombre o teléfono",
+	search: "Buscar nombre o teléfono",
 	empty: "Añade tu primer cliente",
 	emptyHint: "Escribe sus datos, o trae tu lista desde tus contactos o un archivo.",
 	noMatch: "Nadie coincide con «%{query}»",
