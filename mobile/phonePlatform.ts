@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { MomentPicker } from "./src/components/phone/MomentPicker";
 import { createHttpApi } from "./src/services/api/httpApi";
 import { addressBook } from "./src/services/phone/addressBook";
@@ -9,12 +8,13 @@ import { createNetwork } from "./src/services/phone/network";
 import { secrets } from "./src/services/phone/secrets";
 import { shareSheet } from "./src/services/phone/shareSheet";
 import { sms } from "./src/services/phone/sms";
+import { storage } from "./src/services/phone/storage";
 import type { Platform } from "./src/services/platform";
 
 export function createPhonePlatform(apiUrl: string): Platform {
 	return {
 		api: createHttpApi(apiUrl),
-		storage: AsyncStorage,
+		storage,
 		secrets,
 		network: createNetwork(apiUrl),
 		MomentPicker,
