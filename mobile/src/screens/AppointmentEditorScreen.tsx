@@ -9,7 +9,7 @@ import { RepeatPanel } from "../components/appointments/RepeatPanel";
 import { ServicesPanel } from "../components/appointments/ServicesPanel";
 import { StatusPanel } from "../components/appointments/StatusPanel";
 import { WhenPanel } from "../components/appointments/WhenPanel";
-import { RefusalNotice } from "../components/sync/Refusal";
+import { RefusalNotice } from "../components/sync/RefusalCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { layout } from "../components/ui/layout";

@@ -1,10 +1,10 @@
 import { appointmentsOfClient } from "@halfmoon/domain/appointments/lookup";
 import { tallyOf } from "@halfmoon/domain/finance/tally";
-import { useMemo, type ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { AppointmentCard } from "../components/appointments/AppointmentCard";
 import { ClientProfile } from "../components/clients/ClientProfile";
 import { WholeBook } from "../components/shell/WholeBook";
-import { RefusalNotice } from "../components/sync/Refusal";
+import { RefusalNotice } from "../components/sync/RefusalCard";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Tiles } from "../components/ui/Figures";

@@ -2,14 +2,14 @@ import { likelyDuplicate } from "@halfmoon/domain/clients/duplicates";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { BirthdayPanel } from "../components/clients/BirthdayPanel";
-import { RefusalNotice } from "../components/sync/Refusal";
+import { RefusalNotice } from "../components/sync/RefusalCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { Panel } from "../components/ui/Panel";
 import { Text } from "../components/ui/Text";
 import { useText } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
-import { useClientEditor, type ClientEditor } from "../features/clients/useClientEditor";
+import { type ClientEditor, useClientEditor } from "../features/clients/useClientEditor";
 import type { BookScreenProps } from "../navigation/routes";
 
 function DuplicateWarning({ editor: { form, id } }: { editor: ClientEditor }): ReactNode {

@@ -1,7 +1,7 @@
 import { expenseCategories } from "@halfmoon/domain/records/expense";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { RefusalNotice } from "../components/sync/Refusal";
+import { RefusalNotice } from "../components/sync/RefusalCard";
 import { ChipChoice } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormProblem, FormText } from "../components/ui/FormText";

@@ -5,7 +5,7 @@ import { shareIn, WHOLE_IN_BASIS_POINTS } from "@halfmoon/domain/finance/salonSh
 import type { Expense } from "@halfmoon/domain/records/expense";
 import type { ReactElement, ReactNode } from "react";
 import { WholeBook } from "../components/shell/WholeBook";
-import { RefusalBadge } from "../components/sync/Refusal";
+import { RefusalBadge } from "../components/sync/RefusalBadge";
 import { Badge } from "../components/ui/Badge";
 import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";

@@ -6,8 +6,8 @@ import {
 	WHOLE_IN_BASIS_POINTS,
 } from "@halfmoon/domain/finance/salonShare";
 import { parsePercent } from "@halfmoon/domain/money/typedNumbers";
-import { useState, type ReactNode } from "react";
-import { RefusalBadge } from "../components/sync/Refusal";
+import { type ReactNode, useState } from "react";
+import { RefusalBadge } from "../components/sync/RefusalBadge";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { Panel } from "../components/ui/Panel";

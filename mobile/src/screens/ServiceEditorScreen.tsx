@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { SupplyUsePanel } from "../components/business/SupplyUsePanel";
-import { RefusalNotice } from "../components/sync/Refusal";
+import { RefusalNotice } from "../components/sync/RefusalCard";
 import { Button } from "../components/ui/Button";
 import { ChipChoice } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { RefusalNotice } from "../components/sync/Refusal";
+import { RefusalNotice } from "../components/sync/RefusalCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { layout } from "../components/ui/layout";

@@ -2,7 +2,7 @@ import type { Change } from "@halfmoon/domain/book/changes";
 import type { ReactElement, ReactNode } from "react";
 import { useStore } from "zustand";
 import { LostEditCard } from "../components/sync/LostEditCard";
-import { RefusalCard } from "../components/sync/Refusal";
+import { RefusalCard } from "../components/sync/RefusalCard";
 import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";
 import { Panel } from "../components/ui/Panel";

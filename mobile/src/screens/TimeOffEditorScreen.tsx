@@ -1,9 +1,9 @@
-import { listWeekdaysFrom, type Day } from "@halfmoon/domain/calendar/days";
+import { type Day, listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { HoursFields } from "../components/settings/HoursFields";
-import { RefusalNotice } from "../components/sync/Refusal";
+import { RefusalNotice } from "../components/sync/RefusalCard";
 import { Chip } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormProblem, FormText } from "../components/ui/FormText";

@@ -10,7 +10,7 @@ import { getFirstName } from "../../features/clients/clientName";
 import { space } from "../../theme/tokens";
 import { ClashBadge, StatusBadge } from "../appointments/AppointmentBadges";
 import { statusStyles } from "../appointments/statusStyles";
-import { RefusalBadge } from "../sync/Refusal";
+import { RefusalBadge } from "../sync/RefusalBadge";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { Hint, Text, type TextProps } from "../ui/Text";

@@ -1,7 +1,7 @@
 import { type DayLayout, freeMinuteAt } from "@halfmoon/domain/agenda/layout";
 import { instantAt } from "@halfmoon/domain/calendar/days";
 import { type ReactNode, useRef } from "react";
-import { type GestureResponderEvent, Pressable, View } from "react-native";
+import { type GestureResponderEvent, Pressable, StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { getRangeRect, type GridGeometry } from "../../features/agenda/gridGeometry";
 import type { AppointmentEditorParams } from "../../navigation/routes";
@@ -75,12 +75,17 @@ export function ColumnButton({
 			role="button"
 			aria-label={t("agenda.bookOn", { day: format.day(day) })}
 			onPress={handlePress}
-			style={({ pressed }) => [styles.button, rect, pressed && styles.pressed]}
+			style={({ pressed }) => [styles.column, rect, pressed && styles.pressed]}
 		/>
 	);
 }
 
 const useStyles = themedStyles((colors) => ({
 	button: { position: "absolute", borderRadius: radius.small },
+	column: {
+		position: "absolute",
+		borderLeftWidth: StyleSheet.hairlineWidth,
+		borderColor: colors.border,
+	},
 	pressed: { backgroundColor: colors.goldWash },
 }));

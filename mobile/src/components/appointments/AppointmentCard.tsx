@@ -8,7 +8,7 @@ import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
-import { RefusalBadge } from "../sync/Refusal";
+import { RefusalBadge } from "../sync/RefusalBadge";
 import { RecordCard, type RecordCardProps } from "../ui/RecordCard";
 import { ClashBadge, StatusBadge } from "./AppointmentBadges";
 import { statusStyles } from "./statusStyles";

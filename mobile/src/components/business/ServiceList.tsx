@@ -6,7 +6,7 @@ import { useBook } from "../../features/book/useBook";
 import { usePullToSync } from "../../features/sync/usePullToSync";
 import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
-import { RefusalBadge } from "../sync/Refusal";
+import { RefusalBadge } from "../sync/RefusalBadge";
 import { Button } from "../ui/Button";
 import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";

@@ -6,7 +6,7 @@ import { formatStock } from "../../features/business/formatStock";
 import { useCommit } from "../../features/editing/useCommit";
 import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
-import { RefusalBadge } from "../sync/Refusal";
+import { RefusalBadge } from "../sync/RefusalBadge";
 import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";

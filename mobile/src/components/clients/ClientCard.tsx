@@ -1,11 +1,11 @@
-import { lastVisitOf, type Appointments } from "@halfmoon/domain/appointments/lookup";
-import { dayOf, type Day } from "@halfmoon/domain/calendar/days";
+import { type Appointments, lastVisitOf } from "@halfmoon/domain/appointments/lookup";
+import { type Day, dayOf } from "@halfmoon/domain/calendar/days";
 import type { Client } from "@halfmoon/domain/records/client";
 import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useRefusedEdit } from "../../features/sync/useRefusals";
 import { useBookNavigation } from "../../navigation/routes";
-import { RefusalBadge } from "../sync/Refusal";
+import { RefusalBadge } from "../sync/RefusalBadge";
 import { IconButton } from "../ui/IconButton";
 import { Initials } from "../ui/Initials";
 import { RecordCard } from "../ui/RecordCard";

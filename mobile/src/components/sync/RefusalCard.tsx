@@ -1,21 +1,15 @@
 import type { ReactNode } from "react";
-import { useLocale, useText } from "../../context/LocaleContext";
+import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
-import { listRefusalReasons, getRecordTitle } from "../../features/sync/describeEdit";
+import { getRecordTitle, listRefusalReasons } from "../../features/sync/describeEdit";
 import { useRefusedEdit } from "../../features/sync/useRefusals";
 import { useSyncReview } from "../../features/sync/useSyncReview";
 import { useBookNavigation } from "../../navigation/routes";
 import type { RefusedEdit } from "../../services/sync/queueEntry";
 import { useTheme } from "../../theme/theme";
-import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
 import { RecordCard } from "../ui/RecordCard";
-
-/** Renders nothing unless the server refused the last edit of record `id`. */
-export function RefusalBadge({ id }: { id: string }): ReactNode {
-	const t = useText();
-	return useRefusedEdit(id) && <Badge icon="alert-circle" tone="error" label={t("sync.error")} />;
-}
+import { RefusalBadge } from "./RefusalBadge";
 
 interface RefusalCardProps {
 	edit: RefusedEdit;

@@ -1,0 +1,36 @@
+import { testLoginBook } from "@halfmoon/dev/sampleBook/testLogin";
+import { findAccessibilityViolations } from "../support/browser/accessibility";
+import { signUp } from "../support/browser/accounts";
+import { expect, test } from "../support/browser/fixtures";
+import { commonTours, sampleBookTours, tourSignedOutScreens } from "../support/browser/tour";
+
+/** Polls, because text in a dialog that is still fading in fails the contrast rule. */
+function createScreenCheck(page) {
+	return (screenName) =>
+		expect.poll(() => findAccessibilityViolations(page), screenName).toEqual([]);
+}
+
+for (const colorScheme of ["light", "dark"]) {
+	test.describe(`in the ${colorScheme} theme, axe finds no serious violation on`, () => {
+		test.use({ colorScheme });
+		test.slow();
+
+		test("the signed-out screens", async ({ page }) => {
+			await page.goto("/");
+			await tourSignedOutScreens(page, createScreenCheck(page));
+		});
+
+		test("the screens of a new account", async ({ page }) => {
+			await signUp(page);
+			for (const runTour of Object.values(commonTours))
+				await runTour(page, createScreenCheck(page));
+		});
+
+		for (const [tourName, runTour] of Object.entries({ ...commonTours, ...sampleBookTours })) {
+			test(`the sample book's ${tourName} screens`, async ({ page, openBook }) => {
+				await openBook(testLoginBook(new Date()));
+				await runTour(page, createScreenCheck(page));
+			});
+		}
+	});
+}

@@ -1,0 +1,145 @@
+import {
+	getButton,
+	getGroup,
+	getHeading,
+	getSwitch,
+	goBack,
+	openCard,
+	openTab,
+	pressButton,
+} from "./actions";
+
+// Each tour navigates through a group of screens and awaits `visitScreen(name)` on each one.
+
+/** Opens the screen behind `buttonName`, visits it and returns. */
+async function visitChildScreen(page, visitScreen, buttonName, screenName) {
+	await getButton(page, buttonName).first().click();
+	await visitScreen(screenName);
+	await goBack(page);
+}
+
+export async function tourSignedOutScreens(page, visitScreen) {
+	await getButton(page, "Sign in").waitFor();
+	await visitScreen("sign-in");
+	await pressButton(page, "Sign up");
+	await pressButton(page, "Create account");
+	await visitScreen("sign-up-errors");
+	await pressButton(page, "Back to sign-in");
+	await pressButton(page, "Reset password");
+	await visitScreen("reset-password");
+	await pressButton(page, "Back to sign-in");
+}
+
+async function tourAgenda(page, visitScreen) {
+	await openTab(page, "Agenda");
+	await visitScreen("agenda-day");
+	await visitChildScreen(page, visitScreen, /^Follow-ups/, "follow-ups");
+	await visitChildScreen(page, visitScreen, "Add appointment", "appointment-new");
+	await pressButton(page, "Week");
+	await visitScreen("agenda-week");
+	await pressButton(page, "Month");
+	await visitScreen("agenda-month");
+	await pressButton(page, "Day");
+}
+
+async function tourClients(page, visitScreen) {
+	await openTab(page, "Clients");
+	await visitScreen("clients");
+	await visitChildScreen(page, visitScreen, "Import clients", "client-import");
+	await pressButton(page, "Add client");
+	await getSwitch(page, "Birthday").click();
+	await visitScreen("client-new");
+	await goBack(page);
+}
+
+async function tourFinance(page, visitScreen) {
+	await openTab(page, "Finance");
+	await visitScreen("finance");
+	await visitChildScreen(page, visitScreen, "Reports", "reports");
+	await visitChildScreen(page, visitScreen, "Today's close-out", "close-out");
+	await visitChildScreen(page, visitScreen, "Year summary", "year-summary");
+	await visitScreen("finance-scrolled");
+	await pressButton(page, "Expenses");
+	await visitScreen("expenses");
+	await visitChildScreen(page, visitScreen, "Add expense", "expense-new");
+	await visitChildScreen(page, visitScreen, /^Salon's share/, "salon-share");
+	await goBack(page);
+}
+
+async function tourBusiness(page, visitScreen) {
+	await openTab(page, "Business");
+	await visitScreen("services");
+	await visitChildScreen(page, visitScreen, "Add service", "service-new");
+	await pressButton(page, "Supplies");
+	await visitScreen("supplies");
+	await visitChildScreen(page, visitScreen, "Add supply", "supply-new");
+	await pressButton(page, "Services");
+}
+
+async function tourSettings(page, visitScreen) {
+	await openTab(page, "Settings");
+	await visitScreen("settings");
+	await visitChildScreen(page, visitScreen, "Business name", "business-name");
+	await visitChildScreen(page, visitScreen, /^Working hours/, "working-hours");
+	await pressButton(page, "Time off");
+	await visitScreen("time-off");
+	await visitChildScreen(page, visitScreen, "Add time off", "time-off-new");
+	await goBack(page);
+	await visitChildScreen(page, visitScreen, /^Currency/, "currency");
+	await visitChildScreen(page, visitScreen, "Message templates", "templates");
+}
+
+async function tourAccount(page, visitScreen) {
+	await openTab(page, "Settings");
+	await visitChildScreen(page, visitScreen, /^Sync/, "sync");
+	await visitChildScreen(page, visitScreen, /^Export/, "export");
+	await visitChildScreen(page, visitScreen, "Change password", "change-password");
+	await visitChildScreen(page, visitScreen, "Delete account", "delete-account");
+	await pressButton(page, "Sign out");
+	await visitScreen("sign-out-dialog");
+	await pressButton(page, "Cancel");
+}
+
+async function tourAppointments(page, visitScreen) {
+	await openTab(page, "Agenda");
+	await pressButton(page, "Week");
+	await pressButton(page, "Previous week");
+	await visitChildScreen(page, visitScreen, /, Completed/, "appointment-completed");
+	await pressButton(page, "Go to today");
+	await pressButton(page, "Next week");
+	await getButton(page, /, Scheduled/)
+		.first()
+		.click();
+	await visitScreen("appointment-scheduled");
+	await getGroup(page, "Client").getByRole("button").first().click();
+	await getHeading(page, "History").waitFor();
+	await visitScreen("client-detail");
+	await goBack(page);
+	await goBack(page);
+	await pressButton(page, "Go to today");
+	await pressButton(page, "Day");
+}
+
+async function tourBusinessRecords(page, visitScreen) {
+	await openTab(page, "Business");
+	await openCard(page, "Gel nails");
+	await getButton(page, "Archive").scrollIntoViewIfNeeded();
+	await visitScreen("service-edit");
+	await goBack(page);
+	await pressButton(page, "Supplies");
+	await visitChildScreen(page, visitScreen, "Restock", "restock");
+	await pressButton(page, "Services");
+}
+
+/** Tours that work on any book, including an empty one. */
+export const commonTours = {
+	agenda: tourAgenda,
+	clients: tourClients,
+	finance: tourFinance,
+	business: tourBusiness,
+	settings: tourSettings,
+	account: tourAccount,
+};
+
+/** Tours that open records of the sample book. */
+export const sampleBookTours = { appointments: tourAppointments, records: tourBusinessRecords };
