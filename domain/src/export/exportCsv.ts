@@ -33,10 +33,15 @@ export function* exportCsv<K extends Kind>(
 	const chunks = [toCsv([columns.map(([header]) => header)], numberStyle)];
 	for (let offset = 0; offset < entries.length; offset += ROWS_PER_BATCH) {
 		yield SORT_PROGRESS + (1 - SORT_PROGRESS) * (offset / entries.length);
-		const rows = entries
+		const lines = entries
 			.slice(offset, offset + ROWS_PER_BATCH)
-			.map(({ record }) => columns.map(([, getCell]) => getCell(record)));
-		chunks.push(toCsvLines(rows, numberStyle));
+			.map(({ record }) =>
+				toCsvLines([columns.map(([, getCell]) => getCell(record))], numberStyle),
+			);
+		// Joining each batch flattens Papa's concatenated strings, which keeps the final join short.
+		chunks.push(lines.join(""));
 	}
-	return chunks.join("");
+	const csvText = chunks.join("");
+	yield 1;
+	return csvText;
 }

@@ -20,7 +20,7 @@ import { Panel } from "../ui/Panel";
 import { RecordCard } from "../ui/RecordCard";
 import { SwitchRow } from "../ui/Rows";
 import { ErrorText, Hint } from "../ui/Text";
-import { Footer } from "./Footer";
+import { TaskFooter } from "./Footer";
 
 const VISIBLE_SAMPLE_COUNT = 3;
 
@@ -107,7 +107,7 @@ export function ColumnsStep({ flow, initialTable }: ColumnsStepProps): ReactNode
 					/>
 				)}
 			/>
-			<Footer progress={flow.progress}>
+			<TaskFooter progressStore={flow.progressStore}>
 				<ErrorText>{canPreview ? null : t("transfer.nameColumnRequired")}</ErrorText>
 				<Button
 					kind="primary"
@@ -115,7 +115,7 @@ export function ColumnsStep({ flow, initialTable }: ColumnsStepProps): ReactNode
 					disabled={!canPreview}
 					onPress={() => flow.previewFile({ table, dateOrder: null })}
 				/>
-			</Footer>
+			</TaskFooter>
 		</>
 	);
 }

@@ -13,7 +13,7 @@ import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
 import { Hint } from "../ui/Text";
 import { TextField } from "../ui/TextField";
-import { Footer } from "./Footer";
+import { TaskFooter } from "./Footer";
 import { CheckboxCard } from "./CheckboxCard";
 
 interface ContactsStepProps {
@@ -78,14 +78,14 @@ export function ContactsStep({ flow, contacts, initialSelectedIds }: ContactsSte
 					)
 				}
 			/>
-			<Footer progress={flow.progress}>
+			<TaskFooter progressStore={flow.progressStore}>
 				<Button
 					kind="primary"
 					label={t("transfer.showPreview")}
 					disabled={selectedKeys.size === 0}
 					onPress={() => flow.previewContacts(contacts.filter(({ id }) => selectedKeys.has(id)))}
 				/>
-			</Footer>
+			</TaskFooter>
 		</>
 	);
 }

@@ -8,7 +8,7 @@ import { Panel } from "../ui/Panel";
 import { LinkRow } from "../ui/Rows";
 import { Scroll } from "../ui/Screen";
 import { Hint, Text } from "../ui/Text";
-import { Footer } from "./Footer";
+import { TaskFooter } from "./Footer";
 
 /** In display order. */
 const SHEET_ICONS: Record<Kind, IconName> = {
@@ -26,7 +26,7 @@ const SHEET_ICONS: Record<Kind, IconName> = {
 export function ExportList(): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
-	const { progress, exportSheet } = useExport();
+	const { progressStore, exportSheet } = useExport();
 	const describeSheet = (kind: Kind): string =>
 		kind === "owner"
 			? t("transfer.settingsHint")
@@ -54,7 +54,7 @@ export function ExportList(): ReactNode {
 					))}
 				</Panel>
 			</Scroll>
-			<Footer progress={progress} />
+			<TaskFooter progressStore={progressStore} />
 		</>
 	);
 }

@@ -1,20 +1,26 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import type { TaskProgress } from "../../features/transfer/useTaskRunner";
+import { useStore } from "zustand";
+import type { ProgressStore } from "../../features/transfer/useTaskRunner";
 import { space } from "../../theme/tokens";
 import { Progress } from "../ui/Figures";
 import { Panel } from "../ui/Panel";
 
-interface FooterProps {
-	/** Replaces `children` while a task runs. */
-	progress?: TaskProgress | null;
+/** A fixed panel below the scrolling content, for the primary action. */
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+	return <Panel style={styles.footer}>{children}</Panel>;
+}
+
+interface TaskFooterProps {
+	progressStore: ProgressStore;
 	children?: ReactNode;
 }
 
-/** A fixed panel below the scrolling content, for the primary action. */
-export function Footer({ progress, children }: FooterProps): ReactNode {
+/** Shows a progress bar in place of `children` while a task runs. */
+export function TaskFooter({ progressStore, children }: TaskFooterProps): ReactNode {
+	const progress = useStore(progressStore);
 	if (!progress && !children) return null;
-	return <Panel style={styles.footer}>{progress ? <Progress {...progress} /> : children}</Panel>;
+	return <Footer>{progress ? <Progress {...progress} /> : children}</Footer>;
 }
 
 const styles = StyleSheet.create({ footer: { marginBottom: space.sm } });

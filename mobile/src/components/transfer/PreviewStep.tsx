@@ -17,7 +17,7 @@ import { EmptyState } from "../ui/EmptyState";
 import { layout } from "../ui/layout";
 import { Hint } from "../ui/Text";
 import { FileOptions } from "./FileOptions";
-import { Footer } from "./Footer";
+import { TaskFooter } from "./Footer";
 import { PreviewCard } from "./PreviewCard";
 
 interface PreviewStepProps {
@@ -70,7 +70,7 @@ export function PreviewStep({ flow, source, preview }: PreviewStepProps): ReactN
 				)}
 				empty={<EmptyState icon="checkmark" title={t(`transfer.emptyGroups.${activeGroup}`)} />}
 			/>
-			<Footer progress={flow.progress}>
+			<TaskFooter progressStore={flow.progressStore}>
 				{selectedCount > 0 ? (
 					<Button
 						kind="primary"
@@ -86,7 +86,7 @@ export function PreviewStep({ flow, source, preview }: PreviewStepProps): ReactN
 						<Button label={t("common.done")} onPress={() => navigation.popToTop()} />
 					</>
 				)}
-			</Footer>
+			</TaskFooter>
 		</>
 	);
 }

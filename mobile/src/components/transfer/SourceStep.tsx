@@ -5,7 +5,7 @@ import { Button } from "../ui/Button";
 import { Panel } from "../ui/Panel";
 import { Scroll } from "../ui/Screen";
 import { Hint, Text } from "../ui/Text";
-import { Footer } from "./Footer";
+import { TaskFooter } from "./Footer";
 
 export function SourceStep({ flow }: { flow: ImportFlow }): ReactNode {
 	const t = useText();
@@ -34,7 +34,7 @@ export function SourceStep({ flow }: { flow: ImportFlow }): ReactNode {
 					/>
 				</Panel>
 			</Scroll>
-			<Footer progress={flow.progress} />
+			<TaskFooter progressStore={flow.progressStore} />
 		</>
 	);
 }

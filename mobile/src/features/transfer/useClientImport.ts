@@ -10,16 +10,17 @@ import {
 	type Preview,
 } from "@halfmoon/domain/import/preview";
 import { usePreventRemove } from "@react-navigation/native";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { usePlatform } from "../../context/DeviceContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBookNavigation } from "../../navigation/routes";
 import type { PhoneContact } from "../../services/platform";
+import { pause, systemClock } from "../../services/sync/timing";
 import { useBook } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
 import { useSingleFlight } from "../editing/useSingleFlight";
-import { useTaskRunner, type TaskProgress } from "./useTaskRunner";
+import { useTaskRunner, type ProgressStore } from "./useTaskRunner";
 
 type ImportStep = (
 	| { name: "source" }
@@ -36,7 +37,7 @@ const SOURCE_STEP: ImportStep = { name: "source" };
 
 export interface ImportFlow {
 	step: ImportStep;
-	progress: TaskProgress | null;
+	progressStore: ProgressStore;
 	openContacts(): Promise<void>;
 	openFile(): Promise<void>;
 	previewContacts(selectedContacts: readonly PhoneContact[]): Promise<void>;
@@ -54,9 +55,9 @@ export function useClientImport(): ImportFlow {
 	const { confirm, explain } = usePrompts();
 	const commit = useCommit();
 	const runSingleFlight = useSingleFlight();
-	const { progress, runTask, cancelTask } = useTaskRunner();
+	const { progressStore, runTask, cancelTask } = useTaskRunner();
 	const [step, setStep] = useState<ImportStep>(SOURCE_STEP);
-	const [saveProgress, setSaveProgress] = useState<TaskProgress | null>(null);
+	const isSaving = useRef(false);
 
 	function showStep(nextStep: ImportStep): void {
 		cancelTask();
@@ -66,7 +67,7 @@ export function useClientImport(): ImportFlow {
 	usePreventRemove(step.previousStep !== undefined, ({ data: { action } }) => {
 		// Done dispatches POP_TO_TOP. Any other removal comes from a Back button or gesture.
 		if (action.type === "POP_TO_TOP") navigation.dispatch(action);
-		else if (step.previousStep && !saveProgress) showStep(step.previousStep);
+		else if (step.previousStep && !isSaving.current) showStep(step.previousStep);
 	});
 
 	async function showFailure(message: string): Promise<null> {
@@ -129,18 +130,24 @@ export function useClientImport(): ImportFlow {
 
 	async function saveClients(preview: Preview, toggledIndexes: ReadonlySet<number>): Promise<void> {
 		const reportProgress = (fraction: number): void =>
-			setSaveProgress({ label: t("transfer.progress.saving"), fraction });
+			progressStore.setState({ label: t("transfer.progress.saving"), fraction });
+		isSaving.current = true;
 		reportProgress(0);
+		// Lets the progress bar render before the synchronous planning starts.
+		await pause(systemClock, 0);
 		const outcome = await commit(
 			(book, context) => planImport(book, context, preview, toggledIndexes),
 			{ bulk: true, onProgress: reportProgress },
-		).finally(() => setSaveProgress(null));
+		).finally(() => {
+			isSaving.current = false;
+			progressStore.setState(null);
+		});
 		if (outcome?.ok) showStep({ name: "done", addedCount: outcome.undo.length });
 	}
 
 	return {
 		step,
-		progress: saveProgress ?? progress,
+		progressStore,
 		openContacts: () => runSingleFlight(openContacts),
 		openFile: () => runSingleFlight(openFile),
 		previewContacts,

@@ -6,10 +6,10 @@ import { useBook } from "../book/useBook";
 import { useToday } from "../book/useNow";
 import { createExportLabels } from "./exportLabels";
 import { useShareCsvText } from "./useShareCsv";
-import { useTaskRunner, type TaskProgress } from "./useTaskRunner";
+import { useTaskRunner, type ProgressStore } from "./useTaskRunner";
 
 interface BookExport {
-	progress: TaskProgress | null;
+	progressStore: ProgressStore;
 	exportSheet(kind: Kind): Promise<void>;
 }
 
@@ -19,7 +19,7 @@ export function useExport(): BookExport {
 	const book = useBook();
 	const today = useToday();
 	const shareCsvText = useShareCsvText();
-	const { progress, runTask } = useTaskRunner();
+	const { progressStore, runTask } = useTaskRunner();
 
 	async function exportSheet(kind: Kind): Promise<void> {
 		const name = t(`transfer.sheets.${kind}`);
@@ -29,5 +29,5 @@ export function useExport(): BookExport {
 		if (csvText !== null) await shareCsvText(`halfmoon-${slug}-${today}.csv`, csvText);
 	}
 
-	return { progress, exportSheet };
+	return { progressStore, exportSheet };
 }

@@ -1,17 +1,16 @@
 import type { IncrementalTask } from "@halfmoon/domain/csv/incrementalTask";
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
 import { pause, systemClock } from "../../services/sync/timing";
 
 const TIME_SLICE_MS = 30;
 
-export interface TaskProgress {
-	label: string;
-	fraction: number;
-}
+/** A store, so that an update re-renders only the progress bar and not the list above it. */
+export type ProgressStore = StoreApi<{ label: string; fraction: number } | null>;
 
 interface TaskRunner {
-	/** Null while idle, and for a task that finishes within its first time slice. */
-	progress: TaskProgress | null;
+	/** Holds null while idle, and for a task that finishes within its first time slice. */
+	progressStore: ProgressStore;
 	/** Resolves to null if the task is cancelled or replaced, or the component unmounts. */
 	runTask<Result>(label: string, task: IncrementalTask<Result>): Promise<Result | null>;
 	cancelTask(): void;
@@ -19,14 +18,14 @@ interface TaskRunner {
 
 /** Runs one task at a time, yielding to the event loop between time slices. */
 export function useTaskRunner(): TaskRunner {
-	const [progress, setProgress] = useState<TaskProgress | null>(null);
+	const [progressStore] = useState<ProgressStore>(() => createStore(() => null));
 	const activeTask = useRef<IncrementalTask<unknown>>(null);
 
-	function cancelTask(): void {
+	const cancelTask = useCallback((): void => {
 		activeTask.current = null;
-		setProgress(null);
-	}
-	useEffect(() => cancelTask, []);
+		progressStore.setState(null);
+	}, [progressStore]);
+	useEffect(() => cancelTask, [cancelTask]);
 
 	async function runTask<Result>(
 		label: string,
@@ -39,7 +38,7 @@ export function useTaskRunner(): TaskRunner {
 				let step = task.next();
 				while (!step.done && performance.now() < deadline) step = task.next();
 				if (step.done) return step.value;
-				setProgress({ label, fraction: step.value });
+				progressStore.setState({ label, fraction: step.value });
 				await pause(systemClock, 0);
 			}
 			return null;
@@ -48,5 +47,5 @@ export function useTaskRunner(): TaskRunner {
 		}
 	}
 
-	return { progress, runTask, cancelTask };
+	return { progressStore, runTask, cancelTask };
 }
