@@ -42,7 +42,7 @@ const androidPickerColors = {
 		background: themed("card"),
 		headerBackground: themed("goldText"),
 		numbersBackgroundColor: themed("raised"),
-		numbersSelectorColor: themed("gold"),
+		numbersSelectorColor: themed("goldQuiet"),
 		numbersTextColor: themed("text"),
 	},
 };
@@ -86,7 +86,8 @@ export function createAppConfig(root: string): ExpoConfig {
 			["@react-native-community/datetimepicker", { android: androidPickerColors }],
 			"expo-contacts",
 			"expo-local-authentication",
-			["expo-localization", { supportedLocales: Object.keys(permissionTexts) }],
+			// Both languages are left-to-right, and a mirrored grid would break the drag's hit testing.
+			["expo-localization", { supportedLocales: Object.keys(permissionTexts), supportsRTL: false }],
 			"expo-secure-store",
 			["expo-splash-screen", { imageWidth: 120, ...splash("light"), dark: splash("dark") }],
 			`${root}/plugins/withStorageSize`,

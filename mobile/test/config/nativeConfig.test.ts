@@ -26,6 +26,14 @@ test("Android's storage ceiling is raised", () => {
 	).toEqual([expect.objectContaining({ value: String(STORAGE_SIZE_MB) })]);
 });
 
+test("a phone in a right-to-left language does not mirror the layout", () => {
+	expect(android.strings.resources.string).toContainEqual({
+		$: expect.objectContaining({ name: "ExpoLocalization_supportsRTL" }),
+		_: "false",
+	});
+	expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
+
 test("Android is asked only for what the app uses", () => {
 	const asked = android.manifest.manifest["uses-permission"]
 		.filter(({ $ }) => $["tools:node"] !== "remove")

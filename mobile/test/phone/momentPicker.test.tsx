@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { NativeModules, Platform } from "react-native";
+import { NativeModules, Platform, StyleSheet } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { MomentPicker } from "../../src/components/phone/MomentPicker";
 import { LocaleContext } from "../../src/context/LocaleContext";
@@ -88,6 +88,12 @@ if (Platform.OS === "android") {
 
 		expect(wheels().props.date).toBe(chosen.getTime());
 		expect(onPick).not.toHaveBeenCalled();
+	});
+
+	test("the dialog's maxHeight is in points, because Paper's iOS wrapper is content-sized", () => {
+		render(picker());
+		const { maxHeight } = StyleSheet.flatten(screen.getByTestId("modal-surface").props.style);
+		expect(maxHeight).toEqual(expect.any(Number));
 	});
 
 	test("shows times in the app's language and the phone's hour cycle", () => {
