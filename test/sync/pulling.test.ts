@@ -117,3 +117,30 @@ test("a rollback that keeps the epoch is detected from the server's head", async
 	await a.sync();
 	expect(serverBook.get("clients", client.id)).toEqual(a.get("clients", client));
 });
+
+test("a restore is detected from the epoch once the head has passed the cursor", async () => {
+	const { a, serverBook } = await twoPhones();
+	const restore = serverBook.backUp();
+	await a.add("clients", client);
+	await a.sync();
+	restore();
+	serverBook.put("clients", aClient());
+
+	await a.sync();
+	expect(serverBook.get("clients", client.id)).toEqual(a.get("clients", client));
+});
+
+test("clashing appointments with equal starts are ordered by createdAt, then id", async () => {
+	const appointments = [
+		["c", "2027-01-01T00:00:00Z"],
+		["a", "2027-01-02T00:00:00Z"],
+		["b", "2027-01-02T00:00:00Z"],
+	].map(([idPrefix, createdAt]) => anAppointment({ id: idPrefix + client.id.slice(1), createdAt }));
+	const { a } = await twoPhones({ appointments: appointments.toReversed() });
+	const isFlagged = (appointment) =>
+		Boolean(flaggedClash(a.state().book.appointments, appointment));
+
+	expect(appointments.map(isFlagged)).toEqual([false, true, true]);
+	await a.remove("appointments", appointments[0]);
+	expect(appointments.slice(1).map(isFlagged)).toEqual([false, true]);
+});

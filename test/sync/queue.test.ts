@@ -142,3 +142,13 @@ describe("a refused edit", () => {
 		expect(a.state().refused).toEqual([]);
 	});
 });
+
+test("a 413 from the API marks the edit as refused", async () => {
+	const { a } = await twoPhones();
+	a.api.intercept = (call, answer) => {
+		if (isWrite(call)) throw refusal(413, "too_large");
+		return answer();
+	};
+	await a.add("clients", client);
+	expect(a.state()).toMatchObject({ waitingCount: 0, refused: [{ id: client.id }] });
+});

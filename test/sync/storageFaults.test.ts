@@ -78,6 +78,44 @@ test("a kill while storing a pull loses no record, even as two swap months", () 
 	});
 });
 
+test("a kill while settling a losing edit keeps its lost-edit notice", () =>
+	atEveryKill({
+		records: { clients: [client] },
+		async prepare({ a, b }) {
+			a.device.stop();
+			await a.edit("clients", client, { name: "Earlier" });
+			await b.edit("clients", client, { name: "Later" });
+		},
+		act: ({ a }) => a.device.start(),
+		async check({ a }) {
+			await a.reconnect();
+			expect(a.state().lost).toMatchObject([{ lost: { record: { name: "Earlier" } } }]);
+		},
+	}));
+
+test("a kill while replacing a corrupt value still pulls its records again", () =>
+	atEveryKill({
+		records: { clients: [client] },
+		prepare({ a }) {
+			const clientsKey = [...a.disk.values.keys()].find((key) => key.includes("/clients/"));
+			a.disk.values.set(clientsKey, "corrupt");
+		},
+		act: ({ a }) => a.launch(),
+		async check({ a }) {
+			await a.reconnect();
+			expect(a.get("clients", client)).toEqual(client);
+		},
+	}));
+
+test("an edit whose second copy the disk refused is absent after a restart", async () => {
+	const { a } = await twoPhones();
+	a.disk.room = 1;
+	await expect(a.add("clients", client)).rejects.toMatchObject({ name: "StorageError" });
+
+	await a.restart();
+	expect(a.get("clients", client)).toBeUndefined();
+});
+
 test("a kill while signing out leaves the whole book or none of it", () =>
 	atEveryKill({
 		records: { appointments: [visit], clients: [client] },
