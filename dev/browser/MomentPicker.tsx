@@ -20,15 +20,15 @@ export function MomentPicker({
 	const input = useRef<HTMLInputElement>(null);
 	const shown = { date: dayOf(value), time: clockTimeAt(wallMinutesOf(value)) };
 
-	const confirm = (): void => {
+	const confirmSelection = (): void => {
 		if (!input.current?.reportValidity()) return;
-		const { date, time } = { ...shown, [mode]: input.current.value };
-		onPick(dateAt(date, minutesOf(time)));
+		const selected = { ...shown, [mode]: input.current.value };
+		onPick(dateAt(selected.date, minutesOf(selected.time)));
 	};
 
 	return (
-		<PickerDialog title={title} onConfirm={confirm} onCancel={onCancel}>
-			<form action={confirm} style={{ display: "grid" }}>
+		<PickerDialog title={title} onConfirm={confirmSelection} onCancel={onCancel}>
+			<form action={confirmSelection} style={{ display: "grid" }}>
 				<input
 					ref={input}
 					type={mode}
