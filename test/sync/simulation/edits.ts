@@ -127,7 +127,10 @@ export const edits = {
 		else if (edit) await commit(world, phone, (book) => planPutBack(book, edit));
 	},
 
-	async discardRefused(_world, { device }) {
-		await Promise.all(device.sync.getState().refused.map(device.discardRefused));
+	async discardRefused(world, { device }) {
+		const { refused } = device.sync.getState();
+		// The discarded entry may be the only copy of an earlier write whose reply was lost.
+		world.destroyed.push(JSON.stringify(refused.map(({ id }) => id)));
+		await Promise.all(refused.map(device.discardRefused));
 	},
 };

@@ -3,6 +3,12 @@ const YEAR_MS = 365 * 24 * HOUR_MS;
 
 const twinOf = (key) => (key.endsWith("+") ? key.slice(0, -1) : `${key}+`);
 
+/** Values stored twice survive the loss of one copy, whether corrupt or never written, not both. */
+function isLastIntactCopy(key, disk, corrupted) {
+	const otherCopy = disk.values.get(twinOf(key));
+	return key.includes("/edits/") && (otherCopy === undefined || corrupted.has(otherCopy));
+}
+
 /** Things that befall a phone or the server, whether or not the app is running. */
 export const faults = {
 	loseOrFindNetwork({ random }, phone) {
@@ -31,8 +37,7 @@ export const faults = {
 
 	corruptValue({ random, destroyed }, { disk, corrupted }) {
 		const key = random.pick([...disk.values.keys()]);
-		// Nothing could survive the loss of both a value and its spare.
-		if (!key || corrupted.has(disk.values.get(twinOf(key)))) return;
+		if (!key || isLastIntactCopy(key, disk, corrupted)) return;
 		const text = disk.values.get(key);
 		const garbage = random.pick([text.slice(0, text.length / 2), "", "null", "{}", "[1]", "[{}]"]);
 		if (key.includes("/records/")) destroyed.push(text);
