@@ -12,7 +12,7 @@ interface ParsedPhones {
 const NUMBER_SEPARATOR = /[,;/\n]| (?:or|o|y) /i;
 const GOOGLE_VALUE_SEPARATOR = /\s?:::\s?/;
 
-export function parsePhone(text: string): string | null {
+function parsePhone(text: string): string | null {
 	const normalized = text
 		.replace(/^tel[:.]|^'/i, "")
 		// A numeric column appends a zero fraction.
