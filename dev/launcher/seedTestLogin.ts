@@ -11,13 +11,16 @@ async function deleteStaleTestLogin(database: Database, now: Date): Promise<void
 	const grant = await withAccount(
 		database,
 		{ email: testLogin.email },
-		async ({ id, createdAt }, transaction) =>
-			dayOf(createdAt) === dayOf(now) ? null : openSession(database, id, transaction),
+		async ({ id, createdAt, head }, transaction) => {
+			const isEdited = head > createdAt;
+			if (isEdited || dayOf(createdAt) === dayOf(now)) return null;
+			return openSession(database, id, transaction);
+		},
 	);
 	if (grant) await deleteAccount(database, await authenticate(database, grant.token));
 }
 
-/** Gives the test login a book dated around `now`. A book made that same day keeps its edits. */
+/** Gives the test login a book dated around `now`. A book that has been edited is never replaced. */
 export async function seedTestLogin(database: Database, now: Date): Promise<void> {
 	await deleteStaleTestLogin(database, now);
 	await seedAccount({ database }, { ...testLogin, ...testLoginBook(now) });

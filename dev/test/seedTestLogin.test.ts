@@ -1,5 +1,6 @@
 import { createHttpApi } from "@halfmoon/mobile/src/services/api/httpApi";
 import { addWeeks } from "date-fns/addWeeks";
+import { aClient } from "../../domain/test/builders";
 import { startTestApi } from "../../test/support/api";
 import { seedTestLogin } from "../launcher/seedTestLogin";
 import { testLogin } from "../sampleBook/testLogin";
@@ -37,4 +38,17 @@ test("a device that holds the replaced book is told to erase it", async () => {
 	await expect(client.refresh(session.refreshToken)).rejects.toMatchObject({
 		code: "account_deleted",
 	});
+});
+
+test("a launch weeks later keeps a book that was edited", async () => {
+	const record = aClient({ updatedAt: new Date().toISOString() });
+	await fetch(`${server.url}/clients/${record.id}`, {
+		method: "PUT",
+		headers: { authorization: `Bearer ${session.token}`, "content-type": "application/json" },
+		body: JSON.stringify(record),
+	});
+
+	await seedTestLogin(server.database, addWeeks(seededAt, 10));
+
+	expect((await client.login(testLogin)).owner.id).toBe(session.owner.id);
 });
