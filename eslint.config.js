@@ -30,7 +30,7 @@ module.exports = defineConfig(
 	},
 	{
 		// These put off or prevent a module's evaluation, which an import cannot.
-		files: ["mobile/src/navigation/**", "dev/index.ts", "mobile/test/**"],
+		files: ["dev/index.ts", "mobile/test/**"],
 		rules: { "@typescript-eslint/no-require-imports": "off" },
 	},
 	{

@@ -6,5 +6,9 @@ const UNUSED_ICON_SET = /vector-icons[\\/]MaterialCommunityIcons\.js$/;
 exports.createMetroConfig = (projectRoot) => {
 	const config = getDefaultConfig(projectRoot);
 	config.resolver.blockList.push(UNUSED_ICON_SET);
+	// Evaluates each module on first use, which keeps unopened screens and their libraries out of start-up.
+	config.transformer.getTransformOptions = async () => ({
+		transform: { experimentalImportSupport: true, inlineRequires: true },
+	});
 	return config;
 };

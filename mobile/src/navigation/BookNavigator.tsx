@@ -1,60 +1,55 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ComponentType, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SyncBanner } from "../components/shell/SyncBanner";
 import { layout } from "../components/ui/layout";
+import { AgendaScreen } from "../screens/AgendaScreen";
+import { AppointmentEditorScreen } from "../screens/AppointmentEditorScreen";
+import { BusinessNameScreen } from "../screens/BusinessNameScreen";
+import { BusinessScreen } from "../screens/BusinessScreen";
+import { ChangePasswordScreen } from "../screens/ChangePasswordScreen";
+import { ClientDetailScreen } from "../screens/ClientDetailScreen";
+import { ClientEditorScreen } from "../screens/ClientEditorScreen";
+import { ClientImportScreen } from "../screens/ClientImportScreen";
+import { ClientsScreen } from "../screens/ClientsScreen";
+import { CloseOutScreen } from "../screens/CloseOutScreen";
+import { CurrencyScreen } from "../screens/CurrencyScreen";
+import { DeleteAccountScreen } from "../screens/DeleteAccountScreen";
+import { ExpenseEditorScreen } from "../screens/ExpenseEditorScreen";
+import { ExpensesScreen } from "../screens/ExpensesScreen";
+import { ExportScreen } from "../screens/ExportScreen";
+import { FinanceScreen } from "../screens/FinanceScreen";
+import { FollowUpsScreen } from "../screens/FollowUpsScreen";
+import { MonthVisitsScreen } from "../screens/MonthVisitsScreen";
+import { ReportsScreen } from "../screens/ReportsScreen";
+import { RestockScreen } from "../screens/RestockScreen";
+import { SalonShareScreen } from "../screens/SalonShareScreen";
+import { ServiceEditorScreen } from "../screens/ServiceEditorScreen";
+import { SettingsScreen } from "../screens/SettingsScreen";
+import { SupplyEditorScreen } from "../screens/SupplyEditorScreen";
+import { SyncStatusScreen } from "../screens/SyncStatusScreen";
+import { TemplatesScreen } from "../screens/TemplatesScreen";
+import { TimeOffEditorScreen } from "../screens/TimeOffEditorScreen";
+import { TimeOffScreen } from "../screens/TimeOffScreen";
+import { WorkingHoursScreen } from "../screens/WorkingHoursScreen";
+import { YearSummaryScreen } from "../screens/YearSummaryScreen";
 import type { BookRoutes, TabRoutes } from "./routes";
 import { TabBar } from "./TabBar";
 
-// A screen's code first runs when it is opened, which keeps it out of start-up.
-const tabs: Record<keyof TabRoutes, () => ComponentType> = {
-	Agenda: () => require("../screens/AgendaScreen").AgendaScreen,
-	Clients: () => require("../screens/ClientsScreen").ClientsScreen,
-	Finance: () => require("../screens/FinanceScreen").FinanceScreen,
-	Business: () => require("../screens/BusinessScreen").BusinessScreen,
-	Settings: () => require("../screens/SettingsScreen").SettingsScreen,
-};
-
-const screens: Record<keyof BookRoutes, () => ComponentType> = {
-	Tabs: () => Tabs,
-	AppointmentEditor: () => require("../screens/AppointmentEditorScreen").AppointmentEditorScreen,
-	FollowUps: () => require("../screens/FollowUpsScreen").FollowUpsScreen,
-	ClientDetail: () => require("../screens/ClientDetailScreen").ClientDetailScreen,
-	ClientEditor: () => require("../screens/ClientEditorScreen").ClientEditorScreen,
-	ClientImport: () => require("../screens/ClientImportScreen").ClientImportScreen,
-	ServiceEditor: () => require("../screens/ServiceEditorScreen").ServiceEditorScreen,
-	SupplyEditor: () => require("../screens/SupplyEditorScreen").SupplyEditorScreen,
-	Restock: () => require("../screens/RestockScreen").RestockScreen,
-	MonthVisits: () => require("../screens/MonthVisitsScreen").MonthVisitsScreen,
-	Reports: () => require("../screens/ReportsScreen").ReportsScreen,
-	CloseOut: () => require("../screens/CloseOutScreen").CloseOutScreen,
-	Expenses: () => require("../screens/ExpensesScreen").ExpensesScreen,
-	ExpenseEditor: () => require("../screens/ExpenseEditorScreen").ExpenseEditorScreen,
-	SalonShare: () => require("../screens/SalonShareScreen").SalonShareScreen,
-	YearSummary: () => require("../screens/YearSummaryScreen").YearSummaryScreen,
-	BusinessName: () => require("../screens/BusinessNameScreen").BusinessNameScreen,
-	WorkingHours: () => require("../screens/WorkingHoursScreen").WorkingHoursScreen,
-	TimeOff: () => require("../screens/TimeOffScreen").TimeOffScreen,
-	TimeOffEditor: () => require("../screens/TimeOffEditorScreen").TimeOffEditorScreen,
-	Currency: () => require("../screens/CurrencyScreen").CurrencyScreen,
-	Templates: () => require("../screens/TemplatesScreen").TemplatesScreen,
-	Export: () => require("../screens/ExportScreen").ExportScreen,
-	SyncStatus: () => require("../screens/SyncStatusScreen").SyncStatusScreen,
-	ChangePassword: () => require("../screens/ChangePasswordScreen").ChangePasswordScreen,
-	DeleteAccount: () => require("../screens/DeleteAccountScreen").DeleteAccountScreen,
-};
-
+// With Metro's inline requires, `getComponent` defers loading a screen's module until it opens.
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<BookRoutes>();
 
 function Tabs(): ReactNode {
 	return (
 		<Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-			{Object.entries(tabs).map(([name, getComponent]) => (
-				<Tab.Screen key={name} name={name as keyof TabRoutes} getComponent={getComponent} />
-			))}
+			<Tab.Screen name="Agenda" getComponent={() => AgendaScreen} />
+			<Tab.Screen name="Clients" getComponent={() => ClientsScreen} />
+			<Tab.Screen name="Finance" getComponent={() => FinanceScreen} />
+			<Tab.Screen name="Business" getComponent={() => BusinessScreen} />
+			<Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
 		</Tab.Navigator>
 	);
 }
@@ -65,9 +60,32 @@ export function BookNavigator(): ReactNode {
 		<View style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
 			<SyncBanner />
 			<Stack.Navigator screenOptions={{ headerShown: false }}>
-				{Object.entries(screens).map(([name, getComponent]) => (
-					<Stack.Screen key={name} name={name as keyof BookRoutes} getComponent={getComponent} />
-				))}
+				<Stack.Screen name="Tabs" component={Tabs} />
+				<Stack.Screen name="AppointmentEditor" getComponent={() => AppointmentEditorScreen} />
+				<Stack.Screen name="FollowUps" getComponent={() => FollowUpsScreen} />
+				<Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
+				<Stack.Screen name="ClientEditor" getComponent={() => ClientEditorScreen} />
+				<Stack.Screen name="ClientImport" getComponent={() => ClientImportScreen} />
+				<Stack.Screen name="ServiceEditor" getComponent={() => ServiceEditorScreen} />
+				<Stack.Screen name="SupplyEditor" getComponent={() => SupplyEditorScreen} />
+				<Stack.Screen name="Restock" getComponent={() => RestockScreen} />
+				<Stack.Screen name="MonthVisits" getComponent={() => MonthVisitsScreen} />
+				<Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
+				<Stack.Screen name="CloseOut" getComponent={() => CloseOutScreen} />
+				<Stack.Screen name="Expenses" getComponent={() => ExpensesScreen} />
+				<Stack.Screen name="ExpenseEditor" getComponent={() => ExpenseEditorScreen} />
+				<Stack.Screen name="SalonShare" getComponent={() => SalonShareScreen} />
+				<Stack.Screen name="YearSummary" getComponent={() => YearSummaryScreen} />
+				<Stack.Screen name="BusinessName" getComponent={() => BusinessNameScreen} />
+				<Stack.Screen name="WorkingHours" getComponent={() => WorkingHoursScreen} />
+				<Stack.Screen name="TimeOff" getComponent={() => TimeOffScreen} />
+				<Stack.Screen name="TimeOffEditor" getComponent={() => TimeOffEditorScreen} />
+				<Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
+				<Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />
+				<Stack.Screen name="Export" getComponent={() => ExportScreen} />
+				<Stack.Screen name="SyncStatus" getComponent={() => SyncStatusScreen} />
+				<Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+				<Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
 			</Stack.Navigator>
 		</View>
 	);

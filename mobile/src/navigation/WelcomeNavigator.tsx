@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { PasswordResetScreen } from "../screens/PasswordResetScreen";
+import { SignInScreen } from "../screens/SignInScreen";
+import { SignUpScreen } from "../screens/SignUpScreen";
 import type { WelcomeRoutes } from "./routes";
 
 const Stack = createNativeStackNavigator<WelcomeRoutes>();
@@ -7,18 +10,9 @@ const Stack = createNativeStackNavigator<WelcomeRoutes>();
 export function WelcomeNavigator(): ReactNode {
 	return (
 		<Stack.Navigator screenOptions={{ headerShown: false }}>
-			<Stack.Screen
-				name="SignIn"
-				getComponent={() => require("../screens/SignInScreen").SignInScreen}
-			/>
-			<Stack.Screen
-				name="SignUp"
-				getComponent={() => require("../screens/SignUpScreen").SignUpScreen}
-			/>
-			<Stack.Screen
-				name="ResetPassword"
-				getComponent={() => require("../screens/PasswordResetScreen").PasswordResetScreen}
-			/>
+			<Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+			<Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+			<Stack.Screen name="ResetPassword" getComponent={() => PasswordResetScreen} />
 		</Stack.Navigator>
 	);
 }

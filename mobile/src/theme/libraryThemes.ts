@@ -1,20 +1,25 @@
 import { DefaultTheme, type Theme as NavigationTheme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Paper's Babel plugin cannot rewrite an `MD3DarkTheme` import, which would bundle all of Paper.
+import {
+	configureFonts,
+	DefaultTheme as PaperDefaultTheme,
+	type MD3Theme,
+} from "react-native-paper";
 import type { Scheme } from "./theme";
 import { fontFamily, palettes } from "./tokens";
 
 export function paperThemeFor(scheme: Scheme): MD3Theme {
-	const base = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
 	const colors = palettes[scheme];
 	const inverse = palettes[scheme === "dark" ? "light" : "dark"];
 	const { card } = colors;
 	return {
-		...base,
+		...PaperDefaultTheme,
+		dark: scheme === "dark",
 		fonts: configureFonts({
 			config: { fontFamily: fontFamily.regular, fontWeight: "400", letterSpacing: 0 },
 		}),
 		colors: {
-			...base.colors,
+			...PaperDefaultTheme.colors,
 			primary: colors.goldText,
 			onPrimary: card,
 			primaryContainer: colors.gold,

@@ -24,12 +24,10 @@ export const booking = {
 	asLastVisit: "As last visit",
 	allServices: "All services",
 	adjustMinutes: "Change minutes",
-	minutes: "Minutes",
 	minutesOf: "Minutes for %{name}",
 	when: "When",
 	start: "Start",
 	taken: "This time is already booked",
-	takenOn: "%{when} is already booked",
 	clash: "Clash",
 	clashExplained:
 		"Two devices booked this time before they could sync. Move or cancel one of the two.",

@@ -23,7 +23,6 @@ export const business = {
 	plusCleanup: "+ %{count} min clean-up",
 	suppliesUsed: "Supplies it uses",
 	suppliesUsedHint: "Completing a visit takes these from your stock.",
-	perVisit: "Per visit",
 	perVisitOf: "%{name} per visit",
 	archived: "Archived",
 	archive: "Archive",

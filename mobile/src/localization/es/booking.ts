@@ -26,12 +26,10 @@ export const booking: Dictionary["booking"] = {
 	asLastVisit: "Como la última vez",
 	allServices: "Todos los servicios",
 	adjustMinutes: "Cambiar minutos",
-	minutes: "Minutos",
 	minutesOf: "Minutos de %{name}",
 	when: "Cuándo",
 	start: "Inicio",
 	taken: "Esta hora ya está ocupada",
-	takenOn: "Ya hay una cita el %{when}",
 	clash: "Cruce",
 	clashExplained:
 		"Dos dispositivos agendaron esta hora antes de sincronizarse. Mueve o cancela una de las dos citas.",

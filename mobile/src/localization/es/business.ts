@@ -26,7 +26,6 @@ export const business: Dictionary["business"] = {
 	plusCleanup: "+ %{count} min de limpieza",
 	suppliesUsed: "Insumos que usa",
 	suppliesUsedHint: "Al completar una visita se descuentan de tus existencias.",
-	perVisit: "Por visita",
 	perVisitOf: "%{name} por visita",
 	archived: "Archivado",
 	archive: "Archivar",
