@@ -9,6 +9,8 @@ interface ParsedPhones {
 	omitted: string[];
 }
 
+/** Bounds the pairwise comparison of the numbers in one cell. */
+const MAX_CELL_LENGTH = 200;
 const NUMBER_SEPARATOR = /[,;/\n]| (?:or|o|y) /i;
 const GOOGLE_VALUE_SEPARATOR = /\s?:::\s?/;
 
@@ -32,6 +34,10 @@ export function parsePhones(cells: readonly string[]): ParsedPhones {
 		!phones.valid.some((seenPhone) => isSamePhone(seenPhone, phone));
 
 	for (const cell of cells) {
+		if (cell.length > MAX_CELL_LENGTH) {
+			phones.invalid.push(cell);
+			continue;
+		}
 		const values = cell.split(GOOGLE_VALUE_SEPARATOR);
 		const primaryValue = values.length > 1 ? values.find(parsePhone) : undefined;
 		for (const text of splitNumbers(primaryValue ?? cell)) {

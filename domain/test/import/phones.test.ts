@@ -37,3 +37,8 @@ test("warns of the number omitted from a Google multi-value cell", () => {
 		{ code: "phoneOmitted", text: "4155550199" },
 	]);
 });
+
+test("moves a cell of over 200 characters to the notes without splitting it", () => {
+	const cell = Array.from({ length: 20 }, (_, index) => 4155550100 + index).join(" / ");
+	expect(previewPhone(cell).details).toMatchObject({ phone: null, notes: `Red\nPhone: ${cell}` });
+});
