@@ -18,7 +18,7 @@ function cancelClickAfterDrag(): void {
 /** Gesture Handler sets `touch-action: none`, which blocks scrolling in a browser only. */
 function allowScrollOverGestures(): void {
 	const styleSheet = new CSSStyleSheet();
-	styleSheet.replaceSync(`[style*="touch-action: none"] { touch-action: pan-y !important; }`);
+	styleSheet.replaceSync("div { touch-action: pan-y !important; }");
 	document.adoptedStyleSheets.push(styleSheet);
 }
 

@@ -168,3 +168,10 @@ test("Finance compares revenue with the same part of last month", async ({ page,
 	await openTab(page, "Finance");
 	await expect(getGroup(getGroup(page, /^Against/), "Revenue: + $20.00")).toBeVisible();
 });
+
+test("the billing history pages back beyond twelve months", async ({ page, openBook }) => {
+	await openBook(buildSeed({ appointments: [buildCompletedAppointment(ana, -400, "10:00")] }));
+	await openTab(page, "Finance");
+	await pressButton(page, "Earlier months");
+	await expect(getButton(page, /\$40.00 1 completed/)).toBeVisible();
+});

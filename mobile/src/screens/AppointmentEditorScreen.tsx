@@ -5,15 +5,14 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { ClientPanel } from "../components/appointments/ClientPanel";
 import { DraftSummary } from "../components/appointments/DraftSummary";
 import { PaymentPanel } from "../components/appointments/PaymentPanel";
+import { PriceAndNotesPanel } from "../components/appointments/PriceAndNotesPanel";
 import { RepeatPanel } from "../components/appointments/RepeatPanel";
 import { ServicesPanel } from "../components/appointments/ServicesPanel";
 import { StatusPanel } from "../components/appointments/StatusPanel";
 import { WhenPanel } from "../components/appointments/WhenPanel";
 import { RefusalNotice } from "../components/sync/RefusalCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
-import { FormText } from "../components/ui/FormText";
 import { layout } from "../components/ui/layout";
-import { Panel } from "../components/ui/Panel";
 import { useText } from "../context/LocaleContext";
 import { useAppointmentEditor } from "../features/appointments/useAppointmentEditor";
 import { useClientSelection } from "../features/appointments/useClientSelection";
@@ -24,38 +23,48 @@ export function AppointmentEditorScreen({
 }: BookScreenProps<"AppointmentEditor">): ReactNode {
 	const t = useText();
 	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-	const timeSectionOffset = useRef(0);
+	const headerHeight = useRef(0);
+	const servicesHeight = useRef(0);
 	const editor = useAppointmentEditor(route.params, (section) => {
 		Keyboard.dismiss();
-		scrollRef.current?.scrollTo({ y: section === "when" ? timeSectionOffset.current : 0 });
+		scrollRef.current?.scrollTo({
+			y: section === "when" ? headerHeight.current + servicesHeight.current : 0,
+		});
 	});
 	const { selectClient, areServicesPrefilled } = useClientSelection(editor);
 	const { form, stored } = editor;
+	const canRepeat = !stored || (isScheduled(stored) && !stored.seriesId);
+
+	const header = (
+		<View
+			style={layout.stack}
+			onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
+		>
+			<RefusalNotice id={editor.id} />
+			{stored && <StatusPanel editor={editor} appointment={stored} />}
+			<ClientPanel editor={editor} onSelect={selectClient} />
+		</View>
+	);
 
 	return (
 		<EditorScreen
 			title={t(stored ? "booking.title" : "booking.newTitle")}
 			onDelete={stored && editor.confirmDelete}
 			onSave={editor.save}
+			header={header}
 			summary={<DraftSummary editor={editor} />}
 			scrollRef={scrollRef}
 		>
 			<View
 				style={layout.stack}
-				onLayout={({ nativeEvent }) => (timeSectionOffset.current = nativeEvent.layout.height)}
+				onLayout={({ nativeEvent }) => (servicesHeight.current = nativeEvent.layout.height)}
 			>
-				<RefusalNotice id={editor.id} />
-				{stored && <StatusPanel editor={editor} appointment={stored} />}
-				<ClientPanel editor={editor} onSelect={selectClient} />
 				{stored?.status === "completed" && <PaymentPanel editor={editor} />}
 				<ServicesPanel editor={editor} areServicesPrefilled={areServicesPrefilled} />
 			</View>
 			<WhenPanel editor={editor} />
-			<Panel>
-				<FormText form={form} name="priceCents" kind="decimal" label={t("booking.customPrice")} />
-				<FormText form={form} name="notes" kind="paragraphs" label={t("common.notes")} />
-			</Panel>
-			{(!stored || (isScheduled(stored) && !stored.seriesId)) && <RepeatPanel editor={editor} />}
+			<PriceAndNotesPanel form={form} />
+			{canRepeat && <RepeatPanel editor={editor} />}
 		</EditorScreen>
 	);
 }

@@ -1,57 +1,55 @@
-import { monthOf, type Month } from "@halfmoon/domain/calendar/days";
-import { billingMonths, tallyOfMonth } from "@halfmoon/domain/finance/tally";
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { MonthFigures } from "../components/finance/MonthFigures";
-import { NoRevenue } from "../components/finance/NoRevenue";
+import { type Month, monthOf } from "@halfmoon/domain/calendar/days";
+import { type ReactNode, useState } from "react";
+import { BillingHistory } from "../components/finance/BillingHistory";
+import { MonthProfit } from "../components/finance/MonthProfit";
+import { MonthSummary } from "../components/finance/MonthSummary";
+import { RevenueChart } from "../components/finance/RevenueChart";
 import { WholeBook } from "../components/shell/WholeBook";
-import { CardList } from "../components/ui/CardList";
-import { RecordCard } from "../components/ui/RecordCard";
-import { TabScreen } from "../components/ui/Screen";
-import { useLocale } from "../context/LocaleContext";
-import { useBook } from "../features/book/useBook";
+import { Panel } from "../components/ui/Panel";
+import { LinkRow } from "../components/ui/Rows";
+import { Scroll, TabScreen } from "../components/ui/Screen";
+import { useText } from "../context/LocaleContext";
 import { useToday } from "../features/book/useNow";
 import { usePullToSync } from "../features/sync/usePullToSync";
 import { useBookNavigation } from "../navigation/routes";
 
-function FinanceList(): ReactNode {
-	const { t, format } = useLocale();
-	const navigation = useBookNavigation();
+export function FinanceScreen(): ReactNode {
+	const t = useText();
+	const { navigate } = useBookNavigation();
 	const refreshControl = usePullToSync();
 	const today = useToday();
-	const { appointments } = useBook();
-	const [selected, setSelected] = useState<Month | null>(null);
-	const months = useMemo(() => billingMonths(appointments, monthOf(today)), [appointments, today]);
+	const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
+	const currentMonth = monthOf(today);
+	const month = selectedMonth ?? currentMonth;
 
-	const renderItem = (month: Month): ReactElement => {
-		const { revenueCents, visits } = tallyOfMonth(appointments, month);
-		return (
-			<RecordCard
-				title={format.month(month)}
-				figure={format.money(revenueCents)}
-				lines={[t("finance.completedCount", { count: visits.length })]}
-				onPress={() => navigation.navigate("MonthVisits", { month })}
-			/>
-		);
-	};
-	return (
-		<CardList
-			header={
-				<MonthFigures month={selected ?? monthOf(today)} today={today} onSelect={setSelected} />
-			}
-			items={months}
-			getSectionTitle={() => t("finance.history")}
-			renderItem={renderItem}
-			empty={<NoRevenue />}
-			refreshControl={refreshControl}
-		/>
-	);
-}
-
-export function FinanceScreen(): ReactNode {
 	return (
 		<TabScreen>
 			<WholeBook>
-				<FinanceList />
+				<Scroll
+					refreshControl={refreshControl}
+					header={<MonthSummary month={month} onSelect={setSelectedMonth} />}
+				>
+					<RevenueChart month={month} currentMonth={currentMonth} onSelect={setSelectedMonth} />
+					<MonthProfit month={month} today={today} />
+					<Panel>
+						<LinkRow
+							icon="receipt-outline"
+							label={t("finance.closeOutToday")}
+							onPress={() => navigate("CloseOut", { day: today })}
+						/>
+						<LinkRow
+							icon="wallet-outline"
+							label={t("finance.figures.expensesCents")}
+							onPress={() => navigate("Expenses", { month })}
+						/>
+						<LinkRow
+							icon="albums-outline"
+							label={t("finance.yearSummary")}
+							onPress={() => navigate("YearSummary", { year: Number(month.slice(0, 4)) })}
+						/>
+					</Panel>
+					<BillingHistory currentMonth={currentMonth} />
+				</Scroll>
 			</WholeBook>
 		</TabScreen>
 	);

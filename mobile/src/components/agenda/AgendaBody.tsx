@@ -16,8 +16,7 @@ import { ADD_BUTTON_CLEARANCE } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
 import { Text } from "../ui/Text";
-import { MonthGrid } from "./MonthGrid";
-import { TimeGrid } from "./TimeGrid";
+import { AgendaPages } from "./AgendaPages";
 import { WeekHeader } from "./WeekHeader";
 
 const SWIPE_ACTIVATION_DISTANCE = 20;
@@ -47,7 +46,7 @@ export function AgendaBody({ period }: { period: AgendaPeriod }): ReactNode {
 	const scrollController = useScrollController();
 	const refreshControl = usePullToSync();
 	const isLoaded = useSpanIsRead(period.span);
-	const { view, selectedDay, visibleDays, today } = period;
+	const { view, selectedDay } = period;
 
 	const swipeGesture = Gesture.Pan()
 		.withTestId("periodSwipe")
@@ -78,11 +77,7 @@ export function AgendaBody({ period }: { period: AgendaPeriod }): ReactNode {
 			>
 				<GestureDetector gesture={swipeGesture}>
 					<View collapsable={false} style={layout.grow}>
-						{view === "month" ? (
-							<MonthGrid period={period} />
-						) : (
-							<TimeGrid days={visibleDays} today={today} scrollController={scrollController} />
-						)}
+						<AgendaPages period={period} scrollController={scrollController} />
 						<View style={styles.footer}>
 							{view === "day" && (
 								<Button

@@ -181,15 +181,11 @@ export function NarrowCardContent(props: GridCardContentProps): ReactNode {
 		<>
 			{firstName}
 			{!isAbbreviated && (rowCount > 2 || !hasIcons) && (
-				<Text {...unscaledSingleLine} variant="caption" tone="muted">
+				<Text allowFontScaling={false} variant="caption" tone="muted">
 					{format.bareClock(wallMinutesOf(appointment.start))}
 				</Text>
 			)}
-			{hasIcons && (
-				<View style={styles.row}>
-					<StatusIcons {...props} />
-				</View>
-			)}
+			<StatusIcons {...props} />
 		</>
 	);
 }

@@ -1,13 +1,18 @@
 import { countedByDay } from "@halfmoon/domain/agenda/layout";
-import { firstDayOf, monthOf, listWeekdaysFrom, type Day } from "@halfmoon/domain/calendar/days";
+import type { Book } from "@halfmoon/domain/book/book";
+import {
+	type Day,
+	firstDayOf,
+	listWeekdaysFrom,
+	type Month,
+	spanOfMonth,
+} from "@halfmoon/domain/calendar/days";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
 import { useLocale } from "../../context/LocaleContext";
 import { requiredContext } from "../../context/requiredContext";
-import type { AgendaPeriod } from "../../features/agenda/useAgendaPeriod";
-import { useBook } from "../../features/book/useBook";
 import { themedStyles } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
 import { layout } from "../ui/layout";
@@ -19,7 +24,7 @@ const BUSY_DAY_MIN_COUNT = 5;
 interface MonthCells {
 	appointmentsByDay: ReadonlyMap<Day, readonly Appointment[]>;
 	today: Day;
-	openDayView(day: Day): void;
+	onOpenDay(day: Day): void;
 }
 
 // `Calendar` instantiates `dayComponent` itself, so cell data is passed through context.
@@ -48,7 +53,7 @@ function WeekdayHeader(): ReactNode {
 function DayCell({ date }: { date?: DateData }): ReactNode {
 	const { t, format } = useLocale();
 	const styles = useStyles();
-	const { appointmentsByDay, today, openDayView } = useMonthCells();
+	const { appointmentsByDay, today, onOpenDay } = useMonthCells();
 	if (!date) return null;
 
 	const day = date.dateString;
@@ -56,7 +61,7 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
 	return (
 		<Touchable
 			aria-label={`${format.fullDay(day)}, ${t("agenda.count", { count })}`}
-			onPress={() => openDayView(day)}
+			onPress={() => onOpenDay(day)}
 			style={[styles.cell, count > 0 && styles.booked, day === today && styles.today]}
 		>
 			<Text variant="heading" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
@@ -78,18 +83,22 @@ function DayCell({ date }: { date?: DateData }): ReactNode {
 
 const calendarTheme = { calendarBackground: "transparent", weekVerticalMargin: 2 };
 
-export function MonthGrid({
-	period: { selectedDay, today, span, openDayView },
-}: {
-	period: AgendaPeriod;
-}): ReactNode {
+interface MonthGridProps {
+	book: Book;
+	month: Month;
+	today: Day;
+	onOpenDay(day: Day): void;
+}
+
+/** `month` must not change while mounted, because `Calendar` reads `current` only once. */
+export function MonthGrid({ book, month, today, onOpenDay }: MonthGridProps): ReactNode {
 	const { weekStartsOn } = useLocale();
-	const appointmentsByDay = countedByDay(useBook().appointments, span);
+	const appointmentsByDay = countedByDay(book.appointments, spanOfMonth(month));
+
 	return (
-		<MonthCellsContext value={{ appointmentsByDay, today, openDayView }}>
+		<MonthCellsContext value={{ appointmentsByDay, today, onOpenDay }}>
 			<Calendar
-				key={monthOf(selectedDay)}
-				initialDate={firstDayOf(monthOf(selectedDay))}
+				current={firstDayOf(month)}
 				firstDay={weekStartsOn}
 				hideExtraDays
 				customHeader={WeekdayHeader}

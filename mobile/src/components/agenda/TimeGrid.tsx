@@ -1,8 +1,9 @@
 import { hoursShown, layOutDay } from "@halfmoon/domain/agenda/layout";
 import { isScheduled } from "@halfmoon/domain/appointments/lookup";
+import type { Book } from "@halfmoon/domain/book/book";
 import { type Day, dayOf, instantAt, wallMinutesOf } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/span";
-import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import {
@@ -14,7 +15,6 @@ import {
 import { type DropTarget, useCardDrag } from "../../features/agenda/useCardDrag";
 import type { ScrollController } from "../../features/agenda/useScrollController";
 import { useCommitBooking } from "../../features/appointments/useCommitBooking";
-import { useBook } from "../../features/book/useBook";
 import { type AppointmentEditorParams, useBookNavigation } from "../../navigation/routes";
 import { size, space } from "../../theme/tokens";
 import { DayColumn } from "./DayColumn";
@@ -26,14 +26,14 @@ const INITIAL_SCROLL_MINUTES_BEFORE_NOW = 180;
 const HORIZONTAL_INSET = 2 * (space.gutter + 1);
 
 interface TimeGridProps {
+	book: Book;
 	days: readonly Day[];
 	today: Day;
 	scrollController: ScrollController;
 }
 
 /** The Day and Week views: one column for each of `days`. */
-export function TimeGrid({ days, today, scrollController }: TimeGridProps): ReactNode {
-	const book = useBook();
+export function TimeGrid({ book, days, today, scrollController }: TimeGridProps): ReactNode {
 	const navigation = useBookNavigation();
 	const commitBooking = useCommitBooking();
 	const { width, fontScale } = useWindowDimensions();
@@ -51,14 +51,13 @@ export function TimeGrid({ days, today, scrollController }: TimeGridProps): Reac
 		[book.owner, dayLayouts, panelWidth, fontScale],
 	);
 
-	const [initialOffset] = useState(() =>
-		days.includes(today)
-			? getMinuteOffset(grid, wallMinutesOf(new Date()) - INITIAL_SCROLL_MINUTES_BEFORE_NOW)
-			: 0,
-	);
-	useEffect(() => {
-		scrollController.scrollToOffset(initialOffset);
-	}, [scrollController, initialOffset]);
+	const scrollToCurrentTime = useEffectEvent(() => {
+		if (!days.includes(today)) return;
+		const minute = wallMinutesOf(new Date()) - INITIAL_SCROLL_MINUTES_BEFORE_NOW;
+		scrollController.scrollToOffset(getMinuteOffset(grid, minute));
+	});
+	// Runs each time the page becomes visible.
+	useEffect(() => scrollToCurrentTime(), []);
 
 	const openEditor = useCallback(
 		(params: AppointmentEditorParams) => navigation.navigate("AppointmentEditor", params),

@@ -2,8 +2,11 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, type RefreshControlProps, StyleSheet, View } from "react-native";
 import { space } from "../../theme/tokens";
+import { DeferredMount } from "./DeferredMount";
 import { ADD_BUTTON_CLEARANCE } from "./IconButton";
 import { SectionTitle } from "./Panel";
+
+const OVERSCAN_HEIGHT = 100;
 
 interface CardListProps<Item> {
 	items: readonly Item[];
@@ -46,20 +49,23 @@ export function CardList<Item>({
 	};
 
 	return (
-		<FlashList
-			ref={listRef}
-			data={items}
-			renderItem={renderRow}
-			getItemType={getSectionTitle}
-			ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
-			ListEmptyComponent={empty}
-			refreshControl={refreshControl}
-			// Left on, it would scroll past a card that is added above the first one.
-			maintainVisibleContentPosition={{ disabled: true }}
-			keyboardShouldPersistTaps="handled"
-			onScrollBeginDrag={Keyboard.dismiss}
-			contentContainerStyle={styles.content}
-		/>
+		<DeferredMount>
+			<FlashList
+				ref={listRef}
+				data={items}
+				renderItem={renderRow}
+				drawDistance={OVERSCAN_HEIGHT}
+				getItemType={getSectionTitle}
+				ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
+				ListEmptyComponent={empty}
+				refreshControl={refreshControl}
+				// Left on, it would scroll past a card that is added above the first one.
+				maintainVisibleContentPosition={{ disabled: true }}
+				keyboardShouldPersistTaps="handled"
+				onScrollBeginDrag={Keyboard.dismiss}
+				contentContainerStyle={styles.content}
+			/>
+		</DeferredMount>
 	);
 }
 

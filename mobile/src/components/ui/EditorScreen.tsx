@@ -1,14 +1,15 @@
-import { useState, type ReactNode, type Ref } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
 	KeyboardAwareScrollView,
-	KeyboardStickyView,
 	type KeyboardAwareScrollViewRef,
+	KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "../../context/LocaleContext";
 import { space } from "../../theme/tokens";
 import { Button, type ButtonProps } from "./Button";
+import { DeferredMount } from "./DeferredMount";
 import { DeleteButton } from "./IconButton";
 import { layout } from "./layout";
 import { Panel } from "./Panel";
@@ -23,6 +24,8 @@ interface EditorScreenProps extends Omit<StackScreenProps, "actions"> {
 	button?: Partial<ButtonProps>;
 	/** Stands beside Save. */
 	summary?: ReactNode;
+	/** Rendered in the first frame. `children` mount after it. */
+	header?: ReactNode;
 	scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
@@ -33,6 +36,7 @@ export function EditorScreen({
 	onDelete,
 	button,
 	summary,
+	header,
 	scrollRef,
 	children,
 }: EditorScreenProps): ReactNode {
@@ -48,7 +52,8 @@ export function EditorScreen({
 				style={layout.fill}
 				contentContainerStyle={layout.stack}
 			>
-				{children}
+				{header}
+				<DeferredMount>{children}</DeferredMount>
 			</KeyboardAwareScrollView>
 			<KeyboardStickyView offset={{ opened: bottom }}>
 				<Panel

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTheme } from "../../theme/theme";
 import type { Tone } from "../../theme/tokens";
 
@@ -11,6 +11,10 @@ interface IconProps {
 	size?: number;
 }
 
-export function Icon({ name, tone = "goldText", size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+	name,
+	tone = "goldText",
+	size = 20,
+}: IconProps): ReactNode {
 	return <Ionicons name={name} size={size} color={useTheme().colors[tone]} aria-hidden />;
-}
+});

@@ -24,6 +24,24 @@ export interface RecordCardProps {
 	onPress?(): void;
 }
 
+/** Renders wrapper views only when there is an `accessory`, which keeps long lists cheap. */
+function CardRow({
+	accessory,
+	children,
+}: {
+	accessory: ReactNode;
+	children: ReactNode;
+}): ReactNode {
+	const styles = useCardStyles();
+	if (!accessory) return children;
+	return (
+		<View style={layout.spread}>
+			<View style={styles.lead}>{children}</View>
+			{accessory}
+		</View>
+	);
+}
+
 /** The one card of appointments, clients, services and supplies. */
 export function RecordCard({
 	title,
@@ -42,46 +60,46 @@ export function RecordCard({
 		<>
 			{leading}
 			<View style={layout.fill}>
-				<View style={layout.spread}>
-					<Text variant="heading" numberOfLines={2} style={styles.lead}>
+				<CardRow
+					accessory={
+						figure && (
+							<Text variant="label" tone="goldText">
+								{figure}
+							</Text>
+						)
+					}
+				>
+					<Text variant="heading" numberOfLines={2}>
 						{title}
 					</Text>
-					{figure ? (
-						<Text variant="label" tone="goldText">
-							{figure}
-						</Text>
-					) : null}
-				</View>
-				<View style={layout.spread}>
-					<View style={styles.lead}>
-						{lines.map((line, index) =>
-							line ? (
-								<Hint key={index} numberOfLines={lineRows}>
-									{line}
-								</Hint>
-							) : null,
-						)}
-					</View>
-					{badges ? <View style={styles.badges}>{badges}</View> : null}
-				</View>
+				</CardRow>
+				<CardRow accessory={badges && <View style={styles.badges}>{badges}</View>}>
+					{lines.filter(Boolean).map((line, index) => (
+						<Hint key={index} numberOfLines={lineRows}>
+							{line}
+						</Hint>
+					))}
+				</CardRow>
 			</View>
 		</>
 	);
 
 	return (
 		<Card mode="contained" style={styles.frame}>
-			<View role="group" aria-label={title}>
+			<View
+				role="group"
+				aria-label={title}
+				style={[styles.main, footer ? styles.withFooter : null]}
+			>
 				<View style={[styles.stripe, stripe ? { backgroundColor: stripe } : null]} />
-				<View style={styles.main}>
-					{onPress ? (
-						<Touchable onPress={() => onPress()} style={styles.body}>
-							{body}
-						</Touchable>
-					) : (
-						<View style={styles.body}>{body}</View>
-					)}
-					{trailing}
-				</View>
+				{onPress ? (
+					<Touchable onPress={() => onPress()} style={styles.body}>
+						{body}
+					</Touchable>
+				) : (
+					<View style={styles.body}>{body}</View>
+				)}
+				{trailing}
 				{footer ? <View style={[layout.wrap, styles.footer]}>{footer}</View> : null}
 			</View>
 		</Card>
@@ -118,5 +136,6 @@ export const useCardStyles = themedStyles((colors) => ({
 	},
 	lead: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 	badges: { alignItems: "flex-end", gap: 2, paddingTop: 2 },
-	footer: { paddingLeft: space.md, paddingRight: space.gutter, paddingBottom: 10 },
+	withFooter: { flexWrap: "wrap" },
+	footer: { width: "100%", paddingLeft: space.md, paddingRight: space.gutter, paddingBottom: 10 },
 }));

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { type RefreshControlProps, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "../../context/LocaleContext";
 import { size, space } from "../../theme/tokens";
+import { DeferredMount } from "./DeferredMount";
 import { IconButton } from "./IconButton";
 import { layout } from "./layout";
 import { Text } from "./Text";
@@ -48,15 +49,24 @@ export function StackScreen({ title, actions, children }: StackScreenProps): Rea
 	);
 }
 
-export function Scroll({ children }: { children: ReactNode }): ReactNode {
+interface ScrollProps {
+	/** Rendered in the first frame. `children` mount after it. */
+	header?: ReactNode;
+	refreshControl?: ReactElement<RefreshControlProps>;
+	children: ReactNode;
+}
+
+export function Scroll({ header, refreshControl, children }: ScrollProps): ReactNode {
 	// A keyboard must be able to scroll a page that holds only figures.
 	return (
 		<ScrollView
 			tabIndex={0}
+			refreshControl={refreshControl}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={styles.content}
 		>
-			{children}
+			{header}
+			<DeferredMount>{children}</DeferredMount>
 		</ScrollView>
 	);
 }

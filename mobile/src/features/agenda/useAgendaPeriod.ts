@@ -1,6 +1,8 @@
 import {
 	type Day,
+	daysFrom,
 	daysOfMonth,
+	firstDayOf,
 	monthOf,
 	shiftDay,
 	shiftDayByMonths,
@@ -9,29 +11,46 @@ import {
 	weekOf,
 } from "@halfmoon/domain/calendar/days";
 import type { Span } from "@halfmoon/domain/calendar/span";
-import { useMemo, useState } from "react";
+import { useCallback, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useToday } from "../book/useNow";
 
 export const agendaViews = ["day", "week", "month"] as const;
 export type AgendaView = (typeof agendaViews)[number];
 
-export interface AgendaPeriod {
+/** Identifies one day, week or month. */
+export interface AgendaPage {
 	view: AgendaView;
+	firstDay: Day;
+}
+
+export interface AgendaPeriod extends AgendaPage {
 	today: Day;
 	selectedDay: Day;
 	visibleDays: readonly Day[];
 	span: Span;
+	/** The pages that one press can reach next: the other two views, and the following period. */
+	adjacentPages: readonly AgendaPage[];
 	setView(view: AgendaView): void;
 	selectDay(day: Day): void;
 	openDayView(day: Day): void;
 	shiftPeriod(delta: 1 | -1): void;
 }
 
-function listVisibleDays(view: AgendaView, day: Day, weekStartsOn: Weekday): Day[] {
-	if (view === "month") return daysOfMonth(monthOf(day));
-	if (view === "week") return weekOf(day, weekStartsOn);
-	return [day];
+export function listPageDays({ view, firstDay }: AgendaPage): Day[] {
+	if (view === "month") return daysOfMonth(monthOf(firstDay));
+	return daysFrom(firstDay, view === "week" ? 7 : 1);
+}
+
+function getPage(view: AgendaView, day: Day, weekStartsOn: Weekday): AgendaPage {
+	if (view === "month") return { view, firstDay: firstDayOf(monthOf(day)) };
+	if (view === "week") return { view, firstDay: weekOf(day, weekStartsOn)[0] ?? day };
+	return { view, firstDay: day };
+}
+
+function shiftDayByPeriods(day: Day, view: AgendaView, delta: number): Day {
+	if (view === "month") return shiftDayByMonths(day, delta);
+	return shiftDay(day, view === "week" ? delta * 7 : delta);
 }
 
 /** Holds the agenda's view and date. Each new `request` object opens its day in the Day view. */
@@ -43,36 +62,39 @@ export function useAgendaPeriod(request: { day: Day } | undefined): AgendaPeriod
 	const [explicitDay, setExplicitDay] = useState<Day | null>(null);
 	const [appliedRequest, setAppliedRequest] = useState<typeof request>();
 	const selectedDay = explicitDay ?? today;
-	const visibleDays = useMemo(
-		() => listVisibleDays(view, selectedDay, weekStartsOn),
-		[view, selectedDay, weekStartsOn],
-	);
 
-	const selectDay = (day: Day): void => setExplicitDay(day === today ? null : day);
-	const openDayView = (day: Day): void => {
-		selectDay(day);
-		setView("day");
-	};
-	const shiftPeriod = (delta: number): void => {
-		if (view === "month") selectDay(shiftDayByMonths(selectedDay, delta));
-		else selectDay(shiftDay(selectedDay, delta * visibleDays.length));
-	};
+	const selectDay = useCallback((day: Day) => setExplicitDay(day === today ? null : day), [today]);
+	const openDayView = useCallback(
+		(day: Day) => {
+			selectDay(day);
+			setView("day");
+		},
+		[selectDay],
+	);
 
 	if (request && request !== appliedRequest) {
 		setAppliedRequest(request);
 		openDayView(request.day);
 	}
 
-	const span = spanOfDays(visibleDays[0] ?? selectedDay, visibleDays.at(-1));
+	const page = getPage(view, selectedDay, weekStartsOn);
+	const visibleDays = listPageDays(page);
+	const otherViews = agendaViews.filter((otherView) => otherView !== view);
+	const adjacentPages = [
+		getPage(view, shiftDayByPeriods(selectedDay, view, 1), weekStartsOn),
+		...otherViews.map((otherView) => getPage(otherView, selectedDay, weekStartsOn)),
+	];
+
 	return {
-		view,
+		...page,
 		today,
 		selectedDay,
 		visibleDays,
-		span,
+		span: spanOfDays(page.firstDay, visibleDays.at(-1)),
+		adjacentPages,
 		setView,
 		selectDay,
 		openDayView,
-		shiftPeriod,
+		shiftPeriod: (delta) => selectDay(shiftDayByPeriods(selectedDay, view, delta)),
 	};
 }

@@ -7,6 +7,7 @@ export const finance = {
 	chart: "Last 12 months",
 	best: "Best %{amount}",
 	history: "Billing history",
+	earlierMonths: "Earlier months",
 	noRevenue: "No completed appointments",
 	noRevenueHint: "Open an appointment and mark it completed to count it here.",
 	openAgenda: "Open the agenda",

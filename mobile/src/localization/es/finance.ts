@@ -9,6 +9,7 @@ export const finance: Dictionary["finance"] = {
 	chart: "Últimos 12 meses",
 	best: "Máximo: %{amount}",
 	history: "Historial de facturación",
+	earlierMonths: "Meses anteriores",
 	noRevenue: "No hay citas completadas",
 	noRevenueHint: "Abre una cita y márcala como completada para que cuente aquí.",
 	openAgenda: "Abrir la agenda",

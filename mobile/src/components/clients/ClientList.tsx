@@ -1,0 +1,66 @@
+import { searchClients } from "@halfmoon/domain/clients/search";
+import { memo, type ReactNode, useMemo } from "react";
+import { useText } from "../../context/LocaleContext";
+import { useBook, useBookIsWhole, useIsDownloading } from "../../features/book/useBook";
+import { useToday } from "../../features/book/useNow";
+import { usePullToSync } from "../../features/sync/usePullToSync";
+import { useBookNavigation } from "../../navigation/routes";
+import { Button } from "../ui/Button";
+import { CardList } from "../ui/CardList";
+import { EmptyState, Loading } from "../ui/EmptyState";
+import { ClientCard } from "./ClientCard";
+
+function EmptyClientList(): ReactNode {
+	const t = useText();
+	const navigation = useBookNavigation();
+	return (
+		<EmptyState icon="people-outline" title={t("clients.empty")} hint={t("clients.emptyHint")}>
+			<Button
+				kind="primary"
+				label={t("clients.newTitle")}
+				onPress={() => navigation.navigate("ClientEditor", {})}
+			/>
+			<Button label={t("clients.bringList")} onPress={() => navigation.navigate("ClientImport")} />
+		</EmptyState>
+	);
+}
+
+function NoSearchResults({ query }: { query: string }): ReactNode {
+	const t = useText();
+	const navigation = useBookNavigation();
+	return (
+		<EmptyState icon="search-outline" title={t("clients.noMatch", { query })}>
+			<Button
+				label={t("booking.addClient", { name: query })}
+				onPress={() => navigation.navigate("ClientEditor", { query })}
+			/>
+		</EmptyState>
+	);
+}
+
+export const ClientList = memo(function ClientList({ query }: { query: string }): ReactNode {
+	const today = useToday();
+	const { clients, appointments } = useBook();
+	const isFullyLoaded = useBookIsWhole();
+	const isDownloading = useIsDownloading();
+	const refreshControl = usePullToSync();
+	const matchingClients = useMemo(() => searchClients(clients, query), [clients, query]);
+	const emptyState =
+		clients.size > 0 ? <NoSearchResults query={query.trim()} /> : <EmptyClientList />;
+
+	return (
+		<CardList
+			items={matchingClients}
+			query={query}
+			renderItem={(client) => (
+				<ClientCard
+					client={client}
+					appointments={isFullyLoaded ? appointments : null}
+					today={today}
+				/>
+			)}
+			empty={isDownloading ? <Loading /> : emptyState}
+			refreshControl={refreshControl}
+		/>
+	);
+});
