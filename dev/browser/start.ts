@@ -3,6 +3,7 @@ import { createApp } from "@halfmoon/mobile/App";
 import { registerRootComponent } from "expo";
 import { becomeActiveTab } from "./activeTab";
 import { createBrowserPlatform } from "./browserPlatform";
+import { keepCoveredScreenLayout } from "./screenStackEmulation";
 import { emulatePhoneTouch } from "./touchEmulation";
 
 declare global {
@@ -14,4 +15,5 @@ const apiUrl =
 	globalThis.halfmoonApiUrl ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
 emulatePhoneTouch();
+keepCoveredScreenLayout();
 void becomeActiveTab().then(() => registerRootComponent(createApp(createBrowserPlatform(apiUrl))));

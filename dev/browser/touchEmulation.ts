@@ -1,3 +1,5 @@
+import { addStyleRule } from "./styleRule";
+
 const TAP_MAX_DISTANCE = 10;
 
 /** A browser fires `click` at the end of a mouse drag. A phone cancels the press instead. */
@@ -17,9 +19,7 @@ function cancelClickAfterDrag(): void {
 
 /** Gesture Handler sets `touch-action: none`, which blocks scrolling in a browser only. */
 function allowScrollOverGestures(): void {
-	const styleSheet = new CSSStyleSheet();
-	styleSheet.replaceSync("div { touch-action: pan-y !important; }");
-	document.adoptedStyleSheets.push(styleSheet);
+	addStyleRule("div { touch-action: pan-y !important; }");
 }
 
 /** On a phone an active pan gesture blocks scrolling. A browser would scroll and cancel it. */

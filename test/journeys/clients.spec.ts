@@ -7,6 +7,7 @@ import {
 	getGroup,
 	getRadio,
 	getSwitch,
+	goBack,
 	openCard,
 	openTab,
 	pressButton,
@@ -139,4 +140,19 @@ test("deleting a client removes future appointments and keeps past ones", async 
 	await expect(getAgendaCard(page, "Deleted client")).toHaveAccessibleName(/\$40.00, Completed/);
 	await goToDay(page, 1);
 	await expect(page.getByText("No appointments this day")).toBeVisible();
+});
+
+test("a scrolled list keeps its position while a client is open", async ({ page, openBook }) => {
+	const clients = Array.from({ length: 300 }, (_, index) =>
+		aClient({ name: `Client ${100 + index}` }),
+	);
+	await openBook(buildSeed({ clients }));
+	await openTab(page, "Clients");
+	await getGroup(page, "Client 101").hover();
+	await page.mouse.wheel(0, 8_000);
+	await openCard(page, "Client 196");
+	await expect(getGroup(page, "Visits: 0")).toBeVisible();
+	await goBack(page);
+	await expect(getGroup(page, "Client 196")).toBeInViewport();
+	expect(await getGroup(page, /^Client \d/).count()).toBeLessThan(30);
 });

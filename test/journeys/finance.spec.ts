@@ -3,6 +3,7 @@ import { aLine, anAppointment, anExpense } from "../../domain/test/builders";
 import {
 	downloadText,
 	fillFields,
+	getButton,
 	getGroup,
 	goBack,
 	openCard,
