@@ -6,8 +6,11 @@ import { commonTours, sampleBookTours, tourSignedOutScreens } from "../support/b
 
 /** Polls, because text in a dialog that is still fading in fails the contrast rule. */
 function createScreenCheck(page) {
-	return (screenName) =>
-		expect.poll(() => findAccessibilityViolations(page), screenName).toEqual([]);
+	return async (screenName) => {
+		// A screen's body mounts after its first frame.
+		await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+		await expect.poll(() => findAccessibilityViolations(page), screenName).toEqual([]);
+	};
 }
 
 for (const colorScheme of ["light", "dark"]) {

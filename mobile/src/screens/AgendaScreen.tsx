@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { AgendaBody } from "../components/agenda/AgendaBody";
 import { AgendaHeader } from "../components/agenda/AgendaHeader";
 import { FirstServicePrompt } from "../components/agenda/FirstServicePrompt";
+import { DeferredMount } from "../components/ui/DeferredMount";
 import { AddButton } from "../components/ui/IconButton";
 import { TabScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
 import { useAgendaPeriod } from "../features/agenda/useAgendaPeriod";
-import { useBookNavigation, type TabScreenProps } from "../navigation/routes";
+import { type TabScreenProps, useBookNavigation } from "../navigation/routes";
 
 export function AgendaScreen({ route }: TabScreenProps<"Agenda">): ReactNode {
 	const t = useText();
@@ -16,7 +17,9 @@ export function AgendaScreen({ route }: TabScreenProps<"Agenda">): ReactNode {
 		<TabScreen wide={period.view === "week"}>
 			<AgendaHeader period={period} />
 			<FirstServicePrompt />
-			<AgendaBody period={period} />
+			<DeferredMount>
+				<AgendaBody period={period} />
+			</DeferredMount>
 			<AddButton
 				label={t("agenda.add")}
 				onPress={() => navigation.navigate("AppointmentEditor", { day: period.selectedDay })}

@@ -1,5 +1,6 @@
 import {
 	getButton,
+	getDialog,
 	getGroup,
 	getHeading,
 	getSwitch,
@@ -45,7 +46,15 @@ async function tourAgenda(page, visitScreen) {
 async function tourClients(page, visitScreen) {
 	await openTab(page, "Clients");
 	await visitScreen("clients");
-	await visitChildScreen(page, visitScreen, "Import clients", "client-import");
+	await pressButton(page, "Import clients");
+	await visitScreen("client-import");
+	await pressButton(page, "Choose contacts");
+	await pressButton(page, "Allow");
+	await pressButton(page, "Select all");
+	await visitScreen("import-contacts");
+	await visitChildScreen(page, visitScreen, "Show preview", "import-preview");
+	await goBack(page);
+	await goBack(page);
 	await pressButton(page, "Add client");
 	await getSwitch(page, "Birthday").click();
 	await visitScreen("client-new");
@@ -120,7 +129,32 @@ async function tourAppointments(page, visitScreen) {
 	await pressButton(page, "Day");
 }
 
+async function tourSeriesDraft(page, visitScreen) {
+	await openTab(page, "Agenda");
+	await pressButton(page, "Add appointment");
+	await getGroup(page, "Likely next").getByRole("button").first().click();
+	await getSwitch(page, /^Standing/).click();
+	await visitScreen("appointment-series");
+	await goBack(page);
+	await visitScreen("discard-dialog");
+	await pressButton(page, "Discard");
+}
+
+async function tourAppLock(page, visitScreen) {
+	await openTab(page, "Settings");
+	await getSwitch(page, /^App lock/).click();
+	await pressButton(page, "Unlock");
+	await page.getByRole("switch", { checked: true }).waitFor();
+	await page.reload();
+	await pressButton(page, "Fail");
+	await visitScreen("locked");
+	await pressButton(page, "Unlock");
+	await pressButton(getDialog(page, "Phone lock"), "Unlock");
+}
+
 async function tourBusinessRecords(page, visitScreen) {
+	await openTab(page, "Finance");
+	await visitChildScreen(page, visitScreen, /\d+ completed/, "month-visits");
 	await openTab(page, "Business");
 	await openCard(page, "Gel nails");
 	await getButton(page, "Archive").scrollIntoViewIfNeeded();
@@ -142,4 +176,9 @@ export const commonTours = {
 };
 
 /** Tours that open records of the sample book. */
-export const sampleBookTours = { appointments: tourAppointments, records: tourBusinessRecords };
+export const sampleBookTours = {
+	appointments: tourAppointments,
+	records: tourBusinessRecords,
+	series: tourSeriesDraft,
+	lock: tourAppLock,
+};

@@ -1,5 +1,5 @@
 import { overlapping } from "@halfmoon/domain/appointments/lookup";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useText } from "../../context/LocaleContext";
@@ -47,6 +47,10 @@ export function AgendaBody({ period }: { period: AgendaPeriod }): ReactNode {
 	const refreshControl = usePullToSync();
 	const isLoaded = useSpanIsRead(period.span);
 	const { view, selectedDay } = period;
+
+	useEffect(() => {
+		if (view === "month") scrollController.scrollToOffset(0);
+	}, [view, scrollController]);
 
 	const swipeGesture = Gesture.Pan()
 		.withTestId("periodSwipe")

@@ -10,21 +10,27 @@ import type { AppointmentEditor } from "../../features/appointments/useAppointme
 import { useDraftTime } from "../../features/appointments/useDraftTime";
 import { Hint, Text, TIGHT_TEXT_SCALE } from "../ui/Text";
 
+const TITLE_MAX_LENGTH = 11;
+
 /** The draft's total price and time range, shown in the editor's footer. */
 export function DraftSummary({ editor }: { editor: AppointmentEditor }): ReactNode {
 	const { t, format } = useLocale();
 	const { span, services, clashingAppointment } = useDraftTime(editor);
-	const custom = parseMoney(
+	const customPrice = parseMoney(
 		useWatch({ control: editor.form.control, name: "priceCents" }),
 		format.numberStyle,
 	);
-	const price = custom ?? priceOfLines(services);
+	const price = customPrice ?? priceOfLines(services);
+	const priceText = typeof price === "number" ? format.money(price) : "—";
 	const times = minutesIn(span) > 0 ? format.times(span) : format.time(span.start);
 
 	return (
 		<View role="group" aria-label={t("booking.total")}>
-			<Text variant="title" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-				{typeof price === "number" ? format.money(price) : "—"}
+			<Text
+				variant={priceText.length > TITLE_MAX_LENGTH ? "heading" : "title"}
+				maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+			>
+				{priceText}
 			</Text>
 			<Hint tone={clashingAppointment ? "error" : "muted"} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
 				{`${clashingAppointment ? t("booking.clash") : format.date(dayOf(span.start))} · ${times}`}

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
-import { Keyboard, ScrollView, View } from "react-native";
+import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
 import { Dialog as PaperDialog, Portal } from "react-native-paper";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
 import { layout } from "./layout";
@@ -20,7 +20,7 @@ export function Dialog({ title, actions, onDismiss, children }: DialogProps): Re
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
 	// Not a percentage: on iOS it would resolve against Paper's content-sized wrapper.
-	const maxHeight = useSafeAreaFrame().height - insets.top - insets.bottom - space.xl;
+	const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - space.xl;
 	// An open keyboard would cover the buttons.
 	useEffect(() => Keyboard.dismiss(), []);
 

@@ -6,6 +6,9 @@ import { layout } from "./layout";
 import { Panel } from "./Panel";
 import { Hint, Text } from "./Text";
 
+/** A longer amount would wrap mid-number in the display size on a narrow screen. */
+const DISPLAY_MAX_LENGTH = 13;
+
 export interface Figure {
 	label: string;
 	value: string;
@@ -24,7 +27,10 @@ export function Headline(figure: Figure): ReactNode {
 	return (
 		<View {...spoken(figure)} style={layout.shrink}>
 			<Hint>{figure.label}</Hint>
-			<Text variant="display" maxFontSizeMultiplier={1.4}>
+			<Text
+				variant={figure.value.length > DISPLAY_MAX_LENGTH ? "title" : "display"}
+				maxFontSizeMultiplier={1.4}
+			>
 				{figure.value}
 			</Text>
 		</View>
