@@ -54,7 +54,7 @@ function sumUseSince(shard: Shard<Appointment>, supplyId: string, since: Instant
 	);
 }
 
-export function quantityOf(uses: readonly SupplyUse[], supplyId: string): number {
+function quantityOf(uses: readonly SupplyUse[], supplyId: string): number {
 	return sumOf(uses, (use) => (use.supplyId === supplyId ? use.quantity : 0));
 }
 

@@ -1,5 +1,5 @@
 /* global jest */
-const { NativeModules } = require("react-native");
+const { NativeModules, View } = require("react-native");
 require("react-native-gesture-handler/jestSetup");
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
@@ -107,3 +107,11 @@ for (const name of [
 	};
 	Object.defineProperty(NativeModules, name, { value: dialog });
 }
+
+// Fabric gives a hidden Activity's views `display: none`. The test renderer does not.
+const React = require("react");
+const { Activity } = React;
+React.Activity = ({ mode, children }) => {
+	const style = { display: mode === "hidden" ? "none" : "flex" };
+	return React.createElement(View, { style }, React.createElement(Activity, { mode }, children));
+};

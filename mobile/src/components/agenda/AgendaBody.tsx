@@ -17,6 +17,7 @@ import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
 import { Text } from "../ui/Text";
 import { AgendaPages } from "./AgendaPages";
+import { CardDragLayer } from "./CardDragLayer";
 import { WeekHeader } from "./WeekHeader";
 
 const SWIPE_ACTIVATION_DISTANCE = 20;
@@ -81,7 +82,9 @@ export function AgendaBody({ period }: { period: AgendaPeriod }): ReactNode {
 			>
 				<GestureDetector gesture={swipeGesture}>
 					<View collapsable={false} style={layout.grow}>
-						<AgendaPages period={period} scrollController={scrollController} />
+						<CardDragLayer period={period} scrollController={scrollController}>
+							<AgendaPages period={period} scrollController={scrollController} />
+						</CardDragLayer>
 						<View style={styles.footer}>
 							{view === "day" && (
 								<Button
