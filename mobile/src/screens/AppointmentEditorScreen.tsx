@@ -50,7 +50,7 @@ export function AppointmentEditorScreen({
 		<EditorScreen
 			title={t(stored ? "booking.title" : "booking.newTitle")}
 			onDelete={stored && editor.confirmDelete}
-			onSave={editor.save}
+			onSave={editor.saveAppointment}
 			header={header}
 			summary={<DraftSummary editor={editor} />}
 			scrollRef={scrollRef}

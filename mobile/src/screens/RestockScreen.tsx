@@ -22,7 +22,7 @@ export function RestockScreen({
 	const { form, finish, commitPlan } = useDraft({ added: "", costCents: "" });
 	const supply = book.supplies.get(id);
 
-	const save = (): void => {
+	const saveRestock = (): void => {
 		const { added, costCents } = form.getValues();
 		const parsedFields = {
 			added: parseQuantity(added, format.numberStyle),
@@ -34,7 +34,7 @@ export function RestockScreen({
 	};
 
 	return (
-		<EditorScreen title={t("business.restock")} onSave={save}>
+		<EditorScreen title={t("business.restock")} onSave={saveRestock}>
 			{supply && (
 				<RecordCard
 					title={supply.name}

@@ -27,7 +27,7 @@ export function SalonShareScreen(): ReactNode {
 		basisPoints: format.numberInput(initialBasisPoints ? initialBasisPoints / 100 : null),
 	});
 
-	const save = (): void => {
+	const saveShare = (): void => {
 		const basisPoints = parsePercent(form.getValues("basisPoints"), format.numberStyle);
 		void finish(() =>
 			commitPlan((currentBook, context) => planShare(currentBook, context, basisPoints)),
@@ -35,7 +35,7 @@ export function SalonShareScreen(): ReactNode {
 	};
 
 	return (
-		<EditorScreen title={t("finance.figures.salonShareCents")} onSave={save}>
+		<EditorScreen title={t("finance.figures.salonShareCents")} onSave={saveShare}>
 			<Panel>
 				<Text tone="muted">{t("finance.shareHint")}</Text>
 				<FormText

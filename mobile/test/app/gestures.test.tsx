@@ -42,7 +42,8 @@ function dragCard({ hours = 0, days = 0, finalState = State.END }) {
 	]);
 }
 
-const swipe = (translationX) => fireGesture("periodSwipe", [{ state: State.END, translationX }]);
+const fireSwipe = (translationX) =>
+	fireGesture("periodSwipe", [{ state: State.END, translationX }]);
 
 test("dragging a card down moves the appointment to a later slot", async () => {
 	await dragCard({ hours: 1.5 });
@@ -101,7 +102,7 @@ test.each([
 	["Month", -120, "February 2027"],
 ])("in the %s view, a swipe of %i points shows %s", async (view, translationX, expectedTitle) => {
 	await pressButton(view);
-	await swipe(translationX);
+	await fireSwipe(translationX);
 
 	expect(queryButton(`Go to date: ${expectedTitle}`)).toBeVisible();
 });

@@ -17,9 +17,9 @@ export function FirstServicePrompt(): ReactNode {
 	const [{ promptFirstService }, setPreferences] = usePreferences();
 	if (!promptFirstService || services.size > 0) return null;
 
-	const dismiss = (): void => setPreferences({ promptFirstService: false });
-	const accept = (): void => {
-		dismiss();
+	const dismissPrompt = (): void => setPreferences({ promptFirstService: false });
+	const acceptPrompt = (): void => {
+		dismissPrompt();
 		navigation.navigate("ServiceEditor", {});
 	};
 	return (
@@ -30,10 +30,10 @@ export function FirstServicePrompt(): ReactNode {
 				<Button
 					kind="primary"
 					label={t("business.addService")}
-					onPress={accept}
+					onPress={acceptPrompt}
 					style={layout.grow}
 				/>
-				<Button kind="plain" label={t("agenda.notNow")} onPress={dismiss} />
+				<Button kind="plain" label={t("agenda.notNow")} onPress={dismissPrompt} />
 			</View>
 		</Panel>
 	);

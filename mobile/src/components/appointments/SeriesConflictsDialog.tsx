@@ -16,11 +16,11 @@ import { FreeTimes } from "./FreeTimes";
 
 interface SeriesConflictsDialogProps {
 	dates: readonly TroubledDate[];
-	answer(decisions: DateDecisions | null): void;
+	onClose(decisions: DateDecisions | null): void;
 }
 
 /** Collects a skip or move decision for each of `dates` before the series is saved. */
-export function SeriesConflictsDialog({ dates, answer }: SeriesConflictsDialogProps): ReactNode {
+export function SeriesConflictsDialog({ dates, onClose }: SeriesConflictsDialogProps): ReactNode {
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
 	const book = useBook();
@@ -45,15 +45,15 @@ export function SeriesConflictsDialog({ dates, answer }: SeriesConflictsDialogPr
 
 	const actions = (
 		<>
-			<Button kind="primary" label={t("booking.saveSeries")} onPress={() => answer(decisions)} />
-			<Button kind="plain" label={t("common.back")} onPress={() => answer(null)} />
+			<Button kind="primary" label={t("booking.saveSeries")} onPress={() => onClose(decisions)} />
+			<Button kind="plain" label={t("common.back")} onPress={() => onClose(null)} />
 		</>
 	);
 	return (
 		<Dialog
 			title={t("booking.troubled", { count: dates.length })}
 			actions={actions}
-			onDismiss={() => answer(null)}
+			onDismiss={() => onClose(null)}
 		>
 			<Text tone="muted">{t("booking.troubledHint")}</Text>
 			{dates.map(({ appointment, trouble }) => {

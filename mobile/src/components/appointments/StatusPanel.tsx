@@ -63,7 +63,7 @@ export function StatusPanel({
 						kind={nextStatus === "completed" ? "primary" : "secondary"}
 						label={t(`booking.setStatus.${nextStatus}`)}
 						spokenLabel={nextStatus === "cancelled" ? t("booking.cancelSpoken") : undefined}
-						onPress={() => editor.save(nextStatus)}
+						onPress={() => editor.saveAppointment(nextStatus)}
 						style={layout.grow}
 					/>
 				))}
@@ -77,7 +77,7 @@ export function StatusPanel({
 								key={count}
 								label={t("booking.weeksShort", { count })}
 								spokenLabel={t("booking.rebookIn", { count })}
-								onPress={() => editor.rebook(count)}
+								onPress={() => editor.rebookAppointment(count)}
 							/>
 						))}
 					</View>

@@ -24,8 +24,8 @@ export interface AppointmentEditor extends DraftControls<AppointmentDraft> {
 	id: string;
 	/** The current stored version. Undefined for a new appointment. */
 	stored: Appointment | undefined;
-	save(status?: Status): void;
-	rebook(weeks: number): void;
+	saveAppointment(status?: Status): void;
+	rebookAppointment(weeks: number): void;
 	confirmDelete(): void;
 }
 
@@ -98,8 +98,8 @@ export function useAppointmentEditor(
 		...draft,
 		id,
 		stored,
-		save: (status) => void draft.finish(() => commitDraft(status)),
-		rebook: (weeks) =>
+		saveAppointment: (status) => void draft.finish(() => commitDraft(status)),
+		rebookAppointment: (weeks) =>
 			void draft.finish(commitDraft, () =>
 				navigation.replace("AppointmentEditor", { rebook: { id, weeks } }),
 			),

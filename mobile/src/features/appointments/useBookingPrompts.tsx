@@ -43,8 +43,8 @@ export function useBookingPrompts(): (
 				return isConfirmed ? { hoursAgreed: true } : null;
 			}
 			case "askDates": {
-				const decisions = await prompts.open<DateDecisions>((answer) => (
-					<SeriesConflictsDialog dates={refusal.dates} answer={answer} />
+				const decisions = await prompts.open<DateDecisions>((onClose) => (
+					<SeriesConflictsDialog dates={refusal.dates} onClose={onClose} />
 				));
 				return decisions && { decisions };
 			}
