@@ -11,7 +11,7 @@ process.env.TZ = phone.timezoneId;
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../docs/screenshots");
 const ANIMATION_TIMEOUT_MS = 800;
 // A fixed time makes the sample book, and so each image, reproducible.
-const NOW = new Date("2026-11-19T12:10");
+const NOW = new Date("2026-11-19T11:40");
 
 async function captureScreenshots({ browser, preview, api }) {
 	const context = await browser.newContext({

@@ -53,6 +53,8 @@ export const DayColumn = memo(function DayColumn({
 				onOpenEditor={onOpenEditor}
 			/>
 
+			{/* Beneath the cards, because over a name it reads as the cancelled strikethrough. */}
+			{isToday && <CurrentTimeLine grid={grid} columnIndex={columnIndex} />}
 			{dayLayout.cards.map((card) => (
 				<GridCard
 					key={card.appointment.id}
@@ -64,7 +66,6 @@ export const DayColumn = memo(function DayColumn({
 					onPress={() => onOpenEditor({ id: card.appointment.id })}
 				/>
 			))}
-			{isToday && <CurrentTimeLine grid={grid} columnIndex={columnIndex} />}
 		</>
 	);
 });

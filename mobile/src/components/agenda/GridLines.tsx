@@ -81,7 +81,7 @@ const useStyles = themedStyles((colors) => ({
 	},
 	currentTimeDot: {
 		top: -4,
-		left: -5,
+		left: -8,
 		width: 9,
 		height: 9,
 		borderRadius: radius.round,

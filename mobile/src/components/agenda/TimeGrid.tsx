@@ -1,5 +1,5 @@
 import type { Book } from "@halfmoon/domain/book/book";
-import { type Day, wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import type { Day } from "@halfmoon/domain/calendar/days";
 import { type ReactNode, useCallback, useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 import { getMinuteOffset } from "../../features/agenda/gridGeometry";
@@ -9,7 +9,7 @@ import { type AppointmentEditorParams, useBookNavigation } from "../../navigatio
 import { DayColumn } from "./DayColumn";
 import { HourLines } from "./GridLines";
 
-const INITIAL_SCROLL_MINUTES_BEFORE_NOW = 180;
+const VISIBLE_HOURS_BEFORE_NOW = 3;
 
 interface TimeGridProps {
 	book: Book;
@@ -25,7 +25,7 @@ export function TimeGrid({ book, days, today, scrollController }: TimeGridProps)
 
 	const scrollToCurrentTime = useEffectEvent(() => {
 		if (!days.includes(today)) return;
-		const minute = wallMinutesOf(new Date()) - INITIAL_SCROLL_MINUTES_BEFORE_NOW;
+		const minute = (new Date().getHours() - VISIBLE_HOURS_BEFORE_NOW) * 60;
 		scrollController.scrollToOffset(getMinuteOffset(grid, minute));
 	});
 	// Runs each time the page becomes visible.

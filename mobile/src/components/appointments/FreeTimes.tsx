@@ -1,19 +1,31 @@
 import { freeTimesNear, type Wanted } from "@halfmoon/domain/appointments/freeTimes";
 import type { Book } from "@halfmoon/domain/book/book";
-import { dayOf } from "@halfmoon/domain/calendar/days";
+import { type Day, dayOf, daysBetween, weekdayOf } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/span";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBookIsWhole } from "../../features/book/useBook";
 import { useNow } from "../../features/book/useNow";
+import type { Formats } from "../../localization/locale";
 import { ChipChoice } from "../ui/Chip";
 import { Hint } from "../ui/Text";
+
+const SHORT_LABEL_MAX_DAYS = 14;
 
 interface FreeTimesProps {
 	book: Book;
 	request: Wanted;
 	selected: Instant;
 	onSelect(start: Instant): void;
+}
+
+/** Omits as much of the date as `requestedDay` makes unambiguous, so that more options fit a row. */
+function formatOptionLabel(format: Formats, start: Instant, requestedDay: Day): string {
+	const day = dayOf(start);
+	if (day === requestedDay) return format.time(start);
+	if (Math.abs(daysBetween(requestedDay, day)) > SHORT_LABEL_MAX_DAYS)
+		return format.dayAndTime(start);
+	return `${format.weekday(weekdayOf(day), "short")} ${Number(day.slice(8))} · ${format.time(start)}`;
 }
 
 export function FreeTimes({ book, request, selected, onSelect }: FreeTimesProps): ReactNode {
@@ -23,7 +35,7 @@ export function FreeTimes({ book, request, selected, onSelect }: FreeTimesProps)
 
 	const options = freeTimesNear(book, request, now).map((value) => ({
 		value,
-		label: dayOf(value) === dayOf(request.start) ? format.time(value) : format.dayAndTime(value),
+		label: formatOptionLabel(format, value, dayOf(request.start)),
 	}));
 	const title = t("booking.freeFor", { count: request.minutes });
 	if (options.length === 0) return <Hint>{t("booking.nothingFree")}</Hint>;
