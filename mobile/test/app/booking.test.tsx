@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { aClient, anAppointment, aService } from "../../../domain/test/builders";
 import {
 	credentials,
 	launchApp,
+	launchSignedIn,
 	listServerRecords,
 	restartApp,
 	setNetworkConnected,
@@ -65,4 +67,20 @@ test("a new owner books and completes a visit, and finds it after an offline res
 	await restartApp();
 	await pressButton("Previous day");
 	expect(queryButton(/^Ana Test, 10:00–11:00.*, Completed$/)).toBeVisible();
+});
+
+test("undoing a cancellation is blocked once its time is taken", async () => {
+	const client = aClient({ name: "Ana Test" });
+	const appointment = anAppointment({ clientId: client.id, start: "2027-01-07T10:00" });
+	await launchSignedIn({ clients: [client], services: [aService()], appointments: [appointment] });
+	await pressButton(/^Ana Test, /);
+	await pressButton("Cancel appointment");
+	await bookNewClient("Bea Test", new Date(2027, 0, 7, 10, 30));
+
+	await pressButton("Undo");
+
+	expect(queryHeading("This time is already booked")).toBeVisible();
+	expect(listServerRecords("appointments")).toContainEqual(
+		expect.objectContaining({ id: appointment.id, status: "cancelled" }),
+	);
 });

@@ -11,7 +11,7 @@ import {
 	weekOf,
 } from "@halfmoon/domain/calendar/days";
 import type { Span } from "@halfmoon/domain/calendar/span";
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useToday } from "../book/useNow";
 
@@ -77,8 +77,8 @@ export function useAgendaPeriod(request: { day: Day } | undefined): AgendaPeriod
 		openDayView(request.day);
 	}
 
-	const page = getPage(view, selectedDay, weekStartsOn);
-	const visibleDays = listPageDays(page);
+	const { firstDay } = getPage(view, selectedDay, weekStartsOn);
+	const visibleDays = useMemo(() => listPageDays({ view, firstDay }), [view, firstDay]);
 	const otherViews = agendaViews.filter((otherView) => otherView !== view);
 	const adjacentPages = [
 		getPage(view, shiftDayByPeriods(selectedDay, view, 1), weekStartsOn),
@@ -86,11 +86,12 @@ export function useAgendaPeriod(request: { day: Day } | undefined): AgendaPeriod
 	];
 
 	return {
-		...page,
+		view,
+		firstDay,
 		today,
 		selectedDay,
 		visibleDays,
-		span: spanOfDays(page.firstDay, visibleDays.at(-1)),
+		span: spanOfDays(firstDay, visibleDays.at(-1)),
 		adjacentPages,
 		setView,
 		selectDay,
