@@ -1,9 +1,6 @@
-import { dayOf, type Day } from "@halfmoon/domain/calendar/days";
-import { likelyClients } from "@halfmoon/domain/clients/rhythm";
-import { buildClientFromQuery, searchClients } from "@halfmoon/domain/clients/search";
-import type { Client } from "@halfmoon/domain/records/client";
-import { cleanLine } from "@halfmoon/domain/text/clean";
-import { useMemo, useState, type ReactNode } from "react";
+import { dayOf } from "@halfmoon/domain/calendar/days";
+import { buildClientFromQuery } from "@halfmoon/domain/clients/search";
+import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
@@ -12,74 +9,12 @@ import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { useBookNavigation } from "../../navigation/routes";
 import { CallButton } from "../clients/CallButton";
-import { Chip } from "../ui/Chip";
 import { FormProblem, FormText } from "../ui/FormText";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
 import { RecordCard } from "../ui/RecordCard";
-import { LinkRow } from "../ui/Rows";
-import { TextField } from "../ui/TextField";
-
-const MAX_SUGGESTED_CLIENTS = 4;
-
-interface ClientSearchProps {
-	day: Day;
-	onSelect(client: Client): void;
-	onCreate(cleanQuery: string): void;
-}
-
-function ClientSearch({ day, onSelect, onCreate }: ClientSearchProps): ReactNode {
-	const t = useText();
-	const book = useBook();
-	const [query, setQuery] = useState("");
-	const cleanQuery = cleanLine(query);
-	const suggestedClients = useMemo(
-		() => likelyClients(book, day, MAX_SUGGESTED_CLIENTS),
-		[book, day],
-	);
-
-	return (
-		<>
-			<TextField
-				kind="search"
-				autoFocus
-				label={t("booking.findClient")}
-				value={query}
-				onChangeText={setQuery}
-			/>
-			{cleanQuery ? (
-				<View>
-					{searchClients(book.clients, cleanQuery)
-						.slice(0, MAX_SUGGESTED_CLIENTS)
-						.map((client, index) => (
-							<LinkRow
-								key={index}
-								icon="person-outline"
-								label={client.name}
-								detail={client.phone ?? undefined}
-								onPress={() => onSelect(client)}
-							/>
-						))}
-					<LinkRow
-						icon="add-circle-outline"
-						tone="goldText"
-						label={t("booking.addClient", { name: cleanQuery })}
-						onPress={() => onCreate(cleanQuery)}
-					/>
-				</View>
-			) : (
-				suggestedClients.length > 0 && (
-					<View role="group" aria-label={t("booking.likely")} style={layout.wrap}>
-						{suggestedClients.map((client) => (
-							<Chip key={client.id} label={client.name} onPress={() => onSelect(client)} />
-						))}
-					</View>
-				)
-			)}
-		</>
-	);
-}
+import { ClientSearch } from "./ClientSearch";
 
 function SelectedClient({ id, onClear }: { id: string; onClear(): void }): ReactNode {
 	const t = useText();
@@ -120,8 +55,8 @@ export function ClientPanel({
 		control: form.control,
 		name: ["clientId", "newClient", "start"],
 	});
-	const startNewClient = (cleanQuery: string): void => {
-		set("newClient", buildClientFromQuery(cleanQuery));
+	const startNewClient = (query: string): void => {
+		set("newClient", buildClientFromQuery(query));
 		form.clearErrors("clientId");
 	};
 
