@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SyncBanner } from "../components/shell/SyncBanner";
 import { layout } from "../components/ui/layout";
+import { useIsDownloading } from "../features/book/useBook";
 import { AgendaScreen } from "../screens/AgendaScreen";
 import { AppointmentEditorScreen } from "../screens/AppointmentEditorScreen";
 import { BusinessNameScreen } from "../screens/BusinessNameScreen";
@@ -56,37 +57,41 @@ function Tabs(): ReactNode {
 
 export function BookNavigator(): ReactNode {
 	const { top, left, right } = useSafeAreaInsets();
+	// Interruptible after sign-in. At launch it is synchronous, so loading old months cannot delay it.
+	const isReady = useDeferredValue(true, !useIsDownloading());
 	return (
 		<View style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
 			<SyncBanner />
-			<Stack.Navigator screenOptions={{ headerShown: false }}>
-				<Stack.Screen name="Tabs" component={Tabs} />
-				<Stack.Screen name="AppointmentEditor" getComponent={() => AppointmentEditorScreen} />
-				<Stack.Screen name="FollowUps" getComponent={() => FollowUpsScreen} />
-				<Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
-				<Stack.Screen name="ClientEditor" getComponent={() => ClientEditorScreen} />
-				<Stack.Screen name="ClientImport" getComponent={() => ClientImportScreen} />
-				<Stack.Screen name="ServiceEditor" getComponent={() => ServiceEditorScreen} />
-				<Stack.Screen name="SupplyEditor" getComponent={() => SupplyEditorScreen} />
-				<Stack.Screen name="Restock" getComponent={() => RestockScreen} />
-				<Stack.Screen name="MonthVisits" getComponent={() => MonthVisitsScreen} />
-				<Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
-				<Stack.Screen name="CloseOut" getComponent={() => CloseOutScreen} />
-				<Stack.Screen name="Expenses" getComponent={() => ExpensesScreen} />
-				<Stack.Screen name="ExpenseEditor" getComponent={() => ExpenseEditorScreen} />
-				<Stack.Screen name="SalonShare" getComponent={() => SalonShareScreen} />
-				<Stack.Screen name="YearSummary" getComponent={() => YearSummaryScreen} />
-				<Stack.Screen name="BusinessName" getComponent={() => BusinessNameScreen} />
-				<Stack.Screen name="WorkingHours" getComponent={() => WorkingHoursScreen} />
-				<Stack.Screen name="TimeOff" getComponent={() => TimeOffScreen} />
-				<Stack.Screen name="TimeOffEditor" getComponent={() => TimeOffEditorScreen} />
-				<Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
-				<Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />
-				<Stack.Screen name="Export" getComponent={() => ExportScreen} />
-				<Stack.Screen name="SyncStatus" getComponent={() => SyncStatusScreen} />
-				<Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
-				<Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
-			</Stack.Navigator>
+			{isReady && (
+				<Stack.Navigator screenOptions={{ headerShown: false }}>
+					<Stack.Screen name="Tabs" component={Tabs} />
+					<Stack.Screen name="AppointmentEditor" getComponent={() => AppointmentEditorScreen} />
+					<Stack.Screen name="FollowUps" getComponent={() => FollowUpsScreen} />
+					<Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
+					<Stack.Screen name="ClientEditor" getComponent={() => ClientEditorScreen} />
+					<Stack.Screen name="ClientImport" getComponent={() => ClientImportScreen} />
+					<Stack.Screen name="ServiceEditor" getComponent={() => ServiceEditorScreen} />
+					<Stack.Screen name="SupplyEditor" getComponent={() => SupplyEditorScreen} />
+					<Stack.Screen name="Restock" getComponent={() => RestockScreen} />
+					<Stack.Screen name="MonthVisits" getComponent={() => MonthVisitsScreen} />
+					<Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
+					<Stack.Screen name="CloseOut" getComponent={() => CloseOutScreen} />
+					<Stack.Screen name="Expenses" getComponent={() => ExpensesScreen} />
+					<Stack.Screen name="ExpenseEditor" getComponent={() => ExpenseEditorScreen} />
+					<Stack.Screen name="SalonShare" getComponent={() => SalonShareScreen} />
+					<Stack.Screen name="YearSummary" getComponent={() => YearSummaryScreen} />
+					<Stack.Screen name="BusinessName" getComponent={() => BusinessNameScreen} />
+					<Stack.Screen name="WorkingHours" getComponent={() => WorkingHoursScreen} />
+					<Stack.Screen name="TimeOff" getComponent={() => TimeOffScreen} />
+					<Stack.Screen name="TimeOffEditor" getComponent={() => TimeOffEditorScreen} />
+					<Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
+					<Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />
+					<Stack.Screen name="Export" getComponent={() => ExportScreen} />
+					<Stack.Screen name="SyncStatus" getComponent={() => SyncStatusScreen} />
+					<Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+					<Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+				</Stack.Navigator>
+			)}
 		</View>
 	);
 }

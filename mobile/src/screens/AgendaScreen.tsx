@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { AgendaBody } from "../components/agenda/AgendaBody";
 import { AgendaHeader } from "../components/agenda/AgendaHeader";
 import { FirstServicePrompt } from "../components/agenda/FirstServicePrompt";
-import { DeferredMount } from "../components/ui/DeferredMount";
 import { AddButton } from "../components/ui/IconButton";
 import { TabScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
@@ -17,9 +16,7 @@ export function AgendaScreen({ route }: TabScreenProps<"Agenda">): ReactNode {
 		<TabScreen wide={period.view === "week"}>
 			<AgendaHeader period={period} />
 			<FirstServicePrompt />
-			<DeferredMount>
-				<AgendaBody period={period} />
-			</DeferredMount>
+			<AgendaBody period={period} />
 			<AddButton
 				label={t("agenda.add")}
 				onPress={() => navigation.navigate("AppointmentEditor", { day: period.selectedDay })}
