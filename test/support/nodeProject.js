@@ -2,6 +2,6 @@
 module.exports = {
 	testEnvironment: require.resolve("./timeZoneEnvironment"),
 	transform: { "\\.[jt]s$": "@swc/jest" },
-	transformIgnorePatterns: ["/node_modules/(?!ensure-string)"],
+	transformIgnorePatterns: ["/node_modules/(?!ensure-string|uuid)"],
 	testMatch: ["<rootDir>/**/*.test.ts"],
 };
