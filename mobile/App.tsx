@@ -5,28 +5,28 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Appearance } from "./src/components/shell/Appearance";
 import { AppLock } from "./src/components/shell/AppLock";
 import { ErrorBoundary, Trouble } from "./src/components/shell/ErrorBoundary";
-import { DeviceContext, PlatformContext } from "./src/context/DeviceContext";
-import { useDeviceLife } from "./src/features/book/useDeviceLife";
+import { AppStoreContext, PlatformContext } from "./src/context/AppStoreContext";
+import { useAppLifecycle } from "./src/features/book/useAppLifecycle";
 import { SessionNavigator } from "./src/navigation/SessionNavigator";
 import { newId } from "./src/services/ids";
 import type { Platform } from "./src/services/platform";
-import { createDevice } from "./src/store/device";
+import { createAppStore } from "./src/store/appStore";
 
 /** Makes the app from what an entry point hands in. */
 export function createApp(platform: Platform): ComponentType {
 	const { api, storage, secrets, network } = platform;
-	const device = createDevice({ api, storage, secrets, newId });
+	const appStore = createAppStore({ api, storage, secrets, newId });
 	void preventAutoHideAsync();
 
 	return function App(): ReactNode {
-		const { launch, retry } = useDeviceLife(device, network);
+		const { launch, retry } = useAppLifecycle(appStore, network);
 		useEffect(() => {
 			if (launch !== "starting") hideSplash();
 		}, [launch]);
 
 		return (
 			<PlatformContext value={platform}>
-				<DeviceContext value={device}>
+				<AppStoreContext value={appStore}>
 					<GestureHandlerRootView>
 						<KeyboardProvider>
 							<Appearance>
@@ -41,7 +41,7 @@ export function createApp(platform: Platform): ComponentType {
 							</Appearance>
 						</KeyboardProvider>
 					</GestureHandlerRootView>
-				</DeviceContext>
+				</AppStoreContext>
 			</PlatformContext>
 		);
 	};

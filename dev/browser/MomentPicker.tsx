@@ -1,5 +1,5 @@
 import { clockTimeAt, minutesOf } from "@halfmoon/domain/calendar/clock";
-import { dateAt, dayOf, wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { dateAt, toLocalDate, wallMinutesOf } from "@halfmoon/domain/calendar/days";
 import { PickerDialog } from "@halfmoon/mobile/src/components/phone/PickerDialog";
 import type { MomentPickerProps } from "@halfmoon/mobile/src/services/platform";
 import { useTheme } from "@halfmoon/mobile/src/theme/theme";
@@ -18,7 +18,7 @@ export function MomentPicker({
 }: MomentPickerProps): ReactNode {
 	const { scheme, colors } = useTheme();
 	const input = useRef<HTMLInputElement>(null);
-	const shown = { date: dayOf(value), time: clockTimeAt(wallMinutesOf(value)) };
+	const shown = { date: toLocalDate(value), time: clockTimeAt(wallMinutesOf(value)) };
 
 	const confirmSelection = (): void => {
 		if (!input.current?.reportValidity()) return;

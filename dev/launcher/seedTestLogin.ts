@@ -2,7 +2,7 @@ import { deleteAccount } from "@halfmoon/api/application/accounts/accounts";
 import { withAccount } from "@halfmoon/api/application/accounts/lock";
 import { authenticate, openSession } from "@halfmoon/api/application/accounts/sessions";
 import type { Database } from "@halfmoon/api/infrastructure/database";
-import { dayOf } from "@halfmoon/domain/calendar/days";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { testLogin, testLoginBook } from "../sampleBook/testLogin";
 import { seedAccount } from "../server/seedAccount";
 
@@ -13,7 +13,7 @@ async function deleteStaleTestLogin(database: Database, now: Date): Promise<void
 		{ email: testLogin.email },
 		async ({ id, createdAt, head }, transaction) => {
 			const isEdited = head > createdAt;
-			if (isEdited || dayOf(createdAt) === dayOf(now)) return null;
+			if (isEdited || toLocalDate(createdAt) === toLocalDate(now)) return null;
 			return openSession(database, id, transaction);
 		},
 	);

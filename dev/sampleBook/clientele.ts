@@ -1,4 +1,4 @@
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { sumOf } from "@halfmoon/domain/money/sum";
 import type { Client } from "@halfmoon/domain/records/client";
 import { createClientMaker } from "./clients";

@@ -1,5 +1,5 @@
 import { twoDigits } from "@halfmoon/domain/calendar/clock";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Client } from "@halfmoon/domain/records/client";
 import type { Random } from "./random";
 import { areaCodes, clientNotes, firstNames, lastNames } from "./words";

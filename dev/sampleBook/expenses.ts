@@ -1,15 +1,21 @@
-import { firstDayOf, instantAt, monthOf, shiftDay, type Day } from "@halfmoon/domain/calendar/days";
+import {
+	firstDayOf,
+	instantAt,
+	toYearMonth,
+	shiftDay,
+	type Day,
+} from "@halfmoon/domain/calendar/days";
 import type { Expense, ExpenseCategory } from "@halfmoon/domain/records/expense";
 import type { Random } from "./random";
 
-type Kind = [category: ExpenseCategory, note: string, least: number, most: number];
+type RecordType = [category: ExpenseCategory, note: string, least: number, most: number];
 
-const monthlyKinds: Kind[] = [
+const monthlyKinds: RecordType[] = [
 	["rent", "Studio rent", 950, 950],
 	["fees", "Insurance", 38, 38],
 ];
 
-const occasionalKinds: [Kind, number][] = [
+const occasionalKinds: [RecordType, number][] = [
 	[["supplies", "Gel colours and top coat", 90, 240], 5],
 	[["supplies", "Files, wipes and gloves", 35, 95], 5],
 	[["marketing", "Local ads", 30, 80], 2],
@@ -19,7 +25,7 @@ const occasionalKinds: [Kind, number][] = [
 ];
 
 export function createExpenses(random: Random, firstDay: Day, today: Day): Expense[] {
-	const expenseOn = (date: Day, [category, note, least, most]: Kind): Expense => ({
+	const expenseOn = (date: Day, [category, note, least, most]: RecordType): Expense => ({
 		id: random.id(),
 		date,
 		amountCents: random.between(least * 100, most * 100),
@@ -30,7 +36,7 @@ export function createExpenses(random: Random, firstDay: Day, today: Day): Expen
 		updatedAt: instantAt(date, 0),
 	});
 
-	const opening = firstDayOf(monthOf(firstDay));
+	const opening = firstDayOf(toYearMonth(firstDay));
 	const expenses = monthlyKinds.map((kind) => ({ ...expenseOn(opening, kind), monthly: true }));
 	for (let day = today; day >= firstDay; day = shiftDay(day, -random.between(4, 11))) {
 		expenses.push(expenseOn(day, random.weighted(occasionalKinds)));

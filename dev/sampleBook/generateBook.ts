@@ -1,5 +1,5 @@
 import { instantAt, shiftDay, type Day } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { Collection, RecordOf } from "@halfmoon/domain/records/collections";
 import type { OwnerSettings } from "@halfmoon/domain/records/owner";

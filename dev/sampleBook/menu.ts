@@ -1,4 +1,4 @@
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Service } from "@halfmoon/domain/records/service";
 import { serviceColors } from "@halfmoon/mobile/src/theme/tokens";
 import type { Random } from "./random";

@@ -1,5 +1,5 @@
 import { shiftDay, type Day } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Clientele, Visitor } from "./clientele";
 import type { Random } from "./random";
 import { isWorked } from "./schedule";

@@ -1,4 +1,4 @@
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { sumOf } from "@halfmoon/domain/money/sum";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { Supply } from "@halfmoon/domain/records/supply";

@@ -1,4 +1,4 @@
-import { dayOf } from "@halfmoon/domain/calendar/days";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { generateBook, type SampleBook } from "./generateBook";
 
 export const testLogin = { email: "demo@halfmoon.test", password: "halfmoon-demo" };
@@ -9,7 +9,7 @@ export function testLoginBook(now: Date): SampleBook {
 		seed: 7,
 		clients: 214,
 		appointments: 2400,
-		today: dayOf(now),
+		today: toLocalDate(now),
 		now: now.toISOString(),
 	});
 }

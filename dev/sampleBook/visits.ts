@@ -1,6 +1,6 @@
 import { endOfLines, priceOfLines, snapshotOf } from "@halfmoon/domain/appointments/lines";
 import { instantAt, type Day } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment, PaymentMethod } from "@halfmoon/domain/records/appointment";
 import type { Random } from "./random";
 import type { Sitting } from "./sittings";

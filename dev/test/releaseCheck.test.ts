@@ -3,7 +3,7 @@ import { faultsOf } from "../releaseCheck/verdict";
 const aBuild = ({ holding = [], ...fields } = {}) => ({
 	name: "android",
 	entry: "mobile/index.ts",
-	sources: ["mobile/index.ts", "mobile/src/store/device.ts", ...holding],
+	sources: ["mobile/index.ts", "mobile/src/store/appStore.ts", ...holding],
 	bytes: 6_999_999,
 	...fields,
 });

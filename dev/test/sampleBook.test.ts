@@ -1,7 +1,7 @@
 import { hoursConflict } from "@halfmoon/domain/calendar/availability";
-import { dayOf, daysBetween, instantAt } from "@halfmoon/domain/calendar/days";
-import { checkRecord } from "@halfmoon/domain/records/check";
-import { aBook, anOwner } from "../../domain/test/builders";
+import { toLocalDate, daysBetween, instantAt } from "@halfmoon/domain/calendar/days";
+import { validateRecord } from "@halfmoon/domain/records/validate";
+import { buildBook, buildOwner } from "../../domain/test/builders";
 import { generateBook } from "../sampleBook/generateBook";
 
 const usual = { seed: 1, clients: 300, appointments: 2000, today: "2027-01-07" };
@@ -25,7 +25,7 @@ describe.each([
 	test("holds only valid records, none edited in the future", () => {
 		for (const [collection, list] of Object.entries(records)) {
 			for (const record of list) {
-				expect(checkRecord(collection, record)).toEqual({ ok: true, value: record });
+				expect(validateRecord(collection, record)).toEqual({ ok: true, value: record });
 				expect(record.updatedAt <= instantAt(options.today, 0)).toBe(true);
 			}
 		}
@@ -33,7 +33,7 @@ describe.each([
 
 	test("has no double booking, and nothing outside working hours", () => {
 		const visits = records.appointments;
-		const book = aBook({ owner: anOwner(settings), timeOff: records.timeOff });
+		const book = buildBook({ owner: buildOwner(settings), timeOff: records.timeOff });
 		expect(visits.filter((visit, index) => visit.start < visits[index - 1]?.end)).toEqual([]);
 		expect(visits.filter((visit) => hoursConflict(book, visit))).toEqual([]);
 	});
@@ -41,7 +41,7 @@ describe.each([
 	test("fills today, and leaves two past visits to write up", () => {
 		const days = records.appointments
 			.filter((visit) => visit.status === "scheduled")
-			.map((visit) => dayOf(visit.start));
+			.map((visit) => toLocalDate(visit.start));
 		expect(days.filter((day) => day === options.today)).toHaveLength(6);
 		expect(days.filter((day) => day < options.today)).toHaveLength(2);
 	});
@@ -54,6 +54,6 @@ test("the seed decides the book", () => {
 
 test("20,000 appointments make about ten years", () => {
 	const { records } = generateBook({ ...usual, clients: 3000, appointments: 20_000 });
-	const years = daysBetween(dayOf(records.appointments[0].start), usual.today) / 365;
+	const years = daysBetween(toLocalDate(records.appointments[0].start), usual.today) / 365;
 	expect(years).toBeCloseTo(10, 0);
 });

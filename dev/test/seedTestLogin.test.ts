@@ -1,6 +1,6 @@
 import { createHttpApi } from "@halfmoon/mobile/src/services/api/httpApi";
 import { addWeeks } from "date-fns/addWeeks";
-import { aClient } from "../../domain/test/builders";
+import { buildClient } from "../../domain/test/builders";
 import { startTestApi } from "../../test/support/api";
 import { seedTestLogin } from "../launcher/seedTestLogin";
 import { testLogin } from "../sampleBook/testLogin";
@@ -41,7 +41,7 @@ test("a device that holds the replaced book is told to erase it", async () => {
 });
 
 test("a launch weeks later keeps a book that was edited", async () => {
-	const record = aClient({ updatedAt: new Date().toISOString() });
+	const record = buildClient({ updatedAt: new Date().toISOString() });
 	await fetch(`${server.url}/clients/${record.id}`, {
 		method: "PUT",
 		headers: { authorization: `Bearer ${session.token}`, "content-type": "application/json" },

@@ -18,43 +18,46 @@ function builder(kind, defaults) {
 		});
 }
 
-export const anOwner = builder("owner", { ...defaultOwnerSettings, email: "owner@halfmoon.test" });
-export const aClient = builder("clients", { name: "Ana Test" });
-export const aService = builder("services", {
+export const buildOwner = builder("owner", {
+	...defaultOwnerSettings,
+	email: "owner@halfmoon.test",
+});
+export const buildClient = builder("clients", { name: "Ana Test" });
+export const buildService = builder("services", {
 	name: "Gel nails",
 	durationMin: 60,
 	priceCents: 4000,
 });
-export const aSupply = builder("supplies", {
+export const buildSupply = builder("supplies", {
 	name: "Top coat",
 	unit: "bottles",
 	quantity: 10,
 	countedAt: LONG_AGO,
 });
-export const aTimeOff = builder("timeOff", {
+export const buildTimeOff = builder("timeOff", {
 	label: "Lunch",
 	firstDay: "2020-01-01",
 	startTime: "12:00",
 	endTime: "13:00",
 });
-export const aFollowUpMark = builder("followUpMarks", {
+export const buildFollowUpMark = builder("followUpMarks", {
 	kind: "overdue",
 	subjectId: randomUUID(),
 	until: "2027-02-01",
 });
-export const anExpense = builder("expenses", {
+export const buildExpense = builder("expenses", {
 	date: "2027-01-01",
 	amountCents: 2500,
 	category: "supplies",
 });
-export const aSalonShare = builder("salonShares", { firstMonth: "2027-01", basisPoints: 3000 });
+export const buildSalonShare = builder("salonShares", { firstMonth: "2027-01", basisPoints: 3000 });
 
-export const aLine = (service = aService()) => snapshotOf(service, randomUUID());
+export const buildLine = (service = buildService()) => snapshotOf(service, randomUUID());
 
 /** `start` may be local time, such as "2027-01-07T10:00". The end and price follow the lines. */
-export function anAppointment({
+export function buildAppointment({
 	start = "2027-01-07T10:00",
-	services = [aLine()],
+	services = [buildLine()],
 	...fields
 } = {}) {
 	const instant = new Date(start).toISOString();
@@ -69,25 +72,25 @@ export function anAppointment({
 }
 
 export const builders = {
-	clients: aClient,
-	services: aService,
-	appointments: anAppointment,
-	supplies: aSupply,
-	timeOff: aTimeOff,
-	followUpMarks: aFollowUpMark,
-	expenses: anExpense,
-	salonShares: aSalonShare,
+	clients: buildClient,
+	services: buildService,
+	appointments: buildAppointment,
+	supplies: buildSupply,
+	timeOff: buildTimeOff,
+	followUpMarks: buildFollowUpMark,
+	expenses: buildExpense,
+	salonShares: buildSalonShare,
 };
 
 /** `aBook({ owner, clients: [...], appointments: [...] })` */
-export function aBook({ owner = anOwner(), ...records } = {}) {
+export function buildBook({ owner = buildOwner(), ...records } = {}) {
 	const changes = Object.entries(records).flatMap(([kind, list]) =>
 		list.map((record) => put(kind, record)),
 	);
 	return applyChanges(emptyBook(owner), changes);
 }
 
-export const contextAt = (now = "2027-01-07T08:00") => ({
+export const createEditContext = (now = "2027-01-07T08:00") => ({
 	now: new Date(now).toISOString(),
 	newId: randomUUID,
 });

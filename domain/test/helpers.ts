@@ -2,8 +2,8 @@ import { planBooking } from "../src/appointments/booking";
 import { byStart } from "../src/appointments/lookup";
 import { applyChanges, put } from "../src/book/changes";
 import { clockTimeAt } from "../src/calendar/clock";
-import { dayOf, wallMinutesOf } from "../src/calendar/days";
-import { aLine, anAppointment, aService, contextAt } from "./builders";
+import { toLocalDate, wallMinutesOf } from "../src/calendar/days";
+import { buildLine, buildAppointment, buildService, createEditContext } from "./builders";
 
 /** Santiago and Havana change their clocks at midnight, and Lord Howe by 30 minutes. */
 export const TIME_ZONES = [
@@ -22,26 +22,32 @@ export const CLOSED_WEEKENDS = ["closed", null, null, null, null, null, "closed"
 
 /** Converts a local time such as "2027-01-07T10:00" to UTC. `toLocalTime` is its inverse. */
 export const toInstant = (localTime) => new Date(localTime).toISOString();
-export const toLocalTime = (instant) => `${dayOf(instant)}T${clockTimeAt(wallMinutesOf(instant))}`;
+export const toLocalTime = (instant) =>
+	`${toLocalDate(instant)}T${clockTimeAt(wallMinutesOf(instant))}`;
 
-export function buildAppointment(start, { durationMin = 60, ...fields } = {}) {
-	return anAppointment({ start, services: [aLine(aService({ durationMin }))], ...fields });
+export function buildAppointmentAt(start, { durationMin = 60, ...fields } = {}) {
+	return buildAppointment({
+		start,
+		services: [buildLine(buildService({ durationMin }))],
+		...fields,
+	});
 }
 
 export const buildVisit = (start, fields = {}) =>
-	buildAppointment(start, { status: "completed", ...fields });
+	buildAppointmentAt(start, { status: "completed", ...fields });
 
 export function applyPlan(book, plan) {
-	if ("refused" in plan) throw new Error(`Unexpected refusal: ${JSON.stringify(plan.refused)}`);
+	if ("error" in plan) throw new Error(`Unexpected refusal: ${JSON.stringify(plan.error)}`);
 	return applyChanges(book, plan);
 }
 
 export const putRecord = (book, kind, record) => applyChanges(book, [put(kind, record)]);
 
 export const saveBooking = (book, request, now?) =>
-	applyPlan(book, planBooking(book, contextAt(now), request));
+	applyPlan(book, planBooking(book, createEditContext(now), request));
 
-export const getRefusal = (book, request) => planBooking(book, contextAt(), request).refused;
+export const getPlanError = (book, request) =>
+	planBooking(book, createEditContext(), request).error;
 
 export const listAppointments = (book) => [...book.appointments.all()].sort(byStart);
 export const listField = (book, name) => listAppointments(book).map((record) => record[name]);

@@ -22,14 +22,14 @@ import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
 	bea,
-	buildAppointment,
+	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 } from "../support/browser/seedData";
 import { flushSyncQueue, goOffline } from "../support/browser/syncActions";
 
 const buildBookedSeed = (fields) =>
-	buildSeed({ appointments: [buildAppointment(ana, 0, "10:00", fields)] });
+	buildSeed({ appointments: [buildAppointmentFor(ana, 0, "10:00", fields)] });
 
 test("a new account shows the empty state and the first-service prompt", async ({ page }) => {
 	await signUp(page);
@@ -83,9 +83,9 @@ test("Month shows a day's count, and pressing the day opens the Day view", async
 	await openBook(
 		buildSeed({
 			appointments: [
-				buildAppointment(ana, 0, "10:00"),
+				buildAppointmentFor(ana, 0, "10:00"),
 				buildCompletedAppointment(bea, 0, "12:00"),
-				buildAppointment(bea, 0, "14:00", { status: "cancelled" }),
+				buildAppointmentFor(bea, 0, "14:00", { status: "cancelled" }),
 			],
 		}),
 	);

@@ -1,23 +1,27 @@
-import { aLine, anAppointment, aService } from "../../domain/test/builders";
+import { buildLine, buildAppointment, buildService } from "../../domain/test/builders";
 import { signUp } from "../support/browser/accounts";
 import { getAgendaCard, getButton, pickValue, pressButton } from "../support/browser/actions";
 import { saveEditor, selectClient, toggleService } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
-import { ana, bea, buildAppointment, buildSeed, getDay } from "../support/browser/seedData";
+import { ana, bea, buildAppointmentFor, buildSeed, getDay } from "../support/browser/seedData";
 import { flushSyncQueue } from "../support/browser/syncActions";
 import { HOUR_HEIGHT } from "../support/browser/touch";
 
 const buildSeedAt = (start, durationMin = 60) =>
 	buildSeed({
 		appointments: [
-			anAppointment({ clientId: ana.id, start, services: [aLine(aService({ durationMin }))] }),
+			buildAppointment({
+				clientId: ana.id,
+				start,
+				services: [buildLine(buildService({ durationMin }))],
+			}),
 		],
 	});
 
 test("next, previous and today change the day shown", async ({ page, openBook }) => {
 	await openBook(
 		buildSeed({
-			appointments: [buildAppointment(ana, 0, "10:00"), buildAppointment(bea, 1, "10:00")],
+			appointments: [buildAppointmentFor(ana, 0, "10:00"), buildAppointmentFor(bea, 1, "10:00")],
 		}),
 	);
 	await pressButton(page, "Next day");

@@ -17,7 +17,7 @@ import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
 	bea,
-	buildAppointment,
+	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 	gelNails,
@@ -25,7 +25,7 @@ import {
 
 test.describe("a new appointment", () => {
 	test.beforeEach(async ({ page, openBook }) => {
-		await openBook(buildSeed({ appointments: [buildAppointment(bea, 1, "12:00")] }));
+		await openBook(buildSeed({ appointments: [buildAppointmentFor(bea, 1, "12:00")] }));
 		await pressButton(page, "Next day");
 	});
 
@@ -141,7 +141,7 @@ test("suggested times leave a service's clean-up minutes free", async ({ page, o
 	await openBook(
 		buildSeed({
 			services: [{ ...gelNails, cleanupMin: 10 }],
-			appointments: [buildAppointment(bea, 1, "12:00")],
+			appointments: [buildAppointmentFor(bea, 1, "12:00")],
 		}),
 	);
 	await pressButton(page, "Next day");
@@ -153,7 +153,7 @@ test("suggested times leave a service's clean-up minutes free", async ({ page, o
 test("rebooking into a taken time offers free times", async ({ page, openBook }) => {
 	await openBook(
 		buildSeed({
-			appointments: [buildAppointment(ana, 0, "10:00"), buildAppointment(bea, 14, "10:00")],
+			appointments: [buildAppointmentFor(ana, 0, "10:00"), buildAppointmentFor(bea, 14, "10:00")],
 		}),
 	);
 	await getAgendaCard(page, "Ana Test").click();
@@ -167,7 +167,7 @@ test("rebooking into a taken time offers free times", async ({ page, openBook })
 
 test.describe("an existing appointment", () => {
 	test.beforeEach(async ({ page, openBook }) => {
-		await openBook(buildSeed({ appointments: [buildAppointment(ana, 0, "10:00")] }));
+		await openBook(buildSeed({ appointments: [buildAppointmentFor(ana, 0, "10:00")] }));
 		await getAgendaCard(page, "Ana Test").click();
 	});
 

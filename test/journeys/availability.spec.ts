@@ -1,4 +1,4 @@
-import { aTimeOff } from "../../domain/test/builders";
+import { buildTimeOff } from "../../domain/test/builders";
 import {
 	fillFields,
 	getButton,
@@ -13,7 +13,7 @@ import {
 } from "../support/browser/actions";
 import { fillNewAppointment, saveEditor } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
-import { ana, bea, buildAppointment, buildSeed, getDay } from "../support/browser/seedData";
+import { ana, bea, buildAppointmentFor, buildSeed, getDay } from "../support/browser/seedData";
 import { flushSyncQueue, goOffline } from "../support/browser/syncActions";
 
 async function openTimeOffEditor(page) {
@@ -100,7 +100,7 @@ test("a daily break added offline is shown on a second device's agenda", async (
 test("adding time off lists the appointments that it covers", async ({ page, openBook }) => {
 	await openBook(
 		buildSeed({
-			appointments: [buildAppointment(ana, 5, "10:00"), buildAppointment(bea, 20, "10:00")],
+			appointments: [buildAppointmentFor(ana, 5, "10:00"), buildAppointmentFor(bea, 20, "10:00")],
 		}),
 	);
 	await openTimeOffEditor(page);
@@ -112,7 +112,9 @@ test("adding time off lists the appointments that it covers", async ({ page, ope
 
 test.describe("booking during a lunch break", () => {
 	test.beforeEach(async ({ page, openBook }) => {
-		await openBook(buildSeed({ timeOff: [aTimeOff({ startTime: "12:00", endTime: "13:00" })] }));
+		await openBook(
+			buildSeed({ timeOff: [buildTimeOff({ startTime: "12:00", endTime: "13:00" })] }),
+		);
 		await pressButton(page, "Next day");
 		await fillNewAppointment(page, "Ana Test", "12:00");
 	});

@@ -1,4 +1,4 @@
-import { aClient, anAppointment } from "../../domain/test/builders";
+import { buildClient, buildAppointment } from "../../domain/test/builders";
 import {
 	fillFields,
 	getAgendaCard,
@@ -22,7 +22,7 @@ import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
 	bea,
-	buildAppointment,
+	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 } from "../support/browser/seedData";
@@ -38,7 +38,7 @@ for (const [query, expectedName] of [
 	["5550100", "Ana Test"],
 ]) {
 	test(`searching for "${query}" finds only ${expectedName}`, async ({ page, openBook }) => {
-		await openBook(buildSeed({ clients: [ana, bea, aClient({ name: "Álvaro Test" })] }));
+		await openBook(buildSeed({ clients: [ana, bea, buildClient({ name: "Álvaro Test" })] }));
 		await openTab(page, "Clients");
 		await fillFields(page, { "Search by name or phone": query });
 		await expect(getGroup(page, /Test$/)).toHaveCount(1);
@@ -50,8 +50,8 @@ test("a client's card shows their last completed visit", async ({ page, openBook
 	await openBook(
 		buildSeed({
 			appointments: [
-				anAppointment({ clientId: ana.id, start: "2024-03-05T10:00", status: "completed" }),
-				anAppointment({ clientId: ana.id, start: "2024-04-05T10:00", status: "no_show" }),
+				buildAppointment({ clientId: ana.id, start: "2024-03-05T10:00", status: "completed" }),
+				buildAppointment({ clientId: ana.id, start: "2024-04-05T10:00", status: "no_show" }),
 			],
 		}),
 	);
@@ -103,7 +103,7 @@ test("a birthday can be saved without a year", async ({ page, openBook }) => {
 
 test("client detail counts no-shows", async ({ page, openBook }) => {
 	await openBook(
-		buildSeed({ appointments: [buildAppointment(ana, -7, "10:00", { status: "no_show" })] }),
+		buildSeed({ appointments: [buildAppointmentFor(ana, -7, "10:00", { status: "no_show" })] }),
 	);
 	await openClientDetail(page, "Ana Test");
 	await expect(getGroup(page, "No-shows: 1")).toBeVisible();
@@ -125,7 +125,7 @@ test("deleting a client removes future appointments and keeps past ones", async 
 		buildSeed({
 			appointments: [
 				buildCompletedAppointment(ana, -1, "10:00"),
-				buildAppointment(ana, 1, "10:00"),
+				buildAppointmentFor(ana, 1, "10:00"),
 			],
 		}),
 	);
@@ -144,7 +144,7 @@ test("deleting a client removes future appointments and keeps past ones", async 
 
 test("a scrolled list keeps its position while a client is open", async ({ page, openBook }) => {
 	const clients = Array.from({ length: 300 }, (_, index) =>
-		aClient({ name: `Client ${100 + index}` }),
+		buildClient({ name: `Client ${100 + index}` }),
 	);
 	await openBook(buildSeed({ clients }));
 	await openTab(page, "Clients");

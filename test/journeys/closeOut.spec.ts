@@ -12,7 +12,7 @@ import {
 	ana,
 	bea,
 	brows,
-	buildAppointment,
+	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 } from "../support/browser/seedData";
@@ -23,7 +23,7 @@ test.beforeEach(async ({ page, openBook }) => {
 		buildSeed({
 			appointments: [
 				buildCompletedAppointment(ana, 0, "10:00"),
-				buildAppointment(bea, 0, "12:00", { service: brows }),
+				buildAppointmentFor(bea, 0, "12:00", { service: brows }),
 			],
 		}),
 	);

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { aClient, anAppointment, builders } from "../../domain/test/builders";
+import { buildClient, buildAppointment, builders } from "../../domain/test/builders";
 import { openTab, pressButton } from "../support/browser/actions";
 import { expect, test } from "../support/browser/fixtures";
 
@@ -25,7 +25,7 @@ test("every collection exports while offline", async ({ page, context, openBook 
 		Object.entries(builders).map(([kind, buildRecord]) => [kind, [buildRecord()]]),
 	);
 	records.appointments = [
-		anAppointment({ status: "completed", paymentMethod: "card", tipCents: 550 }),
+		buildAppointment({ status: "completed", paymentMethod: "card", tipCents: 550 }),
 	];
 	const expectedTextBySheet = {
 		Clients: "Ana Test",
@@ -56,7 +56,7 @@ test("the file name contains the collection and the date", async ({ page, openBo
 });
 
 test("a name that looks like a formula stays text", async ({ page, openBook }) => {
-	await openBook({ records: { clients: [aClient({ name: "=1+1" })] } });
+	await openBook({ records: { clients: [buildClient({ name: "=1+1" })] } });
 	await openExport(page);
 	expect((await downloadSheet(page, "Clients")).text).toContain("\r\n'=1+1,");
 });
@@ -68,9 +68,9 @@ test("exported clients import into another account unchanged", async ({
 	openDevice,
 }) => {
 	const clients = [
-		aClient({ name: "=1+1", phone: "07700 900123", birthday: "--02-29" }),
-		aClient({ name: "João", phone: "+1 202-555-0100", birthday: "1990-03-04" }),
-		aClient({ name: "Ruiz, Ana", notes: '- "short"; square\nColour 214' }),
+		buildClient({ name: "=1+1", phone: "07700 900123", birthday: "--02-29" }),
+		buildClient({ name: "João", phone: "+1 202-555-0100", birthday: "1990-03-04" }),
+		buildClient({ name: "Ruiz, Ana", notes: '- "short"; square\nColour 214' }),
 	];
 	await openBook({ records: { clients } });
 	await openExport(page);

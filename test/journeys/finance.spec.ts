@@ -1,5 +1,5 @@
-import { firstDayOf, monthOf, shiftMonth } from "@halfmoon/domain/calendar/days";
-import { aLine, anAppointment, anExpense } from "../../domain/test/builders";
+import { firstDayOf, toYearMonth, shiftMonth } from "@halfmoon/domain/calendar/days";
+import { buildLine, buildAppointment, buildExpense } from "../../domain/test/builders";
 import {
 	downloadText,
 	fillFields,
@@ -16,22 +16,22 @@ import {
 	ana,
 	bea,
 	brows,
-	buildAppointment,
+	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 	getDay,
 } from "../support/browser/seedData";
 import { flushSyncQueue, goOffline } from "../support/browser/syncActions";
 
-const getFirstDayOfLastMonth = () => firstDayOf(shiftMonth(monthOf(getDay(0)), -1));
+const getFirstDayOfLastMonth = () => firstDayOf(shiftMonth(toYearMonth(getDay(0)), -1));
 
 const buildFinanceSeed = (records) =>
 	buildSeed({
 		appointments: [
 			buildCompletedAppointment(ana, 0, "09:00", { paymentMethod: "card", tipCents: 500 }),
 			buildCompletedAppointment(bea, 0, "10:00", { service: brows }),
-			buildAppointment(bea, 0, "11:00", { status: "cancelled" }),
-			buildAppointment(bea, 0, "12:00", { status: "no_show" }),
+			buildAppointmentFor(bea, 0, "11:00", { status: "cancelled" }),
+			buildAppointmentFor(bea, 0, "12:00", { status: "no_show" }),
 		],
 		...records,
 	});
@@ -135,7 +135,7 @@ test("changing a monthly rent leaves last month unchanged on a second device", a
 	openBook,
 	openDevice,
 }) => {
-	const rent = anExpense({
+	const rent = buildExpense({
 		category: "rent",
 		amountCents: 50000,
 		monthly: true,
@@ -158,10 +158,10 @@ test("changing a monthly rent leaves last month unchanged on a second device", a
 });
 
 test("Finance compares revenue with the same part of last month", async ({ page, openBook }) => {
-	const lastMonthVisit = anAppointment({
+	const lastMonthVisit = buildAppointment({
 		start: `${getFirstDayOfLastMonth()}T10:00`,
 		status: "completed",
-		services: [aLine(brows)],
+		services: [buildLine(brows)],
 	});
 	await openBook(
 		buildSeed({ appointments: [lastMonthVisit, buildCompletedAppointment(ana, 0, "10:00")] }),

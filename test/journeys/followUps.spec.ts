@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { aSupply } from "../../domain/test/builders";
+import { buildSupply } from "../../domain/test/builders";
 import {
 	fillFields,
 	getAgendaCard,
@@ -16,7 +16,7 @@ import { openClientDetail, saveEditor } from "../support/browser/bookingActions"
 import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
-	buildAppointment,
+	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 	getDay,
@@ -33,7 +33,7 @@ test.describe("a reminder for tomorrow", () => {
 		login = await openBook(
 			buildSeed({
 				settings: { businessName: "Luna" },
-				appointments: [buildAppointment(ana, 1, "10:00")],
+				appointments: [buildAppointmentFor(ana, 1, "10:00")],
 			}),
 		);
 	});
@@ -115,7 +115,7 @@ for (const [action, expectedStatus] of [
 		page,
 		openBook,
 	}) => {
-		await openBook(buildSeed({ appointments: [buildAppointment(ana, -1, "10:00")] }));
+		await openBook(buildSeed({ appointments: [buildAppointmentFor(ana, -1, "10:00")] }));
 		await openFollowUps(page);
 		await pressButton(page, action);
 		await expect(getEmptyState(page)).toBeVisible();
@@ -159,7 +159,7 @@ test("extending a series that is ending removes its follow-up", async ({ page, o
 	await openBook(
 		buildSeed({
 			appointments: [
-				buildAppointment(ana, 7, "10:00", { seriesId: randomUUID(), seriesEveryWeeks: 3 }),
+				buildAppointmentFor(ana, 7, "10:00", { seriesId: randomUUID(), seriesEveryWeeks: 3 }),
 			],
 		}),
 	);
@@ -178,7 +178,7 @@ test("a birthday this week offers a greeting", async ({ page, openBook }) => {
 });
 
 test("restocking a low supply removes its follow-up", async ({ page, openBook }) => {
-	await openBook(buildSeed({ supplies: [aSupply({ quantity: 0, lowStockThreshold: 0 })] }));
+	await openBook(buildSeed({ supplies: [buildSupply({ quantity: 0, lowStockThreshold: 0 })] }));
 	await openFollowUps(page);
 	await pressButton(page, "Restock");
 	await fillFields(page, { "Quantity bought": "5" });

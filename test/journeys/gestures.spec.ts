@@ -1,4 +1,4 @@
-import { anAppointment } from "../../domain/test/builders";
+import { buildAppointment } from "../../domain/test/builders";
 import {
 	getAgendaCard,
 	getButton,
@@ -18,8 +18,8 @@ test.beforeEach(async ({ page, openBook }) => {
 	await openBook(
 		buildSeed({
 			appointments: [
-				anAppointment({ clientId: ana.id, start: `${start}14:00` }),
-				anAppointment({ clientId: bea.id, start: `${start}12:00` }),
+				buildAppointment({ clientId: ana.id, start: `${start}14:00` }),
+				buildAppointment({ clientId: bea.id, start: `${start}12:00` }),
 			],
 		}),
 	);

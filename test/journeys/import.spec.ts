@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { aClient } from "../../domain/test/builders";
+import { buildClient } from "../../domain/test/builders";
 import {
 	fillFields,
 	getButton,
@@ -96,7 +96,7 @@ test.describe("a CSV file", () => {
 	});
 
 	test("adds only the selected rows", async ({ page, openBook }) => {
-		await openBook({ records: { clients: [aClient({ name: "Maria" })] } });
+		await openBook({ records: { clients: [buildClient({ name: "Maria" })] } });
 		await openFile(page, "Name,Phone\nAna,\nMaria,202 555 0199");
 		await getCheckbox(page, /^Ana, /).uncheck();
 		await getRadio(page, "In your book · 1").click();
@@ -191,7 +191,7 @@ test.describe("phone contacts", () => {
 
 	test("match a client whose number is in another format", async ({ page, openBook }) => {
 		await openBook({
-			records: { clients: [aClient({ name: "Celine Aubert", phone: "+14155550102" })] },
+			records: { clients: [buildClient({ name: "Celine Aubert", phone: "+14155550102" })] },
 		});
 		await openContacts(page, "Allow");
 		await pressButton(page, "Select all");

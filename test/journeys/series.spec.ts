@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { aTimeOff } from "../../domain/test/builders";
+import { buildTimeOff } from "../../domain/test/builders";
 import {
 	getAgendaCard,
 	getButton,
@@ -14,7 +14,7 @@ import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
 	bea,
-	buildAppointment,
+	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 	getDay,
@@ -56,9 +56,9 @@ test("dates that clash or fall in time off are skipped or moved before saving", 
 }) => {
 	await openBook(
 		buildSeed({
-			appointments: [buildAppointment(bea, 28, "10:00")],
+			appointments: [buildAppointmentFor(bea, 28, "10:00")],
 			timeOff: [
-				aTimeOff({
+				buildTimeOff({
 					firstDay: getDay(56),
 					lastDay: getDay(56),
 					startTime: "09:00",
@@ -92,10 +92,10 @@ test.describe("editing today's occurrence of a series with a later completed vis
 		await openBook(
 			buildSeed({
 				appointments: [
-					buildAppointment(ana, -7, "10:00", series),
-					buildAppointment(ana, 0, "10:00", series),
+					buildAppointmentFor(ana, -7, "10:00", series),
+					buildAppointmentFor(ana, 0, "10:00", series),
 					buildCompletedAppointment(ana, 7, "10:00", series),
-					buildAppointment(ana, 14, "10:00", series),
+					buildAppointmentFor(ana, 14, "10:00", series),
 				],
 			}),
 		);

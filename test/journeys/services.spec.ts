@@ -14,7 +14,7 @@ import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
 	brows,
-	buildAppointment,
+	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 	gelNails,
@@ -77,9 +77,9 @@ test("repricing changes only future appointments without a custom price", async 
 	await openBook(
 		buildSeed({
 			appointments: [
-				buildAppointment(ana, -7, "10:00"),
-				buildAppointment(ana, 7, "10:00", { customPrice: true, priceCents: 3000 }),
-				buildAppointment(ana, 14, "10:00"),
+				buildAppointmentFor(ana, -7, "10:00"),
+				buildAppointmentFor(ana, 7, "10:00", { customPrice: true, priceCents: 3000 }),
+				buildAppointmentFor(ana, 14, "10:00"),
 			],
 		}),
 	);

@@ -14,7 +14,7 @@ import {
 } from "../support/browser/actions";
 import { saveEditor } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
-import { ana, buildAppointment, buildSeed } from "../support/browser/seedData";
+import { ana, buildAppointmentFor, buildSeed } from "../support/browser/seedData";
 import { flushSyncQueue } from "../support/browser/syncActions";
 
 test("the business name and theme reach a second device", async ({
@@ -56,7 +56,10 @@ test("5000 yen is ¥5,000 on the card and in totals, and 5000 in the CSV", async
 	openBook,
 }) => {
 	await openBook(
-		buildSeed({ settings: { currency: "JPY" }, appointments: [buildAppointment(ana, 0, "10:00")] }),
+		buildSeed({
+			settings: { currency: "JPY" },
+			appointments: [buildAppointmentFor(ana, 0, "10:00")],
+		}),
 	);
 	await getAgendaCard(page, "Ana Test").click();
 	await fillFields(page, { "Custom price (optional)": "5000" });
@@ -82,7 +85,10 @@ test("a Spanish device gets Spanish text, 24-hour times and its number format", 
 	openDevice,
 }) => {
 	const login = await createAccount(
-		buildSeed({ settings: { currency: "EUR" }, appointments: [buildAppointment(ana, 0, "15:00")] }),
+		buildSeed({
+			settings: { currency: "EUR" },
+			appointments: [buildAppointmentFor(ana, 0, "15:00")],
+		}),
 	);
 	const device = await openDevice(undefined, { locale: "es-ES" });
 	await getField(device, /^Correo/).fill(login.email);

@@ -1,4 +1,4 @@
-import { aLine, anAppointment, aSupply } from "../../domain/test/builders";
+import { buildLine, buildAppointment, buildSupply } from "../../domain/test/builders";
 import {
 	fillFields,
 	getCheckbox,
@@ -15,10 +15,10 @@ import {
 	setAppointmentStatus,
 } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
-import { ana, bea, buildAppointment, buildSeed, gelNails } from "../support/browser/seedData";
+import { ana, bea, buildAppointmentFor, buildSeed, gelNails } from "../support/browser/seedData";
 import { flushSyncQueue, goOffline } from "../support/browser/syncActions";
 
-const topCoat = aSupply({ name: "Top coat", unit: "ml", quantity: 10, lowStockThreshold: 2 });
+const topCoat = buildSupply({ name: "Top coat", unit: "ml", quantity: 10, lowStockThreshold: 2 });
 const gelWithTopCoat = { ...gelNails, supplyUse: [{ supplyId: topCoat.id, quantity: 4 }] };
 const buildUsageSeed = (appointments) =>
 	buildSeed({ services: [gelWithTopCoat], supplies: [topCoat], appointments });
@@ -58,7 +58,7 @@ test("completing a visit deducts the supplies that its service uses", async ({
 	openBook,
 }) => {
 	await openBook(
-		buildSeed({ supplies: [topCoat], appointments: [buildAppointment(ana, 0, "10:00")] }),
+		buildSeed({ supplies: [topCoat], appointments: [buildAppointmentFor(ana, 0, "10:00")] }),
 	);
 	await openServiceEditor(page, "Gel nails");
 	await getCheckbox(page, "Top coat").click();
@@ -70,7 +70,7 @@ test("completing a visit deducts the supplies that its service uses", async ({
 });
 
 test("reopening a visit returns its supplies", async ({ page, openBook }) => {
-	await openBook(buildUsageSeed([buildAppointment(ana, 0, "10:00")]));
+	await openBook(buildUsageSeed([buildAppointmentFor(ana, 0, "10:00")]));
 	await setAppointmentStatus(page, "Ana Test", "Mark completed");
 	await expectStock(page, "6 ml");
 	await openTab(page, "Agenda");
@@ -88,7 +88,7 @@ for (const [description, secondClientName, expectedStock] of [
 		openDevice,
 	}) => {
 		const login = await openBook(
-			buildUsageSeed([buildAppointment(ana, 0, "10:00"), buildAppointment(bea, 0, "12:00")]),
+			buildUsageSeed([buildAppointmentFor(ana, 0, "10:00"), buildAppointmentFor(bea, 0, "12:00")]),
 		);
 		const secondDevice = await openDevice(login);
 		await goOffline(page);
@@ -106,10 +106,10 @@ test("a supply shows the day that booked visits use it up", async ({ page, openB
 	await openBook(
 		buildUsageSeed(
 			days.map((day) =>
-				anAppointment({
+				buildAppointment({
 					clientId: ana.id,
 					start: `${day}T10:00`,
-					services: [aLine(gelWithTopCoat)],
+					services: [buildLine(gelWithTopCoat)],
 				}),
 			),
 		),
@@ -126,10 +126,10 @@ test("the shopping list shares low and soon-low supplies", async ({ page, openBo
 			services: [gelWithTopCoat],
 			supplies: [
 				topCoat,
-				aSupply({ name: "Files", unit: "packs", quantity: 1, lowStockThreshold: 1 }),
-				aSupply({ name: "Wax" }),
+				buildSupply({ name: "Files", unit: "packs", quantity: 1, lowStockThreshold: 1 }),
+				buildSupply({ name: "Wax" }),
 			],
-			appointments: [buildAppointment(ana, 1, "10:00"), buildAppointment(bea, 2, "10:00")],
+			appointments: [buildAppointmentFor(ana, 1, "10:00"), buildAppointmentFor(bea, 2, "10:00")],
 		}),
 	);
 	await openSupplies(page);

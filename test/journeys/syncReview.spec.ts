@@ -17,7 +17,7 @@ import {
 	setAppointmentStatus,
 } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
-import { ana, buildAppointment, buildSeed, getDay } from "../support/browser/seedData";
+import { ana, buildAppointmentFor, buildSeed, getDay } from "../support/browser/seedData";
 import { flushSyncQueue, getOfflineBanner, goOffline } from "../support/browser/syncActions";
 
 async function openSyncStatus(page) {
@@ -86,7 +86,7 @@ test("a completion overwritten by an offline note can be put back", async ({
 	openDevice,
 }) => {
 	const secondDevice = await openDevice(
-		await openBook(buildSeed({ appointments: [buildAppointment(ana, 0, "10:00")] })),
+		await openBook(buildSeed({ appointments: [buildAppointmentFor(ana, 0, "10:00")] })),
 	);
 	await goOffline(page);
 	await setAppointmentStatus(secondDevice, "Ana Test", "Mark completed");

@@ -11,7 +11,7 @@ import { goToDay } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
-	buildAppointment,
+	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 } from "../support/browser/seedData";
@@ -72,7 +72,7 @@ test("booking a new client takes 4 taps and 1 field, and keeps their record", as
 
 test.describe("with an appointment today", () => {
 	test.beforeEach(({ openBook }) =>
-		openBook(buildSeed({ appointments: [buildAppointment(ana, 0, "13:00")] })),
+		openBook(buildSeed({ appointments: [buildAppointmentFor(ana, 0, "13:00")] })),
 	);
 
 	test("moving it takes 1 drag", async ({ page }) => {

@@ -1,4 +1,4 @@
-import { checkRecord } from "@halfmoon/domain/records/check";
+import { validateRecord } from "@halfmoon/domain/records/validate";
 import { collections } from "@halfmoon/domain/records/collections";
 import { ApiError } from "../../mobile/src/services/api/errors";
 
@@ -10,7 +10,7 @@ export const refusal = (status, code, details = {}) =>
 	new ApiError(status, { code, message: code, ...details });
 
 export function accepted(checked) {
-	if (!checked.ok) throw refusal(422, "invalid", { fields: checked.problems });
+	if (!checked.ok) throw refusal(422, "invalid", { fields: checked.errors });
 	return checked.value;
 }
 
@@ -73,7 +73,7 @@ export function createMemoryBook(owner, { clock, newId, pageSize }) {
 		put(kind, fields) {
 			const fixed = kind === "owner" ? { id: ownerId, email: owner.email, createdAt } : {};
 			const stored = rows.get(`${kind}/${fixed.id ?? fields.id}`)?.record;
-			const record = accepted(checkRecord(kind, { ...stored, ...fields, ...fixed }));
+			const record = accepted(validateRecord(kind, { ...stored, ...fields, ...fixed }));
 			return write(kind, record.id, record.updatedAt, record);
 		},
 		delete: (kind, id, updatedAt) => write(kind, id, updatedAt, null),

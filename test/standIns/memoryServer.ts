@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from "node:crypto";
-import { check } from "@halfmoon/domain/records/check";
+import { validateInput } from "@halfmoon/domain/records/validate";
 import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
 import * as forms from "@halfmoon/domain/wire/credentials";
 import { systemClock } from "../../mobile/src/services/sync/timing";
@@ -43,7 +43,7 @@ export function createMemoryServer({
 
 	const calls = {
 		signup(details) {
-			const { email, password, ...settings } = accepted(check(forms.signUpSchema, details));
+			const { email, password, ...settings } = accepted(validateInput(forms.signUpSchema, details));
 			if (accounts.has(email)) throw refusal(409, "email_taken");
 			const now = instantAt(clock.now());
 			const identity = { id: newId(), email, createdAt: now, updatedAt: now };
@@ -53,7 +53,7 @@ export function createMemoryServer({
 			return openSession(accounts.get(email));
 		},
 		login(credentials) {
-			const { email, password } = accepted(check(forms.signInSchema, credentials));
+			const { email, password } = accepted(validateInput(forms.signInSchema, credentials));
 			if (accounts.get(email)?.password !== password) throw refusal(401, "wrong_credentials");
 			return openSession(accounts.get(email));
 		},
@@ -73,12 +73,14 @@ export function createMemoryServer({
 			endSessions((other) => other === session);
 		},
 		requestReset(request) {
-			const account = accounts.get(accepted(check(forms.resetRequestSchema, request)).email);
+			const account = accounts.get(
+				accepted(validateInput(forms.resetRequestSchema, request)).email,
+			);
 			const digits = forms.RESET_CODE_LENGTH;
 			if (account) account.code = String(randomInt(10 ** digits)).padStart(digits, "0");
 		},
 		confirmReset(request) {
-			const { email, code, password } = accepted(check(forms.resetConfirmSchema, request));
+			const { email, code, password } = accepted(validateInput(forms.resetConfirmSchema, request));
 			const account = accounts.get(email);
 			if (account?.code !== code) throw refusal(403, "wrong_code");
 			Object.assign(account, { password, code: undefined });
@@ -86,7 +88,9 @@ export function createMemoryServer({
 		},
 		changePassword(token, request) {
 			const session = sessionOf(token);
-			const { currentPassword, password } = accepted(check(forms.passwordChangeSchema, request));
+			const { currentPassword, password } = accepted(
+				validateInput(forms.passwordChangeSchema, request),
+			);
 			if (session.account.password !== currentPassword) throw refusal(403, "wrong_password");
 			session.account.password = password;
 			endSessions((other) => other.account === session.account && other !== session);

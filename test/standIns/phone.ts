@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { createDevice } from "../../mobile/src/store/device";
+import { createAppStore } from "../../mobile/src/store/appStore";
 import { createMemoryDisk } from "./memoryStorage";
 
 /**
@@ -10,20 +10,20 @@ export function createPhone({ clock, connect, disk = createMemoryDisk(), newId =
 	const phone = {
 		disk,
 		/** Null while the app is not running. */
-		device: null,
+		appStore: null,
 		clockErrorMs: 0,
 		/** The app is killed in place of the write after this many more. */
 		writesUntilKill: Infinity,
 
 		kill() {
-			phone.device = null;
+			phone.appStore = null;
 			phone.writesUntilKill = Infinity;
 		},
 
 		/** Starts the app afresh, killing it first if it is running. */
 		launch() {
-			const isAlive = () => phone.device === device;
-			const device = createDevice({
+			const isAlive = () => phone.appStore === appStore;
+			const appStore = createAppStore({
 				api: connect(isAlive),
 				newId,
 				clock: {
@@ -35,8 +35,8 @@ export function createPhone({ clock, connect, disk = createMemoryDisk(), newId =
 					return isAlive();
 				}),
 			});
-			phone.device = device;
-			return device.start();
+			phone.appStore = appStore;
+			return appStore.start();
 		},
 	};
 	return phone;

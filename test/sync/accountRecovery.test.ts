@@ -1,22 +1,22 @@
 import { put } from "@halfmoon/domain/book/changes";
-import { aClient, anAppointment } from "../../domain/test/builders";
+import { buildClient, buildAppointment } from "../../domain/test/builders";
 import { createHttpApi } from "../../mobile/src/services/api/httpApi";
 import { systemClock } from "../../mobile/src/services/sync/timing";
 import { createPhone } from "../standIns/phone";
 import { startTestApi } from "../support/api";
 import { ANA, BEA } from "./salon";
 
-const client = aClient();
-const appointment = anAppointment({ start: "2020-03-02T10:00" });
-let server, api, device;
+const client = buildClient();
+const appointment = buildAppointment({ start: "2020-03-02T10:00" });
+let server, api, appStore;
 
 async function pullAsOwner(login) {
 	return api.sync((await api.login(login)).token, null);
 }
 
 async function syncUntilSignedOut() {
-	const signedOut = new Promise((resolve) => device.session.subscribe(resolve));
-	await device.start();
+	const signedOut = new Promise((resolve) => appStore.session.subscribe(resolve));
+	await appStore.start();
 	await signedOut;
 }
 
@@ -28,8 +28,8 @@ async function restoreEmptyBackup() {
 }
 
 async function signUpAndSync(login) {
-	await device.account.signUp(login);
-	await device.syncNow();
+	await appStore.account.signUp(login);
+	await appStore.syncNow();
 }
 
 beforeEach(async () => {
@@ -37,14 +37,14 @@ beforeEach(async () => {
 	api = createHttpApi(server.url);
 	const phone = createPhone({ clock: systemClock, connect: () => api });
 	await phone.launch();
-	({ device } = phone);
-	await device.account.signUp({ ...ANA, currency: "EUR" });
-	await device.commit(() => [put("clients", client), put("appointments", appointment)]);
-	await device.syncNow();
-	device.stop();
+	({ appStore } = phone);
+	await appStore.account.signUp({ ...ANA, currency: "EUR" });
+	await appStore.commit(() => [put("clients", client), put("appointments", appointment)]);
+	await appStore.syncNow();
+	appStore.stop();
 });
 afterEach(() => {
-	device.stop();
+	appStore.stop();
 	return server.close();
 });
 
@@ -58,12 +58,12 @@ describe("after a restore drops the account", () => {
 			clients: [{ id: client.id }],
 			appointments: [{ id: appointment.id }],
 		});
-		expect(device.book.getState().book.appointments.size).toBe(1);
-		expect(device.sync.getState()).toMatchObject({ waitingCount: 0, lost: [] });
+		expect(appStore.book.getState().book.appointments.size).toBe(1);
+		expect(appStore.sync.getState()).toMatchObject({ waitingCount: 0, lost: [] });
 	});
 
 	test("signing up again uploads the queued edits", async () => {
-		await device.commit(({ owner }) => [
+		await appStore.commit(({ owner }) => [
 			put("owner", { ...owner, theme: "dark" }),
 			put("clients", { ...client, name: "Renamed" }),
 		]);
@@ -79,8 +79,8 @@ describe("after a restore drops the account", () => {
 	test("stored settings do not overwrite an edit made in the replacement account", async () => {
 		await restoreEmptyBackup();
 		await api.put((await api.signup(ANA)).token, "owner", { currency: "MXN" });
-		await device.account.signIn(ANA);
-		await device.syncNow();
+		await appStore.account.signIn(ANA);
+		await appStore.syncNow();
 
 		expect(await pullAsOwner(ANA)).toMatchObject({
 			owner: { currency: "MXN" },

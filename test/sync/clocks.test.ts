@@ -1,10 +1,10 @@
-import { aClient } from "../../domain/test/builders";
-import { HOUR, isWrite, losingReplies, MINUTE, twoPhones, YEAR } from "./salon";
+import { buildClient } from "../../domain/test/builders";
+import { HOUR, isWrite, losingReplies, MINUTE, createDevicePair, YEAR } from "./salon";
 
-const client = aClient();
+const client = buildClient();
 
 test("an edit on a phone an hour slow holds, also after a restart offline", async () => {
-	const { a, b, clock, serverBook } = await twoPhones({ clients: [client] });
+	const { a, b, clock, serverBook } = await createDevicePair({ clients: [client] });
 	a.clockErrorMs = -HOUR;
 	await a.sync();
 	a.api.offline = true;
@@ -17,7 +17,7 @@ test("an edit on a phone an hour slow holds, also after a restart offline", asyn
 });
 
 test("an edit is dated after the version it was made on, whatever the clock says", async () => {
-	const { a, b, serverBook } = await twoPhones();
+	const { a, b, serverBook } = await createDevicePair();
 	await b.add("clients", client);
 	await a.sync();
 	a.clockErrorMs = -YEAR;
@@ -26,8 +26,8 @@ test("an edit is dated after the version it was made on, whatever the clock says
 });
 
 test("an edit from a phone a year fast takes its true time, and loses to a later one", async () => {
-	const { a, b, clock, serverBook } = await twoPhones({ clients: [client] });
-	const [added, madeAt] = [aClient(), new Date(clock.now()).toISOString()];
+	const { a, b, clock, serverBook } = await createDevicePair({ clients: [client] });
+	const [added, madeAt] = [buildClient(), new Date(clock.now()).toISOString()];
 	a.api.offline = true;
 	a.clockErrorMs = YEAR;
 	await a.add("clients", added);
@@ -40,7 +40,7 @@ test("an edit from a phone a year fast takes its true time, and loses to a later
 });
 
 test("a time is corrected once, so a retry after a restart cannot beat a later edit", async () => {
-	const { a, b, clock, serverBook } = await twoPhones({ clients: [client] });
+	const { a, b, clock, serverBook } = await createDevicePair({ clients: [client] });
 	a.api.offline = true;
 	a.clockErrorMs = YEAR;
 	await a.edit("clients", client, { name: "Earlier" });
@@ -58,12 +58,12 @@ test("a time is corrected once, so a retry after a restart cannot beat a later e
 });
 
 test("a reply that is read an hour late does not set the clock back", async () => {
-	const { a, clock } = await twoPhones();
+	const { a, clock } = await createDevicePair();
 	a.api.delayMs = 1_000;
-	const syncing = a.device.syncNow();
+	const syncing = a.appStore.syncNow();
 	await clock.pass(0);
 	clock.skip(HOUR);
 	await clock.until(syncing);
-	const { refused: now } = await a.device.commit((_book, { now }) => ({ refused: now }));
+	const { error: now } = await a.appStore.commit((_book, { now }) => ({ error: now }));
 	expect(Date.parse(now)).toBe(clock.now());
 });

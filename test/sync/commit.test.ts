@@ -1,13 +1,13 @@
 import { put, remove } from "@halfmoon/domain/book/changes";
 import { collections } from "@halfmoon/domain/records/collections";
-import { aClient, anAppointment, builders } from "../../domain/test/builders";
+import { buildClient, buildAppointment, builders } from "../../domain/test/builders";
 import { StorageError } from "../../mobile/src/services/storage/storageError";
-import { many, MINUTE, twoPhones } from "./salon";
+import { many, MINUTE, createDevicePair } from "./salon";
 
-const client = aClient();
+const client = buildClient();
 
 test("edits of every kind outlast a restart offline, then reach the other phone", async () => {
-	const { a, b } = await twoPhones();
+	const { a, b } = await createDevicePair();
 	a.api.offline = true;
 	const changes = collections.map((kind) => put(kind, builders[kind]()));
 	changes.push(put("owner", { ...a.state().book.owner, theme: "dark" }));
@@ -25,10 +25,10 @@ test("edits of every kind outlast a restart offline, then reach the other phone"
 });
 
 test.each([0, 1, 4])("a disk with room for %i values refuses a whole action", async (room) => {
-	const { a, serverBook } = await twoPhones();
+	const { a, serverBook } = await createDevicePair();
 	const { book } = a.state();
 	a.disk.room = room;
-	const changes = many(30, () => put("clients", aClient({ notes: "x".repeat(5_000) })));
+	const changes = many(30, () => put("clients", buildClient({ notes: "x".repeat(5_000) })));
 	await expect(a.commit(changes)).rejects.toThrow(StorageError);
 	expect(a.state().book).toBe(book);
 
@@ -40,33 +40,33 @@ test.each([0, 1, 4])("a disk with room for %i values refuses a whole action", as
 });
 
 test("planners run one at a time, each on the other's result", async () => {
-	const { a, settle } = await twoPhones();
+	const { a, settle } = await createDevicePair();
 	const addOnce = (book) =>
-		book.clients.size ? { refused: "taken" } : [put("clients", aClient())];
-	expect(await settle(Promise.all(many(2, () => a.device.commit(addOnce))))).toMatchObject([
+		book.clients.size ? { error: "taken" } : [put("clients", buildClient())];
+	expect(await settle(Promise.all(many(2, () => a.appStore.commit(addOnce))))).toMatchObject([
 		{ ok: true },
-		{ ok: false, refused: "taken" },
+		{ ok: false, error: "taken" },
 	]);
 });
 
 test("a planner waits for the months that are still on disk", async () => {
-	const old = anAppointment({ start: "2021-05-03T10:00" });
-	const { a, clock } = await twoPhones({ appointments: [old, anAppointment()] });
+	const old = buildAppointment({ start: "2021-05-03T10:00" });
+	const { a, clock } = await createDevicePair({ appointments: [old, buildAppointment()] });
 	await clock.until(a.launch());
 	expect([...a.state().unreadMonths]).toEqual(["2021-05"]);
 	expect(a.state().book.appointments.size).toBe(1);
 
-	const counted = a.device.commit((book) => ({ refused: book.appointments.size }));
-	expect(await clock.until(counted)).toEqual({ ok: false, refused: 2 });
+	const counted = a.appStore.commit((book) => ({ error: book.appointments.size }));
+	expect(await clock.until(counted)).toEqual({ ok: false, error: 2 });
 	expect(a.state().unreadMonths.size).toBe(0);
 });
 
 test("a plan that changes nothing writes and sends nothing", async () => {
-	const { a } = await twoPhones({ clients: [client] });
+	const { a } = await createDevicePair({ clients: [client] });
 	const [{ bytesWritten }, { book }] = [a.disk, a.state()];
 	const unchanged = put("clients", { ...client, updatedAt: "2027-01-01T00:00:00.000Z" });
 	const thereAndBack = [remove("clients", client.id), unchanged];
-	for (const plan of [[], [unchanged], [remove("clients", aClient().id)], thereAndBack]) {
+	for (const plan of [[], [unchanged], [remove("clients", buildClient().id)], thereAndBack]) {
 		expect(await a.commit(plan)).toEqual({ ok: true, undo: [] });
 	}
 	expect([a.disk.bytesWritten, a.api.calls]).toEqual([bytesWritten, []]);
@@ -74,7 +74,7 @@ test("a plan that changes nothing writes and sends nothing", async () => {
 });
 
 test("undo brings back a deletion that has synced", async () => {
-	const { a, b } = await twoPhones({ clients: [client] });
+	const { a, b } = await createDevicePair({ clients: [client] });
 	const { undo } = await a.remove("clients", client);
 	await b.sync();
 	await a.commit(undo);
@@ -84,15 +84,15 @@ test("undo brings back a deletion that has synced", async () => {
 });
 
 test("neither the echo of an edit nor an empty poll redraws anything", async () => {
-	const { a, clock } = await twoPhones();
+	const { a, clock } = await createDevicePair();
 	a.api.delayMs = 100;
-	await a.add("appointments", anAppointment());
-	const shown = a.device.book.getState();
+	await a.add("appointments", buildAppointment());
+	const shown = a.appStore.book.getState();
 	await clock.pass(MINUTE);
-	const { lastSyncAt, ...rest } = a.device.sync.getState();
+	const { lastSyncAt, ...rest } = a.appStore.sync.getState();
 	await clock.pass(MINUTE);
 
-	expect(a.device.book.getState()).toBe(shown);
+	expect(a.appStore.book.getState()).toBe(shown);
 	expect(a.state().lastSyncAt > lastSyncAt).toBe(true);
 	for (const [field, value] of Object.entries(rest)) expect(a.state()[field]).toBe(value);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { collections } from "@halfmoon/domain/records/collections";
-import { aClient, aLine, anAppointment, builders } from "../../domain/test/builders";
+import { buildClient, buildLine, buildAppointment, builders } from "../../domain/test/builders";
 import { createHttpApi } from "../../mobile/src/services/api/httpApi";
 import { createMemoryApi } from "../standIns/memoryApi";
 import { createMemoryServer } from "../standIns/memoryServer";
@@ -105,7 +105,7 @@ describe.each(Object.keys(backends))("%s", (name) => {
 	});
 
 	test("only a strictly newer write wins, over a tombstone too", async () => {
-		const client = aClient({ updatedAt: inMinutes(-9) });
+		const client = buildClient({ updatedAt: inMinutes(-9) });
 		const deletedAt = inMinutes(-5);
 		const write = (updatedAt) => api.put(token, "clients", { ...client, name: "Other", updatedAt });
 		await api.put(token, "clients", client);
@@ -122,23 +122,27 @@ describe.each(Object.keys(backends))("%s", (name) => {
 	});
 
 	test("an absent field keeps its value and null clears it", async () => {
-		const { notes, ...client } = aClient({ notes: "Almond", phone: "555 0100" });
+		const { notes, ...client } = buildClient({ notes: "Almond", phone: "555 0100" });
 		await api.put(token, "clients", { ...client, notes });
 		const edit = { ...client, phone: null, updatedAt: inMinutes(0) };
 		expect((await api.put(token, "clients", edit)).record).toMatchObject({ notes, phone: null });
 	});
 
 	test("an appointment's services are one ordered set", async () => {
-		const { id } = (await api.put(token, "appointments", anAppointment())).record;
-		const services = many(3, () => aLine());
-		await api.put(token, "appointments", anAppointment({ id, services, updatedAt: inMinutes(0) }));
+		const { id } = (await api.put(token, "appointments", buildAppointment())).record;
+		const services = many(3, () => buildLine());
+		await api.put(
+			token,
+			"appointments",
+			buildAppointment({ id, services, updatedAt: inMinutes(0) }),
+		);
 		expect((await api.sync(token, null)).appointmentServices).toEqual(
 			services.map((line) => ({ ...line, appointmentId: id })),
 		);
 	});
 
 	test("an invalid record and a clock ahead are refused", async () => {
-		const write = (fields) => api.put(token, "clients", { ...aClient(), ...fields });
+		const write = (fields) => api.put(token, "clients", { ...buildClient(), ...fields });
 		await refused(write({ name: "" }), 422, "invalid", { fields: { name: "required" } });
 		await refused(write({ updatedAt: inMinutes(6) }), 409, "clock_ahead", {
 			serverTime: expect.any(String),

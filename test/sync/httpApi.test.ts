@@ -1,6 +1,6 @@
 import { UnreachableError } from "../../mobile/src/services/api/errors";
 import { createHttpApi } from "../../mobile/src/services/api/httpApi";
-import { aClient } from "../../domain/test/builders";
+import { buildClient } from "../../domain/test/builders";
 import { ANA } from "./salon";
 import { STRANGERS_REPLIES } from "./simulation/network";
 
@@ -10,7 +10,7 @@ test.each(STRANGERS_REPLIES)("%i %s is not an answer from our API", async (statu
 	const api = createHttpApi("http://127.0.0.1", async () => new Response(text, { status }));
 	await expect(api.login(ANA)).rejects.toThrow(UnreachableError);
 	await expect(api.sync("token", null)).rejects.toThrow(UnreachableError);
-	await expect(api.put("token", "clients", aClient())).rejects.toThrow(UnreachableError);
+	await expect(api.put("token", "clients", buildClient())).rejects.toThrow(UnreachableError);
 	await expect(api.deleteAccount("token")).rejects.toThrow(UnreachableError);
 });
 

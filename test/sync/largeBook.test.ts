@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { put } from "@halfmoon/domain/book/changes";
-import { aClient, aLine, anAppointment } from "../../domain/test/builders";
+import { buildClient, buildLine, buildAppointment } from "../../domain/test/builders";
 import { STORAGE_SIZE_MB } from "../../mobile/plugins/withStorageSize";
 import { createMemoryDisk } from "../standIns/memoryStorage";
 import { ANA, many, openSalon, YEAR } from "./salon";
@@ -11,11 +11,11 @@ const largestValue = ({ disk }) =>
 	Math.max(...Array.from(disk.values.values(), (text) => Buffer.byteLength(text)));
 
 async function phoneWithYears(years) {
-	const services = [aLine(), aLine()];
+	const services = [buildLine(), buildLine()];
 	const records = {
-		clients: many(300 * years, () => aClient()),
+		clients: many(300 * years, () => buildClient()),
 		appointments: many(2_000 * years, (index) =>
-			anAppointment({ start: LATEST_VISIT - (index * YEAR) / 2_000, services }),
+			buildAppointment({ start: LATEST_VISIT - (index * YEAR) / 2_000, services }),
 		),
 	};
 	const salon = openSalon(records);
@@ -55,7 +55,7 @@ describe("ten years in the book, on Android's storage", () => {
 		expect(phone.disk.bytesRead).toBeLessThan(phone.disk.bytesUsed / 10);
 
 		const updates = [];
-		phone.device.book.subscribe(({ unreadMonths }) => updates.push(unreadMonths));
+		phone.appStore.book.subscribe(({ unreadMonths }) => updates.push(unreadMonths));
 		await clock.pass(1_000);
 		expect(["2026-11", "2018-01"].map((month) => updates[0].has(month))).toEqual([false, true]);
 		expect(updates.length).toBeLessThan(8);
@@ -67,7 +67,7 @@ describe("ten years in the book, on Android's storage", () => {
 });
 
 test("a month of the longest notes stays in small values", async () => {
-	const visit = anAppointment({ notes: "💅".repeat(5_000) });
+	const visit = buildAppointment({ notes: "💅".repeat(5_000) });
 	const appointments = many(200, () => ({ ...visit, id: randomUUID() }));
 	const phone = await openSalon({ appointments }).addPhone();
 	phone.api.offline = true;
@@ -81,9 +81,9 @@ test("a month of the longest notes stays in small values", async () => {
 test("an import of 20,000 clients stays in small values and draws the book once", async () => {
 	const { addPhone, serverBook } = openSalon();
 	const phone = await addPhone(ANA, { disk: androidDisk() });
-	const [onProgress, onBook, onSync, client] = [jest.fn(), jest.fn(), jest.fn(), aClient()];
+	const [onProgress, onBook, onSync, client] = [jest.fn(), jest.fn(), jest.fn(), buildClient()];
 	phone.api.offline = true;
-	phone.device.book.subscribe(onBook);
+	phone.appStore.book.subscribe(onBook);
 	const changes = many(20_000, () => put("clients", { ...client, id: randomUUID() }));
 	await phone.commit(changes, { bulk: true, onProgress });
 	expect(onProgress.mock.calls.length).toBeGreaterThan(5);
@@ -91,8 +91,8 @@ test("an import of 20,000 clients stays in small values and draws the book once"
 	expect(largestValue(phone)).toBeLessThan(40_000);
 
 	await phone.restart();
-	phone.device.book.subscribe(onBook);
-	phone.device.sync.subscribe(onSync);
+	phone.appStore.book.subscribe(onBook);
+	phone.appStore.sync.subscribe(onSync);
 	await phone.reconnect();
 	expect(serverBook.rows()).toHaveLength(20_001);
 	expect(onBook).toHaveBeenCalledTimes(1);

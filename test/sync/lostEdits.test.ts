@@ -1,25 +1,28 @@
-import { checkRecord } from "@halfmoon/domain/records/check";
+import { validateRecord } from "@halfmoon/domain/records/validate";
 import {
-	aClient,
-	aFollowUpMark,
-	aLine,
-	anAppointment,
-	aService,
-	aSupply,
+	buildClient,
+	buildFollowUpMark,
+	buildLine,
+	buildAppointment,
+	buildService,
+	buildSupply,
 } from "../../domain/test/builders";
-import { dropping, HOUR, isWrite, losingReplies, twoPhones } from "./salon";
+import { dropping, HOUR, isWrite, losingReplies, createDevicePair } from "./salon";
 
-const client = aClient();
-const visit = anAppointment();
+const client = buildClient();
+const visit = buildAppointment();
 const completed = { status: "completed", completedAt: "2027-01-07T11:00:00.000Z" };
 const atNoon = { start: "2027-01-07T12:00:00.000Z", end: "2027-01-07T13:00:00.000Z" };
 const isPull = ({ name }) => name === "sync";
 
 /** Phone A is offline. */
 async function apart(records = { appointments: [visit], clients: [client] }) {
-	const salon = await twoPhones(records);
+	const salon = await createDevicePair(records);
 	salon.a.api.offline = true;
-	return { ...salon, putBack: () => salon.settle(salon.a.device.putBack(salon.a.state().lost[0])) };
+	return {
+		...salon,
+		putBack: () => salon.settle(salon.a.appStore.putBack(salon.a.state().lost[0])),
+	};
 }
 
 /** A edits a record offline, B edits it later, and A reconnects. */
@@ -58,7 +61,7 @@ test("an edit that loses is kept for review until it is dismissed", async () => 
 	expect(a.state().lost).toMatchObject([
 		{ madeOn: "thisDevice", fields: ["notes"], lost: { record: { notes: "Almond" } } },
 	]);
-	await settle(a.device.dismissLost(a.state().lost[0]));
+	await settle(a.appStore.dismissLost(a.state().lost[0]));
 	await a.restart();
 	expect(a.state().lost).toEqual([]);
 });
@@ -78,7 +81,7 @@ test("an older edit sent weeks after a deletion does not bring the client back",
 });
 
 test("an edit saved over a deletion is reported from the reply alone", async () => {
-	const { a, b } = await twoPhones({ clients: [client] });
+	const { a, b } = await createDevicePair({ clients: [client] });
 	a.api.intercept = dropping(isPull);
 	await b.remove("clients", client);
 	await a.edit("clients", client, { notes: "Almond" });
@@ -87,24 +90,27 @@ test("an edit saved over a deletion is reported from the reply alone", async () 
 
 test("putting back refuses to double-book", async () => {
 	const { a, putBack } = await beaten("appointments", visit, atNoon, { notes: "Almond" });
-	const holder = anAppointment(atNoon);
-	await a.add("appointments", holder);
-	expect(await putBack()).toMatchObject({ ok: false, refused: { holder: { id: holder.id } } });
+	const conflictingAppointment = buildAppointment(atNoon);
+	await a.add("appointments", conflictingAppointment);
+	expect(await putBack()).toMatchObject({
+		ok: false,
+		error: { conflictingAppointment: { id: conflictingAppointment.id } },
+	});
 	expect(a.state().lost).toHaveLength(1);
 });
 
 test("lost services come back with their price, at the time the visit was moved to", async () => {
-	const services = [aLine(aService({ durationMin: 90, priceCents: 5500 }))];
+	const services = [buildLine(buildService({ durationMin: 90, priceCents: 5500 }))];
 	const longer = { services, priceCents: 5500, end: "2027-01-07T11:30:00.000Z" };
 	const { a, putBack } = await beaten("appointments", visit, longer, atNoon);
 	await putBack();
-	expect(checkRecord("appointments", a.get("appointments", visit))).toMatchObject({
+	expect(validateRecord("appointments", a.get("appointments", visit))).toMatchObject({
 		value: { ...longer, start: atNoon.start, end: "2027-01-07T13:30:00.000Z" },
 	});
 });
 
 test("a lost recount comes back with its quantity", async () => {
-	const [supply, countedAt] = [aSupply({ quantity: 10 }), "2027-01-07T08:00:00.000Z"];
+	const [supply, countedAt] = [buildSupply({ quantity: 10 }), "2027-01-07T08:00:00.000Z"];
 	const { a, putBack } = await beaten("supplies", supply, { countedAt }, { quantity: 4 });
 	await putBack();
 	expect(a.get("supplies", supply)).toMatchObject({ quantity: 10, countedAt });
@@ -112,20 +118,20 @@ test("a lost recount comes back with its quantity", async () => {
 
 describe("nothing is reported", () => {
 	test("when both phones did the same thing", async () => {
-		const service = aService({ name: "French" });
-		const same = (completedAt) => ({ ...completed, completedAt, services: [aLine(service)] });
+		const service = buildService({ name: "French" });
+		const same = (completedAt) => ({ ...completed, completedAt, services: [buildLine(service)] });
 		const { a } = await beaten("appointments", visit, same(atNoon.start), same(atNoon.end));
 		expect(a.state()).toMatchObject({ waitingCount: 0, lost: [] });
 	});
 
 	test("for a follow-up mark", async () => {
 		const edits = [{ until: "2027-03-01" }, { until: "2027-04-01" }];
-		const { a } = await beaten("followUpMarks", aFollowUpMark(), ...edits);
+		const { a } = await beaten("followUpMarks", buildFollowUpMark(), ...edits);
 		expect(a.state()).toMatchObject({ waitingCount: 0, lost: [] });
 	});
 
 	test("when an edit replaces this phone's own, whose reply was lost", async () => {
-		const { a } = await twoPhones({ clients: [client] });
+		const { a } = await createDevicePair({ clients: [client] });
 		a.api.intercept = losingReplies(() => true);
 		await a.edit("clients", client, { name: "One" });
 		a.api.offline = true;
@@ -136,7 +142,7 @@ describe("nothing is reported", () => {
 	});
 
 	test("when another phone built on an edit whose reply was lost", async () => {
-		const { a, b } = await twoPhones({ clients: [client] });
+		const { a, b } = await createDevicePair({ clients: [client] });
 		a.api.intercept = losingReplies(isWrite);
 		await a.edit("clients", client, { name: "Ana B" });
 		await b.sync();

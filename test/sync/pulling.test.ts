@@ -1,8 +1,8 @@
 import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
-import { aClient, anAppointment } from "../../domain/test/builders";
-import { ANA, dropping, many, openSalon, twoPhones } from "./salon";
+import { buildClient, buildAppointment } from "../../domain/test/builders";
+import { ANA, dropping, many, openSalon, createDevicePair } from "./salon";
 
-const client = aClient();
+const client = buildClient();
 
 function afterPages(count) {
 	let left = count;
@@ -10,7 +10,7 @@ function afterPages(count) {
 }
 
 test("a first download shows its progress, and goes on from there after a restart", async () => {
-	const phone = await openSalon({ pageSize: 10, clients: many(34, () => aClient()) }).addPhone(
+	const phone = await openSalon({ pageSize: 10, clients: many(34, () => buildClient()) }).addPhone(
 		null,
 	);
 	phone.api.intercept = afterPages(0);
@@ -29,8 +29,8 @@ test("a first download shows its progress, and goes on from there after a restar
 });
 
 test("two phones that book one time both flag the later visit, and write nothing for it", async () => {
-	const { a, b } = await twoPhones();
-	const visits = [anAppointment(), anAppointment({ start: "2027-01-07T10:30" })];
+	const { a, b } = await createDevicePair();
+	const visits = [buildAppointment(), buildAppointment({ start: "2027-01-07T10:30" })];
 	a.api.offline = true;
 	await a.add("appointments", visits[1]);
 	await b.add("appointments", visits[0]);
@@ -45,7 +45,7 @@ test("two phones that book one time both flag the later visit, and write nothing
 });
 
 test("what this version cannot read is passed over, and the rest of the page is taken", async () => {
-	const { a, b } = await twoPhones();
+	const { a, b } = await createDevicePair();
 	a.api.intercept = (_call, answer) => {
 		const page = answer();
 		const clients = page.clients.map((each) => ({ ...each, pronouns: "she" }));
@@ -59,8 +59,8 @@ test("what this version cannot read is passed over, and the rest of the page is 
 
 describe("after the server is restored from a backup", () => {
 	async function restored() {
-		const kept = many(9, () => aClient());
-		const salon = await twoPhones({ pageSize: 3, clients: kept });
+		const kept = many(9, () => buildClient());
+		const salon = await createDevicePair({ pageSize: 3, clients: kept });
 		const { a, serverBook } = salon;
 		const restore = serverBook.backUp();
 		await a.add("clients", client);
@@ -108,7 +108,7 @@ describe("after the server is restored from a backup", () => {
 });
 
 test("a rollback that keeps the epoch is detected from the server's head", async () => {
-	const { a, serverBook } = await twoPhones();
+	const { a, serverBook } = await createDevicePair();
 	const restore = serverBook.backUp();
 	await a.add("clients", client);
 	await a.sync();
@@ -119,12 +119,12 @@ test("a rollback that keeps the epoch is detected from the server's head", async
 });
 
 test("a restore is detected from the epoch once the head has passed the cursor", async () => {
-	const { a, serverBook } = await twoPhones();
+	const { a, serverBook } = await createDevicePair();
 	const restore = serverBook.backUp();
 	await a.add("clients", client);
 	await a.sync();
 	restore();
-	serverBook.put("clients", aClient());
+	serverBook.put("clients", buildClient());
 
 	await a.sync();
 	expect(serverBook.get("clients", client.id)).toEqual(a.get("clients", client));
@@ -135,8 +135,10 @@ test("clashing appointments with equal starts are ordered by createdAt, then id"
 		["c", "2027-01-01T00:00:00Z"],
 		["a", "2027-01-02T00:00:00Z"],
 		["b", "2027-01-02T00:00:00Z"],
-	].map(([idPrefix, createdAt]) => anAppointment({ id: idPrefix + client.id.slice(1), createdAt }));
-	const { a } = await twoPhones({ appointments: appointments.toReversed() });
+	].map(([idPrefix, createdAt]) =>
+		buildAppointment({ id: idPrefix + client.id.slice(1), createdAt }),
+	);
+	const { a } = await createDevicePair({ appointments: appointments.toReversed() });
 	const isFlagged = (appointment) =>
 		Boolean(flaggedClash(a.state().book.appointments, appointment));
 

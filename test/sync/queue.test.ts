@@ -1,14 +1,14 @@
 import { put } from "@halfmoon/domain/book/changes";
-import { aClient } from "../../domain/test/builders";
+import { buildClient } from "../../domain/test/builders";
 import { pause } from "../../mobile/src/services/sync/timing";
 import { refusal } from "../standIns/memoryBook";
-import { dropping, isWrite, losingReplies, many, MINUTE, twoPhones } from "./salon";
+import { dropping, isWrite, losingReplies, many, MINUTE, createDevicePair } from "./salon";
 
-const client = aClient();
+const client = buildClient();
 const refuseBadName = ({ name }) => name === "Bad" && { name: "invalid" };
 
 test("edits of one record share one entry", async () => {
-	const { a } = await twoPhones({ clients: [client] });
+	const { a } = await createDevicePair({ clients: [client] });
 	a.api.offline = true;
 	for (const name of ["One", "Two", "Three"]) await a.edit("clients", client, { name });
 	expect(a.state().waitingCount).toBe(1);
@@ -18,7 +18,7 @@ test("edits of one record share one entry", async () => {
 });
 
 test.each(["Good", "Bad"])("the reply to edit %s does not settle the next edit", async (name) => {
-	const { a, clock, serverBook } = await twoPhones({ clients: [client] });
+	const { a, clock, serverBook } = await createDevicePair({ clients: [client] });
 	Object.assign(a.api, { delayMs: 1_000, refuse: refuseBadName });
 	await a.edit("clients", client, { name });
 	await clock.pass(1_500);
@@ -30,18 +30,18 @@ test.each(["Good", "Bad"])("the reply to edit %s does not settle the next edit",
 });
 
 test("the phone adopts the record as the server cleaned it", async () => {
-	const { a } = await twoPhones();
+	const { a } = await createDevicePair();
 	await a.add("clients", { ...client, name: " Ana   Test " });
 	expect([a.get("clients", client).name, a.state().lost]).toEqual(["Ana Test", []]);
 });
 
 test.each([
-	["a reply about another record", (reply) => ({ ...reply, id: aClient().id })],
+	["a reply about another record", (reply) => ({ ...reply, id: buildClient().id })],
 	["a reply with no record", (reply) => ({ ...reply, record: undefined })],
 	["a 404", () => Promise.reject(refusal(404, "not_found"))],
 	["a 429", () => Promise.reject(refusal(429, "throttled"))],
 ])("%s leaves the edit in the queue", async (_, forge) => {
-	const { a, serverBook } = await twoPhones();
+	const { a, serverBook } = await createDevicePair();
 	const reply = { id: client.id, applied: true, updatedAt: client.updatedAt, record: client };
 	a.api.intercept = (call, answer) => (isWrite(call) ? forge(reply) : answer());
 	await a.add("clients", client);
@@ -51,7 +51,7 @@ test.each([
 });
 
 test("a delete does not cancel a create whose reply was lost", async () => {
-	const { a, serverBook } = await twoPhones();
+	const { a, serverBook } = await createDevicePair();
 	a.api.intercept = losingReplies(isWrite);
 	await a.add("clients", client);
 	a.api.offline = true;
@@ -62,7 +62,7 @@ test("a delete does not cancel a create whose reply was lost", async () => {
 });
 
 test("a pull does not overwrite a queued edit", async () => {
-	const { a, b } = await twoPhones({ clients: [client] });
+	const { a, b } = await createDevicePair({ clients: [client] });
 	a.api.intercept = dropping(isWrite);
 	await a.edit("clients", client, { name: "Mine" });
 	await b.edit("clients", client, { name: "Theirs" });
@@ -71,7 +71,7 @@ test("a pull does not overwrite a queued edit", async () => {
 });
 
 test("an import goes six at a time, never beside a pull, and behind the owner's edit", async () => {
-	const { a, clock, serverBook } = await twoPhones();
+	const { a, clock, serverBook } = await createDevicePair();
 	const [inFlight, seen] = [new Set(), new Set()];
 	a.api.intercept = async (call, answer) => {
 		seen.add(Array.from(inFlight.add(call), ({ name }) => name).join());
@@ -80,12 +80,12 @@ test("an import goes six at a time, never beside a pull, and behind the owner's 
 		return answer();
 	};
 	await a.commit(
-		many(300, () => put("clients", aClient())),
+		many(300, () => put("clients", buildClient())),
 		{ bulk: true },
 	);
 	await clock.pass(2_000);
 	await a.add("clients", client);
-	void a.device.syncNow();
+	void a.appStore.syncNow();
 	await clock.pass(1_500);
 	expect(serverBook.get("clients", client.id)).toBeDefined();
 
@@ -95,9 +95,9 @@ test("an import goes six at a time, never beside a pull, and behind the owner's 
 });
 
 test.each([1, 100])("%i entries that keep failing hold up no other", async (count) => {
-	const { a, clock, serverBook } = await twoPhones();
+	const { a, clock, serverBook } = await createDevicePair();
 	a.api.intercept = dropping(({ args }) => args[2]?.name === "Stuck");
-	const stuck = many(count, () => put("clients", aClient({ name: "Stuck" })));
+	const stuck = many(count, () => put("clients", buildClient({ name: "Stuck" })));
 	await a.commit([...stuck, put("clients", client)]);
 	await clock.pass(20_000);
 	expect(serverBook.get("clients", client.id)).toBeDefined();
@@ -106,7 +106,7 @@ test.each([1, 100])("%i entries that keep failing hold up no other", async (coun
 
 describe("a refused edit", () => {
 	async function refusedOnA() {
-		const salon = await twoPhones({ clients: [client] });
+		const salon = await createDevicePair({ clients: [client] });
 		salon.a.api.refuse = refuseBadName;
 		await salon.a.edit("clients", client, { name: "Bad" });
 		return salon;
@@ -136,7 +136,7 @@ describe("a refused edit", () => {
 		await b.edit("clients", client, { name: "Theirs" });
 		await a.sync();
 		a.api.offline = true;
-		await settle(a.device.discardRefused(a.state().refused[0]));
+		await settle(a.appStore.discardRefused(a.state().refused[0]));
 		expect(a.get("clients", client).name).toBe("Theirs");
 		await a.restart();
 		expect(a.state().refused).toEqual([]);
@@ -144,7 +144,7 @@ describe("a refused edit", () => {
 });
 
 test("a 413 from the API marks the edit as refused", async () => {
-	const { a } = await twoPhones();
+	const { a } = await createDevicePair();
 	a.api.intercept = (call, answer) => {
 		if (isWrite(call)) throw refusal(413, "too_large");
 		return answer();

@@ -17,15 +17,15 @@ beforeAll(async () => {
 	await Promise.all(phones.map((phone) => phone.launch()));
 });
 afterAll(async () => {
-	for (const { device } of phones) device?.stop();
+	for (const { appStore } of phones) appStore?.stop();
 	await server.close();
 });
 
 test("two phones share a book through the real API, from sign-up to deletion", async () => {
-	const [a, b] = phones.map(({ device }) => device);
-	const bookOf = (device) => device.book.getState().book;
+	const [a, b] = phones.map(({ appStore }) => appStore);
+	const bookOf = (appStore) => appStore.book.getState().book;
 	async function expectInStep() {
-		for (const device of [a, b, a]) await device.syncNow();
+		for (const appStore of [a, b, a]) await appStore.syncNow();
 		for (const kind of collections) expect(bookOf(b)[kind].all()).toEqual(bookOf(a)[kind].all());
 		expect(bookOf(b).owner).toEqual(bookOf(a).owner);
 		for (const { sync } of [a, b]) {

@@ -46,21 +46,21 @@ export function openSalon({ pageSize = 500, ...records } = {}) {
 		Object.assign(phone, {
 			api,
 			state: () => ({
-				...phone.device.session.getState(),
-				...phone.device.book.getState(),
-				...phone.device.sync.getState(),
-				...phone.device.preferences.getState(),
+				...phone.appStore.session.getState(),
+				...phone.appStore.book.getState(),
+				...phone.appStore.sync.getState(),
+				...phone.appStore.preferences.getState(),
 			}),
 			get: (kind, { id }) => findRecord(phone.state().book, kind, id),
 			callsTo: (name) => api.calls.filter((call) => call.name === name),
-			commit: (changes, options) => settle(phone.device.commit(() => changes, options)),
+			commit: (changes, options) => settle(phone.appStore.commit(() => changes, options)),
 			add: (kind, record) => phone.commit([put(kind, record)]),
 			edit: (kind, record, fields) => phone.add(kind, { ...phone.get(kind, record), ...fields }),
 			remove: (kind, { id }) => phone.commit([remove(kind, id)]),
-			signIn: (details) => settle(phone.device.account.signIn(details)),
-			signOut: () => settle(phone.device.account.signOut()),
+			signIn: (details) => settle(phone.appStore.account.signIn(details)),
+			signOut: () => settle(phone.appStore.account.signOut()),
 			restart: () => clock.until(phone.launch()).then(() => clock.pass(1_000)),
-			sync: () => settle(phone.device.syncNow()),
+			sync: () => settle(phone.appStore.syncNow()),
 			/** Ends every network fault, then syncs. */
 			reconnect() {
 				Object.assign(api, { offline: false, intercept: (_call, answer) => answer() });
@@ -77,7 +77,7 @@ export function openSalon({ pageSize = 500, ...records } = {}) {
 }
 
 /** The same, with two of Ana's phones signed in and up to date. */
-export async function twoPhones(records = {}) {
+export async function createDevicePair(records = {}) {
 	const salon = openSalon(records);
 	return { ...salon, a: await salon.addPhone(), b: await salon.addPhone() };
 }

@@ -1,11 +1,20 @@
 import { put } from "@halfmoon/domain/book/changes";
-import { aClient } from "../../domain/test/builders";
+import { buildClient } from "../../domain/test/builders";
 import { UnreachableError } from "../../mobile/src/services/api/errors";
 import { pause } from "../../mobile/src/services/sync/timing";
 import { refusal } from "../standIns/memoryBook";
-import { ANA, BEA, dropping, losingReplies, many, MINUTE, openSalon, twoPhones } from "./salon";
+import {
+	ANA,
+	BEA,
+	dropping,
+	losingReplies,
+	many,
+	MINUTE,
+	openSalon,
+	createDevicePair,
+} from "./salon";
 
-const client = aClient({ name: "Only Ana's" });
+const client = buildClient({ name: "Only Ana's" });
 const isRefresh = ({ name }) => name === "refresh";
 const storedText = ({ disk }) => [...disk.values].join();
 
@@ -27,7 +36,7 @@ test("a new account has nothing to download, and asks for a first service", asyn
 	const { addPhone, settle } = openSalon();
 	const phone = await addPhone(null);
 	phone.api.intercept = dropping(({ name }) => name === "sync");
-	await settle(phone.device.account.signUp({ ...ANA, email: "new@halfmoon.test" }));
+	await settle(phone.appStore.account.signUp({ ...ANA, email: "new@halfmoon.test" }));
 	await phone.restart();
 	expect(phone.state()).toMatchObject({
 		status: "signedIn",
@@ -37,16 +46,16 @@ test("a new account has nothing to download, and asks for a first service", asyn
 });
 
 test("tokens are kept in the keychain alone", async () => {
-	const { a } = await twoPhones();
+	const { a } = await createDevicePair();
 	const { token, refreshToken } = JSON.parse([...a.disk.secrets.values()][0]);
 	expect(storedText(a)).not.toMatch(new RegExp(`${token}|${refreshToken}`));
 });
 
 describe("an expired token", () => {
 	test("is refreshed once for all the writes in flight", async () => {
-		const { a, server, clock } = await twoPhones();
+		const { a, server, clock } = await createDevicePair();
 		a.api.delayMs = 100;
-		await a.commit(many(6, () => put("clients", aClient())));
+		await a.commit(many(6, () => put("clients", buildClient())));
 		server.expireTokens();
 		await clock.pass(1_000);
 		expect([a.callsTo("put").length, a.callsTo("refresh").length]).toEqual([12, 1]);
@@ -54,7 +63,7 @@ describe("an expired token", () => {
 	});
 
 	test("is replaced in the keychain, so a restart reuses no old one", async () => {
-		const { a, server } = await twoPhones();
+		const { a, server } = await createDevicePair();
 		for (let round = 0; round < 4; round++) {
 			server.expireTokens();
 			await (round === 3 ? a.restart() : a.sync());
@@ -66,7 +75,7 @@ describe("an expired token", () => {
 		["request", dropping(isRefresh)],
 		["reply", losingReplies(isRefresh)],
 	])("signs nobody out when the refresh's %s is lost", async (_, intercept) => {
-		const { a, server } = await twoPhones();
+		const { a, server } = await createDevicePair();
 		server.expireTokens();
 		a.api.intercept = intercept;
 		await a.add("clients", client);
@@ -76,7 +85,7 @@ describe("an expired token", () => {
 	});
 
 	test("gets one refresh, then a return to sign-in", async () => {
-		const { a } = await twoPhones();
+		const { a } = await createDevicePair();
 		a.api.intercept = (call, answer) =>
 			isRefresh(call) ? answer() : Promise.reject(refusal(401, "unauthorized"));
 		await a.sync();
@@ -84,9 +93,9 @@ describe("an expired token", () => {
 	});
 
 	test("does not stand in the way of a password change, and a wrong password ends nothing", async () => {
-		const { a, server, settle } = await twoPhones();
+		const { a, server, settle } = await createDevicePair();
 		const change = (currentPassword) =>
-			settle(a.device.account.changePassword({ currentPassword, password: BEA.password }));
+			settle(a.appStore.account.changePassword({ currentPassword, password: BEA.password }));
 		server.expireTokens();
 		await expect(change("wrong")).rejects.toMatchObject({ code: "wrong_password" });
 		await change(ANA.password);
@@ -96,7 +105,7 @@ describe("an expired token", () => {
 
 describe("an expired session", () => {
 	async function expired() {
-		const salon = await twoPhones();
+		const salon = await createDevicePair();
 		salon.server.endSessions();
 		await salon.a.add("clients", client);
 		await salon.b.sync();
@@ -132,8 +141,8 @@ describe("an expired session", () => {
 
 describe("signing out", () => {
 	test("wipes the phone, offline too, and keeps only the language", async () => {
-		const { a } = await twoPhones({ clients: [client] });
-		await a.device.setPreferences({ language: "es", appLock: true, promptFirstService: true });
+		const { a } = await createDevicePair({ clients: [client] });
+		await a.appStore.setPreferences({ language: "es", appLock: true, promptFirstService: true });
 		a.api.offline = true;
 		await a.signOut();
 		expectWiped(a, null);
@@ -142,7 +151,7 @@ describe("signing out", () => {
 	});
 
 	test("ends the session on the server", async () => {
-		const { a, server } = await twoPhones();
+		const { a, server } = await createDevicePair();
 		await a.signOut();
 		expect(server.sessionCount()).toBe(1);
 	});
@@ -150,7 +159,7 @@ describe("signing out", () => {
 	test.each(["sync", "put", "refresh"])(
 		"with a %s in flight leaves nothing of one owner to the next",
 		async (heldCall) => {
-			const { a, b, server, clock } = await twoPhones();
+			const { a, b, server, clock } = await createDevicePair();
 			await b.add("clients", client);
 			server.expireTokens();
 			a.api.intercept = async ({ name }, answer) => {
@@ -158,7 +167,7 @@ describe("signing out", () => {
 				if (name === heldCall) await pause(clock, 5_000);
 				return reply;
 			};
-			await a.commit(many(20, () => put("clients", aClient({ name: client.name }))));
+			await a.commit(many(20, () => put("clients", buildClient({ name: client.name }))));
 			await a.signOut();
 			await a.signIn(BEA);
 			await clock.pass(MINUTE);
@@ -174,8 +183,8 @@ describe("signing out", () => {
 
 describe("deleting the account", () => {
 	test("needs the password", async () => {
-		const { a, settle } = await twoPhones({ clients: [client] });
-		await expect(settle(a.device.account.deleteAccount("wrong"))).rejects.toMatchObject({
+		const { a, settle } = await createDevicePair({ clients: [client] });
+		await expect(settle(a.appStore.account.deleteAccount("wrong"))).rejects.toMatchObject({
 			code: "wrong_credentials",
 		});
 		await a.sync();
@@ -183,8 +192,8 @@ describe("deleting the account", () => {
 	});
 
 	test("wipes this phone at once and the others when they next sync", async () => {
-		const { a, b, settle, server } = await twoPhones({ clients: [client] });
-		await settle(a.device.account.deleteAccount(ANA.password));
+		const { a, b, settle, server } = await createDevicePair({ clients: [client] });
+		await settle(a.appStore.account.deleteAccount(ANA.password));
 		await b.sync();
 		expect(server.bookOf(ANA.email)).toBeUndefined();
 		expectWiped(a, null);
@@ -193,7 +202,7 @@ describe("deleting the account", () => {
 });
 
 test("a keychain that outlived a reinstall signs nobody in", async () => {
-	const { a } = await twoPhones({ clients: [client] });
+	const { a } = await createDevicePair({ clients: [client] });
 	a.disk.values.clear();
 	await a.restart();
 	expect(a.state()).toMatchObject({ status: "signedOut", endedBy: null, kept: null });
@@ -201,8 +210,8 @@ test("a keychain that outlived a reinstall signs nobody in", async () => {
 });
 
 test("a backup restored without its keychain asks for the password and loses nothing", async () => {
-	const { a, serverBook } = await twoPhones();
-	a.device.stop();
+	const { a, serverBook } = await createDevicePair();
+	a.appStore.stop();
 	await a.add("clients", client);
 	a.disk.secrets.clear();
 	await a.restart();

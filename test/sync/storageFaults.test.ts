@@ -1,16 +1,16 @@
 import { put } from "@halfmoon/domain/book/changes";
-import { aClient, anAppointment } from "../../domain/test/builders";
-import { many, MINUTE, twoPhones } from "./salon";
+import { buildClient, buildAppointment } from "../../domain/test/builders";
+import { many, MINUTE, createDevicePair } from "./salon";
 
-const client = aClient();
-const visit = anAppointment({ start: "2026-03-02T10:00" });
-const moved = anAppointment({ id: visit.id, start: "2027-01-08T10:00" });
-const longNoted = () => aClient({ notes: "x".repeat(5_000) });
+const client = buildClient();
+const visit = buildAppointment({ start: "2026-03-02T10:00" });
+const moved = buildAppointment({ id: visit.id, start: "2027-01-08T10:00" });
+const longNoted = () => buildClient({ notes: "x".repeat(5_000) });
 
 /** Runs a scene again and again, killing phone A at each of its writes in turn. */
 async function atEveryKill({ records, prepare, act, check }) {
 	for (let writes = 0, wasKilled = true; wasKilled; writes++) {
-		const salon = await twoPhones(records);
+		const salon = await createDevicePair(records);
 		const { a, clock } = salon;
 		await prepare?.(salon);
 		a.writesUntilKill = writes;
@@ -18,7 +18,7 @@ async function atEveryKill({ records, prepare, act, check }) {
 		act(salon).then(() => (hasEnded = true));
 		await clock.pass(1_000);
 
-		wasKilled = a.device === null;
+		wasKilled = a.appStore === null;
 		expect(wasKilled || writes > 2).toBe(true);
 		a.kill();
 		a.api.offline = true;
@@ -29,7 +29,7 @@ async function atEveryKill({ records, prepare, act, check }) {
 
 test("an action on many records lands whole or not at all", () =>
 	atEveryKill({
-		act: ({ a }) => a.device.commit(() => many(20, () => put("clients", longNoted()))),
+		act: ({ a }) => a.appStore.commit(() => many(20, () => put("clients", longNoted()))),
 		async check({ a, serverBook, hasEnded }) {
 			const { size } = a.state().book.clients;
 			expect(size).toBe(hasEnded ? 20 : 0);
@@ -42,11 +42,11 @@ test("a kill while sending never uncovers an earlier edit", () =>
 	atEveryKill({
 		records: { appointments: [visit] },
 		async prepare({ a }) {
-			a.device.stop();
+			a.appStore.stop();
 			await a.edit("appointments", visit, { notes: "First thought" });
 			await a.add("appointments", moved);
 		},
-		act: ({ a }) => a.device.start(),
+		act: ({ a }) => a.appStore.start(),
 		async check({ a, serverBook }) {
 			expect(a.state().book.appointments.all()).toMatchObject([
 				{ start: moved.start, notes: null },
@@ -58,7 +58,7 @@ test("a kill while sending never uncovers an earlier edit", () =>
 	}));
 
 test("a kill while storing a pull loses no record, even as two swap months", () => {
-	const other = anAppointment();
+	const other = buildAppointment();
 	return atEveryKill({
 		records: { appointments: [visit, other] },
 		prepare: ({ b }) =>
@@ -67,7 +67,7 @@ test("a kill while storing a pull loses no record, even as two swap months", () 
 				put("appointments", { ...visit, id: other.id }),
 				put("clients", client),
 			]),
-		act: ({ a }) => a.device.syncNow(),
+		act: ({ a }) => a.appStore.syncNow(),
 		async check({ a }) {
 			expect(a.state().book.appointments.all()).toHaveLength(2);
 			await a.reconnect();
@@ -82,11 +82,11 @@ test("a kill while settling a losing edit keeps its lost-edit notice", () =>
 	atEveryKill({
 		records: { clients: [client] },
 		async prepare({ a, b }) {
-			a.device.stop();
+			a.appStore.stop();
 			await a.edit("clients", client, { name: "Earlier" });
 			await b.edit("clients", client, { name: "Later" });
 		},
-		act: ({ a }) => a.device.start(),
+		act: ({ a }) => a.appStore.start(),
 		async check({ a }) {
 			await a.reconnect();
 			expect(a.state().lost).toMatchObject([{ lost: { record: { name: "Earlier" } } }]);
@@ -108,7 +108,7 @@ test("a kill while replacing a corrupt value still pulls its records again", () 
 	}));
 
 test("an edit whose second copy the disk refused is absent after a restart", async () => {
-	const { a } = await twoPhones();
+	const { a } = await createDevicePair();
 	a.disk.room = 1;
 	await expect(a.add("clients", client)).rejects.toMatchObject({ name: "StorageError" });
 
@@ -119,7 +119,7 @@ test("an edit whose second copy the disk refused is absent after a restart", asy
 test("a kill while signing out leaves the whole book or none of it", () =>
 	atEveryKill({
 		records: { appointments: [visit], clients: [client] },
-		act: ({ a }) => a.device.account.signOut(),
+		act: ({ a }) => a.appStore.account.signOut(),
 		check({ a }) {
 			const { book } = a.state();
 			if (book) expect([book.clients.size, book.appointments.size]).toEqual([1, 1]);
@@ -134,9 +134,9 @@ test.each([
 	["too large to read", () => "x".repeat(3_000_000)],
 ])("any one stored value %s costs neither a record nor an edit", async (_, spoil) => {
 	for (let index = 0, count = 1; index < count; index++) {
-		const { a, serverBook } = await twoPhones({ appointments: [visit], clients: [client] });
+		const { a, serverBook } = await createDevicePair({ appointments: [visit], clients: [client] });
 		a.api.offline = true;
-		const unsent = aClient();
+		const unsent = buildClient();
 		await a.add("clients", unsent);
 		count = a.disk.values.size;
 		const [key, text] = [...a.disk.values][index];
@@ -157,7 +157,7 @@ test.each([
 });
 
 test("a pull that the disk refuses is shown, said, and stored once there is room", async () => {
-	const { a, b, clock } = await twoPhones();
+	const { a, b, clock } = await createDevicePair();
 	a.disk.room = 0;
 	await b.add("clients", client);
 	await a.sync();

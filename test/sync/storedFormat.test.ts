@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { checkRecord } from "@halfmoon/domain/records/check";
+import { validateRecord } from "@halfmoon/domain/records/validate";
 import { createMemoryApi } from "../standIns/memoryApi";
 import { createMemoryServer } from "../standIns/memoryServer";
 import { createPhone } from "../standIns/phone";
@@ -9,7 +9,7 @@ import format1 from "./fixtures/format-1.json";
 import { ANA } from "./salon";
 
 describe.each([[1, format1]])("a phone stored in format %i", (_, { values, secrets, shown }) => {
-	let clock, server, api, device;
+	let clock, server, api, appStore;
 
 	beforeEach(async () => {
 		clock = createVirtualClock("2027-01-09T08:00:00.000Z");
@@ -21,31 +21,31 @@ describe.each([[1, format1]])("a phone stored in format %i", (_, { values, secre
 		phone.disk.secrets = new Map(Object.entries(secrets));
 		await clock.until(phone.launch());
 		await clock.pass(1_000);
-		({ device } = phone);
+		({ appStore } = phone);
 	});
 
 	test("opens whole", () => {
-		const { book, download } = device.book.getState();
+		const { book, download } = appStore.book.getState();
 		expect(download).toBeNull();
 		expect(book.owner).toMatchObject(shown.owner);
 		for (const [kind, records] of Object.entries(shown.records)) {
 			expect(book[kind].size).toBe(records.length);
 			for (const record of records) {
-				expect(checkRecord(kind, book[kind].get(record.id))).toMatchObject({ value: record });
+				expect(validateRecord(kind, book[kind].get(record.id))).toMatchObject({ value: record });
 			}
 		}
-		expect(device.sync.getState()).toMatchObject(shown.sync);
-		expect(device.preferences.getState()).toMatchObject(shown.preferences);
+		expect(appStore.sync.getState()).toMatchObject(shown.sync);
+		expect(appStore.preferences.getState()).toMatchObject(shown.preferences);
 	});
 
 	test("still sends its waiting edits", async () => {
 		server.calls.signup(ANA);
 		api.offline = false;
-		await clock.until(device.account.signIn(ANA));
+		await clock.until(appStore.account.signIn(ANA));
 		await clock.pass(1_000);
 		for (const { kind, id, record } of shown.sync.nextWaiting) {
 			expect({ record: server.bookOf(ANA.email).get(kind, id) }).toMatchObject({ record });
 		}
-		expect(device.sync.getState().waitingCount).toBe(0);
+		expect(appStore.sync.getState().waitingCount).toBe(0);
 	});
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Transaction } from "sequelize";
-import type { Span } from "@halfmoon/domain/calendar/span";
+import type { Interval } from "@halfmoon/domain/calendar/interval";
 import type { Database } from "../infrastructure/database";
 
 /** Marks the database as restored from a backup. Returns the number of accounts in it. */
@@ -23,7 +23,7 @@ export function beginNewEpoch(database: Database): Promise<number> {
 export async function listRestoreGaps(
 	database: Database,
 	transaction: Transaction,
-): Promise<Span[]> {
+): Promise<Interval[]> {
 	const gaps = await database.restoreGaps.findAll({ order: ["end"], raw: true, transaction });
 	return gaps.map(({ start, end }) => ({ start: start.toISOString(), end: end.toISOString() }));
 }

@@ -1,18 +1,18 @@
 import type { Request } from "express";
 import ipaddr from "ipaddr.js";
 import * as z from "zod/mini";
-import type { Instant } from "@halfmoon/domain/calendar/span";
-import { check } from "@halfmoon/domain/records/check";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
+import { validateInput } from "@halfmoon/domain/records/validate";
 import * as field from "@halfmoon/domain/records/fields";
 import { authenticate } from "../application/accounts/sessions";
-import { accepted, Refusal } from "../application/refusal";
+import { requireValid, ApiError } from "../application/apiError";
 import type { Database } from "../infrastructure/database";
 import type { Caller } from "../infrastructure/models/accountModels";
 import type { OwnerBook } from "../infrastructure/ownerBook";
 
 export function bearerOf(request: Request): string {
 	const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-	if (!token) throw new Refusal("unauthorized");
+	if (!token) throw new ApiError("unauthorized");
 	return token;
 }
 
@@ -32,7 +32,7 @@ export function addressOf({ ip = "", socket }: Request): string {
 }
 
 export function bodyOf<T>(request: Request, schema: z.ZodMiniType<T>): T {
-	return accepted(check(schema, request.body));
+	return requireValid(validateInput(schema, request.body));
 }
 
 const anyFields = z.record(z.string(), z.unknown());
@@ -43,9 +43,9 @@ export function fieldsOf(request: Request): Record<string, unknown> {
 }
 
 function parameter<T>(name: string, schema: z.ZodMiniType<T>, value: unknown): T {
-	const checked = check(schema, value);
+	const checked = validateInput(schema, value);
 	if (checked.ok) return checked.value;
-	throw new Refusal("invalid", { fields: { [name]: checked.problems.body ?? "invalid" } });
+	throw new ApiError("invalid", { fields: { [name]: checked.errors.body ?? "invalid" } });
 }
 
 export function idOf(request: Request): string {

@@ -7,17 +7,17 @@ import {
 	type Transaction,
 	type WhereAttributeHash,
 } from "sequelize";
-import type { Instant } from "@halfmoon/domain/calendar/span";
-import type { Kind, RecordOf } from "@halfmoon/domain/records/collections";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
+import type { RecordType, RecordOf } from "@halfmoon/domain/records/collections";
 import type { Tombstone } from "@halfmoon/domain/wire/messages";
-import { Refusal } from "../application/refusal";
+import { ApiError } from "../application/apiError";
 import type { AccountModels } from "./models/accountModels";
 import type { BookModels, Source } from "./models/bookModels";
 
 type Tables = BookModels & Pick<AccountModels, "accounts"> & { sequelize: Sequelize };
 
 /** What the book holds under one id. A null record is a tombstone. */
-export interface Version<K extends Kind> {
+export interface Version<K extends RecordType> {
 	updatedAt: Instant;
 	record: RecordOf<K> | null;
 }
@@ -66,7 +66,7 @@ export class OwnerBook {
 		return this.tables.changes.count({ where: this.scope("changes", within(range)) });
 	}
 
-	recordsIn<K extends Kind>(kind: K, range: StampRange): Promise<RecordOf<K>[]> {
+	recordsIn<K extends RecordType>(kind: K, range: StampRange): Promise<RecordOf<K>[]> {
 		return this.read<RecordOf<K>>(kind, within(range));
 	}
 
@@ -75,7 +75,7 @@ export class OwnerBook {
 		return this.read<Tombstone>("deleted", within(range), { attributes });
 	}
 
-	async versionOf<K extends Kind>(
+	async versionOf<K extends RecordType>(
 		kind: K,
 		id: string,
 		transaction: Transaction,
@@ -87,7 +87,7 @@ export class OwnerBook {
 	}
 
 	/** Stores the version that `choose` answers with, unless that is the stored one. */
-	write<K extends Kind>(
+	write<K extends RecordType>(
 		kind: K,
 		id: string,
 		choose: (stored: Version<K> | undefined) => Version<K>,
@@ -132,7 +132,7 @@ export class OwnerBook {
 			{ head: NEXT_STAMP },
 			{ where: this.scope("owner"), returning: ["head"], transaction, validate: false },
 		);
-		if (!account) throw new Refusal("unauthorized");
+		if (!account) throw new ApiError("unauthorized");
 		return account.head;
 	}
 

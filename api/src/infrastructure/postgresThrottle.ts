@@ -1,7 +1,7 @@
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import type { Sequelize } from "sequelize";
 import { digestOf } from "../application/accounts/secrets";
-import { Refusal } from "../application/refusal";
+import { ApiError } from "../application/apiError";
 import type { Throttle, ThrottleLimits, ThrottleRule } from "../application/throttle";
 
 /** Keeps the counters in PostgreSQL, so that every process counts together. */
@@ -30,7 +30,7 @@ export function postgresThrottle(sequelize: Sequelize, limits: ThrottleLimits): 
 				await limiters[rule].consume(keyOf(subject));
 			} catch (outcome) {
 				if (!(outcome instanceof RateLimiterRes)) throw outcome;
-				throw new Refusal("throttled", { retryAfter: Math.ceil(outcome.msBeforeNext / 1000) });
+				throw new ApiError("throttled", { retryAfter: Math.ceil(outcome.msBeforeNext / 1000) });
 			}
 		},
 		async forgive(rule, ...subject) {

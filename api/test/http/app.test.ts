@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { aClient } from "../../../domain/test/builders";
+import { buildClient } from "../../../domain/test/builders";
 import { call, eventually, outcomeOf, PASSWORD, post, signUp } from "../support/calls";
 import { sharedApi } from "../support/sharedApi";
 
@@ -7,7 +7,7 @@ const api = sharedApi();
 
 test("data is never cached, and large replies are compressed", async () => {
 	const ana = await signUp(api);
-	const client = aClient({ notes: "Almond shape. ".repeat(200) });
+	const client = buildClient({ notes: "Almond shape. ".repeat(200) });
 	for (const { headers } of [
 		await ana.send(`PUT /clients/${client.id}`, client),
 		await ana.send("GET /sync"),
@@ -56,7 +56,7 @@ test("without its database the API is unavailable, signs nobody out, and recover
 
 test("logs hold no password, token, code or client data, even when the database quotes them", async () => {
 	const ana = await signUp(api);
-	const client = aClient({ name: "Zuleika Private", phone: "202 555 0199", notes: "Allergic" });
+	const client = buildClient({ name: "Zuleika Private", phone: "202 555 0199", notes: "Allergic" });
 	await post(api, "login", `{"email": "${ana.email}", "password": "${PASSWORD}"`);
 	await post(api, "reset", { email: ana.email });
 	await eventually(() => api.mails.length);

@@ -4,7 +4,7 @@ import { request } from "node:http";
 import { gzipSync } from "node:zlib";
 import fc from "fast-check";
 import { collections } from "@halfmoon/domain/records/collections";
-import { aClient } from "../../../domain/test/builders";
+import { buildClient } from "../../../domain/test/builders";
 import { call, newEmail, outcomeOf, PASSWORD, signUp } from "../support/calls";
 import { fullRecord, fullSettings } from "../support/fullRecords";
 import { routes } from "../support/routes";
@@ -110,7 +110,7 @@ test.each([
 });
 
 test("a body over 64 KB is refused, also when it arrives compressed", async () => {
-	const text = JSON.stringify({ ...aClient(), extra: "x".repeat(65_536) });
+	const text = JSON.stringify({ ...buildClient(), extra: "x".repeat(65_536) });
 	const zipped = {
 		token: ana.token,
 		body: gzipSync(text),

@@ -1,7 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { collections } from "@halfmoon/domain/records/collections";
 import { seedAccount } from "../../../dev/server/seedAccount";
-import { aClient, aLine, anAppointment, aService, builders } from "../../../domain/test/builders";
+import {
+	buildClient,
+	buildLine,
+	buildAppointment,
+	buildService,
+	builders,
+} from "../../../domain/test/builders";
 import { openDatabase } from "../../src/infrastructure/database";
 import { builtApi } from "../support/builtApi";
 import {
@@ -23,8 +29,8 @@ const twoServers = () => Promise.all([site.serve(), site.serve()]);
 /** Its notes and all of its lines name one edition, so that a mix of two shows. */
 function editionOf(id, edition) {
 	const name = `Edition ${edition}`;
-	const services = times(1 + (edition % 4), () => aLine(aService({ name })));
-	return anAppointment({ id, services, notes: `${services.length} × ${name}` });
+	const services = times(1 + (edition % 4), () => buildLine(buildService({ name })));
+	return buildAppointment({ id, services, notes: `${services.length} × ${name}` });
 }
 
 /** Writes through all the servers until stopped, and keeps the latest acknowledged versions. */
@@ -158,7 +164,7 @@ test("SIGTERM takes no new requests and finishes those in flight", async () => {
 	const [leaving, staying] = await twoServers();
 	const ana = await signUp(leaving);
 	const lock = await lockOwner(site.postgres, ana);
-	const writes = times(3, () => ana.put("clients", aClient()));
+	const writes = times(3, () => ana.put("clients", buildClient()));
 	await lock.untilWaiting(3);
 
 	const exitCode = leaving.stop("SIGTERM");

@@ -1,4 +1,4 @@
-import { aClient } from "../../../domain/test/builders";
+import { buildClient } from "../../../domain/test/builders";
 import { codeIn } from "../../../test/support/api";
 import { createTestDatabase } from "../../../test/support/database";
 import { builtApi } from "../support/builtApi";
@@ -11,7 +11,7 @@ beforeEach(async () => void (backup = await createTestDatabase()));
 afterEach(() => backup.drop());
 
 test("after a restore, a phone signs in, sees a new epoch and can send what was lost", async () => {
-	const [saved, lost] = [aClient(), aClient()];
+	const [saved, lost] = [buildClient(), buildClient()];
 	let server = await site.serve();
 	const ana = await signUp(server);
 	await ana.put("clients", saved);

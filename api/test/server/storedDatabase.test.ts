@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { aClient } from "../../../domain/test/builders";
+import { buildClient } from "../../../domain/test/builders";
 import { startTestApi } from "../../../test/support/api";
 import { outcomeOf, post, signIn } from "../support/calls";
 
@@ -46,7 +46,7 @@ describe.each(FIXTURE_NAMES)("%s after migration", (name) => {
 
 	test("continues from a stored sync cursor", async () => {
 		const session = await signIn(api, account.email, account.password);
-		const client = aClient();
+		const client = buildClient();
 		await session.put("clients", client);
 		const expected = { clients: [client], deleted: [], epoch: account.page.epoch };
 		expect(await session.pull(account.page.syncedAt)).toMatchObject(expected);

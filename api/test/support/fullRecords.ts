@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { aLine, builders } from "../../../domain/test/builders";
+import { buildLine, builders } from "../../../domain/test/builders";
 
 const supplyUse = [{ supplyId: randomUUID(), quantity: 0.1 }];
 
@@ -12,7 +12,7 @@ const optionalFields = {
 	},
 	services: { color: "#A1B2C3", archived: true, cleanupMin: 10, supplyUse },
 	appointments: {
-		services: [aLine(), aLine()],
+		services: [buildLine(), buildLine()],
 		status: "completed",
 		priceCents: 100_000_000,
 		customPrice: true,

@@ -1,6 +1,6 @@
 import { collections } from "@halfmoon/domain/records/collections";
 import { seedAccount } from "../../../dev/server/seedAccount";
-import { aClient, aService, builders } from "../../../domain/test/builders";
+import { buildClient, buildService, builders } from "../../../domain/test/builders";
 import { PAGE_SIZE } from "../../src/application/sync/pull";
 import {
 	applyPage,
@@ -29,16 +29,16 @@ test("a new account holds only its owner, and then has nothing new", async () =>
 });
 
 test("an edit made offline long ago is pulled from when it arrived", async () => {
-	await ana.put("clients", aClient());
+	await ana.put("clients", buildClient());
 	const { syncedAt } = await ana.pull();
-	const late = aClient({ updatedAt: minutesFromNow(-120) });
+	const late = buildClient({ updatedAt: minutesFromNow(-120) });
 	await ana.put("clients", late);
 	expect(await ana.pull(syncedAt)).toMatchObject({ owner: null, clients: [late] });
 });
 
 test("a write still committing during a pull is in the next one", async () => {
 	const block = await holdOpen(api.postgres, "LOCK clients IN SHARE MODE");
-	const client = aClient();
+	const client = buildClient();
 	const writing = ana.put("clients", client);
 	await block.untilWaiting();
 	const during = await ana.pull();
@@ -52,11 +52,11 @@ test("a write still committing during a pull is in the next one", async () => {
 test("a later write cannot commit ahead of an earlier stamp, while other owners go on", async () => {
 	const bea = await signUp(api);
 	const block = await holdOpen(api.postgres, "LOCK clients IN SHARE MODE");
-	const slow = ana.put("clients", aClient());
+	const slow = ana.put("clients", buildClient());
 	await block.untilWaiting(1);
-	const quick = ana.put("services", aService());
+	const quick = ana.put("services", buildService());
 	await block.untilWaiting(2);
-	expect((await bea.put("services", aService())).applied).toBe(true);
+	expect((await bea.put("services", buildService())).applied).toBe(true);
 	expect(await ana.pull()).toMatchObject(nothing);
 	await block.commit();
 	await Promise.all([slow, quick]);
@@ -65,7 +65,7 @@ test("a later write cannot commit ahead of an earlier stamp, while other owners 
 test("stamps keep rising when the clock has gone back", async () => {
 	const head = minutesFromNow(60);
 	await api.postgres.query("UPDATE owners SET head = $2 WHERE id = $1", [ana.owner.id, head]);
-	await ana.put("clients", aClient());
+	await ana.put("clients", buildClient());
 	const { clients, syncedAt } = await ana.pull(head);
 	expect(clients).toHaveLength(1);
 	expect(Date.parse(syncedAt)).toBe(Date.parse(head) + 1);

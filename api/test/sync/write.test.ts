@@ -1,7 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { collections } from "@halfmoon/domain/records/collections";
 import { limits } from "@halfmoon/domain/records/limits";
-import { aClient, aLine, anAppointment, aService } from "../../../domain/test/builders";
+import {
+	buildClient,
+	buildLine,
+	buildAppointment,
+	buildService,
+} from "../../../domain/test/builders";
 import { minutesFromNow, signUp, times } from "../support/calls";
 import { fullRecord, fullSettings } from "../support/fullRecords";
 import { allRows } from "../support/postgres";
@@ -62,7 +67,7 @@ describe.each(collections)("%s", (collection) => {
 });
 
 test("only a strictly newer edit wins, and the reply says what it replaced", async () => {
-	const first = aClient({ updatedAt: TEN });
+	const first = buildClient({ updatedAt: TEN });
 	await ana.put("clients", first);
 	const kept = {
 		id: first.id,
@@ -83,13 +88,13 @@ test("only a strictly newer edit wins, and the reply says what it replaced", asy
 
 test("of racing edits to one record, the newest stays", async () => {
 	const id = randomUUID();
-	const edits = times(30, (index) => aClient({ id, updatedAt: minutesFromNow(-index) }));
+	const edits = times(30, (index) => buildClient({ id, updatedAt: minutesFromNow(-index) }));
 	await Promise.all(edits.map((edit) => ana.put("clients", edit)));
 	expect((await ana.pull()).clients).toEqual([owned(edits[0])]);
 });
 
 test("a time over five minutes ahead is refused with the server's, and nothing is stored", async () => {
-	const client = aClient({ updatedAt: minutesFromNow(6) });
+	const client = buildClient({ updatedAt: minutesFromNow(6) });
 	for (const { status, body } of [
 		await ana.send(`PUT /clients/${client.id}`, client),
 		await ana.send(`DELETE /clients/${client.id}?updatedAt=${client.updatedAt}`),
@@ -101,7 +106,9 @@ test("a time over five minutes ahead is refused with the server's, and nothing i
 		);
 	}
 	expect(await ana.pull()).toMatchObject({ owner: ana.owner, clients: [], deleted: [] });
-	expect((await ana.put("clients", aClient({ updatedAt: minutesFromNow(4) }))).applied).toBe(true);
+	expect((await ana.put("clients", buildClient({ updatedAt: minutesFromNow(4) }))).applied).toBe(
+		true,
+	);
 });
 
 test("an absent field keeps its value, null clears it, and an unknown one is dropped", async () => {
@@ -132,12 +139,12 @@ test("a service written from the spec alone, with no updatedAt, saves and saves 
 
 test("the id comes from the path, in either case", async () => {
 	const id = randomUUID();
-	await ana.send(`PUT /clients/${id.toUpperCase()}`, aClient());
+	await ana.send(`PUT /clients/${id.toUpperCase()}`, buildClient());
 	expect(Object.keys(await ana.book())).toEqual([`clients/${id}`]);
 });
 
 test("a refusal names every field, and leaves the record and the cursor as they were", async () => {
-	const client = aClient();
+	const client = buildClient();
 	await ana.put("clients", client);
 	const { syncedAt } = await ana.pull();
 	const { status, body } = await ana.send(`PUT /clients/${client.id}`, { name: " ", phone: "abc" });
@@ -147,7 +154,7 @@ test("a refusal names every field, and leaves the record and the cursor as they 
 
 test("text that PostgreSQL cannot hold is cleaned, in columns and in JSON", async () => {
 	const dirty = "A\u0000na \ud83d";
-	const appointment = anAppointment();
+	const appointment = buildAppointment();
 	const services = [{ ...appointment.services[0], nameSnapshot: dirty }];
 	await ana.put("appointments", { ...appointment, notes: dirty, services });
 	expect(await ana.pull()).toMatchObject({
@@ -160,7 +167,7 @@ test("the largest valid appointment fits in a request", async () => {
 	const name = "💅".repeat(limits.nameLength);
 	const appointment = fullRecord("appointments", {
 		notes: "💅".repeat(limits.notesLength),
-		services: times(limits.servicesPerAppointment, () => aLine(aService({ name }))),
+		services: times(limits.servicesPerAppointment, () => buildLine(buildService({ name }))),
 		supplyUse: times(limits.servicesPerAppointment * limits.suppliesPerService, () => ({
 			supplyId: randomUUID(),
 			quantity: limits.maxQuantity - 0.001,
@@ -170,7 +177,7 @@ test("the largest valid appointment fits in a request", async () => {
 });
 
 test("a delete erases the personal fields from the database", async () => {
-	const client = aClient({ name: "Zuleika Vanished" });
+	const client = buildClient({ name: "Zuleika Vanished" });
 	await ana.put("clients", client);
 	expect(JSON.stringify(await allRows(api.postgres))).toContain(client.name);
 	await ana.delete("clients", client.id);
@@ -181,16 +188,16 @@ test("a delete that overtakes its create still wins, in its own collection only"
 	const id = randomUUID();
 	await ana.delete("clients", id, NINE);
 	await ana.delete("clients", id, ELEVEN);
-	expect((await ana.put("clients", aClient({ id, updatedAt: TEN }))).applied).toBe(false);
-	expect((await ana.put("services", aService({ id, updatedAt: TEN }))).applied).toBe(true);
+	expect((await ana.put("clients", buildClient({ id, updatedAt: TEN }))).applied).toBe(false);
+	expect((await ana.put("services", buildService({ id, updatedAt: TEN }))).applied).toBe(true);
 	expect((await ana.pull()).deleted).toEqual([{ collection: "clients", id, updatedAt: ELEVEN }]);
 });
 
 test("overlaps and unknown references are accepted, and deletes do not cascade", async () => {
-	const [first, second] = [anAppointment(), anAppointment()];
+	const [first, second] = [buildAppointment(), buildAppointment()];
 	await ana.put("appointments", first);
 	await ana.put("appointments", second);
-	await ana.put("clients", aClient({ id: first.clientId }));
+	await ana.put("clients", buildClient({ id: first.clientId }));
 	await ana.delete("clients", first.clientId);
 	await ana.delete("services", first.services[0].serviceId);
 	expect(await ana.book()).toMatchObject({
@@ -200,9 +207,12 @@ test("overlaps and unknown references are accepted, and deletes do not cascade",
 });
 
 test("an appointment's services are replaced as one set, in order", async () => {
-	const { id } = await ana.put("appointments", anAppointment({ services: [aLine(), aLine()] }));
-	const services = times(5, () => aLine());
-	await ana.put("appointments", anAppointment({ id, services, updatedAt: TEN }));
+	const { id } = await ana.put(
+		"appointments",
+		buildAppointment({ services: [buildLine(), buildLine()] }),
+	);
+	const services = times(5, () => buildLine());
+	await ana.put("appointments", buildAppointment({ id, services, updatedAt: TEN }));
 	expect((await ana.pull()).appointmentServices).toEqual(
 		services.map((line) => ({ ...line, appointmentId: id })),
 	);

@@ -3,8 +3,8 @@ import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { hoursOn, timeOffOn } from "../calendar/availability";
 import { endMinutesOf, MINUTES_IN_DAY, minutesOf } from "../calendar/clock";
-import { dayOf, spanOfDays, wallMinutesOf, type Day } from "../calendar/days";
-import { minutesIn, type Span } from "../calendar/span";
+import { toLocalDate, spanOfDays, wallMinutesOf, type Day } from "../calendar/days";
+import { minutesIn, type Interval } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import type { OpenHours, Owner } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
@@ -13,12 +13,12 @@ import type { TimeOff } from "../records/timeOff";
 const SHORTEST_CARD_MIN = 15;
 
 /** Minutes on the wall clock. */
-export interface Stretch {
+export interface MinuteRange {
 	from: number;
 	to: number;
 }
 
-export interface PlacedCard extends Stretch {
+export interface PlacedCard extends MinuteRange {
 	appointment: Appointment;
 	/** Cards that share time stand side by side, live ones first. */
 	lane: number;
@@ -28,23 +28,23 @@ export interface PlacedCard extends Stretch {
 export interface DayLayout {
 	day: Day;
 	/** Null on a closed day. */
-	open: Stretch | null;
-	timeOff: (Stretch & { timeOff: TimeOff })[];
+	open: MinuteRange | null;
+	timeOff: (MinuteRange & { timeOff: TimeOff })[];
 	cards: PlacedCard[];
 }
 
-function stretchOfHours({ start, end }: OpenHours): Stretch {
+function stretchOfHours({ start, end }: OpenHours): MinuteRange {
 	return { from: minutesOf(start), to: endMinutesOf(end) };
 }
 
-function stretchOn(day: Day, span: Span): Stretch {
-	const from = dayOf(span.start) < day ? 0 : wallMinutesOf(span.start);
-	const to = dayOf(span.end) > day ? MINUTES_IN_DAY : wallMinutesOf(span.end);
+function stretchOn(day: Day, span: Interval): MinuteRange {
+	const from = toLocalDate(span.start) < day ? 0 : wallMinutesOf(span.start);
+	const to = toLocalDate(span.end) > day ? MINUTES_IN_DAY : wallMinutesOf(span.end);
 	// When the clocks go back, a visit can end at an earlier reading than it began.
 	return { from, to: to > from ? to : from + minutesIn(span) };
 }
 
-function share(a: Stretch, b: Stretch): boolean {
+function share(a: MinuteRange, b: MinuteRange): boolean {
 	return a.from < b.to && b.from < a.to;
 }
 
@@ -92,7 +92,7 @@ export function layOutDay(book: Book, day: Day): DayLayout {
 }
 
 /** The whole hours that hold these days' working time and every card. */
-export function hoursShown(owner: Owner, days: readonly DayLayout[]): Stretch {
+export function hoursShown(owner: Owner, days: readonly DayLayout[]): MinuteRange {
 	const open = days.flatMap((day) => day.open ?? []);
 	const usual = stretchOfHours({ start: owner.workStart, end: owner.workEnd });
 	const stretches = [...(open.length > 0 ? open : [usual]), ...days.flatMap(({ cards }) => cards)];
@@ -103,15 +103,15 @@ export function hoursShown(owner: Owner, days: readonly DayLayout[]): Stretch {
 }
 
 /** Scheduled and completed appointments, on the day they start. */
-export function countedIn(appointments: Appointments, span: Span): Appointment[] {
+export function countedIn(appointments: Appointments, span: Interval): Appointment[] {
 	return startingIn(appointments, span).filter(holdsSlot);
 }
 
 export function countedByDay(
 	appointments: Appointments,
-	span: Span,
+	span: Interval,
 ): ReadonlyMap<Day, readonly Appointment[]> {
-	return groupBy(countedIn(appointments, span), ({ start }) => dayOf(start));
+	return groupBy(countedIn(appointments, span), ({ start }) => toLocalDate(start));
 }
 
 /** A tap on a slot that a visit runs into means the moment that visit ends. */

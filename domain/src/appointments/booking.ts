@@ -2,11 +2,11 @@ import type { Book } from "../book/book";
 import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
 import { changedFields } from "../book/edit";
 import { hoursConflict, type HoursConflict } from "../calendar/availability";
-import { overlaps } from "../calendar/span";
+import { overlaps } from "../calendar/interval";
 import type { Appointment, Status } from "../records/appointment";
-import { check, checkRecord, type Checked } from "../records/check";
+import { validateInput, validateRecord, type ValidationResult } from "../records/validate";
 import type { Client } from "../records/client";
-import type { FieldProblems } from "../records/problems";
+import type { FieldErrors } from "../records/problems";
 import { clashMadeBy, takesNewTime, type Clash } from "./clashes";
 import { hasSameServices } from "./lines";
 import { isScheduled } from "./lookup";
@@ -34,7 +34,7 @@ import { nextStatuses, withStatus } from "./status";
 /** Every way of making or changing an appointment: Save, a drag, a status button. */
 export interface BookingRequest {
 	/** The appointment as the owner saw it, unless it is new. */
-	opened?: Appointment;
+	originalRecord?: Appointment;
 	/** Id for a new appointment. The editor generates it first, to exclude it from the clash check. */
 	id?: string;
 	/** For an existing appointment, only what she changed. */
@@ -49,8 +49,8 @@ export interface BookingRequest {
 	decisions?: DateDecisions;
 }
 
-export type BookingRefusal =
-	| { kind: "invalid"; problems: FieldProblems }
+export type BookingError =
+	| { kind: "invalid"; errors: FieldErrors }
 	| { kind: "statusChanged" }
 	| { kind: "clash" | "clashLaterInSeries"; clash: Clash }
 	| { kind: "askScope" }
@@ -60,21 +60,28 @@ export type BookingRefusal =
 function checkNewClient(
 	{ now, newId }: EditContext,
 	typed: { name: string; phone: string },
-): Checked<Client> {
-	const checked = checkRecord("clients", { ...typed, id: newId(), createdAt: now, updatedAt: now });
+): ValidationResult<Client> {
+	const checked = validateRecord("clients", {
+		...typed,
+		id: newId(),
+		createdAt: now,
+		updatedAt: now,
+	});
 	if (checked.ok) return checked;
-	const problems = Object.entries(checked.problems).map(
+	const errors = Object.entries(checked.errors).map(
 		([field, key]) => [`newClient.${field}`, key] as const,
 	);
-	return { ok: false, problems: Object.fromEntries(problems) };
+	return { ok: false, errors: Object.fromEntries(errors) };
 }
 
-function refuseInvalid(...checks: (Checked<unknown> | undefined)[]): { refused: BookingRefusal } {
-	const problems = Object.assign(
+function refuseInvalid(...checks: (ValidationResult<unknown> | undefined)[]): {
+	error: BookingError;
+} {
+	const errors = Object.assign(
 		{},
-		...checks.map((each) => (each?.ok === false ? each.problems : {})),
-	) as FieldProblems;
-	return { refused: { kind: "invalid", problems } };
+		...checks.map((each) => (each?.ok === false ? each.errors : {})),
+	) as FieldErrors;
+	return { error: { kind: "invalid", errors } };
 }
 
 /** The dates of a new series after its first. */
@@ -82,7 +89,7 @@ function repeatsOf(
 	first: Appointment,
 	repeat: Repeat,
 	context: EditContext,
-): Checked<Appointment>[] {
+): ValidationResult<Appointment>[] {
 	const { seriesId, seriesEveryWeeks } = first;
 	const shared = {
 		...fieldsOf(first),
@@ -102,7 +109,7 @@ function editsOfLater(
 	before: Appointment,
 	after: Appointment,
 	{ newId }: EditContext,
-): Checked<Appointment>[] {
+): ValidationResult<Appointment>[] {
 	const fields = changedFields(fieldsOf(before), fieldsOf(after));
 	const carriesOn =
 		isScheduled(before) &&
@@ -126,15 +133,15 @@ function editsOfLater(
 function planFollowers(
 	book: Book,
 	first: Appointment,
-	checks: Checked<Appointment>[],
+	checks: ValidationResult<Appointment>[],
 	decisions: DateDecisions = {},
-): Plan<BookingRefusal> {
+): Plan<BookingError> {
 	const followers = checks.flatMap((checked) => (checked.ok ? checked.value : []));
 	if (followers.length < checks.length) return refuseInvalid(...checks);
 
 	const dates = troubledDates(book, first, followers);
 	if (dates.some(({ appointment }) => !decisions[appointment.start]))
-		return { refused: { kind: "askDates", dates } };
+		return { error: { kind: "askDates", dates } };
 	const saved = followers.flatMap((follower) => {
 		const decision = decisions[follower.start] ?? follower.start;
 		return decision === "skip" ? [] : movedTo(follower, decision);
@@ -154,12 +161,12 @@ export function planBooking(
 	book: Book,
 	context: EditContext,
 	request: BookingRequest,
-): Plan<BookingRefusal> {
-	const { opened, newClient, repeat, scope } = request;
-	const isAlreadyCreated = !opened && request.id && book.appointments.get(request.id);
+): Plan<BookingError> {
+	const { originalRecord, newClient, repeat, scope } = request;
+	const isAlreadyCreated = !originalRecord && request.id && book.appointments.get(request.id);
 	if (isAlreadyCreated) return [];
-	const stored = opened && book.appointments.get(opened.id);
-	const before = stored ?? opened;
+	const stored = originalRecord && book.appointments.get(originalRecord.id);
+	const before = stored ?? originalRecord;
 
 	const client = newClient && checkNewClient(context, newClient);
 	const fields = {
@@ -169,17 +176,17 @@ export function planBooking(
 	const checked = before
 		? reviseAppointment(before, fields)
 		: createAppointment(context, fields, request.id);
-	const checkedRepeat = repeat && check(repeatSchema, repeat);
+	const checkedRepeat = repeat && validateInput(repeatSchema, repeat);
 	if (!checked.ok || client?.ok === false || checkedRepeat?.ok === false)
 		return refuseInvalid(client, checked, checkedRepeat);
 	// Another device may have deleted the chosen client while the editor was open.
 	if (!client && fields.clientId && !book.clients.get(fields.clientId))
-		return { refused: { kind: "invalid", problems: { clientId: "required" } } };
+		return { error: { kind: "invalid", errors: { clientId: "required" } } };
 
 	let first = checked.value;
 	const { status = first.status } = request;
 	if (status !== first.status && !nextStatuses(first.status).includes(status))
-		return { refused: { kind: "statusChanged" } };
+		return { error: { kind: "statusChanged" } };
 	if (status !== first.status || (before && !hasSameServices(before, first)))
 		first = withStatus(book, first, status, context.now);
 	if (repeat)
@@ -194,21 +201,23 @@ export function planBooking(
 	const later =
 		before && !repeat && scope !== "thisOne" ? editsOfLater(book, before, first, context) : [];
 	// Moving a whole series on by its own interval lands on a date that moves too.
-	const holderMovesToo = later.some((each) => each.ok && each.value.id === clash?.holder.id);
-	if (clash && !holderMovesToo) return { refused: { kind: "clash", clash } };
-	if (later.length > 0 && !scope) return { refused: { kind: "askScope" } };
+	const holderMovesToo = later.some(
+		(each) => each.ok && each.value.id === clash?.conflictingAppointment.id,
+	);
+	if (clash && !holderMovesToo) return { error: { kind: "clash", clash } };
+	if (later.length > 0 && !scope) return { error: { kind: "askScope" } };
 
 	const timeIsNew = takesNewTime(before && { ...before, status: "scheduled" }, first);
 	const conflict = timeIsNew && !request.hoursAgreed ? hoursConflict(book, first) : null;
-	if (conflict) return { refused: { kind: "askHours", conflict } };
+	if (conflict) return { error: { kind: "askHours", conflict } };
 
 	const followers = repeat ? repeatsOf(first, repeat, context) : later;
 	if (followers.length === 0) return own;
 	const planned = planFollowers(book, first, followers, request.decisions);
-	if ("refused" in planned) return planned;
+	if ("error" in planned) return planned;
 	const laterClash = clashMadeBy(book, [...own, ...planned]);
 	return laterClash
-		? { refused: { kind: "clashLaterInSeries", clash: laterClash } }
+		? { error: { kind: "clashLaterInSeries", clash: laterClash } }
 		: [...own, ...planned];
 }
 

@@ -1,8 +1,8 @@
 import type { Book } from "../book/book";
 import { applyChanges, type Change } from "../book/changes";
-import { remember } from "../book/remember";
+import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
-import type { Instant, Span } from "../calendar/span";
+import type { Instant, Interval } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import {
 	byStart,
@@ -16,13 +16,13 @@ import {
 export interface Clash {
 	appointment: Appointment;
 	/** The appointment that already has the time. */
-	holder: Appointment;
+	conflictingAppointment: Appointment;
 }
 
 /** The first appointment that holds any of this time, other than `span.id` itself. */
 export function findClash(
 	appointments: Appointments,
-	span: Span & { id?: string },
+	span: Interval & { id?: string },
 ): Appointment | undefined {
 	return overlapping(appointments, span).find((other) => other.id !== span.id && holdsSlot(other));
 }
@@ -38,7 +38,7 @@ export function flaggedClash(
 
 export function takesNewTime(
 	before: Appointment | undefined,
-	after: Span & Pick<Appointment, "status">,
+	after: Interval & Pick<Appointment, "status">,
 ): boolean {
 	if (!holdsSlot(after)) return false;
 	return !before || !holdsSlot(before) || after.start < before.start || after.end > before.end;
@@ -56,8 +56,8 @@ export function clashMadeBy(book: Book, changes: readonly Change[]): Clash | und
 	for (const { kind, id, record } of changes) {
 		if (kind !== "appointments" || !record || !takesNewTime(book.appointments.get(id), record))
 			continue;
-		const holder = findClash(appointments, record);
-		if (holder) return { appointment: record, holder };
+		const conflictingAppointment = findClash(appointments, record);
+		if (conflictingAppointment) return { appointment: record, conflictingAppointment };
 	}
 	return undefined;
 }
@@ -75,7 +75,7 @@ function sweep(
 	return { flagged, takenUntil };
 }
 
-const sweepShard = remember((shard: Shard<Appointment>) => sweep(sortedShard(shard), ""));
+const sweepShard = memoizeByReference((shard: Shard<Appointment>) => sweep(sortedShard(shard), ""));
 
 /** Every flagged appointment in the book, in order. */
 export function allClashes(appointments: Appointments): Clash[] {
@@ -85,8 +85,8 @@ export function allClashes(appointments: Appointments): Clash[] {
 		const swept = spillsIn ? sweep(sortedShard(shard), takenUntil) : sweepShard(shard);
 		takenUntil = swept.takenUntil;
 		return swept.flagged.flatMap((appointment) => {
-			const holder = flaggedClash(appointments, appointment);
-			return holder ? { appointment, holder } : [];
+			const conflictingAppointment = flaggedClash(appointments, appointment);
+			return conflictingAppointment ? { appointment, conflictingAppointment } : [];
 		});
 	});
 }

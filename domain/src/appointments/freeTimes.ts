@@ -2,7 +2,7 @@ import type { Book } from "../book/book";
 import { hoursOn, workingSpansOn } from "../calendar/availability";
 import { MINUTE_MS, MINUTES_IN_DAY, minutesOf } from "../calendar/clock";
 import {
-	dayOf,
+	toLocalDate,
 	daysBetween,
 	instantAt,
 	shiftDay,
@@ -10,7 +10,7 @@ import {
 	wallMinutesOf,
 	type Day,
 } from "../calendar/days";
-import type { Instant } from "../calendar/span";
+import type { Instant } from "../calendar/interval";
 import { holdsSlot, overlapping } from "./lookup";
 
 const OFFERED = 6;
@@ -76,7 +76,7 @@ function* iterateSearchDays(requestedDay: Day, today: Day): Generator<Day> {
 
 /** A few free starts around `wanted.start`, in order. Only those on a past requested day are past. */
 export function freeTimesNear(book: Book, wanted: Wanted, now: Instant): Instant[] {
-	const [requestedDay, today] = [dayOf(wanted.start), dayOf(now)];
+	const [requestedDay, today] = [toLocalDate(wanted.start), toLocalDate(now)];
 	const minSpacingMs = Math.max(wanted.minutes, SHORT_VISIT_MIN) * MINUTE_MS;
 	const offered: number[] = [];
 
@@ -103,7 +103,7 @@ export function freeTimesNear(book: Book, wanted: Wanted, now: Instant): Instant
 
 /** Where a new appointment on that day starts until the owner says otherwise. */
 export function firstFreeStart(book: Book, day: Day, now: Instant): Instant {
-	const isToday = day === dayOf(now);
+	const isToday = day === toLocalDate(now);
 	const free = fittingStarts(book, day, { minutes: SHORT_VISIT_MIN, services: [] }).find(
 		(start) => !isToday || start >= Date.parse(now),
 	);

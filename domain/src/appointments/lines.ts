@@ -1,4 +1,4 @@
-import { shiftInstant, type Instant } from "../calendar/span";
+import { shiftInstant, type Instant } from "../calendar/interval";
 import { sumOf } from "../money/sum";
 import type { Appointment, AppointmentService } from "../records/appointment";
 import type { Service } from "../records/service";

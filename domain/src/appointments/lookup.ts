@@ -1,7 +1,7 @@
 import { groupBy } from "../book/groupBy";
-import { remember } from "../book/remember";
+import { memoizeByReference } from "../book/memoize";
 import type { Shard, Table } from "../book/table";
-import { shiftInstant, type Instant, type Span } from "../calendar/span";
+import { shiftInstant, type Instant, type Interval } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import { shardOfInstant } from "../records/collections";
 import { limits } from "../records/limits";
@@ -34,12 +34,12 @@ export function isScheduled({ status }: Appointment): boolean {
 	return status === "scheduled";
 }
 
-export const sortedShard = remember((shard: Shard<Appointment>): readonly Appointment[] =>
+export const sortedShard = memoizeByReference((shard: Shard<Appointment>): readonly Appointment[] =>
 	[...shard.values()].sort(byStart),
 );
 
 /** Each month's shard with its key, oldest first. */
-export const shardsInOrder = remember(
+export const shardsInOrder = memoizeByReference(
 	(appointments: Appointments): readonly (readonly [string, Shard<Appointment>])[] =>
 		[...appointments.shards].sort(([a], [b]) => compareStrings(a, b)),
 );
@@ -56,7 +56,7 @@ function findLowerBound(sorted: readonly Appointment[], instant: Instant): numbe
 }
 
 /** Appointments of any status that start within the span, in order. */
-export function startingIn(appointments: Appointments, { start, end }: Span): Appointment[] {
+export function startingIn(appointments: Appointments, { start, end }: Interval): Appointment[] {
 	const sliceShard = (shard: Shard<Appointment> | undefined): Appointment[] => {
 		const sorted = shard ? sortedShard(shard) : [];
 		return sorted.slice(findLowerBound(sorted, start), findLowerBound(sorted, end));
@@ -73,22 +73,22 @@ export function startingFrom(appointments: Appointments, start: Instant): Appoin
 }
 
 /** The starts of all appointments that could overlap the span. */
-function reachOf({ start, end }: Span): Span {
+function reachOf({ start, end }: Interval): Interval {
 	return { start: shiftInstant(start, -LONGEST_VISIT_MIN), end };
 }
 
 /** Appointments of any status that overlap the span, in order. */
-export function overlapping(appointments: Appointments, span: Span): Appointment[] {
+export function overlapping(appointments: Appointments, span: Interval): Appointment[] {
 	return startingIn(appointments, reachOf(span)).filter(({ end }) => end > span.start);
 }
 
 /** The first and last shard that `overlapping` looks in. */
-export function monthsRead(span: Span): [first: string, last: string] {
+export function monthsRead(span: Interval): [first: string, last: string] {
 	return [shardOfInstant(reachOf(span).start), shardOfInstant(span.end)];
 }
 
 /** One shard's appointments by client id, in order. */
-const shardByClient = remember((shard: Shard<Appointment>) =>
+const shardByClient = memoizeByReference((shard: Shard<Appointment>) =>
 	groupBy(sortedShard(shard), ({ clientId }) => clientId),
 );
 
@@ -115,7 +115,7 @@ export function lastVisitOf(
 	return undefined;
 }
 
-const scheduledInShard = remember((shard: Shard<Appointment>) =>
+const scheduledInShard = memoizeByReference((shard: Shard<Appointment>) =>
 	[...shard.values()].filter(isScheduled).sort(byStart),
 );
 

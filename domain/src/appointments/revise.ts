@@ -1,12 +1,12 @@
 import type { EditContext } from "../book/changes";
-import type { Instant, Span } from "../calendar/span";
-import type { Typed } from "../money/typedNumbers";
+import type { Instant, Interval } from "../calendar/interval";
+import type { ParsedNumber } from "../money/typedNumbers";
 import type { Appointment, AppointmentService, PaymentMethod } from "../records/appointment";
-import { checkRecord, type Checked } from "../records/check";
+import { validateRecord, type ValidationResult } from "../records/validate";
 import { limits } from "../records/limits";
 import { endOfLines, hasCustomPrice, priceOfLines } from "./lines";
 
-export type TypedLine = Omit<AppointmentService, "durationMin"> & { durationMin: Typed };
+export type TypedLine = Omit<AppointmentService, "durationMin"> & { durationMin: ParsedNumber };
 
 /** What the owner can set on an appointment. Its end and price follow from these. */
 export interface BookingFields {
@@ -14,14 +14,14 @@ export interface BookingFields {
 	start: Instant;
 	services: readonly TypedLine[];
 	/** Null charges the sum of the services. */
-	customPriceCents: Typed;
+	customPriceCents: ParsedNumber;
 	notes: string | null;
 	paymentMethod: PaymentMethod | null;
-	tipCents: Typed;
+	tipCents: ParsedNumber;
 }
 
 /** The time that these lines take, leaving out minutes that are not yet valid. */
-export function spanOfLines(start: Instant, lines: readonly TypedLine[]): Span {
+export function spanOfLines(start: Instant, lines: readonly TypedLine[]): Interval {
 	const valid = lines.flatMap(({ durationMin }) =>
 		typeof durationMin === "number" && durationMin <= limits.maxDurationMin ? { durationMin } : [],
 	);
@@ -37,9 +37,9 @@ export function fieldsOf(appointment: Appointment): BookingFields {
 function assemble(
 	base: Partial<Appointment>,
 	fields: Partial<BookingFields>,
-): Checked<Appointment> {
+): ValidationResult<Appointment> {
 	const { start, services = [], customPriceCents = null } = fields;
-	return checkRecord("appointments", {
+	return validateRecord("appointments", {
 		...base,
 		...fields,
 		end: start && spanOfLines(start, services).end,
@@ -52,7 +52,7 @@ export function createAppointment(
 	{ now, newId }: EditContext,
 	fields: Partial<BookingFields>,
 	id: string = newId(),
-): Checked<Appointment> {
+): ValidationResult<Appointment> {
 	const services = fields.services?.map((line) => ({ ...line, id: newId() }));
 	return assemble(
 		{ id, status: "scheduled", createdAt: now, updatedAt: now },
@@ -63,7 +63,7 @@ export function createAppointment(
 export function reviseAppointment(
 	appointment: Appointment,
 	fields: Partial<BookingFields>,
-): Checked<Appointment> {
+): ValidationResult<Appointment> {
 	return assemble(appointment, { ...fieldsOf(appointment), ...fields });
 }
 

@@ -4,7 +4,7 @@ import { applyChanges, put } from "../book/changes";
 import { sameValue } from "../book/edit";
 import { listHoursConflicts, type HoursConflict } from "../calendar/availability";
 import {
-	dayOf,
+	toLocalDate,
 	daysBetween,
 	instantAt,
 	sameTimeInDays,
@@ -12,7 +12,7 @@ import {
 	shiftDayByMonths,
 	wallMinutesOf,
 } from "../calendar/days";
-import type { Instant } from "../calendar/span";
+import type { Instant } from "../calendar/interval";
 import type { Appointment, AppointmentService } from "../records/appointment";
 import { wholeNumber } from "../records/fields";
 import { limits } from "../records/limits";
@@ -33,7 +33,7 @@ export type Scope = (typeof scopes)[number];
 /** A date of a series that cannot simply be booked. */
 export interface TroubledDate {
 	appointment: Appointment;
-	trouble: HoursConflict | { kind: "clash"; holder: Appointment };
+	trouble: HoursConflict | { kind: "clash"; conflictingAppointment: Appointment };
 }
 
 /** By the start that a troubled date would have had: skip it, or move it to another start. */
@@ -41,7 +41,7 @@ export type DateDecisions = Readonly<Record<Instant, Instant | "skip">>;
 
 /** The starts that follow the first, at the same local time whatever the clocks do. */
 export function repeatStarts(first: Instant, { everyWeeks, months }: Repeat): Instant[] {
-	const days = daysBetween(dayOf(first), shiftDayByMonths(dayOf(first), months));
+	const days = daysBetween(toLocalDate(first), shiftDayByMonths(toLocalDate(first), months));
 	const step = everyWeeks * 7;
 	return Array.from({ length: Math.floor(days / step) }, (_, index) =>
 		sameTimeInDays(first, (index + 1) * step),
@@ -65,7 +65,7 @@ export function laterInSeries(
 /** Moves a later date as the edited one moved. One with a time of its own keeps it if only the day changed. */
 export function followMove(start: Instant, from: Instant, to: Instant): Instant {
 	if (from === to) return start;
-	const day = shiftDay(dayOf(start), daysBetween(dayOf(from), dayOf(to)));
+	const day = shiftDay(toLocalDate(start), daysBetween(toLocalDate(from), toLocalDate(to)));
 	return instantAt(day, wallMinutesOf(wallMinutesOf(from) === wallMinutesOf(to) ? start : to));
 }
 
@@ -125,8 +125,9 @@ export function troubledDates(
 
 	return followers.flatMap((appointment): TroubledDate[] => {
 		if (!takesNewTime(book.appointments.get(appointment.id), appointment)) return [];
-		const holder = findClash(appointments, appointment);
-		if (holder) return [{ appointment, trouble: { kind: "clash", holder } }];
+		const conflictingAppointment = findClash(appointments, appointment);
+		if (conflictingAppointment)
+			return [{ appointment, trouble: { kind: "clash", conflictingAppointment } }];
 		const trouble = findUnagreedConflict(book, appointment, agreed);
 		return trouble ? [{ appointment, trouble }] : [];
 	});

@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import type { Instant } from "../calendar/span";
+import type { Instant } from "../calendar/interval";
 import type { Appointment, Status } from "../records/appointment";
 import { momentAfterCounts, suppliesUsedBy } from "../supplies/stock";
 

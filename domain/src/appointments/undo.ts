@@ -4,7 +4,7 @@ import { changedFields } from "../book/edit";
 import type { Versioned } from "../records/collections";
 import { clashMadeBy, type Clash } from "./clashes";
 
-export type UndoRefusal = { kind: "clash"; clash: Clash } | { kind: "changedSince" };
+export type UndoError = { kind: "clash"; clash: Clash } | { kind: "changedSince" };
 
 function differs(then: Versioned | undefined, now: Versioned | undefined): boolean {
 	if (!then || !now) return then !== now;
@@ -12,18 +12,14 @@ function differs(then: Versioned | undefined, now: Versioned | undefined): boole
 }
 
 /** Takes an action back, unless that would double-book or erase what was done to the records since. */
-export function planUndo(
-	book: Book,
-	afterAction: Book,
-	undo: readonly Change[],
-): Plan<UndoRefusal> {
+export function planUndo(book: Book, afterAction: Book, undo: readonly Change[]): Plan<UndoError> {
 	if (
 		undo.some(({ kind, id }) =>
 			differs(findRecord(afterAction, kind, id), findRecord(book, kind, id)),
 		)
 	) {
-		return { refused: { kind: "changedSince" } };
+		return { error: { kind: "changedSince" } };
 	}
 	const clash = clashMadeBy(book, undo);
-	return clash ? { refused: { kind: "clash", clash } } : undo;
+	return clash ? { error: { kind: "clash", clash } } : undo;
 }

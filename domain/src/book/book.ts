@@ -2,7 +2,7 @@ import {
 	collections,
 	declarations,
 	type Collection,
-	type Kind,
+	type RecordType,
 	type RecordOf,
 	type Versioned,
 } from "../records/collections";
@@ -21,7 +21,7 @@ export function emptyBook(owner: Owner): Book {
 	return { owner, ...(Object.fromEntries(tables) as Tables) };
 }
 
-export function findRecord<K extends Kind>(
+export function findRecord<K extends RecordType>(
 	book: Book,
 	kind: K,
 	id: string,

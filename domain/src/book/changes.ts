@@ -1,7 +1,7 @@
 import {
 	collections,
 	type Collection,
-	type Kind,
+	type RecordType,
 	type RecordOf,
 	type Versioned,
 } from "../records/collections";
@@ -9,7 +9,7 @@ import { findRecord, type Book } from "./book";
 import type { Table } from "./table";
 
 /** A record put or, where `record` is null, deleted. */
-export type Change<K extends Kind = Kind> = {
+export type Change<K extends RecordType = RecordType> = {
 	[P in K]: { kind: P; id: string; record: RecordOf<P> | null };
 }[K];
 
@@ -21,10 +21,10 @@ export interface EditContext {
 }
 
 /** What an action would change, or why it may not. */
-export type Plan<Refusal = never> = readonly Change[] | { refused: Refusal };
-export type Planner<Refusal = never> = (book: Book, context: EditContext) => Plan<Refusal>;
+export type Plan<PlanError = never> = readonly Change[] | { error: PlanError };
+export type Planner<PlanError = never> = (book: Book, context: EditContext) => Plan<PlanError>;
 
-export function put<K extends Kind>(kind: K, record: RecordOf<K>): Change {
+export function put<K extends RecordType>(kind: K, record: RecordOf<K>): Change {
 	return { kind, id: record.id, record } as Change;
 }
 

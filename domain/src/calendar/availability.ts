@@ -4,11 +4,11 @@ import type { Appointment } from "../records/appointment";
 import type { OpenHours, Owner } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
 import { endMinutesOf, minutesOf } from "./clock";
-import { dayOf, daysBetween, daysFrom, instantAt, weekdayOf, type Day } from "./days";
-import { minutesIn, overlaps, type Span } from "./span";
+import { toLocalDate, daysBetween, daysFrom, instantAt, weekdayOf, type Day } from "./days";
+import { minutesIn, overlaps, type Interval } from "./interval";
 
 export type Schedule = Pick<Book, "owner" | "timeOff">;
-export type TimeOffSpan = Span & { timeOff: TimeOff };
+export type TimeOffSpan = Interval & { timeOff: TimeOff };
 
 /** Why booking a time needs the owner's say-so. */
 export type HoursConflict =
@@ -16,7 +16,7 @@ export type HoursConflict =
 	| { kind: "outsideHours"; hours: OpenHours }
 	| { kind: "timeOff"; timeOff: TimeOff };
 
-function spanOn(day: Day, { start, end }: OpenHours): Span {
+function spanOn(day: Day, { start, end }: OpenHours): Interval {
 	return { start: instantAt(day, minutesOf(start)), end: instantAt(day, endMinutesOf(end)) };
 }
 
@@ -38,9 +38,9 @@ export function timeOffOn(all: readonly TimeOff[], day: Day): TimeOffSpan[] {
 }
 
 /** The time off that overlaps `span`, longest first, so that lunch never hides a day away. */
-function listTimeOffDuring(all: readonly TimeOff[], span: Span): TimeOff[] {
-	const firstDay = dayOf(span.start);
-	return daysFrom(firstDay, daysBetween(firstDay, dayOf(span.end)) + 1)
+function listTimeOffDuring(all: readonly TimeOff[], span: Interval): TimeOff[] {
+	const firstDay = toLocalDate(span.start);
+	return daysFrom(firstDay, daysBetween(firstDay, toLocalDate(span.end)) + 1)
 		.flatMap((day) => timeOffOn(all, day))
 		.filter((timeOffSpan) => overlaps(timeOffSpan, span))
 		.sort((a, b) => minutesIn(b) - minutesIn(a))
@@ -48,7 +48,10 @@ function listTimeOffDuring(all: readonly TimeOff[], span: Span): TimeOff[] {
 }
 
 /** What is left of `spans` outside every one of `taken`. */
-export function withoutSpans(spans: readonly Span[], taken: readonly Span[]): readonly Span[] {
+export function withoutSpans(
+	spans: readonly Interval[],
+	taken: readonly Interval[],
+): readonly Interval[] {
 	return taken.reduce(
 		(left, cut) =>
 			left
@@ -66,18 +69,18 @@ export function withoutSpans(spans: readonly Span[], taken: readonly Span[]): re
 }
 
 /** The day's working hours less its time off, in order. */
-export function workingSpansOn({ owner, timeOff }: Schedule, day: Day): readonly Span[] {
+export function workingSpansOn({ owner, timeOff }: Schedule, day: Day): readonly Interval[] {
 	const hours = hoursOn(owner, day);
 	return hours ? withoutSpans([spanOn(day, hours)], timeOffOn(timeOff.all(), day)) : [];
 }
 
 /** Every reason that booking `span` needs confirmation, most significant first. */
-export function listHoursConflicts({ owner, timeOff }: Schedule, span: Span): HoursConflict[] {
+export function listHoursConflicts({ owner, timeOff }: Schedule, span: Interval): HoursConflict[] {
 	const conflicts = listTimeOffDuring(timeOff.all(), span).map((record): HoursConflict => ({
 		kind: "timeOff",
 		timeOff: record,
 	}));
-	const day = dayOf(span.start);
+	const day = toLocalDate(span.start);
 	const hours = hoursOn(owner, day);
 	if (!hours) return [{ kind: "closed" }, ...conflicts];
 
@@ -86,7 +89,7 @@ export function listHoursConflicts({ owner, timeOff }: Schedule, span: Span): Ho
 	return isOutside ? [...conflicts, { kind: "outsideHours", hours }] : conflicts;
 }
 
-export function hoursConflict(schedule: Schedule, span: Span): HoursConflict | null {
+export function hoursConflict(schedule: Schedule, span: Interval): HoursConflict | null {
 	return listHoursConflicts(schedule, span)[0] ?? null;
 }
 

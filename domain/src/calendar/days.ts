@@ -2,7 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { startOfWeek } from "date-fns/startOfWeek";
 import { MINUTE_MS, MINUTES_IN_DAY, twoDigits } from "./clock";
-import type { Instant, Span } from "./span";
+import type { Instant, Interval } from "./interval";
 
 /** A day in the device's time zone, `YYYY-MM-DD`. */
 export type Day = string;
@@ -28,7 +28,7 @@ export function instantAt(day: Day, minutes: number): Instant {
 	return dateAt(day, minutes).toISOString();
 }
 
-export function dayOf(moment: Instant | Date): Day {
+export function toLocalDate(moment: Instant | Date): Day {
 	const date = new Date(moment);
 	return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 }
@@ -39,7 +39,7 @@ export function wallMinutesOf(moment: Instant | Date): number {
 	return date.getHours() * 60 + date.getMinutes();
 }
 
-export function monthOf(day: Day): Month {
+export function toYearMonth(day: Day): Month {
 	return day.slice(0, 7);
 }
 
@@ -52,16 +52,16 @@ export function weekdayOf(day: Day): Weekday {
 }
 
 export function shiftDay(day: Day, days: number): Day {
-	return dayOf(addDays(dateAt(day), days));
+	return toLocalDate(addDays(dateAt(day), days));
 }
 
 /** The same date in another month, or that month's last where it is shorter. */
 export function shiftDayByMonths(day: Day, months: number): Day {
-	return dayOf(addMonths(dateAt(day), months));
+	return toLocalDate(addMonths(dateAt(day), months));
 }
 
 export function shiftMonth(month: Month, months: number): Month {
-	return monthOf(shiftDayByMonths(firstDayOf(month), months));
+	return toYearMonth(shiftDayByMonths(firstDayOf(month), months));
 }
 
 export function lastDayOf(month: Month): Day {
@@ -84,7 +84,7 @@ export function daysOfMonth(month: Month): Day[] {
 
 /** The same time on the wall clock, some days on. */
 export function sameTimeInDays(instant: Instant, days: number): Instant {
-	return instantAt(shiftDay(dayOf(instant), days), wallMinutesOf(instant));
+	return instantAt(shiftDay(toLocalDate(instant), days), wallMinutesOf(instant));
 }
 
 export function daysBetween(earlier: Day, later: Day): number {
@@ -97,14 +97,14 @@ export function listWeekdaysFrom(firstWeekday: Weekday): Weekday[] {
 }
 
 export function weekOf(day: Day, weekStartsOn: Weekday): Day[] {
-	return daysFrom(dayOf(startOfWeek(dateAt(day), { weekStartsOn })), 7);
+	return daysFrom(toLocalDate(startOfWeek(dateAt(day), { weekStartsOn })), 7);
 }
 
-export function spanOfDays(first: Day, last: Day = first): Span {
+export function spanOfDays(first: Day, last: Day = first): Interval {
 	return { start: instantAt(first, 0), end: instantAt(last, MINUTES_IN_DAY) };
 }
 
-export function spanOfMonth(month: Month): Span {
+export function spanOfMonth(month: Month): Interval {
 	return {
 		start: instantAt(firstDayOf(month), 0),
 		end: instantAt(firstDayOf(shiftMonth(month, 1)), 0),

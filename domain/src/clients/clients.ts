@@ -2,7 +2,7 @@ import { appointmentsOfClient, isScheduled } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { remove, type Change } from "../book/changes";
 import { twoDigits } from "../calendar/clock";
-import type { Instant } from "../calendar/span";
+import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import { cleanFigures } from "../text/clean";
 

@@ -1,4 +1,4 @@
-import { remember } from "../book/remember";
+import { memoizeByReference } from "../book/memoize";
 import type { Shard, Table } from "../book/table";
 import type { Client } from "../records/client";
 import { cleanFigures, cleanLine, foldText } from "../text/clean";
@@ -40,7 +40,7 @@ export function isSamePhone(a: string, b: string): boolean {
 	);
 }
 
-const indexShard = remember((shard: Shard<Client>) =>
+const indexShard = memoizeByReference((shard: Shard<Client>) =>
 	[...shard.values()].map((client) => ({
 		client,
 		nameKey: foldText(client.name),

@@ -1,4 +1,4 @@
-import { remember } from "../book/remember";
+import { memoizeByReference } from "../book/memoize";
 import type { Shard, Table } from "../book/table";
 import type { Client } from "../records/client";
 import { cleanFigures, cleanLine, foldText } from "../text/clean";
@@ -16,7 +16,7 @@ function wordsOf(text: string): string {
 	return ` ${foldText(text).replace(/'/g, "").replace(/[-,.]/g, " ")}`;
 }
 
-const indexShard = remember((shard: Shard<Client>) =>
+const indexShard = memoizeByReference((shard: Shard<Client>) =>
 	[...shard.values()].map((client) => ({
 		client,
 		words: wordsOf(client.name),
@@ -24,7 +24,7 @@ const indexShard = remember((shard: Shard<Client>) =>
 	})),
 );
 
-const indexTable = remember((clients: Table<Client>) =>
+const indexTable = memoizeByReference((clients: Table<Client>) =>
 	[...clients.shards.values()].flatMap(indexShard).sort((a, b) => compareStrings(a.words, b.words)),
 );
 

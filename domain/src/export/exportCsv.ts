@@ -2,7 +2,7 @@ import type { Book } from "../book/book";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
 import { toCsv, toCsvLines } from "../csv/write";
 import type { NumberStyle } from "../money/typedNumbers";
-import type { Collection, Kind, RecordOf } from "../records/collections";
+import type { Collection, RecordType, RecordOf } from "../records/collections";
 import { compareStrings } from "../text/order";
 import type { ExportLabels } from "./labels";
 import { defineSheets, type Sheet } from "./sheets";
@@ -10,13 +10,13 @@ import { defineSheets, type Sheet } from "./sheets";
 const ROWS_PER_BATCH = 50;
 const SORT_PROGRESS = 0.1;
 
-function listRecords<K extends Kind>(book: Book, kind: K): readonly RecordOf<K>[] {
+function listRecords<K extends RecordType>(book: Book, kind: K): readonly RecordOf<K>[] {
 	const records = kind === "owner" ? [book.owner] : book[kind as Collection].all();
 	return records as readonly RecordOf<K>[];
 }
 
 /** Serializes one collection, or the owner's settings, as human-readable CSV. */
-export function* exportCsv<K extends Kind>(
+export function* exportCsv<K extends RecordType>(
 	book: Book,
 	kind: K,
 	labels: ExportLabels,

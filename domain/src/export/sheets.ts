@@ -1,13 +1,13 @@
 import { minutesOfLines, namesOfLines } from "../appointments/lines";
 import type { Appointments } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { remember } from "../book/remember";
+import { memoizeByReference } from "../book/memoize";
 import { hoursOn } from "../calendar/availability";
 import { clockTimeAt } from "../calendar/clock";
-import { dayOf, wallMinutesOf, weekdayOf, weekOf, type Day } from "../calendar/days";
+import { toLocalDate, wallMinutesOf, weekdayOf, weekOf, type Day } from "../calendar/days";
 import type { CsvCell } from "../csv/write";
 import type { AppointmentService } from "../records/appointment";
-import type { Kind, RecordOf } from "../records/collections";
+import type { RecordType, RecordOf } from "../records/collections";
 import { messageKinds, type Owner } from "../records/owner";
 import type { SupplyUse } from "../records/supply";
 import { stockOf } from "../supplies/stock";
@@ -29,7 +29,7 @@ const formatTime = (instant: string): string => clockTimeAt(wallMinutesOf(instan
 const getNameSortKey = ({ name }: { name: string }): string => foldText(name);
 
 /** Maps each appointment id and series id to its client id. */
-const indexClientIds = remember((appointments: Appointments) => {
+const indexClientIds = memoizeByReference((appointments: Appointments) => {
 	const ids = new Map<string, string>();
 	for (const { id, seriesId, clientId } of appointments.all()) {
 		ids.set(id, clientId);
@@ -42,7 +42,7 @@ const indexClientIds = remember((appointments: Appointments) => {
 export function defineSheets(
 	book: Book,
 	labels: ExportLabels,
-): { [K in Kind]: Sheet<RecordOf<K>> } {
+): { [K in RecordType]: Sheet<RecordOf<K>> } {
 	const { formatHeader } = labels;
 	const currencyColumn: SheetColumn<unknown> = [
 		formatHeader("currency"),
@@ -80,13 +80,13 @@ export function defineSheets(
 						birthday?.startsWith("--") ? labels.formatBirthday(birthday) : birthday,
 				],
 				[formatHeader("notes"), ({ notes }) => notes],
-				[formatHeader("added"), ({ createdAt }) => dayOf(createdAt)],
+				[formatHeader("added"), ({ createdAt }) => toLocalDate(createdAt)],
 			],
 		},
 		appointments: {
 			getSortKey: ({ start }) => start,
 			columns: [
-				[formatHeader("date"), ({ start }) => dayOf(start)],
+				[formatHeader("date"), ({ start }) => toLocalDate(start)],
 				[formatHeader("start"), ({ start }) => formatTime(start)],
 				[formatHeader("end"), ({ end }) => formatTime(end)],
 				[formatHeader("client"), ({ clientId }) => getClientName(clientId)],
@@ -173,7 +173,7 @@ export function defineSheets(
 		followUpMarks: {
 			getSortKey: ({ updatedAt }) => updatedAt,
 			columns: [
-				[formatHeader("date"), ({ updatedAt }) => dayOf(updatedAt)],
+				[formatHeader("date"), ({ updatedAt }) => toLocalDate(updatedAt)],
 				[formatHeader("followUp"), ({ kind }) => labels.formatFollowUp(kind)],
 				[
 					formatHeader("client"),

@@ -1,9 +1,9 @@
 // A change to a monthly expense splits it into parts: one record for each range of months. The
 // parts share an id prefix, and the last six digits of a new part's id are its first month.
 import { groupBy } from "../book/groupBy";
-import { remember } from "../book/remember";
+import { memoizeByReference } from "../book/memoize";
 import type { Table } from "../book/table";
-import { lastDayOf, monthOf, sameDateIn, type Day, type Month } from "../calendar/days";
+import { lastDayOf, toYearMonth, sameDateIn, type Day, type Month } from "../calendar/days";
 import type { Expense } from "../records/expense";
 import { compareStrings } from "../text/order";
 
@@ -19,10 +19,10 @@ export function derivePartId(expense: Expense, firstMonth: Month): string {
 }
 
 function getPrecedence({ date, updatedAt, id }: Expense): string {
-	return monthOf(date) + updatedAt + id;
+	return toYearMonth(date) + updatedAt + id;
 }
 
-const groupByIdPrefix = remember((expenses: Table<Expense>) =>
+const groupByIdPrefix = memoizeByReference((expenses: Table<Expense>) =>
 	groupBy(expenses.all(), getIdPrefix),
 );
 
@@ -36,8 +36,8 @@ export function listParts(expenses: Table<Expense>, expense: Expense): Expense[]
 
 /** The due date in `month`. A part whose `date` was clamped to a short month keeps the earlier day. */
 export function getDueDate(parts: readonly Expense[], part: Expense, month: Month): Day {
-	const firstMonth = monthOf(part.date);
-	const previous = parts.find(({ date }) => monthOf(date) < firstMonth);
+	const firstMonth = toYearMonth(part.date);
+	const previous = parts.find(({ date }) => toYearMonth(date) < firstMonth);
 	const ownDate = sameDateIn(month, part.date);
 	if (!previous || part.date !== lastDayOf(firstMonth)) return ownDate;
 	const inheritedDate = getDueDate(parts, previous, month);

@@ -1,10 +1,10 @@
 import type { Book } from "../book/book";
 import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
 import { planEdit, type Edit } from "../book/edit";
-import { dayOf, monthOf, shiftMonth, type Month } from "../calendar/days";
-import { checkRecord } from "../records/check";
+import { toLocalDate, toYearMonth, shiftMonth, type Month } from "../calendar/days";
+import { validateRecord } from "../records/validate";
 import type { Expense } from "../records/expense";
-import type { FieldProblems } from "../records/problems";
+import type { FieldErrors } from "../records/problems";
 import { compareStrings } from "../text/order";
 import { derivePartId, getDueDate, listParts } from "./expenseParts";
 
@@ -13,8 +13,8 @@ export type Reach = "all" | "thatMonth" | "fromThatMonth";
 
 function isPaidIn({ date, monthly, lastMonth }: Expense, month: Month): boolean {
 	return monthly
-		? monthOf(date) <= month && month <= (lastMonth ?? month)
-		: monthOf(date) === month;
+		? toYearMonth(date) <= month && month <= (lastMonth ?? month)
+		: toYearMonth(date) === month;
 }
 
 /** The month's expenses, newest first, with each monthly one dated as that month's payment. */
@@ -36,7 +36,7 @@ export function reachOfChange(expense: Expense | undefined, month: Month, thisMo
 	if (!expense?.monthly) return "all";
 	if (month < thisMonth) return "thatMonth";
 	const continuesEarlierPart = expense.id === derivePartId(expense, month);
-	return month > monthOf(expense.date) || continuesEarlierPart ? "fromThatMonth" : "all";
+	return month > toYearMonth(expense.date) || continuesEarlierPart ? "fromThatMonth" : "all";
 }
 
 /** Removes the months within `reach` from one of an expense's `parts` and keeps its other months. */
@@ -46,7 +46,7 @@ function planPartRemoval(
 	reach: Reach,
 	parts: readonly Expense[],
 ): Change[] {
-	if (reach === "all" || (reach === "fromThatMonth" && monthOf(part.date) >= month))
+	if (reach === "all" || (reach === "fromThatMonth" && toYearMonth(part.date) >= month))
 		return [remove("expenses", part.id)];
 	if (!isPaidIn(part, month)) return [];
 
@@ -73,11 +73,11 @@ function planWholeEdit(
 	book: Book,
 	context: EditContext,
 	edit: Edit<"expenses">,
-): Plan<FieldProblems> {
+): Plan<FieldErrors> {
 	const plan = planEdit(book, context, edit);
-	if (!("refused" in plan)) return plan;
-	const { lastMonth, ...problems } = plan.refused;
-	return lastMonth ? { refused: { date: lastMonth, ...problems } } : plan;
+	if (!("error" in plan)) return plan;
+	const { lastMonth, ...errors } = plan.error;
+	return lastMonth ? { error: { date: lastMonth, ...errors } } : plan;
 }
 
 export function planExpenseEdit(
@@ -85,23 +85,23 @@ export function planExpenseEdit(
 	context: EditContext,
 	edit: Edit<"expenses">,
 	month: Month,
-): Plan<FieldProblems> {
-	const { opened, fields } = edit;
-	if (!opened || Object.keys(fields).length === 0) return planEdit(book, context, edit);
-	const reach = reachOfChange(opened, month, monthOf(dayOf(context.now)));
+): Plan<FieldErrors> {
+	const { originalRecord, fields } = edit;
+	if (!originalRecord || Object.keys(fields).length === 0) return planEdit(book, context, edit);
+	const reach = reachOfChange(originalRecord, month, toYearMonth(toLocalDate(context.now)));
 	if (reach === "all") return planWholeEdit(book, context, edit);
 
-	const parts = listParts(book.expenses, book.expenses.get(opened.id) ?? opened);
+	const parts = listParts(book.expenses, book.expenses.get(originalRecord.id) ?? originalRecord);
 	const stored = parts.find((part) => isPaidIn(part, month));
-	const current = stored ?? opened;
-	const edited = checkRecord("expenses", {
+	const current = stored ?? originalRecord;
+	const edited = validateRecord("expenses", {
 		...current,
 		...fields,
 		id: derivePartId(current, month),
 		date: getDueDate(parts, current, month),
 		lastMonth: reach === "thatMonth" ? month : current.lastMonth,
 	});
-	if (!edited.ok) return { refused: edited.problems };
+	if (!edited.ok) return { error: edited.errors };
 	const rest = stored ? planPartRemoval(stored, month, reach, parts) : [];
 	return [...rest.filter(({ id }) => id !== edited.value.id), put("expenses", edited.value)];
 }

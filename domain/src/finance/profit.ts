@@ -3,7 +3,7 @@ import type { Book } from "../book/book";
 import {
 	firstDayOf,
 	lastDayOf,
-	monthOf,
+	toYearMonth,
 	sameDateIn,
 	shiftMonth,
 	spanOfDays,
@@ -60,7 +60,7 @@ export interface MonthChange {
 /** A month under way is compared up to today's date, any other whole. */
 export function changeOnMonthBefore(book: Book, month: Month, today: Day): MonthChange {
 	const previous = shiftMonth(month, -1);
-	const isUnderWay = month === monthOf(today);
+	const isUnderWay = month === toYearMonth(today);
 	const lastDay = isUnderWay ? sameDateIn(previous, today) : lastDayOf(previous);
 	const [now, then] = [
 		earningsIn(book, month, isUnderWay ? today : undefined),
@@ -69,7 +69,7 @@ export function changeOnMonthBefore(book: Book, month: Month, today: Day): Month
 	return {
 		firstDay: firstDayOf(previous),
 		lastDay,
-		isComparable: then.visitCount > 0 && month <= monthOf(today),
+		isComparable: then.visitCount > 0 && month <= toYearMonth(today),
 		revenueCents: now.revenueCents - then.revenueCents,
 		profitCents: now.profitCents - then.profitCents,
 	};

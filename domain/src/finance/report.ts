@@ -4,14 +4,14 @@ import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { withoutSpans, workingSpansOn } from "../calendar/availability";
 import {
-	dayOf,
+	toLocalDate,
 	daysOfMonth,
 	spanOfMonth,
 	weekdayOf,
 	type Month,
 	type Weekday,
 } from "../calendar/days";
-import { minutesIn } from "../calendar/span";
+import { minutesIn } from "../calendar/interval";
 import { allocate } from "../money/allocate";
 import { sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
@@ -93,7 +93,7 @@ export function reportOf(book: Book, month: Month): Report {
 		...rank(visits),
 		isNew: !lastVisitOf(book.appointments, id, start),
 	}));
-	const weekdays = groupBy(tally.visits, (visit) => weekdayOf(dayOf(visit.start)));
+	const weekdays = groupBy(tally.visits, (visit) => weekdayOf(toLocalDate(visit.start)));
 
 	return {
 		...tally,

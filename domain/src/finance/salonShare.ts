@@ -2,9 +2,9 @@ import type { Book } from "../book/book";
 import type { EditContext, Plan } from "../book/changes";
 import { planEdit } from "../book/edit";
 import { groupBy } from "../book/groupBy";
-import { dayOf, monthOf, type Month } from "../calendar/days";
-import type { Typed } from "../money/typedNumbers";
-import type { FieldProblems } from "../records/problems";
+import { toLocalDate, toYearMonth, type Month } from "../calendar/days";
+import type { ParsedNumber } from "../money/typedNumbers";
+import type { FieldErrors } from "../records/problems";
 import type { SalonShare } from "../records/salonShare";
 import { compareStrings } from "../text/order";
 
@@ -25,15 +25,15 @@ export function shareIn(book: Pick<Book, "salonShares">, month: Month): SalonSha
 export function planShare(
 	book: Book,
 	context: EditContext,
-	basisPoints: Typed,
-): Plan<FieldProblems> {
-	const firstMonth = monthOf(dayOf(context.now));
+	basisPoints: ParsedNumber,
+): Plan<FieldErrors> {
+	const firstMonth = toYearMonth(toLocalDate(context.now));
 	const current = shareIn(book, firstMonth);
 	if ((basisPoints ?? 0) === (current?.basisPoints ?? 0)) return [];
-	const opened = current?.firstMonth === firstMonth ? current : undefined;
+	const originalRecord = current?.firstMonth === firstMonth ? current : undefined;
 	return planEdit(book, context, {
 		kind: "salonShares",
-		opened,
+		originalRecord,
 		fields: { firstMonth, basisPoints: basisPoints ?? 0 },
 	});
 }

@@ -7,7 +7,7 @@ import {
 	type Appointments,
 } from "../appointments/lookup";
 import { groupBy } from "../book/groupBy";
-import { dayOf, monthOf, shiftMonth, spanOfMonth, type Month } from "../calendar/days";
+import { toLocalDate, toYearMonth, shiftMonth, spanOfMonth, type Month } from "../calendar/days";
 import { sumOf } from "../money/sum";
 import { paymentMethods, type Appointment, type PaymentMethod } from "../records/appointment";
 
@@ -66,7 +66,10 @@ export function billingMonths(appointments: Appointments, thisMonth: Month): Mon
 	const [first, last] = [shards[0]?.find(isCompleted), shards.at(-1)?.filter(isCompleted).at(-1)];
 	if (!first || !last) return [];
 
-	const [oldest, newest] = [monthOf(dayOf(first.start)), monthOf(dayOf(last.start))];
+	const [oldest, newest] = [
+		toYearMonth(toLocalDate(first.start)),
+		toYearMonth(toLocalDate(last.start)),
+	];
 	const months: Month[] = [];
 	for (
 		let month = newest > thisMonth ? newest : thisMonth;

@@ -8,11 +8,11 @@ import {
 } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
-import { remember } from "../book/remember";
+import { memoizeByReference } from "../book/memoize";
 import type { Table } from "../book/table";
 import { workingSpansOn } from "../calendar/availability";
-import { dayOf, daysFrom, instantAt, shiftDay, spanOfDays, type Day } from "../calendar/days";
-import type { Instant } from "../calendar/span";
+import { toLocalDate, daysFrom, instantAt, shiftDay, spanOfDays, type Day } from "../calendar/days";
+import type { Instant } from "../calendar/interval";
 import { overdueClients, type Rhythm } from "../clients/rhythm";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
@@ -46,7 +46,7 @@ function reminders(book: Book, today: Day): FollowUp[] {
 				kind: "reminder",
 				subjectId: appointment.id,
 				occasion: appointment.start,
-				until: dayOf(appointment.start),
+				until: toLocalDate(appointment.start),
 			};
 			return { kind: "reminder", appointment, mark, sent: isMarked(book, mark, today) };
 		});
@@ -57,7 +57,7 @@ function listEndingSeries(book: Book, today: Day): FollowUp[] {
 	const noticeEnds = shiftDay(today, SERIES_NOTICE_DAYS);
 	return [...groupBy(upcoming.reverse(), ({ seriesId }) => seriesId)].flatMap(
 		([subjectId, [last, previous]]): FollowUp[] => {
-			const until = dayOf(last.start);
+			const until = toLocalDate(last.start);
 			// Cancelling only the last date does not end a series whose previous date still stands.
 			const isCancelled = last.status === "cancelled" && !(previous && holdsSlot(previous));
 			if (!subjectId || isCancelled || until > noticeEnds || !book.clients.get(last.clientId))
@@ -73,7 +73,7 @@ function listEndingSeries(book: Book, today: Day): FollowUp[] {
 	);
 }
 
-const clientsByBirthday = remember((clients: Table<Client>) =>
+const clientsByBirthday = memoizeByReference((clients: Table<Client>) =>
 	groupBy(clients.all(), ({ birthday }) => birthday?.slice(-5)),
 );
 
@@ -110,11 +110,14 @@ function overdue(book: Book, today: Day): FollowUp[] {
 
 /** What needs the owner, the most pressing kinds first. A sent reminder stays, to show that it was. */
 export function followUpsOf(book: Book, now: Instant): FollowUp[] {
-	const today = dayOf(now);
+	const today = toLocalDate(now);
 	const all: FollowUp[] = [
 		// Two visits that both took place leave nothing to resolve.
 		...allClashes(book.appointments)
-			.filter(({ appointment, holder }) => isScheduled(appointment) || isScheduled(holder))
+			.filter(
+				({ appointment, conflictingAppointment }) =>
+					isScheduled(appointment) || isScheduled(conflictingAppointment),
+			)
 			.map((clash) => ({ kind: "clash" as const, ...clash })),
 		...reminders(book, today),
 		...allScheduled(book.appointments)

@@ -1,6 +1,6 @@
 import type { Book } from "../book/book";
 import { put, remove, type Change, type EditContext } from "../book/changes";
-import { dayOf, type Day } from "../calendar/days";
+import { toLocalDate, type Day } from "../calendar/days";
 import type { FollowUpMark } from "../records/followUpMark";
 
 const EXPIRED_CLEARED_AT_ONCE = 5;
@@ -21,7 +21,7 @@ export function isMarked(book: Book, { kind, subjectId, occasion }: Mark, today:
 
 /** Each new mark clears a few expired ones, so that they never pile up. */
 export function planMark(book: Book, { now, newId }: EditContext, mark: Mark): Change[] {
-	const today = dayOf(now);
+	const today = toLocalDate(now);
 	const expired = book.followUpMarks
 		.all()
 		.filter(({ until }) => until < today)

@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
-import { check } from "../records/check";
+import { validateInput } from "../records/validate";
 import { clientSchema } from "../records/client";
-import type { FieldProblems } from "../records/problems";
+import type { FieldErrors } from "../records/problems";
 import { isAmbiguous, resolveBirthday, type DateOrder, type ParsedBirthday } from "./birthdays";
 import { parsePhones } from "./phones";
 import type { RawClient } from "./rawClients";
@@ -47,9 +47,9 @@ function getBirthdayWarning(parsed: ParsedBirthday, birthday: string | null): Ro
 }
 
 /** The phone and birthday are already valid or null, so only the name or the notes can fail. */
-function getRowError(problems: FieldProblems): RowError {
-	if (problems.name === "required") return "nameMissing";
-	return problems.name ? "nameTooLong" : "notesTooLong";
+function getRowError(errors: FieldErrors): RowError {
+	if (errors.name === "required") return "nameMissing";
+	return errors.name ? "nameTooLong" : "notesTooLong";
 }
 
 export function buildCandidate(
@@ -77,8 +77,8 @@ export function buildCandidate(
 	}
 
 	const details = { name, phone, birthday, notes: noteLines.join("\n") };
-	const result = check(detailsSchema, details);
+	const result = validateInput(detailsSchema, details);
 	return result.ok
 		? { rowNumber, otherPhones, details: result.value, warnings, error: null }
-		: { rowNumber, otherPhones, details, warnings: [], error: getRowError(result.problems) };
+		: { rowNumber, otherPhones, details, warnings: [], error: getRowError(result.errors) };
 }

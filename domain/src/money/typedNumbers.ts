@@ -11,7 +11,7 @@ export interface NumberStyle {
 }
 
 /** Null where nothing was typed. */
-export type Typed = number | null | InputProblem;
+export type ParsedNumber = number | null | InputProblem;
 
 const CURRENCY_SIGN = /^[a-z]{0,3}[$¢£¤¥฿\u20a0-\u20c0]$/i;
 // Thousands, or India's lakhs, under one separator.
@@ -35,7 +35,7 @@ function splitNumber(
 }
 
 /** Reads a number as a whole count of its smallest part, so that no float rounding can creep in. */
-function parseScaled(typed: string, style: NumberStyle, decimals: number): Typed {
+function parseScaled(typed: string, style: NumberStyle, decimals: number): ParsedNumber {
 	const text = cleanFigures(typed);
 	if (!text) return null;
 
@@ -48,7 +48,7 @@ function parseScaled(typed: string, style: NumberStyle, decimals: number): Typed
 }
 
 /** An amount in cents. A currency sign or code may stand before or after it. */
-export function parseMoney(typed: string, style: NumberStyle): Typed {
+export function parseMoney(typed: string, style: NumberStyle): ParsedNumber {
 	const withoutMark = (mark: string): string => {
 		const word = mark.trim().toUpperCase();
 		const isMark =
@@ -65,18 +65,18 @@ export function parseMoney(typed: string, style: NumberStyle): Typed {
 }
 
 /** A quantity of stock, to three decimals. */
-export function parseQuantity(typed: string, style: NumberStyle): Typed {
+export function parseQuantity(typed: string, style: NumberStyle): ParsedNumber {
 	const thousandths = parseScaled(typed, style, 3);
 	return typeof thousandths === "number" ? thousandths / 1000 : thousandths;
 }
 
 /** Parses `input` as a percentage and returns basis points (12.5% is 1250). */
-export function parsePercent(input: string, style: NumberStyle): Typed {
+export function parsePercent(input: string, style: NumberStyle): ParsedNumber {
 	return parseScaled(input.replace(/%\s*$/, ""), style, 2);
 }
 
 /** Minutes, typed as `90`, `90 min`, `1h30` or `1:30`. */
-export function parseMinutes(typed: string): Typed {
+export function parseMinutes(typed: string): ParsedNumber {
 	const text = cleanFigures(typed).toLowerCase();
 	if (!text) return null;
 	const parts = /^(?:(\d+) ?(?:h[a-z]*|:(?=\d\d$)) ?)?(?:(\d+) ?(?:m|min[a-z]*\.?)?)?$/.exec(text);

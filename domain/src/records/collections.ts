@@ -46,11 +46,11 @@ const declared = {
 };
 
 /** Anything that syncs: the owner's own record, or a collection. */
-export type Kind = keyof typeof declared;
-export type Collection = Exclude<Kind, "owner">;
-export type Records = { [K in Kind]: z.output<(typeof declared)[K]["schema"]> };
-export type RecordOf<K extends Kind> = Records[K];
+export type RecordType = keyof typeof declared;
+export type Collection = Exclude<RecordType, "owner">;
+export type Records = { [K in RecordType]: z.output<(typeof declared)[K]["schema"]> };
+export type RecordOf<K extends RecordType> = Records[K];
 
-export const declarations: { [K in Kind]: Declaration<RecordOf<K>> } = declared;
-export const kinds = Object.keys(declared) as Kind[];
-export const collections = kinds.filter((kind) => kind !== "owner");
+export const declarations: { [K in RecordType]: Declaration<RecordOf<K>> } = declared;
+export const recordTypes = Object.keys(declared) as RecordType[];
+export const collections = recordTypes.filter((kind) => kind !== "owner");

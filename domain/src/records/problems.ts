@@ -32,7 +32,7 @@ export const problemKeys = [
 export type ProblemKey = (typeof problemKeys)[number];
 
 /** Problems by field path, such as `name` or `services.0.durationMin`. */
-export type FieldProblems = Record<string, ProblemKey>;
+export type FieldErrors = Record<string, ProblemKey>;
 
 /** Stands in a record for typed text that could not be read, so one check reports every field. */
 export class InputProblem {

@@ -3,12 +3,12 @@ import { isScheduled, startingFrom, type Appointments } from "../appointments/lo
 import { reviseAppointment } from "../appointments/revise";
 import type { Book } from "../book/book";
 import { put, remove, type Change } from "../book/changes";
-import { remember } from "../book/remember";
+import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
-import type { Instant } from "../calendar/span";
+import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 
-const servicesInShard = remember(
+const servicesInShard = memoizeByReference(
 	(shard: Shard<Appointment>) =>
 		new Set([...shard.values()].flatMap(({ services }) => services.map((line) => line.serviceId))),
 );

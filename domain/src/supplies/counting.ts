@@ -1,13 +1,13 @@
 import type { Book } from "../book/book";
 import { put, type Change, type EditContext, type Plan } from "../book/changes";
 import { planEdit, type Edit } from "../book/edit";
-import { dayOf } from "../calendar/days";
-import type { Instant } from "../calendar/span";
-import type { Typed } from "../money/typedNumbers";
+import { toLocalDate } from "../calendar/days";
+import type { Instant } from "../calendar/interval";
+import type { ParsedNumber } from "../money/typedNumbers";
 import * as z from "zod/mini";
-import { check } from "../records/check";
+import { validateInput } from "../records/validate";
 import * as field from "../records/fields";
-import type { FieldProblems } from "../records/problems";
+import type { FieldErrors } from "../records/problems";
 import { asQuantity, countedAtOf, momentAfterVisits, stockOf } from "./stock";
 
 const restockSchema = z.object({ added: field.quantity, costCents: field.orNull(field.cents) });
@@ -17,8 +17,9 @@ export function planSupplyEdit(
 	book: Book,
 	context: EditContext,
 	edit: Edit<"supplies">,
-): Plan<FieldProblems> {
-	const current = edit.opened && (book.supplies.get(edit.opened.id) ?? edit.opened);
+): Plan<FieldErrors> {
+	const current =
+		edit.originalRecord && (book.supplies.get(edit.originalRecord.id) ?? edit.originalRecord);
 	const countedAt =
 		current && !("quantity" in edit.fields)
 			? countedAtOf(current)
@@ -43,20 +44,20 @@ export function planRestock(
 	book: Book,
 	context: EditContext,
 	id: string,
-	typed: { added: Typed; costCents: Typed },
-): Plan<FieldProblems> {
-	const checked = check(restockSchema, typed);
-	if (!checked.ok) return { refused: checked.problems };
+	typed: { added: ParsedNumber; costCents: ParsedNumber },
+): Plan<FieldErrors> {
+	const checked = validateInput(restockSchema, typed);
+	if (!checked.ok) return { error: checked.errors };
 	const { added, costCents } = checked.value;
 	const counted = planAdjustment(book, id, added, context.now);
 	if (!costCents) return counted;
 
 	const fields = {
-		date: dayOf(context.now),
+		date: toLocalDate(context.now),
 		amountCents: costCents,
 		category: "supplies",
 		note: book.supplies.get(id)?.name,
 	};
-	const expense = planEdit(book, context, { kind: "expenses", opened: undefined, fields });
-	return "refused" in expense ? expense : [...counted, ...expense];
+	const expense = planEdit(book, context, { kind: "expenses", originalRecord: undefined, fields });
+	return "error" in expense ? expense : [...counted, ...expense];
 }

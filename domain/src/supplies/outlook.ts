@@ -1,7 +1,7 @@
 import { isScheduled, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
-import { dayOf, instantAt, shiftDay, type Day } from "../calendar/days";
+import { toLocalDate, instantAt, shiftDay, type Day } from "../calendar/days";
 import type { Supply } from "../records/supply";
 import { sortedByName } from "../text/order";
 import { asQuantity, isLow, stockOf, suppliesUsedBy } from "./stock";
@@ -48,7 +48,7 @@ export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
 			if (quantity === 0) continue;
 			remaining = asQuantity(remaining - quantity);
 			if (start < soon && (remaining === 0 || isLow(supply, remaining))) outlook.toBuy = true;
-			if (remaining === 0) return { ...outlook, runsOutOn: dayOf(start) };
+			if (remaining === 0) return { ...outlook, runsOutOn: toLocalDate(start) };
 		}
 		return outlook;
 	});

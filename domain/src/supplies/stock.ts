@@ -1,8 +1,8 @@
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
-import { remember } from "../book/remember";
+import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
-import type { Instant } from "../calendar/span";
+import type { Instant } from "../calendar/interval";
 import { sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
 import { limits } from "../records/limits";
@@ -27,14 +27,14 @@ function usesStock(visit: Appointment): visit is StockVisit {
 	return visit.status === "completed" && visit.completedAt !== null && visit.supplyUse !== null;
 }
 
-const indexStockVisits = remember((shard: Shard<Appointment>) => {
+const indexStockVisits = memoizeByReference((shard: Shard<Appointment>) => {
 	const visits = [...shard.values()].filter(usesStock);
 	const instants = visits.map(({ completedAt }) => completedAt);
 	const lastAt = latest(instants);
 	return { visits, lastAt, firstAt: instants.reduce((a, b) => (a < b ? a : b), lastAt) };
 });
 
-const sumUseBySupply = remember((visits: readonly StockVisit[]) => {
+const sumUseBySupply = memoizeByReference((visits: readonly StockVisit[]) => {
 	const totals = new Map<string, number>();
 	for (const { supplyUse } of visits) {
 		for (const { supplyId, quantity } of supplyUse)

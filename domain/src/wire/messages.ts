@@ -1,8 +1,8 @@
-import type { Instant, Span } from "../calendar/span";
+import type { Instant, Interval } from "../calendar/interval";
 import type { Appointment, AppointmentService } from "../records/appointment";
-import type { Collection, Kind, RecordOf } from "../records/collections";
+import type { Collection, RecordType, RecordOf } from "../records/collections";
 import type { Owner } from "../records/owner";
-import type { FieldProblems } from "../records/problems";
+import type { FieldErrors } from "../records/problems";
 
 export const errorCodes = [
 	"invalid",
@@ -25,7 +25,7 @@ export type ErrorCode = (typeof errorCodes)[number];
 export interface ErrorBody {
 	code: ErrorCode;
 	message: string;
-	fields?: FieldProblems;
+	fields?: FieldErrors;
 	/** With `clock_ahead`. */
 	serverTime?: Instant;
 	/** With `throttled`: the seconds until the next try. */
@@ -37,11 +37,11 @@ export interface SessionGrant {
 	refreshToken: string;
 	owner: Owner;
 	/** On sign-up and sign-in after a restore: accounts created within these spans were dropped. */
-	restoreGaps?: Span[];
+	restoreGaps?: Interval[];
 }
 
 /** What the server holds after a write, and the version that the write replaced. */
-export interface WriteResult<K extends Kind = Kind> {
+export interface WriteResult<K extends RecordType = RecordType> {
 	id: string;
 	applied: boolean;
 	updatedAt: Instant;

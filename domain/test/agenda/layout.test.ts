@@ -1,12 +1,12 @@
 import { countedByDay, freeMinuteAt, hoursShown, layOutDay } from "../../src/agenda/layout";
 import { spanOfMonth } from "../../src/calendar/days";
-import { aBook, anOwner, aTimeOff } from "../builders";
-import { buildAppointment, buildVisit, CLOSED_WEEKENDS, WHOLE_DAY } from "../helpers";
+import { buildBook, buildOwner, buildTimeOff } from "../builders";
+import { buildAppointmentAt, buildVisit, CLOSED_WEEKENDS, WHOLE_DAY } from "../helpers";
 
 const DAY = "2027-01-07";
 const toHours = ({ from, to }) => [from / 60, to / 60];
-const buildCard = (time, fields?) => buildAppointment(`${DAY}T${time}`, fields);
-const layOut = (appointments, day = DAY) => layOutDay(aBook({ appointments }), day);
+const buildCard = (time, fields?) => buildAppointmentAt(`${DAY}T${time}`, fields);
+const layOut = (appointments, day = DAY) => layOutDay(buildBook({ appointments }), day);
 const listCardHours = (appointments, day?) => layOut(appointments, day).cards.map(toHours);
 const listLanes = (appointments) =>
 	layOut(appointments).cards.map(({ lane, lanes }) => `${lane + 1} of ${lanes}`);
@@ -18,14 +18,14 @@ describe("a card", () => {
 
 	test("is on the 10:00 row on the day that New York's clocks go forward", () => {
 		setTimeZone("America/New_York");
-		expect(listCardHours([buildAppointment("2027-03-14T14:00Z")], "2027-03-14")).toEqual([
+		expect(listCardHours([buildAppointmentAt("2027-03-14T14:00Z")], "2027-03-14")).toEqual([
 			[10, 11],
 		]);
 	});
 
 	test("keeps its length in the hour that the clocks repeat", () => {
 		setTimeZone("America/New_York");
-		expect(listCardHours([buildAppointment("2027-11-07T05:30Z")], "2027-11-07")).toEqual([
+		expect(listCardHours([buildAppointmentAt("2027-11-07T05:30Z")], "2027-11-07")).toEqual([
 			[1.5, 2.5],
 		]);
 	});
@@ -84,14 +84,14 @@ test.each([
 	[{}, [12, 13]],
 	[WHOLE_DAY, [0, 24]],
 ])("time off %j is drawn over hours %j", (fields, expected) => {
-	expect(layOutDay(aBook({ timeOff: [aTimeOff(fields)] }), DAY).timeOff.map(toHours)).toEqual([
-		expected,
-	]);
+	expect(
+		layOutDay(buildBook({ timeOff: [buildTimeOff(fields)] }), DAY).timeOff.map(toHours),
+	).toEqual([expected]);
 });
 
 describe("the hours shown", () => {
 	function getHours(records, days = [DAY]) {
-		const book = aBook(records);
+		const book = buildBook(records);
 		return toHours(
 			hoursShown(
 				book.owner,
@@ -110,23 +110,23 @@ describe("the hours shown", () => {
 
 	test("cover every day in view", () => {
 		const weekHours = CLOSED_WEEKENDS.with(5, { start: "12:00", end: "00:00" });
-		expect(getHours({ owner: anOwner({ weekHours }) }, [DAY, "2027-01-08"])).toEqual([9, 24]);
+		expect(getHours({ owner: buildOwner({ weekHours }) }, [DAY, "2027-01-08"])).toEqual([9, 24]);
 	});
 
 	test("are the default hours on a closed day", () => {
-		expect(getHours({ owner: anOwner({ weekHours: CLOSED_WEEKENDS }) }, ["2027-01-09"])).toEqual([
-			9, 18,
-		]);
+		expect(getHours({ owner: buildOwner({ weekHours: CLOSED_WEEKENDS }) }, ["2027-01-09"])).toEqual(
+			[9, 18],
+		);
 	});
 });
 
 test("the month counts scheduled and completed appointments on the local day they start", () => {
 	setTimeZone("America/Sao_Paulo");
-	const { appointments } = aBook({
+	const { appointments } = buildBook({
 		appointments: [
 			buildVisit("2027-01-31T10:00"),
-			buildAppointment("2027-01-31T23:30"),
-			buildAppointment("2026-12-31T23:30"),
+			buildAppointmentAt("2027-01-31T23:30"),
+			buildAppointmentAt("2026-12-31T23:30"),
 			buildCard("10:00", { status: "cancelled" }),
 			buildCard("11:00", { status: "no_show" }),
 		],

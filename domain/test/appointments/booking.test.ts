@@ -1,9 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { InputProblem } from "../../src/records/problems";
-import { aBook, aClient, aLine, anAppointment, aService, aTimeOff } from "../builders";
 import {
+	buildBook,
+	buildClient,
+	buildLine,
 	buildAppointment,
-	getRefusal,
+	buildService,
+	buildTimeOff,
+} from "../builders";
+import {
+	buildAppointmentAt,
+	getPlanError,
 	listAppointments,
 	listField,
 	listStarts,
@@ -12,28 +19,28 @@ import {
 	toInstant,
 } from "../helpers";
 
-const ana = aClient();
-const gel = aService();
-const art = aService({ name: "Nail art", durationMin: 30, priceCents: 1550 });
-const emptyAgenda = aBook({ clients: [ana], services: [gel, art] });
-const existing = anAppointment({
+const ana = buildClient();
+const gel = buildService();
+const art = buildService({ name: "Nail art", durationMin: 30, priceCents: 1550 });
+const emptyAgenda = buildBook({ clients: [ana], services: [gel, art] });
+const existing = buildAppointment({
 	start: "2027-01-07T10:00",
 	clientId: ana.id,
-	services: [aLine(gel)],
+	services: [buildLine(gel)],
 });
 const book = putRecord(emptyAgenda, "appointments", existing);
 
 const buildRequest = (start, fields = {}) => ({
-	fields: { clientId: ana.id, start: toInstant(start), services: [aLine(gel)], ...fields },
+	fields: { clientId: ana.id, start: toInstant(start), services: [buildLine(gel)], ...fields },
 });
 const createBooking = (fields) =>
 	listAppointments(saveBooking(emptyAgenda, buildRequest("2027-01-07T10:00", fields)))[0];
 const editExisting = (source, fields) =>
-	saveBooking(source, { opened: existing, fields }).appointments.get(existing.id);
+	saveBooking(source, { originalRecord: existing, fields }).appointments.get(existing.id);
 
 describe("a new appointment", () => {
 	test("takes the summed minutes and price of its services", () => {
-		expect(createBooking({ services: [aLine(gel), aLine(art)] })).toMatchObject({
+		expect(createBooking({ services: [buildLine(gel), buildLine(art)] })).toMatchObject({
 			status: "scheduled",
 			end: toInstant("2027-01-07T11:30"),
 			priceCents: 5550,
@@ -55,20 +62,23 @@ describe("a new appointment", () => {
 		[{ priceCents: "numberAmbiguous" }, { customPriceCents: new InputProblem("numberAmbiguous") }],
 		[
 			{ "services.0.durationMin": "durationRange" },
-			{ services: [{ ...aLine(), durationMin: 1e20 }] },
+			{ services: [{ ...buildLine(), durationMin: 1e20 }] },
 		],
-		[{ "services.0.durationMin": "required" }, { services: [{ ...aLine(), durationMin: null }] }],
-	])("is refused with %j", (problems, fields) => {
-		expect(getRefusal(emptyAgenda, buildRequest("2027-01-07T10:00", fields))).toEqual({
+		[
+			{ "services.0.durationMin": "required" },
+			{ services: [{ ...buildLine(), durationMin: null }] },
+		],
+	])("is refused with %j", (errors, fields) => {
+		expect(getPlanError(emptyAgenda, buildRequest("2027-01-07T10:00", fields))).toEqual({
 			kind: "invalid",
-			problems,
+			errors,
 		});
 	});
 
 	test("is refused if its client was deleted while the editor was open", () => {
-		expect(getRefusal(aBook(), buildRequest("2027-01-07T10:00"))).toEqual({
+		expect(getPlanError(buildBook(), buildRequest("2027-01-07T10:00"))).toEqual({
 			kind: "invalid",
-			problems: { clientId: "required" },
+			errors: { clientId: "required" },
 		});
 	});
 
@@ -96,7 +106,7 @@ describe("a client created inline", () => {
 			...buildRequest("2027-01-07T10:00", { services: [] }),
 			newClient: { name: "", phone: "12" },
 		};
-		expect(getRefusal(emptyAgenda, request).problems).toEqual({
+		expect(getPlanError(emptyAgenda, request).errors).toEqual({
 			"newClient.name": "required",
 			"newClient.phone": "phoneInvalid",
 			services: "servicesRequired",
@@ -105,16 +115,16 @@ describe("a client created inline", () => {
 
 	test("is created once when Save is tapped twice", () => {
 		const request = { ...buildRequest("2027-01-07T10:00"), id: randomUUID(), newClient };
-		const result = saveBooking(saveBooking(aBook(), request), request);
+		const result = saveBooking(saveBooking(buildBook(), request), request);
 		expect([result.appointments.size, result.clients.size]).toEqual([1, 1]);
 	});
 });
 
 describe("with 10:00 to 11:00 booked", () => {
 	test.each(["09:01", "10:00", "10:30", "10:59"])("%s is blocked by that appointment", (time) => {
-		expect(getRefusal(book, buildRequest(`2027-01-07T${time}`))).toMatchObject({
+		expect(getPlanError(book, buildRequest(`2027-01-07T${time}`))).toMatchObject({
 			kind: "clash",
-			clash: { holder: existing },
+			clash: { conflictingAppointment: existing },
 		});
 	});
 
@@ -123,8 +133,8 @@ describe("with 10:00 to 11:00 booked", () => {
 	});
 
 	test("cancelling it frees 10:30", () => {
-		const cancelled = saveBooking(book, { opened: existing, status: "cancelled" });
-		expect(getRefusal(cancelled, buildRequest("2027-01-07T10:30"))).toBeUndefined();
+		const cancelled = saveBooking(book, { originalRecord: existing, status: "cancelled" });
+		expect(getPlanError(cancelled, buildRequest("2027-01-07T10:30"))).toBeUndefined();
 	});
 
 	test("moving it to 10:15 does not clash with itself", () => {
@@ -135,11 +145,12 @@ describe("with 10:00 to 11:00 booked", () => {
 
 	test.each([
 		["moved", { start: toInstant("2027-01-07T09:15") }],
-		["lengthened", { services: [aLine(gel), aLine(art)] }],
+		["lengthened", { services: [buildLine(gel), buildLine(art)] }],
 	])("the 09:00 appointment cannot be %s into it", (_, fields) => {
-		const opened = buildAppointment("2027-01-07T09:00");
+		const originalRecord = buildAppointmentAt("2027-01-07T09:00");
 		expect(
-			getRefusal(putRecord(book, "appointments", opened), { opened, fields }).clash.holder,
+			getPlanError(putRecord(book, "appointments", originalRecord), { originalRecord, fields })
+				.clash.conflictingAppointment,
 		).toBe(existing);
 	});
 });
@@ -150,29 +161,29 @@ describe("outside working hours", () => {
 	const [late] = listAppointments(lateBook);
 
 	test("a booking asks first", () => {
-		expect(getRefusal(emptyAgenda, lateRequest)).toEqual({
+		expect(getPlanError(emptyAgenda, lateRequest)).toEqual({
 			kind: "askHours",
 			conflict: { kind: "outsideHours", hours: { start: "09:00", end: "18:00" } },
 		});
 	});
 
 	test("a move into time off asks first", () => {
-		const lunch = aTimeOff();
-		const request = { opened: existing, fields: { start: toInstant("2027-01-07T11:30") } };
-		expect(getRefusal(putRecord(book, "timeOff", lunch), request).conflict).toEqual({
+		const lunch = buildTimeOff();
+		const request = { originalRecord: existing, fields: { start: toInstant("2027-01-07T11:30") } };
+		expect(getPlanError(putRecord(book, "timeOff", lunch), request).conflict).toEqual({
 			kind: "timeOff",
 			timeOff: lunch,
 		});
 	});
 
 	test("a clash is reported before the question", () => {
-		expect(getRefusal(lateBook, lateRequest).kind).toBe("clash");
+		expect(getPlanError(lateBook, lateRequest).kind).toBe("clash");
 	});
 
 	test.each([{ status: "completed" }, { fields: { notes: "Red" } }])(
 		"%j does not ask again",
 		(edit) => {
-			expect(getRefusal(lateBook, { opened: late, ...edit })).toBeUndefined();
+			expect(getPlanError(lateBook, { originalRecord: late, ...edit })).toBeUndefined();
 		},
 	);
 });
@@ -191,15 +202,15 @@ describe("saving an existing appointment", () => {
 	test.each([3500, 4000])(
 		"keeps a custom price of %i when a service is added",
 		(customPriceCents) => {
-			const priced = saveBooking(book, { opened: existing, fields: { customPriceCents } });
+			const priced = saveBooking(book, { originalRecord: existing, fields: { customPriceCents } });
 			expect(
-				editExisting(priced, { services: [...existing.services, aLine(art)] }).priceCents,
+				editExisting(priced, { services: [...existing.services, buildLine(art)] }).priceCents,
 			).toBe(customPriceCents);
 		},
 	);
 
 	test("charges the services again once the custom price is cleared", () => {
-		const priced = saveBooking(book, { opened: existing, fields: { customPriceCents: 0 } });
+		const priced = saveBooking(book, { originalRecord: existing, fields: { customPriceCents: 0 } });
 		expect(editExisting(priced, { customPriceCents: null }).priceCents).toBe(4000);
 	});
 
@@ -220,7 +231,9 @@ describe("saving an existing appointment", () => {
 	});
 
 	test("is blocked if it was deleted meanwhile and its time taken", () => {
-		const synced = putRecord(emptyAgenda, "appointments", buildAppointment("2027-01-07T10:00"));
-		expect(getRefusal(synced, { opened: existing, fields: { notes: "Red" } }).kind).toBe("clash");
+		const synced = putRecord(emptyAgenda, "appointments", buildAppointmentAt("2027-01-07T10:00"));
+		expect(getPlanError(synced, { originalRecord: existing, fields: { notes: "Red" } }).kind).toBe(
+			"clash",
+		);
 	});
 });

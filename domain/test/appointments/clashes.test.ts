@@ -3,12 +3,12 @@ import { clashMadeBy, findClash, flaggedClash } from "../../src/appointments/cla
 import { lastVisitOf, overlapping } from "../../src/appointments/lookup";
 import { put } from "../../src/book/changes";
 import { spanOfDays } from "../../src/calendar/days";
-import { shiftInstant } from "../../src/calendar/span";
-import { aBook, aLine, anAppointment, aService } from "../builders";
+import { shiftInstant } from "../../src/calendar/interval";
+import { buildBook, buildLine, buildAppointment, buildService } from "../builders";
 
 const at = (start, durationMin = 60, fields = {}) =>
-	anAppointment({ start, services: [aLine(aService({ durationMin }))], ...fields });
-const tableOf = (...appointments) => aBook({ appointments }).appointments;
+	buildAppointment({ start, services: [buildLine(buildService({ durationMin }))], ...fields });
+const tableOf = (...appointments) => buildBook({ appointments }).appointments;
 
 test("overlapping clashes, touching does not, and nothing clashes with itself", () => {
 	const ten = at("2027-01-07T10:00");
@@ -36,14 +36,15 @@ test("a visit past midnight is on both days, even across months", () => {
 
 test("a clash from another device flags the later one and blocks only edits that take new time", () => {
 	const [first, second] = [at("2027-01-07T10:00"), at("2027-01-07T10:30")];
-	const book = aBook({ appointments: [first, second] });
+	const book = buildBook({ appointments: [first, second] });
 	expect(flaggedClash(book.appointments, first)).toBeUndefined();
 	expect(flaggedClash(book.appointments, second)).toBe(first);
 	expect(
 		clashMadeBy(book, [put("appointments", { ...second, status: "completed" })]),
 	).toBeUndefined();
 	expect(
-		clashMadeBy(book, [put("appointments", at("2027-01-07T10:15", 60, { id: second.id }))]).holder,
+		clashMadeBy(book, [put("appointments", at("2027-01-07T10:15", 60, { id: second.id }))])
+			.conflictingAppointment,
 	).toBe(first);
 });
 

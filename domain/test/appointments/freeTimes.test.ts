@@ -1,19 +1,19 @@
 import { firstFreeStart, freeTimesNear } from "../../src/appointments/freeTimes";
-import { aBook, aLine, anOwner, aService, aTimeOff } from "../builders";
+import { buildBook, buildLine, buildOwner, buildService, buildTimeOff } from "../builders";
 import {
-	buildAppointment,
+	buildAppointmentAt,
 	CLOSED_WEEKENDS,
-	getRefusal,
+	getPlanError,
 	toInstant,
 	toLocalTime,
 	WHOLE_DAY,
 } from "../helpers";
 
 const THURSDAY = "2027-01-07";
-const acrylic = aService({ cleanupMin: 15 });
+const acrylic = buildService({ cleanupMin: 15 });
 
 function suggestStarts(records, { time = "10:00", now = `${THURSDAY}T08:00`, ...request } = {}) {
-	const book = aBook({ services: [acrylic], ...records });
+	const book = buildBook({ services: [acrylic], ...records });
 	const start = toInstant(`${THURSDAY}T${time}`);
 	return freeTimesNear(book, { start, minutes: 60, services: [], ...request }, toInstant(now)).map(
 		toLocalTime,
@@ -25,7 +25,7 @@ const suggestSameDay = (records, options?) =>
 		.filter((start) => start.startsWith(THURSDAY))
 		.map((start) => start.slice(11));
 const buildBlock = (time, durationMin, fields = {}) =>
-	buildAppointment(`${THURSDAY}T${time}`, { durationMin, ...fields });
+	buildAppointmentAt(`${THURSDAY}T${time}`, { durationMin, ...fields });
 
 describe("suggested times", () => {
 	test("include the requested time if it is free", () => {
@@ -74,7 +74,7 @@ describe("suggested times", () => {
 	});
 
 	test("avoid lunch", () => {
-		expect(suggestSameDay({ timeOff: [aTimeOff()] }, { time: "12:15" })).toEqual([
+		expect(suggestSameDay({ timeOff: [buildTimeOff()] }, { time: "12:15" })).toEqual([
 			"11:00",
 			"13:00",
 			"14:00",
@@ -82,8 +82,8 @@ describe("suggested times", () => {
 	});
 
 	test("avoid a holiday and closed days", () => {
-		const owner = anOwner({ weekHours: CLOSED_WEEKENDS });
-		const timeOff = [aTimeOff({ firstDay: THURSDAY, lastDay: "2027-01-22", ...WHOLE_DAY })];
+		const owner = buildOwner({ weekHours: CLOSED_WEEKENDS });
+		const timeOff = [buildTimeOff({ firstDay: THURSDAY, lastDay: "2027-01-22", ...WHOLE_DAY })];
 		expect(suggestStarts({ owner, timeOff })[0]).toMatch(/^2027-01-25/);
 	});
 
@@ -106,8 +106,8 @@ describe("suggested times", () => {
 });
 
 describe("clean-up time", () => {
-	const services = [aLine(acrylic)];
-	const acrylicAtNine = buildAppointment(`${THURSDAY}T09:00`, { services });
+	const services = [buildLine(acrylic)];
+	const acrylicAtNine = buildAppointmentAt(`${THURSDAY}T09:00`, { services });
 
 	test("is left free after a booked service", () => {
 		expect(suggestSameDay({ appointments: [acrylicAtNine] })[0]).toBe("10:15");
@@ -126,15 +126,17 @@ describe("clean-up time", () => {
 	});
 
 	test("does not block a save", () => {
-		const opened = buildBlock("14:00", 60);
-		const book = aBook({ services: [acrylic], appointments: [acrylicAtNine, opened] });
-		expect(getRefusal(book, { opened, fields: { start: acrylicAtNine.end } })).toBeUndefined();
+		const originalRecord = buildBlock("14:00", 60);
+		const book = buildBook({ services: [acrylic], appointments: [acrylicAtNine, originalRecord] });
+		expect(
+			getPlanError(book, { originalRecord, fields: { start: acrylicAtNine.end } }),
+		).toBeUndefined();
 	});
 });
 
 describe("the default start of a new appointment", () => {
 	const getDefaultStart = (appointments, now) =>
-		toLocalTime(firstFreeStart(aBook({ appointments }), THURSDAY, toInstant(now)));
+		toLocalTime(firstFreeStart(buildBook({ appointments }), THURSDAY, toInstant(now)));
 
 	test.each([
 		["the opening time of a free day", [], "2027-01-01T15:00", "09:00"],

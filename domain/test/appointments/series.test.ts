@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { sameTimeInDays } from "../../src/calendar/days";
-import { aBook, aClient, aLine, aTimeOff } from "../builders";
+import { buildBook, buildClient, buildLine, buildTimeOff } from "../builders";
 import {
-	buildAppointment,
-	getRefusal,
+	buildAppointmentAt,
+	getPlanError,
 	listField,
 	listStarts,
 	saveBooking,
@@ -12,14 +12,14 @@ import {
 	WHOLE_DAY,
 } from "../helpers";
 
-const ana = aClient();
-const buildBook = (records = {}) => aBook({ clients: [ana], ...records });
+const ana = buildClient();
+const buildBookWithAna = (records = {}) => buildBook({ clients: [ana], ...records });
 const buildRequest = (start, everyWeeks, months) => ({
-	fields: { clientId: ana.id, start: toInstant(start), services: [aLine()] },
+	fields: { clientId: ana.id, start: toInstant(start), services: [buildLine()] },
 	repeat: { everyWeeks, months },
 });
 const listConflicts = (book, request) =>
-	getRefusal(book, request)?.dates.map(({ appointment, trouble }) => [
+	getPlanError(book, request)?.dates.map(({ appointment, trouble }) => [
 		toLocalTime(appointment.start),
 		trouble.timeOff?.label ?? trouble.kind,
 	]);
@@ -32,14 +32,14 @@ test("rebooking New York's 5 March at 10:00 in two weeks gives 19 March at 10:00
 test("a series keeps its local time when the clocks change", () => {
 	setTimeZone("America/New_York");
 	expect(
-		listField(saveBooking(buildBook(), buildRequest("2027-03-05T10:00", 2, 1)), "start"),
+		listField(saveBooking(buildBookWithAna(), buildRequest("2027-03-05T10:00", 2, 1)), "start"),
 	).toEqual(["2027-03-05T15:00:00.000Z", "2027-03-19T14:00:00.000Z", "2027-04-02T14:00:00.000Z"]);
 });
 
 test("a time that one date lacks shifts only that date", () => {
 	setTimeZone("America/New_York");
 	const request = { ...buildRequest("2027-02-28T02:30", 2, 1), hoursAgreed: true };
-	expect(listStarts(saveBooking(buildBook(), request))).toEqual([
+	expect(listStarts(saveBooking(buildBookWithAna(), request))).toEqual([
 		"2027-02-28T02:30",
 		"2027-03-14T03:30",
 		"2027-03-28T02:30",
@@ -48,7 +48,7 @@ test("a time that one date lacks shifts only that date", () => {
 
 describe("a weekly series for a year", () => {
 	const request = { ...buildRequest("2027-01-07T10:00", 1, 12), id: randomUUID() };
-	const book = saveBooking(buildBook(), request);
+	const book = saveBooking(buildBookWithAna(), request);
 
 	test("has 53 dates, the last within the year", () => {
 		expect(book.appointments.size).toBe(53);
@@ -75,15 +75,15 @@ test.each([
 	[2, 0],
 	[2, 13],
 ])("every %d weeks for %d months is invalid", (everyWeeks, months) => {
-	expect(getRefusal(buildBook(), buildRequest("2027-01-07T10:00", everyWeeks, months))?.kind).toBe(
-		"invalid",
-	);
+	expect(
+		getPlanError(buildBookWithAna(), buildRequest("2027-01-07T10:00", everyWeeks, months))?.kind,
+	).toBe("invalid");
 });
 
 test("an existing appointment can become the first of a series", () => {
-	const opened = buildAppointment("2027-01-07T10:00", { clientId: ana.id });
-	const book = saveBooking(buildBook({ appointments: [opened] }), {
-		opened,
+	const originalRecord = buildAppointmentAt("2027-01-07T10:00", { clientId: ana.id });
+	const book = saveBooking(buildBookWithAna({ appointments: [originalRecord] }), {
+		originalRecord,
 		repeat: { everyWeeks: 4, months: 1 },
 	});
 	expect(listStarts(book)).toEqual(["2027-01-07T10:00", "2027-02-04T10:00"]);
@@ -92,19 +92,19 @@ test("an existing appointment can become the first of a series", () => {
 test("an extension keeps the id of its series", () => {
 	const seriesId = randomUUID();
 	const { fields, repeat } = buildRequest("2027-01-07T10:00", 4, 1);
-	const book = saveBooking(buildBook(), { fields, repeat: { ...repeat, seriesId } });
+	const book = saveBooking(buildBookWithAna(), { fields, repeat: { ...repeat, seriesId } });
 	expect(listField(book, "seriesId")).toEqual([seriesId, seriesId]);
 });
 
 describe("dates that are not free", () => {
-	const holiday = aTimeOff({
+	const holiday = buildTimeOff({
 		label: "Holiday",
 		firstDay: "2027-01-25",
 		lastDay: "2027-02-07",
 		...WHOLE_DAY,
 	});
-	const holder = buildAppointment("2027-01-14T10:30");
-	const book = buildBook({ appointments: [holder], timeOff: [holiday] });
+	const conflictingAppointment = buildAppointmentAt("2027-01-14T10:30");
+	const book = buildBookWithAna({ appointments: [conflictingAppointment], timeOff: [holiday] });
 	const request = buildRequest("2027-01-07T10:00", 1, 1);
 	const buildDecisions = (newStart) => ({
 		[toInstant("2027-01-14T10:00")]: toInstant(newStart),
@@ -128,33 +128,35 @@ describe("dates that are not free", () => {
 
 	test("cannot be moved into a taken slot", () => {
 		expect(
-			getRefusal(book, { ...request, decisions: buildDecisions("2027-01-14T11:00") }),
-		).toMatchObject({ kind: "clashLaterInSeries", clash: { holder } });
+			getPlanError(book, { ...request, decisions: buildDecisions("2027-01-14T11:00") }),
+		).toMatchObject({ kind: "clashLaterInSeries", clash: { conflictingAppointment } });
 	});
 
 	test("leave out a daily lunch that the owner agreed to on the first date", () => {
 		const atLunch = { ...buildRequest("2027-01-07T12:00", 1, 1), hoursAgreed: true };
-		expect(saveBooking(buildBook({ timeOff: [aTimeOff()] }), atLunch).appointments.size).toBe(5);
+		expect(
+			saveBooking(buildBookWithAna({ timeOff: [buildTimeOff()] }), atLunch).appointments.size,
+		).toBe(5);
 	});
 
 	test("include a holiday although the owner agreed to lunch", () => {
 		const atLunch = { ...buildRequest("2027-01-07T12:00", 3, 1), hoursAgreed: true };
-		expect(listConflicts(buildBook({ timeOff: [aTimeOff(), holiday] }), atLunch)).toEqual([
-			["2027-01-28T12:00", "Holiday"],
-		]);
+		expect(
+			listConflicts(buildBookWithAna({ timeOff: [buildTimeOff(), holiday] }), atLunch),
+		).toEqual([["2027-01-28T12:00", "Holiday"]]);
 	});
 
 	test("include a short errand within the lunch that the owner agreed to", () => {
-		const errand = aTimeOff({
+		const errand = buildTimeOff({
 			label: "Bank",
 			firstDay: "2027-01-28",
 			lastDay: "2027-01-28",
 			endTime: "12:30",
 		});
 		const atLunch = { ...buildRequest("2027-01-07T12:00", 3, 1), hoursAgreed: true };
-		expect(listConflicts(buildBook({ timeOff: [aTimeOff(), errand] }), atLunch)).toEqual([
-			["2027-01-28T12:00", "Bank"],
-		]);
+		expect(listConflicts(buildBookWithAna({ timeOff: [buildTimeOff(), errand] }), atLunch)).toEqual(
+			[["2027-01-28T12:00", "Bank"]],
+		);
 	});
 
 	test("include the rest of a holiday in which the owner agreed to the first date", () => {

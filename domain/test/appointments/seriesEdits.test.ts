@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { planDeletion } from "../../src/appointments/booking";
 import { namesOfLines } from "../../src/appointments/lines";
-import { aBook, aLine, aService } from "../builders";
+import { buildBook, buildLine, buildService } from "../builders";
 import {
 	applyPlan,
-	buildAppointment,
-	getRefusal,
+	buildAppointmentAt,
+	getPlanError,
 	listAppointments,
 	listField,
 	listStarts,
@@ -14,9 +14,9 @@ import {
 	toInstant,
 } from "../helpers";
 
-const gel = aService();
-const art = aService({ name: "Nail art", durationMin: 30, priceCents: 1500 });
-const brows = aService({ name: "Brows", durationMin: 15, priceCents: 1000 });
+const gel = buildService();
+const art = buildService({ name: "Nail art", durationMin: 30, priceCents: 1500 });
+const brows = buildService({ name: "Brows", durationMin: 15, priceCents: 1000 });
 const STARTS = ["2027-03-05T10:00", "2027-03-12T10:00", "2027-03-19T10:00", "2027-03-26T10:00"];
 
 /** Builds a weekly series with `overrides` by index. `opened` is its second appointment. */
@@ -24,19 +24,19 @@ function buildSeries(overrides = {}) {
 	const shared = { seriesId: randomUUID(), seriesEveryWeeks: 1, clientId: randomUUID() };
 	const appointments = STARTS.map((defaultStart, index) => {
 		const { start = defaultStart, ...fields } = overrides[index] ?? {};
-		return buildAppointment(start, { ...shared, services: [aLine(gel)], ...fields });
+		return buildAppointmentAt(start, { ...shared, services: [buildLine(gel)], ...fields });
 	});
-	return { book: aBook({ appointments }), opened: appointments[1] };
+	return { book: buildBook({ appointments }), originalRecord: appointments[1] };
 }
 
-const editLater = ({ book, opened }, request) =>
-	saveBooking(book, { opened, scope: "thisAndLater", ...request });
-const deleteLater = ({ book, opened }) =>
-	applyPlan(book, planDeletion(book, opened.id, "thisAndLater"));
+const editLater = ({ book, originalRecord }, request) =>
+	saveBooking(book, { originalRecord, scope: "thisAndLater", ...request });
+const deleteLater = ({ book, originalRecord }) =>
+	applyPlan(book, planDeletion(book, originalRecord.id, "thisAndLater"));
 const buildMove = (start) => ({ fields: { start: toInstant(start) } });
-const addHolder = ({ book, opened }, start) => ({
-	opened,
-	book: putRecord(book, "appointments", buildAppointment(start)),
+const addHolder = ({ book, originalRecord }, start) => ({
+	originalRecord,
+	book: putRecord(book, "appointments", buildAppointmentAt(start)),
 });
 
 test.each([
@@ -46,35 +46,37 @@ test.each([
 	[{ status: "no_show" }, undefined],
 	[{ fields: {} }, undefined],
 ])("the question for %j is %s", (request, expected) => {
-	const { book, opened } = buildSeries();
-	expect(getRefusal(book, { opened, ...request })?.kind).toBe(expected);
+	const { book, originalRecord } = buildSeries();
+	expect(getPlanError(book, { originalRecord, ...request })?.kind).toBe(expected);
 });
 
 test("editing the last date asks nothing", () => {
 	const { book } = buildSeries();
 	expect(
-		getRefusal(book, { opened: listAppointments(book)[3], fields: { notes: "Red" } }),
+		getPlanError(book, { originalRecord: listAppointments(book)[3], fields: { notes: "Red" } }),
 	).toBeUndefined();
 });
 
 describe("this one", () => {
 	test("moves alone", () => {
-		const { book, opened } = buildSeries();
+		const { book, originalRecord } = buildSeries();
 		expect(
-			listStarts(saveBooking(book, { opened, scope: "thisOne", ...buildMove("2027-03-12T14:00") })),
+			listStarts(
+				saveBooking(book, { originalRecord, scope: "thisOne", ...buildMove("2027-03-12T14:00") }),
+			),
 		).toEqual(STARTS.with(1, "2027-03-12T14:00"));
 	});
 
 	test("cannot move onto the next date", () => {
-		const { book, opened } = buildSeries();
-		expect(getRefusal(book, { opened, scope: "thisOne", ...buildMove(STARTS[2]) }).kind).toBe(
-			"clash",
-		);
+		const { book, originalRecord } = buildSeries();
+		expect(
+			getPlanError(book, { originalRecord, scope: "thisOne", ...buildMove(STARTS[2]) }).kind,
+		).toBe("clash");
 	});
 
 	test("is deleted alone", () => {
-		const { book, opened } = buildSeries();
-		expect(listStarts(applyPlan(book, planDeletion(book, opened.id, "thisOne")))).toEqual(
+		const { book, originalRecord } = buildSeries();
+		expect(listStarts(applyPlan(book, planDeletion(book, originalRecord.id, "thisOne")))).toEqual(
 			STARTS.toSpliced(1, 1),
 		);
 	});
@@ -134,8 +136,8 @@ describe("moving this and later ones", () => {
 });
 
 describe("editing this and later ones", () => {
-	const buildLongerVisit = ({ opened }) => ({
-		fields: { services: [{ ...opened.services[0], durationMin: 75 }] },
+	const buildLongerVisit = ({ originalRecord }) => ({
+		fields: { services: [{ ...originalRecord.services[0], durationMin: 75 }] },
 	});
 
 	test("changes only the edited field", () => {
@@ -161,15 +163,15 @@ describe("editing this and later ones", () => {
 	});
 
 	test("keeps the price snapshot of a later date when minutes change", () => {
-		const series = buildSeries({ 3: { services: [aLine({ ...gel, priceCents: 5000 })] } });
+		const series = buildSeries({ 3: { services: [buildLine({ ...gel, priceCents: 5000 })] } });
 		expect(listField(editLater(series, buildLongerVisit(series)), "priceCents")).toEqual([
 			4000, 4000, 4000, 5000,
 		]);
 	});
 
 	test("swaps a service and keeps an extra that one date has", () => {
-		const series = buildSeries({ 2: { services: [aLine(gel), aLine(art)] } });
-		const book = editLater(series, { fields: { services: [aLine(brows)] } });
+		const series = buildSeries({ 2: { services: [buildLine(gel), buildLine(art)] } });
+		const book = editLater(series, { fields: { services: [buildLine(brows)] } });
 		expect(listField(book, "services").map(namesOfLines)).toEqual([
 			"Gel nails",
 			"Brows",
@@ -179,23 +181,29 @@ describe("editing this and later ones", () => {
 	});
 
 	test("does not add a service twice to a date that has it", () => {
-		const series = buildSeries({ 2: { services: [aLine(gel), aLine(art)] } });
+		const series = buildSeries({ 2: { services: [buildLine(gel), buildLine(art)] } });
 		const book = editLater(series, {
-			fields: { services: [...series.opened.services, aLine(art)] },
+			fields: { services: [...series.originalRecord.services, buildLine(art)] },
 		});
 		expect(listField(book, "priceCents")).toEqual([4000, 5500, 5500, 5500]);
 	});
 
 	test("gives the edited services to a date that would have none left", () => {
-		const series = buildSeries({ 1: { services: [aLine(gel), aLine(art)] } });
-		const book = editLater(series, { fields: { services: series.opened.services.slice(1) } });
+		const series = buildSeries({ 1: { services: [buildLine(gel), buildLine(art)] } });
+		const book = editLater(series, {
+			fields: { services: series.originalRecord.services.slice(1) },
+		});
 		expect(listField(book, "priceCents")).toEqual([4000, 1500, 1500, 1500]);
 	});
 
 	test("lists a date that no longer fits", () => {
 		const series = addHolder(buildSeries(), "2027-03-19T11:00");
-		const request = { opened: series.opened, scope: "thisAndLater", ...buildLongerVisit(series) };
-		expect(getRefusal(series.book, request).dates).toMatchObject([
+		const request = {
+			originalRecord: series.originalRecord,
+			scope: "thisAndLater",
+			...buildLongerVisit(series),
+		};
+		expect(getPlanError(series.book, request).dates).toMatchObject([
 			{ appointment: { start: toInstant(STARTS[2]) }, trouble: { kind: "clash" } },
 		]);
 	});

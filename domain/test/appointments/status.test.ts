@@ -1,8 +1,8 @@
-import { aBook } from "../builders";
+import { buildBook } from "../builders";
 import {
-	buildAppointment,
+	buildAppointmentAt,
 	buildVisit,
-	getRefusal,
+	getPlanError,
 	listAppointments,
 	listField,
 	saveBooking,
@@ -12,8 +12,8 @@ import {
 const START = "2027-01-07T10:00";
 
 function buildTransition(from, to) {
-	const opened = buildAppointment(START, { status: from });
-	return [aBook({ appointments: [opened] }), { opened, status: to }];
+	const originalRecord = buildAppointmentAt(START, { status: from });
+	return [buildBook({ appointments: [originalRecord] }), { originalRecord, status: to }];
 }
 
 test.each([
@@ -33,35 +33,40 @@ test.each([
 	["cancelled", "completed"],
 	["no_show", "completed"],
 ])("%s cannot become %s", (from, to) => {
-	expect(getRefusal(...buildTransition(from, to))).toEqual({ kind: "statusChanged" });
+	expect(getPlanError(...buildTransition(from, to))).toEqual({ kind: "statusChanged" });
 });
 
 describe.each(["cancelled", "no_show"])("a %s appointment whose slot was taken", (status) => {
-	const opened = buildAppointment(START, { status });
-	const holder = buildAppointment("2027-01-07T10:30");
-	const book = aBook({ appointments: [opened, holder] });
+	const originalRecord = buildAppointmentAt(START, { status });
+	const conflictingAppointment = buildAppointmentAt("2027-01-07T10:30");
+	const book = buildBook({ appointments: [originalRecord, conflictingAppointment] });
 
 	test("cannot be restored", () => {
-		expect(getRefusal(book, { opened, status: "scheduled" }).clash.holder).toBe(holder);
+		expect(
+			getPlanError(book, { originalRecord, status: "scheduled" }).clash.conflictingAppointment,
+		).toBe(conflictingAppointment);
 	});
 
 	test("can be restored at a free time in one save", () => {
 		const fields = { start: toInstant("2027-01-07T14:00") };
-		expect(listField(saveBooking(book, { opened, status: "scheduled", fields }), "status")).toEqual(
-			["scheduled", "scheduled"],
-		);
+		expect(
+			listField(saveBooking(book, { originalRecord, status: "scheduled", fields }), "status"),
+		).toEqual(["scheduled", "scheduled"]);
 	});
 
 	test("can still be edited", () => {
-		expect(getRefusal(book, { opened, fields: { notes: "Ill" } })).toBeUndefined();
+		expect(getPlanError(book, { originalRecord, fields: { notes: "Ill" } })).toBeUndefined();
 	});
 });
 
 test("reopening a visit and completing it again keeps its payment and tip", () => {
 	const payment = { paymentMethod: "card", tipCents: 500 };
-	const opened = buildVisit(START, payment);
-	const reopened = saveBooking(aBook({ appointments: [opened] }), { opened, status: "scheduled" });
-	expect(listAppointments(saveBooking(reopened, { opened, status: "completed" }))).toMatchObject([
-		payment,
-	]);
+	const originalRecord = buildVisit(START, payment);
+	const reopened = saveBooking(buildBook({ appointments: [originalRecord] }), {
+		originalRecord,
+		status: "scheduled",
+	});
+	expect(
+		listAppointments(saveBooking(reopened, { originalRecord, status: "completed" })),
+	).toMatchObject([payment]);
 });

@@ -1,18 +1,18 @@
 import { planBooking, planDeletion } from "../../src/appointments/booking";
 import { planUndo } from "../../src/appointments/undo";
 import { inverseOf } from "../../src/book/changes";
-import { aBook, contextAt } from "../builders";
-import { applyPlan, buildAppointment, listAppointments, putRecord, toInstant } from "../helpers";
+import { buildBook, createEditContext } from "../builders";
+import { applyPlan, buildAppointmentAt, listAppointments, putRecord, toInstant } from "../helpers";
 
-const opened = buildAppointment("2027-01-07T10:00");
-const original = aBook({ appointments: [opened] });
+const originalRecord = buildAppointmentAt("2027-01-07T10:00");
+const original = buildBook({ appointments: [originalRecord] });
 const plans = {
-	move: planBooking(original, contextAt(), {
-		opened,
+	move: planBooking(original, createEditContext(), {
+		originalRecord,
 		fields: { start: toInstant("2027-02-01T14:00") },
 	}),
-	cancellation: planBooking(original, contextAt(), { opened, status: "cancelled" }),
-	deletion: planDeletion(original, opened.id, "thisOne"),
+	cancellation: planBooking(original, createEditContext(), { originalRecord, status: "cancelled" }),
+	deletion: planDeletion(original, originalRecord.id, "thisOne"),
 };
 
 /** Applies `plan`, then `interleave`, and plans the undo of `plan`. */
@@ -23,23 +23,25 @@ function attemptUndo(plan, interleave = (book) => book) {
 }
 
 const updateOpened = (fields) => (book) =>
-	putRecord(book, "appointments", { ...book.appointments.get(opened.id), ...fields });
+	putRecord(book, "appointments", { ...book.appointments.get(originalRecord.id), ...fields });
 
 describe.each(Object.entries(plans))("undoing a %s", (_, plan) => {
 	test("restores the appointment", () => {
 		const { book, undo } = attemptUndo(plan);
-		expect(listAppointments(applyPlan(book, undo))).toEqual([opened]);
+		expect(listAppointments(applyPlan(book, undo))).toEqual([originalRecord]);
 	});
 
 	test("is blocked once its slot is taken", () => {
-		const holder = buildAppointment("2027-01-07T10:30");
-		const { undo } = attemptUndo(plan, (book) => putRecord(book, "appointments", holder));
-		expect(undo.refused).toMatchObject({ kind: "clash", clash: { holder } });
+		const conflictingAppointment = buildAppointmentAt("2027-01-07T10:30");
+		const { undo } = attemptUndo(plan, (book) =>
+			putRecord(book, "appointments", conflictingAppointment),
+		);
+		expect(undo.error).toMatchObject({ kind: "clash", clash: { conflictingAppointment } });
 	});
 });
 
 test("undo does not erase a later edit", () => {
-	expect(attemptUndo(plans.move, updateOpened({ notes: "Red" })).undo.refused).toEqual({
+	expect(attemptUndo(plans.move, updateOpened({ notes: "Red" })).undo.error).toEqual({
 		kind: "changedSince",
 	});
 });
@@ -49,5 +51,5 @@ test("undo still works after a sync has changed only updatedAt", () => {
 		plans.move,
 		updateOpened({ updatedAt: toInstant("2027-01-07T08:01") }),
 	);
-	expect(listAppointments(applyPlan(book, undo))).toEqual([opened]);
+	expect(listAppointments(applyPlan(book, undo))).toEqual([originalRecord]);
 });

@@ -1,14 +1,14 @@
 import { usualServicesOf } from "../../src/appointments/usualServices";
-import { aBook, aClient, aLine, anAppointment, aService } from "../builders";
+import { buildBook, buildClient, buildLine, buildAppointment, buildService } from "../builders";
 
-const ana = aClient();
-const gel = aService();
-const brows = aService({ name: "Brows" });
+const ana = buildClient();
+const gel = buildService();
+const brows = buildService({ name: "Brows" });
 
 const buildBooking = (start, status, ...services) =>
-	anAppointment({ start, status, clientId: ana.id, services: services.map(aLine) });
+	buildAppointment({ start, status, clientId: ana.id, services: services.map(buildLine) });
 const getUsualServices = (appointments, services = [gel, brows]) =>
-	usualServicesOf(aBook({ appointments, services }), ana.id);
+	usualServicesOf(buildBook({ appointments, services }), ana.id);
 
 test("the usual services are those of the last completed visit", () => {
 	expect(
@@ -29,7 +29,7 @@ test("they have today's prices", () => {
 });
 
 test("archived and deleted services are left out", () => {
-	const visit = buildBooking("2026-11-01T10:00", "completed", gel, brows, aService());
+	const visit = buildBooking("2026-11-01T10:00", "completed", gel, brows, buildService());
 	expect(getUsualServices([visit], [{ ...gel, archived: true }, brows])).toEqual([brows]);
 });
 

@@ -1,11 +1,11 @@
 import { applyChanges, inverseOf, put, remove } from "../../src/book/changes";
-import { aBook, aClient, anAppointment } from "../builders";
+import { buildBook, buildClient, buildAppointment } from "../builders";
 
 test("a move to another month leaves one copy and shares what it did not touch", () => {
-	const [moved, still] = [anAppointment(), anAppointment({ start: "2026-05-01T10:00" })];
-	const book = aBook({ appointments: [moved, still] });
+	const [moved, still] = [buildAppointment(), buildAppointment({ start: "2026-05-01T10:00" })];
+	const book = buildBook({ appointments: [moved, still] });
 	const next = applyChanges(book, [
-		put("appointments", anAppointment({ id: moved.id, start: "2027-03-01T10:00" })),
+		put("appointments", buildAppointment({ id: moved.id, start: "2027-03-01T10:00" })),
 	]);
 
 	expect([...next.appointments.shards.keys()].sort()).toEqual(["2026-05", "2027-03"]);
@@ -16,12 +16,12 @@ test("a move to another month leaves one copy and shares what it did not touch",
 });
 
 test("the inverse of some changes brings the book back", () => {
-	const [edited, deleted] = [aClient(), aClient()];
-	const book = aBook({ clients: [edited, deleted] });
+	const [edited, deleted] = [buildClient(), buildClient()];
+	const book = buildBook({ clients: [edited, deleted] });
 	const changes = [
 		put("clients", { ...edited, name: "Bea" }),
 		remove("clients", deleted.id),
-		put("clients", aClient()),
+		put("clients", buildClient()),
 		put("owner", { ...book.owner, theme: "dark" }),
 	];
 	const back = applyChanges(applyChanges(book, changes), inverseOf(book, changes));

@@ -4,11 +4,17 @@ import {
 	timeOffOn,
 	workingSpansOn,
 } from "../../src/calendar/availability";
-import { aBook, anOwner, aTimeOff } from "../builders";
-import { buildAppointment, buildVisit, CLOSED_WEEKENDS, toLocalTime, WHOLE_DAY } from "../helpers";
+import { buildBook, buildOwner, buildTimeOff } from "../builders";
+import {
+	buildAppointmentAt,
+	buildVisit,
+	CLOSED_WEEKENDS,
+	toLocalTime,
+	WHOLE_DAY,
+} from "../helpers";
 
-const lunch = aTimeOff();
-const holiday = aTimeOff({
+const lunch = buildTimeOff();
+const holiday = buildTimeOff({
 	label: "Holiday",
 	firstDay: "2027-01-11",
 	lastDay: "2027-01-24",
@@ -16,7 +22,8 @@ const holiday = aTimeOff({
 });
 const formatSpan = ({ start, end }) =>
 	`${toLocalTime(start).slice(11)}-${toLocalTime(end).slice(11)}`;
-const findConflict = (records, start) => hoursConflict(aBook(records), buildAppointment(start));
+const findConflict = (records, start) =>
+	hoursConflict(buildBook(records), buildAppointmentAt(start));
 
 test.each([
 	["2027-01-10", 0],
@@ -28,7 +35,7 @@ test.each([
 });
 
 test("time off on chosen weekdays leaves the other days free", () => {
-	const mondays = aTimeOff({ weekdays: [1] });
+	const mondays = buildTimeOff({ weekdays: [1] });
 	expect(timeOffOn([mondays], "2027-01-11")).toHaveLength(1);
 	expect(timeOffOn([mondays], "2027-01-12")).toHaveLength(0);
 });
@@ -42,11 +49,15 @@ test("lunch stays at noon when the clocks change", () => {
 
 test("time off within the hour that the clocks skip takes no time", () => {
 	setTimeZone("America/New_York");
-	expect(timeOffOn([aTimeOff({ startTime: "02:30", endTime: "03:00" })], "2027-03-14")).toEqual([]);
+	expect(timeOffOn([buildTimeOff({ startTime: "02:30", endTime: "03:00" })], "2027-03-14")).toEqual(
+		[],
+	);
 });
 
 test("overlapping time off is subtracted from working time once", () => {
-	const book = aBook({ timeOff: [lunch, aTimeOff({ startTime: "12:30", endTime: "15:00" })] });
+	const book = buildBook({
+		timeOff: [lunch, buildTimeOff({ startTime: "12:30", endTime: "15:00" })],
+	});
 	expect(workingSpansOn(book, "2027-01-07").map(formatSpan)).toEqual([
 		"09:00-12:00",
 		"15:00-18:00",
@@ -54,7 +65,7 @@ test("overlapping time off is subtracted from working time once", () => {
 });
 
 test("working hours may end at midnight", () => {
-	expect(findConflict({ owner: anOwner({ workEnd: "00:00" }) }, "2027-01-07T23:00")).toBeNull();
+	expect(findConflict({ owner: buildOwner({ workEnd: "00:00" }) }, "2027-01-07T23:00")).toBeNull();
 });
 
 test("a visit that runs past midnight into a holiday conflicts with it", () => {
@@ -66,16 +77,16 @@ test("noon on a holiday is reported as the holiday, not as lunch", () => {
 });
 
 test("noon on a closed day is reported as closed, not as lunch", () => {
-	const owner = anOwner({ weekHours: CLOSED_WEEKENDS });
+	const owner = buildOwner({ weekHours: CLOSED_WEEKENDS });
 	expect(findConflict({ owner, timeOff: [lunch] }, "2027-01-10T12:00")).toEqual({ kind: "closed" });
 });
 
 test("new time off lists the scheduled appointments that it overlaps", () => {
-	const covered = [buildAppointment("2027-01-07T11:30"), buildAppointment("2027-06-01T12:45")];
+	const covered = [buildAppointmentAt("2027-01-07T11:30"), buildAppointmentAt("2027-06-01T12:45")];
 	const others = [
-		buildAppointment("2027-01-08T11:00"),
+		buildAppointmentAt("2027-01-08T11:00"),
 		buildVisit("2027-01-05T12:00"),
-		buildAppointment("2027-01-09T12:00", { status: "cancelled" }),
+		buildAppointmentAt("2027-01-09T12:00", { status: "cancelled" }),
 	];
-	expect(coveredBy(lunch, aBook({ appointments: [...others, ...covered] }))).toEqual(covered);
+	expect(coveredBy(lunch, buildBook({ appointments: [...others, ...covered] }))).toEqual(covered);
 });

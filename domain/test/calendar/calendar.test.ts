@@ -1,13 +1,13 @@
 import { hoursConflict, workingSpansOn } from "../../src/calendar/availability";
 import {
-	dayOf,
+	toLocalDate,
 	instantAt,
 	shiftDay,
 	spanOfMonth,
 	wallMinutesOf,
 	weekOf,
 } from "../../src/calendar/days";
-import { aBook, anAppointment, anOwner, aTimeOff } from "../builders";
+import { buildBook, buildAppointment, buildOwner, buildTimeOff } from "../builders";
 
 test("10:00 stays on the 10:00 row on the day the clocks go forward", () => {
 	setTimeZone("America/New_York");
@@ -18,7 +18,7 @@ test("10:00 stays on the 10:00 row on the day the clocks go forward", () => {
 test("a day without a midnight is still one day", () => {
 	setTimeZone("America/Santiago");
 	expect(shiftDay("2027-09-04", 1)).toBe("2027-09-05");
-	expect(dayOf(instantAt("2027-09-05", 0))).toBe("2027-09-05");
+	expect(toLocalDate(instantAt("2027-09-05", 0))).toBe("2027-09-05");
 });
 
 test("a month runs in the device's time zone", () => {
@@ -36,7 +36,7 @@ test("a week starts on the phone's first day", () => {
 
 describe("with Sundays closed, short Saturdays and lunch off", () => {
 	const weekHours = ["closed", null, null, null, null, null, { start: "10:00", end: "14:00" }];
-	const book = aBook({ owner: anOwner({ weekHours }), timeOff: [aTimeOff()] });
+	const book = buildBook({ owner: buildOwner({ weekHours }), timeOff: [buildTimeOff()] });
 
 	test.each([
 		["2027-01-07T09:00", undefined],
@@ -47,7 +47,7 @@ describe("with Sundays closed, short Saturdays and lunch off", () => {
 		["2027-01-07T11:15", "timeOff"],
 		["2027-01-10T10:00", "closed"],
 	])("an hour from %s asks about %s", (start, kind) => {
-		expect(hoursConflict(book, anAppointment({ start }))?.kind).toBe(kind);
+		expect(hoursConflict(book, buildAppointment({ start }))?.kind).toBe(kind);
 	});
 
 	test("working time leaves out lunch and closed days", () => {

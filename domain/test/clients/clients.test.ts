@@ -6,20 +6,20 @@ import {
 	splitBirthday,
 } from "../../src/clients/clients";
 import { tallyOf } from "../../src/finance/tally";
-import { aBook, aClient } from "../builders";
-import { applyPlan, buildAppointment, buildVisit, listAppointments, toInstant } from "../helpers";
+import { buildBook, buildClient } from "../builders";
+import { applyPlan, buildAppointmentAt, buildVisit, listAppointments, toInstant } from "../helpers";
 
-const ana = aClient();
+const ana = buildClient();
 const clientId = ana.id;
 const history = [
 	buildVisit("2026-12-01T10:00", { clientId, tipCents: 500 }),
-	buildAppointment("2026-12-15T10:00", { clientId, status: "no_show" }),
-	buildAppointment("2027-01-07T10:00", { clientId }),
-	buildAppointment("2027-01-14T10:00", { clientId, status: "cancelled" }),
+	buildAppointmentAt("2026-12-15T10:00", { clientId, status: "no_show" }),
+	buildAppointmentAt("2027-01-07T10:00", { clientId }),
+	buildAppointmentAt("2027-01-14T10:00", { clientId, status: "cancelled" }),
 ];
-const upcoming = buildAppointment("2027-02-01T10:00", { clientId });
-const otherClients = buildAppointment("2027-02-02T10:00");
-const book = aBook({ clients: [ana], appointments: [upcoming, otherClients, ...history] });
+const upcoming = buildAppointmentAt("2027-02-01T10:00", { clientId });
+const otherClients = buildAppointmentAt("2027-02-02T10:00");
+const book = buildBook({ clients: [ana], appointments: [upcoming, otherClients, ...history] });
 
 test("a client's history lists every status in order", () => {
 	expect(appointmentsOfClient(book.appointments, clientId)).toEqual([...history, upcoming]);
@@ -45,7 +45,7 @@ test.each([
 	["(+34) 600 123 456", "+34600123456"],
 	["+44 (0)20 7946 0958", "+442079460958"],
 ])("the phone %j is dialled as %s", (phone, expected) => {
-	expect(dialable(aClient({ phone }).phone)).toBe(expected);
+	expect(dialable(buildClient({ phone }).phone)).toBe(expected);
 });
 
 test.each([

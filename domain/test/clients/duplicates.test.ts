@@ -1,5 +1,5 @@
 import { likelyDuplicate, isSamePhone } from "../../src/clients/duplicates";
-import { aBook, aClient } from "../builders";
+import { buildBook, buildClient } from "../builders";
 
 test.each([
 	["(202) 555-0102", "+12025550102", true],
@@ -16,9 +16,9 @@ test.each([
 });
 
 describe("a likely duplicate", () => {
-	const mother = aClient({ name: "Inés Peña", phone: "+12025550102" });
-	const daughter = aClient({ name: "Lola Peña", phone: "202 555 0102" });
-	const { clients } = aBook({ clients: [mother, daughter, aClient({ name: "Kim" })] });
+	const mother = buildClient({ name: "Inés Peña", phone: "+12025550102" });
+	const daughter = buildClient({ name: "Lola Peña", phone: "202 555 0102" });
+	const { clients } = buildBook({ clients: [mother, daughter, buildClient({ name: "Kim" })] });
 	const find = (name, phone = null, id) => likelyDuplicate(clients, { id, name, phone });
 
 	test("has the name, whatever its case, accents and spaces", () => {

@@ -1,16 +1,16 @@
 import { shiftDay } from "../../src/calendar/days";
 import { likelyClients, overdueClients } from "../../src/clients/rhythm";
-import { aBook, aClient } from "../builders";
-import { buildAppointment, buildVisit } from "../helpers";
+import { buildBook, buildClient } from "../builders";
+import { buildAppointmentAt, buildVisit } from "../helpers";
 
 const TODAY = "2027-01-07";
-const ana = aClient();
+const ana = buildClient();
 
 const buildVisits = (client, daysAgo) =>
 	daysAgo.map((days) => buildVisit(`${shiftDay(TODAY, -days)}T10:00`, { clientId: client.id }));
 const listOverdue = (daysAgo, others = []) =>
 	overdueClients(
-		aBook({ clients: [ana], appointments: [...buildVisits(ana, daysAgo), ...others] }),
+		buildBook({ clients: [ana], appointments: [...buildVisits(ana, daysAgo), ...others] }),
 		TODAY,
 	);
 
@@ -43,23 +43,23 @@ test.each([
 	["scheduled", 0],
 	["cancelled", 1],
 ])("a %s future appointment leaves %i clients overdue", (status, expected) => {
-	const next = buildAppointment("2027-02-01T10:00", { clientId: ana.id, status });
+	const next = buildAppointmentAt("2027-02-01T10:00", { clientId: ana.id, status });
 	expect(listOverdue([49, 35, 21], [next])).toHaveLength(expected);
 });
 
 test("a deleted client is not overdue", () => {
-	expect(overdueClients(aBook({ appointments: buildVisits(ana, [49, 35, 21]) }), TODAY)).toEqual(
-		[],
-	);
+	expect(
+		overdueClients(buildBook({ appointments: buildVisits(ana, [49, 35, 21]) }), TODAY),
+	).toEqual([]);
 });
 
 test("likely clients are those nearest to being due, then the newest", () => {
 	const [due, seenYesterday, newest] = [
-		aClient(),
-		aClient(),
-		aClient({ createdAt: "2027-01-01T00:00:00Z" }),
+		buildClient(),
+		buildClient(),
+		buildClient({ createdAt: "2027-01-01T00:00:00Z" }),
 	];
-	const book = aBook({
+	const book = buildBook({
 		clients: [ana, newest, seenYesterday, due],
 		appointments: [...buildVisits(seenYesterday, [43, 22, 1]), ...buildVisits(due, [28, 14])],
 	});

@@ -1,8 +1,10 @@
 import { buildClientFromQuery, searchClients } from "../../src/clients/search";
-import { aBook, aClient } from "../builders";
+import { buildBook, buildClient } from "../builders";
 
 const searchNames = (records, query) =>
-	searchClients(aBook({ clients: records.map(aClient) }).clients, query).map(({ name }) => name);
+	searchClients(buildBook({ clients: records.map(buildClient) }).clients, query).map(
+		({ name }) => name,
+	);
 const toRecords = (names) => names.map((name) => ({ name }));
 
 const CLIENTS = [

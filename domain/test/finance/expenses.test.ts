@@ -5,27 +5,37 @@ import {
 	reachOfChange,
 } from "../../src/finance/expenses";
 import { earningsIn } from "../../src/finance/profit";
-import { aBook, anExpense, contextAt } from "../builders";
+import { buildBook, buildExpense, createEditContext } from "../builders";
 import { applyPlan, putRecord } from "../helpers";
 
 const MONTHS = ["2027-01", "2027-02", "2027-03", "2027-04", "2027-05"];
 const NOW = "2027-03-15T12:00";
-const rent = anExpense({ date: "2027-01-05", amountCents: 500, category: "rent", monthly: true });
-const initial = aBook({ expenses: [rent] });
+const rent = buildExpense({
+	date: "2027-01-05",
+	amountCents: 500,
+	category: "rent",
+	monthly: true,
+});
+const initial = buildBook({ expenses: [rent] });
 
 const listTotals = (book) => MONTHS.map((month) => earningsIn(book, month).expensesCents);
 const listDates = (book) =>
 	MONTHS.flatMap((month) => expensesIn(book, month).map(({ date }) => date));
 const openExpense = (book, month) => book.expenses.get(expensesIn(book, month)[0].id);
-const planChange = (book, month, fields, opened = openExpense(book, month)) =>
-	planExpenseEdit(book, contextAt(NOW), { kind: "expenses", opened, fields }, month);
+const planChange = (book, month, fields, originalRecord = openExpense(book, month)) =>
+	planExpenseEdit(
+		book,
+		createEditContext(NOW),
+		{ kind: "expenses", originalRecord, fields },
+		month,
+	);
 const editExpense = (book, month, fields) => applyPlan(book, planChange(book, month, fields));
 const setAmount = (book, month, amountCents) => editExpense(book, month, { amountCents });
 const deleteExpense = (book, month, reach) =>
 	applyPlan(book, planExpenseDeletion(book, openExpense(book, month).id, month, reach));
 
 describe("a single expense", () => {
-	const book = aBook({ expenses: [anExpense({ date: "2027-02-28", amountCents: 70 })] });
+	const book = buildBook({ expenses: [buildExpense({ date: "2027-02-28", amountCents: 70 })] });
 
 	test("counts in its own month", () => {
 		expect(listTotals(book)).toEqual([0, 70, 0, 0, 0]);
@@ -43,13 +53,13 @@ describe("a single expense", () => {
 });
 
 test("a month's expenses are listed newest first", () => {
-	const book = putRecord(initial, "expenses", anExpense({ date: "2027-03-02" }));
+	const book = putRecord(initial, "expenses", buildExpense({ date: "2027-03-02" }));
 	expect(expensesIn(book, "2027-03").map(({ date }) => date)).toEqual(["2027-03-05", "2027-03-02"]);
 });
 
 test("a monthly expense counts from its first month to its last", () => {
 	expect(
-		listTotals(aBook({ expenses: [{ ...rent, date: "2027-02-05", lastMonth: "2027-04" }] })),
+		listTotals(buildBook({ expenses: [{ ...rent, date: "2027-02-05", lastMonth: "2027-04" }] })),
 	).toEqual([0, 500, 500, 500, 0]);
 });
 
@@ -58,7 +68,7 @@ test("monthly expenses with consecutive ids are separate expenses", () => {
 		...rent,
 		id: `00000000-0000-4000-8000-00000000000${digit}`,
 	}));
-	expect(expensesIn(aBook({ expenses }), "2027-01")).toHaveLength(2);
+	expect(expensesIn(buildBook({ expenses }), "2027-01")).toHaveLength(2);
 });
 
 describe("changing the rent in March", () => {
@@ -84,7 +94,7 @@ describe("changing the rent in March", () => {
 	});
 
 	test("to an invalid amount is refused", () => {
-		expect(planChange(initial, "2027-03", { amountCents: -1 }).refused).toEqual({
+		expect(planChange(initial, "2027-03", { amountCents: -1 }).error).toEqual({
 			amountCents: "priceRange",
 		});
 	});
@@ -111,19 +121,19 @@ test("a rent entered this month is corrected as a whole", () => {
 });
 
 test("a rent changed this month can be stopped without deleting its past", () => {
-	const opened = openExpense(setAmount(initial, "2027-03", 600), "2027-03");
-	expect(reachOfChange(opened, "2027-03", "2027-03")).toBe("fromThatMonth");
+	const originalRecord = openExpense(setAmount(initial, "2027-03", 600), "2027-03");
+	expect(reachOfChange(originalRecord, "2027-03", "2027-03")).toBe("fromThatMonth");
 });
 
 test("a first payment moved past the last month is refused on the date field", () => {
-	const book = aBook({ expenses: [{ ...rent, date: "2027-03-05", lastMonth: "2027-04" }] });
-	expect(planChange(book, "2027-03", { date: "2027-05-05" }).refused).toEqual({
+	const book = buildBook({ expenses: [{ ...rent, date: "2027-03-05", lastMonth: "2027-04" }] });
+	expect(planChange(book, "2027-03", { date: "2027-05-05" }).error).toEqual({
 		date: "endBeforeStart",
 	});
 });
 
 describe("rent that is due on the 31st", () => {
-	const book = aBook({ expenses: [{ ...rent, date: "2027-01-31" }] });
+	const book = buildBook({ expenses: [{ ...rent, date: "2027-01-31" }] });
 	const expected = ["2027-01-31", "2027-02-28", "2027-03-31", "2027-04-30", "2027-05-31"];
 
 	test("falls on the last day of shorter months", () => {

@@ -1,16 +1,16 @@
 import { changeOnMonthBefore, earningsIn, summaryOfYear } from "../../src/finance/profit";
 import { planShare } from "../../src/finance/salonShare";
-import { aBook, anExpense, aSalonShare, contextAt } from "../builders";
+import { buildBook, buildExpense, buildSalonShare, createEditContext } from "../builders";
 import { applyPlan, buildVisit, putRecord } from "../helpers";
 
 const buildVisits = (centsByDay) =>
 	Object.entries(centsByDay).map(([day, priceCents]) => buildVisit(`${day}T17:00`, { priceCents }));
 
 test("profit is revenue less expenses and the salon's share, with tips apart", () => {
-	const book = aBook({
+	const book = buildBook({
 		appointments: [buildVisit("2027-01-07T10:00", { priceCents: 10_005, tipCents: 2000 })],
-		expenses: [anExpense({ amountCents: 2500 })],
-		salonShares: [aSalonShare({ basisPoints: 3000 })],
+		expenses: [buildExpense({ amountCents: 2500 })],
+		salonShares: [buildSalonShare({ basisPoints: 3000 })],
 	});
 	expect(earningsIn(book, "2027-01")).toEqual({
 		revenueCents: 10_005,
@@ -24,22 +24,23 @@ test("profit is revenue less expenses and the salon's share, with tips apart", (
 
 test("a month with only expenses makes a loss", () => {
 	expect(
-		earningsIn(aBook({ expenses: [anExpense({ amountCents: 2500 })] }), "2027-01").profitCents,
+		earningsIn(buildBook({ expenses: [buildExpense({ amountCents: 2500 })] }), "2027-01")
+			.profitCents,
 	).toBe(-2500);
 });
 
 describe("changing a salon share of 30% in February", () => {
-	const initial = aBook({
+	const initial = buildBook({
 		appointments: buildVisits({
 			"2026-12-10": 10_000,
 			"2027-01-10": 10_000,
 			"2027-02-10": 10_000,
 			"2027-03-10": 10_000,
 		}),
-		salonShares: [aSalonShare({ firstMonth: "2027-01", basisPoints: 3000 })],
+		salonShares: [buildSalonShare({ firstMonth: "2027-01", basisPoints: 3000 })],
 	});
 	const planChange = (book, basisPoints) =>
-		planShare(book, contextAt("2027-02-20T12:00"), basisPoints);
+		planShare(book, createEditContext("2027-02-20T12:00"), basisPoints);
 	const setShare = (book, basisPoints) => applyPlan(book, planChange(book, basisPoints));
 	const listShares = (book) =>
 		["2026-12", "2027-01", "2027-02", "2027-03"].map(
@@ -58,7 +59,7 @@ describe("changing a salon share of 30% in February", () => {
 	});
 
 	test("on two devices keeps the later edit", () => {
-		const later = aSalonShare({
+		const later = buildSalonShare({
 			firstMonth: "2027-02",
 			basisPoints: 5000,
 			updatedAt: "2027-02-21T00:00:00Z",
@@ -73,12 +74,12 @@ describe("changing a salon share of 30% in February", () => {
 	});
 
 	test.each([-1, 10_001])("to %i basis points is refused", (basisPoints) => {
-		expect(planChange(initial, basisPoints).refused).toEqual({ basisPoints: "percentRange" });
+		expect(planChange(initial, basisPoints).error).toEqual({ basisPoints: "percentRange" });
 	});
 });
 
 describe("the change on the month before", () => {
-	const book = aBook({
+	const book = buildBook({
 		appointments: buildVisits({
 			"2027-02-10": 1000,
 			"2027-02-11": 2000,
@@ -86,8 +87,8 @@ describe("the change on the month before", () => {
 			"2027-03-01": 1500,
 		}),
 		expenses: [
-			anExpense({ date: "2027-02-20", amountCents: 900, monthly: true }),
-			anExpense({ date: "2027-03-02", amountCents: 200 }),
+			buildExpense({ date: "2027-02-20", amountCents: 900, monthly: true }),
+			buildExpense({ date: "2027-03-02", amountCents: 200 }),
 		],
 	});
 
@@ -118,9 +119,9 @@ describe("the change on the month before", () => {
 });
 
 describe("the year summary", () => {
-	const book = aBook({
+	const book = buildBook({
 		appointments: buildVisits({ "2026-12-31": 8000, "2027-01-01": 1000, "2027-03-05": 2000 }),
-		expenses: [anExpense({ date: "2026-11-01", amountCents: 300, monthly: true })],
+		expenses: [buildExpense({ date: "2026-11-01", amountCents: 300, monthly: true })],
 	});
 
 	test("of this year leaves out the rent of months to come", () => {

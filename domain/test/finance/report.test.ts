@@ -1,15 +1,22 @@
 import { byCount, reportOf } from "../../src/finance/report";
-import { aBook, aClient, aLine, anOwner, aService, aTimeOff } from "../builders";
-import { buildAppointment, buildVisit, CLOSED_WEEKENDS, WHOLE_DAY } from "../helpers";
+import {
+	buildBook,
+	buildClient,
+	buildLine,
+	buildOwner,
+	buildService,
+	buildTimeOff,
+} from "../builders";
+import { buildAppointmentAt, buildVisit, CLOSED_WEEKENDS, WHOLE_DAY } from "../helpers";
 
-const gel = aService();
-const brows = aService({ name: "Brows", durationMin: 10, priceCents: 1000 });
-const [ana, bea] = [aClient(), aClient()];
+const gel = buildService();
+const brows = buildService({ name: "Brows", durationMin: 10, priceCents: 1000 });
+const [ana, bea] = [buildClient(), buildClient()];
 
 const buildReport = (appointments, records = {}) =>
-	reportOf(aBook({ appointments, ...records }), "2027-02");
+	reportOf(buildBook({ appointments, ...records }), "2027-02");
 const buildServiceVisit = (services, fields = {}) =>
-	buildVisit("2027-02-01T10:00", { services: services.map(aLine), ...fields });
+	buildVisit("2027-02-01T10:00", { services: services.map(buildLine), ...fields });
 
 describe("services", () => {
 	const listRevenues = (services, priceCents) =>
@@ -43,7 +50,7 @@ describe("services", () => {
 	test("share it equally, to the cent, if all are free", () => {
 		expect(
 			listRevenues(
-				[0, 0, 0].map((priceCents) => aService({ priceCents })),
+				[0, 0, 0].map((priceCents) => buildService({ priceCents })),
 				1000,
 			),
 		).toEqual([334, 333, 333]);
@@ -69,7 +76,7 @@ describe("services", () => {
 describe("clients and weekdays", () => {
 	const report = buildReport([
 		buildVisit("2019-05-01T10:00", { clientId: ana.id }),
-		buildAppointment("2027-01-05T10:00", { clientId: bea.id, status: "no_show" }),
+		buildAppointmentAt("2027-01-05T10:00", { clientId: bea.id, status: "no_show" }),
 		buildVisit("2027-02-02T10:00", { clientId: ana.id, priceCents: 9000 }),
 		buildVisit("2027-02-05T10:00", { clientId: bea.id }),
 		buildVisit("2027-02-12T10:00", { clientId: bea.id }),
@@ -113,7 +120,7 @@ test("a visit's weekday is the local one", () => {
 });
 
 describe("the booked share of 20 working days of 8 hours", () => {
-	const schedule = { owner: anOwner({ weekHours: CLOSED_WEEKENDS }), timeOff: [aTimeOff()] };
+	const schedule = { owner: buildOwner({ weekHours: CLOSED_WEEKENDS }), timeOff: [buildTimeOff()] };
 
 	test.each([
 		[
@@ -150,12 +157,12 @@ describe("the booked share of 20 working days of 8 hours", () => {
 		],
 	])("counts %s", (_, bookings, expectedHours) => {
 		const appointments = bookings.map(([time, status]) =>
-			buildAppointment(`2027-02-01T${time}`, { status }),
+			buildAppointmentAt(`2027-02-01T${time}`, { status }),
 		);
 		expect(buildReport(appointments, schedule).bookedShare).toBeCloseTo(expectedHours / 160, 10);
 	});
 });
 
 test("a month without working time has no booked share", () => {
-	expect(buildReport([], { timeOff: [aTimeOff(WHOLE_DAY)] }).bookedShare).toBeNull();
+	expect(buildReport([], { timeOff: [buildTimeOff(WHOLE_DAY)] }).bookedShare).toBeNull();
 });

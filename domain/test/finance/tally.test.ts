@@ -1,19 +1,19 @@
 import { billingMonths, takingsByMethod, tallyOfMonth } from "../../src/finance/tally";
-import { aBook } from "../builders";
-import { buildAppointment, buildVisit } from "../helpers";
+import { buildBook } from "../builders";
+import { buildAppointmentAt, buildVisit } from "../helpers";
 
-const buildTable = (...appointments) => aBook({ appointments }).appointments;
+const buildTable = (...appointments) => buildBook({ appointments }).appointments;
 
 describe("a month with every status", () => {
-	const open = buildAppointment("2027-01-20T10:00");
+	const open = buildAppointmentAt("2027-01-20T10:00");
 	const tally = tallyOfMonth(
 		buildTable(
 			buildVisit("2027-01-01T00:00", { priceCents: 4000, tipCents: 500 }),
 			buildVisit("2027-01-15T10:00", { priceCents: 0 }),
 			buildVisit("2027-01-31T23:30", { priceCents: 2500 }),
 			buildVisit("2027-02-01T00:00"),
-			buildAppointment("2027-01-10T10:00", { status: "cancelled", tipCents: 900 }),
-			buildAppointment("2027-01-11T10:00", { status: "no_show", priceCents: 3500 }),
+			buildAppointmentAt("2027-01-10T10:00", { status: "cancelled", tipCents: 900 }),
+			buildAppointmentAt("2027-01-11T10:00", { status: "no_show", priceCents: 3500 }),
 			open,
 		),
 		"2027-01",
@@ -75,9 +75,9 @@ test("takings are split by the methods used, with unrecorded ones last", () => {
 describe("billing history", () => {
 	test("runs from this month back to the first visit, without gaps", () => {
 		const table = buildTable(
-			buildAppointment("2026-08-01T10:00"),
+			buildAppointmentAt("2026-08-01T10:00"),
 			buildVisit("2026-11-05T10:00"),
-			buildAppointment("2027-05-01T10:00"),
+			buildAppointmentAt("2027-05-01T10:00"),
 		);
 		expect(billingMonths(table, "2027-01")).toEqual(["2027-01", "2026-12", "2026-11"]);
 	});
@@ -89,6 +89,8 @@ describe("billing history", () => {
 	});
 
 	test("is empty without visits", () => {
-		expect(billingMonths(buildTable(buildAppointment("2027-01-07T10:00")), "2027-01")).toEqual([]);
+		expect(billingMonths(buildTable(buildAppointmentAt("2027-01-07T10:00")), "2027-01")).toEqual(
+			[],
+		);
 	});
 });

@@ -2,10 +2,18 @@ import { randomUUID } from "node:crypto";
 import { movedTo } from "../../src/appointments/revise";
 import { countToDo, followUpsOf } from "../../src/followUps/followUps";
 import { planMark } from "../../src/followUps/marks";
-import { aBook, aClient, aFollowUpMark, anOwner, aSupply, aTimeOff, contextAt } from "../builders";
+import {
+	buildBook,
+	buildClient,
+	buildFollowUpMark,
+	buildOwner,
+	buildSupply,
+	buildTimeOff,
+	createEditContext,
+} from "../builders";
 import {
 	applyPlan,
-	buildAppointment,
+	buildAppointmentAt,
 	buildVisit,
 	CLOSED_WEEKENDS,
 	putRecord,
@@ -22,30 +30,34 @@ const listDays = (book, kind, now?) =>
 	listFollowUps(book, kind, now).map(({ appointment }) =>
 		toLocalTime(appointment.start).slice(0, 10),
 	);
-const buildOnDays = (days, fields?) => days.map((day) => buildAppointment(`${day}T14:00`, fields));
+const buildOnDays = (days, fields?) =>
+	days.map((day) => buildAppointmentAt(`${day}T14:00`, fields));
 const markFirst = (book, kind) =>
-	applyPlan(book, planMark(book, contextAt(FRIDAY_NOON), listFollowUps(book, kind)[0].mark));
+	applyPlan(
+		book,
+		planMark(book, createEditContext(FRIDAY_NOON), listFollowUps(book, kind)[0].mark),
+	);
 
 test("a new account has no follow-ups", () => {
-	expect(followUpsOf(aBook(), toInstant(FRIDAY_NOON))).toEqual([]);
+	expect(followUpsOf(buildBook(), toInstant(FRIDAY_NOON))).toEqual([]);
 });
 
 describe("reminders", () => {
 	const appointments = buildOnDays(["2027-01-08", "2027-01-09", "2027-01-11", "2027-01-12"]);
-	const book = aBook({ appointments });
+	const book = buildBook({ appointments });
 
 	test("are for tomorrow", () => {
 		expect(listDays(book, "reminder")).toEqual(["2027-01-09"]);
 	});
 
 	test.each([
-		["closed days", { owner: anOwner({ weekHours: CLOSED_WEEKENDS }) }],
+		["closed days", { owner: buildOwner({ weekHours: CLOSED_WEEKENDS }) }],
 		[
 			"time off",
-			{ timeOff: [aTimeOff({ firstDay: "2027-01-09", lastDay: "2027-01-10", ...WHOLE_DAY })] },
+			{ timeOff: [buildTimeOff({ firstDay: "2027-01-09", lastDay: "2027-01-10", ...WHOLE_DAY })] },
 		],
 	])("reach the next working day after %s", (_, schedule) => {
-		expect(listDays(aBook({ appointments, ...schedule }), "reminder")).toEqual([
+		expect(listDays(buildBook({ appointments, ...schedule }), "reminder")).toEqual([
 			"2027-01-09",
 			"2027-01-11",
 		]);
@@ -54,7 +66,7 @@ describe("reminders", () => {
 	test("leave out cancelled appointments", () => {
 		expect(
 			listDays(
-				aBook({ appointments: buildOnDays(["2027-01-09"], { status: "cancelled" }) }),
+				buildBook({ appointments: buildOnDays(["2027-01-09"], { status: "cancelled" }) }),
 				"reminder",
 			),
 		).toEqual([]);
@@ -81,16 +93,20 @@ describe("reminders", () => {
 });
 
 test("scheduled appointments are unfinished once they have ended", () => {
-	const ended = [buildAppointment("2025-06-01T10:00"), buildAppointment("2027-01-08T10:30")];
-	const book = aBook({
-		appointments: [...ended, buildAppointment("2027-01-08T11:30"), buildVisit("2027-01-07T10:00")],
+	const ended = [buildAppointmentAt("2025-06-01T10:00"), buildAppointmentAt("2027-01-08T10:30")];
+	const book = buildBook({
+		appointments: [
+			...ended,
+			buildAppointmentAt("2027-01-08T11:30"),
+			buildVisit("2027-01-07T10:00"),
+		],
 	});
 	expect(listFollowUps(book, "unfinished").map(({ appointment }) => appointment)).toEqual(ended);
 });
 
 describe("an overdue client", () => {
-	const client = aClient();
-	const book = aBook({
+	const client = buildClient();
+	const book = buildBook({
 		clients: [client],
 		appointments: buildOnDays(["2026-11-27", "2026-12-11"], {
 			clientId: client.id,
@@ -117,13 +133,13 @@ describe("an overdue client", () => {
 });
 
 describe("a standing appointment", () => {
-	const client = aClient();
+	const client = buildClient();
 	function buildSeries(statuses, clients = [client]) {
 		const seriesId = randomUUID();
 		const appointments = ["2027-01-08", "2027-01-22", "2027-02-05"].flatMap((day, index) =>
 			buildOnDays([day], { seriesId, clientId: client.id, status: statuses[index] ?? "scheduled" }),
 		);
-		return aBook({ clients, appointments });
+		return buildBook({ clients, appointments });
 	}
 
 	test("is running out four weeks before its last date", () => {
@@ -180,16 +196,19 @@ test.each([
 	["--02-29", "2028-02-25T12:00", ["2028-02-29"]],
 ])("the birthday %s, seen on %s, is listed for %j", (birthday, now, expected) => {
 	expect(
-		listFollowUps(aBook({ clients: [aClient({ birthday })] }), "birthday", now).map(
+		listFollowUps(buildBook({ clients: [buildClient({ birthday })] }), "birthday", now).map(
 			({ day }) => day,
 		),
 	).toEqual(expected);
 });
 
 test("supplies at or below their threshold are listed", () => {
-	const supply = aSupply({ quantity: 1, lowStockThreshold: 2 });
+	const supply = buildSupply({ quantity: 1, lowStockThreshold: 2 });
 	expect(
-		listFollowUps(aBook({ supplies: [supply, aSupply({ lowStockThreshold: 2 })] }), "lowStock"),
+		listFollowUps(
+			buildBook({ supplies: [supply, buildSupply({ lowStockThreshold: 2 })] }),
+			"lowStock",
+		),
 	).toMatchObject([{ supply, stock: 1 }]);
 });
 
@@ -198,16 +217,18 @@ describe("a clash from two devices", () => {
 		["2027-01-20T10:00", "2027-01-20T10:30"],
 		["2027-01-31T23:30", "2027-02-01T00:15"],
 	])("between %s and %s is listed on the later appointment", (...starts) => {
-		const [holder, appointment] = starts.map((start) => buildAppointment(start));
-		expect(listFollowUps(aBook({ appointments: [appointment, holder] }), "clash")).toMatchObject([
-			{ appointment, holder },
-		]);
+		const [conflictingAppointment, appointment] = starts.map((start) => buildAppointmentAt(start));
+		expect(
+			listFollowUps(buildBook({ appointments: [appointment, conflictingAppointment] }), "clash"),
+		).toMatchObject([{ appointment, conflictingAppointment }]);
 	});
 
 	test("is not listed once both visits are completed", () => {
 		expect(
 			listFollowUps(
-				aBook({ appointments: [buildVisit("2027-01-05T10:00"), buildVisit("2027-01-05T10:30")] }),
+				buildBook({
+					appointments: [buildVisit("2027-01-05T10:00"), buildVisit("2027-01-05T10:30")],
+				}),
 				"clash",
 			),
 		).toEqual([]);
@@ -216,11 +237,11 @@ describe("a clash from two devices", () => {
 
 test("a new mark clears expired marks and keeps current ones", () => {
 	const [expired, current] = [
-		aFollowUpMark({ until: "2027-01-07" }),
-		aFollowUpMark({ until: "2027-01-08" }),
+		buildFollowUpMark({ until: "2027-01-07" }),
+		buildFollowUpMark({ until: "2027-01-08" }),
 	];
-	const book = aBook({
-		clients: [aClient({ birthday: "--01-10" })],
+	const book = buildBook({
+		clients: [buildClient({ birthday: "--01-10" })],
 		followUpMarks: [expired, current],
 	});
 	expect(

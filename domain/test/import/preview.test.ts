@@ -1,11 +1,14 @@
 import { planImport } from "../../src/import/plan";
-import { checkRecord } from "../../src/records/check";
-import { aBook, aClient, contextAt } from "../builders";
+import { validateRecord } from "../../src/records/validate";
+import { buildBook, buildClient, createEditContext } from "../builders";
 import { importFile, previewFile, previewSource, readNewClients } from "./helpers";
 
 const buildFile = (...rows) => ["Name,Phone,Notes,Birthday", ...rows].join("\n");
-const book = aBook({
-	clients: [aClient({ name: "Zoë Hart", phone: "(202) 555-0102" }), aClient({ name: "Maria" })],
+const book = buildBook({
+	clients: [
+		buildClient({ name: "Zoë Hart", phone: "(202) 555-0102" }),
+		buildClient({ name: "Maria" }),
+	],
 });
 
 describe("comparison with the book", () => {
@@ -67,14 +70,14 @@ describe("planImport", () => {
 		"Cleo",
 	);
 	const listPlannedNames = (currentBook, preview, toggledIndexes = []) =>
-		planImport(currentBook, contextAt(), preview, new Set(toggledIndexes)).map(
+		planImport(currentBook, createEditContext(), preview, new Set(toggledIndexes)).map(
 			({ record }) => record.name,
 		);
 
 	test("creates records that the client schema accepts unchanged", () => {
 		const clients = importFile(file).clients.all();
 		expect(clients).toHaveLength(5);
-		expect(clients.map((client) => checkRecord("clients", client).value)).toEqual(clients);
+		expect(clients.map((client) => validateRecord("clients", client).value)).toEqual(clients);
 	});
 
 	test("adds no client when a file is imported twice", () => {

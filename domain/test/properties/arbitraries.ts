@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { clockTimeAt } from "../../src/calendar/clock";
 import { shiftDay } from "../../src/calendar/days";
 import { statuses } from "../../src/records/appointment";
-import { anOwner, aTimeOff } from "../builders";
+import { buildOwner, buildTimeOff } from "../builders";
 import { WHOLE_DAY } from "../helpers";
 
 export const generateInteger = (min, max) => fc.integer({ min, max });
@@ -21,14 +21,14 @@ export const anyOwner = fc
 		minLength: 7,
 		maxLength: 7,
 	})
-	.map((weekHours) => anOwner({ weekHours }));
+	.map((weekHours) => buildOwner({ weekHours }));
 
 export function generateTimeOff(anyDay) {
 	const anyTimes = anyHours.map(({ start, end }) => ({ startTime: start, endTime: end }));
 	return fc
 		.tuple(anyDay, fc.option(fc.nat(14)), fc.oneof(anyTimes, fc.constant(WHOLE_DAY)))
 		.map(([firstDay, extraDays, times]) =>
-			aTimeOff({
+			buildTimeOff({
 				firstDay,
 				lastDay: extraDays === null ? null : shiftDay(firstDay, extraDays),
 				...times,

@@ -5,17 +5,17 @@ import { planUndo } from "../../src/appointments/undo";
 import { servicesAsOfToday } from "../../src/appointments/usualServices";
 import { applyChanges, inverseOf, put } from "../../src/book/changes";
 import { instantAt, sameTimeInDays, shiftDay } from "../../src/calendar/days";
-import { shiftInstant } from "../../src/calendar/span";
-import { checkRecord } from "../../src/records/check";
+import { shiftInstant } from "../../src/calendar/interval";
+import { validateRecord } from "../../src/records/validate";
 import { planRepricing } from "../../src/services/services";
-import { aBook, aClient, aLine, aService, aTimeOff } from "../builders";
+import { buildBook, buildClient, buildLine, buildService, buildTimeOff } from "../builders";
 import { listAppointments, TIME_ZONES } from "../helpers";
 import { anyStatus, generateInteger } from "./arbitraries";
 
 const FIRST_SATURDAY = "2027-03-06";
 const NOW = "2027-03-01T00:00:00.000Z";
-const client = aClient();
-const services = [30, 60, 240].map((durationMin) => aService({ durationMin }));
+const client = buildClient();
+const services = [30, 60, 240].map((durationMin) => buildService({ durationMin }));
 
 // Few days and times, so that requests collide. These weekends include the zones' clock changes.
 const anyStart = fc
@@ -28,8 +28,8 @@ const anyStart = fc
 function planWithAnswers({ book, context, scope, moveMinutes }, request) {
 	const answered = { ...request, scope, hoursAgreed: true };
 	const plan = planBooking(book, context, answered);
-	if (plan.refused?.kind !== "askDates") return plan;
-	const decisions = plan.refused.dates.map(({ appointment: { start } }) => [
+	if (plan.error?.kind !== "askDates") return plan;
+	const decisions = plan.error.dates.map(({ appointment: { start } }) => [
 		start,
 		moveMinutes === null ? "skip" : shiftInstant(start, moveMinutes),
 	]);
@@ -38,10 +38,11 @@ function planWithAnswers({ book, context, scope, moveMinutes }, request) {
 
 const planCreation = (step, repeat?) =>
 	planWithAnswers(step, {
-		fields: { clientId: client.id, start: step.start, services: step.services.map(aLine) },
+		fields: { clientId: client.id, start: step.start, services: step.services.map(buildLine) },
 		repeat,
 	});
-const planUpdate = (step, request) => planWithAnswers(step, { opened: step.target, ...request });
+const planUpdate = (step, request) =>
+	planWithAnswers(step, { originalRecord: step.target, ...request });
 
 const ACTIONS = {
 	create: (step) => planCreation(step),
@@ -56,7 +57,8 @@ const ACTIONS = {
 	move: (step) => planUpdate(step, { fields: { start: step.start } }),
 	postpone: (step) =>
 		planUpdate(step, { fields: { start: sameTimeInDays(step.target.start, step.weeks * 7) } }),
-	changeServices: (step) => planUpdate(step, { fields: { services: step.services.map(aLine) } }),
+	changeServices: (step) =>
+		planUpdate(step, { fields: { services: step.services.map(buildLine) } }),
 	changeMinutes: (step) =>
 		planUpdate(step, {
 			fields: {
@@ -102,7 +104,7 @@ function createContext() {
 function runSteps(steps) {
 	const context = createContext();
 	const history = [];
-	let book = aBook({ clients: [client], services, timeOff: [aTimeOff()] });
+	let book = buildBook({ clients: [client], services, timeOff: [buildTimeOff()] });
 	for (const step of steps) {
 		const target = listAppointments(book)[step.index % book.appointments.size];
 		const plan = ACTIONS[target ? step.action : "createSeries"]({
@@ -112,7 +114,7 @@ function runSteps(steps) {
 			target,
 			history,
 		});
-		if ("refused" in plan) continue;
+		if ("error" in plan) continue;
 		const inverse = inverseOf(book, plan);
 		book = applyChanges(book, plan);
 		history.push({ afterAction: book, inverse });
@@ -143,7 +145,7 @@ test("every sequence of actions leaves appointments that the API's schema accept
 	fc.assert(
 		fc.property(anySteps, (steps) => {
 			const appointments = listAppointments(runSteps(steps).at(-1));
-			expect(appointments.map((record) => checkRecord("appointments", record).value)).toEqual(
+			expect(appointments.map((record) => validateRecord("appointments", record).value)).toEqual(
 				appointments,
 			);
 		}),

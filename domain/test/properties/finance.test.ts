@@ -8,14 +8,14 @@ import { planShare } from "../../src/finance/salonShare";
 import { takingsByMethod, tallyOf, tallyOfMonth } from "../../src/finance/tally";
 import { paymentMethods } from "../../src/records/appointment";
 import {
-	aBook,
-	aClient,
-	aLine,
-	anAppointment,
-	anExpense,
-	aSalonShare,
-	aService,
-	contextAt,
+	buildBook,
+	buildClient,
+	buildLine,
+	buildAppointment,
+	buildExpense,
+	buildSalonShare,
+	buildService,
+	createEditContext,
 } from "../builders";
 import { applyPlan, buildVisit, TIME_ZONES } from "../helpers";
 import { anyStatus, generateDay, generateInteger } from "./arbitraries";
@@ -39,39 +39,39 @@ const anyStart = fc
 	.map(([day, quarters]) => Date.parse(instantAt(day, 0)) + quarters * 15 * 60_000);
 const anyLine = fc
 	.tuple(
-		fc.constantFrom(aService(), aService(), aService()),
+		fc.constantFrom(buildService(), buildService(), buildService()),
 		fc.oneof(fc.constant(0), fc.nat(9999)),
 	)
-	.map(([service, priceCents]) => aLine({ ...service, priceCents }));
+	.map(([service, priceCents]) => buildLine({ ...service, priceCents }));
 const anyAppointment = fc
 	.record(
 		{
 			start: anyStart,
 			status: fc.oneof(fc.constant("completed"), anyStatus),
 			services: fc.array(anyLine, { minLength: 1, maxLength: 4 }),
-			clientId: fc.constantFrom(aClient().id, aClient().id),
+			clientId: fc.constantFrom(buildClient().id, buildClient().id),
 			priceCents: fc.nat(100_000_000),
 			tipCents: fc.nat(2000),
 			paymentMethod: fc.constantFrom(...paymentMethods),
 		},
 		{ requiredKeys: ["start", "status", "services"] },
 	)
-	.map(anAppointment);
+	.map(buildAppointment);
 const anyBook = fc
 	.record({
 		appointments: fc.array(anyAppointment, { maxLength: 80, size: "max" }),
 		expenses: fc.array(
 			fc
 				.record({ date: anyDay, amountCents: fc.nat(99_999), monthly: fc.boolean() })
-				.map(anExpense),
+				.map(buildExpense),
 		),
 		salonShares: fc.array(
 			fc
 				.record({ firstMonth: fc.constantFrom(...MONTHS), basisPoints: fc.nat(10_000) })
-				.map(aSalonShare),
+				.map(buildSalonShare),
 		),
 	})
-	.map(aBook);
+	.map(buildBook);
 
 const sumField = (records, name) => records.reduce((sum, record) => sum + record[name], 0);
 
@@ -135,9 +135,9 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
 });
 
 test("a change to the rent or the share never rewrites another past month's earnings", () => {
-	const initial = aBook({
+	const initial = buildBook({
 		appointments: MONTHS.map((month) => buildVisit(`${month}-10T10:00`)),
-		expenses: [anExpense({ date: "2027-01-31", monthly: true })],
+		expenses: [buildExpense({ date: "2027-01-31", monthly: true })],
 	});
 	const anyChange = fc.record({
 		action: fc.constantFrom("editRent", "editRent", "editRent", "deleteRent", "editShare"),
@@ -146,19 +146,19 @@ test("a change to the rent or the share never rewrites another past month's earn
 	});
 
 	function planChange(book, thisMonth, { action, month, value }) {
-		const context = contextAt(`${thisMonth}-15T12:00`);
-		const opened = book.expenses.get(expensesIn(book, month)[0]?.id);
-		if (action === "editShare" || !opened) return planShare(book, context, value);
+		const context = createEditContext(`${thisMonth}-15T12:00`);
+		const originalRecord = book.expenses.get(expensesIn(book, month)[0]?.id);
+		if (action === "editShare" || !originalRecord) return planShare(book, context, value);
 		return action === "editRent"
 			? planExpenseEdit(
 					book,
 					context,
-					{ kind: "expenses", opened, fields: { amountCents: value } },
+					{ kind: "expenses", originalRecord, fields: { amountCents: value } },
 					month,
 				)
 			: planExpenseDeletion(
 					book,
-					opened.id,
+					originalRecord.id,
 					month,
 					month < thisMonth ? "thatMonth" : "fromThatMonth",
 				);

@@ -1,11 +1,11 @@
 import fc from "fast-check";
 import { freeTimesNear } from "../../src/appointments/freeTimes";
 import { instantAt } from "../../src/calendar/days";
-import { aBook, aClient, aLine, aService } from "../builders";
-import { buildAppointment, getRefusal, TIME_ZONES } from "../helpers";
+import { buildBook, buildClient, buildLine, buildService } from "../builders";
+import { buildAppointmentAt, getPlanError, TIME_ZONES } from "../helpers";
 import { anyOwner, anyStatus, generateInteger, generateTimeOff } from "./arbitraries";
 
-const client = aClient();
+const client = buildClient();
 // The weekends on which the northern and southern zones change their clocks.
 const anyDay = fc.constantFrom(
 	"2027-03-13",
@@ -23,7 +23,7 @@ const anyStart = fc
 	.map(([day, step]) => instantAt(day, step * 5));
 const anyAppointment = fc
 	.tuple(anyStart, fc.record({ durationMin: generateInteger(5, 300), status: anyStatus }))
-	.map(([start, fields]) => buildAppointment(start, fields));
+	.map(([start, fields]) => buildAppointmentAt(start, fields));
 const anyRecords = fc.record({
 	owner: anyOwner,
 	timeOff: fc.array(generateTimeOff(anyDay), { maxLength: 3 }),
@@ -31,15 +31,15 @@ const anyRecords = fc.record({
 });
 const anyService = fc
 	.record({ durationMin: generateInteger(5, 240), cleanupMin: fc.nat(30) })
-	.map(aService);
+	.map(buildService);
 
 test.each(TIME_ZONES)("every suggested time can be booked with no question in %s", (zone) => {
 	setTimeZone(zone);
 	let suggestionCount = 0;
 	fc.assert(
 		fc.property(anyRecords, anyService, anyStart, anyStart, (records, service, requested, now) => {
-			const book = aBook({ ...records, clients: [client], services: [service] });
-			const services = [aLine(service)];
+			const book = buildBook({ ...records, clients: [client], services: [service] });
+			const services = [buildLine(service)];
 			const starts = freeTimesNear(
 				book,
 				{ start: requested, minutes: service.durationMin, services },
@@ -47,7 +47,7 @@ test.each(TIME_ZONES)("every suggested time can be booked with no question in %s
 			);
 			for (const start of starts)
 				expect(
-					getRefusal(book, { fields: { clientId: client.id, start, services } }),
+					getPlanError(book, { fields: { clientId: client.id, start, services } }),
 				).toBeUndefined();
 			suggestionCount += starts.length;
 		}),

@@ -1,20 +1,20 @@
 import fc from "fast-check";
 import { planAdjustment, planSupplyEdit } from "../../src/supplies/counting";
 import { stockOf } from "../../src/supplies/stock";
-import { aBook, aLine, aService, aSupply, contextAt } from "../builders";
-import { applyPlan, buildAppointment, saveBooking, toInstant } from "../helpers";
+import { buildBook, buildLine, buildService, buildSupply, createEditContext } from "../builders";
+import { applyPlan, buildAppointmentAt, saveBooking, toInstant } from "../helpers";
 import { generateInteger } from "./arbitraries";
 
 // Quantities are in thousandths here, so that the model needs no rounding.
 const INITIAL_QUANTITY = 3000;
 const VISIT_USES = [100, 333, 1000, 2500];
 
-const supply = aSupply({ quantity: INITIAL_QUANTITY / 1000 });
+const supply = buildSupply({ quantity: INITIAL_QUANTITY / 1000 });
 const services = VISIT_USES.map((use) =>
-	aService({ supplyUse: [{ supplyId: supply.id, quantity: use / 1000 }] }),
+	buildService({ supplyUse: [{ supplyId: supply.id, quantity: use / 1000 }] }),
 );
 const appointments = services.map((service, index) =>
-	buildAppointment(`2027-01-07T1${index}:00`, { services: [aLine(service)] }),
+	buildAppointmentAt(`2027-01-07T1${index}:00`, { services: [buildLine(service)] }),
 );
 
 // `now` is unordered: the device's clock may stand still or go back between steps.
@@ -31,18 +31,25 @@ function applyStep(book, { action, index, delta, quantity, now }) {
 	if (action === "adjust")
 		return applyPlan(book, planAdjustment(book, supply.id, delta / 1000, now));
 	if (action === "count") {
-		const edit = { kind: "supplies", opened: supply, fields: { quantity: quantity / 1000 } };
-		return applyPlan(book, planSupplyEdit(book, contextAt(now), edit));
+		const edit = {
+			kind: "supplies",
+			originalRecord: supply,
+			fields: { quantity: quantity / 1000 },
+		};
+		return applyPlan(book, planSupplyEdit(book, createEditContext(now), edit));
 	}
 	return saveBooking(
 		book,
-		{ opened: appointments[index], status: action === "complete" ? "completed" : "scheduled" },
+		{
+			originalRecord: appointments[index],
+			status: action === "complete" ? "completed" : "scheduled",
+		},
 		now,
 	);
 }
 
 function computeShownStock(steps) {
-	const book = steps.reduce(applyStep, aBook({ supplies: [supply], services, appointments }));
+	const book = steps.reduce(applyStep, buildBook({ supplies: [supply], services, appointments }));
 	return stockOf(book, book.supplies.get(supply.id));
 }
 

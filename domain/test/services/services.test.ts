@@ -1,19 +1,19 @@
 import { planRepricing, planServiceDeletion } from "../../src/services/services";
-import { aBook, aLine, anAppointment, aService } from "../builders";
+import { buildBook, buildLine, buildAppointment, buildService } from "../builders";
 import { applyPlan, listAppointments, toInstant } from "../helpers";
 
-const gel = aService();
+const gel = buildService();
 const buildBooking = (fields = {}) =>
-	anAppointment({ start: "2027-01-08T10:00", services: [aLine(gel)], ...fields });
+	buildAppointment({ start: "2027-01-08T10:00", services: [buildLine(gel)], ...fields });
 
 describe("deleting a service", () => {
 	function deleteGel(appointment) {
-		const book = aBook({ services: [gel], appointments: [appointment] });
+		const book = buildBook({ services: [gel], appointments: [appointment] });
 		return applyPlan(book, planServiceDeletion(book, gel.id)).services.get(gel.id);
 	}
 
 	test("removes it if it is unused", () => {
-		expect(deleteGel(anAppointment())).toBeUndefined();
+		expect(deleteGel(buildAppointment())).toBeUndefined();
 	});
 
 	test.each(["scheduled", "completed", "cancelled", "no_show"])(
@@ -24,22 +24,22 @@ describe("deleting a service", () => {
 	);
 
 	test("does nothing if it is already deleted", () => {
-		expect(planServiceDeletion(aBook(), gel.id)).toEqual([]);
+		expect(planServiceDeletion(buildBook(), gel.id)).toEqual([]);
 	});
 });
 
 describe("repricing from 40.00 to 50.00", () => {
 	const now = toInstant("2027-01-07T12:00");
-	const buildBook = (appointment) =>
-		aBook({
+	const buildRepricedBook = (appointment) =>
+		buildBook({
 			services: [{ ...gel, name: "Gel", durationMin: 90, priceCents: 5000 }],
 			appointments: [appointment],
 		});
 
 	test("changes only that service's price on a future appointment", () => {
-		const [gelLine, otherLine] = [aLine(gel), aLine(aService({ priceCents: 1500 }))];
+		const [gelLine, otherLine] = [buildLine(gel), buildLine(buildService({ priceCents: 1500 }))];
 		const appointment = buildBooking({ services: [gelLine, otherLine] });
-		const book = buildBook(appointment);
+		const book = buildRepricedBook(appointment);
 		expect(listAppointments(applyPlan(book, planRepricing(book, gel.id, now)))).toEqual([
 			{ ...appointment, priceCents: 6500, services: [{ ...gelLine, priceCents: 5000 }, otherLine] },
 		]);
@@ -52,9 +52,9 @@ describe("repricing from 40.00 to 50.00", () => {
 		["is cancelled", { status: "cancelled" }],
 		["has a custom price", { priceCents: 3000 }],
 		["has a custom price equal to the old one", { customPrice: true }],
-		["has another service", { services: [aLine()] }],
-		["already has the new price", { services: [aLine({ ...gel, priceCents: 5000 })] }],
+		["has another service", { services: [buildLine()] }],
+		["already has the new price", { services: [buildLine({ ...gel, priceCents: 5000 })] }],
 	])("skips an appointment that %s", (_, fields) => {
-		expect(planRepricing(buildBook(buildBooking(fields)), gel.id, now)).toEqual([]);
+		expect(planRepricing(buildRepricedBook(buildBooking(fields)), gel.id, now)).toEqual([]);
 	});
 });

@@ -1,17 +1,20 @@
 import { supplyOutlooks } from "../../src/supplies/outlook";
-import { aBook, aLine, aService, aSupply } from "../builders";
-import { buildAppointment } from "../helpers";
+import { buildBook, buildLine, buildService, buildSupply } from "../builders";
+import { buildAppointmentAt } from "../helpers";
 
 const TODAY = "2027-01-07";
 
 /** Each appointment in `days` uses 2 of the supply. */
 function getOutlook(supplyFields, days, status = "scheduled") {
-	const supply = aSupply(supplyFields);
-	const service = aService({ supplyUse: [{ supplyId: supply.id, quantity: 2 }] });
+	const supply = buildSupply(supplyFields);
+	const service = buildService({ supplyUse: [{ supplyId: supply.id, quantity: 2 }] });
 	const appointments = days.map((day) =>
-		buildAppointment(`${day}T10:00`, { status, services: [aLine(service)] }),
+		buildAppointmentAt(`${day}T10:00`, { status, services: [buildLine(service)] }),
 	);
-	return supplyOutlooks(aBook({ supplies: [supply], services: [service], appointments }), TODAY)[0];
+	return supplyOutlooks(
+		buildBook({ supplies: [supply], services: [service], appointments }),
+		TODAY,
+	)[0];
 }
 
 test.each([
@@ -39,7 +42,9 @@ test.each([
 });
 
 test("supplies that no service uses are listed by name without a forecast", () => {
-	const book = aBook({ supplies: [aSupply({ name: "Files" }), aSupply({ name: "acetone" })] });
+	const book = buildBook({
+		supplies: [buildSupply({ name: "Files" }), buildSupply({ name: "acetone" })],
+	});
 	expect(supplyOutlooks(book, TODAY)).toMatchObject([
 		{ supply: { name: "acetone" }, usedByServices: false },
 		{ supply: { name: "Files" }, usedByServices: false },

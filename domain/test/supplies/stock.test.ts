@@ -1,23 +1,29 @@
 import { planAdjustment, planRestock, planSupplyEdit } from "../../src/supplies/counting";
 import { isLow, stockOf } from "../../src/supplies/stock";
-import { aBook, aLine, aService, aSupply, contextAt } from "../builders";
-import { applyPlan, buildAppointment, putRecord, saveBooking, toInstant } from "../helpers";
+import { buildBook, buildLine, buildService, buildSupply, createEditContext } from "../builders";
+import { applyPlan, buildAppointmentAt, putRecord, saveBooking, toInstant } from "../helpers";
 
-const topCoat = aSupply({ quantity: 10 });
+const topCoat = buildSupply({ quantity: 10 });
 const buildUse = (quantity) => [{ supplyId: topCoat.id, quantity }];
-const gel = aService({ supplyUse: buildUse(2) });
-const art = aService({ durationMin: 15, supplyUse: buildUse(0.5) });
-const first = buildAppointment("2027-01-07T10:00", { services: [aLine(gel)] });
-const second = buildAppointment("2027-01-07T14:00", { services: [aLine(gel), aLine(art)] });
-const initial = aBook({ supplies: [topCoat], services: [gel, art], appointments: [first, second] });
+const gel = buildService({ supplyUse: buildUse(2) });
+const art = buildService({ durationMin: 15, supplyUse: buildUse(0.5) });
+const first = buildAppointmentAt("2027-01-07T10:00", { services: [buildLine(gel)] });
+const second = buildAppointmentAt("2027-01-07T14:00", {
+	services: [buildLine(gel), buildLine(art)],
+});
+const initial = buildBook({
+	supplies: [topCoat],
+	services: [gel, art],
+	appointments: [first, second],
+});
 const [MORNING, AFTERNOON, EVENING] = ["08:00", "16:00", "19:00"].map(
 	(time) => `2027-01-07T${time}`,
 );
 
 const getStock = (book) => stockOf(book, book.supplies.get(topCoat.id));
 const setQuantity = (quantity) => putRecord(initial, "supplies", { ...topCoat, quantity });
-const completeVisit = (book, opened, now = AFTERNOON) =>
-	saveBooking(book, { opened, status: "completed" }, now);
+const completeVisit = (book, originalRecord, now = AFTERNOON) =>
+	saveBooking(book, { originalRecord, status: "completed" }, now);
 const syncVisit = (target, source, { id }) =>
 	putRecord(target, "appointments", source.appointments.get(id));
 const adjustStock = (book, delta, now = EVENING) =>
@@ -25,7 +31,11 @@ const adjustStock = (book, delta, now = EVENING) =>
 const editSupply = (book, fields, now = EVENING) =>
 	applyPlan(
 		book,
-		planSupplyEdit(book, contextAt(now), { kind: "supplies", opened: topCoat, fields }),
+		planSupplyEdit(book, createEditContext(now), {
+			kind: "supplies",
+			originalRecord: topCoat,
+			fields,
+		}),
 	);
 
 const completed = completeVisit(initial, first);
@@ -40,7 +50,9 @@ describe("completing a visit", () => {
 	});
 
 	test("is reversed by reopening it", () => {
-		expect(getStock(saveBooking(completed, { opened: first, status: "scheduled" }))).toBe(10);
+		expect(getStock(saveBooking(completed, { originalRecord: first, status: "scheduled" }))).toBe(
+			10,
+		);
 	});
 
 	test("with too little stock succeeds and shows zero", () => {
@@ -55,7 +67,7 @@ describe("completing a visit", () => {
 });
 
 test.each(["cancelled", "no_show"])("a %s appointment uses nothing", (status) => {
-	expect(getStock(saveBooking(initial, { opened: first, status }))).toBe(10);
+	expect(getStock(saveBooking(initial, { originalRecord: first, status }))).toBe(10);
 });
 
 describe("after a service's use changes from 2 to 5, a visit completed earlier", () => {
@@ -67,13 +79,13 @@ describe("after a service's use changes from 2 to 5, a visit completed earlier",
 
 	test("still deducts 2 when its minutes are corrected", () => {
 		const fields = { services: [{ ...first.services[0], durationMin: 75 }] };
-		expect(getStock(saveBooking(book, { opened: first, fields }))).toBe(8);
+		expect(getStock(saveBooking(book, { originalRecord: first, fields }))).toBe(8);
 	});
 });
 
 test("a service added to a completed visit is deducted too", () => {
-	const fields = { services: [...first.services, aLine(art)] };
-	expect(getStock(saveBooking(completed, { opened: first, fields }))).toBe(7.5);
+	const fields = { services: [...first.services, buildLine(art)] };
+	expect(getStock(saveBooking(completed, { originalRecord: first, fields }))).toBe(7.5);
 });
 
 describe("two offline devices", () => {
@@ -130,7 +142,7 @@ describe("counting", () => {
 
 describe("restocking", () => {
 	const planPurchase = (added, costCents) =>
-		planRestock(completed, contextAt(EVENING), topCoat.id, { added, costCents });
+		planRestock(completed, createEditContext(EVENING), topCoat.id, { added, costCents });
 
 	test("adds to the shown stock", () => {
 		expect(getStock(applyPlan(completed, planPurchase(5, null)))).toBe(13);
@@ -154,7 +166,7 @@ describe("restocking", () => {
 	});
 
 	test("reports each invalid field", () => {
-		expect(planPurchase(null, -1).refused).toEqual({ added: "required", costCents: "priceRange" });
+		expect(planPurchase(null, -1).error).toEqual({ added: "required", costCents: "priceRange" });
 	});
 });
 
@@ -165,5 +177,5 @@ test.each([
 	[0, 0, true],
 	[0, null, false],
 ])("quantity %d with threshold %j is low: %s", (stock, lowStockThreshold, expected) => {
-	expect(isLow(aSupply({ lowStockThreshold }), stock)).toBe(expected);
+	expect(isLow(buildSupply({ lowStockThreshold }), stock)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { check } from "../../src/records/check";
+import { validateInput } from "../../src/records/validate";
 import { resetConfirmSchema, signInSchema, signUpSchema } from "../../src/wire/credentials";
 
 const valid = { email: "ana@example.com", password: "plum lacquer", code: "01234567" };
@@ -10,11 +10,11 @@ test.each([
 	"mailto:ana@example.com",
 	"ana＠example．com",
 ])("reads the email %j", (email) => {
-	expect(check(signInSchema, { ...valid, email }).value.email).toBe("ana@example.com");
+	expect(validateInput(signInSchema, { ...valid, email }).value.email).toBe("ana@example.com");
 });
 
 test.each(["o'hara+nails@mail.example.com", "josé@uñas.example"])("keeps %s", (email) => {
-	expect(check(signInSchema, { ...valid, email }).value.email).toBe(email);
+	expect(validateInput(signInSchema, { ...valid, email }).value.email).toBe(email);
 });
 
 test.each([
@@ -26,19 +26,19 @@ test.each([
 	["ana@example.com\r\nBcc: bea@example.com", "emailInvalid"],
 	[`${"a".repeat(250)}@example.com`, "emailInvalid"],
 ])("refuses the email %j", (email, problem) => {
-	expect(check(signInSchema, { ...valid, email }).problems).toEqual({ email: problem });
+	expect(validateInput(signInSchema, { ...valid, email }).errors).toEqual({ email: problem });
 });
 
 test.each(["0123 4567", " 0123-4567.\n", "０１２３４５６７", "0123\u00a04567"])(
 	"reads the code %j",
 	(code) => {
-		expect(check(resetConfirmSchema, { ...valid, code }).value.code).toBe("01234567");
+		expect(validateInput(resetConfirmSchema, { ...valid, code }).value.code).toBe("01234567");
 	},
 );
 
 test("a code with a digit missing is refused before it costs a try", () => {
-	const { problems } = check(resetConfirmSchema, { ...valid, code: "0123456" });
-	expect(problems).toEqual({ code: "invalid" });
+	const { errors } = validateInput(resetConfirmSchema, { ...valid, code: "0123456" });
+	expect(errors).toEqual({ code: "invalid" });
 });
 
 test.each([
@@ -48,11 +48,11 @@ test.each([
 	["💅".repeat(128), true],
 	["a".repeat(129), false],
 ])("a new password is 8 to 128 characters (%#)", (password, ok) => {
-	const { problems } = check(signUpSchema, { ...valid, password });
-	expect(problems).toEqual(ok ? undefined : { password: "passwordLength" });
+	const { errors } = validateInput(signUpSchema, { ...valid, password });
+	expect(errors).toEqual(ok ? undefined : { password: "passwordLength" });
 });
 
 test("a password keeps its spaces, and reads the same from any keyboard", () => {
-	const { value } = check(signInSchema, { ...valid, password: " un\u0303as " });
+	const { value } = validateInput(signInSchema, { ...valid, password: " un\u0303as " });
 	expect(value.password).toBe(" uñas ");
 });

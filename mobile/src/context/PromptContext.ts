@@ -24,7 +24,7 @@ export interface Prompts {
 	open<Value>(draw: (answer: (value: Value | null) => void) => ReactNode): Promise<Value | null>;
 	choose<Value>(question: Question & { choices: Choice<Value>[] }): Promise<Value | null>;
 	confirm(question: Question & Omit<Choice<true>, "value">): Promise<boolean>;
-	explain(question: Question): Promise<void>;
+	showDialog(question: Question): Promise<void>;
 	/** A passing line at the foot of the screen. */
 	notify(message: string, action?: NoticeAction): void;
 }

@@ -1,13 +1,13 @@
 import { clockTimeAt, MINUTE_MS, minutesOf } from "@halfmoon/domain/calendar/clock";
 import {
-	dayOf,
+	toLocalDate,
 	firstDayOf,
-	monthOf,
+	toYearMonth,
 	wallMinutesOf,
 	type Day,
 	type Month,
 } from "@halfmoon/domain/calendar/days";
-import type { Instant, Span } from "@halfmoon/domain/calendar/span";
+import type { Instant, Interval } from "@halfmoon/domain/calendar/interval";
 import type { OpenHours } from "@halfmoon/domain/records/owner";
 
 export interface DateFormats {
@@ -17,7 +17,7 @@ export interface DateFormats {
 	bareClock(minutes: number): string;
 	hour(hour: number): string;
 	time(instant: Instant): string;
-	times(span: Span): string;
+	times(span: Interval): string;
 	hours(hours: OpenHours): string;
 	/** "Jan 7". These three add the year when it is not this one. */
 	date(day: Day): string;
@@ -79,7 +79,7 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 	const date = (value: Day): string => writeDay(value, { month: "short" });
 	const formatDateRange = (firstDay: Day, lastDay: Day): string => {
 		if (firstDay === lastDay) return date(firstDay);
-		if (monthOf(firstDay) !== monthOf(lastDay)) {
+		if (toYearMonth(firstDay) !== toYearMonth(lastDay)) {
 			return `${write(Date.parse(firstDay), { month: "short", day: "numeric" })} – ${date(lastDay)}`;
 		}
 		// Expands the day number in place, which keeps the locale's order of day and month.
@@ -107,7 +107,7 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 		dateRange: formatDateRange,
 		dayTitle: (value) => capitalised(day(value)),
 		fullDay: (value) => writeDay(value, { weekday: "long", month: "long" }),
-		dayAndTime: (instant) => `${day(dayOf(instant))} · ${time(instant)}`,
+		dayAndTime: (instant) => `${day(toLocalDate(instant))} · ${time(instant)}`,
 		month: (month) => capitalised(formatMonth(month)),
 		inlineMonth: formatMonth,
 		monthName: (month, width) =>

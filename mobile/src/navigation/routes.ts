@@ -1,5 +1,5 @@
 import type { Day, Month } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type {

@@ -10,7 +10,7 @@ import { RepeatPanel } from "../components/appointments/RepeatPanel";
 import { ServicesPanel } from "../components/appointments/ServicesPanel";
 import { StatusPanel } from "../components/appointments/StatusPanel";
 import { WhenPanel } from "../components/appointments/WhenPanel";
-import { RefusalNotice } from "../components/sync/RefusalCard";
+import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { layout } from "../components/ui/layout";
 import { useText } from "../context/LocaleContext";
@@ -40,7 +40,7 @@ export function AppointmentEditorScreen({
 			style={layout.stack}
 			onLayout={({ nativeEvent }) => (headerHeight.current = nativeEvent.layout.height)}
 		>
-			<RefusalNotice id={editor.id} />
+			<SyncErrorNotice id={editor.id} />
 			{stored && <StatusPanel editor={editor} appointment={stored} />}
 			<ClientPanel editor={editor} onSelect={selectClient} />
 		</View>

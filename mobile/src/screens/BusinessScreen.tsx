@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { ServiceList } from "../components/business/ServiceList";
 import { SupplyList } from "../components/business/SupplyList";
-import { WholeBook } from "../components/shell/WholeBook";
+import { HydrationGate } from "../components/shell/HydrationGate";
 import { SummaryPanel } from "../components/ui/Panel";
 import { TabScreen } from "../components/ui/Screen";
 import { Segmented } from "../components/ui/Segmented";
@@ -30,7 +30,7 @@ export function BusinessScreen(): ReactNode {
 					onChange={setSection}
 				/>
 			</SummaryPanel>
-			<WholeBook>{section === "services" ? <ServiceList /> : <SupplyList />}</WholeBook>
+			<HydrationGate>{section === "services" ? <ServiceList /> : <SupplyList />}</HydrationGate>
 		</TabScreen>
 	);
 }

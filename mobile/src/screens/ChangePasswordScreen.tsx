@@ -4,7 +4,7 @@ import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { Panel } from "../components/ui/Panel";
 import { ErrorText } from "../components/ui/Text";
-import { useDevice } from "../context/DeviceContext";
+import { useAppStore } from "../context/AppStoreContext";
 import { useText } from "../context/LocaleContext";
 import { usePrompts } from "../context/PromptContext";
 import { useAccountForm } from "../features/account/useAccountForm";
@@ -12,7 +12,7 @@ import type { BookScreenProps } from "../navigation/routes";
 
 export function ChangePasswordScreen({ navigation }: BookScreenProps<"ChangePassword">): ReactNode {
 	const t = useText();
-	const { account } = useDevice();
+	const { account } = useAppStore();
 	const { notify } = usePrompts();
 	const { form, submit, busy, failure } = useAccountForm({
 		initial: { currentPassword: "", password: "" },

@@ -3,8 +3,8 @@ import { tallyOf } from "@halfmoon/domain/finance/tally";
 import { type ReactNode, useMemo } from "react";
 import { AppointmentCard } from "../components/appointments/AppointmentCard";
 import { ClientProfile } from "../components/clients/ClientProfile";
-import { WholeBook } from "../components/shell/WholeBook";
-import { RefusalNotice } from "../components/sync/RefusalCard";
+import { HydrationGate } from "../components/shell/HydrationGate";
+import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Tiles } from "../components/ui/Figures";
@@ -51,13 +51,13 @@ export function ClientDetailScreen({
 	);
 	const header = (
 		<>
-			<RefusalNotice id={id} onFix={() => navigation.navigate("ClientEditor", { id })} />
+			<SyncErrorNotice id={id} onFix={() => navigation.navigate("ClientEditor", { id })} />
 			{client ? (
 				<ClientProfile client={client} />
 			) : (
 				<EmptyState icon="person-remove-outline" title={t("clients.deleted")} />
 			)}
-			<WholeBook>
+			<HydrationGate>
 				<Tiles
 					figures={[
 						{ label: t("clients.visits"), value: format.number(visits.length) },
@@ -70,7 +70,7 @@ export function ClientDetailScreen({
 				) : (
 					<EmptyState icon="calendar-outline" title={t("clients.noHistory")} />
 				)}
-			</WholeBook>
+			</HydrationGate>
 		</>
 	);
 

@@ -2,7 +2,7 @@ import { likelyDuplicate } from "@halfmoon/domain/clients/duplicates";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { BirthdayPanel } from "../components/clients/BirthdayPanel";
-import { RefusalNotice } from "../components/sync/RefusalCard";
+import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { Panel } from "../components/ui/Panel";
@@ -32,17 +32,20 @@ export function ClientEditorScreen({
 }: BookScreenProps<"ClientEditor">): ReactNode {
 	const t = useText();
 	const editor = useClientEditor(params.id, params.query);
-	const { form, opened } = editor;
+	const { form, originalRecord } = editor;
 	return (
-		<EditorScreen title={t(opened ? "clients.editTitle" : "clients.newTitle")} onSave={editor.save}>
-			<RefusalNotice id={editor.id} />
+		<EditorScreen
+			title={t(originalRecord ? "clients.editTitle" : "clients.newTitle")}
+			onSave={editor.save}
+		>
+			<SyncErrorNotice id={editor.id} />
 			<Panel>
 				<FormText
 					form={form}
 					name="name"
 					kind="name"
 					label={t("common.name")}
-					autoFocus={!opened}
+					autoFocus={!originalRecord}
 					onSubmit={() => form.setFocus("phone")}
 				/>
 				<FormText form={form} name="phone" kind="phone" label={t("clients.phone")} />

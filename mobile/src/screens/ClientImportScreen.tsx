@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { WholeBook } from "../components/shell/WholeBook";
+import { HydrationGate } from "../components/shell/HydrationGate";
 import { ColumnsStep } from "../components/transfer/ColumnsStep";
 import { ContactsStep } from "../components/transfer/ContactsStep";
 import { DoneStep } from "../components/transfer/DoneStep";
@@ -15,7 +15,7 @@ export function ClientImportScreen(): ReactNode {
 	const { step } = flow;
 	return (
 		<StackScreen title={t("transfer.importClients")}>
-			<WholeBook>
+			<HydrationGate>
 				{step.name === "source" && <SourceStep flow={flow} />}
 				{step.name === "contacts" && (
 					<ContactsStep
@@ -29,7 +29,7 @@ export function ClientImportScreen(): ReactNode {
 					<PreviewStep flow={flow} source={step.source} preview={step.preview} />
 				)}
 				{step.name === "done" && <DoneStep addedCount={step.addedCount} />}
-			</WholeBook>
+			</HydrationGate>
 		</StackScreen>
 	);
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { CloseOutCard } from "../components/finance/CloseOutCard";
 import { NoRevenue } from "../components/finance/NoRevenue";
 import { PaymentMethodRanking } from "../components/finance/PaymentMethodRanking";
-import { WholeBook } from "../components/shell/WholeBook";
+import { HydrationGate } from "../components/shell/HydrationGate";
 import { CardList } from "../components/ui/CardList";
 import { Headline, Tiles } from "../components/ui/Figures";
 import { SummaryPanel } from "../components/ui/Panel";
@@ -51,7 +51,7 @@ export function CloseOutScreen({
 	);
 	return (
 		<StackScreen title={t("finance.closeOut")}>
-			<WholeBook>
+			<HydrationGate>
 				<CardList
 					header={header}
 					items={[...open, ...visits]}
@@ -61,7 +61,7 @@ export function CloseOutScreen({
 					renderItem={(appointment) => <CloseOutCard appointment={appointment} />}
 					empty={<NoRevenue />}
 				/>
-			</WholeBook>
+			</HydrationGate>
 		</StackScreen>
 	);
 }

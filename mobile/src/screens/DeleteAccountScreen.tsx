@@ -6,7 +6,7 @@ import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { Panel } from "../components/ui/Panel";
 import { ErrorText, Text } from "../components/ui/Text";
-import { useDevice } from "../context/DeviceContext";
+import { useAppStore } from "../context/AppStoreContext";
 import { useText } from "../context/LocaleContext";
 import { useAccountForm } from "../features/account/useAccountForm";
 import type { BookScreenProps } from "../navigation/routes";
@@ -15,7 +15,7 @@ const passwordSchema = pick(signInSchema, { password: true });
 
 export function DeleteAccountScreen({ navigation }: BookScreenProps<"DeleteAccount">): ReactNode {
 	const t = useText();
-	const { account } = useDevice();
+	const { account } = useAppStore();
 	const { form, submit, busy, failure } = useAccountForm({
 		initial: { password: "" },
 		schema: passwordSchema,

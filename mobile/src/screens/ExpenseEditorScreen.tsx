@@ -1,7 +1,7 @@
 import { expenseCategories } from "@halfmoon/domain/records/expense";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { RefusalNotice } from "../components/sync/RefusalCard";
+import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { ChipChoice } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormProblem, FormText } from "../components/ui/FormText";
@@ -15,9 +15,8 @@ import type { BookScreenProps } from "../navigation/routes";
 
 export function ExpenseEditorScreen({ route }: BookScreenProps<"ExpenseEditor">): ReactNode {
 	const { t, format } = useLocale();
-	const { id, form, opened, month, reach, set, save, confirmExpenseDelete } = useExpenseEditor(
-		route.params,
-	);
+	const { id, form, originalRecord, month, reach, set, save, confirmExpenseDelete } =
+		useExpenseEditor(route.params);
 	const [category, date, monthly] = useWatch({
 		control: form.control,
 		name: ["category", "date", "monthly"],
@@ -25,18 +24,18 @@ export function ExpenseEditorScreen({ route }: BookScreenProps<"ExpenseEditor">)
 
 	return (
 		<EditorScreen
-			title={t(opened ? "finance.editExpense" : "finance.newExpense")}
+			title={t(originalRecord ? "finance.editExpense" : "finance.newExpense")}
 			onSave={save}
-			onDelete={opened && confirmExpenseDelete}
+			onDelete={originalRecord && confirmExpenseDelete}
 		>
-			<RefusalNotice id={id} />
+			<SyncErrorNotice id={id} />
 			<Panel>
 				<FormText
 					form={form}
 					name="amountCents"
 					kind="decimal"
 					label={t("finance.amount")}
-					autoFocus={!opened}
+					autoFocus={!originalRecord}
 				/>
 				{reach === "all" ? (
 					<>

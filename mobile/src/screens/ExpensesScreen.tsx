@@ -4,8 +4,8 @@ import { earningsIn } from "@halfmoon/domain/finance/profit";
 import { shareIn, WHOLE_IN_BASIS_POINTS } from "@halfmoon/domain/finance/salonShare";
 import type { Expense } from "@halfmoon/domain/records/expense";
 import type { ReactElement, ReactNode } from "react";
-import { WholeBook } from "../components/shell/WholeBook";
-import { RefusalBadge } from "../components/sync/RefusalBadge";
+import { HydrationGate } from "../components/shell/HydrationGate";
+import { SyncErrorBadge } from "../components/sync/SyncErrorBadge";
 import { Badge } from "../components/ui/Badge";
 import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";
@@ -65,7 +65,7 @@ export function ExpensesScreen({
 			badges={
 				<>
 					{monthly && <Badge icon="repeat" tone="muted" label={t("finance.monthly")} />}
-					<RefusalBadge id={id} />
+					<SyncErrorBadge id={id} />
 				</>
 			}
 			onPress={() => navigation.navigate("ExpenseEditor", { id, month })}
@@ -83,7 +83,7 @@ export function ExpensesScreen({
 
 	return (
 		<StackScreen title={t("finance.figures.expensesCents")}>
-			<WholeBook>
+			<HydrationGate>
 				<CardList
 					header={header}
 					items={expensesIn(book, month)}
@@ -91,7 +91,7 @@ export function ExpensesScreen({
 					empty={empty}
 				/>
 				<AddButton withoutTabBar label={t("finance.addExpense")} onPress={openNewEditor} />
-			</WholeBook>
+			</HydrationGate>
 		</StackScreen>
 	);
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { WholeBook } from "../components/shell/WholeBook";
+import { HydrationGate } from "../components/shell/HydrationGate";
 import { ExportList } from "../components/transfer/ExportList";
 import { StackScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
@@ -8,9 +8,9 @@ export function ExportScreen(): ReactNode {
 	const t = useText();
 	return (
 		<StackScreen title={t("transfer.exportBook")}>
-			<WholeBook>
+			<HydrationGate>
 				<ExportList />
-			</WholeBook>
+			</HydrationGate>
 		</StackScreen>
 	);
 }

@@ -1,10 +1,10 @@
-import { type Month, monthOf } from "@halfmoon/domain/calendar/days";
+import { type Month, toYearMonth } from "@halfmoon/domain/calendar/days";
 import { type ReactNode, useState } from "react";
 import { BillingHistory } from "../components/finance/BillingHistory";
 import { MonthProfit } from "../components/finance/MonthProfit";
 import { MonthSummary } from "../components/finance/MonthSummary";
 import { RevenueChart } from "../components/finance/RevenueChart";
-import { WholeBook } from "../components/shell/WholeBook";
+import { HydrationGate } from "../components/shell/HydrationGate";
 import { Panel } from "../components/ui/Panel";
 import { LinkRow } from "../components/ui/Rows";
 import { Scroll, TabScreen } from "../components/ui/Screen";
@@ -19,12 +19,12 @@ export function FinanceScreen(): ReactNode {
 	const refreshControl = usePullToSync();
 	const today = useToday();
 	const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
-	const currentMonth = monthOf(today);
+	const currentMonth = toYearMonth(today);
 	const month = selectedMonth ?? currentMonth;
 
 	return (
 		<TabScreen>
-			<WholeBook>
+			<HydrationGate>
 				<Scroll
 					refreshControl={refreshControl}
 					header={<MonthSummary month={month} onSelect={setSelectedMonth} />}
@@ -50,7 +50,7 @@ export function FinanceScreen(): ReactNode {
 					</Panel>
 					<BillingHistory currentMonth={currentMonth} />
 				</Scroll>
-			</WholeBook>
+			</HydrationGate>
 		</TabScreen>
 	);
 }

@@ -1,7 +1,7 @@
 import { followUpsOf } from "@halfmoon/domain/followUps/followUps";
 import { useMemo, type ReactNode } from "react";
 import { FollowUpCard } from "../components/followUps/FollowUpCard";
-import { WholeBook } from "../components/shell/WholeBook";
+import { HydrationGate } from "../components/shell/HydrationGate";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Panel } from "../components/ui/Panel";
@@ -10,7 +10,7 @@ import { StackScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
 import { useNow } from "../features/book/useNow";
-import { useReviewCount } from "../features/sync/useRefusals";
+import { useReviewCount } from "../features/sync/useRejectedEdits";
 import { useBookNavigation } from "../navigation/routes";
 
 function FollowUpList(): ReactNode {
@@ -55,9 +55,9 @@ export function FollowUpsScreen(): ReactNode {
 	const t = useText();
 	return (
 		<StackScreen title={t("followUps.title")}>
-			<WholeBook>
+			<HydrationGate>
 				<FollowUpList />
-			</WholeBook>
+			</HydrationGate>
 		</StackScreen>
 	);
 }

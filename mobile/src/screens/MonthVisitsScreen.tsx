@@ -2,7 +2,7 @@ import { tallyOfMonth } from "@halfmoon/domain/finance/tally";
 import type { ReactNode } from "react";
 import { AppointmentCard } from "../components/appointments/AppointmentCard";
 import { NoRevenue } from "../components/finance/NoRevenue";
-import { WholeBook } from "../components/shell/WholeBook";
+import { HydrationGate } from "../components/shell/HydrationGate";
 import { CardList } from "../components/ui/CardList";
 import { Tiles } from "../components/ui/Figures";
 import { StackScreen } from "../components/ui/Screen";
@@ -23,14 +23,14 @@ export function MonthVisitsScreen({
 	];
 	return (
 		<StackScreen title={format.month(month)}>
-			<WholeBook>
+			<HydrationGate>
 				<CardList
 					header={<Tiles figures={figures} />}
 					items={[...visits].reverse()}
 					renderItem={(visit) => <AppointmentCard appointment={visit} />}
 					empty={<NoRevenue />}
 				/>
-			</WholeBook>
+			</HydrationGate>
 		</StackScreen>
 	);
 }

@@ -4,7 +4,7 @@ import { WelcomeFrame } from "../components/account/WelcomeFrame";
 import { Button } from "../components/ui/Button";
 import { FormText } from "../components/ui/FormText";
 import { ErrorText, Hint } from "../components/ui/Text";
-import { useDevice } from "../context/DeviceContext";
+import { useAppStore } from "../context/AppStoreContext";
 import { useLocale, useText } from "../context/LocaleContext";
 import { useAccountForm } from "../features/account/useAccountForm";
 import type { WelcomeScreenProps } from "../navigation/routes";
@@ -16,7 +16,7 @@ interface StepProps {
 
 function AskForCode({ email, onDone }: StepProps): ReactNode {
 	const { t, language } = useLocale();
-	const { account } = useDevice();
+	const { account } = useAppStore();
 	const { form, submit, busy, failure } = useAccountForm({
 		initial: { email },
 		schema: resetRequestSchema,
@@ -41,7 +41,7 @@ function AskForCode({ email, onDone }: StepProps): ReactNode {
 
 function EnterCode({ email, onDone }: StepProps): ReactNode {
 	const t = useText();
-	const { account } = useDevice();
+	const { account } = useAppStore();
 	const { form, submit, busy, failure } = useAccountForm({
 		initial: { email, code: "", password: "" },
 		schema: resetConfirmSchema,

@@ -2,7 +2,7 @@ import { shiftMonth } from "@halfmoon/domain/calendar/days";
 import { reportOf } from "@halfmoon/domain/finance/report";
 import { type ReactNode, useMemo } from "react";
 import { ReportPanels } from "../components/finance/ReportPanels";
-import { WholeBook } from "../components/shell/WholeBook";
+import { HydrationGate } from "../components/shell/HydrationGate";
 import { Button } from "../components/ui/Button";
 import { SummaryPanel } from "../components/ui/Panel";
 import { PeriodStepper } from "../components/ui/PeriodStepper";
@@ -27,7 +27,7 @@ export function ReportsScreen({
 
 	return (
 		<StackScreen title={t("reports.title")}>
-			<WholeBook>
+			<HydrationGate>
 				<Scroll>
 					<SummaryPanel
 						eyebrow={t("finance.completedCount", { count: report.visits.length })}
@@ -49,7 +49,7 @@ export function ReportsScreen({
 					</SummaryPanel>
 					<ReportPanels report={report} />
 				</Scroll>
-			</WholeBook>
+			</HydrationGate>
 		</StackScreen>
 	);
 }

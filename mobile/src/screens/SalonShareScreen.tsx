@@ -1,4 +1,4 @@
-import { monthOf } from "@halfmoon/domain/calendar/days";
+import { toYearMonth } from "@halfmoon/domain/calendar/days";
 import {
 	planShare,
 	shareHistory,
@@ -7,7 +7,7 @@ import {
 } from "@halfmoon/domain/finance/salonShare";
 import { parsePercent } from "@halfmoon/domain/money/typedNumbers";
 import { type ReactNode, useState } from "react";
-import { RefusalBadge } from "../components/sync/RefusalBadge";
+import { SyncErrorBadge } from "../components/sync/SyncErrorBadge";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { Panel } from "../components/ui/Panel";
@@ -21,7 +21,7 @@ import { useDraft } from "../features/editing/useDraft";
 export function SalonShareScreen(): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
-	const month = monthOf(useToday());
+	const month = toYearMonth(useToday());
 	const [initialBasisPoints] = useState(() => shareIn(book, month)?.basisPoints);
 	const { form, finish, commitPlan } = useDraft({
 		basisPoints: format.numberInput(initialBasisPoints ? initialBasisPoints / 100 : null),
@@ -51,7 +51,7 @@ export function SalonShareScreen(): ReactNode {
 					key={id}
 					title={t("finance.shareFrom", { month: format.inlineMonth(firstMonth) })}
 					figure={format.percent(basisPoints / WHOLE_IN_BASIS_POINTS, 2)}
-					badges={<RefusalBadge id={id} />}
+					badges={<SyncErrorBadge id={id} />}
 				/>
 			))}
 		</EditorScreen>

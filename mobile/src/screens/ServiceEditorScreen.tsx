@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { SupplyUsePanel } from "../components/business/SupplyUsePanel";
-import { RefusalNotice } from "../components/sync/RefusalCard";
+import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { Button } from "../components/ui/Button";
 import { ChipChoice } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";
@@ -18,7 +18,7 @@ const colorNames = Object.keys(serviceColors) as (keyof typeof serviceColors)[];
 export function ServiceEditorScreen({ route }: BookScreenProps<"ServiceEditor">): ReactNode {
 	const t = useText();
 	const editor = useServiceEditor(route.params.id);
-	const { form, opened } = editor;
+	const { form, originalRecord } = editor;
 	const color = useWatch({ control: form.control, name: "color" });
 	const colors = colorNames.map((name) => ({
 		value: serviceColors[name],
@@ -28,17 +28,17 @@ export function ServiceEditorScreen({ route }: BookScreenProps<"ServiceEditor">)
 
 	return (
 		<EditorScreen
-			title={t(opened ? "business.editService" : "business.newService")}
+			title={t(originalRecord ? "business.editService" : "business.newService")}
 			onSave={editor.save}
 			onDelete={editor.deleteUnusedService}
 		>
-			<RefusalNotice id={editor.id} />
+			<SyncErrorNotice id={editor.id} />
 			<Panel>
 				<FormText
 					form={form}
 					name="name"
 					label={t("common.name")}
-					autoFocus={!opened}
+					autoFocus={!originalRecord}
 					onSubmit={() => form.setFocus("durationMin")}
 				/>
 				<FormText form={form} name="durationMin" kind="whole" label={t("business.duration")} />
@@ -60,12 +60,12 @@ export function ServiceEditorScreen({ route }: BookScreenProps<"ServiceEditor">)
 				/>
 			</Panel>
 			<SupplyUsePanel editor={editor} />
-			{opened && (
+			{originalRecord && (
 				<Panel>
 					<Hint>{t("business.archiveHint")}</Hint>
 					<Button
 						icon="archive-outline"
-						label={t(opened.archived ? "business.restore" : "business.archive")}
+						label={t(originalRecord.archived ? "business.restore" : "business.archive")}
 						onPress={editor.toggleArchived}
 					/>
 				</Panel>

@@ -7,7 +7,7 @@ import { Button } from "../components/ui/Button";
 import { FormText } from "../components/ui/FormText";
 import { layout } from "../components/ui/layout";
 import { ErrorText, Text } from "../components/ui/Text";
-import { useDevice } from "../context/DeviceContext";
+import { useAppStore } from "../context/AppStoreContext";
 import { useText } from "../context/LocaleContext";
 import { useAccountForm } from "../features/account/useAccountForm";
 import type { WelcomeScreenProps } from "../navigation/routes";
@@ -17,7 +17,7 @@ export function SignInScreen({
 	route: { params },
 }: WelcomeScreenProps<"SignIn">): ReactNode {
 	const t = useText();
-	const { account, session } = useDevice();
+	const { account, session } = useAppStore();
 	const { endedBy, kept } = useStore(session);
 	const { form, submit, busy, failure } = useAccountForm({
 		initial: { email: params?.email ?? kept?.email ?? "", password: "" },

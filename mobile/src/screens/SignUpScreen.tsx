@@ -6,14 +6,14 @@ import { WelcomeFrame } from "../components/account/WelcomeFrame";
 import { Button } from "../components/ui/Button";
 import { FormText } from "../components/ui/FormText";
 import { ErrorText } from "../components/ui/Text";
-import { useDevice } from "../context/DeviceContext";
+import { useAppStore } from "../context/AppStoreContext";
 import { useText } from "../context/LocaleContext";
 import { useAccountForm } from "../features/account/useAccountForm";
 import type { WelcomeScreenProps } from "../navigation/routes";
 
 export function SignUpScreen({ navigation, route }: WelcomeScreenProps<"SignUp">): ReactNode {
 	const t = useText();
-	const { account } = useDevice();
+	const { account } = useAppStore();
 	const [{ currencyCode }] = useLocales();
 	const currency = currencyCode && isCurrencyCode(currencyCode) ? currencyCode : undefined;
 	const { form, submit, busy, failure } = useAccountForm({

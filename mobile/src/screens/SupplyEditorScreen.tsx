@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { RefusalNotice } from "../components/sync/RefusalCard";
+import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { layout } from "../components/ui/layout";
@@ -11,20 +11,20 @@ import type { BookScreenProps } from "../navigation/routes";
 
 export function SupplyEditorScreen({ route }: BookScreenProps<"SupplyEditor">): ReactNode {
 	const t = useText();
-	const { id, form, opened, save, confirmDelete } = useSupplyEditor(route.params.id);
+	const { id, form, originalRecord, save, confirmDelete } = useSupplyEditor(route.params.id);
 	return (
 		<EditorScreen
-			title={t(opened ? "business.editSupply" : "business.newSupply")}
+			title={t(originalRecord ? "business.editSupply" : "business.newSupply")}
 			onSave={save}
-			onDelete={opened && (() => confirmDelete(opened.name))}
+			onDelete={originalRecord && (() => confirmDelete(originalRecord.name))}
 		>
-			<RefusalNotice id={id} />
+			<SyncErrorNotice id={id} />
 			<Panel>
 				<FormText
 					form={form}
 					name="name"
 					label={t("common.name")}
-					autoFocus={!opened}
+					autoFocus={!originalRecord}
 					onSubmit={() => form.setFocus("quantity")}
 				/>
 				<View style={layout.columns}>

@@ -2,14 +2,14 @@ import type { Change } from "@halfmoon/domain/book/changes";
 import type { ReactElement, ReactNode } from "react";
 import { useStore } from "zustand";
 import { LostEditCard } from "../components/sync/LostEditCard";
-import { RefusalCard } from "../components/sync/RefusalCard";
+import { SyncErrorCard } from "../components/sync/SyncErrorCard";
 import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";
 import { Panel } from "../components/ui/Panel";
 import { RecordCard } from "../components/ui/RecordCard";
 import { StackScreen } from "../components/ui/Screen";
 import { Hint, Text } from "../components/ui/Text";
-import { useDevice } from "../context/DeviceContext";
+import { useAppStore } from "../context/AppStoreContext";
 import { useLocale } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
 import { getRecordTitle } from "../features/sync/describeEdit";
@@ -17,19 +17,19 @@ import { useSyncNow } from "../features/sync/usePullToSync";
 import { useSyncReview } from "../features/sync/useSyncReview";
 import { useSyncSummary } from "../features/sync/useSyncSummary";
 import type { LostEdit } from "../services/sync/lostEdits";
-import type { RefusedEdit } from "../services/sync/queueEntry";
+import type { RejectedEdit } from "../services/sync/queueEntry";
 
 type SyncItem =
-	| { section: "error"; edit: RefusedEdit }
+	| { section: "error"; edit: RejectedEdit }
 	| { section: "overwritten"; edit: LostEdit }
 	| { section: "waitingTitle"; edit: Change };
 
 export function SyncStatusScreen(): ReactNode {
 	const locale = useLocale();
 	const { t } = locale;
-	const device = useDevice();
+	const appStore = useAppStore();
 	const book = useBook();
-	const { refused, lost, nextWaiting } = useStore(device.sync);
+	const { refused, lost, nextWaiting } = useStore(appStore.sync);
 	const [lastSync, ...queueLines] = useSyncSummary();
 	const { getFixHandler } = useSyncReview();
 	const { isSyncing, syncNow } = useSyncNow();
@@ -40,7 +40,7 @@ export function SyncStatusScreen(): ReactNode {
 		...nextWaiting.map((edit) => ({ section: "waitingTitle" as const, edit })),
 	];
 	const renderItem = ({ section, edit }: SyncItem): ReactElement => {
-		if (section === "error") return <RefusalCard edit={edit} onFix={getFixHandler(edit)} />;
+		if (section === "error") return <SyncErrorCard edit={edit} onFix={getFixHandler(edit)} />;
 		if (section === "overwritten") return <LostEditCard edit={edit} />;
 		return (
 			<RecordCard

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { HoursFields } from "../components/settings/HoursFields";
-import { RefusalNotice } from "../components/sync/RefusalCard";
+import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { Chip } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormProblem, FormText } from "../components/ui/FormText";
@@ -17,7 +17,7 @@ import type { BookScreenProps } from "../navigation/routes";
 
 export function TimeOffEditorScreen({ route }: BookScreenProps<"TimeOffEditor">): ReactNode {
 	const { t, format, weekStartsOn } = useLocale();
-	const { id, form, opened, set, save, confirmDelete } = useTimeOffEditor(route.params.id);
+	const { id, form, originalRecord, set, save, confirmDelete } = useTimeOffEditor(route.params.id);
 	const [firstDay, lastDay, weekly, weekdays, allDay, hours] = useWatch({
 		control: form.control,
 		name: ["firstDay", "lastDay", "weekly", "weekdays", "allDay", "hours"],
@@ -35,11 +35,13 @@ export function TimeOffEditorScreen({ route }: BookScreenProps<"TimeOffEditor">)
 
 	return (
 		<EditorScreen
-			title={t(opened ? "settings.timeOff" : "settings.newTimeOff")}
+			title={t(originalRecord ? "settings.timeOff" : "settings.newTimeOff")}
 			onSave={save}
-			onDelete={opened && (() => confirmDelete(opened.label ?? t("settings.timeOff")))}
+			onDelete={
+				originalRecord && (() => confirmDelete(originalRecord.label ?? t("settings.timeOff")))
+			}
 		>
-			<RefusalNotice id={id} />
+			<SyncErrorNotice id={id} />
 			<Panel>
 				<FormText form={form} name="label" label={t("settings.label")} />
 				<SwitchRow
@@ -82,7 +84,7 @@ export function TimeOffEditorScreen({ route }: BookScreenProps<"TimeOffEditor">)
 								key={day}
 								role="checkbox"
 								label={format.weekday(day, "short")}
-								spokenLabel={format.weekday(day, "long")}
+								accessibilityLabel={format.weekday(day, "long")}
 								checked={weekdays.includes(day)}
 								onPress={() => toggleWeekday(day)}
 							/>

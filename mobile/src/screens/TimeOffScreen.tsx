@@ -2,7 +2,7 @@ import { listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
 import type { TimeOff } from "@halfmoon/domain/records/timeOff";
 import { compareStrings } from "@halfmoon/domain/text/order";
 import type { ReactElement, ReactNode } from "react";
-import { RefusalBadge } from "../components/sync/RefusalBadge";
+import { SyncErrorBadge } from "../components/sync/SyncErrorBadge";
 import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
@@ -47,7 +47,7 @@ export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): React
 						.map((day) => format.weekday(day, "short"))
 						.join(", "),
 			]}
-			badges={<RefusalBadge id={id} />}
+			badges={<SyncErrorBadge id={id} />}
 			onPress={() => navigation.navigate("TimeOffEditor", { id })}
 		/>
 	);

@@ -1,9 +1,9 @@
-import { monthOf } from "@halfmoon/domain/calendar/days";
+import { toYearMonth } from "@halfmoon/domain/calendar/days";
 import { summaryOfYear } from "@halfmoon/domain/finance/profit";
 import type { ReactNode } from "react";
 import { ProfitBreakdown } from "../components/finance/ProfitBreakdown";
 import { Ranking } from "../components/finance/Ranking";
-import { WholeBook } from "../components/shell/WholeBook";
+import { HydrationGate } from "../components/shell/HydrationGate";
 import { Button } from "../components/ui/Button";
 import { SummaryPanel } from "../components/ui/Panel";
 import { PeriodStepper } from "../components/ui/PeriodStepper";
@@ -24,7 +24,7 @@ export function YearSummaryScreen({
 	const { t, format } = useLocale();
 	const book = useBook();
 	const shareCsv = useShareCsv();
-	const summary = summaryOfYear(book, year, monthOf(useToday()));
+	const summary = summaryOfYear(book, year, toYearMonth(useToday()));
 	const months = summary.months.map(({ month, profitCents }) => ({
 		label: format.monthName(month, "long"),
 		value: format.money(profitCents),
@@ -33,7 +33,7 @@ export function YearSummaryScreen({
 
 	return (
 		<StackScreen title={t("finance.yearSummary")}>
-			<WholeBook>
+			<HydrationGate>
 				<Scroll>
 					<SummaryPanel
 						eyebrow={t("finance.completedCount", { count: summary.total.visitCount })}
@@ -56,7 +56,7 @@ export function YearSummaryScreen({
 					</SummaryPanel>
 					<Ranking title={t("finance.profitByMonth")} rows={months} />
 				</Scroll>
-			</WholeBook>
+			</HydrationGate>
 		</StackScreen>
 	);
 }

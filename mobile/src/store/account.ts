@@ -1,5 +1,5 @@
 import type { ApiClient } from "../services/api/apiClient";
-import type { Account } from "./device.types";
+import type { Account } from "./appStore.types";
 import type { Sessions } from "./sessions";
 
 export function createAccount(api: ApiClient, sessions: Sessions): Account {

@@ -12,10 +12,10 @@ import { correctedNow } from "../services/sync/serverClock";
 import { SyncLoop } from "../services/sync/syncLoop";
 import type { Clock } from "../services/sync/timing";
 import { keyOf, type RecordRef } from "../services/sync/versions";
-import type { Device } from "./device.types";
+import type { AppStore } from "./appStore.types";
 import { setIfChanged, showReplica, type Stores } from "./stores";
 
-type Edits = Pick<Device, "commit" | "discardRefused" | "putBack" | "dismissLost">;
+type Edits = Pick<AppStore, "commit" | "discardRefused" | "putBack" | "dismissLost">;
 
 /** The signed-in owner's book, from signing in until the session ends. */
 export interface OpenBook extends Edits {
@@ -63,7 +63,7 @@ export async function openBook(
 			return replica.inTurn(async () => {
 				const now = new Date(correctedNow(replica)).toISOString();
 				const plan = planner(replica.book, { now, newId });
-				if ("refused" in plan) return { ok: false, refused: plan.refused };
+				if ("error" in plan) return { ok: false, error: plan.error };
 
 				const undo = await queueEdits(replica, plan, options);
 				if (undo.length > 0) void loop.sync();

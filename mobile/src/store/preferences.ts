@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Folder } from "../services/storage/folder";
 import { takeTurns } from "../services/sync/timing";
-import type { Preferences } from "./device.types";
+import type { Preferences } from "./appStore.types";
 import { setIfChanged } from "./stores";
 
 const NAME = "preferences";

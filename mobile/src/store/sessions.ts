@@ -13,7 +13,7 @@ import { ignoreStorageError } from "../services/storage/storageError";
 import type { StoredBook, StoredBooks } from "../services/storage/storedBooks";
 import { copyBook, isReplacementAccount } from "../services/sync/accountRecovery";
 import { takeTurns, type InTurn } from "../services/sync/timing";
-import type { SessionState } from "./device.types";
+import type { SessionState } from "./appStore.types";
 import { openBook, type BookSetting, type OpenBook } from "./openBook";
 import type { StoredPreferences } from "./preferences";
 import { showNoBook } from "./stores";

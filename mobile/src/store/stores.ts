@@ -3,11 +3,11 @@ import { shallow } from "zustand/vanilla/shallow";
 import { unreadMonthsOf } from "../services/sync/reading";
 import type { Replica } from "../services/sync/replica";
 import { sameValue } from "../services/sync/versions";
-import type { BookState, Device, SessionState, SyncState } from "./device.types";
+import type { BookState, AppStore, SessionState, SyncState } from "./appStore.types";
 
 const WAITING_SHOWN = 20;
 
-export type Stores = Pick<Device, "session" | "book" | "sync">;
+export type Stores = Pick<AppStore, "session" | "book" | "sync">;
 
 export function createStores(): Stores {
 	return {

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { aClient, anAppointment, aService } from "../../../domain/test/builders";
+import { buildClient, buildAppointment, buildService } from "../../../domain/test/builders";
 import {
 	credentials,
 	launchApp,
@@ -70,9 +70,13 @@ test("a new owner books and completes a visit, and finds it after an offline res
 });
 
 test("undoing a cancellation is blocked once its time is taken", async () => {
-	const client = aClient({ name: "Ana Test" });
-	const appointment = anAppointment({ clientId: client.id, start: "2027-01-07T10:00" });
-	await launchSignedIn({ clients: [client], services: [aService()], appointments: [appointment] });
+	const client = buildClient({ name: "Ana Test" });
+	const appointment = buildAppointment({ clientId: client.id, start: "2027-01-07T10:00" });
+	await launchSignedIn({
+		clients: [client],
+		services: [buildService()],
+		appointments: [appointment],
+	});
 	await pressButton(/^Ana Test, /);
 	await pressButton("Cancel appointment");
 	await bookNewClient("Bea Test", new Date(2027, 0, 7, 10, 30));

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { aClient, anAppointment } from "../../../domain/test/builders";
+import { buildClient, buildAppointment } from "../../../domain/test/builders";
 import { launchSignedIn, setUpPhoneTests } from "../setup/phoneApp";
 import { openTab, pressButton, queryButton } from "../setup/userActions";
 
@@ -12,10 +12,10 @@ jest.mock("../../src/screens/FinanceScreen", () => ({
 setUpPhoneTests();
 
 test("after a render error, Reopen returns to the agenda with the book intact", async () => {
-	const client = aClient();
+	const client = buildClient();
 	await launchSignedIn({
 		clients: [client],
-		appointments: [anAppointment({ clientId: client.id })],
+		appointments: [buildAppointment({ clientId: client.id })],
 	});
 	await openTab("Finance");
 	expect(screen.getByText("Something went wrong")).toBeVisible();

@@ -2,16 +2,16 @@ import { act, screen } from "@testing-library/react-native";
 import { StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { aClient, anAppointment } from "../../../domain/test/builders";
+import { buildClient, buildAppointment } from "../../../domain/test/builders";
 import { launchSignedIn, listServerRecords, setUpPhoneTests } from "../setup/phoneApp";
 import { advanceTime, pressButton, queryButton, queryHeading } from "../setup/userActions";
 
 setUpPhoneTests();
 
-const ana = aClient({ name: "Ana Test" });
-const bea = aClient({ name: "Bea Test" });
-const draggedAppointment = anAppointment({ clientId: ana.id, start: "2027-01-07T10:00" });
-const otherAppointment = anAppointment({ clientId: bea.id, start: "2027-01-07T14:00" });
+const ana = buildClient({ name: "Ana Test" });
+const bea = buildClient({ name: "Bea Test" });
+const draggedAppointment = buildAppointment({ clientId: ana.id, start: "2027-01-07T10:00" });
+const otherAppointment = buildAppointment({ clientId: bea.id, start: "2027-01-07T14:00" });
 
 beforeEach(() =>
 	launchSignedIn({ clients: [ana, bea], appointments: [draggedAppointment, otherAppointment] }),

@@ -2,7 +2,7 @@ import { Contact, requestPermissionsAsync } from "expo-contacts";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { aClient } from "../../../domain/test/builders";
+import { buildClient } from "../../../domain/test/builders";
 import { launchSignedIn, listServerRecords, setUpPhoneTests } from "../setup/phoneApp";
 import { openTab, pressButton } from "../setup/userActions";
 
@@ -47,7 +47,7 @@ test("a contact from the phone's address book is imported", async () => {
 });
 
 test("an export reaches the share sheet as a file", async () => {
-	await launchSignedIn({ clients: [aClient(expectedClient)] });
+	await launchSignedIn({ clients: [buildClient(expectedClient)] });
 	await openTab("Settings");
 	await pressButton(/^Export my book/);
 	await pressButton(/^Clients/);

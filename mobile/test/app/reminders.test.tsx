@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { sendSMSAsync } from "expo-sms";
-import { aClient, anAppointment } from "../../../domain/test/builders";
+import { buildClient, buildAppointment } from "../../../domain/test/builders";
 import { launchSignedIn, setUpPhoneTests } from "../setup/phoneApp";
 import { pressButton, queryButton, queryHeading } from "../setup/userActions";
 
@@ -9,8 +9,8 @@ jest.mock("expo-sms", () => ({ isAvailableAsync: async () => true, sendSMSAsync:
 setUpPhoneTests();
 
 async function sendReminder(composerResult) {
-	const client = aClient({ phone: "+1 202-555-0100" });
-	const appointment = anAppointment({ clientId: client.id, start: "2027-01-08T10:00" });
+	const client = buildClient({ phone: "+1 202-555-0100" });
+	const appointment = buildAppointment({ clientId: client.id, start: "2027-01-08T10:00" });
 	sendSMSAsync.mockResolvedValue({ result: composerResult });
 	await launchSignedIn({ clients: [client], appointments: [appointment] });
 	await pressButton(/^Follow-ups/);

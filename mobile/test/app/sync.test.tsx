@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { NativeModules, Platform, RefreshControl } from "react-native";
-import { aClient, anAppointment, aService } from "../../../domain/test/builders";
+import { buildClient, buildAppointment, buildService } from "../../../domain/test/builders";
 import { nativePicker } from "../setup/nativePicker";
 import {
 	launchSignedIn,
@@ -14,8 +14,8 @@ import { advanceTime, pressButton, queryButton, setAppState } from "../setup/use
 setUpPhoneTests();
 
 const POLL_INTERVAL_MS = 10_000;
-const client = aClient();
-const booking = { clients: [client], appointments: [anAppointment({ clientId: client.id })] };
+const client = buildClient();
+const booking = { clients: [client], appointments: [buildAppointment({ clientId: client.id })] };
 
 test("returning to the foreground syncs at once", async () => {
 	await launchSignedIn();
@@ -56,7 +56,7 @@ describe("when a sync re-renders the editor under an open date picker", () => {
 		await launchSignedIn();
 		await pressButton("Add appointment");
 		await pressButton("Date: Thu, Jan 7");
-		putServerRecords({ services: [aService()] });
+		putServerRecords({ services: [buildService()] });
 		await advanceTime(POLL_INTERVAL_MS);
 		expect(screen.getByText(/^Gel nails/, { includeHiddenElements: true })).toBeOnTheScreen();
 	});

@@ -1,14 +1,14 @@
 import { toCsv } from "@halfmoon/domain/csv/write";
 import { reportOf } from "@halfmoon/domain/finance/report";
-import { aBook, aClient, anOwner } from "../../../domain/test/builders";
+import { buildBook, buildClient, buildOwner } from "../../../domain/test/builders";
 import { buildVisit } from "../../../domain/test/helpers";
 import { buildReportRows } from "../../src/features/finance/csvRows";
 import { localeFor } from "../../src/localization/locale";
 
 function exportReport(clientName, currency, priceCents) {
-	const client = aClient({ name: clientName });
-	const book = aBook({
-		owner: anOwner({ currency }),
+	const client = buildClient({ name: clientName });
+	const book = buildBook({
+		owner: buildOwner({ currency }),
 		clients: [client],
 		appointments: [buildVisit("2027-01-07T10:00", { clientId: client.id, priceCents })],
 	});

@@ -1,41 +1,43 @@
-import { collections, kinds } from "@halfmoon/domain/records/collections";
+import { collections, recordTypes } from "@halfmoon/domain/records/collections";
 import Papa from "papaparse";
 import {
-	aBook,
-	aClient,
-	aFollowUpMark,
-	aLine,
-	anAppointment,
-	anExpense,
-	anOwner,
-	aSalonShare,
-	aService,
-	aSupply,
-	aTimeOff,
+	buildBook,
+	buildClient,
+	buildFollowUpMark,
+	buildLine,
+	buildAppointment,
+	buildExpense,
+	buildOwner,
+	buildSalonShare,
+	buildService,
+	buildSupply,
+	buildTimeOff,
 	builders,
 } from "../../../domain/test/builders";
 import { languages } from "../../src/localization/translator";
 import { exportSheet } from "./helpers";
 
 const exportRows = (records, kind, language) =>
-	Papa.parse(exportSheet(aBook(records), kind, language), { header: true, skipEmptyLines: true })
-		.data;
+	Papa.parse(exportSheet(buildBook(records), kind, language), {
+		header: true,
+		skipEmptyLines: true,
+	}).data;
 
 /** Exports `record` from a book that also holds `otherRecords`, and returns its row. */
 const exportRecord = (kind, record, otherRecords = {}) =>
 	exportRows({ ...otherRecords, [kind]: [record] }, kind)[0];
 
 describe.each(languages)("in %s", (language) => {
-	const book = aBook(Object.fromEntries(collections.map((kind) => [kind, [builders[kind]()]])));
+	const book = buildBook(Object.fromEntries(collections.map((kind) => [kind, [builders[kind]()]])));
 
-	test.each(kinds)("%s has a distinct header for each cell", (kind) => {
+	test.each(recordTypes)("%s has a distinct header for each cell", (kind) => {
 		const [headers, ...rows] = Papa.parse(exportSheet(book, kind, language), {
 			skipEmptyLines: true,
 		}).data;
 		expect(rows.map((row) => row.length)).toEqual([new Set(headers).size]);
 	});
 
-	test.each(kinds)("%s contains no id or missing translation", (kind) => {
+	test.each(recordTypes)("%s contains no id or missing translation", (kind) => {
 		expect(exportSheet(book, kind, language)).not.toMatch(
 			/[\da-f]{8}-[\da-f]{4}|missing|undefined|null/,
 		);
@@ -43,7 +45,7 @@ describe.each(languages)("in %s", (language) => {
 });
 
 describe("appointments", () => {
-	const paidAppointment = anAppointment({
+	const paidAppointment = buildAppointment({
 		status: "completed",
 		paymentMethod: "card",
 		tipCents: 550,
@@ -51,7 +53,7 @@ describe("appointments", () => {
 
 	test("are sorted by start and written in local time", () => {
 		const appointments = ["2027-02-01T09:00", "2027-01-31T22:00"].map((start) =>
-			anAppointment({ start }),
+			buildAppointment({ start }),
 		);
 		expect(exportRows({ appointments }, "appointments")).toMatchObject([
 			{ Date: "2027-01-31", Start: "22:00", End: "23:00" },
@@ -75,9 +77,9 @@ describe("appointments", () => {
 	});
 
 	test("include each service's price beside a custom total", () => {
-		const services = [aLine(), aLine(aService({ name: "Nail art", priceCents: 1999 }))];
+		const services = [buildLine(), buildLine(buildService({ name: "Nail art", priceCents: 1999 }))];
 		expect(
-			exportRecord("appointments", anAppointment({ services, priceCents: 5000 })),
+			exportRecord("appointments", buildAppointment({ services, priceCents: 5000 })),
 		).toMatchObject({
 			"Price of each service": "Gel nails: 40 · Nail art: 19.99",
 			Price: "50",
@@ -85,22 +87,22 @@ describe("appointments", () => {
 	});
 
 	test("escape a client's name and phone that a spreadsheet would evaluate", () => {
-		const client = aClient({ name: "=1+1", phone: "07700900123" });
-		const row = exportRecord("appointments", anAppointment({ clientId: client.id }), {
+		const client = buildClient({ name: "=1+1", phone: "07700900123" });
+		const row = exportRecord("appointments", buildAppointment({ clientId: client.id }), {
 			clients: [client],
 		});
 		expect(row).toMatchObject({ Client: "'=1+1", Phone: "'07700900123" });
 	});
 
 	test("label a deleted client", () => {
-		expect(exportRecord("appointments", anAppointment()).Client).toBe("Deleted client");
+		expect(exportRecord("appointments", buildAppointment()).Client).toBe("Deleted client");
 	});
 });
 
 describe("supply use", () => {
-	const supplies = [aSupply({ quantity: 10 })];
+	const supplies = [buildSupply({ quantity: 10 })];
 	const supplyUse = [{ supplyId: supplies[0].id, quantity: 0.25 }];
-	const appointment = anAppointment({
+	const appointment = buildAppointment({
 		status: "completed",
 		completedAt: "2027-01-07T16:00:00.000Z",
 		supplyUse,
@@ -108,7 +110,7 @@ describe("supply use", () => {
 
 	test.each([
 		["appointments", appointment],
-		["services", aService({ supplyUse })],
+		["services", buildService({ supplyUse })],
 	])("is listed in %s", (kind, record) => {
 		expect(exportRecord(kind, record, { supplies })["Supplies used"]).toBe(
 			"Top coat: 0.25 bottles",
@@ -123,8 +125,8 @@ describe("supply use", () => {
 });
 
 test("5000 yen is written as 5000", () => {
-	const owner = anOwner({ currency: "JPY" });
-	expect(exportRecord("services", aService({ priceCents: 500_000 }), { owner })).toMatchObject({
+	const owner = buildOwner({ currency: "JPY" });
+	expect(exportRecord("services", buildService({ priceCents: 500_000 }), { owner })).toMatchObject({
 		Price: "5000",
 		Currency: "JPY",
 	});
@@ -132,24 +134,26 @@ test("5000 yen is written as 5000", () => {
 
 test("a monthly expense includes its recurrence", () => {
 	expect(
-		exportRecord("expenses", anExpense({ monthly: true, lastMonth: "2027-06" })),
+		exportRecord("expenses", buildExpense({ monthly: true, lastMonth: "2027-06" })),
 	).toMatchObject({ Amount: "25", "Every month": "Yes", "Final month": "2027-06" });
 });
 
 test("the salon share is written as a percentage", () => {
 	expect(
-		exportRecord("salonShares", aSalonShare({ basisPoints: 3250 }))["Share of revenue (%)"],
+		exportRecord("salonShares", buildSalonShare({ basisPoints: 3250 }))["Share of revenue (%)"],
 	).toBe("32.5");
 });
 
 test("time off names its weekdays", () => {
-	expect(exportRecord("timeOff", aTimeOff({ weekdays: [1, 3] })).Days).toBe("Monday, Wednesday");
+	expect(exportRecord("timeOff", buildTimeOff({ weekdays: [1, 3] })).Days).toBe(
+		"Monday, Wednesday",
+	);
 });
 
 test("a sent reminder names the client of its appointment", () => {
-	const clients = [aClient()];
-	const appointments = [anAppointment({ clientId: clients[0].id })];
-	const mark = aFollowUpMark({ kind: "reminder", subjectId: appointments[0].id });
+	const clients = [buildClient()];
+	const appointments = [buildAppointment({ clientId: clients[0].id })];
+	const mark = buildFollowUpMark({ kind: "reminder", subjectId: appointments[0].id });
 	expect(exportRecord("followUpMarks", mark, { clients, appointments })).toMatchObject({
 		"Follow-up": "Reminder sent",
 		Client: "Ana Test",
@@ -158,7 +162,7 @@ test("a sent reminder names the client of its appointment", () => {
 
 test("settings include the working hours of each weekday", () => {
 	const weekHours = ["closed", null, null, null, null, null, { start: "10:00", end: "14:00" }];
-	expect(exportRows({ owner: anOwner({ weekHours }) }, "owner")).toMatchObject([
+	expect(exportRows({ owner: buildOwner({ weekHours }) }, "owner")).toMatchObject([
 		{ Monday: "09:00–18:00", Saturday: "10:00–14:00", Sunday: "Closed" },
 	]);
 });

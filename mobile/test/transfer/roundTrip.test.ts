@@ -1,6 +1,6 @@
-import { checkRecord } from "@halfmoon/domain/records/check";
+import { validateRecord } from "@halfmoon/domain/records/validate";
 import fc from "fast-check";
-import { aBook, aClient } from "../../../domain/test/builders";
+import { buildBook, buildClient } from "../../../domain/test/builders";
 import { importFile } from "../../../domain/test/import/helpers";
 import { languages } from "../../src/localization/translator";
 import { exportSheet } from "./helpers";
@@ -27,7 +27,7 @@ const clientArbitrary = fc
 		notes: fc.option(textArbitrary, { freq: 2 }),
 		birthday: fc.option(fc.oneof(dayArbitrary, yearlessDayArbitrary), { freq: 2 }),
 	})
-	.map((fields) => checkRecord("clients", { ...aClient(), ...fields }).value)
+	.map((fields) => validateRecord("clients", { ...buildClient(), ...fields }).value)
 	.filter(Boolean);
 const clientsArbitrary = fc.array(clientArbitrary, { minLength: 1 });
 const RUN_COUNT = 300;
@@ -40,7 +40,7 @@ const serializeClients = (clients) =>
 describe.each(languages)("clients exported in %s", (language) => {
 	test("import into an empty book unchanged", () => {
 		const property = fc.property(clientsArbitrary, (clients) => {
-			const importedBook = importFile(exportSheet(aBook({ clients }), "clients", language));
+			const importedBook = importFile(exportSheet(buildBook({ clients }), "clients", language));
 			expect(serializeClients(importedBook.clients.all())).toEqual(serializeClients(clients));
 		});
 		fc.assert(property, { numRuns: RUN_COUNT });
@@ -48,7 +48,7 @@ describe.each(languages)("clients exported in %s", (language) => {
 
 	test("add no client to the book that they came from", () => {
 		const property = fc.property(clientsArbitrary, (clients) => {
-			const book = aBook({ clients });
+			const book = buildBook({ clients });
 			expect(importFile(exportSheet(book, "clients", language), book)).toBe(book);
 		});
 		fc.assert(property, { numRuns: RUN_COUNT });

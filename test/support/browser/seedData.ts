@@ -1,20 +1,30 @@
-import { dayOf, shiftDay } from "@halfmoon/domain/calendar/days";
-import { aClient, aLine, anAppointment, aService } from "../../../domain/test/builders";
+import { toLocalDate, shiftDay } from "@halfmoon/domain/calendar/days";
+import {
+	buildClient,
+	buildLine,
+	buildAppointment,
+	buildService,
+} from "../../../domain/test/builders";
 
-export const ana = aClient({ name: "Ana Test", phone: "+1 202-555-0100" });
-export const bea = aClient({ name: "Bea Test" });
-export const gelNails = aService({ name: "Gel nails", durationMin: 60, priceCents: 4000 });
-export const brows = aService({ name: "Brows", durationMin: 30, priceCents: 2000 });
+export const ana = buildClient({ name: "Ana Test", phone: "+1 202-555-0100" });
+export const bea = buildClient({ name: "Bea Test" });
+export const gelNails = buildService({ name: "Gel nails", durationMin: 60, priceCents: 4000 });
+export const brows = buildService({ name: "Brows", durationMin: 30, priceCents: 2000 });
 
 /** The date `dayOffset` days from today, as `YYYY-MM-DD`. */
-export const getDay = (dayOffset) => shiftDay(dayOf(new Date()), dayOffset);
+export const getDay = (dayOffset) => shiftDay(toLocalDate(new Date()), dayOffset);
 
 /** An appointment of `client` at local `time`. It has one line, for `service`. */
-export function buildAppointment(client, dayOffset, time, { service = gelNails, ...fields } = {}) {
-	return anAppointment({
+export function buildAppointmentFor(
+	client,
+	dayOffset,
+	time,
+	{ service = gelNails, ...fields } = {},
+) {
+	return buildAppointment({
 		clientId: client.id,
 		start: `${getDay(dayOffset)}T${time}`,
-		services: [aLine(service)],
+		services: [buildLine(service)],
 		...fields,
 	});
 }

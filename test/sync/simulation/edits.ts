@@ -2,8 +2,8 @@ import { endOfLines } from "@halfmoon/domain/appointments/lines";
 import { findRecord } from "@halfmoon/domain/book/book";
 import { put, remove } from "@halfmoon/domain/book/changes";
 import { statuses } from "@halfmoon/domain/records/appointment";
-import { collections, kinds } from "@halfmoon/domain/records/collections";
-import { aLine, aService, builders } from "../../../domain/test/builders";
+import { collections, recordTypes } from "@halfmoon/domain/records/collections";
+import { buildLine, buildService, builders } from "../../../domain/test/builders";
 import { StorageError } from "../../../mobile/src/services/storage/storageError";
 import { planPutBack } from "../../../mobile/src/services/sync/lostEdits";
 import { sameContent } from "./invariants";
@@ -39,7 +39,7 @@ function traced(world, kind, record) {
 
 function created(world, kind, fields = {}) {
 	const { id, pick } = world.random;
-	const services = [{ ...aLine(aService({ id: id() })), id: id() }];
+	const services = [{ ...buildLine(buildService({ id: id() })), id: id() }];
 	const links = { id: id(), clientId: id(), subjectId: id(), start: pick(STARTS), services };
 	return { ...traced(world, kind, builders[kind]({ ...links, ...fields })), isNew: true };
 }
@@ -67,13 +67,13 @@ function changeTo(world, book, kind) {
 
 /** Commits, and writes down each change and what became of it. A kill leaves it in doubt. */
 async function commit(world, phone, plan, options = {}) {
-	const { device } = phone;
+	const { appStore } = phone;
 	const action = { phone, outcome: "inDoubt", edits: [] };
 	try {
-		const result = await device.commit((book, context) => {
+		const result = await appStore.commit((book, context) => {
 			const { now } = context;
 			const changes = plan(book, context);
-			if ("refused" in changes) return changes;
+			if ("error" in changes) return changes;
 			action.edits = changes
 				.map((change) => ({ ...change, action, now, on: findRecord(book, change.kind, change.id) }))
 				.filter(({ record, on }) => !sameContent(record, on));
@@ -95,7 +95,9 @@ export const edits = {
 
 	editSeveral: (world, phone) =>
 		commit(world, phone, (book) => [
-			...kinds.filter(() => world.random.chance(0.4)).map((kind) => changeTo(world, book, kind)),
+			...recordTypes
+				.filter(() => world.random.chance(0.4))
+				.map((kind) => changeTo(world, book, kind)),
 			created(world, world.random.pick(collections)),
 		]),
 
@@ -110,7 +112,7 @@ export const edits = {
 	runPlanner: (world, phone) =>
 		commit(world, phone, (book, context) => {
 			const plan = world.random.pick(Object.values(planners))(world.random, book, context);
-			if ("refused" in plan) return plan;
+			if ("error" in plan) return plan;
 			return plan.map((change) => {
 				const { kind, id, record } = change;
 				return record
@@ -122,15 +124,15 @@ export const edits = {
 	undo: (world, phone) => commit(world, phone, () => phone.undo ?? []),
 
 	async reviewLost(world, phone) {
-		const edit = world.random.pick(phone.device.sync.getState().lost);
-		if (edit && world.random.chance(0.5)) await phone.device.dismissLost(edit);
+		const edit = world.random.pick(phone.appStore.sync.getState().lost);
+		if (edit && world.random.chance(0.5)) await phone.appStore.dismissLost(edit);
 		else if (edit) await commit(world, phone, (book) => planPutBack(book, edit));
 	},
 
-	async discardRefused(world, { device }) {
-		const { refused } = device.sync.getState();
+	async discardRefused(world, { appStore }) {
+		const { refused } = appStore.sync.getState();
 		// The discarded entry may be the only copy of an earlier write whose reply was lost.
 		world.destroyed.push(JSON.stringify(refused.map(({ id }) => id)));
-		await Promise.all(refused.map(device.discardRefused));
+		await Promise.all(refused.map(appStore.discardRefused));
 	},
 };

@@ -14,7 +14,7 @@ export const faults = {
 	loseOrFindNetwork({ random }, phone) {
 		phone.offline = !phone.offline;
 		// NetInfo is sometimes silent and sometimes wrong.
-		if (random.chance(0.7)) phone.device?.hintOnline(random.chance(0.9) !== phone.offline);
+		if (random.chance(0.7)) phone.appStore?.hintOnline(random.chance(0.9) !== phone.offline);
 	},
 
 	changeNetworkQuality({ random }, phone) {

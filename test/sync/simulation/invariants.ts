@@ -1,5 +1,5 @@
 import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
-import { remember } from "@halfmoon/domain/book/remember";
+import { memoizeByReference } from "@halfmoon/domain/book/memoize";
 import { earningsIn } from "@halfmoon/domain/finance/profit";
 import { collections } from "@halfmoon/domain/records/collections";
 import { stockOf } from "@halfmoon/domain/supplies/stock";
@@ -11,7 +11,7 @@ const LONGEST_LEAD_MS = 5 * 60_000;
 const keyOf = ({ kind, id }) => `${kind}/${id}`;
 const serializeRecord = (record) =>
 	JSON.stringify(record && Object.entries(record).sort(([a], [b]) => compareStrings(a, b)));
-const contentOf = remember((record) => serializeRecord({ ...record, updatedAt: null }));
+const contentOf = memoizeByReference((record) => serializeRecord({ ...record, updatedAt: null }));
 
 export const sameContent = (a, b) => (a && b ? contentOf(a) === contentOf(b) : !a && !b);
 
@@ -34,9 +34,9 @@ export function* disagreements({ phones, book: serverBook }) {
 	const rows = serverBook.rows().filter(({ record }) => record);
 	const expected = new Map(rows.map((row) => [keyOf(row), serializeRecord(row.record)]));
 	const derivedValues = new Set();
-	for (const { name, device } of phones) {
-		const { book, download, unreadMonths } = device.book.getState();
-		const { waitingCount, refused } = device.sync.getState();
+	for (const { name, appStore } of phones) {
+		const { book, download, unreadMonths } = appStore.book.getState();
+		const { waitingCount, refused } = appStore.sync.getState();
 		if (!book || download || unreadMonths.size + waitingCount + refused.length > 0) {
 			yield `${name} has not come to rest`;
 			continue;

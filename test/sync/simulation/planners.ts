@@ -2,19 +2,19 @@ import { planBooking, planDeletion } from "@halfmoon/domain/appointments/booking
 import { snapshotOf } from "@halfmoon/domain/appointments/lines";
 import { nextStatuses } from "@halfmoon/domain/appointments/status";
 import { put } from "@halfmoon/domain/book/changes";
-import { shiftInstant } from "@halfmoon/domain/calendar/span";
+import { shiftInstant } from "@halfmoon/domain/calendar/interval";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
 import { planShare } from "@halfmoon/domain/finance/salonShare";
 import { paymentMethods } from "@halfmoon/domain/records/appointment";
 import { planRestock } from "@halfmoon/domain/supplies/counting";
-import { aService, aSupply } from "../../../domain/test/builders";
+import { buildService, buildSupply } from "../../../domain/test/builders";
 
 const EARLIEST_SERIES_START = "2027-01-11T10:00:00.000Z";
 
 function addServiceWithSupply(random) {
-	const supply = aSupply({ id: random.id() });
+	const supply = buildSupply({ id: random.id() });
 	const supplyUse = [{ supplyId: supply.id, quantity: 0.1 }];
-	return [put("supplies", supply), put("services", aService({ id: random.id(), supplyUse }))];
+	return [put("supplies", supply), put("services", buildService({ id: random.id(), supplyUse }))];
 }
 
 function bookSeries(random, book, context) {
@@ -34,8 +34,8 @@ function bookSeries(random, book, context) {
 /** Builds a planner that edits one appointment of a series, or books a series if there is none. */
 function createSeriesPlanner(planEdit) {
 	return (random, book, context) => {
-		const opened = random.pick(book.appointments.all().filter(({ seriesId }) => seriesId));
-		return (opened ? planEdit : bookSeries)(random, book, context, opened);
+		const originalRecord = random.pick(book.appointments.all().filter(({ seriesId }) => seriesId));
+		return (originalRecord ? planEdit : bookSeries)(random, book, context, originalRecord);
 	};
 }
 
@@ -43,19 +43,24 @@ function createSeriesPlanner(planEdit) {
 export const planners = {
 	bookSeries,
 
-	completeWithPayment: createSeriesPlanner((random, book, context, opened) => {
+	completeWithPayment: createSeriesPlanner((random, book, context, originalRecord) => {
 		const fields = { paymentMethod: random.pick(paymentMethods), tipCents: 500 };
-		return planBooking(book, context, { opened, fields, status: "completed" });
+		return planBooking(book, context, { originalRecord, fields, status: "completed" });
 	}),
 
-	changeSeriesStatus: createSeriesPlanner((random, book, context, opened) => {
-		const status = random.pick(nextStatuses(opened.status));
-		return planBooking(book, context, { opened, status, scope: "thisAndLater" });
+	changeSeriesStatus: createSeriesPlanner((random, book, context, originalRecord) => {
+		const status = random.pick(nextStatuses(originalRecord.status));
+		return planBooking(book, context, { originalRecord, status, scope: "thisAndLater" });
 	}),
 
-	moveSeries: createSeriesPlanner((_random, book, context, opened) => {
-		const fields = { start: shiftInstant(opened.start, 30) };
-		return planBooking(book, context, { opened, fields, scope: "thisAndLater", hoursAgreed: true });
+	moveSeries: createSeriesPlanner((_random, book, context, originalRecord) => {
+		const fields = { start: shiftInstant(originalRecord.start, 30) };
+		return planBooking(book, context, {
+			originalRecord,
+			fields,
+			scope: "thisAndLater",
+			hoursAgreed: true,
+		});
 	}),
 
 	deleteSeriesOrClient: createSeriesPlanner((random, book, { now }, { id, clientId }) =>

@@ -1,4 +1,4 @@
-import { kinds } from "@halfmoon/domain/records/collections";
+import { recordTypes } from "@halfmoon/domain/records/collections";
 import { UnreachableError } from "../../../mobile/src/services/api/errors";
 import { StorageError } from "../../../mobile/src/services/storage/storageError";
 import { createMemoryServer } from "../../standIns/memoryServer";
@@ -14,16 +14,16 @@ import { createRandom } from "./random";
 const LOGIN = { email: "owner@halfmoon.test", password: "three phones, one book" };
 const STEPS = 80;
 
-const statusOf = (phone) => phone.device?.session.getState().status;
+const statusOf = (phone) => phone.appStore?.session.getState().status;
 
 const habits = {
-	switchApp: ({ random }, { device }) => device.setInFront(random.chance(0.6)),
-	pullToRefresh: (_world, { device }) => device.syncNow(),
+	switchApp: ({ random }, { appStore }) => appStore.setForeground(random.chance(0.6)),
+	pullToRefresh: (_world, { appStore }) => appStore.syncNow(),
 	async signOut(world, phone) {
-		const { waitingCount, refused } = phone.device.sync.getState();
+		const { waitingCount, refused } = phone.appStore.sync.getState();
 		if (waitingCount + refused.length + phone.busy > 0 || world.random.chance(0.7)) return;
 		world.destroyed.push(...phone.disk.values.values());
-		await phone.device.account.signOut();
+		await phone.appStore.account.signOut();
 	},
 };
 
@@ -41,7 +41,7 @@ function createWorld(seed) {
 		server,
 		firstOwner: server.calls.signup(LOGIN).owner,
 		book: server.bookOf(LOGIN.email),
-		busyKinds: ["appointments", "clients", random.pick(kinds), random.pick(kinds)],
+		busyKinds: ["appointments", "clients", random.pick(recordTypes), random.pick(recordTypes)],
 		serial: 0,
 		/** Every commit, and every write that the server answered. */
 		actions: [],
@@ -66,14 +66,14 @@ function createWorld(seed) {
 
 function launch(_world, phone) {
 	const started = phone.launch();
-	const { device } = phone;
-	device.sync.subscribe(({ lost }) => {
-		if (phone.device === device) for (const edit of lost) phone.lostShown.add(edit);
+	const { appStore } = phone;
+	appStore.sync.subscribe(({ lost }) => {
+		if (phone.appStore === appStore) for (const edit of lost) phone.lostShown.add(edit);
 	});
 	return started;
 }
 
-const signIn = (_world, phone) => phone.device.account.signIn(LOGIN);
+const signIn = (_world, phone) => phone.appStore.account.signIn(LOGIN);
 
 /** Starts a step without waiting for it, so that steps overlap as they would in life. */
 function begin(world, phone, step) {
@@ -88,7 +88,7 @@ function begin(world, phone, step) {
 
 /** What the owner must do before she can use the app, if anything. */
 function stepToGetIn(phone) {
-	if (!phone.device) return launch;
+	if (!phone.appStore) return launch;
 	return { signedOut: signIn, starting: function wait() {} }[statusOf(phone)];
 }
 
@@ -124,7 +124,7 @@ async function comeToRest(world) {
 	for (const phone of world.phones) {
 		Object.assign(phone, { offline: false, faultRate: 0, writesUntilKill: Infinity });
 		phone.disk.room = Infinity;
-		phone.device?.setInFront(true);
+		phone.appStore?.setForeground(true);
 	}
 	for (const waitMs of [330_000, 40_000, 20_000]) {
 		await onEveryPhone(world, (phone) => stepToGetIn(phone) ?? edits.discardRefused, waitMs);

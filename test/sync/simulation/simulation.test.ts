@@ -1,4 +1,4 @@
-import { collections, kinds } from "@halfmoon/domain/records/collections";
+import { collections, recordTypes } from "@halfmoon/domain/records/collections";
 import { simulate } from "./simulate";
 
 const SEEDS_PER_TEST = 25;
@@ -24,7 +24,7 @@ describe("the simulated workload", () => {
 	});
 
 	test("puts every kind of record", () => {
-		expect(listKinds(puts)).toEqual(new Set(kinds));
+		expect(listKinds(puts)).toEqual(new Set(recordTypes));
 	});
 
 	test("deletes from every collection", () => {

@@ -6,7 +6,7 @@ import type { SessionGrant } from "@halfmoon/domain/wire/messages";
 import type { Database } from "../../infrastructure/database";
 import type { Account, Caller } from "../../infrastructure/models/accountModels";
 import type { Dependencies } from "../dependencies";
-import { Refusal } from "../refusal";
+import { ApiError } from "../apiError";
 import { cutoffOf } from "./lifetimes";
 import { withAccount } from "./lock";
 import { hashNewPassword, matches } from "./passwords";
@@ -43,7 +43,7 @@ export async function signUp(
 			return openSession(database, account.id, transaction);
 		});
 	} catch (error) {
-		throw error instanceof UniqueConstraintError ? new Refusal("email_taken") : error;
+		throw error instanceof UniqueConstraintError ? new ApiError("email_taken") : error;
 	}
 }
 
@@ -57,13 +57,13 @@ export async function signIn(
 
 	const account = await database.accounts.findOne({ where: { email } });
 	const isRight = await matches(account?.passwordHash, password);
-	if (!account || !isRight) throw new Refusal("wrong_credentials");
+	if (!account || !isRight) throw new ApiError("wrong_credentials");
 
 	const { id, passwordHash } = account;
 	const grant = await withAccount(database, { id, passwordHash }, (_, transaction) =>
 		openSession(database, id, transaction),
 	);
-	if (!grant) throw new Refusal("wrong_credentials");
+	if (!grant) throw new ApiError("wrong_credentials");
 	await throttle.forgive("signInByAddressAndEmail", address, email);
 	return grant;
 }
@@ -75,7 +75,7 @@ export async function deleteAccount(
 	await withAccount(database, { id: ownerId }, async ({ email }, transaction) => {
 		const session = await database.sessions.findByPk(sessionId, { transaction });
 		if (!session || session.signedInAt < cutoffOf("recentSignIn")) {
-			throw new Refusal("sign_in_again");
+			throw new ApiError("sign_in_again");
 		}
 		const hashes = await database.grants.findAll({
 			attributes: ["refreshHash"],

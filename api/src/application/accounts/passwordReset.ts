@@ -2,7 +2,7 @@ import { hash } from "@node-rs/argon2";
 import { literal, Op } from "sequelize";
 import type { ResetConfirm, ResetRequest } from "@halfmoon/domain/wire/credentials";
 import type { Dependencies } from "../dependencies";
-import { Refusal } from "../refusal";
+import { ApiError } from "../apiError";
 import { cutoffOf } from "./lifetimes";
 import { withAccount } from "./lock";
 import { hashNewPassword, matches, replacePassword } from "./passwords";
@@ -53,14 +53,14 @@ export async function confirmReset(
 		{ where: { emailHash, ...usable }, returning: true },
 	);
 	const isRight = await matches(stored?.codeHash, code);
-	if (!stored || !isRight) throw new Refusal("wrong_code");
+	if (!stored || !isRight) throw new ApiError("wrong_code");
 
 	const replaced = await withAccount(database, { email }, async (account, transaction) => {
 		const where = { emailHash, codeHash: stored.codeHash };
 		const wasUnused = await database.resetCodes.destroy({ where, transaction });
 		return wasUnused > 0 && replacePassword(database, account, { passwordHash }, transaction);
 	});
-	if (!replaced) throw new Refusal("wrong_code");
+	if (!replaced) throw new ApiError("wrong_code");
 	// The wrong guesses that led to the reset must not hold up the new password.
 	await throttle.forgive("signInByAddressAndEmail", address, email);
 }

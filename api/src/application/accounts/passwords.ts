@@ -5,7 +5,7 @@ import type { PasswordChange } from "@halfmoon/domain/wire/credentials";
 import type { Database } from "../../infrastructure/database";
 import type { Account, Caller } from "../../infrastructure/models/accountModels";
 import type { Dependencies } from "../dependencies";
-import { Refusal } from "../refusal";
+import { ApiError } from "../apiError";
 import { withAccount } from "./lock";
 import { digestOf } from "./secrets";
 
@@ -15,7 +15,7 @@ const SHORT_REPEAT = /^(.{1,4})\1+$/u;
 
 export async function hashNewPassword(password: string): Promise<string> {
 	if (commonPasswords.has(password.toLowerCase()) || SHORT_REPEAT.test(password)) {
-		throw new Refusal("invalid", { fields: { password: "passwordCommon" } });
+		throw new ApiError("invalid", { fields: { password: "passwordCommon" } });
 	}
 	return hash(password);
 }
@@ -55,5 +55,5 @@ export async function changePassword(
 			(await matches(account.passwordHash, currentPassword)) &&
 			replacePassword(database, account, replacement, transaction),
 	);
-	if (!changed) throw new Refusal("wrong_password");
+	if (!changed) throw new ApiError("wrong_password");
 }

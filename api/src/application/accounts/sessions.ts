@@ -3,7 +3,7 @@ import { Op, type Transaction } from "sequelize";
 import type { SessionGrant } from "@halfmoon/domain/wire/messages";
 import type { Database } from "../../infrastructure/database";
 import type { Caller, Grant, Session } from "../../infrastructure/models/accountModels";
-import { Refusal } from "../refusal";
+import { ApiError } from "../apiError";
 import { listRestoreGaps } from "../restore";
 import { cutoffOf } from "./lifetimes";
 import { withAccount } from "./lock";
@@ -15,7 +15,7 @@ async function issueGrant(
 	transaction: Transaction,
 ): Promise<SessionGrant> {
 	const owner = (await database.bookOf(ownerId).versionOf("owner", ownerId, transaction))?.record;
-	if (!owner) throw new Refusal("unauthorized");
+	if (!owner) throw new ApiError("unauthorized");
 
 	const [token, refreshToken] = [newToken(), newToken()];
 	await database.grants.create(
@@ -84,18 +84,18 @@ export async function refreshSession(
 	if (successor) return successor;
 
 	const wasDeleted = await database.deletedGrants.findByPk(refreshHash);
-	throw new Refusal(wasDeleted ? "account_deleted" : "unauthorized");
+	throw new ApiError(wasDeleted ? "account_deleted" : "unauthorized");
 }
 
 async function requireCaller(database: Database, token: string): Promise<Caller> {
 	const caller = await database.loadCaller(digestOf(token));
-	if (!caller) throw new Refusal("unauthorized");
+	if (!caller) throw new ApiError("unauthorized");
 	return caller;
 }
 
 export async function authenticate(database: Database, token: string): Promise<Caller> {
 	const caller = await requireCaller(database, token);
-	if (caller.issuedAt < cutoffOf("accessToken")) throw new Refusal("unauthorized");
+	if (caller.issuedAt < cutoffOf("accessToken")) throw new ApiError("unauthorized");
 	return caller;
 }
 

@@ -1,6 +1,6 @@
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
-import { kinds, type Kind, type RecordOf } from "@halfmoon/domain/records/collections";
+import { recordTypes, type RecordType, type RecordOf } from "@halfmoon/domain/records/collections";
 import type { Page, Tombstone } from "@halfmoon/domain/wire/messages";
 import type { Caller } from "../../infrastructure/models/accountModels";
 import type { Change, OwnerBook, StampRange } from "../../infrastructure/ownerBook";
@@ -8,9 +8,9 @@ import type { Change, OwnerBook, StampRange } from "../../infrastructure/ownerBo
 /** Few enough for a phone to apply without stalling. */
 export const PAGE_SIZE = 500;
 
-type Contents = { [K in Kind]: RecordOf<K>[] } & { deleted: Tombstone[] };
+type Contents = { [K in RecordType]: RecordOf<K>[] } & { deleted: Tombstone[] };
 
-const NOTHING = Object.fromEntries([...kinds, "deleted"].map((source) => [source, []]));
+const NOTHING = Object.fromEntries([...recordTypes, "deleted"].map((source) => [source, []]));
 
 /** Reads only the tables that changed. A row written meanwhile has left the range for a later one. */
 async function contentsOf(

@@ -1,16 +1,16 @@
 import { MINUTE_MS } from "@halfmoon/domain/calendar/clock";
-import type { Instant } from "@halfmoon/domain/calendar/span";
-import { checkRecord } from "@halfmoon/domain/records/check";
-import type { Collection, Kind } from "@halfmoon/domain/records/collections";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
+import { validateRecord } from "@halfmoon/domain/records/validate";
+import type { Collection, RecordType } from "@halfmoon/domain/records/collections";
 import type { WriteResult } from "@halfmoon/domain/wire/messages";
 import type { OwnerBook, Version } from "../../infrastructure/ownerBook";
-import { accepted, Refusal } from "../refusal";
+import { requireValid, ApiError } from "../apiError";
 
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 const FIXED_OWNER_FIELDS = ["email", "createdAt"];
 
 /** The time of an edit that names none: now, yet never a tie with the version before it. */
-function timeAfter(stored: Version<Kind> | undefined): Instant {
+function timeAfter(stored: Version<RecordType> | undefined): Instant {
 	const earliest = stored ? Date.parse(stored.updatedAt) + 1 : 0;
 	return new Date(Math.max(Date.now(), earliest)).toISOString();
 }
@@ -18,11 +18,11 @@ function timeAfter(stored: Version<Kind> | undefined): Instant {
 // Clamping the time instead would let a retry of this edit beat a later one.
 function refuseIfAhead(updatedAt: Instant): void {
 	if (Date.parse(updatedAt) > Date.now() + CLOCK_TOLERANCE_MS) {
-		throw new Refusal("clock_ahead", { serverTime: new Date().toISOString() });
+		throw new ApiError("clock_ahead", { serverTime: new Date().toISOString() });
 	}
 }
 
-async function lastWriteWins<K extends Kind>(
+async function lastWriteWins<K extends RecordType>(
 	book: OwnerBook,
 	kind: K,
 	id: string,
@@ -39,7 +39,7 @@ async function lastWriteWins<K extends Kind>(
 }
 
 /** Lays `fields` over the stored record, so that an older app erases nothing it has not heard of. */
-export function putRecord<K extends Kind>(
+export function putRecord<K extends RecordType>(
 	book: OwnerBook,
 	kind: K,
 	id: string,
@@ -48,7 +48,7 @@ export function putRecord<K extends Kind>(
 	return lastWriteWins(book, kind, id, (stored) => {
 		const now = timeAfter(stored);
 		const whole = { createdAt: now, ...stored?.record, updatedAt: now, ...fields, id };
-		const record = accepted(checkRecord(kind, whole));
+		const record = requireValid(validateRecord(kind, whole));
 		return { updatedAt: record.updatedAt, record };
 	});
 }

@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler, RequestHandler } from "express";
 import type { Logger } from "pino";
 import type { ErrorBody, ErrorCode } from "@halfmoon/domain/wire/messages";
-import { Refusal } from "../../application/refusal";
+import { ApiError } from "../../application/apiError";
 
 const replies: Record<ErrorCode, [status: number, message: string]> = {
 	invalid: [422, "Some values are missing or not valid."],
@@ -19,22 +19,22 @@ const replies: Record<ErrorCode, [status: number, message: string]> = {
 	unavailable: [503, "The server can't answer right now. Try again shortly."],
 };
 
-function refusalOf(error: unknown): Refusal {
-	if (error instanceof Refusal) return error;
+function toApiError(error: unknown): ApiError {
+	if (error instanceof ApiError) return error;
 	// Express throws this for a broken escape in a path, whose only variable part is the id.
-	if (error instanceof URIError) return new Refusal("invalid", { fields: { id: "invalid" } });
-	return new Refusal("unavailable");
+	if (error instanceof URIError) return new ApiError("invalid", { fields: { id: "invalid" } });
+	return new ApiError("unavailable");
 }
 
 export const notFound: RequestHandler = (_request, _response, next) => {
-	next(new Refusal("not_found"));
+	next(new ApiError("not_found"));
 };
 
 export function errorReplies(log: Logger): ErrorRequestHandler {
 	return (error: unknown, { method }, response, next) => {
 		if (response.headersSent) return next(error);
 
-		const { code, details } = refusalOf(error);
+		const { code, details } = toApiError(error);
 		const [status, message] = replies[code];
 		if (code === "unavailable") log.error({ method, error }, "Request failed");
 		else log.info({ method, status, code }, "Request refused");

@@ -1,5 +1,5 @@
 import { json, type RequestHandler } from "express";
-import { Refusal } from "../../application/refusal";
+import { ApiError } from "../../application/apiError";
 
 const MAX_BYTES = 64 * 1024;
 const MAX_DEPTH = 8;
@@ -14,11 +14,11 @@ function isDeeperThan(depth: number, value: unknown): boolean {
 
 export const jsonBody: RequestHandler = (request, response, next) => {
 	// The parser would read an oversized body to its end before refusing it.
-	if (Number(request.headers["content-length"]) > MAX_BYTES) return next(new Refusal("too_large"));
+	if (Number(request.headers["content-length"]) > MAX_BYTES) return next(new ApiError("too_large"));
 
 	parse(request, response, (error?: { status?: number }) => {
-		if (error?.status === 413) return next(new Refusal("too_large"));
+		if (error?.status === 413) return next(new ApiError("too_large"));
 		const isUnreadable = error || isDeeperThan(MAX_DEPTH, request.body);
-		next(isUnreadable ? new Refusal("invalid", { fields: { body: "invalid" } }) : undefined);
+		next(isUnreadable ? new ApiError("invalid", { fields: { body: "invalid" } }) : undefined);
 	});
 };

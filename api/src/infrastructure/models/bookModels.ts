@@ -1,11 +1,11 @@
 import { DataTypes, Utils, type Model, type ModelStatic, type Sequelize } from "sequelize";
-import { collections, type Kind } from "@halfmoon/domain/records/collections";
+import { collections, type RecordType } from "@halfmoon/domain/records/collections";
 import { columnsOf, key } from "./columns";
 
 const { DATE, TEXT, UUID } = DataTypes;
 
 /** A table whose rows carry stamps: one for each kind of record, and the tombstones. */
-export type Source = Kind | "deleted";
+export type Source = RecordType | "deleted";
 
 /** `changes` is a view of every source's stamps. */
 export type BookModels = Record<Source | "changes", ModelStatic<Model>>;

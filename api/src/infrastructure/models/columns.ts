@@ -5,7 +5,7 @@ import {
 	type ModelAttributeColumnOptions,
 	type ModelStatic,
 } from "sequelize";
-import type { Kind, RecordOf } from "@halfmoon/domain/records/collections";
+import type { RecordType, RecordOf } from "@halfmoon/domain/records/collections";
 
 const { BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
@@ -15,10 +15,13 @@ export function key(type: DataType): ModelAttributeColumnOptions {
 	return { type, primaryKey: true };
 }
 
-type OwnColumns<K extends Kind> = Record<Exclude<keyof RecordOf<K>, "id" | "updatedAt">, DataType>;
+type OwnColumns<K extends RecordType> = Record<
+	Exclude<keyof RecordOf<K>, "id" | "updatedAt">,
+	DataType
+>;
 
 // Typed by the records, so a field without a column does not compile. Migrations hold constraints.
-const ownColumns: { [K in Kind]: OwnColumns<K> } = {
+const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 	owner: {
 		email: TEXT,
 		businessName: TEXT,
@@ -89,7 +92,7 @@ const ownColumns: { [K in Kind]: OwnColumns<K> } = {
 
 type Column = DataType | ModelAttributeColumnOptions;
 
-export function columnsOf<K extends Kind>(
+export function columnsOf<K extends RecordType>(
 	kind: K,
 ): OwnColumns<K> & Record<"id" | "updatedAt" | "stamp", Column> {
 	return { id: key(UUID), ...ownColumns[kind], updatedAt: DATE, stamp: DATE };

@@ -1,6 +1,6 @@
 import { countedIn } from "@halfmoon/domain/agenda/layout";
 import { isScheduled } from "@halfmoon/domain/appointments/lookup";
-import { monthOf } from "@halfmoon/domain/calendar/days";
+import { toYearMonth } from "@halfmoon/domain/calendar/days";
 import { memo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
@@ -28,7 +28,7 @@ function formatPeriodTitle(
 ): string {
 	if (view === "day") return format.dayTitle(selectedDay);
 	if (view === "month") {
-		const monthName = format.monthName(monthOf(selectedDay), isCompact ? "short" : "long");
+		const monthName = format.monthName(toYearMonth(selectedDay), isCompact ? "short" : "long");
 		return `${monthName} ${selectedDay.slice(0, 4)}`;
 	}
 	return format.dateRange(visibleDays[0] ?? selectedDay, visibleDays.at(-1) ?? selectedDay);

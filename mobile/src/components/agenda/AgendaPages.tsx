@@ -1,5 +1,5 @@
 import type { Book } from "@halfmoon/domain/book/book";
-import { type Day, monthOf } from "@halfmoon/domain/calendar/days";
+import { type Day, toYearMonth } from "@halfmoon/domain/calendar/days";
 import { compareStrings } from "@halfmoon/domain/text/order";
 import { Activity, memo, type ReactNode, useMemo } from "react";
 import {
@@ -29,7 +29,9 @@ const PageGrid = memo(function PageGrid({
 }: PageGridProps): ReactNode {
 	const days = useMemo(() => listPageDays({ view, firstDay }), [view, firstDay]);
 	if (view === "month")
-		return <MonthGrid book={book} month={monthOf(firstDay)} today={today} onOpenDay={onOpenDay} />;
+		return (
+			<MonthGrid book={book} month={toYearMonth(firstDay)} today={today} onOpenDay={onOpenDay} />
+		);
 	return <TimeGrid book={book} days={days} today={today} scrollController={scrollController} />;
 });
 

@@ -1,6 +1,6 @@
 import { isScheduled } from "@halfmoon/domain/appointments/lookup";
-import { dayOf, instantAt, shiftDay } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import { toLocalDate, instantAt, shiftDay } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -42,13 +42,18 @@ export function CardDragLayer({
 			// A long press with no movement is handled as a tap.
 			navigation.navigate("AppointmentEditor", { id: card.appointment.id });
 		} else {
-			void commitBooking({ opened: card.appointment, fields: { start: getTargetStart(target) } });
+			void commitBooking({
+				originalRecord: card.appointment,
+				fields: { start: getTargetStart(target) },
+			});
 		}
 	};
 
 	const draggableCards = dayLayouts.flatMap(({ day, cards }, columnIndex) =>
 		cards
-			.filter(({ appointment }) => isScheduled(appointment) && dayOf(appointment.start) === day)
+			.filter(
+				({ appointment }) => isScheduled(appointment) && toLocalDate(appointment.start) === day,
+			)
 			.map((card) => ({ card, columnIndex })),
 	);
 	const { gesture, dropTarget } = useCardDrag({

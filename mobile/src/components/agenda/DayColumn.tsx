@@ -5,7 +5,7 @@ import { memo, type ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
 import { getRangeRect, type GridGeometry } from "../../features/agenda/gridGeometry";
 import { getClientName } from "../../features/clients/clientName";
-import { useRefusedEdits } from "../../features/sync/useRefusals";
+import { useRejectedEdits } from "../../features/sync/useRejectedEdits";
 import type { AppointmentEditorParams } from "../../navigation/routes";
 import { GridCard } from "./GridCard";
 import type { CardWarning } from "./GridCardContent";
@@ -31,7 +31,7 @@ export const DayColumn = memo(function DayColumn({
 	onOpenEditor,
 }: DayColumnProps): ReactNode {
 	const t = useText();
-	const refusedEdits = useRefusedEdits();
+	const refusedEdits = useRejectedEdits();
 	const isDayView = grid.columnCount === 1;
 	const BookingButtons = isDayView ? SlotButtons : ColumnButton;
 

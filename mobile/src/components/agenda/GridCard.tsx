@@ -1,6 +1,6 @@
 import type { PlacedCard } from "@halfmoon/domain/agenda/layout";
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { dayOf } from "@halfmoon/domain/calendar/days";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { ComponentType, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
@@ -57,7 +57,7 @@ export function GridCard({
 
 	const labelParts = [
 		clientName,
-		includeDayInLabel && format.day(dayOf(appointment.start)),
+		includeDayInLabel && format.day(toLocalDate(appointment.start)),
 		format.times(appointment),
 		namesOfLines(appointment.services),
 		format.money(appointment.priceCents),

@@ -10,7 +10,7 @@ import { getFirstName } from "../../features/clients/clientName";
 import { space } from "../../theme/tokens";
 import { ClashBadge, StatusBadge } from "../appointments/AppointmentBadges";
 import { statusStyles } from "../appointments/statusStyles";
-import { RefusalBadge } from "../sync/RefusalBadge";
+import { SyncErrorBadge } from "../sync/SyncErrorBadge";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { Hint, Text, type TextProps } from "../ui/Text";
@@ -65,7 +65,7 @@ function NotesIcon({ appointment }: GridCardContentProps): ReactNode {
 
 function CardBadge({ appointment, warning }: GridCardContentProps): ReactNode {
 	if (warning === "clash") return <ClashBadge />;
-	if (warning === "refused") return <RefusalBadge id={appointment.id} />;
+	if (warning === "refused") return <SyncErrorBadge id={appointment.id} />;
 	return <StatusBadge status={appointment.status} />;
 }
 

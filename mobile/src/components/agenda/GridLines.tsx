@@ -1,4 +1,4 @@
-import type { Stretch } from "@halfmoon/domain/agenda/layout";
+import type { MinuteRange } from "@halfmoon/domain/agenda/layout";
 import { wallMinutesOf } from "@halfmoon/domain/calendar/days";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -17,7 +17,7 @@ export const HourLines = memo(function HourLines({
 	from,
 	to,
 	minuteHeight,
-}: Stretch & { minuteHeight: number }): ReactNode {
+}: MinuteRange & { minuteHeight: number }): ReactNode {
 	const { format } = useLocale();
 	const styles = useStyles();
 	return Array.from({ length: (to - from) / 60 + 1 }, (_, index) => (

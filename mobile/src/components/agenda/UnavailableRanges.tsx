@@ -1,4 +1,4 @@
-import type { DayLayout, Stretch } from "@halfmoon/domain/agenda/layout";
+import type { DayLayout, MinuteRange } from "@halfmoon/domain/agenda/layout";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
@@ -8,7 +8,7 @@ import { themedStyles } from "../../theme/theme";
 import { radius } from "../../theme/tokens";
 import { Text, TIGHT_TEXT_SCALE } from "../ui/Text";
 
-interface UnavailableRange extends Stretch {
+interface UnavailableRange extends MinuteRange {
 	label?: string;
 }
 
@@ -21,7 +21,7 @@ interface UnavailableRangesProps {
 function listUnavailableRanges(
 	t: Translator,
 	{ open, timeOff }: DayLayout,
-	minuteRange: Stretch,
+	minuteRange: MinuteRange,
 ): UnavailableRange[] {
 	if (!open) return [{ ...minuteRange, label: t("agenda.closed") }];
 

@@ -1,6 +1,6 @@
 import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { dayOf } from "@halfmoon/domain/calendar/days";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
@@ -8,7 +8,7 @@ import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
-import { RefusalBadge } from "../sync/RefusalBadge";
+import { SyncErrorBadge } from "../sync/SyncErrorBadge";
 import { RecordCard, type RecordCardProps } from "../ui/RecordCard";
 import { ClashBadge, StatusBadge } from "./AppointmentBadges";
 import { statusStyles } from "./statusStyles";
@@ -43,7 +43,7 @@ export function AppointmentCard({
 				<>
 					<StatusBadge status={status} />
 					{flaggedClash(book.appointments, appointment) && <ClashBadge />}
-					<RefusalBadge id={id} />
+					<SyncErrorBadge id={id} />
 				</>
 			}
 			onPress={() => navigation.navigate("AppointmentEditor", { id })}
@@ -61,7 +61,9 @@ export function ClashingAppointmentCard({ appointment, ...card }: AppointmentCar
 		<RecordCard
 			title={getClientName(t, book, appointment.clientId)}
 			figure={format.times(appointment)}
-			lines={[`${format.day(dayOf(appointment.start))} · ${namesOfLines(appointment.services)}`]}
+			lines={[
+				`${format.day(toLocalDate(appointment.start))} · ${namesOfLines(appointment.services)}`,
+			]}
 			stripe={colors.error}
 			{...card}
 		/>

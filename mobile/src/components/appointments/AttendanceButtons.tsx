@@ -12,7 +12,7 @@ export function AttendanceButtons({ appointment }: { appointment: Appointment })
 		<Button
 			key={status}
 			label={t(`booking.setStatus.${status}`)}
-			onPress={() => void commitBooking({ opened: appointment, status })}
+			onPress={() => void commitBooking({ originalRecord: appointment, status })}
 		/>
 	));
 }

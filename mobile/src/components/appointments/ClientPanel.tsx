@@ -1,4 +1,4 @@
-import { dayOf } from "@halfmoon/domain/calendar/days";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { buildClientFromQuery } from "@halfmoon/domain/clients/search";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -90,7 +90,7 @@ export function ClientPanel({
 				<SelectedClient id={clientId} onClear={() => onSelect(null)} />
 			) : (
 				<ClientSearch
-					day={dayOf(start)}
+					day={toLocalDate(start)}
 					onSelect={({ id }) => onSelect(id)}
 					onCreate={startNewClient}
 				/>

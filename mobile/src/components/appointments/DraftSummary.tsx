@@ -1,6 +1,6 @@
 import { priceOfLines } from "@halfmoon/domain/appointments/lines";
-import { dayOf } from "@halfmoon/domain/calendar/days";
-import { minutesIn } from "@halfmoon/domain/calendar/span";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import { minutesIn } from "@halfmoon/domain/calendar/interval";
 import { parseMoney } from "@halfmoon/domain/money/typedNumbers";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -33,7 +33,7 @@ export function DraftSummary({ editor }: { editor: AppointmentEditor }): ReactNo
 				{priceText}
 			</Text>
 			<Hint tone={clashingAppointment ? "error" : "muted"} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-				{`${clashingAppointment ? t("booking.clash") : format.date(dayOf(span.start))} · ${times}`}
+				{`${clashingAppointment ? t("booking.clash") : format.date(toLocalDate(span.start))} · ${times}`}
 			</Hint>
 		</View>
 	);

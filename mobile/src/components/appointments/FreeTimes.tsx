@@ -1,7 +1,7 @@
 import { freeTimesNear, type Wanted } from "@halfmoon/domain/appointments/freeTimes";
 import type { Book } from "@halfmoon/domain/book/book";
-import { type Day, dayOf, daysBetween, weekdayOf } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import { type Day, toLocalDate, daysBetween, weekdayOf } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBookIsWhole } from "../../features/book/useBook";
@@ -21,7 +21,7 @@ interface FreeTimesProps {
 
 /** Omits as much of the date as `requestedDay` makes unambiguous, so that more options fit a row. */
 function formatOptionLabel(format: Formats, start: Instant, requestedDay: Day): string {
-	const day = dayOf(start);
+	const day = toLocalDate(start);
 	if (day === requestedDay) return format.time(start);
 	if (Math.abs(daysBetween(requestedDay, day)) > SHORT_LABEL_MAX_DAYS)
 		return format.dayAndTime(start);
@@ -35,7 +35,7 @@ export function FreeTimes({ book, request, selected, onSelect }: FreeTimesProps)
 
 	const options = freeTimesNear(book, request, now).map((value) => ({
 		value,
-		label: formatOptionLabel(format, value, dayOf(request.start)),
+		label: formatOptionLabel(format, value, toLocalDate(request.start)),
 	}));
 	const title = t("booking.freeFor", { count: request.minutes });
 	if (options.length === 0) return <Hint>{t("booking.nothingFree")}</Hint>;

@@ -1,5 +1,5 @@
 import { repeatStarts } from "@halfmoon/domain/appointments/series";
-import { dayOf } from "@halfmoon/domain/calendar/days";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useLocale } from "../../context/LocaleContext";
@@ -19,7 +19,7 @@ export function RepeatPanel({ editor: { form, set } }: { editor: AppointmentEdit
 	const starts = repeat ? repeatStarts(start, repeat) : [];
 	const summary = t("booking.seriesSummary", {
 		count: starts.length + 1,
-		day: format.day(dayOf(starts.at(-1) ?? start)),
+		day: format.day(toLocalDate(starts.at(-1) ?? start)),
 	});
 
 	return (
@@ -39,7 +39,7 @@ export function RepeatPanel({ editor: { form, set } }: { editor: AppointmentEdit
 						options={INTERVAL_WEEK_OPTIONS.map((count) => ({
 							value: count,
 							label: String(count),
-							spokenLabel: t("booking.weeks", { count }),
+							accessibilityLabel: t("booking.weeks", { count }),
 						}))}
 						value={repeat.everyWeeks}
 						onChange={(everyWeeks) => set("repeat", { ...repeat, everyWeeks })}

@@ -1,7 +1,7 @@
 import { movedTo } from "@halfmoon/domain/appointments/revise";
 import type { DateDecisions, TroubledDate } from "@halfmoon/domain/appointments/series";
 import { applyChanges, put } from "@halfmoon/domain/book/changes";
-import { minutesIn, type Instant } from "@halfmoon/domain/calendar/span";
+import { minutesIn, type Instant } from "@halfmoon/domain/calendar/interval";
 import { useState, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
@@ -62,8 +62,8 @@ export function SeriesConflictsDialog({ dates, onClose }: SeriesConflictsDialogP
 				const conflictReason =
 					trouble.kind === "clash"
 						? t("booking.clashesWith", {
-								name: getClientName(t, book, trouble.holder.clientId),
-								time: format.times(trouble.holder),
+								name: getClientName(t, book, trouble.conflictingAppointment.clientId),
+								time: format.times(trouble.conflictingAppointment),
 							})
 						: t(`booking.hours.${trouble.kind}`);
 				const footer = (

@@ -62,7 +62,7 @@ export function StatusPanel({
 						key={nextStatus}
 						kind={nextStatus === "completed" ? "primary" : "secondary"}
 						label={t(`booking.setStatus.${nextStatus}`)}
-						spokenLabel={nextStatus === "cancelled" ? t("booking.cancelSpoken") : undefined}
+						accessibilityLabel={nextStatus === "cancelled" ? t("booking.cancelSpoken") : undefined}
 						onPress={() => editor.saveAppointment(nextStatus)}
 						style={layout.grow}
 					/>
@@ -76,7 +76,7 @@ export function StatusPanel({
 							<Chip
 								key={count}
 								label={t("booking.weeksShort", { count })}
-								spokenLabel={t("booking.rebookIn", { count })}
+								accessibilityLabel={t("booking.rebookIn", { count })}
 								onPress={() => editor.rebookAppointment(count)}
 							/>
 						))}

@@ -1,6 +1,6 @@
 import { clockTimeAt, minutesOf } from "@halfmoon/domain/calendar/clock";
-import { dayOf, instantAt, wallMinutesOf } from "@halfmoon/domain/calendar/days";
-import { minutesIn, type Instant } from "@halfmoon/domain/calendar/span";
+import { toLocalDate, instantAt, wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { minutesIn, type Instant } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
@@ -19,7 +19,7 @@ export function WhenPanel({ editor }: { editor: AppointmentEditor }): ReactNode 
 	const t = useText();
 	const book = useBook();
 	const { span, services, clashingAppointment } = useDraftTime(editor);
-	const [day, minute] = [dayOf(span.start), wallMinutesOf(span.start)];
+	const [day, minute] = [toLocalDate(span.start), wallMinutesOf(span.start)];
 	const setStart = (start: Instant): void => editor.set("start", start);
 
 	return (

@@ -6,7 +6,7 @@ import { useBook } from "../../features/book/useBook";
 import { usePullToSync } from "../../features/sync/usePullToSync";
 import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
-import { RefusalBadge } from "../sync/RefusalBadge";
+import { SyncErrorBadge } from "../sync/SyncErrorBadge";
 import { Button } from "../ui/Button";
 import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
@@ -39,7 +39,7 @@ export function ServiceList(): ReactNode {
 				`${t("common.minutes", { count: durationMin })} ${cleanupMin ? t("business.plusCleanup", { count: cleanupMin }) : ""}`.trim(),
 			]}
 			stripe={archived ? colors.cancelled : color}
-			badges={<RefusalBadge id={id} />}
+			badges={<SyncErrorBadge id={id} />}
 			onPress={() => navigation.navigate("ServiceEditor", { id })}
 		/>
 	);

@@ -6,7 +6,7 @@ import { formatStock } from "../../features/business/formatStock";
 import { useCommit } from "../../features/editing/useCommit";
 import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
-import { RefusalBadge } from "../sync/RefusalBadge";
+import { SyncErrorBadge } from "../sync/SyncErrorBadge";
 import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
@@ -40,7 +40,7 @@ export function SupplyCard({ outlook }: { outlook: SupplyOutlook }): ReactNode {
 			badges={
 				<>
 					{low && <Badge icon="warning" tone="warning" label={t("business.low")} />}
-					<RefusalBadge id={id} />
+					<SyncErrorBadge id={id} />
 				</>
 			}
 			onPress={() => navigation.navigate("SupplyEditor", { id })}

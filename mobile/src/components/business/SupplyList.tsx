@@ -1,6 +1,6 @@
 import { supplyOutlooks } from "@halfmoon/domain/supplies/outlook";
 import { type ReactNode, useMemo } from "react";
-import { usePlatform } from "../../context/DeviceContext";
+import { usePlatform } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBook } from "../../features/book/useBook";
@@ -17,7 +17,7 @@ import { SupplyCard } from "./SupplyCard";
 export function SupplyList(): ReactNode {
 	const { t, format } = useLocale();
 	const { shareSheet } = usePlatform();
-	const { explain } = usePrompts();
+	const { showDialog } = usePrompts();
 	const navigation = useBookNavigation();
 	const refreshControl = usePullToSync();
 	const book = useBook();
@@ -33,7 +33,7 @@ export function SupplyList(): ReactNode {
 		);
 		shareSheet
 			.shareText([t("business.shoppingList"), ...lines].join("\n"))
-			.catch(() => explain({ title: t("common.notShared") }));
+			.catch(() => showDialog({ title: t("common.notShared") }));
 	};
 	const empty = (
 		<EmptyState

@@ -13,13 +13,13 @@ import { SwitchRow } from "../ui/Rows";
 import { TextField } from "../ui/TextField";
 
 export function BirthdayPanel({
-	editor: { form, set, opened },
+	editor: { form, set, originalRecord },
 }: {
 	editor: ClientEditor;
 }): ReactNode {
 	const { t, format } = useLocale();
 	const birthday = useWatch({ control: form.control, name: "birthday" });
-	const [hasBirthday, setHasBirthday] = useState(Boolean(opened?.birthday));
+	const [hasBirthday, setHasBirthday] = useState(Boolean(originalRecord?.birthday));
 	const updateBirthday = (part: Partial<BirthdayParts>): void =>
 		set("birthday", { ...birthday, ...part });
 	const toggleBirthday = (isEnabled: boolean): void => {
@@ -31,7 +31,7 @@ export function BirthdayPanel({
 		return {
 			value: index + 1,
 			label: format.monthName(month, "short"),
-			spokenLabel: format.monthName(month, "long"),
+			accessibilityLabel: format.monthName(month, "long"),
 		};
 	});
 

@@ -1,6 +1,6 @@
 import { dialable } from "@halfmoon/domain/clients/clients";
 import type { ReactNode } from "react";
-import { usePlatform } from "../../context/DeviceContext";
+import { usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { IconButton } from "../ui/IconButton";
@@ -14,11 +14,11 @@ export function CallButton({
 }): ReactNode {
 	const t = useText();
 	const { dialer } = usePlatform();
-	const { explain } = usePrompts();
+	const { showDialog } = usePrompts();
 	const openDialer = (): void =>
 		void dialer
 			.open(`tel:${dialable(phone)}`)
-			.catch(() => explain({ title: t("clients.cannotCall"), message: phone }));
+			.catch(() => showDialog({ title: t("clients.cannotCall"), message: phone }));
 	return (
 		<IconButton
 			icon="call-outline"

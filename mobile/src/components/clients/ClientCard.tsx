@@ -1,11 +1,11 @@
 import { type Appointments, lastVisitOf } from "@halfmoon/domain/appointments/lookup";
-import { type Day, dayOf } from "@halfmoon/domain/calendar/days";
+import { type Day, toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Client } from "@halfmoon/domain/records/client";
 import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { useRefusedEdit } from "../../features/sync/useRefusals";
+import { useRejectedEdit } from "../../features/sync/useRejectedEdits";
 import { useBookNavigation } from "../../navigation/routes";
-import { RefusalBadge } from "../sync/RefusalBadge";
+import { SyncErrorBadge } from "../sync/SyncErrorBadge";
 import { IconButton } from "../ui/IconButton";
 import { Initials } from "../ui/Initials";
 import { RecordCard } from "../ui/RecordCard";
@@ -25,7 +25,7 @@ export const ClientCard = memo(function ClientCard({
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
 	const visit = appointments && lastVisitOf(appointments, id);
-	const day = visit && dayOf(visit.start);
+	const day = visit && toLocalDate(visit.start);
 	const lastVisit = day
 		? t("clients.lastVisit", { day: day === today ? t("clients.today") : format.date(day) })
 		: t(appointments ? "clients.noVisits" : "common.loading");
@@ -35,7 +35,7 @@ export const ClientCard = memo(function ClientCard({
 			title={name}
 			lines={[phone ?? t("clients.noPhone"), lastVisit]}
 			leading={<Initials name={name} />}
-			badges={useRefusedEdit(id) && <RefusalBadge id={id} />}
+			badges={useRejectedEdit(id) && <SyncErrorBadge id={id} />}
 			trailing={
 				<IconButton
 					borderless

@@ -28,7 +28,7 @@ export function CloseOutCard({ appointment }: { appointment: Appointment }): Rea
 			label={t("finance.paidBy", { name: getClientName(t, book, clientId) })}
 			value={paymentMethod}
 			onChange={(method) =>
-				void commitBooking({ opened: appointment, fields: { paymentMethod: method } })
+				void commitBooking({ originalRecord: appointment, fields: { paymentMethod: method } })
 			}
 		/>
 	);

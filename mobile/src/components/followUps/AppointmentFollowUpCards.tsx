@@ -11,14 +11,14 @@ import { Button } from "../ui/Button";
 import type { FollowUpCardProps } from "./FollowUpCardProps";
 
 export function ClashCard({
-	item: { appointment, holder },
+	item: { appointment, conflictingAppointment },
 }: FollowUpCardProps<"clash">): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
 	const navigation = useBookNavigation();
 	const description = t("booking.clashesWith", {
-		name: getClientName(t, book, holder.clientId),
-		time: format.times(holder),
+		name: getClientName(t, book, conflictingAppointment.clientId),
+		time: format.times(conflictingAppointment),
 	});
 
 	return (

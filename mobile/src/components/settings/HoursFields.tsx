@@ -20,7 +20,7 @@ export function HoursFields({ subject, labels, value, onChange }: HoursFieldsPro
 	const renderTimeField = (end: keyof OpenHours, label: string): ReactNode => (
 		<TimeField
 			label={label}
-			spokenLabel={subject && `${subject}, ${label}`}
+			accessibilityLabel={subject && `${subject}, ${label}`}
 			value={value[end]}
 			onChange={(time) => onChange({ ...value, [end]: time })}
 		/>

@@ -66,7 +66,7 @@ export function TemplatePanel({
 						<Chip
 							key={blank}
 							label={blank}
-							spokenLabel={t("messages.insert", { blank })}
+							accessibilityLabel={t("messages.insert", { blank })}
 							onPress={() => insertPlaceholder(blank)}
 						/>
 					))}

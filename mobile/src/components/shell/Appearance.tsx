@@ -5,7 +5,7 @@ import { useEffect, useMemo, type ReactNode } from "react";
 import { Appearance as PhoneAppearance, Platform, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { useStore } from "zustand";
-import { useDevice } from "../../context/DeviceContext";
+import { useAppStore } from "../../context/AppStoreContext";
 import { LocaleContext } from "../../context/LocaleContext";
 import { localeFor } from "../../localization/locale";
 import { paperThemeFor } from "../../theme/libraryThemes";
@@ -15,13 +15,13 @@ import { layout } from "../ui/layout";
 
 /** Provides the theme and locale that follow from the owner's choices and the phone's settings. */
 export function Appearance({ children }: { children: ReactNode }): ReactNode {
-	const device = useDevice();
-	const theme = useStore(device.book, ({ book }) => (book?.owner ?? defaultOwnerSettings).theme);
+	const appStore = useAppStore();
+	const theme = useStore(appStore.book, ({ book }) => (book?.owner ?? defaultOwnerSettings).theme);
 	const currency = useStore(
-		device.book,
+		appStore.book,
 		({ book }) => (book?.owner ?? defaultOwnerSettings).currency,
 	);
-	const language = useStore(device.preferences, (preferences) => preferences.language);
+	const language = useStore(appStore.preferences, (preferences) => preferences.language);
 	const locales = useLocales();
 	const [calendar] = useCalendars();
 	const phoneScheme = useColorScheme() === "dark" ? "dark" : "light";

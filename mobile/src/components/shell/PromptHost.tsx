@@ -86,7 +86,7 @@ export function PromptHost({ children }: { children: ReactNode }): ReactNode {
 			choose,
 			confirm: async ({ label, destructive, ...question }) =>
 				(await choose({ ...question, choices: [{ value: true, label, destructive }] })) ?? false,
-			explain: async (question) => void (await choose({ ...question, choices: [] })),
+			showDialog: async (question) => void (await choose({ ...question, choices: [] })),
 			notify: (message, action) => setNotice({ key: counter.next++, message, action }),
 		};
 	}, []);

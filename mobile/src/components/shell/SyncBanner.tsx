@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { useDevice } from "../../context/DeviceContext";
+import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { themedStyles } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
@@ -14,10 +14,10 @@ import { Text } from "../ui/Text";
 export function SyncBanner(): ReactNode {
 	const t = useText();
 	const styles = useStyles();
-	const device = useDevice();
-	const offline = useStore(device.sync, (sync) => sync.offline);
-	const storageFull = useStore(device.sync, (sync) => sync.storageFull);
-	const download = useStore(device.book, (state) => state.download);
+	const appStore = useAppStore();
+	const offline = useStore(appStore.sync, (sync) => sync.offline);
+	const storageFull = useStore(appStore.sync, (sync) => sync.storageFull);
+	const download = useStore(appStore.book, (state) => state.download);
 	if (!offline && !storageFull && !download) return null;
 
 	return (

@@ -1,4 +1,4 @@
-import type { Kind } from "@halfmoon/domain/records/collections";
+import type { RecordType } from "@halfmoon/domain/records/collections";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
@@ -11,7 +11,7 @@ import { Hint, Text } from "../ui/Text";
 import { TaskFooter } from "./Footer";
 
 /** In display order. */
-const SHEET_ICONS: Record<Kind, IconName> = {
+const SHEET_ICONS: Record<RecordType, IconName> = {
 	clients: "people-outline",
 	appointments: "calendar-outline",
 	services: "sparkles-outline",
@@ -27,7 +27,7 @@ export function ExportList(): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
 	const { progressStore, exportSheet } = useExport();
-	const describeSheet = (kind: Kind): string =>
+	const describeSheet = (kind: RecordType): string =>
 		kind === "owner"
 			? t("transfer.settingsHint")
 			: t("transfer.rowCount", {
@@ -43,7 +43,7 @@ export function ExportList(): ReactNode {
 					<Hint>{t("transfer.exportHint")}</Hint>
 				</Panel>
 				<Panel title={t("transfer.files")}>
-					{(Object.keys(SHEET_ICONS) as Kind[]).map((kind) => (
+					{(Object.keys(SHEET_ICONS) as RecordType[]).map((kind) => (
 						<LinkRow
 							key={kind}
 							icon={SHEET_ICONS[kind]}

@@ -16,7 +16,7 @@ const tones = {
 export interface ButtonProps {
 	label: string;
 	/** Where the label alone does not say what it acts on. */
-	spokenLabel?: string;
+	accessibilityLabel?: string;
 	onPress(): void;
 	kind?: keyof typeof tones;
 	icon?: IconName;
@@ -27,7 +27,7 @@ export interface ButtonProps {
 
 export function Button({
 	label,
-	spokenLabel,
+	accessibilityLabel,
 	onPress,
 	kind = "secondary",
 	icon,
@@ -40,7 +40,7 @@ export function Button({
 	const tone = tones[kind];
 	return (
 		<Touchable
-			aria-label={spokenLabel ?? label}
+			aria-label={accessibilityLabel ?? label}
 			aria-busy={busy}
 			disabled={disabled}
 			onPress={() => onPress()}

@@ -8,7 +8,7 @@ import { Touchable } from "./Touchable";
 
 interface ChipProps {
 	label: string;
-	spokenLabel?: string;
+	accessibilityLabel?: string;
 	onPress(): void;
 	role?: "button" | "checkbox" | "radio";
 	checked?: boolean;
@@ -17,7 +17,7 @@ interface ChipProps {
 
 export function Chip({
 	label,
-	spokenLabel,
+	accessibilityLabel,
 	onPress,
 	role = "button",
 	checked,
@@ -27,7 +27,7 @@ export function Chip({
 	return (
 		<Touchable
 			role={role}
-			aria-label={spokenLabel ?? label}
+			aria-label={accessibilityLabel ?? label}
 			aria-checked={checked}
 			onPress={() => onPress()}
 			style={[styles.chip, checked && styles.checked]}
@@ -42,7 +42,9 @@ export function Chip({
 
 interface ChipChoiceProps<Value> {
 	label: string;
-	options: readonly (Pick<ChipProps, "label" | "spokenLabel" | "swatch"> & { value: Value })[];
+	options: readonly (Pick<ChipProps, "label" | "accessibilityLabel" | "swatch"> & {
+		value: Value;
+	})[];
 	value: Value;
 	onChange(value: Value): void;
 }

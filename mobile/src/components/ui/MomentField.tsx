@@ -1,8 +1,8 @@
 import { clockTimeAt, minutesOf, type ClockTime } from "@halfmoon/domain/calendar/clock";
-import { dateAt, dayOf, wallMinutesOf, type Day } from "@halfmoon/domain/calendar/days";
+import { dateAt, toLocalDate, wallMinutesOf, type Day } from "@halfmoon/domain/calendar/days";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { usePlatform } from "../../context/DeviceContext";
+import { usePlatform } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
 import { themedStyles } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
@@ -16,7 +16,7 @@ const PLAIN_DAY: Day = "2021-01-12";
 
 interface MomentProps<Value> {
 	label: string;
-	spokenLabel?: string;
+	accessibilityLabel?: string;
 	value: Value;
 	onChange(value: Value): void;
 }
@@ -24,21 +24,21 @@ interface MomentProps<Value> {
 /** The phone's picker for a day or a time. Draw `picker` anywhere and call `open`. */
 export function useMomentPicker(
 	mode: "date" | "time",
-	{ label, spokenLabel, value, onChange }: MomentProps<Day | ClockTime>,
+	{ label, accessibilityLabel, value, onChange }: MomentProps<Day | ClockTime>,
 ): { open(): void; picker: ReactNode } {
 	const { MomentPicker } = usePlatform();
 	const { tag, uses24Hours, weekStartsOn } = useLocale();
 	const [isOpen, setOpen] = useState(false);
 	const pick = (picked: Date): void => {
 		setOpen(false);
-		onChange(mode === "date" ? dayOf(picked) : clockTimeAt(wallMinutesOf(picked)));
+		onChange(mode === "date" ? toLocalDate(picked) : clockTimeAt(wallMinutesOf(picked)));
 	};
 	return {
 		open: () => setOpen(true),
 		picker: isOpen && (
 			<MomentPicker
 				mode={mode}
-				title={spokenLabel ?? label}
+				title={accessibilityLabel ?? label}
 				value={mode === "date" ? dateAt(value) : dateAt(PLAIN_DAY, minutesOf(value))}
 				locale={tag}
 				uses24Hours={uses24Hours}
@@ -61,7 +61,7 @@ function MomentField({
 	return (
 		<>
 			<Touchable
-				aria-label={`${moment.spokenLabel ?? moment.label}: ${shown}`}
+				aria-label={`${moment.accessibilityLabel ?? moment.label}: ${shown}`}
 				onPress={open}
 				style={[layout.row, styles.field]}
 			>

@@ -38,7 +38,7 @@ export interface TextFieldProps extends Pick<
 > {
 	label: string;
 	/** Where several fields share one label. */
-	spokenLabel?: string;
+	accessibilityLabel?: string;
 	value: string;
 	onChangeText(text: string): void;
 	onSubmit?(): void;
@@ -51,7 +51,7 @@ export interface TextFieldProps extends Pick<
 
 export function TextField({
 	label,
-	spokenLabel,
+	accessibilityLabel,
 	kind = "text",
 	hint,
 	error,
@@ -72,7 +72,7 @@ export function TextField({
 					{...keyboards[kind]}
 					{...input}
 					{...(kind === "search" ? { placeholder: label } : { label })}
-					aria-label={spokenLabel ?? label}
+					aria-label={accessibilityLabel ?? label}
 					error={Boolean(error)}
 					secureTextEntry={isPassword && !revealed}
 					onSubmitEditing={onSubmit && (() => onSubmit())}

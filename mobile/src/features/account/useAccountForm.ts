@@ -1,4 +1,4 @@
-import { check } from "@halfmoon/domain/records/check";
+import { validateInput } from "@halfmoon/domain/records/validate";
 import type { ErrorCode } from "@halfmoon/domain/wire/messages";
 import { useState } from "react";
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from "react-hook-form";
@@ -7,7 +7,7 @@ import { useText } from "../../context/LocaleContext";
 import type { TextKey } from "../../localization/translator";
 import { ApiError } from "../../services/api/errors";
 import { StorageError } from "../../services/storage/storageError";
-import { showProblems } from "../editing/showProblems";
+import { showFieldErrors } from "../editing/showFieldErrors";
 import { useSingleFlight } from "../editing/useSingleFlight";
 
 const refusals: Partial<Record<ErrorCode, TextKey>> = {
@@ -46,20 +46,20 @@ export function useAccountForm<Draft extends FieldValues, Request>({
 	const [busy, setBusy] = useState(false);
 	const [failure, setFailure] = useState<TextKey | null>(null);
 
-	const explain = (error: unknown): void => {
+	const showDialog = (error: unknown): void => {
 		if (error instanceof StorageError) setFailure("common.diskFull");
 		else if (!(error instanceof ApiError)) setFailure("account.unreachable");
-		else if (error.code === "invalid" && error.fields) showProblems(form, error.fields);
+		else if (error.code === "invalid" && error.fields) showFieldErrors(form, error.fields);
 		else setFailure({ ...refusals, ...wording }[error.code] ?? "account.refused");
 	};
 
 	const attempt = async (): Promise<void> => {
-		const checked = check(schema, form.getValues());
+		const checked = validateInput(schema, form.getValues());
 		setFailure(null);
-		showProblems(form, checked.ok ? {} : checked.problems);
+		showFieldErrors(form, checked.ok ? {} : checked.errors);
 		if (!checked.ok) return;
 		setBusy(true);
-		await send(checked.value).catch(explain);
+		await send(checked.value).catch(showDialog);
 		setBusy(false);
 	};
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from "react";
 import { AppState, BackHandler, Keyboard, Platform } from "react-native";
 import { useStore } from "zustand";
-import { useDevice, usePlatform } from "../../context/DeviceContext";
+import { useAppStore, usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 
 function watchAppState(onChange: () => void): () => void {
@@ -12,10 +12,10 @@ function watchAppState(onChange: () => void): () => void {
 /** Locks at start and whenever the app leaves the screen. `covered` also hides it in the app switcher. */
 export function useAppLock(): { covered: boolean; locked: boolean; unlock(): void } {
 	const t = useText();
-	const device = useDevice();
+	const appStore = useAppStore();
 	const { lock } = usePlatform();
-	const signedIn = useStore(device.session, ({ status }) => status === "signedIn");
-	const enabled = useStore(device.preferences, ({ appLock }) => appLock) && signedIn;
+	const signedIn = useStore(appStore.session, ({ status }) => status === "signedIn");
+	const enabled = useStore(appStore.preferences, ({ appLock }) => appLock) && signedIn;
 	const appState = useSyncExternalStore(watchAppState, () => AppState.currentState);
 	const [hasLeft, setHasLeft] = useState(enabled);
 	// The phone's prompt itself takes the app out of the front, which must not ask again.

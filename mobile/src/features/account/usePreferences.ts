@@ -1,13 +1,13 @@
 import { useStore } from "zustand";
-import { useDevice } from "../../context/DeviceContext";
-import type { Preferences } from "../../store/device.types";
+import { useAppStore } from "../../context/AppStoreContext";
+import type { Preferences } from "../../store/appStore.types";
 import { useStorageErrorAlert } from "../editing/useCommit";
 
 export function usePreferences(): [Preferences, (changed: Partial<Preferences>) => void] {
-	const device = useDevice();
+	const appStore = useAppStore();
 	const alertOnStorageError = useStorageErrorAlert();
 	return [
-		useStore(device.preferences),
-		(changed) => void alertOnStorageError(device.setPreferences(changed)),
+		useStore(appStore.preferences),
+		(changed) => void alertOnStorageError(appStore.setPreferences(changed)),
 	];
 }

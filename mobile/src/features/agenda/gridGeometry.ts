@@ -1,4 +1,4 @@
-import type { PlacedCard, Stretch } from "@halfmoon/domain/agenda/layout";
+import type { PlacedCard, MinuteRange } from "@halfmoon/domain/agenda/layout";
 import { clamp } from "react-native-reanimated";
 
 const HOUR_HEIGHT = 80;
@@ -16,7 +16,7 @@ export interface Rect {
 
 /** Maps column indexes and wall-clock minutes to layout coordinates. */
 export interface GridGeometry {
-	minuteRange: Stretch;
+	minuteRange: MinuteRange;
 	columnCount: number;
 	columnWidth: number;
 	minuteHeight: number;
@@ -24,7 +24,7 @@ export interface GridGeometry {
 }
 
 export function computeGridGeometry(
-	minuteRange: Stretch,
+	minuteRange: MinuteRange,
 	columnCount: number,
 	panelWidth: number,
 	fontScale: number,
@@ -50,7 +50,7 @@ export function getMinuteOffset(
 export function getRangeRect(
 	grid: GridGeometry,
 	columnIndex: number,
-	{ from, to, lane = 0, lanes = 1 }: Stretch & Partial<PlacedCard>,
+	{ from, to, lane = 0, lanes = 1 }: MinuteRange & Partial<PlacedCard>,
 ): Rect {
 	const laneWidth = grid.columnWidth / lanes;
 	const top = getMinuteOffset(grid, from);

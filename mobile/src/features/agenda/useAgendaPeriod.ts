@@ -3,14 +3,14 @@ import {
 	daysFrom,
 	daysOfMonth,
 	firstDayOf,
-	monthOf,
+	toYearMonth,
 	shiftDay,
 	shiftDayByMonths,
 	spanOfDays,
 	type Weekday,
 	weekOf,
 } from "@halfmoon/domain/calendar/days";
-import type { Span } from "@halfmoon/domain/calendar/span";
+import type { Interval } from "@halfmoon/domain/calendar/interval";
 import { useCallback, useMemo, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useToday } from "../book/useNow";
@@ -28,7 +28,7 @@ export interface AgendaPeriod extends AgendaPage {
 	today: Day;
 	selectedDay: Day;
 	visibleDays: readonly Day[];
-	span: Span;
+	span: Interval;
 	/** The pages that one press can reach next: the other two views, and the following period. */
 	adjacentPages: readonly AgendaPage[];
 	setView(view: AgendaView): void;
@@ -38,12 +38,12 @@ export interface AgendaPeriod extends AgendaPage {
 }
 
 export function listPageDays({ view, firstDay }: AgendaPage): Day[] {
-	if (view === "month") return daysOfMonth(monthOf(firstDay));
+	if (view === "month") return daysOfMonth(toYearMonth(firstDay));
 	return daysFrom(firstDay, view === "week" ? 7 : 1);
 }
 
 function getPage(view: AgendaView, day: Day, weekStartsOn: Weekday): AgendaPage {
-	if (view === "month") return { view, firstDay: firstDayOf(monthOf(day)) };
+	if (view === "month") return { view, firstDay: firstDayOf(toYearMonth(day)) };
 	if (view === "week") return { view, firstDay: weekOf(day, weekStartsOn)[0] ?? day };
 	return { view, firstDay: day };
 }

@@ -5,8 +5,8 @@ import { type BookingFields, fieldsOf, type TypedLine } from "@halfmoon/domain/a
 import type { Repeat } from "@halfmoon/domain/appointments/series";
 import { servicesAsOfToday, usualServicesOf } from "@halfmoon/domain/appointments/usualServices";
 import type { Book } from "@halfmoon/domain/book/book";
-import { dayOf } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { type NumberStyle, parseMinutes, parseMoney } from "@halfmoon/domain/money/typedNumbers";
 import type {
 	Appointment,
@@ -91,7 +91,7 @@ export function createNewAppointmentDraft(
 	const now = new Date().toISOString();
 	const source = rebook && book.appointments.get(rebook.id);
 	if (source) {
-		const rebookStart = getRebookStart(source.start, rebook.weeks, dayOf(now));
+		const rebookStart = getRebookStart(source.start, rebook.weeks, toLocalDate(now));
 		const draft = createBlankDraft(source.clientId, rebookStart, servicesAsOfToday(book, source));
 		if (!rebook.continueSeries) return draft;
 		return {
@@ -103,7 +103,7 @@ export function createNewAppointmentDraft(
 	const services = clientId ? usualServicesOf(book, clientId) : [];
 	return createBlankDraft(
 		clientId ?? null,
-		start ?? firstFreeStart(book, day ?? dayOf(now), now),
+		start ?? firstFreeStart(book, day ?? toLocalDate(now), now),
 		services,
 	);
 }

@@ -1,7 +1,7 @@
-import type { BookingRefusal } from "@halfmoon/domain/appointments/booking";
+import type { BookingError } from "@halfmoon/domain/appointments/booking";
 import { changedFields } from "@halfmoon/domain/book/edit";
-import { dayOf } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
 import { useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
@@ -9,7 +9,7 @@ import { usePrompts } from "../../context/PromptContext";
 import { type AppointmentEditorParams, useBookNavigation } from "../../navigation/routes";
 import { newId } from "../../services/ids";
 import { useBook } from "../book/useBook";
-import { showProblems } from "../editing/showProblems";
+import { showFieldErrors } from "../editing/showFieldErrors";
 import { type DraftControls, useDraft } from "../editing/useDraft";
 import {
 	type AppointmentDraft,
@@ -44,21 +44,23 @@ export function useAppointmentEditor(
 	const deleteAppointment = useDeleteAppointment();
 
 	const [id] = useState(() => params.id ?? newId());
-	const [opened] = useState(() => book.appointments.get(id));
+	const [originalRecord] = useState(() => book.appointments.get(id));
 	const [initial] = useState(() =>
-		opened ? createDraftFromAppointment(opened, format) : createNewAppointmentDraft(book, params),
+		originalRecord
+			? createDraftFromAppointment(originalRecord, format)
+			: createNewAppointmentDraft(book, params),
 	);
 	const draft = useDraft(initial);
-	const stored = opened && (book.appointments.get(id) ?? opened);
+	const stored = originalRecord && (book.appointments.get(id) ?? originalRecord);
 
-	const showInlineError = (refusal: BookingRefusal, status: Status | undefined): boolean => {
-		if (refusal.kind === "invalid") {
-			showProblems(draft.form, refusal.problems);
-			if (refusal.problems.clientId || refusal.problems.services) scrollToSection("top");
+	const showInlineError = (planError: BookingError, status: Status | undefined): boolean => {
+		if (planError.kind === "invalid") {
+			showFieldErrors(draft.form, planError.errors);
+			if (planError.errors.clientId || planError.errors.services) scrollToSection("top");
 			return true;
 		}
 		// A cancelled or no-show draft renders no inline clash, so a blocked restore uses the dialog.
-		if (refusal.kind === "clash" && status !== "scheduled") {
+		if (planError.kind === "clash" && status !== "scheduled") {
 			scrollToSection("when");
 			return true;
 		}
@@ -66,8 +68,8 @@ export function useAppointmentEditor(
 	};
 
 	const showBookedSnackbar = (start: Instant): void => {
-		const day = dayOf(start);
-		if (day === (params.start ? dayOf(params.start) : params.day)) return;
+		const day = toLocalDate(start);
+		if (day === (params.start ? toLocalDate(params.start) : params.day)) return;
 		notify(t("booking.booked", { when: format.dayAndTime(start) }), {
 			label: t("booking.show"),
 			onPress: () =>
@@ -78,19 +80,19 @@ export function useAppointmentEditor(
 	const commitDraft = async (status?: Status): Promise<boolean> => {
 		const values = draft.form.getValues();
 		const draftFields = parseAppointmentDraft(values, format.numberStyle);
-		const fields = opened
+		const fields = originalRecord
 			? changedFields(parseAppointmentDraft(initial, format.numberStyle), draftFields)
 			: draftFields;
 		const request = {
 			id,
-			opened,
+			originalRecord,
 			fields,
 			status,
 			newClient: values.newClient ?? undefined,
 			repeat: values.repeat ?? undefined,
 		};
-		const isSaved = await commitBooking(request, (refusal) => showInlineError(refusal, status));
-		if (isSaved && !opened) showBookedSnackbar(values.start);
+		const isSaved = await commitBooking(request, (planError) => showInlineError(planError, status));
+		if (isSaved && !originalRecord) showBookedSnackbar(values.start);
 		return isSaved;
 	};
 

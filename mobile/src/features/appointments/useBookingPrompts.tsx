@@ -1,4 +1,4 @@
-import type { BookingRefusal, BookingRequest } from "@halfmoon/domain/appointments/booking";
+import type { BookingError, BookingRequest } from "@halfmoon/domain/appointments/booking";
 import { type DateDecisions, scopes } from "@halfmoon/domain/appointments/series";
 import type { HoursConflict } from "@halfmoon/domain/calendar/availability";
 import { SeriesConflictsDialog } from "../../components/appointments/SeriesConflictsDialog";
@@ -16,15 +16,15 @@ function describeHoursConflict({ t, format }: Locale, conflict: HoursConflict): 
 
 /** Shows the dialog for `refusal`. Resolves to the request fields to retry with, or null to stop. */
 export function useBookingPrompts(): (
-	refusal: BookingRefusal,
+	planError: BookingError,
 ) => Promise<Partial<BookingRequest> | null> {
 	const locale = useLocale();
 	const { t } = locale;
 	const prompts = usePrompts();
 	const showClashAlert = useClashAlert();
 
-	return async (refusal) => {
-		switch (refusal.kind) {
+	return async (planError) => {
+		switch (planError.kind) {
 			case "askScope": {
 				const scope = await prompts.choose({
 					title: t("booking.scopeTitle"),
@@ -36,31 +36,31 @@ export function useBookingPrompts(): (
 			}
 			case "askHours": {
 				const isConfirmed = await prompts.confirm({
-					title: t(`booking.hours.${refusal.conflict.kind}`),
-					message: describeHoursConflict(locale, refusal.conflict),
+					title: t(`booking.hours.${planError.conflict.kind}`),
+					message: describeHoursConflict(locale, planError.conflict),
 					label: t("booking.bookAnyway"),
 				});
 				return isConfirmed ? { hoursAgreed: true } : null;
 			}
 			case "askDates": {
 				const decisions = await prompts.open<DateDecisions>((onClose) => (
-					<SeriesConflictsDialog dates={refusal.dates} onClose={onClose} />
+					<SeriesConflictsDialog dates={planError.dates} onClose={onClose} />
 				));
 				return decisions && { decisions };
 			}
 			case "clash":
 			case "clashLaterInSeries":
-				await showClashAlert(refusal.clash);
+				await showClashAlert(planError.clash);
 				return null;
 			case "statusChanged":
-				await prompts.explain({
+				await prompts.showDialog({
 					title: t("booking.changedSince"),
 					message: t("booking.changedSinceHint"),
 				});
 				return null;
 			case "invalid": {
-				const messages = Object.values(refusal.problems).map((key) => t(`problems.${key}`));
-				await prompts.explain({ title: t("common.notSaved"), message: messages.join("\n") });
+				const messages = Object.values(planError.errors).map((key) => t(`problems.${key}`));
+				await prompts.showDialog({ title: t("common.notSaved"), message: messages.join("\n") });
 				return null;
 			}
 		}

@@ -5,10 +5,10 @@ import { usePrompts } from "../../context/PromptContext";
 
 export function useClashAlert(): (clash: Clash) => Promise<void> {
 	const t = useText();
-	const { explain } = usePrompts();
-	return ({ holder }) =>
-		explain({
+	const { showDialog } = usePrompts();
+	return ({ conflictingAppointment }) =>
+		showDialog({
 			title: t("booking.taken"),
-			detail: <ClashingAppointmentCard appointment={holder} />,
+			detail: <ClashingAppointmentCard appointment={conflictingAppointment} />,
 		});
 }

@@ -1,5 +1,5 @@
 import {
-	type BookingRefusal,
+	type BookingError,
 	type BookingRequest,
 	planBooking,
 } from "@halfmoon/domain/appointments/booking";
@@ -9,7 +9,7 @@ import { useBookingPrompts } from "./useBookingPrompts";
 import { useUndoSnackbar } from "./useUndoSnackbar";
 
 /** Returns true if the caller displayed `refusal` itself, which suppresses the dialog. */
-type InlineErrorHandler = (refusal: BookingRefusal) => boolean;
+type InlineErrorHandler = (planError: BookingError) => boolean;
 
 /** Commits `request`, retrying with the user's answer after each prompt. Resolves to true if saved. */
 export function useCommitBooking(): (
@@ -18,12 +18,12 @@ export function useCommitBooking(): (
 ) => Promise<boolean> {
 	const { t, format } = useLocale();
 	const commit = useCommit();
-	const promptForRefusal = useBookingPrompts();
+	const promptForPlanError = useBookingPrompts();
 	const showUndoSnackbar = useUndoSnackbar();
 
-	const getUndoMessage = ({ opened, status, fields }: BookingRequest): string | null => {
+	const getUndoMessage = ({ originalRecord, status, fields }: BookingRequest): string | null => {
 		if (status) return t(`booking.nowStatus.${status}`);
-		if (opened && fields?.start)
+		if (originalRecord && fields?.start)
 			return t("booking.moved", { when: format.dayAndTime(fields.start) });
 		return null;
 	};
@@ -38,8 +38,8 @@ export function useCommitBooking(): (
 			return true;
 		}
 
-		if (showInlineError?.(outcome.refused)) return false;
-		const answer = await promptForRefusal(outcome.refused);
+		if (showInlineError?.(outcome.error)) return false;
+		const answer = await promptForPlanError(outcome.error);
 		if (!answer) return false;
 		return commitBooking({ ...request, ...answer }, showInlineError);
 	};

@@ -1,6 +1,6 @@
 import { findClash, takesNewTime } from "@halfmoon/domain/appointments/clashes";
 import { spanOfLines } from "@halfmoon/domain/appointments/revise";
-import type { Span } from "@halfmoon/domain/calendar/span";
+import type { Interval } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { useWatch } from "react-hook-form";
 import { useBook, useSpanIsRead } from "../book/useBook";
@@ -8,7 +8,7 @@ import { parseDraftLines, type DraftLine } from "./appointmentDraft";
 import type { AppointmentEditor } from "./useAppointmentEditor";
 
 interface DraftTime {
-	span: Span;
+	span: Interval;
 	services: DraftLine[];
 	/** The overlapping appointment that would block the save. */
 	clashingAppointment: Appointment | undefined;

@@ -1,6 +1,6 @@
 import { planUndo } from "@halfmoon/domain/appointments/undo";
 import type { Change } from "@halfmoon/domain/book/changes";
-import { useDevice } from "../../context/DeviceContext";
+import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useCommit } from "../editing/useCommit";
@@ -9,19 +9,22 @@ import { useClashAlert } from "./useClashAlert";
 /** Shows `message` in a snackbar whose Undo button commits `undoChanges`. */
 export function useUndoSnackbar(): (message: string, undoChanges: readonly Change[]) => void {
 	const t = useText();
-	const device = useDevice();
+	const appStore = useAppStore();
 	const commit = useCommit();
 	const showClashAlert = useClashAlert();
-	const { notify, explain } = usePrompts();
+	const { notify, showDialog } = usePrompts();
 
 	return (message, undoChanges) => {
-		const { book: bookAfterAction } = device.book.getState();
+		const { book: bookAfterAction } = appStore.book.getState();
 		const undoAction = async (): Promise<void> => {
 			const outcome = await commit((book) => planUndo(book, bookAfterAction ?? book, undoChanges));
 			if (outcome?.ok !== false) return;
-			if (outcome.refused.kind === "clash") await showClashAlert(outcome.refused.clash);
+			if (outcome.error.kind === "clash") await showClashAlert(outcome.error.clash);
 			else
-				await explain({ title: t("booking.changedSince"), message: t("booking.changedSinceHint") });
+				await showDialog({
+					title: t("booking.changedSince"),
+					message: t("booking.changedSinceHint"),
+				});
 		};
 		notify(message, { label: t("common.undo"), onPress: () => void undoAction() });
 	};

@@ -1,14 +1,14 @@
 import type { Book } from "@halfmoon/domain/book/book";
 import { monthsRead } from "@halfmoon/domain/appointments/lookup";
-import type { Span } from "@halfmoon/domain/calendar/span";
+import type { Interval } from "@halfmoon/domain/calendar/interval";
 import { NavigationContext } from "@react-navigation/native";
 import { useCallback, useContext, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
-import { useDevice } from "../../context/DeviceContext";
+import { useAppStore } from "../../context/AppStoreContext";
 
 /** The signed-in owner's book. A screen out of sight catches up when it comes back, not on each edit. */
 export function useBook(): Book {
-	const store = useDevice().book;
+	const store = useAppStore().book;
 	const screen = useContext(NavigationContext);
 	const subscribe = useCallback(
 		(redraw: () => void) => {
@@ -29,20 +29,20 @@ export function useBook(): Book {
 /** False while old months are being read or the first download is running. */
 export function useBookIsWhole(): boolean {
 	return useStore(
-		useDevice().book,
+		useAppStore().book,
 		({ unreadMonths, download }) => unreadMonths.size === 0 && !download,
 	);
 }
 
 export function useIsDownloading(): boolean {
-	return useStore(useDevice().book, ({ download }) => download !== null);
+	return useStore(useAppStore().book, ({ download }) => download !== null);
 }
 
 /** Whether every appointment that touches the span has been read from disk. */
-export function useSpanIsRead(span: Span): boolean {
+export function useSpanIsRead(span: Interval): boolean {
 	const [first, last] = monthsRead(span);
 	return useStore(
-		useDevice().book,
+		useAppStore().book,
 		({ unreadMonths }) => ![...unreadMonths].some((month) => first <= month && month <= last),
 	);
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@halfmoon/domain/calendar/clock";
-import { dayOf, type Day } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import { toLocalDate, type Day } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
@@ -24,5 +24,5 @@ export function useNow(): Instant {
 }
 
 export function useToday(): Day {
-	return useSyncExternalStore(watchClock, () => dayOf(new Date()));
+	return useSyncExternalStore(watchClock, () => toLocalDate(new Date()));
 }

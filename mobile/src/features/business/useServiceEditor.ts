@@ -5,7 +5,7 @@ import {
 	planRepricing,
 	planServiceDeletion,
 } from "@halfmoon/domain/services/services";
-import { useDevice } from "../../context/DeviceContext";
+import { useAppStore } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBook, useBookIsWhole } from "../book/useBook";
@@ -30,7 +30,7 @@ export interface ServiceEditor extends RecordEditor<"services", ServiceDraft> {
 export function useServiceEditor(id: string | undefined): ServiceEditor {
 	const { t, format } = useLocale();
 	const { confirm } = usePrompts();
-	const device = useDevice();
+	const appStore = useAppStore();
 	const commit = useCommit();
 	const { supplies, appointments } = useBook();
 	const isFullyLoaded = useBookIsWhole();
@@ -59,11 +59,11 @@ export function useServiceEditor(id: string | undefined): ServiceEditor {
 			})),
 		}),
 	});
-	const { opened } = editor;
+	const { originalRecord } = editor;
 
 	const promptRepricing = async (): Promise<void> => {
-		const { book } = device.book.getState();
-		if (!book || book.services.get(editor.id)?.priceCents === opened?.priceCents) return;
+		const { book } = appStore.book.getState();
+		if (!book || book.services.get(editor.id)?.priceCents === originalRecord?.priceCents) return;
 		const count = planRepricing(book, editor.id, new Date().toISOString()).length;
 		const question = {
 			title: t("business.repriceTitle", { count }),
@@ -82,13 +82,14 @@ export function useServiceEditor(id: string | undefined): ServiceEditor {
 			return saved;
 		});
 
-	const isUnused = opened && isFullyLoaded && !isServiceInUse(appointments, opened.id);
+	const isUnused =
+		originalRecord && isFullyLoaded && !isServiceInUse(appointments, originalRecord.id);
 	return {
 		...editor,
 		save: () => saveWithFields({}),
-		toggleArchived: () => void saveWithFields({ archived: !opened?.archived }),
+		toggleArchived: () => void saveWithFields({ archived: !originalRecord?.archived }),
 		deleteUnusedService: isUnused
-			? () => void editor.confirmDelete(opened.name, planServiceDeletion)
+			? () => void editor.confirmDelete(originalRecord.name, planServiceDeletion)
 			: undefined,
 	};
 }

@@ -1,5 +1,5 @@
 import type { Planner } from "@halfmoon/domain/book/changes";
-import type { FieldProblems } from "@halfmoon/domain/records/problems";
+import type { FieldErrors } from "@halfmoon/domain/records/problems";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import {
@@ -13,7 +13,7 @@ import {
 import { Keyboard } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
-import { showProblems } from "./showProblems";
+import { showFieldErrors } from "./showFieldErrors";
 import { useCommit } from "./useCommit";
 import { useSingleFlight } from "./useSingleFlight";
 
@@ -22,7 +22,7 @@ export interface DraftControls<Draft extends FieldValues> {
 	/** Changes a field that is picked rather than typed. */
 	set<Name extends FieldPath<Draft>>(name: Name, value: FieldPathValue<Draft, Name>): void;
 	/** Commits `planner`, or sets its validation errors on the form. Resolves to true on success. */
-	commitPlan(planner: Planner<FieldProblems>): Promise<boolean>;
+	commitPlan(planner: Planner<FieldErrors>): Promise<boolean>;
 	/** Runs a save or a deletion, once however often it is tapped, and leaves if it answers true. */
 	finish(action: () => Promise<boolean | undefined>, leave?: () => void): Promise<void>;
 }
@@ -56,9 +56,9 @@ export function useDraft<Draft extends FieldValues>(initial: Draft): DraftContro
 		commitPlan: async (planner) => {
 			const outcome = await commit(planner);
 			if (outcome?.ok === false) {
-				showProblems(form, outcome.refused);
+				showFieldErrors(form, outcome.error);
 				// Only text fields receive focus on error. Other fields can be off screen.
-				const [name, problem] = Object.entries(outcome.refused)[0] ?? [];
+				const [name, problem] = Object.entries(outcome.error)[0] ?? [];
 				if (problem && typeof form.getValues(name as FieldPath<Draft>) !== "string") {
 					Keyboard.dismiss();
 					notify(`${t("common.notSaved")}. ${t(`problems.${problem}`)}`);

@@ -1,8 +1,8 @@
 import { findRecord, type Book } from "@halfmoon/domain/book/book";
 import { remove, type Change, type EditContext, type Plan } from "@halfmoon/domain/book/changes";
 import { changedFields, planEdit, type Edit, type Fields } from "@halfmoon/domain/book/edit";
-import type { Collection, Kind, RecordOf } from "@halfmoon/domain/records/collections";
-import type { FieldProblems } from "@halfmoon/domain/records/problems";
+import type { Collection, RecordType, RecordOf } from "@halfmoon/domain/records/collections";
+import type { FieldErrors } from "@halfmoon/domain/records/problems";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useText } from "../../context/LocaleContext";
@@ -11,22 +11,22 @@ import { newId } from "../../services/ids";
 import { useBook } from "../book/useBook";
 import { useDraft, type DraftControls } from "./useDraft";
 
-interface RecordEditorOptions<K extends Kind, Draft> {
+interface RecordEditorOptions<K extends RecordType, Draft> {
 	kind: K;
 	/** Left out for a new record, and for the owner's own. */
 	id?: string;
 	toDraft(record: RecordOf<K> | undefined): Draft;
 	toFields(draft: Draft): Fields<K>;
 	/** Replaces `planEdit` for a collection with extra rules. */
-	plan?(book: Book, context: EditContext, edit: Edit<K>): Plan<FieldProblems>;
+	plan?(book: Book, context: EditContext, edit: Edit<K>): Plan<FieldErrors>;
 }
 
 export interface RecordEditor<
-	K extends Kind,
+	K extends RecordType,
 	Draft extends FieldValues,
 > extends DraftControls<Draft> {
 	id: string;
-	opened: RecordOf<K> | undefined;
+	originalRecord: RecordOf<K> | undefined;
 	/** Commits the draft, merged with `extraFields`, without closing the editor. */
 	commitDraft(extraFields?: Fields<K>): Promise<boolean>;
 	save(): Promise<void>;
@@ -34,7 +34,7 @@ export interface RecordEditor<
 }
 
 /** The road from a form to the book: draft → fields → the record's schema → one commit. */
-export function useRecordEditor<K extends Kind, Draft extends FieldValues>({
+export function useRecordEditor<K extends RecordType, Draft extends FieldValues>({
 	kind,
 	id: existingId,
 	toDraft,
@@ -45,25 +45,25 @@ export function useRecordEditor<K extends Kind, Draft extends FieldValues>({
 	const book = useBook();
 	const { confirm } = usePrompts();
 	const [id] = useState(() => existingId ?? newId());
-	const [opened] = useState(() => findRecord(book, kind, id));
-	const [initial] = useState(() => toDraft(opened));
+	const [originalRecord] = useState(() => findRecord(book, kind, id));
+	const [initial] = useState(() => toDraft(originalRecord));
 	const draft = useDraft(initial);
 
 	const commitDraft = (extraFields?: Fields<K>): Promise<boolean> => {
 		const draftFields = toFields(draft.form.getValues());
 		const fields = {
-			...(opened ? changedFields(toFields(initial), draftFields) : { id, ...draftFields }),
+			...(originalRecord ? changedFields(toFields(initial), draftFields) : { id, ...draftFields }),
 			...extraFields,
 		};
 		return draft.commitPlan((currentBook, context) =>
-			plan(currentBook, context, { kind, opened, fields }),
+			plan(currentBook, context, { kind, originalRecord, fields }),
 		);
 	};
 
 	return {
 		...draft,
 		id,
-		opened,
+		originalRecord,
 		commitDraft,
 		save: () => draft.finish(commitDraft),
 		confirmDelete: (name, planDelete = () => [remove(kind as Collection, id)]) =>

@@ -1,4 +1,4 @@
-import { type Day, firstDayOf, type Month, monthOf } from "@halfmoon/domain/calendar/days";
+import { type Day, firstDayOf, type Month, toYearMonth } from "@halfmoon/domain/calendar/days";
 import {
 	planExpenseDeletion,
 	planExpenseEdit,
@@ -32,7 +32,7 @@ export function useExpenseEditor(params: BookRoutes["ExpenseEditor"]): ExpenseEd
 	const { t, format } = useLocale();
 	const { choose } = usePrompts();
 	const today = useToday();
-	const month = params.month ?? monthOf(today);
+	const month = params.month ?? toYearMonth(today);
 
 	const editor = useRecordEditor<"expenses", ExpenseDraft>({
 		kind: "expenses",
@@ -41,7 +41,7 @@ export function useExpenseEditor(params: BookRoutes["ExpenseEditor"]): ExpenseEd
 		toDraft: (expense) => ({
 			amountCents: format.moneyInput(expense?.amountCents ?? null),
 			category: expense?.category ?? "supplies",
-			date: expense?.date ?? (month === monthOf(today) ? today : firstDayOf(month)),
+			date: expense?.date ?? (month === toYearMonth(today) ? today : firstDayOf(month)),
 			note: expense?.note ?? "",
 			monthly: expense?.monthly ?? false,
 		}),
@@ -50,13 +50,13 @@ export function useExpenseEditor(params: BookRoutes["ExpenseEditor"]): ExpenseEd
 			amountCents: parseMoney(draft.amountCents, format.numberStyle),
 		}),
 	});
-	const { opened } = editor;
-	const reach = reachOfChange(opened, month, monthOf(today));
+	const { originalRecord } = editor;
+	const reach = reachOfChange(originalRecord, month, toYearMonth(today));
 
 	const confirmExpenseDelete = (): Promise<void> =>
 		editor.finish(async () => {
 			const getChoiceLabel = (value: Reach): string =>
-				opened?.monthly
+				originalRecord?.monthly
 					? t(`finance.deleteReach.${value}`, { month: format.inlineMonth(month) })
 					: t("common.delete");
 			const choices = [...new Set<Reach>([reach, "all"])].map((value) => ({
@@ -65,8 +65,10 @@ export function useExpenseEditor(params: BookRoutes["ExpenseEditor"]): ExpenseEd
 				destructive: true,
 			}));
 			const selected = await choose({ title: t("finance.deleteExpense"), choices });
-			if (!selected || !opened) return false;
-			return editor.commitPlan((book) => planExpenseDeletion(book, opened.id, month, selected));
+			if (!selected || !originalRecord) return false;
+			return editor.commitPlan((book) =>
+				planExpenseDeletion(book, originalRecord.id, month, selected),
+			);
 		});
 
 	return { ...editor, month, reach, confirmExpenseDelete };

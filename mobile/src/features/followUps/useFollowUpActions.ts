@@ -1,6 +1,6 @@
 import { type Mark, planMark } from "@halfmoon/domain/followUps/marks";
 import { useLocale } from "../../context/LocaleContext";
-import type { Outcome } from "../../store/device.types";
+import type { Outcome } from "../../store/appStore.types";
 import { useUndoSnackbar } from "../appointments/useUndoSnackbar";
 import { useCommit } from "../editing/useCommit";
 import { useSingleFlight } from "../editing/useSingleFlight";

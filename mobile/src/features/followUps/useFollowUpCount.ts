@@ -2,7 +2,7 @@ import { countToDo, followUpsOf } from "@halfmoon/domain/followUps/followUps";
 import { useEffect, useState } from "react";
 import { useBook, useBookIsWhole } from "../book/useBook";
 import { useNow } from "../book/useNow";
-import { useReviewCount } from "../sync/useRefusals";
+import { useReviewCount } from "../sync/useRejectedEdits";
 
 const DEBOUNCE_MS = 300;
 

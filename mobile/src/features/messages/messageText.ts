@@ -1,6 +1,6 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { dayOf } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { fillTemplate } from "@halfmoon/domain/followUps/templates";
 import type { MessageKind, Owner } from "@halfmoon/domain/records/owner";
 import type { Locale } from "../../localization/locale";
@@ -29,7 +29,7 @@ export function renderMessage(
 ): string {
 	return fillTemplate(template, {
 		name: getFirstName(name),
-		date: start ? format.fullDay(dayOf(start)) : "",
+		date: start ? format.fullDay(toLocalDate(start)) : "",
 		time: start ? format.time(start) : "",
 		services: namesOfLines(services),
 		business: owner.businessName || t("messages.ourSalon"),

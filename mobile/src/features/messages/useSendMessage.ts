@@ -2,7 +2,7 @@ import { dialable } from "@halfmoon/domain/clients/clients";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { Client } from "@halfmoon/domain/records/client";
 import type { MessageKind } from "@halfmoon/domain/records/owner";
-import { usePlatform } from "../../context/DeviceContext";
+import { usePlatform } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
 import { type Choice, usePrompts } from "../../context/PromptContext";
 import { useBook } from "../book/useBook";
@@ -24,7 +24,7 @@ export function useSendMessage(): (message: Message) => Promise<boolean> {
 	const { t } = locale;
 	const { owner } = useBook();
 	const { sms, shareSheet } = usePlatform();
-	const { choose, confirm, explain } = usePrompts();
+	const { choose, confirm, showDialog } = usePrompts();
 
 	return async ({ client: { name, phone }, kind, appointment }) => {
 		const template = kind ? getTemplate(t, owner, kind) : t("messages.hello");
@@ -46,7 +46,7 @@ export function useSendMessage(): (message: Message) => Promise<boolean> {
 		const pendingSend =
 			channel === "sms" && phone ? sms.compose(dialable(phone), text) : shareSheet.shareText(text);
 		const result = await pendingSend.catch(() => "unavailable");
-		if (result === "unavailable") await explain({ title: t("messages.notSent") });
+		if (result === "unavailable") await showDialog({ title: t("messages.notSent") });
 		// Android does not report the result, and an unsent reminder must not be marked as sent.
 		if (result === "unknown" && kind) {
 			return confirm({

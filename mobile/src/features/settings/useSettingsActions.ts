@@ -1,6 +1,6 @@
 import { put } from "@halfmoon/domain/book/changes";
 import type { ThemeChoice } from "@halfmoon/domain/records/owner";
-import { useDevice, usePlatform } from "../../context/DeviceContext";
+import { useAppStore, usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { usePreferences } from "../account/usePreferences";
@@ -15,9 +15,9 @@ interface SettingsActions {
 
 export function useSettingsActions(): SettingsActions {
 	const t = useText();
-	const device = useDevice();
+	const appStore = useAppStore();
 	const { lock } = usePlatform();
-	const { confirm, explain } = usePrompts();
+	const { confirm, showDialog } = usePrompts();
 	const commit = useCommit();
 	const alertOnStorageError = useStorageErrorAlert();
 	const runSingleFlight = useSingleFlight();
@@ -25,13 +25,13 @@ export function useSettingsActions(): SettingsActions {
 
 	const setAppLock = async (appLock: boolean): Promise<void> => {
 		if (appLock && !(await lock.isAvailable()))
-			return explain({ title: t("account.appLock"), message: t("account.noPasscode") });
+			return showDialog({ title: t("account.appLock"), message: t("account.noPasscode") });
 		// Enabling requires one successful authentication, to prevent a lockout.
 		if (!appLock || (await lock.unlock(t("account.unlockPrompt")))) setPreferences({ appLock });
 	};
 
 	const signOut = async (): Promise<void> => {
-		const { waitingCount, refused } = device.sync.getState();
+		const { waitingCount, refused } = appStore.sync.getState();
 		const unsentCount = waitingCount + refused.length;
 		const isConfirmed = await confirm({
 			title: t("account.signOutTitle"),
@@ -42,7 +42,7 @@ export function useSettingsActions(): SettingsActions {
 			label: t("account.signOut"),
 			destructive: unsentCount > 0,
 		});
-		if (isConfirmed) await alertOnStorageError(device.account.signOut());
+		if (isConfirmed) await alertOnStorageError(appStore.account.signOut());
 	};
 
 	return {

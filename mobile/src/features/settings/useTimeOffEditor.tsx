@@ -1,6 +1,6 @@
 import { coveredBy } from "@halfmoon/domain/calendar/availability";
 import { listWeekdaysFrom, type Day } from "@halfmoon/domain/calendar/days";
-import { checkRecord } from "@halfmoon/domain/records/check";
+import { validateRecord } from "@halfmoon/domain/records/validate";
 import type { OpenHours } from "@halfmoon/domain/records/owner";
 import type { TimeOff } from "@halfmoon/domain/records/timeOff";
 import { FigureRow } from "../../components/ui/Figures";
@@ -70,7 +70,7 @@ export function useTimeOffEditor(id: string | undefined): RecordEditor<"timeOff"
 	});
 
 	const confirmCoveredAppointments = async (): Promise<boolean> => {
-		const checked = checkRecord("timeOff", {
+		const checked = validateRecord("timeOff", {
 			...toFields(editor.form.getValues()),
 			id: editor.id,
 			updatedAt: new Date().toISOString(),

@@ -1,7 +1,7 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { findRecord, type Book } from "@halfmoon/domain/book/book";
 import type { Change } from "@halfmoon/domain/book/changes";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type {
 	AppointmentService,
 	PaymentMethod,
@@ -13,7 +13,7 @@ import { problemKeys } from "@halfmoon/domain/records/problems";
 import type { Locale } from "../../localization/locale";
 import type { TextKey, Translator } from "../../localization/translator";
 import type { LostEdit } from "../../services/sync/lostEdits";
-import type { RefusedEdit } from "../../services/sync/queueEntry";
+import type { RejectedEdit } from "../../services/sync/queueEntry";
 import { getClientName } from "../clients/clientName";
 
 const fieldLabels: Record<string, TextKey> = {
@@ -101,7 +101,7 @@ export function getRecordTitle(
 	return currentRecord && "name" in currentRecord ? currentRecord.name : t(`sync.kinds.${kind}`);
 }
 
-export function listRefusalReasons(t: Translator, { problems }: RefusedEdit): string[] {
+export function listRefusalReasons(t: Translator, { problems }: RejectedEdit): string[] {
 	return Object.entries(problems).map(([path, problem]) => {
 		// A newer server can return a problem key that this version cannot translate.
 		const key = problemKeys.includes(problem) ? problem : "invalid";

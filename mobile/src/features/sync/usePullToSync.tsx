@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { RefreshControl, type RefreshControlProps } from "react-native";
-import { useDevice } from "../../context/DeviceContext";
+import { useAppStore } from "../../context/AppStoreContext";
 import { useTheme } from "../../theme/theme";
 
 export function useSyncNow(): { isSyncing: boolean; syncNow(): void } {
-	const device = useDevice();
+	const appStore = useAppStore();
 	const [isSyncing, setIsSyncing] = useState(false);
 	const syncNow = (): void => {
 		setIsSyncing(true);
-		void device.syncNow().finally(() => setIsSyncing(false));
+		void appStore.syncNow().finally(() => setIsSyncing(false));
 	};
 	return { isSyncing, syncNow };
 }

@@ -1,10 +1,10 @@
-import type { Kind } from "@halfmoon/domain/records/collections";
-import { useDevice } from "../../context/DeviceContext";
+import type { RecordType } from "@halfmoon/domain/records/collections";
+import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { type BookRoutes, useBookNavigation } from "../../navigation/routes";
 import type { LostEdit } from "../../services/sync/lostEdits";
-import type { RefusedEdit } from "../../services/sync/queueEntry";
+import type { RejectedEdit } from "../../services/sync/queueEntry";
 import { useClashAlert } from "../appointments/useClashAlert";
 import { useStorageErrorAlert } from "../editing/useCommit";
 
@@ -15,19 +15,19 @@ const editorRoutes = {
 	supplies: "SupplyEditor",
 	timeOff: "TimeOffEditor",
 	expenses: "ExpenseEditor",
-} as const satisfies Partial<Record<Kind, keyof BookRoutes>>;
+} as const satisfies Partial<Record<RecordType, keyof BookRoutes>>;
 
 interface SyncReview {
 	/** Returns undefined if no editor exists for `edit`. */
-	getFixHandler(edit: RefusedEdit): (() => void) | undefined;
-	discardEdit(edit: RefusedEdit): Promise<boolean>;
+	getFixHandler(edit: RejectedEdit): (() => void) | undefined;
+	discardEdit(edit: RejectedEdit): Promise<boolean>;
 	putBack(edit: LostEdit): Promise<void>;
 	dismissEdit(edit: LostEdit): void;
 }
 
 export function useSyncReview(): SyncReview {
 	const t = useText();
-	const device = useDevice();
+	const appStore = useAppStore();
 	const navigation = useBookNavigation();
 	const alertOnStorageError = useStorageErrorAlert();
 	const showClashAlert = useClashAlert();
@@ -47,12 +47,12 @@ export function useSyncReview(): SyncReview {
 				label: t("common.discard"),
 				destructive: true,
 			});
-			return isConfirmed && (await alertOnStorageError(device.discardRefused(edit))) !== null;
+			return isConfirmed && (await alertOnStorageError(appStore.discardRefused(edit))) !== null;
 		},
 		putBack: async (edit) => {
-			const outcome = await alertOnStorageError(device.putBack(edit));
-			if (outcome?.ok === false) await showClashAlert(outcome.refused);
+			const outcome = await alertOnStorageError(appStore.putBack(edit));
+			if (outcome?.ok === false) await showClashAlert(outcome.error);
 		},
-		dismissEdit: (edit) => void alertOnStorageError(device.dismissLost(edit)),
+		dismissEdit: (edit) => void alertOnStorageError(appStore.dismissLost(edit)),
 	};
 }

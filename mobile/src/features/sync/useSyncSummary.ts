@@ -1,12 +1,12 @@
 import { useStore } from "zustand";
-import { useDevice } from "../../context/DeviceContext";
+import { useAppStore } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
-import { useReviewCount } from "./useRefusals";
+import { useReviewCount } from "./useRejectedEdits";
 
 /** Status lines: the last sync time, the queue length and any edits to review. */
 export function useSyncSummary(): string[] {
 	const { t, format } = useLocale();
-	const { sync } = useDevice();
+	const { sync } = useAppStore();
 	const when = useStore(sync, ({ lastSyncAt }) => lastSyncAt && format.dayAndTime(lastSyncAt));
 	const count = useStore(sync, ({ waitingCount }) => waitingCount);
 	const reviewCount = useReviewCount();

@@ -11,7 +11,7 @@ import {
 } from "@halfmoon/domain/import/preview";
 import { usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
-import { usePlatform } from "../../context/DeviceContext";
+import { usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBookNavigation } from "../../navigation/routes";
@@ -52,7 +52,7 @@ export function useClientImport(): ImportFlow {
 	const navigation = useBookNavigation();
 	const { clients } = useBook();
 	const { addressBook, filePicker } = usePlatform();
-	const { confirm, explain } = usePrompts();
+	const { confirm, showDialog } = usePrompts();
 	const commit = useCommit();
 	const runSingleFlight = useSingleFlight();
 	const { progressStore, runTask, cancelTask } = useTaskRunner();
@@ -71,7 +71,7 @@ export function useClientImport(): ImportFlow {
 	});
 
 	async function showFailure(message: string): Promise<null> {
-		await explain({ title: t("transfer.notImported"), message });
+		await showDialog({ title: t("transfer.notImported"), message });
 		return null;
 	}
 

@@ -1,5 +1,5 @@
 import { toCsv, type CsvRows } from "@halfmoon/domain/csv/write";
-import { usePlatform } from "../../context/DeviceContext";
+import { usePlatform } from "../../context/AppStoreContext";
 import { useLocale, useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useSingleFlight } from "../editing/useSingleFlight";
@@ -8,13 +8,15 @@ import { useSingleFlight } from "../editing/useSingleFlight";
 export function useShareCsvText(): (fileName: string, text: string) => Promise<void> {
 	const t = useText();
 	const { shareSheet } = usePlatform();
-	const { explain } = usePrompts();
+	const { showDialog } = usePrompts();
 	const once = useSingleFlight();
 	return (fileName, text) =>
 		once(() =>
 			shareSheet
 				.shareCsv(fileName, text)
-				.catch(() => explain({ title: t("common.notShared"), message: t("common.notSharedHint") })),
+				.catch(() =>
+					showDialog({ title: t("common.notShared"), message: t("common.notSharedHint") }),
+				),
 		);
 }
 

@@ -1,5 +1,5 @@
-import type { Instant } from "@halfmoon/domain/calendar/span";
-import type { Collection, Kind, RecordOf } from "@halfmoon/domain/records/collections";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
+import type { Collection, RecordType, RecordOf } from "@halfmoon/domain/records/collections";
 import type { Page, SessionGrant, WriteResult } from "@halfmoon/domain/wire/messages";
 
 export interface Credentials {
@@ -25,6 +25,6 @@ export interface ApiClient {
 
 	/** One page of changes. A null `since` starts from the beginning. */
 	sync(token: string, since: Instant | null): Promise<Page>;
-	put<K extends Kind>(token: string, kind: K, record: RecordOf<K>): Promise<WriteResult>;
+	put<K extends RecordType>(token: string, kind: K, record: RecordOf<K>): Promise<WriteResult>;
 	delete(token: string, kind: Collection, id: string, updatedAt: Instant): Promise<WriteResult>;
 }

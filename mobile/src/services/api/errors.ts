@@ -1,5 +1,5 @@
-import type { Instant } from "@halfmoon/domain/calendar/span";
-import type { FieldProblems } from "@halfmoon/domain/records/problems";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
+import type { FieldErrors } from "@halfmoon/domain/records/problems";
 import type { ErrorBody, ErrorCode } from "@halfmoon/domain/wire/messages";
 
 /** Our API read the request and refused it. */
@@ -7,7 +7,7 @@ export class ApiError extends Error {
 	override readonly name = "ApiError";
 	readonly status: number;
 	readonly code: ErrorCode;
-	readonly fields: FieldProblems;
+	readonly fields: FieldErrors;
 	readonly serverTime: Instant | undefined;
 	/** With `throttled`: the seconds until the next try. */
 	readonly retryAfter: number | undefined;

@@ -1,4 +1,4 @@
-import { kinds, shardOfInstant, type Kind } from "@halfmoon/domain/records/collections";
+import { recordTypes, shardOfInstant, type RecordType } from "@halfmoon/domain/records/collections";
 import type { LostEdit } from "../sync/lostEdits";
 import { entryKeyOf, type QueueEntry } from "../sync/queueEntry";
 import { keyOf, type Version } from "../sync/versions";
@@ -15,7 +15,7 @@ export function monthOfGroup(group: string): string | undefined {
 /** Only a glance: checking every field would slow each start. */
 function looksLikeVersion({ kind, id, updatedAt, record }: Record<string, unknown>): boolean {
 	return (
-		kinds.includes(kind as Kind) &&
+		recordTypes.includes(kind as RecordType) &&
 		typeof id === "string" &&
 		typeof updatedAt === "string" &&
 		typeof record === "object"

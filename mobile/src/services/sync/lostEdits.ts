@@ -2,8 +2,8 @@ import { clashMadeBy, type Clash } from "@halfmoon/domain/appointments/clashes";
 import { endOfLines } from "@halfmoon/domain/appointments/lines";
 import { findRecord, type Book } from "@halfmoon/domain/book/book";
 import { put, type Change, type Plan } from "@halfmoon/domain/book/changes";
-import { checkRecord } from "@halfmoon/domain/records/check";
-import type { Kind } from "@halfmoon/domain/records/collections";
+import { validateRecord } from "@halfmoon/domain/records/validate";
+import type { RecordType } from "@halfmoon/domain/records/collections";
 import { differingFields, keyOf, sameValue, type Version } from "./versions";
 
 export interface LostEdit {
@@ -20,7 +20,7 @@ export interface LostEdit {
 const BOOKKEEPING = ["id", "createdAt", "updatedAt", "completedAt"];
 
 /** Fields that only make sense together. */
-const COUPLED: { [K in Kind]?: string[][] } = {
+const COUPLED: { [K in RecordType]?: string[][] } = {
 	owner: [["workStart", "workEnd"]],
 	appointments: [
 		["services", "priceCents", "customPrice"],
@@ -71,7 +71,7 @@ function withLostFields(book: Book, { lost, fields }: LostEdit): Change {
 	}
 	if ("services" in merged) merged.end = endOfLines(merged.start, merged.services);
 
-	const checked = checkRecord(kind, merged);
+	const checked = validateRecord(kind, merged);
 	return checked.ok ? put(kind, checked.value) : lost;
 }
 
@@ -79,5 +79,5 @@ function withLostFields(book: Book, { lost, fields }: LostEdit): Change {
 export function planPutBack(book: Book, edit: LostEdit): Plan<Clash> {
 	const changes = [withLostFields(book, edit)];
 	const clash = clashMadeBy(book, changes);
-	return clash ? { refused: clash } : changes;
+	return clash ? { error: clash } : changes;
 }

@@ -1,4 +1,4 @@
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Page } from "@halfmoon/domain/wire/messages";
 import { mergeVersion } from "./merge";
 import type { Remote } from "./remote";

@@ -1,5 +1,5 @@
 import type { Change } from "@halfmoon/domain/book/changes";
-import type { FieldProblems } from "@halfmoon/domain/records/problems";
+import type { FieldErrors } from "@halfmoon/domain/records/problems";
 import { keyOf, type Version } from "./versions";
 
 /** In characters of JSON. Forgetting an earlier write costs at most a needless lost-edit notice. */
@@ -20,10 +20,10 @@ export interface QueueEntry {
 	/** Edits that this one replaced in the queue. Any of them may have landed. */
 	earlier: Version[];
 	/** Set once the server has refused the edit. It is then kept but not sent. */
-	problems?: FieldProblems;
+	problems?: FieldErrors;
 }
 
-export type RefusedEdit = Change & { problems: FieldProblems };
+export type RejectedEdit = Change & { problems: FieldErrors };
 
 export function entryKeyOf({ edit, origin }: QueueEntry): string {
 	return origin === "resend" ? `resend/${keyOf(edit)}` : keyOf(edit);

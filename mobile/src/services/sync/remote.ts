@@ -1,4 +1,4 @@
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Collection } from "@halfmoon/domain/records/collections";
 import type { Page } from "@halfmoon/domain/wire/messages";
 import type { ApiClient } from "../api/apiClient";

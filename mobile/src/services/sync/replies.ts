@@ -1,5 +1,5 @@
-import { checkRecord } from "@halfmoon/domain/records/check";
-import { collections, type Kind } from "@halfmoon/domain/records/collections";
+import { validateRecord } from "@halfmoon/domain/records/validate";
+import { collections, type RecordType } from "@halfmoon/domain/records/collections";
 import * as field from "@halfmoon/domain/records/fields";
 import type { Page, WriteResult } from "@halfmoon/domain/wire/messages";
 import * as z from "zod/mini";
@@ -13,7 +13,7 @@ const tombstoneSchema = z.object({
 });
 
 /** Something that a page lists, not yet checked. */
-type PageItem = readonly [list: Kind | "deleted", value: unknown];
+type PageItem = readonly [list: RecordType | "deleted", value: unknown];
 
 /** Collections that this version does not know are left out. */
 export function itemsOf(page: Page): PageItem[] {
@@ -37,7 +37,7 @@ export function readItem([list, value]: PageItem): Version | undefined {
 		const { data } = tombstoneSchema.safeParse(value);
 		return data && tombstoneOf({ kind: data.collection, id: data.id }, data.updatedAt);
 	}
-	const checked = checkRecord(list, value);
+	const checked = validateRecord(list, value);
 	return checked.ok ? versionOf(list, checked.value) : undefined;
 }
 

@@ -1,4 +1,4 @@
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Replica } from "./replica";
 
 /** The server's clock, read at some moment between two readings of the device's. */

@@ -42,7 +42,7 @@ export class SyncLoop {
 		this.cancelTimer?.();
 	}
 
-	setInFront(inFront: boolean): void {
+	setForeground(inFront: boolean): void {
 		if (inFront === this.inFront) return;
 		this.inFront = inFront;
 		if (inFront) void this.syncNow();

@@ -1,9 +1,9 @@
 import type { Change } from "@halfmoon/domain/book/changes";
-import type { Instant } from "@halfmoon/domain/calendar/span";
-import type { Kind, RecordOf } from "@halfmoon/domain/records/collections";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
+import type { RecordType, RecordOf } from "@halfmoon/domain/records/collections";
 
 export interface RecordRef {
-	kind: Kind;
+	kind: RecordType;
 	id: string;
 }
 
@@ -14,7 +14,7 @@ export function keyOf({ kind, id }: RecordRef): string {
 	return `${kind}/${id}`;
 }
 
-export function versionOf<K extends Kind>(kind: K, record: RecordOf<K>): Version {
+export function versionOf<K extends RecordType>(kind: K, record: RecordOf<K>): Version {
 	return { kind, id: record.id, updatedAt: record.updatedAt, record } as Version;
 }
 

@@ -4,7 +4,7 @@ import { MINUTE_MS } from "./clock";
 export type Instant = string;
 
 /** From `start` up to, but not including, `end`. */
-export interface Span {
+export interface Interval {
 	start: Instant;
 	end: Instant;
 }
@@ -13,11 +13,11 @@ export function shiftInstant(instant: Instant, minutes: number): Instant {
 	return new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
 }
 
-export function minutesIn({ start, end }: Span): number {
+export function minutesIn({ start, end }: Interval): number {
 	return (Date.parse(end) - Date.parse(start)) / MINUTE_MS;
 }
 
 /** Spans that merely touch do not overlap. */
-export function overlaps(a: Span, b: Span): boolean {
+export function overlaps(a: Interval, b: Interval): boolean {
 	return a.start < b.end && b.start < a.end;
 }

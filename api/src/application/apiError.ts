@@ -1,8 +1,8 @@
-import type { Checked } from "@halfmoon/domain/records/check";
+import type { ValidationResult } from "@halfmoon/domain/records/validate";
 import type { ErrorBody, ErrorCode } from "@halfmoon/domain/wire/messages";
 
 /** A request that the server understood and will not carry out. */
-export class Refusal extends Error {
+export class ApiError extends Error {
 	constructor(
 		readonly code: ErrorCode,
 		readonly details: Omit<ErrorBody, "code" | "message"> = {},
@@ -11,7 +11,7 @@ export class Refusal extends Error {
 	}
 }
 
-export function accepted<T>(checked: Checked<T>): T {
-	if (!checked.ok) throw new Refusal("invalid", { fields: checked.problems });
+export function requireValid<T>(checked: ValidationResult<T>): T {
+	if (!checked.ok) throw new ApiError("invalid", { fields: checked.errors });
 	return checked.value;
 }

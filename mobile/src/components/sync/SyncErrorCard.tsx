@@ -2,22 +2,22 @@ import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { getRecordTitle, listRefusalReasons } from "../../features/sync/describeEdit";
-import { useRefusedEdit } from "../../features/sync/useRefusals";
+import { useRejectedEdit } from "../../features/sync/useRejectedEdits";
 import { useSyncReview } from "../../features/sync/useSyncReview";
 import { useBookNavigation } from "../../navigation/routes";
-import type { RefusedEdit } from "../../services/sync/queueEntry";
+import type { RejectedEdit } from "../../services/sync/queueEntry";
 import { useTheme } from "../../theme/theme";
 import { Button } from "../ui/Button";
 import { RecordCard } from "../ui/RecordCard";
-import { RefusalBadge } from "./RefusalBadge";
+import { SyncErrorBadge } from "./SyncErrorBadge";
 
-interface RefusalCardProps {
-	edit: RefusedEdit;
+interface SyncErrorCardProps {
+	edit: RejectedEdit;
 	onFix?(): void;
 	onDiscarded?(): void;
 }
 
-export function RefusalCard({ edit, onFix, onDiscarded }: RefusalCardProps): ReactNode {
+export function SyncErrorCard({ edit, onFix, onDiscarded }: SyncErrorCardProps): ReactNode {
 	const locale = useLocale();
 	const { t } = locale;
 	const book = useBook();
@@ -29,7 +29,7 @@ export function RefusalCard({ edit, onFix, onDiscarded }: RefusalCardProps): Rea
 			stripe={colors.error}
 			lines={[t("sync.refusedHint"), ...listRefusalReasons(t, edit)]}
 			lineRows={8}
-			badges={<RefusalBadge id={edit.id} />}
+			badges={<SyncErrorBadge id={edit.id} />}
 			footer={
 				<>
 					{onFix && <Button label={t("sync.fix")} onPress={onFix} />}
@@ -45,8 +45,8 @@ export function RefusalCard({ edit, onFix, onDiscarded }: RefusalCardProps): Rea
 }
 
 /** Explains why the server refused record `id`. Editors omit `onFix`, as Save retries. */
-export function RefusalNotice({ id, onFix }: { id: string; onFix?(): void }): ReactNode {
+export function SyncErrorNotice({ id, onFix }: { id: string; onFix?(): void }): ReactNode {
 	const navigation = useBookNavigation();
-	const edit = useRefusedEdit(id);
-	return edit && <RefusalCard edit={edit} onFix={onFix} onDiscarded={navigation.goBack} />;
+	const edit = useRejectedEdit(id);
+	return edit && <SyncErrorCard edit={edit} onFix={onFix} onDiscarded={navigation.goBack} />;
 }

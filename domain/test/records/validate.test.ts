@@ -1,14 +1,15 @@
-import { checkRecord } from "../../src/records/check";
+import { validateRecord } from "../../src/records/validate";
 import { collections } from "../../src/records/collections";
 import { InputProblem } from "../../src/records/problems";
-import { aClient, aLine, anAppointment, anOwner, builders } from "../builders";
+import { buildClient, buildLine, buildAppointment, buildOwner, builders } from "../builders";
 
 const problemsOf = (kind, fields) =>
-	checkRecord(kind, { ...(kind === "owner" ? anOwner() : builders[kind]()), ...fields }).problems;
+	validateRecord(kind, { ...(kind === "owner" ? buildOwner() : builders[kind]()), ...fields })
+		.errors;
 
 test.each(collections)("a checked record of %s passes again unchanged", (kind) => {
 	const record = builders[kind]();
-	expect(checkRecord(kind, record)).toEqual({ ok: true, value: record });
+	expect(validateRecord(kind, record)).toEqual({ ok: true, value: record });
 });
 
 test.each([
@@ -48,7 +49,7 @@ test.each([
 	["appointments", { services: [] }, { services: "servicesRequired" }],
 	[
 		"appointments",
-		{ services: Array.from({ length: 21 }, () => aLine()) },
+		{ services: Array.from({ length: 21 }, () => buildLine()) },
 		{ services: "tooManyServices" },
 	],
 	["appointments", { start: "soon" }, { start: "dateInvalid" }],
@@ -57,12 +58,12 @@ test.each([
 	["owner", { workEnd: "08:00" }, { workEnd: "endBeforeStart" }],
 	["owner", { workEnd: "00:00" }, undefined],
 	["owner", { currency: "ABC" }, { currency: "currencyUnknown" }],
-])("%s with case %#", (kind, fields, problems) => {
-	expect(problemsOf(kind, fields)).toEqual(problems);
+])("%s with case %#", (kind, fields, errors) => {
+	expect(problemsOf(kind, fields)).toEqual(errors);
 });
 
 test("pasted and unstorable characters are cleaned away", () => {
-	const client = aClient({
+	const client = buildClient({
 		name: "  Zoe\u0308\u0000 \n Martin\ud83d",
 		phone: "\u202d+1 202\u2011555-0100\u202c",
 		notes: " \r\n",
@@ -71,8 +72,8 @@ test("pasted and unstorable characters are cleaned away", () => {
 });
 
 test("an instant with an offset is kept as UTC with milliseconds", () => {
-	const { value } = checkRecord("appointments", {
-		...anAppointment(),
+	const { value } = validateRecord("appointments", {
+		...buildAppointment(),
 		start: "2027-01-07T05:00:00-05:00",
 	});
 	expect(value.start).toBe("2027-01-07T10:00:00.000Z");

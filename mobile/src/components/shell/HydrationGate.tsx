@@ -4,7 +4,7 @@ import { useBookIsWhole, useIsDownloading } from "../../features/book/useBook";
 import { EmptyState, Loading } from "../ui/EmptyState";
 
 /** Holds back totals until every record that they add up is here. */
-export function WholeBook({ children }: { children: ReactNode }): ReactNode {
+export function HydrationGate({ children }: { children: ReactNode }): ReactNode {
 	const t = useText();
 	const isFullyLoaded = useBookIsWhole();
 	const isDownloading = useIsDownloading();

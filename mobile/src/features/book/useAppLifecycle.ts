@@ -1,33 +1,36 @@
 import { useCallback, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import type { Network } from "../../services/platform";
-import type { Device } from "../../store/device.types";
+import type { AppStore } from "../../store/appStore.types";
 import { loadFonts } from "../../theme/fonts";
 
 export type Launch = "starting" | "ready" | "failed";
 
 /** Starts the device, and tells it when the app is in front and when the network returns. */
-export function useDeviceLife(device: Device, network: Network): { launch: Launch; retry(): void } {
+export function useAppLifecycle(
+	appStore: AppStore,
+	network: Network,
+): { launch: Launch; retry(): void } {
 	const [launch, setLaunch] = useState<Launch>("starting");
 	const start = useCallback((): void => {
-		Promise.all([device.start(), loadFonts()]).then(
+		Promise.all([appStore.start(), loadFonts()]).then(
 			() => setLaunch("ready"),
 			() => setLaunch("failed"),
 		);
-	}, [device]);
+	}, [appStore]);
 
 	useEffect(() => {
 		start();
 		const appState = AppState.addEventListener("change", (state) =>
-			device.setInFront(state !== "background"),
+			appStore.setForeground(state !== "background"),
 		);
-		const stopWatchingNetwork = network.watch((online) => device.hintOnline(online));
+		const stopWatchingNetwork = network.watch((online) => appStore.hintOnline(online));
 		return () => {
 			appState.remove();
 			stopWatchingNetwork();
-			device.stop();
+			appStore.stop();
 		};
-	}, [device, network, start]);
+	}, [appStore, network, start]);
 
 	return { launch, retry: start };
 }

@@ -2,7 +2,7 @@
  * Computes once for each shard, table or record. They are immutable, so after an edit only what it
  * touched is computed again, however long the book is.
  */
-export function remember<Source extends object, Result>(
+export function memoizeByReference<Source extends object, Result>(
 	compute: (source: Source) => Result,
 ): (source: Source) => Result {
 	const results = new WeakMap<Source, Result>();

@@ -1,6 +1,6 @@
 import type { Platform } from "../services/platform";
-import type { Device } from "../store/device.types";
+import type { AppStore } from "../store/appStore.types";
 import { requiredContext } from "./requiredContext";
 
 export const [PlatformContext, usePlatform] = requiredContext<Platform>("The platform");
-export const [DeviceContext, useDevice] = requiredContext<Device>("The device");
+export const [AppStoreContext, useAppStore] = requiredContext<AppStore>("The device");

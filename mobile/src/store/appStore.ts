@@ -3,7 +3,7 @@ import { Folder } from "../services/storage/folder";
 import { StoredBooks } from "../services/storage/storedBooks";
 import { systemClock, type Clock } from "../services/sync/timing";
 import { createAccount } from "./account";
-import type { Device } from "./device.types";
+import type { AppStore } from "./appStore.types";
 import { createPreferences } from "./preferences";
 import { Sessions } from "./sessions";
 import { createStores, setIfChanged } from "./stores";
@@ -13,7 +13,7 @@ export interface DeviceParts extends Pick<Platform, "api" | "storage" | "secrets
 	clock?: Clock;
 }
 
-export function createDevice(parts: DeviceParts): Device {
+export function createAppStore(parts: DeviceParts): AppStore {
 	const { api, storage, secrets, newId, clock = systemClock } = parts;
 	let started = false;
 	let inFront = true;
@@ -52,9 +52,9 @@ export function createDevice(parts: DeviceParts): Device {
 			started = false;
 			sessions.current?.book.loop.stop();
 		},
-		setInFront(isInFront) {
+		setForeground(isInFront) {
 			inFront = isInFront;
-			sessions.current?.book.loop.setInFront(inFront);
+			sessions.current?.book.loop.setForeground(inFront);
 		},
 		hintOnline(online) {
 			if (online) void syncNow();

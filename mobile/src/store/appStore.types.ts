@@ -1,13 +1,13 @@
 import type { Clash } from "@halfmoon/domain/appointments/clashes";
 import type { Book } from "@halfmoon/domain/book/book";
 import type { Change, Planner } from "@halfmoon/domain/book/changes";
-import type { Instant } from "@halfmoon/domain/calendar/span";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { StoreApi } from "zustand/vanilla";
 import type { LostEdit } from "../services/sync/lostEdits";
 import type { CommitOptions } from "../services/sync/queueEdits";
-import type { RefusedEdit } from "../services/sync/queueEntry";
+import type { RejectedEdit } from "../services/sync/queueEntry";
 
-export type { CommitOptions, LostEdit, RefusedEdit };
+export type { CommitOptions, LostEdit, RejectedEdit };
 
 export interface SessionState {
 	status: "starting" | "signedOut" | "signedIn";
@@ -34,7 +34,7 @@ export interface SyncState {
 	waitingCount: number;
 	/** The first few of the waiting edits. */
 	nextWaiting: readonly Change[];
-	refused: readonly RefusedEdit[];
+	refused: readonly RejectedEdit[];
 	lost: readonly LostEdit[];
 }
 
@@ -46,7 +46,7 @@ export interface Preferences {
 	promptFirstService: boolean;
 }
 
-export type Outcome<Refusal> = { ok: true; undo: Change[] } | { ok: false; refused: Refusal };
+export type Outcome<PlanError> = { ok: true; undo: Change[] } | { ok: false; error: PlanError };
 
 /** Each call rejects with `ApiError` when the server refuses, or `UnreachableError`. */
 export interface Account {
@@ -66,7 +66,7 @@ export interface Account {
 }
 
 /** One phone's book, session and sync. */
-export interface Device {
+export interface AppStore {
 	session: StoreApi<SessionState>;
 	book: StoreApi<BookState>;
 	sync: StoreApi<SyncState>;
@@ -76,7 +76,7 @@ export interface Device {
 	/** Reads the preferences, the session and the recent months. The rest follows by itself. */
 	start(): Promise<void>;
 	stop(): void;
-	setInFront(inFront: boolean): void;
+	setForeground(inFront: boolean): void;
 	hintOnline(online: boolean): void;
 	/** Resolves when the try ends, however it ends. */
 	syncNow(): Promise<void>;
@@ -87,11 +87,11 @@ export interface Device {
 	 * sets `updatedAt`, resolves once the edit is on disk, and rejects with `StorageError`, changing
 	 * nothing, if the disk refuses.
 	 */
-	commit<Refusal = never>(
-		planner: Planner<Refusal>,
+	commit<PlanError = never>(
+		planner: Planner<PlanError>,
 		options?: CommitOptions,
-	): Promise<Outcome<Refusal>>;
-	discardRefused(edit: RefusedEdit): Promise<void>;
+	): Promise<Outcome<PlanError>>;
+	discardRefused(edit: RejectedEdit): Promise<void>;
 	/** Puts the lost fields back on the current record, unless that would double-book. */
 	putBack(edit: LostEdit): Promise<Outcome<Clash>>;
 	dismissLost(edit: LostEdit): Promise<void>;
