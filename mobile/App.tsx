@@ -14,12 +14,12 @@ import { createAppStore } from "./src/store/appStore";
 
 /** Makes the app from what an entry point hands in. */
 export function createApp(platform: Platform): ComponentType {
-	const { api, storage, secrets, network } = platform;
-	const appStore = createAppStore({ api, storage, secrets, newId });
+	const { api, storage, secrets, network, logger } = platform;
+	const appStore = createAppStore({ api, storage, secrets, logger, newId });
 	void preventAutoHideAsync();
 
 	return function App(): ReactNode {
-		const { launch, retry } = useAppLifecycle(appStore, network);
+		const { launch, retry } = useAppLifecycle(appStore, network, logger);
 		useEffect(() => {
 			if (launch !== "starting") hideSplash();
 		}, [launch]);

@@ -14,6 +14,7 @@ import type { Platform } from "./src/services/platform";
 export function createPhonePlatform(apiUrl: string): Platform {
 	return {
 		api: createHttpApi(apiUrl),
+		logger: console,
 		storage,
 		secrets,
 		network: createNetwork(apiUrl),

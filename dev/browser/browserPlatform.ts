@@ -11,6 +11,7 @@ import { secrets, storage } from "./storage";
 export function createBrowserPlatform(apiUrl: string): Platform {
 	return {
 		api: createHttpApi(apiUrl, fetchWhileOnline),
+		logger: console,
 		storage,
 		secrets,
 		network,

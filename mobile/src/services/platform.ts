@@ -1,6 +1,7 @@
 import type { Weekday } from "@halfmoon/domain/calendar/days";
 import type { ComponentType } from "react";
 import type { ApiClient } from "./api/apiClient";
+import type { Logger } from "./logger";
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
@@ -84,6 +85,7 @@ export interface DeviceLock {
 /** Everything outside JavaScript that the app depends on. An entry point hands it in. */
 export interface Platform {
 	api: ApiClient;
+	logger: Logger;
 	storage: KeyValueStorage;
 	secrets: SecretStore;
 	network: Network;

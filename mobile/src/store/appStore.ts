@@ -8,7 +8,7 @@ import { createPreferences } from "./preferences";
 import { Sessions } from "./sessions";
 import { createStores, setIfChanged } from "./stores";
 
-export interface DeviceParts extends Pick<Platform, "api" | "storage" | "secrets"> {
+export interface DeviceParts extends Pick<Platform, "api" | "storage" | "secrets" | "logger"> {
 	newId(): string;
 	clock?: Clock;
 }

@@ -1,23 +1,28 @@
 import { useCallback, useEffect, useState } from "react";
 import { AppState } from "react-native";
+import type { Logger } from "../../services/logger";
 import type { Network } from "../../services/platform";
 import type { AppStore } from "../../store/appStore.types";
 import { loadFonts } from "../../theme/fonts";
 
 export type Launch = "starting" | "ready" | "failed";
 
-/** Starts the device, and tells it when the app is in front and when the network returns. */
+/** Starts `appStore`, and forwards foreground and network changes to it. */
 export function useAppLifecycle(
 	appStore: AppStore,
 	network: Network,
+	logger: Logger,
 ): { launch: Launch; retry(): void } {
 	const [launch, setLaunch] = useState<Launch>("starting");
 	const start = useCallback((): void => {
 		Promise.all([appStore.start(), loadFonts()]).then(
 			() => setLaunch("ready"),
-			() => setLaunch("failed"),
+			(error: unknown) => {
+				logger.error("Launch failed", error);
+				setLaunch("failed");
+			},
 		);
-	}, [appStore]);
+	}, [appStore, logger]);
 
 	useEffect(() => {
 		start();
