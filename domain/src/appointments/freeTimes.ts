@@ -11,7 +11,7 @@ import {
 	type Day,
 } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
-import { holdsSlot, overlapping } from "./lookup";
+import { holdsSlot, overlapping, startingIn } from "./lookup";
 
 const OFFERED = 6;
 const OFFERED_ON_WANTED_DAY = 3;
@@ -35,8 +35,15 @@ function cleanupMs(book: Book, lines: Wanted["services"]): number {
 	);
 }
 
+/** The starts, in milliseconds, of the cancelled and no-show appointments on `day`. */
+function listFreedStarts(book: Book, day: Day): number[] {
+	return startingIn(book.appointments, spanOfDays(day))
+		.filter((appointment) => !holdsSlot(appointment))
+		.map(({ start }) => Date.parse(start));
+}
+
 /** Each start on that day, in milliseconds and in order, at which the visit fits. */
-function fittingStarts(book: Book, day: Day, wanted: Omit<Wanted, "start">): number[] {
+function listFittingStarts(book: Book, day: Day, wanted: Omit<Wanted, "start">): number[] {
 	const length = wanted.minutes * MINUTE_MS;
 	const cleanup = cleanupMs(book, wanted.services);
 	const taken = overlapping(book.appointments, spanOfDays(day))
@@ -45,11 +52,12 @@ function fittingStarts(book: Book, day: Day, wanted: Omit<Wanted, "start">): num
 			from: Date.parse(other.start),
 			to: Date.parse(other.end) + cleanupMs(book, other.services),
 		}));
+	// Without these, a gap that fits exactly could fall between two slots.
+	const offSlotStarts = [...taken.map(({ to }) => to), ...listFreedStarts(book, day)];
 
 	return workingSpansOn(book, day).flatMap((span) => {
 		const [opens, closes] = [Date.parse(span.start), Date.parse(span.end)];
-		// Straight after another visit too, or a gap that fits exactly could fall between two slots.
-		const starts = new Set(taken.map(({ to }) => to).filter((to) => to >= opens));
+		const starts = new Set(offSlotStarts.filter((start) => start >= opens));
 		for (let slot = opens; slot < closes; slot += book.owner.slotMinutes * MINUTE_MS)
 			starts.add(slot);
 		// Clean-up must end before the next visit, but may run past closing.
@@ -86,9 +94,16 @@ export function freeTimesNear(book: Book, wanted: Wanted, now: Instant): Instant
 			OFFERED,
 			offered.length + (day === requestedDay ? OFFERED_ON_WANTED_DAY : OFFERED_ON_OTHER_DAY),
 		);
-		const nearestFirst = fittingStarts(book, day, wanted)
+		const nearestFirst = listFittingStarts(book, day, wanted)
 			.filter((start) => day !== today || start >= Date.parse(now))
 			.sort((a, b) => Math.abs(a - ideal) - Math.abs(b - ideal));
+		if (day === requestedDay) {
+			// The requested start and freed starts are exempt from `minSpacingMs`.
+			const preferredStarts = [ideal, ...listFreedStarts(book, day)];
+			offered.push(
+				...nearestFirst.filter((start) => preferredStarts.includes(start)).slice(0, OFFERED),
+			);
+		}
 		for (const start of nearestFirst) {
 			if (
 				offered.length < maxCount &&
@@ -101,10 +116,15 @@ export function freeTimesNear(book: Book, wanted: Wanted, now: Instant): Instant
 	return offered.sort((a, b) => a - b).map((start) => new Date(start).toISOString());
 }
 
-/** Where a new appointment on that day starts until the owner says otherwise. */
-export function firstFreeStart(book: Book, day: Day, now: Instant): Instant {
+/** The default start of a new appointment on `day`: the first at which `visit` fits, if any. */
+export function firstFreeStart(
+	book: Book,
+	day: Day,
+	now: Instant,
+	visit: Omit<Wanted, "start"> = { minutes: SHORT_VISIT_MIN, services: [] },
+): Instant {
 	const isToday = day === toLocalDate(now);
-	const free = fittingStarts(book, day, { minutes: SHORT_VISIT_MIN, services: [] }).find(
+	const free = listFittingStarts(book, day, visit).find(
 		(start) => !isToday || start >= Date.parse(now),
 	);
 	if (free) return new Date(free).toISOString();

@@ -66,6 +66,20 @@ describe("suggested times", () => {
 		);
 	});
 
+	test.each([
+		["far from the requested time", "16:00"],
+		["close to the requested time", "10:15"],
+		["between two slots", "14:10"],
+	])("include a freed start that is %s", (_, time) => {
+		const appointments = [buildBlock(time, 60, { status: "cancelled" })];
+		expect(suggestSameDay({ appointments })).toEqual(expect.arrayContaining(["10:00", time]));
+	});
+
+	test("omit a freed start that has been booked again", () => {
+		const appointments = [buildBlock("16:00", 60, { status: "no_show" }), buildBlock("16:30", 60)];
+		expect(suggestSameDay({ appointments })).not.toContain("16:00");
+	});
+
 	test("ignore the appointment that is being moved", () => {
 		const moved = buildBlock("10:00", 60);
 		expect(suggestSameDay({ appointments: [moved] }, { id: moved.id, time: "10:15" })).toContain(
@@ -147,5 +161,12 @@ describe("the default start of a new appointment", () => {
 		["still today just before midnight", [], `${THURSDAY}T23:55`, "23:45"],
 	])("is %s", (_, appointments, now, expected) => {
 		expect(getDefaultStart(appointments, now)).toBe(`${THURSDAY}T${expected}`);
+	});
+
+	test("skips a gap that is too short for the chosen services", () => {
+		const book = buildBook({ appointments: [buildBlock("09:30", 60)] });
+		const visit = { minutes: 60, services: [] };
+		const start = firstFreeStart(book, THURSDAY, toInstant("2027-01-01T15:00"), visit);
+		expect(toLocalTime(start)).toBe(`${THURSDAY}T10:30`);
 	});
 });

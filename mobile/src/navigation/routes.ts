@@ -25,8 +25,14 @@ export type WelcomeRoutes = {
 	ResetPassword: { email: string };
 };
 
+/** Opens `day` in the Day view, scrolled to `appointmentId`. */
+export interface AgendaRequest {
+	day: Day;
+	appointmentId?: string;
+}
+
 export type TabRoutes = {
-	Agenda: { show: { day: Day } } | undefined;
+	Agenda: { show: AgendaRequest } | undefined;
 	Clients: undefined;
 	Finance: undefined;
 	Business: undefined;

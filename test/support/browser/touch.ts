@@ -36,3 +36,16 @@ export function dragCard(card, options) {
 		afterTouchStart: () => card.page().getByTestId("dropPreview").waitFor(),
 	});
 }
+
+/** Taps the Day view's grid at `time` (`HH:mm`), which must be free. */
+export async function tapSlot(page, time) {
+	const buttons = page.getByRole("button", { name: /^Book \d/ });
+	await buttons.first().waitFor();
+	// Each button covers one free range, and is named after the range's start.
+	const names = await buttons.evaluateAll((elements) => elements.map(({ ariaLabel }) => ariaLabel));
+	const parseHours = (text) => Date.parse(`1970-01-01 ${text.replace(/\s/g, " ")} UTC`) / 3_600_000;
+	const starts = names.map((name) => parseHours(name.replace("Book ", "")));
+	const index = starts.findLastIndex((start) => start <= parseHours(time));
+	const y = (parseHours(time) - starts[index]) * HOUR_HEIGHT + HOUR_HEIGHT / 8;
+	await buttons.nth(index).click({ position: { x: 40, y } });
+}
