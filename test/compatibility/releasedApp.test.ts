@@ -1,0 +1,172 @@
+import { randomUUID } from "node:crypto";
+import { generateBook } from "@halfmoon/dev/sampleBook/generateBook";
+import { put } from "@halfmoon/domain/book/changes";
+import { shiftDay, toLocalDate } from "@halfmoon/domain/calendar/days";
+import { fullRecord, fullSettings } from "../../api/test/support/fullRecords";
+import { createTestDatabase } from "../support/database";
+import { seedNewAccount, startApiProcess } from "../support/revision/api";
+import { createHeadlessDevice } from "../support/revision/device";
+import { FIRST_RELEASE, openRevision, workingTree } from "../support/revision/revision";
+
+/** One valid edit for each collection that the released app has. */
+const EDITS_BY_COLLECTION = {
+	clients: { notes: "Edited by the released app" },
+	services: { name: "Edited by the released app" },
+	appointments: { notes: "Edited by the released app" },
+	supplies: { notes: "Edited by the released app" },
+	timeOff: { label: "Edited by the released app" },
+	followUpMarks: { until: "2030-01-01" },
+	expenses: { note: "Edited by the released app" },
+	salonShares: { basisPoints: 1234 },
+};
+
+const today = toLocalDate(new Date());
+// More records than one page of a pull holds.
+const book = generateBook({ seed: 3, clients: 60, appointments: 600, today });
+const [service] = book.records.services;
+
+let postgres, api, releasedApp, currentApp;
+let bookingCount = 0;
+
+async function signInNewDevice(revision, login) {
+	const device = await createHeadlessDevice(revision, api.url, { timeoutMs: 30_000 });
+	await device.launch();
+	await device.signInAndDownload(login);
+	return device;
+}
+
+beforeAll(async () => {
+	postgres = await createTestDatabase();
+	api = await startApiProcess(workingTree, postgres.url);
+	const login = await seedNewAccount(workingTree, postgres.url, book);
+	releasedApp = await signInNewDevice(openRevision(FIRST_RELEASE), login);
+	currentApp = await signInNewDevice(workingTree, login);
+});
+
+afterAll(async () => {
+	releasedApp?.stop();
+	currentApp?.stop();
+	await api?.stop();
+	await postgres?.drop();
+});
+
+async function syncBothApps(first = releasedApp, second = currentApp) {
+	for (const device of [first, second, first]) {
+		device.isOffline = false;
+		await device.syncFully();
+	}
+	expect(releasedApp.appStore.sync.getState()).toMatchObject({ offline: false, refused: [] });
+}
+
+async function addRecord(device, collection, record = fullRecord(collection)) {
+	await device.appStore.commit(() => [put(collection, record)]);
+	await syncBothApps();
+	return record;
+}
+
+/** Books a new client on a day of its own, after the generated book's last appointment. */
+async function addBooking(device) {
+	const { id: clientId } = await addRecord(device, "clients");
+	const start = new Date(`${shiftDay(today, 100 + bookingCount++)}T10:00`).toISOString();
+	const booking = { id: randomUUID(), clientId, start };
+	expect(await device.bookAppointment({ ...booking, service })).toMatchObject({ ok: true });
+	await syncBothApps();
+	return booking;
+}
+
+const sortById = (records) => records.toSorted((a, b) => a.id.localeCompare(b.id));
+
+function expectConvergence() {
+	for (const collection of Object.keys(EDITS_BY_COLLECTION)) {
+		expect(sortById(currentApp.getBook()[collection].all())).toMatchObject(
+			sortById(releasedApp.getBook()[collection].all()),
+		);
+	}
+	expect(currentApp.getBook().owner).toMatchObject(releasedApp.getBook().owner);
+}
+
+describe("the released app against the current API", () => {
+	test("downloads the whole book", () => {
+		for (const collection of Object.keys(EDITS_BY_COLLECTION)) {
+			const table = releasedApp.getBook()[collection];
+			expect(book.records[collection].filter(({ id }) => !table.get(id))).toEqual([]);
+		}
+		expectConvergence();
+	});
+
+	test("uploads a booking", async () => {
+		const booking = await addBooking(releasedApp);
+
+		expect(currentApp.getBook().appointments.get(booking.id)).toMatchObject(booking);
+		expectConvergence();
+	});
+
+	test("pulls a booking of the current app", async () => {
+		const booking = await addBooking(currentApp);
+
+		expect(releasedApp.getBook().appointments.get(booking.id)).toMatchObject(booking);
+		expectConvergence();
+	});
+
+	test("uploads a deletion", async () => {
+		const { id } = await addBooking(currentApp);
+
+		await releasedApp.deleteAppointment(id);
+		await syncBothApps();
+
+		expect(currentApp.getBook().appointments.get(id)).toBeUndefined();
+		expectConvergence();
+	});
+
+	test("pulls a deletion of the current app", async () => {
+		const { id } = await addBooking(releasedApp);
+
+		await currentApp.deleteAppointment(id);
+		await syncBothApps();
+
+		expect(releasedApp.getBook().appointments.get(id)).toBeUndefined();
+		expectConvergence();
+	});
+
+	test.each(["released", "current"])(
+		"converges after both apps edit one client offline and the %s app syncs first",
+		async (firstApp) => {
+			const { id } = await addRecord(currentApp, "clients");
+			const devices = [releasedApp, currentApp];
+			for (const device of devices) device.isOffline = true;
+
+			await releasedApp.editRecord("clients", id, { notes: "Allergic to acetone" });
+			await currentApp.editRecord("clients", id, { notes: "Prefers mornings" });
+			await syncBothApps(...(firstApp === "released" ? devices : devices.toReversed()));
+
+			expect(currentApp.getBook().clients.get(id).notes).toMatch(/acetone|mornings/);
+			expectConvergence();
+		},
+	);
+
+	// `fullRecord` and `fullSettings` set every field of the current schema, so these two tests cover
+	// each field that is added after the release.
+	test.each(Object.entries(EDITS_BY_COLLECTION))(
+		"erases no other field when it edits %s",
+		async (collection, edit) => {
+			const record = await addRecord(currentApp, collection);
+
+			await releasedApp.editRecord(collection, record.id, edit);
+			await syncBothApps();
+
+			const { updatedAt, ...expected } = { ...record, ...edit };
+			expect(currentApp.getBook()[collection].get(record.id)).toMatchObject(expected);
+		},
+	);
+
+	test("erases no other field when it edits the settings", async () => {
+		const { id } = currentApp.getBook().owner;
+		await currentApp.editRecord("owner", id, fullSettings);
+		await syncBothApps();
+
+		await releasedApp.editRecord("owner", id, { businessName: "Renamed" });
+		await syncBothApps();
+
+		expect(currentApp.getBook().owner).toMatchObject({ ...fullSettings, businessName: "Renamed" });
+	});
+});
