@@ -3,6 +3,7 @@ import { createApp } from "@halfmoon/mobile/App";
 import { registerRootComponent } from "expo";
 import { becomeActiveTab } from "./activeTab";
 import { createBrowserPlatform } from "./browserPlatform";
+import { emulatePhoneComponents } from "./componentEmulation";
 import { keepCoveredScreenLayout } from "./screenStackEmulation";
 import { emulatePhoneTouch } from "./touchEmulation";
 
@@ -14,6 +15,7 @@ declare global {
 const apiUrl =
 	globalThis.halfmoonApiUrl ?? `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
+emulatePhoneComponents();
 emulatePhoneTouch();
 keepCoveredScreenLayout();
 void becomeActiveTab().then(() => registerRootComponent(createApp(createBrowserPlatform(apiUrl))));

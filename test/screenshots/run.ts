@@ -5,6 +5,7 @@ import { getGroup, openTab, pickValue, pressButton } from "../support/browser/ac
 import { phone } from "../support/browser/chromium";
 import { pointAtApi } from "../support/browser/preview";
 import { runWithStack } from "../support/browser/stack";
+import { spaceClickTimestamps } from "../support/browser/tapTiming";
 
 process.env.TZ = phone.timezoneId;
 
@@ -20,6 +21,7 @@ async function captureScreenshots({ browser, preview, api }) {
 		deviceScaleFactor: 2,
 	});
 	await pointAtApi(context, api.url);
+	await spaceClickTimestamps(context);
 	await context.clock.setSystemTime(NOW);
 	const page = await context.newPage();
 

@@ -10,11 +10,20 @@ export interface CardTint {
 	borderColor: string;
 }
 
-/** Composites `foreground` at `opacity` over `background`. All three colors are `#RRGGBB`. */
+/** Returns the red, green or blue channel, by `index`, of a `#RGB` or `#RRGGBB` color. */
+function readChannel(color: string, index: number): number {
+	const isShorthand = color.length === 4;
+	const digits = isShorthand
+		? color.charAt(1 + index).repeat(2)
+		: color.slice(1 + index * 2, 3 + index * 2);
+	return parseInt(digits, 16);
+}
+
+/** Composites `foreground` at `opacity` over `background`, and returns `#RRGGBB`. */
 function blendColors(foreground: string, background: string, opacity: number): string {
-	const channels = [1, 3, 5].map((offset) => {
-		const readChannel = (color: string): number => parseInt(color.slice(offset, offset + 2), 16);
-		const channel = readChannel(foreground) * opacity + readChannel(background) * (1 - opacity);
+	const channels = [0, 1, 2].map((index) => {
+		const channel =
+			readChannel(foreground, index) * opacity + readChannel(background, index) * (1 - opacity);
 		return Math.round(channel).toString(16).padStart(2, "0");
 	});
 	return `#${channels.join("")}`;

@@ -3,11 +3,13 @@ import { startTestApi } from "../api";
 import { createAccount, signIn } from "./accounts";
 import { watchForFaults } from "./faults";
 import { pointAtApi } from "./preview";
+import { spaceClickTimestamps } from "./tapTiming";
 
 export { expect, signIn };
 
 async function connect(context, api, faults) {
 	await pointAtApi(context, api.url);
+	await spaceClickTimestamps(context);
 	watchForFaults(context, api.url, faults);
 	return context;
 }

@@ -51,12 +51,14 @@ export function SupplyCard({ outlook }: { outlook: SupplyOutlook }): ReactNode {
 						onPress={() => navigation.navigate("Restock", { id })}
 					/>
 					<IconButton
+						repeatable
 						icon="remove"
 						label={t("business.oneLess", { name })}
 						disabled={stock === 0}
 						onPress={() => adjustStock(-1)}
 					/>
 					<IconButton
+						repeatable
 						icon="add"
 						label={t("business.oneMore", { name })}
 						onPress={() => adjustStock(1)}

@@ -4,9 +4,11 @@ import { useText } from "../../context/LocaleContext";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { layout } from "../ui/layout";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 export function Trouble({ onRetry }: { onRetry(): void }): ReactNode {
 	const t = useText();
+	useAnnouncement(t("common.troubleTitle"));
 	return (
 		<View role="alert" style={[layout.fill, layout.centered]}>
 			<EmptyState

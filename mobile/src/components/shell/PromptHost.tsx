@@ -1,6 +1,4 @@
 import { Fragment, useMemo, useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Snackbar } from "react-native-paper";
 import { useText } from "../../context/LocaleContext";
 import {
 	PromptContext,
@@ -9,13 +7,10 @@ import {
 	type Prompts,
 	type Question,
 } from "../../context/PromptContext";
-import { radius, size, space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { Dialog } from "../ui/Dialog";
-import { layout } from "../ui/layout";
+import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
-
-const NOTICE_MS = 8_000;
 
 interface ChoiceDialogProps<Value> extends Question {
 	choices: Choice<Value>[];
@@ -96,29 +91,14 @@ export function PromptHost({ children }: { children: ReactNode }): ReactNode {
 		<PromptContext value={prompts}>
 			{children}
 			{notice && (
-				<Snackbar
+				<Notice
 					key={notice.key}
-					visible
+					message={notice.message}
 					action={notice.action}
-					duration={NOTICE_MS}
 					onDismiss={() => setNotice((shown) => (shown === notice ? null : shown))}
-					wrapperStyle={[layout.readable, styles.noticeArea]}
-					style={styles.notice}
-				>
-					{notice.message}
-				</Snackbar>
+				/>
 			)}
 			{dialog && <Fragment key={dialog.key}>{dialog.content}</Fragment>}
 		</PromptContext>
 	);
 }
-
-// A notice covers neither the tab bar, an editor's Save, nor the "+".
-const styles = StyleSheet.create({
-	noticeArea: { bottom: 84 },
-	notice: {
-		marginLeft: space.gutter + space.sm,
-		marginRight: size.addButton + space.gutter + space.md,
-		borderRadius: radius.card,
-	},
-});

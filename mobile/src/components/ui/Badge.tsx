@@ -14,7 +14,7 @@ export interface BadgeProps {
 export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
 	const { colors } = useTheme();
 	return (
-		<View style={[styles.badge, { borderColor: colors[tone] }]}>
+		<View style={[styles.badge, { borderColor: colors[tone], backgroundColor: colors.card }]}>
 			{icon && <Icon name={icon} tone={tone} size={12} />}
 			<Text variant="tag" tone={tone}>
 				{label}

@@ -2,15 +2,17 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, type StyleProp, type ViewStyle } from "react-native";
 import { themedStyles, useTheme } from "../../theme/theme";
 import { radius, size, space, type Tone } from "../../theme/tokens";
+import { useControlFill } from "./controlFill";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const tones = {
 	primary: "onGold",
-	secondary: "goldText",
+	secondary: "text",
 	plain: "goldText",
 	destructive: "error",
+	plainDestructive: "error",
 } satisfies Record<string, Tone>;
 
 export interface ButtonProps {
@@ -18,6 +20,7 @@ export interface ButtonProps {
 	/** Where the label alone does not say what it acts on. */
 	accessibilityLabel?: string;
 	onPress(): void;
+	/** One `primary` a screen. The `plain` kinds are text, for rare actions. */
 	kind?: keyof typeof tones;
 	icon?: IconName;
 	busy?: boolean;
@@ -37,6 +40,7 @@ export function Button({
 }: ButtonProps): ReactNode {
 	const styles = useStyles();
 	const { colors } = useTheme();
+	const controlFill = useControlFill();
 	const tone = tones[kind];
 	return (
 		<Touchable
@@ -44,7 +48,7 @@ export function Button({
 			aria-busy={busy}
 			disabled={disabled}
 			onPress={() => onPress()}
-			style={[styles.button, styles[kind], style]}
+			style={[styles.button, styles[kind], kind === "secondary" && controlFill, style]}
 		>
 			{busy ? (
 				<ActivityIndicator color={colors[tone]} aria-hidden />
@@ -67,13 +71,14 @@ const useStyles = themedStyles((colors) => ({
 		minHeight: size.touch,
 		minWidth: size.touch,
 		maxWidth: "100%",
-		paddingHorizontal: space.gutter,
+		paddingHorizontal: 14,
 		paddingVertical: space.xs,
 		borderRadius: radius.card,
 	},
 	primary: { backgroundColor: colors.gold, minHeight: 48, paddingHorizontal: space.md },
-	secondary: { borderWidth: 1, borderColor: colors.outline },
-	destructive: { borderWidth: 1, borderColor: colors.error },
+	secondary: { borderRadius: size.touch / 2 },
+	destructive: { backgroundColor: colors.errorWash, minHeight: 48 },
 	plain: { paddingHorizontal: space.sm },
+	plainDestructive: { paddingHorizontal: space.sm },
 	label: { flexShrink: 1, textAlign: "center" },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space } from "../../theme/tokens";
+import { useControlFill } from "./controlFill";
 import { layout } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -24,13 +25,14 @@ export function Chip({
 	swatch,
 }: ChipProps): ReactNode {
 	const styles = useStyles();
+	const controlFill = useControlFill();
 	return (
 		<Touchable
 			role={role}
 			aria-label={accessibilityLabel ?? label}
 			aria-checked={checked}
 			onPress={() => onPress()}
-			style={[styles.chip, checked && styles.checked]}
+			style={[styles.chip, checked ? styles.checked : controlFill]}
 		>
 			{swatch ? <View style={[styles.swatch, { backgroundColor: swatch }]} /> : null}
 			<Text variant="label" tone={checked ? "onGold" : "text"} style={layout.shrink}>
@@ -82,10 +84,10 @@ const useStyles = themedStyles((colors) => ({
 		minHeight: size.touch,
 		paddingVertical: space.xs,
 		paddingHorizontal: space.gutter,
-		borderWidth: 1,
+		borderWidth: 1.5,
 		borderRadius: size.touch / 2,
-		borderColor: colors.outline,
+		borderColor: "transparent",
 	},
-	checked: { backgroundColor: colors.gold, borderColor: colors.gold },
+	checked: { backgroundColor: colors.gold, borderColor: colors.goldText },
 	swatch: { width: 12, height: 12, borderRadius: radius.round },
 }));

@@ -1,9 +1,16 @@
 import { type ReactNode, useEffect } from "react";
-import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
+import {
+	type GestureResponderEvent,
+	Keyboard,
+	ScrollView,
+	useWindowDimensions,
+	View,
+} from "react-native";
 import { Dialog as PaperDialog, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
+import { guardPress } from "./doubleTapGuard";
 import { layout } from "./layout";
 import { Text } from "./Text";
 
@@ -23,10 +30,12 @@ export function Dialog({ title, actions, onDismiss, children }: DialogProps): Re
 	const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - space.xl;
 	// An open keyboard would cover the buttons.
 	useEffect(() => Keyboard.dismiss(), []);
+	// Paper passes the backdrop's press event to `onDismiss`, and none for the back button.
+	const dismissDialog = guardPress<GestureResponderEvent | void>(() => onDismiss());
 
 	return (
 		<Portal>
-			<PaperDialog visible onDismiss={onDismiss} style={[styles.dialog, { maxHeight }]}>
+			<PaperDialog visible onDismiss={dismissDialog} style={[styles.dialog, { maxHeight }]}>
 				<View role="dialog" aria-modal aria-label={title} style={styles.content}>
 					<ScrollView contentContainerStyle={styles.body}>
 						<Text variant="title" role="heading">
@@ -46,7 +55,6 @@ const useStyles = themedStyles((colors) => ({
 		alignSelf: "center",
 		width: "92%",
 		maxWidth: 420,
-
 		marginHorizontal: 0,
 		borderWidth: 1,
 		borderRadius: radius.panel,

@@ -67,7 +67,7 @@ export function FigureRow({ total, tone, fraction, ...figure }: FigureRowProps):
 				<Text variant={total ? "heading" : "body"} numberOfLines={2} style={styles.label}>
 					{figure.label}
 				</Text>
-				<Text variant={total ? "heading" : "label"} tone={tone ?? "goldText"} style={layout.shrink}>
+				<Text variant={total ? "heading" : "subheading"} tone={tone} style={layout.shrink}>
 					{figure.value}
 				</Text>
 			</View>
@@ -107,7 +107,7 @@ const useStyles = themedStyles((colors) => ({
 	tile: { flexGrow: 1, gap: 0, paddingHorizontal: space.gutter },
 	figure: { gap: space.xs },
 	label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-	total: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
+	total: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.divider },
 	track: {
 		height: 8,
 		overflow: "hidden",

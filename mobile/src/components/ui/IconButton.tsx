@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "../../context/LocaleContext";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space, type Tone } from "../../theme/tokens";
+import { useControlFill } from "./controlFill";
 import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { Text, TIGHT_TEXT_SCALE } from "./Text";
@@ -17,7 +18,10 @@ interface AddButtonProps {
 interface IconButtonProps extends AddButtonProps {
 	icon: IconName;
 	tone?: Tone;
+	/** Omits the soft gold fill. */
 	borderless?: boolean;
+	/** Accepts fast repeated taps. */
+	repeatable?: boolean;
 	disabled?: boolean;
 	count?: number;
 }
@@ -28,16 +32,19 @@ export function IconButton({
 	onPress,
 	tone,
 	borderless,
+	repeatable,
 	disabled,
 	count = 0,
 }: IconButtonProps): ReactNode {
+	const controlFill = useControlFill();
 	const styles = useStyles();
 	return (
 		<Touchable
 			aria-label={label}
 			disabled={disabled}
+			repeatable={repeatable}
 			onPress={() => onPress()}
-			style={[layout.centered, styles.button, !borderless && styles.bordered]}
+			style={[layout.centered, styles.button, !borderless && controlFill]}
 		>
 			<Icon name={icon} tone={tone} />
 			{count > 0 && (
@@ -59,7 +66,13 @@ export function IconButton({
 export function DeleteButton({ onPress }: { onPress(): void }): ReactNode {
 	const t = useText();
 	return (
-		<IconButton icon="trash-outline" tone="error" label={t("common.delete")} onPress={onPress} />
+		<IconButton
+			borderless
+			icon="trash-outline"
+			tone="error"
+			label={t("common.delete")}
+			onPress={onPress}
+		/>
 	);
 }
 
@@ -87,7 +100,6 @@ export const ADD_BUTTON_CLEARANCE = size.addButton + space.lg;
 
 const useStyles = themedStyles((colors) => ({
 	button: { width: size.touch, height: size.touch, borderRadius: radius.card },
-	bordered: { borderWidth: 1, borderColor: colors.border },
 	count: {
 		position: "absolute",
 		top: -6,

@@ -24,6 +24,7 @@ const useStyles = themedStyles((colors) => ({
 		borderWidth: 2,
 		borderRadius: radius.round,
 		borderColor: colors.gold,
+		backgroundColor: colors.card,
 	},
 	large: { width: 56, height: 56 },
 }));

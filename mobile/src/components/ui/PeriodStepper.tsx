@@ -14,11 +14,13 @@ export function PeriodStepper({
 	return (
 		<>
 			<IconButton
+				repeatable
 				icon="chevron-back"
 				label={t(`agenda.previous.${unit}`)}
 				onPress={() => onStep(-1)}
 			/>
 			<IconButton
+				repeatable
 				icon="chevron-forward"
 				label={t(`agenda.next.${unit}`)}
 				onPress={() => onStep(1)}

@@ -1,15 +1,17 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "react-native-paper";
-import { themedStyles } from "../../theme/theme";
+import { themedStyles, useTheme } from "../../theme/theme";
+import { getCardTint } from "../../theme/tint";
 import { radius, size, space } from "../../theme/tokens";
+import { ControlFillContext } from "./controlFill";
 import { layout } from "./layout";
 import { Hint, Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 export interface RecordCardProps {
 	title: string;
-	/** A time or an amount, in gold opposite the title. */
+	/** A time or an amount, opposite the title. */
 	figure?: string;
 	lines?: readonly (string | null | false | undefined)[];
 	/** How many rows each line may wrap to. */
@@ -17,6 +19,8 @@ export interface RecordCardProps {
 	badges?: ReactNode;
 	/** Gold unless given. */
 	stripe?: string | null;
+	/** The color that tints an appointment, a client or a service. Other cards have none. */
+	tint?: string;
 	leading?: ReactNode;
 	/** Buttons beside and beneath the part that `onPress` covers. */
 	trailing?: ReactNode;
@@ -50,25 +54,19 @@ export function RecordCard({
 	lineRows = 2,
 	badges,
 	stripe,
+	tint,
 	leading,
 	trailing,
 	footer,
 	onPress,
 }: RecordCardProps): ReactNode {
 	const styles = useCardStyles();
+	const { scheme } = useTheme();
 	const body = (
 		<>
 			{leading}
 			<View style={layout.fill}>
-				<CardRow
-					accessory={
-						figure && (
-							<Text variant="label" tone="goldText">
-								{figure}
-							</Text>
-						)
-					}
-				>
+				<CardRow accessory={figure && <Text variant="label">{figure}</Text>}>
 					<Text variant="heading" numberOfLines={2}>
 						{title}
 					</Text>
@@ -85,7 +83,7 @@ export function RecordCard({
 	);
 
 	return (
-		<Card mode="contained" style={styles.frame}>
+		<Card mode="contained" style={[styles.frame, tint ? getCardTint(scheme, tint) : null]}>
 			<View
 				role="group"
 				aria-label={title}
@@ -99,8 +97,10 @@ export function RecordCard({
 				) : (
 					<View style={styles.body}>{body}</View>
 				)}
-				{trailing}
-				{footer ? <View style={[layout.wrap, styles.footer]}>{footer}</View> : null}
+				<ControlFillContext value={tint ? "card" : "goldWash"}>
+					{trailing}
+					{footer ? <View style={[layout.wrap, styles.footer]}>{footer}</View> : null}
+				</ControlFillContext>
 			</View>
 		</Card>
 	);
@@ -113,7 +113,7 @@ export const useCardStyles = themedStyles((colors) => ({
 		borderWidth: 1,
 		borderRadius: radius.card,
 		borderColor: colors.border,
-		backgroundColor: colors.raised,
+		backgroundColor: colors.card,
 	},
 	stripe: {
 		position: "absolute",

@@ -1,74 +1,118 @@
-import type { ReactNode } from "react";
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { Switch } from "react-native-paper";
 import { themedStyles } from "../../theme/theme";
-import { radius, size, space, type Tone } from "../../theme/tokens";
+import { space, type Tone } from "../../theme/tokens";
 import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { Hint, Text } from "./Text";
-import { Touchable, type TouchableProps } from "./Touchable";
+import { Touchable } from "./Touchable";
 
-interface RowProps {
+interface RowContentProps {
 	label: string;
 	detail?: string;
 	icon?: IconName;
 	tone?: Tone;
+	/** An amount or a short setting, opposite the label. */
+	figure?: string;
 }
 
-function Row({
-	label,
-	detail,
-	icon,
-	tone,
-	children,
-	...touch
-}: RowProps & TouchableProps & { children: ReactNode }): ReactNode {
+function RowContent({ label, detail, icon, tone, figure }: RowContentProps): ReactNode {
 	const styles = useStyles();
 	return (
-		<Touchable {...touch} style={styles.row}>
+		<>
 			{icon && <Icon name={icon} tone={tone} />}
-			<View style={layout.fill}>
-				<Text tone={tone}>{label}</Text>
-				{detail ? <Hint>{detail}</Hint> : null}
+			<View style={[layout.fill, layout.spread]}>
+				<View style={styles.text}>
+					<Text variant="subheading" tone={tone}>
+						{label}
+					</Text>
+					{detail ? <Hint>{detail}</Hint> : null}
+				</View>
+				{figure ? <Text variant="subheading">{figure}</Text> : null}
 			</View>
-			{children}
+		</>
+	);
+}
+
+interface ListRowProps extends RowContentProps {
+	/** A button or an icon in place of the chevron. `onPress` does not cover it. */
+	trailing?: ReactNode;
+	onPress?(): void;
+}
+
+/** A plain row of a panel. Put several in a `RowGroup`. */
+export function ListRow({ trailing, onPress, ...content }: ListRowProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<View style={layout.row}>
+			{onPress ? (
+				<Touchable onPress={() => onPress()} style={[layout.fill, styles.row]}>
+					<RowContent {...content} />
+					{!trailing && <Icon name="chevron-forward" tone="muted" size={16} />}
+				</Touchable>
+			) : (
+				<View style={[layout.fill, styles.row]}>
+					<RowContent {...content} />
+				</View>
+			)}
+			{trailing}
+		</View>
+	);
+}
+
+export const LinkRow = ListRow;
+
+interface SwitchRowProps extends RowContentProps {
+	value: boolean;
+	onChange(value: boolean): void;
+}
+
+/** The whole row is the control, so `Switch` only displays `value`. */
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactNode {
+	const styles = useStyles();
+	return (
+		<Touchable
+			role="switch"
+			aria-checked={value}
+			onPress={() => onChange(!value)}
+			style={styles.row}
+		>
+			<RowContent {...content} />
+			<View aria-hidden style={styles.switch}>
+				<Switch value={value} />
+			</View>
 		</Touchable>
 	);
 }
 
-export function LinkRow({ onPress, ...row }: RowProps & { onPress(): void }): ReactNode {
-	return (
-		<Row {...row} onPress={() => onPress()}>
-			<Icon name="chevron-forward" tone="muted" size={16} />
-		</Row>
-	);
-}
-
-/** The whole row is the switch, so that a thumb cannot miss it. */
-export function SwitchRow({
-	value,
-	onChange,
-	...row
-}: RowProps & { value: boolean; onChange(value: boolean): void }): ReactNode {
+/** Stacks rows with a divider between each two. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 	const styles = useStyles();
+	const rows = Children.toArray(children).filter(isValidElement);
 	return (
-		<Row {...row} role="switch" aria-checked={value} onPress={() => onChange(!value)}>
-			<View style={[styles.track, value && styles.trackOn]}>
-				<View style={[styles.thumb, value && styles.thumbOn]} />
-			</View>
-		</Row>
+		<View style={styles.group}>
+			{rows.map((row, index) => (
+				<Fragment key={row.key}>
+					{index > 0 && <View style={styles.divider} />}
+					{row}
+				</Fragment>
+			))}
+		</View>
 	);
 }
 
 const useStyles = themedStyles((colors) => ({
-	row: { flexDirection: "row", alignItems: "center", gap: space.gutter, minHeight: size.touch },
-	track: {
-		width: 48,
-		padding: 3,
-		borderWidth: 1,
-		borderRadius: radius.round,
-		borderColor: colors.outline,
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: space.gutter,
+		minHeight: 48,
+		paddingVertical: 6,
 	},
-	trackOn: { alignItems: "flex-end", borderColor: colors.gold, backgroundColor: colors.gold },
-	thumb: { width: 20, height: 20, borderRadius: radius.round, backgroundColor: colors.outline },
-	thumbOn: { backgroundColor: colors.onGold },
+	text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+	switch: { pointerEvents: "none" },
+	// The rows' own padding replaces part of the panel's.
+	group: { marginVertical: -6 },
+	divider: { height: 1, backgroundColor: colors.divider },
 }));

@@ -32,7 +32,12 @@ export function StackScreen({ title, actions, children }: StackScreenProps): Rea
 	return (
 		<View role="main" style={[layout.readable, styles.screen, { paddingBottom: bottom }]}>
 			<View style={layout.row}>
-				<IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />
+				<IconButton
+					borderless
+					icon="chevron-back"
+					label={t("common.back")}
+					onPress={navigation.goBack}
+				/>
 				<Text
 					variant="title"
 					role="heading"
@@ -57,10 +62,8 @@ interface ScrollProps {
 }
 
 export function Scroll({ header, refreshControl, children }: ScrollProps): ReactNode {
-	// A keyboard must be able to scroll a page that holds only figures.
 	return (
 		<ScrollView
-			tabIndex={0}
 			refreshControl={refreshControl}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={styles.content}

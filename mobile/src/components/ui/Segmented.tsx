@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { Platform } from "react-native";
+import type { GestureResponderEvent } from "react-native";
 import { SegmentedButtons } from "react-native-paper";
-import { useText } from "../../context/LocaleContext";
 import { themedStyles, useTheme } from "../../theme/theme";
 import { fontFamily, radius } from "../../theme/tokens";
+import { guardPress } from "./doubleTapGuard";
 import { TIGHT_TEXT_SCALE } from "./Text";
 
 interface SegmentedProps<Value extends string> {
@@ -19,14 +19,9 @@ export function Segmented<Value extends string>({
 }: SegmentedProps<Value>): ReactNode {
 	const styles = useStyles();
 	const { colors } = useTheme();
-	const t = useText();
 	const buttons = options.map((option) => ({
 		...option,
-		// Paper's checked state reaches a phone's screen reader, but not a browser's.
-		accessibilityLabel:
-			Platform.OS === "web" && option.value === value
-				? t("common.selected", { label: option.label })
-				: option.label,
+		onPress: guardPress<GestureResponderEvent>(() => onChange(option.value)),
 		uncheckedColor: colors.muted,
 		style: segmentStyle,
 		labelStyle: styles.label,
@@ -35,7 +30,8 @@ export function Segmented<Value extends string>({
 	return (
 		<SegmentedButtons
 			value={value}
-			onValueChange={onChange}
+			// Each button's `onPress` calls `onChange`, because only it receives the touch event.
+			onValueChange={() => {}}
 			buttons={buttons}
 			style={styles.track}
 		/>

@@ -2,11 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { fontFamily, type Tone } from "../../theme/tokens";
+import { useAnnouncement } from "./useAnnouncement";
 
 const variants = StyleSheet.create({
 	display: { fontFamily: fontFamily.bold, fontSize: 30, lineHeight: 36 },
 	title: { fontFamily: fontFamily.bold, fontSize: 20, lineHeight: 26 },
 	heading: { fontFamily: fontFamily.bold, fontSize: 15, lineHeight: 20 },
+	subheading: { fontFamily: fontFamily.semiBold, fontSize: 15, lineHeight: 20 },
 	body: { fontFamily: fontFamily.regular, fontSize: 15, lineHeight: 21 },
 	label: { fontFamily: fontFamily.semiBold, fontSize: 13, lineHeight: 18 },
 	small: { fontFamily: fontFamily.regular, fontSize: 13, lineHeight: 18 },
@@ -48,9 +50,20 @@ export function Hint(props: TextProps): ReactNode {
 }
 
 export function ErrorText({ children }: { children: string | null | undefined }): ReactNode {
+	useAnnouncement(children);
 	if (!children) return null;
 	return (
-		<Text variant="label" tone="error" role="alert" aria-live="polite">
+		<Text variant="label" tone="error" role="alert">
+			{children}
+		</Text>
+	);
+}
+
+/** A caution that does not block saving. */
+export function WarningText({ children }: { children: string }): ReactNode {
+	useAnnouncement(children);
+	return (
+		<Text variant="label" tone="warning" role="status">
 			{children}
 		</Text>
 	);

@@ -9,6 +9,7 @@ import {
 } from "react-native";
 import { TextInput } from "react-native-paper";
 import { useText } from "../../context/LocaleContext";
+import { useTheme } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
@@ -60,6 +61,7 @@ export function TextField({
 	...input
 }: TextFieldProps): ReactNode {
 	const t = useText();
+	const { colors } = useTheme();
 	const [revealed, setRevealed] = useState(false);
 	const isPassword = kind === "password" || kind === "newPassword";
 	const canClear = kind === "search" && input.value !== "";
@@ -76,6 +78,7 @@ export function TextField({
 					error={Boolean(error)}
 					secureTextEntry={isPassword && !revealed}
 					onSubmitEditing={onSubmit && (() => onSubmit())}
+					outlineColor={colors.border}
 					outlineStyle={styles.outline}
 					contentStyle={[
 						(isPassword || canClear) && { paddingRight: ADORNMENT_WIDTH },

@@ -6,17 +6,21 @@ import {
 	type StyleProp,
 	type ViewStyle,
 } from "react-native";
+import { guardPress } from "./doubleTapGuard";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
 	style?: StyleProp<ViewStyle>;
+	/** Accepts every one of several fast taps, as a stepper or a date arrow must. */
+	repeatable?: boolean;
 }
 
-/** A button that shows that it is pressed. */
-export function Touchable({ style, ...rest }: TouchableProps): ReactNode {
+/** The base of every control. It dims while pressed, and ignores the second tap of a double tap. */
+export function Touchable({ style, repeatable, onPress, ...rest }: TouchableProps): ReactNode {
 	return (
 		<Pressable
 			role="button"
 			{...rest}
+			onPress={onPress && guardPress(onPress, { repeatable })}
 			style={({ pressed }) => [style, (pressed || rest.disabled) && styles.dimmed]}
 		/>
 	);

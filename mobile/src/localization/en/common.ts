@@ -13,7 +13,6 @@ export const common = {
 	date: "Date",
 	none: "None",
 	loading: "Loading",
-	selected: "%{label}, selected",
 	reveal: "Show what I typed",
 	conceal: "Hide what I typed",
 	deleteNamed: "Delete %{name}?",

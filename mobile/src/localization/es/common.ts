@@ -15,7 +15,6 @@ export const common: Dictionary["common"] = {
 	date: "Fecha",
 	none: "Ninguno",
 	loading: "Cargando",
-	selected: "%{label}, seleccionado",
 	reveal: "Mostrar lo escrito",
 	conceal: "Ocultar lo escrito",
 	deleteNamed: "¿Eliminar %{name}?",

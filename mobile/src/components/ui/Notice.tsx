@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Snackbar } from "react-native-paper";
+import type { NoticeAction } from "../../context/PromptContext";
+import { SchemeContext, useTheme } from "../../theme/theme";
+import { radius, size, space } from "../../theme/tokens";
+import { Button } from "./Button";
+import { layout } from "./layout";
+import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
+
+const NOTICE_DURATION_MS = 8_000;
+
+interface NoticeProps {
+	message: string;
+	action?: NoticeAction;
+	onDismiss(): void;
+}
+
+/** A snackbar in the inverse theme. Its action is the kit's button, which ignores a double tap. */
+export function Notice({ message, action, onDismiss }: NoticeProps): ReactNode {
+	const inverseScheme = useTheme().scheme === "dark" ? "light" : "dark";
+	useAnnouncement(action ? `${message}. ${action.label}` : message);
+
+	const runAction = (): void => {
+		action?.onPress();
+		onDismiss();
+	};
+
+	return (
+		<Snackbar
+			visible
+			duration={NOTICE_DURATION_MS}
+			onDismiss={onDismiss}
+			// With Paper's live region, TalkBack would speak the message twice.
+			accessibilityLiveRegion="none"
+			wrapperStyle={[layout.readable, styles.area]}
+			style={styles.notice}
+			contentStyle={styles.content}
+		>
+			<SchemeContext value={inverseScheme}>
+				<View style={layout.spread}>
+					<Text variant="small" style={styles.message}>
+						{message}
+					</Text>
+					{action && <Button kind="plain" label={action.label} onPress={runAction} />}
+				</View>
+			</SchemeContext>
+		</Snackbar>
+	);
+}
+
+// A notice covers neither the tab bar, an editor's Save, nor the "+".
+const styles = StyleSheet.create({
+	area: { bottom: 84 },
+	notice: {
+		marginLeft: space.gutter + space.sm,
+		marginRight: size.addButton + space.gutter + space.md,
+		borderRadius: radius.card,
+	},
+	content: { justifyContent: "center", marginVertical: 0, marginRight: space.sm },
+	message: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: space.sm },
+});
