@@ -1,12 +1,14 @@
-import { buildTimeOff } from "../../domain/test/builders";
+import { buildAppointment, buildTimeOff } from "../../domain/test/builders";
 import {
 	fillFields,
 	getButton,
+	getCheckbox,
 	getDialog,
 	getGroup,
 	getRadio,
 	getSwitch,
 	goBack,
+	openCard,
 	openTab,
 	pickValue,
 	pressButton,
@@ -87,6 +89,7 @@ test("a daily break added offline is shown on a second device's agenda", async (
 	await fillFields(page, { "Label (optional)": "Lunch" });
 	await getSwitch(page, "All day").click();
 	await getSwitch(page, "Every week").click();
+	await pressButton(page, "Every day");
 	await saveEditor(page);
 	await goBack(page);
 	await flushSyncQueue(page);
@@ -108,6 +111,60 @@ test("adding time off lists the appointments that it covers", async ({ page, ope
 	await pickValue(page, "Last day", getDay(14));
 	await pressButton(page, "Save");
 	await expect(getDialog(page, "This covers 1 appointment")).toContainText("Ana Test");
+});
+
+test.describe("with an appointment on a Wednesday at 4:00 PM", () => {
+	const getWarning = (page) => getDialog(page, "1 appointment is outside the new hours");
+
+	test.beforeEach(async ({ page, openBook }) => {
+		await openBook(
+			buildSeed({
+				appointments: [buildAppointment({ clientId: ana.id, start: "2030-05-15T16:00" })],
+			}),
+		);
+		await openWorkingHours(page);
+	});
+
+	test("closing Wednesdays lists it", async ({ page }) => {
+		await pressButton(getGroup(page, "Wednesday"), "Closed");
+		await pressButton(page, "Save");
+		await expect(getWarning(page)).toContainText(/Ana Test.*May 15/);
+	});
+
+	test("shorter hours are saved once confirmed", async ({ page }) => {
+		await pickValue(page, "Closes", "16:30");
+		await pressButton(page, "Save");
+		await pressButton(getWarning(page), "Save hours");
+		await expect(getButton(page, /^Working hours/)).toContainText("4:30");
+	});
+});
+
+test.describe('time off from a Wednesday with "Every week"', () => {
+	test.beforeEach(async ({ page, openBook }) => {
+		await openBook();
+		await openTimeOffEditor(page);
+		await pickValue(page, "First day", "2030-05-15");
+		await getSwitch(page, "Every week").click();
+	});
+
+	test("repeats on Wednesdays", async ({ page }) => {
+		await saveEditor(page);
+		await expect(getGroup(page, "Time off")).toHaveText(/Every week from May 15, 2030Wed$/);
+	});
+
+	test("follows a change of the first day", async ({ page }) => {
+		await pickValue(page, "First day", "2030-05-17");
+		await expect(getCheckbox(page, "Friday")).toBeChecked();
+		await expect(getCheckbox(page, "Wednesday")).not.toBeChecked();
+	});
+
+	test("has a date and no weekdays once it is switched off", async ({ page }) => {
+		await saveEditor(page);
+		await openCard(page, "Time off");
+		await getSwitch(page, "Every week").click();
+		await saveEditor(page);
+		await expect(getGroup(page, "Time off")).toHaveText(/All dayMay 15, 2030$/);
+	});
 });
 
 test.describe("booking during a lunch break", () => {

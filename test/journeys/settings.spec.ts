@@ -2,13 +2,11 @@ import {
 	downloadText,
 	fillFields,
 	getAgendaCard,
-	getButton,
 	getDialog,
 	getField,
 	getGroup,
 	getHeading,
 	getSwitch,
-	openCard,
 	openTab,
 	pressButton,
 } from "../support/browser/actions";
@@ -46,7 +44,7 @@ test("changing the currency warns, then relabels amounts without converting them
 	await openTab(page, "Settings");
 	await pressButton(page, /^Currency/);
 	await fillFields(page, { "Search by name or code": "eur" });
-	await openCard(page, "Euro");
+	await pressButton(page, /^Euro/);
 	await expect(getDialog(page, "Change to EUR?")).toContainText("relabelled, not converted");
 	await pressButton(page, "Change currency");
 	await openTab(page, "Business");

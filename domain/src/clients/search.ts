@@ -2,7 +2,7 @@ import { memoizeByReference } from "../book/memoize";
 import type { Shard, Table } from "../book/table";
 import type { Client } from "../records/client";
 import { cleanFigures, cleanLine, foldText } from "../text/clean";
-import { compareStrings } from "../text/order";
+import { compareStrings, toNaturalSortKey } from "../text/order";
 import { dialable } from "./clients";
 
 const SHORTEST_WHOLE_NUMBER = 7;
@@ -17,15 +17,21 @@ function wordsOf(text: string): string {
 }
 
 const indexShard = memoizeByReference((shard: Shard<Client>) =>
-	[...shard.values()].map((client) => ({
-		client,
-		words: wordsOf(client.name),
-		digits: extractDigits(client.phone ?? ""),
-	})),
+	[...shard.values()].map((client) => {
+		const words = wordsOf(client.name);
+		return {
+			client,
+			words,
+			sortKey: toNaturalSortKey(words),
+			digits: extractDigits(client.phone ?? ""),
+		};
+	}),
 );
 
 const indexTable = memoizeByReference((clients: Table<Client>) =>
-	[...clients.shards.values()].flatMap(indexShard).sort((a, b) => compareStrings(a.words, b.words)),
+	[...clients.shards.values()]
+		.flatMap(indexShard)
+		.sort((a, b) => compareStrings(a.sortKey, b.sortKey)),
 );
 
 function looksLikePhone(typed: string): boolean {

@@ -7,6 +7,7 @@ import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
+import type { Service } from "../records/service";
 
 const servicesInShard = memoizeByReference(
 	(shard: Shard<Appointment>) =>
@@ -15,6 +16,20 @@ const servicesInShard = memoizeByReference(
 
 export function isServiceInUse(appointments: Appointments, serviceId: string): boolean {
 	return [...appointments.shards.values()].some((shard) => servicesInShard(shard).has(serviceId));
+}
+
+/** Returns the first color of `palette` that the fewest active `services` have. */
+export function pickLeastUsedColor(
+	services: readonly Service[],
+	palette: readonly string[],
+): string | null {
+	const usedColors = services
+		.filter(({ archived }) => !archived)
+		.map(({ color }) => color?.toUpperCase());
+	const counts = palette.map(
+		(color) => usedColors.filter((used) => used === color.toUpperCase()).length,
+	);
+	return palette[counts.indexOf(Math.min(...counts))] ?? null;
 }
 
 /** A service in use is archived rather than deleted. */

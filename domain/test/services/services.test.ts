@@ -1,4 +1,8 @@
-import { planRepricing, planServiceDeletion } from "../../src/services/services";
+import {
+	pickLeastUsedColor,
+	planRepricing,
+	planServiceDeletion,
+} from "../../src/services/services";
 import { buildBook, buildLine, buildAppointment, buildService } from "../builders";
 import { applyPlan, listAppointments, toInstant } from "../helpers";
 
@@ -56,5 +60,26 @@ describe("repricing from 40.00 to 50.00", () => {
 		["already has the new price", { services: [buildLine({ ...gel, priceCents: 5000 })] }],
 	])("skips an appointment that %s", (_, fields) => {
 		expect(planRepricing(buildRepricedBook(buildBooking(fields)), gel.id, now)).toEqual([]);
+	});
+});
+
+describe("the color offered to a new service", () => {
+	const palette = ["#AA0000", "#00BB00", "#0000CC"];
+	const pickAfter = (colors, fields = {}) =>
+		pickLeastUsedColor(
+			colors.map((color) => buildService({ color, ...fields })),
+			palette,
+		);
+
+	test("is the first unused one", () => {
+		expect(pickAfter(["#aa0000", null, "#0000CC"])).toBe("#00BB00");
+	});
+
+	test("is the least used one once all are used", () => {
+		expect(pickAfter([...palette, "#AA0000", "#00BB00"])).toBe("#0000CC");
+	});
+
+	test("may be that of an archived service", () => {
+		expect(pickAfter(["#AA0000"], { archived: true })).toBe("#AA0000");
 	});
 });

@@ -42,6 +42,7 @@ export function ClientDetailScreen({
 	const actions = client && (
 		<>
 			<IconButton
+				borderless
 				icon="create-outline"
 				label={t("common.edit")}
 				onPress={() => navigation.navigate("ClientEditor", { id })}

@@ -6,7 +6,7 @@ import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { Panel } from "../components/ui/Panel";
-import { Text } from "../components/ui/Text";
+import { WarningText } from "../components/ui/Text";
 import { useText } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
 import { type ClientEditor, useClientEditor } from "../features/clients/useClientEditor";
@@ -18,11 +18,11 @@ function DuplicateWarning({ editor: { form, id } }: { editor: ClientEditor }): R
 	const duplicate = likelyDuplicate(useBook().clients, { id, name, phone });
 	return (
 		duplicate && (
-			<Text variant="label" tone="warning" role="status">
+			<WarningText>
 				{t("clients.duplicate", {
 					who: [duplicate.name, duplicate.phone].filter(Boolean).join(", "),
 				})}
-			</Text>
+			</WarningText>
 		)
 	);
 }

@@ -1,10 +1,11 @@
 import { put } from "@halfmoon/domain/book/changes";
 import { searchCurrencies } from "@halfmoon/domain/money/currencies";
 import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
-import { Icon } from "../components/ui/Icon";
-import { RecordCard } from "../components/ui/RecordCard";
+import { Panel } from "../components/ui/Panel";
+import { ListRow } from "../components/ui/Rows";
 import { StackScreen } from "../components/ui/Screen";
 import { TextField } from "../components/ui/TextField";
 import { useLocale } from "../context/LocaleContext";
@@ -13,11 +14,10 @@ import { useBook } from "../features/book/useBook";
 import { useCommit } from "../features/editing/useCommit";
 import { useSingleFlight } from "../features/editing/useSingleFlight";
 import type { BookScreenProps } from "../navigation/routes";
-import { useTheme } from "../theme/theme";
+import { space } from "../theme/tokens";
 
 export function CurrencyScreen({ navigation }: BookScreenProps<"Currency">): ReactNode {
 	const { t, language } = useLocale();
-	const { colors } = useTheme();
 	const { confirm } = usePrompts();
 	const commit = useCommit();
 	const runSingleFlight = useSingleFlight();
@@ -45,22 +45,27 @@ export function CurrencyScreen({ navigation }: BookScreenProps<"Currency">): Rea
 				value={query}
 				onChangeText={setQuery}
 			/>
-			<CardList
-				items={searchCurrencies(query, language).sort(
-					(a, b) => Number(b.code === currentCurrency) - Number(a.code === currentCurrency),
-				)}
-				query={query}
-				renderItem={({ code, name }) => (
-					<RecordCard
-						title={name}
-						figure={code}
-						stripe={code === currentCurrency ? colors.gold : colors.border}
-						leading={code === currentCurrency && <Icon name="checkmark-circle" />}
-						onPress={() => runSingleFlight(() => selectCurrency(code))}
-					/>
-				)}
-				empty={<EmptyState icon="search-outline" title={t("settings.noCurrency")} />}
-			/>
+			<Panel style={styles.list}>
+				<CardList
+					items={searchCurrencies(query, language).sort(
+						(a, b) => Number(b.code === currentCurrency) - Number(a.code === currentCurrency),
+					)}
+					query={query}
+					renderItem={({ code, name }) => (
+						<ListRow
+							label={name}
+							figure={code}
+							icon={code === currentCurrency ? "checkmark-circle" : undefined}
+							onPress={() => runSingleFlight(() => selectCurrency(code))}
+						/>
+					)}
+					empty={<EmptyState icon="search-outline" title={t("settings.noCurrency")} />}
+				/>
+			</Panel>
 		</StackScreen>
 	);
 }
+
+const styles = StyleSheet.create({
+	list: { flex: 1, marginBottom: space.sm, paddingVertical: space.xs },
+});

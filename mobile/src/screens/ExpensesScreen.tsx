@@ -14,7 +14,7 @@ import { AddButton } from "../components/ui/IconButton";
 import { SummaryPanel } from "../components/ui/Panel";
 import { PeriodStepper } from "../components/ui/PeriodStepper";
 import { RecordCard } from "../components/ui/RecordCard";
-import { LinkRow } from "../components/ui/Rows";
+import { ListRow, RowGroup } from "../components/ui/Rows";
 import { StackScreen } from "../components/ui/Screen";
 import { useLocale } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
@@ -42,12 +42,14 @@ export function ExpensesScreen({
 				/>
 			}
 		>
-			<LinkRow
-				icon="storefront-outline"
-				label={t("finance.figures.salonShareCents")}
-				detail={format.percent((share ?? 0) / WHOLE_IN_BASIS_POINTS, 2)}
-				onPress={() => navigation.navigate("SalonShare")}
-			/>
+			<RowGroup>
+				<ListRow
+					icon="storefront-outline"
+					label={t("finance.figures.salonShareCents")}
+					figure={format.percent((share ?? 0) / WHOLE_IN_BASIS_POINTS, 2)}
+					onPress={() => navigation.navigate("SalonShare")}
+				/>
+			</RowGroup>
 		</SummaryPanel>
 	);
 	const renderItem = ({
@@ -77,7 +79,7 @@ export function ExpensesScreen({
 			title={t("finance.noExpenses")}
 			hint={t("finance.noExpensesHint")}
 		>
-			<Button kind="primary" label={t("finance.newExpense")} onPress={openNewEditor} />
+			<Button label={t("finance.newExpense")} onPress={openNewEditor} />
 		</EmptyState>
 	);
 

@@ -6,7 +6,7 @@ import { MonthSummary } from "../components/finance/MonthSummary";
 import { RevenueChart } from "../components/finance/RevenueChart";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { Panel } from "../components/ui/Panel";
-import { LinkRow } from "../components/ui/Rows";
+import { ListRow, RowGroup } from "../components/ui/Rows";
 import { Scroll, TabScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
 import { useToday } from "../features/book/useNow";
@@ -32,21 +32,23 @@ export function FinanceScreen(): ReactNode {
 					<RevenueChart month={month} currentMonth={currentMonth} onSelect={setSelectedMonth} />
 					<MonthProfit month={month} today={today} />
 					<Panel>
-						<LinkRow
-							icon="receipt-outline"
-							label={t("finance.closeOutToday")}
-							onPress={() => navigate("CloseOut", { day: today })}
-						/>
-						<LinkRow
-							icon="wallet-outline"
-							label={t("finance.figures.expensesCents")}
-							onPress={() => navigate("Expenses", { month })}
-						/>
-						<LinkRow
-							icon="albums-outline"
-							label={t("finance.yearSummary")}
-							onPress={() => navigate("YearSummary", { year: Number(month.slice(0, 4)) })}
-						/>
+						<RowGroup>
+							<ListRow
+								icon="receipt-outline"
+								label={t("finance.closeOutToday")}
+								onPress={() => navigate("CloseOut", { day: today })}
+							/>
+							<ListRow
+								icon="wallet-outline"
+								label={t("finance.figures.expensesCents")}
+								onPress={() => navigate("Expenses", { month })}
+							/>
+							<ListRow
+								icon="albums-outline"
+								label={t("finance.yearSummary")}
+								onPress={() => navigate("YearSummary", { year: Number(month.slice(0, 4)) })}
+							/>
+						</RowGroup>
 					</Panel>
 					<BillingHistory currentMonth={currentMonth} />
 				</Scroll>

@@ -5,7 +5,7 @@ import { HydrationGate } from "../components/shell/HydrationGate";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Panel } from "../components/ui/Panel";
-import { LinkRow } from "../components/ui/Rows";
+import { ListRow, RowGroup } from "../components/ui/Rows";
 import { StackScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
@@ -23,13 +23,15 @@ function FollowUpList(): ReactNode {
 
 	const reviewLink = reviewCount > 0 && (
 		<Panel>
-			<LinkRow
-				icon="alert-circle-outline"
-				tone="error"
-				label={t("sync.review")}
-				detail={t("sync.toReview", { count: reviewCount })}
-				onPress={() => navigation.navigate("SyncStatus")}
-			/>
+			<RowGroup>
+				<ListRow
+					icon="alert-circle-outline"
+					tone="error"
+					label={t("sync.review")}
+					detail={t("sync.toReview", { count: reviewCount })}
+					onPress={() => navigation.navigate("SyncStatus")}
+				/>
+			</RowGroup>
 		</Panel>
 	);
 	return (

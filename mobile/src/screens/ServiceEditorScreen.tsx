@@ -6,6 +6,7 @@ import { Button } from "../components/ui/Button";
 import { ChipChoice } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
+import { layout } from "../components/ui/layout";
 import { Panel } from "../components/ui/Panel";
 import { Hint } from "../components/ui/Text";
 import { useText } from "../context/LocaleContext";
@@ -61,14 +62,15 @@ export function ServiceEditorScreen({ route }: BookScreenProps<"ServiceEditor">)
 			</Panel>
 			<SupplyUsePanel editor={editor} />
 			{originalRecord && (
-				<Panel>
-					<Hint>{t("business.archiveHint")}</Hint>
+				<>
 					<Button
+						kind="plain"
 						icon="archive-outline"
 						label={t(originalRecord.archived ? "business.restore" : "business.archive")}
 						onPress={editor.toggleArchived}
 					/>
-				</Panel>
+					<Hint style={layout.centeredText}>{t("business.archiveHint")}</Hint>
+				</>
 			)}
 		</EditorScreen>
 	);

@@ -1,7 +1,7 @@
 import { themeChoices } from "@halfmoon/domain/records/owner";
 import type { ReactNode } from "react";
 import { Panel, SummaryPanel } from "../components/ui/Panel";
-import { LinkRow, SwitchRow } from "../components/ui/Rows";
+import { ListRow, RowGroup, SwitchRow } from "../components/ui/Rows";
 import { Scroll, TabScreen } from "../components/ui/Screen";
 import { Segmented } from "../components/ui/Segmented";
 import { Hint } from "../components/ui/Text";
@@ -30,33 +30,35 @@ export function SettingsScreen(): ReactNode {
 					eyebrow={t("common.tabs.Settings")}
 					title={owner.businessName || t("settings.yourBusiness")}
 				>
-					<LinkRow
-						icon="storefront-outline"
-						label={t("settings.businessName")}
-						onPress={() => navigate("BusinessName")}
-					/>
-					<LinkRow
-						icon="time-outline"
-						label={t("settings.workingHours")}
-						detail={format.hours({ start: owner.workStart, end: owner.workEnd })}
-						onPress={() => navigate("WorkingHours")}
-					/>
-					<LinkRow
-						icon="cafe-outline"
-						label={t("settings.timeOff")}
-						onPress={() => navigate("TimeOff")}
-					/>
-					<LinkRow
-						icon="cash-outline"
-						label={t("settings.currency")}
-						detail={owner.currency}
-						onPress={() => navigate("Currency")}
-					/>
-					<LinkRow
-						icon="chatbubble-outline"
-						label={t("messages.templates")}
-						onPress={() => navigate("Templates")}
-					/>
+					<RowGroup>
+						<ListRow
+							icon="storefront-outline"
+							label={t("settings.businessName")}
+							onPress={() => navigate("BusinessName")}
+						/>
+						<ListRow
+							icon="time-outline"
+							label={t("settings.workingHours")}
+							detail={format.hours({ start: owner.workStart, end: owner.workEnd })}
+							onPress={() => navigate("WorkingHours")}
+						/>
+						<ListRow
+							icon="cafe-outline"
+							label={t("settings.timeOff")}
+							onPress={() => navigate("TimeOff")}
+						/>
+						<ListRow
+							icon="cash-outline"
+							label={t("settings.currency")}
+							figure={owner.currency}
+							onPress={() => navigate("Currency")}
+						/>
+						<ListRow
+							icon="chatbubble-outline"
+							label={t("messages.templates")}
+							onPress={() => navigate("Templates")}
+						/>
+					</RowGroup>
 				</SummaryPanel>
 				<Panel title={t("settings.theme")}>
 					<Segmented
@@ -76,39 +78,43 @@ export function SettingsScreen(): ReactNode {
 					/>
 				</Panel>
 				<Panel title={t("settings.data")}>
-					<LinkRow
-						icon="sync-outline"
-						label={t("sync.title")}
-						detail={syncSummary.join("\n")}
-						onPress={() => navigate("SyncStatus")}
-					/>
-					<LinkRow
-						icon="share-outline"
-						label={t("transfer.exportBook")}
-						onPress={() => navigate("Export")}
-					/>
-					<SwitchRow
-						icon="finger-print-outline"
-						label={t("account.appLock")}
-						detail={t("account.appLockHint")}
-						value={appLock}
-						onChange={setAppLock}
-					/>
+					<RowGroup>
+						<ListRow
+							icon="sync-outline"
+							label={t("sync.title")}
+							detail={syncSummary.join("\n")}
+							onPress={() => navigate("SyncStatus")}
+						/>
+						<ListRow
+							icon="share-outline"
+							label={t("transfer.exportBook")}
+							onPress={() => navigate("Export")}
+						/>
+						<SwitchRow
+							icon="finger-print-outline"
+							label={t("account.appLock")}
+							detail={t("account.appLockHint")}
+							value={appLock}
+							onChange={setAppLock}
+						/>
+					</RowGroup>
 				</Panel>
 				<Panel title={t("settings.account")}>
 					<Hint>{owner.email}</Hint>
-					<LinkRow
-						icon="key-outline"
-						label={t("account.changePassword")}
-						onPress={() => navigate("ChangePassword")}
-					/>
-					<LinkRow icon="log-out-outline" label={t("account.signOut")} onPress={signOut} />
-					<LinkRow
-						icon="trash-outline"
-						tone="error"
-						label={t("account.delete")}
-						onPress={() => navigate("DeleteAccount")}
-					/>
+					<RowGroup>
+						<ListRow
+							icon="key-outline"
+							label={t("account.changePassword")}
+							onPress={() => navigate("ChangePassword")}
+						/>
+						<ListRow icon="log-out-outline" label={t("account.signOut")} onPress={signOut} />
+						<ListRow
+							icon="trash-outline"
+							tone="error"
+							label={t("account.delete")}
+							onPress={() => navigate("DeleteAccount")}
+						/>
+					</RowGroup>
 				</Panel>
 			</Scroll>
 		</TabScreen>

@@ -1,9 +1,10 @@
-import { type Day, listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
+import { listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { HoursFields } from "../components/settings/HoursFields";
 import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
+import { Button } from "../components/ui/Button";
 import { Chip } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormProblem, FormText } from "../components/ui/FormText";
@@ -17,16 +18,13 @@ import type { BookScreenProps } from "../navigation/routes";
 
 export function TimeOffEditorScreen({ route }: BookScreenProps<"TimeOffEditor">): ReactNode {
 	const { t, format, weekStartsOn } = useLocale();
-	const { id, form, originalRecord, set, save, confirmDelete } = useTimeOffEditor(route.params.id);
+	const { id, form, originalRecord, set, setFirstDay, setWeekly, save, confirmDelete } =
+		useTimeOffEditor(route.params.id);
 	const [firstDay, lastDay, weekly, weekdays, allDay, hours] = useWatch({
 		control: form.control,
 		name: ["firstDay", "lastDay", "weekly", "weekdays", "allDay", "hours"],
 	});
 
-	const setFirstDay = (day: Day): void => {
-		set("firstDay", day);
-		set("lastDay", day > lastDay ? day : lastDay);
-	};
 	const toggleWeekday = (weekday: number): void =>
 		set(
 			"weekdays",
@@ -75,7 +73,7 @@ export function TimeOffEditorScreen({ route }: BookScreenProps<"TimeOffEditor">)
 					icon="repeat"
 					label={t("settings.everyWeek")}
 					value={weekly}
-					onChange={(isEnabled) => set("weekly", isEnabled)}
+					onChange={setWeekly}
 				/>
 				{(weekly || weekdays.length < 7) && (
 					<View style={layout.wrap}>
@@ -89,6 +87,13 @@ export function TimeOffEditorScreen({ route }: BookScreenProps<"TimeOffEditor">)
 								onPress={() => toggleWeekday(day)}
 							/>
 						))}
+						{weekdays.length < 7 && (
+							<Button
+								kind="plain"
+								label={t("settings.everyDay")}
+								onPress={() => set("weekdays", listWeekdaysFrom(0))}
+							/>
+						)}
 					</View>
 				)}
 				<FormProblem form={form} name="weekdays" />

@@ -22,6 +22,11 @@ export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): React
 	);
 	const isPast = ({ lastDay }: TimeOff): boolean => lastDay !== null && lastDay < today;
 	const openNewEditor = (): void => navigation.navigate("TimeOffEditor", {});
+	const formatWeekdays = (weekdays: readonly number[]): string =>
+		listWeekdaysFrom(weekStartsOn)
+			.filter((day) => weekdays.includes(day))
+			.map((day) => format.weekday(day, "short"))
+			.join(", ");
 
 	const renderItem = ({
 		id,
@@ -40,12 +45,10 @@ export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): React
 					: format.hours({ start: startTime, end: endTime })
 			}
 			lines={[
-				lastDay ? format.dateRange(firstDay, lastDay) : !weekdays && t("settings.everyDay"),
-				weekdays &&
-					listWeekdaysFrom(weekStartsOn)
-						.filter((day) => weekdays.includes(day))
-						.map((day) => format.weekday(day, "short"))
-						.join(", "),
+				lastDay
+					? format.dateRange(firstDay, lastDay)
+					: t("settings.weeklyFrom", { day: format.date(firstDay) }),
+				weekdays ? formatWeekdays(weekdays) : !lastDay && t("settings.everyDay"),
 			]}
 			badges={<SyncErrorBadge id={id} />}
 			onPress={() => navigation.navigate("TimeOffEditor", { id })}
@@ -57,7 +60,7 @@ export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): React
 			title={t("settings.noTimeOff")}
 			hint={t("settings.noTimeOffHint")}
 		>
-			<Button kind="primary" label={t("settings.newTimeOff")} onPress={openNewEditor} />
+			<Button label={t("settings.newTimeOff")} onPress={openNewEditor} />
 		</EmptyState>
 	);
 

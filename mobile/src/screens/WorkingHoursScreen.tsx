@@ -1,5 +1,4 @@
 import { listWeekdaysFrom, type Weekday } from "@halfmoon/domain/calendar/days";
-import { defaultOwnerSettings, type OpenHours } from "@halfmoon/domain/records/owner";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { HoursFields } from "../components/settings/HoursFields";
@@ -7,30 +6,11 @@ import { type WeekdayHours, WeekdayHoursPanel } from "../components/settings/Wee
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { Panel } from "../components/ui/Panel";
 import { useLocale } from "../context/LocaleContext";
-import { useRecordEditor } from "../features/editing/useRecordEditor";
-
-interface WorkingHoursDraft {
-	defaultHours: OpenHours;
-	weekHours: WeekdayHours[];
-}
+import { useWorkingHoursEditor } from "../features/settings/useWorkingHoursEditor";
 
 export function WorkingHoursScreen(): ReactNode {
 	const { t, weekStartsOn } = useLocale();
-	const { form, set, save } = useRecordEditor<"owner", WorkingHoursDraft>({
-		kind: "owner",
-		toDraft: (owner) => {
-			const { workStart, workEnd, weekHours } = owner ?? defaultOwnerSettings;
-			return {
-				defaultHours: { start: workStart, end: workEnd },
-				weekHours: weekHours ?? Array<WeekdayHours>(7).fill(null),
-			};
-		},
-		toFields: ({ defaultHours, weekHours }) => ({
-			workStart: defaultHours.start,
-			workEnd: defaultHours.end,
-			weekHours: weekHours.some(Boolean) ? weekHours : null,
-		}),
-	});
+	const { form, set, save } = useWorkingHoursEditor();
 	const [defaultHours, weekHours] = useWatch({
 		control: form.control,
 		name: ["defaultHours", "weekHours"],

@@ -19,6 +19,13 @@ interface AppointmentCardProps extends Partial<RecordCardProps> {
 	isHistoryItem?: boolean;
 }
 
+/** Returns the color of the appointment's first service, or gold if it has none. */
+function useAppointmentTint({ services: [firstLine] }: Appointment): string {
+	const { colors } = useTheme();
+	const { services } = useBook();
+	return (firstLine && services.get(firstLine.serviceId)?.color) ?? colors.gold;
+}
+
 /** A list item that opens the appointment editor when pressed. */
 export function AppointmentCard({
 	appointment,
@@ -28,6 +35,7 @@ export function AppointmentCard({
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
 	const book = useBook();
+	const tint = useAppointmentTint(appointment);
 	const navigation = useBookNavigation();
 	const { id, clientId, start, status, services, notes, priceCents } = appointment;
 	const startLabel = format.dayAndTime(start);
@@ -38,6 +46,7 @@ export function AppointmentCard({
 			figure={format.money(priceCents)}
 			lines={isHistoryItem ? [namesOfLines(services), notes] : [startLabel, namesOfLines(services)]}
 			lineRows={isHistoryItem ? 4 : 2}
+			tint={tint}
 			stripe={colors[statusStyles[status].tone]}
 			badges={
 				<>
@@ -57,6 +66,7 @@ export function ClashingAppointmentCard({ appointment, ...card }: AppointmentCar
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
 	const book = useBook();
+	const tint = useAppointmentTint(appointment);
 	return (
 		<RecordCard
 			title={getClientName(t, book, appointment.clientId)}
@@ -64,6 +74,7 @@ export function ClashingAppointmentCard({ appointment, ...card }: AppointmentCar
 			lines={[
 				`${format.day(toLocalDate(appointment.start))} · ${namesOfLines(appointment.services)}`,
 			]}
+			tint={tint}
 			stripe={colors.error}
 			{...card}
 		/>

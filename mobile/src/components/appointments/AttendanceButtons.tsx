@@ -11,6 +11,7 @@ export function AttendanceButtons({ appointment }: { appointment: Appointment })
 	return (["completed", "no_show"] as const).map((status) => (
 		<Button
 			key={status}
+			kind={status === "completed" ? "secondary" : "plain"}
 			label={t(`booking.setStatus.${status}`)}
 			onPress={() => void commitBooking({ originalRecord: appointment, status })}
 		/>

@@ -39,6 +39,7 @@ export function ServiceList(): ReactNode {
 				`${t("common.minutes", { count: durationMin })} ${cleanupMin ? t("business.plusCleanup", { count: cleanupMin }) : ""}`.trim(),
 			]}
 			stripe={archived ? colors.cancelled : color}
+			tint={archived ? undefined : (color ?? colors.gold)}
 			badges={<SyncErrorBadge id={id} />}
 			onPress={() => navigation.navigate("ServiceEditor", { id })}
 		/>
@@ -49,7 +50,7 @@ export function ServiceList(): ReactNode {
 			title={t("business.noServices")}
 			hint={t("business.noServicesHint")}
 		>
-			<Button kind="primary" label={t("business.newService")} onPress={openNewEditor} />
+			<Button label={t("business.newService")} onPress={openNewEditor} />
 		</EmptyState>
 	);
 

@@ -41,7 +41,7 @@ export function SupplyList(): ReactNode {
 			title={t("business.noSupplies")}
 			hint={t("business.noSuppliesHint")}
 		>
-			<Button kind="primary" label={t("business.newSupply")} onPress={openNewEditor} />
+			<Button label={t("business.newSupply")} onPress={openNewEditor} />
 		</EmptyState>
 	);
 

@@ -5,6 +5,7 @@ import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useRejectedEdit } from "../../features/sync/useRejectedEdits";
 import { useBookNavigation } from "../../navigation/routes";
+import { useTheme } from "../../theme/theme";
 import { SyncErrorBadge } from "../sync/SyncErrorBadge";
 import { IconButton } from "../ui/IconButton";
 import { Initials } from "../ui/Initials";
@@ -23,6 +24,7 @@ export const ClientCard = memo(function ClientCard({
 	today,
 }: ClientCardProps): ReactNode {
 	const { t, format } = useLocale();
+	const { colors } = useTheme();
 	const navigation = useBookNavigation();
 	const visit = appointments && lastVisitOf(appointments, id);
 	const day = visit && toLocalDate(visit.start);
@@ -34,6 +36,7 @@ export const ClientCard = memo(function ClientCard({
 		<RecordCard
 			title={name}
 			lines={[phone ?? t("clients.noPhone"), lastVisit]}
+			tint={colors.gold}
 			leading={<Initials name={name} />}
 			badges={useRejectedEdit(id) && <SyncErrorBadge id={id} />}
 			trailing={

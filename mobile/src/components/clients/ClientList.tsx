@@ -16,11 +16,14 @@ function EmptyClientList(): ReactNode {
 	return (
 		<EmptyState icon="people-outline" title={t("clients.empty")} hint={t("clients.emptyHint")}>
 			<Button
-				kind="primary"
 				label={t("clients.newTitle")}
 				onPress={() => navigation.navigate("ClientEditor", {})}
 			/>
-			<Button label={t("clients.bringList")} onPress={() => navigation.navigate("ClientImport")} />
+			<Button
+				kind="plain"
+				label={t("clients.bringList")}
+				onPress={() => navigation.navigate("ClientImport")}
+			/>
 		</EmptyState>
 	);
 }

@@ -5,8 +5,8 @@ import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
-import { SectionTitle } from "../ui/Panel";
-import { RecordCard } from "../ui/RecordCard";
+import { Panel } from "../ui/Panel";
+import { ListRow, RowGroup } from "../ui/Rows";
 import { NoRevenue } from "./NoRevenue";
 
 const PAGE_SIZE = 12;
@@ -23,26 +23,28 @@ export function BillingHistory({ currentMonth }: { currentMonth: Month }): React
 	if (months.length === 0) return <NoRevenue />;
 
 	return (
-		<>
-			<SectionTitle>{t("finance.history")}</SectionTitle>
-			{months.slice(0, visibleCount).map((month) => {
-				const { revenueCents, visits } = tallyOfMonth(appointments, month);
-				return (
-					<RecordCard
-						key={month}
-						title={format.month(month)}
-						figure={format.money(revenueCents)}
-						lines={[t("finance.completedCount", { count: visits.length })]}
-						onPress={() => navigation.navigate("MonthVisits", { month })}
-					/>
-				);
-			})}
+		<Panel title={t("finance.history")}>
+			<RowGroup>
+				{months.slice(0, visibleCount).map((month) => {
+					const { revenueCents, visits } = tallyOfMonth(appointments, month);
+					return (
+						<ListRow
+							key={month}
+							label={format.month(month)}
+							figure={format.money(revenueCents)}
+							detail={t("finance.completedCount", { count: visits.length })}
+							onPress={() => navigation.navigate("MonthVisits", { month })}
+						/>
+					);
+				})}
+			</RowGroup>
 			{months.length > visibleCount && (
 				<Button
+					kind="plain"
 					label={t("finance.earlierMonths")}
 					onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
 				/>
 			)}
-		</>
+		</Panel>
 	);
 }

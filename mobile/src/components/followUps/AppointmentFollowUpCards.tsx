@@ -54,7 +54,9 @@ export function ReminderCard({
 							onPress={() => sendAndMark({ client, kind: "reminder", appointment }, mark)}
 						/>
 					)}
-					{!sent && <Button label={t("followUps.markSent")} onPress={() => saveMark(mark)} />}
+					{!sent && (
+						<Button kind="plain" label={t("followUps.markSent")} onPress={() => saveMark(mark)} />
+					)}
 				</>
 			}
 		/>
@@ -84,7 +86,7 @@ export function SeriesEndingCard({
 			footer={
 				<>
 					<Button label={t("followUps.extend")} onPress={extendSeries} />
-					<Button label={t("followUps.letEnd")} onPress={() => saveMark(mark)} />
+					<Button kind="plain" label={t("followUps.letEnd")} onPress={() => saveMark(mark)} />
 				</>
 			}
 		/>

@@ -5,6 +5,7 @@ import { useLocale, useText } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { useFollowUpActions } from "../../features/followUps/useFollowUpActions";
 import { useBookNavigation } from "../../navigation/routes";
+import { useTheme } from "../../theme/theme";
 import { Button } from "../ui/Button";
 import { Initials } from "../ui/Initials";
 import { RecordCard } from "../ui/RecordCard";
@@ -21,11 +22,13 @@ function ClientFollowUpCard({
 	description,
 	children,
 }: ClientFollowUpCardProps): ReactNode {
+	const { colors } = useTheme();
 	const navigation = useBookNavigation();
 	return (
 		<RecordCard
 			title={name}
 			lines={[description]}
+			tint={colors.gold}
 			leading={<Initials name={name} />}
 			footer={children}
 			onPress={() => navigation.navigate("ClientDetail", { id })}
@@ -48,7 +51,7 @@ export function BirthdayCard({
 	return (
 		<ClientFollowUpCard client={client} description={format.fullDay(day)}>
 			<Button label={t("messages.message")} onPress={sendGreeting} />
-			<Button label={t("common.done")} onPress={() => saveMark(mark)} />
+			<Button kind="plain" label={t("common.done")} onPress={() => saveMark(mark)} />
 		</ClientFollowUpCard>
 	);
 }
@@ -73,7 +76,7 @@ export function OverdueCard({
 				label={t("followUps.book")}
 				onPress={() => navigation.navigate("AppointmentEditor", { clientId: client.id })}
 			/>
-			<Button label={t("followUps.snooze")} onPress={() => snoozeFollowUp(mark)} />
+			<Button kind="plain" label={t("followUps.snooze")} onPress={() => snoozeFollowUp(mark)} />
 		</ClientFollowUpCard>
 	);
 }

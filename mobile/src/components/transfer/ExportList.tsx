@@ -5,7 +5,7 @@ import { useBook } from "../../features/book/useBook";
 import { useExport } from "../../features/transfer/useExport";
 import type { IconName } from "../ui/Icon";
 import { Panel } from "../ui/Panel";
-import { LinkRow } from "../ui/Rows";
+import { ListRow, RowGroup } from "../ui/Rows";
 import { Scroll } from "../ui/Screen";
 import { Hint, Text } from "../ui/Text";
 import { TaskFooter } from "./Footer";
@@ -43,15 +43,17 @@ export function ExportList(): ReactNode {
 					<Hint>{t("transfer.exportHint")}</Hint>
 				</Panel>
 				<Panel title={t("transfer.files")}>
-					{(Object.keys(SHEET_ICONS) as RecordType[]).map((kind) => (
-						<LinkRow
-							key={kind}
-							icon={SHEET_ICONS[kind]}
-							label={t(`transfer.sheets.${kind}`)}
-							detail={describeSheet(kind)}
-							onPress={() => exportSheet(kind)}
-						/>
-					))}
+					<RowGroup>
+						{(Object.keys(SHEET_ICONS) as RecordType[]).map((kind) => (
+							<ListRow
+								key={kind}
+								icon={SHEET_ICONS[kind]}
+								label={t(`transfer.sheets.${kind}`)}
+								detail={describeSheet(kind)}
+								onPress={() => exportSheet(kind)}
+							/>
+						))}
+					</RowGroup>
 				</Panel>
 			</Scroll>
 			<TaskFooter progressStore={progressStore} />

@@ -7,7 +7,7 @@ import type { ImportFlow } from "../../features/transfer/useClientImport";
 import type { Translator } from "../../localization/translator";
 import { ChipChoice } from "../ui/Chip";
 import { Panel } from "../ui/Panel";
-import { LinkRow } from "../ui/Rows";
+import { ListRow, RowGroup } from "../ui/Rows";
 import { Hint, Text } from "../ui/Text";
 
 interface FileOptionsProps {
@@ -33,12 +33,14 @@ export function FileOptions({ flow, source, ambiguousBirthday }: FileOptionsProp
 	return (
 		<>
 			<Panel>
-				<LinkRow
-					icon="grid-outline"
-					label={t("transfer.columns")}
-					detail={summarizeColumns(t, table)}
-					onPress={() => flow.editColumns(table)}
-				/>
+				<RowGroup>
+					<ListRow
+						icon="grid-outline"
+						label={t("transfer.columns")}
+						detail={summarizeColumns(t, table)}
+						onPress={() => flow.editColumns(table)}
+					/>
+				</RowGroup>
 			</Panel>
 			{ambiguousBirthday && (
 				<Panel>

@@ -21,6 +21,7 @@ export function Segmented<Value extends string>({
 	const { colors } = useTheme();
 	const buttons = options.map((option) => ({
 		...option,
+		accessibilityLabel: option.label,
 		onPress: guardPress<GestureResponderEvent>(() => onChange(option.value)),
 		uncheckedColor: colors.muted,
 		style: segmentStyle,

@@ -1,7 +1,7 @@
 import type { GestureResponderEvent } from "react-native";
 
 /** From one release to the next: Android's 300 ms double-tap timeout plus the second touch. */
-export const DOUBLE_TAP_TIMEOUT_MS = 400;
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 /** Less than the distance between the centers of two adjacent 44-point controls. */
 const DOUBLE_TAP_MAX_DISTANCE = 32;
 

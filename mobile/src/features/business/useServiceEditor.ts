@@ -2,12 +2,14 @@ import type { Fields } from "@halfmoon/domain/book/edit";
 import { parseMinutes, parseMoney, parseQuantity } from "@halfmoon/domain/money/typedNumbers";
 import {
 	isServiceInUse,
+	pickLeastUsedColor,
 	planRepricing,
 	planServiceDeletion,
 } from "@halfmoon/domain/services/services";
 import { useAppStore } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
+import { serviceColors } from "../../theme/tokens";
 import { useBook, useBookIsWhole } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
 import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
@@ -32,7 +34,7 @@ export function useServiceEditor(id: string | undefined): ServiceEditor {
 	const { confirm } = usePrompts();
 	const appStore = useAppStore();
 	const commit = useCommit();
-	const { supplies, appointments } = useBook();
+	const { services, supplies, appointments } = useBook();
 	const isFullyLoaded = useBookIsWhole();
 
 	const editor = useRecordEditor<"services", ServiceDraft>({
@@ -43,7 +45,9 @@ export function useServiceEditor(id: string | undefined): ServiceEditor {
 			durationMin: String(service?.durationMin ?? ""),
 			priceCents: format.moneyInput(service?.priceCents ?? null),
 			cleanupMin: String(service?.cleanupMin ?? ""),
-			color: service?.color ?? null,
+			color: service
+				? service.color
+				: pickLeastUsedColor(services.all(), Object.values(serviceColors)),
 			supplyUse: (service?.supplyUse ?? [])
 				.filter(({ supplyId }) => supplies.get(supplyId))
 				.map((usage) => ({ ...usage, quantity: format.numberInput(usage.quantity) })),

@@ -1,15 +1,14 @@
 import { coveredBy } from "@halfmoon/domain/calendar/availability";
-import { listWeekdaysFrom, type Day } from "@halfmoon/domain/calendar/days";
+import { listWeekdaysFrom, type Day, weekdayOf } from "@halfmoon/domain/calendar/days";
+import { listRepeatedWeekdays } from "@halfmoon/domain/calendar/weeklyTimeOff";
 import { validateRecord } from "@halfmoon/domain/records/validate";
 import type { OpenHours } from "@halfmoon/domain/records/owner";
 import type { TimeOff } from "@halfmoon/domain/records/timeOff";
-import { FigureRow } from "../../components/ui/Figures";
-import { useLocale } from "../../context/LocaleContext";
-import { usePrompts } from "../../context/PromptContext";
+import { useText } from "../../context/LocaleContext";
 import { useBook } from "../book/useBook";
 import { useToday } from "../book/useNow";
-import { getClientName } from "../clients/clientName";
 import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
+import { useConfirmAffectedAppointments } from "./useConfirmAffectedAppointments";
 
 const ALL_DAY_HOURS: OpenHours = { start: "00:00", end: "00:00" };
 const DEFAULT_PARTIAL_HOURS: OpenHours = { start: "13:00", end: "14:00" };
@@ -29,7 +28,7 @@ function toDraft(timeOff: TimeOff | undefined, today: Day): TimeOffDraft {
 	return {
 		label: timeOff?.label ?? "",
 		firstDay: timeOff?.firstDay ?? today,
-		lastDay: timeOff?.lastDay ?? today,
+		lastDay: timeOff?.lastDay ?? timeOff?.firstDay ?? today,
 		weekly: timeOff?.lastDay === null,
 		weekdays: timeOff?.weekdays ?? listWeekdaysFrom(0),
 		allDay,
@@ -57,9 +56,14 @@ function toFields({
 	};
 }
 
-export function useTimeOffEditor(id: string | undefined): RecordEditor<"timeOff", TimeOffDraft> {
-	const { t, format } = useLocale();
-	const { confirm } = usePrompts();
+interface TimeOffEditor extends RecordEditor<"timeOff", TimeOffDraft> {
+	setFirstDay(day: Day): void;
+	setWeekly(isWeekly: boolean): void;
+}
+
+export function useTimeOffEditor(id: string | undefined): TimeOffEditor {
+	const t = useText();
+	const confirmAffectedAppointments = useConfirmAffectedAppointments();
 	const book = useBook();
 	const today = useToday();
 	const editor = useRecordEditor({
@@ -69,33 +73,41 @@ export function useTimeOffEditor(id: string | undefined): RecordEditor<"timeOff"
 		toFields,
 	});
 
-	const confirmCoveredAppointments = async (): Promise<boolean> => {
+	// A single day, or a single weekday, moves with the first day.
+	const setFirstDay = (day: Day): void => {
+		const { firstDay, lastDay, weekly, weekdays } = editor.form.getValues();
+		editor.set("firstDay", day);
+		editor.set("lastDay", lastDay === firstDay || lastDay < day ? day : lastDay);
+		if (weekly && weekdays.length === 1 && weekdays[0] === weekdayOf(firstDay))
+			editor.set("weekdays", [weekdayOf(day)]);
+	};
+
+	const setWeekly = (isWeekly: boolean): void => {
+		const { firstDay, lastDay } = editor.form.getValues();
+		editor.set("weekly", isWeekly);
+		editor.set(
+			"weekdays",
+			isWeekly ? listRepeatedWeekdays(firstDay, lastDay) : listWeekdaysFrom(0),
+		);
+	};
+
+	const confirmCoveredAppointments = (): Promise<boolean> => {
 		const checked = validateRecord("timeOff", {
 			...toFields(editor.form.getValues()),
 			id: editor.id,
 			updatedAt: new Date().toISOString(),
 		});
 		const coveredAppointments = checked.ok ? coveredBy(checked.value, book) : [];
-		const detail = coveredAppointments.map((appointment) => (
-			<FigureRow
-				key={appointment.id}
-				label={getClientName(t, book, appointment.clientId)}
-				value={format.dayAndTime(appointment.start)}
-			/>
-		));
-		return (
-			coveredAppointments.length === 0 ||
-			confirm({
-				title: t("settings.covers", { count: coveredAppointments.length }),
-				message: t("settings.coversHint"),
-				detail,
-				label: t("settings.saveTimeOff"),
-			})
-		);
+		return confirmAffectedAppointments(coveredAppointments, {
+			title: t("settings.covers", { count: coveredAppointments.length }),
+			label: t("settings.saveTimeOff"),
+		});
 	};
 
 	return {
 		...editor,
+		setFirstDay,
+		setWeekly,
 		save: () =>
 			editor.finish(async () => (await confirmCoveredAppointments()) && editor.commitDraft()),
 	};
