@@ -4,8 +4,11 @@ import type { ExpoConfig } from "expo/config";
 import { readApiUrl } from "./config/apiUrl";
 import { createAppConfig } from "./config/appConfig";
 
+const app = createAppConfig(".");
+
 const config: ExpoConfig = {
-	...createAppConfig("."),
+	...app,
+	plugins: [...(app.plugins ?? []), "./plugins/withoutDevClient"],
 	extra: { apiUrl: readApiUrl(process.env.EXPO_PUBLIC_API_URL) },
 };
 

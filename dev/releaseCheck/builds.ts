@@ -10,6 +10,8 @@ interface ExportedFiles {
 	assets: { path: string }[];
 }
 
+export const API_URL = "https://api.example.com";
+
 // React Native ships no Hermes compiler for Linux on Arm.
 export const makesBytecode = process.platform !== "linux" || process.arch === "x64";
 
@@ -21,7 +23,7 @@ export async function buildApps(folder: string): Promise<Build[]> {
 	await exportWithExpo(
 		"mobile",
 		["--output-dir", folder, "--source-maps", ...(makesBytecode ? [] : ["--no-bytecode"])],
-		{ EXPO_PUBLIC_API_URL: "https://api.example.com" },
+		{ EXPO_PUBLIC_API_URL: API_URL },
 	);
 
 	const { fileMetadata } = JSON.parse(readText(folder, "metadata.json"));

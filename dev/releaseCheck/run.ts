@@ -1,7 +1,9 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { buildApi, buildApps, makesBytecode } from "./builds";
+import { API_URL, buildApi, buildApps, makesBytecode } from "./builds";
+import { readNativeConfig } from "./nativeConfig";
+import { listNativeConfigErrors } from "./nativeConfigErrors";
 import { faultsOf, megabytes } from "./verdict";
 
 async function main(folder: string): Promise<void> {
@@ -14,8 +16,9 @@ async function main(folder: string): Promise<void> {
 	}
 	if (!makesBytecode) console.log("The apps were measured as JavaScript, not as Hermes bytecode.");
 
-	const faults = builds.flatMap(faultsOf);
-	console.log(faults.join("\n") || "No build holds anything from dev/ or a test/ folder.");
+	const nativeConfig = await readNativeConfig(API_URL);
+	const faults = [...builds.flatMap(faultsOf), ...listNativeConfigErrors(nativeConfig)];
+	console.log(faults.join("\n") || "The builds and the native configuration pass.");
 	process.exitCode = faults.length > 0 ? 1 : 0;
 }
 

@@ -17,10 +17,14 @@ const permissionTexts = {
 	},
 };
 
-/** Added by Expo's template or by a library, and not used. */
+/**
+ * Added by Expo's template or by a library, and not used. DETECT_SCREEN_CAPTURE must stay:
+ * expo-screen-capture registers a callback at launch that requires it.
+ */
 const unusedPermissions = [
 	"ACCESS_WIFI_STATE",
 	"READ_EXTERNAL_STORAGE",
+	"READ_MEDIA_IMAGES",
 	"SYSTEM_ALERT_WINDOW",
 	"VIBRATE",
 	"WRITE_CONTACTS",
@@ -84,6 +88,8 @@ export function createAppConfig(root: string): ExpoConfig {
 		web: { favicon: asset("favicon") },
 		plugins: [
 			["@react-native-community/datetimepicker", { android: androidPickerColors }],
+			// An app built for iOS 27 is terminated at launch unless it adopts the scene lifecycle.
+			["expo-build-properties", { ios: { enableSceneSupport: true } }],
 			"expo-contacts",
 			"expo-local-authentication",
 			// Both languages are left-to-right, and a mirrored grid would break the drag's hit testing.
