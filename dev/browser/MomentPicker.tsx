@@ -1,5 +1,3 @@
-import { clockTimeAt, minutesOf } from "@halfmoon/domain/calendar/clock";
-import { dateAt, toLocalDate, wallMinutesOf } from "@halfmoon/domain/calendar/days";
 import { PickerDialog } from "@halfmoon/mobile/src/components/phone/PickerDialog";
 import type { MomentPickerProps } from "@halfmoon/mobile/src/services/platform";
 import { useTheme } from "@halfmoon/mobile/src/theme/theme";
@@ -18,12 +16,9 @@ export function MomentPicker({
 }: MomentPickerProps): ReactNode {
 	const { scheme, colors } = useTheme();
 	const input = useRef<HTMLInputElement>(null);
-	const shown = { date: toLocalDate(value), time: clockTimeAt(wallMinutesOf(value)) };
 
 	const confirmSelection = (): void => {
-		if (!input.current?.reportValidity()) return;
-		const selected = { ...shown, [mode]: input.current.value };
-		onPick(dateAt(selected.date, minutesOf(selected.time)));
+		if (input.current?.reportValidity()) onPick(input.current.value);
 	};
 
 	return (
@@ -33,7 +28,7 @@ export function MomentPicker({
 					ref={input}
 					type={mode}
 					aria-label={title}
-					defaultValue={shown[mode]}
+					defaultValue={value}
 					required
 					autoFocus
 					{...(mode === "date" && DAY_RANGE)}

@@ -13,14 +13,14 @@ const chosen = new Date(2027, 0, 21, 12);
 const onPick = jest.fn();
 const onCancel = jest.fn();
 
-// Every draw makes a new date and new handlers, as a screen's does.
+// Every draw makes new handlers, as a screen's does.
 const picker = (props) => (
 	<LocaleContext value={{ t: translatorFor("en") }}>
 		<PaperProvider>
 			<MomentPicker
 				mode="date"
 				title="Date"
-				value={new Date(2027, 0, 7, 12)}
+				value="2027-01-07"
 				locale="es-MX"
 				uses24Hours
 				weekStartsOn={1}
@@ -38,9 +38,24 @@ test("gives the chosen date to the handler of the latest draw", async () => {
 	screen.rerender(picker());
 	await nativePicker.choose(chosen);
 
-	expect(onPick.mock.calls).toEqual([[chosen]]);
+	expect(onPick.mock.calls).toEqual([["2027-01-21"]]);
 	expect(outdated).not.toHaveBeenCalled();
 	expect(onCancel).not.toHaveBeenCalled();
+});
+
+test("shows a time in UTC, so that no zone's offset applies", () => {
+	render(picker({ mode: "time", value: "09:30" }));
+	const { date, timeZoneName } = nativePicker.getProps();
+
+	expect(timeZoneName).toBe("UTC");
+	expect(date.toISOString()).toContain("T09:30");
+});
+
+test.each(["00:00", "10:00", "23:45"])("returns the picked time %s", async (time) => {
+	render(picker({ mode: "time", value: "09:30" }));
+	await nativePicker.choose(new Date(`2021-01-12T${time}`));
+
+	expect(onPick.mock.calls).toEqual([[time]]);
 });
 
 test("Cancel changes nothing", async () => {
@@ -55,7 +70,7 @@ if (Platform.OS === "android") {
 	test("opens one dialog however often a sync redraws the screen", () => {
 		render(picker());
 		screen.rerender(picker());
-		screen.rerender(picker({ value: new Date(2027, 5, 1) }));
+		screen.rerender(picker({ value: "2027-06-01" }));
 
 		expect(RNCDatePicker.open).toHaveBeenCalledTimes(1);
 		expect(RNCDatePicker.open).toHaveBeenCalledWith(expect.objectContaining({ firstDayOfWeek: 1 }));
@@ -63,7 +78,7 @@ if (Platform.OS === "android") {
 	});
 
 	test("closes the dialog, without an answer, when its screen goes away", async () => {
-		render(picker({ mode: "time" }));
+		render(picker({ mode: "time", value: "09:30" }));
 		expect(RNCTimePicker.open).toHaveBeenCalledWith(expect.objectContaining({ is24Hour: true }));
 		await screen.unmountAsync();
 
@@ -97,7 +112,7 @@ if (Platform.OS === "android") {
 	});
 
 	test("shows times in the app's language and the phone's hour cycle", () => {
-		render(picker({ mode: "time" }));
+		render(picker({ mode: "time", value: "09:30" }));
 		expect(wheels().props).toMatchObject({ displayIOS: "spinner", locale: "es_MX@hours=h23" });
 	});
 }

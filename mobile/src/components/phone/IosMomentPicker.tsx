@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 import type { MomentPickerProps } from "../../services/platform";
 import { useTheme } from "../../theme/theme";
 import { layout } from "../ui/layout";
+import { pickerCodecs } from "./pickerCodecs";
 import { PickerDialog } from "./PickerDialog";
 
 /** On a narrower screen, the dialog would clip the calendar's fixed 320 points. */
@@ -19,6 +20,7 @@ export function IosMomentPicker(props: MomentPickerProps): ReactNode {
 	const { scheme, colors } = useTheme();
 	const { width } = useWindowDimensions();
 	const [draft, setDraft] = useState(value);
+	const { timeZoneName, toDate, fromDate } = pickerCodecs[mode];
 
 	return (
 		<PickerDialog title={title} onConfirm={() => onPick(draft)} onCancel={onCancel}>
@@ -26,8 +28,9 @@ export function IosMomentPicker(props: MomentPickerProps): ReactNode {
 				<DateTimePicker
 					mode={mode}
 					display={mode === "date" && width >= WIDTH_FOR_CALENDAR ? "inline" : "spinner"}
-					value={draft}
-					onValueChange={(_, picked) => setDraft(picked)}
+					value={toDate(draft)}
+					timeZoneName={timeZoneName}
+					onValueChange={(_, picked) => setDraft(fromDate(picked))}
 					locale={withHourCycle(locale, uses24Hours)}
 					themeVariant={scheme}
 					accentColor={colors.goldText}

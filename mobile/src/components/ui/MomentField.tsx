@@ -1,5 +1,5 @@
-import { clockTimeAt, minutesOf, type ClockTime } from "@halfmoon/domain/calendar/clock";
-import { dateAt, toLocalDate, wallMinutesOf, type Day } from "@halfmoon/domain/calendar/days";
+import { minutesOf, type ClockTime } from "@halfmoon/domain/calendar/clock";
+import type { Day } from "@halfmoon/domain/calendar/days";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { usePlatform } from "../../context/AppStoreContext";
@@ -10,9 +10,6 @@ import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-
-// Times are picked on a day when no clocks change, so that every one of them exists.
-const PLAIN_DAY: Day = "2021-01-12";
 
 interface MomentProps<Value> {
 	label: string;
@@ -29,9 +26,9 @@ export function useMomentPicker(
 	const { MomentPicker } = usePlatform();
 	const { tag, uses24Hours, weekStartsOn } = useLocale();
 	const [isOpen, setOpen] = useState(false);
-	const pick = (picked: Date): void => {
+	const handlePick = (picked: Day | ClockTime): void => {
 		setOpen(false);
-		onChange(mode === "date" ? toLocalDate(picked) : clockTimeAt(wallMinutesOf(picked)));
+		onChange(picked);
 	};
 	return {
 		open: () => setOpen(true),
@@ -39,11 +36,11 @@ export function useMomentPicker(
 			<MomentPicker
 				mode={mode}
 				title={accessibilityLabel ?? label}
-				value={mode === "date" ? dateAt(value) : dateAt(PLAIN_DAY, minutesOf(value))}
+				value={value}
 				locale={tag}
 				uses24Hours={uses24Hours}
 				weekStartsOn={weekStartsOn}
-				onPick={pick}
+				onPick={handlePick}
 				onCancel={() => setOpen(false)}
 			/>
 		),
