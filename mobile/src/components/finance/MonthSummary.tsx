@@ -29,7 +29,6 @@ export function MonthSummary({
 
 	return (
 		<>
-			{" "}
 			<SummaryPanel
 				eyebrow={t("common.tabs.Finance")}
 				title={format.month(month)}
