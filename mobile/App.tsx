@@ -7,6 +7,7 @@ import { AppLock } from "./src/components/shell/AppLock";
 import { ErrorBoundary, Trouble } from "./src/components/shell/ErrorBoundary";
 import { AppStoreContext, PlatformContext } from "./src/context/AppStoreContext";
 import { useAppLifecycle } from "./src/features/book/useAppLifecycle";
+import { useFileCacheCleanup } from "./src/features/transfer/useFileCacheCleanup";
 import { SessionNavigator } from "./src/navigation/SessionNavigator";
 import { newId } from "./src/services/ids";
 import type { Platform } from "./src/services/platform";
@@ -19,6 +20,7 @@ export function createApp(platform: Platform): ComponentType {
 	void preventAutoHideAsync();
 
 	return function App(): ReactNode {
+		useFileCacheCleanup(appStore, platform);
 		const { launch, retry } = useAppLifecycle(appStore, network, logger);
 		useEffect(() => {
 			if (launch !== "starting") hideSplash();

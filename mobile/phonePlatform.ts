@@ -2,6 +2,7 @@ import { MomentPicker } from "./src/components/phone/MomentPicker";
 import { createHttpApi } from "./src/services/api/httpApi";
 import { addressBook } from "./src/services/phone/addressBook";
 import { dialer } from "./src/services/phone/dialer";
+import { fileCache } from "./src/services/phone/fileCache";
 import { filePicker } from "./src/services/phone/filePicker";
 import { lock } from "./src/services/phone/lock";
 import { createNetwork } from "./src/services/phone/network";
@@ -24,6 +25,7 @@ export function createPhonePlatform(apiUrl: string): Platform {
 		dialer,
 		addressBook,
 		filePicker,
+		fileCache,
 		lock,
 	};
 }

@@ -17,8 +17,11 @@ export const addressBook: AddressBook = {
 			accept: "Allow",
 			decline: "Don't allow",
 		});
-		return allowed ? contacts : "refused";
+		return allowed ? { contacts, isLimited: false } : "refused";
 	},
+
+	// Never called, because the preview grants full access.
+	requestMoreContacts: async () => {},
 
 	async openPermissionSettings() {
 		await showSystemDialog({

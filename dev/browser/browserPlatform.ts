@@ -21,6 +21,8 @@ export function createBrowserPlatform(apiUrl: string): Platform {
 		dialer,
 		addressBook,
 		filePicker,
+		// The browser's file picker and downloads leave no copy with the app.
+		fileCache: { deleteFiles: async () => {} },
 		lock,
 	};
 }

@@ -21,6 +21,7 @@ export function ClientImportScreen(): ReactNode {
 					<ContactsStep
 						flow={flow}
 						contacts={step.contacts}
+						isLimited={step.isLimited}
 						initialSelectedIds={step.selectedIds}
 					/>
 				)}

@@ -1,4 +1,5 @@
-import type { Weekday } from "@halfmoon/domain/calendar/days";
+import type { ClockTime } from "@halfmoon/domain/calendar/clock";
+import type { Day, Weekday } from "@halfmoon/domain/calendar/days";
 import type { ComponentType } from "react";
 import type { ApiClient } from "./api/apiClient";
 import type { Logger } from "./logger";
@@ -25,12 +26,13 @@ export interface Network {
 /** The picker is open while it is mounted, and calls one of its handlers once. */
 export interface MomentPickerProps {
 	mode: "date" | "time";
-	value: Date;
+	/** A `Day` in date mode and a `ClockTime` in time mode. */
+	value: Day | ClockTime;
 	title: string;
 	locale: string;
 	uses24Hours: boolean;
 	weekStartsOn: Weekday;
-	onPick(value: Date): void;
+	onPick(value: Day | ClockTime): void;
 	onCancel(): void;
 }
 
@@ -60,14 +62,23 @@ export interface PhoneContact {
 	birthday: string | null;
 }
 
+export interface SharedContacts {
+	contacts: PhoneContact[];
+	/** True if the owner granted access to selected contacts only, as iOS allows. */
+	isLimited: boolean;
+}
+
 export interface AddressBook {
-	read(): Promise<PhoneContact[] | "refused">;
+	read(): Promise<SharedContacts | "refused">;
+	/** Opens the system picker that extends limited access. Resolves when it closes. */
+	requestMoreContacts(): Promise<void>;
 	openPermissionSettings(): Promise<void>;
 }
 
 export interface PickedFile {
 	name: string;
 	size: number;
+	/** Call it once: it also deletes the app's copy of the file. */
 	readBytes(): Promise<Uint8Array>;
 }
 
@@ -76,10 +87,19 @@ export interface FilePicker {
 	pick(): Promise<PickedFile | null>;
 }
 
+/** The copies of imported and exported files that `FilePicker` and `ShareSheet` leave on disk. */
+export interface FileCache {
+	deleteFiles(): Promise<void>;
+}
+
 export interface DeviceLock {
 	/** Whether the phone has biometrics or a passcode set up. */
 	isAvailable(): Promise<boolean>;
 	unlock(prompt: string): Promise<boolean>;
+	/** Blanks the app's thumbnail in the system's recent-apps list. */
+	setThumbnailHidden(isHidden: boolean): Promise<void>;
+	/** Returns true, once, if the app has just opened another app, such as the SMS composer. */
+	consumeHandOff(): boolean;
 }
 
 /** Everything outside JavaScript that the app depends on. An entry point hands it in. */
@@ -95,5 +115,6 @@ export interface Platform {
 	dialer: Dialer;
 	addressBook: AddressBook;
 	filePicker: FilePicker;
+	fileCache: FileCache;
 	lock: DeviceLock;
 }

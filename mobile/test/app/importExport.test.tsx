@@ -1,10 +1,11 @@
+import { screen } from "@testing-library/react-native";
 import { Contact, requestPermissionsAsync } from "expo-contacts";
-import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { buildClient } from "../../../domain/test/builders";
+import { mockPickedFile } from "../setup/nativeFiles";
 import { launchSignedIn, listServerRecords, setUpPhoneTests } from "../setup/phoneApp";
-import { openTab, pressButton } from "../setup/userActions";
+import { openTab, pressButton, queryButton } from "../setup/userActions";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -20,9 +21,8 @@ async function openImportScreen() {
 }
 
 test("a Windows-1252 file from the document picker is imported", async () => {
-	const file = new File(Paths.cache, "picked.csv");
-	file.write(Uint8Array.from(Buffer.from("Name,Phone\nJoão Test,+1 202-555-0100", "latin1")));
-	getDocumentAsync.mockResolvedValue({ assets: [{ name: "Clients.csv", uri: file.uri }] });
+	const bytes = Buffer.from("Name,Phone\nJoão Test,+1 202-555-0100", "latin1");
+	mockPickedFile("Clients.csv", Uint8Array.from(bytes));
 
 	await openImportScreen();
 	await pressButton("Choose a CSV file");
@@ -44,6 +44,48 @@ test("a contact from the phone's address book is imported", async () => {
 	await pressButton("Add 1 client");
 
 	expect(listServerRecords("clients")).toMatchObject([expectedClient]);
+});
+
+describe("contacts access", () => {
+	const ana = { id: "1", fullName: "Ana Test" };
+	const bea = { id: "2", fullName: "Bea Test" };
+
+	async function openContacts(accessPrivileges) {
+		requestPermissionsAsync.mockResolvedValue({ granted: true, accessPrivileges });
+		Contact.getAllDetails.mockResolvedValue([ana]);
+		await openImportScreen();
+		await pressButton("Choose contacts");
+	}
+
+	test("full access offers no more contacts", async () => {
+		await openContacts("all");
+		expect(queryButton("Share more contacts")).toBeNull();
+	});
+
+	test("limited access is stated", async () => {
+		await openContacts("limited");
+		expect(screen.getByText(/only the contacts you have shared/)).toBeVisible();
+	});
+
+	test("newly shared contacts are listed, and the selection is kept", async () => {
+		await openContacts("limited");
+		await pressButton("Select all");
+		Contact.presentAccessPicker.mockImplementation(async () => {
+			Contact.getAllDetails.mockResolvedValue([ana, bea]);
+		});
+		await pressButton("Share more contacts");
+
+		expect(screen.getByText("Bea Test")).toBeVisible();
+		expect(screen.getByText("1 of 2 chosen")).toBeVisible();
+	});
+
+	test("a failed access picker offers the phone's settings", async () => {
+		await openContacts("limited");
+		Contact.presentAccessPicker.mockRejectedValue(new Error("Missing view controller"));
+		await pressButton("Share more contacts");
+
+		expect(queryButton("Open phone settings")).toBeVisible();
+	});
 });
 
 test("an export reaches the share sheet as a file", async () => {

@@ -34,7 +34,7 @@ test("lists mobile numbers first, and leaves out contacts with no name", async (
 	];
 	phoneHolds([{ fullName: "Ana Test", phones }, { phones }, { fullName: "Bea Test" }]);
 
-	expect(await addressBook.read()).toEqual([
+	expect((await addressBook.read()).contacts).toEqual([
 		{ id: "0", name: "Ana Test", phones: ["202-555-0102", "202-555-0101"], birthday: null },
 		{ id: "2", name: "Bea Test", phones: [], birthday: null },
 	]);
@@ -46,12 +46,12 @@ test.each([
 	[{ year: 1604, month: 2, day: 29 }, "--02-29"],
 ])("reads the birthday %j as %s", async (birthday, expected) => {
 	phoneHolds([{ fullName: "Ana Test", birthday }]);
-	expect(await addressBook.read()).toMatchObject([{ birthday: expected }]);
+	expect((await addressBook.read()).contacts).toMatchObject([{ birthday: expected }]);
 });
 
 test("one oddly written date does not keep the contacts out", async () => {
 	phoneHolds([{ fullName: "Ana Test" }], { oddDate: true });
-	expect(await addressBook.read()).toMatchObject([{ name: "Ana Test" }]);
+	expect((await addressBook.read()).contacts).toMatchObject([{ name: "Ana Test" }]);
 });
 
 test("opens the app's page in the phone's settings", async () => {

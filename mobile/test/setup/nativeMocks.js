@@ -60,7 +60,7 @@ globalThis.fetch = jest.fn(async () => ({ status: 200 }));
 // expo-contacts publishes no mock, and cannot load without its native half.
 jest.mock("expo-contacts", () => ({
 	ContactField: { FULL_NAME: "fullName", PHONES: "phones", BIRTHDAY: "birthday", DATES: "dates" },
-	Contact: { getAllDetails: jest.fn() },
+	Contact: { getAllDetails: jest.fn(), presentAccessPicker: jest.fn() },
 	requestPermissionsAsync: jest.fn(),
 }));
 

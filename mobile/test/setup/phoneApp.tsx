@@ -69,6 +69,8 @@ export function putServerRecords(recordsByCollection) {
 	}
 }
 
+export const getServer = () => server;
+
 export function listServerRecords(collection) {
 	return server
 		.bookOf(credentials.email)

@@ -19,10 +19,16 @@ import { CheckboxCard } from "./CheckboxCard";
 interface ContactsStepProps {
 	flow: ImportFlow;
 	contacts: readonly PhoneContact[];
+	isLimited: boolean;
 	initialSelectedIds: readonly string[];
 }
 
-export function ContactsStep({ flow, contacts, initialSelectedIds }: ContactsStepProps): ReactNode {
+export function ContactsStep({
+	flow,
+	contacts,
+	isLimited,
+	initialSelectedIds,
+}: ContactsStepProps): ReactNode {
 	const { t, format } = useLocale();
 	const [query, setQuery] = useState("");
 	const results = useContactSearch(contacts, query);
@@ -33,6 +39,16 @@ export function ContactsStep({ flow, contacts, initialSelectedIds }: ContactsSte
 	return (
 		<>
 			<Panel>
+				{isLimited && (
+					<>
+						<Hint>{t("transfer.limitedAccess")}</Hint>
+						<Button
+							icon="person-add-outline"
+							label={t("transfer.shareMoreContacts")}
+							onPress={flow.shareMoreContacts}
+						/>
+					</>
+				)}
 				<TextField
 					kind="search"
 					label={t("transfer.searchContacts")}

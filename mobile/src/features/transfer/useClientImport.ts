@@ -15,7 +15,7 @@ import { usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBookNavigation } from "../../navigation/routes";
-import type { PhoneContact } from "../../services/platform";
+import type { PhoneContact, SharedContacts } from "../../services/platform";
 import { pause, systemClock } from "../../services/sync/timing";
 import { useBook } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
@@ -24,7 +24,7 @@ import { useTaskRunner, type ProgressStore } from "./useTaskRunner";
 
 type ImportStep = (
 	| { name: "source" }
-	| { name: "contacts"; contacts: readonly PhoneContact[]; selectedIds: readonly string[] }
+	| ({ name: "contacts"; selectedIds: readonly string[] } & SharedContacts)
 	| { name: "columns"; table: ClientTable }
 	| { name: "preview"; source: ImportSource; preview: Preview }
 	| { name: "done"; addedCount: number }
@@ -39,6 +39,7 @@ export interface ImportFlow {
 	step: ImportStep;
 	progressStore: ProgressStore;
 	openContacts(): Promise<void>;
+	shareMoreContacts(): Promise<void>;
 	openFile(): Promise<void>;
 	previewContacts(selectedContacts: readonly PhoneContact[]): Promise<void>;
 	previewFile(source: FileSource): Promise<void>;
@@ -92,12 +93,17 @@ export function useClientImport(): ImportFlow {
 	}
 
 	async function openContacts(): Promise<void> {
-		const contacts = await addressBook
+		const result = await addressBook
 			.read()
 			.catch(() => showFailure(t("transfer.contactsUnreadable")));
-		if (contacts === "refused") await offerPermissionSettings();
-		else if (contacts)
-			showStep({ name: "contacts", contacts, selectedIds: [], previousStep: SOURCE_STEP });
+		if (result === "refused") await offerPermissionSettings();
+		else if (result)
+			showStep({ name: "contacts", ...result, selectedIds: [], previousStep: SOURCE_STEP });
+	}
+
+	/** `ContactsStep` stays mounted, so it keeps its selection and search. */
+	async function shareMoreContacts(): Promise<void> {
+		await addressBook.requestMoreContacts().then(openContacts, offerPermissionSettings);
 	}
 
 	async function previewContacts(contacts: readonly PhoneContact[]): Promise<void> {
@@ -149,6 +155,7 @@ export function useClientImport(): ImportFlow {
 		step,
 		progressStore,
 		openContacts: () => runSingleFlight(openContacts),
+		shareMoreContacts: () => runSingleFlight(shareMoreContacts),
 		openFile: () => runSingleFlight(openFile),
 		previewContacts,
 		previewFile: (source) => showPreview(source, SOURCE_STEP),

@@ -14,13 +14,14 @@ export const transfer = {
 		"Allow Contacts for Halfmoon in your phone's settings, then try again. A CSV file needs no permission.",
 	openSettings: "Open phone settings",
 	contactsUnreadable: "The phone did not hand over its contacts. Try again, or use a CSV file.",
+	limitedAccess: "Halfmoon sees only the contacts you have shared with it.",
+	shareMoreContacts: "Share more contacts",
 	searchContacts: "Search contacts",
 	selectionCount: "%{selectedCount} of %{totalCount} chosen",
 	selectAll: "Select all",
 	selectNone: "Select none",
 	noContacts: "No contacts to show",
-	noContactsHint:
-		"Share more of them with Halfmoon in your phone's settings, or go back and choose a file.",
+	noContactsHint: "You can also go back and choose a file.",
 	notImported: "Nothing was imported",
 	fileErrors: {
 		tooLarge: "This file is larger than 10 MB. Split it, or remove the columns you don't need.",

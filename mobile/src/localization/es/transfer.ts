@@ -17,13 +17,14 @@ export const transfer: Dictionary["transfer"] = {
 	openSettings: "Abrir los ajustes",
 	contactsUnreadable:
 		"El teléfono no entregó sus contactos. Inténtalo de nuevo o usa un archivo CSV.",
+	limitedAccess: "Halfmoon solo ve los contactos que has compartido.",
+	shareMoreContacts: "Compartir más contactos",
 	searchContacts: "Buscar contactos",
 	selectionCount: "Elegidos: %{selectedCount} de %{totalCount}",
 	selectAll: "Elegir todos",
 	selectNone: "Quitar todos",
 	noContacts: "No hay contactos que mostrar",
-	noContactsHint:
-		"Comparte más contactos con Halfmoon en los ajustes del teléfono, o vuelve y elige un archivo.",
+	noContactsHint: "También puedes volver y elegir un archivo.",
 	notImported: "No se importó nada",
 	fileErrors: {
 		tooLarge: "Este archivo pesa más de 10 MB. Divídelo o quita las columnas que no necesites.",

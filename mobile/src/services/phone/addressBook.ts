@@ -3,7 +3,8 @@ import { Contact, ContactField, requestPermissionsAsync } from "expo-contacts";
 import type { ContactDate, ExistingPhone } from "expo-contacts";
 import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
-import type { AddressBook } from "../platform";
+import type { AddressBook, PhoneContact } from "../platform";
+import { startHandOff } from "./handOff";
 
 /** Apple's contacts carry a birthday without a year as one in 1604. */
 const EARLIEST_REAL_YEAR = 1900;
@@ -33,25 +34,38 @@ async function readBirthdays(): Promise<Map<string, ContactDate | null | undefin
 	);
 }
 
+async function readContacts(): Promise<PhoneContact[]> {
+	const [contacts, birthdays] = await Promise.all([
+		Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES]),
+		readBirthdays(),
+	]);
+	return contacts.flatMap(({ id, fullName, phones }) => {
+		if (!fullName) return [];
+		const birthday = birthdays.get(id);
+		return {
+			id,
+			name: fullName,
+			phones: mobileFirst(phones ?? []),
+			birthday: birthday ? birthdayText(birthday) : null,
+		};
+	});
+}
+
 export const addressBook: AddressBook = {
 	async read() {
-		if (!(await requestPermissionsAsync()).granted) return "refused";
-
-		const [contacts, birthdays] = await Promise.all([
-			Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES]),
-			readBirthdays(),
-		]);
-		return contacts.flatMap(({ id, fullName, phones }) => {
-			if (!fullName) return [];
-			const birthday = birthdays.get(id);
-			return {
-				id,
-				name: fullName,
-				phones: mobileFirst(phones ?? []),
-				birthday: birthday ? birthdayText(birthday) : null,
-			};
-		});
+		// Android's permission dialog moves the app to the background.
+		startHandOff();
+		const { granted, accessPrivileges } = await requestPermissionsAsync();
+		if (!granted) return "refused";
+		return { contacts: await readContacts(), isLimited: accessPrivileges === "limited" };
 	},
 
-	openPermissionSettings: openSettings,
+	async requestMoreContacts() {
+		await Contact.presentAccessPicker();
+	},
+
+	async openPermissionSettings() {
+		startHandOff();
+		await openSettings();
+	},
 };
