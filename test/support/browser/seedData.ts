@@ -30,7 +30,7 @@ export function buildAppointmentFor(
 }
 
 export function buildCompletedAppointment(client, dayOffset, time, fields = {}) {
-	return buildAppointment(client, dayOffset, time, { status: "completed", ...fields });
+	return buildAppointmentFor(client, dayOffset, time, { status: "completed", ...fields });
 }
 
 /** An account seed with the two clients and two services above, unless `records` replaces them. */
