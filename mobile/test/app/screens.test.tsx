@@ -1,69 +1,167 @@
 import { generateBook } from "@halfmoon/dev/sampleBook/generateBook";
 import { act, screen } from "@testing-library/react-native";
+import {
+	buildAppointment,
+	buildClient,
+	buildExpense,
+	buildLine,
+	buildSalonShare,
+	buildService,
+	buildSupply,
+	buildTimeOff,
+} from "../../../domain/test/builders";
 import { AgendaScreen } from "../../src/screens/AgendaScreen";
-import { launchApp, launchSignedIn, setUpPhoneTests } from "../setup/phoneApp";
+import { credentials, launchApp, launchSignedIn, setUpPhoneTests } from "../setup/phoneApp";
 import { advanceTime, openTab, pressButton, queryButton, queryHeading } from "../setup/userActions";
+import { getVisibleText } from "../setup/visibleText";
 
 setUpPhoneTests();
 
-const { records } = generateBook({ seed: 1, clients: 20, appointments: 120, today: "2027-01-07" });
-const completedAppointment = records.appointments.find(({ status }) => status === "completed");
 const month = "2027-01";
-
-const paramsByRoute = {
-	AppointmentEditor: { id: completedAppointment.id },
-	ClientDetail: { id: completedAppointment.clientId },
-	ClientEditor: { id: completedAppointment.clientId },
-	ServiceEditor: { id: records.services[0].id },
-	SupplyEditor: { id: records.supplies[0].id },
-	Restock: { id: records.supplies[0].id },
-	MonthVisits: { month },
-	Reports: { month },
-	CloseOut: { day: "2027-01-06" },
-	Expenses: { month },
-	ExpenseEditor: { id: records.expenses[0].id, month },
-	YearSummary: { year: 2027 },
-	TimeOffEditor: { id: records.timeOff[0].id },
+const client = buildClient({ name: "Ana Test", phone: "202-555-0100", notes: "Almond shape" });
+const service = buildService({ name: "Silk wrap", priceCents: 4125 });
+const supply = buildSupply({ name: "Cuticle oil", quantity: 17 });
+const expense = buildExpense({ date: "2027-01-04", amountCents: 1275 });
+const timeOff = buildTimeOff({ label: "School run" });
+const buildVisit = (start, status) =>
+	buildAppointment({ clientId: client.id, services: [buildLine(service)], start, status });
+const records = {
+	clients: [client],
+	services: [service],
+	supplies: [supply],
+	expenses: [expense],
+	timeOff: [timeOff],
+	salonShares: [buildSalonShare({ basisPoints: 3600 })],
+	appointments: [
+		buildVisit("2027-01-05T10:00", "completed"),
+		buildVisit("2027-01-06T10:00", "completed"),
+		buildVisit("2027-01-07T10:00", "scheduled"),
+		buildVisit("2027-01-08T10:00", "scheduled"),
+	],
 };
 
-test.each(["Sign up", "Reset password"])("the %s screen renders", async (title) => {
+/** Every route of the stack, with the text that it must show for `records`. */
+const stackScreens = {
+	AppointmentEditor: {
+		params: { id: records.appointments[0].id },
+		texts: ["Ana Test", "Silk wrap", "$41.25"],
+	},
+	FollowUps: { texts: ["Ana Test"] },
+	ClientDetail: {
+		params: { id: client.id },
+		texts: ["Ana Test", "Almond shape", "Silk wrap", "$82.50"],
+	},
+	ClientEditor: { params: { id: client.id }, texts: ["Ana Test", "202-555-0100", "Almond shape"] },
+	ClientImport: { texts: ["Choose contacts", "Choose a CSV file"] },
+	ServiceEditor: { params: { id: service.id }, texts: ["Silk wrap", "41.25"] },
+	SupplyEditor: { params: { id: supply.id }, texts: ["Cuticle oil", "17"] },
+	Restock: { params: { id: supply.id }, texts: ["Cuticle oil"] },
+	MonthVisits: { params: { month }, texts: ["Ana Test", "$41.25", "$82.50"] },
+	Reports: { params: { month }, texts: ["Ana Test", "Silk wrap", "$82.50"] },
+	CloseOut: { params: { day: "2027-01-06" }, texts: ["$41.25"] },
+	Expenses: { params: { month }, texts: ["$12.75"] },
+	ExpenseEditor: { params: { id: expense.id, month }, texts: ["12.75"] },
+	SalonShare: { texts: ["36"] },
+	YearSummary: { params: { year: 2027 }, texts: ["$82.50", "$12.75"] },
+	BusinessName: { texts: ["Business name"] },
+	WorkingHours: { texts: ["9:00"] },
+	TimeOff: { texts: ["School run"] },
+	TimeOffEditor: { params: { id: timeOff.id }, texts: ["School run", "12:00"] },
+	Currency: { texts: ["USD"] },
+	Templates: { texts: ["Reminder"] },
+	Export: { texts: ["Clients", "Appointments"] },
+	SyncStatus: { texts: ["8:00"] },
+	ChangePassword: { texts: ["Current password", "New password"] },
+	DeleteAccount: { texts: ["Current password", "Delete account for good"] },
+};
+
+function expectTexts(texts) {
+	const visibleText = getVisibleText();
+	for (const text of texts) expect(visibleText).toContain(text);
+}
+
+const getStack = () => screen.UNSAFE_getByType(AgendaScreen).props.navigation.getParent();
+
+async function openScreen(routeName, params) {
+	await act(async () => getStack().navigate(routeName, params));
+	await advanceTime();
+}
+
+test.each(["Sign up", "Reset password"])("the %s screen asks for an email", async (title) => {
 	await launchApp();
 	await pressButton(title);
 
 	expect(queryHeading(title)).toBeVisible();
+	expectTexts(["Email"]);
 });
 
 test.each([
-	["an empty", {}],
-	["a full", records],
-])("every tab and view renders with %s book", async (_description, recordsByCollection) => {
-	await launchSignedIn(recordsByCollection);
+	["Agenda", ["No appointments this day"]],
+	["Clients", ["Add your first client"]],
+	["Finance", ["$0.00"]],
+	["Business", ["0 services"]],
+])("the %s tab shows its empty state", async (tab, texts) => {
+	await launchSignedIn();
+	await openTab(tab);
 
-	await pressButton("Week");
-	expect(queryButton("Book on Fri, Jan 8")).toBeVisible();
-	await pressButton("Month");
-	expect(queryButton(/^Sunday, January 31, /)).toBeVisible();
-	await openTab("Clients");
-	expect(queryHeading(/^\d+ clients$/)).toBeVisible();
-	await openTab("Finance");
-	expect(queryHeading("Last 12 months")).toBeVisible();
-	await openTab("Business");
-	expect(queryHeading(/^\d+ services$/)).toBeVisible();
-	await pressButton("Supplies");
-	expect(queryHeading(/^\d+ supplies$/)).toBeVisible();
-	await openTab("Settings");
-	expect(queryHeading("Theme")).toBeVisible();
+	expectTexts(texts);
 });
 
-test("every stack screen renders", async () => {
+test.each([
+	["Agenda", ["Ana Test", "Silk wrap", "School run"]],
+	["Agenda > Week", ["Ana"]],
+	["Clients", ["Ana Test", "202-555-0100"]],
+	["Finance", ["$82.50", "$41.25"]],
+	["Business", ["Silk wrap", "$41.25"]],
+	["Business > Supplies", ["Cuticle oil", "17"]],
+	["Settings", [credentials.email]],
+])("%s shows %j", async (path, texts) => {
+	const [tab, segment] = path.split(" > ");
 	await launchSignedIn(records);
-	const stack = screen.UNSAFE_getByType(AgendaScreen).props.navigation.getParent();
-	const routeNames = stack.getState().routeNames.filter((name) => name !== "Tabs");
-	expect(routeNames).toEqual(expect.arrayContaining(Object.keys(paramsByRoute)));
+	await openTab(tab);
+	if (segment) await pressButton(segment);
 
-	for (const routeName of routeNames) {
-		await act(async () => stack.navigate(routeName, paramsByRoute[routeName]));
-		await advanceTime();
+	expectTexts(texts);
+});
+
+test("Agenda > Month counts a day's appointments", async () => {
+	await launchSignedIn(records);
+	await pressButton("Month");
+
+	expect(queryButton(/^Friday, January 8, 1 appointment/)).toBeVisible();
+});
+
+test.each(Object.entries(stackScreens))(
+	"the %s screen shows its content",
+	async (routeName, { params, texts }) => {
+		await launchSignedIn(records);
+		await openScreen(routeName, params);
+
+		expectTexts(texts);
+	},
+);
+
+test("`stackScreens` lists every route", async () => {
+	await launchSignedIn();
+	const { routeNames } = getStack().getState();
+
+	expect(new Set(routeNames)).toEqual(new Set(["Tabs", ...Object.keys(stackScreens)]));
+});
+
+test("no screen logs an error or renders a bare string with a full book", async () => {
+	const sample = generateBook({ seed: 1, clients: 20, appointments: 120, today: "2027-01-07" });
+	const entries = Object.entries(sample.records).map(([name, list]) => [
+		name,
+		[...list, ...(records[name] ?? [])],
+	]);
+	await launchSignedIn(Object.fromEntries(entries));
+
+	await pressButton("Week");
+	await pressButton("Month");
+	for (const tab of ["Clients", "Finance", "Settings", "Business"]) await openTab(tab);
+	await pressButton("Supplies");
+	for (const [routeName, { params }] of Object.entries(stackScreens)) {
+		await openScreen(routeName, params);
 		expect({ routeName, errors: console.error.mock.calls }).toEqual({ routeName, errors: [] });
 		await pressButton("Back");
 	}
