@@ -13,6 +13,7 @@ import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
 import { Hint } from "../ui/Text";
 import { TextField } from "../ui/TextField";
+import { useAnnouncement } from "../ui/useAnnouncement";
 import { TaskFooter } from "./Footer";
 import { CheckboxCard } from "./CheckboxCard";
 
@@ -35,6 +36,11 @@ export function ContactsStep({
 	const { selectedKeys, updateSelection, toggleKey } = useSelection(initialSelectedIds);
 	const resultIds = results.map(({ id }) => id);
 	const areAllSelected = results.length > 0 && resultIds.every((id) => selectedKeys.has(id));
+	const selectionCount = t("transfer.selectionCount", {
+		selectedCount: format.number(selectedKeys.size),
+		totalCount: format.number(contacts.length),
+	});
+	useAnnouncement(selectionCount);
 
 	return (
 		<>
@@ -56,12 +62,7 @@ export function ContactsStep({
 					onChangeText={setQuery}
 				/>
 				<View style={layout.spread}>
-					<Hint aria-live="polite">
-						{t("transfer.selectionCount", {
-							selectedCount: format.number(selectedKeys.size),
-							totalCount: format.number(contacts.length),
-						})}
-					</Hint>
+					<Hint>{selectionCount}</Hint>
 					<Button
 						kind="plain"
 						label={t(areAllSelected ? "transfer.selectNone" : "transfer.selectAll")}

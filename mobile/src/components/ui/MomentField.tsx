@@ -103,7 +103,7 @@ const useStyles = themedStyles((colors) => ({
 		paddingVertical: space.xs,
 		borderWidth: 1,
 		borderRadius: radius.input,
-		borderColor: colors.outline,
+		borderColor: colors.border,
 		backgroundColor: colors.raised,
 	},
 }));
