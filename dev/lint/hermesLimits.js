@@ -17,6 +17,14 @@ module.exports = {
 				selector: "ObjectExpression > Property[key.name='hour12']",
 				message: "Use hourCycle. With hour12, Hermes formats 12:30 as 0:30 in 24-hour locales.",
 			},
+			{
+				selector: [
+					"CallExpression[callee.property.name=/^get(FullYear|Month|Date|Day|Hours|Minutes|TimezoneOffset)$/]",
+					"NewExpression[callee.name='Date'][arguments.length>1]",
+				].join(", "),
+				message:
+					"Use domain/src/calendar/days.ts. In Hermes, Date's local UTC offset can be stale.",
+			},
 		],
 		"no-restricted-properties": [
 			"error",

@@ -6,6 +6,7 @@ module.exports = class TimeZoneEnvironment extends TestEnvironment {
 		await super.setup();
 		this.global.setTimeZone = (zone) => {
 			process.env.TZ = zone;
+			this.global.onTimeZoneChange?.();
 		};
 		this.global.setTimeZone("UTC");
 	}

@@ -3,6 +3,7 @@ export type ClockTime = string;
 
 export const MINUTES_IN_DAY = 24 * 60;
 export const MINUTE_MS = 60_000;
+export const DAY_MS = MINUTES_IN_DAY * MINUTE_MS;
 
 export function twoDigits(value: number): string {
 	return String(value).padStart(2, "0");

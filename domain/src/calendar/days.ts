@@ -1,8 +1,8 @@
-import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
-import { startOfWeek } from "date-fns/startOfWeek";
-import { MINUTE_MS, MINUTES_IN_DAY, twoDigits } from "./clock";
+import { lightFormat } from "date-fns/lightFormat";
+import { DAY_MS, MINUTE_MS, MINUTES_IN_DAY, twoDigits } from "./clock";
 import type { Instant, Interval } from "./interval";
+import { fromWallClock, toWallClock } from "./timeZone";
 
 /** A day in the device's time zone, `YYYY-MM-DD`. */
 export type Day = string;
@@ -13,15 +13,13 @@ export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
 const NOON = 12 * 60;
 
+function formatUtcDay(date: Date): Day {
+	return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
+
 /** The moment at which the wall clock reads `minutes` on that day. Noon exists on every day. */
 export function dateAt(day: Day, minutes: number = NOON): Date {
-	return new Date(
-		Number(day.slice(0, 4)),
-		Number(day.slice(5, 7)) - 1,
-		Number(day.slice(8)),
-		0,
-		minutes,
-	);
+	return fromWallClock(Date.parse(day) + minutes * MINUTE_MS);
 }
 
 export function instantAt(day: Day, minutes: number): Instant {
@@ -29,14 +27,17 @@ export function instantAt(day: Day, minutes: number): Instant {
 }
 
 export function toLocalDate(moment: Instant | Date): Day {
-	const date = new Date(moment);
-	return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+	return formatUtcDay(toWallClock(new Date(moment).getTime()));
 }
 
 /** What the wall clock reads, in minutes, which is not the time since midnight when clocks change. */
 export function wallMinutesOf(moment: Instant | Date): number {
-	const date = new Date(moment);
-	return date.getHours() * 60 + date.getMinutes();
+	const wallClock = toWallClock(new Date(moment).getTime());
+	return wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
+}
+
+export function getCurrentYear(): number {
+	return toWallClock(Date.now()).getUTCFullYear();
 }
 
 export function toYearMonth(day: Day): Month {
@@ -48,20 +49,21 @@ export function firstDayOf(month: Month): Day {
 }
 
 export function weekdayOf(day: Day): Weekday {
-	return dateAt(day).getDay() as Weekday;
+	return new Date(day).getUTCDay() as Weekday;
 }
 
 export function shiftDay(day: Day, days: number): Day {
-	return toLocalDate(addDays(dateAt(day), days));
+	return formatUtcDay(new Date(Date.parse(day) + days * DAY_MS));
 }
 
 /** The same date in another month, or that month's last where it is shorter. */
 export function shiftDayByMonths(day: Day, months: number): Day {
-	return toLocalDate(addMonths(dateAt(day), months));
+	return sameDateIn(shiftMonth(toYearMonth(day), months), day);
 }
 
 export function shiftMonth(month: Month, months: number): Month {
-	return toYearMonth(shiftDayByMonths(firstDayOf(month), months));
+	// The 15th is in the same month whichever UTC offset the engine applies.
+	return lightFormat(addMonths(Date.parse(`${month}-15`), months), "yyyy-MM");
 }
 
 export function lastDayOf(month: Month): Day {
@@ -89,7 +91,7 @@ export function sameTimeInDays(instant: Instant, days: number): Instant {
 
 export function daysBetween(earlier: Day, later: Day): number {
 	// A date without a time parses as UTC, where every day has 24 hours.
-	return (Date.parse(later) - Date.parse(earlier)) / (MINUTES_IN_DAY * MINUTE_MS);
+	return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
 }
 
 export function listWeekdaysFrom(firstWeekday: Weekday): Weekday[] {
@@ -97,7 +99,8 @@ export function listWeekdaysFrom(firstWeekday: Weekday): Weekday[] {
 }
 
 export function weekOf(day: Day, weekStartsOn: Weekday): Day[] {
-	return daysFrom(toLocalDate(startOfWeek(dateAt(day), { weekStartsOn })), 7);
+	const indexInWeek = listWeekdaysFrom(weekStartsOn).indexOf(weekdayOf(day));
+	return daysFrom(shiftDay(day, -indexInWeek), 7);
 }
 
 export function spanOfDays(first: Day, last: Day = first): Interval {

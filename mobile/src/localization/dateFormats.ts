@@ -1,7 +1,8 @@
-import { clockTimeAt, MINUTE_MS, minutesOf } from "@halfmoon/domain/calendar/clock";
+import { clockTimeAt, DAY_MS, MINUTE_MS, minutesOf } from "@halfmoon/domain/calendar/clock";
 import {
 	toLocalDate,
 	firstDayOf,
+	getCurrentYear,
 	toYearMonth,
 	wallMinutesOf,
 	type Day,
@@ -40,7 +41,6 @@ export interface DateFormats {
 type Width = "long" | "short" | "narrow";
 
 const A_SUNDAY = Date.UTC(2023, 0, 1);
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const CLOCK_DIGITS = /\d+[:.]\d+/;
 
 function capitalised(text: string): string {
@@ -58,7 +58,7 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 		return formatter.format(utcMs);
 	};
 	const writeDay = (day: Day, options: Intl.DateTimeFormatOptions): string => {
-		const isThisYear = day.startsWith(String(new Date().getFullYear()));
+		const isThisYear = day.startsWith(String(getCurrentYear()));
 		return write(Date.parse(day), {
 			...options,
 			day: "numeric",

@@ -2,11 +2,12 @@ import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
 import { useCalendars, useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type ReactNode } from "react";
-import { Appearance as PhoneAppearance, Platform, useColorScheme, View } from "react-native";
+import { Appearance as PhoneAppearance, useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { useStore } from "zustand";
 import { useAppStore } from "../../context/AppStoreContext";
 import { LocaleContext } from "../../context/LocaleContext";
+import { useTimeZone } from "../../features/book/useTimeZone";
 import { localeFor } from "../../localization/locale";
 import { paperThemeFor } from "../../theme/libraryThemes";
 import { SchemeContext } from "../../theme/theme";
@@ -24,19 +25,20 @@ export function Appearance({ children }: { children: ReactNode }): ReactNode {
 	const language = useStore(appStore.preferences, (preferences) => preferences.language);
 	const locales = useLocales();
 	const [calendar] = useCalendars();
+	const timeZone = useTimeZone();
 	const phoneScheme = useColorScheme() === "dark" ? "dark" : "light";
 
 	const scheme = theme === "system" ? phoneScheme : theme;
 	const paperTheme = useMemo(() => paperThemeFor(scheme), [scheme]);
+	// A new `timeZone` makes a new locale, which renders every component that formats a time.
 	const locale = useMemo(
-		() => localeFor({ locales, calendar }, language, currency),
-		[locales, calendar, language, currency],
+		() => localeFor({ locales, calendar: { ...calendar, timeZone } }, language, currency),
+		[locales, calendar, timeZone, language, currency],
 	);
 
 	useEffect(() => {
 		// The phone's own pickers and keyboard follow the choice too.
-		if (Platform.OS !== "web")
-			PhoneAppearance.setColorScheme(theme === "system" ? "unspecified" : theme);
+		PhoneAppearance.setColorScheme(theme === "system" ? "unspecified" : theme);
 	}, [theme]);
 
 	return (

@@ -6,7 +6,7 @@ import { AppState } from "react-native";
 
 const TICK_MS = 15_000;
 
-function watchClock(onTick: () => void): () => void {
+export function watchClock(onTick: () => void): () => void {
 	const timer = setInterval(onTick, TICK_MS);
 	// Timers sleep while the app does.
 	const waking = AppState.addEventListener("change", onTick);

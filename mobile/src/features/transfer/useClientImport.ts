@@ -1,4 +1,5 @@
 import "./textDecoderPolyfill";
+import { getCurrentYear } from "@halfmoon/domain/calendar/days";
 import { CsvFileError } from "@halfmoon/domain/csv/fileError";
 import { assertFileSize, readClientFile } from "@halfmoon/domain/import/clientFile";
 import { needsColumnReview, type ClientTable } from "@halfmoon/domain/import/clientTable";
@@ -78,7 +79,7 @@ export function useClientImport(): ImportFlow {
 
 	async function showPreview(source: ImportSource, previousStep: ImportStep): Promise<void> {
 		const labels = { phone: t("transfer.headers.phone"), birthday: t("transfer.headers.birthday") };
-		const task = previewImport(source, clients, { labels, currentYear: new Date().getFullYear() });
+		const task = previewImport(source, clients, { labels, currentYear: getCurrentYear() });
 		const preview = await runTask(t("transfer.progress.comparing"), task);
 		if (preview) showStep({ name: "preview", source, preview, previousStep });
 	}

@@ -1,0 +1,94 @@
+// UTC offsets come from `Intl`, not from the local methods of `Date`. In Hermes those keep the old
+// offset after the phone changes zone, and apply today's standard offset to every other year.
+import { DAY_MS, MINUTE_MS } from "./clock";
+
+/** `Intl` is slow, so offsets are cached by period. A period has at most one transition. */
+const PERIOD_MS = 14 * DAY_MS;
+
+interface PeriodOffsets {
+	transitionMs: number;
+	offsetBeforeMs: number;
+	offsetAfterMs: number;
+}
+
+interface TimeZone {
+	name: string;
+	formatter: Intl.DateTimeFormat;
+	offsetsByPeriod: Map<number, PeriodOffsets>;
+}
+
+let currentZone: TimeZone | undefined;
+
+function readSystemTimeZone(): TimeZone {
+	const formatter = new Intl.DateTimeFormat("en-US", {
+		year: "numeric",
+		month: "numeric",
+		day: "numeric",
+		hour: "numeric",
+		minute: "numeric",
+		hourCycle: "h23",
+	});
+	return { name: formatter.resolvedOptions().timeZone, formatter, offsetsByPeriod: new Map() };
+}
+
+function getTimeZone(): TimeZone {
+	return (currentZone ??= readSystemTimeZone());
+}
+
+function computeOffsetMs(epochMs: number): number {
+	const text = getTimeZone().formatter.format(new Date(epochMs));
+	const [month = NaN, day, year = NaN, hour = NaN, minute] = text.split(/\D+/).map(Number);
+	// Hermes on Android formats midnight as 24:00.
+	return Date.UTC(year, month - 1, day, hour % 24, minute) - epochMs;
+}
+
+/** Finds the period's transition, if it has one, by binary search to the minute. */
+function computePeriodOffsets(startMs: number): PeriodOffsets {
+	let [lowMs, highMs] = [startMs, startMs + PERIOD_MS];
+	const offsetBeforeMs = computeOffsetMs(lowMs);
+	const offsetAfterMs = computeOffsetMs(highMs);
+	while (offsetBeforeMs !== offsetAfterMs && highMs - lowMs > MINUTE_MS) {
+		const middleMs = Math.floor((lowMs + highMs) / 2 / MINUTE_MS) * MINUTE_MS;
+		if (computeOffsetMs(middleMs) === offsetBeforeMs) lowMs = middleMs;
+		else highMs = middleMs;
+	}
+	return { transitionMs: highMs, offsetBeforeMs, offsetAfterMs };
+}
+
+function getOffsetMs(epochMs: number): number {
+	const { offsetsByPeriod } = getTimeZone();
+	const period = Math.floor(epochMs / PERIOD_MS);
+	let offsets = offsetsByPeriod.get(period);
+	if (!offsets) {
+		offsets = computePeriodOffsets(period * PERIOD_MS);
+		offsetsByPeriod.set(period, offsets);
+	}
+	return epochMs < offsets.transitionMs ? offsets.offsetBeforeMs : offsets.offsetAfterMs;
+}
+
+export function getTimeZoneName(): string {
+	return getTimeZone().name;
+}
+
+/** Switches to the system's current time zone. Returns true if it differs from the previous one. */
+export function refreshTimeZone(): boolean {
+	const systemZone = readSystemTimeZone();
+	const hasChanged = systemZone.name !== getTimeZoneName();
+	if (hasChanged) currentZone = systemZone;
+	return hasChanged;
+}
+
+/** Returns a `Date` whose UTC fields are the wall clock's reading at `epochMs`. */
+export function toWallClock(epochMs: number): Date {
+	return new Date(epochMs + getOffsetMs(epochMs));
+}
+
+/** The inverse of `toWallClock`. A repeated time is its first occurrence, and a skipped one moves forward. */
+export function fromWallClock(wallClockMs: number): Date {
+	const offsetBeforeMs = getOffsetMs(wallClockMs - DAY_MS);
+	const offsetAfterMs = getOffsetMs(wallClockMs + DAY_MS);
+	const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
+		(offsetMs) => getOffsetMs(wallClockMs - offsetMs) === offsetMs,
+	);
+	return new Date(wallClockMs - (validOffsetMs ?? offsetBeforeMs));
+}
