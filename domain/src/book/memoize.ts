@@ -1,12 +1,19 @@
+import { getTimeZoneName } from "../calendar/timeZone";
+
 /**
  * Computes once for each shard, table or record. They are immutable, so after an edit only what it
- * touched is computed again, however long the book is.
+ * touched is computed again, however long the book is. A change of time zone discards every result.
  */
 export function memoizeByReference<Source extends object, Result>(
 	compute: (source: Source) => Result,
 ): (source: Source) => Result {
-	const results = new WeakMap<Source, Result>();
+	let results = new WeakMap<Source, Result>();
+	let timeZone: string | undefined;
 	return (source) => {
+		if (timeZone !== getTimeZoneName()) {
+			timeZone = getTimeZoneName();
+			results = new WeakMap();
+		}
 		if (!results.has(source)) results.set(source, compute(source));
 		return results.get(source) as Result;
 	};

@@ -1,5 +1,6 @@
+import { UTCDateMini } from "@date-fns/utc/date/mini";
 import { addMonths } from "date-fns/addMonths";
-import { lightFormat } from "date-fns/lightFormat";
+import { startOfWeek } from "date-fns/startOfWeek";
 import { DAY_MS, MINUTE_MS, MINUTES_IN_DAY, twoDigits } from "./clock";
 import type { Instant, Interval } from "./interval";
 import { fromWallClock, toWallClock } from "./timeZone";
@@ -58,12 +59,11 @@ export function shiftDay(day: Day, days: number): Day {
 
 /** The same date in another month, or that month's last where it is shorter. */
 export function shiftDayByMonths(day: Day, months: number): Day {
-	return sameDateIn(shiftMonth(toYearMonth(day), months), day);
+	return formatUtcDay(addMonths(new UTCDateMini(day), months));
 }
 
 export function shiftMonth(month: Month, months: number): Month {
-	// The 15th is in the same month whichever UTC offset the engine applies.
-	return lightFormat(addMonths(Date.parse(`${month}-15`), months), "yyyy-MM");
+	return toYearMonth(shiftDayByMonths(firstDayOf(month), months));
 }
 
 export function lastDayOf(month: Month): Day {
@@ -99,8 +99,7 @@ export function listWeekdaysFrom(firstWeekday: Weekday): Weekday[] {
 }
 
 export function weekOf(day: Day, weekStartsOn: Weekday): Day[] {
-	const indexInWeek = listWeekdaysFrom(weekStartsOn).indexOf(weekdayOf(day));
-	return daysFrom(shiftDay(day, -indexInWeek), 7);
+	return daysFrom(formatUtcDay(startOfWeek(new UTCDateMini(day), { weekStartsOn })), 7);
 }
 
 export function spanOfDays(first: Day, last: Day = first): Interval {

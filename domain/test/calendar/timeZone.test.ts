@@ -1,3 +1,4 @@
+import { memoizeByReference } from "../../src/book/memoize";
 import {
 	daysFrom,
 	instantAt,
@@ -71,3 +72,12 @@ test.each(["Pacific/Kiritimati", "Pacific/Pago_Pago"])(
 		expect(shiftDayByMonths("2027-01-01", -1)).toBe("2026-12-01");
 	},
 );
+
+test("a memoized local date is recomputed in a new zone", () => {
+	const getLocalDate = memoizeByReference(({ start }) => toLocalDate(start));
+	const appointment = { start: "2027-01-07T17:00:00.000Z" };
+	expect(getLocalDate(appointment)).toBe("2027-01-07");
+	setTimeZone("Asia/Tokyo");
+
+	expect(getLocalDate(appointment)).toBe("2027-01-08");
+});
