@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 import { createOutbox, type Mailer } from "./application/mail";
+import { ChangeWaiter } from "./application/sync/wait";
 import { defaultThrottleLimits, type ThrottleLimits } from "./application/throttle";
 import { createApp } from "./http/app";
 import { listen } from "./http/listen";
@@ -31,12 +32,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 	try {
 		const outbox = createOutbox(options.mailer, log);
 		const throttle = postgresThrottle(database.sequelize, throttleLimits);
-		const app = createApp({ database, outbox, throttle, log }, trustedProxies);
+		const changeWaiter = new ChangeWaiter(database.loadCaller);
+		const app = createApp({ database, changeWaiter, outbox, throttle, log }, trustedProxies);
 		const listener = await listen(app, options.host, options.port);
 		return {
 			url: listener.url,
 			database,
 			async close() {
+				changeWaiter.close();
 				await listener.close();
 				await outbox.drain();
 				await database.sequelize.close();

@@ -84,6 +84,8 @@ export function generateBook(options: BookOptions): SampleBook {
 			timeOff: createTimeOff(random, firstDay, today),
 			expenses: createExpenses(random, firstDay, today),
 			followUpMarks: [],
+			stockMovements: [],
+			conflicts: [],
 			salonShares: [],
 		},
 	};

@@ -52,6 +52,21 @@ export const buildExpense = builder("expenses", {
 });
 export const buildSalonShare = builder("salonShares", { firstMonth: "2027-01", basisPoints: 3000 });
 
+export const buildStockMovement = builder("stockMovements", {
+	supplyId: randomUUID(),
+	reason: "restock",
+	delta: 5,
+	occurredAt: "2027-01-07T08:00:00.000Z",
+});
+export const buildConflict = builder("conflicts", {
+	reason: "concurrentEdit",
+	actionId: randomUUID(),
+	recordType: "clients",
+	recordId: randomUUID(),
+	fields: [],
+	occurredAt: LONG_AGO,
+});
+
 export const buildLine = (service = buildService()) => snapshotOf(service, randomUUID());
 
 /** `start` may be local time, such as "2027-01-07T10:00". The end and price follow the lines. */
@@ -80,6 +95,8 @@ export const builders = {
 	followUpMarks: buildFollowUpMark,
 	expenses: buildExpense,
 	salonShares: buildSalonShare,
+	stockMovements: buildStockMovement,
+	conflicts: buildConflict,
 };
 
 /** `aBook({ owner, clients: [...], appointments: [...] })` */

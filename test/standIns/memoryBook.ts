@@ -1,89 +1,157 @@
-import { validateRecord } from "@halfmoon/domain/records/validate";
-import { collections } from "@halfmoon/domain/records/collections";
+import { declarations } from "@halfmoon/domain/records/collections";
+import { applyActions } from "@halfmoon/domain/sync/applyActions";
+import { createRestoreNotice } from "@halfmoon/domain/sync/recordConflicts";
+import { getRecordKey } from "@halfmoon/domain/sync/version";
+import { SCHEMA_VERSION } from "@halfmoon/domain/wire/messages";
+import { buildPageContents, takeWithinBytes } from "@halfmoon/domain/wire/pageContents";
+import { LONG_POLL_MS, pageLimits } from "@halfmoon/domain/wire/pullQuery";
 import { ApiError } from "../../mobile/src/services/api/errors";
+import { createMutex } from "../../mobile/src/services/mutex";
 
-const LONGEST_LEAD_MS = 5 * 60_000;
+export const toInstant = (ms) => new Date(ms).toISOString();
 
-export const instantAt = (ms) => new Date(ms).toISOString();
-
-export const refusal = (status, code, details = {}) =>
+export const createApiError = (status, code, details = {}) =>
 	new ApiError(status, { code, message: code, ...details });
 
-export function accepted(checked) {
-	if (!checked.ok) throw refusal(422, "invalid", { fields: checked.errors });
-	return checked.value;
+export function requireValid(result) {
+	if (!result.ok) throw createApiError(422, "invalid", { fields: result.errors });
+	return result.value;
 }
 
-/** One owner's rows, kept by the server's rules. */
+function matchesDateFilter({ kind, record }, { datedFrom, datedBefore }) {
+	const date = record?.[declarations[kind]?.dateField];
+	if (!date) return record ? !datedBefore : !datedFrom;
+	return !(date < datedFrom) && !(date >= datedBefore);
+}
+
+/** One owner's rows, written through the same function as the API's. */
 export function createMemoryBook(owner, { clock, newId, pageSize }) {
-	let head = clock.now();
-	let epoch = newId();
-	const { id: ownerId, updatedAt: createdAt } = owner;
-	let rows = new Map([
-		[
-			`owner/${ownerId}`,
-			{ kind: "owner", id: ownerId, updatedAt: createdAt, record: owner, stamp: head },
-		],
-	]);
+	const runExclusive = createMutex();
+	const waiters = new Set<() => void>();
+	let state = { head: 0, epoch: newId(), stampGaps: [], rows: new Map(), actionIds: new Set() };
 
-	function write(kind, id, updatedAt, record) {
-		if (Date.parse(updatedAt) > clock.now() + LONGEST_LEAD_MS) {
-			throw refusal(409, "clock_ahead", { serverTime: instantAt(clock.now()) });
-		}
-		const stored = rows.get(`${kind}/${id}`);
-		if (stored && stored.updatedAt >= updatedAt) {
-			const kept = { updatedAt: stored.updatedAt, record: stored.record };
-			return { id, applied: false, ...kept, replaced: null, replacedAt: null };
-		}
-		head = Math.max(clock.now(), head + 1);
-		rows.set(`${kind}/${id}`, { kind, id, updatedAt, record, stamp: head });
-		const before = { replaced: stored?.record ?? null, replacedAt: stored?.updatedAt ?? null };
-		return { id, applied: true, updatedAt, record, ...before };
-	}
+	const listRows = () => [...state.rows.values()];
+	const findRows = (kind, matches) =>
+		listRows().filter((row) => row.kind === kind && row.record && matches(row.record));
+	const getServerState = () => ({
+		schemaVersion: book.schemaVersion,
+		epoch: state.epoch,
+		serverTime: toInstant(clock.now()),
+	});
 
-	function page(since) {
-		const after = since ? Date.parse(since) : -Infinity;
-		const pending = [...rows.values()].filter(({ stamp }) => stamp > after);
-		const listed = pending.sort((a, b) => a.stamp - b.stamp).slice(0, pageSize);
-		const hasMore = pending.length > pageSize;
-		const recordsOf = (kind) =>
-			listed.filter((row) => row.kind === kind && row.record).map(({ record }) => record);
-		return {
-			...Object.fromEntries(collections.map((name) => [name, recordsOf(name)])),
-			owner: recordsOf("owner")[0] ?? null,
-			appointments: recordsOf("appointments").map(({ services, ...rest }) => rest),
-			appointmentServices: recordsOf("appointments").flatMap(({ id, services }) =>
-				services.map((line) => ({ ...line, appointmentId: id })),
+	const source = {
+		readVersions: async (refs) => refs.flatMap((ref) => state.rows.get(getRecordKey(ref)) ?? []),
+		readClientAppointments: async (id, after) =>
+			findRows(
+				"appointments",
+				({ clientId, start, createdAt }) => clientId === id && (start > after || createdAt > after),
 			),
-			deleted: listed
-				.filter(({ record }) => !record)
-				.map(({ kind, id, updatedAt }) => ({ collection: kind, id, updatedAt })),
-			syncedAt: instantAt(hasMore ? listed.at(-1).stamp : head),
-			hasMore,
-			...(!since && { total: pending.length }),
-			serverTime: instantAt(clock.now()),
-			epoch,
-		};
+		readConflicts: async (ids) => findRows("conflicts", ({ recordId }) => ids.includes(recordId)),
+	};
+
+	function storeVersion(version) {
+		state.head = Math.max(clock.now(), state.head + 1);
+		state.rows.set(getRecordKey(version), { ...version, stamp: toInstant(state.head) });
+		book.wakeWaiters();
 	}
 
-	return {
-		page,
-		rows: () => [...rows.values()],
-		get: (kind, id = ownerId) => rows.get(`${kind}/${id}`)?.record,
-		put(kind, fields) {
-			const fixed = kind === "owner" ? { id: ownerId, email: owner.email, createdAt } : {};
-			const stored = rows.get(`${kind}/${fixed.id ?? fields.id}`)?.record;
-			const record = accepted(validateRecord(kind, { ...stored, ...fields, ...fixed }));
-			return write(kind, record.id, record.updatedAt, record);
-		},
-		delete: (kind, id, updatedAt) => write(kind, id, updatedAt, null),
+	async function writeBatch(actions) {
+		const context = {
+			ownerId: owner.id,
+			now: toInstant(clock.now()),
+			newId,
+			callerSchemaVersion: SCHEMA_VERSION,
+		};
+		const outcome = await applyActions(source, actions, state.actionIds, context);
+		for (const { after } of outcome.changes) storeVersion(after);
+		for (const { id } of actions.slice(0, outcome.appliedCount)) state.actionIds.add(id);
+		const versions = outcome.versions.map((version) => state.rows.get(getRecordKey(version)));
+		return { ...outcome, versions };
+	}
 
-		/** Returns a function that restores the book as it is now, by default under a new epoch. */
+	const book = {
+		/** What replies name. Change it to stand in for an older or newer server. */
+		schemaVersion: SCHEMA_VERSION,
+		listRows,
+		get: (kind, id = owner.id) => state.rows.get(`${kind}/${id}`)?.record,
+		/** Stores `record` as it is, without validation or merging. */
+		seedRecord: (kind, record) =>
+			storeVersion({ kind, id: record.id, updatedAt: record.updatedAt, record, fieldTimes: null }),
+
+		async writeBatch(actions) {
+			const { appliedCount, error, versions } = await runExclusive(() => writeBatch(actions));
+			return { appliedCount, error, versions, ...getServerState() };
+		},
+
+		async writeRecord(write, { actionId, ...edit } = {}) {
+			const actions = [{ id: actionId, writes: [{ ...write, ...edit }] }];
+			const { error, versions, merges } = await runExclusive(() => writeBatch(actions));
+			if (error) throw createApiError(error.code === "invalid" ? 422 : 409, error.code, error);
+			const { kind, ...version } = versions[0];
+			const applied = merges[0]?.applied ?? false;
+			const { record = null, updatedAt = null } = (applied && merges[0].stored) || {};
+			return { ...version, applied, replaced: record, replacedAt: updatedAt, ...getServerState() };
+		},
+
+		pullPage({ since, maxBytes = pageLimits.defaultBytes, ...dateFilter }) {
+			const pending = listRows()
+				.filter((row) => row.stamp > (since ?? "") && matchesDateFilter(row, dateFilter))
+				.sort((a, b) => (a.stamp < b.stamp ? -1 : 1));
+			const versions = takeWithinBytes(pending.slice(0, pageSize), maxBytes);
+			const hasMore = versions.length < pending.length;
+			return {
+				...buildPageContents(versions, owner.id),
+				...getServerState(),
+				syncedAt: hasMore ? versions.at(-1).stamp : toInstant(state.head),
+				hasMore,
+				head: toInstant(state.head),
+				...(!since && { total: state.rows.size }),
+				stampGaps: state.stampGaps,
+			};
+		},
+
+		async waitForChanges(since) {
+			if (toInstant(state.head) === since) {
+				await new Promise<void>((resolve) => {
+					const wakeWaiter = () => {
+						cancelTimer();
+						waiters.delete(wakeWaiter);
+						resolve();
+					};
+					const cancelTimer = clock.after(LONG_POLL_MS, wakeWaiter);
+					waiters.add(wakeWaiter);
+				});
+			}
+			return { hasChanges: toInstant(state.head) !== since, ...getServerState() };
+		},
+
+		wakeWaiters() {
+			for (const wakeWaiter of [...waiters]) wakeWaiter();
+		},
+
+		/** Returns a function that restores the book as it is now. `keepEpoch` makes that a failover. */
 		backUp() {
-			const backup = { rows: new Map(rows), head };
+			const copyState = (from) => ({
+				...from,
+				rows: new Map(from.rows),
+				actionIds: new Set(from.actionIds),
+			});
+			const backup = copyState(state);
 			return ({ keepEpoch = false } = {}) => {
-				[rows, head, epoch] = [new Map(backup.rows), backup.head, keepEpoch ? epoch : newId()];
+				// A real restore takes long enough for the clock to pass every lost stamp.
+				const restoredAt = Math.max(clock.now(), state.head + 1);
+				state = copyState(backup);
+				if (keepEpoch) return book.wakeWaiters();
+				const gap = { start: toInstant(backup.head), end: toInstant(restoredAt) };
+				Object.assign(state, {
+					epoch: newId(),
+					head: restoredAt - 1,
+					stampGaps: [...backup.stampGaps, gap],
+				});
+				storeVersion(createRestoreNotice(owner.id, gap, newId()));
 			};
 		},
 	};
+	book.seedRecord("owner", owner);
+	return book;
 }

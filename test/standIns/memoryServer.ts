@@ -1,13 +1,14 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { validateInput } from "@halfmoon/domain/records/validate";
 import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
+import { batchLimits, batchSchema } from "@halfmoon/domain/wire/actions";
 import * as forms from "@halfmoon/domain/wire/credentials";
-import { systemClock } from "../../mobile/src/services/sync/timing";
-import { accepted, createMemoryBook, instantAt, refusal } from "./memoryBook";
+import { systemClock } from "../../mobile/src/services/clock";
+import { requireValid, createMemoryBook, toInstant, createApiError } from "./memoryBook";
 
 const TOKEN_LIFE_MS = 15 * 60_000;
 
-/** The API's accounts and books in memory. Its `calls` are those of `ApiClient`, answered at once. */
+/** The API's accounts and books in memory. Its `calls` are those of `ApiClient`. */
 export function createMemoryServer({
 	clock = systemClock,
 	newId = randomUUID,
@@ -30,22 +31,28 @@ export function createMemoryServer({
 	}
 
 	function endSessions(isEnded = (_session) => true) {
-		sessions = sessions.filter((session) => !isEnded(session));
+		const endedSessions = sessions.filter(isEnded);
+		sessions = sessions.filter((session) => !endedSessions.includes(session));
+		for (const { account } of endedSessions) account.book.wakeWaiters();
 	}
 
-	function sessionOf(token, { evenIfExpired = false } = {}) {
+	function requireSession(token, { evenIfExpired = false } = {}) {
 		const grant = grants.get(`access ${token}`);
 		if (!sessions.includes(grant?.session) || (grant.expiresAt < clock.now() && !evenIfExpired)) {
-			throw refusal(401, "unauthorized");
+			throw createApiError(401, "unauthorized");
 		}
 		return grant.session;
 	}
 
+	const getBook = (token) => requireSession(token).account.book;
+
 	const calls = {
 		signup(details) {
-			const { email, password, ...settings } = accepted(validateInput(forms.signUpSchema, details));
-			if (accounts.has(email)) throw refusal(409, "email_taken");
-			const now = instantAt(clock.now());
+			const { email, password, ...settings } = requireValid(
+				validateInput(forms.signUpSchema, details),
+			);
+			if (accounts.has(email)) throw createApiError(409, "email_taken");
+			const now = toInstant(clock.now());
 			const identity = { id: newId(), email, createdAt: now, updatedAt: now };
 			const owner = { ...defaultOwnerSettings, ...settings, ...identity };
 			const book = createMemoryBook(owner, { clock, newId, pageSize });
@@ -53,61 +60,99 @@ export function createMemoryServer({
 			return openSession(accounts.get(email));
 		},
 		login(credentials) {
-			const { email, password } = accepted(validateInput(forms.signInSchema, credentials));
-			if (accounts.get(email)?.password !== password) throw refusal(401, "wrong_credentials");
+			const { email, password } = requireValid(validateInput(forms.signInSchema, credentials));
+			if (accounts.get(email)?.password !== password)
+				throw createApiError(401, "wrong_credentials");
 			return openSession(accounts.get(email));
 		},
 		refresh(refreshToken) {
 			const grant = grants.get(`refresh ${refreshToken}`);
 			const session = grant?.session;
-			if (session?.account.isDeleted) throw refusal(401, "account_deleted");
+			if (session?.account.isDeleted) throw createApiError(401, "account_deleted");
 			if (!sessions.includes(session) || ![grant, grant.parent].includes(session.lastUsed)) {
 				endSessions((other) => other === session);
-				throw refusal(401, "unauthorized");
+				throw createApiError(401, "unauthorized");
 			}
 			session.lastUsed = grant;
 			return issue(session);
 		},
 		logout(token) {
-			const session = sessionOf(token, { evenIfExpired: true });
+			const session = requireSession(token, { evenIfExpired: true });
 			endSessions((other) => other === session);
 		},
 		requestReset(request) {
 			const account = accounts.get(
-				accepted(validateInput(forms.resetRequestSchema, request)).email,
+				requireValid(validateInput(forms.resetRequestSchema, request)).email,
 			);
 			const digits = forms.RESET_CODE_LENGTH;
 			if (account) account.code = String(randomInt(10 ** digits)).padStart(digits, "0");
 		},
 		confirmReset(request) {
-			const { email, code, password } = accepted(validateInput(forms.resetConfirmSchema, request));
+			const { email, code, password } = requireValid(
+				validateInput(forms.resetConfirmSchema, request),
+			);
 			const account = accounts.get(email);
-			if (account?.code !== code) throw refusal(403, "wrong_code");
+			if (account?.code !== code) throw createApiError(403, "wrong_code");
 			Object.assign(account, { password, code: undefined });
 			endSessions((session) => session.account === account);
 		},
 		changePassword(token, request) {
-			const session = sessionOf(token);
-			const { currentPassword, password } = accepted(
+			const session = requireSession(token);
+			const { currentPassword, password } = requireValid(
 				validateInput(forms.passwordChangeSchema, request),
 			);
-			if (session.account.password !== currentPassword) throw refusal(403, "wrong_password");
+			if (session.account.password !== currentPassword) throw createApiError(403, "wrong_password");
 			session.account.password = password;
 			endSessions((other) => other.account === session.account && other !== session);
 		},
 		deleteAccount(token) {
-			const { account } = sessionOf(token);
+			const { account } = requireSession(token);
 			account.isDeleted = true;
 			accounts.delete(account.email);
 			endSessions((session) => session.account === account);
 		},
-		sync: (token, since) => sessionOf(token).account.book.page(since),
-		put: (token, kind, record) => sessionOf(token).account.book.put(kind, record),
-		delete: (token, kind, id, at) => sessionOf(token).account.book.delete(kind, id, at),
+		checkHealth: () => ({ status: "ok" }),
+		sync: (token, query) => getBook(token).pullPage(query),
+		async waitForChanges(token, since) {
+			const result = await getBook(token).waitForChanges(since);
+			requireSession(token, { evenIfExpired: true });
+			return result;
+		},
+		put: (token, kind, { edit, updatedAt, ...record }) =>
+			getBook(token).writeRecord({ kind, id: record.id, updatedAt, record }, edit),
+		delete: (token, kind, { edit, id, updatedAt }) =>
+			getBook(token).writeRecord({ kind, id, updatedAt, record: null }, edit),
+		writeBatch(token, actions) {
+			const book = getBook(token);
+			if (actions.flatMap(({ writes }) => writes).length > batchLimits.writes)
+				throw createApiError(413, "too_large");
+			return book.writeBatch(requireValid(validateInput(batchSchema, { actions })).actions);
+		},
 	};
+
+	/** Answers a call, rejecting any record for which `validateRecord` returns field errors. */
+	async function handleCall({ name, args }, validateRecord = (_record) => undefined) {
+		if (name === "put" && requireSession(args[0]) && validateRecord(args[2])) {
+			throw createApiError(422, "invalid", { fields: validateRecord(args[2]) });
+		}
+		if (name !== "writeBatch") return calls[name](...args);
+
+		const [token, actions] = args;
+		const findInvalidWrite = ({ writes }) =>
+			writes.find(({ record }) => record && validateRecord(record));
+		const index = actions.findIndex(findInvalidWrite);
+		const result = await calls.writeBatch(token, index < 0 ? actions : actions.slice(0, index));
+		if (index < 0 || result.error) return result;
+		const { kind, id, record } = findInvalidWrite(actions[index]);
+		return {
+			...result,
+			error: { code: "invalid", record: { kind, id }, fields: validateRecord(record) },
+		};
+	}
 
 	return {
 		calls,
+		handleCall,
 		clock,
 		endSessions,
 		bookOf: (email) => accounts.get(email)?.book,

@@ -14,6 +14,12 @@ export function createPhone({ clock, connect, disk = createMemoryDisk(), newId =
 		clockErrorMs: 0,
 		/** The app is killed in place of the write after this many more. */
 		writesUntilKill: Infinity,
+		/** By default an unexpected error in the app fails the test. */
+		onLoggedError(message, error) {
+			setImmediate(() => {
+				throw new Error(`${message}: ${error?.stack}`);
+			});
+		},
 
 		kill() {
 			phone.appStore = null;
@@ -26,8 +32,10 @@ export function createPhone({ clock, connect, disk = createMemoryDisk(), newId =
 			const appStore = createAppStore({
 				api: connect(isAlive),
 				newId,
+				logger: { error: (message, error) => phone.onLoggedError(message, error) },
 				clock: {
 					now: () => clock.now() + phone.clockErrorMs,
+					monotonicNow: clock.now,
 					after: (delayMs, run) => clock.after(delayMs, () => isAlive() && run()),
 				},
 				...disk.connect(() => {

@@ -18,6 +18,7 @@ export function createVirtualClock(start = "2027-01-07T08:00:00.000Z") {
 
 	return {
 		now: () => now,
+		monotonicNow: () => now,
 		after(delayMs, run) {
 			const timer = { at: now + delayMs, run };
 			timers.splice(timers.findLastIndex(({ at }) => at <= timer.at) + 1, 0, timer);

@@ -13,7 +13,7 @@ export const HOUR = 60 * MINUTE;
 export const YEAR = 365 * 24 * HOUR;
 
 export const many = (length, make) => Array.from({ length }, (_, index) => make(index));
-export const isWrite = ({ name }) => name === "put" || name === "delete";
+export const isWrite = ({ name }) => ["put", "delete", "writeBatch"].includes(name);
 
 /** For `api.intercept`: the matching requests never reach the server. */
 export const dropping = (matches) => (call, answer) => {
@@ -22,8 +22,8 @@ export const dropping = (matches) => (call, answer) => {
 };
 
 /** For `api.intercept`: the server acts on the matching requests, but no reply comes. */
-export const losingReplies = (matches) => (call, answer) => {
-	const reply = answer();
+export const losingReplies = (matches) => async (call, answer) => {
+	const reply = await answer();
 	return dropping(matches)(call, () => reply);
 };
 
@@ -34,7 +34,7 @@ export function openSalon({ pageSize = 500, ...records } = {}) {
 	for (const login of [ANA, BEA]) server.calls.logout(server.calls.signup(login).token);
 	const serverBook = server.bookOf(ANA.email);
 	for (const [kind, list] of Object.entries(records)) {
-		for (const record of list) serverBook.put(kind, record);
+		for (const record of list) serverBook.seedRecord(kind, record);
 	}
 
 	/** Waits for the promise, then a moment more for whatever it set off. */
@@ -54,6 +54,7 @@ export function openSalon({ pageSize = 500, ...records } = {}) {
 			get: (kind, { id }) => findRecord(phone.state().book, kind, id),
 			callsTo: (name) => api.calls.filter((call) => call.name === name),
 			commit: (changes, options) => settle(phone.appStore.commit(() => changes, options)),
+			runPlanner: (planner) => settle(phone.appStore.commit(planner)),
 			add: (kind, record) => phone.commit([put(kind, record)]),
 			edit: (kind, record, fields) => phone.add(kind, { ...phone.get(kind, record), ...fields }),
 			remove: (kind, { id }) => phone.commit([remove(kind, id)]),

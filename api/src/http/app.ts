@@ -17,7 +17,7 @@ import { syncRoutes } from "./syncRoutes";
 export function routersOf(dependencies: Dependencies): Record<string, Router> {
 	const { database } = dependencies;
 	return {
-		sync: syncRoutes(database),
+		sync: syncRoutes(dependencies),
 		...Object.fromEntries(collections.map((name) => [name, collectionRoutes(database, name)])),
 		account: accountRoutes(database),
 		auth: authRoutes(dependencies),

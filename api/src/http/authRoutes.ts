@@ -12,36 +12,38 @@ import { confirmReset, requestReset } from "../application/accounts/passwordRese
 import { changePassword } from "../application/accounts/passwords";
 import { endSession, refreshSession } from "../application/accounts/sessions";
 import type { Dependencies } from "../application/dependencies";
-import { accessOf, addressOf, bearerOf, bodyOf } from "./request";
+import { authorizeRequest, addressOf, bearerOf, parseBody } from "./request";
 
 export function authRoutes(dependencies: Dependencies): Router {
 	const { database } = dependencies;
 	return Router()
 		.post("/signup", async (request, response) => {
-			const form = bodyOf(request, signUpSchema);
+			const form = parseBody(request, signUpSchema);
 			response.status(201).json(await signUp(dependencies, addressOf(request), form));
 		})
 		.post("/login", async (request, response) => {
-			response.json(await signIn(dependencies, addressOf(request), bodyOf(request, signInSchema)));
+			response.json(
+				await signIn(dependencies, addressOf(request), parseBody(request, signInSchema)),
+			);
 		})
 		.post("/refresh", async (request, response) => {
-			response.json(await refreshSession(database, bodyOf(request, refreshSchema).refreshToken));
+			response.json(await refreshSession(database, parseBody(request, refreshSchema).refreshToken));
 		})
 		.post("/logout", async (request, response) => {
 			await endSession(database, bearerOf(request));
 			response.sendStatus(204);
 		})
 		.post("/reset", async (request, response) => {
-			await requestReset(dependencies, addressOf(request), bodyOf(request, resetRequestSchema));
+			await requestReset(dependencies, addressOf(request), parseBody(request, resetRequestSchema));
 			response.sendStatus(204);
 		})
 		.post("/reset/confirm", async (request, response) => {
-			await confirmReset(dependencies, addressOf(request), bodyOf(request, resetConfirmSchema));
+			await confirmReset(dependencies, addressOf(request), parseBody(request, resetConfirmSchema));
 			response.sendStatus(204);
 		})
 		.post("/password", async (request, response) => {
-			const { caller } = await accessOf(request, database);
-			await changePassword(dependencies, caller, bodyOf(request, passwordChangeSchema));
+			const { caller } = await authorizeRequest(request, database);
+			await changePassword(dependencies, caller, parseBody(request, passwordChangeSchema));
 			response.sendStatus(204);
 		});
 }

@@ -1,18 +1,29 @@
 import { Router } from "express";
+import * as z from "zod/mini";
 import type { Collection } from "@halfmoon/domain/records/collections";
-import { deleteRecord, putRecord } from "../application/sync/write";
+import * as field from "@halfmoon/domain/records/fields";
+import { editSchema } from "@halfmoon/domain/wire/actions";
+import { writeRecord } from "../application/sync/write";
 import type { Database } from "../infrastructure/database";
-import { accessOf, fieldsOf, idOf, instantOf } from "./request";
+import { authorizeRequest, parseBody, parseId, parsePutBody, parseQuery } from "./request";
 
-export function collectionRoutes(database: Database, collection: Collection): Router {
+const deleteQuerySchema = z.object({ updatedAt: z.optional(field.instant) });
+const deleteBodySchema = z.optional(z.object({ edit: z.optional(editSchema) }));
+
+export function collectionRoutes(database: Database, kind: Collection): Router {
 	return Router()
 		.put("/:id", async (request, response) => {
-			const { book } = await accessOf(request, database);
-			response.json(await putRecord(book, collection, idOf(request), fieldsOf(request)));
+			const access = await authorizeRequest(request, database);
+			const id = parseId(request);
+			const { edit, ...fields } = parsePutBody(request);
+			response.json(await writeRecord(access, { kind, id, ...fields }, edit));
 		})
 		.delete("/:id", async (request, response) => {
-			const { book } = await accessOf(request, database);
-			const updatedAt = instantOf(request, "updatedAt");
-			response.json(await deleteRecord(book, collection, idOf(request), updatedAt));
+			const access = await authorizeRequest(request, database);
+			const { updatedAt } = parseQuery(request, deleteQuerySchema);
+			const deletion = { kind, id: parseId(request), updatedAt, record: null };
+			response.json(
+				await writeRecord(access, deletion, parseBody(request, deleteBodySchema)?.edit),
+			);
 		});
 }

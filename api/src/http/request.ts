@@ -1,14 +1,22 @@
 import type { Request } from "express";
 import ipaddr from "ipaddr.js";
 import * as z from "zod/mini";
-import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { validateInput } from "@halfmoon/domain/records/validate";
 import * as field from "@halfmoon/domain/records/fields";
+import { editSchema, type EditDetails, type WriteRequest } from "@halfmoon/domain/wire/actions";
 import { authenticate } from "../application/accounts/sessions";
 import { requireValid, ApiError } from "../application/apiError";
+import type { BookAccess } from "../application/sync/bookAccess";
 import type { Database } from "../infrastructure/database";
-import type { Caller } from "../infrastructure/models/accountModels";
-import type { OwnerBook } from "../infrastructure/ownerBook";
+
+const idSchema = z.object({ id: field.id });
+const schemaVersionSchema = z.object({
+	schemaVersion: z._default(z.pipe(z.coerce.number(), z.int().check(z.gte(1))), 1),
+});
+const putBodySchema = z.looseObject({
+	updatedAt: z.optional(field.instant),
+	edit: z.optional(editSchema),
+});
 
 export function bearerOf(request: Request): string {
 	const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
@@ -17,12 +25,10 @@ export function bearerOf(request: Request): string {
 }
 
 /** Whose request this is, and that owner's book. Nothing but the token decides it. */
-export async function accessOf(
-	request: Request,
-	database: Database,
-): Promise<{ caller: Caller; book: OwnerBook }> {
+export async function authorizeRequest(request: Request, database: Database): Promise<BookAccess> {
 	const caller = await authenticate(database, bearerOf(request));
-	return { caller, book: database.bookOf(caller.ownerId) };
+	const { schemaVersion } = parseQuery(request, schemaVersionSchema);
+	return { caller, rows: database.getOwnerRows(caller.ownerId), schemaVersion };
 }
 
 /** Where the request came from. An IPv6 subscriber holds a whole /64, which counts as one. */
@@ -31,30 +37,27 @@ export function addressOf({ ip = "", socket }: Request): string {
 	return ipaddr.process(ip).toByteArray().slice(0, 8).join(".");
 }
 
-export function bodyOf<T>(request: Request, schema: z.ZodMiniType<T>): T {
+export function parseBody<T>(request: Request, schema: z.ZodMiniType<T>): T {
 	return requireValid(validateInput(schema, request.body));
 }
 
-const anyFields = z.record(z.string(), z.unknown());
-
-/** A record's fields are checked later, once they are laid over the stored ones. */
-export function fieldsOf(request: Request): Record<string, unknown> {
-	return bodyOf(request, anyFields);
+/** The record's fields are validated later, once they are laid over the stored ones. */
+export function parsePutBody(
+	request: Request,
+): Pick<WriteRequest, "record" | "updatedAt"> & { edit?: EditDetails } {
+	const { edit, updatedAt, ...record } = parseBody(request, putBodySchema);
+	return { edit, updatedAt, record };
 }
 
-function parameter<T>(name: string, schema: z.ZodMiniType<T>, value: unknown): T {
-	const checked = validateInput(schema, value);
-	if (checked.ok) return checked.value;
-	throw new ApiError("invalid", { fields: { [name]: checked.errors.body ?? "invalid" } });
+export function parseId(request: Request): string {
+	return requireValid(validateInput(idSchema, request.params)).id;
 }
 
-export function idOf(request: Request): string {
-	return parameter("id", field.id, request.params.id);
-}
-
-export function instantOf(request: Request, name: string): Instant | undefined {
-	const value = request.query[name];
-	if (!value) return undefined;
-	// An offset's plus sign arrives as a space unless the caller escaped it.
-	return parameter(name, field.instant, String(value).replace(/ (?=\d\d:\d\d$)/, "+"));
+/** An empty parameter counts as absent. */
+export function parseQuery<T>(request: Request, schema: z.ZodMiniType<T>): T {
+	const parameters = Object.entries(request.query)
+		.filter(([, value]) => value)
+		// A UTC offset's plus sign arrives as a space unless the caller escaped it.
+		.map(([name, value]) => [name, String(value).replace(/ (?=\d\d:\d\d$)/, "+")]);
+	return requireValid(validateInput(schema, Object.fromEntries(parameters)));
 }

@@ -1,17 +1,17 @@
 import { BaseError, Sequelize } from "sequelize";
 import { MigrationError } from "umzug";
 import { SetupError } from "../setupError";
+import { OwnerRows } from "./book/ownerRows";
 import { createCallerLoader, type CallerLoader } from "./callerLoader";
 import { migrate } from "./migrate";
 import { defineAccountModels, type AccountModels } from "./models/accountModels";
 import { defineBookModels } from "./models/bookModels";
-import { OwnerBook } from "./ownerBook";
 
 export interface Database extends AccountModels {
 	sequelize: Sequelize;
 	loadCaller: CallerLoader;
 	/** The only way to an owner's records. */
-	bookOf(ownerId: string): OwnerBook;
+	getOwnerRows(ownerId: string): OwnerRows;
 }
 
 /** Connects, and brings the tables up to date. */
@@ -45,6 +45,6 @@ export async function openDatabase(url: string): Promise<Database> {
 		...accountModels,
 		sequelize,
 		loadCaller: createCallerLoader(accountModels.callers),
-		bookOf: (ownerId) => new OwnerBook(tables, ownerId),
+		getOwnerRows: (ownerId) => new OwnerRows(tables, ownerId),
 	};
 }

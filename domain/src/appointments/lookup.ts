@@ -1,9 +1,9 @@
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
-import type { Shard, Table } from "../book/table";
+import type { KeyedShard, Shard, Table } from "../book/table";
 import { shiftInstant, type Instant, type Interval } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
-import { shardOfInstant } from "../records/collections";
+import { toMonthShardKey } from "../records/declaration";
 import { limits } from "../records/limits";
 import { compareStrings } from "../text/order";
 
@@ -34,14 +34,18 @@ export function isScheduled({ status }: Appointment): boolean {
 	return status === "scheduled";
 }
 
+/** True if `appointment` is scheduled and starts later than `now`. */
+export function isUpcoming(appointment: Appointment, now: Instant): boolean {
+	return isScheduled(appointment) && appointment.start > now;
+}
+
 export const sortedShard = memoizeByReference((shard: Shard<Appointment>): readonly Appointment[] =>
 	[...shard.values()].sort(byStart),
 );
 
 /** Each month's shard with its key, oldest first. */
 export const shardsInOrder = memoizeByReference(
-	(appointments: Appointments): readonly (readonly [string, Shard<Appointment>])[] =>
-		[...appointments.shards].sort(([a], [b]) => compareStrings(a, b)),
+	(appointments: Appointments): readonly KeyedShard<Appointment>[] => appointments.listShards(),
 );
 
 /** Binary search for the first index in `sorted` whose appointment starts at or after `instant`. */
@@ -57,15 +61,11 @@ function findLowerBound(sorted: readonly Appointment[], instant: Instant): numbe
 
 /** Appointments of any status that start within the span, in order. */
 export function startingIn(appointments: Appointments, { start, end }: Interval): Appointment[] {
-	const sliceShard = (shard: Shard<Appointment> | undefined): Appointment[] => {
-		const sorted = shard ? sortedShard(shard) : [];
+	const range = { first: toMonthShardKey(start), last: toMonthShardKey(end) };
+	return appointments.listShards(range).flatMap(([, shard]) => {
+		const sorted = sortedShard(shard);
 		return sorted.slice(findLowerBound(sorted, start), findLowerBound(sorted, end));
-	};
-	const [firstKey, lastKey] = [shardOfInstant(start), shardOfInstant(end)];
-	if (firstKey === lastKey) return sliceShard(appointments.shards.get(firstKey));
-	return shardsInOrder(appointments)
-		.filter(([key]) => firstKey <= key && key <= lastKey)
-		.flatMap(([, shard]) => sliceShard(shard));
+	});
 }
 
 export function startingFrom(appointments: Appointments, start: Instant): Appointment[] {
@@ -84,7 +84,7 @@ export function overlapping(appointments: Appointments, span: Interval): Appoint
 
 /** The first and last shard that `overlapping` looks in. */
 export function monthsRead(span: Interval): [first: string, last: string] {
-	return [shardOfInstant(reachOf(span).start), shardOfInstant(span.end)];
+	return [toMonthShardKey(reachOf(span).start), toMonthShardKey(span.end)];
 }
 
 /** One shard's appointments by client id, in order. */

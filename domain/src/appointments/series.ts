@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 import type { Book } from "../book/book";
 import { applyChanges, put } from "../book/changes";
-import { sameValue } from "../book/edit";
+import { isSameValue } from "../book/equality";
 import { listHoursConflicts, type HoursConflict } from "../calendar/availability";
 import {
 	toLocalDate,
@@ -108,7 +108,7 @@ function findUnagreedConflict(
 	return listHoursConflicts(book, appointment).find(
 		(conflict) =>
 			(conflict.kind === "timeOff" && isHoliday(conflict.timeOff)) ||
-			!agreed.some((other) => sameValue(other, conflict)),
+			!agreed.some((other) => isSameValue(other, conflict)),
 	);
 }
 

@@ -1,7 +1,7 @@
 import { findRecord, type Book } from "../book/book";
 import type { Change, Plan } from "../book/changes";
 import { changedFields } from "../book/edit";
-import type { Versioned } from "../records/collections";
+import type { Versioned } from "../records/declaration";
 import { clashMadeBy, type Clash } from "./clashes";
 
 export type UndoError = { kind: "clash"; clash: Clash } | { kind: "changedSince" };

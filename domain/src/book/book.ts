@@ -4,8 +4,8 @@ import {
 	type Collection,
 	type RecordType,
 	type RecordOf,
-	type Versioned,
 } from "../records/collections";
+import type { Declaration, Versioned } from "../records/declaration";
 import type { Owner } from "../records/owner";
 import { Table } from "./table";
 
@@ -17,8 +17,16 @@ export interface Book extends Tables {
 }
 
 export function emptyBook(owner: Owner): Book {
-	const tables = collections.map((name) => [name, new Table<Versioned>(declarations[name])]);
+	const tables = collections.map((name) => {
+		const declaration: Pick<Declaration<Versioned>, "getShardKey"> = declarations[name];
+		return [name, new Table(declaration.getShardKey)];
+	});
 	return { owner, ...(Object.fromEntries(tables) as Tables) };
+}
+
+/** The table of `name`, for code that treats all collections alike. */
+export function getTable(book: Book, name: Collection): Table<Versioned> {
+	return book[name] as unknown as Table<Versioned>;
 }
 
 export function findRecord<K extends RecordType>(

@@ -3,10 +3,8 @@ import {
 	type Collection,
 	type RecordType,
 	type RecordOf,
-	type Versioned,
 } from "../records/collections";
-import { findRecord, type Book } from "./book";
-import type { Table } from "./table";
+import { findRecord, getTable, type Book } from "./book";
 
 /** A record put or, where `record` is null, deleted. */
 export type Change<K extends RecordType = RecordType> = {
@@ -41,13 +39,13 @@ export function applyChanges(book: Book, changes: readonly Change[]): Book {
 		const edits = changes
 			.filter((change) => change.kind === name)
 			.map(({ id, record }) => [id, record] as const);
-		if (edits.length > 0) next = { ...next, [name]: (book[name] as Table<Versioned>).with(edits) };
+		if (edits.length > 0) next = { ...next, [name]: getTable(book, name).with(edits) };
 	}
 	return next;
 }
 
 /** The changes that bring `book` back once `changes` have been applied to it. */
-export function inverseOf(book: Book, changes: readonly Change[]): Change[] {
+export function inverseOf(book: Book, changes: readonly Pick<Change, "kind" | "id">[]): Change[] {
 	return changes.map(
 		({ kind, id }) => ({ kind, id, record: findRecord(book, kind, id) ?? null }) as Change,
 	);

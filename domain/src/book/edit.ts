@@ -3,17 +3,14 @@ import type { RecordType, RecordOf } from "../records/collections";
 import type { FieldErrors } from "../records/problems";
 import { findRecord, type Book } from "./book";
 import { put, type EditContext, type Plan } from "./changes";
+import { isSameValue } from "./equality";
 
 /** A record's fields as an editor read them, not yet checked. */
 export type Fields<K extends RecordType> = { [Name in keyof RecordOf<K>]?: unknown };
 
-export function sameValue(a: unknown, b: unknown): boolean {
-	return JSON.stringify(a) === JSON.stringify(b);
-}
-
 export function changedFields<T extends object>(before: T, after: T): Partial<T> {
 	const changed = Object.entries(after).filter(
-		([name, value]) => !sameValue(value, before[name as keyof T]),
+		([name, value]) => !isSameValue(value, before[name as keyof T]),
 	);
 	return Object.fromEntries(changed) as Partial<T>;
 }

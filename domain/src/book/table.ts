@@ -1,19 +1,36 @@
-import type { Versioned } from "../records/collections";
+import type { Versioned } from "../records/declaration";
+import { compareStrings } from "../text/order";
 
 export type Shard<T> = ReadonlyMap<string, T>;
+export type KeyedShard<T> = readonly [key: string, shard: Shard<T>];
+
+/** Shard keys from `first` to `last`, inclusive. */
+export interface ShardRange {
+	first: string;
+	last: string;
+}
+
+export const ALL_SHARDS: ShardRange = { first: "", last: "\uffff" };
 
 /** An immutable set of records. A change shares every shard that it does not touch. */
 export class Table<T extends Versioned> {
-	private listed: readonly T[] | undefined;
+	private records: readonly T[] | undefined;
+	private sortedShards: readonly KeyedShard<T>[] | undefined;
 
 	constructor(
-		private readonly sharding: { shardOf(record: T): string },
-		readonly shards: ReadonlyMap<string, Shard<T>> = new Map(),
+		private readonly getShardKey: (record: T) => string,
+		private readonly shardsByKey: ReadonlyMap<string, Shard<T>> = new Map(),
 		readonly size: number = 0,
+		private readonly onRead?: (range: ShardRange) => void,
 	) {}
 
+	get shards(): ReadonlyMap<string, Shard<T>> {
+		this.onRead?.(ALL_SHARDS);
+		return this.shardsByKey;
+	}
+
 	get(id: string): T | undefined {
-		for (const shard of this.shards.values()) {
+		for (const shard of this.shardsByKey.values()) {
 			const record = shard.get(id);
 			if (record) return record;
 		}
@@ -22,29 +39,57 @@ export class Table<T extends Versioned> {
 
 	/** Every record, in no particular order. */
 	all(): readonly T[] {
-		return (this.listed ??= [...this.shards.values()].flatMap((shard) => [...shard.values()]));
+		return (this.records ??= [...this.shards.values()].flatMap((shard) => [...shard.values()]));
+	}
+
+	/** The shards within `range`, sorted by key. */
+	listShards(range: ShardRange = ALL_SHARDS): KeyedShard<T>[] {
+		this.onRead?.(range);
+		this.sortedShards ??= [...this.shardsByKey].sort(([a], [b]) => compareStrings(a, b));
+		return this.sortedShards.filter(([key]) => range.first <= key && key <= range.last);
 	}
 
 	/** A table with these records put, by id. Null removes one. */
 	with(edits: Iterable<readonly [id: string, record: T | null]>): Table<T> {
-		const shards = new Map(this.shards);
-		const copies = new Map<string, Map<string, T>>();
-		let size = this.size;
+		const recordsById = new Map(edits);
+		return this.replaceRecords(
+			[...recordsById.keys()].flatMap((id) => this.get(id) ?? []),
+			[...recordsById.values()].filter((record) => record !== null),
+		);
+	}
 
-		const writable = (key: string): Map<string, T> => {
-			const copy = copies.get(key) ?? new Map(shards.get(key));
+	/** Skips the lookups of `with`, so no id in `records` may be in the table already. */
+	addRecords(records: readonly T[]): Table<T> {
+		return this.replaceRecords([], records);
+	}
+
+	clone(): Table<T> {
+		return new Table(this.getShardKey, this.shardsByKey, this.size, this.onRead);
+	}
+
+	/** A copy that reports each scan of its shards to `onRead`, as do the tables derived from it. */
+	trackReads(onRead: (range: ShardRange) => void): Table<T> {
+		return new Table(this.getShardKey, this.shardsByKey, this.size, onRead);
+	}
+
+	private replaceRecords(removed: readonly T[], added: readonly T[]): Table<T> {
+		if (removed.length + added.length === 0) return this;
+		const copies = new Map<string, Map<string, T>>();
+		const getWritableShard = (record: T): Map<string, T> => {
+			const key = this.getShardKey(record);
+			const copy = copies.get(key) ?? new Map(this.shardsByKey.get(key));
 			copies.set(key, copy);
-			shards.set(key, copy);
 			return copy;
 		};
+		for (const record of removed) getWritableShard(record).delete(record.id);
+		for (const record of added) getWritableShard(record).set(record.id, record);
 
-		for (const [id, record] of new Map(edits)) {
-			const old = this.get(id);
-			if (old) writable(this.sharding.shardOf(old)).delete(id);
-			if (record) writable(this.sharding.shardOf(record)).set(id, record);
-			size += (record ? 1 : 0) - (old ? 1 : 0);
+		const shards = new Map(this.shardsByKey);
+		for (const [key, shard] of copies) {
+			if (shard.size === 0) shards.delete(key);
+			else shards.set(key, shard);
 		}
-		for (const [key, shard] of copies) if (shard.size === 0) shards.delete(key);
-		return copies.size === 0 ? this : new Table(this.sharding, shards, size);
+		const size = this.size + added.length - removed.length;
+		return new Table(this.getShardKey, shards, size, this.onRead);
 	}
 }

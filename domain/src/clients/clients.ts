@@ -1,4 +1,4 @@
-import { appointmentsOfClient, isScheduled } from "../appointments/lookup";
+import { isUpcoming, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { remove, type Change } from "../book/changes";
 import { twoDigits } from "../calendar/clock";
@@ -7,8 +7,8 @@ import type { Appointment } from "../records/appointment";
 import { cleanFigures } from "../text/clean";
 
 export function upcomingOf(book: Book, clientId: string, now: Instant): Appointment[] {
-	return appointmentsOfClient(book.appointments, clientId).filter(
-		(each) => isScheduled(each) && each.start > now,
+	return startingFrom(book.appointments, now).filter(
+		(appointment) => appointment.clientId === clientId && isUpcoming(appointment, now),
 	);
 }
 

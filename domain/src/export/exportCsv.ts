@@ -2,21 +2,22 @@ import type { Book } from "../book/book";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
 import { toCsv, toCsvLines } from "../csv/write";
 import type { NumberStyle } from "../money/typedNumbers";
-import type { Collection, RecordType, RecordOf } from "../records/collections";
+import type { Collection, RecordOf } from "../records/collections";
 import { compareStrings } from "../text/order";
 import type { ExportLabels } from "./labels";
 import { defineSheets, type Sheet } from "./sheets";
+import type { SheetType } from "./sheetTypes";
 
 const ROWS_PER_BATCH = 50;
 const SORT_PROGRESS = 0.1;
 
-function listRecords<K extends RecordType>(book: Book, kind: K): readonly RecordOf<K>[] {
+function listRecords<K extends SheetType>(book: Book, kind: K): readonly RecordOf<K>[] {
 	const records = kind === "owner" ? [book.owner] : book[kind as Collection].all();
 	return records as readonly RecordOf<K>[];
 }
 
 /** Serializes one collection, or the owner's settings, as human-readable CSV. */
-export function* exportCsv<K extends RecordType>(
+export function* exportCsv<K extends SheetType>(
 	book: Book,
 	kind: K,
 	labels: ExportLabels,

@@ -7,12 +7,13 @@ import { clockTimeAt } from "../calendar/clock";
 import { toLocalDate, wallMinutesOf, weekdayOf, weekOf, type Day } from "../calendar/days";
 import type { CsvCell } from "../csv/write";
 import type { AppointmentService } from "../records/appointment";
-import type { RecordType, RecordOf } from "../records/collections";
+import type { RecordOf } from "../records/collections";
 import { messageKinds, type Owner } from "../records/owner";
 import type { SupplyUse } from "../records/supply";
 import { stockOf } from "../supplies/stock";
 import { foldText } from "../text/clean";
 import type { ExportLabels } from "./labels";
+import type { SheetType } from "./sheetTypes";
 
 type SheetColumn<T> = readonly [header: string, getCell: (record: T) => CsvCell];
 
@@ -42,7 +43,7 @@ const indexClientIds = memoizeByReference((appointments: Appointments) => {
 export function defineSheets(
 	book: Book,
 	labels: ExportLabels,
-): { [K in RecordType]: Sheet<RecordOf<K>> } {
+): { [K in SheetType]: Sheet<RecordOf<K>> } {
 	const { formatHeader } = labels;
 	const currencyColumn: SheetColumn<unknown> = [
 		formatHeader("currency"),

@@ -1,48 +1,74 @@
+import { NIL as NIL_UUID } from "uuid";
 import type * as z from "zod/mini";
+import { endOfLines } from "../appointments/lines";
 import { appointmentSchema } from "./appointment";
 import { clientSchema } from "./client";
+import { createConflictSchema } from "./conflict";
+import { declareRecord, type Declaration } from "./declaration";
 import { expenseSchema } from "./expense";
 import { followUpMarkSchema } from "./followUpMark";
-import { ownerSchema } from "./owner";
+import { messageKinds, ownerSchema } from "./owner";
 import { salonShareSchema } from "./salonShare";
 import { serviceSchema } from "./service";
+import { stockMovementSchema } from "./stockMovement";
 import { supplySchema } from "./supply";
 import { timeOffSchema } from "./timeOff";
 
-export interface Versioned {
-	id: string;
-	updatedAt: string;
-}
+// Fields that share a validation rule must share a group, so that every merged record is valid.
+const editableRecords = {
+	owner: declareRecord(ownerSchema, {
+		fieldGroups: [["workStart", "workEnd"]],
+		nestedFields: {
+			weekHours: Array(7).fill(null),
+			templates: Object.fromEntries(messageKinds.map((kind) => [kind, null])),
+		},
+		fallbacks: { theme: "system" },
+	}),
+	clients: declareRecord(clientSchema),
+	services: declareRecord(serviceSchema),
+	appointments: declareRecord(appointmentSchema, {
+		dateField: "start",
+		fieldGroups: [
+			["services", "priceCents", "customPrice"],
+			["status", "completedAt", "supplyUse"],
+			["seriesId", "seriesEveryWeeks"],
+		],
+		derivedFields: { end: ({ start, services }) => endOfLines(start, services) },
+		finalState: {
+			isFinal: ({ status }) => status === "completed",
+			lockedFields: ["clientId", "start", "services"],
+		},
+		fallbacks: {
+			status: "scheduled",
+			paymentMethod: "other",
+			clientId: NIL_UUID,
+			services: [],
+			priceCents: 0,
+		},
+	}),
+	supplies: declareRecord(supplySchema, { fieldGroups: [["quantity", "countedAt"]] }),
+	stockMovements: declareRecord(stockMovementSchema, {
+		dateField: "occurredAt",
+		fallbacks: { reason: "adjustment" },
+	}),
+	timeOff: declareRecord(timeOffSchema, {
+		fieldGroups: [
+			["firstDay", "lastDay", "weekdays"],
+			["startTime", "endTime"],
+		],
+	}),
+	followUpMarks: declareRecord(followUpMarkSchema, { reportsConflicts: false }),
+	expenses: declareRecord(expenseSchema, {
+		fieldGroups: [["date", "monthly", "lastMonth"]],
+		fallbacks: { category: "other" },
+	}),
+	salonShares: declareRecord(salonShareSchema),
+};
 
-export interface Declaration<T> {
-	schema: z.ZodMiniType<T>;
-	/** Records are grouped in shards so that an edit copies, stores and recounts only one. */
-	shardOf(record: T): string;
-}
-
-function declare<T extends Versioned>(
-	schema: z.ZodMiniType<T>,
-	shardOf: (record: T) => string = (record) => record.id.slice(0, 1),
-): Declaration<T> {
-	return { schema, shardOf };
-}
-
-/** An appointment's shard: the UTC month of its start. */
-export function shardOfInstant(instant: string): string {
-	return instant.slice(0, 7);
-}
-
-// The store, storage, queue, routes and export all work from this one list.
+// The book, storage, sync and the API's routes all work from this one list.
 const declared = {
-	owner: declare(ownerSchema),
-	clients: declare(clientSchema),
-	services: declare(serviceSchema),
-	appointments: declare(appointmentSchema, (appointment) => shardOfInstant(appointment.start)),
-	supplies: declare(supplySchema),
-	timeOff: declare(timeOffSchema),
-	followUpMarks: declare(followUpMarkSchema),
-	expenses: declare(expenseSchema),
-	salonShares: declare(salonShareSchema),
+	...editableRecords,
+	conflicts: declareRecord(createConflictSchema(editableRecords), { reportsConflicts: false }),
 };
 
 /** Anything that syncs: the owner's own record, or a collection. */
@@ -54,3 +80,10 @@ export type RecordOf<K extends RecordType> = Records[K];
 export const declarations: { [K in RecordType]: Declaration<RecordOf<K>> } = declared;
 export const recordTypes = Object.keys(declared) as RecordType[];
 export const collections = recordTypes.filter((kind) => kind !== "owner");
+
+/** The collections that are sharded by month. */
+export const datedCollections = collections.filter((name) => declarations[name].dateField);
+
+export function isRecordType(name: string): name is RecordType {
+	return recordTypes.includes(name as RecordType);
+}

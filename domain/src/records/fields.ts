@@ -80,3 +80,9 @@ export const durationMin = wholeNumber(
 export const quantity = z
 	.number(problem("quantityRange"))
 	.check(z.gte(0, problem("quantityRange")), z.lte(limits.maxQuantity, problem("quantityRange")));
+
+const MAX_FIELD_PATHS = 100;
+
+/** A field of a record, or an entry of one, such as `notes` or `weekHours.3`. */
+export const fieldPath = z.string().check(z.regex(/^\w{1,40}(\.\w{1,40})?$/));
+export const fieldPaths = z.array(fieldPath).check(z.maxLength(MAX_FIELD_PATHS));

@@ -3,11 +3,18 @@ import type { Appointment, AppointmentService } from "../records/appointment";
 import type { Collection, RecordType, RecordOf } from "../records/collections";
 import type { Owner } from "../records/owner";
 import type { FieldErrors } from "../records/problems";
+import type { FieldTimes, RecordRef, Version } from "../sync/version";
+
+/** Rises with each release that adds a field, a value or a collection. */
+export const SCHEMA_VERSION = 2;
 
 export const errorCodes = [
 	"invalid",
 	"too_large",
 	"clock_ahead",
+	"client_missing",
+	"server_outdated",
+	"quota_exceeded",
 	"email_taken",
 	"wrong_credentials",
 	"wrong_password",
@@ -32,6 +39,12 @@ export interface ErrorBody {
 	retryAfter?: number;
 }
 
+/** Why one action of a batch was rejected. */
+export interface ActionErrorBody extends Pick<ErrorBody, "code" | "fields" | "serverTime"> {
+	/** The record at fault, if one is. */
+	record?: RecordRef;
+}
+
 export interface SessionGrant {
 	token: string;
 	refreshToken: string;
@@ -40,8 +53,22 @@ export interface SessionGrant {
 	restoreGaps?: Interval[];
 }
 
+/** In every reply about records. */
+export interface ServerState {
+	schemaVersion: number;
+	/** Changes when the server is restored from a backup. */
+	epoch: string;
+	serverTime: Instant;
+}
+
+/** Sent with each record, beside its own fields. */
+export interface SyncFields {
+	fieldTimes: FieldTimes;
+	stamp: Instant;
+}
+
 /** What the server holds after a write, and the version that the write replaced. */
-export interface WriteResult<K extends RecordType = RecordType> {
+export interface WriteResult<K extends RecordType = RecordType> extends ServerState, SyncFields {
 	id: string;
 	applied: boolean;
 	updatedAt: Instant;
@@ -52,26 +79,42 @@ export interface WriteResult<K extends RecordType = RecordType> {
 	replacedAt: Instant | null;
 }
 
+export interface BatchResult extends ServerState {
+	/** How many actions, from the first, are applied. */
+	appliedCount: number;
+	/** Why the next action was rejected. The actions after it were not tried. */
+	error?: ActionErrorBody;
+	/** What the server now holds for each record that the applied actions name. */
+	versions: Version[];
+}
+
 export interface Tombstone {
 	collection: Collection;
 	id: string;
 	updatedAt: Instant;
+	stamp: Instant;
 }
 
-type PageRecords = { [C in Exclude<Collection, "appointments">]: RecordOf<C>[] };
+type PageRecords = { [C in Exclude<Collection, "appointments">]: (RecordOf<C> & SyncFields)[] };
 
-export interface Page extends PageRecords {
+export interface Page extends PageRecords, ServerState {
 	/** Null unless it changed within the page. */
-	owner: Owner | null;
-	appointments: Omit<Appointment, "services">[];
+	owner: (Owner & SyncFields) | null;
+	appointments: (Omit<Appointment, "services"> & SyncFields)[];
 	appointmentServices: (AppointmentService & { appointmentId: string })[];
 	deleted: Tombstone[];
 	/** The next `since`. */
 	syncedAt: Instant;
 	hasMore: boolean;
-	/** On the first page of a pull from the start: how many records the whole pull holds. */
+	/** The owner's latest stamp. */
+	head: Instant;
+	/** Without `since`: how many changes the whole book holds. */
 	total?: number;
-	serverTime: Instant;
-	/** Changes when the server is restored from a backup. */
-	epoch: string;
+	/** Restores dropped the writes with stamps between each `start` and `end`, exclusive. */
+	stampGaps: Interval[];
+}
+
+export interface WaitResult extends ServerState {
+	/** False if the wait timed out. */
+	hasChanges: boolean;
 }

@@ -1,7 +1,6 @@
 import type { Change } from "@halfmoon/domain/book/changes";
 import type { ReactElement, ReactNode } from "react";
 import { useStore } from "zustand";
-import { LostEditCard } from "../components/sync/LostEditCard";
 import { SyncErrorCard } from "../components/sync/SyncErrorCard";
 import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";
@@ -16,32 +15,27 @@ import { getRecordTitle } from "../features/sync/describeEdit";
 import { useSyncNow } from "../features/sync/usePullToSync";
 import { useSyncReview } from "../features/sync/useSyncReview";
 import { useSyncSummary } from "../features/sync/useSyncSummary";
-import type { LostEdit } from "../services/sync/lostEdits";
-import type { RejectedEdit } from "../services/sync/queueEntry";
+import type { RejectedEdit } from "../store/appStore.types";
 
 type SyncItem =
-	| { section: "error"; edit: RejectedEdit }
-	| { section: "overwritten"; edit: LostEdit }
-	| { section: "waitingTitle"; edit: Change };
+	{ section: "error"; edit: RejectedEdit } | { section: "waitingTitle"; edit: Change };
 
 export function SyncStatusScreen(): ReactNode {
 	const locale = useLocale();
 	const { t } = locale;
 	const appStore = useAppStore();
 	const book = useBook();
-	const { refused, lost, nextWaiting } = useStore(appStore.sync);
+	const { rejected, nextWaiting } = useStore(appStore.sync);
 	const [lastSync, ...queueLines] = useSyncSummary();
 	const { getFixHandler } = useSyncReview();
 	const { isSyncing, syncNow } = useSyncNow();
 
 	const items: SyncItem[] = [
-		...refused.map((edit) => ({ section: "error" as const, edit })),
-		...lost.map((edit) => ({ section: "overwritten" as const, edit })),
+		...rejected.map((edit) => ({ section: "error" as const, edit })),
 		...nextWaiting.map((edit) => ({ section: "waitingTitle" as const, edit })),
 	];
 	const renderItem = ({ section, edit }: SyncItem): ReactElement => {
 		if (section === "error") return <SyncErrorCard edit={edit} onFix={getFixHandler(edit)} />;
-		if (section === "overwritten") return <LostEditCard edit={edit} />;
 		return (
 			<RecordCard
 				title={getRecordTitle(locale, book, edit)}

@@ -1,42 +1,42 @@
+import { systemClock, type Clock } from "../services/clock";
 import type { Platform } from "../services/platform";
-import { Folder } from "../services/storage/folder";
-import { StoredBooks } from "../services/storage/storedBooks";
-import { systemClock, type Clock } from "../services/sync/timing";
+import { NamespacedStorage } from "../services/storage/namespacedStorage";
+import { StoredBooks } from "../services/sync/database/storedBooks";
 import { createAccount } from "./account";
 import type { AppStore } from "./appStore.types";
 import { createPreferences } from "./preferences";
 import { Sessions } from "./sessions";
 import { createStores, setIfChanged } from "./stores";
 
-export interface DeviceParts extends Pick<Platform, "api" | "storage" | "secrets" | "logger"> {
+export interface AppStoreDependencies extends Pick<
+	Platform,
+	"api" | "storage" | "secrets" | "logger"
+> {
 	newId(): string;
 	clock?: Clock;
 }
 
-export function createAppStore(parts: DeviceParts): AppStore {
-	const { api, storage, secrets, newId, clock = systemClock } = parts;
-	let started = false;
-	let inFront = true;
+export function createAppStore(dependencies: AppStoreDependencies): AppStore {
+	const { api, storage, secrets, logger, newId, clock = systemClock } = dependencies;
+	let isStarted = false;
+	let isForeground = true;
 
-	const root = new Folder(storage);
+	const root = new NamespacedStorage(storage);
 	const stores = createStores();
 	const preferences = createPreferences(root);
 	const sessions = new Sessions({
 		api,
 		secrets,
+		logger,
 		newId,
 		clock,
 		stores,
 		preferences,
 		books: new StoredBooks(root, clock),
 		onOpened({ loop }) {
-			if (started) loop.start(inFront);
+			if (isStarted) loop.start(isForeground);
 		},
 	});
-
-	async function syncNow(): Promise<void> {
-		await sessions.current?.book.loop.syncNow();
-	}
 
 	return {
 		...stores,
@@ -44,28 +44,28 @@ export function createAppStore(parts: DeviceParts): AppStore {
 		account: createAccount(api, sessions),
 
 		start() {
-			started = true;
-			sessions.current?.book.loop.start(inFront);
+			isStarted = true;
+			sessions.current?.book.loop.start(isForeground);
 			return sessions.resume();
 		},
 		stop() {
-			started = false;
+			isStarted = false;
 			sessions.current?.book.loop.stop();
 		},
-		setForeground(isInFront) {
-			inFront = isInFront;
-			sessions.current?.book.loop.setForeground(inFront);
+		setForeground(value) {
+			isForeground = value;
+			sessions.current?.book.loop.setForeground(isForeground);
 		},
-		hintOnline(online) {
-			if (online) void syncNow();
+		hintOnline(isOnline) {
+			if (isOnline) void sessions.current?.book.loop.syncNow();
 			else if (sessions.current) setIfChanged(stores.sync, { offline: true });
 		},
-		syncNow,
 		setPreferences: (changed) => preferences.set(changed),
 
+		syncNow: async () => sessions.current?.book.syncNow(),
+		republishBook: () => sessions.current?.book.republishBook(),
 		commit: async (planner, options) => sessions.require().book.commit(planner, options),
-		discardRefused: async (edit) => sessions.require().book.discardRefused(edit),
-		putBack: async (edit) => sessions.require().book.putBack(edit),
-		dismissLost: async (edit) => sessions.require().book.dismissLost(edit),
+		discardRejectedEdit: async (edit) => sessions.require().book.discardRejectedEdit(edit),
+		dismissLostEditsNotice: async () => sessions.require().book.dismissLostEditsNotice(),
 	};
 }

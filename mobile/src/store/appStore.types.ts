@@ -1,13 +1,21 @@
-import type { Clash } from "@halfmoon/domain/appointments/clashes";
 import type { Book } from "@halfmoon/domain/book/book";
 import type { Change, Planner } from "@halfmoon/domain/book/changes";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
+import type { FieldErrors } from "@halfmoon/domain/records/problems";
+import type { ErrorCode } from "@halfmoon/domain/wire/messages";
 import type { StoreApi } from "zustand/vanilla";
-import type { LostEdit } from "../services/sync/lostEdits";
-import type { CommitOptions } from "../services/sync/queueEdits";
-import type { RejectedEdit } from "../services/sync/queueEntry";
+import type { CommitOptions, CommitOutcome } from "../services/sync/commit";
 
-export type { CommitOptions, LostEdit, RejectedEdit };
+export type { CommitOptions, CommitOutcome };
+
+/** An action that the server rejected, shown by the record at fault. */
+export type RejectedEdit = Change & {
+	actionId: string;
+	/** The records whose changes a discard would drop. */
+	recordIds: readonly string[];
+	code: ErrorCode;
+	fieldErrors: FieldErrors;
+};
 
 export interface SessionState {
 	status: "starting" | "signedOut" | "signedIn";
@@ -20,22 +28,27 @@ export interface SessionState {
 export interface BookState {
 	/** Null while signed out. */
 	book: Book | null;
-	/** Keys of the appointment shards still to be read from disk. */
+	/** The months, as shard keys, that are still to be read from disk. */
 	unreadMonths: ReadonlySet<string>;
-	/** Set until a download from the start has ended, across restarts too. */
+	/** Set while the book lacks records that a download has yet to bring, across restarts too. */
 	download: { received: number; total: number | null } | null;
 }
 
 export interface SyncState {
 	offline: boolean;
-	/** The disk refused what a pull brought. */
+	/** The disk had no room for what a pull brought. */
 	storageFull: boolean;
 	lastSyncAt: Instant | null;
 	waitingCount: number;
 	/** The first few of the waiting edits. */
 	nextWaiting: readonly Change[];
-	refused: readonly RejectedEdit[];
-	lost: readonly LostEdit[];
+	rejected: readonly RejectedEdit[];
+	/** The device is still finding out which of its records a restored server lacks. */
+	isReconciling: boolean;
+	/** Unsent edits could not be read from disk. Set until the owner dismisses the notice. */
+	hasLostEdits: boolean;
+	/** The side whose schema version is too old for the other's data. */
+	outdated: "app" | "server" | null;
 }
 
 /** Kept on this device only. */
@@ -45,8 +58,6 @@ export interface Preferences {
 	/** Set by signing up. */
 	promptFirstService: boolean;
 }
-
-export type Outcome<PlanError> = { ok: true; undo: Change[] } | { ok: false; error: PlanError };
 
 /** Each call rejects with `ApiError` when the server refuses, or `UnreachableError`. */
 export interface Account {
@@ -65,8 +76,27 @@ export interface Account {
 	deleteAccount(password: string): Promise<void>;
 }
 
+/** What can be done with the open book. */
+export interface BookActions {
+	/**
+	 * The one way to edit the book. Planners run one at a time on the current book, and may run more
+	 * than once. It sets `updatedAt` and resolves once the edit is on disk. It rejects, changing
+	 * nothing, with `StorageError`, `NotDownloadedError` or `BookClosedError`.
+	 */
+	commit<PlanError = never>(
+		planner: Planner<PlanError>,
+		options?: CommitOptions,
+	): Promise<CommitOutcome<PlanError>>;
+	/** Sends rejected edits again too. Resolves when the attempt ends, however it ends. */
+	syncNow(): Promise<void>;
+	discardRejectedEdit(edit: RejectedEdit): Promise<void>;
+	dismissLostEditsNotice(): Promise<void>;
+	/** Publishes the book with new table identities, so that everything derived from it is recomputed. */
+	republishBook(): void;
+}
+
 /** One phone's book, session and sync. */
-export interface AppStore {
+export interface AppStore extends BookActions {
 	session: StoreApi<SessionState>;
 	book: StoreApi<BookState>;
 	sync: StoreApi<SyncState>;
@@ -76,23 +106,7 @@ export interface AppStore {
 	/** Reads the preferences, the session and the recent months. The rest follows by itself. */
 	start(): Promise<void>;
 	stop(): void;
-	setForeground(inFront: boolean): void;
-	hintOnline(online: boolean): void;
-	/** Resolves when the try ends, however it ends. */
-	syncNow(): Promise<void>;
+	setForeground(isForeground: boolean): void;
+	hintOnline(isOnline: boolean): void;
 	setPreferences(changed: Partial<Preferences>): Promise<void>;
-
-	/**
-	 * The one way to edit the book. Planners run one at a time, each on the whole, current book. It
-	 * sets `updatedAt`, resolves once the edit is on disk, and rejects with `StorageError`, changing
-	 * nothing, if the disk refuses.
-	 */
-	commit<PlanError = never>(
-		planner: Planner<PlanError>,
-		options?: CommitOptions,
-	): Promise<Outcome<PlanError>>;
-	discardRefused(edit: RejectedEdit): Promise<void>;
-	/** Puts the lost fields back on the current record, unless that would double-book. */
-	putBack(edit: LostEdit): Promise<Outcome<Clash>>;
-	dismissLost(edit: LostEdit): Promise<void>;
 }

@@ -1,95 +1,111 @@
+import { getTable } from "@halfmoon/domain/book/book";
+import { collections } from "@halfmoon/domain/records/collections";
+import type { RecordRef } from "@halfmoon/domain/sync/version";
 import type { ApiClient } from "../services/api/apiClient";
 import type { Authorized } from "../services/api/authorizer";
-import { ignoreStorageError, StorageError } from "../services/storage/storageError";
-import type { StoredBook } from "../services/storage/storedBooks";
-import { planPutBack } from "../services/sync/lostEdits";
-import { queueEdits } from "../services/sync/queueEdits";
-import { entryKeyOf } from "../services/sync/queueEntry";
-import { readHistory, readRecent } from "../services/sync/reading";
-import { createRemote } from "../services/sync/remote";
+import type { Clock } from "../services/clock";
+import type { Logger } from "../services/logger";
+import { commitPlan } from "../services/sync/commit";
+import type { StoredBook } from "../services/sync/database/storedBooks";
+import { BookClosedError } from "../services/sync/errors";
+import { loadHistory, loadRecentRecords } from "../services/sync/hydration";
+import { discardRejectedChanges, retryActions } from "../services/sync/queue/rejections";
 import { Replica } from "../services/sync/replica";
-import { correctedNow } from "../services/sync/serverClock";
 import { SyncLoop } from "../services/sync/syncLoop";
-import type { Clock } from "../services/sync/timing";
-import { keyOf, type RecordRef } from "../services/sync/versions";
-import type { AppStore } from "./appStore.types";
-import { setIfChanged, showReplica, type Stores } from "./stores";
-
-type Edits = Pick<AppStore, "commit" | "discardRefused" | "putBack" | "dismissLost">;
+import type { BookActions } from "./appStore.types";
+import { publishReplica } from "./publishReplica";
+import { setIfChanged, type Stores } from "./stores";
 
 /** The signed-in owner's book, from signing in until the session ends. */
-export interface OpenBook extends Edits {
+export interface OpenBook extends BookActions {
 	loop: SyncLoop;
 	/** After this, nothing that the session had begun reaches the disk or the stores. */
 	close(): Promise<void>;
 }
 
-export interface BookSetting {
+export interface BookDependencies {
 	api: ApiClient;
 	clock: Clock;
+	logger: Logger;
 	stores: Stores;
 	newId(): string;
 }
 
 export async function openBook(
-	{ api, clock, stores, newId }: BookSetting,
+	{ api, clock, logger, stores, newId }: BookDependencies,
 	stored: StoredBook,
 	authorized: Authorized,
 ): Promise<OpenBook> {
-	const { queue, lost } = stored.files;
+	const { database } = stored;
+	const { queue } = database;
 	let isOpen = true;
 
-	const replica: Replica = new Replica(stored, clock, () => showReplica(stores, replica));
-	await readRecent(replica);
-	replica.publish();
-
-	const wholeBook = readHistory(replica).catch(ignoreStorageError);
-	const remote = createRemote(api, authorized, (reached) => {
-		if (isOpen) setIfChanged(stores.sync, { offline: !reached });
-	});
-	const loop = new SyncLoop(replica, remote, wholeBook);
-
-	async function review(change: () => RecordRef[]): Promise<void> {
-		await wholeBook;
-		await replica.update(change);
-		if (replica.storageFull) throw new StorageError();
+	function logUnlessClosed(message: string): (error: unknown) => void {
+		return (error) => {
+			if (!(error instanceof BookClosedError)) logger.error(message, error);
+		};
 	}
 
-	const book: OpenBook = {
+	const replica = new Replica(stored, clock, newId);
+	await loadRecentRecords(replica);
+	replica.subscribe(() => publishReplica(stores, replica));
+	replica.notifyListeners();
+
+	const loop = new SyncLoop(replica, {
+		api,
+		authorized,
+		logger,
+		hydration: loadHistory(replica).catch(logUnlessClosed("Loading the book failed")),
+		onConnectivityChange(isReachable) {
+			if (isOpen) setIfChanged(stores.sync, { offline: !isReachable });
+		},
+		onUpToDate() {
+			if (isOpen) stores.sync.setState({ lastSyncAt: new Date(clock.now()).toISOString() });
+		},
+	});
+
+	async function updateQueue(changeQueue: () => readonly RecordRef[]): Promise<void> {
+		await replica.runExclusive(() => replica.applyTransaction(changeQueue));
+		void loop.requestRound();
+	}
+
+	async function retryRejectedActions(): Promise<void> {
+		if (!queue.listActions().some(({ error }) => error)) return;
+		await replica.applyServerChanges(() => {
+			retryActions(queue, queue.listActions());
+			return [];
+		});
+	}
+
+	return {
 		loop,
 
 		async commit(planner, options = {}) {
-			await wholeBook;
-			return replica.inTurn(async () => {
-				const now = new Date(correctedNow(replica)).toISOString();
-				const plan = planner(replica.book, { now, newId });
-				if ("error" in plan) return { ok: false, error: plan.error };
-
-				const undo = await queueEdits(replica, plan, options);
-				if (undo.length > 0) void loop.sync();
-				return { ok: true, undo };
-			});
-		},
-
-		discardRefused: (edit) =>
-			review(() => {
-				for (const entry of queue.all()) {
-					if (entry.problems && keyOf(entry.edit) === keyOf(edit)) queue.remove(entryKeyOf(entry));
-				}
-				return [edit];
-			}),
-
-		async putBack(edit) {
-			const outcome = await book.commit((current) => planPutBack(current, edit));
-			if (outcome.ok) await book.dismissLost(edit).catch(ignoreStorageError);
+			const { revision } = queue.table;
+			const outcome = await commitPlan(replica, planner, options);
+			if (outcome.ok && queue.table.revision !== revision) void loop.requestRound();
 			return outcome;
 		},
 
-		dismissLost: ({ key }) =>
-			review(() => {
-				lost.remove(key);
+		async syncNow() {
+			await retryRejectedActions().catch(logUnlessClosed("Retrying rejected actions failed"));
+			await loop.syncNow();
+		},
+
+		discardRejectedEdit: ({ actionId }) =>
+			updateQueue(() => discardRejectedChanges(queue, actionId)),
+
+		dismissLostEditsNotice: () =>
+			updateQueue(() => {
+				database.forgetLostEdits();
 				return [];
 			}),
+
+		republishBook() {
+			const tables = collections.map((name) => [name, getTable(replica.book, name).clone()]);
+			replica.book = { ...replica.book, ...Object.fromEntries(tables) };
+			stores.book.setState({ book: replica.book });
+		},
 
 		close() {
 			isOpen = false;
@@ -97,5 +113,4 @@ export async function openBook(
 			return replica.close();
 		},
 	};
-	return book;
 }

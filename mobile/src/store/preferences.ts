@@ -1,11 +1,12 @@
 import * as z from "zod/mini";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { Folder } from "../services/storage/folder";
-import { takeTurns } from "../services/sync/timing";
+import { createMutex } from "../services/mutex";
+import type { NamespacedStorage } from "../services/storage/namespacedStorage";
 import type { Preferences } from "./appStore.types";
 import { setIfChanged } from "./stores";
 
-const NAME = "preferences";
+/** Preferences are still stored in format 1. */
+const PREFERENCES_KEY = "1/preferences";
 
 const preferencesSchema = z.object({
 	language: z.catch(z.enum(["system", "en", "es"]), "system"),
@@ -20,18 +21,18 @@ export interface StoredPreferences {
 	set(changed: Partial<Preferences>): Promise<void>;
 }
 
-export function createPreferences(folder: Folder): StoredPreferences {
+export function createPreferences(storage: NamespacedStorage): StoredPreferences {
 	const store = createStore<Preferences>(() => preferencesSchema.parse({}));
-	const inTurn = takeTurns();
+	const runExclusive = createMutex();
 	return {
 		store,
 		async load() {
-			const stored = await folder.read(NAME);
+			const stored = await storage.readJson(PREFERENCES_KEY);
 			setIfChanged(store, preferencesSchema.safeParse(stored).data ?? {});
 		},
 		set(changed) {
 			setIfChanged(store, changed);
-			return inTurn(() => folder.write([[NAME, store.getState()]]));
+			return runExclusive(() => storage.writeJson(PREFERENCES_KEY, store.getState()));
 		},
 	};
 }

@@ -1,6 +1,6 @@
 import { NativeModules } from "react-native";
 import { storage } from "../../src/services/phone/storage";
-import { Folder } from "../../src/services/storage/folder";
+import { NamespacedStorage } from "../../src/services/storage/namespacedStorage";
 
 // The published mock does not batch reads, so the library's own JavaScript runs here.
 jest.mock("@react-native-async-storage/async-storage", () => {
@@ -17,7 +17,7 @@ test("one unreadable value does not hide the values read with it", async () => {
 		else callback(null, pairs);
 	});
 
-	const texts = await new Folder(storage, "").readTexts(["clients", "corrupt", "queue"]);
+	const texts = await new NamespacedStorage(storage, "").readTexts(["clients", "corrupt", "queue"]);
 
 	expect(texts).toEqual(["clients value", null, "queue value"]);
 });

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { renderAsync, screen } from "@testing-library/react-native";
 import { keychain } from "expo-secure-store";
 import { AppState } from "react-native";
-import { callOf, respond, responseOf } from "../../../test/standIns/memoryHttp";
+import { parseCall, toResponse } from "../../../test/standIns/memoryHttp";
 import { createMemoryServer } from "../../../test/standIns/memoryServer";
 import { createApp } from "../../App";
 import { createPhonePlatform } from "../../phonePlatform";
@@ -17,9 +17,7 @@ export const credentials = { email: "owner@halfmoon.test", password: "gel-and-ac
 let server;
 
 async function handleRequest(url, request) {
-	if (url === `${API_URL}/health`) return responseOf(200, "{}");
-	const { name, args } = callOf(url, request);
-	return respond(() => server.calls[name](...args));
+	return toResponse(server.handleCall(parseCall(url, request)));
 }
 
 /** Gives each test a new install and an empty server, and fails it on any `console.error`. */
@@ -65,7 +63,7 @@ export async function setNetworkConnected(isConnected) {
 export function putServerRecords(recordsByCollection) {
 	const book = server.bookOf(credentials.email);
 	for (const [collection, records] of Object.entries(recordsByCollection)) {
-		for (const record of records) book.put(collection, record);
+		for (const record of records) book.seedRecord(collection, record);
 	}
 }
 
@@ -74,7 +72,7 @@ export const getServer = () => server;
 export function listServerRecords(collection) {
 	return server
 		.bookOf(credentials.email)
-		.rows()
+		.listRows()
 		.filter(({ kind, record }) => kind === collection && record)
 		.map(({ record }) => record);
 }

@@ -1,4 +1,5 @@
-import { collections, recordTypes } from "@halfmoon/domain/records/collections";
+import { sheetTypes } from "@halfmoon/domain/export/sheetTypes";
+import { collections } from "@halfmoon/domain/records/collections";
 import Papa from "papaparse";
 import {
 	buildBook,
@@ -30,14 +31,14 @@ const exportRecord = (kind, record, otherRecords = {}) =>
 describe.each(languages)("in %s", (language) => {
 	const book = buildBook(Object.fromEntries(collections.map((kind) => [kind, [builders[kind]()]])));
 
-	test.each(recordTypes)("%s has a distinct header for each cell", (kind) => {
+	test.each(sheetTypes)("%s has a distinct header for each cell", (kind) => {
 		const [headers, ...rows] = Papa.parse(exportSheet(book, kind, language), {
 			skipEmptyLines: true,
 		}).data;
 		expect(rows.map((row) => row.length)).toEqual([new Set(headers).size]);
 	});
 
-	test.each(recordTypes)("%s contains no id or missing translation", (kind) => {
+	test.each(sheetTypes)("%s contains no id or missing translation", (kind) => {
 		expect(exportSheet(book, kind, language)).not.toMatch(
 			/[\da-f]{8}-[\da-f]{4}|missing|undefined|null/,
 		);

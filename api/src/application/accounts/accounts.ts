@@ -27,6 +27,7 @@ export async function newAccount(form: SignUp): Promise<Account> {
 		stamp: now,
 		head: now,
 		epoch: randomUUID(),
+		stampGaps: [],
 	};
 }
 

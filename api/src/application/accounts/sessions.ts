@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Op, type Transaction } from "sequelize";
+import { getTypedRecord } from "@halfmoon/domain/sync/version";
 import type { SessionGrant } from "@halfmoon/domain/wire/messages";
 import type { Database } from "../../infrastructure/database";
 import type { Caller, Grant, Session } from "../../infrastructure/models/accountModels";
@@ -14,7 +15,8 @@ async function issueGrant(
 	{ id, ownerId, lastRefreshHash, refreshedAt }: Session,
 	transaction: Transaction,
 ): Promise<SessionGrant> {
-	const owner = (await database.bookOf(ownerId).versionOf("owner", ownerId, transaction))?.record;
+	const [version] = await database.getOwnerRows(ownerId).findVersions("owner", {}, transaction);
+	const owner = getTypedRecord("owner", version);
 	if (!owner) throw new ApiError("unauthorized");
 
 	const [token, refreshToken] = [newToken(), newToken()];
@@ -66,6 +68,7 @@ async function rotate(
 	}
 	const lapsed = { sessionId, issuedAt: { [Op.lt]: cutoff } };
 	await database.grants.destroy({ where: lapsed, transaction });
+	await database.getOwnerRows(session.ownerId).deleteAppliedActions(cutoff, transaction);
 	await session.update({ lastRefreshHash: refreshHash, refreshedAt: new Date() }, { transaction });
 	return issueGrant(database, session, transaction);
 }

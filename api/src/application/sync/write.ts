@@ -1,75 +1,85 @@
-import { MINUTE_MS } from "@halfmoon/domain/calendar/clock";
-import type { Instant } from "@halfmoon/domain/calendar/interval";
-import { validateRecord } from "@halfmoon/domain/records/validate";
-import type { Collection, RecordType } from "@halfmoon/domain/records/collections";
-import type { WriteResult } from "@halfmoon/domain/wire/messages";
-import type { OwnerBook, Version } from "../../infrastructure/ownerBook";
-import { requireValid, ApiError } from "../apiError";
+import { randomUUID } from "node:crypto";
+import { applyActions, type BatchOutcome } from "@halfmoon/domain/sync/applyActions";
+import { getRecordKey } from "@halfmoon/domain/sync/version";
+import {
+	batchLimits,
+	type ActionRequest,
+	type EditDetails,
+	type WriteRequest,
+} from "@halfmoon/domain/wire/actions";
+import type { BatchResult, WriteResult } from "@halfmoon/domain/wire/messages";
+import { BookTransaction } from "../../infrastructure/book/bookTransaction";
+import { ApiError } from "../apiError";
+import { getServerState, toReplyRecord, type BookAccess } from "./bookAccess";
 
-const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
-const FIXED_OWNER_FIELDS = ["email", "createdAt"];
-
-/** The time of an edit that names none: now, yet never a tie with the version before it. */
-function timeAfter(stored: Version<RecordType> | undefined): Instant {
-	const earliest = stored ? Date.parse(stored.updatedAt) + 1 : 0;
-	return new Date(Math.max(Date.now(), earliest)).toISOString();
+function listActionIds(actions: readonly ActionRequest[]): string[] {
+	return actions.flatMap(({ id }) => id ?? []);
 }
 
-// Clamping the time instead would let a retry of this edit beat a later one.
-function refuseIfAhead(updatedAt: Instant): void {
-	if (Date.parse(updatedAt) > Date.now() + CLOCK_TOLERANCE_MS) {
-		throw new ApiError("clock_ahead", { serverTime: new Date().toISOString() });
+/** Applies and stores `actions` in one transaction. The returned versions carry their stamps. */
+function storeActions(
+	{ rows, schemaVersion }: BookAccess,
+	actions: readonly ActionRequest[],
+): Promise<BatchOutcome> {
+	return rows.tables.sequelize.transaction(async (transaction) => {
+		const book = await BookTransaction.lockBook(rows, transaction);
+		if (!book) throw new ApiError("unauthorized");
+
+		const repeatedIds = await book.findAppliedActions(listActionIds(actions));
+		const outcome = await applyActions(book, actions, repeatedIds, {
+			ownerId: rows.ownerId,
+			now: new Date().toISOString(),
+			newId: randomUUID,
+			callerSchemaVersion: schemaVersion,
+		});
+		const stamps = await book.storeChanges(outcome.changes);
+		const appliedIds = listActionIds(actions.slice(0, outcome.appliedCount));
+		await book.markActionsApplied(appliedIds.filter((id) => !repeatedIds.has(id)));
+
+		const versions = outcome.versions.map((version) => ({
+			...version,
+			stamp: stamps.get(getRecordKey(version)) ?? version.stamp,
+		}));
+		return { ...outcome, versions };
+	});
+}
+
+export async function writeBatch(
+	access: BookAccess,
+	actions: readonly ActionRequest[],
+): Promise<BatchResult> {
+	const writeCount = actions.reduce((count, { writes }) => count + writes.length, 0);
+	if (writeCount > batchLimits.writes) throw new ApiError("too_large");
+	const { appliedCount, error, versions } = await storeActions(access, actions);
+	return { appliedCount, error, versions, ...getServerState(access.caller) };
+}
+
+/** A `PUT` or `DELETE`: a batch of one write, whose rejection is the request's. */
+export async function writeRecord(
+	access: BookAccess,
+	request: WriteRequest,
+	{ actionId, ...edit }: Partial<EditDetails> = {},
+): Promise<WriteResult> {
+	const outcome = await storeActions(access, [{ id: actionId, writes: [{ ...request, ...edit }] }]);
+	if (outcome.error) {
+		const { code, fields, serverTime } = outcome.error;
+		throw new ApiError(code, { fields, serverTime });
 	}
-}
+	const [version] = outcome.versions;
+	// The action id was used before, for another record.
+	if (!version) throw new ApiError("invalid", { fields: { "edit.actionId": "invalid" } });
 
-async function lastWriteWins<K extends RecordType>(
-	book: OwnerBook,
-	kind: K,
-	id: string,
-	propose: (stored: Version<K> | undefined) => Version<K>,
-): Promise<WriteResult<K>> {
-	const { before, after } = await book.write(kind, id, (stored) => {
-		const proposed = propose(stored);
-		refuseIfAhead(proposed.updatedAt);
-		return stored && stored.updatedAt >= proposed.updatedAt ? stored : proposed;
-	});
-	const applied = after !== before;
-	const replaced = (applied && before) || { record: null, updatedAt: null };
-	return { id, applied, ...after, replaced: replaced.record, replacedAt: replaced.updatedAt };
-}
-
-/** Lays `fields` over the stored record, so that an older app erases nothing it has not heard of. */
-export function putRecord<K extends RecordType>(
-	book: OwnerBook,
-	kind: K,
-	id: string,
-	fields: Record<string, unknown>,
-): Promise<WriteResult<K>> {
-	return lastWriteWins(book, kind, id, (stored) => {
-		const now = timeAfter(stored);
-		const whole = { createdAt: now, ...stored?.record, updatedAt: now, ...fields, id };
-		const record = requireValid(validateRecord(kind, whole));
-		return { updatedAt: record.updatedAt, record };
-	});
-}
-
-export function putSettings(
-	book: OwnerBook,
-	ownerId: string,
-	fields: Record<string, unknown>,
-): Promise<WriteResult<"owner">> {
-	const settings = Object.entries(fields).filter(([name]) => !FIXED_OWNER_FIELDS.includes(name));
-	return putRecord(book, "owner", ownerId, Object.fromEntries(settings));
-}
-
-export function deleteRecord<C extends Collection>(
-	book: OwnerBook,
-	collection: C,
-	id: string,
-	updatedAt: Instant | undefined,
-): Promise<WriteResult<C>> {
-	return lastWriteWins(book, collection, id, (stored) => ({
-		updatedAt: updatedAt ?? timeAfter(stored),
-		record: null,
-	}));
+	const applied = outcome.merges[0]?.applied ?? false;
+	const replaced = applied ? outcome.merges[0]?.stored : undefined;
+	return {
+		id: version.id,
+		applied,
+		updatedAt: version.updatedAt,
+		record: toReplyRecord(version, access.caller),
+		fieldTimes: version.fieldTimes,
+		stamp: version.stamp,
+		replaced: replaced ? toReplyRecord(replaced, access.caller) : null,
+		replacedAt: replaced?.updatedAt ?? null,
+		...getServerState(access.caller),
+	} as WriteResult;
 }

@@ -5,8 +5,11 @@ import { ApiError } from "../../application/apiError";
 
 const replies: Record<ErrorCode, [status: number, message: string]> = {
 	invalid: [422, "Some values are missing or not valid."],
-	too_large: [413, "The request is larger than 64 KB."],
+	too_large: [413, "The request exceeds 64 KB, or the batch exceeds 1 MB or 500 writes."],
 	clock_ahead: [409, "updatedAt is more than five minutes ahead of the server's clock."],
+	client_missing: [409, "The client is deleted or unknown. Resend the action with dependencies."],
+	server_outdated: [409, "The server's schemaVersion is too old for this write."],
+	quota_exceeded: [403, "The account has reached its storage quota."],
 	email_taken: [409, "There is already an account with this email."],
 	wrong_credentials: [401, "Wrong email or password."],
 	wrong_password: [403, "The current password is wrong."],

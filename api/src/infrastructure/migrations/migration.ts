@@ -1,7 +1,12 @@
 import type { QueryInterface, Transaction } from "sequelize";
 import type { RunnableMigration } from "umzug";
 
-export type Migration = RunnableMigration<{ schema: QueryInterface; transaction: Transaction }>;
+export interface MigrationContext {
+	schema: QueryInterface;
+	transaction: Transaction;
+}
+
+export type Migration = RunnableMigration<MigrationContext>;
 
 export function sqlMigration(name: string, sql: string): Migration {
 	return {

@@ -1,8 +1,9 @@
 import { DataTypes, type Sequelize } from "sequelize";
+import type { Interval } from "@halfmoon/domain/calendar/interval";
 import type { OwnerSettings } from "@halfmoon/domain/records/owner";
 import { columnsOf, key, type Table } from "./columns";
 
-const { DATE, INTEGER, TEXT, UUID } = DataTypes;
+const { DATE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export interface Account extends OwnerSettings {
 	id: string;
@@ -14,6 +15,8 @@ export interface Account extends OwnerSettings {
 	/** The last stamp taken in this owner's book. */
 	head: Date;
 	epoch: string;
+	/** The stamps that restores have dropped. */
+	stampGaps: Interval[];
 }
 
 export interface Session {
@@ -37,7 +40,8 @@ export interface Grant {
 }
 
 /** A grant beside its owner's head, so that a pull with nothing new costs one query. */
-export type Caller = Omit<Grant, "refreshHash" | "parentHash"> & Pick<Account, "head" | "epoch">;
+export type Caller = Omit<Grant, "refreshHash" | "parentHash"> &
+	Pick<Account, "head" | "epoch" | "stampGaps">;
 
 interface ResetCode {
 	emailHash: string;
@@ -66,7 +70,7 @@ export interface AccountModels {
 
 export function defineAccountModels(sequelize: Sequelize): AccountModels {
 	const issue = { sessionId: UUID, ownerId: UUID, issuedAt: DATE };
-	const position = { head: DATE, epoch: UUID };
+	const position = { head: DATE, epoch: UUID, stampGaps: JSONB };
 	return {
 		accounts: sequelize.define(
 			"accounts",

@@ -1,14 +1,16 @@
 import { DataTypes, Utils, type Model, type ModelStatic, type Sequelize } from "sequelize";
 import { collections, type RecordType } from "@halfmoon/domain/records/collections";
-import { columnsOf, key } from "./columns";
+import { columnsOf, key, type Table } from "./columns";
 
 const { DATE, TEXT, UUID } = DataTypes;
 
 /** A table whose rows carry stamps: one for each kind of record, and the tombstones. */
 export type Source = RecordType | "deleted";
 
-/** `changes` is a view of every source's stamps. */
-export type BookModels = Record<Source | "changes", ModelStatic<Model>>;
+export interface BookModels extends Record<Source, ModelStatic<Model>> {
+	/** The ids of recent actions, so that a retry is not applied again. */
+	appliedActions: Table<{ ownerId: string; id: string; appliedAt: Date }>;
+}
 
 export function defineBookModels(sequelize: Sequelize): BookModels {
 	const collectionModels = collections.map((collection) => [
@@ -30,6 +32,10 @@ export function defineBookModels(sequelize: Sequelize): BookModels {
 			updatedAt: DATE,
 			stamp: DATE,
 		}),
-		changes: sequelize.define("changes", { ownerId: key(UUID), stamp: key(DATE), source: TEXT }),
+		appliedActions: sequelize.define("appliedActions", {
+			ownerId: key(UUID),
+			id: key(UUID),
+			appliedAt: DATE,
+		}),
 	};
 }

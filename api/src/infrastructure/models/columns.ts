@@ -70,6 +70,7 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		lowStockThreshold: DOUBLE,
 		notes: TEXT,
 	},
+	stockMovements: { supplyId: UUID, reason: TEXT, delta: DOUBLE, occurredAt: DATE },
 	timeOff: {
 		label: TEXT,
 		firstDay: DATEONLY,
@@ -88,12 +89,21 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		lastMonth: TEXT,
 	},
 	salonShares: { firstMonth: TEXT, basisPoints: INTEGER },
+	conflicts: {
+		reason: TEXT,
+		actionId: UUID,
+		recordType: TEXT,
+		recordId: UUID,
+		record: JSONB,
+		fields: JSONB,
+		occurredAt: DATE,
+	},
 };
 
 type Column = DataType | ModelAttributeColumnOptions;
 
 export function columnsOf<K extends RecordType>(
 	kind: K,
-): OwnColumns<K> & Record<"id" | "updatedAt" | "stamp", Column> {
-	return { id: key(UUID), ...ownColumns[kind], updatedAt: DATE, stamp: DATE };
+): OwnColumns<K> & Record<"id" | "updatedAt" | "fieldTimes" | "stamp", Column> {
+	return { id: key(UUID), ...ownColumns[kind], updatedAt: DATE, fieldTimes: JSONB, stamp: DATE };
 }

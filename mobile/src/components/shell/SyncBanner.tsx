@@ -9,6 +9,7 @@ import { Progress } from "../ui/Figures";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 /** Stands above every screen while the book is offline, out of room or still arriving. */
 export function SyncBanner(): ReactNode {
@@ -18,12 +19,13 @@ export function SyncBanner(): ReactNode {
 	const offline = useStore(appStore.sync, (sync) => sync.offline);
 	const storageFull = useStore(appStore.sync, (sync) => sync.storageFull);
 	const download = useStore(appStore.book, (state) => state.download);
+	useAnnouncement((offline || storageFull) && t(storageFull ? "sync.storageFull" : "sync.offline"));
 	if (!offline && !storageFull && !download) return null;
 
 	return (
 		<View style={[layout.readable, styles.area]}>
 			{(offline || storageFull) && (
-				<View role="status" aria-live="polite" style={[layout.row, styles.banner]}>
+				<View role="status" style={[layout.row, styles.banner]}>
 					<Icon
 						name={storageFull ? "warning-outline" : "cloud-offline-outline"}
 						tone="warning"

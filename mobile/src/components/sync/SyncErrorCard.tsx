@@ -5,7 +5,7 @@ import { getRecordTitle, listRefusalReasons } from "../../features/sync/describe
 import { useRejectedEdit } from "../../features/sync/useRejectedEdits";
 import { useSyncReview } from "../../features/sync/useSyncReview";
 import { useBookNavigation } from "../../navigation/routes";
-import type { RejectedEdit } from "../../services/sync/queueEntry";
+import type { RejectedEdit } from "../../store/appStore.types";
 import { useTheme } from "../../theme/theme";
 import { Button } from "../ui/Button";
 import { RecordCard } from "../ui/RecordCard";

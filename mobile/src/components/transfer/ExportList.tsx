@@ -1,4 +1,4 @@
-import type { RecordType } from "@halfmoon/domain/records/collections";
+import type { SheetType } from "@halfmoon/domain/export/sheetTypes";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
@@ -11,7 +11,7 @@ import { Hint, Text } from "../ui/Text";
 import { TaskFooter } from "./Footer";
 
 /** In display order. */
-const SHEET_ICONS: Record<RecordType, IconName> = {
+const SHEET_ICONS: Record<SheetType, IconName> = {
 	clients: "people-outline",
 	appointments: "calendar-outline",
 	services: "sparkles-outline",
@@ -27,7 +27,7 @@ export function ExportList(): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
 	const { progressStore, exportSheet } = useExport();
-	const describeSheet = (kind: RecordType): string =>
+	const describeSheet = (kind: SheetType): string =>
 		kind === "owner"
 			? t("transfer.settingsHint")
 			: t("transfer.rowCount", {
@@ -44,7 +44,7 @@ export function ExportList(): ReactNode {
 				</Panel>
 				<Panel title={t("transfer.files")}>
 					<RowGroup>
-						{(Object.keys(SHEET_ICONS) as RecordType[]).map((kind) => (
+						{(Object.keys(SHEET_ICONS) as SheetType[]).map((kind) => (
 							<ListRow
 								key={kind}
 								icon={SHEET_ICONS[kind]}

@@ -1,5 +1,5 @@
 import { usualServicesOf } from "@halfmoon/domain/appointments/usualServices";
-import { sameValue } from "@halfmoon/domain/book/edit";
+import { isSameValue } from "@halfmoon/domain/book/equality";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useBook } from "../book/useBook";
@@ -14,7 +14,7 @@ export function useClientSelection({ form, set }: AppointmentEditor): {
 	const book = useBook();
 	const lines = useWatch({ control: form.control, name: "services" });
 	const [prefilledLines, setPrefilledLines] = useState<DraftLine[]>([]);
-	const areServicesPrefilled = lines.length > 0 && sameValue(lines, prefilledLines);
+	const areServicesPrefilled = lines.length > 0 && isSameValue(lines, prefilledLines);
 
 	const selectClient = (clientId: string | null): void => {
 		set("clientId", clientId);

@@ -3,19 +3,24 @@ import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { StorageError } from "../../services/storage/storageError";
-import type { CommitOptions } from "../../services/sync/queueEdits";
-import type { Outcome } from "../../store/appStore.types";
+import { BookClosedError, NotDownloadedError } from "../../services/sync/errors";
+import type { CommitOptions, CommitOutcome } from "../../store/appStore.types";
 
-/** Awaits `pendingWrite`. On a `StorageError`, shows an alert and resolves to null. */
+/** Awaits `pendingWrite`. If it could not be stored, tells the owner why and resolves to null. */
 export function useStorageErrorAlert(): <Result>(
 	pendingWrite: Promise<Result>,
 ) => Promise<Result | null> {
 	const { showDialog } = usePrompts();
 	const t = useText();
+	const describeError = (error: unknown): string => {
+		if (error instanceof StorageError) return t("common.diskFull");
+		if (error instanceof NotDownloadedError) return t("sync.notDownloaded");
+		if (error instanceof BookClosedError) return t("sync.sessionEnded");
+		throw error;
+	};
 	return (pendingWrite) =>
 		pendingWrite.catch(async (error: unknown) => {
-			if (!(error instanceof StorageError)) throw error;
-			await showDialog({ title: t("common.notSaved"), message: t("common.diskFull") });
+			await showDialog({ title: t("common.notSaved"), message: describeError(error) });
 			return null;
 		});
 }
@@ -23,7 +28,7 @@ export function useStorageErrorAlert(): <Result>(
 export function useCommit(): <PlanError = never>(
 	planner: Planner<PlanError>,
 	options?: CommitOptions,
-) => Promise<Outcome<PlanError> | null> {
+) => Promise<CommitOutcome<PlanError> | null> {
 	const appStore = useAppStore();
 	const alertOnStorageError = useStorageErrorAlert();
 	return (planner, options) => alertOnStorageError(appStore.commit(planner, options));

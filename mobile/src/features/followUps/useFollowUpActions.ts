@@ -1,6 +1,6 @@
 import { type Mark, planMark } from "@halfmoon/domain/followUps/marks";
 import { useLocale } from "../../context/LocaleContext";
-import type { Outcome } from "../../store/appStore.types";
+import type { CommitOutcome } from "../../store/appStore.types";
 import { useUndoSnackbar } from "../appointments/useUndoSnackbar";
 import { useCommit } from "../editing/useCommit";
 import { useSingleFlight } from "../editing/useSingleFlight";
@@ -20,7 +20,7 @@ export function useFollowUpActions(): FollowUpActions {
 	const showUndoSnackbar = useUndoSnackbar();
 	const runSingleFlight = useSingleFlight();
 
-	const saveMark = (mark: Mark): Promise<Outcome<never> | null> =>
+	const saveMark = (mark: Mark): Promise<CommitOutcome<never> | null> =>
 		commit((book, context) => planMark(book, context, mark));
 
 	const snoozeFollowUp = async (mark: Mark): Promise<void> => {

@@ -31,8 +31,8 @@ export function useSettingsActions(): SettingsActions {
 	};
 
 	const signOut = async (): Promise<void> => {
-		const { waitingCount, refused } = appStore.sync.getState();
-		const unsentCount = waitingCount + refused.length;
+		const { waitingCount, rejected } = appStore.sync.getState();
+		const unsentCount = waitingCount + rejected.length;
 		const isConfirmed = await confirm({
 			title: t("account.signOutTitle"),
 			message:

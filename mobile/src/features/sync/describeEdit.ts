@@ -12,8 +12,7 @@ import type { ThemeChoice } from "@halfmoon/domain/records/owner";
 import { problemKeys } from "@halfmoon/domain/records/problems";
 import type { Locale } from "../../localization/locale";
 import type { TextKey, Translator } from "../../localization/translator";
-import type { LostEdit } from "../../services/sync/lostEdits";
-import type { RejectedEdit } from "../../services/sync/queueEntry";
+import type { RejectedEdit } from "../../store/appStore.types";
 import { getClientName } from "../clients/clientName";
 
 const fieldLabels: Record<string, TextKey> = {
@@ -54,7 +53,7 @@ const fieldLabels: Record<string, TextKey> = {
 	templates: "messages.templates",
 };
 
-function formatFieldValue(
+export function formatFieldValue(
 	{ t, format }: Locale,
 	book: Book,
 	field: string,
@@ -101,33 +100,10 @@ export function getRecordTitle(
 	return currentRecord && "name" in currentRecord ? currentRecord.name : t(`sync.kinds.${kind}`);
 }
 
-export function listRefusalReasons(t: Translator, { problems }: RejectedEdit): string[] {
-	return Object.entries(problems).map(([path, problem]) => {
+export function listRefusalReasons(t: Translator, { fieldErrors }: RejectedEdit): string[] {
+	return Object.entries(fieldErrors).map(([path, problem]) => {
 		// A newer server can return a problem key that this version cannot translate.
 		const key = problemKeys.includes(problem) ? problem : "invalid";
 		return `${t(fieldLabels[path.split(".")[0] ?? ""] ?? "sync.fields.other")}: ${t(`problems.${key}`)}`;
 	});
-}
-
-export function describeLostFields(
-	locale: Locale,
-	book: Book,
-	{ lost, fields }: LostEdit,
-): string[] {
-	const { t } = locale;
-	if (!lost.record) return [t("sync.lostDeletion")];
-	if (!findRecord(book, lost.kind, lost.id)) return [t("sync.nowDeleted")];
-
-	const lines = Object.entries(lost.record).flatMap(([field, value]) => {
-		const label = fields.includes(field) && fieldLabels[field];
-		return label
-			? t("sync.lostValue", {
-					field: t(label),
-					value: formatFieldValue(locale, book, field, value),
-				})
-			: [];
-	});
-	return lines.length > 0
-		? lines
-		: [t("sync.lostValue", { field: t("sync.fields.other"), value: t("sync.earlierVersion") })];
 }

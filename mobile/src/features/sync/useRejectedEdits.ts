@@ -1,9 +1,9 @@
 import { useStore } from "zustand";
 import { useAppStore } from "../../context/AppStoreContext";
-import type { RejectedEdit } from "../../services/sync/queueEntry";
+import type { RejectedEdit } from "../../store/appStore.types";
 
 export function useRejectedEdits(): readonly RejectedEdit[] {
-	return useStore(useAppStore().sync, ({ refused }) => refused);
+	return useStore(useAppStore().sync, ({ rejected }) => rejected);
 }
 
 export function useRejectedEdit(id: string): RejectedEdit | undefined {
@@ -12,5 +12,5 @@ export function useRejectedEdit(id: string): RejectedEdit | undefined {
 
 /** The number of refused and overwritten edits. */
 export function useReviewCount(): number {
-	return useStore(useAppStore().sync, ({ refused, lost }) => refused.length + lost.length);
+	return useStore(useAppStore().sync, ({ rejected }) => rejected.length);
 }

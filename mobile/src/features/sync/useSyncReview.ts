@@ -3,9 +3,7 @@ import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { type BookRoutes, useBookNavigation } from "../../navigation/routes";
-import type { LostEdit } from "../../services/sync/lostEdits";
-import type { RejectedEdit } from "../../services/sync/queueEntry";
-import { useClashAlert } from "../appointments/useClashAlert";
+import type { RejectedEdit } from "../../store/appStore.types";
 import { useStorageErrorAlert } from "../editing/useCommit";
 
 const editorRoutes = {
@@ -21,8 +19,6 @@ interface SyncReview {
 	/** Returns undefined if no editor exists for `edit`. */
 	getFixHandler(edit: RejectedEdit): (() => void) | undefined;
 	discardEdit(edit: RejectedEdit): Promise<boolean>;
-	putBack(edit: LostEdit): Promise<void>;
-	dismissEdit(edit: LostEdit): void;
 }
 
 export function useSyncReview(): SyncReview {
@@ -30,15 +26,14 @@ export function useSyncReview(): SyncReview {
 	const appStore = useAppStore();
 	const navigation = useBookNavigation();
 	const alertOnStorageError = useStorageErrorAlert();
-	const showClashAlert = useClashAlert();
 	const { confirm } = usePrompts();
 
 	return {
 		getFixHandler: ({ kind, id, record }) => {
 			if (kind === "owner") return () => navigation.popTo("Tabs", { screen: "Settings" });
 			if (kind === "salonShares") return () => navigation.navigate("SalonShare");
-			return record && kind !== "followUpMarks"
-				? () => navigation.navigate(editorRoutes[kind], { id })
+			return record && kind in editorRoutes
+				? () => navigation.navigate(editorRoutes[kind as keyof typeof editorRoutes], { id })
 				: undefined;
 		},
 		discardEdit: async (edit) => {
@@ -47,12 +42,9 @@ export function useSyncReview(): SyncReview {
 				label: t("common.discard"),
 				destructive: true,
 			});
-			return isConfirmed && (await alertOnStorageError(appStore.discardRefused(edit))) !== null;
+			return (
+				isConfirmed && (await alertOnStorageError(appStore.discardRejectedEdit(edit))) !== null
+			);
 		},
-		putBack: async (edit) => {
-			const outcome = await alertOnStorageError(appStore.putBack(edit));
-			if (outcome?.ok === false) await showClashAlert(outcome.error);
-		},
-		dismissEdit: (edit) => void alertOnStorageError(appStore.dismissLost(edit)),
 	};
 }

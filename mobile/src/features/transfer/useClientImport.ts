@@ -17,7 +17,7 @@ import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBookNavigation } from "../../navigation/routes";
 import type { PhoneContact, SharedContacts } from "../../services/platform";
-import { pause, systemClock } from "../../services/sync/timing";
+import { systemClock, waitForDelay } from "../../services/clock";
 import { useBook } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
 import { useSingleFlight } from "../editing/useSingleFlight";
@@ -141,7 +141,7 @@ export function useClientImport(): ImportFlow {
 		isSaving.current = true;
 		reportProgress(0);
 		// Lets the progress bar render before the synchronous planning starts.
-		await pause(systemClock, 0);
+		await waitForDelay(systemClock, 0);
 		const outcome = await commit(
 			(book, context) => planImport(book, context, preview, toggledIndexes),
 			{ bulk: true, onProgress: reportProgress },

@@ -1,5 +1,5 @@
 import { exportCsv } from "@halfmoon/domain/export/exportCsv";
-import type { RecordType } from "@halfmoon/domain/records/collections";
+import type { SheetType } from "@halfmoon/domain/export/sheetTypes";
 import { foldText } from "@halfmoon/domain/text/clean";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../book/useBook";
@@ -10,7 +10,7 @@ import { useTaskRunner, type ProgressStore } from "./useTaskRunner";
 
 interface BookExport {
 	progressStore: ProgressStore;
-	exportSheet(kind: RecordType): Promise<void>;
+	exportSheet(kind: SheetType): Promise<void>;
 }
 
 export function useExport(): BookExport {
@@ -21,7 +21,7 @@ export function useExport(): BookExport {
 	const shareCsvText = useShareCsvText();
 	const { progressStore, runTask } = useTaskRunner();
 
-	async function exportSheet(kind: RecordType): Promise<void> {
+	async function exportSheet(kind: SheetType): Promise<void> {
 		const name = t(`transfer.sheets.${kind}`);
 		const task = exportCsv(book, kind, createExportLabels(locale), format.numberStyle);
 		const csvText = await runTask(t("transfer.progress.exporting", { name }), task);

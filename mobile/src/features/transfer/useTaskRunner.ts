@@ -1,9 +1,8 @@
 import type { IncrementalTask } from "@halfmoon/domain/csv/incrementalTask";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
-import { pause, systemClock } from "../../services/sync/timing";
-
-const TIME_SLICE_MS = 30;
+import { systemClock } from "../../services/clock";
+import { runInTimeSlices } from "../../services/timeSlicing";
 
 /** A store, so that an update re-renders only the progress bar and not the list above it. */
 export type ProgressStore = StoreApi<{ label: string; fraction: number } | null>;
@@ -33,15 +32,11 @@ export function useTaskRunner(): TaskRunner {
 	): Promise<Result | null> {
 		activeTask.current = task;
 		try {
-			while (activeTask.current === task) {
-				const deadline = performance.now() + TIME_SLICE_MS;
-				let step = task.next();
-				while (!step.done && performance.now() < deadline) step = task.next();
-				if (step.done) return step.value;
-				progressStore.setState({ label, fraction: step.value });
-				await pause(systemClock, 0);
-			}
-			return null;
+			return await runInTimeSlices(systemClock, task, (fraction) => {
+				const isActive = activeTask.current === task;
+				if (isActive) progressStore.setState({ label, fraction });
+				return isActive;
+			});
 		} finally {
 			if (activeTask.current === task) cancelTask();
 		}

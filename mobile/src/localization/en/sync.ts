@@ -3,6 +3,9 @@ export const sync = {
 	storageFull: "This phone is full. Free some space to keep syncing",
 	downloading: "Downloading your book…",
 	totalsWait: "This appears once your whole book has downloaded",
+	notDownloaded:
+		"This needs dates that have not reached this phone yet. Try again once your book has downloaded.",
+	sessionEnded: "You were signed out before this could be saved.",
 	title: "Sync",
 	lastSync: "Last sync: %{when}",
 	never: "Not synced yet",
@@ -36,6 +39,8 @@ export const sync = {
 		services: "Service",
 		appointments: "Appointment",
 		supplies: "Supply",
+		stockMovements: "Stock change",
+		conflicts: "Edit to review",
 		timeOff: "Time off",
 		followUpMarks: "Follow-up",
 		expenses: "Expense",

@@ -5,6 +5,9 @@ export const sync: Dictionary["sync"] = {
 	storageFull: "El teléfono está lleno. Libera espacio para seguir sincronizando",
 	downloading: "Descargando tu agenda…",
 	totalsWait: "Aparecerá cuando termine de descargarse tu agenda",
+	notDownloaded:
+		"Hacen falta fechas que aún no han llegado a este teléfono. Inténtalo cuando termine de descargarse tu agenda.",
+	sessionEnded: "Tu sesión se cerró antes de poder guardarlo.",
 	title: "Sincronización",
 	lastSync: "Última sincronización: %{when}",
 	never: "Aún sin sincronizar",
@@ -38,6 +41,8 @@ export const sync: Dictionary["sync"] = {
 		services: "Servicio",
 		appointments: "Cita",
 		supplies: "Insumo",
+		stockMovements: "Cambio de existencias",
+		conflicts: "Cambio por revisar",
 		timeOff: "Tiempo libre",
 		followUpMarks: "Pendiente",
 		expenses: "Gasto",

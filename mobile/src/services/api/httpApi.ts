@@ -1,16 +1,21 @@
-import type { Page, SessionGrant, WriteResult } from "@halfmoon/domain/wire/messages";
+import { SCHEMA_VERSION } from "@halfmoon/domain/wire/messages";
+import { LONG_POLL_MS } from "@halfmoon/domain/wire/pullQuery";
 import type * as z from "zod/mini";
 import type { ApiClient } from "./apiClient";
 import { ApiError, UnreachableError } from "./errors";
-import { errorSchema, grantSchema, pageSchema, writeResultSchema } from "./replySchemas";
+import * as replies from "./replySchemas";
 
-const TIME_OUT_MS = 15_000;
-const PAGE_TIME_OUT_MS = 30_000;
+const TIMEOUT_MS = 15_000;
+const PAGE_TIMEOUT_MS = 30_000;
+const HEALTH_TIMEOUT_MS = 3_000;
+/** A body extends the timeout by the time that it takes to send at 32 kbit/s. */
+const MIN_UPLOAD_BYTES_PER_MS = 4;
 
-interface Call {
+interface RequestOptions {
 	token?: string;
 	body?: object;
-	timeOutMs?: number;
+	timeoutMs?: number;
+	signal?: AbortSignal;
 }
 
 interface Reply {
@@ -18,28 +23,37 @@ interface Reply {
 	body: unknown;
 }
 
-function read<T>(schema: z.ZodMiniType<T>, { body }: Reply): T {
+function parseReply<T>(schema: z.ZodMiniType<T>, { body }: Reply): T {
 	const result = schema.safeParse(body);
 	if (!result.success) throw new UnreachableError(result.error);
 	return result.data;
 }
 
-const asGrant = (reply: Reply): SessionGrant => read(grantSchema, reply);
-const asPage = (reply: Reply): Page => read<unknown>(pageSchema, reply) as Page;
-const asWriteResult = (reply: Reply): WriteResult =>
-	read<unknown>(writeResultSchema, reply) as WriteResult;
-
-function asNothing({ status }: Reply): void {
-	if (status !== 204) throw new UnreachableError();
+/** The path of a call on records, which also names the app's schema version. */
+function buildDataPath(
+	path: string,
+	parameters: Record<string, string | number | undefined> = {},
+): string {
+	const query = Object.entries({ ...parameters, schemaVersion: SCHEMA_VERSION })
+		.filter(([, value]) => value !== undefined)
+		.map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+	return `${path}?${query.join("&")}`;
 }
 
 export function createHttpApi(baseUrl: string, send: typeof fetch = fetch): ApiClient {
 	const root = baseUrl.replace(/\/+$/, "");
 
-	async function exchange(method: string, path: string, call: Call): Promise<Reply> {
-		const { token, body, timeOutMs = TIME_OUT_MS } = call;
-		const timeOut = new AbortController();
-		const timer = setTimeout(() => timeOut.abort(), timeOutMs);
+	async function fetchReply(method: string, path: string, options: RequestOptions): Promise<Reply> {
+		const { token, signal, timeoutMs = TIMEOUT_MS } = options;
+		const body = options.body && JSON.stringify(options.body);
+		const controller = new AbortController();
+		const abortRequest = (): void => controller.abort();
+		const timer = setTimeout(
+			abortRequest,
+			timeoutMs + (body?.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS,
+		);
+		if (signal?.aborted) abortRequest();
+		signal?.addEventListener("abort", abortRequest);
 		try {
 			const response = await send(root + path, {
 				method,
@@ -47,8 +61,8 @@ export function createHttpApi(baseUrl: string, send: typeof fetch = fetch): ApiC
 					...(token && { Authorization: `Bearer ${token}` }),
 					...(body && { "Content-Type": "application/json" }),
 				},
-				body: body && JSON.stringify(body),
-				signal: timeOut.signal,
+				body,
+				signal: controller.signal,
 			});
 			const { status } = response;
 			return { status, body: status === 204 ? null : await response.json() };
@@ -56,39 +70,81 @@ export function createHttpApi(baseUrl: string, send: typeof fetch = fetch): ApiC
 			throw new UnreachableError(error);
 		} finally {
 			clearTimeout(timer);
+			signal?.removeEventListener("abort", abortRequest);
 		}
 	}
 
-	async function request(method: string, path: string, call: Call): Promise<Reply> {
-		const reply = await exchange(method, path, call);
+	async function sendRequest(
+		method: string,
+		path: string,
+		options: RequestOptions,
+	): Promise<Reply> {
+		const reply = await fetchReply(method, path, options);
 		if (reply.status >= 500) throw new UnreachableError();
-		if (reply.status >= 300) throw new ApiError(reply.status, read(errorSchema, reply));
+		if (reply.status >= 300)
+			throw new ApiError(reply.status, parseReply(replies.errorSchema, reply));
 		return reply;
 	}
 
-	return {
-		signup: (body) => request("POST", "/auth/signup", { body }).then(asGrant),
-		login: (body) => request("POST", "/auth/login", { body }).then(asGrant),
-		refresh: (refreshToken) =>
-			request("POST", "/auth/refresh", { body: { refreshToken } }).then(asGrant),
-		logout: (token) => request("POST", "/auth/logout", { token }).then(asNothing),
-		requestReset: (body) => request("POST", "/auth/reset", { body }).then(asNothing),
-		confirmReset: (body) => request("POST", "/auth/reset/confirm", { body }).then(asNothing),
-		changePassword: (token, body) =>
-			request("POST", "/auth/password", { token, body }).then(asNothing),
-		deleteAccount: (token) => request("DELETE", "/account", { token }).then(asNothing),
+	async function requestJson<T>(
+		schema: z.ZodMiniType<T>,
+		method: string,
+		path: string,
+		options: RequestOptions,
+	): Promise<T> {
+		return parseReply(schema, await sendRequest(method, path, options));
+	}
 
-		sync(token, since) {
-			const path = since ? `/sync?since=${encodeURIComponent(since)}` : "/sync";
-			return request("GET", path, { token, timeOutMs: PAGE_TIME_OUT_MS }).then(asPage);
+	async function requestNoContent(
+		method: string,
+		path: string,
+		options: RequestOptions,
+	): Promise<void> {
+		const { status } = await sendRequest(method, path, options);
+		if (status !== 204) throw new UnreachableError();
+	}
+
+	return {
+		signup: (body) => requestJson(replies.grantSchema, "POST", "/auth/signup", { body }),
+		login: (body) => requestJson(replies.grantSchema, "POST", "/auth/login", { body }),
+		refresh: (refreshToken) =>
+			requestJson(replies.grantSchema, "POST", "/auth/refresh", { body: { refreshToken } }),
+		logout: (token) => requestNoContent("POST", "/auth/logout", { token }),
+		requestReset: (body) => requestNoContent("POST", "/auth/reset", { body }),
+		confirmReset: (body) => requestNoContent("POST", "/auth/reset/confirm", { body }),
+		changePassword: (token, body) => requestNoContent("POST", "/auth/password", { token, body }),
+		deleteAccount: (token) => requestNoContent("DELETE", "/account", { token }),
+		async checkHealth() {
+			await requestJson(replies.healthSchema, "GET", "/health", { timeoutMs: HEALTH_TIMEOUT_MS });
 		},
-		put(token, kind, record) {
-			const path = kind === "owner" ? "/account" : `/${kind}/${encodeURIComponent(record.id)}`;
-			return request("PUT", path, { token, body: record }).then(asWriteResult);
+
+		sync(token, query, signal) {
+			const options = { token, signal, timeoutMs: PAGE_TIMEOUT_MS };
+			return requestJson(replies.pageSchema, "GET", buildDataPath("/sync", query), options);
 		},
-		delete(token, kind, id, updatedAt) {
-			const path = `/${kind}/${encodeURIComponent(id)}?updatedAt=${encodeURIComponent(updatedAt)}`;
-			return request("DELETE", path, { token }).then(asWriteResult);
+		waitForChanges(token, since, signal) {
+			const options = { token, signal, timeoutMs: LONG_POLL_MS + TIMEOUT_MS };
+			return requestJson(
+				replies.waitResultSchema,
+				"GET",
+				buildDataPath("/sync/wait", { since }),
+				options,
+			);
+		},
+		put(token, kind, body, signal) {
+			const path = buildDataPath(
+				kind === "owner" ? "/account" : `/${kind}/${encodeURIComponent(body.id)}`,
+			);
+			return requestJson(replies.writeResultSchema, "PUT", path, { token, body, signal });
+		},
+		delete(token, kind, { id, updatedAt, edit }, signal) {
+			const path = buildDataPath(`/${kind}/${encodeURIComponent(id)}`, { updatedAt });
+			const options = { token, body: edit && { edit }, signal };
+			return requestJson(replies.writeResultSchema, "DELETE", path, options);
+		},
+		writeBatch(token, actions, signal) {
+			const options = { token, body: { actions }, signal };
+			return requestJson(replies.batchResultSchema, "POST", buildDataPath("/sync/batch"), options);
 		},
 	};
 }

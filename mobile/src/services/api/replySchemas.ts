@@ -1,11 +1,19 @@
 import { instant } from "@halfmoon/domain/records/fields";
 import { ownerSchema } from "@halfmoon/domain/records/owner";
 import { problemKeys } from "@halfmoon/domain/records/problems";
-import { errorCodes } from "@halfmoon/domain/wire/messages";
+import {
+	errorCodes,
+	type BatchResult,
+	type Page,
+	type WaitResult,
+	type WriteResult,
+} from "@halfmoon/domain/wire/messages";
 import * as z from "zod/mini";
 
 // These tell our API's replies from a proxy's. Sync checks the records inside them one by one, so
 // that a bad record does not spoil its page.
+
+const intervalSchema = z.object({ start: instant, end: instant });
 
 export const errorSchema = z.object({
 	code: z.enum(errorCodes),
@@ -19,19 +27,48 @@ export const grantSchema = z.object({
 	token: z.string(),
 	refreshToken: z.string(),
 	owner: ownerSchema,
-	restoreGaps: z.optional(z.array(z.object({ start: instant, end: instant }))),
+	restoreGaps: z.optional(z.array(intervalSchema)),
 });
 
-export const pageSchema = z.looseObject({
+export const healthSchema = z.object({ status: z.literal("ok") });
+
+/** The first release names no schema version, and lacks the fields that later ones require. */
+const outdatedReplySchema = z.pipe(
+	z.union([
+		z.object({ syncedAt: instant, schemaVersion: z.optional(z.never()) }),
+		z.object({ applied: z.boolean(), schemaVersion: z.optional(z.never()) }),
+	]),
+	z.transform(() => ({ schemaVersion: 1 })),
+);
+
+/** The caller must check `schemaVersion` before it reads any other field. */
+function createDataReplySchema<Reply>(shape: z.core.$ZodShape): z.ZodMiniType<Reply> {
+	const serverState = { schemaVersion: z.number(), epoch: z.string(), serverTime: instant };
+	const schema = z.union([z.looseObject({ ...serverState, ...shape }), outdatedReplySchema]);
+	return schema as unknown as z.ZodMiniType<Reply>;
+}
+
+export const pageSchema = createDataReplySchema<Page>({
 	syncedAt: instant,
 	hasMore: z.boolean(),
+	head: instant,
 	total: z.optional(z.number()),
-	serverTime: instant,
-	epoch: z.string(),
+	stampGaps: z.array(intervalSchema),
 });
 
-export const writeResultSchema = z.looseObject({
+export const waitResultSchema = createDataReplySchema<WaitResult>({ hasChanges: z.boolean() });
+
+export const writeResultSchema = createDataReplySchema<WriteResult>({
 	id: z.string(),
 	applied: z.boolean(),
 	updatedAt: instant,
+	stamp: instant,
+});
+
+export const batchResultSchema = createDataReplySchema<BatchResult>({
+	appliedCount: z.number(),
+	error: z.optional(z.looseObject({ code: z.string() })),
+	versions: z.array(
+		z.looseObject({ kind: z.string(), id: z.string(), updatedAt: instant, stamp: instant }),
+	),
 });

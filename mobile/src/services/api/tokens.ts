@@ -1,7 +1,7 @@
 import type { SessionGrant } from "@halfmoon/domain/wire/messages";
 import * as z from "zod/mini";
 import type { SecretStore } from "../platform";
-import { onDisk } from "../storage/storageError";
+import { runStorageOperation } from "../storage/storageError";
 
 const SECRET_KEY = "halfmoon.session";
 
@@ -24,9 +24,9 @@ export async function readTokens(secrets: SecretStore): Promise<Tokens | null> {
 }
 
 export function keepTokens(secrets: SecretStore, tokens: Tokens): Promise<void> {
-	return onDisk(() => secrets.set(SECRET_KEY, JSON.stringify(tokens)));
+	return runStorageOperation(() => secrets.set(SECRET_KEY, JSON.stringify(tokens)));
 }
 
 export function forgetTokens(secrets: SecretStore): Promise<void> {
-	return onDisk(() => secrets.remove(SECRET_KEY));
+	return runStorageOperation(() => secrets.remove(SECRET_KEY));
 }

@@ -1,13 +1,13 @@
-/** The phone's storage refused, most often because it is full. */
+/** A call to the phone's storage failed, most often because the disk is full. */
 export class StorageError extends Error {
 	override readonly name = "StorageError";
 
 	constructor(cause?: unknown) {
-		super("The phone's storage refused", { cause });
+		super("A storage operation failed", { cause });
 	}
 }
 
-export async function onDisk<T>(operation: () => Promise<T>): Promise<T> {
+export async function runStorageOperation<T>(operation: () => Promise<T>): Promise<T> {
 	try {
 		return await operation();
 	} catch (error) {
@@ -15,7 +15,7 @@ export async function onDisk<T>(operation: () => Promise<T>): Promise<T> {
 	}
 }
 
-/** For a write that the app can go on without. */
+/** For a write that the app can go on without. Rethrows any other error. */
 export function ignoreStorageError(error: unknown): void {
 	if (!(error instanceof StorageError)) throw error;
 }

@@ -1,8 +1,10 @@
 import type { Owner } from "@halfmoon/domain/records/owner";
+import { getTimeAfter, type Version } from "@halfmoon/domain/sync/version";
 import type { SessionGrant } from "@halfmoon/domain/wire/messages";
-import type { StoredBook } from "../storage/storedBooks";
-import { mergeVersion } from "./merge";
-import { keyOf, versionOf } from "./versions";
+import type { BookDatabase } from "./database/bookDatabase";
+import { restartDownload } from "./database/cursor";
+import type { StoredVersion } from "./database/recordTable";
+import type { StoredBook } from "./database/storedBooks";
 
 /** True if a server restore dropped the account `previous`, and `grant` is for its replacement. */
 export function isReplacementAccount(grant: SessionGrant, previous: Owner): boolean {
@@ -14,27 +16,38 @@ export function isReplacementAccount(grant: SessionGrant, previous: Owner): bool
 }
 
 /** Dated 1 ms after sign-up, so the settings replace the defaults but no later edit. */
-function copySettings(source: StoredBook, { id, createdAt }: Owner): Owner {
-	const queued = source.files.queue.get(keyOf({ kind: "owner", id: source.owner.id }));
-	const updatedAt = new Date(Date.parse(createdAt) + 1).toISOString();
-	return { ...source.owner, ...queued?.edit.record, id, createdAt, updatedAt };
+function copySettings({ owner, database }: StoredBook, { id, createdAt }: Owner): Version {
+	const ref = { kind: "owner", id: owner.id } as const;
+	const current = database.queue.overlayWrites(ref, database.getVersion(ref));
+	const updatedAt = getTimeAfter(createdAt, [createdAt]);
+	const record = { ...owner, ...current?.record, id, createdAt, updatedAt };
+	return { kind: "owner", id, updatedAt, record, fieldTimes: null };
 }
 
-/** Copies `source` into `target` on disk. The next pull queues every record that the server lacks. */
-export async function copyBook(source: StoredBook, target: StoredBook): Promise<void> {
-	const { records, queue, lost } = source.files;
-	const { files } = target;
-	const settings = versionOf("owner", copySettings(source, target.owner));
+async function loadAllVersions(database: BookDatabase): Promise<StoredVersion[]> {
+	const tables = database.listRecordTables().map(([, table]) => table);
+	for (const table of tables) await table.loadPartitions();
+	return tables.flatMap((table) => table.listRows());
+}
 
-	await files.readRecords(files.records.unread);
-	// Opening `source` already read its owner record, so `read` returns only the collections.
-	for (const version of [settings, ...(await records.read())]) mergeVersion(files, version);
-	for (const entry of queue.all()) {
-		if (entry.edit.kind !== "owner") files.queue.put({ ...entry, revision: 0 });
-	}
-	for (const edit of lost.all()) {
-		if (edit.lost.kind !== "owner") files.lost.put(edit);
-	}
-	files.rewind();
-	await files.save();
+/** Copies `source` into `target` on disk. The next download resends what the server lacks. */
+export async function copyBook(source: StoredBook, target: StoredBook): Promise<void> {
+	const { database } = target;
+	const records = (await loadAllVersions(source.database)).filter(({ kind }) => kind !== "owner");
+	await loadAllVersions(database);
+
+	await database.store.runTransaction(() => {
+		for (const version of [copySettings(source, target.owner), ...records]) {
+			const isLater = version.updatedAt > (database.getVersion(version)?.updatedAt ?? "");
+			if (isLater) database.setVersion({ ...version, stamp: undefined });
+		}
+		for (const action of source.database.queue.listActions()) {
+			const writes = action.writes.filter(({ kind }) => kind !== "owner");
+			database.queue.addAction({ ...action, writes, error: undefined });
+		}
+		database.updateCursor({
+			download: restartDownload(database.cursor.download, { mayResend: true }),
+			hasLostEdits: database.hasLostEdits() || source.database.hasLostEdits(),
+		});
+	});
 }

@@ -1,103 +1,130 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
+import { getTimeAfter, type Version } from "@halfmoon/domain/sync/version";
 import type { Page } from "@halfmoon/domain/wire/messages";
-import { mergeVersion } from "./merge";
+import { pageLimits, type PullQuery } from "@halfmoon/domain/wire/pullQuery";
+import type { BookDatabase } from "./database/bookDatabase";
+import { restartDownload, type Download } from "./database/cursor";
+import { listPageVersions } from "./readPage";
+import { receiveVersions, resendMissingVersions } from "./receiveVersions";
 import type { Remote } from "./remote";
 import type { Replica } from "./replica";
-import { itemsOf, readItem } from "./replies";
-import { correctClock } from "./serverClock";
-import { keyOf, type Version } from "./versions";
+import { correctClockOffset, getCorrectedNow } from "./serverClock";
+import { recordServerSchemaVersion } from "./serverVersion";
+import { TransferSize } from "./transferSize";
 
-/**
- * A pull from the start, on a device that already holds records, checks them off as they come. It
- * lives in memory only, so after a restart it begins again.
- */
-interface RollCall {
-	since: Instant | null;
-	unseen: Set<string>;
+/** The start of the previous UTC month, which covers this month in every time zone. */
+function getRecentFrom(now: Instant): Instant {
+	const date = new Date(now);
+	return new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() - 1)).toISOString();
+}
+
+/** Restarts the download if `page` shows that the server was rolled back. Returns true if so. */
+function detectRollback(database: BookDatabase, { epoch, head, stampGaps }: Page): boolean {
+	const { cursor } = database;
+	const { since } = cursor;
+	// A head behind the cursor reveals a rollback that kept its epoch, such as a failover.
+	const failoverGaps =
+		since && head < since ? [{ start: head, end: getTimeAfter(since, [since]) }] : [];
+	if (epoch === cursor.epoch && failoverGaps.length === 0) return false;
+
+	const isFirstPage = cursor.epoch === null;
+	database.updateCursor({
+		epoch,
+		stampGaps: [...stampGaps, ...failoverGaps],
+		since: failoverGaps.length > 0 ? head : since,
+		download: isFirstPage ? cursor.download : restartDownload(cursor.download, { mayResend: true }),
+	});
+	return !isFirstPage;
+}
+
+/** The download after `page`, or null once it has ended. */
+function advanceDownload(download: Download, page: Page, versionCount: number): Download | null {
+	const total = download.total ?? page.total ?? null;
+	const next = {
+		...download,
+		total,
+		received: Math.min(download.received + versionCount, total ?? Infinity),
+	};
+	if (page.hasMore) return { ...next, since: page.syncedAt };
+	return download.phase === "recent" ? { ...next, phase: "history", since: null } : null;
 }
 
 export class Puller {
-	private rollCall: RollCall | null = null;
+	private readonly pageSize = new TransferSize(
+		pageLimits.defaultBytes,
+		pageLimits.minBytes,
+		pageLimits.maxBytes,
+	);
 
 	constructor(
 		private readonly replica: Replica,
 		private readonly remote: Remote,
 	) {}
 
-	/** Pulls one page, and says whether there are more. */
-	async pullPage(): Promise<boolean> {
-		const { files, clock } = this.replica;
-		const since = this.rollCall?.since ?? files.cursor.since;
-		const sentAt = clock.now();
-		const page = await this.remote.pull(since);
-		const receivedAt = clock.now();
-		// A head behind the cursor reveals a rollback that kept its epoch, such as a failover.
-		const wasRestored =
-			since !== null && (page.epoch !== files.cursor.epoch || page.syncedAt < since);
+	/** Pulls one page: of new changes if `preferChanges` or no download is running. Returns its head. */
+	pullPage(preferChanges: boolean): Promise<Instant> {
+		const { since, download } = this.replica.database.cursor;
+		return download && !(preferChanges && since)
+			? this.pullDownloadPage(download)
+			: this.pullChanges(since);
+	}
 
-		await this.replica.update(() => {
-			correctClock(this.replica, { serverTime: page.serverTime, sentAt, receivedAt });
-			if (wasRestored) {
-				this.rollCall = null;
-				files.rewind();
-				return [];
+	private pullChanges(since: Instant | null): Promise<Instant> {
+		return this.fetchPage({ since: since ?? undefined }, (page) =>
+			this.replica.database.updateCursor({ since: page.syncedAt }),
+		);
+	}
+
+	private pullDownloadPage(download: Download): Promise<Instant> {
+		const { database, clock } = this.replica;
+		const recentFrom = download.recentFrom ?? getRecentFrom(getCorrectedNow(clock, database));
+		const query = {
+			since: download.since ?? undefined,
+			...(download.phase === "recent" ? { datedFrom: recentFrom } : { datedBefore: recentFrom }),
+		};
+		return this.fetchPage(query, async (page, versions) => {
+			const since = database.cursor.since ?? page.head;
+			const next = advanceDownload({ ...download, recentFrom }, page, versions.length);
+			if (!next && since < page.head) {
+				// A record may have moved between the phases, so new changes are pulled before it ends.
+				database.updateCursor({ download: { ...download, since: page.syncedAt } });
+				return;
 			}
-			if (since === null) this.beginRollCall();
-			return this.takePage(page, since === null);
+			if (!next) await resendMissingVersions(this.replica);
+			database.updateCursor({ since, download: next });
 		});
-		return wasRestored || page.hasMore;
 	}
 
-	private beginRollCall(): void {
-		const { files, book } = this.replica;
-		const unseen = new Set(files.records.keys());
-		unseen.delete(keyOf({ kind: "owner", id: book.owner.id }));
-		this.rollCall = unseen.size > 0 ? { since: null, unseen } : null;
-	}
+	private async fetchPage(
+		query: PullQuery,
+		advanceCursor: (page: Page, versions: readonly Version[]) => void | Promise<void>,
+	): Promise<Instant> {
+		const { replica, pageSize } = this;
+		const { database, clock } = replica;
+		const sentAt = clock.now();
+		const page = await this.remote
+			.pullPage({ ...query, maxBytes: pageSize.bytes })
+			.catch((error: unknown) => {
+				pageSize.recordFailure();
+				throw error;
+			});
+		const receivedAt = clock.now();
+		if (page.hasMore) pageSize.recordDuration(receivedAt - sentAt);
 
-	private async takePage(page: Page, isFirst: boolean): Promise<Version[]> {
-		const { files } = this.replica;
-		const versions: Version[] = [];
-		await this.replica.forEach(itemsOf(page), (item) => {
-			const version = readItem(item);
-			if (!version) return;
-			const key = keyOf(version);
-			versions.push(version);
-			mergeVersion(files, version);
-			this.rollCall?.unseen.delete(key);
-			if (files.records.get(key)?.updatedAt !== version.updatedAt) this.resend(key);
+		await replica.applyServerChanges(async () => {
+			correctClockOffset(database, { serverTime: page.serverTime, sentAt, receivedAt });
+			recordServerSchemaVersion(database, page.schemaVersion);
+			if (detectRollback(database, page)) return [];
+
+			const versions = listPageVersions(page);
+			await receiveVersions(replica, versions);
+			await advanceCursor(page, versions);
+			const { since, download } = database.cursor;
+			if (since === page.head && !download) {
+				database.updateCursor({ lastSyncAt: new Date(receivedAt).toISOString() });
+			}
+			return versions;
 		});
-
-		if (this.rollCall && page.hasMore) {
-			this.rollCall.since = page.syncedAt;
-		} else {
-			await this.replica.forEach([...(this.rollCall?.unseen ?? [])], (key) => this.resend(key));
-			this.rollCall = null;
-			files.moveCursor({ since: page.syncedAt });
-		}
-		this.noteProgress(page, isFirst, versions.length);
-		return versions;
-	}
-
-	private noteProgress({ epoch, hasMore, total }: Page, isFirst: boolean, count: number): void {
-		const { files, clock } = this.replica;
-		const { download } = files.cursor;
-		files.moveCursor({ epoch });
-		if (!hasMore) {
-			files.moveCursor({ download: null, lastSyncAt: new Date(clock.now()).toISOString() });
-		} else if (download) {
-			const before = isFirst ? { received: 0, total: total ?? null } : download;
-			const received = Math.min(before.received + count, before.total ?? Infinity);
-			files.moveCursor({ download: { ...before, received } });
-		}
-	}
-
-	/** Queues a version that the server has forgotten, with its own `updatedAt`. */
-	private resend(key: string): void {
-		const { records, queue } = this.replica.files;
-		const edit = records.get(key);
-		if (!edit) return;
-		const [revision, madeAt] = [queue.lastNumber, Date.parse(edit.updatedAt)];
-		queue.put({ edit, revision, origin: "resend", madeAt, base: null, earlier: [] });
+		return page.head;
 	}
 }

@@ -1,76 +1,101 @@
 import { emptyBook, findRecord, type Book } from "@halfmoon/domain/book/book";
 import { applyChanges, type Change } from "@halfmoon/domain/book/changes";
-import type { BookFiles } from "../storage/bookFiles";
-import { ignoreStorageError, StorageError } from "../storage/storageError";
-import type { StoredBook } from "../storage/storedBooks";
-import { inSlices, takeTurns, type Clock, type InTurn } from "./timing";
-import { keyOf, sameValue, type RecordRef } from "./versions";
+import { isSameValue } from "@halfmoon/domain/book/equality";
+import { isRecordType } from "@halfmoon/domain/records/collections";
+import { fillDefaults, toReadableRecord } from "@halfmoon/domain/sync/unknownData";
+import type { FieldValues, RecordRef, Version } from "@halfmoon/domain/sync/version";
+import type { Clock } from "../clock";
+import { createMutex, type RunExclusive } from "../mutex";
+import type { TransactionOptions } from "../storage/transactionalStore";
+import { mapInTimeSlices } from "../timeSlicing";
+import type { BookDatabase } from "./database/bookDatabase";
+import type { StoredBook } from "./database/storedBooks";
+import { BookClosedError } from "./errors";
 
-const RECORDS_PER_SLICE = 250;
-const SHOWN_PER_SLICE = 2_000;
-
-/** The open book: the server's copy of each record, with this device's queued edits laid over it. */
+/** The open book: the server's copy of each record, with the queued actions merged over it. */
 export class Replica {
-	readonly files: BookFiles;
+	readonly database: BookDatabase;
 	book: Book;
-	/** Memory is ahead of the disk, which refused the last save. */
-	storageFull = false;
 
-	private closed = false;
-	private readonly turns: InTurn = takeTurns();
+	private isClosed = false;
+	private readonly mutex: RunExclusive = createMutex();
+	private readonly listeners = new Set<() => void>();
 
 	constructor(
-		{ owner, files }: StoredBook,
+		{ owner, database }: StoredBook,
 		readonly clock: Clock,
-		readonly publish: () => void,
+		readonly newId: () => string,
 	) {
-		this.files = files;
+		this.database = database;
 		this.book = emptyBook(owner);
 	}
 
-	/** Everything that changes the replica goes through here, so no two changes interleave. */
-	inTurn<T>(task: () => T | Promise<T>): Promise<T> {
-		if (this.closed) return Promise.reject(new StorageError("The book is closed"));
-		return this.turns(task);
+	/** Calls `listener` after each change. Returns a function that removes it. */
+	subscribe(listener: () => void): () => void {
+		this.listeners.add(listener);
+		return () => void this.listeners.delete(listener);
 	}
 
-	/** Changes the files in memory, shows the records that `change` returns, then tries to save. */
-	update(change: () => RecordRef[] | Promise<RecordRef[]>): Promise<void> {
-		return this.inTurn(async () => {
-			await this.show(await change());
-			try {
-				await this.files.save();
-				this.storageFull = false;
-			} catch (error) {
-				ignoreStorageError(error);
-				this.storageFull = true;
-			}
-			this.publish();
+	notifyListeners(): void {
+		for (const listener of [...this.listeners]) listener();
+	}
+
+	/** Everything that reads or changes the database goes through here, so that nothing interleaves. */
+	runExclusive<T>(task: () => T | Promise<T>): Promise<T> {
+		return this.isClosed ? Promise.reject(new BookClosedError()) : this.mutex(task);
+	}
+
+	/**
+	 * Runs `changeDatabase` as a transaction, and then updates the book's copies of the records that
+	 * it returns. Call it within `runExclusive`.
+	 */
+	async applyTransaction(
+		changeDatabase: () => readonly RecordRef[] | Promise<readonly RecordRef[]>,
+		options?: TransactionOptions,
+	): Promise<void> {
+		await this.refreshRecords(await this.database.store.runTransaction(changeDatabase, options));
+		this.notifyListeners();
+	}
+
+	/** For what the server sent, which can be pulled again, so a full disk does not stop sync. */
+	applyServerChanges(
+		changeDatabase: () => readonly RecordRef[] | Promise<readonly RecordRef[]>,
+	): Promise<void> {
+		return this.runExclusive(() =>
+			this.applyTransaction(changeDatabase, { deferOnStorageError: true }),
+		);
+	}
+
+	/** The server's copy of a record with the queued writes merged over it. */
+	getCurrentVersion(ref: RecordRef): Version | undefined {
+		return this.database.queue.overlayWrites(ref, this.database.getVersion(ref));
+	}
+
+	/** A record that is unchanged keeps its identity, so that nothing derived from it is recomputed. */
+	async refreshRecords(refs: readonly RecordRef[]): Promise<void> {
+		const knownRefs = refs.filter(({ kind }) => isRecordType(kind));
+		const changes = await mapInTimeSlices(this.clock, knownRefs, ({ kind, id }) => {
+			const record = this.readRecord({ kind, id });
+			return isSameValue(findRecord(this.book, kind, id), record)
+				? []
+				: [{ kind, id, record } as Change];
 		});
+		this.book = applyChanges(this.book, changes.flat());
 	}
 
-	/** Brings these records of the book up to date with the files. */
-	show(refs: readonly RecordRef[], sliceSize: number = SHOWN_PER_SLICE): Promise<void> {
-		const { queue, records } = this.files;
-		return inSlices(this.clock, refs, sliceSize, (slice) => {
-			const changes = slice.flatMap((ref): Change[] => {
-				const { kind, id } = ref;
-				const key = keyOf(ref);
-				const change = queue.get(key)?.edit ?? records.get(key) ?? { kind, id, record: null };
-				return sameValue(findRecord(this.book, kind, id), change.record) ? [] : [change];
-			});
-			this.book = applyChanges(this.book, changes);
-		});
-	}
-
-	/** Visits a list of any length without holding the screen still. */
-	forEach<T>(items: readonly T[], visit: (item: T) => void): Promise<void> {
-		return inSlices(this.clock, items, RECORDS_PER_SLICE, (slice) => slice.forEach(visit));
-	}
-
-	/** Takes no more changes, and resolves once those already taken have ended. */
+	/** Rejects later tasks with `BookClosedError`, and resolves once the earlier ones have ended. */
 	close(): Promise<void> {
-		this.closed = true;
-		return this.turns(() => undefined);
+		this.isClosed = true;
+		return this.mutex(() => undefined);
+	}
+
+	private readRecord(ref: RecordRef): FieldValues | null {
+		const stored = this.database.getVersion(ref);
+		const current = this.database.queue.overlayWrites(ref, stored);
+		if (!current?.record) return null;
+		const isVerified = current === stored && !stored.isUnverified;
+		return isVerified
+			? current.record
+			: toReadableRecord(ref.kind, fillDefaults(ref.kind, current.record));
 	}
 }

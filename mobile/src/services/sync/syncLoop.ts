@@ -1,113 +1,197 @@
-import { ignoreStorageError } from "../storage/storageError";
+import type { ApiClient } from "../api/apiClient";
+import type { Authorized } from "../api/authorizer";
+import { ApiError, UnreachableError } from "../api/errors";
+import { getBackoffMs } from "../backoff";
+import type { Logger } from "../logger";
+import { createMutex, type RunExclusive } from "../mutex";
+import { ConnectivityMonitor } from "./connectivity";
+import { BookClosedError, ServerOutdatedError } from "./errors";
 import { Puller } from "./puller";
 import { Pusher } from "./pusher";
-import type { Remote } from "./remote";
+import { Remote } from "./remote";
 import type { Replica } from "./replica";
-import { backoffMs, takeTurns, type InTurn } from "./timing";
+import { recordServerSchemaVersion } from "./serverVersion";
 
-const POLL_MS = 10_000;
-/** So many failed writes mean that the trouble is the server's, not the entries'. */
-const FAILURES_PER_ROUND = 30;
+/** After this many failed batches in a round, the fault is taken to be the server's. */
+const MAX_FAILED_BATCHES = 10;
+/** During a long upload, new changes are still pulled after this many batches. */
+const BATCHES_PER_PULL = 8;
 
-/** Decides when to sync. One round runs at a time, and within it pulls and pushes alternate. */
+export interface SyncLoopDependencies {
+	api: ApiClient;
+	authorized: Authorized;
+	logger: Logger;
+	/** Resolves once the whole book is loaded from disk. */
+	hydration: Promise<void>;
+	onConnectivityChange(isReachable: boolean): void;
+	/** A long poll has confirmed that nothing is new. */
+	onUpToDate(): void;
+}
+
+function isRequestError(error: unknown): boolean {
+	return error instanceof UnreachableError || error instanceof ApiError;
+}
+
+/**
+ * Decides when to sync. One round runs at a time, and has one pull or push in flight, so each reply
+ * is newer than the one before. Between rounds a long poll, which carries no data, waits for changes.
+ */
 export class SyncLoop {
+	private readonly connectivity: ConnectivityMonitor;
+	private readonly remote: Remote;
 	private readonly puller: Puller;
 	private readonly pusher: Pusher;
-	private readonly inTurn: InTurn = takeTurns();
-	private nextRound: Promise<void> | null = null;
-	private cancelTimer: (() => void) | undefined;
-	private running = false;
-	private inFront = true;
-	private failedRounds = 0;
-	private pullFailed = false;
-	private skipBackoff = false;
+	private readonly runExclusive: RunExclusive = createMutex();
+	private pendingRound: Promise<void> | null = null;
+	private cancelRetryTimer: (() => void) | undefined;
+	private isRunning = false;
+	private isForeground = true;
+	private isLongPolling = false;
+	private failureCount = 0;
+	/** False until a pull has shown the server's epoch, schema version and clock to be current. */
+	private isServerKnown = false;
 
 	constructor(
 		private readonly replica: Replica,
-		remote: Remote,
-		private readonly wholeBook: Promise<void>,
+		private readonly dependencies: SyncLoopDependencies,
 	) {
-		this.puller = new Puller(replica, remote);
-		this.pusher = new Pusher(replica, remote);
+		const { api, authorized, onConnectivityChange } = dependencies;
+		this.connectivity = new ConnectivityMonitor(api, replica.clock, {
+			onChange: onConnectivityChange,
+			onRecovery: () => {
+				this.remote.abortPendingRequests();
+				void this.syncNow();
+			},
+		});
+		this.remote = new Remote(api, authorized, this.connectivity);
+		this.puller = new Puller(replica, this.remote);
+		this.pusher = new Pusher(replica, this.remote);
 	}
 
-	start(inFront: boolean): void {
-		this.running = true;
-		this.inFront = inFront;
+	start(isForeground: boolean): void {
+		this.isRunning = true;
+		this.isForeground = isForeground;
+		this.connectivity.setEnabled(isForeground);
 		void this.syncNow();
 	}
 
 	stop(): void {
-		this.running = false;
-		this.cancelTimer?.();
+		this.isRunning = false;
+		this.connectivity.setEnabled(false);
+		this.cancelRetryTimer?.();
+		this.remote.abortPendingRequests();
 	}
 
-	setForeground(inFront: boolean): void {
-		if (inFront === this.inFront) return;
-		this.inFront = inFront;
-		if (inFront) void this.syncNow();
-		else this.schedule();
+	setForeground(isForeground: boolean): void {
+		if (isForeground === this.isForeground) return;
+		this.isForeground = isForeground;
+		this.connectivity.setEnabled(isForeground && this.isRunning);
+		if (isForeground) void this.syncNow();
 	}
 
 	/** Runs a round without waiting out any backoff. */
 	syncNow(): Promise<void> {
-		this.skipBackoff = true;
-		return this.sync();
+		this.pusher.resetBackoff();
+		return this.requestRound();
 	}
 
-	/** Runs a round once the present one has ended. Calls made meanwhile share it. */
-	sync(): Promise<void> {
-		return (this.nextRound ??= this.inTurn(async () => {
-			await this.wholeBook;
-			this.nextRound = null;
-			this.cancelTimer?.();
+	/** Runs a round once the current one has ended. Calls made meanwhile share it. Never rejects. */
+	requestRound(): Promise<void> {
+		this.pendingRound ??= this.runExclusive(async () => {
+			await this.dependencies.hydration;
+			this.pendingRound = null;
+			this.cancelRetryTimer?.();
 			try {
-				this.failedRounds = (await this.round()) ? 0 : this.failedRounds + 1;
+				await this.runRound();
+				if (!this.isForeground) this.failureCount = 0;
+				this.scheduleRound(this.pusher.getRetryDelayMs());
+				void this.runLongPoll();
 			} catch (error) {
-				// The book was closed under the round.
-				ignoreStorageError(error);
-			} finally {
-				this.schedule();
+				this.handleFailure(error);
 			}
-		}));
+		});
+		return this.pendingRound;
 	}
 
-	/**
-	 * The pull goes first, so that an edit knows what it is about to overwrite even if its own reply
-	 * is lost. Says whether the round got through.
-	 */
-	private async round(): Promise<boolean> {
-		const { queue } = this.replica.files;
-		// Writes that failed for want of a connection were not at fault.
-		if (this.skipBackoff || this.pullFailed) this.pusher.forgetFailures();
-		this.skipBackoff = false;
+	private async runRound(): Promise<void> {
+		const { database } = this.replica;
+		let failedBatchCount = 0;
+		let hasNewChanges = true;
+		while (this.isRunning) {
+			let hasMoreToPush = true;
+			if (this.isServerKnown) {
+				hasMoreToPush = await this.pushBatches().catch((error: unknown) => {
+					if (!isRequestError(error) || ++failedBatchCount >= MAX_FAILED_BATCHES) throw error;
+					return true;
+				});
+			}
+			if (!this.isRunning) return;
 
-		let failuresLeft = FAILURES_PER_ROUND;
-		while (this.running) {
-			const hasMore = await this.puller.pullPage().catch(() => null);
-			this.pullFailed = hasMore === null;
-			if (!this.running) break;
+			const queueRevision = database.queue.table.revision;
+			const head = await this.puller.pullPage(hasNewChanges);
+			// Actions that failed while the server was unreachable were not at fault.
+			if (!this.isServerKnown) this.pusher.resetBackoff();
+			this.isServerKnown = true;
+			hasNewChanges = head !== database.cursor.since;
+			hasMoreToPush ||= database.queue.table.revision !== queueRevision;
+			if (!hasNewChanges && !hasMoreToPush && !database.cursor.download) return;
+		}
+	}
 
-			// A new edit ends the batch, so that it can go ahead of the rest.
-			const { lastNumber } = queue;
-			const allowed = this.pullFailed ? 1 : failuresLeft;
-			const batch = await this.pusher.pushBatch(
-				(failures) => this.running && failures < allowed && queue.lastNumber === lastNumber,
-			);
-			failuresLeft -= batch.failures;
-			if (this.pullFailed || failuresLeft <= 0) return false;
-			if (!hasMore && !this.pusher.hasUntried()) break;
+	/** Resolves to true if the queue may hold more to send. */
+	private async pushBatches(): Promise<boolean> {
+		for (let count = 0; count < BATCHES_PER_PULL && this.isRunning; count++) {
+			if (!(await this.pusher.pushBatch())) return false;
 		}
 		return true;
 	}
 
-	private schedule(): void {
-		this.cancelTimer?.();
-		const dueMs = this.pusher.nextDueMs();
-		if (!this.running || (!this.inFront && dueMs === Infinity)) return;
+	private async runLongPoll(): Promise<void> {
+		if (this.isLongPolling) return;
+		this.isLongPolling = true;
+		try {
+			for (;;) {
+				const { since } = this.replica.database.cursor;
+				if (!since || !this.isRunning || !this.isForeground || !this.isServerKnown) return;
+				const hasChanges = await this.remote.waitForChanges(since);
+				this.failureCount = 0;
+				if (!hasChanges) this.dependencies.onUpToDate();
+				// The changes may be this device's own, which a round has pulled meanwhile.
+				await this.runExclusive(() => undefined);
+				const { cursor, store } = this.replica.database;
+				if (hasChanges ? cursor.since === since : store.hasDeferredChanges)
+					await this.requestRound();
+			}
+		} catch (error) {
+			this.handleFailure(error);
+		} finally {
+			this.isLongPolling = false;
+		}
+	}
 
-		const pollMs = this.inFront && !this.pullFailed ? POLL_MS : Infinity;
-		const retryMs = this.failedRounds > 0 ? backoffMs(this.failedRounds) : dueMs;
-		this.cancelTimer = this.replica.clock.after(Math.min(pollMs, retryMs), () => void this.sync());
+	private handleFailure(error: unknown): void {
+		if (error instanceof BookClosedError) return;
+		if (error instanceof ServerOutdatedError) this.recordOutdatedServer(error);
+		else if (!isRequestError(error)) this.dependencies.logger.error("Sync failed", error);
+		this.isServerKnown = false;
+		this.failureCount++;
+		this.scheduleRound(getBackoffMs(this.failureCount));
+	}
+
+	private recordOutdatedServer({ schemaVersion }: ServerOutdatedError): void {
+		const { replica } = this;
+		const update = replica.applyServerChanges(() => {
+			recordServerSchemaVersion(replica.database, schemaVersion);
+			return [];
+		});
+		update.catch((error: unknown) => this.handleFailure(error));
+	}
+
+	/** In the background, only unsent actions are worth a timer. */
+	private scheduleRound(delayMs: number): void {
+		this.cancelRetryTimer?.();
+		const hasUnsentActions = this.replica.database.queue.listActions().some(({ error }) => !error);
+		if (!this.isRunning || delayMs === Infinity || !(this.isForeground || hasUnsentActions)) return;
+		this.cancelRetryTimer = this.replica.clock.after(delayMs, () => void this.requestRound());
 	}
 }

@@ -1,0 +1,183 @@
+import { isDerivedId } from "../book/derivedIds";
+import {
+	buildFieldTimes,
+	copyFieldGroups,
+	differsInGroup,
+	findFieldGroups,
+	getFieldTime,
+	getFieldValue,
+	listFieldGroups,
+	type FieldGroup,
+} from "./fieldGroups";
+import {
+	createTombstone,
+	getDeclaration,
+	getLatestTime,
+	getTimeAfter,
+	type FieldValues,
+	type RecordRef,
+	type Version,
+	type Write,
+} from "./version";
+
+/** Values that lost a merge although the winner had not seen them. */
+export interface MergeLoss {
+	/** The record as it would be with those values. Null where a deletion lost. */
+	record: FieldValues | null;
+	fields: readonly string[];
+}
+
+export interface MergeResult {
+	/** The stored version itself if the write changes nothing. */
+	version: Version;
+	/** True if every changed field of the write won. */
+	applied: boolean;
+	loss?: MergeLoss;
+}
+
+type Live<T> = T & { record: FieldValues };
+
+function isLive<T extends Version>(version: T): version is Live<T> {
+	return version.record !== null;
+}
+
+function isFinal({ kind }: RecordRef, record: FieldValues): boolean {
+	return getDeclaration(kind).finalState?.isFinal(record) ?? false;
+}
+
+/** The record as the writer saw it before the edit. */
+function getSeenRecord({ record, base }: Write): FieldValues {
+	return { ...record, ...(typeof base === "object" && base) };
+}
+
+/** The groups of `storedRecord` that hold values which the writer had not seen. */
+export function listUnseenGroups(storedRecord: FieldValues, write: Write): FieldGroup[] {
+	const seenRecord = getSeenRecord(write);
+	return listFieldGroups(write.kind).filter((group) =>
+		differsInGroup(storedRecord, seenRecord, group),
+	);
+}
+
+function toVersion(write: Write, updatedAt: string = write.updatedAt): Version {
+	const { kind, id, record } = write;
+	if (!record) return createTombstone(write, updatedAt);
+	const fieldTimes = buildFieldTimes(kind, updatedAt, (group) => getFieldTime(write, group));
+	return { kind, id, updatedAt, record: { ...record, updatedAt }, fieldTimes };
+}
+
+function mergeDeletion(stored: Version, write: Write): MergeResult {
+	const isLater = write.updatedAt > stored.updatedAt;
+	if (!isLive(stored)) return { version: isLater ? toVersion(write) : stored, applied: isLater };
+
+	const missedFinalState =
+		write.base !== undefined &&
+		isFinal(write, stored.record) &&
+		!isFinal(write, getSeenRecord(write));
+	if (!isLater || missedFinalState) {
+		return { version: stored, applied: false, loss: { record: null, fields: [] } };
+	}
+	const fields = listUnseenGroups(stored.record, write).flat();
+	const loss = fields.length > 0 ? { record: stored.record, fields } : undefined;
+	return { version: toVersion(write), applied: true, loss };
+}
+
+function mergeOverTombstone(tombstone: Version, write: Live<Write>): MergeResult {
+	const isRepeatedCreation = write.base === "absent" && isDerivedId(write.id);
+	const entersFinalState = isFinal(write, write.record) && !isFinal(write, getSeenRecord(write));
+	if (isRepeatedCreation || !(write.updatedAt > tombstone.updatedAt || entersFinalState)) {
+		const loss = { record: write.record, fields: write.changedFields };
+		return { version: tombstone, applied: false, loss };
+	}
+	return {
+		version: toVersion(write, getTimeAfter(write.updatedAt, [tombstone.updatedAt])),
+		applied: true,
+		loss: typeof write.base === "object" ? { record: null, fields: [] } : undefined,
+	};
+}
+
+/** The record already exists, and may have been edited since, so the creation changes nothing. */
+function mergeRepeatedCreation(stored: Live<Version>, write: Live<Write>): MergeResult {
+	const lostGroups = listUnseenGroups(stored.record, write).filter((group) =>
+		group.some((path) => getFieldValue(write.record, path) !== null),
+	);
+	const record = copyFieldGroups(write.kind, stored.record, write.record, lostGroups);
+	const loss = lostGroups.length > 0 ? { record, fields: lostGroups.flat() } : undefined;
+	return { version: stored, applied: false, loss };
+}
+
+/** The later time wins each group. Where one side alone is final, it wins the locked groups. */
+function listWinningGroups(
+	stored: Live<Version>,
+	write: Live<Write>,
+	changedGroups: readonly FieldGroup[],
+): FieldGroup[] {
+	const { kind } = write;
+	const laterGroups = changedGroups.filter(
+		(group) => getFieldTime(write, group) > getFieldTime(stored, group),
+	);
+	const isWriteFinal = isFinal(write, write.record);
+	const isLocked =
+		write.base !== undefined &&
+		isWriteFinal !== isFinal(write, stored.record) &&
+		isFinal(write, copyFieldGroups(kind, stored.record, write.record, laterGroups));
+	if (!isLocked) return laterGroups;
+
+	const lockedGroups = findFieldGroups(kind, getDeclaration(kind).finalState?.lockedFields ?? []);
+	const otherGroups = laterGroups.filter((group) => !lockedGroups.includes(group));
+	return isWriteFinal ? [...otherGroups, ...lockedGroups] : otherGroups;
+}
+
+function mergeFields(stored: Live<Version>, write: Live<Write>): MergeResult {
+	const { kind, id } = write;
+	const changedGroups =
+		write.base === "absent" ? listFieldGroups(kind) : findFieldGroups(kind, write.changedFields);
+	const winningGroups = listWinningGroups(stored, write, changedGroups);
+	const losingGroups = changedGroups.filter((group) => !winningGroups.includes(group));
+
+	const updatedAt = getLatestTime([stored.updatedAt, write.updatedAt]);
+	const record = {
+		...copyFieldGroups(kind, stored.record, write.record, winningGroups),
+		updatedAt,
+	};
+	const fieldTimes = buildFieldTimes(kind, updatedAt, (group) =>
+		getFieldTime(winningGroups.includes(group) ? write : stored, group),
+	);
+	// A later write without a base advances `updatedAt` even if it sends no field.
+	const isChanged = winningGroups.length > 0 || (!write.base && updatedAt > stored.updatedAt);
+	const version = isChanged ? { kind, id, updatedAt, record, fieldTimes } : stored;
+	const applied = isChanged && losingGroups.length === 0;
+
+	const differs = (group: FieldGroup): boolean =>
+		differsInGroup(stored.record, write.record, group);
+	const seenRecord = getSeenRecord(write);
+	const lostByWrite = losingGroups.filter(differs);
+	const lostByStored = winningGroups
+		.filter(differs)
+		.filter((group) => differsInGroup(stored.record, seenRecord, group));
+	const fields = [...lostByWrite, ...lostByStored].flat();
+	if (fields.length === 0) return { version, applied };
+
+	const withStoredValues = copyFieldGroups(kind, record, stored.record, lostByStored);
+	const lostRecord = copyFieldGroups(kind, withStoredValues, write.record, lostByWrite);
+	return { version, applied, loss: { record: lostRecord, fields } };
+}
+
+function mergeVersions(stored: Version | undefined, write: Write): MergeResult {
+	if (!stored) return { version: toVersion(write), applied: true };
+	if (!isLive(write)) return mergeDeletion(stored, write);
+	if (!isLive(stored)) return mergeOverTombstone(stored, write);
+	if (write.base === "deleted" || (write.base === "absent" && isDerivedId(write.id))) {
+		return mergeRepeatedCreation(stored, write);
+	}
+	return mergeFields(stored, write);
+}
+
+/**
+ * Merges `write` into `stored`: last write wins for each field group, and a tie keeps the stored
+ * value. The server stores the result, and the phone shows it while the write is queued.
+ */
+export function mergeWrite(stored: Version | undefined, write: Write): MergeResult {
+	const result = mergeVersions(stored, write);
+	const { reportsConflicts = true } = getDeclaration(write.kind);
+	return reportsConflicts && write.base !== undefined ? result : { ...result, loss: undefined };
+}

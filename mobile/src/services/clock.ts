@@ -1,0 +1,21 @@
+export interface Clock {
+	/** Milliseconds since the epoch, which jump when the phone's clock is set. */
+	now(): number;
+	/** Milliseconds from an arbitrary origin, for measuring durations. */
+	monotonicNow(): number;
+	/** Returns a function that cancels the timer. */
+	after(delayMs: number, callback: () => void): () => void;
+}
+
+export const systemClock: Clock = {
+	now: () => Date.now(),
+	monotonicNow: () => performance.now(),
+	after(delayMs, callback) {
+		const timer = setTimeout(callback, delayMs);
+		return () => clearTimeout(timer);
+	},
+};
+
+export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
+	return new Promise((resolve) => clock.after(delayMs, resolve));
+}

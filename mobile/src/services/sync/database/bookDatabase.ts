@@ -1,0 +1,136 @@
+import { isSameValue } from "@halfmoon/domain/book/equality";
+import { datedCollections, recordTypes } from "@halfmoon/domain/records/collections";
+import type { RecordRef } from "@halfmoon/domain/sync/version";
+import type { NamespacedStorage } from "../../storage/namespacedStorage";
+import type { StoreTable } from "../../storage/storeTable";
+import { TransactionalStore } from "../../storage/transactionalStore";
+import { ActionQueue } from "../queue/actionQueue";
+import { isQueuedAction, type QueuedAction } from "../queue/queuedAction";
+import { cursorSchema, INITIAL_CURSOR, restartDownload, type Cursor } from "./cursor";
+import {
+	CURRENT_PARTITION,
+	defineRecordTable,
+	isMonthPartition,
+	poolStrings,
+	RECORD_TABLE_PREFIX,
+	type StoredVersion,
+	type StringPool,
+} from "./recordTable";
+
+const MIRRORED_TABLE = {
+	isMirrored: true,
+	getPartition: () => CURRENT_PARTITION,
+	encodeRow: (row: unknown) => row,
+};
+
+/** What the device stores for one owner: the server's records, the unsent actions and the cursor. */
+export class BookDatabase {
+	readonly queue: ActionQueue;
+
+	private readonly cursors: StoreTable<Cursor>;
+	private readonly recordTables = new Map<string, StoreTable<StoredVersion>>();
+	private readonly stringPool: StringPool = new Map();
+
+	private constructor(readonly store: TransactionalStore) {
+		const actions = store.openTable<QueuedAction>({
+			...MIRRORED_TABLE,
+			name: "queue",
+			decodeRow: (item) => (isQueuedAction(item) ? item : undefined),
+		});
+		this.queue = new ActionQueue(actions);
+		this.cursors = store.openTable<Cursor>({
+			...MIRRORED_TABLE,
+			name: "cursor",
+			decodeRow: (item) => cursorSchema.safeParse(item).data,
+		});
+		const storedKinds = store
+			.listStoredTables()
+			.filter((name) => name.startsWith(RECORD_TABLE_PREFIX))
+			.map((name) => name.slice(RECORD_TABLE_PREFIX.length));
+		for (const kind of [...recordTypes, ...storedKinds]) this.getRecordTable(kind);
+	}
+
+	/** Loads the queue, the cursor and the owner's record. `keys` lists the contents of `storage`. */
+	static async open(storage: NamespacedStorage, keys: readonly string[]): Promise<BookDatabase> {
+		const database = new BookDatabase(await TransactionalStore.open(storage, keys));
+		const tables = [database.queue.table, database.cursors, database.getRecordTable("owner")];
+		await Promise.all(tables.map((table) => table.loadPartitions()));
+		return database;
+	}
+
+	get cursor(): Cursor {
+		return this.cursors.get(INITIAL_CURSOR.id) ?? INITIAL_CURSOR;
+	}
+
+	updateCursor(changes: Partial<Cursor>): void {
+		const cursor = { ...this.cursor, ...changes };
+		if (isSameValue(cursor, this.cursors.get(cursor.id))) return;
+		this.cursors.deleteDamagedRows();
+		this.cursors.set(cursor);
+	}
+
+	getRecordTable(kind: string): StoreTable<StoredVersion> {
+		let table = this.recordTables.get(kind);
+		if (!table) {
+			table = this.store.openTable(defineRecordTable(kind, this.stringPool));
+			this.recordTables.set(kind, table);
+		}
+		return table;
+	}
+
+	/** In the order of `recordTypes`, and then the collections that this app does not know. */
+	listRecordTables(): [kind: string, table: StoreTable<StoredVersion>][] {
+		return [...this.recordTables];
+	}
+
+	getVersion({ kind, id }: RecordRef): StoredVersion | undefined {
+		return this.getRecordTable(kind).get(id);
+	}
+
+	setVersion(version: StoredVersion): void {
+		if (version.record) poolStrings(version.record, this.stringPool);
+		this.getRecordTable(version.kind).set(version);
+	}
+
+	listUnloadedMonths(): string[] {
+		const partitions = datedCollections.flatMap((name) =>
+			this.getRecordTable(name).listUnloadedPartitions(),
+		);
+		return partitions.filter(isMonthPartition);
+	}
+
+	/** True if unsent edits could not be read, until `forgetLostEdits` is called. */
+	hasLostEdits(): boolean {
+		return this.cursor.hasLostEdits || this.queue.table.listDamagedPartitions().length > 0;
+	}
+
+	forgetLostEdits(): void {
+		this.queue.table.deleteDamagedRows();
+		this.updateCursor({ hasLostEdits: false });
+	}
+
+	/** For a new account, whose book on the server is known to be empty. */
+	markComplete(): Promise<void> {
+		const { download } = this.cursor;
+		return this.store.runTransaction(
+			() => this.updateCursor({ download: download && { ...download, missingPartitions: [] } }),
+			{ deferOnStorageError: true },
+		);
+	}
+
+	/** Deletes the records that could not be read, and starts a download that replaces them. */
+	async repairDamagedRecords(): Promise<void> {
+		const tables = [...this.recordTables.values()];
+		const partitions = tables.flatMap((table) => table.listDamagedPartitions());
+		if (partitions.length === 0) return;
+		await this.store.runTransaction(
+			() => {
+				for (const table of tables) table.deleteDamagedRows();
+				this.updateCursor({
+					download: restartDownload(this.cursor.download, { missingPartitions: partitions }),
+				});
+			},
+			{ deferOnStorageError: true },
+		);
+	}
+}

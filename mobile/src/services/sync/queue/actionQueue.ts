@@ -1,0 +1,105 @@
+import { deriveId } from "@halfmoon/domain/book/derivedIds";
+import { groupBy } from "@halfmoon/domain/book/groupBy";
+import { memoizeByReference } from "@halfmoon/domain/book/memoize";
+import { mergeWrite } from "@halfmoon/domain/sync/merge";
+import {
+	getRecordKey,
+	type RecordRef,
+	type Version,
+	type Write,
+} from "@halfmoon/domain/sync/version";
+import { batchLimits } from "@halfmoon/domain/wire/actions";
+import { estimateJsonBytes } from "@halfmoon/domain/wire/jsonSize";
+import type { StoreTable } from "../../storage/storeTable";
+import { listAllWrites, type NewAction, type QueuedAction, type QueuedWrite } from "./queuedAction";
+
+/** Leaves room in a request for the ids and brackets around the writes. */
+export const MAX_BATCH_BYTES = batchLimits.bytes - 100 * batchLimits.writes;
+
+export const measureWrite = memoizeByReference((write: Version) => estimateJsonBytes(write));
+
+interface QueueIndex {
+	revision: number;
+	actions: readonly QueuedAction[];
+	writesByRecord: ReadonlyMap<string, readonly { action: QueuedAction; write: Write }[]>;
+}
+
+/** Splits `writes` into consecutive parts that each fit one batch. */
+export function splitByBatchLimit(writes: readonly QueuedWrite[]): QueuedWrite[][] {
+	const parts: QueuedWrite[][] = [];
+	let partBytes = 0;
+	for (const write of writes) {
+		const part = parts.at(-1);
+		partBytes += measureWrite(write);
+		if (part && part.length < batchLimits.writes && partBytes <= MAX_BATCH_BYTES) {
+			part.push(write);
+		} else {
+			parts.push([write]);
+			partBytes = measureWrite(write);
+		}
+	}
+	return parts;
+}
+
+/** Resends come first, because the device's other actions were made on top of what they restore. */
+function compareActions(a: QueuedAction, b: QueuedAction): number {
+	return Number(b.origin === "resend") - Number(a.origin === "resend") || a.sequence - b.sequence;
+}
+
+/** The actions that the server has not acknowledged, in the order in which they apply. */
+export class ActionQueue {
+	private index: QueueIndex | undefined;
+	private lastSequence: number | undefined;
+
+	constructor(readonly table: StoreTable<QueuedAction>) {}
+
+	listActions(): readonly QueuedAction[] {
+		return this.getIndex().actions;
+	}
+
+	listActionsForRecord(ref: RecordRef): QueuedAction[] {
+		return (
+			this.getIndex()
+				.writesByRecord.get(getRecordKey(ref))
+				?.map(({ action }) => action) ?? []
+		);
+	}
+
+	/** `stored` with the queued writes merged over it: all of them, or those before `untilAction`. */
+	overlayWrites(
+		ref: RecordRef,
+		stored: Version | undefined,
+		untilAction?: QueuedAction,
+	): Version | undefined {
+		let version = stored;
+		for (const { action, write } of this.getIndex().writesByRecord.get(getRecordKey(ref)) ?? []) {
+			if (untilAction && compareActions(action, untilAction) >= 0) break;
+			version = mergeWrite(version, write).version;
+		}
+		return version;
+	}
+
+	/** An action past the batch limit is added as several. */
+	addAction(action: NewAction): void {
+		this.lastSequence ??= this.listActions().reduce(
+			(last, { sequence }) => Math.max(last, sequence),
+			0,
+		);
+		for (const [index, writes] of splitByBatchLimit(action.writes).entries()) {
+			const id = index === 0 ? action.id : deriveId(action.id, String(index));
+			this.table.set({ ...action, id, writes, sequence: ++this.lastSequence });
+		}
+	}
+
+	private getIndex(): QueueIndex {
+		const { revision } = this.table;
+		if (this.index?.revision === revision) return this.index;
+		const actions = this.table.listRows().sort(compareActions);
+		const entries = actions.flatMap((action) =>
+			listAllWrites(action).map((write) => ({ action, write })),
+		);
+		const writesByRecord = groupBy(entries, ({ write }) => getRecordKey(write));
+		this.index = { revision, actions, writesByRecord };
+		return this.index;
+	}
+}
