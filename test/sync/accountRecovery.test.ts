@@ -4,7 +4,7 @@ import { createHttpApi } from "../../mobile/src/services/api/httpApi";
 import { systemClock } from "../../mobile/src/services/sync/timing";
 import { createPhone } from "../standIns/phone";
 import { startTestApi } from "../support/api";
-import { ANA, BEA } from "./salon";
+import { ANA, BEA } from "./harness";
 
 const client = buildClient();
 const appointment = buildAppointment({ start: "2020-03-02T10:00" });

@@ -1,5 +1,5 @@
 import { buildClient } from "../../domain/test/builders";
-import { HOUR, isWrite, losingReplies, MINUTE, createDevicePair, YEAR } from "./salon";
+import { HOUR, isWrite, dropReplies, MINUTE, createDevicePair, YEAR } from "./harness";
 
 const client = buildClient();
 
@@ -45,7 +45,7 @@ test("a time is corrected once, so a retry after a restart cannot beat a later e
 	a.clockErrorMs = YEAR;
 	await a.edit("clients", client, { name: "Earlier" });
 	a.clockErrorMs = 0;
-	Object.assign(a.api, { offline: false, intercept: losingReplies(isWrite) });
+	Object.assign(a.api, { offline: false, intercept: dropReplies(isWrite) });
 	await a.sync();
 	expect(serverBook.get("clients", client.id).name).toBe("Earlier");
 

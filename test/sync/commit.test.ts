@@ -2,7 +2,7 @@ import { put, remove } from "@halfmoon/domain/book/changes";
 import { collections } from "@halfmoon/domain/records/collections";
 import { buildClient, buildAppointment, builders } from "../../domain/test/builders";
 import { StorageError } from "../../mobile/src/services/storage/storageError";
-import { many, MINUTE, createDevicePair } from "./salon";
+import { buildList, MINUTE, createDevicePair } from "./harness";
 
 const client = buildClient();
 
@@ -28,7 +28,7 @@ test.each([0, 1, 4])("a disk with room for %i values refuses a whole action", as
 	const { a, serverBook } = await createDevicePair();
 	const { book } = a.state();
 	a.disk.room = room;
-	const changes = many(30, () => put("clients", buildClient({ notes: "x".repeat(5_000) })));
+	const changes = buildList(30, () => put("clients", buildClient({ notes: "x".repeat(5_000) })));
 	await expect(a.commit(changes)).rejects.toThrow(StorageError);
 	expect(a.state().book).toBe(book);
 
@@ -43,7 +43,7 @@ test("planners run one at a time, each on the other's result", async () => {
 	const { a, settle } = await createDevicePair();
 	const addOnce = (book) =>
 		book.clients.size ? { error: "taken" } : [put("clients", buildClient())];
-	expect(await settle(Promise.all(many(2, () => a.appStore.commit(addOnce))))).toMatchObject([
+	expect(await settle(Promise.all(buildList(2, () => a.appStore.commit(addOnce))))).toMatchObject([
 		{ ok: true },
 		{ ok: false, error: "taken" },
 	]);

@@ -5,7 +5,7 @@ import { createHttpApi } from "../../mobile/src/services/api/httpApi";
 import { createMemoryApi } from "../standIns/memoryApi";
 import { createMemoryServer } from "../standIns/memoryServer";
 import { startTestApi } from "../support/api";
-import { ANA, many, MINUTE } from "./salon";
+import { ANA, buildList, MINUTE } from "./harness";
 
 const NEW_PASSWORD = "a quite different phrase";
 const inMinutes = (minutes) => new Date(Date.now() + minutes * MINUTE).toISOString();
@@ -130,7 +130,7 @@ describe.each(Object.keys(backends))("%s", (name) => {
 
 	test("an appointment's services are one ordered set", async () => {
 		const { id } = (await api.put(token, "appointments", buildAppointment())).record;
-		const services = many(3, () => buildLine());
+		const services = buildList(3, () => buildLine());
 		await api.put(
 			token,
 			"appointments",
@@ -151,7 +151,7 @@ describe.each(Object.keys(backends))("%s", (name) => {
 	});
 
 	test("a long pull comes in pages, in the order of arrival", async () => {
-		const ids = many(501, () => randomUUID());
+		const ids = buildList(501, () => randomUUID());
 		for (const [index, id] of ids.entries())
 			await api.delete(token, "clients", id, inMinutes(-index));
 		const first = await api.sync(token, null);

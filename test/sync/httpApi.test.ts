@@ -1,7 +1,7 @@
 import { UnreachableError } from "../../mobile/src/services/api/errors";
 import { createHttpApi } from "../../mobile/src/services/api/httpApi";
 import { buildClient } from "../../domain/test/builders";
-import { ANA } from "./salon";
+import { ANA } from "./harness";
 import { STRANGERS_REPLIES } from "./simulation/network";
 
 afterEach(() => jest.useRealTimers());

@@ -3,7 +3,7 @@ import { put } from "@halfmoon/domain/book/changes";
 import { buildClient, buildLine, buildAppointment } from "../../domain/test/builders";
 import { STORAGE_SIZE_MB } from "../../mobile/plugins/withStorageSize";
 import { createMemoryDisk } from "../standIns/memoryStorage";
-import { ANA, many, openSalon, YEAR } from "./salon";
+import { ANA, buildList, createHarness, YEAR } from "./harness";
 
 const LATEST_VISIT = Date.parse("2027-02-20T10:00Z");
 const androidDisk = () => createMemoryDisk({ totalMb: STORAGE_SIZE_MB });
@@ -13,13 +13,13 @@ const largestValue = ({ disk }) =>
 async function phoneWithYears(years) {
 	const services = [buildLine(), buildLine()];
 	const records = {
-		clients: many(300 * years, () => buildClient()),
-		appointments: many(2_000 * years, (index) =>
+		clients: buildList(300 * years, () => buildClient()),
+		appointments: buildList(2_000 * years, (index) =>
 			buildAppointment({ start: LATEST_VISIT - (index * YEAR) / 2_000, services }),
 		),
 	};
-	const salon = openSalon(records);
-	return { ...salon, ...records, phone: await salon.addPhone(ANA, { disk: androidDisk() }) };
+	const harness = createHarness(records);
+	return { ...harness, ...records, phone: await harness.addPhone(ANA, { disk: androidDisk() }) };
 }
 
 describe("ten years in the book, on Android's storage", () => {
@@ -68,8 +68,8 @@ describe("ten years in the book, on Android's storage", () => {
 
 test("a month of the longest notes stays in small values", async () => {
 	const visit = buildAppointment({ notes: "💅".repeat(5_000) });
-	const appointments = many(200, () => ({ ...visit, id: randomUUID() }));
-	const phone = await openSalon({ appointments }).addPhone();
+	const appointments = buildList(200, () => ({ ...visit, id: randomUUID() }));
+	const phone = await createHarness({ appointments }).addPhone();
 	phone.api.offline = true;
 	for (let tipCents = 0; tipCents < 30; tipCents++) {
 		await phone.edit("appointments", appointments[0], { tipCents });
@@ -79,12 +79,12 @@ test("a month of the longest notes stays in small values", async () => {
 });
 
 test("an import of 20,000 clients stays in small values and draws the book once", async () => {
-	const { addPhone, serverBook } = openSalon();
+	const { addPhone, serverBook } = createHarness();
 	const phone = await addPhone(ANA, { disk: androidDisk() });
 	const [onProgress, onBook, onSync, client] = [jest.fn(), jest.fn(), jest.fn(), buildClient()];
 	phone.api.offline = true;
 	phone.appStore.book.subscribe(onBook);
-	const changes = many(20_000, () => put("clients", { ...client, id: randomUUID() }));
+	const changes = buildList(20_000, () => put("clients", { ...client, id: randomUUID() }));
 	await phone.commit(changes, { bulk: true, onProgress });
 	expect(onProgress.mock.calls.length).toBeGreaterThan(5);
 	expect(onProgress).toHaveBeenLastCalledWith(1);

@@ -7,7 +7,7 @@ import {
 	buildService,
 	buildSupply,
 } from "../../domain/test/builders";
-import { dropping, HOUR, isWrite, losingReplies, createDevicePair } from "./salon";
+import { dropRequests, HOUR, isWrite, dropReplies, createDevicePair } from "./harness";
 
 const client = buildClient();
 const visit = buildAppointment();
@@ -17,27 +17,27 @@ const isPull = ({ name }) => name === "sync";
 
 /** Phone A is offline. */
 async function apart(records = { appointments: [visit], clients: [client] }) {
-	const salon = await createDevicePair(records);
-	salon.a.api.offline = true;
+	const harness = await createDevicePair(records);
+	harness.a.api.offline = true;
 	return {
-		...salon,
-		putBack: () => salon.settle(salon.a.appStore.putBack(salon.a.state().lost[0])),
+		...harness,
+		putBack: () => harness.settle(harness.a.appStore.putBack(harness.a.state().lost[0])),
 	};
 }
 
 /** A edits a record offline, B edits it later, and A reconnects. */
 async function beaten(kind, record, mine, theirs) {
-	const salon = await apart({ [kind]: [record] });
-	await salon.a.edit(kind, record, mine);
-	await salon.b.edit(kind, record, theirs);
-	await salon.a.reconnect();
-	return salon;
+	const harness = await apart({ [kind]: [record] });
+	await harness.a.edit(kind, record, mine);
+	await harness.b.edit(kind, record, theirs);
+	await harness.a.reconnect();
+	return harness;
 }
 
 test.each([
 	["all goes well", (_call, answer) => answer()],
-	["only the write gets through", dropping(isPull)],
-	["the write's reply is lost", losingReplies(isWrite)],
+	["only the write gets through", dropRequests(isPull)],
+	["the write's reply is lost", dropReplies(isWrite)],
 ])("a note saved over 'completed' is reported and mended when %s", async (_, intercept) => {
 	const { a, b, putBack } = await apart();
 	await b.edit("appointments", visit, completed);
@@ -82,7 +82,7 @@ test("an older edit sent weeks after a deletion does not bring the client back",
 
 test("an edit saved over a deletion is reported from the reply alone", async () => {
 	const { a, b } = await createDevicePair({ clients: [client] });
-	a.api.intercept = dropping(isPull);
+	a.api.intercept = dropRequests(isPull);
 	await b.remove("clients", client);
 	await a.edit("clients", client, { notes: "Almond" });
 	expect(a.state().lost).toMatchObject([{ madeOn: "anotherDevice", lost: { record: null } }]);
@@ -132,18 +132,18 @@ describe("nothing is reported", () => {
 
 	test("when an edit replaces this phone's own, whose reply was lost", async () => {
 		const { a } = await createDevicePair({ clients: [client] });
-		a.api.intercept = losingReplies(() => true);
+		a.api.intercept = dropReplies(() => true);
 		await a.edit("clients", client, { name: "One" });
 		a.api.offline = true;
 		for (const name of ["Two", "Three"]) await a.edit("clients", client, { name });
-		Object.assign(a.api, { offline: false, intercept: dropping(isPull) });
+		Object.assign(a.api, { offline: false, intercept: dropRequests(isPull) });
 		await a.restart();
 		expect(a.state()).toMatchObject({ waitingCount: 0, lost: [] });
 	});
 
 	test("when another phone built on an edit whose reply was lost", async () => {
 		const { a, b } = await createDevicePair({ clients: [client] });
-		a.api.intercept = losingReplies(isWrite);
+		a.api.intercept = dropReplies(isWrite);
 		await a.edit("clients", client, { name: "Ana B" });
 		await b.sync();
 		await b.edit("clients", client, { notes: "Almond" });

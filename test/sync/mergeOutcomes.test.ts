@@ -3,7 +3,7 @@ import { put } from "@halfmoon/domain/book/changes";
 import { shiftInstant } from "@halfmoon/domain/calendar/interval";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
 import { buildAppointment, buildClient } from "../../domain/test/builders";
-import { createDevicePair, many, MINUTE } from "./salon";
+import { createDevicePair, buildList, MINUTE } from "./harness";
 
 const client = buildClient({ phone: "555 0100", notes: "Short almond" });
 const visit = buildAppointment({ clientId: client.id, start: "2027-01-07T07:00Z" });
@@ -86,7 +86,7 @@ describe.each(["a", "b"])("when phone %s syncs first, and b edited later,", (fir
 	});
 
 	describe("a series of 53", () => {
-		const dates = many(53, (week) =>
+		const dates = buildList(53, (week) =>
 			buildAppointment({
 				clientId: client.id,
 				start: shiftInstant(upcoming.start, week * 7 * 24 * 60),

@@ -1,18 +1,19 @@
 import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
 import { buildClient, buildAppointment } from "../../domain/test/builders";
-import { ANA, dropping, many, openSalon, createDevicePair } from "./salon";
+import { ANA, dropRequests, buildList, createHarness, createDevicePair } from "./harness";
 
 const client = buildClient();
 
 function afterPages(count) {
 	let left = count;
-	return dropping(({ name }) => name === "sync" && left-- <= 0);
+	return dropRequests(({ name }) => name === "sync" && left-- <= 0);
 }
 
 test("a first download shows its progress, and goes on from there after a restart", async () => {
-	const phone = await openSalon({ pageSize: 10, clients: many(34, () => buildClient()) }).addPhone(
-		null,
-	);
+	const phone = await createHarness({
+		pageSize: 10,
+		clients: buildList(34, () => buildClient()),
+	}).addPhone(null);
 	phone.api.intercept = afterPages(0);
 	await phone.signIn(ANA);
 	expect(phone.state().download).toEqual({ received: 0, total: null });
@@ -59,9 +60,9 @@ test("what this version cannot read is passed over, and the rest of the page is 
 
 describe("after the server is restored from a backup", () => {
 	async function restored() {
-		const kept = many(9, () => buildClient());
-		const salon = await createDevicePair({ pageSize: 3, clients: kept });
-		const { a, serverBook } = salon;
+		const kept = buildList(9, () => buildClient());
+		const harness = await createDevicePair({ pageSize: 3, clients: kept });
+		const { a, serverBook } = harness;
 		const restore = serverBook.backUp();
 		await a.add("clients", client);
 		await a.edit("clients", kept[0], { name: "Renamed" });
@@ -71,7 +72,7 @@ describe("after the server is restored from a backup", () => {
 		const before = versions();
 		restore();
 		a.api.calls.length = 0;
-		return { ...salon, kept, before, versions };
+		return { ...harness, kept, before, versions };
 	}
 
 	test("the phone gives back just what the server forgot, with its own times", async () => {

@@ -2,7 +2,7 @@ import { put } from "@halfmoon/domain/book/changes";
 import { buildClient } from "../../domain/test/builders";
 import { pause } from "../../mobile/src/services/sync/timing";
 import { refusal } from "../standIns/memoryBook";
-import { dropping, isWrite, losingReplies, many, MINUTE, createDevicePair } from "./salon";
+import { dropRequests, isWrite, dropReplies, buildList, MINUTE, createDevicePair } from "./harness";
 
 const client = buildClient();
 const refuseBadName = ({ name }) => name === "Bad" && { name: "invalid" };
@@ -52,7 +52,7 @@ test.each([
 
 test("a delete does not cancel a create whose reply was lost", async () => {
 	const { a, serverBook } = await createDevicePair();
-	a.api.intercept = losingReplies(isWrite);
+	a.api.intercept = dropReplies(isWrite);
 	await a.add("clients", client);
 	a.api.offline = true;
 	await a.remove("clients", client);
@@ -63,7 +63,7 @@ test("a delete does not cancel a create whose reply was lost", async () => {
 
 test("a pull does not overwrite a queued edit", async () => {
 	const { a, b } = await createDevicePair({ clients: [client] });
-	a.api.intercept = dropping(isWrite);
+	a.api.intercept = dropRequests(isWrite);
 	await a.edit("clients", client, { name: "Mine" });
 	await b.edit("clients", client, { name: "Theirs" });
 	await a.sync();
@@ -80,7 +80,7 @@ test("an import goes six at a time, never beside a pull, and behind the owner's 
 		return answer();
 	};
 	await a.commit(
-		many(300, () => put("clients", buildClient())),
+		buildList(300, () => put("clients", buildClient())),
 		{ bulk: true },
 	);
 	await clock.pass(2_000);
@@ -91,13 +91,13 @@ test("an import goes six at a time, never beside a pull, and behind the owner's 
 
 	await clock.pass(MINUTE);
 	expect(serverBook.rows()).toHaveLength(302);
-	expect(seen).toEqual(new Set(["sync", ...many(6, (more) => `put${",put".repeat(more)}`)]));
+	expect(seen).toEqual(new Set(["sync", ...buildList(6, (more) => `put${",put".repeat(more)}`)]));
 });
 
 test.each([1, 100])("%i entries that keep failing hold up no other", async (count) => {
 	const { a, clock, serverBook } = await createDevicePair();
-	a.api.intercept = dropping(({ args }) => args[2]?.name === "Stuck");
-	const stuck = many(count, () => put("clients", buildClient({ name: "Stuck" })));
+	a.api.intercept = dropRequests(({ args }) => args[2]?.name === "Stuck");
+	const stuck = buildList(count, () => put("clients", buildClient({ name: "Stuck" })));
 	await a.commit([...stuck, put("clients", client)]);
 	await clock.pass(20_000);
 	expect(serverBook.get("clients", client.id)).toBeDefined();
@@ -106,10 +106,10 @@ test.each([1, 100])("%i entries that keep failing hold up no other", async (coun
 
 describe("a refused edit", () => {
 	async function refusedOnA() {
-		const salon = await createDevicePair({ clients: [client] });
-		salon.a.api.refuse = refuseBadName;
-		await salon.a.edit("clients", client, { name: "Bad" });
-		return salon;
+		const harness = await createDevicePair({ clients: [client] });
+		harness.a.api.refuse = refuseBadName;
+		await harness.a.edit("clients", client, { name: "Bad" });
+		return harness;
 	}
 
 	test("leaves the queue but stays in the book, through pulls and restarts", async () => {

@@ -5,10 +5,10 @@ import { createHttpApi } from "../../mobile/src/services/api/httpApi";
 import { systemClock } from "../../mobile/src/services/sync/timing";
 import { createPhone } from "../standIns/phone";
 import { startTestApi } from "../support/api";
-import { ANA, many, YEAR } from "./salon";
+import { ANA, buildList, YEAR } from "./harness";
 
 let server;
-const phones = many(2, () =>
+const phones = buildList(2, () =>
 	createPhone({ clock: systemClock, connect: () => createHttpApi(server.url) }),
 );
 

@@ -1,5 +1,5 @@
 import { buildClient } from "../../domain/test/builders";
-import { dropping, isWrite, MINUTE, createDevicePair } from "./salon";
+import { dropRequests, isWrite, MINUTE, createDevicePair } from "./harness";
 
 const BACKOFF = [2, 4, 8, 16, 32, 64, 128, 256, 300];
 const secondsBetween = (calls) =>
@@ -32,7 +32,7 @@ test.each([
 	["one write", isWrite],
 ])("retries of %s wait 2 s, doubling to 5 min", async (_, fails) => {
 	const { a, clock } = await createDevicePair();
-	a.api.intercept = dropping(fails);
+	a.api.intercept = dropRequests(fails);
 	await a.add("clients", buildClient());
 	await clock.pass(20 * MINUTE);
 	expect(secondsBetween(a.callsTo("put"))).toEqual([...BACKOFF, 300]);
@@ -45,7 +45,7 @@ test.each([
 ])("%s does not wait out the backoff", async (_, trigger) => {
 	const { a, clock } = await createDevicePair();
 	let isDown = true;
-	a.api.intercept = dropping((call) => isDown && isWrite(call));
+	a.api.intercept = dropRequests((call) => isDown && isWrite(call));
 	await a.add("clients", buildClient());
 	await clock.pass(10 * MINUTE);
 	isDown = false;

@@ -6,13 +6,13 @@ import { refusal } from "../standIns/memoryBook";
 import {
 	ANA,
 	BEA,
-	dropping,
-	losingReplies,
-	many,
+	dropRequests,
+	dropReplies,
+	buildList,
 	MINUTE,
-	openSalon,
+	createHarness,
 	createDevicePair,
-} from "./salon";
+} from "./harness";
 
 const client = buildClient({ name: "Only Ana's" });
 const isRefresh = ({ name }) => name === "refresh";
@@ -25,7 +25,7 @@ function expectWiped(phone, endedBy) {
 }
 
 test("a failed sign-in makes no session", async () => {
-	const phone = await openSalon().addPhone(null);
+	const phone = await createHarness().addPhone(null);
 	await expect(phone.signIn({ ...ANA, password: "wrong" })).rejects.toMatchObject({ status: 401 });
 	phone.api.offline = true;
 	await expect(phone.signIn(ANA)).rejects.toThrow(UnreachableError);
@@ -33,9 +33,9 @@ test("a failed sign-in makes no session", async () => {
 });
 
 test("a new account has nothing to download, and asks for a first service", async () => {
-	const { addPhone, settle } = openSalon();
+	const { addPhone, settle } = createHarness();
 	const phone = await addPhone(null);
-	phone.api.intercept = dropping(({ name }) => name === "sync");
+	phone.api.intercept = dropRequests(({ name }) => name === "sync");
 	await settle(phone.appStore.account.signUp({ ...ANA, email: "new@halfmoon.test" }));
 	await phone.restart();
 	expect(phone.state()).toMatchObject({
@@ -55,7 +55,7 @@ describe("an expired token", () => {
 	test("is refreshed once for all the writes in flight", async () => {
 		const { a, server, clock } = await createDevicePair();
 		a.api.delayMs = 100;
-		await a.commit(many(6, () => put("clients", buildClient())));
+		await a.commit(buildList(6, () => put("clients", buildClient())));
 		server.expireTokens();
 		await clock.pass(1_000);
 		expect([a.callsTo("put").length, a.callsTo("refresh").length]).toEqual([12, 1]);
@@ -72,8 +72,8 @@ describe("an expired token", () => {
 	});
 
 	test.each([
-		["request", dropping(isRefresh)],
-		["reply", losingReplies(isRefresh)],
+		["request", dropRequests(isRefresh)],
+		["reply", dropReplies(isRefresh)],
 	])("signs nobody out when the refresh's %s is lost", async (_, intercept) => {
 		const { a, server } = await createDevicePair();
 		server.expireTokens();
@@ -105,11 +105,11 @@ describe("an expired token", () => {
 
 describe("an expired session", () => {
 	async function expired() {
-		const salon = await createDevicePair();
-		salon.server.endSessions();
-		await salon.a.add("clients", client);
-		await salon.b.sync();
-		return salon;
+		const harness = await createDevicePair();
+		harness.server.endSessions();
+		await harness.a.add("clients", client);
+		await harness.b.sync();
+		return harness;
 	}
 
 	test("keeps the book and the queue, unseen, for the same owner", async () => {
@@ -167,7 +167,7 @@ describe("signing out", () => {
 				if (name === heldCall) await pause(clock, 5_000);
 				return reply;
 			};
-			await a.commit(many(20, () => put("clients", buildClient({ name: client.name }))));
+			await a.commit(buildList(20, () => put("clients", buildClient({ name: client.name }))));
 			await a.signOut();
 			await a.signIn(BEA);
 			await clock.pass(MINUTE);

@@ -1,6 +1,6 @@
 import { put } from "@halfmoon/domain/book/changes";
 import { buildClient, buildAppointment } from "../../domain/test/builders";
-import { many, MINUTE, createDevicePair } from "./salon";
+import { buildList, MINUTE, createDevicePair } from "./harness";
 
 const client = buildClient();
 const visit = buildAppointment({ start: "2026-03-02T10:00" });
@@ -10,12 +10,12 @@ const longNoted = () => buildClient({ notes: "x".repeat(5_000) });
 /** Runs a scene again and again, killing phone A at each of its writes in turn. */
 async function atEveryKill({ records, prepare, act, check }) {
 	for (let writes = 0, wasKilled = true; wasKilled; writes++) {
-		const salon = await createDevicePair(records);
-		const { a, clock } = salon;
-		await prepare?.(salon);
+		const harness = await createDevicePair(records);
+		const { a, clock } = harness;
+		await prepare?.(harness);
 		a.writesUntilKill = writes;
 		let hasEnded = false;
-		act(salon).then(() => (hasEnded = true));
+		act(harness).then(() => (hasEnded = true));
 		await clock.pass(1_000);
 
 		wasKilled = a.appStore === null;
@@ -23,13 +23,13 @@ async function atEveryKill({ records, prepare, act, check }) {
 		a.kill();
 		a.api.offline = true;
 		await a.restart();
-		await check({ ...salon, hasEnded });
+		await check({ ...harness, hasEnded });
 	}
 }
 
 test("an action on many records lands whole or not at all", () =>
 	atEveryKill({
-		act: ({ a }) => a.appStore.commit(() => many(20, () => put("clients", longNoted()))),
+		act: ({ a }) => a.appStore.commit(() => buildList(20, () => put("clients", longNoted()))),
 		async check({ a, serverBook, hasEnded }) {
 			const { size } = a.state().book.clients;
 			expect(size).toBe(hasEnded ? 20 : 0);

@@ -6,7 +6,7 @@ import { createPhone } from "../standIns/phone";
 import { createVirtualClock } from "../standIns/virtualClock";
 // What a phone once stored. Never change a fixture: a new format gets a new one beside it.
 import format1 from "./fixtures/format-1.json";
-import { ANA } from "./salon";
+import { ANA } from "./harness";
 
 describe.each([[1, format1]])("a phone stored in format %i", (_, { values, secrets, shown }) => {
 	let clock, server, api, appStore;

@@ -12,23 +12,24 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const YEAR = 365 * 24 * HOUR;
 
-export const many = (length, make) => Array.from({ length }, (_, index) => make(index));
+export const buildList = (length, buildItem) =>
+	Array.from({ length }, (_, index) => buildItem(index));
 export const isWrite = ({ name }) => ["put", "delete", "writeBatch"].includes(name);
 
 /** For `api.intercept`: the matching requests never reach the server. */
-export const dropping = (matches) => (call, answer) => {
+export const dropRequests = (matches) => (call, sendCall) => {
 	if (matches(call)) throw new UnreachableError();
-	return answer();
+	return sendCall();
 };
 
 /** For `api.intercept`: the server acts on the matching requests, but no reply comes. */
-export const losingReplies = (matches) => async (call, answer) => {
-	const reply = await answer();
-	return dropping(matches)(call, () => reply);
+export const dropReplies = (matches) => async (call, sendCall) => {
+	const reply = await sendCall();
+	return dropRequests(matches)(call, () => reply);
 };
 
 /** An in-memory server where Ana and Bea have accounts, on a virtual clock. */
-export function openSalon({ pageSize = 500, ...records } = {}) {
+export function createHarness({ pageSize = 500, ...records } = {}) {
 	const clock = createVirtualClock();
 	const server = createMemoryServer({ clock, pageSize });
 	for (const login of [ANA, BEA]) server.calls.logout(server.calls.signup(login).token);
@@ -37,7 +38,7 @@ export function openSalon({ pageSize = 500, ...records } = {}) {
 		for (const record of list) serverBook.seedRecord(kind, record);
 	}
 
-	/** Waits for the promise, then a moment more for whatever it set off. */
+	/** Waits for `promise`, and then 10 ms for the work that it started. */
 	const settle = (promise) => clock.until(promise).finally(() => clock.pass(10));
 
 	async function addPhone(login = ANA, { disk = undefined } = {}) {
@@ -64,7 +65,7 @@ export function openSalon({ pageSize = 500, ...records } = {}) {
 			sync: () => settle(phone.appStore.syncNow()),
 			/** Ends every network fault, then syncs. */
 			reconnect() {
-				Object.assign(api, { offline: false, intercept: (_call, answer) => answer() });
+				Object.assign(api, { offline: false, intercept: (_call, sendCall) => sendCall() });
 				return phone.sync();
 			},
 		});
@@ -79,6 +80,6 @@ export function openSalon({ pageSize = 500, ...records } = {}) {
 
 /** The same, with two of Ana's phones signed in and up to date. */
 export async function createDevicePair(records = {}) {
-	const salon = openSalon(records);
-	return { ...salon, a: await salon.addPhone(), b: await salon.addPhone() };
+	const harness = createHarness(records);
+	return { ...harness, a: await harness.addPhone(), b: await harness.addPhone() };
 }
