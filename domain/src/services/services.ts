@@ -18,6 +18,14 @@ export function isServiceInUse(appointments: Appointments, serviceId: string): b
 	return [...appointments.shards.values()].some((shard) => servicesInShard(shard).has(serviceId));
 }
 
+/** Returns the color of the appointment's first service. */
+export function getAppointmentColor(
+	services: Book["services"],
+	{ services: [firstLine] }: Appointment,
+): string | null {
+	return (firstLine && services.get(firstLine.serviceId)?.color) ?? null;
+}
+
 /** Returns the first color of `palette` that the fewest active `services` have. */
 export function pickLeastUsedColor(
 	services: readonly Service[],

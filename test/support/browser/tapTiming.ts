@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 const DOUBLE_TAP_INTERVAL_MS = 180;
 const DOUBLE_TAP_DRIFT = 4;
 const TOUCH_DURATION_MS = 40;
@@ -20,7 +22,7 @@ export function spaceClickTimestamps(context) {
  * Taps the center of `locator`, then whatever is at that position 180 ms later. The touches carry
  * explicit timestamps, as a touchscreen's do, so the interval holds on a loaded machine.
  */
-export async function doubleTap(locator) {
+export async function doubleTap(locator, { afterFirstTap } = {}) {
 	const page = locator.page();
 	await locator.hover({ trial: true });
 	const box = await locator.boundingBox();
@@ -36,8 +38,37 @@ export async function doubleTap(locator) {
 
 	const firstTapTimeMs = Date.now();
 	await dispatchTap(firstTapTimeMs, 0);
+	await afterFirstTap?.();
 	await page.evaluate("globalThis.isSecondTap = true");
 	await dispatchTap(firstTapTimeMs + DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_DRIFT);
 	await page.evaluate("globalThis.isSecondTap = false");
 	await session.detach();
+}
+
+/** Lists the page's headings, dialogs, cards, figures and choices, once rendering is idle. */
+async function readScreenOutline(page) {
+	await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+	const snapshot = await page.locator("body").ariaSnapshot();
+	return snapshot.match(/(heading|dialog|group|tab|radio|checkbox|switch) ".*"( \[\w+\])?/g);
+}
+
+/** Double-taps `control`. The first tap must leave one match of `result`, and the second no change. */
+export async function expectSecondTapIgnored(control, result) {
+	const page = control.page();
+	let expectedOutline;
+	await doubleTap(control, {
+		async afterFirstTap() {
+			await expect(result).toHaveCount(1);
+			// A screen's body mounts after its heading, so this waits for two equal readings.
+			await expect(async () => {
+				const previousOutline = expectedOutline;
+				expectedOutline = await readScreenOutline(page);
+				expect(expectedOutline).toEqual(previousOutline);
+			}).toPass();
+		},
+	});
+	expect(await readScreenOutline(page), `screen after the second tap on ${control}`).toEqual(
+		expectedOutline,
+	);
+	await expect(result).toHaveCount(1);
 }

@@ -2,6 +2,7 @@ import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
+import { getAppointmentColor } from "@halfmoon/domain/services/services";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
@@ -19,13 +20,6 @@ interface AppointmentCardProps extends Partial<RecordCardProps> {
 	isHistoryItem?: boolean;
 }
 
-/** Returns the color of the appointment's first service, or gold if it has none. */
-function useAppointmentTint({ services: [firstLine] }: Appointment): string {
-	const { colors } = useTheme();
-	const { services } = useBook();
-	return (firstLine && services.get(firstLine.serviceId)?.color) ?? colors.gold;
-}
-
 /** A list item that opens the appointment editor when pressed. */
 export function AppointmentCard({
 	appointment,
@@ -35,7 +29,6 @@ export function AppointmentCard({
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
 	const book = useBook();
-	const tint = useAppointmentTint(appointment);
 	const navigation = useBookNavigation();
 	const { id, clientId, start, status, services, notes, priceCents } = appointment;
 	const startLabel = format.dayAndTime(start);
@@ -46,11 +39,11 @@ export function AppointmentCard({
 			figure={format.money(priceCents)}
 			lines={isHistoryItem ? [namesOfLines(services), notes] : [startLabel, namesOfLines(services)]}
 			lineRows={isHistoryItem ? 4 : 2}
-			tint={tint}
+			tint={getAppointmentColor(book.services, appointment) ?? colors.gold}
 			stripe={colors[statusStyles[status].tone]}
 			badges={
 				<>
-					<StatusBadge status={status} />
+					{(isHistoryItem || status !== "scheduled") && <StatusBadge status={status} />}
 					{flaggedClash(book.appointments, appointment) && <ClashBadge />}
 					<SyncErrorBadge id={id} />
 				</>
@@ -66,7 +59,6 @@ export function ClashingAppointmentCard({ appointment, ...card }: AppointmentCar
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
 	const book = useBook();
-	const tint = useAppointmentTint(appointment);
 	return (
 		<RecordCard
 			title={getClientName(t, book, appointment.clientId)}
@@ -74,7 +66,7 @@ export function ClashingAppointmentCard({ appointment, ...card }: AppointmentCar
 			lines={[
 				`${format.day(toLocalDate(appointment.start))} · ${namesOfLines(appointment.services)}`,
 			]}
-			tint={tint}
+			tint={getAppointmentColor(book.services, appointment) ?? colors.gold}
 			stripe={colors.error}
 			{...card}
 		/>

@@ -10,7 +10,7 @@ import { useBook } from "../../features/book/useBook";
 import { Chip } from "../ui/Chip";
 import { DeferredMount } from "../ui/DeferredMount";
 import { layout } from "../ui/layout";
-import { LinkRow } from "../ui/Rows";
+import { ListRow } from "../ui/Rows";
 import { TextField } from "../ui/TextField";
 
 const MAX_CLIENT_COUNT = 4;
@@ -47,7 +47,7 @@ function SearchResults({
 	return (
 		<View>
 			{clients.map((client, index) => (
-				<LinkRow
+				<ListRow
 					key={index}
 					icon="person-outline"
 					label={client.name}
@@ -55,7 +55,7 @@ function SearchResults({
 					onPress={() => onSelect(client)}
 				/>
 			))}
-			<LinkRow
+			<ListRow
 				icon="add-circle-outline"
 				tone="goldText"
 				label={t("booking.addClient", { name: query })}

@@ -65,6 +65,7 @@ export function BirthdayPanel({
 					<ChipChoice
 						label={t("clients.birthMonth")}
 						options={monthOptions}
+						columnCount={4}
 						value={birthday.month}
 						onChange={(month) => updateBirthday({ month })}
 					/>

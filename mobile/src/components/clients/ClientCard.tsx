@@ -1,6 +1,8 @@
 import { type Appointments, lastVisitOf } from "@halfmoon/domain/appointments/lookup";
+import type { Book } from "@halfmoon/domain/book/book";
 import { type Day, toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Client } from "@halfmoon/domain/records/client";
+import { getAppointmentColor } from "@halfmoon/domain/services/services";
 import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useRejectedEdit } from "../../features/sync/useRejectedEdits";
@@ -15,18 +17,21 @@ interface ClientCardProps {
 	client: Client;
 	/** Null until every month is loaded. */
 	appointments: Appointments | null;
+	services: Book["services"];
 	today: Day;
 }
 
 export const ClientCard = memo(function ClientCard({
 	client: { id, name, phone },
 	appointments,
+	services,
 	today,
 }: ClientCardProps): ReactNode {
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
 	const navigation = useBookNavigation();
 	const visit = appointments && lastVisitOf(appointments, id);
+	const color = (visit && getAppointmentColor(services, visit)) ?? colors.gold;
 	const day = visit && toLocalDate(visit.start);
 	const lastVisit = day
 		? t("clients.lastVisit", { day: day === today ? t("clients.today") : format.date(day) })
@@ -36,7 +41,8 @@ export const ClientCard = memo(function ClientCard({
 		<RecordCard
 			title={name}
 			lines={[phone ?? t("clients.noPhone"), lastVisit]}
-			tint={colors.gold}
+			tint={color}
+			stripe={color}
 			leading={<Initials name={name} />}
 			badges={useRejectedEdit(id) && <SyncErrorBadge id={id} />}
 			trailing={

@@ -43,7 +43,7 @@ function NoSearchResults({ query }: { query: string }): ReactNode {
 
 export const ClientList = memo(function ClientList({ query }: { query: string }): ReactNode {
 	const today = useToday();
-	const { clients, appointments } = useBook();
+	const { clients, appointments, services } = useBook();
 	const isFullyLoaded = useBookIsWhole();
 	const isDownloading = useIsDownloading();
 	const refreshControl = usePullToSync();
@@ -59,6 +59,7 @@ export const ClientList = memo(function ClientList({ query }: { query: string })
 				<ClientCard
 					client={client}
 					appointments={isFullyLoaded ? appointments : null}
+					services={services}
 					today={today}
 				/>
 			)}

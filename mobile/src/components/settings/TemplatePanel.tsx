@@ -7,8 +7,6 @@ import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import type { DraftControls } from "../../features/editing/useDraft";
 import { type MessageData, renderMessage } from "../../features/messages/messageText";
-import { themedStyles } from "../../theme/theme";
-import { radius, space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { Chip } from "../ui/Chip";
 import { FormText } from "../ui/FormText";
@@ -31,7 +29,6 @@ export function TemplatePanel({
 }: TemplatePanelProps): ReactNode {
 	const locale = useLocale();
 	const { t, language } = locale;
-	const styles = useStyles();
 	const { owner } = useBook();
 	const name = `templates.${kind}` as const;
 	const template = useWatch({ control: form.control, name });
@@ -71,7 +68,7 @@ export function TemplatePanel({
 						/>
 					))}
 			</View>
-			<View role="group" aria-label={t("messages.preview")} style={styles.bubble}>
+			<View role="group" aria-label={t("messages.preview")} style={layout.stack}>
 				<Text variant="eyebrow">{t("messages.preview")}</Text>
 				<Text>{renderMessage(locale, owner, template.trim() || defaultTemplate, example)}</Text>
 			</View>
@@ -85,12 +82,3 @@ export function TemplatePanel({
 		</Panel>
 	);
 }
-
-const useStyles = themedStyles((colors) => ({
-	bubble: {
-		gap: space.xs,
-		padding: space.gutter,
-		borderRadius: radius.card,
-		backgroundColor: colors.goldWash,
-	},
-}));

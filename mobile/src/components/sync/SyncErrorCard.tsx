@@ -34,7 +34,7 @@ export function SyncErrorCard({ edit, onFix, onDiscarded }: SyncErrorCardProps):
 				<>
 					{onFix && <Button label={t("sync.fix")} onPress={onFix} />}
 					<Button
-						kind="destructive"
+						kind="plainDestructive"
 						label={t("common.discard")}
 						onPress={async () => (await discardEdit(edit)) && onDiscarded?.()}
 					/>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space } from "../../theme/tokens";
 import { useControlFill } from "./controlFill";
@@ -14,6 +14,7 @@ interface ChipProps {
 	role?: "button" | "checkbox" | "radio";
 	checked?: boolean;
 	swatch?: string | null;
+	style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -23,6 +24,7 @@ export function Chip({
 	role = "button",
 	checked,
 	swatch,
+	style,
 }: ChipProps): ReactNode {
 	const styles = useStyles();
 	const controlFill = useControlFill();
@@ -32,7 +34,7 @@ export function Chip({
 			aria-label={accessibilityLabel ?? label}
 			aria-checked={checked}
 			onPress={() => onPress()}
-			style={[styles.chip, checked ? styles.checked : controlFill]}
+			style={[styles.chip, checked ? styles.checked : controlFill, style]}
 		>
 			{swatch ? <View style={[styles.swatch, { backgroundColor: swatch }]} /> : null}
 			<Text variant="label" tone={checked ? "onGold" : "text"} style={layout.shrink}>
@@ -49,6 +51,8 @@ interface ChipChoiceProps<Value> {
 	})[];
 	value: Value;
 	onChange(value: Value): void;
+	/** Lays short options out in this many columns, or fewer if large text needs the room. */
+	columnCount?: number;
 }
 
 /** One choice among a few. */
@@ -57,7 +61,11 @@ export function ChipChoice<Value>({
 	options,
 	value,
 	onChange,
+	columnCount,
 }: ChipChoiceProps<Value>): ReactNode {
+	const cellStyle: ViewStyle | undefined = columnCount
+		? { flexGrow: 1, minWidth: `${100 / (columnCount + 1)}%` }
+		: undefined;
 	return (
 		<View role="radiogroup" aria-label={label} style={layout.wrap}>
 			{options.map(({ value: option, ...chip }) => (
@@ -65,6 +73,7 @@ export function ChipChoice<Value>({
 					key={String(option)}
 					{...chip}
 					role="radio"
+					style={cellStyle}
 					checked={option === value}
 					onPress={() => onChange(option)}
 				/>

@@ -61,8 +61,6 @@ export function ListRow({ trailing, onPress, ...content }: ListRowProps): ReactN
 	);
 }
 
-export const LinkRow = ListRow;
-
 interface SwitchRowProps extends RowContentProps {
 	value: boolean;
 	onChange(value: boolean): void;

@@ -49,8 +49,14 @@ export function Hint(props: TextProps): ReactNode {
 	return <Text variant="small" tone="muted" {...props} />;
 }
 
-export function ErrorText({ children }: { children: string | null | undefined }): ReactNode {
-	useAnnouncement(children);
+interface ErrorTextProps {
+	/** Announced before the message, since a listener cannot see which field it stands beside. */
+	fieldLabel?: string;
+	children: string | null | undefined;
+}
+
+export function ErrorText({ fieldLabel, children }: ErrorTextProps): ReactNode {
+	useAnnouncement(children && fieldLabel ? `${fieldLabel}: ${children}` : children);
 	if (!children) return null;
 	return (
 		<Text variant="label" tone="error" role="alert">

@@ -113,7 +113,11 @@ export function TextField({
 					)}
 				</View>
 			</View>
-			{error ? <ErrorText>{error}</ErrorText> : hint ? <Hint>{hint}</Hint> : null}
+			{error ? (
+				<ErrorText fieldLabel={label}>{error}</ErrorText>
+			) : hint ? (
+				<Hint>{hint}</Hint>
+			) : null}
 		</View>
 	);
 }
