@@ -83,6 +83,7 @@ export function generateBook(options: BookOptions): SampleBook {
 			supplies: countSupplies(supplyIds, appointments, daysAgo(5)),
 			timeOff: createTimeOff(random, firstDay, today),
 			expenses: createExpenses(random, firstDay, today),
+			seriesPatterns: [],
 			followUpMarks: [],
 			stockMovements: [],
 			conflicts: [],

@@ -4,6 +4,7 @@ import { emptyBook } from "../src/book/book";
 import { applyChanges, put } from "../src/book/changes";
 import { declarations } from "../src/records/collections";
 import { defaultOwnerSettings } from "../src/records/owner";
+import { getPatternId } from "../src/records/seriesPattern";
 
 const LONG_AGO = "2020-01-01T00:00:00.000Z";
 
@@ -86,10 +87,22 @@ export function buildAppointment({
 	})(fields);
 }
 
+export function buildSeriesPattern({ seriesId = randomUUID(), ...fields } = {}) {
+	return builder("seriesPatterns", {
+		id: getPatternId(seriesId),
+		seriesId,
+		clientId: randomUUID(),
+		start: "2027-01-07T10:00:00.000Z",
+		everyWeeks: 1,
+		services: [buildLine()],
+	})(fields);
+}
+
 export const builders = {
 	clients: buildClient,
 	services: buildService,
 	appointments: buildAppointment,
+	seriesPatterns: buildSeriesPattern,
 	supplies: buildSupply,
 	timeOff: buildTimeOff,
 	followUpMarks: buildFollowUpMark,

@@ -24,6 +24,7 @@ const optionalFields = {
 		completedAt: "2027-01-07T12:00:00.123Z",
 		supplyUse,
 	},
+	seriesPatterns: { customPriceCents: 3000, notes: "Short almond" },
 	supplies: { quantity: 0.3, lowStockThreshold: 2.5, notes: "Top shelf" },
 	timeOff: { firstDay: "1900-01-01", lastDay: "2999-12-31", weekdays: [1, 5] },
 	followUpMarks: { occasion: "2027-01-07T10:00:00.000Z" },

@@ -12,11 +12,15 @@ export function upcomingOf(book: Book, clientId: string, now: Instant): Appointm
 	);
 }
 
-/** Future scheduled appointments go with the client. Past ones stay, for the figures. */
+/** Series patterns and future scheduled appointments go with the client. Past ones stay. */
 export function planClientDeletion(book: Book, clientId: string, now: Instant): Change[] {
 	return [
 		remove("clients", clientId),
 		...upcomingOf(book, clientId, now).map(({ id }) => remove("appointments", id)),
+		...book.seriesPatterns
+			.all()
+			.filter((pattern) => pattern.clientId === clientId)
+			.map(({ id }) => remove("seriesPatterns", id)),
 	];
 }
 

@@ -1,8 +1,8 @@
 import { recordTypes } from "../records/collections";
 
-/** The record types that can be exported. A supply's sheet gives its stock, not its movements. */
+/** The record types that can be exported. Sheets give the stock and the dates, not their sources. */
 export const sheetTypes = recordTypes.filter(
-	(kind) => kind !== "conflicts" && kind !== "stockMovements",
+	(kind) => kind !== "conflicts" && kind !== "stockMovements" && kind !== "seriesPatterns",
 );
 
 export type SheetType = (typeof sheetTypes)[number];

@@ -16,6 +16,15 @@ const appointmentServiceSchema = z.object({
 	priceCents: field.cents,
 });
 
+export const appointmentServicesSchema = z
+	.array(appointmentServiceSchema)
+	.check(
+		z.minLength(1, field.problem("servicesRequired")),
+		z.maxLength(limits.servicesPerAppointment, field.problem("tooManyServices")),
+	);
+
+export const repeatWeeksSchema = field.wholeNumber(1, limits.maxRepeatWeeks, "invalid");
+
 export const appointmentSchema = z
 	.object({
 		id: field.id,
@@ -27,14 +36,9 @@ export const appointmentSchema = z
 		/** Needed beside the price, since a custom one may equal the sum of the services. */
 		customPrice: field.orNull(z.boolean()),
 		notes: field.notes,
-		services: z
-			.array(appointmentServiceSchema)
-			.check(
-				z.minLength(1, field.problem("servicesRequired")),
-				z.maxLength(limits.servicesPerAppointment, field.problem("tooManyServices")),
-			),
+		services: appointmentServicesSchema,
 		seriesId: field.orNull(field.id),
-		seriesEveryWeeks: field.orNull(field.wholeNumber(1, limits.maxRepeatWeeks, "invalid")),
+		seriesEveryWeeks: field.orNull(repeatWeeksSchema),
 		paymentMethod: field.orNull(z.enum(paymentMethods)),
 		tipCents: field.orNull(field.cents),
 		completedAt: field.orNull(field.instant),

@@ -9,6 +9,7 @@ import { expenseSchema } from "./expense";
 import { followUpMarkSchema } from "./followUpMark";
 import { messageKinds, ownerSchema } from "./owner";
 import { salonShareSchema } from "./salonShare";
+import { seriesPatternSchema } from "./seriesPattern";
 import { serviceSchema } from "./service";
 import { stockMovementSchema } from "./stockMovement";
 import { supplySchema } from "./supply";
@@ -46,6 +47,7 @@ const editableRecords = {
 			priceCents: 0,
 		},
 	}),
+	seriesPatterns: declareRecord(seriesPatternSchema, { fieldGroups: [["start", "everyWeeks"]] }),
 	supplies: declareRecord(supplySchema, { fieldGroups: [["quantity", "countedAt"]] }),
 	stockMovements: declareRecord(stockMovementSchema, {
 		dateField: "occurredAt",

@@ -4,6 +4,7 @@
 import { holdsSlot, isUpcoming } from "../appointments/lookup";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
+import { getPatternId } from "../records/seriesPattern";
 import type { MergeResult } from "./merge";
 import { ActionError } from "./validateWrite";
 import {
@@ -91,11 +92,11 @@ export async function requireClients(
 	}
 }
 
-/** Reverts the deletions of the client and of her appointments, and reports them as lost. */
+/** Reverts the deletions of the client and of her records, and reports them as lost. */
 function cancelClientDeletion(merges: PendingMerges, client: PendingMerge): void {
 	for (const [key, merge] of merges) {
 		const { stored, write } = merge;
-		const isHers = getTypedRecord("appointments", stored)?.clientId === client.version.id;
+		const isHers = stored?.record?.clientId === client.version.id;
 		if (stored?.record && write?.record === null && (merge === client || isHers)) {
 			const loss = { record: null, fields: [] };
 			merges.set(key, { stored, write, version: stored, applied: false, loss });
@@ -128,13 +129,37 @@ function deleteUpcomingAppointments(
 	}
 }
 
+/** Deletes the patterns of the deleted client's series in `merges`, since they hold her notes. */
+async function deleteSeriesPatterns(
+	records: WorkingSet,
+	merges: PendingMerges,
+	tombstone: Version,
+): Promise<void> {
+	const seriesIds = new Set([...merges.values()].map(({ loss }) => loss?.record?.seriesId));
+	const refs = [...seriesIds]
+		.filter((seriesId) => typeof seriesId === "string")
+		.map((seriesId): RecordRef => ({ kind: "seriesPatterns", id: getPatternId(seriesId) }));
+	await records.load(refs);
+	for (const ref of refs) {
+		const stored = records.get(ref);
+		const { version = stored, write } = merges.get(getRecordKey(ref)) ?? {};
+		if (version?.record?.clientId !== tombstone.id) continue;
+		merges.set(getRecordKey(ref), {
+			stored,
+			write,
+			version: createTombstone(version, getLatestTime([tombstone.updatedAt, version.updatedAt])),
+			applied: false,
+			loss: { record: version.record, fields: write?.changedFields ?? [] },
+		});
+	}
+}
+
 /** Once any part of a client's deletion is a conflict, it must be able to restore all of them. */
 function completeDeletionLosses(merges: PendingMerges, clientId: string): void {
 	const deletions = [...merges.values()].filter(
 		({ stored, version }) =>
 			version.record === null &&
-			(getTypedRecord("clients", stored)?.id === clientId ||
-				getTypedRecord("appointments", stored)?.clientId === clientId),
+			(getTypedRecord("clients", stored)?.id === clientId || stored?.record?.clientId === clientId),
 	);
 	if (!deletions.some(({ loss }) => loss)) return;
 	for (const merge of deletions)
@@ -164,6 +189,7 @@ export async function resolveClientDeletions(
 			.filter((appointment) => !merges.has(getRecordKey(appointment)))
 			.map((appointment) => ({ stored: appointment, version: appointment, applied: false }));
 		deleteUpcomingAppointments(merges, [...merges.values(), ...unwritten], version, cutoff);
+		await deleteSeriesPatterns(records, merges, version);
 		completeDeletionLosses(merges, version.id);
 	}
 }

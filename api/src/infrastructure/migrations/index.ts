@@ -2,7 +2,8 @@ import { accounts } from "./001-accounts";
 import { book } from "./002-book";
 import { restoreGaps } from "./003-restore-gaps";
 import { fieldMerge } from "./004-field-merge";
+import { seriesPatterns } from "./005-series-patterns";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
-export const migrations: Migration[] = [accounts, book, restoreGaps, fieldMerge];
+export const migrations: Migration[] = [accounts, book, restoreGaps, fieldMerge, seriesPatterns];

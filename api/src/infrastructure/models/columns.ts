@@ -62,6 +62,15 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		supplyUse: JSONB,
 		createdAt: DATE,
 	},
+	seriesPatterns: {
+		seriesId: UUID,
+		clientId: UUID,
+		start: DATE,
+		everyWeeks: INTEGER,
+		services: JSONB,
+		customPriceCents: INTEGER,
+		notes: TEXT,
+	},
 	supplies: {
 		name: TEXT,
 		unit: TEXT,

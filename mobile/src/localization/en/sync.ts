@@ -38,6 +38,7 @@ export const sync = {
 		clients: "Client",
 		services: "Service",
 		appointments: "Appointment",
+		seriesPatterns: "Standing appointment",
 		supplies: "Supply",
 		stockMovements: "Stock change",
 		conflicts: "Edit to review",

@@ -40,6 +40,7 @@ export const sync: Dictionary["sync"] = {
 		clients: "Cliente",
 		services: "Servicio",
 		appointments: "Cita",
+		seriesPatterns: "Cita fija",
 		supplies: "Insumo",
 		stockMovements: "Cambio de existencias",
 		conflicts: "Cambio por revisar",
