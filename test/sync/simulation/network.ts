@@ -1,13 +1,14 @@
 import { createHttpApi } from "../../../mobile/src/services/api/httpApi";
-import { pause } from "../../../mobile/src/services/sync/timing";
-import { refusal } from "../../standIns/memoryBook";
-import { callOf, respond, responseOf } from "../../standIns/memoryHttp";
+import { waitForDelay } from "../../../mobile/src/services/clock";
+import { createResponse, parseCall, toResponse } from "../../standIns/memoryHttp";
+import { formatSentAction } from "./trace";
 
-/** The simulated server refuses any record with these notes. */
-export const REFUSED_NOTES = "Refuse me";
+/** The simulated server rejects any client with these notes. */
+export const REJECTED_NOTES = "Reject me";
 export const SLOWEST_CALL_MS = 15_000;
+const MAX_DUPLICATE_DELAY_MS = 120_000;
 
-export const STRANGERS_REPLIES = [
+export const PROXY_REPLIES = [
 	[200, "<html>Sign in to Salon Wi-Fi</html>"],
 	[200, '{"status":"ok"}'],
 	[401, '{"code":"Unauthorized","message":"Proxy sign-in needed"}'],
@@ -18,56 +19,81 @@ export const STRANGERS_REPLIES = [
 	[503, '{"code":"unavailable","message":"Try again"}'],
 ];
 
-const isWrite = ({ name }) => name === "put" || name === "delete";
+const DATA_CALLS = ["sync", "put", "delete", "writeBatch"];
 
-function deliver({ server, arrivals }, { name, args }) {
-	return respond(() => {
-		const [, kind, body] = args;
-		if (name === "put" && body.notes === REFUSED_NOTES) {
-			throw refusal(422, "invalid", { fields: { notes: "invalid" } });
-		}
-		const reply = server.calls[name](...args);
-		if (isWrite({ name })) {
-			arrivals.push({ kind, id: reply.id, record: name === "put" ? body : null, reply });
-		}
-		return reply;
-	});
+const validateRecord = ({ notes }) => (notes === REJECTED_NOTES ? { notes: "invalid" } : undefined);
+
+function listSentActions({ name, args }) {
+	if (name === "writeBatch") return args[1];
+	if (name !== "put" && name !== "delete") return [];
+	const [, kind, { edit, ...body }] = args;
+	const record = name === "put" ? body : null;
+	const write = { ...edit, kind, id: body.id, updatedAt: body.updatedAt, record };
+	return [{ id: edit.actionId, writes: [write] }];
 }
 
-async function travel(world, phone, call) {
+async function deliverCall({ server, serverBook, history, log }, phone, call) {
+	const actions = listSentActions(call);
+	const response = await toResponse(server.handleCall(call, validateRecord));
+	if (actions.length === 0) return response;
+
+	for (const action of actions) {
+		history.sentWrites.push(...action.writes, ...(action.dependencies ?? []));
+		log?.(`${phone.name} sent ${formatSentAction(action)}`);
+	}
+	history.recordServerRows(serverBook.listRows());
+	if (log) {
+		const { appliedCount, error, code = error?.code } = await response.json();
+		if (code) log(`${phone.name} is answered ${code} after ${appliedCount ?? 0} actions`);
+	}
+	return response;
+}
+
+async function transmitCall(world, phone, call) {
 	const { clock, random } = world;
-	const goesWrong = () => random.chance(phone.faultRate);
-	const leg = () => pause(clock, random.between(5, goesWrong() ? SLOWEST_CALL_MS / 2 : 200));
-	async function fail() {
-		if (random.chance(0.5)) return responseOf(...random.pick(STRANGERS_REPLIES));
-		await pause(clock, random.pick([10, SLOWEST_CALL_MS]));
+	const hasFault = () => random.chance(phone.faultRate);
+	const waitForLatency = () =>
+		waitForDelay(clock, random.between(5, hasFault() ? SLOWEST_CALL_MS / 2 : 200));
+	async function failCall() {
+		if (random.chance(0.5)) return createResponse(...random.pick(PROXY_REPLIES));
+		await waitForDelay(clock, random.pick([10, SLOWEST_CALL_MS]));
 		throw new Error("Network request failed");
 	}
 
 	if (phone.offline) throw new Error("Network request failed");
-	// A copy that turns up late, whether or not the request itself gets through.
-	if (goesWrong()) clock.after(random.between(0, 120_000), () => deliver(world, call));
-	await leg();
-	if (goesWrong()) return fail();
-	const response = deliver(world, call);
-	await leg();
-	return goesWrong() || phone.offline ? fail() : response;
+	// A duplicate that arrives late, whether or not the request itself does.
+	if (hasFault()) {
+		const delay = waitForDelay(clock, random.between(0, MAX_DUPLICATE_DELAY_MS));
+		world.transmissions.push(delay.then(() => deliverCall(world, phone, call)));
+	}
+	await waitForLatency();
+	if (hasFault()) return failCall();
+	const response = await deliverCall(world, phone, call);
+	await waitForLatency();
+	return hasFault() || phone.offline ? failCall() : response;
 }
 
-/** The real HTTP client, over a network that loses, repeats, delays and forges. */
-export function connectOverBadNetwork(world, phone, isAlive) {
-	const inFlight = new Set();
+/** The real HTTP client, over a network that drops, duplicates, delays and forges. */
+export function createFaultyApi(world, phone, isAlive) {
+	let dataCallCount = 0;
 	return createHttpApi("http://127.0.0.1", async (url, request) => {
-		if (!isAlive()) throw new Error("The app is dead");
-		const call = callOf(url, request);
-		inFlight.add(call);
-		// By token, since an ended session's calls may still be out when the next one starts.
-		const together = [...inFlight].filter(({ args }) => args[0] === call.args[0]);
-		const writes = together.filter(isWrite).length;
-		const pulls = together.filter(({ name }) => name === "sync").length;
-		if (writes > 6 || pulls > (writes > 0 ? 0 : 1)) {
-			world.problems.push(`${phone.name} had ${writes} writes and ${pulls} pulls in flight`);
+		const { signal } = request;
+		if (!isAlive() || signal.aborted) throw new Error("Request aborted");
+		const call = parseCall(url, request);
+		if (call.name === "waitForChanges") phone.polledStamp = call.args[1];
+
+		const isDataCall = DATA_CALLS.includes(call.name);
+		if (isDataCall && ++dataCallCount > 1) {
+			world.problems.add(`${phone.name} had ${dataCallCount} pulls or pushes in flight`);
 		}
-		return travel(world, phone, call).finally(() => inFlight.delete(call));
+		try {
+			// An aborted request may still reach the server.
+			return await new Promise((resolve, reject) => {
+				signal.addEventListener("abort", reject);
+				world.transmissions.push(transmitCall(world, phone, call).then(resolve, reject));
+			});
+		} finally {
+			if (isDataCall) dataCallCount--;
+		}
 	});
 }

@@ -1,157 +1,150 @@
-import { recordTypes } from "@halfmoon/domain/records/collections";
+import { getLatestTime } from "@halfmoon/domain/sync/version";
 import { UnreachableError } from "../../../mobile/src/services/api/errors";
 import { StorageError } from "../../../mobile/src/services/storage/storageError";
-import { createMemoryServer } from "../../standIns/memoryServer";
-import { createMemoryDisk } from "../../standIns/memoryStorage";
-import { createPhone } from "../../standIns/phone";
-import { createVirtualClock } from "../../standIns/virtualClock";
-import { edits } from "./edits";
+import { BookClosedError, NotDownloadedError } from "../../../mobile/src/services/sync/errors";
 import { faults } from "./faults";
-import { disagreements, losses } from "./invariants";
-import { connectOverBadNetwork } from "./network";
-import { createRandom } from "./random";
+import { findDivergence } from "./invariants/convergence";
+import { invariants } from "./invariants/invariants";
+import { reviewRejectedEdit, userSteps } from "./workload/steps";
+import { createWorld, LOGIN } from "./world";
 
-const LOGIN = { email: "owner@halfmoon.test", password: "three phones, one book" };
-const STEPS = 80;
+const STEP_COUNT = 80;
+const STEP_INTERVALS_MS = [0, 0, 20, 20, 150, 400, 2_000, 12_000];
+/** Twice the longest backoff. */
+const SETTLE_TIMEOUT_MS = 10 * 60_000;
+const SETTLE_INTERVAL_MS = 2_000;
+const EXPECTED_ERRORS = [StorageError, UnreachableError, NotDownloadedError, BookClosedError];
 
-const statusOf = (phone) => phone.appStore?.session.getState().status;
+const getServerHead = ({ serverBook }) =>
+	getLatestTime(serverBook.listRows().map(({ stamp }) => stamp));
 
-const habits = {
-	switchApp: ({ random }, { appStore }) => appStore.setForeground(random.chance(0.6)),
-	pullToRefresh: (_world, { appStore }) => appStore.syncNow(),
-	async signOut(world, phone) {
-		const { waitingCount, refused } = phone.appStore.sync.getState();
-		if (waitingCount + refused.length + phone.busy > 0 || world.random.chance(0.7)) return;
-		world.destroyed.push(...phone.disk.values.values());
-		await phone.appStore.account.signOut();
-	},
-};
-
-function createWorld(seed) {
-	const random = createRandom(seed);
-	const clock = createVirtualClock();
-	const server = createMemoryServer({
-		clock,
-		newId: random.id,
-		pageSize: random.pick([3, 10, 500]),
-	});
-	const world = {
-		random,
-		clock,
-		server,
-		firstOwner: server.calls.signup(LOGIN).owner,
-		book: server.bookOf(LOGIN.email),
-		busyKinds: ["appointments", "clients", random.pick(recordTypes), random.pick(recordTypes)],
-		serial: 0,
-		/** Every commit, and every write that the server answered. */
-		actions: [],
-		arrivals: [],
-		/** Ids that a restore set back, and stored values that a phone lost for good. */
-		forgotten: new Set(),
-		destroyed: [],
-		problems: [],
-	};
-	world.phones = ["A", "B", "C"].map((name) => {
-		const phone = createPhone({
-			clock,
-			newId: random.id,
-			disk: createMemoryDisk({ shuffle: random.shuffle }),
-			connect: (isAlive) => connectOverBadNetwork(world, phone, isAlive),
-		});
-		const notes = { lostShown: new Set(), corrupted: new Set(), busy: 0 };
-		return Object.assign(phone, { name, offline: false, faultRate: 0 }, notes);
-	});
-	return world;
+/** Once a phone's queue is empty, the server has each of its actions by the current head. */
+function markActionsDelivered(world, phone) {
+	for (const action of world.history.actions) {
+		if (action.phone === phone && action.outcome === "saved")
+			action.deliveredStamp ??= getServerHead(world);
+	}
 }
 
-function launch(_world, phone) {
+function launchApp(world, phone) {
 	const started = phone.launch();
 	const { appStore } = phone;
-	appStore.sync.subscribe(({ lost }) => {
-		if (phone.appStore === appStore) for (const edit of lost) phone.lostShown.add(edit);
+	const resetSessionState = () => Object.assign(phone, { polledStamp: "", lastSave: undefined });
+	resetSessionState();
+	appStore.session.subscribe(() => phone.appStore === appStore && resetSessionState());
+	appStore.sync.subscribe(({ hasLostEdits, waitingCount, rejected }) => {
+		if (phone.appStore !== appStore) return;
+		if (hasLostEdits) world.history.recordNotice("lostEdits", phone);
+		const isSignedIn = appStore.session.getState().status === "signedIn";
+		if (isSignedIn && waitingCount + rejected.length === 0) markActionsDelivered(world, phone);
 	});
 	return started;
 }
 
 const signIn = (_world, phone) => phone.appStore.account.signIn(LOGIN);
-
-/** Starts a step without waiting for it, so that steps overlap as they would in life. */
-function begin(world, phone, step) {
-	Promise.resolve(step(world, phone))
-		.catch((error) => {
-			const isExpected = error instanceof StorageError || error instanceof UnreachableError;
-			if (!isExpected) world.problems.push(`${step.name} threw ${error.stack}`);
-		})
-		.finally(() => phone.busy--);
-	phone.busy++;
-}
+const waitForLaunch = () => undefined;
 
 /** What the owner must do before she can use the app, if anything. */
-function stepToGetIn(phone) {
-	if (!phone.appStore) return launch;
-	return { signedOut: signIn, starting: function wait() {} }[statusOf(phone)];
+function findStartupStep({ appStore }) {
+	if (!appStore) return launchApp;
+	return { signedOut: signIn, starting: waitForLaunch }[appStore.session.getState().status];
 }
 
-async function onEveryPhone(world, chooseStep, waitMs) {
-	for (const phone of world.phones) {
-		const step = chooseStep(phone);
-		if (step) begin(world, phone, step);
-	}
-	await world.clock.pass(waitMs);
+/** Does not wait for the step, so that steps overlap. */
+function startStep(world, phone, step) {
+	world.log?.(`${phone.name} ${step.name}`);
+	Promise.resolve(step(world, phone)).catch((error) => {
+		if (!EXPECTED_ERRORS.some((type) => error instanceof type))
+			world.problems.add(`${step.name} threw ${error.stack}`);
+	});
 }
 
-async function live(world, log) {
-	const { random, clock, phones } = world;
-	// Each seed has its own mix of faults, so that some go deep with a few.
-	const troubles = Object.values(faults).filter(() => random.chance(0.7));
-	const uses = [
-		...Array(10).fill(edits.editOne),
-		...Array(6).fill(edits.runPlanner),
-		...Object.values({ ...edits, ...habits }),
-	];
-	for (let count = 0; count < STEPS; count++) {
+async function runRandomSteps(world) {
+	const { random, clock, phones, history, log } = world;
+	// Each seed has its own mix of faults, so that some have none and some go deep with a few.
+	const faultShare = random.pick([0, 0.3, 0.5, 0.7, 0.7, 1]);
+	const enabledFaults = Object.values(faults).filter(() => random.chance(faultShare));
+	for (let count = 0; count < STEP_COUNT; count++) {
 		const phone = random.pick(phones);
-		const step =
-			(random.chance(0.35) && random.pick(troubles)) || stepToGetIn(phone) || random.pick(uses);
-		log?.(`${new Date(clock.now()).toISOString()} ${phone.name} ${step.name}`);
-		begin(world, phone, step);
-		await clock.pass(random.pick([0, 20, 150, 400, 2_000, 12_000]));
+		const fault = random.chance(0.3) && random.pick(enabledFaults);
+		if (fault) {
+			log?.(`${phone.name} ${fault.name}`);
+			history.recordFault(fault.name, () => fault(world, phone));
+		} else {
+			startStep(world, phone, findStartupStep(phone) ?? random.pick(userSteps));
+		}
+		await clock.pass(random.pick(STEP_INTERVALS_MS));
 	}
 }
 
-/** The faults end, though the clocks stay wrong. Nobody asks for a sync: the phones must retry. */
-async function comeToRest(world) {
-	for (const phone of world.phones) {
+function isIdle(world, phone) {
+	if (findStartupStep(phone)) return false;
+	const { download, unreadMonths } = phone.appStore.book.getState();
+	const { waitingCount, rejected, isReconciling, storageFull } = phone.appStore.sync.getState();
+	const hasWork = download || isReconciling || storageFull;
+	const isUpToDate = phone.offline || phone.polledStamp === getServerHead(world);
+	return isUpToDate && !hasWork && unreadMonths.size + waitingCount + rejected.length === 0;
+}
+
+/** Nobody asks for a sync: the phones must retry. Resolves to false if one stays busy. */
+async function waitUntilIdle(world) {
+	for (let elapsedMs = 0; ; elapsedMs += SETTLE_INTERVAL_MS) {
+		const busyPhones = world.phones.filter((phone) => !isIdle(world, phone));
+		if (busyPhones.length === 0) return true;
+		if (elapsedMs >= SETTLE_TIMEOUT_MS) {
+			world.problems.add(`${busyPhones.map(({ name }) => name)} did not finish syncing`);
+			return false;
+		}
+		for (const phone of busyPhones)
+			startStep(world, phone, findStartupStep(phone) ?? reviewRejectedEdit);
+		await world.clock.pass(SETTLE_INTERVAL_MS);
+	}
+}
+
+/** The clocks stay wrong. */
+function endFaults({ phones }) {
+	for (const phone of phones) {
 		Object.assign(phone, { offline: false, faultRate: 0, writesUntilKill: Infinity });
 		phone.disk.room = Infinity;
 		phone.appStore?.setForeground(true);
 	}
-	for (const waitMs of [330_000, 40_000, 20_000]) {
-		await onEveryPhone(world, (phone) => stepToGetIn(phone) ?? edits.discardRefused, waitMs);
+}
+
+function hasCorruptValue({ history }, phone) {
+	return history.diskWrites.some(
+		(write) => write.fault && write.phone === phone && phone.disk.values.has(write.key),
+	);
+}
+
+/** Each disk must hold the whole book by itself, unless it has damage that a download must repair. */
+async function checkRestart(world) {
+	for (const phone of world.phones) {
+		phone.offline = !hasCorruptValue(world, phone);
+		startStep(world, phone, launchApp);
 	}
+	if (!(await waitUntilIdle(world))) return;
+	for (const problem of findDivergence(world)) world.problems.add(`After a restart: ${problem}`);
 }
 
 /**
  * Runs three phones on one book through the faults that `seed` selects. Returns the violated
- * invariants as `problems`, and every write that the server answered as `arrivals`.
+ * invariants as `problems`, and the run's `history`. `print` receives a trace.
  */
-export async function simulate(seed, log = undefined) {
-	const world = createWorld(seed);
-	await onEveryPhone(world, stepToGetIn, 0);
-	await onEveryPhone(world, stepToGetIn, 1_000);
-	await live(world, log);
-	await comeToRest(world);
-	world.problems.push(...disagreements(world), ...losses(world));
-
-	// Each disk must now hold the whole book by itself, unless it has damage not yet noticed.
-	for (const phone of world.phones) {
-		phone.offline = ![...phone.disk.values.values()].some((text) => phone.corrupted.has(text));
+export async function simulate(seed, print = undefined) {
+	const world = createWorld(seed, print);
+	await waitUntilIdle(world);
+	await runRandomSteps(world);
+	endFaults(world);
+	await world.clock.until(Promise.all(world.transmissions));
+	if (await waitUntilIdle(world)) {
+		for (const findProblems of invariants) {
+			for (const problem of findProblems(world)) world.problems.add(problem);
+		}
+		await checkRestart(world);
 	}
-	await onEveryPhone(world, () => launch, 1_000);
-	await onEveryPhone(world, (phone) => !phone.offline && stepToGetIn(phone), 40_000);
-	world.problems.push(...[...disagreements(world)].map((text) => `After a restart: ${text}`));
 
+	// Lets the requests in flight end, since their timeouts are real timers.
 	for (const phone of world.phones) phone.kill();
 	await world.clock.pass(60_000);
-	return { problems: world.problems, arrivals: world.arrivals };
+	return { problems: [...world.problems], history: world.history };
 }

@@ -1,0 +1,98 @@
+// Works out where and when a saved value was stored, from the history of the server and the disks.
+
+import { groupBy } from "@halfmoon/domain/book/groupBy";
+import { memoizeByReference } from "@halfmoon/domain/book/memoize";
+import { hasValue } from "./fieldValues";
+
+const CHUNK_KEY = /\/(?<table>[^/]+)\/[^/]+\/(?<number>\d+)\/(?<generation>\d+)[+-]?$/;
+const MARKER_KEY = /\/uncommitted\/(\d+)$/;
+
+/** The stored chunks that a launch would read: the latest committed generation of each. */
+function listReadableChunks(values) {
+	const keys = [...values.keys()];
+	if (!keys.some((key) => key.endsWith("/manifest"))) return [];
+	const uncommitted = keys.map((key) => MARKER_KEY.exec(key)?.[1]);
+	const chunks = [...values.values()].filter(
+		({ generation }) => generation && !uncommitted.includes(generation),
+	);
+	return [...groupBy(chunks, ({ number }) => number).values()].flatMap((generations) => {
+		const latest = Math.max(...generations.map(({ generation }) => Number(generation)));
+		return generations.filter(({ generation, fault }) => Number(generation) === latest && !fault);
+	});
+}
+
+/** A queued edit holds only the fields that it would set. */
+function parseChunk({ table, text }) {
+	const rows = JSON.parse(text) ?? [];
+	if (table === "queue") {
+		return rows
+			.flatMap(({ writes }) => writes)
+			.map((write) => ({
+				version: write,
+				paths: write.record && typeof write.base === "object" ? write.changedFields : undefined,
+			}));
+	}
+	const [prefix, kind] = table.split(".");
+	if (prefix !== "records") return [];
+	return rows.map(({ record = null, id = record.id }) => ({ version: { kind, id, record } }));
+}
+
+/** Replays the writes to one phone's disk. */
+function listDiskCopies(phone, diskWrites) {
+	const values = new Map();
+	const lifetimes = new Map();
+	let readableChunks = [];
+	for (const { key, text, tick, fault } of diskWrites) {
+		if (text === undefined) values.delete(key);
+		else values.set(key, { ...CHUNK_KEY.exec(key)?.groups, text, fault });
+
+		const previousChunks = readableChunks;
+		readableChunks = listReadableChunks(values);
+		const destroyedBy = fault ?? (key.endsWith("/manifest") ? "wipe" : undefined);
+		for (const chunk of previousChunks.filter((each) => !readableChunks.includes(each)))
+			Object.assign(lifetimes.get(chunk), { endTick: tick, destroyedBy });
+		for (const chunk of readableChunks.filter((each) => !previousChunks.includes(each)))
+			lifetimes.set(chunk, { startTick: tick, endTick: Infinity });
+	}
+	return [...lifetimes].flatMap(([chunk, lifetime]) =>
+		parseChunk(chunk).map((copy) => ({ ...copy, ...lifetime, phone })),
+	);
+}
+
+/** By the id of the record, and for a conflict also by the id of the record that it is about. */
+const indexCopies = memoizeByReference(({ serverRows, diskWrites }) => {
+	const diskCopies = [...groupBy(diskWrites, ({ phone }) => phone)].flatMap(([phone, writes]) =>
+		listDiskCopies(phone, writes),
+	);
+	const copies = [...serverRows, ...diskCopies];
+	const conflictCopies = copies.filter(({ version }) => version.kind === "conflicts");
+	return {
+		byId: groupBy(copies, ({ version }) => version.id),
+		byConflictSubject: groupBy(conflictCopies, ({ version }) => version.record?.recordId),
+	};
+});
+
+/** True if the owner can get `saved` back from `conflict`. */
+export function isHeldInConflict(conflict, saved) {
+	return (
+		conflict?.reason === "concurrentEdit" &&
+		conflict.recordId === saved.id &&
+		hasValue(conflict.record, saved)
+	);
+}
+
+/**
+ * Every copy of `saved` that the server or a disk has held, in records and in conflicts. Each has an
+ * `endTick`, and a `destroyedBy` unless the app or the server itself replaced it.
+ */
+export function listCopies(history, saved) {
+	const { byId, byConflictSubject } = indexCopies(history);
+	return {
+		inRecords: (byId.get(saved.id) ?? []).filter(
+			({ version, paths }) => hasValue(version.record, saved) && (paths?.includes(saved.path) ?? true),
+		),
+		inConflicts: (byConflictSubject.get(saved.id) ?? []).filter(({ version }) =>
+			isHeldInConflict(version.record, saved),
+		),
+	};
+}

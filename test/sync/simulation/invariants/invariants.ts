@@ -1,0 +1,16 @@
+import { findPartialActions } from "./atomicity";
+import { findDivergence } from "./convergence";
+import { findNeedlessConflicts } from "./needlessConflicts";
+import { findOrphanedAppointments } from "./orphanedAppointments";
+import { findLostValues } from "./savedValues";
+import { findUnsavedWrites } from "./sentValues";
+
+/** Each takes the world once every phone is idle, and yields a message for each violation. */
+export const invariants = [
+	findDivergence,
+	findLostValues,
+	findUnsavedWrites,
+	findPartialActions,
+	findOrphanedAppointments,
+	findNeedlessConflicts,
+];

@@ -1,0 +1,80 @@
+import { groupBy } from "@halfmoon/domain/book/groupBy";
+import { declarations } from "@halfmoon/domain/records/collections";
+import { formatValue } from "../trace";
+import { isHeldInConflict } from "./copies";
+import { hasValue, listChangedValues } from "./fieldValues";
+import { isReportedLoss } from "./reportedLosses";
+
+/** Each field value and deletion of each action that did not fail. */
+function listSavedValues({ actions }) {
+	return actions
+		.filter(({ outcome }) => outcome !== "failed")
+		.flatMap((action) =>
+			action.edits.flatMap((edit) =>
+				listChangedValues(edit).map((value) => ({ ...value, id: edit.id, edit, action })),
+			),
+		);
+}
+
+/** The conflicts that are in the book, and those that the owner saw and resolved. */
+function listShownConflicts({ serverBook, history }) {
+	const open = serverBook.listRows().filter(({ kind }) => kind === "conflicts");
+	const resolved = history.actions
+		.filter(({ outcome }) => outcome !== "failed")
+		.flatMap(({ edits }) => edits.filter(({ kind }) => kind === "conflicts"));
+	return [...open.map(({ record }) => record), ...resolved.map(({ before }) => before)];
+}
+
+/** Checks the `values` that were saved for one record, of which the server has held `rows`. */
+function listLostValues(world, values, rows, conflicts) {
+	const currentRow = rows.find(({ endTick }) => endTick === Infinity);
+	const isPresent = (saved) => currentRow && hasValue(currentRow.version.record, saved);
+	const isHeld = (saved) => conflicts.some((conflict) => isHeldInConflict(conflict, saved));
+	const wasStored = (saved) => rows.some(({ version }) => hasValue(version.record, saved));
+
+	/** False if `other` is part of what the saver of `saved` built on. */
+	const mayFollow = ({ action: other }, { action }) =>
+		other.tick > action.tick ||
+		(other.phone !== action.phone && !(other.deliveredStamp <= action.seenStamp));
+	const hadSeen = ({ edit }, saved) =>
+		hasValue(edit.before, saved) || declarations[saved.kind].reportsConflicts === false;
+
+	/** A replacement counts only if it is accounted for itself, so a chain must end in the book. */
+	function isAccountedFor(saved, isExcused, visited = new Set()) {
+		if (isPresent(saved) || isHeld(saved) || isExcused(saved)) return true;
+		visited.add(saved);
+		return values.some(
+			(other) =>
+				!visited.has(other) &&
+				(other.path === saved.path || !other.edit.after || !saved.edit.after) &&
+				mayFollow(other, saved) &&
+				hadSeen(other, saved) &&
+				isAccountedFor(other, isExcused, visited),
+		);
+	}
+
+	return values
+		.filter(({ action }) => action.outcome === "saved")
+		.filter((saved) => !isAccountedFor(saved, () => false))
+		.filter((saved) => {
+			// A replacement that was lost before it reached the server cannot have replaced anything there.
+			const isExcused = (last) =>
+				(wasStored(last) || !wasStored(saved)) && isReportedLoss(world, last);
+			return !isAccountedFor(saved, isExcused);
+		});
+}
+
+/**
+ * Field by field, every saved value and deletion is present, was replaced by someone who had seen
+ * it, or is held in a conflict. Otherwise every copy of it was destroyed, and the owner was told.
+ */
+export function* findLostValues(world) {
+	const rowsByKey = groupBy(world.history.serverRows, ({ key }) => key);
+	const conflictsByRecord = groupBy(listShownConflicts(world), (conflict) => conflict?.recordId);
+	for (const [key, values] of groupBy(listSavedValues(world.history), ({ edit }) => edit.key)) {
+		const conflicts = conflictsByRecord.get(values[0].id) ?? [];
+		for (const lost of listLostValues(world, values, rowsByKey.get(key) ?? [], conflicts)) {
+			yield `${lost.action.phone.name}'s ${lost.action.name} lost ${key} ${formatValue(lost)}`;
+		}
+	}
+}

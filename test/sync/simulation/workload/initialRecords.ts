@@ -1,0 +1,21 @@
+import { snapshotOf } from "@halfmoon/domain/appointments/lines";
+import { builders } from "../../../../domain/test/builders";
+
+/** Nobody counts or deletes this supply, and it never runs out, so its stock is a plain sum. */
+export const LEDGER_SUPPLY = { id: "00000000-0000-4000-8000-000000000001", quantity: 1_000 };
+
+/** Gives the phones something in common to edit from the first step. */
+export function seedInitialRecords({ random, serverBook }) {
+	function seedRecord(kind, fields = {}) {
+		const record = builders[kind]({ id: random.id(), ...fields });
+		serverBook.seedRecord(kind, record);
+		return record;
+	}
+	const supplies = [LEDGER_SUPPLY, { quantity: 2 }].map((fields) => seedRecord("supplies", fields));
+	const supplyUse = supplies.map(({ id }) => ({ supplyId: id, quantity: 1.5 }));
+	const service = seedRecord("services", { supplyUse });
+	for (const start of ["2027-01-07T06:00Z", "2027-09-14T10:00Z"]) {
+		const services = [snapshotOf(service, random.id())];
+		seedRecord("appointments", { clientId: seedRecord("clients").id, start, services });
+	}
+}

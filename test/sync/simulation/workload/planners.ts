@@ -1,0 +1,84 @@
+import { planBooking, planDeletion } from "@halfmoon/domain/appointments/booking";
+import { snapshotOf } from "@halfmoon/domain/appointments/lines";
+import { nextStatuses } from "@halfmoon/domain/appointments/status";
+import { remove } from "@halfmoon/domain/book/changes";
+import { shiftInstant } from "@halfmoon/domain/calendar/interval";
+import { planShare } from "@halfmoon/domain/finance/salonShare";
+import { paymentMethods } from "@halfmoon/domain/records/appointment";
+import { planRepricing } from "@halfmoon/domain/services/services";
+
+/** In months both near and far, past and future. */
+const BOOKING_DAYS = ["2026-03-02", "2026-12-31", "2027-01-07", "2027-01-11", "2027-09-14"];
+
+function planNewBooking({ random, pickRecord, nextSerial }, book, context, request = {}) {
+	const service = pickRecord("services");
+	if (!service) return [];
+	const client = random.chance(0.8) ? pickRecord("clients") : undefined;
+	const opening = `${random.pick(BOOKING_DAYS)}T08:00:00.000Z`;
+	return planBooking(book, context, {
+		fields: {
+			start: shiftInstant(opening, 30 * random.between(0, 16)),
+			services: [snapshotOf(service, random.id())],
+			clientId: client?.id,
+		},
+		newClient: client ? undefined : { name: `Client ${nextSerial()}`, phone: "" },
+		hoursAgreed: true,
+		...request,
+	});
+}
+
+/** A planner that saves an existing appointment with the request that `buildRequest` returns. */
+function createAppointmentPlanner(buildRequest) {
+	return (user, book, context) => {
+		const originalRecord = user.pickRecord("appointments");
+		if (!originalRecord) return planNewBooking(user, book, context);
+		const scope = user.random.pick(["thisOne", "thisAndLater"]);
+		const request = buildRequest(user, originalRecord);
+		return planBooking(book, context, { originalRecord, scope, hoursAgreed: true, ...request });
+	};
+}
+
+/** The app's own actions. Each takes `(user, book, context)` and returns a plan. */
+export const planners = {
+	bookAppointment: planNewBooking,
+
+	bookSeries: (user, book, context) =>
+		planNewBooking(user, book, context, { repeat: { everyWeeks: 2, months: 1 } }),
+
+	completeWithPayment: createAppointmentPlanner(({ random, nextSerial }) => ({
+		status: "completed",
+		fields: { paymentMethod: random.pick(paymentMethods), tipCents: nextSerial() },
+	})),
+
+	changeStatus: createAppointmentPlanner(({ random }, { status }) => ({
+		status: random.pick(nextStatuses(status)),
+	})),
+
+	moveAppointment: createAppointmentPlanner(({ random }, { start }) => ({
+		fields: { start: shiftInstant(start, random.pick([-30, 30, 90, 400 * 24 * 60])) },
+	})),
+
+	changeClient: createAppointmentPlanner(({ pickRecord }, { clientId }) => ({
+		fields: { clientId: pickRecord("clients")?.id ?? clientId },
+	})),
+
+	addService: createAppointmentPlanner(({ random, pickRecord }, { services }) => {
+		const service = pickRecord("services");
+		return service && { fields: { services: [...services, snapshotOf(service, random.id())] } };
+	}),
+
+	deleteAppointments({ pickRecord }, book) {
+		const appointment = pickRecord("appointments");
+		return appointment ? planDeletion(book, appointment.id, "thisAndLater") : [];
+	},
+
+	repriceAppointments: ({ pickRecord }, book, { now }) =>
+		planRepricing(book, pickRecord("services")?.id, now),
+
+	setSalonShare: ({ nextSerial }, book, context) => planShare(book, context, nextSerial()),
+
+	resolveConflict({ pickRecord }) {
+		const conflict = pickRecord("conflicts");
+		return conflict ? [remove("conflicts", conflict.id)] : [];
+	},
+};
