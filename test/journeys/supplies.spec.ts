@@ -101,6 +101,48 @@ for (const [description, secondClientName, expectedStock] of [
 	});
 }
 
+test("stock changes on two offline devices add up, and a typed quantity replaces them", async ({
+	page,
+	openBook,
+	openDevice,
+}) => {
+	const names = ["Files", "Top coat", "Wax"];
+	const login = await openBook(
+		buildSeed({ supplies: names.map((name) => buildSupply({ name, unit: "" })) }),
+	);
+	const secondDevice = await openDevice(login);
+	const restockFive = async (device, name) => {
+		await pressButton(getGroup(device, name), "Restock");
+		await fillFields(device, { "Quantity bought": "5" });
+		await saveEditor(device);
+	};
+	for (const device of [page, secondDevice]) {
+		await openSupplies(device);
+		await expect(getGroup(device, "Wax")).toBeVisible();
+		await goOffline(device);
+	}
+	await restockFive(page, "Files");
+	await restockFive(page, "Top coat");
+	await pressButton(page, "One less of Wax");
+	await pressButton(secondDevice, "One less of Files");
+	await restockFive(secondDevice, "Top coat");
+	await openCard(secondDevice, "Wax");
+	await fillFields(secondDevice, { Quantity: "7" });
+	await saveEditor(secondDevice);
+
+	for (const device of [page, secondDevice]) await flushSyncQueue(device);
+	for (const device of [page, secondDevice]) {
+		await openSupplies(device);
+		for (const [name, stock] of Object.entries({ Files: "14", "Top coat": "20", Wax: "7" })) {
+			await expect(getGroup(device, name).getByText(stock, { exact: true })).toBeVisible();
+		}
+	}
+	await openCard(page, "Files");
+	await expect(getGroup(page, "Stock changes")).toContainText(
+		/Taken out.*− 1.*Restocked.*\+ 5.*Counted.*10/,
+	);
+});
+
 test("a supply shows the day that booked visits use it up", async ({ page, openBook }) => {
 	const days = ["2030-05-13", "2030-05-14", "2030-05-15", "2030-05-16"];
 	await openBook(

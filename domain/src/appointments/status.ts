@@ -1,22 +1,27 @@
 import type { Book } from "../book/book";
 import type { Instant } from "../calendar/interval";
 import type { Appointment, Status } from "../records/appointment";
-import { momentAfterCounts, suppliesUsedBy } from "../supplies/stock";
+import { getSupplyUseTime, listSuppliesUsed } from "../supplies/supplyUse";
 
 export function nextStatuses(status: Status): readonly Status[] {
 	return status === "scheduled" ? ["completed", "cancelled", "no_show"] : ["scheduled"];
 }
 
-/** Completing a visit notes what it takes from stock; any other status gives that back. */
+/**
+ * Completing a visit records what it takes from stock. Any other status gives that back, and keeps
+ * `completedAt` for the next completion.
+ */
 export function withStatus(
 	book: Book,
 	appointment: Appointment,
 	status: Status,
 	now: Instant,
 ): Appointment {
-	if (status !== "completed") return { ...appointment, status, completedAt: null, supplyUse: null };
-	const used = suppliesUsedBy(book, appointment);
+	if (status !== "completed") return { ...appointment, status, supplyUse: null };
+	const used = listSuppliesUsed(book, appointment);
 	const completedAt =
-		appointment.status === "completed" ? appointment.completedAt : momentAfterCounts(book, now);
+		appointment.status === "completed"
+			? appointment.completedAt
+			: getSupplyUseTime(book, appointment, now);
 	return { ...appointment, status, completedAt, supplyUse: used.length > 0 ? used : null };
 }

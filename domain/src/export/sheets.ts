@@ -10,7 +10,7 @@ import type { AppointmentService } from "../records/appointment";
 import type { RecordOf } from "../records/collections";
 import { messageKinds, type Owner } from "../records/owner";
 import type { SupplyUse } from "../records/supply";
-import { stockOf } from "../supplies/stock";
+import { computeStock } from "../supplies/stock";
 import { foldText } from "../text/clean";
 import type { ExportLabels } from "./labels";
 import type { SheetType } from "./sheetTypes";
@@ -131,7 +131,7 @@ export function defineSheets(
 			getSortKey: getNameSortKey,
 			columns: [
 				[formatHeader("name"), ({ name }) => name],
-				[formatHeader("stock"), (supply) => stockOf(book, supply)],
+				[formatHeader("stock"), (supply) => computeStock(book, supply)],
 				[formatHeader("unit"), ({ unit }) => unit],
 				[formatHeader("lowStock"), ({ lowStockThreshold }) => lowStockThreshold],
 				[formatHeader("notes"), ({ notes }) => notes],

@@ -17,7 +17,7 @@ import { overdueClients, type Rhythm } from "../clients/rhythm";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
 import type { Supply } from "../records/supply";
-import { isLow, stockOf } from "../supplies/stock";
+import { isLow, computeStock } from "../supplies/stock";
 import { sortedByName } from "../text/order";
 import { isMarked, type Mark } from "./marks";
 
@@ -95,7 +95,7 @@ function lowStock(book: Book): FollowUp[] {
 	return sortedByName(
 		book.supplies.all().filter(({ lowStockThreshold }) => lowStockThreshold !== null),
 	)
-		.map((supply) => ({ kind: "lowStock" as const, supply, stock: stockOf(book, supply) }))
+		.map((supply) => ({ kind: "lowStock" as const, supply, stock: computeStock(book, supply) }))
 		.filter(({ supply, stock }) => isLow(supply, stock));
 }
 

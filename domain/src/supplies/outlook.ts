@@ -4,7 +4,8 @@ import { groupBy } from "../book/groupBy";
 import { toLocalDate, instantAt, shiftDay, type Day } from "../calendar/days";
 import type { Supply } from "../records/supply";
 import { sortedByName } from "../text/order";
-import { asQuantity, isLow, stockOf, suppliesUsedBy } from "./stock";
+import { computeStock, isLow, roundQuantity } from "./stock";
+import { listSuppliesUsed } from "./supplyUse";
 
 const SOON_DAYS = 14;
 
@@ -24,7 +25,9 @@ export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
 	const soon = instantAt(shiftDay(today, SOON_DAYS + 1), 0);
 	const booked = startingFrom(book.appointments, instantAt(today, 0))
 		.filter(isScheduled)
-		.flatMap((visit) => suppliesUsedBy(book, visit).map((use) => ({ ...use, start: visit.start })));
+		.flatMap((visit) =>
+			listSuppliesUsed(book, visit).map((use) => ({ ...use, start: visit.start })),
+		);
 	const bookedBySupply = groupBy(booked, ({ supplyId }) => supplyId);
 	const named = new Set(
 		book.services
@@ -33,7 +36,7 @@ export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
 	);
 
 	return sortedByName(book.supplies.all()).map((supply) => {
-		const stock = stockOf(book, supply);
+		const stock = computeStock(book, supply);
 		const low = isLow(supply, stock);
 		const outlook: SupplyOutlook = {
 			supply,
@@ -46,7 +49,7 @@ export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
 		let remaining = stock;
 		for (const { start, quantity } of bookedBySupply.get(supply.id) ?? []) {
 			if (quantity === 0) continue;
-			remaining = asQuantity(remaining - quantity);
+			remaining = roundQuantity(remaining - quantity);
 			if (start < soon && (remaining === 0 || isLow(supply, remaining))) outlook.toBuy = true;
 			if (remaining === 0) return { ...outlook, runsOutOn: toLocalDate(start) };
 		}

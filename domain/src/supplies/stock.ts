@@ -1,94 +1,78 @@
+import { countLeadingItems } from "../book/binarySearch";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
-import { sumOf } from "../money/sum";
-import type { Appointment } from "../records/appointment";
 import { limits } from "../records/limits";
-import type { Supply, SupplyUse } from "../records/supply";
+import type { StockMovement } from "../records/stockMovement";
+import type { Supply } from "../records/supply";
+import { compareStrings } from "../text/order";
+import { listOutflows, type Outflow } from "./outflows";
 
-/** Quantities have three decimals, so that 0.3 less 0.1 three times is 0. */
-export function asQuantity(value: number): number {
+/** Quantities have three decimals, so that 0.3 less 0.1 three times is 0, and are never negative. */
+export function roundQuantity(value: number): number {
 	return Math.min(limits.maxQuantity, Math.max(0, Math.round(value * 1000) / 1000));
 }
 
-export function countedAtOf(supply: Supply): Instant {
+export function getCountTime(supply: Supply): Instant {
 	return supply.countedAt ?? supply.updatedAt;
-}
-
-function latest(instants: readonly Instant[]): Instant {
-	return instants.reduce((a, b) => (a > b ? a : b), "");
-}
-
-type StockVisit = Appointment & { completedAt: Instant; supplyUse: SupplyUse[] };
-
-function usesStock(visit: Appointment): visit is StockVisit {
-	return visit.status === "completed" && visit.completedAt !== null && visit.supplyUse !== null;
-}
-
-const indexStockVisits = memoizeByReference((shard: Shard<Appointment>) => {
-	const visits = [...shard.values()].filter(usesStock);
-	const instants = visits.map(({ completedAt }) => completedAt);
-	const lastAt = latest(instants);
-	return { visits, lastAt, firstAt: instants.reduce((a, b) => (a < b ? a : b), lastAt) };
-});
-
-const sumUseBySupply = memoizeByReference((visits: readonly StockVisit[]) => {
-	const totals = new Map<string, number>();
-	for (const { supplyUse } of visits) {
-		for (const { supplyId, quantity } of supplyUse)
-			totals.set(supplyId, (totals.get(supplyId) ?? 0) + quantity);
-	}
-	return totals;
-});
-
-/** Reads single visits only in a shard whose completions lie on both sides of `since`. */
-function sumUseSince(shard: Shard<Appointment>, supplyId: string, since: Instant): number {
-	const { visits, firstAt, lastAt } = indexStockVisits(shard);
-	if (lastAt <= since) return 0;
-	const total = sumUseBySupply(visits).get(supplyId) ?? 0;
-	if (total === 0 || firstAt > since) return total;
-	return sumOf(visits, ({ completedAt, supplyUse }) =>
-		completedAt > since ? quantityOf(supplyUse, supplyId) : 0,
-	);
-}
-
-function quantityOf(uses: readonly SupplyUse[], supplyId: string): number {
-	return sumOf(uses, (use) => (use.supplyId === supplyId ? use.quantity : 0));
-}
-
-/** What the visit's services take from stock, as they are set up now. */
-export function suppliesUsedBy(book: Book, { services }: Appointment): SupplyUse[] {
-	const uses = services.flatMap(({ serviceId }) => book.services.get(serviceId)?.supplyUse ?? []);
-	return [...groupBy(uses, ({ supplyId }) => supplyId).keys()]
-		.filter((supplyId) => book.supplies.get(supplyId))
-		.map((supplyId) => ({ supplyId, quantity: asQuantity(quantityOf(uses, supplyId)) }));
-}
-
-/** The last count less what completed visits have used since. Visits never edit the supply itself. */
-export function stockOf({ appointments }: Pick<Book, "appointments">, supply: Supply): number {
-	const countedAt = countedAtOf(supply);
-	const used = sumOf(appointments.shards.values(), (shard) =>
-		sumUseSince(shard, supply.id, countedAt),
-	);
-	return asQuantity(supply.quantity - used);
 }
 
 export function isLow({ lowStockThreshold }: Supply, stock: number): boolean {
 	return lowStockThreshold !== null && stock <= lowStockThreshold;
 }
 
-// These two keep counts and completions in the order they were seen, even where clocks disagree.
+const groupMovementsBySupply = memoizeByReference((shard: Shard<StockMovement>) => {
+	const movements = [...shard.values()].sort(
+		(a, b) => compareStrings(a.occurredAt, b.occurredAt) || compareStrings(a.id, b.id),
+	);
+	return groupBy(movements, ({ supplyId }) => supplyId);
+});
 
-export function momentAfterCounts(book: Book, now: Instant): Instant {
-	const lastCount = latest(book.supplies.all().map(countedAtOf));
-	return lastCount < now ? now : new Date(Date.parse(lastCount) + 1).toISOString();
+/** Oldest first. */
+export function listMovements(book: Book, supplyId: string): StockMovement[] {
+	return book.stockMovements
+		.listShards()
+		.flatMap(([, shard]) => groupMovementsBySupply(shard).get(supplyId) ?? []);
 }
 
-export function momentAfterVisits(book: Book, now: Instant): Instant {
-	return latest([
-		now,
-		...[...book.appointments.shards.values()].map((shard) => indexStockVisits(shard).lastAt),
-	]);
+/** Entry `i` is what was taken after `boundaries[i]`, up to and including the next boundary. */
+function sumOutflowsBetween(
+	outflows: readonly Outflow[],
+	boundaries: readonly Instant[],
+): number[] {
+	const sums = boundaries.map(() => 0);
+	for (const { times, totals } of outflows) {
+		let start = 0;
+		for (let time = times[0]; time; time = times[start]) {
+			const index = countLeadingItems(boundaries, (boundary) => boundary < time) - 1;
+			const nextBoundary = boundaries[index + 1];
+			const end = nextBoundary
+				? countLeadingItems(times, (other) => other <= nextBoundary)
+				: times.length;
+			if (index >= 0)
+				sums[index] = (sums[index] ?? 0) + (totals[end - 1] ?? 0) - (totals[start - 1] ?? 0);
+			start = end;
+		}
+	}
+	return sums;
+}
+
+/** The last count, then each later movement and visit in order, stopping at zero after each. */
+export function computeStock(book: Book, supply: Supply): number {
+	const countTime = getCountTime(supply);
+	const steps = [
+		{ occurredAt: countTime, delta: supply.quantity },
+		...listMovements(book, supply.id).filter(({ occurredAt }) => occurredAt > countTime),
+	];
+	const takenAfterStep = sumOutflowsBetween(
+		listOutflows(book, supply.id, countTime),
+		steps.map(({ occurredAt }) => occurredAt),
+	);
+	return steps.reduce(
+		(stock, { delta }, index) =>
+			roundQuantity(roundQuantity(stock + delta) - (takenAfterStep[index] ?? 0)),
+		0,
+	);
 }

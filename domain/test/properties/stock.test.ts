@@ -1,7 +1,14 @@
 import fc from "fast-check";
-import { planAdjustment, planSupplyEdit } from "../../src/supplies/counting";
-import { stockOf } from "../../src/supplies/stock";
-import { buildBook, buildLine, buildService, buildSupply, createEditContext } from "../builders";
+import { planMovement, planSupplyEdit } from "../../src/supplies/counting";
+import { computeStock } from "../../src/supplies/stock";
+import {
+	buildBook,
+	buildLine,
+	buildService,
+	buildStockMovement,
+	buildSupply,
+	createEditContext,
+} from "../builders";
 import { applyPlan, buildAppointmentAt, saveBooking, toInstant } from "../helpers";
 import { generateInteger } from "./arbitraries";
 
@@ -29,7 +36,14 @@ const anySteps = fc.array(anyStep, { maxLength: 30, size: "max" });
 
 function applyStep(book, { action, index, delta, quantity, now }) {
 	if (action === "adjust")
-		return applyPlan(book, planAdjustment(book, supply.id, delta / 1000, now));
+		return applyPlan(
+			book,
+			planMovement(book, createEditContext(now), {
+				supplyId: supply.id,
+				reason: "adjustment",
+				delta: delta / 1000,
+			}),
+		);
 	if (action === "count") {
 		const edit = {
 			kind: "supplies",
@@ -50,26 +64,23 @@ function applyStep(book, { action, index, delta, quantity, now }) {
 
 function computeShownStock(steps) {
 	const book = steps.reduce(applyStep, buildBook({ supplies: [supply], services, appointments }));
-	return stockOf(book, book.supplies.get(supply.id));
+	return computeStock(book, book.supplies.get(supply.id));
 }
 
+/** Every visit took place before the first step, however late it is marked completed. */
 function computeModelStock(steps) {
-	const deductions = new Map();
-	let lastCount = INITIAL_QUANTITY;
-	const getStock = () =>
-		Math.max(
-			0,
-			[...deductions.values()].reduce((stock, use) => stock - use, lastCount),
-		);
-	for (const { action, index, delta, quantity } of steps) {
-		if (action === "complete") deductions.set(index, deductions.get(index) ?? VISIT_USES[index]);
-		else if (action === "reopen") deductions.delete(index);
-		else {
-			lastCount = action === "count" ? quantity : Math.max(0, getStock() + delta);
-			for (const visitIndex of deductions.keys()) deductions.set(visitIndex, 0);
-		}
+	const completedVisits = new Set<number>();
+	for (const { action, index } of steps) {
+		if (action === "complete") completedVisits.add(index);
+		if (action === "reopen") completedVisits.delete(index);
 	}
-	return getStock() / 1000;
+	let stock = INITIAL_QUANTITY;
+	for (const index of completedVisits) stock = Math.max(0, stock - VISIT_USES[index]);
+	for (const { action, delta, quantity } of steps) {
+		if (action === "count") stock = quantity;
+		if (action === "adjust") stock = Math.max(0, stock + delta);
+	}
+	return stock / 1000;
 }
 
 test("stock never shows below zero", () => {
@@ -85,5 +96,32 @@ test("stock is the last count less the use since, whatever the clock does", () =
 			expect(computeShownStock(steps)).toBe(computeModelStock(steps));
 		}),
 		{ seed: 2, numRuns: 300 },
+	);
+});
+
+test("movements and visits over several months apply in time order, stopping at zero", () => {
+	const anyEvent = fc.record({ isVisit: fc.boolean(), delta: generateInteger(-3000, 3000) });
+	fc.assert(
+		fc.property(fc.array(anyEvent, { maxLength: 30, size: "max" }), (events) => {
+			const records = { supplies: [supply], appointments: [], stockMovements: [] };
+			let expected = INITIAL_QUANTITY;
+			for (const [index, { isVisit, delta }] of events.entries()) {
+				const time = new Date(2027, 0, 1 + index * 5).toISOString();
+				const change = isVisit ? -Math.abs(delta) : delta;
+				expected = Math.max(0, expected + change);
+				if (isVisit) {
+					const supplyUse = [{ supplyId: supply.id, quantity: Math.abs(delta) / 1000 }];
+					records.appointments.push(
+						buildAppointmentAt(time, { status: "completed", completedAt: time, supplyUse }),
+					);
+				} else {
+					records.stockMovements.push(
+						buildStockMovement({ supplyId: supply.id, occurredAt: time, delta: delta / 1000 }),
+					);
+				}
+			}
+			expect(computeStock(buildBook(records), supply)).toBe(expected / 1000);
+		}),
+		{ seed: 3, numRuns: 200 },
 	);
 });

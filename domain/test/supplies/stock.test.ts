@@ -1,5 +1,6 @@
-import { planAdjustment, planRestock, planSupplyEdit } from "../../src/supplies/counting";
-import { isLow, stockOf } from "../../src/supplies/stock";
+import { planMovement, planRestock, planSupplyEdit } from "../../src/supplies/counting";
+import { listStockEvents } from "../../src/supplies/history";
+import { isLow, computeStock } from "../../src/supplies/stock";
 import { buildBook, buildLine, buildService, buildSupply, createEditContext } from "../builders";
 import { applyPlan, buildAppointmentAt, putRecord, saveBooking, toInstant } from "../helpers";
 
@@ -20,14 +21,24 @@ const [MORNING, AFTERNOON, EVENING] = ["08:00", "16:00", "19:00"].map(
 	(time) => `2027-01-07T${time}`,
 );
 
-const getStock = (book) => stockOf(book, book.supplies.get(topCoat.id));
+const [NEXT_WEEK, NEXT_YEAR] = ["2027-01-14T09:00", "2028-01-07T09:00"];
+
+const reopenVisit = (book) => saveBooking(book, { originalRecord: first, status: "scheduled" });
+const getStock = (book) => computeStock(book, book.supplies.get(topCoat.id));
 const setQuantity = (quantity) => putRecord(initial, "supplies", { ...topCoat, quantity });
 const completeVisit = (book, originalRecord, now = AFTERNOON) =>
 	saveBooking(book, { originalRecord, status: "completed" }, now);
 const syncVisit = (target, source, { id }) =>
 	putRecord(target, "appointments", source.appointments.get(id));
 const adjustStock = (book, delta, now = EVENING) =>
-	applyPlan(book, planAdjustment(book, topCoat.id, delta, toInstant(now)));
+	applyPlan(
+		book,
+		planMovement(book, createEditContext(now), {
+			supplyId: topCoat.id,
+			reason: "adjustment",
+			delta,
+		}),
+	);
 const editSupply = (book, fields, now = EVENING) =>
 	applyPlan(
 		book,
@@ -59,10 +70,70 @@ describe("completing a visit", () => {
 		expect(getStock(completeVisit(setQuantity(1), first))).toBe(0);
 	});
 
-	test("deducts from a count made on a device whose clock is ahead", () => {
+	test("before its start deducts from a count made on a device whose clock is ahead", () => {
+		const book = editSupply(initial, { quantity: 20 }, "2027-01-07T08:30");
+		expect(getStock(completeVisit(book, first, MORNING))).toBe(18);
+	});
+
+	test("late does not deduct from a count made since the visit", () => {
 		expect(
-			getStock(completeVisit(editSupply(initial, { quantity: 20 }, EVENING), first, AFTERNOON)),
-		).toBe(18);
+			getStock(completeVisit(editSupply(initial, { quantity: 20 }, AFTERNOON), first, EVENING)),
+		).toBe(20);
+	});
+
+	test("again, after a restock and a reopening, deducts once", () => {
+		const book = putRecord(setQuantity(5), "services", { ...gel, supplyUse: buildUse(1.5) });
+		const restocked = adjustStock(completeVisit(book, first), 4);
+		expect(getStock(completeVisit(reopenVisit(restocked), first, NEXT_WEEK))).toBe(7.5);
+	});
+
+	test("under a clock a year fast does not disturb later counts and visits", () => {
+		const book = editSupply(
+			completeVisit(initial, first, NEXT_YEAR),
+			{ quantity: 20 },
+			"2027-01-07T12:00",
+		);
+		expect(getStock(completeVisit(book, second))).toBe(17.5);
+	});
+
+	test("on its day deducts, although it was completed and reopened by mistake before a count", () => {
+		const reopened = reopenVisit(completeVisit(initial, first, "2027-01-01T09:00"));
+		const counted = editSupply(reopened, { quantity: 20 }, "2027-01-03T09:00");
+		expect(getStock(completeVisit(counted, first))).toBe(18);
+	});
+});
+
+describe("a visit stored with the time at which it was marked completed", () => {
+	const storeVisit = (book, completedAt) =>
+		putRecord(book, "appointments", {
+			...completed.appointments.get(first.id),
+			completedAt: toInstant(completedAt),
+		});
+
+	test("keeps that time when it is reopened and completed again", () => {
+		const book = storeVisit(editSupply(initial, { quantity: 20 }, AFTERNOON), EVENING);
+		expect(getStock(completeVisit(reopenVisit(book), first, NEXT_WEEK))).toBe(18);
+	});
+
+	test("stops skewing the stock at the next count if that time is a year ahead", () => {
+		const book = editSupply(storeVisit(initial, NEXT_YEAR), { quantity: 20 }, "2027-01-07T12:00");
+		expect(getStock(completeVisit(book, second))).toBe(17.5);
+	});
+});
+
+describe("a supply's history", () => {
+	const book = adjustStock(completed, 3);
+
+	test("lists its movements, visits and count, newest first", () => {
+		expect(listStockEvents(book, topCoat, 10)).toMatchObject([
+			{ type: "adjustment", quantity: 3 },
+			{ type: "visit", quantity: -2, clientId: first.clientId },
+			{ type: "count", quantity: 10 },
+		]);
+	});
+
+	test("ends at the limit", () => {
+		expect(listStockEvents(book, topCoat, 1)).toMatchObject([{ type: "adjustment" }]);
 	});
 });
 

@@ -1,6 +1,6 @@
 import { parseMoney, parseQuantity } from "@halfmoon/domain/money/typedNumbers";
 import { planRestock } from "@halfmoon/domain/supplies/counting";
-import { stockOf } from "@halfmoon/domain/supplies/stock";
+import { computeStock } from "@halfmoon/domain/supplies/stock";
 import type { ReactNode } from "react";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
@@ -39,7 +39,7 @@ export function RestockScreen({
 				<RecordCard
 					title={supply.name}
 					figure={t("business.left", {
-						stock: formatStock(format, { supply, stock: stockOf(book, supply) }),
+						stock: formatStock(format, { supply, stock: computeStock(book, supply) }),
 					})}
 				/>
 			)}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { StockHistoryPanel } from "../components/business/StockHistoryPanel";
 import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
@@ -52,6 +53,7 @@ export function SupplyEditorScreen({ route }: BookScreenProps<"SupplyEditor">): 
 				/>
 				<FormText form={form} name="notes" kind="paragraphs" label={t("common.notes")} />
 			</Panel>
+			{originalRecord && <StockHistoryPanel supplyId={id} />}
 		</EditorScreen>
 	);
 }

@@ -1,4 +1,4 @@
-import { planAdjustment } from "@halfmoon/domain/supplies/counting";
+import { planMovement } from "@halfmoon/domain/supplies/counting";
 import type { SupplyOutlook } from "@halfmoon/domain/supplies/outlook";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
@@ -25,7 +25,9 @@ export function SupplyCard({ outlook }: { outlook: SupplyOutlook }): ReactNode {
 		runsOutOn,
 	} = outlook;
 	const adjustStock = (delta: number): void =>
-		void commit((book, { now }) => planAdjustment(book, id, delta, now));
+		void commit((book, context) =>
+			planMovement(book, context, { supplyId: id, reason: "adjustment", delta }),
+		);
 
 	return (
 		<RecordCard

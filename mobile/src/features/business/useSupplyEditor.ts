@@ -1,6 +1,6 @@
 import { parseQuantity } from "@halfmoon/domain/money/typedNumbers";
 import { planSupplyEdit } from "@halfmoon/domain/supplies/counting";
-import { stockOf } from "@halfmoon/domain/supplies/stock";
+import { computeStock } from "@halfmoon/domain/supplies/stock";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../book/useBook";
 import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
@@ -16,7 +16,7 @@ export function useSupplyEditor(id: string | undefined): RecordEditor<"supplies"
 		plan: planSupplyEdit,
 		toDraft: (supply) => ({
 			name: supply?.name ?? "",
-			quantity: format.numberInput(supply ? stockOf(book, supply) : null),
+			quantity: format.numberInput(supply ? computeStock(book, supply) : null),
 			unit: supply?.unit ?? "",
 			lowStockThreshold: format.numberInput(supply?.lowStockThreshold ?? null),
 			notes: supply?.notes ?? "",
