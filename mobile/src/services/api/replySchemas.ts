@@ -1,6 +1,7 @@
 import { instant } from "@halfmoon/domain/records/fields";
-import { ownerSchema } from "@halfmoon/domain/records/owner";
+import type { Owner } from "@halfmoon/domain/records/owner";
 import { problemKeys } from "@halfmoon/domain/records/problems";
+import { fillDefaults, toReadableRecord } from "@halfmoon/domain/sync/unknownData";
 import {
 	errorCodes,
 	type BatchResult,
@@ -15,10 +16,18 @@ import * as z from "zod/mini";
 
 const intervalSchema = z.object({ start: instant, end: instant });
 
+const fieldErrorsSchema = z.optional(z.record(z.string(), z.catch(z.enum(problemKeys), "invalid")));
+
+/** Accepts settings with values from a newer schema, which must not end the session. */
+const readableOwnerSchema = z.pipe(
+	z.transform((owner) => toReadableRecord("owner", fillDefaults("owner", { ...Object(owner) }))),
+	z.custom<Owner>((owner) => owner !== null),
+);
+
 export const errorSchema = z.object({
 	code: z.enum(errorCodes),
 	message: z.string(),
-	fields: z.optional(z.record(z.string(), z.catch(z.enum(problemKeys), "invalid"))),
+	fields: fieldErrorsSchema,
 	serverTime: z.optional(instant),
 	retryAfter: z.optional(z.number()),
 });
@@ -26,7 +35,7 @@ export const errorSchema = z.object({
 export const grantSchema = z.object({
 	token: z.string(),
 	refreshToken: z.string(),
-	owner: ownerSchema,
+	owner: readableOwnerSchema,
 	restoreGaps: z.optional(z.array(intervalSchema)),
 });
 
@@ -67,8 +76,16 @@ export const writeResultSchema = createDataReplySchema<WriteResult>({
 
 export const batchResultSchema = createDataReplySchema<BatchResult>({
 	appliedCount: z.number(),
-	error: z.optional(z.looseObject({ code: z.string() })),
+	error: z.optional(
+		z.looseObject({ code: z.catch(z.enum(errorCodes), "invalid"), fields: fieldErrorsSchema }),
+	),
 	versions: z.array(
-		z.looseObject({ kind: z.string(), id: z.string(), updatedAt: instant, stamp: instant }),
+		z.looseObject({
+			kind: z.string(),
+			id: z.string(),
+			updatedAt: instant,
+			stamp: instant,
+			record: z.nullable(z.looseObject({})),
+		}),
 	),
 });

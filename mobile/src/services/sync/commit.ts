@@ -55,6 +55,16 @@ async function createWrites(
 	);
 }
 
+/** A deleted record comes back as it was stored, not with the fallbacks shown for unknown values. */
+function listUndoChanges(replica: Replica, writes: readonly QueuedWrite[]): Change[] {
+	const deletedKeys = new Set(writes.filter(({ record }) => !record).map(getRecordKey));
+	return inverseOf(replica.book, writes).map((change) =>
+		deletedKeys.has(getRecordKey(change))
+			? ({ ...change, record: replica.getCurrentVersion(change)?.record ?? null } as Change)
+			: change,
+	);
+}
+
 async function planAndQueue<PlanError>(
 	replica: Replica,
 	planner: Planner<PlanError>,
@@ -67,7 +77,7 @@ async function planAndQueue<PlanError>(
 	if ("error" in plan) return { ok: false, error: plan.error };
 
 	const writes = await createWrites(replica, plan, now);
-	const undo = inverseOf(replica.book, writes);
+	const undo = listUndoChanges(replica, writes);
 	const rejectedIds = plan
 		.flatMap((change) => queue.listActionsForRecord(change))
 		.filter(({ error }) => error)

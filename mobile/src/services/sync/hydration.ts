@@ -4,7 +4,8 @@ import { getTable } from "@halfmoon/domain/book/book";
 import { collections, type Collection } from "@halfmoon/domain/records/collections";
 import type { Versioned } from "@halfmoon/domain/records/declaration";
 import { waitForDelay } from "../clock";
-import { CURRENT_PARTITION, TOMBSTONE_PARTITION } from "./database/recordTable";
+import type { StoreTable } from "../storage/storeTable";
+import { CURRENT_PARTITION, TOMBSTONE_PARTITION, type StoredVersion } from "./database/recordTable";
 import { listAllWrites } from "./queue/queuedAction";
 import type { Replica } from "./replica";
 
@@ -24,16 +25,16 @@ export function listUnloadedPartitions({ database }: Replica): string[] {
 	return [...new Set(tables.flatMap(([, table]) => table.listUnloadedPartitions()))];
 }
 
-/** Adds `partitions` of every collection to the book. Call it within `runExclusive`. */
-export async function loadPartitions(
+/** Adds to the book the versions that `loadVersions` returns, none of which it may hold yet. */
+async function addToBook(
 	replica: Replica,
-	partitions: readonly string[],
+	loadVersions: (table: StoreTable<StoredVersion>) => Promise<StoredVersion[]>,
 ): Promise<void> {
 	const { database } = replica;
 	const loadedTables = await Promise.all(
 		database.listRecordTables().map(async ([kind, table]) => ({
 			collection: kind as Collection,
-			versions: await table.loadPartitions(partitions),
+			versions: await loadVersions(table),
 		})),
 	);
 	const queuedIds = new Set(
@@ -59,14 +60,22 @@ export async function loadPartitions(
 	await database.repairDamagedRecords();
 }
 
+/** Adds `partitions` of every collection to the book. Call it within `runExclusive`. */
+export function loadPartitions(replica: Replica, partitions: readonly string[]): Promise<void> {
+	return addToBook(replica, (table) => table.loadPartitions(partitions));
+}
+
 /** Loads every record but tombstones and those dated more than a month from the current one. */
 export async function loadRecentRecords(replica: Replica): Promise<void> {
 	const now = new Date(replica.clock.now());
-	const partitions = listUnloadedPartitions(replica);
-	await loadPartitions(
-		replica,
-		partitions.filter((partition) => getMonthDistance(partition, now) <= 1),
+	const partitions = listUnloadedPartitions(replica).filter(
+		(partition) => getMonthDistance(partition, now) <= 1,
 	);
+	await addToBook(replica, async (table) => {
+		await table.loadPartitions(partitions);
+		// Includes the rows that a migration has just left in memory.
+		return table.listRows();
+	});
 	await replica.refreshRecords([
 		{ kind: "owner", id: replica.book.owner.id },
 		...replica.database.queue.listActions().flatMap(listAllWrites),

@@ -52,9 +52,7 @@ export class Pusher {
 	async pushBatch(): Promise<boolean> {
 		const { replica, batchSize } = this;
 		const { database, clock } = replica;
-		const actions = await replica.runExclusive(() =>
-			selectBatch(database.queue.listActions(), (action) => this.isReady(action), batchSize.bytes),
-		);
+		const actions = await replica.runExclusive(() => this.selectActions());
 		if (actions.length === 0) return false;
 
 		const sentAt = clock.now();
@@ -79,15 +77,30 @@ export class Pusher {
 		return true;
 	}
 
-	/** An action on a record that the server has lost waits until the download has resent that. */
+	/** Actions that have failed go last, or their retries could starve the ones behind them. */
+	private selectActions(): QueuedAction[] {
+		const actions = this.replica.database.queue.listActions();
+		const { bytes } = this.batchSize;
+		const isUntried = (action: QueuedAction): boolean =>
+			!this.retries.has(action.id) && this.isReady(action);
+		const untried = selectBatch(actions, isUntried, bytes);
+		return untried.length > 0
+			? untried
+			: selectBatch(actions, (action) => this.isReady(action), bytes);
+	}
+
+	/** An action on a record that the server may have lost waits until the download has resent that. */
 	private isReady({ id, error, writes }: QueuedAction): boolean {
 		const { database, clock } = this.replica;
 		const retry = this.retries.get(id);
 		if (error || (retry && retry.dueAt > clock.monotonicNow())) return false;
 		const { cursor } = database;
-		return (
-			!cursor.download || !writes.some((write) => findStampGap(cursor, database.getVersion(write)))
-		);
+		const { download } = cursor;
+		if (!download) return true;
+		return !writes.some((write) => {
+			const held = database.getVersion(write);
+			return held && (held.stamp ? findStampGap(cursor, held) : download.mayResend);
+		});
 	}
 
 	/** Smaller and smaller batches isolate an action that always fails, so that it blocks no other. */

@@ -6,7 +6,7 @@ import {
 	type ActionRequest,
 	type WriteRequest,
 } from "@halfmoon/domain/wire/actions";
-import type { BatchResult, Page, ServerState } from "@halfmoon/domain/wire/messages";
+import type { BatchResult, Page, ServerState, WaitResult } from "@halfmoon/domain/wire/messages";
 import { LONG_POLL_MS, type PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import type { ApiClient } from "../api/apiClient";
 import type { Authorized } from "../api/authorizer";
@@ -56,6 +56,7 @@ function findSingleWrite([action, ...otherActions]: readonly QueuedAction[]): Wr
 /** The server, as one session's sync sees it. */
 export class Remote {
 	private readonly pendingRequests = new Set<AbortController>();
+	private longPollController: AbortController | undefined;
 
 	constructor(
 		private readonly api: ApiClient,
@@ -67,13 +68,24 @@ export class Remote {
 		return this.sendRequest((token, signal) => this.api.sync(token, query, signal));
 	}
 
-	/** Resolves to true once the server has changes after `since`, or to false when the wait times out. */
-	async waitForChanges(since: Instant): Promise<boolean> {
-		const result = await this.sendRequest(
-			(token, signal) => this.api.waitForChanges(token, since, signal),
-			LONG_POLL_MS,
-		);
-		return result.hasChanges;
+	/** Resolves once the server has changes after `since` or the wait times out, or to null if aborted. */
+	async waitForChanges(since: Instant): Promise<WaitResult | null> {
+		const controller = new AbortController();
+		this.longPollController = controller;
+		try {
+			return await this.sendRequest(
+				(token, signal) => this.api.waitForChanges(token, since, signal),
+				LONG_POLL_MS,
+				controller,
+			);
+		} catch (error) {
+			if (controller.signal.aborted) return null;
+			throw error;
+		}
+	}
+
+	abortLongPoll(): void {
+		this.longPollController?.abort();
 	}
 
 	async pushActions(actions: readonly QueuedAction[]): Promise<PushResult> {
@@ -107,6 +119,7 @@ export class Remote {
 				? this.api.put(token, kind, { ...record, id, updatedAt, edit }, signal)
 				: this.api.delete(token, kind as Collection, { id, updatedAt, edit }, signal),
 		);
+		if (result.id !== id || result.record === undefined) throw new UnreachableError();
 		const version = result.record
 			? readVersion(kind, { ...result.record, fieldTimes: result.fieldTimes, stamp: result.stamp })
 			: {
@@ -123,8 +136,8 @@ export class Remote {
 	private async sendRequest<Reply extends ServerState>(
 		request: (token: string, signal: AbortSignal) => Promise<Reply>,
 		expectedMs: number = 0,
+		controller: AbortController = new AbortController(),
 	): Promise<Reply> {
-		const controller = new AbortController();
 		const reportEnd = this.connectivity.watchRequest(expectedMs);
 		this.pendingRequests.add(controller);
 		let reply: Reply;

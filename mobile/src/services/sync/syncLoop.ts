@@ -1,3 +1,5 @@
+import type { Instant } from "@halfmoon/domain/calendar/interval";
+import type { WaitResult } from "@halfmoon/domain/wire/messages";
 import type { ApiClient } from "../api/apiClient";
 import type { Authorized } from "../api/authorizer";
 import { ApiError, UnreachableError } from "../api/errors";
@@ -5,6 +7,7 @@ import { getBackoffMs } from "../backoff";
 import type { Logger } from "../logger";
 import { createMutex, type RunExclusive } from "../mutex";
 import { ConnectivityMonitor } from "./connectivity";
+import type { BookDatabase } from "./database/bookDatabase";
 import { BookClosedError, ServerOutdatedError } from "./errors";
 import { Puller } from "./puller";
 import { Pusher } from "./pusher";
@@ -13,7 +16,7 @@ import type { Replica } from "./replica";
 import { recordServerSchemaVersion } from "./serverVersion";
 
 /** After this many failed batches in a round, the fault is taken to be the server's. */
-const MAX_FAILED_BATCHES = 10;
+const MAX_FAILED_BATCHES = 30;
 /** During a long upload, new changes are still pulled after this many batches. */
 const BATCHES_PER_PULL = 8;
 
@@ -32,6 +35,17 @@ function isRequestError(error: unknown): boolean {
 	return error instanceof UnreachableError || error instanceof ApiError;
 }
 
+/** Whether the long poll that waited from `since` calls for a round. */
+function isRoundNeeded(
+	{ cursor, store }: BookDatabase,
+	since: Instant,
+	result: WaitResult,
+): boolean {
+	// The changes may be this device's own, which a round has pulled meanwhile.
+	if (result.hasChanges) return cursor.since === since;
+	return store.hasDeferredChanges || result.schemaVersion !== cursor.serverSchemaVersion;
+}
+
 /**
  * Decides when to sync. One round runs at a time, and has one pull or push in flight, so each reply
  * is newer than the one before. Between rounds a long poll, which carries no data, waits for changes.
@@ -47,7 +61,10 @@ export class SyncLoop {
 	private isRunning = false;
 	private isForeground = true;
 	private isLongPolling = false;
-	private failureCount = 0;
+	private roundFailureCount = 0;
+	private longPollFailureCount = 0;
+	/** Counts as unreachable, even if pulls are answered. */
+	private isPushFailing = false;
 	/** False until a pull has shown the server's epoch, schema version and clock to be current. */
 	private isServerKnown = false;
 
@@ -57,8 +74,9 @@ export class SyncLoop {
 	) {
 		const { api, authorized, onConnectivityChange } = dependencies;
 		this.connectivity = new ConnectivityMonitor(api, replica.clock, {
-			onChange: onConnectivityChange,
+			onChange: (isReachable) => onConnectivityChange(isReachable && !this.isPushFailing),
 			onRecovery: () => {
+				this.isServerKnown = false;
 				this.remote.abortPendingRequests();
 				void this.syncNow();
 			},
@@ -77,6 +95,7 @@ export class SyncLoop {
 
 	stop(): void {
 		this.isRunning = false;
+		this.isServerKnown = false;
 		this.connectivity.setEnabled(false);
 		this.cancelRetryTimer?.();
 		this.remote.abortPendingRequests();
@@ -87,6 +106,8 @@ export class SyncLoop {
 		this.isForeground = isForeground;
 		this.connectivity.setEnabled(isForeground && this.isRunning);
 		if (isForeground) void this.syncNow();
+		// The system would close its connection, which must not count as a failure.
+		else this.remote.abortLongPoll();
 	}
 
 	/** Runs a round without waiting out any backoff. */
@@ -102,46 +123,60 @@ export class SyncLoop {
 			this.pendingRound = null;
 			this.cancelRetryTimer?.();
 			try {
-				await this.runRound();
-				if (!this.isForeground) this.failureCount = 0;
-				this.scheduleRound(this.pusher.getRetryDelayMs());
+				this.scheduleRound(await this.runRound());
 				void this.runLongPoll();
 			} catch (error) {
-				this.handleFailure(error);
+				this.handleFailure(error, ++this.roundFailureCount);
 			}
 		});
 		return this.pendingRound;
 	}
 
-	private async runRound(): Promise<void> {
-		const { database } = this.replica;
+	/** Resolves to the delay until the next round is due, which is Infinity if nothing failed. */
+	private async runRound(): Promise<number> {
+		const { database, clock } = this.replica;
 		let failedBatchCount = 0;
+		let retryAt = Infinity;
 		let hasNewChanges = true;
 		while (this.isRunning) {
-			let hasMoreToPush = true;
-			if (this.isServerKnown) {
+			const mayPush = failedBatchCount < MAX_FAILED_BATCHES;
+			let hasMoreToPush = this.isPushFailing || this.hasUnsentActions();
+			if (this.isServerKnown && mayPush) {
 				hasMoreToPush = await this.pushBatches().catch((error: unknown) => {
-					if (!isRequestError(error) || ++failedBatchCount >= MAX_FAILED_BATCHES) throw error;
+					if (!isRequestError(error)) throw error;
+					this.isPushFailing = true;
+					failedBatchCount++;
 					return true;
 				});
+				// Read before the pull, during which a retry may fall due.
+				retryAt = clock.monotonicNow() + this.pusher.getRetryDelayMs();
 			}
-			if (!this.isRunning) return;
+			if (!this.isRunning) break;
 
 			const queueRevision = database.queue.table.revision;
+			const wasDownloading = database.cursor.download !== null;
 			const head = await this.puller.pullPage(hasNewChanges);
 			// Actions that failed while the server was unreachable were not at fault.
 			if (!this.isServerKnown) this.pusher.resetBackoff();
 			this.isServerKnown = true;
 			hasNewChanges = head !== database.cursor.since;
-			hasMoreToPush ||= database.queue.table.revision !== queueRevision;
-			if (!hasNewChanges && !hasMoreToPush && !database.cursor.download) return;
+			// A download holds some actions back until it has brought their records.
+			hasMoreToPush ||=
+				database.queue.table.revision !== queueRevision ||
+				(wasDownloading && this.hasUnsentActions());
+			if (!hasNewChanges && !(mayPush && hasMoreToPush) && !database.cursor.download) break;
 		}
+		if (failedBatchCount >= MAX_FAILED_BATCHES) return getBackoffMs(++this.roundFailureCount);
+		this.roundFailureCount = 0;
+		return Math.max(0, retryAt - clock.monotonicNow());
 	}
 
 	/** Resolves to true if the queue may hold more to send. */
 	private async pushBatches(): Promise<boolean> {
 		for (let count = 0; count < BATCHES_PER_PULL && this.isRunning; count++) {
-			if (!(await this.pusher.pushBatch())) return false;
+			const hasSentBatch = await this.pusher.pushBatch();
+			this.isPushFailing &&= this.pusher.getRetryDelayMs() < Infinity;
+			if (!hasSentBatch) return false;
 		}
 		return true;
 	}
@@ -153,29 +188,33 @@ export class SyncLoop {
 			for (;;) {
 				const { since } = this.replica.database.cursor;
 				if (!since || !this.isRunning || !this.isForeground || !this.isServerKnown) return;
-				const hasChanges = await this.remote.waitForChanges(since);
-				this.failureCount = 0;
-				if (!hasChanges) this.dependencies.onUpToDate();
-				// The changes may be this device's own, which a round has pulled meanwhile.
+				const result = await this.remote.waitForChanges(since);
+				if (!result) continue;
+				this.longPollFailureCount = 0;
+				if (!result.hasChanges) this.dependencies.onUpToDate();
 				await this.runExclusive(() => undefined);
-				const { cursor, store } = this.replica.database;
-				if (hasChanges ? cursor.since === since : store.hasDeferredChanges)
-					await this.requestRound();
+				if (isRoundNeeded(this.replica.database, since, result)) await this.requestRound();
 			}
 		} catch (error) {
-			this.handleFailure(error);
+			// A round that has failed meanwhile has scheduled the retry already.
+			if (this.isServerKnown || !isRequestError(error)) {
+				this.handleFailure(error, ++this.longPollFailureCount);
+			}
 		} finally {
 			this.isLongPolling = false;
 		}
 	}
 
-	private handleFailure(error: unknown): void {
+	private handleFailure(error: unknown, failureCount: number): void {
 		if (error instanceof BookClosedError) return;
 		if (error instanceof ServerOutdatedError) this.recordOutdatedServer(error);
 		else if (!isRequestError(error)) this.dependencies.logger.error("Sync failed", error);
 		this.isServerKnown = false;
-		this.failureCount++;
-		this.scheduleRound(getBackoffMs(this.failureCount));
+		this.scheduleRound(getBackoffMs(failureCount));
+	}
+
+	private hasUnsentActions(): boolean {
+		return this.replica.database.queue.listActions().some(({ error }) => !error);
 	}
 
 	private recordOutdatedServer({ schemaVersion }: ServerOutdatedError): void {
@@ -184,14 +223,14 @@ export class SyncLoop {
 			recordServerSchemaVersion(replica.database, schemaVersion);
 			return [];
 		});
-		update.catch((error: unknown) => this.handleFailure(error));
+		update.catch((error: unknown) => this.handleFailure(error, ++this.roundFailureCount));
 	}
 
 	/** In the background, only unsent actions are worth a timer. */
 	private scheduleRound(delayMs: number): void {
 		this.cancelRetryTimer?.();
-		const hasUnsentActions = this.replica.database.queue.listActions().some(({ error }) => !error);
-		if (!this.isRunning || delayMs === Infinity || !(this.isForeground || hasUnsentActions)) return;
+		if (!this.isRunning || delayMs === Infinity || !(this.isForeground || this.hasUnsentActions()))
+			return;
 		this.cancelRetryTimer = this.replica.clock.after(delayMs, () => void this.requestRound());
 	}
 }

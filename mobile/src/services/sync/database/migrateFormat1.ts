@@ -2,13 +2,16 @@
 // A key that ends in `+` is a second copy, and a kill could leave two rows for one record.
 
 import { deriveId } from "@halfmoon/domain/book/derivedIds";
-import { isSameValue } from "@halfmoon/domain/book/equality";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { isRecordType } from "@halfmoon/domain/records/collections";
 import type { SyncConflict } from "@halfmoon/domain/records/conflict";
 import { instant } from "@halfmoon/domain/records/fields";
-import { findFieldGroups, listDifferingFields } from "@halfmoon/domain/sync/fieldGroups";
+import type { FieldErrors } from "@halfmoon/domain/records/problems";
+import { findFieldGroups } from "@halfmoon/domain/sync/fieldGroups";
 import { fillDefaults } from "@halfmoon/domain/sync/unknownData";
 import { getRecordKey, type FieldValues, type Version } from "@halfmoon/domain/sync/version";
+import { compareStrings } from "@halfmoon/domain/text/order";
+import type { ActionErrorBody } from "@halfmoon/domain/wire/messages";
 import * as z from "zod/mini";
 import type { Clock } from "../../clock";
 import { parseStoredJson, type NamespacedStorage } from "../../storage/namespacedStorage";
@@ -41,6 +44,8 @@ interface QueueEntry {
 	base: Version | undefined;
 	/** The edits that this one replaced, any of which may have reached the server. */
 	earlier: Version[];
+	/** Set if the server rejected the edit. */
+	fieldErrors: FieldErrors | undefined;
 }
 
 interface LostEdit {
@@ -70,6 +75,7 @@ function parseQueueEntry(item: FieldValues): QueueEntry | undefined {
 			origin: item.origin,
 			madeAt: Number(item.madeAt),
 			base: parseVersion(item.base),
+			fieldErrors: item.problems as FieldErrors | undefined,
 			earlier: earlier.flatMap((version) => parseVersion(version) ?? []),
 		}
 	);
@@ -114,7 +120,31 @@ async function readArea<Row>(
 	return { rows, damagedGroups };
 }
 
-/** Entries made at one time by the owner were one action. */
+/** One action for each edit that `entry` stands for, each based on the one before. */
+function convertQueueEntry(entry: QueueEntry): { updatedAt: Instant; action: NewAction }[] {
+	const { edit, base, earlier, fieldErrors } = entry;
+	const error: ActionErrorBody | undefined = fieldErrors && {
+		code: "invalid",
+		record: { kind: edit.kind, id: edit.id },
+		fields: fieldErrors,
+	};
+	return [...earlier, edit].map((version, index) => {
+		const { updatedAt } = version;
+		const action: NewAction = {
+			id: deriveId("format 1 edit", getRecordKey(edit), updatedAt, String(entry.madeAt)),
+			origin: entry.origin === "import" ? "import" : "edit",
+			madeAt: entry.madeAt - (Date.parse(edit.updatedAt) - Date.parse(updatedAt)),
+			writes: [createWrite(earlier[index - 1] ?? base, version, updatedAt)],
+			error: version === edit ? error : undefined,
+		};
+		return { updatedAt, action };
+	});
+}
+
+/**
+ * Restores the order in which the edits were made, so that a client is created before she is booked.
+ * The owner's edits that share a time were one action.
+ */
 function convertQueue(rows: readonly QueueEntry[]): NewAction[] {
 	const latestEntries = new Map<string, QueueEntry>();
 	// The download that follows the migration queues the resends again.
@@ -123,24 +153,17 @@ function convertQueue(rows: readonly QueueEntry[]): NewAction[] {
 		if (entry.revision >= (latestEntries.get(key)?.revision ?? 0)) latestEntries.set(key, entry);
 	}
 
+	const edits = [...latestEntries.values()]
+		.flatMap(convertQueueEntry)
+		.sort((a, b) => compareStrings(a.updatedAt, b.updatedAt));
 	const actions = new Map<string, NewAction>();
-	for (const entry of [...latestEntries.values()].sort((a, b) => a.revision - b.revision)) {
-		const { edit, base, earlier, madeAt } = entry;
-		const id = deriveId("format 1 edit", getRecordKey(edit), edit.updatedAt, String(madeAt));
-		const origin = entry.origin === "import" ? "import" : "edit";
-		const groupKey = origin === "import" ? id : String(madeAt);
-		const action = actions.get(groupKey) ?? { id, origin, madeAt, writes: [] };
-		const write = createWrite(base, edit, edit.updatedAt);
-		// A field that was changed and changed back must still replace the earlier edit.
-		const revertedFields = earlier.flatMap(({ record }) =>
-			record && edit.record ? listDifferingFields(edit.kind, record, edit.record) : [],
+	for (const { updatedAt, action } of edits) {
+		const groupKey = action.origin === "import" || action.error ? action.id : updatedAt;
+		const group = actions.get(groupKey);
+		actions.set(
+			groupKey,
+			group ? { ...group, writes: [...group.writes, ...action.writes] } : action,
 		);
-		const changedFields = [...new Set([...write.changedFields, ...revertedFields])];
-		const fieldTimes = isSameValue(changedFields, write.changedFields) ? write.fieldTimes : null;
-		actions.set(groupKey, {
-			...action,
-			writes: [...action.writes, { ...write, changedFields, fieldTimes }],
-		});
 	}
 	return [...actions.values()];
 }
@@ -187,6 +210,8 @@ export async function migrateFormat1(
 		await mapInTimeSlices(clock, actions, (action) => database.queue.addAction(action));
 		database.updateCursor({
 			...cursor,
+			// Continuing an unfinished download of format 1 would bring this month last.
+			since: cursor && !cursor.download ? cursor.since : null,
 			// Format 1 skipped the fields and collections that it did not know, so all is pulled again.
 			download: restartDownload(null, { missingPartitions }),
 			hasLostEdits: queue.damagedGroups.length + lostEdits.damagedGroups.length > 0,
