@@ -9,7 +9,9 @@ const client = buildClient();
 test("edits of every kind outlast a restart offline, then reach the other phone", async () => {
 	const { a, b } = await createDevicePair();
 	a.api.offline = true;
-	const changes = collections.map((kind) => put(kind, builders[kind]()));
+	const changes = collections.map((kind) =>
+		put(kind, kind === "clients" ? client : builders[kind]({ clientId: client.id })),
+	);
 	changes.push(put("owner", { ...a.state().book.owner, theme: "dark" }));
 	await a.commit(changes);
 	await a.restart();
@@ -24,19 +26,23 @@ test("edits of every kind outlast a restart offline, then reach the other phone"
 	expect([...a.disk.values.keys()].join()).not.toContain("/queue/");
 });
 
-test.each([0, 1, 4])("a disk with room for %i values refuses a whole action", async (room) => {
+test.each([
+	[0, { bulk: false }],
+	[1, { bulk: false }],
+	[4, { bulk: true }],
+])("a disk with room for %i values refuses a whole commit with %j", async (room, options) => {
 	const { a, serverBook } = await createDevicePair();
 	const { book } = a.state();
 	a.disk.room = room;
 	const changes = buildList(30, () => put("clients", buildClient({ notes: "x".repeat(5_000) })));
-	await expect(a.commit(changes)).rejects.toThrow(StorageError);
+	await expect(a.commit(changes, options)).rejects.toThrow(StorageError);
 	expect(a.state().book).toBe(book);
 
 	a.disk.room = Infinity;
 	await a.add("clients", client);
 	await a.restart();
 	expect(a.state().book.clients.size).toBe(1);
-	expect(serverBook.rows()).toHaveLength(2);
+	expect(serverBook.listRows()).toHaveLength(2);
 });
 
 test("planners run one at a time, each on the other's result", async () => {
@@ -56,7 +62,7 @@ test("a planner waits for the months that are still on disk", async () => {
 	expect([...a.state().unreadMonths]).toEqual(["2021-05"]);
 	expect(a.state().book.appointments.size).toBe(1);
 
-	const counted = a.appStore.commit((book) => ({ error: book.appointments.size }));
+	const counted = a.appStore.commit((book) => ({ error: book.appointments.all().length }));
 	expect(await clock.until(counted)).toEqual({ ok: false, error: 2 });
 	expect(a.state().unreadMonths.size).toBe(0);
 });
@@ -80,7 +86,7 @@ test("undo brings back a deletion that has synced", async () => {
 	await a.commit(undo);
 	await b.sync();
 	expect(b.get("clients", client).name).toBe(client.name);
-	expect(a.state().lost).toEqual([]);
+	expect(a.state().book.conflicts.size).toBe(0);
 });
 
 test("neither the echo of an edit nor an empty poll redraws anything", async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { put } from "@halfmoon/domain/book/changes";
+import { isSameValue } from "@halfmoon/domain/book/equality";
 import { buildClient, buildLine, buildAppointment } from "../../domain/test/builders";
 import { STORAGE_SIZE_MB } from "../../mobile/plugins/withStorageSize";
 import { createMemoryDisk } from "../standIns/memoryStorage";
@@ -60,9 +61,8 @@ describe("ten years in the book, on Android's storage", () => {
 		expect(["2026-11", "2018-01"].map((month) => updates[0].has(month))).toEqual([false, true]);
 		expect(updates.length).toBeLessThan(8);
 		expect(updates.at(-1).size).toBe(0);
-		const isWhole = (row) =>
-			JSON.stringify(phone.get(row.kind, row)) === JSON.stringify(row.record);
-		expect(serverBook.rows().filter(isWhole).length).toBe(23_001);
+		const isWhole = (row) => isSameValue(phone.get(row.kind, row), row.record);
+		expect(serverBook.listRows().filter(isWhole).length).toBe(23_001);
 	});
 });
 
@@ -94,7 +94,7 @@ test("an import of 20,000 clients stays in small values and draws the book once"
 	phone.appStore.book.subscribe(onBook);
 	phone.appStore.sync.subscribe(onSync);
 	await phone.reconnect();
-	expect(serverBook.rows()).toHaveLength(20_001);
+	expect(serverBook.listRows()).toHaveLength(20_001);
 	expect(onBook).toHaveBeenCalledTimes(1);
 	expect(onSync.mock.calls.length).toBeLessThan(500);
 });

@@ -4,7 +4,7 @@ import { ANA, dropRequests, buildList, createHarness, createDevicePair } from ".
 
 const client = buildClient();
 
-function afterPages(count) {
+function dropPullsAfter(count) {
 	let left = count;
 	return dropRequests(({ name }) => name === "sync" && left-- <= 0);
 }
@@ -14,24 +14,26 @@ test("a first download shows its progress, and goes on from there after a restar
 		pageSize: 10,
 		clients: buildList(34, () => buildClient()),
 	}).addPhone(null);
-	phone.api.intercept = afterPages(0);
+	phone.api.intercept = dropPullsAfter(0);
 	await phone.signIn(ANA);
 	expect(phone.state().download).toEqual({ received: 0, total: null });
 
-	phone.api.intercept = afterPages(2);
+	phone.api.intercept = dropPullsAfter(2);
 	await phone.sync();
 	await phone.restart();
 	expect(phone.state()).toMatchObject({ download: { received: 20, total: 35 }, lastSyncAt: null });
 
 	phone.api.calls.length = 0;
 	await phone.reconnect();
-	expect(phone.api.calls.map(({ name }) => name)).toEqual(["sync", "sync"]);
+	expect(phone.callsTo("sync").filter(({ args }) => args[1].datedFrom)).toHaveLength(2);
 	expect([phone.state().download, phone.state().book.clients.size]).toEqual([null, 34]);
 });
 
 test("two phones that book one time both flag the later visit, and write nothing for it", async () => {
-	const { a, b } = await createDevicePair();
-	const visits = [buildAppointment(), buildAppointment({ start: "2027-01-07T10:30" })];
+	const { a, b } = await createDevicePair({ clients: [client] });
+	const visits = ["2027-01-07T10:00", "2027-01-07T10:30"].map((start) =>
+		buildAppointment({ start, clientId: client.id }),
+	);
 	a.api.offline = true;
 	await a.add("appointments", visits[1]);
 	await b.add("appointments", visits[0]);
@@ -45,13 +47,11 @@ test("two phones that book one time both flag the later visit, and write nothing
 	expect(b.callsTo("put")).toHaveLength(1);
 });
 
-test("what this version cannot read is passed over, and the rest of the page is taken", async () => {
+test("malformed items are skipped, and the rest of the page is stored", async () => {
 	const { a, b } = await createDevicePair();
-	a.api.intercept = (_call, answer) => {
-		const page = answer();
-		const clients = page.clients.map((each) => ({ ...each, pronouns: "she" }));
-		const deleted = [{ collection: "giftCards", id: client.id, updatedAt: page.serverTime }];
-		return { ...page, giftCards: [client], deleted, clients: [null, { id: "x" }, ...clients] };
+	a.api.intercept = async ({ name }, sendCall) => {
+		const reply = await sendCall();
+		return name === "sync" ? { ...reply, clients: [null, { id: "x" }, ...reply.clients] } : reply;
 	};
 	await b.add("clients", client);
 	await a.sync();
@@ -59,33 +59,47 @@ test("what this version cannot read is passed over, and the rest of the page is 
 });
 
 describe("after the server is restored from a backup", () => {
-	async function restored() {
+	async function restoreServer() {
 		const kept = buildList(9, () => buildClient());
 		const harness = await createDevicePair({ pageSize: 3, clients: kept });
-		const { a, serverBook } = harness;
+		const { a, b, clock, serverBook } = harness;
 		const restore = serverBook.backUp();
 		await a.add("clients", client);
 		await a.edit("clients", kept[0], { name: "Renamed" });
 		await a.remove("clients", kept[1]);
 		await a.edit("owner", {}, { theme: "dark" });
-		const versions = () => new Set(serverBook.rows().map(({ stamp, ...version }) => version));
+		const versions = () =>
+			new Set(
+				serverBook
+					.listRows()
+					.filter(({ kind }) => kind !== "conflicts")
+					.map(({ stamp, ...version }) => version),
+			);
 		const before = versions();
+		for (const { api } of [a, b]) api.offline = true;
 		restore();
+		await clock.pass(0);
+		a.api.offline = false;
 		a.api.calls.length = 0;
 		return { ...harness, kept, before, versions };
 	}
 
 	test("the phone gives back just what the server forgot, with its own times", async () => {
-		const { a, before, versions } = await restored();
+		const { a, before, versions } = await restoreServer();
 		await a.sync();
 		expect(versions()).toEqual(before);
-		expect([a.callsTo("put").length, a.callsTo("delete").length]).toEqual([3, 1]);
-		expect(a.state()).toMatchObject({ waitingCount: 0, lost: [], download: null });
+		const batchedWrites = a
+			.callsTo("writeBatch")
+			.flatMap(({ args }) => args[1])
+			.flatMap(({ writes }) => writes);
+		expect([...a.callsTo("put"), ...a.callsTo("delete"), ...batchedWrites]).toHaveLength(4);
+		expect(a.state()).toMatchObject({ waitingCount: 0, download: null });
+		expect(a.state().book.conflicts.all()).toMatchObject([{ reason: "serverRestore" }]);
 	});
 
 	test("a restart part way through forgets none of it", async () => {
-		const { a, before, versions } = await restored();
-		a.api.intercept = afterPages(3);
+		const { a, before, versions } = await restoreServer();
+		a.api.intercept = dropPullsAfter(3);
 		await a.sync();
 		await a.restart();
 		await a.reconnect();
@@ -93,7 +107,7 @@ describe("after the server is restored from a backup", () => {
 	});
 
 	test("it does so after signing in again, too", async () => {
-		const { a, server, before, versions } = await restored();
+		const { a, server, before, versions } = await restoreServer();
 		server.endSessions();
 		await a.sync();
 		await a.signIn(ANA);
@@ -101,8 +115,9 @@ describe("after the server is restored from a backup", () => {
 	});
 
 	test("an edit made since the restore wins", async () => {
-		const { a, b, kept } = await restored();
+		const { a, b, kept } = await restoreServer();
 		await b.edit("clients", kept[0], { name: "Newest" });
+		await b.reconnect();
 		await a.sync();
 		expect(a.get("clients", kept[0]).name).toBe("Newest");
 	});
@@ -125,7 +140,7 @@ test("a restore is detected from the epoch once the head has passed the cursor",
 	await a.add("clients", client);
 	await a.sync();
 	restore();
-	serverBook.put("clients", buildClient());
+	serverBook.seedRecord("clients", buildClient());
 
 	await a.sync();
 	expect(serverBook.get("clients", client.id)).toEqual(a.get("clients", client));

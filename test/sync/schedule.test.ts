@@ -1,21 +1,44 @@
 import { buildClient } from "../../domain/test/builders";
-import { dropRequests, isWrite, MINUTE, createDevicePair } from "./harness";
+import { dropRequests, HOUR, isWrite, MINUTE, createDevicePair } from "./harness";
 
 const BACKOFF = [2, 4, 8, 16, 32, 64, 128, 256, 300];
-const secondsBetween = (calls) =>
+const listIntervalSeconds = (calls) =>
 	calls.slice(1).map(({ at }, index) => (at - calls[index].at) / 1000);
 
-test("the phone polls every 10 s in front, never behind, and at once on return", async () => {
-	const { a, clock } = await createDevicePair();
-	await clock.pass(30_000);
-	expect(secondsBetween(a.callsTo("sync"))).toEqual([10, 10]);
+test("a change reaches another open device within a second", async () => {
+	const { a, b, clock } = await createDevicePair();
+	a.api.delayMs = b.api.delayMs = 150;
+	await clock.pass(4_000);
+	await a.add("clients", buildClient());
+	await clock.pass(900);
+	expect(b.state().book.clients.size).toBe(1);
+});
 
+test("an idle device makes under 250 requests an hour, none of them a pull, and writes nothing", async () => {
+	const { a, clock } = await createDevicePair();
+	a.disk.bytesWritten = 0;
+	await clock.pass(HOUR);
+	expect(a.api.calls.length).toBeLessThan(250);
+	expect(a.callsTo("sync")).toEqual([]);
+	expect(a.disk.bytesWritten).toBe(0);
+});
+
+test("the phone makes no request in the background, and pulls at once on return", async () => {
+	const { a, clock } = await createDevicePair();
 	a.appStore.setForeground(false);
 	await clock.pass(5 * MINUTE);
-	expect(a.callsTo("sync")).toHaveLength(3);
+	expect(a.api.calls).toEqual([]);
 	a.appStore.setForeground(true);
 	await clock.pass(0);
-	expect(a.callsTo("sync")).toHaveLength(4);
+	expect(a.api.calls.map(({ name }) => name)).toEqual(["sync", "waitForChanges"]);
+});
+
+test("a long poll that the system closes in the background does not show the banner", async () => {
+	const { a, clock } = await createDevicePair();
+	a.appStore.setForeground(false);
+	a.api.offline = true;
+	await clock.pass(MINUTE);
+	expect(a.state().offline).toBe(false);
 });
 
 test("a stopped device makes no call until it is started again", async () => {
@@ -28,14 +51,43 @@ test("a stopped device makes no call until it is started again", async () => {
 });
 
 test.each([
-	["every request", () => true],
-	["one write", isWrite],
-])("retries of %s wait 2 s, doubling to 5 min", async (_, fails) => {
+	["every request", "sync", { offline: true }],
+	["one write", "put", { intercept: dropRequests(isWrite) }],
+])("retries of %s wait 2 s, doubling to 5 min", async (_, callName, fault) => {
 	const { a, clock } = await createDevicePair();
-	a.api.intercept = dropRequests(fails);
+	Object.assign(a.api, fault);
 	await a.add("clients", buildClient());
 	await clock.pass(20 * MINUTE);
-	expect(secondsBetween(a.callsTo("put"))).toEqual([...BACKOFF, 300]);
+	expect(listIntervalSeconds(a.callsTo(callName))).toEqual([...BACKOFF, 300]);
+	expect(a.state().offline).toBe(true);
+});
+
+test("a long poll that always fails is retried with backoff", async () => {
+	const { a, clock } = await createDevicePair();
+	a.api.intercept = dropRequests(({ name }) => name === "waitForChanges");
+	await clock.pass(15 * MINUTE);
+	expect(listIntervalSeconds(a.callsTo("waitForChanges"))).toEqual(BACKOFF);
+});
+
+test("the backoff starts again from 2 s after a successful sync", async () => {
+	const { a, clock } = await createDevicePair();
+	a.api.offline = true;
+	await clock.pass(20 * MINUTE);
+	await a.reconnect();
+	a.api.intercept = dropRequests(({ name }) => name === "sync");
+	a.api.calls.length = 0;
+	await a.sync();
+	await clock.pass(10_000);
+	expect(listIntervalSeconds(a.callsTo("sync"))).toEqual([2, 4]);
+});
+
+test("a write whose retry falls due during a slow pull is still retried", async () => {
+	const { a, clock } = await createDevicePair();
+	a.api.delayMs = 1_500;
+	a.api.intercept = dropRequests((call) => call === a.callsTo("put")[0]);
+	await a.add("clients", buildClient());
+	await clock.pass(10_000);
+	expect(a.state()).toMatchObject({ waitingCount: 0, offline: false });
 });
 
 test.each([
@@ -54,7 +106,7 @@ test.each([
 	expect(a.state()).toMatchObject({ waitingCount: 0, offline: false });
 });
 
-test("an edit left waiting is retried behind the scenes too", async () => {
+test("an edit left waiting is retried in the background too", async () => {
 	const { a, clock } = await createDevicePair();
 	a.api.offline = true;
 	await a.add("clients", buildClient());
