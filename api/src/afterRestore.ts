@@ -4,7 +4,8 @@ import { settings } from "./settings";
 import { exitWith } from "./setupError";
 
 async function afterRestore(): Promise<void> {
-	const database = await openDatabase(settings.databaseUrl());
+	// No query timeout: single statements cover every account and session.
+	const database = await openDatabase(settings.databaseUrl(), 0);
 	const accounts = await beginNewEpoch(database);
 	await database.sequelize.close();
 	console.log(

@@ -1,5 +1,5 @@
 import { createLog } from "./infrastructure/log";
-import { smtpMailer } from "./infrastructure/smtpMailer";
+import { createSmtpMailer } from "./infrastructure/mailer";
 import { startServer } from "./server";
 import { settings } from "./settings";
 import { exitWith } from "./setupError";
@@ -8,10 +8,11 @@ async function serve(): Promise<void> {
 	const log = createLog();
 	const server = await startServer({
 		databaseUrl: settings.databaseUrl(),
-		mailer: smtpMailer(settings.smtpUrl(), settings.mailFrom()),
+		mailer: createSmtpMailer(settings.smtpUrl(), settings.mailFrom()),
 		host: settings.host(),
 		port: settings.port(),
 		trustedProxies: settings.trustedProxies(),
+		quotaBytes: settings.quotaBytes(),
 		log,
 	});
 	const stopSignal = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
@@ -20,6 +21,8 @@ async function serve(): Promise<void> {
 	await stopSignal;
 	log.info("Stopping");
 	await server.close();
+	// Sockets to an unresponsive database would keep the process alive until they time out.
+	process.exit(0);
 }
 
 serve().catch(exitWith);

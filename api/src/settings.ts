@@ -17,12 +17,20 @@ function serverUrl(protocol: RegExp): z.ZodMiniType<string> {
 }
 
 const addressList = z.pipe(
-	z.transform((text: string | undefined) => text?.split(/[\s,]+/).filter(Boolean) ?? []),
+	z.pipe(
+		z.string(),
+		z.transform((text: string) => (text === "none" ? [] : text.split(/[\s,]+/).filter(Boolean))),
+	),
 	z.array(
 		z
 			.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
 			.check(z.refine((range) => !range.endsWith("/0"))),
 	),
+);
+
+const megabytesAsBytes = z.pipe(
+	z.coerce.number().check(z.positive()),
+	z.transform((megabytes: number) => megabytes * 1_000_000),
 );
 
 /** Each reads one environment variable. */
@@ -50,7 +58,12 @@ export const settings = {
 	),
 	trustedProxies: setting(
 		"TRUSTED_PROXIES",
-		addressList,
-		"the addresses of your reverse proxies, such as 127.0.0.1,10.0.0.0/8",
+		z.optional(addressList),
+		"the addresses of your reverse proxies, such as 127.0.0.1,10.0.0.0/8, or to none",
+	),
+	quotaBytes: setting(
+		"ACCOUNT_QUOTA_MB",
+		z.optional(megabytesAsBytes),
+		"the megabytes that one account may store, such as 2000",
 	),
 };

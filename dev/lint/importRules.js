@@ -38,6 +38,11 @@ const inMobile = [
 	}),
 ];
 
+const inApi = [...inAllSource, ban("^@halfmoon/mobile(/|$)", "Shared rules belong in domain/.")];
+
+const banApiLayers = (folders) =>
+	ban(`^(\\.\\./)+(${folders})(/|$)`, "Imports run one way: http → application → infrastructure.");
+
 const NAVIGATORS = "navigation(?!/routes$)";
 const INTERFACE = [
 	"screens",
@@ -68,10 +73,9 @@ const restrict = (files, patterns) => ({
 
 module.exports = [
 	restrict(["domain/src/**"], inDomain),
-	restrict(
-		["api/src/**"],
-		[...inAllSource, ban("^@halfmoon/mobile(/|$)", "Shared rules belong in domain/.")],
-	),
+	restrict(["api/src/**"], inApi),
+	restrict(["api/src/application/**"], [...inApi, banApiLayers("http")]),
+	restrict(["api/src/infrastructure/**"], [...inApi, banApiLayers("http|application")]),
 	restrict(["mobile/*.{ts,tsx}", "mobile/{src,plugins}/**"], inMobile),
 	...Object.entries(foldersAbove).map(([folder, above]) =>
 		restrict(

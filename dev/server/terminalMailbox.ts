@@ -1,4 +1,4 @@
-import type { Mailer } from "@halfmoon/api/application/mail";
+import type { Mailer } from "@halfmoon/api/infrastructure/mailer";
 
 export const terminalMailbox: Mailer = {
 	async send({ to, subject, text }) {

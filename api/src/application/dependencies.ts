@@ -10,4 +10,6 @@ export interface Dependencies {
 	outbox: Outbox;
 	throttle: Throttle;
 	log: Logger;
+	/** The storage quota of each account. */
+	quotaBytes: number;
 }

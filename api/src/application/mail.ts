@@ -1,14 +1,5 @@
 import type { Logger } from "pino";
-
-export interface Mail {
-	to: string;
-	subject: string;
-	text: string;
-}
-
-export interface Mailer {
-	send(mail: Mail): Promise<void>;
-}
+import type { Mail, Mailer } from "../infrastructure/mailer";
 
 /** Sends behind the reply, whose timing and status would otherwise tell who has an account. */
 export interface Outbox {

@@ -8,18 +8,19 @@ import { accountRoutes } from "./accountRoutes";
 import { authRoutes } from "./authRoutes";
 import { collectionRoutes } from "./collectionRoutes";
 import { healthRoutes } from "./healthRoutes";
+import { createAddressLimits } from "./middleware/addressLimits";
 import { errorReplies, notFound } from "./middleware/errorReplies";
 import { jsonBody } from "./middleware/jsonBody";
 import { noStore } from "./middleware/noStore";
 import { syncRoutes } from "./syncRoutes";
 
 /** By the first segment of the path. */
-export function routersOf(dependencies: Dependencies): Record<string, Router> {
+export function createRouters(dependencies: Dependencies): Record<string, Router> {
 	const { database } = dependencies;
 	return {
 		sync: syncRoutes(dependencies),
-		...Object.fromEntries(collections.map((name) => [name, collectionRoutes(database, name)])),
-		account: accountRoutes(database),
+		...Object.fromEntries(collections.map((name) => [name, collectionRoutes(dependencies, name)])),
+		account: accountRoutes(dependencies),
 		auth: authRoutes(dependencies),
 		health: healthRoutes(database),
 	};
@@ -31,8 +32,10 @@ export function createApp(dependencies: Dependencies, trustedProxies: string[]):
 	app.disable("etag").disable("x-powered-by");
 
 	// Any origin may call: there are no cookies, so a page gains nothing without a token.
-	app.use(helmet(), cors({ maxAge: 7200 }), noStore, compression(), jsonBody);
-	for (const [segment, router] of Object.entries(routersOf(dependencies))) {
+	app.use(helmet(), cors({ maxAge: 7200 }), noStore, compression());
+	app.use("/auth", createAddressLimits(dependencies.throttle));
+	app.use(jsonBody);
+	for (const [segment, router] of Object.entries(createRouters(dependencies))) {
 		app.use(`/${segment}`, router);
 	}
 	return app.use(notFound, errorReplies(dependencies.log));

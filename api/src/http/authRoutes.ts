@@ -12,38 +12,47 @@ import { confirmReset, requestReset } from "../application/accounts/passwordRese
 import { changePassword } from "../application/accounts/passwords";
 import { endSession, refreshSession } from "../application/accounts/sessions";
 import type { Dependencies } from "../application/dependencies";
-import { authorizeRequest, addressOf, bearerOf, parseBody } from "./request";
+import { authorizeRequest, getClientAddress, getBearerToken, parseBody } from "./request";
 
 export function authRoutes(dependencies: Dependencies): Router {
-	const { database } = dependencies;
+	const { database, throttle } = dependencies;
 	return Router()
 		.post("/signup", async (request, response) => {
 			const form = parseBody(request, signUpSchema);
-			response.status(201).json(await signUp(dependencies, addressOf(request), form));
+			response.status(201).json(await signUp(database, form));
 		})
 		.post("/login", async (request, response) => {
 			response.json(
-				await signIn(dependencies, addressOf(request), parseBody(request, signInSchema)),
+				await signIn(dependencies, getClientAddress(request), parseBody(request, signInSchema)),
 			);
 		})
 		.post("/refresh", async (request, response) => {
 			response.json(await refreshSession(database, parseBody(request, refreshSchema).refreshToken));
 		})
 		.post("/logout", async (request, response) => {
-			await endSession(database, bearerOf(request));
+			await endSession(database, getBearerToken(request));
 			response.sendStatus(204);
 		})
 		.post("/reset", async (request, response) => {
-			await requestReset(dependencies, addressOf(request), parseBody(request, resetRequestSchema));
+			await requestReset(
+				dependencies,
+				getClientAddress(request),
+				parseBody(request, resetRequestSchema),
+			);
 			response.sendStatus(204);
 		})
 		.post("/reset/confirm", async (request, response) => {
-			await confirmReset(dependencies, addressOf(request), parseBody(request, resetConfirmSchema));
+			await confirmReset(
+				dependencies,
+				getClientAddress(request),
+				parseBody(request, resetConfirmSchema),
+			);
 			response.sendStatus(204);
 		})
 		.post("/password", async (request, response) => {
 			const { caller } = await authorizeRequest(request, database);
-			await changePassword(dependencies, caller, parseBody(request, passwordChangeSchema));
+			await throttle.consumeAttempt("passwordChangeBySession", caller.sessionId);
+			await changePassword(database, caller, parseBody(request, passwordChangeSchema));
 			response.sendStatus(204);
 		});
 }

@@ -18,7 +18,7 @@ const putBodySchema = z.looseObject({
 	edit: z.optional(editSchema),
 });
 
-export function bearerOf(request: Request): string {
+export function getBearerToken(request: Request): string {
 	const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 	if (!token) throw new ApiError("unauthorized");
 	return token;
@@ -26,13 +26,13 @@ export function bearerOf(request: Request): string {
 
 /** Whose request this is, and that owner's book. Nothing but the token decides it. */
 export async function authorizeRequest(request: Request, database: Database): Promise<BookAccess> {
-	const caller = await authenticate(database, bearerOf(request));
+	const caller = await authenticate(database, getBearerToken(request));
 	const { schemaVersion } = parseQuery(request, schemaVersionSchema);
 	return { caller, rows: database.getOwnerRows(caller.ownerId), schemaVersion };
 }
 
 /** Where the request came from. An IPv6 subscriber holds a whole /64, which counts as one. */
-export function addressOf({ ip = "", socket }: Request): string {
+export function getClientAddress({ ip = "", socket }: Request): string {
 	if (!ipaddr.isValid(ip)) return socket.remoteAddress ?? "";
 	return ipaddr.process(ip).toByteArray().slice(0, 8).join(".");
 }

@@ -1,21 +1,43 @@
-import { Router } from "express";
+import { Router, type Request } from "express";
 import * as z from "zod/mini";
 import * as field from "@halfmoon/domain/records/fields";
-import { batchLimits, batchSchema } from "@halfmoon/domain/wire/actions";
+import { batchLimits, batchSchema, type ActionRequest } from "@halfmoon/domain/wire/actions";
 import { pullQuerySchema } from "@halfmoon/domain/wire/pullQuery";
+import { ApiError } from "../application/apiError";
 import type { Dependencies } from "../application/dependencies";
 import { pullPage } from "../application/sync/pull";
 import { writeBatch } from "../application/sync/write";
-import { readJsonBody } from "./middleware/jsonBody";
+import { readBatchBody } from "./middleware/jsonBody";
 import { authorizeRequest, parseBody, parseQuery } from "./request";
 
 const waitQuerySchema = z.object({ since: field.instant });
 
-export function syncRoutes({ database, changeWaiter }: Dependencies): Router {
+/** More than fit in a batch's bytes if each is a valid record. */
+const MAX_DEPENDENCIES = 10_000;
+
+const batchOutlineSchema = z.object({
+	actions: z.array(
+		z.object({ writes: z.array(z.unknown()), dependencies: z._default(z.array(z.unknown()), []) }),
+	),
+});
+
+/** Counts the writes before validating any. */
+function parseBatch(request: Request): ActionRequest[] {
+	const { actions } = parseBody(request, batchOutlineSchema);
+	const writeCount = actions.flatMap(({ writes }) => writes).length;
+	const dependencyCount = actions.flatMap(({ dependencies }) => dependencies).length;
+	if (writeCount > batchLimits.writes || dependencyCount > MAX_DEPENDENCIES) {
+		throw new ApiError("too_large");
+	}
+	return parseBody(request, batchSchema).actions;
+}
+
+export function syncRoutes(dependencies: Dependencies): Router {
+	const { database, changeWaiter } = dependencies;
 	return Router()
 		.get("/", async (request, response) => {
 			const access = await authorizeRequest(request, database);
-			response.json(await pullPage(access, parseQuery(request, pullQuerySchema)));
+			response.json(await pullPage(database, access, parseQuery(request, pullQuerySchema)));
 		})
 		.get("/wait", async (request, response) => {
 			const disconnection = new AbortController();
@@ -27,7 +49,7 @@ export function syncRoutes({ database, changeWaiter }: Dependencies): Router {
 		.post("/batch", async (request, response) => {
 			// The token is checked first, so that only an owner can make the server read this much.
 			const access = await authorizeRequest(request, database);
-			await readJsonBody(request, response, { maxBytes: batchLimits.bytes, maxDepth: 12 });
-			response.json(await writeBatch(access, parseBody(request, batchSchema).actions));
+			await readBatchBody(request, response);
+			response.json(await writeBatch(dependencies, access, parseBatch(request)));
 		});
 }

@@ -1,9 +1,18 @@
 import { collections } from "@halfmoon/domain/records/collections";
 import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
-import { newEmail, outcomeOf, PASSWORD, post, signIn, signUp, times } from "../support/calls";
+import {
+	newEmail,
+	outcomeOf,
+	PASSWORD,
+	post,
+	sessionOn,
+	signIn,
+	signUp,
+	times,
+} from "../support/calls";
 import { fullRecord } from "../support/fullRecords";
 import { allRows, holdOpen, lockOwner } from "../support/postgres";
-import { sharedApi } from "../support/sharedApi";
+import { sharedApi, withSecondServer } from "../support/sharedApi";
 
 const NEW_PASSWORD = "coral top coat";
 
@@ -135,19 +144,20 @@ describe("deleting an account", () => {
 		expect(await outcomeOf(recent.send("DELETE /account"))).toBe("204");
 	});
 
-	test("refuses the write and the refresh that were waiting behind it", async () => {
-		const ana = await signUp(api);
-		const lock = await lockOwner(api.postgres, ana);
-		const deleting = outcomeOf(ana.send("DELETE /account"));
-		await lock.untilWaiting(1);
-		const writing = outcomeOf(ana.send(`PUT /clients/${ana.owner.id}`, { name: "Late" }));
-		const refreshing = ana.tryRefresh();
-		await lock.untilWaiting(3);
-		await lock.commit();
-		expect(await Promise.all([deleting, writing, refreshing])).toEqual([
-			"204",
-			"401 unauthorized",
-			"401 account_deleted",
-		]);
-	});
+	test("refuses the write and the refresh that were waiting behind it", () =>
+		withSecondServer(api, async (secondServer) => {
+			const ana = await signUp(api);
+			const lock = await lockOwner(api.postgres, ana);
+			const deleting = outcomeOf(ana.send("DELETE /account"));
+			await lock.untilWaiting(1);
+			const writing = outcomeOf(ana.send(`PUT /clients/${ana.owner.id}`, { name: "Late" }));
+			const refreshing = sessionOn(secondServer, ana).tryRefresh();
+			await lock.untilWaiting(3);
+			await lock.commit();
+			expect(await Promise.all([deleting, writing, refreshing])).toEqual([
+				"204",
+				"401 unauthorized",
+				"401 account_deleted",
+			]);
+		}));
 });

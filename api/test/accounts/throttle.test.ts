@@ -14,8 +14,8 @@ async function letThrough(count, attempt) {
 	return outcomes.filter((outcome) => outcome !== THROTTLED).length;
 }
 
-describe("without a proxy", () => {
-	const api = sharedApi({ throttleLimits: defaultThrottleLimits });
+describe("with no trusted proxy", () => {
+	const api = sharedApi({ throttleLimits: defaultThrottleLimits, trustedProxies: [] });
 
 	test("a forged X-Forwarded-For buys no more guesses, until the wait is over", async () => {
 		const { email } = await signUp(api);
@@ -44,8 +44,8 @@ describe("without a proxy", () => {
 	});
 });
 
-describe("behind a proxy", () => {
-	const api = sharedApi({ throttleLimits: defaultThrottleLimits, trustedProxies: ["127.0.0.1"] });
+describe("behind a loopback proxy, with default settings", () => {
+	const api = sharedApi({ throttleLimits: defaultThrottleLimits });
 
 	test.each([
 		["forging the start of the header", (index) => `192.0.2.${index}, 203.0.113.1`],
@@ -68,6 +68,24 @@ describe("behind a proxy", () => {
 			from(api, address)(path, { email: newEmail(), password: PASSWORD, code: "00000000" });
 		expect(await letThrough(triesOf(rule) + 2, attemptFrom("203.0.113.3"))).toBe(triesOf(rule));
 		expect(await letThrough(1, attemptFrom("203.0.113.4"))).toBe(1);
+	});
+
+	test.each([
+		["signup", "signUpByAddress"],
+		["login", "signInByAddress"],
+		["reset", "resetByAddress"],
+		["reset/confirm", "codeByAddress"],
+	])("invalid %s requests count toward the limit", async (path, rule) => {
+		const invalidBodies = [{ email: "no address" }, "{malformed", `"${"x".repeat(70_000)}"`];
+		const attempt = (index) => from(api, "203.0.113.7")(path, invalidBodies[index % 3]);
+		expect(await letThrough(triesOf(rule) + 2, attempt)).toBe(triesOf(rule));
+	});
+
+	test("invalid password changes count toward the limit", async () => {
+		const ana = await signUp(api);
+		const limit = triesOf("passwordChangeBySession");
+		const attempt = () => outcomeOf(ana.send("POST /auth/password", {}));
+		expect(await letThrough(limit + 2, attempt)).toBe(limit);
 	});
 
 	test("one stranger cannot use up an owner's resets, and many cannot flood her inbox", async () => {

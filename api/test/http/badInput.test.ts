@@ -5,7 +5,8 @@ import { gzipSync } from "node:zlib";
 import fc from "fast-check";
 import { collections } from "@halfmoon/domain/records/collections";
 import { buildClient } from "../../../domain/test/builders";
-import { call, newEmail, outcomeOf, PASSWORD, signUp } from "../support/calls";
+import { buildCreation, buildEdit } from "../support/actions";
+import { call, minutesFromNow, newEmail, outcomeOf, PASSWORD, signUp } from "../support/calls";
 import { fullRecord, fullSettings } from "../support/fullRecords";
 import { routes } from "../support/routes";
 import { sharedApi } from "../support/sharedApi";
@@ -48,8 +49,16 @@ function replacing(value, [key, ...rest], odd) {
 	return Object.assign(copy, { [key]: replacing(value[key], rest, odd) });
 }
 
+/** Has no id, which would make every later request a repetition. */
+function buildFullAction() {
+	const client = fullRecord("clients");
+	const edit = buildEdit("clients", client, { notes: "Edited" }, minutesFromNow(0));
+	return { writes: [edit], dependencies: [buildCreation("clients", buildClient())] };
+}
+
 function goodBodyFor(route) {
 	const segment = route.split("/")[1];
+	if (segment === "sync") return { actions: [buildFullAction()] };
 	if (collections.includes(segment)) return fullRecord(segment);
 	if (segment === "account") return { ...fullSettings, updatedAt: undefined };
 	const secrets = { password: PASSWORD, currentPassword: PASSWORD, refreshToken: "x" };
@@ -70,7 +79,7 @@ test.each(routes.filter((route) => /^(PUT|POST)/.test(route)))(
 				const line = route.replace(":id", randomUUID());
 				expectCleanAnswer(await ana.send(line, replacing(good, path, odd)));
 			}),
-			{ seed, numRuns: route.startsWith("PUT") ? 100 : 30 },
+			{ seed, numRuns: route.startsWith("POST /auth") ? 30 : 100 },
 		);
 		expectCleanAnswer(await ana.send("GET /sync"));
 	},
@@ -80,6 +89,11 @@ test.each([
 	"GET /sync?since=",
 	"GET /sync?since=2020-01-01T00:00:00Z&since=",
 	`DELETE /clients/${randomUUID()}?updatedAt=`,
+	"GET /sync?datedFrom=",
+	"GET /sync?datedBefore=",
+	"GET /sync?maxBytes=",
+	"GET /sync?schemaVersion=",
+	"GET /sync/wait?since=",
 	"DELETE /clients/",
 	"PUT /clients/",
 ])("any text at the end of a URL is answered without a fault (%#)", async (start) => {
@@ -103,6 +117,7 @@ test.each([
 test.each([
 	["cut short", '{"name": "Ana'],
 	["a list", "[]"],
+	["over 5,000 entries in one list", JSON.stringify({ name: "Ana", extra: Array(5001).fill({}) })],
 	["deeply nested", `{"name": "Ana", "extra": ${"[".repeat(30_000)}${"]".repeat(30_000)}}`],
 ])("a body that is %s is refused", async (_, text) => {
 	const { status, body } = await ana.send(putClient, text);

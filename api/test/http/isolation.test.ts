@@ -56,9 +56,14 @@ describe.each(guardedRoutes)("%s", (route) => {
 			currentPassword: PASSWORD,
 			password: "taken over at last",
 			updatedAt: minutesFromNow(1),
+			actions: [
+				{ id, writes: [{ kind: "owner", id: ana.owner.id, record: fullSettings }] },
+				{ writes: [{ kind: "clients", id, record: { name: "Bea", ownerId: ana.owner.id } }] },
+				{ writes: collections.map((kind) => ({ kind, id, record: null })) },
+			],
 		};
 		const reply = await bea.send(
-			`${line}?ownerId=${ana.owner.id}`,
+			`${line}?ownerId=${ana.owner.id}&since=2020-01-01T00:00:00Z`,
 			route.startsWith("GET") ? undefined : body,
 		);
 

@@ -1,4 +1,5 @@
-import { siblingUrl } from "../../../dev/server/localPostgres";
+import { queryOnce, siblingUrl } from "../../../dev/server/localPostgres";
+import { buildClient } from "../../../domain/test/builders";
 import { migrations } from "../../src/infrastructure/migrations";
 import { builtApi } from "../support/builtApi";
 import { outcomeOf, PASSWORD, post, sessionOn, signUp, times } from "../support/calls";
@@ -6,7 +7,7 @@ import { allRows, holdOpen } from "../support/postgres";
 
 const site = builtApi();
 
-async function lastWords(settings) {
+async function readStartupError(settings) {
 	const running = site.run("main.js", settings);
 	expect(await running.exitCode).toBe(1);
 	expect(running.output).toMatch(/^.+\n$/);
@@ -20,11 +21,12 @@ test("a missing or mistaken setting ends with one line that names it", async () 
 		["SMTP_URL", ""],
 		["MAIL_FROM", undefined],
 		["PORT", "http"],
+		["ACCOUNT_QUOTA_MB", "2GB"],
 		["TRUSTED_PROXIES", "true"],
 		["TRUSTED_PROXIES", "0.0.0.0/0"],
 	];
 	for (const [name, value] of mistakes) {
-		expect(await lastWords({ [name]: value })).toContain(`Set ${name} to`);
+		expect(await readStartupError({ [name]: value })).toContain(`Set ${name} to`);
 	}
 });
 
@@ -36,14 +38,54 @@ test("a database that cannot be used ends with one line, without its password", 
 		`postgres://halfmoon:secret%@127.0.0.1:${closedPort}/halfmoon`,
 		siblingUrl(site.postgres.url, `${site.postgres.name}_missing`),
 	]) {
-		const line = await lastWords({ DATABASE_URL });
+		const line = await readStartupError({ DATABASE_URL });
 		expect(line).toContain("DATABASE_URL");
 		expect(line).not.toContain("secret");
 	}
 });
 
+test.each([
+	["DateStyle", "SQL, DMY", "DateStyle is 'SQL, DMY'"],
+	["default_transaction_isolation", "repeatable read", "isolation is 'repeatable read'"],
+	["default_transaction_isolation", "serializable", "isolation is 'serializable'"],
+	["default_transaction_read_only", "on", "transaction_read_only is 'on'"],
+])("a database with %s = %s ends with one line that names it", async (name, value, expected) => {
+	await site.postgres.query(`ALTER DATABASE ${site.postgres.name} SET ${name} = '${value}'`);
+	expect(await readStartupError({})).toContain(expected);
+});
+
+test("a LATIN1 database ends with one line that names its encoding", async () => {
+	await site.postgres.drop();
+	await queryOnce(
+		siblingUrl(site.postgres.url, "postgres"),
+		`CREATE DATABASE ${site.postgres.name} ENCODING 'LATIN1' LOCALE 'C' TEMPLATE template0`,
+	);
+	expect(await readStartupError({})).toContain("server_encoding is 'LATIN1'");
+});
+
+test.each([
+	[undefined, 2],
+	["none", 1],
+	["10.0.0.0/8", 1],
+])("TRUSTED_PROXIES=%s counts two forwarded addresses as %d", async (TRUSTED_PROXIES, expected) => {
+	const server = await site.serve({ TRUSTED_PROXIES });
+	for (const address of ["192.0.2.1", "192.0.2.2"]) {
+		await post(server, "signup", {}, { "x-forwarded-for": address });
+	}
+	expect(await site.postgres.query("SELECT FROM throttles")).toHaveLength(expected);
+});
+
+test("ACCOUNT_QUOTA_MB sets the quota", async () => {
+	const ana = await signUp(await site.serve({ ACCOUNT_QUOTA_MB: "0.003" }));
+	const putClient = () => ana.put("clients", buildClient({ notes: "x".repeat(2000) }));
+	await putClient();
+	await expect(putClient()).rejects.toThrow("quota_exceeded");
+});
+
 test("a port that is taken ends with one line", async () => {
-	expect(await lastWords({ PORT: new URL(site.smtp.url).port })).toContain("change HOST or PORT");
+	expect(await readStartupError({ PORT: new URL(site.smtp.url).port })).toContain(
+		"change HOST or PORT",
+	);
 });
 
 test("two processes that start at once migrate once, and share sessions and throttles", async () => {
@@ -73,6 +115,6 @@ test("two processes that start at once migrate once, and share sessions and thro
 
 test("a migration that fails leaves the database as it was", async () => {
 	await site.postgres.query("CREATE TABLE tombstones (id integer)");
-	expect(await lastWords({})).toContain("tombstones");
+	expect(await readStartupError({})).toContain("tombstones");
 	expect(await allRows(site.postgres)).toEqual({ tombstones: [] });
 });

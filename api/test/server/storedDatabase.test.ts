@@ -37,6 +37,26 @@ describe.each(FIXTURE_NAMES)("%s after migration", (name) => {
 		expect(sortLists(await session.pull())).toMatchObject(sortLists(page));
 	});
 
+	test("merges an edit into a stored record and keeps its other fields", async () => {
+		const session = await signIn(api, account.email, account.password);
+		const [{ updatedAt, ...client }] = account.page.clients;
+		await session.put("clients", { id: client.id, notes: "Edited" });
+		const [stored] = (await session.pull(account.page.syncedAt)).clients;
+		expect(stored).toMatchObject({
+			...client,
+			notes: "Edited",
+			fieldTimes: { default: updatedAt },
+		});
+	});
+
+	test("counts the stored records toward the quota", async () => {
+		const sql = "SELECT stored_bytes::int AS bytes FROM owners WHERE email = $1";
+		const [{ bytes }] = await api.postgres.query(sql, [account.email]);
+		const pageBytes = JSON.stringify(account.page).length;
+		expect(bytes).toBeGreaterThan(pageBytes * 0.8);
+		expect(bytes).toBeLessThan(pageBytes * 1.5);
+	});
+
 	test("accepts a stored refresh token", async () => {
 		const fixtureAgeMinutes = (Date.now() - Date.parse(dumpedAt)) / 60_000;
 		await api.letTimePass(account.email, -fixtureAgeMinutes);

@@ -37,13 +37,17 @@ async function okBody(reply) {
 	return body;
 }
 
+const omitSyncFields = ({ fieldTimes, stamp, ...record }) => record;
+
 /** Lays a page over `{ "clients/<id>": record }`. A deleted record is null. */
 export function applyPage(book, page) {
 	for (const collection of collections) {
-		for (const record of page[collection]) book[`${collection}/${record.id}`] = record;
+		for (const record of page[collection]) {
+			book[`${collection}/${record.id}`] = omitSyncFields(record);
+		}
 	}
 	for (const record of page.appointments) {
-		book[`appointments/${record.id}`] = { ...record, services: [] };
+		book[`appointments/${record.id}`] = { ...omitSyncFields(record), services: [] };
 	}
 	for (const { appointmentId, ...line } of page.appointmentServices) {
 		book[`appointments/${appointmentId}`].services.push(line);
@@ -54,10 +58,11 @@ export function applyPage(book, page) {
 
 export function sessionOn(server, { token, refreshToken, owner }) {
 	const send = (line, body = undefined) => call(server, line, { token, body });
-	const pull = (since = "") => okBody(send(`GET /sync?since=${since}`));
-	async function pages(since = "") {
-		const page = await pull(since);
-		return page.hasMore ? [page, ...(await pages(page.syncedAt))] : [page];
+	const pull = (since = "", query = {}) =>
+		okBody(send(`GET /sync?since=${since}&${new URLSearchParams(query)}`));
+	async function pages(since = "", query = {}) {
+		const page = await pull(since, query);
+		return page.hasMore ? [page, ...(await pages(page.syncedAt, query))] : [page];
 	}
 	return {
 		token,
@@ -71,6 +76,7 @@ export function sessionOn(server, { token, refreshToken, owner }) {
 		put: (collection, record) => okBody(send(`PUT /${collection}/${record.id}`, record)),
 		delete: (collection, id, updatedAt = "") =>
 			okBody(send(`DELETE /${collection}/${id}?updatedAt=${updatedAt}`)),
+		sendBatch: (actions) => okBody(send("POST /sync/batch", { actions })),
 		isLive: async () => (await send("GET /sync")).status === 200,
 		tryRefresh: () => outcomeOf(post(server, "refresh", { refreshToken })),
 		refresh: async () => sessionOn(server, await okBody(post(server, "refresh", { refreshToken }))),

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { buildLine, builders } from "../../../domain/test/builders";
+import { buildClient, buildLine, builders } from "../../../domain/test/builders";
 
 const supplyUse = [{ supplyId: randomUUID(), quantity: 0.1 }];
 
@@ -30,6 +30,8 @@ const optionalFields = {
 	followUpMarks: { occasion: "2027-01-07T10:00:00.000Z" },
 	expenses: { note: "Chair", monthly: true, lastMonth: "2027-12" },
 	salonShares: {},
+	stockMovements: { delta: -0.1 },
+	conflicts: { record: buildClient({ notes: "Allergic to acetone" }), fields: ["notes"] },
 };
 
 /** A record with no field left null. */

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { collections } from "@halfmoon/domain/records/collections";
 import { limits } from "@halfmoon/domain/records/limits";
+import { SCHEMA_VERSION } from "@halfmoon/domain/wire/messages";
 import {
 	buildClient,
 	buildLine,
@@ -18,6 +19,13 @@ const [NINE, TEN, ELEVEN] = ["09", "10", "11"].map((hour) => `2024-05-01T${hour}
 let ana;
 beforeEach(async () => void (ana = await signUp(api)));
 const owned = (record) => ({ ...record, ownerId: ana.owner.id });
+const syncFields = { fieldTimes: null, stamp: expect.any(String) };
+const replyFields = {
+	...syncFields,
+	schemaVersion: SCHEMA_VERSION,
+	epoch: expect.any(String),
+	serverTime: expect.any(String),
+};
 
 describe.each(collections)("%s", (collection) => {
 	const { id, ...fields } = fullRecord(collection);
@@ -27,6 +35,7 @@ describe.each(collections)("%s", (collection) => {
 		const record = at(TEN);
 		expect(Object.values(record)).not.toContain(null);
 		expect(await ana.put(collection, record)).toEqual({
+			...replyFields,
 			id,
 			applied: true,
 			updatedAt: TEN,
@@ -44,6 +53,7 @@ describe.each(collections)("%s", (collection) => {
 			record: at(NINE),
 		});
 		expect(await ana.delete(collection, id, TEN)).toEqual({
+			...replyFields,
 			id,
 			applied: true,
 			updatedAt: TEN,
@@ -70,6 +80,7 @@ test("only a strictly newer edit wins, and the reply says what it replaced", asy
 	const first = buildClient({ updatedAt: TEN });
 	await ana.put("clients", first);
 	const kept = {
+		...replyFields,
 		id: first.id,
 		applied: false,
 		updatedAt: TEN,
@@ -90,7 +101,7 @@ test("of racing edits to one record, the newest stays", async () => {
 	const id = randomUUID();
 	const edits = times(30, (index) => buildClient({ id, updatedAt: minutesFromNow(-index) }));
 	await Promise.all(edits.map((edit) => ana.put("clients", edit)));
-	expect((await ana.pull()).clients).toEqual([owned(edits[0])]);
+	expect((await ana.pull()).clients).toEqual([owned({ ...edits[0], ...syncFields })]);
 });
 
 test("a time over five minutes ahead is refused with the server's, and nothing is stored", async () => {
@@ -122,7 +133,13 @@ test("an absent field keeps its value, null clears it, and an unknown one is dro
 		updatedAt: TEN,
 	});
 	expect((await ana.pull(TEN)).clients).toEqual([
-		owned({ ...client, notes: null, updatedAt: TEN }),
+		owned({
+			...client,
+			...syncFields,
+			notes: null,
+			updatedAt: TEN,
+			fieldTimes: { default: client.updatedAt, notes: TEN },
+		}),
 	]);
 });
 
@@ -135,6 +152,11 @@ test("a service written from the spec alone, with no updatedAt, saves and saves 
 		expect(body).toMatchObject({ id, applied: true, record: { ...service, priceCents } });
 	}
 	expect(await ana.delete("services", id)).toMatchObject({ applied: true, record: null });
+});
+
+test("createdAt defaults to the server's time, not to updatedAt", async () => {
+	const { record } = await ana.put("clients", { id: randomUUID(), name: "Bea", updatedAt: NINE });
+	expect(Date.parse(record.createdAt)).toBeGreaterThanOrEqual(Date.parse(ana.owner.createdAt));
 });
 
 test("the id comes from the path, in either case", async () => {
@@ -190,7 +212,7 @@ test("a delete that overtakes its create still wins, in its own collection only"
 	await ana.delete("clients", id, ELEVEN);
 	expect((await ana.put("clients", buildClient({ id, updatedAt: TEN }))).applied).toBe(false);
 	expect((await ana.put("services", buildService({ id, updatedAt: TEN }))).applied).toBe(true);
-	expect((await ana.pull()).deleted).toEqual([{ collection: "clients", id, updatedAt: ELEVEN }]);
+	expect((await ana.pull()).deleted).toEqual([{ collection: "clients", id, updatedAt: ELEVEN, stamp: expect.any(String) }]);
 });
 
 test("overlaps and unknown references are accepted, and deletes do not cascade", async () => {
@@ -224,6 +246,8 @@ describe("PUT /account", () => {
 		const { body } = await ana.send("PUT /account", { ...fullSettings, updatedAt });
 		const record = { ...ana.owner, ...fullSettings, updatedAt };
 		expect(body).toEqual({
+			...replyFields,
+			fieldTimes: expect.objectContaining({ default: ana.owner.updatedAt, theme: updatedAt }),
 			id: record.id,
 			applied: true,
 			updatedAt,
@@ -233,7 +257,11 @@ describe("PUT /account", () => {
 		});
 
 		await ana.send("PUT /account", { theme: "light", updatedAt: TEN });
-		expect((await ana.pull()).owner).toEqual(record);
+		expect((await ana.pull()).owner).toEqual({
+			...record,
+			fieldTimes: body.fieldTimes,
+			stamp: body.stamp,
+		});
 	});
 
 	test("changes nothing but settings", async () => {

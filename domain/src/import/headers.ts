@@ -1,4 +1,4 @@
-import { foldText } from "../text/clean";
+import { foldText, normalizeText } from "../text/clean";
 
 export const columnRoles = [
 	"name",
@@ -44,7 +44,7 @@ const ROLE_PATTERNS: readonly [ColumnRole, RegExp][] = [
 
 /** Converts to lowercase, unaccented words: "FirstName" and "first_name" give "first name". */
 function normalizeHeader(header: string): string {
-	const spaced = header.normalize("NFKC").replace(/([a-z])([A-Z][a-z])/g, "$1 $2");
+	const spaced = normalizeText(header, "NFKC").replace(/([a-z])([A-Z][a-z])/g, "$1 $2");
 	return (foldText(spaced).match(/[a-z]+/g) ?? []).join(" ");
 }
 

@@ -3,11 +3,13 @@ import { cleanFigures } from "../text/clean";
 import * as field from "./fields";
 
 const LEAP_YEAR = "2000";
+const MAX_PHONE_LENGTH = 20;
 
 export const phoneSchema = field.blankAsNull(
 	z
 		.string()
 		.check(
+			field.limitRawLength(MAX_PHONE_LENGTH, "phoneInvalid"),
 			z.overwrite(cleanFigures),
 			z.regex(/^$|^(?=\D*\d)[\d +()-]{6,20}$/, field.problem("phoneInvalid")),
 		),

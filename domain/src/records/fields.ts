@@ -35,12 +35,22 @@ function atMost(length: number, key: ProblemKey): z.core.$ZodCheck<string> {
 	return z.refine<string>((text) => text.length <= length || [...text].length <= length, key);
 }
 
+/**
+ * Rejects text far longer than `length` before any later check cleans it. The margin covers what
+ * cleaning removes or composes: padding, invisible marks and decomposed accents.
+ */
+export function limitRawLength(length: number, key: ProblemKey): z.core.$ZodCheck<string> {
+	return z.refine<string>((text) => text.length <= 4 * length + 1000, { error: key, abort: true });
+}
+
 export function line(length: number, key: ProblemKey): z.ZodMiniString<string> {
-	return z.string().check(z.overwrite(cleanLine), atMost(length, key));
+	return z.string().check(limitRawLength(length, key), z.overwrite(cleanLine), atMost(length, key));
 }
 
 export function paragraphs(length: number, key: ProblemKey): z.ZodMiniType<string | null> {
-	return blankAsNull(z.string().check(z.overwrite(cleanText), atMost(length, key)));
+	return blankAsNull(
+		z.string().check(limitRawLength(length, key), z.overwrite(cleanText), atMost(length, key)),
+	);
 }
 
 export function wholeNumber(min: number, max: number, key: ProblemKey): z.ZodMiniType<number> {
@@ -85,4 +95,13 @@ const MAX_FIELD_PATHS = 100;
 
 /** A field of a record, or an entry of one, such as `notes` or `weekHours.3`. */
 export const fieldPath = z.string().check(z.regex(/^\w{1,40}(\.\w{1,40})?$/));
-export const fieldPaths = z.array(fieldPath).check(z.maxLength(MAX_FIELD_PATHS));
+
+// These count their entries before validating any.
+export const fieldPaths = z.pipe(
+	z.array(z.any()).check(z.maxLength(MAX_FIELD_PATHS)),
+	z.array(fieldPath),
+);
+export const fieldTimes = z.pipe(
+	z.any().check(z.refine((times) => Object.keys(times ?? {}).length <= MAX_FIELD_PATHS)),
+	z.record(fieldPath, instant),
+);

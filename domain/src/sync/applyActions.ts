@@ -20,6 +20,11 @@ import {
 } from "./version";
 import { WorkingSet, type RecordSource, type VersionChange } from "./workingSet";
 
+export interface ActionContext extends ServerContext {
+	/** The last check of each action, which it rejects by throwing an `ActionError`. */
+	checkQuota?(merges: readonly PendingMerge[]): void;
+}
+
 export interface BatchOutcome {
 	/** How many actions, from the first, are applied or had been before. */
 	appliedCount: number;
@@ -62,7 +67,7 @@ function isDependencyNeeded(records: WorkingSet, dependency: Write): boolean {
 async function applyAction(
 	records: WorkingSet,
 	action: ActionRequest,
-	context: ServerContext,
+	context: ActionContext,
 ): Promise<PendingMerge[]> {
 	const { now } = context;
 	const writes = action.writes.map((request) => validateWrite(records, request, context));
@@ -82,6 +87,7 @@ async function applyAction(
 	}
 
 	const merges = [...mergesByKey.values()];
+	context.checkQuota?.(merges);
 	for (const { version } of merges) records.set(version);
 	if (action.id) await recordConflicts(records, action.id, merges, context);
 	return merges;
@@ -113,7 +119,7 @@ export async function applyActions(
 	source: RecordSource,
 	actions: readonly ActionRequest[],
 	appliedActionIds: ReadonlySet<string>,
-	context: ServerContext,
+	context: ActionContext,
 ): Promise<BatchOutcome> {
 	const records = new WorkingSet(source);
 	await records.load([

@@ -37,11 +37,11 @@ function validateFields(
 	ref: RecordRef,
 	storedRecord: FieldValues | null | undefined,
 	sentFields: FieldValues,
-	isCallerNewer: boolean,
+	{ isCallerNewer, now }: { isCallerNewer: boolean; now: Instant },
 ): FieldValues {
 	const { email, createdAt } = storedRecord ?? {};
 	const result = validateRecord(ref.kind, {
-		createdAt: sentFields.updatedAt,
+		createdAt: now,
 		...storedRecord,
 		...sentFields,
 		...(ref.kind === "owner" && { email, createdAt }),
@@ -64,16 +64,20 @@ export function validateWrite(
 	const ref = findRecordRef(request, ownerId);
 	if (!ref && isCallerNewer) throw new ActionError({ code: "server_outdated" });
 	if (!ref) throw new ActionError({ code: "invalid", fields: { kind: "invalid" } });
+	if (ref.kind === "owner" && !request.record) {
+		throw new ActionError({ code: "invalid", record: ref, fields: { record: "required" } });
+	}
 
 	const stored = records.get(ref);
 	const updatedAt = request.updatedAt ?? getTimeAfter(now, [stored?.updatedAt]);
 	const record =
 		request.record &&
-		validateFields(ref, stored?.record, { ...request.record, updatedAt }, isCallerNewer);
+		validateFields(ref, stored?.record, { ...request.record, updatedAt }, { isCallerNewer, now });
 	// Clamping the time instead would let a retry of this write beat a later one.
 	if (Date.parse(updatedAt) > Date.parse(now) + MAX_CLOCK_SKEW_MS) {
 		throw new ActionError({ code: "clock_ahead", serverTime: now });
 	}
-	const { fieldTimes = null, changedFields = Object.keys(request.record ?? {}), base } = request;
+	const sentFields = Object.keys(record ?? {}).filter((name) => name in (request.record ?? {}));
+	const { fieldTimes = null, changedFields = sentFields, base } = request;
 	return { ...ref, updatedAt, record, fieldTimes, changedFields, base };
 }

@@ -15,9 +15,17 @@ const ASCII_SPELLINGS: Record<string, string> = {
 	ı: "i",
 };
 
+// `normalize` takes quadratic time in a run of combining marks, and no language has a run this long.
+// The two half-width kana marks become combining marks under NFKC.
+const LONG_MARK_RUN = /([\p{M}\uff9e\uff9f]{30})/u;
+
 /** Skips ASCII text, which is already normalized: on Hermes each `normalize` is a slow native call. */
-function normalizeText(text: string, form: "NFC" | "NFD" | "NFKC"): string {
-	return /[\u0080-\uffff]/.test(text) ? text.normalize(form) : text;
+export function normalizeText(text: string, form: "NFC" | "NFD" | "NFKC"): string {
+	if (!/[\u0080-\uffff]/.test(text)) return text;
+	return text
+		.split(LONG_MARK_RUN)
+		.map((segment) => segment.normalize(form))
+		.join("");
 }
 
 export function cleanText(text: string): string {

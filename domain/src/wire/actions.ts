@@ -9,7 +9,7 @@ export const MAX_BODY_BYTES = 64 * 1024;
 const fieldValuesSchema = z.record(z.string(), z.unknown());
 
 const editShape = {
-	fieldTimes: z.nullish(z.record(field.fieldPath, field.instant)),
+	fieldTimes: z.nullish(field.fieldTimes),
 	changedFields: z.optional(field.fieldPaths),
 	base: z.optional(z.union([fieldValuesSchema, z.enum(["absent", "deleted"])])),
 };

@@ -8,6 +8,7 @@ export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_MINUTES = 10;
 export const mailLanguages = ["en", "es"] as const;
 
+const MAX_EMAIL_LENGTH = 254;
 const EMAIL = /^(?=.{1,254}$)[^\s@<>()[\],;:"\\]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
 
 /** Mail apps copy an address as `Ana <ana@example.com>`, and browsers as a `mailto:` link. */
@@ -21,10 +22,21 @@ function cleanEmail(text: string): string {
 
 const email = z
 	.string()
-	.check(z.overwrite(cleanEmail), field.filled, z.regex(EMAIL, field.problem("emailInvalid")));
+	.check(
+		field.limitRawLength(MAX_EMAIL_LENGTH, "emailInvalid"),
+		z.overwrite(cleanEmail),
+		field.filled,
+		z.regex(EMAIL, field.problem("emailInvalid")),
+	);
 
 // Keyboards differ in how they encode an accented letter.
-const password = z.string().check(z.normalize("NFKC"), field.filled);
+const password = z
+	.string()
+	.check(
+		field.limitRawLength(passwordLength.max, "passwordLength"),
+		z.normalize("NFKC"),
+		field.filled,
+	);
 
 const newPassword = password.check(
 	z.refine((text) => {
@@ -34,6 +46,7 @@ const newPassword = password.check(
 );
 
 const resetCode = z.string().check(
+	field.limitRawLength(RESET_CODE_LENGTH, "invalid"),
 	z.overwrite((text) => cleanFigures(text).replace(/[ .-]/g, "")),
 	field.filled,
 	z.regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), field.problem("invalid")),

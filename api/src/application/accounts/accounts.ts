@@ -5,11 +5,12 @@ import type { SignIn, SignUp } from "@halfmoon/domain/wire/credentials";
 import type { SessionGrant } from "@halfmoon/domain/wire/messages";
 import type { Database } from "../../infrastructure/database";
 import type { Account, Caller } from "../../infrastructure/models/accountModels";
+import { verifySecret } from "../../infrastructure/secretHashing";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../apiError";
-import { cutoffOf } from "./lifetimes";
+import { getExpiryCutoff } from "./lifetimes";
 import { withAccount } from "./lock";
-import { hashNewPassword, matches } from "./passwords";
+import { hashNewPassword } from "./passwords";
 import { digestOf } from "./secrets";
 import { openSession } from "./sessions";
 
@@ -31,12 +32,7 @@ export async function newAccount(form: SignUp): Promise<Account> {
 	};
 }
 
-export async function signUp(
-	{ database, throttle }: Dependencies,
-	address: string,
-	form: SignUp,
-): Promise<SessionGrant> {
-	await throttle.spend("signUpByAddress", address);
+export async function signUp(database: Database, form: SignUp): Promise<SessionGrant> {
 	const account = await newAccount(form);
 	try {
 		return await database.sequelize.transaction(async (transaction) => {
@@ -53,11 +49,10 @@ export async function signIn(
 	address: string,
 	{ email, password }: SignIn,
 ): Promise<SessionGrant> {
-	await throttle.spend("signInByAddressAndEmail", address, email);
-	await throttle.spend("signInByAddress", address);
+	await throttle.consumeAttempt("signInByAddressAndEmail", address, email);
 
 	const account = await database.accounts.findOne({ where: { email } });
-	const isRight = await matches(account?.passwordHash, password);
+	const isRight = await verifySecret(account?.passwordHash, password);
 	if (!account || !isRight) throw new ApiError("wrong_credentials");
 
 	const { id, passwordHash } = account;
@@ -65,7 +60,7 @@ export async function signIn(
 		openSession(database, id, transaction),
 	);
 	if (!grant) throw new ApiError("wrong_credentials");
-	await throttle.forgive("signInByAddressAndEmail", address, email);
+	await throttle.resetAttempts("signInByAddressAndEmail", address, email);
 	return grant;
 }
 
@@ -75,7 +70,7 @@ export async function deleteAccount(
 ): Promise<void> {
 	await withAccount(database, { id: ownerId }, async ({ email }, transaction) => {
 		const session = await database.sessions.findByPk(sessionId, { transaction });
-		if (!session || session.signedInAt < cutoffOf("recentSignIn")) {
+		if (!session || session.signedInAt < getExpiryCutoff("recentSignIn")) {
 			throw new ApiError("sign_in_again");
 		}
 		const hashes = await database.grants.findAll({
@@ -86,6 +81,7 @@ export async function deleteAccount(
 		});
 		await database.deletedGrants.bulkCreate(hashes, { transaction });
 		await database.resetCodes.destroy({ where: { emailHash: digestOf(email) }, transaction });
+		await database.getOwnerRows(ownerId).deleteBook(transaction);
 		// Every other table cascades from this row.
 		await database.accounts.destroy({ where: { id: ownerId }, transaction });
 	});

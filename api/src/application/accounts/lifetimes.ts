@@ -9,6 +9,6 @@ const lifetimeMinutes = {
 };
 
 /** Whatever began before this moment has expired. */
-export function cutoffOf(lifetime: keyof typeof lifetimeMinutes): Date {
+export function getExpiryCutoff(lifetime: keyof typeof lifetimeMinutes): Date {
 	return new Date(Date.now() - lifetimeMinutes[lifetime] * MINUTE_MS);
 }

@@ -1,11 +1,11 @@
-import { hash } from "@node-rs/argon2";
 import { literal, Op } from "sequelize";
 import type { ResetConfirm, ResetRequest } from "@halfmoon/domain/wire/credentials";
+import { hashSecret, verifySecret } from "../../infrastructure/secretHashing";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../apiError";
-import { cutoffOf } from "./lifetimes";
+import { getExpiryCutoff } from "./lifetimes";
 import { withAccount } from "./lock";
-import { hashNewPassword, matches, replacePassword } from "./passwords";
+import { hashNewPassword, replacePassword } from "./passwords";
 import { resetMail } from "./resetMail";
 import { digestOf, newResetCode } from "./secrets";
 
@@ -17,15 +17,16 @@ export async function requestReset(
 	address: string,
 	{ email, language }: ResetRequest,
 ): Promise<void> {
-	await throttle.spend("resetByAddressAndEmail", address, email);
-	await throttle.spend("resetByAddress", address);
-	await throttle.spend("resetByEmail", email);
+	await throttle.consumeAttempt("resetByAddressAndEmail", address, email);
+	await throttle.consumeAttempt("resetByEmail", email);
 
 	const code = newResetCode();
-	await database.resetCodes.destroy({ where: { issuedAt: { [Op.lt]: cutoffOf("resetCode") } } });
+	await database.resetCodes.destroy({
+		where: { issuedAt: { [Op.lt]: getExpiryCutoff("resetCode") } },
+	});
 	await database.resetCodes.upsert({
 		emailHash: digestOf(email),
-		codeHash: await hash(code),
+		codeHash: await hashSecret(code),
 		tries: 0,
 		issuedAt: new Date(),
 	});
@@ -38,7 +39,6 @@ export async function confirmReset(
 	address: string,
 	{ email, code, password }: ResetConfirm,
 ): Promise<void> {
-	await throttle.spend("codeByAddress", address);
 	// First, so that a refused password does not cost one of the code's tries.
 	const passwordHash = await hashNewPassword(password);
 
@@ -46,13 +46,13 @@ export async function confirmReset(
 	const emailHash = digestOf(email);
 	const usable = {
 		tries: { [Op.lt]: TRIES_PER_CODE },
-		issuedAt: { [Op.gte]: cutoffOf("resetCode") },
+		issuedAt: { [Op.gte]: getExpiryCutoff("resetCode") },
 	};
 	const [, [stored]] = await database.resetCodes.update(
 		{ tries: literal("tries + 1") },
 		{ where: { emailHash, ...usable }, returning: true },
 	);
-	const isRight = await matches(stored?.codeHash, code);
+	const isRight = await verifySecret(stored?.codeHash, code);
 	if (!stored || !isRight) throw new ApiError("wrong_code");
 
 	const replaced = await withAccount(database, { email }, async (account, transaction) => {
@@ -62,5 +62,5 @@ export async function confirmReset(
 	});
 	if (!replaced) throw new ApiError("wrong_code");
 	// The wrong guesses that led to the reset must not hold up the new password.
-	await throttle.forgive("signInByAddressAndEmail", address, email);
+	await throttle.resetAttempts("signInByAddressAndEmail", address, email);
 }

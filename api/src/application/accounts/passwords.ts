@@ -1,10 +1,9 @@
-import { hash, verify } from "@node-rs/argon2";
 import { dictionary } from "@zxcvbn-ts/language-common";
 import { Op, type Transaction } from "sequelize";
 import type { PasswordChange } from "@halfmoon/domain/wire/credentials";
 import type { Database } from "../../infrastructure/database";
 import type { Account, Caller } from "../../infrastructure/models/accountModels";
-import type { Dependencies } from "../dependencies";
+import { hashSecret, verifySecret } from "../../infrastructure/secretHashing";
 import { ApiError } from "../apiError";
 import { withAccount } from "./lock";
 import { digestOf } from "./secrets";
@@ -17,14 +16,7 @@ export async function hashNewPassword(password: string): Promise<string> {
 	if (commonPasswords.has(password.toLowerCase()) || SHORT_REPEAT.test(password)) {
 		throw new ApiError("invalid", { fields: { password: "passwordCommon" } });
 	}
-	return hash(password);
-}
-
-/** Takes as long without a stored hash as with one, so the time tells nothing. */
-export async function matches(storedHash: string | undefined, secret: string): Promise<boolean> {
-	if (storedHash) return verify(storedHash, secret);
-	await hash(secret);
-	return false;
+	return hashSecret(password);
 }
 
 /** Also ends whatever was let in before: any reset code, and all sessions but the one kept. */
@@ -42,18 +34,20 @@ export async function replacePassword(
 }
 
 export async function changePassword(
-	{ database, throttle }: Dependencies,
+	database: Database,
 	{ ownerId, sessionId }: Caller,
 	{ currentPassword, password }: PasswordChange,
 ): Promise<void> {
-	await throttle.spend("passwordChangeBySession", sessionId);
 	const replacement = { passwordHash: await hashNewPassword(password), keptSessionId: sessionId };
+	// Verified before the row is locked, because a hash may wait in the queue.
+	const stored = await database.accounts.findByPk(ownerId);
+	const isCorrect = await verifySecret(stored?.passwordHash, currentPassword);
+	if (!stored || !isCorrect) throw new ApiError("wrong_password");
+
 	const changed = await withAccount(
 		database,
-		{ id: ownerId },
-		async (account, transaction) =>
-			(await matches(account.passwordHash, currentPassword)) &&
-			replacePassword(database, account, replacement, transaction),
+		{ id: ownerId, passwordHash: stored.passwordHash },
+		(account, transaction) => replacePassword(database, account, replacement, transaction),
 	);
 	if (!changed) throw new ApiError("wrong_password");
 }

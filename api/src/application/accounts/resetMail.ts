@@ -1,5 +1,5 @@
 import { RESET_CODE_MINUTES, type MailLanguage } from "@halfmoon/domain/wire/credentials";
-import type { Mail } from "../mail";
+import type { Mail } from "../../infrastructure/mailer";
 
 const wording: Record<MailLanguage, { subject: string; opening: string; closing: string }> = {
 	en: {

@@ -6,7 +6,7 @@ import type { Database } from "../../infrastructure/database";
 import type { Caller, Grant, Session } from "../../infrastructure/models/accountModels";
 import { ApiError } from "../apiError";
 import { listRestoreGaps } from "../restore";
-import { cutoffOf } from "./lifetimes";
+import { getExpiryCutoff } from "./lifetimes";
 import { withAccount } from "./lock";
 import { digestOf, newToken } from "./secrets";
 
@@ -15,7 +15,9 @@ async function issueGrant(
 	{ id, ownerId, lastRefreshHash, refreshedAt }: Session,
 	transaction: Transaction,
 ): Promise<SessionGrant> {
-	const [version] = await database.getOwnerRows(ownerId).findVersions("owner", {}, transaction);
+	const rows = database.getOwnerRows(ownerId);
+	await rows.pruneAppliedActions(getExpiryCutoff("refreshToken"), transaction);
+	const [version] = await rows.findVersions("owner", {}, transaction);
 	const owner = getTypedRecord("owner", version);
 	if (!owner) throw new ApiError("unauthorized");
 
@@ -39,7 +41,7 @@ export async function openSession(
 	ownerId: string,
 	transaction: Transaction,
 ): Promise<SessionGrant> {
-	const lapsed = { ownerId, refreshedAt: { [Op.lt]: cutoffOf("refreshToken") } };
+	const lapsed = { ownerId, refreshedAt: { [Op.lt]: getExpiryCutoff("refreshToken") } };
 	await database.sessions.destroy({ where: lapsed, transaction });
 
 	const now = new Date();
@@ -61,14 +63,13 @@ async function rotate(
 	const session = await database.sessions.findByPk(sessionId, { transaction });
 	if (!session) return undefined;
 
-	const cutoff = cutoffOf("refreshToken");
+	const cutoff = getExpiryCutoff("refreshToken");
 	if (issuedAt < cutoff || ![refreshHash, parentHash].includes(session.lastRefreshHash)) {
 		await session.destroy({ transaction });
 		return undefined;
 	}
 	const lapsed = { sessionId, issuedAt: { [Op.lt]: cutoff } };
 	await database.grants.destroy({ where: lapsed, transaction });
-	await database.getOwnerRows(session.ownerId).deleteAppliedActions(cutoff, transaction);
 	await session.update({ lastRefreshHash: refreshHash, refreshedAt: new Date() }, { transaction });
 	return issueGrant(database, session, transaction);
 }
@@ -98,7 +99,7 @@ async function requireCaller(database: Database, token: string): Promise<Caller>
 
 export async function authenticate(database: Database, token: string): Promise<Caller> {
 	const caller = await requireCaller(database, token);
-	if (caller.issuedAt < cutoffOf("accessToken")) throw new ApiError("unauthorized");
+	if (caller.issuedAt < getExpiryCutoff("accessToken")) throw new ApiError("unauthorized");
 	return caller;
 }
 

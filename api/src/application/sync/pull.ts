@@ -2,16 +2,29 @@ import type { Page } from "@halfmoon/domain/wire/messages";
 import { buildPageContents, takeWithinBytes } from "@halfmoon/domain/wire/pageContents";
 import { pageLimits, type PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import { countChanges, readChanges } from "../../infrastructure/book/changeFeed";
+import type { Database } from "../../infrastructure/database";
 import { getServerState, type BookAccess } from "./bookAccess";
 
 /** The head is read before any row: every stamp up to it is committed, which is not true of now. */
-export async function pullPage({ caller, rows }: BookAccess, query: PullQuery): Promise<Page> {
+export async function pullPage(
+	{ connectionQueue }: Database,
+	{ caller, rows }: BookAccess,
+	query: PullQuery,
+): Promise<Page> {
 	const { maxBytes = pageLimits.defaultBytes, ...filter } = query;
 	const head = caller.head.toISOString();
 	const isUpToDate = query.since !== undefined && query.since >= head;
+	const queueKey = `pull/${caller.ownerId}`;
+	const limits = { maxCount: pageLimits.changes, maxBytes };
 	const changes = isUpToDate
 		? { versions: [], until: head }
-		: await readChanges(rows, { ...filter, until: head }, pageLimits.changes);
+		: await connectionQueue.runExclusive(queueKey, () =>
+				readChanges(rows, { ...filter, until: head }, limits),
+			);
+	const total =
+		query.since === undefined
+			? await connectionQueue.runExclusive(queueKey, () => countChanges(rows, { until: head }))
+			: undefined;
 
 	const versions = takeWithinBytes(changes.versions, maxBytes);
 	const isCut = versions.length < changes.versions.length;
@@ -22,7 +35,7 @@ export async function pullPage({ caller, rows }: BookAccess, query: PullQuery): 
 		syncedAt,
 		hasMore: syncedAt !== head,
 		head,
-		total: query.since === undefined ? await countChanges(rows, { until: head }) : undefined,
+		total,
 		stampGaps: caller.stampGaps,
 	};
 }

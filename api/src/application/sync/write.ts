@@ -1,66 +1,79 @@
 import { randomUUID } from "node:crypto";
+import type { Transaction } from "sequelize";
 import { applyActions, type BatchOutcome } from "@halfmoon/domain/sync/applyActions";
 import { getRecordKey } from "@halfmoon/domain/sync/version";
-import {
-	batchLimits,
-	type ActionRequest,
-	type EditDetails,
-	type WriteRequest,
-} from "@halfmoon/domain/wire/actions";
+import type { ActionRequest, EditDetails, WriteRequest } from "@halfmoon/domain/wire/actions";
 import type { BatchResult, WriteResult } from "@halfmoon/domain/wire/messages";
 import { BookTransaction } from "../../infrastructure/book/bookTransaction";
 import { ApiError } from "../apiError";
+import type { Dependencies } from "../dependencies";
 import { getServerState, toReplyRecord, type BookAccess } from "./bookAccess";
+import { createQuotaCheck } from "./quota";
 
 function listActionIds(actions: readonly ActionRequest[]): string[] {
 	return actions.flatMap(({ id }) => id ?? []);
 }
 
-/** Applies and stores `actions` in one transaction. The returned versions carry their stamps. */
-function storeActions(
+/** Applies and stores `actions`. The returned versions carry their stamps. */
+async function applyToBook(
 	{ rows, schemaVersion }: BookAccess,
 	actions: readonly ActionRequest[],
+	quotaBytes: number,
+	transaction: Transaction,
 ): Promise<BatchOutcome> {
-	return rows.tables.sequelize.transaction(async (transaction) => {
-		const book = await BookTransaction.lockBook(rows, transaction);
-		if (!book) throw new ApiError("unauthorized");
+	const book = await BookTransaction.lockBook(rows, transaction);
+	if (!book) throw new ApiError("unauthorized");
 
-		const repeatedIds = await book.findAppliedActions(listActionIds(actions));
-		const outcome = await applyActions(book, actions, repeatedIds, {
-			ownerId: rows.ownerId,
-			now: new Date().toISOString(),
-			newId: randomUUID,
-			callerSchemaVersion: schemaVersion,
-		});
-		const stamps = await book.storeChanges(outcome.changes);
-		const appliedIds = listActionIds(actions.slice(0, outcome.appliedCount));
-		await book.markActionsApplied(appliedIds.filter((id) => !repeatedIds.has(id)));
-
-		const versions = outcome.versions.map((version) => ({
-			...version,
-			stamp: stamps.get(getRecordKey(version)) ?? version.stamp,
-		}));
-		return { ...outcome, versions };
+	const repeatedIds = await book.findAppliedActions(listActionIds(actions));
+	const outcome = await applyActions(book, actions, repeatedIds, {
+		ownerId: rows.ownerId,
+		now: new Date().toISOString(),
+		newId: randomUUID,
+		callerSchemaVersion: schemaVersion,
+		checkQuota: createQuotaCheck(book.storedBytes, quotaBytes),
 	});
+	const appliedIds = listActionIds(actions.slice(0, outcome.appliedCount));
+	const newIds = appliedIds.filter((id) => !repeatedIds.has(id));
+	const stamps = await book.storeChanges(outcome.changes, newIds);
+
+	const versions = outcome.versions.map((version) => ({
+		...version,
+		stamp: stamps.get(getRecordKey(version)) ?? version.stamp,
+	}));
+	return { ...outcome, versions };
+}
+
+/** Runs `actions` in one transaction, after the owner's earlier writes in this process. */
+function storeActions(
+	{ database, quotaBytes }: Dependencies,
+	access: BookAccess,
+	actions: readonly ActionRequest[],
+): Promise<BatchOutcome> {
+	return database.connectionQueue.runExclusive(`write/${access.caller.ownerId}`, () =>
+		database.sequelize.transaction((transaction) =>
+			applyToBook(access, actions, quotaBytes, transaction),
+		),
+	);
 }
 
 export async function writeBatch(
+	dependencies: Dependencies,
 	access: BookAccess,
 	actions: readonly ActionRequest[],
 ): Promise<BatchResult> {
-	const writeCount = actions.reduce((count, { writes }) => count + writes.length, 0);
-	if (writeCount > batchLimits.writes) throw new ApiError("too_large");
-	const { appliedCount, error, versions } = await storeActions(access, actions);
+	const { appliedCount, error, versions } = await storeActions(dependencies, access, actions);
 	return { appliedCount, error, versions, ...getServerState(access.caller) };
 }
 
 /** A `PUT` or `DELETE`: a batch of one write, whose rejection is the request's. */
 export async function writeRecord(
+	dependencies: Dependencies,
 	access: BookAccess,
 	request: WriteRequest,
 	{ actionId, ...edit }: Partial<EditDetails> = {},
 ): Promise<WriteResult> {
-	const outcome = await storeActions(access, [{ id: actionId, writes: [{ ...request, ...edit }] }]);
+	const action = { id: actionId, writes: [{ ...request, ...edit }] };
+	const outcome = await storeActions(dependencies, access, [action]);
 	if (outcome.error) {
 		const { code, fields, serverTime } = outcome.error;
 		throw new ApiError(code, { fields, serverTime });

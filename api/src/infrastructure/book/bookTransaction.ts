@@ -1,5 +1,4 @@
-import { literal, Op, type Transaction } from "sequelize";
-import { isSameValue } from "@halfmoon/domain/book/equality";
+import { Op, type Transaction } from "sequelize";
 import { groupBy } from "@halfmoon/domain/book/groupBy";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import {
@@ -9,12 +8,19 @@ import {
 	type Version,
 } from "@halfmoon/domain/sync/version";
 import type { RecordSource, VersionChange } from "@halfmoon/domain/sync/workingSet";
+import { SET_IDLE_TRANSACTION_TIMEOUT } from "../connectionPool";
 import type { Source } from "../models/bookModels";
-import type { OwnerRows } from "./ownerRows";
+import type { BindValue, OwnerRows } from "./ownerRows";
+import { getTableStatements } from "./statements";
+import { getStoredBytes } from "./storedBytes";
 
-const NEXT_STAMP = literal(
-	"greatest(date_trunc('milliseconds', clock_timestamp()), head + interval '1 millisecond')",
-);
+const LOCK_OWNER = `
+	SELECT
+		greatest(date_trunc('milliseconds', clock_timestamp()), head + interval '1 millisecond')
+			AS "firstStamp",
+		stored_bytes AS "storedBytes",
+		${SET_IDLE_TRANSACTION_TIMEOUT}
+	FROM owners WHERE id = $1 FOR NO KEY UPDATE`;
 
 function getSource({ kind, record }: Version): Source {
 	return record ? kind : "deleted";
@@ -24,6 +30,17 @@ function toRow({ kind, id, updatedAt, record, fieldTimes, stamp }: Version): Fie
 	return record ? { ...record, fieldTimes, stamp } : { collection: kind, id, updatedAt, stamp };
 }
 
+/** Matches the rows of `source` that hold `refs`, which are all of one kind. */
+function buildRefCondition(
+	source: Source,
+	refs: readonly [RecordRef, ...RecordRef[]],
+	bindValue: BindValue,
+): string {
+	const idCondition = `id IN (${refs.map(({ id }) => bindValue(id)).join(", ")})`;
+	if (source !== "deleted") return idCondition;
+	return `collection = ${bindValue(refs[0].kind)} AND ${idCondition}`;
+}
+
 /** Reads and writes one owner's records while her row is locked. */
 export class BookTransaction implements RecordSource {
 	private constructor(
@@ -31,6 +48,8 @@ export class BookTransaction implements RecordSource {
 		private readonly transaction: Transaction,
 		/** The stamp of the first row that this transaction stores. */
 		readonly firstStamp: Date,
+		/** The owner's storage usage before this transaction. */
+		readonly storedBytes: number,
 	) {}
 
 	/**
@@ -41,26 +60,30 @@ export class BookTransaction implements RecordSource {
 		rows: OwnerRows,
 		transaction: Transaction,
 	): Promise<BookTransaction | undefined> {
-		const [, [account]] = await rows.tables.accounts.update(
-			{ head: NEXT_STAMP },
-			{ where: rows.scope("owner"), returning: ["head"], transaction, validate: false },
+		const [owner] = await rows.runQuery<{ firstStamp: Date; storedBytes: string }>(
+			() => LOCK_OWNER,
+			transaction,
 		);
-		return account && new BookTransaction(rows, transaction, account.head);
+		if (!owner) return undefined;
+		return new BookTransaction(rows, transaction, owner.firstStamp, Number(owner.storedBytes));
 	}
 
+	/** Reads every table concerned, tombstones included, in one query. */
 	async readVersions(refs: readonly RecordRef[]): Promise<Version[]> {
 		const { rows, transaction } = this;
-		const versions: Version[] = [];
-		for (const [kind, group] of groupBy(refs, (ref) => ref.kind)) {
-			const ids = new Set(group.map(({ id }) => id));
-			const records = await rows.findVersions(kind, { id: [...ids] }, transaction);
-			for (const { id } of records) ids.delete(id);
-			versions.push(...records);
-			if (ids.size === 0) continue;
-			const where = { collection: kind, id: [...ids] };
-			versions.push(...(await rows.findVersions("deleted", where, transaction)));
-		}
-		return versions;
+		const found = await rows.runQuery<{ source: Source; row: FieldValues }>((bindValue) => {
+			const queries: string[] = [];
+			for (const [kind, group] of groupBy(refs, (ref) => ref.kind)) {
+				for (const source of [kind, "deleted"] as const) {
+					const { select } = getTableStatements(rows.tables[source]);
+					queries.push(`
+						SELECT text '${source}' AS source, to_json(matched) AS row
+						FROM (${select} AND ${buildRefCondition(source, group, bindValue)}) AS matched`);
+				}
+			}
+			return queries.join(" UNION ALL ");
+		}, transaction);
+		return found.map(({ source, row }) => rows.toVersion(source, row));
 	}
 
 	readClientAppointments(clientId: string, after: Instant): Promise<Version[]> {
@@ -76,76 +99,85 @@ export class BookTransaction implements RecordSource {
 	/** The subset of `actionIds` that an earlier transaction applied. */
 	async findAppliedActions(actionIds: readonly string[]): Promise<Set<string>> {
 		if (actionIds.length === 0) return new Set();
-		const { rows, transaction } = this;
-		const where = rows.scope("appliedActions", { id: [...actionIds] });
-		const found = await rows.tables.appliedActions.findAll({ where, raw: true, transaction });
+		const found = await this.rows.runQuery<{ id: string }>(
+			(bindValue) =>
+				`SELECT id FROM applied_actions WHERE owner_id = $1 AND id = ANY(${bindValue(actionIds)})`,
+			this.transaction,
+		);
 		return new Set(found.map(({ id }) => id));
 	}
 
-	async markActionsApplied(actionIds: readonly string[]): Promise<void> {
-		const { rows, transaction, firstStamp } = this;
-		await rows.tables.appliedActions.bulkCreate(
-			actionIds.map((id) => ({ ownerId: rows.ownerId, id, appliedAt: firstStamp })),
-			{ transaction, returning: false },
+	/**
+	 * Stores `changes` under consecutive stamps, marks `actionIds` as applied, and updates the owner's
+	 * head and storage usage, in one statement. Returns the stamps by record key. Call it once.
+	 */
+	async storeChanges(
+		changes: readonly VersionChange[],
+		actionIds: readonly string[] = [],
+	): Promise<Map<string, Instant>> {
+		if (changes.length === 0 && actionIds.length === 0) return new Map();
+		const versions = changes.map(({ after }, index) => ({
+			...after,
+			stamp: new Date(this.firstStamp.getTime() + index).toISOString(),
+		}));
+		const addedBytes = changes.reduce(
+			(sum, { before, after }) => sum + getStoredBytes(after) - getStoredBytes(before),
+			0,
 		);
+
+		await this.storeOwnerSettings(versions);
+		await this.rows.runQuery((bindValue) => {
+			const statements = [
+				...this.buildDeletes(changes, bindValue),
+				...this.buildUpserts(versions, bindValue),
+				...this.buildActionInserts(actionIds, bindValue),
+				`UPDATE owners SET
+					head = greatest(head, ${bindValue(versions.at(-1)?.stamp ?? null)}),
+					stored_bytes = greatest(0, stored_bytes + ${bindValue(addedBytes)})
+				WHERE id = $1`,
+			];
+			return `WITH ${statements.map((sql, index) => `step${index} AS (${sql})`).join()} SELECT`;
+		}, this.transaction);
+		return new Map(versions.map((version) => [getRecordKey(version), version.stamp]));
 	}
 
-	/** Stores `changes` under consecutive stamps, and returns the stamps by record key. Call it once. */
-	async storeChanges(changes: readonly VersionChange[]): Promise<Map<string, Instant>> {
-		const { rows, transaction, firstStamp } = this;
-		const stampedChanges = changes.map(({ before, after }, index) => ({
-			before,
-			after: { ...after, stamp: new Date(firstStamp.getTime() + index).toISOString() },
-		}));
-		await this.deleteReplacedRows(changes);
-		for (const [source, group] of groupBy(stampedChanges, ({ after }) => getSource(after))) {
-			await this.upsertRows(source, group);
-		}
-		if (changes.length > 1) {
-			const head = new Date(firstStamp.getTime() + changes.length - 1);
-			const options = { where: rows.scope("owner"), transaction, validate: false };
-			await rows.tables.accounts.update({ head }, options);
-		}
-		return new Map(stampedChanges.map(({ after }) => [getRecordKey(after), after.stamp]));
+	/** The settings share a row with the head, and one statement cannot update a row twice. */
+	private async storeOwnerSettings(versions: readonly Version[]): Promise<void> {
+		const { rows, transaction } = this;
+		const owner = versions.find(({ kind }) => kind === "owner");
+		if (!owner) return;
+		const options = { where: rows.scope("owner"), transaction, validate: false };
+		await rows.tables.owner.update(toRow(owner), options);
 	}
 
 	/** A record and its tombstone are in different tables, so each replaces the other's row. */
-	private async deleteReplacedRows(changes: readonly VersionChange[]): Promise<void> {
-		const { rows, transaction } = this;
+	private buildDeletes(changes: readonly VersionChange[], bindValue: BindValue): string[] {
 		const replaced = changes.flatMap(({ before, after }) =>
 			before && getSource(before) !== getSource(after) ? before : [],
 		);
 		const groups = groupBy(replaced, (version) => `${getSource(version)}/${version.kind}`);
-		for (const group of groups.values()) {
+		return Array.from(groups.values(), (group) => {
 			const source = getSource(group[0]);
-			const where = rows.scope(source, {
-				id: group.map(({ id }) => id),
-				...(source === "deleted" && { collection: group[0].kind }),
-			});
-			await rows.tables[source].destroy({ where, transaction });
-		}
+			const { from } = getTableStatements(this.rows.tables[source]);
+			return `DELETE ${from} AND ${buildRefCondition(source, group, bindValue)}`;
+		});
 	}
 
-	private async upsertRows(
-		source: Source,
-		changes: readonly [VersionChange, ...VersionChange[]],
-	): Promise<void> {
-		const { rows, transaction } = this;
-		const model = rows.tables[source];
-		const [{ before, after }] = changes;
-		if (changes.length === 1 && before?.record && after.record) {
-			// Sequelize's cost grows with each column, and most edits change one or two.
-			const storedRow = toRow(before);
-			const columns = Object.entries(toRow(after)).filter(
-				([name, value]) => !isSameValue(value, storedRow[name]),
-			);
-			const where = rows.scope(source, { id: after.id });
-			await model.update(Object.fromEntries(columns), { where, transaction, validate: false });
-			return;
-		}
-		await model.bulkCreate(
-			changes.map((change) => ({ ...toRow(change.after), ownerId: rows.ownerId })),
-			{ updateOnDuplicate: Object.keys(model.getAttributes()), returning: false, transaction },
-		);
+	private buildUpserts(versions: readonly Version[], bindValue: BindValue): string[] {
+		const { tables, ownerId } = this.rows;
+		const collectionVersions = versions.filter(({ kind }) => kind !== "owner");
+		return Array.from(groupBy(collectionVersions, getSource), ([source, group]) => {
+			const { buildUpsert, serializeRows } = getTableStatements(tables[source]);
+			const json = serializeRows(group.map((version) => ({ ...toRow(version), ownerId })));
+			return buildUpsert(bindValue(json));
+		});
+	}
+
+	private buildActionInserts(actionIds: readonly string[], bindValue: BindValue): string[] {
+		if (actionIds.length === 0) return [];
+		return [
+			`INSERT INTO applied_actions (owner_id, id, applied_at)
+			SELECT $1::uuid, unnest(${bindValue(actionIds)}::uuid[]), now()`,
+		];
 	}
 }

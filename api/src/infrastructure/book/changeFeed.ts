@@ -1,18 +1,26 @@
-import { Op, QueryTypes, type WhereAttributeHash } from "sequelize";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { declarations, recordTypes } from "@halfmoon/domain/records/collections";
-import type { Version } from "@halfmoon/domain/sync/version";
+import type { FieldValues, Version } from "@halfmoon/domain/sync/version";
 import { compareStrings } from "@halfmoon/domain/text/order";
 import type { PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import type { Source } from "../models/bookModels";
-import type { OwnerRows } from "./ownerRows";
+import type { BindValue, OwnerRows } from "./ownerRows";
+import { getTableStatements } from "./statements";
 
 /** Selects the stamps later than `since`, up to and including `until`. */
 export interface ChangeFilter extends Omit<PullQuery, "maxBytes"> {
 	until: Instant;
 }
 
+interface Change {
+	source: Source;
+	stamp: Date;
+}
+
 const SOURCES: readonly Source[] = [...recordTypes, "deleted"];
+
+/** A low estimate of a row's JSON size, by its number of columns. */
+const MIN_BYTES_PER_COLUMN = 32;
 
 function getDateField(source: Source): string | undefined {
 	return source === "deleted" ? undefined : declarations[source].dateField;
@@ -25,74 +33,79 @@ function listSources({ datedFrom, datedBefore }: ChangeFilter): Source[] {
 	});
 }
 
-function buildWhere(source: Source, filter: ChangeFilter): WhereAttributeHash {
-	const { since, until, datedFrom, datedBefore } = filter;
-	const where = { stamp: { ...(since && { [Op.gt]: since }), [Op.lte]: until } };
+function buildCondition(
+	{ tables }: OwnerRows,
+	source: Source,
+	{ since, until, datedFrom, datedBefore }: ChangeFilter,
+	bindValue: BindValue,
+): string {
 	const dateField = getDateField(source);
-	if (!dateField || !(datedFrom || datedBefore)) return where;
-	const dateRange = {
-		...(datedFrom && { [Op.gte]: datedFrom }),
-		...(datedBefore && { [Op.lt]: datedBefore }),
-	};
-	return { ...where, [dateField]: dateRange };
-}
-
-/** The SQL form of `buildWhere`, since Sequelize has no UNION. Values are named replacements. */
-function buildStampQuery({ tables }: OwnerRows, source: Source, filter: ChangeFilter): string {
-	const model = tables[source];
-	const dateField = getDateField(source);
-	const dateColumn = dateField && model.getAttributes()[dateField]?.field;
+	const dateColumn = dateField && tables[source].getAttributes()[dateField]?.field;
 	const conditions = [
-		`${source === "owner" ? "id" : "owner_id"} = :ownerId`,
-		"stamp <= :until",
-		filter.since && "stamp > :since",
-		dateColumn && filter.datedFrom && `"${dateColumn}" >= :datedFrom`,
-		dateColumn && filter.datedBefore && `"${dateColumn}" < :datedBefore`,
+		`stamp <= ${bindValue(until)}`,
+		since && `stamp > ${bindValue(since)}`,
+		dateColumn && datedFrom && `"${dateColumn}" >= ${bindValue(datedFrom)}`,
+		dateColumn && datedBefore && `"${dateColumn}" < ${bindValue(datedBefore)}`,
 	];
-	const where = conditions.filter(Boolean).join(" AND ");
-	return `SELECT text '${source}' AS source, stamp FROM ${model.tableName} WHERE ${where}`;
+	return conditions.filter(Boolean).join(" AND ");
 }
 
-function selectRows<Row extends object>(
-	{ tables, ownerId }: OwnerRows,
-	sql: string,
-	values: object,
-): Promise<Row[]> {
-	const replacements = { ...values, ownerId };
-	return tables.sequelize.query<Row>(sql, { type: QueryTypes.SELECT, replacements });
+function buildStampQueries(rows: OwnerRows, filter: ChangeFilter, bindValue: BindValue): string[] {
+	return listSources(filter).map((source) => {
+		const { from } = getTableStatements(rows.tables[source]);
+		const condition = buildCondition(rows, source, filter, bindValue);
+		return `SELECT text '${source}' AS source, stamp ${from} AND ${condition}`;
+	});
 }
 
 export async function countChanges(rows: OwnerRows, filter: ChangeFilter): Promise<number> {
-	const queries = listSources(filter).map((source) => buildStampQuery(rows, source, filter));
-	const sql = `SELECT count(*)::int AS count FROM (${queries.join(" UNION ALL ")}) AS changes`;
-	const [result] = await selectRows<{ count: number }>(rows, sql, filter);
+	const [result] = await rows.runQuery<{ count: number }>((bindValue) => {
+		const queries = buildStampQueries(rows, filter, bindValue);
+		return `SELECT count(*)::int AS count FROM (${queries.join(" UNION ALL ")}) AS changes`;
+	});
 	return result?.count ?? 0;
 }
 
+function listFirstChanges(rows: OwnerRows, filter: ChangeFilter, count: number): Promise<Change[]> {
+	return rows.runQuery<Change>((bindValue) => {
+		const limit = `ORDER BY stamp LIMIT ${bindValue(count)}`;
+		const queries = buildStampQueries(rows, filter, bindValue).map((sql) => `(${sql} ${limit})`);
+		return `${queries.join(" UNION ALL ")} ${limit}`;
+	});
+}
+
+/** Omits the changes that cannot fit in `maxBytes`, so that their rows are not read in vain. */
+function takeCandidates({ tables }: OwnerRows, changes: Change[], maxBytes: number): Change[] {
+	let bytes = 0;
+	return changes.filter(({ source }) => {
+		bytes += getTableStatements(tables[source]).columnCount * MIN_BYTES_PER_COLUMN;
+		return bytes <= maxBytes;
+	});
+}
+
 /**
- * Reads the first `limit` changes across all tables, oldest first. `until` is the stamp up to which
- * they are complete. A row written meanwhile has left the range for a later one.
+ * Reads the first changes across all tables, oldest first: at most `maxCount`, and enough to fill
+ * `maxBytes`. `until` is the stamp up to which they are complete. A row written meanwhile has left
+ * the range for a later one.
  */
 export async function readChanges(
 	rows: OwnerRows,
 	filter: ChangeFilter,
-	limit: number,
+	{ maxCount, maxBytes }: { maxCount: number; maxBytes: number },
 ): Promise<{ versions: Version[]; until: Instant }> {
-	const queries = listSources(filter).map(
-		(source) => `(${buildStampQuery(rows, source, filter)} ORDER BY stamp LIMIT :limit)`,
-	);
-	const stamps = await selectRows<{ source: Source; stamp: Date }>(
-		rows,
-		`${queries.join(" UNION ALL ")} ORDER BY stamp LIMIT :limit`,
-		{ ...filter, limit: limit + 1 },
-	);
-	const lastStamp = stamps.length > limit ? stamps[limit - 1]?.stamp : undefined;
-	const until = lastStamp?.toISOString() ?? filter.until;
+	const changes = await listFirstChanges(rows, filter, maxCount + 1);
+	const candidates = takeCandidates(rows, changes.slice(0, maxCount), maxBytes);
+	const lastStamp = candidates.length < changes.length ? candidates.at(-1)?.stamp : undefined;
+	const range = { ...filter, until: lastStamp?.toISOString() ?? filter.until };
 
-	const sources = [...new Set(stamps.slice(0, limit).map(({ source }) => source))];
-	const lists = await Promise.all(
-		sources.map((source) => rows.findVersions(source, buildWhere(source, { ...filter, until }))),
-	);
-	const versions = lists.flat().sort((a, b) => compareStrings(a.stamp ?? "", b.stamp ?? ""));
-	return { versions, until };
+	const versions: Version[] = [];
+	for (const source of new Set(candidates.map((change) => change.source))) {
+		const { select } = getTableStatements(rows.tables[source]);
+		const found = await rows.runQuery<FieldValues>(
+			(bindValue) => `${select} AND ${buildCondition(rows, source, range, bindValue)}`,
+		);
+		versions.push(...found.map((row) => rows.toVersion(source, row)));
+	}
+	versions.sort((a, b) => compareStrings(a.stamp ?? "", b.stamp ?? ""));
+	return { versions, until: range.until };
 }

@@ -1,29 +1,23 @@
-import { Op, type Sequelize, type Transaction, type WhereAttributeHash } from "sequelize";
-import type { RecordType } from "@halfmoon/domain/records/collections";
+import {
+	QueryTypes,
+	type Sequelize,
+	type Transaction,
+	type WhereAttributeHash,
+} from "sequelize";
+import { collections, type RecordType } from "@halfmoon/domain/records/collections";
 import type { FieldValues, Version } from "@halfmoon/domain/sync/version";
-import type { AccountModels } from "../models/accountModels";
 import type { BookModels, Source } from "../models/bookModels";
+import { getTableStatements } from "./statements";
 
-export type BookTables = BookModels & Pick<AccountModels, "accounts"> & { sequelize: Sequelize };
+export type BookTables = BookModels & { sequelize: Sequelize };
 
-function toVersion(source: Source, row: FieldValues): Version {
-	for (const name in row) {
-		const value = row[name];
-		if (value instanceof Date) row[name] = value.toISOString();
-	}
-	const { stamp, fieldTimes = null, ...record } = row;
-	const isTombstone = source === "deleted";
-	return {
-		kind: (isTombstone ? row.collection : source) as RecordType,
-		id: row.id,
-		updatedAt: row.updatedAt,
-		record: isTombstone ? null : record,
-		fieldTimes,
-		stamp,
-	} as Version;
-}
+/** Adds a bind parameter to a query, and returns its placeholder, such as `$2`. */
+export type BindValue = (value: unknown) => string;
 
-/** One owner's rows. Every query on them takes its `where` from `scope`. */
+const MAX_APPLIED_ACTIONS = 100_000;
+const ROWS_PER_DELETE = 20_000;
+
+/** One owner's rows. Every query on them takes the owner's id from `scope` or `runQuery`. */
 export class OwnerRows {
 	constructor(
 		readonly tables: BookTables,
@@ -32,6 +26,32 @@ export class OwnerRows {
 
 	scope(table: keyof BookModels, where?: WhereAttributeHash): WhereAttributeHash {
 		return { ...where, [table === "owner" ? "id" : "ownerId"]: this.ownerId };
+	}
+
+	/** Runs the SQL that `buildSql` returns, in which `$1` is the owner's id. */
+	runQuery<Row extends object>(
+		buildSql: (bindValue: BindValue) => string,
+		transaction?: Transaction,
+	): Promise<Row[]> {
+		const bind: unknown[] = [this.ownerId];
+		const sql = buildSql((value) => `$${bind.push(value)}`);
+		return this.tables.sequelize.query<Row>(sql, { type: QueryTypes.SELECT, bind, transaction });
+	}
+
+	toVersion(source: Source, row: FieldValues): Version {
+		for (const name of getTableStatements(this.tables[source]).instantAttributes) {
+			row[name] &&= new Date(row[name] as Date | string).toISOString();
+		}
+		const { stamp, fieldTimes = null, ...record } = row;
+		const isTombstone = source === "deleted";
+		return {
+			kind: (isTombstone ? row.collection : source) as RecordType,
+			id: row.id,
+			updatedAt: row.updatedAt,
+			record: isTombstone ? null : record,
+			fieldTimes,
+			stamp,
+		} as Version;
 	}
 
 	async findVersions(
@@ -45,12 +65,32 @@ export class OwnerRows {
 			raw: true,
 			transaction,
 		});
-		return (rows as unknown as FieldValues[]).map((row) => toVersion(source, row));
+		return (rows as unknown as FieldValues[]).map((row) => this.toVersion(source, row));
 	}
 
-	/** Forgets the ids of actions applied before `cutoff`. Repeating one makes at worst a conflict. */
-	async deleteAppliedActions(cutoff: Date, transaction: Transaction): Promise<void> {
-		const where = this.scope("appliedActions", { appliedAt: { [Op.lt]: cutoff } });
-		await this.tables.appliedActions.destroy({ where, transaction });
+	/**
+	 * Deletes the ids of actions applied before `cutoff`, and all but the latest
+	 * `MAX_APPLIED_ACTIONS`. Repeating such an action makes at worst a conflict.
+	 */
+	async pruneAppliedActions(cutoff: Date, transaction: Transaction): Promise<void> {
+		await this.runQuery(
+			(bindValue) => `
+				DELETE FROM applied_actions WHERE owner_id = $1 AND applied_at <= greatest(
+					${bindValue(cutoff)},
+					(SELECT applied_at FROM applied_actions WHERE owner_id = $1
+						ORDER BY applied_at DESC OFFSET ${MAX_APPLIED_ACTIONS} LIMIT 1)
+				)`,
+			transaction,
+		);
+	}
+
+	/** Deletes the records and tombstones in batches, so that no statement reaches the query timeout. */
+	async deleteBook(transaction: Transaction): Promise<void> {
+		for (const source of [...collections, "deleted" as const]) {
+			const options = { where: this.scope(source), limit: ROWS_PER_DELETE, transaction };
+			let deletedCount: number;
+			do deletedCount = await this.tables[source].destroy(options);
+			while (deletedCount === ROWS_PER_DELETE);
+		}
 	}
 }

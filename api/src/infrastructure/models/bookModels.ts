@@ -1,16 +1,13 @@
 import { DataTypes, Utils, type Model, type ModelStatic, type Sequelize } from "sequelize";
 import { collections, type RecordType } from "@halfmoon/domain/records/collections";
-import { columnsOf, key, type Table } from "./columns";
+import { columnsOf, key } from "./columns";
 
 const { DATE, TEXT, UUID } = DataTypes;
 
 /** A table whose rows carry stamps: one for each kind of record, and the tombstones. */
 export type Source = RecordType | "deleted";
 
-export interface BookModels extends Record<Source, ModelStatic<Model>> {
-	/** The ids of recent actions, so that a retry is not applied again. */
-	appliedActions: Table<{ ownerId: string; id: string; appliedAt: Date }>;
-}
+export type BookModels = Record<Source, ModelStatic<Model>>;
 
 export function defineBookModels(sequelize: Sequelize): BookModels {
 	const collectionModels = collections.map((collection) => [
@@ -31,11 +28,6 @@ export function defineBookModels(sequelize: Sequelize): BookModels {
 			id: key(UUID),
 			updatedAt: DATE,
 			stamp: DATE,
-		}),
-		appliedActions: sequelize.define("appliedActions", {
-			ownerId: key(UUID),
-			id: key(UUID),
-			appliedAt: DATE,
 		}),
 	};
 }
