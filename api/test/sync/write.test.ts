@@ -212,7 +212,9 @@ test("a delete that overtakes its create still wins, in its own collection only"
 	await ana.delete("clients", id, ELEVEN);
 	expect((await ana.put("clients", buildClient({ id, updatedAt: TEN }))).applied).toBe(false);
 	expect((await ana.put("services", buildService({ id, updatedAt: TEN }))).applied).toBe(true);
-	expect((await ana.pull()).deleted).toEqual([{ collection: "clients", id, updatedAt: ELEVEN, stamp: expect.any(String) }]);
+	expect((await ana.pull()).deleted).toEqual([
+		{ collection: "clients", id, updatedAt: ELEVEN, stamp: expect.any(String) },
+	]);
 });
 
 test("overlaps and unknown references are accepted, and deletes do not cascade", async () => {

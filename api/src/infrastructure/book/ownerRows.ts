@@ -1,9 +1,4 @@
-import {
-	QueryTypes,
-	type Sequelize,
-	type Transaction,
-	type WhereAttributeHash,
-} from "sequelize";
+import { QueryTypes, type Sequelize, type Transaction, type WhereAttributeHash } from "sequelize";
 import { collections, type RecordType } from "@halfmoon/domain/records/collections";
 import type { FieldValues, Version } from "@halfmoon/domain/sync/version";
 import type { BookModels, Source } from "../models/bookModels";

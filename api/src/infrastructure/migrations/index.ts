@@ -3,7 +3,15 @@ import { book } from "./002-book";
 import { restoreGaps } from "./003-restore-gaps";
 import { fieldMerge } from "./004-field-merge";
 import { seriesPatterns } from "./005-series-patterns";
+import { storageUsage } from "./006-storage-usage";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
-export const migrations: Migration[] = [accounts, book, restoreGaps, fieldMerge, seriesPatterns];
+export const migrations: Migration[] = [
+	accounts,
+	book,
+	restoreGaps,
+	fieldMerge,
+	seriesPatterns,
+	storageUsage,
+];

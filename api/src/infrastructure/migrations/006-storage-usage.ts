@@ -6,6 +6,7 @@ const BOOK_TABLES = [
 	"clients",
 	"services",
 	"appointments",
+	"series_patterns",
 	"supplies",
 	"stock_movements",
 	"time_off",
@@ -17,7 +18,7 @@ const BOOK_TABLES = [
 ];
 
 export const storageUsage: Migration = {
-	name: "005-storage-usage",
+	name: "006-storage-usage",
 	async up({ context: { schema, transaction } }) {
 		const storedBytes = { ...defineRequiredColumn(DataTypes.BIGINT), defaultValue: 0 };
 		await schema.addColumn("owners", "stored_bytes", storedBytes, { transaction });
