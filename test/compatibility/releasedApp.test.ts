@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { generateBook } from "@halfmoon/dev/sampleBook/generateBook";
 import { put } from "@halfmoon/domain/book/changes";
 import { shiftDay, toLocalDate } from "@halfmoon/domain/calendar/days";
+import { collections } from "@halfmoon/domain/records/collections";
 import { fullRecord, fullSettings } from "../../api/test/support/fullRecords";
 import { createTestDatabase } from "../support/database";
 import { seedNewAccount, startApiProcess } from "../support/revision/api";
@@ -143,6 +144,17 @@ describe("the released app against the current API", () => {
 			expectConvergence();
 		},
 	);
+
+	test("pulls a page that holds collections added after the release", async () => {
+		const changes = collections.map((collection) => put(collection, fullRecord(collection)));
+
+		await currentApp.appStore.commit(() => changes);
+		await syncBothApps();
+
+		const { id } = changes.find(({ kind }) => kind === "clients");
+		expect(releasedApp.getBook().clients.get(id)).toBeDefined();
+		expectConvergence();
+	});
 
 	// `fullRecord` and `fullSettings` set every field of the current schema, so these two tests cover
 	// each field that is added after the release.

@@ -1,18 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { existsSync } from "node:fs";
-import path from "node:path";
 import { setTimeout } from "node:timers/promises";
 import { memoizeByReference } from "@halfmoon/domain/book/memoize";
-import { loadModules, type Revision } from "./revision";
+import { hasFile, loadModules, type Revision } from "./revision";
 
 const POLL_INTERVAL_MS = 2;
 const DEFAULT_TIMEOUT_MS = 600_000;
 
 const loadAppModules = memoizeByReference(async (revision: Revision) => {
 	// The first release calls the app's store a device.
-	const [storePath, factoryName] = existsSync(
-		path.join(revision.root, "mobile/src/store/appStore.ts"),
-	)
+	const [storePath, factoryName] = hasFile(revision, "mobile/src/store/appStore.ts")
 		? ["mobile/src/store/appStore", "createAppStore"]
 		: ["mobile/src/store/device", "createDevice"];
 	const modules = await loadModules(revision, "app", [

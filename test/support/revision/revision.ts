@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { build } from "esbuild";
@@ -29,6 +30,10 @@ export function openRevision(revisionName: string): Revision {
 		root: extractCommit(commit),
 		buildDirectory: path.join(BUILD_ROOT, commit),
 	};
+}
+
+export function hasFile(revision: Revision, filePath: string): boolean {
+	return existsSync(path.join(revision.root, filePath));
 }
 
 /** Bundles the modules at `modulePaths`, relative to the revision's root, and returns their exports. */
