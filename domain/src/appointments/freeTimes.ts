@@ -14,12 +14,12 @@ import type { Instant } from "../calendar/interval";
 import { holdsSlot, overlapping, startingIn } from "./lookup";
 
 const OFFERED = 6;
-const OFFERED_ON_WANTED_DAY = 3;
+const OFFERED_ON_REQUESTED_DAY = 3;
 const OFFERED_ON_OTHER_DAY = 2;
 const DAYS_SEARCHED = 60;
 const SHORT_VISIT_MIN = 30;
 
-export interface Wanted {
+export interface SlotQuery {
 	/** The appointment being moved, whose own time is free. */
 	id?: string;
 	start: Instant;
@@ -28,7 +28,7 @@ export interface Wanted {
 }
 
 /** One clean-up follows a visit: the longest that any of its services needs. */
-function cleanupMs(book: Book, lines: Wanted["services"]): number {
+function cleanupMs(book: Book, lines: SlotQuery["services"]): number {
 	return (
 		Math.max(0, ...lines.map(({ serviceId }) => book.services.get(serviceId)?.cleanupMin ?? 0)) *
 		MINUTE_MS
@@ -43,11 +43,11 @@ function listFreedStarts(book: Book, day: Day): number[] {
 }
 
 /** Each start on that day, in milliseconds and in order, at which the visit fits. */
-function listFittingStarts(book: Book, day: Day, wanted: Omit<Wanted, "start">): number[] {
-	const length = wanted.minutes * MINUTE_MS;
-	const cleanup = cleanupMs(book, wanted.services);
+function listFittingStarts(book: Book, day: Day, query: Omit<SlotQuery, "start">): number[] {
+	const length = query.minutes * MINUTE_MS;
+	const cleanup = cleanupMs(book, query.services);
 	const taken = overlapping(book.appointments, spanOfDays(day))
-		.filter((other) => holdsSlot(other) && other.id !== wanted.id)
+		.filter((other) => holdsSlot(other) && other.id !== query.id)
 		.map((other) => ({
 			from: Date.parse(other.start),
 			to: Date.parse(other.end) + cleanupMs(book, other.services),
@@ -82,46 +82,79 @@ function* iterateSearchDays(requestedDay: Day, today: Day): Generator<Day> {
 	}
 }
 
-/** A few free starts around `wanted.start`, in order. Only those on a past requested day are past. */
-export function freeTimesNear(book: Book, wanted: Wanted, now: Instant): Instant[] {
-	const [requestedDay, today] = [toLocalDate(wanted.start), toLocalDate(now)];
-	const minSpacingMs = Math.max(wanted.minutes, SHORT_VISIT_MIN) * MINUTE_MS;
-	const offered: number[] = [];
+/** The free starts on `day`, in milliseconds, nearest first to the time of day of `query`. */
+function listNearestStarts(book: Book, day: Day, query: SlotQuery, now: Instant): number[] {
+	const ideal = Date.parse(instantAt(day, wallMinutesOf(query.start)));
+	const isToday = day === toLocalDate(now);
+	return listFittingStarts(book, day, query)
+		.filter((start) => !isToday || start >= Date.parse(now))
+		.sort((a, b) => Math.abs(a - ideal) - Math.abs(b - ideal));
+}
 
-	for (const day of iterateSearchDays(requestedDay, today)) {
-		const ideal = Date.parse(instantAt(day, wallMinutesOf(wanted.start)));
-		const maxCount = Math.min(
-			OFFERED,
-			offered.length + (day === requestedDay ? OFFERED_ON_WANTED_DAY : OFFERED_ON_OTHER_DAY),
-		);
-		const nearestFirst = listFittingStarts(book, day, wanted)
-			.filter((start) => day !== today || start >= Date.parse(now))
-			.sort((a, b) => Math.abs(a - ideal) - Math.abs(b - ideal));
+/** Adds `candidates` to `chosen`, up to `maxCount` in all, keeping them a visit's length apart. */
+function addSpacedStarts(
+	chosen: readonly number[],
+	candidates: readonly number[],
+	{ minutes }: SlotQuery,
+	maxCount: number,
+): number[] {
+	const minSpacingMs = Math.max(minutes, SHORT_VISIT_MIN) * MINUTE_MS;
+	const starts = [...chosen];
+	for (const start of candidates) {
+		const isSpaced = starts.every((other) => Math.abs(other - start) >= minSpacingMs);
+		if (starts.length < maxCount && isSpaced) starts.push(start);
+	}
+	return starts;
+}
+
+function toSortedInstants(starts: readonly number[]): Instant[] {
+	return [...starts].sort((a, b) => a - b).map((start) => new Date(start).toISOString());
+}
+
+/** A few free starts around `query.start`, in order. Only those on a past requested day are past. */
+export function findFreeTimesNear(book: Book, query: SlotQuery, now: Instant): Instant[] {
+	const requestedDay = toLocalDate(query.start);
+	let offered: number[] = [];
+
+	for (const day of iterateSearchDays(requestedDay, toLocalDate(now))) {
+		const dayLimit = day === requestedDay ? OFFERED_ON_REQUESTED_DAY : OFFERED_ON_OTHER_DAY;
+		const maxCount = Math.min(OFFERED, offered.length + dayLimit);
+		const nearestFirst = listNearestStarts(book, day, query, now);
 		if (day === requestedDay) {
-			// The requested start and freed starts are exempt from `minSpacingMs`.
-			const preferredStarts = [ideal, ...listFreedStarts(book, day)];
-			offered.push(
-				...nearestFirst.filter((start) => preferredStarts.includes(start)).slice(0, OFFERED),
-			);
+			// The requested start and freed starts need no spacing.
+			const preferredStarts = [Date.parse(query.start), ...listFreedStarts(book, day)];
+			offered = nearestFirst.filter((start) => preferredStarts.includes(start)).slice(0, OFFERED);
 		}
-		for (const start of nearestFirst) {
-			if (
-				offered.length < maxCount &&
-				offered.every((other) => Math.abs(other - start) >= minSpacingMs)
-			)
-				offered.push(start);
-		}
+		offered = addSpacedStarts(offered, nearestFirst, query, maxCount);
 		if (offered.length === OFFERED) break;
 	}
-	return offered.sort((a, b) => a - b).map((start) => new Date(start).toISOString());
+	return toSortedInstants(offered);
+}
+
+/** Free starts on the day of `query`, and on the nearest earlier and later days that have any. */
+export function findFreeTimesOnBothSides(book: Book, query: SlotQuery, now: Instant): Instant[] {
+	const requestedDay = toLocalDate(query.start);
+	const searchDays = [...iterateSearchDays(requestedDay, toLocalDate(now))];
+	const pickFromFirstFreeDay = (days: readonly Day[]): number[] => {
+		for (const day of days) {
+			const starts = listNearestStarts(book, day, query, now);
+			if (starts.length > 0) return addSpacedStarts([], starts, query, OFFERED_ON_OTHER_DAY);
+		}
+		return [];
+	};
+	return toSortedInstants([
+		...pickFromFirstFreeDay(searchDays.filter((day) => day < requestedDay)),
+		...pickFromFirstFreeDay([requestedDay]),
+		...pickFromFirstFreeDay(searchDays.filter((day) => day > requestedDay)),
+	]);
 }
 
 /** The default start of a new appointment on `day`: the first at which `visit` fits, if any. */
-export function firstFreeStart(
+export function findFirstFreeStart(
 	book: Book,
 	day: Day,
 	now: Instant,
-	visit: Omit<Wanted, "start"> = { minutes: SHORT_VISIT_MIN, services: [] },
+	visit: Omit<SlotQuery, "start"> = { minutes: SHORT_VISIT_MIN, services: [] },
 ): Instant {
 	const isToday = day === toLocalDate(now);
 	const free = listFittingStarts(book, day, visit).find(

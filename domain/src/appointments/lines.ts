@@ -28,6 +28,19 @@ export function hasCustomPrice({ customPrice, priceCents, services }: Appointmen
 	return customPrice === true || priceCents !== priceOfLines(services);
 }
 
+/** Null if `appointment` costs the sum of its services. */
+export function getCustomPrice(appointment: Appointment): number | null {
+	return hasCustomPrice(appointment) ? appointment.priceCents : null;
+}
+
+/** Equal for lines with the same services and minutes, whatever their order and prices. */
+export function getLinesKey(lines: readonly AppointmentService[]): string {
+	return lines
+		.map(({ serviceId, durationMin }) => `${serviceId}:${durationMin}`)
+		.sort()
+		.join();
+}
+
 /** Compares service ids only, ignoring their order, minutes and prices. */
 export function hasSameServices(a: Appointment, b: Appointment): boolean {
 	const joinIds = ({ services }: Appointment): string =>

@@ -2,11 +2,10 @@ import { type Day, toLocalDate, daysBetween, sameTimeInDays } from "../calendar/
 import type { Instant } from "../calendar/interval";
 
 /**
- * The same local time `weeks` after `sourceStart`. If that day is before `today`, the weeks are
- * counted from the latest occurrence of the same weekday instead.
+ * The same weekday and local time `weeks` after `sourceStart`. For a past visit, the weeks are
+ * counted from the occurrence of its weekday that is nearest to `today`.
  */
 export function getRebookStart(sourceStart: Instant, weeks: number, today: Day): Instant {
-	const elapsedDays = daysBetween(toLocalDate(sourceStart), today);
-	const skippedWeeks = elapsedDays > weeks * 7 ? Math.floor(elapsedDays / 7) : 0;
-	return sameTimeInDays(sourceStart, (skippedWeeks + weeks) * 7);
+	const elapsedWeeks = Math.max(0, Math.round(daysBetween(toLocalDate(sourceStart), today) / 7));
+	return sameTimeInDays(sourceStart, (elapsedWeeks + weeks) * 7);
 }

@@ -4,7 +4,7 @@ import type { ParsedNumber } from "../money/typedNumbers";
 import type { Appointment, AppointmentService, PaymentMethod } from "../records/appointment";
 import { validateRecord, type ValidationResult } from "../records/validate";
 import { limits } from "../records/limits";
-import { endOfLines, hasCustomPrice, priceOfLines } from "./lines";
+import { endOfLines, getCustomPrice, priceOfLines } from "./lines";
 
 export type TypedLine = Omit<AppointmentService, "durationMin"> & { durationMin: ParsedNumber };
 
@@ -29,8 +29,8 @@ export function spanOfLines(start: Instant, lines: readonly TypedLine[]): Interv
 }
 
 export function fieldsOf(appointment: Appointment): BookingFields {
-	const { clientId, start, services, priceCents, notes, paymentMethod, tipCents } = appointment;
-	const customPriceCents = hasCustomPrice(appointment) ? priceCents : null;
+	const { clientId, start, services, notes, paymentMethod, tipCents } = appointment;
+	const customPriceCents = getCustomPrice(appointment);
 	return { clientId, start, services, customPriceCents, notes, paymentMethod, tipCents };
 }
 
@@ -51,11 +51,11 @@ function assemble(
 export function createAppointment(
 	{ now, newId }: EditContext,
 	fields: Partial<BookingFields>,
-	id: string = newId(),
+	identity: Pick<Appointment, "id"> & Partial<Pick<Appointment, "seriesId" | "seriesEveryWeeks">>,
 ): ValidationResult<Appointment> {
 	const services = fields.services?.map((line) => ({ ...line, id: newId() }));
 	return assemble(
-		{ id, status: "scheduled", createdAt: now, updatedAt: now },
+		{ ...identity, status: "scheduled", createdAt: now, updatedAt: now },
 		{ ...fields, services },
 	);
 }

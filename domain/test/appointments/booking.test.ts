@@ -77,8 +77,7 @@ describe("a new appointment", () => {
 
 	test("is refused if its client was deleted while the editor was open", () => {
 		expect(getPlanError(buildBook(), buildRequest("2027-01-07T10:00"))).toEqual({
-			kind: "invalid",
-			errors: { clientId: "required" },
+			kind: "clientDeleted",
 		});
 	});
 
@@ -232,7 +231,7 @@ describe("saving an existing appointment", () => {
 
 	test("is blocked if it was deleted meanwhile and its time taken", () => {
 		const synced = putRecord(emptyAgenda, "appointments", buildAppointmentAt("2027-01-07T10:00"));
-		expect(getPlanError(synced, { originalRecord: existing, fields: { notes: "Red" } }).kind).toBe(
+		expect(getPlanError(synced, { originalRecord: existing, recreationAgreed: true }).kind).toBe(
 			"clash",
 		);
 	});

@@ -1,4 +1,4 @@
-import { firstFreeStart, freeTimesNear } from "../../src/appointments/freeTimes";
+import { findFirstFreeStart, findFreeTimesNear } from "../../src/appointments/freeTimes";
 import { buildBook, buildLine, buildOwner, buildService, buildTimeOff } from "../builders";
 import {
 	buildAppointmentAt,
@@ -15,9 +15,11 @@ const acrylic = buildService({ cleanupMin: 15 });
 function suggestStarts(records, { time = "10:00", now = `${THURSDAY}T08:00`, ...request } = {}) {
 	const book = buildBook({ services: [acrylic], ...records });
 	const start = toInstant(`${THURSDAY}T${time}`);
-	return freeTimesNear(book, { start, minutes: 60, services: [], ...request }, toInstant(now)).map(
-		toLocalTime,
-	);
+	return findFreeTimesNear(
+		book,
+		{ start, minutes: 60, services: [], ...request },
+		toInstant(now),
+	).map(toLocalTime);
 }
 
 const suggestSameDay = (records, options?) =>
@@ -150,7 +152,7 @@ describe("clean-up time", () => {
 
 describe("the default start of a new appointment", () => {
 	const getDefaultStart = (appointments, now) =>
-		toLocalTime(firstFreeStart(buildBook({ appointments }), THURSDAY, toInstant(now)));
+		toLocalTime(findFirstFreeStart(buildBook({ appointments }), THURSDAY, toInstant(now)));
 
 	test.each([
 		["the opening time of a free day", [], "2027-01-01T15:00", "09:00"],
@@ -166,7 +168,7 @@ describe("the default start of a new appointment", () => {
 	test("skips a gap that is too short for the chosen services", () => {
 		const book = buildBook({ appointments: [buildBlock("09:30", 60)] });
 		const visit = { minutes: 60, services: [] };
-		const start = firstFreeStart(book, THURSDAY, toInstant("2027-01-01T15:00"), visit);
+		const start = findFirstFreeStart(book, THURSDAY, toInstant("2027-01-01T15:00"), visit);
 		expect(toLocalTime(start)).toBe(`${THURSDAY}T10:30`);
 	});
 });

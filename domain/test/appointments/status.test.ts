@@ -1,4 +1,4 @@
-import { buildBook } from "../builders";
+import { buildBook, buildClient, buildTimeOff } from "../builders";
 import {
 	buildAppointmentAt,
 	buildVisit,
@@ -7,13 +7,18 @@ import {
 	listField,
 	saveBooking,
 	toInstant,
+	WHOLE_DAY,
 } from "../helpers";
 
 const START = "2027-01-07T10:00";
+const ana = buildClient();
 
 function buildTransition(from, to) {
-	const originalRecord = buildAppointmentAt(START, { status: from });
-	return [buildBook({ appointments: [originalRecord] }), { originalRecord, status: to }];
+	const originalRecord = buildAppointmentAt(START, { clientId: ana.id, status: from });
+	return [
+		buildBook({ clients: [ana], appointments: [originalRecord] }),
+		{ originalRecord, status: to },
+	];
 }
 
 test.each([
@@ -37,9 +42,12 @@ test.each([
 });
 
 describe.each(["cancelled", "no_show"])("a %s appointment whose slot was taken", (status) => {
-	const originalRecord = buildAppointmentAt(START, { status });
+	const originalRecord = buildAppointmentAt(START, { clientId: ana.id, status });
 	const conflictingAppointment = buildAppointmentAt("2027-01-07T10:30");
-	const book = buildBook({ appointments: [originalRecord, conflictingAppointment] });
+	const book = buildBook({
+		clients: [ana],
+		appointments: [originalRecord, conflictingAppointment],
+	});
 
 	test("cannot be restored", () => {
 		expect(
@@ -61,12 +69,40 @@ describe.each(["cancelled", "no_show"])("a %s appointment whose slot was taken",
 
 test("reopening a visit and completing it again keeps its payment and tip", () => {
 	const payment = { paymentMethod: "card", tipCents: 500 };
-	const originalRecord = buildVisit(START, payment);
-	const reopened = saveBooking(buildBook({ appointments: [originalRecord] }), {
+	const originalRecord = buildVisit(START, { clientId: ana.id, ...payment });
+	const reopened = saveBooking(buildBook({ clients: [ana], appointments: [originalRecord] }), {
 		originalRecord,
 		status: "scheduled",
 	});
 	expect(
 		listAppointments(saveBooking(reopened, { originalRecord, status: "completed" })),
 	).toMatchObject([payment]);
+});
+
+test.each(["cancelled", "no_show", "completed"])(
+	"rescheduling a %s appointment inside a holiday asks first",
+	(status) => {
+		const holiday = buildTimeOff({ firstDay: "2027-01-04", lastDay: "2027-01-10", ...WHOLE_DAY });
+		const originalRecord = buildAppointmentAt(START, { clientId: ana.id, status });
+		const book = buildBook({ clients: [ana], appointments: [originalRecord], timeOff: [holiday] });
+		expect(getPlanError(book, { originalRecord, status: "scheduled" })).toEqual({
+			kind: "askHours",
+			conflict: { kind: "timeOff", timeOff: holiday },
+		});
+	},
+);
+
+describe("completing tomorrow's visit", () => {
+	const originalRecord = buildAppointmentAt("2027-01-08T09:00", { clientId: ana.id });
+	const book = buildBook({ clients: [ana], appointments: [originalRecord] });
+	const request = { originalRecord, status: "completed" };
+
+	test("asks first", () => {
+		expect(getPlanError(book, request).kind).toBe("askEarlyCompletion");
+	});
+
+	test("is saved once the owner agrees", () => {
+		const saved = saveBooking(book, { ...request, earlyCompletionAgreed: true });
+		expect(listField(saved, "status")).toEqual(["completed"]);
+	});
 });

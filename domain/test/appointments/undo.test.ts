@@ -1,11 +1,13 @@
 import { planBooking, planDeletion } from "../../src/appointments/booking";
+import { movedTo } from "../../src/appointments/revise";
 import { planUndo } from "../../src/appointments/undo";
 import { inverseOf } from "../../src/book/changes";
-import { buildBook, createEditContext } from "../builders";
+import { buildBook, buildClient, createEditContext } from "../builders";
 import { applyPlan, buildAppointmentAt, listAppointments, putRecord, toInstant } from "../helpers";
 
-const originalRecord = buildAppointmentAt("2027-01-07T10:00");
-const original = buildBook({ appointments: [originalRecord] });
+const ana = buildClient();
+const originalRecord = buildAppointmentAt("2027-01-07T10:00", { clientId: ana.id });
+const original = buildBook({ clients: [ana], appointments: [originalRecord] });
 const plans = {
 	move: planBooking(original, createEditContext(), {
 		originalRecord,
@@ -19,7 +21,10 @@ const plans = {
 function attemptUndo(plan, interleave = (book) => book) {
 	const afterAction = applyPlan(original, plan);
 	const book = interleave(afterAction);
-	return { book, undo: planUndo(book, afterAction, inverseOf(original, plan)) };
+	return {
+		book,
+		undo: planUndo(book, afterAction, inverseOf(original, plan), createEditContext().now),
+	};
 }
 
 const updateOpened = (fields) => (book) =>
@@ -40,16 +45,21 @@ describe.each(Object.entries(plans))("undoing a %s", (_, plan) => {
 	});
 });
 
-test("undo does not erase a later edit", () => {
-	expect(attemptUndo(plans.move, updateOpened({ notes: "Red" })).undo.error).toEqual({
-		kind: "changedSince",
-	});
+test.each(["move", "cancellation"])("undoing a %s keeps a later edit of another field", (name) => {
+	const { book, undo } = attemptUndo(plans[name], updateOpened({ notes: "Red" }));
+	expect(listAppointments(applyPlan(book, undo))).toEqual([{ ...originalRecord, notes: "Red" }]);
+});
+
+test.each([
+	["moved again", updateOpened(movedTo(originalRecord, toInstant("2027-02-02T09:00")))],
+	["completed", updateOpened({ status: "completed" })],
+	["deleted", (book) => applyPlan(book, plans.deletion)],
+])("undoing a move is refused once the appointment was %s", (_, interleave) => {
+	expect(attemptUndo(plans.move, interleave).undo.error).toEqual({ kind: "changedSince" });
 });
 
 test("undo still works after a sync has changed only updatedAt", () => {
-	const { book, undo } = attemptUndo(
-		plans.move,
-		updateOpened({ updatedAt: toInstant("2027-01-07T08:01") }),
-	);
-	expect(listAppointments(applyPlan(book, undo))).toEqual([originalRecord]);
+	const updatedAt = toInstant("2027-01-07T08:01");
+	const { book, undo } = attemptUndo(plans.move, updateOpened({ updatedAt }));
+	expect(listAppointments(applyPlan(book, undo))).toEqual([{ ...originalRecord, updatedAt }]);
 });

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { freeTimesNear } from "../../src/appointments/freeTimes";
+import { findFreeTimesNear } from "../../src/appointments/freeTimes";
 import { instantAt } from "../../src/calendar/days";
 import { buildBook, buildClient, buildLine, buildService } from "../builders";
 import { buildAppointmentAt, getPlanError, TIME_ZONES } from "../helpers";
@@ -40,7 +40,7 @@ test.each(TIME_ZONES)("every suggested time can be booked with no question in %s
 		fc.property(anyRecords, anyService, anyStart, anyStart, (records, service, requested, now) => {
 			const book = buildBook({ ...records, clients: [client], services: [service] });
 			const services = [buildLine(service)];
-			const starts = freeTimesNear(
+			const starts = findFreeTimesNear(
 				book,
 				{ start: requested, minutes: service.durationMin, services },
 				now,

@@ -16,7 +16,9 @@ export interface AppointmentEditorParams extends EditorParams {
 	day?: Day;
 	clientId?: string;
 	/** Starts from a copy of another appointment, some weeks on. */
-	rebook?: { id: string; weeks: number; continueSeries?: boolean };
+	rebook?: { id: string; weeks: number };
+	/** Extends the series of the appointment with this id. */
+	extendFromId?: string;
 }
 
 export type WelcomeRoutes = {

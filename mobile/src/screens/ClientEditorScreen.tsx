@@ -1,30 +1,18 @@
-import { likelyDuplicate } from "@halfmoon/domain/clients/duplicates";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { BirthdayPanel } from "../components/clients/BirthdayPanel";
+import { DuplicateWarning } from "../components/clients/DuplicateWarning";
 import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormText } from "../components/ui/FormText";
 import { Panel } from "../components/ui/Panel";
-import { WarningText } from "../components/ui/Text";
 import { useText } from "../context/LocaleContext";
-import { useBook } from "../features/book/useBook";
 import { type ClientEditor, useClientEditor } from "../features/clients/useClientEditor";
 import type { BookScreenProps } from "../navigation/routes";
 
-function DuplicateWarning({ editor: { form, id } }: { editor: ClientEditor }): ReactNode {
-	const t = useText();
+function DraftDuplicateWarning({ editor: { form, id } }: { editor: ClientEditor }): ReactNode {
 	const [name, phone] = useWatch({ control: form.control, name: ["name", "phone"] });
-	const duplicate = likelyDuplicate(useBook().clients, { id, name, phone });
-	return (
-		duplicate && (
-			<WarningText>
-				{t("clients.duplicate", {
-					who: [duplicate.name, duplicate.phone].filter(Boolean).join(", "),
-				})}
-			</WarningText>
-		)
-	);
+	return <DuplicateWarning draft={{ id, name, phone }} />;
 }
 
 export function ClientEditorScreen({
@@ -49,7 +37,7 @@ export function ClientEditorScreen({
 					onSubmit={() => form.setFocus("phone")}
 				/>
 				<FormText form={form} name="phone" kind="phone" label={t("clients.phone")} />
-				<DuplicateWarning editor={editor} />
+				<DraftDuplicateWarning editor={editor} />
 				<FormText form={form} name="notes" kind="paragraphs" label={t("common.notes")} />
 			</Panel>
 			<BirthdayPanel editor={editor} />

@@ -9,6 +9,7 @@ import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { useBookNavigation } from "../../navigation/routes";
 import { CallButton } from "../clients/CallButton";
+import { DuplicateWarning } from "../clients/DuplicateWarning";
 import { FormProblem, FormText } from "../ui/FormText";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
@@ -59,6 +60,10 @@ export function ClientPanel({
 		set("newClient", buildClientFromQuery(query));
 		form.clearErrors("clientId");
 	};
+	const selectExistingClient = (id: string): void => {
+		set("newClient", null);
+		onSelect(id);
+	};
 
 	if (newClient) {
 		return (
@@ -80,6 +85,7 @@ export function ClientPanel({
 					/>
 				</View>
 				<FormText form={form} name="newClient.phone" kind="phone" label={t("clients.phone")} />
+				<DuplicateWarning draft={newClient} onSelect={selectExistingClient} />
 			</Panel>
 		);
 	}

@@ -1,4 +1,4 @@
-import { freeTimesNear, type Wanted } from "@halfmoon/domain/appointments/freeTimes";
+import { findFreeTimesNear, type SlotQuery } from "@halfmoon/domain/appointments/freeTimes";
 import type { Book } from "@halfmoon/domain/book/book";
 import { type Day, toLocalDate, daysBetween, weekdayOf } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
@@ -14,8 +14,9 @@ const SHORT_LABEL_MAX_DAYS = 14;
 
 interface FreeTimesProps {
 	book: Book;
-	request: Wanted;
-	selected: Instant;
+	query: SlotQuery;
+	findTimes?: typeof findFreeTimesNear;
+	selected: Instant | null;
 	onSelect(start: Instant): void;
 }
 
@@ -28,21 +29,27 @@ function formatOptionLabel(format: Formats, start: Instant, requestedDay: Day): 
 	return `${format.weekday(weekdayOf(day), "short")} ${Number(day.slice(8))} · ${format.time(start)}`;
 }
 
-export function FreeTimes({ book, request, selected, onSelect }: FreeTimesProps): ReactNode {
+export function FreeTimes({
+	book,
+	query,
+	findTimes = findFreeTimesNear,
+	selected,
+	onSelect,
+}: FreeTimesProps): ReactNode {
 	const { t, format } = useLocale();
 	const now = useNow();
 	if (!useBookIsWhole()) return <Hint>{t("booking.freeLater")}</Hint>;
 
-	const options = freeTimesNear(book, request, now).map((value) => ({
+	const options = findTimes(book, query, now).map((value) => ({
 		value,
-		label: formatOptionLabel(format, value, toLocalDate(request.start)),
+		label: formatOptionLabel(format, value, toLocalDate(query.start)),
 	}));
-	const title = t("booking.freeFor", { count: request.minutes });
+	const title = t("booking.freeFor", { count: query.minutes });
 	if (options.length === 0) return <Hint>{t("booking.nothingFree")}</Hint>;
 	return (
 		<>
 			<Hint>{title}</Hint>
-			<ChipChoice label={title} options={options} value={selected} onChange={onSelect} />
+			<ChipChoice label={title} options={options} value={selected ?? ""} onChange={onSelect} />
 		</>
 	);
 }

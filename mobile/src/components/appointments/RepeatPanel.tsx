@@ -1,6 +1,6 @@
-import { repeatStarts } from "@halfmoon/domain/appointments/series";
+import { listRepeatStarts } from "@halfmoon/domain/appointments/series";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useLocale } from "../../context/LocaleContext";
 import { DEFAULT_REPEAT } from "../../features/appointments/appointmentDraft";
@@ -16,7 +16,9 @@ const DURATION_MONTH_OPTIONS = [3, 6, 12];
 export function RepeatPanel({ editor: { form, set } }: { editor: AppointmentEditor }): ReactNode {
 	const { t, format } = useLocale();
 	const [repeat, start] = useWatch({ control: form.control, name: ["repeat", "start"] });
-	const starts = repeat ? repeatStarts(start, repeat) : [];
+	// Switching an extension off and on again must keep its series and interval.
+	const [initialRepeat] = useState(repeat ?? DEFAULT_REPEAT);
+	const starts = repeat ? listRepeatStarts(start, repeat) : [];
 	const summary = t("booking.seriesSummary", {
 		count: starts.length + 1,
 		day: format.day(toLocalDate(starts.at(-1) ?? start)),
@@ -29,7 +31,7 @@ export function RepeatPanel({ editor: { form, set } }: { editor: AppointmentEdit
 				label={t("booking.standing")}
 				detail={repeat ? summary : undefined}
 				value={repeat !== null}
-				onChange={(isEnabled) => set("repeat", isEnabled ? DEFAULT_REPEAT : null)}
+				onChange={(isEnabled) => set("repeat", isEnabled ? initialRepeat : null)}
 			/>
 			{repeat && (
 				<>

@@ -1,103 +1,90 @@
-import { movedTo } from "@halfmoon/domain/appointments/revise";
-import type { DateDecisions, TroubledDate } from "@halfmoon/domain/appointments/series";
-import { applyChanges, put } from "@halfmoon/domain/book/changes";
-import { minutesIn, type Instant } from "@halfmoon/domain/calendar/interval";
+import {
+	type DateDecision,
+	type DateDecisions,
+	findDecisionErrors,
+	getDefaultDecisions,
+	planPlacement,
+	type SeriesConflict,
+	type SeriesPlacement,
+} from "@halfmoon/domain/appointments/seriesConflicts";
+import { applyChanges } from "@halfmoon/domain/book/changes";
 import { useState, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
-import { getClientName } from "../../features/clients/clientName";
-import { useTheme } from "../../theme/theme";
 import { Button } from "../ui/Button";
-import { ChipChoice } from "../ui/Chip";
 import { Dialog } from "../ui/Dialog";
-import { RecordCard } from "../ui/RecordCard";
-import { Text } from "../ui/Text";
-import { FreeTimes } from "./FreeTimes";
+import { ErrorText, Text } from "../ui/Text";
+import { SeriesConflictCard } from "./SeriesConflictCard";
 
 interface SeriesConflictsDialogProps {
-	dates: readonly TroubledDate[];
+	placement: SeriesPlacement;
+	/** From an earlier attempt to save the same request. */
+	initialDecisions: DateDecisions;
 	onClose(decisions: DateDecisions | null): void;
 }
 
-/** Collects a skip or move decision for each of `dates` before the series is saved. */
-export function SeriesConflictsDialog({ dates, onClose }: SeriesConflictsDialogProps): ReactNode {
+/** Collects a decision for each date of a series that is not free. Saves only valid decisions. */
+export function SeriesConflictsDialog({
+	placement,
+	initialDecisions,
+	onClose,
+}: SeriesConflictsDialogProps): ReactNode {
 	const { t, format } = useLocale();
-	const { colors } = useTheme();
 	const book = useBook();
-	const [decisions, setDecisions] = useState<DateDecisions>(() =>
-		Object.fromEntries(dates.map(({ appointment }) => [appointment.start, "skip"])),
-	);
-	const [expandedStart, setExpandedStart] = useState<Instant | null>(null);
+	const { conflicts } = placement;
+	const [decisions, setDecisions] = useState<DateDecisions>(() => ({
+		...getDefaultDecisions(conflicts),
+		...initialDecisions,
+	}));
+	const [isSubmitted, setIsSubmitted] = useState(false);
 
-	const setDecision = (start: Instant, decision: Instant | "skip"): void => {
-		setDecisions({ ...decisions, [start]: decision });
-		setExpandedStart(null);
+	const pendingBook = applyChanges(book, planPlacement(placement, decisions));
+	const errors = findDecisionErrors(book, placement, decisions);
+	const firstInvalid = conflicts.find(({ appointment }) => errors.has(appointment.id));
+	const hoursConflicts = conflicts.filter(({ reason }) => reason.kind !== "clash");
+
+	const setDecision = (targets: readonly SeriesConflict[], decision: DateDecision): void => {
+		const entries = targets.map(({ appointment }) => [appointment.id, decision]);
+		setDecisions({ ...decisions, ...Object.fromEntries(entries) });
+		setIsSubmitted(false);
 	};
-	const movedAppointments = dates.flatMap(({ appointment }) => {
-		const decision = decisions[appointment.start] ?? "skip";
-		return decision === "skip" ? [] : movedTo(appointment, decision);
-	});
-	// Includes pending moves, so that two dates are never offered the same free time.
-	const bookWithMoves = applyChanges(
-		book,
-		movedAppointments.map((moved) => put("appointments", moved)),
-	);
+	const submitDecisions = (): void => (firstInvalid ? setIsSubmitted(true) : onClose(decisions));
 
 	const actions = (
 		<>
-			<Button kind="primary" label={t("booking.saveSeries")} onPress={() => onClose(decisions)} />
+			{isSubmitted && firstInvalid && (
+				<ErrorText>
+					{t("booking.checkDate", { when: format.dayAndTime(firstInvalid.appointment.start) })}
+				</ErrorText>
+			)}
+			<Button kind="primary" label={t("booking.saveSeries")} onPress={submitDecisions} />
 			<Button kind="plain" label={t("common.back")} onPress={() => onClose(null)} />
 		</>
 	);
 	return (
 		<Dialog
-			title={t("booking.troubled", { count: dates.length })}
+			title={t("booking.datesNotFree", { count: conflicts.length })}
 			actions={actions}
 			onDismiss={() => onClose(null)}
 		>
-			<Text tone="muted">{t("booking.troubledHint")}</Text>
-			{dates.map(({ appointment, trouble }) => {
-				const { id, start } = appointment;
-				const moved = movedAppointments.find((candidate) => candidate.id === id);
-				const conflictReason =
-					trouble.kind === "clash"
-						? t("booking.clashesWith", {
-								name: getClientName(t, book, trouble.conflictingAppointment.clientId),
-								time: format.times(trouble.conflictingAppointment),
-							})
-						: t(`booking.hours.${trouble.kind}`);
-				const footer = (
-					<>
-						<ChipChoice
-							label={format.dayAndTime(start)}
-							options={[
-								{ value: false, label: t("booking.skip") },
-								{ value: true, label: t("booking.move") },
-							]}
-							value={moved !== undefined || expandedStart === start}
-							onChange={(shouldMove) =>
-								shouldMove ? setExpandedStart(start) : setDecision(start, "skip")
-							}
-						/>
-						{expandedStart === start && (
-							<FreeTimes
-								book={bookWithMoves}
-								request={{ ...appointment, minutes: minutesIn(appointment) }}
-								selected={moved?.start ?? start}
-								onSelect={(to) => setDecision(start, to)}
-							/>
-						)}
-					</>
-				);
+			<Text tone="muted">{t("booking.datesNotFreeHint")}</Text>
+			{hoursConflicts.length > 1 && (
+				<Button
+					label={t("booking.bookAllAnyway", { count: hoursConflicts.length })}
+					onPress={() => setDecision(hoursConflicts, { action: "bookAnyway" })}
+				/>
+			)}
+			{conflicts.map((conflict) => {
+				const { id } = conflict.appointment;
+				const error = errors.get(id);
 				return (
-					<RecordCard
-						key={start}
-						title={format.dayAndTime(start)}
-						stripe={moved ? colors.completed : colors.warning}
-						lines={[
-							moved ? t("booking.moved", { when: format.dayAndTime(moved.start) }) : conflictReason,
-						]}
-						footer={footer}
+					<SeriesConflictCard
+						key={id}
+						book={pendingBook}
+						conflict={conflict}
+						decision={decisions[id]}
+						error={isSubmitted || error?.kind === "clash" ? error : undefined}
+						onDecide={(decision) => setDecision([conflict], decision)}
 					/>
 				);
 			})}

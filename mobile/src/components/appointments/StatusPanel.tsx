@@ -1,6 +1,6 @@
 import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
 import { nextStatuses } from "@halfmoon/domain/appointments/status";
-import type { Appointment } from "@halfmoon/domain/records/appointment";
+import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
@@ -16,6 +16,7 @@ import { Hint, Text } from "../ui/Text";
 import { StatusBadge } from "./AppointmentBadges";
 import { ClashingAppointmentCard } from "./AppointmentCard";
 
+const STATUS_ORDER: Status[] = ["completed", "no_show", "cancelled", "scheduled"];
 const REBOOK_WEEKS = [2, 3, 4, 6];
 
 function ClashNotice({ appointment }: { appointment: Appointment }): ReactNode {
@@ -36,7 +37,7 @@ function ClashNotice({ appointment }: { appointment: Appointment }): ReactNode {
 	);
 }
 
-/** Status and rebook actions for a saved appointment. Each one also saves the draft. */
+/** Status and rebook actions for a saved appointment. */
 export function StatusPanel({
 	editor,
 	appointment,
@@ -57,13 +58,12 @@ export function StatusPanel({
 			{seriesEveryWeeks ? <Hint>{t("booking.repeats", { count: seriesEveryWeeks })}</Hint> : null}
 			<ClashNotice appointment={appointment} />
 			<View style={layout.wrap}>
-				{nextStatuses(status).map((nextStatus) => (
+				{STATUS_ORDER.filter((other) => nextStatuses(status).includes(other)).map((nextStatus) => (
 					<Button
 						key={nextStatus}
-						kind={nextStatus === "completed" ? "primary" : "secondary"}
+						kind={nextStatus === "cancelled" ? "plainDestructive" : "secondary"}
 						label={t(`booking.setStatus.${nextStatus}`)}
-						accessibilityLabel={nextStatus === "cancelled" ? t("booking.cancelSpoken") : undefined}
-						onPress={() => editor.saveAppointment(nextStatus)}
+						onPress={() => editor.changeStatus(nextStatus)}
 						style={layout.grow}
 					/>
 				))}

@@ -71,9 +71,7 @@ export function SeriesEndingCard({
 	const { saveMark } = useFollowUpActions();
 	const weeks = appointment.seriesEveryWeeks ?? DEFAULT_REPEAT.everyWeeks;
 	const extendSeries = (): void =>
-		navigation.navigate("AppointmentEditor", {
-			rebook: { id: appointment.id, weeks, continueSeries: true },
-		});
+		navigation.navigate("AppointmentEditor", { extendFromId: appointment.id });
 
 	return (
 		<AppointmentCard

@@ -1,18 +1,25 @@
-import { firstFreeStart } from "@halfmoon/domain/appointments/freeTimes";
+import { findFirstFreeStart } from "@halfmoon/domain/appointments/freeTimes";
 import { snapshotOf } from "@halfmoon/domain/appointments/lines";
 import { getRebookStart } from "@halfmoon/domain/appointments/rebook";
-import { type BookingFields, fieldsOf, type TypedLine } from "@halfmoon/domain/appointments/revise";
-import type { Repeat } from "@halfmoon/domain/appointments/series";
+import {
+	type BookingFields,
+	fieldsOf,
+	spanOfLines,
+	type TypedLine,
+} from "@halfmoon/domain/appointments/revise";
+import { isSeriesDate, type Repeat } from "@halfmoon/domain/appointments/series";
+import { getExtensionPattern } from "@halfmoon/domain/appointments/seriesPattern";
 import { servicesAsOfToday, usualServicesOf } from "@halfmoon/domain/appointments/usualServices";
 import type { Book } from "@halfmoon/domain/book/book";
-import { toLocalDate } from "@halfmoon/domain/calendar/days";
-import type { Instant } from "@halfmoon/domain/calendar/interval";
+import { type Day, toLocalDate } from "@halfmoon/domain/calendar/days";
+import { type Instant, minutesIn } from "@halfmoon/domain/calendar/interval";
 import { type NumberStyle, parseMinutes, parseMoney } from "@halfmoon/domain/money/typedNumbers";
 import type {
 	Appointment,
 	AppointmentService,
 	PaymentMethod,
 } from "@halfmoon/domain/records/appointment";
+import type { SeriesPattern } from "@halfmoon/domain/records/seriesPattern";
 import type { Service } from "@halfmoon/domain/records/service";
 import type { Formats } from "../../localization/locale";
 import type { AppointmentEditorParams } from "../../navigation/routes";
@@ -69,12 +76,12 @@ export function createDraftFromAppointment(
 function createBlankDraft(
 	clientId: string | null,
 	start: Instant,
-	services: readonly Service[],
+	services: DraftLine[],
 ): AppointmentDraft {
 	return {
 		clientId,
 		start,
-		services: services.map((service) => createDraftLine(service)),
+		services,
 		newClient: null,
 		priceCents: "",
 		notes: "",
@@ -84,27 +91,53 @@ function createBlankDraft(
 	};
 }
 
+function createExtensionDraft(pattern: SeriesPattern, format: Formats): AppointmentDraft {
+	const { seriesId, clientId, start, everyWeeks, services, customPriceCents, notes } = pattern;
+	return {
+		...createBlankDraft(clientId, start, services.map(toDraftLine)),
+		priceCents: format.moneyInput(customPriceCents),
+		notes: notes ?? "",
+		repeat: { ...DEFAULT_REPEAT, everyWeeks, seriesId },
+	};
+}
+
+/** The day on which a new appointment takes the first free time, or null if `params` give a time. */
+export function getDefaultStartDay(params: AppointmentEditorParams): Day | null {
+	if (params.id || params.start || params.rebook || params.extendFromId) return null;
+	return params.day ?? toLocalDate(new Date());
+}
+
+export function findDefaultStart(book: Book, day: Day, lines: readonly DraftLine[]): Instant {
+	const now = new Date().toISOString();
+	const minutes = minutesIn(spanOfLines(now, parseDraftLines(lines)));
+	return findFirstFreeStart(book, day, now, minutes > 0 ? { minutes, services: lines } : undefined);
+}
+
 export function createNewAppointmentDraft(
 	book: Book,
-	{ start, day, clientId, rebook }: AppointmentEditorParams,
+	{ start, day, clientId, rebook, extendFromId }: AppointmentEditorParams,
+	format: Formats,
 ): AppointmentDraft {
-	const now = new Date().toISOString();
+	const today = toLocalDate(new Date());
+	const seriesDate = extendFromId && book.appointments.get(extendFromId);
+	if (seriesDate && isSeriesDate(seriesDate))
+		return createExtensionDraft(getExtensionPattern(book, seriesDate), format);
+
 	const source = rebook && book.appointments.get(rebook.id);
 	if (source) {
-		const rebookStart = getRebookStart(source.start, rebook.weeks, toLocalDate(now));
-		const draft = createBlankDraft(source.clientId, rebookStart, servicesAsOfToday(book, source));
-		if (!rebook.continueSeries) return draft;
-		return {
-			...draft,
-			repeat: { ...DEFAULT_REPEAT, everyWeeks: rebook.weeks, seriesId: source.seriesId },
-		};
+		return createBlankDraft(
+			source.clientId,
+			getRebookStart(source.start, rebook.weeks, today),
+			servicesAsOfToday(book, source).map((service) => createDraftLine(service)),
+		);
 	}
 
 	const services = clientId ? usualServicesOf(book, clientId) : [];
+	const lines = services.map((service) => createDraftLine(service));
 	return createBlankDraft(
 		clientId ?? null,
-		start ?? firstFreeStart(book, day ?? toLocalDate(now), now),
-		services,
+		start ?? findDefaultStart(book, day ?? today, lines),
+		lines,
 	);
 }
 

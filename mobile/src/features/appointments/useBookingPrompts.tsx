@@ -1,5 +1,6 @@
-import type { BookingError, BookingRequest } from "@halfmoon/domain/appointments/booking";
-import { type DateDecisions, scopes } from "@halfmoon/domain/appointments/series";
+import type { BookingError, BookingRequest } from "@halfmoon/domain/appointments/bookingRequest";
+import { editScopes } from "@halfmoon/domain/appointments/series";
+import type { DateDecisions } from "@halfmoon/domain/appointments/seriesConflicts";
 import type { HoursConflict } from "@halfmoon/domain/calendar/availability";
 import { SeriesConflictsDialog } from "../../components/appointments/SeriesConflictsDialog";
 import { useLocale } from "../../context/LocaleContext";
@@ -14,23 +15,44 @@ function describeHoursConflict({ t, format }: Locale, conflict: HoursConflict): 
 	return undefined;
 }
 
-/** Shows the dialog for `refusal`. Resolves to the request fields to retry with, or null to stop. */
+/** Shows the dialog for `planError`. Resolves to the request fields to retry with, or null to stop. */
 export function useBookingPrompts(): (
 	planError: BookingError,
 ) => Promise<Partial<BookingRequest> | null> {
 	const locale = useLocale();
-	const { t } = locale;
+	const { t, format } = locale;
 	const prompts = usePrompts();
 	const showClashAlert = useClashAlert();
 
 	return async (planError) => {
 		switch (planError.kind) {
+			case "askRecreation": {
+				const isConfirmed = await prompts.confirm({
+					title: t("booking.wasDeleted"),
+					message: t("booking.wasDeletedHint"),
+					label: t("booking.bookAgain"),
+					dismissLabel: t("booking.leaveDeleted"),
+				});
+				return isConfirmed ? { recreationAgreed: true } : null;
+			}
+			case "askEarlyCompletion": {
+				const isConfirmed = await prompts.confirm({
+					title: t("booking.earlyCompletion"),
+					message: t("booking.earlyCompletionHint", {
+						when: format.dayAndTime(planError.start),
+						price: format.money(planError.priceCents),
+					}),
+					label: t("booking.completeAnyway"),
+					dismissLabel: t("common.back"),
+				});
+				return isConfirmed ? { earlyCompletionAgreed: true } : null;
+			}
 			case "askScope": {
 				const scope = await prompts.choose({
 					title: t("booking.scopeTitle"),
 					message: t("booking.scopeHint"),
 					dismissLabel: t("common.back"),
-					choices: scopes.map((value) => ({ value, label: t(`booking.scope.${value}`) })),
+					choices: editScopes.map((value) => ({ value, label: t(`booking.scope.${value}`) })),
 				});
 				return scope && { scope };
 			}
@@ -44,13 +66,22 @@ export function useBookingPrompts(): (
 			}
 			case "askDates": {
 				const decisions = await prompts.open<DateDecisions>((onClose) => (
-					<SeriesConflictsDialog dates={planError.dates} onClose={onClose} />
+					<SeriesConflictsDialog
+						placement={planError.placement}
+						initialDecisions={planError.decisions}
+						onClose={onClose}
+					/>
 				));
 				return decisions && { decisions };
 			}
 			case "clash":
-			case "clashLaterInSeries":
 				await showClashAlert(planError.clash);
+				return null;
+			case "clientDeleted":
+				await prompts.showDialog({
+					title: t("booking.clientDeleted"),
+					message: t("booking.clientDeletedHint"),
+				});
 				return null;
 			case "statusChanged":
 				await prompts.showDialog({

@@ -1,5 +1,6 @@
-import { findClash, takesNewTime } from "@halfmoon/domain/appointments/clashes";
+import { takesNewTime } from "@halfmoon/domain/appointments/clashes";
 import { spanOfLines } from "@halfmoon/domain/appointments/revise";
+import { findBlockingAppointment } from "@halfmoon/domain/appointments/series";
 import type { Interval } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { useWatch } from "react-hook-form";
@@ -20,12 +21,14 @@ export function useDraftTime({ form, id, stored }: AppointmentEditor): DraftTime
 	const [start, services] = useWatch({ control: form.control, name: ["start", "services"] });
 	const span = spanOfLines(start, parseDraftLines(services));
 	const isLoaded = useSpanIsRead(span);
+	const current = appointments.get(id);
 	const needsClashCheck =
-		isLoaded &&
-		takesNewTime(appointments.get(id), { ...span, status: stored?.status ?? "scheduled" });
+		isLoaded && takesNewTime(current, { ...span, status: stored?.status ?? "scheduled" });
 	return {
 		span,
 		services,
-		clashingAppointment: needsClashCheck ? findClash(appointments, { ...span, id }) : undefined,
+		clashingAppointment: needsClashCheck
+			? findBlockingAppointment(appointments, current, span)
+			: undefined,
 	};
 }

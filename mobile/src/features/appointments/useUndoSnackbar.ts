@@ -1,4 +1,4 @@
-import { planUndo } from "@halfmoon/domain/appointments/undo";
+import { planUndo, type UndoError } from "@halfmoon/domain/appointments/undo";
 import type { Change } from "@halfmoon/domain/book/changes";
 import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
@@ -14,17 +14,21 @@ export function useUndoSnackbar(): (message: string, undoChanges: readonly Chang
 	const showClashAlert = useClashAlert();
 	const { notify, showDialog } = usePrompts();
 
+	const showUndoError = (error: UndoError): Promise<void> =>
+		error.kind === "clash"
+			? showClashAlert(error.clash)
+			: showDialog({
+					title: t("booking.notUndone"),
+					message: t(`booking.undoErrors.${error.kind}`),
+				});
+
 	return (message, undoChanges) => {
 		const { book: bookAfterAction } = appStore.book.getState();
 		const undoAction = async (): Promise<void> => {
-			const outcome = await commit((book) => planUndo(book, bookAfterAction ?? book, undoChanges));
-			if (outcome?.ok !== false) return;
-			if (outcome.error.kind === "clash") await showClashAlert(outcome.error.clash);
-			else
-				await showDialog({
-					title: t("booking.changedSince"),
-					message: t("booking.changedSinceHint"),
-				});
+			const outcome = await commit((book, { now }) =>
+				planUndo(book, bookAfterAction ?? book, undoChanges, now),
+			);
+			if (outcome?.ok === false) await showUndoError(outcome.error);
 		};
 		notify(message, { label: t("common.undo"), onPress: () => void undoAction() });
 	};

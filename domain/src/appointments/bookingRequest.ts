@@ -1,0 +1,51 @@
+import type { HoursConflict } from "../calendar/availability";
+import type { Instant } from "../calendar/interval";
+import type { Appointment, Status } from "../records/appointment";
+import type { FieldErrors } from "../records/problems";
+import type { ValidationResult } from "../records/validate";
+import type { IntegrityError } from "./integrity";
+import type { BookingFields } from "./revise";
+import type { EditScope, Repeat } from "./series";
+import type { DateDecisions, SeriesPlacement } from "./seriesConflicts";
+
+/** Every way of making or changing an appointment: Save, a drag, a status button. */
+export interface BookingRequest {
+	/** The appointment as the owner saw it, unless it is new. */
+	originalRecord?: Appointment;
+	/** Id for a new appointment. The editor generates it, so that a repeated Save creates nothing. */
+	id?: string;
+	/** For an existing appointment, only what she changed. */
+	fields?: Partial<BookingFields>;
+	status?: Status;
+	newClient?: { name: string; phone: string };
+	/** With `seriesId`, the dates extend that series. */
+	repeat?: Repeat & { seriesId?: string | null };
+
+	// Her answers to earlier questions about this request.
+	scope?: EditScope;
+	hoursAgreed?: boolean;
+	earlyCompletionAgreed?: boolean;
+	recreationAgreed?: boolean;
+	decisions?: DateDecisions;
+}
+
+export type BookingError =
+	| IntegrityError
+	| { kind: "invalid"; errors: FieldErrors }
+	| { kind: "statusChanged" }
+	| { kind: "askRecreation" }
+	| { kind: "askEarlyCompletion"; start: Instant; priceCents: number }
+	| { kind: "askScope" }
+	| { kind: "askHours"; conflict: HoursConflict }
+	| { kind: "askDates"; placement: SeriesPlacement; decisions: DateDecisions };
+
+/** Merges the field errors of the failed `results`. */
+export function toInvalidError(results: readonly (ValidationResult<unknown> | undefined)[]): {
+	error: BookingError;
+} {
+	const errors = Object.assign(
+		{},
+		...results.map((result) => (result?.ok === false ? result.errors : {})),
+	) as FieldErrors;
+	return { error: { kind: "invalid", errors } };
+}

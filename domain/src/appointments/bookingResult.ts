@@ -1,0 +1,66 @@
+import type { Book } from "../book/book";
+import type { Change } from "../book/changes";
+import type { Appointment, Status } from "../records/appointment";
+import type { BookingRequest } from "./bookingRequest";
+import { byStart } from "./lookup";
+import type { DateDecision } from "./seriesConflicts";
+import { restrictUndo } from "./undo";
+
+export type BookingAction = "booked" | "moved" | "updated" | Status;
+
+/** What a saved request did, for the message that reports it. */
+export interface BookingResult {
+	action: BookingAction;
+	/** The edited appointment, or the first new one. */
+	appointment: Appointment;
+	/** How many appointments `action` applied to. */
+	count: number;
+	/** How many dates that were not free stayed at their time, or were not booked or removed. */
+	keptCount: number;
+	omittedCount: number;
+	/** Reverses `action`, and no other edit that was saved with it. */
+	undo: readonly Change[];
+}
+
+function getAction({ originalRecord, status, repeat, fields }: BookingRequest): BookingAction {
+	if (status) return status;
+	if (!originalRecord || repeat) return "booked";
+	return fields?.start ? "moved" : "updated";
+}
+
+function getActionUndo(
+	afterAction: Book,
+	action: BookingAction,
+	inverse: readonly Change[],
+): readonly Change[] {
+	if (action === "booked" || action === "updated") return inverse;
+	return restrictUndo(afterAction, inverse, [action === "moved" ? "start" : "status"]);
+}
+
+/** `inverse` reverses all of `request`. Returns null if the request's action changed nothing. */
+export function summarizeBooking(
+	afterAction: Book,
+	request: BookingRequest,
+	inverse: readonly Change[],
+): BookingResult | null {
+	const { originalRecord, decisions = {} } = request;
+	const action = getAction(request);
+	const undo = getActionUndo(afterAction, action, inverse);
+	const saved = undo
+		.filter(({ kind, id }) => kind === "appointments" && decisions[id]?.action !== "keep")
+		.flatMap(({ id }) => afterAction.appointments.get(id) ?? [])
+		.sort(byStart);
+	const appointment = saved.find(({ id }) => id === originalRecord?.id) ?? saved[0];
+	if (!appointment) return null;
+
+	const countDecisions = (expected: DateDecision["action"]): number =>
+		Object.values(decisions).filter((decision) => decision.action === expected).length;
+	return {
+		action,
+		appointment,
+		count: saved.length,
+		keptCount: countDecisions("keep"),
+		omittedCount: countDecisions("omit"),
+		undo,
+	};
+}

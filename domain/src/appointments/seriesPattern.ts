@@ -1,0 +1,99 @@
+import type { Book } from "../book/book";
+import { put, type Change } from "../book/changes";
+import { groupBy } from "../book/groupBy";
+import {
+	instantAt,
+	shiftDay,
+	shiftDayByMonths,
+	toLocalDate,
+	wallMinutesOf,
+} from "../calendar/days";
+import type { Instant } from "../calendar/interval";
+import type { Appointment, AppointmentService } from "../records/appointment";
+import { limits } from "../records/limits";
+import { getPatternId, type SeriesPattern } from "../records/seriesPattern";
+import { getCustomPrice, getLinesKey, snapshotOf } from "./lines";
+import type { Appointments } from "./lookup";
+import { findPatternDay, getPhase } from "./patternDays";
+import { isSeriesDate, listSeriesDates, type SeriesDate } from "./series";
+
+type NonEmptyList<Item> = readonly [Item, ...Item[]];
+
+/** The first of `items` that has the commonest key. A tie goes to the key that appears first. */
+export function findCommonest<Item>(
+	items: NonEmptyList<Item>,
+	getKey: (item: Item) => unknown,
+): Item {
+	const groups = [...groupBy(items, getKey).values()];
+	return groups.reduce((largest, group) => (group.length > largest.length ? group : largest))[0];
+}
+
+/** Builds the pattern of `seriesId` from the commonest value of each field among `dates`. */
+export function derivePattern(seriesId: string, dates: NonEmptyList<Appointment>): SeriesPattern {
+	const everyWeeks = findCommonest(dates, (date) => date.seriesEveryWeeks).seriesEveryWeeks ?? 1;
+	const day = toLocalDate(findCommonest(dates, ({ start }) => getPhase(start, everyWeeks)).start);
+	const minutes = wallMinutesOf(findCommonest(dates, ({ start }) => wallMinutesOf(start)).start);
+	return {
+		id: getPatternId(seriesId),
+		seriesId,
+		clientId: findCommonest(dates, ({ clientId }) => clientId).clientId,
+		start: instantAt(day, minutes),
+		everyWeeks,
+		services: findCommonest(dates, ({ services }) => getLinesKey(services)).services,
+		customPriceCents: getCustomPrice(findCommonest(dates, getCustomPrice)),
+		notes: findCommonest(dates, ({ notes }) => notes).notes,
+		updatedAt: dates[0].updatedAt,
+	};
+}
+
+function findLastDate(appointments: Appointments, date: SeriesDate): Appointment {
+	return listSeriesDates(appointments, date.seriesId, date.start).at(-1) ?? date;
+}
+
+/** The stored pattern of the series of `date`, or one derived from the series' final year. */
+export function getSeriesPattern(book: Book, date: SeriesDate): SeriesPattern {
+	const stored = book.seriesPatterns.get(getPatternId(date.seriesId));
+	if (stored) return stored;
+
+	const lastDay = toLocalDate(findLastDate(book.appointments, date).start);
+	const from = instantAt(shiftDayByMonths(lastDay, -limits.maxRepeatMonths), 0);
+	const [first = date, ...others] = listSeriesDates(book.appointments, date.seriesId, from);
+	return derivePattern(date.seriesId, [first, ...others]);
+}
+
+/**
+ * Stores the derived pattern of a series that has none. Commit it as an action of its own before
+ * editing the series: two devices then create equal records, and their edits merge by field.
+ */
+export function planPatternBackfill(book: Book, date: Appointment): Change[] {
+	if (!isSeriesDate(date) || book.seriesPatterns.get(getPatternId(date.seriesId))) return [];
+	return planPatternUpdate(book, getSeriesPattern(book, date));
+}
+
+/** Stores `pattern` unless its client is deleted, so that her note does not outlive her. */
+export function planPatternUpdate(book: Book, pattern: SeriesPattern): Change[] {
+	return book.clients.get(pattern.clientId) ? [put("seriesPatterns", pattern)] : [];
+}
+
+/** `lines` at today's names and prices, without archived and deleted services. */
+function refreshLines(book: Book, lines: readonly AppointmentService[]): AppointmentService[] {
+	return lines.flatMap(({ id, serviceId, durationMin }) => {
+		const service = book.services.get(serviceId);
+		return service && !service.archived ? { ...snapshotOf(service, id), durationMin } : [];
+	});
+}
+
+function getNextStart(book: Book, pattern: SeriesPattern, date: SeriesDate): Instant {
+	const lastDay = findPatternDay(book.appointments, pattern, findLastDate(book.appointments, date));
+	return instantAt(shiftDay(lastDay, pattern.everyWeeks * 7), wallMinutesOf(pattern.start));
+}
+
+/** The pattern that extends the series of `date`. Its `start` is the first date to add. */
+export function getExtensionPattern(book: Book, date: SeriesDate): SeriesPattern {
+	const pattern = getSeriesPattern(book, date);
+	return {
+		...pattern,
+		start: getNextStart(book, pattern, date),
+		services: refreshLines(book, pattern.services),
+	};
+}

@@ -1,0 +1,32 @@
+import { clockTimeAt, minutesOf } from "@halfmoon/domain/calendar/clock";
+import { instantAt, toLocalDate, wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useText } from "../../context/LocaleContext";
+import { layout } from "../ui/layout";
+import { DayField, TimeField } from "../ui/MomentField";
+
+interface StartFieldsProps {
+	start: Instant;
+	onChange(start: Instant): void;
+}
+
+export function StartFields({ start, onChange }: StartFieldsProps): ReactNode {
+	const t = useText();
+	const [day, minute] = [toLocalDate(start), wallMinutesOf(start)];
+	return (
+		<View style={layout.wrap}>
+			<DayField
+				label={t("common.date")}
+				value={day}
+				onChange={(picked) => onChange(instantAt(picked, minute))}
+			/>
+			<TimeField
+				label={t("booking.start")}
+				value={clockTimeAt(minute)}
+				onChange={(picked) => onChange(instantAt(day, minutesOf(picked)))}
+			/>
+		</View>
+	);
+}

@@ -1,0 +1,72 @@
+import { planBooking } from "@halfmoon/domain/appointments/booking";
+import type { BookingError, BookingRequest } from "@halfmoon/domain/appointments/bookingRequest";
+import { summarizeBooking } from "@halfmoon/domain/appointments/bookingResult";
+import { planPatternBackfill } from "@halfmoon/domain/appointments/seriesPattern";
+import type { Change } from "@halfmoon/domain/book/changes";
+import { type Day, toLocalDate } from "@halfmoon/domain/calendar/days";
+import { useAppStore } from "../../context/AppStoreContext";
+import { useLocale } from "../../context/LocaleContext";
+import { usePrompts } from "../../context/PromptContext";
+import { useBookNavigation } from "../../navigation/routes";
+import { useCommit } from "../editing/useCommit";
+import { describeBookingResult } from "./describeBookingResult";
+import { useBookingPrompts } from "./useBookingPrompts";
+import { useUndoSnackbar } from "./useUndoSnackbar";
+
+interface CommitBookingOptions {
+	/** Returns true if the caller displayed `planError` itself, which suppresses the dialog. */
+	showInlineError?(planError: BookingError): boolean;
+	/** The agenda's day. A single booking on it is in view, so it needs no snackbar. */
+	visibleDay?: Day;
+}
+
+/** Commits `request`, retrying with the user's answer after each prompt. Resolves to true if saved. */
+export function useCommitBooking(): (
+	request: BookingRequest,
+	options?: CommitBookingOptions,
+) => Promise<boolean> {
+	const locale = useLocale();
+	const appStore = useAppStore();
+	const navigation = useBookNavigation();
+	const { notify } = usePrompts();
+	const commit = useCommit();
+	const promptForPlanError = useBookingPrompts();
+	const showUndoSnackbar = useUndoSnackbar();
+
+	const showResult = (request: BookingRequest, inverse: Change[], visibleDay?: Day): void => {
+		const { book } = appStore.book.getState();
+		const result = book && summarizeBooking(book, request, inverse);
+		if (!result || (result.action === "updated" && request.scope !== "thisAndLater")) return;
+
+		const message = describeBookingResult(locale, book, result);
+		if (result.action !== "booked") return showUndoSnackbar(message, result.undo);
+
+		const { id, start } = result.appointment;
+		const show = { day: toLocalDate(start), appointmentId: id };
+		if (show.day === visibleDay && !request.repeat) return;
+		notify(message, {
+			label: locale.t("booking.show"),
+			onPress: () =>
+				navigation.navigate("Tabs", { screen: "Agenda", params: { show } }, { pop: true }),
+		});
+	};
+
+	return async function commitBooking(request, options = {}): Promise<boolean> {
+		const outcome = await commit((book, context) => planBooking(book, context, request));
+		if (!outcome) return false;
+		if (outcome.ok) {
+			showResult(request, outcome.undo, options.visibleDay);
+			return true;
+		}
+
+		if (options.showInlineError?.(outcome.error)) return false;
+		const answer = await promptForPlanError(outcome.error);
+		if (!answer) return false;
+
+		const { originalRecord, status } = request;
+		const editsPattern = originalRecord && !status && answer.scope === "thisAndLater";
+		if (editsPattern && !(await commit((book) => planPatternBackfill(book, originalRecord))))
+			return false;
+		return commitBooking({ ...request, ...answer }, options);
+	};
+}
