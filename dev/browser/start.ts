@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 import { becomeActiveTab } from "./activeTab";
 import { createBrowserPlatform } from "./browserPlatform";
 import { emulatePhoneComponents } from "./componentEmulation";
+import { keepFocusOutOfHiddenPages } from "./hiddenPageEmulation";
 import { keepCoveredScreenLayout } from "./screenStackEmulation";
 import { emulatePhoneTouch } from "./touchEmulation";
 
@@ -18,4 +19,5 @@ const apiUrl =
 emulatePhoneComponents();
 emulatePhoneTouch();
 keepCoveredScreenLayout();
+keepFocusOutOfHiddenPages();
 void becomeActiveTab().then(() => registerRootComponent(createApp(createBrowserPlatform(apiUrl))));

@@ -55,7 +55,7 @@ test("a 10:00 booking spans 10:00 to 11:00 at the service's price", async ({ pag
 	const card = getAgendaCard(page, "Ana Test");
 	await expect(card).toHaveAccessibleName("Ana Test, 10:00–11:00 AM, Gel nails, $40.00, Scheduled");
 	const cardBox = await card.boundingBox();
-	const previousSlotBox = await getButton(page, "Book 9:45 AM").boundingBox();
+	const previousSlotBox = await getButton(page, "Book 9:00 AM").boundingBox();
 	const nextSlotBox = await getButton(page, "Book 11:00 AM").boundingBox();
 	expect(cardBox.y).toBeCloseTo(previousSlotBox.y + previousSlotBox.height, -1);
 	expect(cardBox.y + cardBox.height).toBeCloseTo(nextSlotBox.y, -1);
@@ -148,6 +148,6 @@ test("the dark theme keeps every tab legible and cards bordered", async ({ page,
 		await openTab(page, tab);
 		await expect.poll(() => findAccessibilityViolations(page), tab).toEqual([]);
 	}
-	await expect(getAgendaCard(page, "Ana Test")).toHaveCSS("background-color", "rgb(38, 36, 32)");
-	await expect(getAgendaCard(page, "Ana Test")).toHaveCSS("border", "1px solid rgb(69, 65, 58)");
+	await expect(getAgendaCard(page, "Ana Test")).toHaveCSS("background-color", "rgb(82, 71, 44)");
+	await expect(getAgendaCard(page, "Ana Test")).toHaveCSS("border", "1px solid rgb(137, 116, 64)");
 });

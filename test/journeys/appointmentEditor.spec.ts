@@ -22,6 +22,7 @@ import {
 	buildSeed,
 	gelNails,
 } from "../support/browser/seedData";
+import { tapSlot } from "../support/browser/touch";
 
 test.describe("a new appointment", () => {
 	test.beforeEach(async ({ page, openBook }) => {
@@ -96,7 +97,7 @@ test.describe("a new appointment", () => {
 	});
 
 	test("stores the phone of a client created inline", async ({ page }) => {
-		await pressButton(page, "Book 9:00 AM");
+		await tapSlot(page, "09:00");
 		await fillFields(page, { "Search or add a client": "Cora Test" });
 		await pressButton(page, "Add “Cora Test” as a new client");
 		await fillFields(page, { "Phone (optional)": "202 555 0199" });
@@ -113,7 +114,7 @@ test.describe("a new appointment", () => {
 		await expect(getGroup(page, "Ana Test")).toBeVisible();
 		await goBack(page);
 		await pressButton(page, "Discard");
-		await expect(getButton(page, "Book 10:00 AM")).toBeVisible();
+		await expect(page.getByText("No appointments this day")).toBeVisible();
 	});
 });
 

@@ -16,6 +16,7 @@ import {
 } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import { flushSyncQueue, goOffline } from "../support/browser/syncActions";
+import { tapSlot } from "../support/browser/touch";
 
 test("a booking made on a new account survives a reload and reaches a second device", async ({
 	page,
@@ -30,7 +31,7 @@ test("a booking made on a new account survives a reload and reaches a second dev
 	});
 
 	await test.step("book a new client at 10:00", async () => {
-		await pressButton(page, "Book 10:00 AM");
+		await tapSlot(page, "10:00");
 		await getField(page, "Search or add a client").fill("Ana Test");
 		await pressButton(page, "Add “Ana Test” as a new client");
 		await toggleService(page, "Gel nails");

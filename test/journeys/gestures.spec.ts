@@ -76,6 +76,7 @@ test("a horizontal drag in Week moves the card to another day", async ({ page })
 });
 
 test("a vertical swipe that starts on a card scrolls the grid", async ({ page }) => {
+	await page.setViewportSize({ width: 390, height: 568 });
 	const card = getAgendaCard(page, "Bea Test");
 	let initialBox;
 	await dragByTouch(card, {

@@ -11,11 +11,12 @@ import { goToDay } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
+	bea,
 	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
 } from "../support/browser/seedData";
-import { dragCard, HOUR_HEIGHT } from "../support/browser/touch";
+import { dragCard, HOUR_HEIGHT, tapSlot } from "../support/browser/touch";
 
 /** Counts the page's pointer presses and the distinct fields typed in, from now on. */
 async function trackInput(page) {
@@ -42,12 +43,29 @@ test("booking a returning client takes 3 taps and 1 field", async ({ page, openB
 	await openBook(buildSeed({ appointments: [buildCompletedAppointment(ana, -21, "10:00")] }));
 	const getInputCounts = await trackInput(page);
 
-	await getButton(page, "Book 2:00 PM").tap();
+	await tapSlot(page, "14:00");
 	await typeClientQuery(page, "an");
 	await getButton(page, /^Ana Test/).tap();
 	await getButton(page, "Save").tap();
 
 	await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(/2:00–3:00 PM, Gel nails/);
+	expect(await getInputCounts()).toEqual({ tapCount: 3, typedFieldCount: 1 });
+});
+
+test("booking a freed slot takes 3 taps and 1 field", async ({ page, openBook }) => {
+	const cancelled = buildAppointmentFor(bea, 0, "14:10", { status: "cancelled" });
+	await openBook(
+		buildSeed({ appointments: [cancelled, buildCompletedAppointment(ana, -21, "10:00")] }),
+	);
+	await getAgendaCard(page, "Bea Test").waitFor();
+	const getInputCounts = await trackInput(page);
+
+	await tapSlot(page, "14:10");
+	await typeClientQuery(page, "an");
+	await getButton(page, /^Ana Test/).tap();
+	await getButton(page, "Save").tap();
+
+	await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(/2:10–3:10 PM, Gel nails/);
 	expect(await getInputCounts()).toEqual({ tapCount: 3, typedFieldCount: 1 });
 });
 
@@ -58,7 +76,7 @@ test("booking a new client takes 4 taps and 1 field, and keeps their record", as
 	await openBook(buildSeed());
 	const getInputCounts = await trackInput(page);
 
-	await getButton(page, "Book 2:00 PM").tap();
+	await tapSlot(page, "14:00");
 	await typeClientQuery(page, "Cora Test");
 	await getButton(page, "Add “Cora Test” as a new client").tap();
 	await getCheckbox(page, /^Brows/).tap();

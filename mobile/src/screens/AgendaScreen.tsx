@@ -6,17 +6,19 @@ import { AddButton } from "../components/ui/IconButton";
 import { TabScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
 import { useAgendaPeriod } from "../features/agenda/useAgendaPeriod";
+import { useAgendaSize } from "../features/agenda/useAgendaSize";
 import { type TabScreenProps, useBookNavigation } from "../navigation/routes";
 
 export function AgendaScreen({ route }: TabScreenProps<"Agenda">): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
 	const period = useAgendaPeriod(route.params?.show);
+	const bodySize = useAgendaSize();
 	return (
-		<TabScreen wide={period.view === "week"}>
-			<AgendaHeader period={period} />
+		<TabScreen wide>
+			<AgendaHeader period={period} width={bodySize.width} />
 			<FirstServicePrompt />
-			<AgendaBody period={period} />
+			<AgendaBody period={period} {...bodySize} />
 			<AddButton
 				label={t("agenda.add")}
 				onPress={() => navigation.navigate("AppointmentEditor", { day: period.selectedDay })}

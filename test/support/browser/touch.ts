@@ -1,5 +1,5 @@
-/** The height of one hour on the agenda's grid, in pixels. */
-export const HOUR_HEIGHT = 80;
+/** The height of one hour on the agenda's grid at 390 by 844, in pixels. */
+export const HOUR_HEIGHT = 60;
 const MOVE_STEP_COUNT = 12;
 const MOVE_INTERVAL_MS = 16;
 

@@ -1,136 +1,170 @@
-import { countedIn } from "@halfmoon/domain/agenda/layout";
-import { isScheduled } from "@halfmoon/domain/appointments/lookup";
+import { listCountedAppointments } from "@halfmoon/domain/agenda/daySummary";
 import { toYearMonth } from "@halfmoon/domain/calendar/days";
 import { memo, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
-import { type AgendaPeriod, agendaViews } from "../../features/agenda/useAgendaPeriod";
+import {
+	type AgendaPeriod,
+	agendaViews,
+	getPeriodSpan,
+} from "../../features/agenda/useAgendaPeriod";
 import { useBook, useIsDownloading, useSpanIsRead } from "../../features/book/useBook";
-import { useNow } from "../../features/book/useNow";
-import { useFollowUpCount } from "../../features/followUps/useFollowUpCount";
 import type { Formats } from "../../localization/locale";
-import { useBookNavigation } from "../../navigation/routes";
+import { size, space } from "../../theme/tokens";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { useMomentPicker } from "../ui/MomentField";
 import { Panel } from "../ui/Panel";
 import { Segmented } from "../ui/Segmented";
-import { Hint, Text, TIGHT_TEXT_SCALE } from "../ui/Text";
+import { Text, TIGHT_TEXT_SCALE } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import { AgendaActions } from "./AgendaActions";
 
-const FULL_TITLE_MIN_WIDTH = 360;
+const FULL_TITLE_MIN_WIDTH = 375;
+const SINGLE_ROW_MIN_WIDTH = 760;
 
-function formatPeriodTitle(
-	{ view, selectedDay, visibleDays }: AgendaPeriod,
-	format: Formats,
-	isCompact: boolean,
-): string {
-	if (view === "day") return format.dayTitle(selectedDay);
-	if (view === "month") {
-		const monthName = format.monthName(toYearMonth(selectedDay), isCompact ? "short" : "long");
-		return `${monthName} ${selectedDay.slice(0, 4)}`;
-	}
-	return format.dateRange(visibleDays[0] ?? selectedDay, visibleDays.at(-1) ?? selectedDay);
+interface PeriodProps {
+	period: AgendaPeriod;
+	isCompact: boolean;
 }
 
-function PeriodSummary({
-	period: { span, view, selectedDay, today },
-}: {
-	period: AgendaPeriod;
-}): ReactNode {
-	const { t, format } = useLocale();
-	const now = useNow();
-	const book = useBook();
+function formatPeriodTitle(format: Formats, { period, isCompact }: PeriodProps): string {
+	const { view, selectedDay, firstDay, visibleDays } = period;
+	if (view === "day") return format.dayTitle(selectedDay);
+	if (view === "week") return format.dateRange(firstDay, visibleDays.at(-1) ?? firstDay);
+	const monthName = format.monthName(toYearMonth(selectedDay), isCompact ? "short" : "long");
+	return `${monthName} ${selectedDay.slice(0, 4)}`;
+}
+
+function PeriodSummary({ period, isCompact }: PeriodProps): ReactNode {
+	const t = useText();
+	const { appointments } = useBook();
+	const span = getPeriodSpan(period);
 	const isLoaded = useSpanIsRead(span);
 	const isDownloading = useIsDownloading();
-	if (!isLoaded || isDownloading) return <Hint>{t("common.loading")}</Hint>;
+	const { view, today, visibleDays } = period;
 
-	const appointments = countedIn(book.appointments, span);
-	const nextAppointment = appointments.find(
-		(appointment) => isScheduled(appointment) && appointment.start >= now,
-	);
-	const parts = [t("agenda.count", { count: appointments.length })];
-	if (view === "day" && selectedDay === today && nextAppointment) {
-		parts.push(t("agenda.nextAt", { time: format.time(nextAppointment.start) }));
+	const count = listCountedAppointments(appointments, span).length;
+	const parts = [
+		isLoaded && !isDownloading ? t("agenda.visitCount", { count }) : t("common.loading"),
+	];
+	if (visibleDays.includes(today) && (view === "day" || !isCompact)) {
+		parts.unshift(t(`agenda.current.${view}`));
 	}
-	return <Hint>{parts.join(" · ")}</Hint>;
+	return (
+		<Text
+			variant="eyebrow"
+			maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+			style={isCompact ? styles.compactEyebrow : styles.eyebrow}
+		>
+			{parts.join(" · ")}
+		</Text>
+	);
 }
 
-const FollowUpsButton = memo(function FollowUpsButton(): ReactNode {
-	const t = useText();
-	const navigation = useBookNavigation();
-	const count = useFollowUpCount();
+function PeriodTitle(props: PeriodProps): ReactNode {
+	const { t, format } = useLocale();
+	const datePicker = useMomentPicker("date", {
+		label: t("agenda.goToDate"),
+		value: props.period.selectedDay,
+		onChange: props.period.selectDay,
+	});
+	const title = formatPeriodTitle(format, props);
+
 	return (
-		<IconButton
-			icon="notifications-outline"
-			count={count}
-			label={count > 0 ? t("followUps.withCount", { count }) : t("followUps.title")}
-			onPress={() => navigation.navigate("FollowUps")}
-		/>
+		<View style={layout.fill}>
+			<Touchable
+				aria-label={`${t("agenda.goToDate")}: ${title}`}
+				onPress={datePicker.open}
+				style={styles.titleButton}
+			>
+				<PeriodSummary {...props} />
+				<View style={styles.row}>
+					<Text
+						variant="title"
+						maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+						style={[layout.shrink, props.isCompact && styles.compactTitle]}
+					>
+						{title}
+					</Text>
+					<Icon name="chevron-down" tone="text" size={14} />
+				</View>
+			</Touchable>
+			{datePicker.picker}
+		</View>
+	);
+}
+
+const ViewSwitcher = memo(function ViewSwitcher({
+	view,
+	setView,
+	shiftPeriod,
+}: Pick<AgendaPeriod, "view" | "setView" | "shiftPeriod">): ReactNode {
+	const t = useText();
+	return (
+		<View style={styles.switcher}>
+			<IconButton
+				borderless
+				repeatable
+				icon="chevron-back"
+				label={t(`agenda.previous.${view}`)}
+				onPress={() => shiftPeriod(-1)}
+			/>
+			<View style={layout.fill}>
+				<Segmented
+					options={agendaViews.map((value) => ({ value, label: t(`agenda.views.${value}`) }))}
+					value={view}
+					onChange={setView}
+				/>
+			</View>
+			<IconButton
+				borderless
+				repeatable
+				icon="chevron-forward"
+				label={t(`agenda.next.${view}`)}
+				onPress={() => shiftPeriod(1)}
+			/>
+		</View>
 	);
 });
 
-export function AgendaHeader({ period }: { period: AgendaPeriod }): ReactNode {
-	const { t, format } = useLocale();
-	const { view, today, selectedDay, visibleDays } = period;
-	const datePicker = useMomentPicker("date", {
-		label: t("agenda.goToDate"),
-		value: selectedDay,
-		onChange: period.selectDay,
-	});
-	const title = formatPeriodTitle(
-		period,
-		format,
-		useWindowDimensions().width < FULL_TITLE_MIN_WIDTH,
+/** `width` is the agenda's measured width, which may be less than the window's. */
+export function AgendaHeader({
+	period,
+	width,
+}: {
+	period: AgendaPeriod;
+	width: number;
+}): ReactNode {
+	const isSingleRow = width >= SINGLE_ROW_MIN_WIDTH;
+	const switcher = (
+		<ViewSwitcher view={period.view} setView={period.setView} shiftPeriod={period.shiftPeriod} />
 	);
 
 	return (
-		<Panel>
-			<View style={layout.row}>
-				<Touchable
-					aria-label={`${t("agenda.goToDate")}: ${title}`}
-					onPress={datePicker.open}
-					style={layout.fill}
-				>
-					<Text variant="eyebrow">
-						{t(visibleDays.includes(today) ? `agenda.current.${view}` : "common.tabs.Agenda")}
-					</Text>
-					<View style={layout.row}>
-						<Text variant="title" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={layout.shrink}>
-							{title}
-						</Text>
-						<Icon name="chevron-down" tone="text" size={14} />
-					</View>
-					<PeriodSummary period={period} />
-				</Touchable>
-				<IconButton
-					icon="today-outline"
-					label={t("agenda.goToToday")}
-					onPress={() => period.selectDay(today)}
-				/>
-				<FollowUpsButton />
-			</View>
-			<View style={layout.row}>
-				<IconButton
-					icon="chevron-back"
-					label={t(`agenda.previous.${view}`)}
-					onPress={() => period.shiftPeriod(-1)}
-				/>
-				<View style={layout.fill}>
-					<Segmented
-						options={agendaViews.map((value) => ({ value, label: t(`agenda.views.${value}`) }))}
-						value={view}
-						onChange={period.setView}
-					/>
-				</View>
-				<IconButton
-					icon="chevron-forward"
-					label={t(`agenda.next.${view}`)}
-					onPress={() => period.shiftPeriod(1)}
+		<Panel style={styles.panel}>
+			<View style={styles.row}>
+				<PeriodTitle period={period} isCompact={width < FULL_TITLE_MIN_WIDTH} />
+				{isSingleRow && <View style={styles.inlineSwitcher}>{switcher}</View>}
+				<AgendaActions
+					today={period.today}
+					selectedDay={period.selectedDay}
+					onSelectDay={period.selectDay}
 				/>
 			</View>
-			{datePicker.picker}
+			{!isSingleRow && switcher}
 		</Panel>
 	);
 }
+
+const styles = StyleSheet.create({
+	panel: { gap: 6, paddingVertical: 9, paddingHorizontal: space.gutter },
+	row: { flexDirection: "row", alignItems: "center", gap: space.xs },
+	titleButton: { justifyContent: "center", minHeight: size.touch },
+	eyebrow: { letterSpacing: 0.6 },
+	compactEyebrow: { fontSize: 10, letterSpacing: 0.4 },
+	compactTitle: { fontSize: 16, lineHeight: 22, letterSpacing: -0.2 },
+	switcher: { flexDirection: "row", alignItems: "center", marginHorizontal: -space.sm },
+	inlineSwitcher: { width: 340, marginHorizontal: space.sm },
+});

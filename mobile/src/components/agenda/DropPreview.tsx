@@ -2,28 +2,28 @@ import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
-import { getRangeRect, type GridGeometry } from "../../features/agenda/gridGeometry";
-import type { DropTarget } from "../../features/agenda/useCardDrag";
+import { getRangeRect, type TimeScale } from "../../features/agenda/gridGeometry";
+import type { DropTarget } from "../../features/agenda/dropTarget";
 import { themedStyles } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
 import { Text } from "../ui/Text";
 
 interface DropPreviewProps {
-	grid: GridGeometry;
+	scale: TimeScale;
 	target: DropTarget;
 	start: Instant;
 }
 
 /** The outline and new start time of the card being dragged. */
 export function DropPreview({
-	grid,
-	target: { source, columnIndex, minute },
+	scale,
+	target: { source, column, minute },
 	start,
 }: DropPreviewProps): ReactNode {
 	const { format } = useLocale();
 	const styles = useStyles();
 	const durationMin = source.card.to - source.card.from;
-	const rect = getRangeRect(grid, columnIndex, { from: minute, to: minute + durationMin });
+	const rect = getRangeRect(scale, column, { from: minute, to: minute + durationMin });
 
 	return (
 		<>

@@ -1,108 +1,83 @@
-import type { PlacedCard } from "@halfmoon/domain/agenda/layout";
-import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { ComponentType, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
-import type { Rect } from "../../features/agenda/gridGeometry";
+import { describeAppointment, type GridEntry } from "../../features/agenda/describeAppointment";
+import {
+	MEDIUM_CARD_MIN_WIDTH,
+	type Rect,
+	WIDE_CARD_MIN_WIDTH,
+} from "../../features/agenda/gridGeometry";
 import { useTheme } from "../../theme/theme";
+import { getCardTint } from "../../theme/tint";
 import { radius, space } from "../../theme/tokens";
 import { statusStyles } from "../appointments/statusStyles";
-import { useCardStyles } from "../ui/RecordCard";
 import { Touchable } from "../ui/Touchable";
-import {
-	type CardWarning,
-	type GridCardContentProps,
-	MediumCardContent,
-	NarrowCardContent,
-	WideCardContent,
-} from "./GridCardContent";
+import { type GridCardContentProps, MediumCardContent, WideCardContent } from "./GridCardContent";
+import { getTopStripeHeight, NarrowCardContent } from "./NarrowCardContent";
 
-const WIDE_MIN_WIDTH = 215;
-const MEDIUM_MIN_WIDTH = 84;
-const MINUTES_PER_TEXT_ROW = 15;
+type CardVariant = "narrow" | "medium" | "wide";
+
+const contentByVariant: Record<CardVariant, ComponentType<GridCardContentProps>> = {
+	narrow: NarrowCardContent,
+	medium: MediumCardContent,
+	wide: WideCardContent,
+};
 
 interface GridCardProps {
-	card: PlacedCard;
+	entry: GridEntry;
+	color: string | null | undefined;
 	rect: Rect;
-	clientName: string;
-	warning: CardWarning | null;
+	/** Whether a cancelled or no-show appointment's marker is on its corner. */
+	hasMarker: boolean;
 	/** Adds the date to the accessibility label, for the Week view. */
 	includeDayInLabel: boolean;
 	onPress(): void;
 }
 
-function selectContentComponent(width: number): ComponentType<GridCardContentProps> {
-	if (width >= WIDE_MIN_WIDTH) return WideCardContent;
-	if (width >= MEDIUM_MIN_WIDTH) return MediumCardContent;
-	return NarrowCardContent;
+function selectVariant(width: number): CardVariant {
+	if (width >= WIDE_CARD_MIN_WIDTH) return "wide";
+	return width >= MEDIUM_CARD_MIN_WIDTH ? "medium" : "narrow";
 }
 
 /** An appointment on the time grid. The size of `rect` determines how much content it shows. */
 export function GridCard({
-	card,
+	entry,
+	color,
 	rect,
-	clientName,
-	warning,
+	hasMarker,
 	includeDayInLabel,
 	onPress,
 }: GridCardProps): ReactNode {
-	const { t, format } = useLocale();
-	const { colors } = useTheme();
-	const cardStyles = useCardStyles();
-	const { appointment } = card;
-	const rowCount = Math.floor((card.to - card.from) / MINUTES_PER_TEXT_ROW);
-	const isNarrow = rect.width < MEDIUM_MIN_WIDTH;
-	const Content = selectContentComponent(rect.width);
-
-	const labelParts = [
-		clientName,
-		includeDayInLabel && format.day(toLocalDate(appointment.start)),
-		format.times(appointment),
-		namesOfLines(appointment.services),
-		format.money(appointment.priceCents),
-		t(`booking.status.${appointment.status}`),
-		warning === "clash" && t("booking.clash"),
-		warning === "refused" && t("sync.error"),
-		appointment.notes && t("booking.hasNotes"),
-	];
+	const locale = useLocale();
+	const { scheme, colors } = useTheme();
+	const variant = selectVariant(rect.width);
+	const Content = contentByVariant[variant];
 
 	return (
 		<Touchable
-			aria-label={labelParts.filter(Boolean).join(", ")}
+			aria-label={describeAppointment(locale, entry, includeDayInLabel)}
 			onPress={onPress}
-			style={[
-				cardStyles.frame,
-				styles.card,
-				isNarrow && styles.narrow,
-				!isNarrow && rowCount > 2 && styles.tall,
-				rect,
-			]}
+			style={[styles.card, styles[variant], getCardTint(scheme, color), rect]}
 		>
 			<View
 				style={[
-					cardStyles.stripe,
-					{ backgroundColor: colors[statusStyles[appointment.status].tone] },
+					styles.stripe,
+					variant === "narrow"
+						? { right: 0, height: getTopStripeHeight(rect.height) }
+						: styles.leftStripe,
+					{ backgroundColor: colors[statusStyles[entry.appointment.status].tone] },
 				]}
 			/>
-			<Content
-				appointment={appointment}
-				clientName={clientName}
-				warning={warning}
-				rowCount={rowCount}
-				width={rect.width}
-			/>
+			<Content entry={entry} width={rect.width} height={rect.height} hasMarker={hasMarker} />
 		</Touchable>
 	);
 }
 
 const styles = StyleSheet.create({
-	card: {
-		position: "absolute",
-		paddingLeft: space.gutter,
-		paddingRight: space.sm,
-		borderRadius: radius.small,
-	},
-	narrow: { paddingLeft: 6, paddingRight: 0, paddingTop: 1 },
-	tall: { paddingTop: 6, borderRadius: radius.input },
+	card: { position: "absolute", overflow: "hidden", borderWidth: 1 },
+	narrow: { paddingLeft: 1.5, borderRadius: 5 },
+	medium: { paddingLeft: space.sm, paddingRight: 2, borderRadius: radius.small },
+	wide: { paddingLeft: 13, paddingRight: 10, borderRadius: 10 },
+	stripe: { position: "absolute", top: 0, left: 0 },
+	leftStripe: { bottom: 0, width: 4 },
 });

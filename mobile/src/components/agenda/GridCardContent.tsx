@@ -1,198 +1,148 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { holdsSlot } from "@halfmoon/domain/appointments/lookup";
 import { wallMinutesOf } from "@halfmoon/domain/calendar/days";
-import type { Appointment } from "@halfmoon/domain/records/appointment";
+import type { Interval } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
+import { clamp } from "react-native-reanimated";
 import { useLocale } from "../../context/LocaleContext";
-import { GRID_MAX_FONT_SCALE } from "../../features/agenda/gridGeometry";
-import { getFirstName } from "../../features/clients/clientName";
+import type { GridEntry } from "../../features/agenda/describeAppointment";
+import { GRID_MAX_FONT_SCALE, type Size } from "../../features/agenda/gridGeometry";
+import type { Formats } from "../../localization/locale";
 import { space } from "../../theme/tokens";
-import { ClashBadge, StatusBadge } from "../appointments/AppointmentBadges";
-import { statusStyles } from "../appointments/statusStyles";
+import { ClashBadge } from "../appointments/AppointmentBadges";
 import { SyncErrorBadge } from "../sync/SyncErrorBadge";
-import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
-import { Hint, Text, type TextProps } from "../ui/Text";
+import { Hint, Text } from "../ui/Text";
+import { DetailIcons, StatusIcons } from "./CardIcons";
+import { MARKER_CLEARANCE } from "./FreedMarkerButton";
 
-const ICON_SIZE = 13;
-const INLINE_BADGE_MIN_WIDTH = 290;
-const FULL_NAME_MIN_WIDTH = 38;
-const ABBREVIATED_NAME_LENGTH = 3;
+/** The card heights, at font scale 1, from which each further part of the content fits. */
+const MIN_HEIGHTS = {
+	wide: { regularText: 20, secondRow: 38, heading: 48, badge: 56 },
+	medium: { secondRow: 36, thirdRow: 50 },
+};
+const HEADING_MIN_WIDTH = 290;
+
 const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: GRID_MAX_FONT_SCALE };
-const unscaledSingleLine = { numberOfLines: 1, allowFontScaling: false };
 
-export type CardWarning = "clash" | "refused";
-
-export interface GridCardContentProps {
-	appointment: Appointment;
-	clientName: string;
-	warning: CardWarning | null;
-	/** Number of text rows that fit in the card's height. */
-	rowCount: number;
-	width: number;
+export interface GridCardContentProps extends Size {
+	entry: GridEntry;
+	hasMarker: boolean;
 }
 
-function ClientName({
-	appointment,
-	...textProps
-}: TextProps & { appointment: Appointment }): ReactNode {
-	return (
-		<Text
-			{...textProps}
-			tone={holdsSlot(appointment) ? "text" : "muted"}
-			style={[layout.shrink, appointment.status === "cancelled" && styles.strikethrough]}
-		/>
-	);
+function removeFontScale(height: number): number {
+	return height / clamp(PixelRatio.getFontScale(), 1, GRID_MAX_FONT_SCALE);
 }
 
-/** Replaces the status and warning badges on a card that is too small for their text. */
-function StatusIcons({ appointment: { status }, warning }: GridCardContentProps): ReactNode {
-	const { icon, tone } = statusStyles[status];
-	return (
-		<>
-			{warning === "clash" && <Icon name="warning" tone="warning" size={ICON_SIZE} />}
-			{warning === "refused" && <Icon name="alert-circle" tone="error" size={ICON_SIZE} />}
-			{status !== "scheduled" && <Icon name={icon} tone={tone} size={ICON_SIZE} />}
-		</>
-	);
+/** Omits AM and PM, which the position on the grid shows. */
+function formatBareTimes(format: Formats, { start, end }: Interval): string {
+	return `${format.bareClock(wallMinutesOf(start))}–${format.bareClock(wallMinutesOf(end))}`;
 }
 
-function NotesIcon({ appointment }: GridCardContentProps): ReactNode {
-	if (!appointment.notes) return null;
-	return <Icon name="document-text-outline" tone="muted" size={ICON_SIZE} />;
-}
-
-function CardBadge({ appointment, warning }: GridCardContentProps): ReactNode {
-	if (warning === "clash") return <ClashBadge />;
-	if (warning === "refused") return <SyncErrorBadge id={appointment.id} />;
-	return <StatusBadge status={appointment.status} />;
-}
-
-export function WideCardContent(props: GridCardContentProps): ReactNode {
+export function WideCardContent({
+	entry,
+	width,
+	height,
+	hasMarker,
+}: GridCardContentProps): ReactNode {
 	const { format } = useLocale();
-	const { appointment, clientName, warning, rowCount, width } = props;
-	const serviceNames = namesOfLines(appointment.services);
-	const price = format.money(appointment.priceCents);
-	const hasServicesRow = rowCount > 3;
-	const hasBadge = hasServicesRow || width >= INLINE_BADGE_MIN_WIDTH;
-
-	if (rowCount < 2) {
-		return (
-			<View style={styles.row}>
-				<ClientName {...singleLine} variant="label" appointment={appointment}>
-					{clientName}
-				</ClientName>
-				<NotesIcon {...props} />
-				<Hint {...singleLine} style={layout.fill}>
-					{serviceNames}
-				</Hint>
-				<Text {...singleLine} variant="label" tone="goldText" style={styles.trailing}>
-					{format.time(appointment.start)}
-				</Text>
-				<StatusIcons {...props} />
-			</View>
-		);
-	}
+	const { appointment, clientName, warning } = entry;
+	const fits = (part: keyof typeof MIN_HEIGHTS.wide): boolean =>
+		removeFontScale(height) >= MIN_HEIGHTS.wide[part];
+	const details = `${namesOfLines(appointment.services)} · ${format.money(appointment.priceCents)}`;
+	const strongVariant = fits("regularText") ? "label" : "tag";
+	const markerStyle = hasMarker && styles.besideMarker;
+	const iconSize = fits("regularText") ? 14 : 11;
 
 	return (
 		<>
-			<View style={styles.row}>
-				<ClientName
+			<View
+				style={[
+					styles.row,
+					!fits("secondRow") && layout.fill,
+					fits("heading") ? styles.padded : markerStyle,
+				]}
+			>
+				<Text
 					{...singleLine}
-					variant={rowCount > 2 ? "heading" : "label"}
-					appointment={appointment}
+					variant={fits("heading") && width >= HEADING_MIN_WIDTH ? "heading" : strongVariant}
+					style={layout.shrink}
 				>
 					{clientName}
-				</ClientName>
-				<NotesIcon {...props} />
-				<Text {...singleLine} variant="label" tone="goldText" style={styles.trailing}>
-					{format.times(appointment)}
 				</Text>
-				{warning && hasBadge && <StatusIcons {...props} warning={null} />}
-			</View>
-			{hasServicesRow && <Hint {...singleLine}>{serviceNames}</Hint>}
-			<View style={styles.row}>
-				{!hasServicesRow && (
-					<Hint {...singleLine} style={layout.shrink}>
-						{serviceNames}
+				<DetailIcons entry={entry} size={iconSize} />
+				<StatusIcons entry={entry} size={iconSize} />
+				{!fits("secondRow") && (
+					<Hint
+						{...singleLine}
+						variant={fits("regularText") ? "small" : "caption"}
+						style={layout.fill}
+					>
+						{details}
 					</Hint>
 				)}
-				<Hint {...singleLine} style={styles.price}>
-					{hasServicesRow ? price : `· ${price}`}
-				</Hint>
-				<View style={[styles.row, styles.trailing]}>
-					{hasBadge ? <CardBadge {...props} /> : <StatusIcons {...props} />}
+				<Text {...singleLine} variant={strongVariant} style={styles.trailing}>
+					{formatBareTimes(format, appointment)}
+				</Text>
+			</View>
+			{fits("secondRow") && (
+				<View style={[styles.row, markerStyle]}>
+					<Hint {...singleLine} style={layout.shrink}>
+						{namesOfLines(appointment.services)}
+					</Hint>
+					<Hint {...singleLine} style={styles.price}>
+						{`· ${format.money(appointment.priceCents)}`}
+					</Hint>
+					{fits("badge") && warning === "clash" && <ClashBadge />}
+					{fits("badge") && warning === "rejected" && <SyncErrorBadge id={appointment.id} />}
 				</View>
-			</View>
-		</>
-	);
-}
-
-export function MediumCardContent(props: GridCardContentProps): ReactNode {
-	const { format } = useLocale();
-	const { appointment, clientName, rowCount } = props;
-	return (
-		<>
-			<View style={styles.row}>
-				<ClientName {...singleLine} variant="label" appointment={appointment}>
-					{clientName}
-				</ClientName>
-				<StatusIcons {...props} />
-				<NotesIcon {...props} />
-			</View>
-			{rowCount > 1 && (
-				<Text {...singleLine} variant="caption" tone="muted">
-					{format.times(appointment)}
-				</Text>
-			)}
-			{rowCount > 2 && (
-				<Text {...singleLine} variant="caption" tone="muted">
-					{namesOfLines(appointment.services)}
-				</Text>
 			)}
 		</>
 	);
 }
 
-export function NarrowCardContent(props: GridCardContentProps): ReactNode {
+export function MediumCardContent({ entry, height }: GridCardContentProps): ReactNode {
 	const { format } = useLocale();
-	const { appointment, clientName, warning, rowCount, width } = props;
-	const isAbbreviated = width < FULL_NAME_MIN_WIDTH;
-	const hasIcons = warning !== null || appointment.status !== "scheduled";
-	const firstName = (
-		<ClientName {...unscaledSingleLine} variant="tag" appointment={appointment}>
-			{isAbbreviated
-				? [...clientName].slice(0, ABBREVIATED_NAME_LENGTH).join("")
-				: getFirstName(clientName)}
-		</ClientName>
-	);
+	const { appointment, clientName } = entry;
+	const fits = (part: keyof typeof MIN_HEIGHTS.medium): boolean =>
+		removeFontScale(height) >= MIN_HEIGHTS.medium[part];
 
-	if (rowCount < 2) {
+	if (!fits("secondRow")) {
 		return (
-			<View style={styles.row}>
-				{firstName}
-				<StatusIcons {...props} />
+			<View style={[styles.row, layout.fill]}>
+				<Text {...singleLine} variant="tag" style={layout.shrink}>
+					{clientName}
+				</Text>
+				<StatusIcons entry={entry} size={11} />
 			</View>
 		);
 	}
 
 	return (
 		<>
-			{firstName}
-			{!isAbbreviated && (rowCount > 2 || !hasIcons) && (
-				<Text allowFontScaling={false} variant="caption" tone="muted">
-					{format.bareClock(wallMinutesOf(appointment.start))}
-				</Text>
+			<Text {...singleLine} variant="label" style={styles.mediumName}>
+				{clientName}
+			</Text>
+			<View style={styles.row}>
+				<Hint {...singleLine} variant="caption" style={layout.shrink}>
+					{formatBareTimes(format, appointment)}
+				</Hint>
+				<StatusIcons entry={entry} size={12} />
+			</View>
+			{fits("thirdRow") && (
+				<Hint {...singleLine} variant="caption">
+					{namesOfLines(appointment.services)}
+				</Hint>
 			)}
-			<StatusIcons {...props} />
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: space.xs },
-	price: { flexShrink: 0 },
+	padded: { marginTop: 5 },
+	besideMarker: { marginRight: MARKER_CLEARANCE },
+	price: { flexGrow: 1, flexShrink: 0 },
 	trailing: { flexShrink: 0, marginLeft: "auto" },
-	strikethrough: { textDecorationLine: "line-through" },
+	mediumName: { marginTop: 2, fontSize: 12 },
 });

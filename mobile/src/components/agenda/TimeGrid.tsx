@@ -1,55 +1,104 @@
-import type { Book } from "@halfmoon/domain/book/book";
+import { getColumnKey } from "@halfmoon/domain/agenda/columnLayout";
 import type { Day } from "@halfmoon/domain/calendar/days";
-import { type ReactNode, useCallback, useEffect, useEffectEvent } from "react";
+import { memo, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
-import { getMinuteOffset } from "../../features/agenda/gridGeometry";
-import { useGridLayout } from "../../features/agenda/useGridLayout";
+import { useText } from "../../context/LocaleContext";
+import { getMinuteOffset, GRID_VERTICAL_PADDING } from "../../features/agenda/gridGeometry";
+import { type AgendaPage, getPageKey } from "../../features/agenda/useAgendaPeriod";
+import type { GridLayout } from "../../features/agenda/useGridLayout";
 import type { ScrollController } from "../../features/agenda/useScrollController";
-import { type AppointmentEditorParams, useBookNavigation } from "../../navigation/routes";
-import { DayColumn } from "./DayColumn";
-import { HourLines } from "./GridLines";
+import { useRejectedEdits } from "../../features/sync/useRejectedEdits";
+import { useBookNavigation } from "../../navigation/routes";
+import { Button } from "../ui/Button";
+import { CardDragLayer } from "./CardDragLayer";
+import { CurrentTimeLine, CurrentTimeMarker } from "./CurrentTime";
+import { PageScroll } from "./PageScroll";
+import { COMPACT_AXIS_WIDTH, TimeAxis } from "./TimeAxis";
+import { TimeGridColumn } from "./TimeGridColumn";
 
-const VISIBLE_HOURS_BEFORE_NOW = 3;
+/** The left margin holds the time axis. */
+export interface GridMargins {
+	marginLeft: number;
+	marginRight: number;
+}
 
-interface TimeGridProps {
-	book: Book;
-	days: readonly Day[];
+interface TimeGridProps extends AgendaPage {
+	grid: GridLayout;
+	margins: GridMargins;
 	today: Day;
 	scrollController: ScrollController;
+	onShiftPeriod(delta: 1 | -1): void;
 }
 
-/** The Day and Week views: one column for each of `days`. */
-export function TimeGrid({ book, days, today, scrollController }: TimeGridProps): ReactNode {
+/** The set keeps its identity while the ids are unchanged, so a sync does not render the columns. */
+function useRejectedIds(): ReadonlySet<string> {
+	const joinedIds = useRejectedEdits()
+		.flatMap(({ recordIds }) => recordIds)
+		.join();
+	return useMemo(() => new Set(joinedIds.split(",")), [joinedIds]);
+}
+
+const CloseOutButton = memo(function CloseOutButton({ day }: { day: Day }): ReactNode {
+	const t = useText();
 	const navigation = useBookNavigation();
-	const { dayLayouts, grid } = useGridLayout(book, days);
-
-	const scrollToCurrentTime = useEffectEvent(() => {
-		if (!days.includes(today)) return;
-		const minute = (new Date().getHours() - VISIBLE_HOURS_BEFORE_NOW) * 60;
-		scrollController.scrollToOffset(getMinuteOffset(grid, minute));
-	});
-	// Runs each time the page becomes visible.
-	useEffect(() => scrollToCurrentTime(), []);
-
-	const openEditor = useCallback(
-		(params: AppointmentEditorParams) => navigation.navigate("AppointmentEditor", params),
-		[navigation],
+	return (
+		<Button
+			kind="plain"
+			icon="receipt-outline"
+			label={t("finance.closeOut")}
+			onPress={() => navigation.navigate("CloseOut", { day })}
+		/>
 	);
+});
+
+/** The scrolling grid of a Day or Week page. */
+export const TimeGrid = memo(function TimeGrid({
+	view,
+	firstDay,
+	grid,
+	margins,
+	today,
+	scrollController,
+	onShiftPeriod,
+}: TimeGridProps): ReactNode {
+	const rejectedIds = useRejectedIds();
+	const { columns, scale, slotMinutes } = grid;
+	const pageKey = getPageKey({ view, firstDay });
+	const isCompact = margins.marginLeft === COMPACT_AXIS_WIDTH;
+	const todayColumns = columns.filter(({ layout }) => layout.column.day === today);
+	const hasToday = todayColumns.length > 0;
 
 	return (
-		<View style={{ height: grid.height }}>
-			<HourLines {...grid.minuteRange} minuteHeight={grid.minuteHeight} />
-			{dayLayouts.map((dayLayout, columnIndex) => (
-				<DayColumn
-					key={columnIndex}
-					dayLayout={dayLayout}
-					columnIndex={columnIndex}
-					grid={grid}
-					isToday={dayLayout.day === today}
-					book={book}
-					onOpenEditor={openEditor}
-				/>
-			))}
-		</View>
+		<PageScroll
+			pageKey={pageKey}
+			scrollController={scrollController}
+			footer={view === "day" && <CloseOutButton day={firstDay} />}
+			onSwipe={onShiftPeriod}
+		>
+			<View
+				style={[
+					margins,
+					{ marginTop: GRID_VERTICAL_PADDING, height: getMinuteOffset(scale, scale.to) },
+				]}
+			>
+				<TimeAxis scale={scale} isCompact={isCompact} hasToday={hasToday} />
+				{hasToday && <CurrentTimeLine scale={scale} frames={todayColumns} />}
+				<CardDragLayer pageKey={pageKey} grid={grid} scrollController={scrollController}>
+					{columns.map((column) => (
+						<TimeGridColumn
+							key={getColumnKey(column.layout.column)}
+							{...column}
+							scale={scale}
+							slotMinutes={slotMinutes}
+							isWeek={view === "week"}
+							rejectedIds={rejectedIds}
+						/>
+					))}
+				</CardDragLayer>
+				{hasToday && (
+					<CurrentTimeMarker scale={scale} frames={todayColumns} isCompact={isCompact} />
+				)}
+			</View>
+		</PageScroll>
 	);
-}
+});

@@ -1,82 +1,63 @@
-import type { DayLayout, MinuteRange } from "@halfmoon/domain/agenda/layout";
+import type { UnavailableRange } from "@halfmoon/domain/agenda/columnLayout";
+import { hasOverlap } from "@halfmoon/domain/agenda/minuteRange";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useText } from "../../context/LocaleContext";
-import { getRangeRect, type GridGeometry } from "../../features/agenda/gridGeometry";
-import type { Translator } from "../../localization/translator";
-import { themedStyles } from "../../theme/theme";
-import { radius } from "../../theme/tokens";
+import {
+	getRangeRect,
+	type GridColumn,
+	MEDIUM_CARD_MIN_WIDTH,
+	type TimeScale,
+} from "../../features/agenda/gridGeometry";
 import { Text, TIGHT_TEXT_SCALE } from "../ui/Text";
-
-interface UnavailableRange extends MinuteRange {
-	label?: string;
-}
+import { Hatch } from "./Hatch";
 
 interface UnavailableRangesProps {
-	dayLayout: DayLayout;
-	columnIndex: number;
-	grid: GridGeometry;
-}
-
-function listUnavailableRanges(
-	t: Translator,
-	{ open, timeOff }: DayLayout,
-	minuteRange: MinuteRange,
-): UnavailableRange[] {
-	if (!open) return [{ ...minuteRange, label: t("agenda.closed") }];
-
-	const timeOffRanges = timeOff.map((range) => ({
-		...range,
-		label: range.timeOff.label ?? t("settings.timeOff"),
-	}));
-	// Ascending by length, so an all-day range renders over a lunch break.
-	timeOffRanges.sort((a, b) => a.to - a.from - (b.to - b.from));
-	return [
-		{ from: minuteRange.from, to: open.from },
-		{ from: open.to, to: minuteRange.to },
-		...timeOffRanges,
-	];
+	column: GridColumn;
+	scale: TimeScale;
 }
 
 /** A column's closed hours and time off. */
-export function UnavailableRanges({
-	dayLayout,
-	columnIndex,
-	grid,
-}: UnavailableRangesProps): ReactNode {
+export function UnavailableRanges({ column, scale }: UnavailableRangesProps): ReactNode {
 	const t = useText();
-	const styles = useStyles();
+	const { open, unavailable } = column.layout;
+	const isNarrow = column.width < MEDIUM_CARD_MIN_WIDTH;
 
-	return listUnavailableRanges(t, dayLayout, grid.minuteRange).map((range, index) => {
-		const rect = getRangeRect(grid, columnIndex, range);
-		if (rect.height === 0) return null;
+	const getLabel = ({ timeOff }: UnavailableRange): string | null => {
+		if (timeOff) return timeOff.label ?? t("settings.timeOff");
+		return open || column.isCollapsed ? null : t("agenda.closed");
+	};
+
+	const renderRange = (range: UnavailableRange): ReactNode => {
+		const visiblePart = {
+			from: Math.max(range.from, scale.from),
+			to: Math.min(range.to, scale.to),
+		};
+		const rect = getRangeRect(scale, column, visiblePart);
+		const label = getLabel(range);
 		return (
-			<View key={index} style={[styles.range, rect]}>
-				{range.label ? (
+			<View key={range.from} style={[styles.range, rect]}>
+				<Hatch width={rect.width} height={rect.height} phase={rect.left + rect.top} />
+				{label !== null && (
 					<Text
 						variant="caption"
 						tone="muted"
 						numberOfLines={1}
-						maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+						maxFontSizeMultiplier={isNarrow ? 1 : TIGHT_TEXT_SCALE}
+						style={[styles.label, isNarrow && styles.narrowLabel]}
 					>
-						{range.label}
+						{label}
 					</Text>
-				) : null}
+				)}
 			</View>
 		);
-	});
+	};
+
+	return unavailable.filter((range) => hasOverlap(range, scale)).map(renderRange);
 }
 
-const useStyles = themedStyles((colors) => ({
-	range: {
-		position: "absolute",
-		alignItems: "center",
-		justifyContent: "center",
-		overflow: "hidden",
-		borderWidth: 1,
-		borderRadius: radius.small,
-		borderStyle: "dashed",
-		borderColor: colors.outline,
-		backgroundColor: colors.page,
-	},
-}));
+const styles = StyleSheet.create({
+	range: { position: "absolute", justifyContent: "center", overflow: "hidden" },
+	label: { textAlign: "center" },
+	narrowLabel: { fontSize: 10, letterSpacing: -0.2 },
+});

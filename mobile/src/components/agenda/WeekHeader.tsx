@@ -1,63 +1,73 @@
-import { weekdayOf } from "@halfmoon/domain/calendar/days";
-import type { ReactNode } from "react";
+import { type Day, weekdayOf } from "@halfmoon/domain/calendar/days";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
-import { GRID_RIGHT_PADDING, HOUR_LABEL_WIDTH } from "../../features/agenda/gridGeometry";
-import type { AgendaPeriod } from "../../features/agenda/useAgendaPeriod";
+import { type GridColumn, WEEK_HEADER_HEIGHT } from "../../features/agenda/gridGeometry";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space } from "../../theme/tokens";
+import { layout } from "../ui/layout";
 import { Text, TIGHT_TEXT_SCALE } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import type { GridMargins } from "./TimeGrid";
 
-export function WeekHeader({
-	period: { visibleDays, today, openDayView },
-}: {
-	period: AgendaPeriod;
-}): ReactNode {
-	const { format } = useLocale();
-	const styles = useStyles();
-	return (
-		<View style={styles.row}>
-			{visibleDays.map((day) => (
-				<Touchable
-					key={day}
-					aria-label={format.fullDay(day)}
-					onPress={() => openDayView(day)}
-					style={[styles.day, day === today && styles.today]}
-				>
-					<Text
-						variant="caption"
-						tone={day === today ? "onGold" : "muted"}
-						maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-					>
-						{format.weekday(weekdayOf(day), "short")}
-					</Text>
-					<Text
-						variant="heading"
-						tone={day === today ? "onGold" : "text"}
-						maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-					>
-						{Number(day.slice(8))}
-					</Text>
-				</Touchable>
-			))}
-		</View>
-	);
+interface WeekHeaderProps {
+	columns: readonly GridColumn[];
+	margins: GridMargins;
+	today: Day;
+	onOpenDay(day: Day): void;
 }
 
+export const WeekHeader = memo(function WeekHeader({
+	columns,
+	margins,
+	today,
+	onOpenDay,
+}: WeekHeaderProps): ReactNode {
+	const { t, format } = useLocale();
+	const styles = useStyles();
+
+	const renderDay = ({ layout: { column, open }, width, isCollapsed }: GridColumn): ReactNode => {
+		const { day } = column;
+		const isToday = day === today;
+		const maxFontScale = isCollapsed ? 1 : TIGHT_TEXT_SCALE;
+		return (
+			<Touchable
+				key={day}
+				aria-label={open ? format.fullDay(day) : `${format.fullDay(day)}, ${t("agenda.closed")}`}
+				onPress={() => onOpenDay(day)}
+				style={[layout.centered, { width }]}
+			>
+				{isToday && <View style={styles.todayHighlight} />}
+				<Text
+					variant="caption"
+					tone={isToday ? "onGold" : "muted"}
+					maxFontSizeMultiplier={maxFontScale}
+				>
+					{format.weekday(weekdayOf(day), isCollapsed ? "narrow" : "short")}
+				</Text>
+				<Text
+					variant="heading"
+					tone={isToday ? "onGold" : "text"}
+					maxFontSizeMultiplier={maxFontScale}
+				>
+					{Number(day.slice(8))}
+				</Text>
+			</Touchable>
+		);
+	};
+
+	return <View style={[styles.row, margins]}>{columns.map(renderDay)}</View>;
+});
+
 const useStyles = themedStyles((colors) => ({
-	row: {
-		flexDirection: "row",
-		paddingTop: space.sm,
-		paddingLeft: HOUR_LABEL_WIDTH,
-		paddingRight: GRID_RIGHT_PADDING,
-	},
-	day: {
-		flex: 1,
-		alignItems: "center",
-		justifyContent: "center",
-		minHeight: size.touch,
+	row: { flexDirection: "row", height: WEEK_HEADER_HEIGHT, paddingTop: space.xs },
+	todayHighlight: {
+		position: "absolute",
+		top: 2,
+		bottom: 2,
+		width: "100%",
+		maxWidth: size.touch,
 		borderRadius: radius.input,
+		backgroundColor: colors.gold,
 	},
-	today: { backgroundColor: colors.gold },
 }));

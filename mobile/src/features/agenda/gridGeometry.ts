@@ -1,63 +1,100 @@
-import type { PlacedCard, MinuteRange } from "@halfmoon/domain/agenda/layout";
+import type { PlacedCard } from "@halfmoon/domain/agenda/cardPlacement";
+import { type ColumnLayout, isClosedAndEmpty } from "@halfmoon/domain/agenda/columnLayout";
+import type { MinuteRange } from "@halfmoon/domain/agenda/minuteRange";
 import { clamp } from "react-native-reanimated";
 
-const HOUR_HEIGHT = 80;
-export const HOUR_LABEL_WIDTH = 46;
-export const GRID_RIGHT_PADDING = 6;
 /** Upper bound on the system font scale, for both row height and card text. */
 export const GRID_MAX_FONT_SCALE = 1.5;
+/** The space above the first hour line and below the last, which their labels need. */
+export const GRID_VERTICAL_PADDING = 10;
+export const WEEK_HEADER_HEIGHT = 48;
+/** Narrower cards and columns use the Week view's compact text. */
+export const MEDIUM_CARD_MIN_WIDTH = 84;
+export const WIDE_CARD_MIN_WIDTH = 215;
 
-export interface Rect {
-	left: number;
-	top: number;
+const FITTED_HOUR_COUNT = 9;
+const MIN_HOUR_HEIGHT = 52;
+const MAX_HOUR_HEIGHT = 60;
+const COLLAPSED_COLUMN_WIDTH = 24;
+const CARD_GAP = 1;
+
+export interface Size {
 	width: number;
 	height: number;
 }
 
-/** Maps column indexes and wall-clock minutes to layout coordinates. */
-export interface GridGeometry {
-	minuteRange: MinuteRange;
-	columnCount: number;
-	columnWidth: number;
+/** A column's horizontal extent within the grid. */
+export interface ColumnFrame {
+	left: number;
+	width: number;
+}
+
+export interface Rect extends ColumnFrame, Size {
+	top: number;
+}
+
+export interface GridColumn extends ColumnFrame {
+	layout: ColumnLayout;
+	isCollapsed: boolean;
+}
+
+/** Maps the wall-clock minutes of the visible hours to vertical offsets. */
+export interface TimeScale extends MinuteRange {
 	minuteHeight: number;
-	height: number;
 }
 
-export function computeGridGeometry(
-	minuteRange: MinuteRange,
-	columnCount: number,
-	panelWidth: number,
-	fontScale: number,
-): GridGeometry {
-	const minuteHeight = (HOUR_HEIGHT / 60) * clamp(fontScale, 1, GRID_MAX_FONT_SCALE);
-	return {
-		minuteRange,
-		columnCount,
-		minuteHeight,
-		columnWidth: (panelWidth - HOUR_LABEL_WIDTH - GRID_RIGHT_PADDING) / columnCount,
-		height: (minuteRange.to - minuteRange.from) * minuteHeight,
-	};
+/** Fits a nine-hour day in `pageHeight`, within the bounds at which cards stay legible. */
+export function computeMinuteHeight(pageHeight: number, fontScale: number): number {
+	const gridHeight = pageHeight - WEEK_HEADER_HEIGHT - 2 * GRID_VERTICAL_PADDING;
+	const hourHeight = clamp(
+		Math.floor(gridHeight / FITTED_HOUR_COUNT),
+		MIN_HOUR_HEIGHT,
+		MAX_HOUR_HEIGHT,
+	);
+	return (hourHeight / 60) * clamp(fontScale, 1, GRID_MAX_FONT_SCALE);
 }
 
-/** The y offset of `minute`, clamped to the grid. */
-export function getMinuteOffset(
-	{ minuteRange, minuteHeight }: GridGeometry,
-	minute: number,
-): number {
-	return (clamp(minute, minuteRange.from, minuteRange.to) - minuteRange.from) * minuteHeight;
+/** Collapses the empty closed columns, and shares the rest of `gridWidth` among the others. */
+export function arrangeColumns(layouts: readonly ColumnLayout[], gridWidth: number): GridColumn[] {
+	const collapsed = layouts.every(isClosedAndEmpty) ? [] : layouts.filter(isClosedAndEmpty);
+	const sharedWidth = gridWidth - collapsed.length * COLLAPSED_COLUMN_WIDTH;
+	const fullWidth = sharedWidth / (layouts.length - collapsed.length);
+
+	const columns: GridColumn[] = [];
+	let left = 0;
+	for (const layout of layouts) {
+		const isCollapsed = collapsed.includes(layout);
+		const width = isCollapsed ? COLLAPSED_COLUMN_WIDTH : fullWidth;
+		columns.push({ layout, isCollapsed, left, width });
+		left += width;
+	}
+	return columns;
+}
+
+export function getMinuteOffset(scale: TimeScale, minute: number): number {
+	return (minute - scale.from) * scale.minuteHeight;
 }
 
 export function getRangeRect(
-	grid: GridGeometry,
-	columnIndex: number,
-	{ from, to, lane = 0, lanes = 1 }: MinuteRange & Partial<PlacedCard>,
+	scale: TimeScale,
+	{ left, width }: ColumnFrame,
+	{ from, to }: MinuteRange,
 ): Rect {
-	const laneWidth = grid.columnWidth / lanes;
-	const top = getMinuteOffset(grid, from);
 	return {
-		left: columnIndex * grid.columnWidth + lane * laneWidth,
+		left,
+		width,
+		top: getMinuteOffset(scale, from),
+		height: (to - from) * scale.minuteHeight,
+	};
+}
+
+export function getCardRect(scale: TimeScale, frame: ColumnFrame, card: PlacedCard): Rect {
+	const laneWidth = frame.width / card.laneCount;
+	const { top, height } = getRangeRect(scale, frame, card);
+	return {
 		top,
-		width: laneWidth - 2,
-		height: Math.max(0, getMinuteOffset(grid, to) - top - 1),
+		left: frame.left + card.lane * laneWidth,
+		width: laneWidth - CARD_GAP,
+		height: height - CARD_GAP,
 	};
 }

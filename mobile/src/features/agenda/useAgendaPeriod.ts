@@ -11,8 +11,9 @@ import {
 	weekOf,
 } from "@halfmoon/domain/calendar/days";
 import type { Interval } from "@halfmoon/domain/calendar/interval";
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
+import type { AgendaRequest } from "../../navigation/routes";
 import { useToday } from "../book/useNow";
 
 export const agendaViews = ["day", "week", "month"] as const;
@@ -28,13 +29,25 @@ export interface AgendaPeriod extends AgendaPage {
 	today: Day;
 	selectedDay: Day;
 	visibleDays: readonly Day[];
-	span: Interval;
-	/** The pages that one press can reach next: the other two views, and the following period. */
-	adjacentPages: readonly AgendaPage[];
+	/** The three views of `selectedDay`, and the following period of this view. */
+	nearbyPages: readonly AgendaPage[];
+	/** The navigation request that opened this page, until the owner leaves it. */
+	request: AgendaRequest | undefined;
 	setView(view: AgendaView): void;
 	selectDay(day: Day): void;
 	openDayView(day: Day): void;
 	shiftPeriod(delta: 1 | -1): void;
+}
+
+interface Selection {
+	view: AgendaView;
+	/** Null tracks today, so the selection advances at midnight. */
+	day: Day | null;
+	request?: AgendaRequest;
+}
+
+export function getPageKey({ view, firstDay }: AgendaPage): string {
+	return `${view} ${firstDay}`;
 }
 
 export function listPageDays({ view, firstDay }: AgendaPage): Day[] {
@@ -53,49 +66,57 @@ function shiftDayByPeriods(day: Day, view: AgendaView, delta: number): Day {
 	return shiftDay(day, view === "week" ? delta * 7 : delta);
 }
 
-/** Holds the agenda's view and date. Each new `request` object opens its day in the Day view. */
-export function useAgendaPeriod(request: { day: Day } | undefined): AgendaPeriod {
+function createSelection(view: AgendaView, day: Day, today: Day): Selection {
+	return { view, day: day === today ? null : day };
+}
+
+/**
+ * Holds the agenda's view and date. Each new `request` object opens its day in the Day view.
+ * The actions keep their identity across pages, so that a page change renders no preloaded page.
+ */
+export function useAgendaPeriod(request: AgendaRequest | undefined): AgendaPeriod {
 	const { weekStartsOn } = useLocale();
 	const today = useToday();
-	const [view, setView] = useState<AgendaView>("day");
-	// Null tracks `today`, so the selection advances at midnight.
-	const [explicitDay, setExplicitDay] = useState<Day | null>(null);
-	const [appliedRequest, setAppliedRequest] = useState<typeof request>();
-	const selectedDay = explicitDay ?? today;
-
-	const selectDay = useCallback((day: Day) => setExplicitDay(day === today ? null : day), [today]);
-	const openDayView = useCallback(
-		(day: Day) => {
-			selectDay(day);
-			setView("day");
-		},
-		[selectDay],
-	);
+	const [selection, setSelection] = useState<Selection>({ view: "day", day: null });
+	const [appliedRequest, setAppliedRequest] = useState<AgendaRequest>();
 
 	if (request && request !== appliedRequest) {
 		setAppliedRequest(request);
-		openDayView(request.day);
+		setSelection({ ...createSelection("day", request.day, today), request });
 	}
 
-	const { firstDay } = getPage(view, selectedDay, weekStartsOn);
-	const visibleDays = useMemo(() => listPageDays({ view, firstDay }), [view, firstDay]);
-	const otherViews = agendaViews.filter((otherView) => otherView !== view);
-	const adjacentPages = [
-		getPage(view, shiftDayByPeriods(selectedDay, view, 1), weekStartsOn),
-		...otherViews.map((otherView) => getPage(otherView, selectedDay, weekStartsOn)),
-	];
+	const actions = useMemo(
+		() => ({
+			setView: (view: AgendaView) => setSelection(({ day }) => ({ view, day })),
+			selectDay: (day: Day) => setSelection(({ view }) => createSelection(view, day, today)),
+			openDayView: (day: Day) => setSelection(createSelection("day", day, today)),
+			shiftPeriod: (delta: 1 | -1) =>
+				setSelection(({ view, day }) =>
+					createSelection(view, shiftDayByPeriods(day ?? today, view, delta), today),
+				),
+		}),
+		[today],
+	);
 
-	return {
-		view,
-		firstDay,
-		today,
-		selectedDay,
-		visibleDays,
-		span: spanOfDays(firstDay, visibleDays.at(-1)),
-		adjacentPages,
-		setView,
-		selectDay,
-		openDayView,
-		shiftPeriod: (delta) => selectDay(shiftDayByPeriods(selectedDay, view, delta)),
-	};
+	return useMemo(() => {
+		const { view } = selection;
+		const selectedDay = selection.day ?? today;
+		const page = getPage(view, selectedDay, weekStartsOn);
+		return {
+			...page,
+			...actions,
+			today,
+			selectedDay,
+			visibleDays: listPageDays(page),
+			nearbyPages: [
+				...agendaViews.map((nearbyView) => getPage(nearbyView, selectedDay, weekStartsOn)),
+				getPage(view, shiftDayByPeriods(selectedDay, view, 1), weekStartsOn),
+			],
+			request: selection.request,
+		};
+	}, [selection, today, weekStartsOn, actions]);
+}
+
+export function getPeriodSpan({ firstDay, visibleDays }: AgendaPeriod): Interval {
+	return spanOfDays(firstDay, visibleDays.at(-1));
 }

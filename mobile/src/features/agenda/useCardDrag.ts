@@ -1,93 +1,56 @@
-import type { PlacedCard } from "@halfmoon/domain/agenda/layout";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
-import { clamp } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { getRangeRect, type GridGeometry } from "./gridGeometry";
+import {
+	type ActiveDrag,
+	computeDropTarget,
+	type DropTarget,
+	hasMovedVertically,
+	listDraggableCards,
+} from "./dropTarget";
+import { getCardRect } from "./gridGeometry";
+import type { GridLayout } from "./useGridLayout";
 import type { ScrollController } from "./useScrollController";
 
 const LONG_PRESS_MS = 300;
 const AUTO_SCROLL_INTERVAL_MS = 120;
 
-export interface DraggableCard {
-	card: PlacedCard;
-	columnIndex: number;
-}
-
-/** The dragged card, with the column and start minute that a drop would give it. */
-export interface DropTarget {
-	source: DraggableCard;
-	columnIndex: number;
-	minute: number;
-}
-
-/** Pointer coordinates are relative to the grid. */
-interface ActiveDrag {
-	source: DraggableCard;
-	startY: number;
-	x: number;
-	y: number;
-}
-
 interface CardDragOptions {
-	draggableCards: readonly DraggableCard[];
-	grid: GridGeometry;
-	slotMinutes: number;
+	grid: GridLayout;
 	scrollController: ScrollController;
+	testId: string;
 	onDrop(target: DropTarget): void;
 }
 
-function computeDropTarget(
-	{ source, startY, x, y }: ActiveDrag,
-	grid: GridGeometry,
-	slotMinutes: number,
-): DropTarget {
-	const columnIndex = clamp(Math.floor(x / grid.columnWidth), 0, grid.columnCount - 1);
-	const deltaMinutes = (y - startY) / grid.minuteHeight;
-	// Under half a slot there is no snapping, so a start between two slots is preserved.
-	if (Math.abs(deltaMinutes) < slotMinutes / 2)
-		return { source, columnIndex, minute: source.card.from };
-
-	const snappedMinute = Math.round((source.card.from + deltaMinutes) / slotMinutes) * slotMinutes;
-	const { from, to } = grid.minuteRange;
-	return { source, columnIndex, minute: clamp(snappedMinute, from, to - slotMinutes) };
-}
-
 /** Long-press drag. The grid has one gesture with hit testing, as one per card slows rendering. */
-export function useCardDrag({
-	draggableCards,
-	grid,
-	slotMinutes,
-	scrollController,
-	onDrop,
-}: CardDragOptions): { gesture: PanGesture; dropTarget: DropTarget | null } {
+export function useCardDrag({ grid, scrollController, testId, onDrop }: CardDragOptions): {
+	gesture: PanGesture;
+	dropTarget: DropTarget | null;
+} {
 	const activeDrag = useRef<ActiveDrag | null>(null);
 	const [dropTarget, setDropTarget] = useState<DropTarget | null>(null);
+	const draggableCards = listDraggableCards(grid);
+
+	// The card is chosen on touch-down, since the finger may drift off it during the long press.
+	const beginDrag = (cardIndex: number, x: number, y: number): void => {
+		const source = draggableCards[cardIndex];
+		activeDrag.current = source ? { source, origin: { x, y }, pointer: { x, y } } : null;
+	};
 
 	const updateDrag = useCallback(
 		(x: number, y: number): void => {
 			if (!activeDrag.current) return;
-			activeDrag.current = { ...activeDrag.current, x, y };
-			const next = computeDropTarget(activeDrag.current, grid, slotMinutes);
+			activeDrag.current = { ...activeDrag.current, pointer: { x, y } };
+			const next = computeDropTarget(activeDrag.current, grid);
 			setDropTarget((previous) =>
-				previous?.minute === next.minute && previous.columnIndex === next.columnIndex
-					? previous
-					: next,
+				previous?.minute === next.minute && previous.column === next.column ? previous : next,
 			);
 		},
-		[grid, slotMinutes],
+		[grid],
 	);
 
-	const startDrag = (cardIndex: number, x: number, y: number): void => {
-		const source = draggableCards[cardIndex];
-		if (!source) return;
-		activeDrag.current = { source, startY: y, x, y };
-		updateDrag(x, y);
-	};
-
 	const endDrag = (isDropped: boolean): void => {
-		if (activeDrag.current && isDropped)
-			onDrop(computeDropTarget(activeDrag.current, grid, slotMinutes));
+		if (activeDrag.current && isDropped) onDrop(computeDropTarget(activeDrag.current, grid));
 		activeDrag.current = null;
 		setDropTarget(null);
 	};
@@ -96,16 +59,14 @@ export function useCardDrag({
 	useEffect(() => {
 		if (!isDragging) return;
 		const timer = setInterval(() => {
-			if (!activeDrag.current) return;
-			const { x, y } = activeDrag.current;
+			if (!activeDrag.current || !hasMovedVertically(activeDrag.current)) return;
+			const { x, y } = activeDrag.current.pointer;
 			updateDrag(x, y + scrollController.scrollIfNearEdge(y));
 		}, AUTO_SCROLL_INTERVAL_MS);
 		return () => clearInterval(timer);
 	}, [isDragging, updateDrag, scrollController]);
 
-	const cardRects = draggableCards.map(({ card, columnIndex }) =>
-		getRangeRect(grid, columnIndex, card),
-	);
+	const cardRects = draggableCards.map(({ card, column }) => getCardRect(grid.scale, column, card));
 	const findCardIndex = (x: number, y: number): number => {
 		"worklet";
 		return cardRects.findIndex(
@@ -115,13 +76,14 @@ export function useCardDrag({
 	};
 
 	const gesture = Gesture.Pan()
-		.withTestId("cardDrag")
+		.withTestId(testId)
 		.activateAfterLongPress(LONG_PRESS_MS)
 		.onTouchesDown(({ changedTouches }, stateManager) => {
 			const touch = changedTouches[0];
 			if (!touch || findCardIndex(touch.x, touch.y) < 0) stateManager.fail();
 		})
-		.onStart(({ x, y }) => scheduleOnRN(startDrag, findCardIndex(x, y), x, y))
+		.onBegin(({ x, y }) => scheduleOnRN(beginDrag, findCardIndex(x, y), x, y))
+		.onStart(({ x, y }) => scheduleOnRN(updateDrag, x, y))
 		.onUpdate(({ x, y }) => scheduleOnRN(updateDrag, x, y))
 		.onEnd((_event, isDropped) => scheduleOnRN(endDrag, isDropped));
 

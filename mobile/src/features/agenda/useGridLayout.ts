@@ -1,29 +1,44 @@
-import { type DayLayout, hoursShown, layOutDay } from "@halfmoon/domain/agenda/layout";
+import {
+	type AgendaColumn,
+	createColumnLayoutCache,
+	getVisibleHours,
+} from "@halfmoon/domain/agenda/columnLayout";
 import type { Book } from "@halfmoon/domain/book/book";
-import type { Day } from "@halfmoon/domain/calendar/days";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
-import { size, space } from "../../theme/tokens";
-import { computeGridGeometry, type GridGeometry } from "./gridGeometry";
+import {
+	arrangeColumns,
+	computeMinuteHeight,
+	type GridColumn,
+	type Size,
+	type TimeScale,
+} from "./gridGeometry";
 
-/** The screen gutter and the panel border, on both sides. */
-const HORIZONTAL_INSET = 2 * (space.gutter + 1);
+export interface GridLayout {
+	columns: readonly GridColumn[];
+	scale: TimeScale;
+	slotMinutes: number;
+}
 
-/** Lays out one column for each of `days`. */
+/** `scale` and each column's `layout` keep their identity across edits that do not change them. */
 export function useGridLayout(
 	book: Book,
-	days: readonly Day[],
-): { dayLayouts: DayLayout[]; grid: GridGeometry } {
-	const { width, fontScale } = useWindowDimensions();
+	columns: readonly AgendaColumn[],
+	{ width, height }: Size,
+): GridLayout {
+	const [layOutColumn] = useState(createColumnLayoutCache);
+	const layouts = useMemo(
+		() => columns.map((column) => layOutColumn(book, column)),
+		[book, columns, layOutColumn],
+	);
 
-	return useMemo(() => {
-		const maxWidth = days.length === 1 ? size.readable : size.wide;
-		const panelWidth = Math.min(width, maxWidth) - HORIZONTAL_INSET;
-		const dayLayouts = days.map((day) => layOutDay(book, day));
-		const minuteRange = hoursShown(book.owner, dayLayouts);
-		return {
-			dayLayouts,
-			grid: computeGridGeometry(minuteRange, days.length, panelWidth, fontScale),
-		};
-	}, [book, days, width, fontScale]);
+	const { from, to } = getVisibleHours(book.owner, layouts);
+	const minuteHeight = computeMinuteHeight(height, useWindowDimensions().fontScale);
+	const scale = useMemo(() => ({ from, to, minuteHeight }), [from, to, minuteHeight]);
+	const { slotMinutes } = book.owner;
+
+	return useMemo(
+		() => ({ columns: arrangeColumns(layouts, width), scale, slotMinutes }),
+		[layouts, width, scale, slotMinutes],
+	);
 }

@@ -1,0 +1,138 @@
+import { holdsSlot, overlapping } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { hoursOn, timeOffOn } from "../calendar/availability";
+import { MINUTES_IN_DAY } from "../calendar/clock";
+import { type Day, spanOfDays } from "../calendar/days";
+import { minutesIn } from "../calendar/interval";
+import type { Appointment } from "../records/appointment";
+import type { Owner } from "../records/owner";
+import type { TimeOff } from "../records/timeOff";
+import { getAppointmentColor } from "../services/services";
+import { type FreedMarker, placeCards, type PlacedCard, placeFreedMarkers } from "./cardPlacement";
+import { getHoursRange, getRangeOnDay, type MinuteRange, subtractRanges } from "./minuteRange";
+
+const WHOLE_DAY: MinuteRange = { from: 0, to: MINUTES_IN_DAY };
+
+/** One person's calendar on one day. */
+export interface AgendaColumn {
+	day: Day;
+	personId: string;
+}
+
+export interface UnavailableRange extends MinuteRange {
+	/** Null outside working hours. */
+	timeOff: TimeOff | null;
+}
+
+/** Everything that a column draws, so that rendering it never reads the book. */
+export interface ColumnLayout {
+	column: AgendaColumn;
+	/** Null on a closed day. */
+	open: MinuteRange | null;
+	unavailable: UnavailableRange[];
+	cards: PlacedCard[];
+	markers: FreedMarker[];
+	/** By client id. Undefined for a deleted client. */
+	clientNames: ReadonlyMap<string, string | undefined>;
+	/** By appointment id: the colour of its first service. */
+	colors: ReadonlyMap<string, string | null>;
+}
+
+export function getColumnKey({ day, personId }: AgendaColumn): string {
+	return `${day} ${personId}`;
+}
+
+function listColumnAppointments(book: Book, { day }: AgendaColumn): Appointment[] {
+	return overlapping(book.appointments, spanOfDays(day));
+}
+
+/** The ranges never overlap: closed hours hide time off, and longer time off hides shorter. */
+function listUnavailableRanges(book: Book, day: Day, open: MinuteRange | null): UnavailableRange[] {
+	const ranges = subtractRanges(WHOLE_DAY, open ? [open] : []).map((range): UnavailableRange => ({
+		...range,
+		timeOff: null,
+	}));
+	const longestFirst = timeOffOn(book.timeOff.all(), day).sort(
+		(a, b) => minutesIn(b) - minutesIn(a),
+	);
+	for (const interval of longestFirst) {
+		const parts = subtractRanges(getRangeOnDay(day, interval), ranges);
+		ranges.push(...parts.map((part) => ({ ...part, timeOff: interval.timeOff })));
+	}
+	return ranges;
+}
+
+export function layOutColumn(book: Book, column: AgendaColumn): ColumnLayout {
+	const { day } = column;
+	const hours = hoursOn(book.owner, day);
+	const open = hours && getHoursRange(hours);
+	const appointments = listColumnAppointments(book, column);
+	const freed = appointments.filter((appointment) => !holdsSlot(appointment));
+	const cards = placeCards(appointments.filter(holdsSlot), day);
+	return {
+		column,
+		open,
+		unavailable: listUnavailableRanges(book, day, open),
+		cards,
+		markers: placeFreedMarkers(freed, cards, day),
+		clientNames: new Map(
+			appointments.map(({ clientId }) => [clientId, book.clients.get(clientId)?.name]),
+		),
+		colors: new Map(
+			appointments.map((appointment) => [
+				appointment.id,
+				getAppointmentColor(book.services, appointment),
+			]),
+		),
+	};
+}
+
+/** Every value that `layOutColumn` depends on. The day's start changes with the time zone. */
+function listLayoutInputs(book: Book, column: AgendaColumn): unknown[] {
+	const appointmentInputs = listColumnAppointments(book, column).flatMap((appointment) => [
+		appointment,
+		book.clients.get(appointment.clientId)?.name,
+		getAppointmentColor(book.services, appointment),
+	]);
+	return [book.owner, book.timeOff, spanOfDays(column.day).start, ...appointmentInputs];
+}
+
+/** Returns a `layOutColumn` whose result keeps its identity until an edit changes that column. */
+export function createColumnLayoutCache(): typeof layOutColumn {
+	const entries = new Map<string, { inputs: unknown[]; layout: ColumnLayout }>();
+	return (book, column) => {
+		const key = getColumnKey(column);
+		const inputs = listLayoutInputs(book, column);
+		const cached = entries.get(key);
+		const isCurrent =
+			cached?.inputs.length === inputs.length &&
+			cached.inputs.every((input, index) => input === inputs[index]);
+		if (isCurrent) return cached.layout;
+
+		const layout = layOutColumn(book, column);
+		entries.set(key, { inputs, layout });
+		return layout;
+	};
+}
+
+export function hasAppointments({ cards, markers }: ColumnLayout): boolean {
+	return cards.length > 0 || markers.length > 0;
+}
+
+export function isClosedAndEmpty(layout: ColumnLayout): boolean {
+	return !layout.open && !hasAppointments(layout);
+}
+
+/** The whole hours that hold the working time and the appointments of all `layouts`. */
+export function getVisibleHours(owner: Owner, layouts: readonly ColumnLayout[]): MinuteRange {
+	const openRanges = layouts.flatMap(({ open }) => open ?? []);
+	const usualRange = getHoursRange({ start: owner.workStart, end: owner.workEnd });
+	const ranges = [
+		...(openRanges.length > 0 ? openRanges : [usualRange]),
+		...layouts.flatMap(({ cards, markers }) => [...cards, ...markers]),
+	];
+	return {
+		from: Math.floor(Math.min(...ranges.map(({ from }) => from)) / 60) * 60,
+		to: Math.min(MINUTES_IN_DAY, Math.ceil(Math.max(...ranges.map(({ to }) => to)) / 60) * 60),
+	};
+}

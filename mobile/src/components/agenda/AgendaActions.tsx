@@ -1,0 +1,77 @@
+import type { Day } from "@halfmoon/domain/calendar/days";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLocale, useText } from "../../context/LocaleContext";
+import { usePrompts } from "../../context/PromptContext";
+import { useFollowUpCount } from "../../features/followUps/useFollowUpCount";
+import { useBookNavigation } from "../../navigation/routes";
+import { IconButton } from "../ui/IconButton";
+
+const FollowUpsButton = memo(function FollowUpsButton(): ReactNode {
+	const t = useText();
+	const navigation = useBookNavigation();
+	const count = useFollowUpCount();
+	return (
+		<IconButton
+			icon="notifications-outline"
+			count={count}
+			label={count > 0 ? t("followUps.withCount", { count }) : t("followUps.title")}
+			onPress={() => navigation.navigate("FollowUps")}
+		/>
+	);
+});
+
+function MoreButton({ day }: { day: Day }): ReactNode {
+	const { t, format } = useLocale();
+	const { choose } = usePrompts();
+	const navigation = useBookNavigation();
+
+	const showMenu = async (): Promise<void> => {
+		const screen = await choose<"CloseOut" | "TimeOff" | "WorkingHours">({
+			title: format.dayTitle(day),
+			dismissLabel: t("agenda.dismiss"),
+			choices: [
+				{ value: "CloseOut", label: t("finance.closeOut") },
+				{ value: "TimeOff", label: t("settings.timeOff") },
+				{ value: "WorkingHours", label: t("settings.workingHours") },
+			],
+		});
+		if (screen === "CloseOut") navigation.navigate(screen, { day });
+		else if (screen) navigation.navigate(screen);
+	};
+
+	return (
+		<IconButton
+			icon="ellipsis-horizontal"
+			label={t("agenda.more")}
+			onPress={() => void showMenu()}
+		/>
+	);
+}
+
+interface AgendaActionsProps {
+	today: Day;
+	selectedDay: Day;
+	onSelectDay(day: Day): void;
+}
+
+export const AgendaActions = memo(function AgendaActions({
+	today,
+	selectedDay,
+	onSelectDay,
+}: AgendaActionsProps): ReactNode {
+	const t = useText();
+	return (
+		<View style={styles.row}>
+			<IconButton
+				icon="today-outline"
+				label={t("agenda.goToToday")}
+				onPress={() => onSelectDay(today)}
+			/>
+			<FollowUpsButton />
+			<MoreButton day={selectedDay} />
+		</View>
+	);
+});
+
+const styles = StyleSheet.create({ row: { flexDirection: "row", gap: 6 } });

@@ -1,0 +1,32 @@
+import type { Day } from "@halfmoon/domain/calendar/days";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useText } from "../../context/LocaleContext";
+import { useIsDownloading } from "../../features/book/useBook";
+import { useBookNavigation } from "../../navigation/routes";
+import { space } from "../../theme/tokens";
+import { Button } from "../ui/Button";
+import { layout } from "../ui/layout";
+import { Text } from "../ui/Text";
+
+export function EmptyDayNotice({ day }: { day: Day }): ReactNode {
+	const t = useText();
+	const navigation = useBookNavigation();
+	if (useIsDownloading()) return null;
+
+	return (
+		<View style={[layout.row, styles.notice]}>
+			<Text tone="muted" style={layout.fill}>
+				{t("agenda.empty")}
+			</Text>
+			<Button
+				label={t("agenda.addOne")}
+				onPress={() => navigation.navigate("AppointmentEditor", { day })}
+			/>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	notice: { paddingTop: space.sm, paddingLeft: space.md, paddingRight: space.gutter },
+});

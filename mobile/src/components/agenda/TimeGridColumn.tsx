@@ -1,0 +1,83 @@
+import type { Appointment } from "@halfmoon/domain/records/appointment";
+import { memo, type ReactNode } from "react";
+import { useText } from "../../context/LocaleContext";
+import type { CardWarning, GridEntry } from "../../features/agenda/describeAppointment";
+import {
+	getCardRect,
+	getRangeRect,
+	type GridColumn,
+	type TimeScale,
+} from "../../features/agenda/gridGeometry";
+import { type AppointmentEditorParams, useBookNavigation } from "../../navigation/routes";
+import { BookingButtons } from "./BookingButtons";
+import { FreedMarkerButton } from "./FreedMarkerButton";
+import { GridCard } from "./GridCard";
+import { UnavailableRanges } from "./UnavailableRanges";
+
+interface TimeGridColumnProps extends GridColumn {
+	scale: TimeScale;
+	slotMinutes: number;
+	isWeek: boolean;
+	rejectedIds: ReadonlySet<string>;
+}
+
+/** One person's day. It does not read the book, so it renders only when `layout` changes. */
+export const TimeGridColumn = memo(function TimeGridColumn({
+	scale,
+	slotMinutes,
+	isWeek,
+	rejectedIds,
+	...column
+}: TimeGridColumnProps): ReactNode {
+	const t = useText();
+	const navigation = useBookNavigation();
+	const { cards, markers, clientNames, colors } = column.layout;
+
+	const openEditor = (params: AppointmentEditorParams): void =>
+		navigation.navigate("AppointmentEditor", params);
+
+	const getWarning = ({ id }: Appointment): CardWarning | null => {
+		if (rejectedIds.has(id)) return "rejected";
+		return cards.some((card) => card.isClash && card.appointment.id === id) ? "clash" : null;
+	};
+
+	const createEntry = (appointment: Appointment): GridEntry => ({
+		appointment,
+		clientName: clientNames.get(appointment.clientId) ?? t("clients.deleted"),
+		warning: getWarning(appointment),
+	});
+
+	return (
+		<>
+			<UnavailableRanges column={column} scale={scale} />
+			<BookingButtons
+				column={column}
+				scale={scale}
+				slotMinutes={slotMinutes}
+				isWeek={isWeek}
+				onBook={openEditor}
+			/>
+			{cards.map((card) => (
+				<GridCard
+					key={card.appointment.id}
+					entry={createEntry(card.appointment)}
+					color={colors.get(card.appointment.id)}
+					rect={getCardRect(scale, column, card)}
+					hasMarker={markers.some(({ hostId }) => hostId === card.appointment.id)}
+					includeDayInLabel={isWeek}
+					onPress={() => openEditor({ id: card.appointment.id })}
+				/>
+			))}
+			{markers.map((marker) => (
+				<FreedMarkerButton
+					key={marker.appointments[0].id}
+					entries={marker.appointments.map(createEntry)}
+					rowRect={getRangeRect(scale, column, marker)}
+					isOnCard={marker.hostId !== null}
+					includeDayInLabel={isWeek}
+					onOpen={(id) => openEditor({ id })}
+				/>
+			))}
+		</>
+	);
+});

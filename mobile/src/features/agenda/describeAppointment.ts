@@ -1,0 +1,33 @@
+import { namesOfLines } from "@halfmoon/domain/appointments/lines";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import type { Appointment } from "@halfmoon/domain/records/appointment";
+import type { Locale } from "../../localization/locale";
+
+export type CardWarning = "clash" | "rejected";
+
+/** An appointment, with the derived values that the grid shows for it. */
+export interface GridEntry {
+	appointment: Appointment;
+	clientName: string;
+	warning: CardWarning | null;
+}
+
+/** The accessibility label of a card or a marker. */
+export function describeAppointment(
+	{ t, format }: Locale,
+	{ appointment, clientName, warning }: GridEntry,
+	includeDay: boolean,
+): string {
+	const parts = [
+		clientName,
+		includeDay && format.day(toLocalDate(appointment.start)),
+		format.times(appointment),
+		namesOfLines(appointment.services),
+		format.money(appointment.priceCents),
+		t(`booking.status.${appointment.status}`),
+		warning === "clash" && t("booking.clash"),
+		warning === "rejected" && t("sync.error"),
+		appointment.notes && t("booking.hasNotes"),
+	];
+	return parts.filter(Boolean).join(", ");
+}
