@@ -5,10 +5,10 @@ import { formatSentAction } from "./trace";
 
 /** The simulated server rejects any client with these notes. */
 export const REJECTED_NOTES = "Reject me";
-export const SLOWEST_CALL_MS = 15_000;
+const SLOWEST_CALL_MS = 15_000;
 const MAX_DUPLICATE_DELAY_MS = 120_000;
 
-export const PROXY_REPLIES = [
+const PROXY_REPLIES = [
 	[200, "<html>Sign in to Salon Wi-Fi</html>"],
 	[200, '{"status":"ok"}'],
 	[401, '{"code":"Unauthorized","message":"Proxy sign-in needed"}'],

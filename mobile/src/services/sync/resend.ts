@@ -2,8 +2,8 @@
 
 import type { Interval } from "@halfmoon/domain/calendar/interval";
 import { isRecordType } from "@halfmoon/domain/records/collections";
-import { getFieldValue, listDifferingFields } from "@halfmoon/domain/sync/fieldGroups";
-import type { Version, Write } from "@halfmoon/domain/sync/version";
+import { copyFieldGroups, getFieldTime, getFieldValue, listDifferingFields, listFieldGroups, type FieldGroup } from "@halfmoon/domain/sync/fieldGroups";
+import type { FieldValues, Version, Write } from "@halfmoon/domain/sync/version";
 import type { Cursor } from "./database/cursor";
 
 /** The gap that holds the stamp of `version`, if a restore has dropped it from the server. */
@@ -29,6 +29,39 @@ export function createResendWrite(held: Version): Write {
 	};
 }
 
+/** True if the write that set `group` in `source` also set some field of `version`. */
+function includesWrite(version: Version, source: Version, group: FieldGroup): boolean {
+	const time = getFieldTime(source, group);
+	return listFieldGroups(version.kind).some((other) => getFieldTime(version, other) === time);
+}
+
+/**
+ * A later field time is resent even with an equal value, or else another device's copy of a value in
+ * between would win.
+ */
+function listLostFields(held: Version, received: Version): string[] {
+	const { kind, record, stamp } = held;
+	const differingFields = listDifferingFields(kind, record ?? {}, received.record ?? {});
+	// Format 1 dropped the fields that it did not know, so its nulls must not clear them.
+	if (!stamp) return differingFields.filter((path) => getFieldValue(record ?? {}, path) !== null);
+	return listFieldGroups(kind)
+		.filter(
+			(group) =>
+				getFieldTime(held, group) > getFieldTime(received, group) ||
+				(group.some((path) => differingFields.includes(path)) &&
+					!includesWrite(received, held, group)),
+		)
+		.flat();
+}
+
+/** The base of a resend to a record that has also changed since the restore. */
+function buildDivergedBase(held: Version, received: Version): FieldValues {
+	const { kind, record } = held;
+	if (!record || !received.record || !isRecordType(kind)) return {};
+	const seenGroups = listFieldGroups(kind).filter((group) => includesWrite(held, received, group));
+	return copyFieldGroups(kind, record, received.record, seenGroups);
+}
+
 /** The write that gives the server what its version, `received`, lacks of `held`, if anything. */
 export function findLostChanges(
 	cursor: Cursor,
@@ -36,23 +69,17 @@ export function findLostChanges(
 	received: Version,
 ): Write | undefined {
 	const gap = findStampGap(cursor, held);
+	const isLater = held.updatedAt > received.updatedAt;
 	// A version without a stamp comes from format 1, or from an account that a restore dropped.
-	const isLost = held.stamp ? gap !== undefined : held.updatedAt > received.updatedAt;
-	if (!isLost || !(held.record || received.record)) return undefined;
+	const isLost = held.stamp ? gap !== undefined : isLater;
+	if (!isLost || !(held.record || received.record || isLater)) return undefined;
 
-	// If the record has also changed since the restore, neither side has seen the other.
 	const hasDiverged = gap !== undefined && (received.stamp ?? "") > gap.start;
-	const write = {
-		...createResendWrite(held),
-		base: hasDiverged ? {} : (received.record ?? "deleted"),
-	} as const;
+	const base = hasDiverged ? buildDivergedBase(held, received) : (received.record ?? "deleted");
+	const write = { ...createResendWrite(held), base } as const;
 	const { kind, record } = held;
 	if (!record || !received.record) return write;
-	if (!isRecordType(kind)) return { ...write, changedFields: Object.keys(record) };
 
-	// Format 1 dropped the fields that it did not know, so its nulls must not clear them.
-	const changedFields = listDifferingFields(kind, record, received.record).filter(
-		(path) => held.stamp || getFieldValue(record, path) !== null,
-	);
+	const changedFields = isRecordType(kind) ? listLostFields(held, received) : Object.keys(record);
 	return changedFields.length > 0 ? { ...write, changedFields } : undefined;
 }

@@ -36,8 +36,11 @@ function listLostValues(world, values, rows, conflicts) {
 	const mayFollow = ({ action: other }, { action }) =>
 		other.tick > action.tick ||
 		(other.phone !== action.phone && !(other.deliveredStamp <= action.seenStamp));
-	const hadSeen = ({ edit }, saved) =>
-		hasValue(edit.before, saved) || declarations[saved.kind].reportsConflicts === false;
+	/** The list of rejected edits shows her own value, even where a later one hides it in the book. */
+	const correctsRejectedEdit = (action, saved) =>
+		action.hasRejectedEdits && action.phone === saved.action.phone && !wasStored(saved);
+	const hadSeen = ({ edit, action }, saved) =>
+		hasValue(edit.before, saved) || correctsRejectedEdit(action, saved) || declarations[saved.kind].reportsConflicts === false;
 
 	/** A replacement counts only if it is accounted for itself, so a chain must end in the book. */
 	function isAccountedFor(saved, isExcused, visited = new Set()) {

@@ -48,6 +48,7 @@ export async function commitAction(world, phone, name, planner, options = {}) {
 		action.edits = "error" in plan ? [] : listEdits(book, plan);
 		action.tick = history.nextTick();
 		action.seenStamp = phone.polledStamp;
+		action.hasRejectedEdits = appStore.sync.getState().rejected.length > 0;
 		log?.(`${phone.name} plans ${name} at ${context.now}${formatEdits(action.edits)}`);
 		return plan;
 	}

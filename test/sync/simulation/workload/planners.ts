@@ -47,6 +47,7 @@ export const planners = {
 
 	completeWithPayment: createAppointmentPlanner(({ random, nextSerial }) => ({
 		status: "completed",
+		earlyCompletionAgreed: true,
 		fields: { paymentMethod: random.pick(paymentMethods), tipCents: nextSerial() },
 	})),
 
