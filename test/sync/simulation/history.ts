@@ -6,7 +6,7 @@ import { formatServerChange } from "./trace";
  * `tick` is a position in the order of all events.
  */
 export class History {
-	/** Each commit: `{ phone, name, tick, outcome, edits: [{ kind, id, key, before, after }] }`. */
+	/** Each commit: `{ phone, name, tick, outcome, book, edits: [{ kind, id, key, before, after }] }`. */
 	actions = [];
 	/** Each write and dependency that reached the server, applied or not. */
 	sentWrites = [];
@@ -25,7 +25,10 @@ export class History {
 	private currentRows = new Map();
 	private currentFault = undefined;
 
-	constructor(private readonly clock, private readonly log) {}
+	constructor(
+		private readonly clock,
+		private readonly log,
+	) {}
 
 	nextTick() {
 		return ++this.lastTick;

@@ -8,7 +8,7 @@ import { invariants } from "./invariants/invariants";
 import { reviewRejectedEdit, userSteps } from "./workload/steps";
 import { createWorld, LOGIN } from "./world";
 
-const STEP_COUNT = 80;
+const STEP_COUNTS = [25, 30, 40, 80];
 const STEP_INTERVALS_MS = [0, 0, 20, 20, 150, 400, 2_000, 12_000];
 /** Twice the longest backoff. */
 const SETTLE_TIMEOUT_MS = 10 * 60_000;
@@ -64,7 +64,7 @@ async function runRandomSteps(world) {
 	// Each seed has its own mix of faults, so that some have none and some go deep with a few.
 	const faultShare = random.pick([0, 0.3, 0.5, 0.7, 0.7, 1]);
 	const enabledFaults = Object.values(faults).filter(() => random.chance(faultShare));
-	for (let count = 0; count < STEP_COUNT; count++) {
+	for (let remaining = random.pick(STEP_COUNTS); remaining > 0; remaining--) {
 		const phone = random.pick(phones);
 		const fault = random.chance(0.3) && random.pick(enabledFaults);
 		if (fault) {

@@ -33,7 +33,7 @@ function createSimulatedPhone(world, name) {
 export function createWorld(seed, print) {
 	const random = createRandom(seed);
 	const clock = createVirtualClock();
-	const pageSize = random.pick([3, 10, 500]);
+	const pageSize = random.pick([3, 10, 500, 500, 500]);
 	const server = createMemoryServer({ clock, newId: random.id, pageSize });
 	server.calls.signup(LOGIN);
 	const serverBook = server.bookOf(LOGIN.email);

@@ -2,7 +2,14 @@
 
 import type { Interval } from "@halfmoon/domain/calendar/interval";
 import { isRecordType } from "@halfmoon/domain/records/collections";
-import { copyFieldGroups, getFieldTime, getFieldValue, listDifferingFields, listFieldGroups, type FieldGroup } from "@halfmoon/domain/sync/fieldGroups";
+import {
+	copyFieldGroups,
+	getFieldTime,
+	getFieldValue,
+	listDifferingFields,
+	listFieldGroups,
+	type FieldGroup,
+} from "@halfmoon/domain/sync/fieldGroups";
 import type { FieldValues, Version, Write } from "@halfmoon/domain/sync/version";
 import type { Cursor } from "./database/cursor";
 

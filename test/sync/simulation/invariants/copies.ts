@@ -2,6 +2,7 @@
 
 import { groupBy } from "@halfmoon/domain/book/groupBy";
 import { memoizeByReference } from "@halfmoon/domain/book/memoize";
+import { findFieldGroups, getFieldTime } from "@halfmoon/domain/sync/fieldGroups";
 import { hasValue } from "./fieldValues";
 
 const CHUNK_KEY = /\/(?<table>[^/]+)\/[^/]+\/(?<number>\d+)\/(?<generation>\d+)[+-]?$/;
@@ -72,13 +73,26 @@ const indexCopies = memoizeByReference(({ serverRows, diskWrites }) => {
 	};
 });
 
-/** True if the owner can get `saved` back from `conflict`. */
 export function isHeldInConflict(conflict, saved) {
 	return (
 		conflict?.reason === "concurrentEdit" &&
 		conflict.recordId === saved.id &&
 		hasValue(conflict.record, saved)
 	);
+}
+
+/** The `copies` that hold `saved`, and not an equal value that was stored before it. */
+export function filterCopiesOf(saved, copies) {
+	const [group] = findFieldGroups(saved.kind, [saved.path]);
+	const getTime = ({ version }) => (group ? getFieldTime(version, group) : version.updatedAt);
+	const equalCopies = copies.filter(
+		({ version, paths }) =>
+			hasValue(version.record, saved) && (paths?.includes(saved.path) ?? true),
+	);
+	const earlierTimes = equalCopies
+		.filter(({ startTick }) => startTick < saved.action.tick)
+		.map(getTime);
+	return equalCopies.filter((copy) => !earlierTimes.includes(getTime(copy)));
 }
 
 /**
@@ -88,9 +102,7 @@ export function isHeldInConflict(conflict, saved) {
 export function listCopies(history, saved) {
 	const { byId, byConflictSubject } = indexCopies(history);
 	return {
-		inRecords: (byId.get(saved.id) ?? []).filter(
-			({ version, paths }) => hasValue(version.record, saved) && (paths?.includes(saved.path) ?? true),
-		),
+		inRecords: filterCopiesOf(saved, byId.get(saved.id) ?? []),
 		inConflicts: (byConflictSubject.get(saved.id) ?? []).filter(({ version }) =>
 			isHeldInConflict(version.record, saved),
 		),

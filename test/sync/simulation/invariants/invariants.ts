@@ -4,6 +4,7 @@ import { findNeedlessConflicts } from "./needlessConflicts";
 import { findOrphanedAppointments } from "./orphanedAppointments";
 import { findLostValues } from "./savedValues";
 import { findUnsavedWrites } from "./sentValues";
+import { findStockErrors } from "./stock";
 
 /** Each takes the world once every phone is idle, and yields a message for each violation. */
 export const invariants = [
@@ -12,5 +13,6 @@ export const invariants = [
 	findUnsavedWrites,
 	findPartialActions,
 	findOrphanedAppointments,
+	findStockErrors,
 	findNeedlessConflicts,
 ];

@@ -1,36 +1,60 @@
+import { findRecord } from "@halfmoon/domain/book/book";
 import { groupBy } from "@halfmoon/domain/book/groupBy";
 import { declarations } from "@halfmoon/domain/records/collections";
+import { findFieldGroups } from "@halfmoon/domain/sync/fieldGroups";
 import { formatValue } from "../trace";
-import { isHeldInConflict } from "./copies";
+import { filterCopiesOf, isHeldInConflict } from "./copies";
 import { hasValue, listChangedValues } from "./fieldValues";
 import { isReportedLoss } from "./reportedLosses";
+
+/** A conflict that an undo brings back holds nothing new, and the server may supersede it. */
+const isConflictCopy = ({ kind, after }) => kind === "conflicts" && after !== null;
 
 /** Each field value and deletion of each action that did not fail. */
 function listSavedValues({ actions }) {
 	return actions
 		.filter(({ outcome }) => outcome !== "failed")
 		.flatMap((action) =>
-			action.edits.flatMap((edit) =>
-				listChangedValues(edit).map((value) => ({ ...value, id: edit.id, edit, action })),
-			),
+			action.edits
+				.filter((edit) => !isConflictCopy(edit))
+				.flatMap((edit) =>
+					listChangedValues(edit).map((value) => ({ ...value, id: edit.id, edit, action })),
+				),
 		);
 }
 
-/** The conflicts that are in the book, and those that the owner saw and resolved. */
-function listShownConflicts({ serverBook, history }) {
-	const open = serverBook.listRows().filter(({ kind }) => kind === "conflicts");
+/** The conflicts that are open or that the owner resolved, each with the book that showed it. */
+function listShownConflicts({ phones: [phone], history }) {
+	const finalBook = phone.appStore.book.getState().book;
 	const resolved = history.actions
 		.filter(({ outcome }) => outcome !== "failed")
-		.flatMap(({ edits }) => edits.filter(({ kind }) => kind === "conflicts"));
-	return [...open.map(({ record }) => record), ...resolved.map(({ before }) => before)];
+		.flatMap(({ edits, book }) =>
+			edits
+				.filter(({ kind, before }) => kind === "conflicts" && before)
+				.map(({ before }) => ({ conflict: before, book })),
+		);
+	return [
+		...finalBook.conflicts.all().map((conflict) => ({ conflict, book: finalBook })),
+		...resolved,
+	];
+}
+
+/** A card offers the fields that its conflict names, or else the whole record. */
+function isOffered({ conflict, book }, saved) {
+	const { kind, id, path } = saved;
+	const offersWholeRecord = conflict.fields.length === 0 || !findRecord(book, kind, id);
+	return (
+		isHeldInConflict(conflict, saved) &&
+		(offersWholeRecord || findFieldGroups(kind, conflict.fields).flat().includes(path))
+	);
 }
 
 /** Checks the `values` that were saved for one record, of which the server has held `rows`. */
 function listLostValues(world, values, rows, conflicts) {
 	const currentRow = rows.find(({ endTick }) => endTick === Infinity);
 	const isPresent = (saved) => currentRow && hasValue(currentRow.version.record, saved);
-	const isHeld = (saved) => conflicts.some((conflict) => isHeldInConflict(conflict, saved));
-	const wasStored = (saved) => rows.some(({ version }) => hasValue(version.record, saved));
+	const isHeld = (saved) => conflicts.some((shown) => isOffered(shown, saved));
+	const wasStored = (saved) => filterCopiesOf(saved, rows).length > 0;
 
 	/** False if `other` is part of what the saver of `saved` built on. */
 	const mayFollow = ({ action: other }, { action }) =>
@@ -40,7 +64,9 @@ function listLostValues(world, values, rows, conflicts) {
 	const correctsRejectedEdit = (action, saved) =>
 		action.hasRejectedEdits && action.phone === saved.action.phone && !wasStored(saved);
 	const hadSeen = ({ edit, action }, saved) =>
-		hasValue(edit.before, saved) || correctsRejectedEdit(action, saved) || declarations[saved.kind].reportsConflicts === false;
+		hasValue(edit.before, saved) ||
+		correctsRejectedEdit(action, saved) ||
+		declarations[saved.kind].reportsConflicts === false;
 
 	/** A replacement counts only if it is accounted for itself, so a chain must end in the book. */
 	function isAccountedFor(saved, isExcused, visited = new Set()) {
@@ -73,7 +99,7 @@ function listLostValues(world, values, rows, conflicts) {
  */
 export function* findLostValues(world) {
 	const rowsByKey = groupBy(world.history.serverRows, ({ key }) => key);
-	const conflictsByRecord = groupBy(listShownConflicts(world), (conflict) => conflict?.recordId);
+	const conflictsByRecord = groupBy(listShownConflicts(world), ({ conflict }) => conflict.recordId);
 	for (const [key, values] of groupBy(listSavedValues(world.history), ({ edit }) => edit.key)) {
 		const conflicts = conflictsByRecord.get(values[0].id) ?? [];
 		for (const lost of listLostValues(world, values, rowsByKey.get(key) ?? [], conflicts)) {

@@ -46,6 +46,7 @@ export async function commitAction(world, phone, name, planner, options = {}) {
 		action.intent = {};
 		const plan = planner(user, book, context);
 		action.edits = "error" in plan ? [] : listEdits(book, plan);
+		action.book = book;
 		action.tick = history.nextTick();
 		action.seenStamp = phone.polledStamp;
 		action.hasRejectedEdits = appStore.sync.getState().rejected.length > 0;

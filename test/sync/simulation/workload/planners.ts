@@ -6,6 +6,8 @@ import { shiftInstant } from "@halfmoon/domain/calendar/interval";
 import { planShare } from "@halfmoon/domain/finance/salonShare";
 import { paymentMethods } from "@halfmoon/domain/records/appointment";
 import { planRepricing } from "@halfmoon/domain/services/services";
+import { planMovement, planRestock, planSupplyEdit } from "@halfmoon/domain/supplies/counting";
+import { LEDGER_SUPPLY } from "./initialRecords";
 
 /** In months both near and far, past and future. */
 const BOOKING_DAYS = ["2026-03-02", "2026-12-31", "2027-01-07", "2027-01-11", "2027-09-14"];
@@ -75,6 +77,25 @@ export const planners = {
 
 	repriceAppointments: ({ pickRecord }, book, { now }) =>
 		planRepricing(book, pickRecord("services")?.id, now),
+
+	adjustStock({ random, pickRecord, recordIntent }, book, context) {
+		const movement = { supplyId: pickRecord("supplies")?.id, delta: random.pick([-1, -1, 1]) };
+		recordIntent(movement);
+		return planMovement(book, context, { ...movement, reason: "adjustment" });
+	},
+
+	restockSupply({ random, pickRecord, recordIntent, nextSerial }, book, context) {
+		const [supplyId, delta] = [pickRecord("supplies")?.id, random.between(1, 5)];
+		recordIntent({ supplyId, delta });
+		return planRestock(book, context, supplyId, { added: delta, costCents: nextSerial() });
+	},
+
+	countSupply({ random, pickRecord }, book, context) {
+		const originalRecord = pickRecord("supplies", ({ id }) => id !== LEDGER_SUPPLY.id);
+		if (!originalRecord) return [];
+		const fields = { quantity: random.between(0, 5) };
+		return planSupplyEdit(book, context, { kind: "supplies", originalRecord, fields });
+	},
 
 	setSalonShare: ({ nextSerial }, book, context) => planShare(book, context, nextSerial()),
 
