@@ -1,5 +1,5 @@
 import { put } from "@halfmoon/domain/book/changes";
-import { buildClient } from "../../domain/test/builders";
+import { buildAppointment, buildClient } from "../../domain/test/builders";
 import { createApiError } from "../standIns/memoryBook";
 import { createDevicePair, isWrite, MINUTE } from "./harness";
 
@@ -99,4 +99,15 @@ test("a 413 from the API rejects the edit", async () => {
 	};
 	await a.add("clients", client);
 	expect(a.state()).toMatchObject({ waitingCount: 0, rejected: [{ id: client.id }] });
+});
+
+test("correcting a rejected new client also sends the booking made for her meanwhile", async () => {
+	const { a, serverBook } = await createRejectingPair();
+	const newClient = buildClient({ name: "Bad" });
+	const booking = buildAppointment({ clientId: newClient.id, start: "2027-02-03T10:00Z" });
+	await a.add("clients", newClient);
+	await a.add("appointments", booking);
+	await a.edit("clients", newClient, { name: "Fixed" });
+	expect(a.state().rejected).toEqual([]);
+	expect(serverBook.get("appointments", booking.id)).toMatchObject({ clientId: newClient.id });
 });

@@ -117,14 +117,14 @@ function deleteUpcomingAppointments(
 	cutoff: Instant,
 ): void {
 	for (const merge of candidates) {
-		const { version, write } = merge;
+		const { version } = merge;
 		const appointment = getTypedRecord("appointments", version);
 		if (appointment?.clientId !== tombstone.id || !isUpcoming(appointment, cutoff)) continue;
 		merges.set(getRecordKey(version), {
 			...merge,
 			version: createTombstone(version, getLatestTime([tombstone.updatedAt, version.updatedAt])),
 			applied: false,
-			loss: { record: appointment, fields: write?.changedFields ?? [] },
+			loss: { record: appointment, fields: [] },
 		});
 	}
 }
@@ -149,7 +149,7 @@ async function deleteSeriesPatterns(
 			write,
 			version: createTombstone(version, getLatestTime([tombstone.updatedAt, version.updatedAt])),
 			applied: false,
-			loss: { record: version.record, fields: write?.changedFields ?? [] },
+			loss: { record: version.record, fields: [] },
 		});
 	}
 }

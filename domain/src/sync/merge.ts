@@ -24,6 +24,7 @@ import {
 export interface MergeLoss {
 	/** The record as it would be with those values. Null where a deletion lost. */
 	record: FieldValues | null;
+	/** Empty where the whole record lost. */
 	fields: readonly string[];
 }
 

@@ -1,3 +1,4 @@
+import { groupBy } from "../book/groupBy";
 import type { Interval } from "../calendar/interval";
 import type { SyncConflict } from "../records/conflict";
 import type { PendingMerge } from "./clientIntegrity";
@@ -37,6 +38,11 @@ function isSuperseded(conflict: SyncConflict, { write, stored, loss }: PendingMe
 	);
 }
 
+/** An empty list stands for the whole record. */
+function combineLostFields(a: readonly string[], b: readonly string[]): string[] {
+	return a.length === 0 || b.length === 0 ? [] : [...new Set([...a, ...b])];
+}
+
 /** Adds a conflict to `records` for each loss in `merges`, and deletes those that it supersedes. */
 export async function recordConflicts(
 	records: WorkingSet,
@@ -47,14 +53,20 @@ export async function recordConflicts(
 	const lostMerges = merges.filter(({ loss }) => loss);
 	if (lostMerges.length === 0) return;
 
-	for (const version of await records.listConflicts(lostMerges.map((merge) => merge.version.id))) {
-		const conflict = getTypedRecord("conflicts", version);
-		const isEdit = conflict?.reason === "concurrentEdit";
-		if (isEdit && lostMerges.some((merge) => isSuperseded(conflict, merge))) {
-			records.set(createTombstone(version, getTimeAfter(now, [version.updatedAt])));
+	const conflictsByRecord = groupBy(
+		await records.listConflicts(lostMerges.map((merge) => merge.version.id)),
+		({ record }) => record?.recordId,
+	);
+	for (const merge of lostMerges) {
+		const { version, loss } = merge;
+		let fields = loss?.fields ?? [];
+		for (const stored of conflictsByRecord.get(version.id) ?? []) {
+			const conflict = getTypedRecord("conflicts", stored);
+			if (conflict?.reason !== "concurrentEdit" || !isSuperseded(conflict, merge)) continue;
+			records.set(createTombstone(stored, getTimeAfter(now, [stored.updatedAt])));
+			// The record may come back from an older copy, which would lack the earlier edits too.
+			if (!version.record) fields = combineLostFields(conflict.fields, fields);
 		}
-	}
-	for (const { version, loss } of lostMerges) {
 		records.set(
 			toConflictVersion({
 				id: newId(),
@@ -63,7 +75,7 @@ export async function recordConflicts(
 				recordType: version.kind,
 				recordId: version.id,
 				record: loss?.record ?? null,
-				fields: [...(loss?.fields ?? [])],
+				fields: [...fields],
 				occurredAt: now,
 				updatedAt: now,
 			}),

@@ -15,11 +15,9 @@ function listSavedValues({ actions }) {
 	return actions
 		.filter(({ outcome }) => outcome !== "failed")
 		.flatMap((action) =>
-			action.edits
-				.filter((edit) => !isConflictCopy(edit))
-				.flatMap((edit) =>
-					listChangedValues(edit).map((value) => ({ ...value, id: edit.id, edit, action })),
-				),
+			action.edits.flatMap((edit) =>
+				listChangedValues(edit).map((value) => ({ ...value, id: edit.id, edit, action })),
+			),
 		);
 }
 
@@ -60,9 +58,12 @@ function listLostValues(world, values, rows, conflicts) {
 	const mayFollow = ({ action: other }, { action }) =>
 		other.tick > action.tick ||
 		(other.phone !== action.phone && !(other.deliveredStamp <= action.seenStamp));
+	const wasRejected = (saved) =>
+		!wasStored(saved) &&
+		world.history.sentWrites.some(({ id, record }) => id === saved.id && hasValue(record, saved));
 	/** The list of rejected edits shows her own value, even where a later one hides it in the book. */
 	const correctsRejectedEdit = (action, saved) =>
-		action.hasRejectedEdits && action.phone === saved.action.phone && !wasStored(saved);
+		action.phone === saved.action.phone && wasRejected(saved);
 	const hadSeen = ({ edit, action }, saved) =>
 		hasValue(edit.before, saved) ||
 		correctsRejectedEdit(action, saved) ||
@@ -70,7 +71,8 @@ function listLostValues(world, values, rows, conflicts) {
 
 	/** A replacement counts only if it is accounted for itself, so a chain must end in the book. */
 	function isAccountedFor(saved, isExcused, visited = new Set()) {
-		if (isPresent(saved) || isHeld(saved) || isExcused(saved)) return true;
+		if (isPresent(saved) || isHeld(saved) || isConflictCopy(saved.edit) || isExcused(saved))
+			return true;
 		visited.add(saved);
 		return values.some(
 			(other) =>

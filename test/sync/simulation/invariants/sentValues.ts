@@ -3,10 +3,16 @@ import { getRecordKey } from "@halfmoon/domain/sync/version";
 import { formatValue } from "../trace";
 import { getFieldValues, hasValue } from "./fieldValues";
 
-/** The server makes the initial records and the conflicts, and deletes a client's appointments. */
+const CLIENT_OWNED_KINDS = ["appointments", "seriesPatterns"];
+
+/** The server makes the initial records and the conflicts, and deletes a deleted client's records. */
 function isMadeByServer({ version, startTick }, firstTick) {
 	const { kind, record } = version;
-	return startTick === firstTick || kind === "conflicts" || (kind === "appointments" && !record);
+	return (
+		startTick === firstTick ||
+		kind === "conflicts" ||
+		(CLIENT_OWNED_KINDS.includes(kind) && !record)
+	);
 }
 
 /** Each value that was sent to the server, or stored by it, is one that somebody saved. */

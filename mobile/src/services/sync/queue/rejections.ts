@@ -45,7 +45,12 @@ function combineActions(first: QueuedAction, second: QueuedAction): QueuedAction
 	const dependencies = (first.dependencies ?? second.dependencies)?.filter(
 		(dependency) => !writes.has(getRecordKey(dependency)),
 	);
-	return { ...second, writes: [...writes.values()], dependencies, error: undefined };
+	// A corrected client keeps her place in the queue, ahead of the bookings made for her meanwhile.
+	const correctsOnlyClients =
+		writes.size === first.writes.length &&
+		second.writes.every(({ kind, record }) => kind === "clients" && record);
+	const { sequence } = correctsOnlyClients ? first : second;
+	return { ...second, sequence, writes: [...writes.values()], dependencies, error: undefined };
 }
 
 function findNextActionOnRecords(
