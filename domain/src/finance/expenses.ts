@@ -31,6 +31,13 @@ export function expensesIn({ expenses }: Pick<Book, "expenses">, month: Month): 
 		.sort((a, b) => compareStrings(b.date, a.date) || compareStrings(a.id, b.id));
 }
 
+/** True if `book` no longer has `expense` or, for a monthly one, its payment in `month`. */
+export function isExpenseDeleted(book: Book, expense: Expense, month: Month): boolean {
+	const stored = book.expenses.get(expense.id);
+	if (!(stored ?? expense).monthly || !isPaidIn(expense, month)) return !stored;
+	return !listParts(book.expenses, stored ?? expense).some((part) => book.expenses.get(part.id) && isPaidIn(part, month));
+}
+
 /** A past month changes only when the owner opens that very month to correct it. */
 export function reachOfChange(expense: Expense | undefined, month: Month, thisMonth: Month): Reach {
 	if (!expense?.monthly) return "all";

@@ -4,6 +4,7 @@ import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SyncBanner } from "../components/shell/SyncBanner";
+import { ReviewBanner } from "../components/sync/ReviewBanner";
 import { layout } from "../components/ui/layout";
 import { useIsDownloading } from "../features/book/useBook";
 import { AgendaScreen } from "../screens/AgendaScreen";
@@ -45,13 +46,13 @@ const Stack = createNativeStackNavigator<BookRoutes>();
 
 function Tabs(): ReactNode {
 	return (
-		<Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+		<><ReviewBanner /><Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
 			<Tab.Screen name="Agenda" getComponent={() => AgendaScreen} />
 			<Tab.Screen name="Clients" getComponent={() => ClientsScreen} />
 			<Tab.Screen name="Finance" getComponent={() => FinanceScreen} />
 			<Tab.Screen name="Business" getComponent={() => BusinessScreen} />
 			<Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
-		</Tab.Navigator>
+		</Tab.Navigator></>
 	);
 }
 

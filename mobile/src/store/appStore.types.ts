@@ -13,6 +13,8 @@ export type RejectedEdit = Change & {
 	actionId: string;
 	/** The records whose changes a discard would drop. */
 	recordIds: readonly string[];
+	/** The fields of the record that a discard would revert. Empty for a creation or a deletion. */
+	discardedFields: readonly string[];
 	code: ErrorCode;
 	fieldErrors: FieldErrors;
 };

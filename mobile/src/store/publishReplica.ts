@@ -8,6 +8,7 @@ import { SCHEMA_VERSION } from "@halfmoon/domain/wire/messages";
 import { shallow } from "zustand/vanilla/shallow";
 import type { BookDatabase } from "../services/sync/database/bookDatabase";
 import type { QueuedAction } from "../services/sync/queue/queuedAction";
+import { listDiscardedFields } from "../services/sync/queue/rejections";
 import type { Replica } from "../services/sync/replica";
 import { MIN_SERVER_SCHEMA_VERSION } from "../services/sync/serverVersion";
 import type { RejectedEdit, SyncState } from "./appStore.types";
@@ -35,7 +36,8 @@ function toRejectedEdits({ id: actionId, writes, error }: QueuedAction): Rejecte
 	if (!write || !error) return [];
 	const recordIds = faultyKey ? [write.id] : writes.map(({ id }) => id);
 	const { code, fields: fieldErrors = {} } = error;
-	return toChanges(write).map((change) => ({ ...change, actionId, recordIds, code, fieldErrors }));
+const discardedFields = listDiscardedFields(write, faultyKey ? Object.keys(fieldErrors) : []);
+	return toChanges(write).map((change) => ({ ...change, actionId, recordIds, discardedFields, code, fieldErrors }));
 }
 
 function findOutdatedSide({ cursor, queue }: BookDatabase): SyncState["outdated"] {

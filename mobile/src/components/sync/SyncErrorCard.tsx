@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
-import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
-import { getRecordTitle, listRefusalReasons } from "../../features/sync/describeEdit";
+import { getRecordTitle, listRejectionReasons } from "../../features/sync/describeEdit";
+import { useDisplayContext } from "../../features/sync/useDisplayContext";
 import { useRejectedEdit } from "../../features/sync/useRejectedEdits";
 import { useSyncReview } from "../../features/sync/useSyncReview";
 import { useBookNavigation } from "../../navigation/routes";
@@ -18,16 +17,15 @@ interface SyncErrorCardProps {
 }
 
 export function SyncErrorCard({ edit, onFix, onDiscarded }: SyncErrorCardProps): ReactNode {
-	const locale = useLocale();
-	const { t } = locale;
-	const book = useBook();
+	const context = useDisplayContext();
+const { t } = context;
 	const { colors } = useTheme();
 	const { discardEdit } = useSyncReview();
 	return (
 		<RecordCard
-			title={getRecordTitle(locale, book, edit)}
+			title={getRecordTitle(context, edit)}
 			stripe={colors.error}
-			lines={[t("sync.refusedHint"), ...listRefusalReasons(t, edit)]}
+			lines={[t("sync.refusedHint"), ...listRejectionReasons(context, edit)]}
 			lineRows={8}
 			badges={<SyncErrorBadge id={edit.id} />}
 			footer={

@@ -1,5 +1,5 @@
 import { findRecord, type Book } from "@halfmoon/domain/book/book";
-import { remove, type Change, type EditContext, type Plan } from "@halfmoon/domain/book/changes";
+import { remove, type Change, type EditContext, type Plan, type Planner } from "@halfmoon/domain/book/changes";
 import { changedFields, planEdit, type Edit, type Fields } from "@halfmoon/domain/book/edit";
 import type { Collection, RecordType, RecordOf } from "@halfmoon/domain/records/collections";
 import type { FieldErrors } from "@halfmoon/domain/records/problems";
@@ -19,6 +19,8 @@ interface RecordEditorOptions<K extends RecordType, Draft> {
 	toFields(draft: Draft): Fields<K>;
 	/** Replaces `planEdit` for a collection with extra rules. */
 	plan?(book: Book, context: EditContext, edit: Edit<K>): Plan<FieldErrors>;
+	/** Whether `book` has lost what the editor opened. By default, its id is looked up. */
+	isDeleted?(book: Book, originalRecord: RecordOf<K>): boolean;
 }
 
 export interface RecordEditor<
@@ -40,6 +42,7 @@ export function useRecordEditor<K extends RecordType, Draft extends FieldValues>
 	toDraft,
 	toFields,
 	plan = planEdit,
+	isDeleted = (book, record) => !findRecord(book, kind, record.id),
 }: RecordEditorOptions<K, Draft>): RecordEditor<K, Draft> {
 	const t = useText();
 	const book = useBook();
@@ -49,15 +52,30 @@ export function useRecordEditor<K extends RecordType, Draft extends FieldValues>
 	const [initial] = useState(() => toDraft(originalRecord));
 	const draft = useDraft(initial);
 
-	const commitDraft = (extraFields?: Fields<K>): Promise<boolean> => {
+	const confirmRestore = (): Promise<boolean> =>
+		confirm({
+			title: t("conflicts.deletedWhileOpen"),
+			message: t(kind === "clients" ? "conflicts.restoreClientHint" : "conflicts.restoreHint"),
+			label: t("conflicts.restoreAndSave"),
+		});
+
+	const commitDraft = async (extraFields?: Fields<K>): Promise<boolean> => {
 		const draftFields = toFields(draft.form.getValues());
 		const fields = {
 			...(originalRecord ? changedFields(toFields(initial), draftFields) : { id, ...draftFields }),
 			...extraFields,
 		};
-		return draft.commitPlan((currentBook, context) =>
-			plan(currentBook, context, { kind, originalRecord, fields }),
-		);
+		const planSave: Planner<FieldErrors> = (currentBook, context) =>
+			plan(currentBook, context, { kind, originalRecord, fields });
+
+		// Checked within the commit, so that no pull can delete the record between check and write.
+		let needsRestore = false;
+		const isCommitted = await draft.commitPlan((currentBook, context) => {
+			needsRestore = originalRecord !== undefined && isDeleted(currentBook, originalRecord);
+			return needsRestore ? [] : planSave(currentBook, context);
+		});
+		if (!needsRestore) return isCommitted;
+		return (await confirmRestore()) && draft.commitPlan(planSave);
 	};
 
 	return {

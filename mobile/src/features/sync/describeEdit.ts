@@ -1,109 +1,60 @@
-import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { findRecord, type Book } from "@halfmoon/domain/book/book";
+import { findRecord } from "@halfmoon/domain/book/book";
 import type { Change } from "@halfmoon/domain/book/changes";
-import type { Instant } from "@halfmoon/domain/calendar/interval";
-import type {
-	AppointmentService,
-	PaymentMethod,
-	Status,
-} from "@halfmoon/domain/records/appointment";
-import type { ExpenseCategory } from "@halfmoon/domain/records/expense";
-import type { ThemeChoice } from "@halfmoon/domain/records/owner";
-import { problemKeys } from "@halfmoon/domain/records/problems";
-import type { Locale } from "../../localization/locale";
-import type { TextKey, Translator } from "../../localization/translator";
+import type { RecordType } from "@halfmoon/domain/records/collections";
+import { problemKeys, type FieldErrors } from "@halfmoon/domain/records/problems";
+import { CLOCK_FIELDS } from "@halfmoon/domain/sync/fieldGroups";
+import type { ErrorCode } from "@halfmoon/domain/wire/messages";
+import type { TextKey } from "../../localization/translator";
 import type { RejectedEdit } from "../../store/appStore.types";
-import { getClientName } from "../clients/clientName";
+import { formatClientName, formatFieldValue, getFieldLabel, type DisplayContext } from "./fieldDisplays";
 
-const fieldLabels: Record<string, TextKey> = {
-	name: "common.name",
-	notes: "common.notes",
-	note: "finance.note",
-	date: "common.date",
-	phone: "sync.fields.phone",
-	birthday: "clients.birthday",
-	clientId: "booking.client",
-	start: "booking.start",
-	status: "sync.fields.status",
-	services: "booking.services",
-	priceCents: "business.price",
-	paymentMethod: "booking.payment",
-	tipCents: "sync.fields.tip",
-	durationMin: "business.duration",
-	cleanupMin: "sync.fields.cleanup",
-	archived: "business.archived",
-	quantity: "business.quantity",
-	unit: "business.unit",
-	lowStockThreshold: "business.threshold",
-	amountCents: "finance.amount",
-	category: "finance.category",
-	monthly: "finance.monthly",
-	basisPoints: "finance.sharePercent",
-	label: "common.name",
-	firstDay: "settings.firstDay",
-	lastDay: "settings.lastDay",
-	startTime: "settings.from",
-	endTime: "settings.until",
-	businessName: "settings.businessName",
-	currency: "settings.currency",
-	workStart: "settings.opens",
-	workEnd: "settings.closes",
-	weekHours: "settings.workingHours",
-	theme: "settings.theme",
-	templates: "messages.templates",
+const rejectionTexts: Partial<Record<ErrorCode, TextKey>> = {
+	too_large: "sync.rejections.tooLarge",
+	quota_exceeded: "sync.rejections.quotaExceeded",
+	client_missing: "sync.rejections.clientMissing",
 };
 
-export function formatFieldValue(
-	{ t, format }: Locale,
-	book: Book,
-	field: string,
-	value: unknown,
-): string {
-	if (value === null || value === "") return t("sync.emptyValue");
-	if (typeof value === "boolean") return t(value ? "sync.yes" : "sync.no");
-	if (typeof value === "number") {
-		return field.endsWith("Cents")
-			? format.money(value)
-			: format.number(field === "basisPoints" ? value / 100 : value);
-	}
-	switch (field) {
-		case "start":
-			return format.dayAndTime(value as Instant);
-		case "clientId":
-			return getClientName(t, book, value as string);
-		case "services":
-			return namesOfLines(value as AppointmentService[]);
-		case "status":
-			return t(`booking.status.${value as Status}`);
-		case "paymentMethod":
-			return t(`finance.methods.${value as PaymentMethod}`);
-		case "category":
-			return t(`finance.categories.${value as ExpenseCategory}`);
-		case "theme":
-			return t(`settings.themes.${value as ThemeChoice}`);
-		case "birthday":
-			return format.birthday(value as string);
-		default:
-			return typeof value === "string" ? value : t("sync.earlierVersion");
-	}
-}
-
 /** The display name of the record that a change applies to. */
-export function getRecordTitle(
-	{ t, format }: Locale,
-	book: Book,
-	{ kind, id, record }: Change,
-): string {
-	const currentRecord = record ?? findRecord(book, kind, id);
-	if (currentRecord && "clientId" in currentRecord)
-		return `${getClientName(t, book, currentRecord.clientId)} · ${format.dayAndTime(currentRecord.start)}`;
-	return currentRecord && "name" in currentRecord ? currentRecord.name : t(`sync.kinds.${kind}`);
+export function getRecordTitle(context: DisplayContext, { kind, id, record }: Change): string {
+	const { t, format, book } = context;
+	const shown = record ?? findRecord(book, kind, id);
+	const kindName = t(`sync.kinds.${kind}`);
+	if (!shown) return kindName;
+	if ("clientId" in shown) {
+		const detail = kind === "appointments" ? format.dayAndTime(shown.start) : kindName;
+		return `${formatClientName(shown.clientId, context)} · ${detail}`;
+	}
+	if ("name" in shown) return shown.name;
+	if ("category" in shown) return `${t(`finance.categories.${shown.category}`)} · ${format.date(shown.date)}`;
+	if ("firstDay" in shown) return `${shown.label ?? kindName} · ${format.date(shown.firstDay)}`;
+	if ("firstMonth" in shown) return `${kindName} · ${format.month(shown.firstMonth)}`;
+	return kindName;
 }
 
-export function listRefusalReasons(t: Translator, { fieldErrors }: RejectedEdit): string[] {
-	return Object.entries(fieldErrors).map(([path, problem]) => {
+export function describeFieldErrors(context: DisplayContext, kind: RecordType, errors: FieldErrors): string[] {
+	return Object.entries(errors).map(([path, problem]) => {
 		// A newer server can return a problem key that this version cannot translate.
 		const key = problemKeys.includes(problem) ? problem : "invalid";
-		return `${t(fieldLabels[path.split(".")[0] ?? ""] ?? "sync.fields.other")}: ${t(`problems.${key}`)}`;
+		return `${getFieldLabel(context, kind, path)}: ${context.t(`problems.${key}`)}`;
 	});
+}
+
+export function listRejectionReasons(context: DisplayContext, { kind, code, fieldErrors }: RejectedEdit): string[] {
+	// The server reports a booking for a client whom no device holds as a missing field.
+	const text = rejectionTexts[fieldErrors.clientId === "required" ? "client_missing" : code];
+	return text ? [context.t(text)] : describeFieldErrors(context, kind, fieldErrors);
+}
+
+/** Says what discarding `edit` drops. */
+export function describeDiscard(context: DisplayContext, edit: RejectedEdit): string {
+	const { t } = context;
+	const { kind, record, recordIds, discardedFields } = edit;
+	const name = getRecordTitle(context, edit);
+	if (recordIds.length > 1) return t("sync.discard.action", { name, count: recordIds.length - 1 });
+	if (!record) return t("sync.discard.deletion", { name });
+	if (discardedFields.length === 0) return t("sync.discard.creation", { name });
+	const values = discardedFields.filter((path) => !CLOCK_FIELDS.includes(path)).map(
+		(path) => `${getFieldLabel(context, kind, path)}: ${formatFieldValue(context, kind, { ...record }, path)}`,
+	);
+	return [t("sync.discard.fields", { name }), ...values].join("\n");
 }

@@ -1,3 +1,4 @@
+import { countConflictGroups } from "@halfmoon/domain/conflicts/conflictGroups";
 import { useStore } from "zustand";
 import { useAppStore } from "../../context/AppStoreContext";
 import type { RejectedEdit } from "../../store/appStore.types";
@@ -7,10 +8,13 @@ export function useRejectedEdits(): readonly RejectedEdit[] {
 }
 
 export function useRejectedEdit(id: string): RejectedEdit | undefined {
-	return useRejectedEdits().find((edit) => edit.id === id);
+	return useRejectedEdits().find(({ recordIds }) => recordIds.includes(id));
 }
 
-/** The number of refused and overwritten edits. */
+/** The number of conflicts, rejected edits and notices that await the owner on the Sync screen. */
 export function useReviewCount(): number {
-	return useStore(useAppStore().sync, ({ rejected }) => rejected.length);
+	const appStore = useAppStore();
+	const conflictCount = useStore(appStore.book, ({ book }) => book ? countConflictGroups(book.conflicts) : 0);
+	const errorCount = useStore(appStore.sync, ({ rejected, hasLostEdits }) => rejected.length + Number(hasLostEdits));
+	return conflictCount + errorCount;
 }

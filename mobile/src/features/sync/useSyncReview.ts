@@ -1,10 +1,11 @@
 import type { RecordType } from "@halfmoon/domain/records/collections";
 import { useAppStore } from "../../context/AppStoreContext";
-import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { type BookRoutes, useBookNavigation } from "../../navigation/routes";
 import type { RejectedEdit } from "../../store/appStore.types";
 import { useStorageErrorAlert } from "../editing/useCommit";
+import { describeDiscard } from "./describeEdit";
+import { useDisplayContext } from "./useDisplayContext";
 
 const editorRoutes = {
 	clients: "ClientEditor",
@@ -22,7 +23,8 @@ interface SyncReview {
 }
 
 export function useSyncReview(): SyncReview {
-	const t = useText();
+	const context = useDisplayContext();
+const { t } = context;
 	const appStore = useAppStore();
 	const navigation = useBookNavigation();
 	const alertOnStorageError = useStorageErrorAlert();
@@ -39,7 +41,8 @@ export function useSyncReview(): SyncReview {
 		discardEdit: async (edit) => {
 			const isConfirmed = await confirm({
 				title: t("common.discardTitle"),
-				label: t("common.discard"),
+message: describeDiscard(context, edit),
+label: t("common.discard"),
 				destructive: true,
 			});
 			return (

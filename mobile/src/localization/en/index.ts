@@ -4,6 +4,7 @@ import { booking } from "./booking";
 import { business } from "./business";
 import { clients } from "./clients";
 import { common } from "./common";
+import { conflicts } from "./conflicts";
 import { finance } from "./finance";
 import { followUps } from "./followUps";
 import { messages } from "./messages";
@@ -20,6 +21,7 @@ export const en = {
 	business,
 	clients,
 	common,
+	conflicts,
 	finance,
 	followUps,
 	messages,

@@ -5,6 +5,7 @@ import { booking } from "./booking";
 import { business } from "./business";
 import { clients } from "./clients";
 import { common } from "./common";
+import { conflicts } from "./conflicts";
 import { finance } from "./finance";
 import { followUps } from "./followUps";
 import { messages } from "./messages";
@@ -21,6 +22,7 @@ export const es: Dictionary = {
 	business,
 	clients,
 	common,
+	conflicts,
 	finance,
 	followUps,
 	messages,

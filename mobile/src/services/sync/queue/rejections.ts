@@ -107,6 +107,13 @@ function revertInvalidFields(
 	};
 }
 
+/** The changed fields of `write` that a discard reverts. Empty for a creation or a deletion. */
+export function listDiscardedFields(write: QueuedWrite, invalidPaths: readonly string[]): string[] {
+	if (typeof write.base !== "object") return [];
+	const keptFields = revertInvalidFields(write, invalidPaths)?.changedFields ?? [];
+	return write.changedFields.filter((path) => !keptFields.includes(path));
+}
+
 /**
  * Drops the least that the server's error allows: the fields that it names, else the record that it
  * names, else the whole action. The rest is sent again. Returns the records that may have changed.

@@ -1,0 +1,195 @@
+import type { Book } from "@halfmoon/domain/book/book";
+import { minutesOf } from "@halfmoon/domain/calendar/clock";
+import { findClientName } from "@halfmoon/domain/conflicts/conflictGroups";
+import type { AppointmentService } from "@halfmoon/domain/records/appointment";
+import type { RecordOf, RecordType } from "@halfmoon/domain/records/collections";
+import type { MessageKind } from "@halfmoon/domain/records/owner";
+import type { SupplyUse } from "@halfmoon/domain/records/supply";
+import { getFieldValue } from "@halfmoon/domain/sync/fieldGroups";
+import type { FieldValues } from "@halfmoon/domain/sync/version";
+import type { Locale } from "../../localization/locale";
+import type { TextKey } from "../../localization/translator";
+import { serviceColors } from "../../theme/tokens";
+
+export interface DisplayContext extends Pick<Locale, "t" | "format"> {
+	book: Book;
+}
+
+/** `key` is the entry of a nested field, such as the `3` of `weekHours.3`. */
+type Formatter<Value> = (value: Value, context: DisplayContext, key: string) => string;
+
+type FieldDisplay<Value> = readonly [
+	label: TextKey | ((context: DisplayContext, key: string) => string),
+	formatValue: Formatter<Value>,
+	/** What null means, if not "empty". */
+	nullText?: TextKey,
+];
+
+/** A new collection or field is a type error until it has a label and a format. */
+type FieldDisplays = {
+	[K in Exclude<RecordType, "conflicts" | "followUpMarks">]: {
+		[Field in Exclude<keyof RecordOf<K>, "id" | "createdAt" | "updatedAt">]: FieldDisplay<
+			NonNullable<RecordOf<K>[Field]>
+		>;
+	};
+};
+
+const formatText: Formatter<string> = (text) => text;
+const formatBoolean: Formatter<unknown> = (value, { t }) => t(value ? "sync.yes" : "sync.no");
+const formatNumber: Formatter<number> = (value, { format }) => format.number(value);
+const formatMoney: Formatter<number> = (cents, { format }) => format.money(cents);
+const formatMinutes: Formatter<number> = (count, { t }) => t("common.minutes", { count });
+const formatWeeks: Formatter<number> = (count, { t }) => t("booking.weeks", { count });
+const formatInstant: Formatter<string> = (instant, { format }) => format.dayAndTime(instant);
+const formatDay: Formatter<string> = (day, { format }) => format.day(day);
+const formatMonth: Formatter<string> = (month, { format }) => format.month(month);
+const formatClockTime: Formatter<string> = (time, { format }) => format.clock(minutesOf(time));
+
+export function formatClientName(id: string, { t, book }: DisplayContext): string {
+	return findClientName(book, id) ?? t("clients.deleted");
+}
+
+const formatServiceLines: Formatter<AppointmentService[]> = (lines, { t, format }) =>
+	lines
+		.map(({ nameSnapshot, durationMin: count, priceCents }) =>
+			[nameSnapshot, t("common.minutes", { count }), format.money(priceCents)].join(" · "),
+		)
+		.join("\n");
+
+const formatSupplyUse: Formatter<SupplyUse[]> = (uses, { t, format, book }) =>
+	uses
+		.map(({ supplyId, quantity }) => {
+			const { name = t("sync.deletedSupply"), unit = "" } = book.supplies.get(supplyId) ?? {};
+			return `${name} · ${format.number(quantity)} ${unit}`.trim();
+		})
+		.join("\n");
+
+const formatColor: Formatter<string> = (color, { t }) => {
+	const names = Object.keys(serviceColors) as (keyof typeof serviceColors)[];
+	const name = names.find((each) => serviceColors[each] === color.toUpperCase());
+	return name ? t(`business.colors.${name}`) : color;
+};
+
+const fieldDisplays: FieldDisplays = {
+	owner: {
+		email: ["account.email", formatText],
+		businessName: ["settings.businessName", formatText],
+		currency: ["settings.currency", formatText],
+		workStart: ["settings.opens", formatClockTime],
+		workEnd: ["settings.closes", formatClockTime],
+		slotMinutes: ["sync.fields.slot", formatMinutes],
+		theme: ["settings.theme", (theme, { t }) => t(`settings.themes.${theme}`)],
+		weekHours: [
+			({ t, format }, weekday) =>
+				[t("settings.workingHours"), weekday && format.weekday(Number(weekday), "long")].filter(Boolean).join(" · "),
+			(week, { t, format }, weekday) => {
+				const hours = week[Number(weekday)];
+				return hours && hours !== "closed" ? format.hours(hours) : t("settings.dayModes.closed");
+			},
+			"settings.usualHours",
+		],
+		templates: [
+			({ t }, kind) =>
+				[t("messages.templates"), kind && t(`messages.kinds.${kind as MessageKind}`)].filter(Boolean).join(" · "),
+			(templates, _context, kind) => templates[kind as MessageKind] ?? "",
+			"sync.originalWording",
+		],
+	},
+	clients: {
+		name: ["common.name", formatText],
+		phone: ["sync.fields.phone", formatText],
+		notes: ["common.notes", formatText],
+		birthday: ["clients.birthday", (birthday, { format }) => format.birthday(birthday)],
+	},
+	services: {
+		name: ["common.name", formatText],
+		durationMin: ["sync.fields.duration", formatMinutes],
+		priceCents: ["business.price", formatMoney],
+		color: ["business.color", formatColor, "common.none"],
+		archived: ["business.archived", formatBoolean],
+		cleanupMin: ["sync.fields.cleanup", formatMinutes, "common.none"],
+		supplyUse: ["business.suppliesUsed", formatSupplyUse, "common.none"],
+	},
+	appointments: {
+		clientId: ["booking.client", formatClientName],
+		start: ["booking.start", formatInstant],
+		end: ["settings.until", formatInstant],
+		status: ["sync.fields.status", (status, { t }) => t(`booking.status.${status}`)],
+		priceCents: ["business.price", formatMoney],
+		customPrice: ["sync.fields.customPrice", formatBoolean, "sync.no"],
+		notes: ["common.notes", formatText],
+		services: ["booking.services", formatServiceLines],
+		seriesId: ["booking.standing", formatBoolean, "sync.no"],
+		seriesEveryWeeks: ["sync.fields.repeat", formatWeeks, "common.none"],
+		paymentMethod: ["booking.payment", (method, { t }) => t(`finance.methods.${method}`), "finance.methods.none"],
+		tipCents: ["sync.fields.tip", formatMoney, "common.none"],
+		completedAt: ["booking.status.completed", formatInstant],
+		supplyUse: ["sync.fields.suppliesUsed", formatSupplyUse, "common.none"],
+	},
+	seriesPatterns: {
+		seriesId: ["booking.standing", formatBoolean],
+		clientId: ["booking.client", formatClientName],
+		start: ["booking.start", formatInstant],
+		everyWeeks: ["sync.fields.repeat", formatWeeks],
+		services: ["booking.services", formatServiceLines],
+		customPriceCents: ["sync.fields.customPrice", formatMoney, "common.none"],
+		notes: ["common.notes", formatText],
+	},
+	supplies: {
+		name: ["common.name", formatText],
+		unit: ["business.unit", formatText],
+		quantity: ["sync.fields.counted", formatNumber],
+		countedAt: ["common.date", formatInstant],
+		lowStockThreshold: ["business.threshold", formatNumber, "common.none"],
+		notes: ["common.notes", formatText],
+	},
+	stockMovements: {
+		supplyId: ["sync.kinds.supplies", (id, { t, book }) => book.supplies.get(id)?.name ?? t("sync.deletedSupply")],
+		reason: ["sync.kinds.stockMovements", (reason, { t }) => t(`sync.stockReasons.${reason}`)],
+		delta: ["business.quantity", formatNumber],
+		occurredAt: ["common.date", formatInstant],
+	},
+	timeOff: {
+		label: ["common.name", formatText],
+		firstDay: ["settings.firstDay", formatDay],
+		lastDay: ["settings.lastDay", formatDay, "sync.noEnd"],
+		startTime: ["settings.from", formatClockTime],
+		endTime: ["settings.until", formatClockTime],
+		weekdays: [
+			"settings.days",
+			(weekdays, { format }) => weekdays.map((day) => format.weekday(day, "short")).join(", "),
+			"settings.everyDay",
+		],
+	},
+	expenses: {
+		date: ["common.date", formatDay],
+		amountCents: ["finance.amount", formatMoney],
+		category: ["finance.category", (category, { t }) => t(`finance.categories.${category}`)],
+		note: ["finance.note", formatText],
+		monthly: ["finance.monthly", formatBoolean],
+		lastMonth: ["sync.fields.lastMonth", formatMonth, "sync.noEnd"],
+	},
+	salonShares: {
+		firstMonth: ["settings.from", formatMonth],
+		basisPoints: ["sync.kinds.salonShares", (points, { format }) => format.percent(points / 10_000, 2)],
+	},
+};
+
+/** Undefined for a field that only a newer server knows. */
+function findDisplay(kind: RecordType, name: string): FieldDisplay<unknown> | undefined {
+	const displays = fieldDisplays as Partial<Record<RecordType, Record<string, unknown>>>;
+	return displays[kind]?.[name] as FieldDisplay<unknown> | undefined;
+}
+
+export function getFieldLabel(context: DisplayContext, kind: RecordType, path: string): string {
+	const [name = path, key = ""] = path.split(".");
+	const [label = "sync.fields.other"] = findDisplay(kind, name) ?? [];
+	return typeof label === "string" ? context.t(label) : label(context, key);
+}
+
+export function formatFieldValue(context: DisplayContext, kind: RecordType, record: FieldValues, path: string): string {
+	const [name = path, key = ""] = path.split(".");
+	const [, formatValue, nullText = "sync.emptyValue"] = findDisplay(kind, name) ?? [];
+	const text = getFieldValue(record, path) !== null && formatValue?.(record[name], context, key);
+	return text || context.t(nullText);
+}

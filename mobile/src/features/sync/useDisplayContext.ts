@@ -1,0 +1,10 @@
+import { useMemo } from "react";
+import { useLocale } from "../../context/LocaleContext";
+import { useBook } from "../book/useBook";
+import type { DisplayContext } from "./fieldDisplays";
+
+export function useDisplayContext(): DisplayContext {
+	const { t, format } = useLocale();
+	const book = useBook();
+	return useMemo(() => ({ t, format, book }), [t, format, book]);
+}
