@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 import { getButton, openTab } from "./actions";
 
 export const getOfflineBanner = (page) => page.getByText("Offline – changes will sync");
+export const getReviewBanner = (page) => getButton(page, /^\d+ edits? to review$/);
 
 export async function goOffline(page) {
 	await page.context().setOffline(true);

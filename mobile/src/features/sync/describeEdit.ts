@@ -51,7 +51,7 @@ export function describeDiscard(context: DisplayContext, edit: RejectedEdit): st
 	const { kind, record, recordIds, discardedFields } = edit;
 	const name = getRecordTitle(context, edit);
 	if (recordIds.length > 1) return t("sync.discard.action", { name, count: recordIds.length - 1 });
-	if (!record) return t("sync.discard.deletion", { name });
+	if (!record) return t("sync.discard.deletion");
 	if (discardedFields.length === 0) return t("sync.discard.creation", { name });
 	const values = discardedFields.filter((path) => !CLOCK_FIELDS.includes(path)).map(
 		(path) => `${getFieldLabel(context, kind, path)}: ${formatFieldValue(context, kind, { ...record }, path)}`,

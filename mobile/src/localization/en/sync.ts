@@ -26,7 +26,7 @@ export const sync = {
 	discard: {
 		fields: "%{name} keeps everything else. Only this is dropped:",
 		creation: "%{name} is only on this phone, and is removed for good.",
-		deletion: "The deletion is dropped, and %{name} comes back.",
+		deletion: "The deletion is dropped, and what you deleted comes back.",
 		action: {
 			one: "Your change to %{name} is dropped, with 1 other change that was saved with it.",
 			other: "Your change to %{name} is dropped, with %{count} other changes that were saved with it.",

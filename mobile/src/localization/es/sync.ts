@@ -28,7 +28,7 @@ export const sync: Dictionary["sync"] = {
 	discard: {
 		fields: "%{name} conserva todo lo demás. Solo se descarta esto:",
 		creation: "%{name} solo está en este teléfono y se elimina para siempre.",
-		deletion: "Se descarta la eliminación y %{name} vuelve.",
+		deletion: "Se descarta la eliminación y vuelve lo que eliminaste.",
 		action: {
 			one: "Se descarta tu cambio en %{name} y 1 cambio más que se guardó con él.",
 			other: "Se descarta tu cambio en %{name} y %{count} cambios más que se guardaron con él.",
