@@ -1,8 +1,9 @@
 import { testLoginBook } from "@halfmoon/dev/sampleBook/testLogin";
 import { findAccessibilityViolations } from "../support/browser/accessibility";
 import { signUp } from "../support/browser/accounts";
+import { buildConflictSeed } from "../support/browser/conflictSeed";
 import { expect, test } from "../support/browser/fixtures";
-import { commonTours, sampleBookTours, tourSignedOutScreens } from "../support/browser/tour";
+import { commonTours, sampleBookTours, tourConflicts, tourSignedOutScreens } from "../support/browser/tour";
 
 /** Polls, because text in a dialog that is still fading in fails the contrast rule. */
 function createScreenCheck(page) {
@@ -28,6 +29,11 @@ for (const colorScheme of ["light", "dark"]) {
 			for (const runTour of Object.values(commonTours))
 				await runTour(page, createScreenCheck(page));
 		});
+
+test("the conflict cards", async ({ page, openBook }) => {
+await openBook(buildConflictSeed());
+await tourConflicts(page, createScreenCheck(page));
+});
 
 		for (const [tourName, runTour] of Object.entries({ ...commonTours, ...sampleBookTours })) {
 			test(`the sample book's ${tourName} screens`, async ({ page, openBook }) => {

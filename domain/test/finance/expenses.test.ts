@@ -1,5 +1,6 @@
 import {
 	expensesIn,
+	isExpenseDeleted,
 	planExpenseDeletion,
 	planExpenseEdit,
 	reachOfChange,
@@ -165,3 +166,19 @@ test.each([
 		);
 	},
 );
+
+describe("isExpenseDeleted", () => {
+	test.each([
+		["all", [true, true, true, true, true]],
+		["fromThatMonth", [false, false, true, true, true]],
+		["thatMonth", [false, false, true, false, false]],
+	])("follows a deletion in March with reach %s", (reach, expected) => {
+		const book = applyPlan(initial, planExpenseDeletion(initial, rent.id, "2027-03", reach));
+		expect(MONTHS.map((month) => isExpenseDeleted(book, rent, month))).toEqual(expected);
+	});
+
+	test("is false once a correction has replaced the record with parts", () => {
+		const book = applyPlan(initial, planChange(initial, "2027-01", { amountCents: 600 }));
+		expect(isExpenseDeleted(book, rent, "2027-03")).toBe(false);
+	});
+});

@@ -9,6 +9,7 @@ import {
 	openTab,
 	pressButton,
 } from "./actions";
+import { getReviewBanner } from "./syncActions";
 
 // Each tour navigates through a group of screens and awaits `visitScreen(name)` on each one.
 
@@ -163,6 +164,32 @@ async function tourBusinessRecords(page, visitScreen) {
 	await pressButton(page, "Supplies");
 	await visitChildScreen(page, visitScreen, "Restock", "restock");
 	await pressButton(page, "Services");
+}
+
+/** Resolves each conflict of `buildConflictSeed`, from the top of the list. */
+export async function tourConflicts(page, visitScreen) {
+	await visitScreen("review-banner");
+	await getReviewBanner(page).click();
+	const resolveConflict = async (screenName, buttonName) => {
+		await getButton(page, buttonName).first().waitFor();
+		await visitScreen(screenName);
+		await getButton(page, buttonName).first().click();
+	};
+	const waitForCount = (count) => page.getByText(`${count} to review`).waitFor();
+	await resolveConflict("conflict-note", "Keep both");
+	await waitForCount(6);
+	await resolveConflict("conflict-series", "Keep this version");
+	await waitForCount(5);
+	await resolveConflict("conflict-completed-visit", "Book the other time too");
+	await waitForCount(4);
+	await resolveConflict("conflict-services", "Use other version");
+	await waitForCount(3);
+	await resolveConflict("conflict-deleted-client", "Restore client and appointments");
+	await resolveConflict("conflict-slot-taken", "Restore anyway");
+	await waitForCount(2);
+	await resolveConflict("conflict-notices", "Delete anyway");
+	await visitScreen("conflict-delete-dialog");
+	await pressButton(page, "Cancel");
 }
 
 /** Tours that work on any book, including an empty one. */
