@@ -3,7 +3,12 @@ import { findAccessibilityViolations } from "../support/browser/accessibility";
 import { signUp } from "../support/browser/accounts";
 import { buildConflictSeed } from "../support/browser/conflictSeed";
 import { expect, test } from "../support/browser/fixtures";
-import { commonTours, sampleBookTours, tourConflicts, tourSignedOutScreens } from "../support/browser/tour";
+import {
+	commonTours,
+	sampleBookTours,
+	tourConflicts,
+	tourSignedOutScreens,
+} from "../support/browser/tour";
 
 /** Polls, because text in a dialog that is still fading in fails the contrast rule. */
 function createScreenCheck(page) {
@@ -30,10 +35,10 @@ for (const colorScheme of ["light", "dark"]) {
 				await runTour(page, createScreenCheck(page));
 		});
 
-test("the conflict cards", async ({ page, openBook }) => {
-await openBook(buildConflictSeed());
-await tourConflicts(page, createScreenCheck(page));
-});
+		test("the conflict cards", async ({ page, openBook }) => {
+			await openBook(buildConflictSeed());
+			await tourConflicts(page, createScreenCheck(page));
+		});
 
 		for (const [tourName, runTour] of Object.entries({ ...commonTours, ...sampleBookTours })) {
 			test(`the sample book's ${tourName} screens`, async ({ page, openBook }) => {

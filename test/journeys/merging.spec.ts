@@ -1,6 +1,24 @@
 import { buildClient } from "../../domain/test/builders";
-import { fillFields, getAgendaCard, getButton, getDialog, getField, getGroup, getRadio, goBack, openTab, pickValue, pressButton } from "../support/browser/actions";
-import { fillNewAppointment, goToDay, openClientDetail, saveEditor } from "../support/browser/bookingActions";
+import {
+	fillFields,
+	getAgendaCard,
+	getButton,
+	getDialog,
+	getField,
+	getGroup,
+	getRadio,
+	goBack,
+	openTab,
+	pickValue,
+	pressButton,
+} from "../support/browser/actions";
+import {
+	fillNewAppointment,
+	goToDay,
+	openClientDetail,
+	saveEditor,
+	setAppointmentStatus,
+} from "../support/browser/bookingActions";
 import { buildWeeklySeries } from "../support/browser/conflictSeed";
 import { expect, signIn, test as base } from "../support/browser/fixtures";
 import { ana, bea, buildAppointmentFor, buildSeed, getDay } from "../support/browser/seedData";
@@ -52,11 +70,11 @@ async function addAppointmentNote(page, name) {
 }
 
 async function completeInCash(page, name) {
+	await setAppointmentStatus(page, name, "Mark completed");
 	await getAgendaCard(page, name).click();
 	await getRadio(page, "Cash").click();
 	await fillFields(page, { "Tip (optional)": "5" });
-	await pressButton(page, "Mark completed");
-	await expect(getButton(page, "Save")).toBeHidden();
+	await saveEditor(page);
 }
 
 const getTemplateField = (page, kind) => getField(getGroup(page, kind), "Wording");
@@ -67,7 +85,9 @@ async function editTemplate(page, kind, wording) {
 	await saveEditor(page);
 }
 
-test("edits to different fields of clients and visits merge without a conflict", async ({ openOfflinePair }) => {
+test("edits to different fields of clients and visits merge without a conflict", async ({
+	openOfflinePair,
+}) => {
 	const appointments = [buildAppointmentFor(ana, 0, "10:00"), buildAppointmentFor(bea, 0, "11:00")];
 	const { a, b } = await openOfflinePair(buildSeed({ appointments }));
 	await completeInCash(a, "Ana Test");
@@ -118,8 +138,12 @@ test("different settings and templates merge without a conflict", async ({ openO
 	}
 });
 
-test("a series of 53 is moved on one device and gains a note from the other", async ({ openOfflinePair }) => {
-	const { a, b } = await openOfflinePair(buildSeed({ appointments: buildWeeklySeries(ana, "10:00") }));
+test("a series of 53 is moved on one device and gains a note from the other", async ({
+	openOfflinePair,
+}) => {
+	const { a, b } = await openOfflinePair(
+		buildSeed({ appointments: buildWeeklySeries(ana, "10:00") }),
+	);
 	const editSeries = async (device, editDraft) => {
 		await goToDay(device, 1);
 		await getAgendaCard(device, "Ana Test").click();
@@ -148,7 +172,7 @@ test.describe("after two devices change one note", () => {
 		await getReviewBanner(a).click();
 		return { a, b, login };
 	}
-	const BOTH_VALUES = /In your book nowLikes redOther versionAllergic to HEMA/;
+	const BOTH_VALUES = /Current versionLikes redOther versionAllergic to HEMA/;
 
 	test("both show the conflict, also after a sign-out", async ({ openOfflinePair }) => {
 		const { a, b, login } = await openNoteConflict(openOfflinePair);
@@ -156,10 +180,13 @@ test.describe("after two devices change one note", () => {
 		await pressButton(b.getByRole("dialog"), "Sign out");
 		await signIn(b, login);
 		await getReviewBanner(b).click();
-		for (const device of [a, b]) await expect(getGroup(getGroup(device, "Ana Test"), "Notes")).toContainText(BOTH_VALUES);
+		for (const device of [a, b])
+			await expect(getGroup(getGroup(device, "Ana Test"), "Notes")).toContainText(BOTH_VALUES);
 	});
 
-	test("a choice can be undone, and Keep both then resolves it on both", async ({ openOfflinePair }) => {
+	test("a choice can be undone, and Keep both then resolves it on both", async ({
+		openOfflinePair,
+	}) => {
 		const { a, b } = await openNoteConflict(openOfflinePair);
 		await pressButton(a, "Use other version");
 		await expect(getReviewBanner(b)).toBeHidden();
@@ -175,8 +202,12 @@ test.describe("after two devices change one note", () => {
 	});
 });
 
-test("a completed visit stays when it took place, and its move can be booked too", async ({ openOfflinePair }) => {
-	const { a, b } = await openOfflinePair(buildSeed({ appointments: [buildAppointmentFor(ana, 0, "10:00")] }));
+test("a completed visit stays when it took place, and its move can be booked too", async ({
+	openOfflinePair,
+}) => {
+	const { a, b } = await openOfflinePair(
+		buildSeed({ appointments: [buildAppointmentFor(ana, 0, "10:00")] }),
+	);
 	await completeInCash(a, "Ana Test");
 	await getAgendaCard(b, "Ana Test").click();
 	await pickValue(b, "Date", getDay(7));
@@ -192,7 +223,10 @@ test("a completed visit stays when it took place, and its move can be booked too
 });
 
 test("deleted clients stay if they are booked or edited later", async ({ openOfflinePair }) => {
-	const appointments = [buildAppointmentFor(bea, 1, "11:00"), buildAppointmentFor(cora, 1, "12:00")];
+	const appointments = [
+		buildAppointmentFor(bea, 1, "11:00"),
+		buildAppointmentFor(cora, 1, "12:00"),
+	];
 	const clients = [ana, bea, cora];
 	const { a, b } = await openOfflinePair(buildSeed({ clients, appointments }));
 	for (const { name } of clients) await deleteClient(a, name);
@@ -206,13 +240,18 @@ test("deleted clients stay if they are booked or edited later", async ({ openOff
 		await goToDay(device, 1);
 		for (const { name } of clients) await expect(getAgendaCard(device, name)).toBeVisible();
 		await pressButton(device, "3 edits to review");
-		for (const { name } of clients) await expect(getGroup(device, name)).toContainText("so they stay in your book");
+		for (const { name } of clients)
+			await expect(getGroup(device, name)).toContainText("so they stay in your book");
 	}
 });
 
-test("clients deleted after a booking or an edit are restored with their appointments", async ({ openOfflinePair }) => {
+test("clients deleted after a booking or an edit are restored with their appointments", async ({
+	openOfflinePair,
+}) => {
 	const clients = [cora, dana];
-	const { a, b } = await openOfflinePair(buildSeed({ clients, appointments: [buildAppointmentFor(dana, 1, "12:00")] }));
+	const { a, b } = await openOfflinePair(
+		buildSeed({ clients, appointments: [buildAppointmentFor(dana, 1, "12:00")] }),
+	);
 	await bookTomorrow(a, "Cora Test", "10:00");
 	await editClient(a, "Dana Test", { Notes: "Likes red" });
 	for (const { name } of clients) await deleteClient(b, name);
@@ -228,7 +267,11 @@ test("clients deleted after a booking or an edit are restored with their appoint
 	}
 });
 
-test("an editor asks before it restores a client who was deleted meanwhile", async ({ page, openBook, openDevice }) => {
+test("an editor asks before it restores a client who was deleted meanwhile", async ({
+	page,
+	openBook,
+	openDevice,
+}) => {
 	const secondDevice = await openDevice(await openBook(buildSeed()));
 	await openClientDetail(page, "Ana Test");
 	await pressButton(page, "Edit");

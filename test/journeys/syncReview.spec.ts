@@ -20,7 +20,12 @@ import {
 } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import { ana, bea, buildAppointmentFor, buildSeed, getDay } from "../support/browser/seedData";
-import { flushSyncQueue, getOfflineBanner, getReviewBanner, goOffline } from "../support/browser/syncActions";
+import {
+	flushSyncQueue,
+	getOfflineBanner,
+	getReviewBanner,
+	goOffline,
+} from "../support/browser/syncActions";
 
 async function openSyncStatus(page) {
 	await openTab(page, "Settings");
@@ -82,13 +87,20 @@ test.describe("after two offline devices book overlapping times", () => {
 	});
 });
 
-test("a restored client's appointment is cancelled if its time has been taken", async ({ page, openBook }) => {
-	const lostAppointments = [1, 2].map((dayOffset) => buildLostValues("appointments", buildAppointmentFor(ana, dayOffset, "10:00")));
-	await openBook(buildSeed({
-		clients: [bea],
-		appointments: [buildAppointmentFor(bea, 1, "10:30")],
-		conflicts: [buildLostValues("clients", ana), ...lostAppointments],
-	}));
+test("a restored client's appointment is cancelled if its time has been taken", async ({
+	page,
+	openBook,
+}) => {
+	const lostAppointments = [1, 2].map((dayOffset) =>
+		buildLostValues("appointments", buildAppointmentFor(ana, dayOffset, "10:00")),
+	);
+	await openBook(
+		buildSeed({
+			clients: [bea],
+			appointments: [buildAppointmentFor(bea, 1, "10:30")],
+			conflicts: [buildLostValues("clients", ana), ...lostAppointments],
+		}),
+	);
 	await getReviewBanner(page).click();
 	await pressButton(page, "Restore client and appointments");
 	await expect(getDialog(page, "1 time has since been booked")).toContainText("Bea Test");
@@ -101,7 +113,12 @@ test("a restored client's appointment is cancelled if its time has been taken", 
 });
 
 test("Delete anyway asks first, and can be undone", async ({ page, openBook }) => {
-	await openBook(buildSeed({ appointments: [buildAppointmentFor(ana, 1, "10:00")], conflicts: [buildLostDeletion("clients", ana)] }));
+	await openBook(
+		buildSeed({
+			appointments: [buildAppointmentFor(ana, 1, "10:00")],
+			conflicts: [buildLostDeletion("clients", ana)],
+		}),
+	);
 	await getReviewBanner(page).click();
 	await pressButton(page, "Delete anyway");
 	const dialog = getDialog(page, "Delete Ana Test?");
@@ -144,9 +161,9 @@ test.describe("after the server refuses a client", () => {
 	test("Discard removes the client", async ({ page }) => {
 		await openCard(page, "Cora Test");
 		await pressButton(page, "Discard");
-const dialog = getDialog(page, "Discard your changes?");
-await expect(dialog).toContainText("Cora Test is only on this phone");
-await pressButton(dialog, "Discard");
+		const dialog = getDialog(page, "Discard your changes?");
+		await expect(dialog).toContainText("Cora Test is only on this phone");
+		await pressButton(dialog, "Discard");
 		await expect(page.getByText("Add your first client")).toBeVisible();
 	});
 });

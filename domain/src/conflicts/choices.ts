@@ -36,7 +36,11 @@ export function isMoveOfCompletedVisit(entry: ConflictEntry): boolean {
 }
 
 /** True if `choice` resolves `entry`. The other entries of its group stay for review. */
-export function appliesToEntry(choice: ConflictChoice, entry: ConflictEntry, now: Instant): boolean {
+export function appliesToEntry(
+	choice: ConflictChoice,
+	entry: ConflictEntry,
+	now: Instant,
+): boolean {
 	switch (choice) {
 		case "keepCurrent":
 			return true;

@@ -3,7 +3,12 @@ import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import type { Instant } from "../calendar/interval";
 import type { RecordOf } from "../records/collections";
-import { differsInGroup, findFieldGroups, listFieldGroups, type FieldGroup } from "../sync/fieldGroups";
+import {
+	differsInGroup,
+	findFieldGroups,
+	listFieldGroups,
+	type FieldGroup,
+} from "../sync/fieldGroups";
 import { getDeclaration, type FieldValues } from "../sync/version";
 import { compareStrings } from "../text/order";
 
@@ -40,14 +45,14 @@ export function toConflictEntry(book: Book, conflict: Conflict): ConflictEntry {
 	const entry = { conflict, kind, id, current, other, differingGroups: [] };
 	const { reportsConflicts = true } = getDeclaration(kind);
 
-	if (conflict.reason !== "concurrentEdit" || !reportsConflicts) return { ...entry, state: "settled" };
+	if (conflict.reason !== "concurrentEdit" || !reportsConflicts)
+		return { ...entry, state: "settled" };
 	if (!current) return { ...entry, state: other ? "deleted" : "settled" };
 	if (!other) return { ...entry, state: "kept" };
 	// A conflict without fields holds a whole record that was deleted, and has come back since.
-	const lostGroups = conflict.fields.length > 0 ? findFieldGroups(kind, conflict.fields) : listFieldGroups(kind);
-	const differingGroups = lostGroups.filter((group) =>
-		differsInGroup(current, other, group),
-	);
+	const lostGroups =
+		conflict.fields.length > 0 ? findFieldGroups(kind, conflict.fields) : listFieldGroups(kind);
+	const differingGroups = lostGroups.filter((group) => differsInGroup(current, other, group));
 	return { ...entry, differingGroups, state: differingGroups.length > 0 ? "edited" : "settled" };
 }
 
@@ -67,7 +72,8 @@ export function listConflictGroups(book: Book): ConflictGroup[] {
 			return { actionId, reason, occurredAt, entries };
 		})
 		.sort(
-			(a, b) => compareStrings(b.occurredAt, a.occurredAt) || compareStrings(a.actionId, b.actionId),
+			(a, b) =>
+				compareStrings(b.occurredAt, a.occurredAt) || compareStrings(a.actionId, b.actionId),
 		);
 }
 

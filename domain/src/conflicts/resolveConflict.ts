@@ -47,7 +47,8 @@ function planOtherValues(book: Book, { now }: EditContext, entry: ConflictEntry)
 
 /** `current`, followed by the lines of `other` that it lacks. */
 function joinTexts(current: unknown, other: unknown): string {
-	const splitLines = (text: unknown): string[] => (typeof text === "string" ? text.split("\n") : []);
+	const splitLines = (text: unknown): string[] =>
+		typeof text === "string" ? text.split("\n") : [];
 	const currentLines = splitLines(current);
 	const addedLines = splitLines(other).filter((line) => !currentLines.includes(line));
 	return [...currentLines, ...addedLines].join("\n");
@@ -120,7 +121,11 @@ function planRestoration(
 }
 
 /** Deletes by the same rules as the record's own screen, so a client's past visits stay. */
-function planDeletions(book: Book, { now }: EditContext, entries: readonly ConflictEntry[]): Change[] {
+function planDeletions(
+	book: Book,
+	{ now }: EditContext,
+	entries: readonly ConflictEntry[],
+): Change[] {
 	const clientIds = new Set<unknown>(
 		entries.filter(({ kind }) => kind === "clients").map(({ id }) => id),
 	);
@@ -172,7 +177,9 @@ export function planConflictResolution(
 	request: ResolutionRequest,
 ): Plan<ResolutionError> {
 	const entries = listCurrentEntries(book, request.group);
-	const chosenEntries = entries.filter((entry) => appliesToEntry(request.choice, entry, context.now));
+	const chosenEntries = entries.filter((entry) =>
+		appliesToEntry(request.choice, entry, context.now),
+	);
 	const changes = planChoice(book, context, chosenEntries, request);
 	if ("error" in changes) return changes;
 

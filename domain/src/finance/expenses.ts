@@ -35,7 +35,9 @@ export function expensesIn({ expenses }: Pick<Book, "expenses">, month: Month): 
 export function isExpenseDeleted(book: Book, expense: Expense, month: Month): boolean {
 	const stored = book.expenses.get(expense.id);
 	if (!(stored ?? expense).monthly || !isPaidIn(expense, month)) return !stored;
-	return !listParts(book.expenses, stored ?? expense).some((part) => book.expenses.get(part.id) && isPaidIn(part, month));
+	return !listParts(book.expenses, stored ?? expense).some(
+		(part) => book.expenses.get(part.id) && isPaidIn(part, month),
+	);
 }
 
 /** A past month changes only when the owner opens that very month to correct it. */

@@ -4,4 +4,5 @@ import { buildConflict } from "../builders";
 export const buildLostValues = (recordType, record, fields = []) =>
 	buildConflict({ recordType, recordId: record.id, record, fields });
 
-export const buildLostDeletion = (recordType, { id }) => buildConflict({ recordType, recordId: id });
+export const buildLostDeletion = (recordType, { id }) =>
+	buildConflict({ recordType, recordId: id });

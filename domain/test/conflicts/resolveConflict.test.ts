@@ -1,22 +1,50 @@
 import { randomUUID } from "node:crypto";
 import { applyChanges, inverseOf } from "../../src/book/changes";
 import { listConflictChoices } from "../../src/conflicts/choices";
-import { countConflictGroups, findClientName, listConflictGroups } from "../../src/conflicts/conflictGroups";
+import {
+	countConflictGroups,
+	findClientName,
+	listConflictGroups,
+} from "../../src/conflicts/conflictGroups";
 import { planConflictResolution } from "../../src/conflicts/resolveConflict";
-import { buildAppointment, buildBook, buildClient, buildConflict, buildLine, buildOwner, buildService, buildSupply, createEditContext } from "../builders";
+import {
+	buildAppointment,
+	buildBook,
+	buildClient,
+	buildConflict,
+	buildLine,
+	buildOwner,
+	buildService,
+	buildSupply,
+	createEditContext,
+} from "../builders";
 import { applyPlan, listAppointments, listField, putRecord } from "../helpers";
 import { buildLostDeletion, buildLostValues } from "./builders";
 
 const context = createEditContext();
 const client = buildClient({ phone: "555 0100", notes: "Short almond\nLikes red" });
 const upcoming = buildAppointment({ clientId: client.id, start: "2027-01-20T10:00" });
-const moved = buildAppointment({ id: upcoming.id, clientId: client.id, services: upcoming.services, start: "2027-01-21T10:00" });
-const visit = buildAppointment({ id: upcoming.id, clientId: client.id, services: upcoming.services, start: "2027-01-06T10:00", status: "completed", paymentMethod: "cash", tipCents: 500 });
+const moved = buildAppointment({
+	id: upcoming.id,
+	clientId: client.id,
+	services: upcoming.services,
+	start: "2027-01-21T10:00",
+});
+const visit = buildAppointment({
+	id: upcoming.id,
+	clientId: client.id,
+	services: upcoming.services,
+	start: "2027-01-06T10:00",
+	status: "completed",
+	paymentMethod: "cash",
+	tipCents: 500,
+});
 
 const listChoices = (book) => listConflictChoices(listConflictGroups(book)[0], context.now);
 const planChoice = (book, choice, answers = {}) =>
 	planConflictResolution(book, context, { group: listConflictGroups(book)[0], choice, ...answers });
-const applyChoice = (book, choice, answers = {}) => applyPlan(book, planChoice(book, choice, answers));
+const applyChoice = (book, choice, answers = {}) =>
+	applyPlan(book, planChoice(book, choice, answers));
 const buildClientConflictBook = (lostValues) =>
 	buildBook({
 		clients: [client],
@@ -32,35 +60,57 @@ test("conflicts are grouped by action, newest first", () => {
 
 describe("a field conflict", () => {
 	test("keepCurrent only removes the conflict", () => {
-		expect(planChoice(buildClientConflictBook({ notes: "Allergic" }), "keepCurrent")).toMatchObject([{ kind: "conflicts", record: null }]);
+		expect(planChoice(buildClientConflictBook({ notes: "Allergic" }), "keepCurrent")).toMatchObject(
+			[{ kind: "conflicts", record: null }],
+		);
 	});
 
 	test("useOther keeps a later edit to another field", () => {
-		const book = putRecord(buildClientConflictBook({ notes: "Allergic" }), "clients", { ...client, phone: "555 0199" });
-		expect(applyChoice(book, "useOther").clients.get(client.id)).toMatchObject({ notes: "Allergic", phone: "555 0199" });
+		const book = putRecord(buildClientConflictBook({ notes: "Allergic" }), "clients", {
+			...client,
+			phone: "555 0199",
+		});
+		expect(applyChoice(book, "useOther").clients.get(client.id)).toMatchObject({
+			notes: "Allergic",
+			phone: "555 0199",
+		});
 	});
 
 	test("keepBoth writes a shared line once", () => {
-		const book = applyChoice(buildClientConflictBook({ notes: "Short almond\nAllergic" }), "keepBoth");
+		const book = applyChoice(
+			buildClientConflictBook({ notes: "Short almond\nAllergic" }),
+			"keepBoth",
+		);
 		expect(book.clients.get(client.id).notes).toBe("Short almond\nLikes red\nAllergic");
 		expect(book.conflicts.size).toBe(0);
 	});
 
 	test("keepBoth leaves a conflicting phone number for review", () => {
-		const book = applyChoice(buildClientConflictBook({ notes: "Allergic", phone: "555 0199" }), "keepBoth");
+		const book = applyChoice(
+			buildClientConflictBook({ notes: "Allergic", phone: "555 0199" }),
+			"keepBoth",
+		);
 		expect(book.conflicts.all()).toMatchObject([{ fields: ["phone"] }]);
 	});
 
 	test("keepBoth is rejected if the joined text exceeds the limit", () => {
-		expect(planChoice(buildClientConflictBook({ notes: "x".repeat(5_000) }), "keepBoth").error).toEqual({ kind: "invalid", errors: { notes: "notesTooLong" } });
+		expect(
+			planChoice(buildClientConflictBook({ notes: "x".repeat(5_000) }), "keepBoth").error,
+		).toEqual({ kind: "invalid", errors: { notes: "notesTooLong" } });
 	});
 
 	test("keepBoth joins one template and keeps the others", () => {
 		const templates = { reminder: "A", comeBack: null, birthday: "Happy day" };
 		const owner = buildOwner({ templates });
 		const lost = { ...owner, templates: { ...templates, reminder: "B", birthday: null } };
-		const book = buildBook({ owner, conflicts: [buildLostValues("owner", lost, ["templates.reminder"])] });
-		expect(applyChoice(book, "keepBoth").owner.templates).toEqual({ ...templates, reminder: "A\nB" });
+		const book = buildBook({
+			owner,
+			conflicts: [buildLostValues("owner", lost, ["templates.reminder"])],
+		});
+		expect(applyChoice(book, "keepBoth").owner.templates).toEqual({
+			...templates,
+			reminder: "A\nB",
+		});
 	});
 
 	test.each([
@@ -100,7 +150,9 @@ describe("useOther on an appointment", () => {
 		const book = buildBook({
 			clients: [client],
 			appointments: [upcoming],
-			conflicts: [buildLostValues("appointments", { ...upcoming, clientId: randomUUID() }, ["clientId"])],
+			conflicts: [
+				buildLostValues("appointments", { ...upcoming, clientId: randomUUID() }, ["clientId"]),
+			],
 		});
 		expect(planChoice(book, "useOther").error.kind).toBe("clientDeleted");
 	});
@@ -109,14 +161,23 @@ describe("useOther on an appointment", () => {
 		const supply = buildSupply();
 		const service = buildService({ supplyUse: [{ supplyId: supply.id, quantity: 2 }] });
 		const lost = { ...visit, services: [buildLine(service)] };
-		const book = buildBook({ supplies: [supply], services: [service], appointments: [visit], conflicts: [buildLostValues("appointments", lost, ["services"])] });
+		const book = buildBook({
+			supplies: [supply],
+			services: [service],
+			appointments: [visit],
+			conflicts: [buildLostValues("appointments", lost, ["services"])],
+		});
 		expect(listField(applyChoice(book, "useOther"), "supplyUse")).toEqual([service.supplyUse]);
 	});
 });
 
 test("bookOtherTime keeps a completed visit and adds an unpaid appointment", () => {
 	const lost = { ...visit, start: moved.start, end: moved.end };
-	const book = buildBook({ clients: [client], appointments: [visit], conflicts: [buildLostValues("appointments", lost, ["start"])] });
+	const book = buildBook({
+		clients: [client],
+		appointments: [visit],
+		conflicts: [buildLostValues("appointments", lost, ["start"])],
+	});
 	expect(listAppointments(applyChoice(book, "bookOtherTime"))).toMatchObject([
 		visit,
 		{ start: moved.start, status: "scheduled", paymentMethod: null, tipCents: null },
@@ -125,8 +186,15 @@ test("bookOtherTime keeps a completed visit and adds an unpaid appointment", () 
 
 describe("a deleted client who is held in a conflict", () => {
 	const booking = buildAppointment({ clientId: client.id, start: "2027-02-03T10:00" });
-	const conflicts = [buildLostValues("clients", client), buildLostValues("appointments", upcoming), buildLostValues("appointments", booking)];
-	const bookWithTakenSlot = buildBook({ conflicts, appointments: [buildAppointment({ start: "2027-02-03T10:30" })] });
+	const conflicts = [
+		buildLostValues("clients", client),
+		buildLostValues("appointments", upcoming),
+		buildLostValues("appointments", booking),
+	];
+	const bookWithTakenSlot = buildBook({
+		conflicts,
+		appointments: [buildAppointment({ start: "2027-02-03T10:30" })],
+	});
 
 	test("is still named", () => {
 		expect(findClientName(buildBook({ conflicts }), client.id)).toBe(client.name);
@@ -134,11 +202,18 @@ describe("a deleted client who is held in a conflict", () => {
 
 	test("is restored with her appointments", () => {
 		const book = applyChoice(buildBook({ conflicts }), "restore");
-		expect([book.clients.all(), listAppointments(book), book.conflicts.size]).toEqual([[client], [upcoming, booking], 0]);
+		expect([book.clients.all(), listAppointments(book), book.conflicts.size]).toEqual([
+			[client],
+			[upcoming, booking],
+			0,
+		]);
 	});
 
 	test("needs agreement to be restored if a slot is taken", () => {
-		expect(planChoice(bookWithTakenSlot, "restore").error).toMatchObject({ kind: "askRestoreAsCancelled", clashes: [{ appointment: booking }] });
+		expect(planChoice(bookWithTakenSlot, "restore").error).toMatchObject({
+			kind: "askRestoreAsCancelled",
+			clashes: [{ appointment: booking }],
+		});
 	});
 
 	test("gets the appointment in a taken slot back as cancelled", () => {
@@ -165,12 +240,20 @@ describe("a deletion that lost", () => {
 
 	test("deletes the client's later booking and keeps her completed visit", () => {
 		const result = applyChoice(book, "delete");
-		expect([result.clients.size, listAppointments(result), result.conflicts.size]).toEqual([0, [visit], 0]);
+		expect([result.clients.size, listAppointments(result), result.conflicts.size]).toEqual([
+			0,
+			[visit],
+			0,
+		]);
 	});
 
 	test("archives a service that is in use", () => {
 		const service = buildService({ id: upcoming.services[0].serviceId });
-		const serviceBook = buildBook({ services: [service], appointments: [upcoming], conflicts: [buildLostDeletion("services", service)] });
+		const serviceBook = buildBook({
+			services: [service],
+			appointments: [upcoming],
+			conflicts: [buildLostDeletion("services", service)],
+		});
 		expect(applyChoice(serviceBook, "delete").services.all()).toMatchObject([{ archived: true }]);
 	});
 });

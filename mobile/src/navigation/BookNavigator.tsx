@@ -46,13 +46,19 @@ const Stack = createNativeStackNavigator<BookRoutes>();
 
 function Tabs(): ReactNode {
 	return (
-		<><ReviewBanner /><Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-			<Tab.Screen name="Agenda" getComponent={() => AgendaScreen} />
-			<Tab.Screen name="Clients" getComponent={() => ClientsScreen} />
-			<Tab.Screen name="Finance" getComponent={() => FinanceScreen} />
-			<Tab.Screen name="Business" getComponent={() => BusinessScreen} />
-			<Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
-		</Tab.Navigator></>
+		<>
+			<ReviewBanner />
+			<Tab.Navigator
+				screenOptions={{ headerShown: false }}
+				tabBar={(props) => <TabBar {...props} />}
+			>
+				<Tab.Screen name="Agenda" getComponent={() => AgendaScreen} />
+				<Tab.Screen name="Clients" getComponent={() => ClientsScreen} />
+				<Tab.Screen name="Finance" getComponent={() => FinanceScreen} />
+				<Tab.Screen name="Business" getComponent={() => BusinessScreen} />
+				<Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+			</Tab.Navigator>
+		</>
 	);
 }
 

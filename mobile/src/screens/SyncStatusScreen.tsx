@@ -34,7 +34,10 @@ export function SyncStatusScreen(): ReactNode {
 	const [lastSync, ...queueLines] = useSyncSummary();
 	const { getFixHandler } = useSyncReview();
 	const { isSyncing, syncNow } = useSyncNow();
-	const groups = useMemo(() => (isFullyLoaded ? listConflictGroups(book) : []), [book, isFullyLoaded]);
+	const groups = useMemo(
+		() => (isFullyLoaded ? listConflictGroups(book) : []),
+		[book, isFullyLoaded],
+	);
 
 	const items: SyncItem[] = [
 		...rejected.map((edit) => ({ section: "sync.error" as const, edit })),
@@ -43,7 +46,8 @@ export function SyncStatusScreen(): ReactNode {
 	];
 	const renderItem = (item: SyncItem): ReactElement => {
 		if (item.section === "conflicts.title") return <ConflictCard group={item.group} />;
-		if (item.section === "sync.error") return <SyncErrorCard edit={item.edit} onFix={getFixHandler(item.edit)} />;
+		if (item.section === "sync.error")
+			return <SyncErrorCard edit={item.edit} onFix={getFixHandler(item.edit)} />;
 		const { kind, record } = item.edit;
 		const detail = kind !== "conflicts" && t(record ? `sync.kinds.${kind}` : "sync.deletion");
 		return <RecordCard title={getRecordTitle(context, item.edit)} lines={[detail]} />;
@@ -62,7 +66,12 @@ export function SyncStatusScreen(): ReactNode {
 
 	return (
 		<StackScreen title={t("sync.title")}>
-			<CardList header={header} items={items} getSectionTitle={({ section }) => t(section)} renderItem={renderItem} />
+			<CardList
+				header={header}
+				items={items}
+				getSectionTitle={({ section }) => t(section)}
+				renderItem={renderItem}
+			/>
 		</StackScreen>
 	);
 }

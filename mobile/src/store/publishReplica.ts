@@ -36,8 +36,15 @@ function toRejectedEdits({ id: actionId, writes, error }: QueuedAction): Rejecte
 	if (!write || !error) return [];
 	const recordIds = faultyKey ? [write.id] : writes.map(({ id }) => id);
 	const { code, fields: fieldErrors = {} } = error;
-const discardedFields = listDiscardedFields(write, faultyKey ? Object.keys(fieldErrors) : []);
-	return toChanges(write).map((change) => ({ ...change, actionId, recordIds, discardedFields, code, fieldErrors }));
+	const discardedFields = listDiscardedFields(write, faultyKey ? Object.keys(fieldErrors) : []);
+	return toChanges(write).map((change) => ({
+		...change,
+		actionId,
+		recordIds,
+		discardedFields,
+		code,
+		fieldErrors,
+	}));
 }
 
 function findOutdatedSide({ cursor, queue }: BookDatabase): SyncState["outdated"] {

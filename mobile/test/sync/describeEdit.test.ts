@@ -4,7 +4,15 @@ import { createDisplayContext } from "./displayContext";
 
 const client = buildClient({ phone: "555 0100" });
 const context = createDisplayContext(buildBook({ clients: [client] }));
-const edit = { kind: "clients", id: client.id, record: client, recordIds: [client.id], discardedFields: [], code: "invalid", fieldErrors: {} };
+const edit = {
+	kind: "clients",
+	id: client.id,
+	record: client,
+	recordIds: [client.id],
+	discardedFields: [],
+	code: "invalid",
+	fieldErrors: {},
+};
 
 test.each([
 	[{ fieldErrors: { phone: "phoneInvalid" } }, /^Phone: Use 6 to 20/],
@@ -13,7 +21,9 @@ test.each([
 	[{ code: "quota_exceeded" }, /size limit/],
 	[{ code: "client_missing" }, /client was deleted/],
 ])("the rejection %j has a reason", (error, expected) => {
-	expect(listRejectionReasons(context, { ...edit, ...error })).toEqual([expect.stringMatching(expected)]);
+	expect(listRejectionReasons(context, { ...edit, ...error })).toEqual([
+		expect.stringMatching(expected),
+	]);
 });
 
 test.each([

@@ -5,5 +5,8 @@ import { translatorFor } from "../../src/localization/translator";
 export const createDisplayContext = (book) => ({
 	book,
 	t: translatorFor("en"),
-	format: { ...dateFormatsFor("en-US", true), ...numberFormatsFor("en-US", { group: ",", decimal: "." }, "USD") },
+	format: {
+		...dateFormatsFor("en-US", true),
+		...numberFormatsFor("en-US", { group: ",", decimal: "." }, "USD"),
+	},
 });

@@ -178,7 +178,7 @@ export async function tourConflicts(page, visitScreen) {
 	const waitForCount = (count) => page.getByText(`${count} to review`).waitFor();
 	await resolveConflict("conflict-note", "Keep both");
 	await waitForCount(6);
-	await resolveConflict("conflict-series", "Keep this version");
+	await resolveConflict("conflict-series", "Keep current version");
 	await waitForCount(5);
 	await resolveConflict("conflict-completed-visit", "Book the other time too");
 	await waitForCount(4);

@@ -52,11 +52,16 @@ export function ConflictCard({ group }: { group: ConflictGroup }): ReactNode {
 	const { title, sections, choices } = describeConflict(useDisplayContext(), group, useNow());
 
 	return (
-		<ReviewPanel icon={group.reason === "serverRestore" ? "time-outline" : "git-compare-outline"} title={title}>
+		<ReviewPanel
+			icon={group.reason === "serverRestore" ? "time-outline" : "git-compare-outline"}
+			title={title}
+		>
 			{sections.map(({ explanation, comparisons, details }) => (
 				<Fragment key={explanation}>
 					<Hint>{explanation}</Hint>
-					{comparisons?.map((row, index) => <Comparison key={index} {...row} />)}
+					{comparisons?.map((row, index) => (
+						<Comparison key={index} {...row} />
+					))}
 					{details?.map((row, index) => (
 						<View key={index} accessible style={styles.row}>
 							<LabeledValue {...row} />

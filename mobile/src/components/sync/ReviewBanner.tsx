@@ -20,15 +20,22 @@ export function ReviewBanner(): ReactNode {
 	const navigation = useBookNavigation();
 	const count = useReviewCount();
 	const outdated = useStore(useAppStore().sync, (sync) => sync.outdated);
-	const message = count > 0 ? t("conflicts.banner", { count }) : outdated && t(`sync.outdated.${outdated}`);
+	const message =
+		count > 0 ? t("conflicts.banner", { count }) : outdated && t(`sync.outdated.${outdated}`);
 	useAnnouncement(message);
 	if (!message) return null;
 
 	return (
 		<View style={[layout.readable, styles.area]}>
-			<Touchable aria-label={message} onPress={() => navigation.navigate("SyncStatus")} style={[layout.row, styles.banner]}>
+			<Touchable
+				aria-label={message}
+				onPress={() => navigation.navigate("SyncStatus")}
+				style={[layout.row, styles.banner]}
+			>
 				<Icon name={count > 0 ? "git-compare-outline" : "arrow-up-circle-outline"} size={18} />
-				<Text variant="label" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={layout.fill}>{message}</Text>
+				<Text variant="label" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={layout.fill}>
+					{message}
+				</Text>
 				<Icon name="chevron-forward" size={16} />
 			</Touchable>
 		</View>

@@ -17,7 +17,9 @@ export function ReviewPanel({ icon, title, children }: ReviewPanelProps): ReactN
 		<Panel role="group" aria-label={title}>
 			<View style={layout.row}>
 				<Icon name={icon} tone="warning" size={18} />
-				<Text variant="heading" style={layout.fill}>{title}</Text>
+				<Text variant="heading" style={layout.fill}>
+					{title}
+				</Text>
 			</View>
 			{children}
 		</Panel>

@@ -18,7 +18,7 @@ interface SyncErrorCardProps {
 
 export function SyncErrorCard({ edit, onFix, onDiscarded }: SyncErrorCardProps): ReactNode {
 	const context = useDisplayContext();
-const { t } = context;
+	const { t } = context;
 	const { colors } = useTheme();
 	const { discardEdit } = useSyncReview();
 	return (

@@ -24,7 +24,10 @@ export function SyncNotices(): ReactNode {
 			{hasLostEdits && (
 				<ReviewPanel icon="warning-outline" title={t("sync.lostEdits")}>
 					<Hint>{t("sync.lostEditsHint")}</Hint>
-					<Button label={t("conflicts.choices.dismiss")} onPress={() => alertOnStorageError(appStore.dismissLostEditsNotice())} />
+					<Button
+						label={t("conflicts.choices.dismiss")}
+						onPress={() => alertOnStorageError(appStore.dismissLostEditsNotice())}
+					/>
 				</ReviewPanel>
 			)}
 		</>

@@ -1,5 +1,11 @@
 import { findRecord, type Book } from "@halfmoon/domain/book/book";
-import { remove, type Change, type EditContext, type Plan, type Planner } from "@halfmoon/domain/book/changes";
+import {
+	remove,
+	type Change,
+	type EditContext,
+	type Plan,
+	type Planner,
+} from "@halfmoon/domain/book/changes";
 import { changedFields, planEdit, type Edit, type Fields } from "@halfmoon/domain/book/edit";
 import type { Collection, RecordType, RecordOf } from "@halfmoon/domain/records/collections";
 import type { FieldErrors } from "@halfmoon/domain/records/problems";

@@ -39,7 +39,7 @@ export function useExpenseEditor(params: BookRoutes["ExpenseEditor"]): ExpenseEd
 		kind: "expenses",
 		id: params.id,
 		plan: (book, context, edit) => planExpenseEdit(book, context, edit, month),
-isDeleted: (book, expense) => isExpenseDeleted(book, expense, month),
+		isDeleted: (book, expense) => isExpenseDeleted(book, expense, month),
 		toDraft: (expense) => ({
 			amountCents: format.moneyInput(expense?.amountCents ?? null),
 			category: expense?.category ?? "supplies",

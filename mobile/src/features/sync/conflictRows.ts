@@ -23,23 +23,29 @@ export interface DetailRow {
 	value: string;
 }
 
-export function getEntryTitle(context: DisplayContext, { kind, id, current, other }: ConflictEntry): string {
+export function getEntryTitle(
+	context: DisplayContext,
+	{ kind, id, current, other }: ConflictEntry,
+): string {
 	return getRecordTitle(context, { kind, id, record: current ?? other } as Change);
 }
 
 export function listEntryAppointments(entries: readonly ConflictEntry[]): Appointment[] {
 	return entries.flatMap(
-		({ kind, current, other }) => getTypedRecord("appointments", { kind, record: current ?? other }) ?? [],
+		({ kind, current, other }) =>
+			getTypedRecord("appointments", { kind, record: current ?? other }) ?? [],
 	);
 }
 
-/** One date in full, or the count and range of several. `appointments` must be in order. */
-function describeDates({ t, format }: DisplayContext, appointments: readonly Appointment[]): string | null {
-	const [first, last, count] = [appointments[0], appointments.at(-1), appointments.length];
-	if (!first || !last) return null;
+/** One date in full, or the count and first day of several. `appointments` must be in order. */
+function describeDates(
+	{ t, format }: DisplayContext,
+	appointments: readonly Appointment[],
+): string | null {
+	const [first, count] = [appointments[0], appointments.length];
+	if (!first) return null;
 	if (count === 1) return format.dayAndTime(first.start);
-	const range = format.dateRange(toLocalDate(first.start), toLocalDate(last.start));
-	return `${t("conflicts.appointments", { count })} · ${range}`;
+	return t("conflicts.appointments", { count, day: format.day(toLocalDate(first.start)) });
 }
 
 /** Equal for the dates of a series that were moved together, across clock changes too. */
@@ -49,7 +55,10 @@ function getMoveKey(current: FieldValues, other: FieldValues): string {
 	return [dateShift, wallMinutesOf(from), wallMinutesOf(to)].join();
 }
 
-export function listComparisonRows(context: DisplayContext, entries: readonly ConflictEntry[]): ComparisonRow[] {
+export function listComparisonRows(
+	context: DisplayContext,
+	entries: readonly ConflictEntry[],
+): ComparisonRow[] {
 	const differences = entries.flatMap((entry) => {
 		const { kind, current, other, differingGroups } = entry;
 		if (!current || !other) return [];
@@ -93,9 +102,16 @@ function summarizeAppointment({ t, format }: DisplayContext, appointment: Appoin
 }
 
 /** A row for each appointment, with the equal dates of a series folded into one. */
-export function listAppointmentRows(context: DisplayContext, appointments: readonly Appointment[]): DetailRow[] {
+export function listAppointmentRows(
+	context: DisplayContext,
+	appointments: readonly Appointment[],
+): DetailRow[] {
 	const getFoldKey = (appointment: Appointment): string =>
-		[appointment.seriesId ?? appointment.id, wallMinutesOf(appointment.start), summarizeAppointment(context, appointment)].join();
+		[
+			appointment.seriesId ?? appointment.id,
+			wallMinutesOf(appointment.start),
+			summarizeAppointment(context, appointment),
+		].join();
 	return [...groupBy(appointments, getFoldKey).values()].map((dates) => {
 		const summary = summarizeAppointment(context, dates[0]);
 		return {
@@ -106,7 +122,10 @@ export function listAppointmentRows(context: DisplayContext, appointments: reado
 }
 
 /** What the deleted records among `entries` held. */
-export function listDeletedRows(context: DisplayContext, entries: readonly ConflictEntry[]): DetailRow[] {
+export function listDeletedRows(
+	context: DisplayContext,
+	entries: readonly ConflictEntry[],
+): DetailRow[] {
 	const deletedEntries = entries.filter(({ state }) => state === "deleted");
 	const fieldRows = deletedEntries.flatMap(({ kind, other }) => {
 		if (!other || kind === "appointments") return [];

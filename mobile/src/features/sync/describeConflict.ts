@@ -1,9 +1,21 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { upcomingOf } from "@halfmoon/domain/clients/clients";
-import { isMoveOfCompletedVisit, listConflictChoices, type ConflictChoice } from "@halfmoon/domain/conflicts/choices";
+import {
+	isMoveOfCompletedVisit,
+	listConflictChoices,
+	type ConflictChoice,
+} from "@halfmoon/domain/conflicts/choices";
 import type { ConflictEntry, ConflictGroup } from "@halfmoon/domain/conflicts/conflictGroups";
 import type { Dictionary } from "../../localization/en";
-import { getEntryTitle, listAppointmentRows, listComparisonRows, listDeletedRows, listEntryAppointments, type ComparisonRow, type DetailRow } from "./conflictRows";
+import {
+	getEntryTitle,
+	listAppointmentRows,
+	listComparisonRows,
+	listDeletedRows,
+	listEntryAppointments,
+	type ComparisonRow,
+	type DetailRow,
+} from "./conflictRows";
 import { formatClientName, type DisplayContext } from "./fieldDisplays";
 
 const MAX_TITLE_NAMES = 3;
@@ -27,7 +39,10 @@ function findClientEntry(entries: readonly ConflictEntry[]): ConflictEntry | und
 	return entries.find(({ kind }) => kind === "clients");
 }
 
-function filterByState(entries: readonly ConflictEntry[], state: ConflictEntry["state"]): ConflictEntry[] {
+function filterByState(
+	entries: readonly ConflictEntry[],
+	state: ConflictEntry["state"],
+): ConflictEntry[] {
 	return entries.filter((entry) => entry.state === state);
 }
 
@@ -38,10 +53,15 @@ function listVisibleEntries({ entries }: ConflictGroup): ConflictEntry[] {
 	return entries.filter((entry) => entry.state !== "settled" && !isShownByDates(entry));
 }
 
-export function getEntriesTitle(context: DisplayContext, entries: readonly ConflictEntry[]): string {
+export function getEntriesTitle(
+	context: DisplayContext,
+	entries: readonly ConflictEntry[],
+): string {
 	const getName = (entry: ConflictEntry): string => {
 		const clientId = (entry.current ?? entry.other)?.clientId;
-		return entries.length > 1 && typeof clientId === "string" ? formatClientName(clientId, context) : getEntryTitle(context, entry);
+		return entries.length > 1 && typeof clientId === "string"
+			? formatClientName(clientId, context)
+			: getEntryTitle(context, entry);
 	};
 	const allNames = [...new Set(entries.map(getName))];
 	const names = allNames.slice(0, MAX_TITLE_NAMES).join(", ");
@@ -49,14 +69,21 @@ export function getEntriesTitle(context: DisplayContext, entries: readonly Confl
 	return count > 0 ? context.t("conflicts.moreNames", { names, count }) : names;
 }
 
-function listSections(context: DisplayContext, entries: readonly ConflictEntry[], now: Instant): ConflictSection[] {
+function listSections(
+	context: DisplayContext,
+	entries: readonly ConflictEntry[],
+	now: Instant,
+): ConflictSection[] {
 	const { t, book } = context;
 	const [deleted, kept] = [filterByState(entries, "deleted"), filterByState(entries, "kept")];
 	const comparisons = listComparisonRows(context, entries);
 	const sections: ConflictSection[] = [];
 	if (comparisons.length > 0) {
 		const isMove = entries.every(isMoveOfCompletedVisit);
-		sections.push({ explanation: t(isMove ? "conflicts.completedMove" : "conflicts.edited"), comparisons });
+		sections.push({
+			explanation: t(isMove ? "conflicts.completedMove" : "conflicts.edited"),
+			comparisons,
+		});
 	}
 	if (deleted.length > 0) {
 		sections.push({
@@ -87,7 +114,11 @@ function getChoiceLabel(choice: ConflictChoice, entries: readonly ConflictEntry[
 }
 
 /** Everything that the card of `group` shows. */
-export function describeConflict(context: DisplayContext, group: ConflictGroup, now: Instant): ConflictDescription {
+export function describeConflict(
+	context: DisplayContext,
+	group: ConflictGroup,
+	now: Instant,
+): ConflictDescription {
 	const { t, format } = context;
 	const entries = listVisibleEntries(group);
 	const choices = listConflictChoices(group, now).map((choice) => ({

@@ -6,7 +6,12 @@ import { CLOCK_FIELDS } from "@halfmoon/domain/sync/fieldGroups";
 import type { ErrorCode } from "@halfmoon/domain/wire/messages";
 import type { TextKey } from "../../localization/translator";
 import type { RejectedEdit } from "../../store/appStore.types";
-import { formatClientName, formatFieldValue, getFieldLabel, type DisplayContext } from "./fieldDisplays";
+import {
+	formatClientName,
+	formatFieldValue,
+	getFieldLabel,
+	type DisplayContext,
+} from "./fieldDisplays";
 
 const rejectionTexts: Partial<Record<ErrorCode, TextKey>> = {
 	too_large: "sync.rejections.tooLarge",
@@ -25,13 +30,18 @@ export function getRecordTitle(context: DisplayContext, { kind, id, record }: Ch
 		return `${formatClientName(shown.clientId, context)} · ${detail}`;
 	}
 	if ("name" in shown) return shown.name;
-	if ("category" in shown) return `${t(`finance.categories.${shown.category}`)} · ${format.date(shown.date)}`;
+	if ("category" in shown)
+		return `${t(`finance.categories.${shown.category}`)} · ${format.date(shown.date)}`;
 	if ("firstDay" in shown) return `${shown.label ?? kindName} · ${format.date(shown.firstDay)}`;
 	if ("firstMonth" in shown) return `${kindName} · ${format.month(shown.firstMonth)}`;
 	return kindName;
 }
 
-export function describeFieldErrors(context: DisplayContext, kind: RecordType, errors: FieldErrors): string[] {
+export function describeFieldErrors(
+	context: DisplayContext,
+	kind: RecordType,
+	errors: FieldErrors,
+): string[] {
 	return Object.entries(errors).map(([path, problem]) => {
 		// A newer server can return a problem key that this version cannot translate.
 		const key = problemKeys.includes(problem) ? problem : "invalid";
@@ -39,7 +49,10 @@ export function describeFieldErrors(context: DisplayContext, kind: RecordType, e
 	});
 }
 
-export function listRejectionReasons(context: DisplayContext, { kind, code, fieldErrors }: RejectedEdit): string[] {
+export function listRejectionReasons(
+	context: DisplayContext,
+	{ kind, code, fieldErrors }: RejectedEdit,
+): string[] {
 	// The server reports a booking for a client whom no device holds as a missing field.
 	const text = rejectionTexts[fieldErrors.clientId === "required" ? "client_missing" : code];
 	return text ? [context.t(text)] : describeFieldErrors(context, kind, fieldErrors);
@@ -53,8 +66,11 @@ export function describeDiscard(context: DisplayContext, edit: RejectedEdit): st
 	if (recordIds.length > 1) return t("sync.discard.action", { name, count: recordIds.length - 1 });
 	if (!record) return t("sync.discard.deletion");
 	if (discardedFields.length === 0) return t("sync.discard.creation", { name });
-	const values = discardedFields.filter((path) => !CLOCK_FIELDS.includes(path)).map(
-		(path) => `${getFieldLabel(context, kind, path)}: ${formatFieldValue(context, kind, { ...record }, path)}`,
-	);
+	const values = discardedFields
+		.filter((path) => !CLOCK_FIELDS.includes(path))
+		.map(
+			(path) =>
+				`${getFieldLabel(context, kind, path)}: ${formatFieldValue(context, kind, { ...record }, path)}`,
+		);
 	return [t("sync.discard.fields", { name }), ...values].join("\n");
 }

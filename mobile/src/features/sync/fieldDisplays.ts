@@ -81,7 +81,9 @@ const fieldDisplays: FieldDisplays = {
 		theme: ["settings.theme", (theme, { t }) => t(`settings.themes.${theme}`)],
 		weekHours: [
 			({ t, format }, weekday) =>
-				[t("settings.workingHours"), weekday && format.weekday(Number(weekday), "long")].filter(Boolean).join(" · "),
+				[t("settings.workingHours"), weekday && format.weekday(Number(weekday), "long")]
+					.filter(Boolean)
+					.join(" · "),
 			(week, { t, format }, weekday) => {
 				const hours = week[Number(weekday)];
 				return hours && hours !== "closed" ? format.hours(hours) : t("settings.dayModes.closed");
@@ -90,7 +92,9 @@ const fieldDisplays: FieldDisplays = {
 		],
 		templates: [
 			({ t }, kind) =>
-				[t("messages.templates"), kind && t(`messages.kinds.${kind as MessageKind}`)].filter(Boolean).join(" · "),
+				[t("messages.templates"), kind && t(`messages.kinds.${kind as MessageKind}`)]
+					.filter(Boolean)
+					.join(" · "),
 			(templates, _context, kind) => templates[kind as MessageKind] ?? "",
 			"sync.originalWording",
 		],
@@ -121,7 +125,11 @@ const fieldDisplays: FieldDisplays = {
 		services: ["booking.services", formatServiceLines],
 		seriesId: ["booking.standing", formatBoolean, "sync.no"],
 		seriesEveryWeeks: ["sync.fields.repeat", formatWeeks, "common.none"],
-		paymentMethod: ["booking.payment", (method, { t }) => t(`finance.methods.${method}`), "finance.methods.none"],
+		paymentMethod: [
+			"booking.payment",
+			(method, { t }) => t(`finance.methods.${method}`),
+			"finance.methods.none",
+		],
 		tipCents: ["sync.fields.tip", formatMoney, "common.none"],
 		completedAt: ["booking.status.completed", formatInstant],
 		supplyUse: ["sync.fields.suppliesUsed", formatSupplyUse, "common.none"],
@@ -144,7 +152,10 @@ const fieldDisplays: FieldDisplays = {
 		notes: ["common.notes", formatText],
 	},
 	stockMovements: {
-		supplyId: ["sync.kinds.supplies", (id, { t, book }) => book.supplies.get(id)?.name ?? t("sync.deletedSupply")],
+		supplyId: [
+			"sync.kinds.supplies",
+			(id, { t, book }) => book.supplies.get(id)?.name ?? t("sync.deletedSupply"),
+		],
 		reason: ["sync.kinds.stockMovements", (reason, { t }) => t(`sync.stockReasons.${reason}`)],
 		delta: ["business.quantity", formatNumber],
 		occurredAt: ["common.date", formatInstant],
@@ -171,7 +182,10 @@ const fieldDisplays: FieldDisplays = {
 	},
 	salonShares: {
 		firstMonth: ["settings.from", formatMonth],
-		basisPoints: ["sync.kinds.salonShares", (points, { format }) => format.percent(points / 10_000, 2)],
+		basisPoints: [
+			"sync.kinds.salonShares",
+			(points, { format }) => format.percent(points / 10_000, 2),
+		],
 	},
 };
 
@@ -187,7 +201,12 @@ export function getFieldLabel(context: DisplayContext, kind: RecordType, path: s
 	return typeof label === "string" ? context.t(label) : label(context, key);
 }
 
-export function formatFieldValue(context: DisplayContext, kind: RecordType, record: FieldValues, path: string): string {
+export function formatFieldValue(
+	context: DisplayContext,
+	kind: RecordType,
+	record: FieldValues,
+	path: string,
+): string {
 	const [name = path, key = ""] = path.split(".");
 	const [, formatValue, nullText = "sync.emptyValue"] = findDisplay(kind, name) ?? [];
 	const text = getFieldValue(record, path) !== null && formatValue?.(record[name], context, key);

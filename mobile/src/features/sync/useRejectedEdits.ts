@@ -14,7 +14,12 @@ export function useRejectedEdit(id: string): RejectedEdit | undefined {
 /** The number of conflicts, rejected edits and notices that await the owner on the Sync screen. */
 export function useReviewCount(): number {
 	const appStore = useAppStore();
-	const conflictCount = useStore(appStore.book, ({ book }) => book ? countConflictGroups(book.conflicts) : 0);
-	const errorCount = useStore(appStore.sync, ({ rejected, hasLostEdits }) => rejected.length + Number(hasLostEdits));
+	const conflictCount = useStore(appStore.book, ({ book }) =>
+		book ? countConflictGroups(book.conflicts) : 0,
+	);
+	const errorCount = useStore(
+		appStore.sync,
+		({ rejected, hasLostEdits }) => rejected.length + Number(hasLostEdits),
+	);
 	return conflictCount + errorCount;
 }

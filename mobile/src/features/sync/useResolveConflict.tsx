@@ -3,7 +3,11 @@ import { isCompleted } from "@halfmoon/domain/appointments/lookup";
 import { upcomingOf } from "@halfmoon/domain/clients/clients";
 import type { ConflictChoice } from "@halfmoon/domain/conflicts/choices";
 import type { ConflictGroup } from "@halfmoon/domain/conflicts/conflictGroups";
-import { planConflictResolution, type ResolutionError, type ResolutionRequest } from "@halfmoon/domain/conflicts/resolveConflict";
+import {
+	planConflictResolution,
+	type ResolutionError,
+	type ResolutionRequest,
+} from "@halfmoon/domain/conflicts/resolveConflict";
 import { sumOf } from "@halfmoon/domain/money/sum";
 import { ClashingAppointmentCard } from "../../components/appointments/AppointmentCard";
 import { usePrompts } from "../../context/PromptContext";
@@ -16,7 +20,10 @@ import { getEntriesTitle } from "./describeConflict";
 import { useDisplayContext } from "./useDisplayContext";
 
 /** Commits the owner's choice, after any question that it needs, and offers Undo. */
-export function useResolveConflict(): (group: ConflictGroup, choice: ConflictChoice) => Promise<void> {
+export function useResolveConflict(): (
+	group: ConflictGroup,
+	choice: ConflictChoice,
+) => Promise<void> {
 	const context = useDisplayContext();
 	const { t, format, book } = context;
 	const { confirm, showDialog } = usePrompts();
@@ -28,14 +35,16 @@ export function useResolveConflict(): (group: ConflictGroup, choice: ConflictCho
 	const confirmDeletion = (group: ConflictGroup): Promise<boolean> => {
 		const entries = group.entries.filter(({ state }) => state === "kept");
 		const client = entries.find(({ kind }) => kind === "clients");
-		const appointments = client ? upcomingOf(book, client.id, new Date().toISOString()) : listEntryAppointments(entries);
+		const appointments = client
+			? upcomingOf(book, client.id, new Date().toISOString())
+			: listEntryAppointments(entries);
 		const count = appointments.length;
 		const revenueCents = sumOf(appointments.filter(isCompleted), ({ priceCents }) => priceCents);
 		const consequences = [
 			count > 0 && t(client ? "clients.deleteUpcoming" : "conflicts.deleteAppointments", { count }),
 			revenueCents > 0 && t("conflicts.deleteRevenue", { amount: format.money(revenueCents) }),
-entries.some(({ kind }) => kind === "services") && t("conflicts.deleteService"),
-];
+			entries.some(({ kind }) => kind === "services") && t("conflicts.deleteService"),
+		];
 		return confirm({
 			title: t("common.deleteNamed", { name: getEntriesTitle(context, entries) }),
 			message: consequences.filter(Boolean).join(" "),
@@ -63,7 +72,10 @@ entries.some(({ kind }) => kind === "services") && t("conflicts.deleteService"),
 				return showDialog({ title, message: t("conflicts.needsClient") });
 			case "invalid": {
 				const isTooLong = request.choice === "keepBoth";
-				return showDialog({ title, message: t(isTooLong ? "conflicts.tooLong" : "problems.invalid") });
+				return showDialog({
+					title,
+					message: t(isTooLong ? "conflicts.tooLong" : "problems.invalid"),
+				});
 			}
 			case "askRestoreAsCancelled":
 				if (await confirmRestoreAsCancelled(error.clashes))
@@ -72,15 +84,19 @@ entries.some(({ kind }) => kind === "services") && t("conflicts.deleteService"),
 	};
 
 	const commitResolution = async (request: ResolutionRequest): Promise<void> => {
-		const outcome = await commit((currentBook, editContext) => planConflictResolution(currentBook, editContext, request));
+		const outcome = await commit((currentBook, editContext) =>
+			planConflictResolution(currentBook, editContext, request),
+		);
 		if (!outcome) return;
 		if (!outcome.ok) return handleError(request, outcome.error);
 		// Nothing was written if another device resolved the conflict first.
-		if (outcome.undo.length > 0) showUndoSnackbar(t(`conflicts.done.${request.choice}`), outcome.undo);
+		if (outcome.undo.length > 0)
+			showUndoSnackbar(t(`conflicts.done.${request.choice}`), outcome.undo);
 	};
 
 	return (group, choice) =>
 		runSingleFlight(async () => {
-			if (choice !== "delete" || (await confirmDeletion(group))) await commitResolution({ group, choice });
+			if (choice !== "delete" || (await confirmDeletion(group)))
+				await commitResolution({ group, choice });
 		});
 }

@@ -24,7 +24,7 @@ interface SyncReview {
 
 export function useSyncReview(): SyncReview {
 	const context = useDisplayContext();
-const { t } = context;
+	const { t } = context;
 	const appStore = useAppStore();
 	const navigation = useBookNavigation();
 	const alertOnStorageError = useStorageErrorAlert();
@@ -41,8 +41,8 @@ const { t } = context;
 		discardEdit: async (edit) => {
 			const isConfirmed = await confirm({
 				title: t("common.discardTitle"),
-message: describeDiscard(context, edit),
-label: t("common.discard"),
+				message: describeDiscard(context, edit),
+				label: t("common.discard"),
 				destructive: true,
 			});
 			return (

@@ -19,9 +19,12 @@ export const sync = {
 	refusedHint: "The server refused this change, so it is only on this phone.",
 	fix: "Fix",
 	rejections: {
-		tooLarge: "It is too large for the server. Shorten its text, or discard it and enter it in smaller parts.",
-		quotaExceeded: "Your book has reached the server's size limit. Ask whoever runs the server for more room, then tap Sync now.",
-		clientMissing: "Its client was deleted on another device. Choose another client, or discard it.",
+		tooLarge:
+			"It is too large for the server. Shorten its text, or discard it and enter it in smaller parts.",
+		quotaExceeded:
+			"Your book has reached the server's size limit. Ask whoever runs the server for more room, then tap Sync now.",
+		clientMissing:
+			"Its client was deleted on another device. Choose another client, or discard it.",
 	},
 	discard: {
 		fields: "%{name} keeps everything else. Only this is dropped:",
@@ -29,15 +32,18 @@ export const sync = {
 		deletion: "The deletion is dropped, and what you deleted comes back.",
 		action: {
 			one: "Your change to %{name} is dropped, with 1 other change that was saved with it.",
-			other: "Your change to %{name} is dropped, with %{count} other changes that were saved with it.",
+			other:
+				"Your change to %{name} is dropped, with %{count} other changes that were saved with it.",
 		},
 	},
 	lostEdits: "Some changes could not be read",
-	lostEditsHint: "This phone's storage was damaged before they were sent. Check what you last entered here, and enter again anything that is missing.",
+	lostEditsHint:
+		"This phone's storage was damaged before they were sent. Check what you last entered here, and enter again anything that is missing.",
 	outdated: { app: "Update Halfmoon on this phone", server: "The server needs updating" },
 	outdatedHint: {
 		app: "The server has a newer version of Halfmoon. Your changes are kept, but some things from your other devices may not show here until you update.",
-		server: "It has an older version of Halfmoon than this phone. Changes that it cannot take wait here, and are sent once it is updated. Tell whoever runs your server.",
+		server:
+			"It has an older version of Halfmoon than this phone. Changes that it cannot take wait here, and are sent once it is updated. Tell whoever runs your server.",
 	},
 	deletion: "Deleted",
 	emptyValue: "(empty)",
@@ -67,12 +73,12 @@ export const sync = {
 		status: "Status",
 		tip: "Tip",
 		cleanup: "Clean-up",
-duration: "Duration",
-slot: "Agenda slot length",
-customPrice: "Custom price",
-repeat: "Repeats every",
-suppliesUsed: "Supplies used",
-counted: "Counted quantity",
-lastMonth: "Last month",
+		duration: "Duration",
+		slot: "Agenda slot length",
+		customPrice: "Custom price",
+		repeat: "Repeats every",
+		suppliesUsed: "Supplies used",
+		counted: "Counted quantity",
+		lastMonth: "Last month",
 	},
 };

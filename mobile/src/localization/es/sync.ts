@@ -21,8 +21,10 @@ export const sync: Dictionary["sync"] = {
 	refusedHint: "El servidor rechazó este cambio, así que solo está en este teléfono.",
 	fix: "Corregir",
 	rejections: {
-		tooLarge: "Es demasiado grande para el servidor. Acorta su texto, o descártalo y anótalo en partes más pequeñas.",
-		quotaExceeded: "Tu agenda llegó al límite de tamaño del servidor. Pide más espacio a quien lo administra y toca Sincronizar ahora.",
+		tooLarge:
+			"Es demasiado grande para el servidor. Acorta su texto, o descártalo y anótalo en partes más pequeñas.",
+		quotaExceeded:
+			"Tu agenda llegó al límite de tamaño del servidor. Pide más espacio a quien lo administra y toca Sincronizar ahora.",
 		clientMissing: "Su cliente se eliminó en otro dispositivo. Elige otro cliente o descártalo.",
 	},
 	discard: {
@@ -35,11 +37,16 @@ export const sync: Dictionary["sync"] = {
 		},
 	},
 	lostEdits: "No se pudieron leer algunos cambios",
-	lostEditsHint: "El almacenamiento de este teléfono se dañó antes de enviarlos. Revisa lo último que anotaste aquí y vuelve a anotar lo que falte.",
-	outdated: { app: "Actualiza Halfmoon en este teléfono", server: "Hay que actualizar el servidor" },
+	lostEditsHint:
+		"El almacenamiento de este teléfono se dañó antes de enviarlos. Revisa lo último que anotaste aquí y vuelve a anotar lo que falte.",
+	outdated: {
+		app: "Actualiza Halfmoon en este teléfono",
+		server: "Hay que actualizar el servidor",
+	},
 	outdatedHint: {
 		app: "El servidor tiene una versión más nueva de Halfmoon. Tus cambios se conservan, pero puede que algunas cosas de tus otros dispositivos no se vean aquí hasta que actualices.",
-		server: "Tiene una versión de Halfmoon más antigua que este teléfono. Los cambios que no admite esperan aquí y se envían cuando se actualice. Avisa a quien administra tu servidor.",
+		server:
+			"Tiene una versión de Halfmoon más antigua que este teléfono. Los cambios que no admite esperan aquí y se envían cuando se actualice. Avisa a quien administra tu servidor.",
 	},
 	deletion: "Eliminado",
 	emptyValue: "(vacío)",
@@ -69,12 +76,12 @@ export const sync: Dictionary["sync"] = {
 		status: "Estado",
 		tip: "Propina",
 		cleanup: "Limpieza",
-duration: "Duración",
-slot: "Intervalo de la agenda",
-customPrice: "Precio especial",
-repeat: "Se repite cada",
-suppliesUsed: "Insumos usados",
-counted: "Cantidad contada",
-lastMonth: "Último mes",
+		duration: "Duración",
+		slot: "Intervalo de la agenda",
+		customPrice: "Precio especial",
+		repeat: "Se repite cada",
+		suppliesUsed: "Insumos usados",
+		counted: "Cantidad contada",
+		lastMonth: "Último mes",
 	},
 };
