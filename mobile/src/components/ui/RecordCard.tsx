@@ -106,8 +106,7 @@ export function RecordCard({
 	);
 }
 
-/** The agenda's grid draws its cards with the same frame and stripe. */
-export const useCardStyles = themedStyles((colors) => ({
+const useCardStyles = themedStyles((colors) => ({
 	frame: {
 		overflow: "hidden",
 		borderWidth: 1,
