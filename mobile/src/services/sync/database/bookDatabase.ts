@@ -11,8 +11,8 @@ import {
 	CURRENT_PARTITION,
 	defineRecordTable,
 	isMonthPartition,
-	poolStrings,
 	RECORD_TABLE_PREFIX,
+	shareStrings,
 	type StoredVersion,
 	type StringPool,
 } from "./recordTable";
@@ -88,7 +88,7 @@ export class BookDatabase {
 	}
 
 	setVersion(version: StoredVersion): void {
-		if (version.record) poolStrings(version.record, this.stringPool);
+		shareStrings(version, this.stringPool);
 		this.getRecordTable(version.kind).set(version);
 	}
 

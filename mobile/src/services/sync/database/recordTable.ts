@@ -26,7 +26,7 @@ function isPooledField(name: string): boolean {
 }
 
 /** Makes equal strings within `value` share memory, which is a third of a large book's heap. */
-export function poolStrings(value: FieldValues, pool: StringPool): void {
+function poolStrings(value: FieldValues, pool: StringPool): void {
 	for (const name in value) {
 		const entry = value[name];
 		if (Array.isArray(entry)) {
@@ -36,6 +36,16 @@ export function poolStrings(value: FieldValues, pool: StringPool): void {
 			if (pooled === undefined) pool.set(entry, entry);
 			else value[name] = pooled;
 		}
+	}
+}
+
+/** Reduces the memory that `version` takes. Most field times equal one of the record's own times. */
+export function shareStrings({ record, fieldTimes }: Version, pool: StringPool): void {
+	if (!record) return;
+	poolStrings(record, pool);
+	for (const name in fieldTimes) {
+		if (fieldTimes[name] === record.updatedAt) fieldTimes[name] = String(record.updatedAt);
+		else if (fieldTimes[name] === record.createdAt) fieldTimes[name] = String(record.createdAt);
 	}
 }
 
@@ -65,8 +75,9 @@ export function defineRecordTable(kind: string, pool: StringPool): TableDefiniti
 			} = item as Partial<StoredVersion>;
 			const { id, updatedAt } = record ?? item;
 			if (typeof id !== "string" || typeof updatedAt !== "string") return undefined;
-			if (record && knownKind) poolStrings(fillDefaults(knownKind, record), pool);
+			if (record && knownKind) fillDefaults(knownKind, record);
 			const version = { kind, id, updatedAt, record, fieldTimes, stamp } as StoredVersion;
+			shareStrings(version, pool);
 			return isUnverified ? { ...version, isUnverified } : version;
 		},
 	};
