@@ -1,6 +1,5 @@
 import { put } from "@halfmoon/domain/book/changes";
 import { buildClient } from "../../domain/test/builders";
-import { waitForDelay } from "../../mobile/src/services/clock";
 import { createApiError } from "../standIns/memoryBook";
 import { dropRequests, isWrite, dropReplies, buildList, MINUTE, createDevicePair } from "./harness";
 

@@ -4,15 +4,15 @@ import * as field from "./fields";
 
 const LEAP_YEAR = "2000";
 const MAX_PHONE_LENGTH = 20;
+const PHONE_PATTERN = /^$|^(?=\D*\d)[\d +()-]{6,20}$/;
 
 export const phoneSchema = field.blankAsNull(
-	z
-		.string()
-		.check(
-			field.limitRawLength(MAX_PHONE_LENGTH, "phoneInvalid"),
-			z.overwrite(cleanFigures),
-			z.regex(/^$|^(?=\D*\d)[\d +()-]{6,20}$/, field.problem("phoneInvalid")),
-		),
+	z.string().check(
+		field.limitRawLength(MAX_PHONE_LENGTH, "phoneInvalid"),
+		z.overwrite(cleanFigures),
+		// A refinement, so that `toReadableRecord` still shows a number that breaks it.
+		z.refine((phone) => PHONE_PATTERN.test(phone), field.problem("phoneInvalid")),
+	),
 );
 
 /** `YYYY-MM-DD`, or `--MM-DD` when the year is not known. */

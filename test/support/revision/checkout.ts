@@ -71,6 +71,12 @@ export function extractCommit(commit) {
 	const partialRoot = fs.mkdtempSync(`${root}-partial-`);
 	execFileSync("tar", ["-xf", "-", "-C", partialRoot], { input: runGit("archive", commit) });
 	linkPackages(partialRoot);
-	fs.renameSync(partialRoot, root);
+	try {
+		fs.renameSync(partialRoot, root);
+	} catch (error) {
+		// Another process may have extracted the commit meanwhile.
+		if (!fs.existsSync(root)) throw error;
+		fs.rmSync(partialRoot, { recursive: true });
+	}
 	return root;
 }

@@ -6,8 +6,13 @@ import { extractCommit, readManifest, REPOSITORY_ROOT, resolveCommit } from "./c
 
 export const FIRST_RELEASE = "a6ce03b";
 
-// Bundles leave the API's dependencies external, and these resolve from here.
-const BUILD_ROOT = path.join(REPOSITORY_ROOT, "api/node_modules/.cache/revisions");
+// Bundles leave the API's dependencies external, and these resolve from here. Jest workers build at
+// the same time, so each has its own directory.
+const BUILD_ROOT = path.join(
+	REPOSITORY_ROOT,
+	"api/node_modules/.cache/revisions",
+	process.env.JEST_WORKER_ID ?? "",
+);
 
 /** A version of the whole repository, whose app and API can be built and run. */
 export interface Revision {
