@@ -5,6 +5,7 @@ import { getRecordKey } from "@halfmoon/domain/sync/version";
 import { SCHEMA_VERSION } from "@halfmoon/domain/wire/messages";
 import { buildPageContents, takeWithinBytes } from "@halfmoon/domain/wire/pageContents";
 import { LONG_POLL_MS, pageLimits } from "@halfmoon/domain/wire/pullQuery";
+import { findSyncedRange } from "@halfmoon/domain/wire/syncedRange";
 import { ApiError } from "../../mobile/src/services/api/errors";
 import { createMutex } from "../../mobile/src/services/mutex";
 
@@ -63,10 +64,12 @@ export function createMemoryBook(owner, { clock, newId, pageSize }) {
 			callerSchemaVersion: SCHEMA_VERSION,
 		};
 		const outcome = await applyActions(source, actions, state.actionIds, context);
+		const previousHead = toInstant(state.head);
 		for (const { after } of outcome.changes) storeVersion(after);
 		for (const { id } of actions.slice(0, outcome.appliedCount)) state.actionIds.add(id);
 		const versions = outcome.versions.map((version) => state.rows.get(getRecordKey(version)));
-		return { ...outcome, versions };
+		const syncedRange = findSyncedRange(previousHead, { ...outcome, versions });
+		return { ...outcome, versions, syncedRange };
 	}
 
 	const book = {
@@ -79,8 +82,10 @@ export function createMemoryBook(owner, { clock, newId, pageSize }) {
 			storeVersion({ kind, id: record.id, updatedAt: record.updatedAt, record, fieldTimes: null }),
 
 		async writeBatch(actions) {
-			const { appliedCount, error, versions } = await runExclusive(() => writeBatch(actions));
-			return { appliedCount, error, versions, ...getServerState() };
+			const { appliedCount, error, versions, syncedRange } = await runExclusive(() =>
+				writeBatch(actions),
+			);
+			return { appliedCount, error, versions, syncedRange, ...getServerState() };
 		},
 
 		async writeRecord(write, { actionId, ...edit } = {}) {

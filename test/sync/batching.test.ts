@@ -8,7 +8,7 @@ const buildCreations = (count, fields) =>
 	buildList(count, () => put("clients", buildClient(fields)));
 const listBatches = (phone) => phone.callsTo("writeBatch").map(({ args }) => args[1]);
 
-test("3,000 queued edits take at most 20 requests, and 3 s at a 150 ms round trip", async () => {
+test("3,000 queued edits take at most 12 requests, and 3 s at a 150 ms round trip", async () => {
 	const clients = buildList(3_000, () => buildClient());
 	const { addPhone, clock, serverBook } = createHarness({ clients });
 	const phone = await addPhone();
@@ -27,8 +27,19 @@ test("3,000 queued edits take at most 20 requests, and 3 s at a 150 ms round tri
 	);
 	expect(
 		phone.api.calls.filter(({ name }) => name !== "waitForChanges").length,
-	).toBeLessThanOrEqual(20);
+	).toBeLessThanOrEqual(12);
 	expect(clock.now() - startedAt).toBeLessThan(3_000);
+});
+
+test("another device's write between two batches is still pulled", async () => {
+	const { a, serverBook } = await createDevicePair();
+	const client = buildClient();
+	a.api.intercept = (call, sendCall) => {
+		if (call === a.callsTo("writeBatch")[1]) serverBook.seedRecord("clients", client);
+		return sendCall();
+	};
+	await a.commit(buildCreations(300), { bulk: true });
+	expect(a.get("clients", client)).toEqual(client);
 });
 
 test("a single edit goes by PUT or DELETE", async () => {

@@ -206,6 +206,27 @@ describe.each(Object.keys(backends))("%s", (name) => {
 		);
 	});
 
+	test("a batch names the range of the pull that its reply replaces", async () => {
+		const { syncedAt: since } = await api.sync(token, {});
+		const { syncedRange } = await api.writeBatch(token, [
+			buildAction(buildClient(), buildClient()),
+		]);
+		expect(syncedRange).toEqual({ since, syncedAt: (await api.sync(token, { since })).syncedAt });
+	});
+
+	test("a batch that makes a conflict replaces no pull", async () => {
+		const client = buildClient({ notes: "Theirs" });
+		await api.put(token, "clients", client);
+		const edit = { ...client, notes: "Mine", updatedAt: inMinutes(0) };
+		const write = {
+			...buildWrite("clients", edit),
+			changedFields: ["notes"],
+			base: { notes: null },
+		};
+		const result = await api.writeBatch(token, [{ id: randomUUID(), writes: [write] }]);
+		expect([result.appliedCount, result.syncedRange]).toEqual([1, undefined]);
+	});
+
 	test("datedFrom and datedBefore divide the book between them", async () => {
 		const boundary = "2026-12-01T00:00:00.000Z";
 		const [old, recent] = ["2026-11-30T23:59Z", boundary].map((start) =>

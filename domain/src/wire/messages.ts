@@ -86,6 +86,8 @@ export interface BatchResult extends ServerState {
 	error?: ActionErrorBody;
 	/** What the server now holds for each record that the applied actions name. */
 	versions: Version[];
+	/** Set if `versions` holds every change after `since`, up to `syncedAt`. */
+	syncedRange?: { since: Instant; syncedAt: Instant };
 }
 
 export interface Tombstone {

@@ -4,11 +4,14 @@ import { applyActions, type BatchOutcome } from "@halfmoon/domain/sync/applyActi
 import { getRecordKey } from "@halfmoon/domain/sync/version";
 import type { ActionRequest, EditDetails, WriteRequest } from "@halfmoon/domain/wire/actions";
 import type { BatchResult, WriteResult } from "@halfmoon/domain/wire/messages";
+import { findSyncedRange } from "@halfmoon/domain/wire/syncedRange";
 import { BookTransaction } from "../../infrastructure/book/bookTransaction";
 import { ApiError } from "../apiError";
 import type { Dependencies } from "../dependencies";
 import { getServerState, toReplyRecord, type BookAccess } from "./bookAccess";
 import { createQuotaCheck } from "./quota";
+
+type StoredOutcome = BatchOutcome & Pick<BatchResult, "syncedRange">;
 
 function listActionIds(actions: readonly ActionRequest[]): string[] {
 	return actions.flatMap(({ id }) => id ?? []);
@@ -20,7 +23,7 @@ async function applyToBook(
 	actions: readonly ActionRequest[],
 	quotaBytes: number,
 	transaction: Transaction,
-): Promise<BatchOutcome> {
+): Promise<StoredOutcome> {
 	const book = await BookTransaction.lockBook(rows, transaction);
 	if (!book) throw new ApiError("unauthorized");
 
@@ -40,7 +43,8 @@ async function applyToBook(
 		...version,
 		stamp: stamps.get(getRecordKey(version)) ?? version.stamp,
 	}));
-	return { ...outcome, versions };
+	const syncedRange = findSyncedRange(book.previousHead, { ...outcome, versions });
+	return { ...outcome, versions, syncedRange };
 }
 
 /** Runs `actions` in one transaction, after the owner's earlier writes in this process. */
@@ -48,7 +52,7 @@ function storeActions(
 	{ database, quotaBytes }: Dependencies,
 	access: BookAccess,
 	actions: readonly ActionRequest[],
-): Promise<BatchOutcome> {
+): Promise<StoredOutcome> {
 	return database.connectionQueue.runExclusive(`write/${access.caller.ownerId}`, () =>
 		database.sequelize.transaction((transaction) =>
 			applyToBook(access, actions, quotaBytes, transaction),
@@ -61,8 +65,12 @@ export async function writeBatch(
 	access: BookAccess,
 	actions: readonly ActionRequest[],
 ): Promise<BatchResult> {
-	const { appliedCount, error, versions } = await storeActions(dependencies, access, actions);
-	return { appliedCount, error, versions, ...getServerState(access.caller) };
+	const { appliedCount, error, versions, syncedRange } = await storeActions(
+		dependencies,
+		access,
+		actions,
+	);
+	return { appliedCount, error, versions, syncedRange, ...getServerState(access.caller) };
 }
 
 /** A `PUT` or `DELETE`: a batch of one write, whose rejection is the request's. */

@@ -18,6 +18,7 @@ const LOCK_OWNER = `
 	SELECT
 		greatest(date_trunc('milliseconds', clock_timestamp()), head + interval '1 millisecond')
 			AS "firstStamp",
+		head,
 		stored_bytes AS "storedBytes",
 		${SET_IDLE_TRANSACTION_TIMEOUT}
 	FROM owners WHERE id = $1 FOR NO KEY UPDATE`;
@@ -50,6 +51,8 @@ export class BookTransaction implements RecordSource {
 		readonly firstStamp: Date,
 		/** The owner's storage usage before this transaction. */
 		readonly storedBytes: number,
+		/** The owner's head before this transaction. */
+		readonly previousHead: Instant,
 	) {}
 
 	/**
@@ -60,12 +63,18 @@ export class BookTransaction implements RecordSource {
 		rows: OwnerRows,
 		transaction: Transaction,
 	): Promise<BookTransaction | undefined> {
-		const [owner] = await rows.runQuery<{ firstStamp: Date; storedBytes: string }>(
+		const [owner] = await rows.runQuery<{ firstStamp: Date; head: Date; storedBytes: string }>(
 			() => LOCK_OWNER,
 			transaction,
 		);
 		if (!owner) return undefined;
-		return new BookTransaction(rows, transaction, owner.firstStamp, Number(owner.storedBytes));
+		return new BookTransaction(
+			rows,
+			transaction,
+			owner.firstStamp,
+			Number(owner.storedBytes),
+			owner.head.toISOString(),
+		);
 	}
 
 	/** Reads every table concerned, tombstones included, in one query. */

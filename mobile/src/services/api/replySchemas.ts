@@ -76,6 +76,7 @@ export const writeResultSchema = createDataReplySchema<WriteResult>({
 
 export const batchResultSchema = createDataReplySchema<BatchResult>({
 	appliedCount: z.number(),
+	syncedRange: z.optional(z.object({ since: instant, syncedAt: instant })),
 	error: z.optional(
 		z.looseObject({ code: z.catch(z.enum(errorCodes), "invalid"), fields: fieldErrorsSchema }),
 	),

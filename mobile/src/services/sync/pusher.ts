@@ -118,12 +118,17 @@ export class Pusher {
 
 	private async acknowledgeActions(
 		actions: readonly QueuedAction[],
-		{ appliedCount, versions }: PushResult,
+		{ appliedCount, versions, syncedRange }: PushResult,
 	): Promise<RecordRef[]> {
+		const { database } = this.replica;
 		const applied = actions.slice(0, appliedCount);
 		await receiveVersions(this.replica, versions);
+		// If no other device wrote in between, the batch need not be pulled back.
+		if (syncedRange?.since === database.cursor.since) {
+			database.updateCursor({ since: syncedRange.syncedAt });
+		}
 		for (const { id } of applied) {
-			this.replica.database.queue.table.delete(id);
+			database.queue.table.delete(id);
 			this.retries.delete(id);
 		}
 		return applied.flatMap(listAllWrites);

@@ -28,7 +28,10 @@ const REJECTION_CODES = [
 	"quota_exceeded",
 ] as const;
 
-export type PushResult = Pick<BatchResult, "appliedCount" | "error" | "versions"> & {
+export type PushResult = Pick<
+	BatchResult,
+	"appliedCount" | "error" | "versions" | "syncedRange"
+> & {
 	epoch?: string;
 };
 
