@@ -12,6 +12,7 @@ import { buildSeed } from "../support/browser/seedData";
 import { goOffline } from "../support/browser/syncActions";
 
 const NEW_PASSWORD = "almond-and-coffin";
+const SESSION_LIFETIME_MINUTES = 90 * 24 * 60;
 
 async function submitSignIn(page, { email, password }) {
 	await fillFields(page, { Email: email, Password: password });
@@ -29,6 +30,12 @@ async function openSignOutDialog(page) {
 	await openTab(page, "Settings");
 	await pressButton(page, "Sign out");
 	return getDialog(page, "Sign out?");
+}
+
+async function expireSession(page, api, { email }) {
+	await api.letTimePass(email, SESSION_LIFETIME_MINUTES + 1);
+	await page.reload();
+	await expect(getGroup(page, "Books on this phone")).toContainText(email);
 }
 
 test("a wrong password shows an inline error", async ({ page, createAccount }) => {
@@ -61,6 +68,41 @@ test("an emailed code resets the password", async ({ page, api, createAccount })
 	await expect(page.getByRole("tab", { name: "Agenda" })).toBeVisible();
 });
 
+test("a reset code can be entered after a restart", async ({ page, api, createAccount }) => {
+	const { email } = await createAccount();
+	await page.goto("/");
+	await fillFields(page, { Email: email });
+	await pressButton(page, "Reset password");
+	await pressButton(page, "Send code");
+	await expect.poll(() => api.mails.some((mail) => mail.to === email)).toBe(true);
+
+	await page.reload();
+	await fillFields(page, { Email: email });
+	await pressButton(page, "Reset password");
+	await pressButton(page, "I already have a code");
+	await fillFields(page, { Code: api.codeFor(email), "New password": NEW_PASSWORD });
+	await pressButton(page, "Set password");
+	await expect(page.getByText("Your password is set. Sign in with it.")).toBeVisible();
+});
+
+test("a password change whose reply is lost is unconfirmed until a retry", async ({
+	page,
+	openBook,
+}) => {
+	const { password } = await openBook();
+	await page.route("**/auth/login", (route) => route.abort());
+	await page.route("**/auth/password", async (route) => {
+		await route.fetch();
+		await route.abort();
+	});
+	await changePassword(page, password);
+	await expect(page.getByRole("alert")).toContainText("may or may not have changed");
+
+	await page.unrouteAll();
+	await pressButton(page, "Save");
+	await expect(page.getByText("Password changed")).toBeVisible();
+});
+
 test("changing the password requires the current one", async ({ page, openBook }) => {
 	await openBook();
 	await changePassword(page, "not-the-password");
@@ -85,6 +127,40 @@ test("a revoked session keeps its queued edit, which syncs after signing in", as
 	await signIn(page, { ...login, password: NEW_PASSWORD });
 	await openTab(secondDevice, "Clients");
 	await expect(getGroup(secondDevice, "Cora Test")).toBeVisible();
+});
+
+test("a kept book and its email can be removed from Sign-in", async ({ page, api, openBook }) => {
+	const login = await openBook();
+	await expireSession(page, api, login);
+	await pressButton(page, `Remove the book of ${login.email}`);
+	const dialog = getDialog(page, "Remove this book?");
+	await expect(dialog).toContainText("this may be the only copy");
+	await pressButton(dialog, "Remove from this phone");
+	await expect(getField(page, "Email")).toHaveValue("");
+	await expect(page.getByText(login.email)).toHaveCount(0);
+});
+
+test("signing up under another email than a kept book's asks first", async ({
+	page,
+	api,
+	openBook,
+}) => {
+	const login = await openBook();
+	const mistypedEmail = `x${login.email}`;
+	await expireSession(page, api, login);
+	await pressButton(page, "Sign up");
+	await fillFields(page, { Email: mistypedEmail, Password: NEW_PASSWORD });
+	await pressButton(page, "Create account");
+	const dialog = getDialog(page, "Use a different email?");
+	await expect(dialog).toContainText(`the book of ${login.email}. An account for ${mistypedEmail}`);
+	await pressButton(dialog, "Start an empty book");
+	await expect(page.getByRole("tab", { name: "Agenda" })).toBeVisible();
+});
+
+test("signing out offline is not called safe", async ({ page, openBook }) => {
+	await openBook();
+	await goOffline(page);
+	await expect(await openSignOutDialog(page)).toContainText("could not confirm");
 });
 
 test("signing out warns about unsent edits", async ({ page, openBook }) => {

@@ -14,10 +14,11 @@ export function ChangePasswordScreen({ navigation }: BookScreenProps<"ChangePass
 	const t = useText();
 	const { account } = useAppStore();
 	const { notify } = usePrompts();
-	const { form, submit, busy, failure } = useAccountForm({
-		initial: { currentPassword: "", password: "" },
+	const { form, submit, isSubmitting, submitError } = useAccountForm({
+		defaultValues: { currentPassword: "", password: "" },
 		schema: passwordChangeSchema,
-		send: async (request) => {
+		errorMessages: { unconfirmed: "account.unconfirmed.password" },
+		onSubmit: async (request) => {
 			await account.changePassword(request);
 			notify(t("account.passwordChanged"));
 			if (navigation.isFocused()) navigation.goBack();
@@ -25,7 +26,11 @@ export function ChangePasswordScreen({ navigation }: BookScreenProps<"ChangePass
 	});
 
 	return (
-		<EditorScreen title={t("account.changePassword")} onSave={submit} button={{ busy }}>
+		<EditorScreen
+			title={t("account.changePassword")}
+			onSave={submit}
+			button={{ busy: isSubmitting }}
+		>
 			<Panel>
 				<FormText
 					form={form}
@@ -42,7 +47,7 @@ export function ChangePasswordScreen({ navigation }: BookScreenProps<"ChangePass
 					hint={`${t("account.passwordHint")} ${t("account.changePasswordHint")}`}
 					onSubmit={submit}
 				/>
-				<ErrorText>{failure}</ErrorText>
+				<ErrorText>{submitError}</ErrorText>
 			</Panel>
 		</EditorScreen>
 	);

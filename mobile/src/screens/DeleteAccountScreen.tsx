@@ -16,18 +16,21 @@ const passwordSchema = pick(signInSchema, { password: true });
 export function DeleteAccountScreen({ navigation }: BookScreenProps<"DeleteAccount">): ReactNode {
 	const t = useText();
 	const { account } = useAppStore();
-	const { form, submit, busy, failure } = useAccountForm({
-		initial: { password: "" },
+	const { form, submit, isSubmitting, submitError } = useAccountForm({
+		defaultValues: { password: "" },
 		schema: passwordSchema,
-		send: ({ password }) => account.deleteAccount(password),
-		wording: { wrong_credentials: "account.wrongPassword" },
+		onSubmit: ({ password }) => account.deleteAccount(password),
+		errorMessages: {
+			wrong_credentials: "account.wrongPassword",
+			unconfirmed: "account.unconfirmed.deletion",
+		},
 	});
 
 	return (
 		<EditorScreen
 			title={t("account.delete")}
 			onSave={submit}
-			button={{ busy, kind: "destructive", label: t("account.deleteForGood") }}
+			button={{ busy: isSubmitting, kind: "destructive", label: t("account.deleteForGood") }}
 		>
 			<Panel>
 				<Text>{t("account.deleteWarning")}</Text>
@@ -44,7 +47,7 @@ export function DeleteAccountScreen({ navigation }: BookScreenProps<"DeleteAccou
 					kind="password"
 					label={t("account.currentPassword")}
 				/>
-				<ErrorText>{failure}</ErrorText>
+				<ErrorText>{submitError}</ErrorText>
 			</Panel>
 		</EditorScreen>
 	);

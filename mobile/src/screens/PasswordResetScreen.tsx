@@ -9,20 +9,32 @@ import { useLocale, useText } from "../context/LocaleContext";
 import { useAccountForm } from "../features/account/useAccountForm";
 import type { WelcomeScreenProps } from "../navigation/routes";
 
-interface StepProps {
+interface ResetStep {
+	name: "requestCode" | "enterNewCode" | "enterExistingCode";
 	email: string;
-	onDone(email: string): void;
 }
 
-function AskForCode({ email, onDone }: StepProps): ReactNode {
+interface RequestCodeFormProps {
+	email: string;
+	onContinue(nextStep: ResetStep): void;
+}
+
+function RequestCodeForm({ email, onContinue }: RequestCodeFormProps): ReactNode {
 	const { t, language } = useLocale();
 	const { account } = useAppStore();
-	const { form, submit, busy, failure } = useAccountForm({
-		initial: { email },
+	const { form, submit, isSubmitting, submitError } = useAccountForm({
+		defaultValues: { email },
 		schema: resetRequestSchema,
-		send: (request) =>
-			account.requestReset({ ...request, language }).then(() => onDone(request.email)),
+		onSubmit: async (request) => {
+			await account.requestReset({ ...request, language });
+			onContinue({ name: "enterNewCode", email: request.email });
+		},
 	});
+	// Requesting another code would invalidate the one that was already mailed.
+	const skipRequest = form.handleSubmit((request) =>
+		onContinue({ name: "enterExistingCode", email: request.email }),
+	);
+
 	return (
 		<>
 			<FormText
@@ -33,23 +45,33 @@ function AskForCode({ email, onDone }: StepProps): ReactNode {
 				hint={t("account.resetHint")}
 				onSubmit={submit}
 			/>
-			<ErrorText>{failure}</ErrorText>
-			<Button kind="primary" label={t("account.sendCode")} busy={busy} onPress={submit} />
+			<ErrorText>{submitError}</ErrorText>
+			<Button kind="primary" label={t("account.sendCode")} busy={isSubmitting} onPress={submit} />
+			<Button kind="plain" label={t("account.haveCode")} onPress={() => void skipRequest()} />
 		</>
 	);
 }
 
-function EnterCode({ email, onDone }: StepProps): ReactNode {
+function ConfirmCodeForm({
+	step: { name, email },
+	onDone,
+}: {
+	step: ResetStep;
+	onDone(): void;
+}): ReactNode {
 	const t = useText();
 	const { account } = useAppStore();
-	const { form, submit, busy, failure } = useAccountForm({
-		initial: { email, code: "", password: "" },
+	const { form, submit, isSubmitting, submitError } = useAccountForm({
+		defaultValues: { email, code: "", password: "" },
 		schema: resetConfirmSchema,
-		send: (request) => account.confirmReset(request).then(() => onDone(email)),
+		onSubmit: (request) => account.confirmReset(request).then(onDone),
+		errorMessages: { unconfirmed: "account.unconfirmed.password" },
 	});
 	return (
 		<>
-			<Hint>{t("account.codeSent", { email })}</Hint>
+			<Hint>
+				{t(name === "enterNewCode" ? "account.codeSent" : "account.enterCode", { email })}
+			</Hint>
 			<FormText form={form} name="code" kind="code" label={t("account.code")} />
 			<FormText
 				form={form}
@@ -59,8 +81,13 @@ function EnterCode({ email, onDone }: StepProps): ReactNode {
 				hint={t("account.passwordHint")}
 				onSubmit={submit}
 			/>
-			<ErrorText>{failure}</ErrorText>
-			<Button kind="primary" label={t("account.setPassword")} busy={busy} onPress={submit} />
+			<ErrorText>{submitError}</ErrorText>
+			<Button
+				kind="primary"
+				label={t("account.setPassword")}
+				busy={isSubmitting}
+				onPress={submit}
+			/>
 		</>
 	);
 }
@@ -70,13 +97,14 @@ export function PasswordResetScreen({
 	route,
 }: WelcomeScreenProps<"ResetPassword">): ReactNode {
 	const t = useText();
-	const [{ email, sent }, setStep] = useState({ email: route.params.email, sent: false });
+	const [step, setStep] = useState<ResetStep>({ name: "requestCode", email: route.params.email });
+	const { email } = step;
 	return (
 		<WelcomeFrame title={t("account.resetPassword")}>
-			{sent ? (
+			{step.name !== "requestCode" ? (
 				<>
-					<EnterCode
-						email={email}
+					<ConfirmCodeForm
+						step={step}
 						onDone={() =>
 							navigation.reset({
 								routes: [{ name: "SignIn", params: { email, passwordWasReset: true } }],
@@ -86,11 +114,11 @@ export function PasswordResetScreen({
 					<Button
 						kind="plain"
 						label={t("account.anotherCode")}
-						onPress={() => setStep({ email, sent: false })}
+						onPress={() => setStep({ name: "requestCode", email })}
 					/>
 				</>
 			) : (
-				<AskForCode email={email} onDone={(to) => setStep({ email: to, sent: true })} />
+				<RequestCodeForm email={email} onContinue={setStep} />
 			)}
 			<Button kind="plain" label={t("account.backToSignIn")} onPress={navigation.goBack} />
 		</WelcomeFrame>

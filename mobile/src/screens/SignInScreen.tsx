@@ -2,6 +2,7 @@ import { signInSchema } from "@halfmoon/domain/wire/credentials";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
+import { KeptBookList } from "../components/account/KeptBookList";
 import { WelcomeFrame } from "../components/account/WelcomeFrame";
 import { Button } from "../components/ui/Button";
 import { FormText } from "../components/ui/FormText";
@@ -18,15 +19,19 @@ export function SignInScreen({
 }: WelcomeScreenProps<"SignIn">): ReactNode {
 	const t = useText();
 	const { account, session } = useAppStore();
-	const { endedBy, kept } = useStore(session);
-	const { form, submit, busy, failure } = useAccountForm({
-		initial: { email: params?.email ?? kept?.email ?? "", password: "" },
+	const { endedBy, keptBooks } = useStore(session);
+	const { form, submit, isSubmitting, submitError } = useAccountForm({
+		defaultValues: { email: params?.email ?? keptBooks[0]?.email ?? "", password: "" },
 		schema: signInSchema,
-		send: (credentials) => account.signIn(credentials),
+		onSubmit: (credentials) => account.signIn(credentials),
 	});
 
-	const open = (screen: "SignUp" | "ResetPassword"): void =>
+	const openScreen = (screen: "SignUp" | "ResetPassword"): void =>
 		navigation.navigate(screen, { email: form.getValues("email") });
+
+	const clearRemovedEmail = (email: string): void => {
+		if (form.getValues("email") === email) form.reset({ email: "", password: "" });
+	};
 
 	return (
 		<WelcomeFrame title={t("account.signIn")}>
@@ -38,11 +43,6 @@ export function SignInScreen({
 			{endedBy && (
 				<Text variant="label" tone="warning">
 					{t(`account.endedBy.${endedBy}`)}
-				</Text>
-			)}
-			{kept && kept.unsentEdits > 0 && (
-				<Text variant="label" tone="warning">
-					{t("account.keptEdits", { count: kept.unsentEdits })}
 				</Text>
 			)}
 			<FormText
@@ -59,16 +59,17 @@ export function SignInScreen({
 				label={t("account.password")}
 				onSubmit={submit}
 			/>
-			<ErrorText>{failure}</ErrorText>
-			<Button kind="primary" label={t("account.signIn")} busy={busy} onPress={submit} />
+			<ErrorText>{submitError}</ErrorText>
+			<Button kind="primary" label={t("account.signIn")} busy={isSubmitting} onPress={submit} />
 			<View style={layout.spread}>
 				<Button
 					kind="plain"
 					label={t("account.resetPassword")}
-					onPress={() => open("ResetPassword")}
+					onPress={() => openScreen("ResetPassword")}
 				/>
-				<Button kind="plain" label={t("account.signUp")} onPress={() => open("SignUp")} />
+				<Button kind="plain" label={t("account.signUp")} onPress={() => openScreen("SignUp")} />
 			</View>
+			{keptBooks.length > 0 && <KeptBookList books={keptBooks} onRemoved={clearRemovedEmail} />}
 		</WelcomeFrame>
 	);
 }

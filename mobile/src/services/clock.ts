@@ -19,3 +19,15 @@ export const systemClock: Clock = {
 export function waitForDelay(clock: Clock, delayMs: number): Promise<void> {
 	return new Promise((resolve) => clock.after(delayMs, resolve));
 }
+
+/** Waits until `task` settles or `timeoutMs` has elapsed. A timeout neither rejects nor cancels `task`. */
+export function waitWithTimeout(
+	clock: Clock,
+	task: Promise<void>,
+	timeoutMs: number,
+): Promise<void> {
+	return new Promise((resolve, reject) => {
+		const cancelTimer = clock.after(timeoutMs, resolve);
+		task.finally(cancelTimer).then(resolve, reject);
+	});
+}

@@ -1,3 +1,5 @@
+import { LogoutQueue } from "../services/api/logoutQueue";
+import { TokenStore } from "../services/api/tokens";
 import { systemClock, type Clock } from "../services/clock";
 import type { Platform } from "../services/platform";
 import { NamespacedStorage } from "../services/storage/namespacedStorage";
@@ -5,7 +7,7 @@ import { StoredBooks } from "../services/sync/database/storedBooks";
 import { createAccount } from "./account";
 import type { AppStore } from "./appStore.types";
 import { createPreferences } from "./preferences";
-import { Sessions } from "./sessions";
+import { SessionManager } from "./sessions";
 import { createStores, setIfChanged } from "./stores";
 
 export interface AppStoreDependencies extends Pick<
@@ -24,9 +26,12 @@ export function createAppStore(dependencies: AppStoreDependencies): AppStore {
 	const root = new NamespacedStorage(storage);
 	const stores = createStores();
 	const preferences = createPreferences(root);
-	const sessions = new Sessions({
+	const tokenStore = new TokenStore(secrets, logger);
+	const logoutQueue = new LogoutQueue({ api, clock, logger, tokenStore });
+	const sessions = new SessionManager({
 		api,
-		secrets,
+		tokenStore,
+		logoutQueue,
 		logger,
 		newId,
 		clock,
@@ -41,22 +46,26 @@ export function createAppStore(dependencies: AppStoreDependencies): AppStore {
 	return {
 		...stores,
 		preferences: preferences.store,
-		account: createAccount(api, sessions),
+		account: createAccount(api, sessions, logoutQueue),
 
-		start() {
+		async start() {
 			isStarted = true;
 			sessions.current?.book.loop.start(isForeground);
-			return sessions.resume();
+			await logoutQueue.start();
+			await sessions.restoreSession();
 		},
 		stop() {
 			isStarted = false;
+			logoutQueue.stop();
 			sessions.current?.book.loop.stop();
 		},
 		setForeground(value) {
 			isForeground = value;
+			if (isForeground) void logoutQueue.flushTokens();
 			sessions.current?.book.loop.setForeground(isForeground);
 		},
 		hintOnline(isOnline) {
+			if (isOnline) void logoutQueue.flushTokens();
 			if (isOnline) void sessions.current?.book.loop.syncNow();
 			else if (sessions.current) setIfChanged(stores.sync, { offline: true });
 		},
@@ -64,8 +73,8 @@ export function createAppStore(dependencies: AppStoreDependencies): AppStore {
 
 		syncNow: async () => sessions.current?.book.syncNow(),
 		republishBook: () => sessions.current?.book.republishBook(),
-		commit: async (planner, options) => sessions.require().book.commit(planner, options),
-		discardRejectedEdit: async (edit) => sessions.require().book.discardRejectedEdit(edit),
-		dismissLostEditsNotice: async () => sessions.require().book.dismissLostEditsNotice(),
+		commit: async (planner, options) => sessions.requireSession().book.commit(planner, options),
+		discardRejectedEdit: async (edit) => sessions.requireSession().book.discardRejectedEdit(edit),
+		dismissLostEditsNotice: async () => sessions.requireSession().book.dismissLostEditsNotice(),
 	};
 }

@@ -19,12 +19,27 @@ export type RejectedEdit = Change & {
 	fieldErrors: FieldErrors;
 };
 
+/** A book that stays on disk, closed, after its session has expired. */
+export interface KeptBook {
+	ownerId: string;
+	email: string;
+	unsentEditCount: number;
+}
+
+/** What wiping the open book could lose. */
+export interface SignOutRisk extends Pick<SyncState, "isReconciling"> {
+	/** Includes rejected edits. */
+	unsentEditCount: number;
+	/** A pull has just reached the server's head. */
+	isServerVerified: boolean;
+}
+
 export interface SessionState {
 	status: "starting" | "signedOut" | "signedIn";
-	/** Why the last session ended, if the owner did not end it here. */
+	/** Why the last session ended. Null after a sign-out. */
 	endedBy: "expiry" | "deletion" | null;
-	/** The owner whose book an expired session left on this device. */
-	kept: { email: string; unsentEdits: number } | null;
+	/** Empty while signed in. The book of the session that has just expired is first. */
+	keptBooks: readonly KeptBook[];
 }
 
 export interface BookState {
@@ -38,7 +53,7 @@ export interface BookState {
 
 export interface SyncState {
 	offline: boolean;
-	/** The disk had no room for what a pull brought. */
+	/** Pulled records are in memory only, because writing them failed. */
 	storageFull: boolean;
 	lastSyncAt: Instant | null;
 	waitingCount: number;
@@ -61,7 +76,10 @@ export interface Preferences {
 	promptFirstService: boolean;
 }
 
-/** Each call rejects with `ApiError` when the server refuses, or `UnreachableError`. */
+/**
+ * Requests reject with `ApiError` or `UnreachableError`. One that changes the account rejects with
+ * `UnconfirmedError` if it may have taken effect, and is then safe to repeat.
+ */
 export interface Account {
 	signUp(details: {
 		email: string;
@@ -73,12 +91,14 @@ export interface Account {
 	requestReset(request: { email: string; language?: "en" | "es" }): Promise<void>;
 	confirmReset(request: { email: string; code: string; password: string }): Promise<void>;
 	changePassword(request: { currentPassword: string; password: string }): Promise<void>;
-	/** Wipes the book from this device. Works offline. */
+	assessSignOut(): Promise<SignOutRisk>;
+	/** Wipes the book from this device, and revokes the server's session once it is reachable. */
 	signOut(): Promise<void>;
+	removeKeptBook(ownerId: string): Promise<void>;
 	deleteAccount(password: string): Promise<void>;
 }
 
-/** What can be done with the open book. */
+/** The operations on the open book. */
 export interface BookActions {
 	/**
 	 * The one way to edit the book. Planners run one at a time on the current book, and may run more
@@ -105,7 +125,7 @@ export interface AppStore extends BookActions {
 	preferences: StoreApi<Preferences>;
 	account: Account;
 
-	/** Reads the preferences, the session and the recent months. The rest follows by itself. */
+	/** Reads the preferences, the session and the recent months. Older months load in the background. */
 	start(): Promise<void>;
 	stop(): void;
 	setForeground(isForeground: boolean): void;

@@ -17,7 +17,7 @@ const preferencesSchema = z.object({
 export interface StoredPreferences {
 	store: StoreApi<Preferences>;
 	load(): Promise<void>;
-	/** Takes effect at once. If the disk refuses, it rejects and lasts until the app closes. */
+	/** Updates the store synchronously. On `StorageError`, the change stays in memory only. */
 	set(changed: Partial<Preferences>): Promise<void>;
 }
 

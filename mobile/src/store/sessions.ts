@@ -1,140 +1,216 @@
-import type { Owner } from "@halfmoon/domain/records/owner";
+import { sumOf } from "@halfmoon/domain/money/sum";
 import type { SessionGrant } from "@halfmoon/domain/wire/messages";
-import { createAuthorizer, type Authorized, type SessionEnd } from "../services/api/authorizer";
 import {
-	forgetTokens,
-	keepTokens,
-	readTokens,
-	tokensOf,
-	type Tokens,
-} from "../services/api/tokens";
+	createAuthorizer,
+	type Authorized,
+	type SessionEndCause,
+} from "../services/api/authorizer";
+import type { LogoutQueue } from "../services/api/logoutQueue";
+import { extractTokens, type Tokens, type TokenStore } from "../services/api/tokens";
+import { waitWithTimeout } from "../services/clock";
 import { createMutex, type RunExclusive } from "../services/mutex";
-import type { SecretStore } from "../services/platform";
-import { ignoreStorageError } from "../services/storage/storageError";
-import { copyBook, isReplacementAccount } from "../services/sync/accountRecovery";
+import { ignoreStorageError, StorageError } from "../services/storage/storageError";
+import { copyBook, hasUnreadableRecords, isReplacementAccount } from "../services/sync/accountRecovery";
 import type { StoredBook, StoredBooks } from "../services/sync/database/storedBooks";
 import { BookClosedError } from "../services/sync/errors";
-import type { SessionState } from "./appStore.types";
+import type { KeptBook, SessionState, SignOutRisk } from "./appStore.types";
 import { openBook, type BookDependencies, type OpenBook } from "./openBook";
 import type { StoredPreferences } from "./preferences";
 import { resetBookStores } from "./stores";
 
-export interface Session {
-	owner: Pick<Owner, "id" | "email">;
+const SIGN_OUT_SYNC_TIMEOUT_MS = 2_000;
+
+export interface Session extends StoredBook {
 	authorized: Authorized;
 	book: OpenBook;
+	accessToken: string;
 }
 
 interface SessionDependencies extends BookDependencies {
 	books: StoredBooks;
-	secrets: SecretStore;
+	tokenStore: TokenStore;
+	logoutQueue: LogoutQueue;
 	preferences: StoredPreferences;
 	onOpened(book: OpenBook): void;
 }
 
-function countUnsentEdits({ database }: StoredBook): number {
-	return database.queue.listActions().reduce((count, { writes }) => count + writes.length, 0);
+interface SessionOptions {
+	/** The server is known to hold no records, so edits need not wait for a download. */
+	isBookEmpty: boolean;
+	promptFirstService: boolean;
 }
 
-/** Begins and ends this device's sessions, one step at a time. */
-export class Sessions {
+function countUnsentEdits({ database }: StoredBook): number {
+	return sumOf(database.queue.listActions(), ({ writes }) => writes.length);
+}
+
+function toKeptBook(book: StoredBook): KeptBook {
+	return {
+		ownerId: book.owner.id,
+		email: book.owner.email,
+		unsentEditCount: countUnsentEdits(book),
+	};
+}
+
+/** Owns the session lifecycle. A mutex serializes its transitions. */
+export class SessionManager {
 	current: Session | null = null;
 
 	private readonly runExclusive: RunExclusive = createMutex();
 
 	constructor(private readonly dependencies: SessionDependencies) {}
 
-	require(): Session {
+	requireSession(): Session {
 		if (!this.current) throw new BookClosedError();
 		return this.current;
 	}
 
-	/** Takes up the session that the app last had, if both its tokens and its book are here. */
-	resume(): Promise<void> {
-		const { books, secrets, preferences, stores } = this.dependencies;
+	/** Restores the previous session if both its tokens and its book are stored. */
+	restoreSession(): Promise<void> {
+		const { books, tokenStore, preferences, stores, logger } = this.dependencies;
 		return this.runExclusive(async () => {
 			if (stores.session.getState().status !== "starting") return;
-			const [tokens] = await Promise.all([readTokens(secrets), preferences.load()]);
+			const [tokens] = await Promise.all([tokenStore.readSession(), preferences.load()]);
 			try {
 				const stored = tokens && (await books.openBook(tokens.ownerId));
-				if (stored) return await this.open(stored, tokens);
-				// iOS keeps the keychain when the app is deleted. A new install must still sign in.
-				if (tokens) await forgetTokens(secrets);
+				if (stored) return await this.openSession(stored, tokens);
+				// The iOS keychain outlives an uninstall. A new install must still sign in.
+				if (tokens) await this.discardTokens(tokens.token);
 			} catch (error) {
-				ignoreStorageError(error);
+				if (!(error instanceof StorageError)) throw error;
+				logger.error("Restoring the session failed", error);
 			}
-			const kept = await this.findKept();
-			this.showSignedOut({ endedBy: kept && "expiry", kept });
+			const keptBooks = await this.listKeptBooks();
+			this.publishSignedOut({ endedBy: keptBooks.length > 0 ? "expiry" : null, keptBooks });
 		});
 	}
 
-	begin(grant: SessionGrant, { isNewAccount }: { isNewAccount: boolean }): Promise<void> {
-		const { books, secrets, preferences } = this.dependencies;
+	/** Leaves other owners' books on disk, except one that it has fully copied into this account. */
+	beginSession(
+		grant: SessionGrant,
+		{ isBookEmpty, promptFirstService }: SessionOptions,
+	): Promise<void> {
+		const { books, tokenStore, preferences } = this.dependencies;
 		return this.runExclusive(async () => {
-			await this.closeCurrent();
-			for (const other of await books.openOtherBooks(grant.owner.id)) {
-				const isReplaced = isReplacementAccount(grant, other.owner);
-				if (isReplaced) await copyBook(other, await books.openOrCreateBook(grant.owner));
-				if (isReplaced || countUnsentEdits(other) === 0) await books.wipeBook(other.owner.id);
+			await this.closeSession();
+			for (const keptBook of await books.openOtherBooks(grant.owner.id)) {
+				if (!isReplacementAccount(grant, keptBook.owner)) continue;
+				await copyBook(keptBook, await books.openOrCreateBook(grant.owner));
+				if (!hasUnreadableRecords(keptBook)) await books.wipeBook(keptBook.owner.id);
 			}
 			const stored = await books.openOrCreateBook(grant.owner);
-			if (isNewAccount) await stored.database.markComplete();
-			await keepTokens(secrets, tokensOf(grant));
-			await preferences.set({ promptFirstService: isNewAccount }).catch(ignoreStorageError);
-			await this.open(stored, tokensOf(grant));
+			if (isBookEmpty) await stored.database.markComplete();
+			const tokens = extractTokens(grant);
+			await tokenStore.writeSession(tokens);
+			await preferences.set({ promptFirstService }).catch(ignoreStorageError);
+			await this.openSession(stored, tokens);
 		});
 	}
 
-	/** An expiry keeps the book on disk. A deletion, or the owner's own wish (null), wipes it. */
-	end(session: Session, cause: SessionEnd | null): Promise<void> {
-		const { books, secrets, preferences } = this.dependencies;
+	/** Syncs first, because an empty queue does not rule out a server restore since the last pull. */
+	async assessSignOut(): Promise<SignOutRisk> {
+		const { clock } = this.dependencies;
+		const session = this.requireSession();
+		const startedAt = clock.now();
+		await waitWithTimeout(clock, session.book.loop.syncNow(), SIGN_OUT_SYNC_TIMEOUT_MS);
+		const { download, lastSyncAt } = session.database.cursor;
+		const syncedAt = lastSyncAt ? Date.parse(lastSyncAt) : -Infinity;
+		return {
+			unsentEditCount: countUnsentEdits(session),
+			isReconciling: download?.mayResend ?? false,
+			isServerVerified: startedAt <= syncedAt && syncedAt <= clock.now(),
+		};
+	}
+
+	/** An expiry keeps the book on disk. A sign-out or a deletion wipes it. */
+	endSession(session: Session, cause: SessionEndCause | "signOut"): Promise<void> {
 		return this.runExclusive(async () => {
-			// The owner's wish still holds if the server ended the session a moment before.
-			if (this.current !== session && (this.current || cause)) return;
-			await this.closeCurrent();
+			// A deletion also applies to a book that an expiry has just kept.
+			const isLateDeletion = cause === "deletion" && !this.current;
+			if (this.current !== session && !isLateDeletion) return;
+			await this.closeSession();
 			try {
-				if (cause !== "expiry") {
-					await books.wipeBook(session.owner.id);
-					const cleared = { appLock: false, promptFirstService: false };
-					await preferences.set(cleared).catch(ignoreStorageError);
-				}
+				if (cause !== "expiry") await this.dependencies.books.wipeBook(session.owner.id);
 			} finally {
-				await forgetTokens(secrets).catch(ignoreStorageError);
-				this.showSignedOut({ endedBy: cause, kept: await this.findKept(session.owner.id) });
+				await this.discardTokens(cause === "signOut" ? session.accessToken : undefined);
+				const keptBooks = await this.listKeptBooks(session.owner.id);
+				if (keptBooks.length === 0 && cause !== "expiry") await this.resetOwnerPreferences();
+				this.publishSignedOut({ endedBy: cause === "signOut" ? null : cause, keptBooks });
 			}
 		});
 	}
 
-	private async open(stored: StoredBook, tokens: Tokens): Promise<void> {
-		const { api, secrets, stores, onOpened } = this.dependencies;
+	removeKeptBook(ownerId: string): Promise<void> {
+		const { books, stores } = this.dependencies;
+		return this.runExclusive(async () => {
+			// A sign-in completed while the confirmation was open.
+			if (this.current) return;
+			await books.wipeBook(ownerId);
+			const keptBooks = await this.listKeptBooks();
+			if (keptBooks.length === 0) await this.resetOwnerPreferences();
+			stores.session.setState({ endedBy: null, keptBooks });
+		});
+	}
+
+	private async openSession(stored: StoredBook, tokens: Tokens): Promise<void> {
+		const { api, tokenStore, stores, onOpened } = this.dependencies;
 		const authorized = createAuthorizer(api, tokens, {
-			onRefreshed: (next) =>
+			onRefreshed: (nextTokens) =>
 				this.runExclusive(async () => {
-					if (this.current === session) await keepTokens(secrets, next).catch(ignoreStorageError);
+					if (this.current !== session) return;
+					session.accessToken = nextTokens.token;
+					await tokenStore
+						.writeSession(nextTokens)
+						.catch(this.createErrorLogger("Storing the refreshed tokens failed"));
 				}),
-			onEnded: (cause) => void this.end(session, cause).catch(ignoreStorageError),
+			onEnded: (cause) =>
+				void this.endSession(session, cause).catch(
+					this.createErrorLogger(`Ending the session on ${cause} failed`),
+				),
 		});
 		const book = await openBook(this.dependencies, stored, authorized);
-		const session: Session = { owner: stored.owner, authorized, book };
+		const session: Session = { ...stored, authorized, book, accessToken: tokens.token };
 		this.current = session;
-		stores.session.setState({ status: "signedIn", endedBy: null, kept: null });
+		stores.session.setState({ status: "signedIn", endedBy: null, keptBooks: [] });
 		onOpened(book);
 	}
 
-	private async closeCurrent(): Promise<void> {
+	private async closeSession(): Promise<void> {
 		await this.current?.book.close();
 		this.current = null;
 	}
 
-	private async findKept(preferredId?: string): Promise<SessionState["kept"]> {
-		const left = (await this.dependencies.books.openOtherBooks().catch(ignoreStorageError)) ?? [];
-		const book = left.find(({ owner }) => owner.id === preferredId) ?? left[0];
-		return book ? { email: book.owner.email, unsentEdits: countUnsentEdits(book) } : null;
+	/** Queues the logout before deleting the tokens, so that a crash between the two cannot skip it. */
+	private async discardTokens(accessTokenToRevoke: string | undefined): Promise<void> {
+		const { logoutQueue, tokenStore } = this.dependencies;
+		if (accessTokenToRevoke) await logoutQueue.enqueueToken(accessTokenToRevoke);
+		await tokenStore.deleteSession().catch(this.createErrorLogger("Deleting the tokens failed"));
 	}
 
-	private showSignedOut(state: Omit<SessionState, "status">): void {
-		// The status goes first, so that no screen is left to draw a missing book.
+	private resetOwnerPreferences(): Promise<void> {
+		return this.dependencies.preferences
+			.set({ appLock: false, promptFirstService: false })
+			.catch(ignoreStorageError);
+	}
+
+	private async listKeptBooks(firstOwnerId?: string): Promise<KeptBook[]> {
+		const books = await this.dependencies.books
+			.openOtherBooks()
+			.catch(this.createErrorLogger("Listing the stored books failed"));
+		const keptBooks = (books ?? []).map(toKeptBook);
+		return [
+			...keptBooks.filter(({ ownerId }) => ownerId === firstOwnerId),
+			...keptBooks.filter(({ ownerId }) => ownerId !== firstOwnerId),
+		];
+	}
+
+	private publishSignedOut(state: Omit<SessionState, "status">): void {
+		// The status changes first, so that no mounted screen renders a null book.
 		this.dependencies.stores.session.setState({ status: "signedOut", ...state });
 		resetBookStores(this.dependencies.stores);
+	}
+
+	private createErrorLogger(message: string): (error: unknown) => void {
+		return (error) => this.dependencies.logger.error(message, error);
 	}
 }

@@ -6,7 +6,11 @@ export type Stores = Pick<AppStore, "session" | "book" | "sync">;
 
 export function createStores(): Stores {
 	return {
-		session: createStore<SessionState>(() => ({ status: "starting", endedBy: null, kept: null })),
+		session: createStore<SessionState>(() => ({
+			status: "starting",
+			endedBy: null,
+			keptBooks: [],
+		})),
 		book: createStore<BookState>(() => ({ book: null, unreadMonths: new Set(), download: null })),
 		sync: createStore<SyncState>(() => ({
 			offline: false,

@@ -1,16 +1,26 @@
 import { validateInput } from "@halfmoon/domain/records/validate";
 import type { ErrorCode } from "@halfmoon/domain/wire/messages";
-import { useState } from "react";
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from "react-hook-form";
+import {
+	useForm,
+	useFormState,
+	type DefaultValues,
+	type FieldErrors,
+	type FieldValues,
+	type Resolver,
+	type UseFormReturn,
+} from "react-hook-form";
 import type { ZodMiniType } from "zod/mini";
+import { usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import type { TextKey } from "../../localization/translator";
-import { ApiError } from "../../services/api/errors";
+import { ApiError, hasCode, UnconfirmedError, UnreachableError } from "../../services/api/errors";
 import { StorageError } from "../../services/storage/storageError";
 import { showFieldErrors } from "../editing/showFieldErrors";
 import { useSingleFlight } from "../editing/useSingleFlight";
 
-const refusals: Partial<Record<ErrorCode, TextKey>> = {
+type ErrorMessages = Partial<Record<ErrorCode | "unconfirmed", TextKey>>;
+
+const DEFAULT_ERROR_MESSAGES: ErrorMessages = {
 	wrong_credentials: "account.wrongCredentials",
 	wrong_password: "account.wrongPassword",
 	wrong_code: "account.wrongCode",
@@ -18,50 +28,76 @@ const refusals: Partial<Record<ErrorCode, TextKey>> = {
 	throttled: "account.throttled",
 };
 
-export interface AccountForm<Draft extends FieldValues> {
-	form: UseFormReturn<Draft>;
+export interface AccountForm<Values extends FieldValues> {
+	form: UseFormReturn<Values>;
 	submit(): void;
-	busy: boolean;
-	/** Why the last try failed, where no one field is to blame. */
-	failure: string | null;
+	isSubmitting: boolean;
+	/** The last submission's error, if it belongs to no field. */
+	submitError: string | undefined;
 }
 
-interface AccountFormOptions<Draft, Request> {
-	initial: Draft;
-	schema: ZodMiniType<Request>;
-	send(request: Request): Promise<void>;
-	wording?: typeof refusals;
+interface AccountFormOptions<Values> {
+	defaultValues: NoInfer<DefaultValues<Values>>;
+	schema: ZodMiniType<Values>;
+	onSubmit(values: NoInfer<Values>): Promise<void>;
+	errorMessages?: ErrorMessages;
 }
 
-/** A form that goes to the server, checked first by the schema that the server uses. */
-export function useAccountForm<Draft extends FieldValues, Request>({
-	initial,
+function createResolver<Values extends FieldValues>(schema: ZodMiniType<Values>): Resolver<Values> {
+	return (values) => {
+		const result = validateInput(schema, values);
+		if (result.ok) return { values: result.value, errors: {} };
+		const errors = Object.entries(result.errors).map(([name, message]) => [
+			name,
+			{ type: "validate", message },
+		]);
+		return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
+	};
+}
+
+/** A form that is submitted to the server, after validation by the server's own `schema`. */
+export function useAccountForm<Values extends FieldValues>({
+	defaultValues,
 	schema,
-	send,
-	wording,
-}: AccountFormOptions<Draft, Request>): AccountForm<Draft> {
+	onSubmit,
+	errorMessages,
+}: AccountFormOptions<Values>): AccountForm<Values> {
 	const t = useText();
-	const once = useSingleFlight();
-	const form = useForm<Draft>({ defaultValues: initial as DefaultValues<Draft> });
-	const [busy, setBusy] = useState(false);
-	const [failure, setFailure] = useState<TextKey | null>(null);
+	const { logger } = usePlatform();
+	const runSingleFlight = useSingleFlight();
+	const form = useForm<Values>({
+		defaultValues,
+		resolver: createResolver(schema),
+		reValidateMode: "onSubmit",
+	});
+	const { errors, isSubmitting } = useFormState({ control: form.control });
 
-	const showDialog = (error: unknown): void => {
-		if (error instanceof StorageError) setFailure("common.diskFull");
-		else if (!(error instanceof ApiError)) setFailure("account.unreachable");
-		else if (error.code === "invalid" && error.fields) showFieldErrors(form, error.fields);
-		else setFailure({ ...refusals, ...wording }[error.code] ?? "account.refused");
+	const getMessageKey = (error: unknown): TextKey | undefined => {
+		const messages = { ...DEFAULT_ERROR_MESSAGES, ...errorMessages };
+		if (error instanceof ApiError) return messages[error.code] ?? "account.refused";
+		if (error instanceof UnconfirmedError) return messages.unconfirmed;
+		if (error instanceof UnreachableError) return "account.unreachable";
+		return error instanceof StorageError ? "common.diskFull" : undefined;
 	};
 
-	const attempt = async (): Promise<void> => {
-		const checked = validateInput(schema, form.getValues());
-		setFailure(null);
-		showFieldErrors(form, checked.ok ? {} : checked.errors);
-		if (!checked.ok) return;
-		setBusy(true);
-		await send(checked.value).catch(showDialog);
-		setBusy(false);
+	const showError = (error: unknown): void => {
+		if (hasCode(error, "invalid") && Object.keys(error.fields).length > 0) {
+			return showFieldErrors(form, error.fields);
+		}
+		const messageKey = getMessageKey(error);
+		if (!messageKey) logger.error("Submitting an account form failed", error);
+		form.setError("root", { message: t(messageKey ?? "account.failed") });
 	};
 
-	return { form, submit: () => void once(attempt), busy, failure: failure && t(failure) };
+	const submitForm = form.handleSubmit((values) => {
+		form.clearErrors();
+		return onSubmit(values).catch(showError);
+	});
+
+	return {
+		form,
+		submit: () => void runSingleFlight(submitForm),
+		isSubmitting,
+		submitError: errors.root?.message,
+	};
 }

@@ -1,10 +1,11 @@
 import { put } from "@halfmoon/domain/book/changes";
 import type { ThemeChoice } from "@halfmoon/domain/records/owner";
-import { useAppStore, usePlatform } from "../../context/AppStoreContext";
+import { usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { usePreferences } from "../account/usePreferences";
-import { useCommit, useStorageErrorAlert } from "../editing/useCommit";
+import { useSignOut } from "../account/useSignOut";
+import { useCommit } from "../editing/useCommit";
 import { useSingleFlight } from "../editing/useSingleFlight";
 
 interface SettingsActions {
@@ -15,11 +16,10 @@ interface SettingsActions {
 
 export function useSettingsActions(): SettingsActions {
 	const t = useText();
-	const appStore = useAppStore();
 	const { lock } = usePlatform();
-	const { confirm, showDialog } = usePrompts();
+	const { showDialog } = usePrompts();
 	const commit = useCommit();
-	const alertOnStorageError = useStorageErrorAlert();
+	const signOut = useSignOut();
 	const runSingleFlight = useSingleFlight();
 	const [, setPreferences] = usePreferences();
 
@@ -28,21 +28,6 @@ export function useSettingsActions(): SettingsActions {
 			return showDialog({ title: t("account.appLock"), message: t("account.noPasscode") });
 		// Enabling requires one successful authentication, to prevent a lockout.
 		if (!appLock || (await lock.unlock(t("account.unlockPrompt")))) setPreferences({ appLock });
-	};
-
-	const signOut = async (): Promise<void> => {
-		const { waitingCount, rejected } = appStore.sync.getState();
-		const unsentCount = waitingCount + rejected.length;
-		const isConfirmed = await confirm({
-			title: t("account.signOutTitle"),
-			message:
-				unsentCount > 0
-					? t("account.signOutLoses", { count: unsentCount })
-					: t("account.signOutSafe"),
-			label: t("account.signOut"),
-			destructive: unsentCount > 0,
-		});
-		if (isConfirmed) await alertOnStorageError(appStore.account.signOut());
 	};
 
 	return {

@@ -16,6 +16,8 @@ export const account = {
 	sendCode: "Send code",
 	anotherCode: "Get another code",
 	codeSent: "If %{email} has an account, a code is on its way. It works for 10 minutes.",
+	haveCode: "I already have a code",
+	enterCode: "Enter the latest code sent to %{email}. A code works for 10 minutes.",
 	code: "Code",
 	setPassword: "Set password",
 	passwordWasReset: "Your password is set. Sign in with it.",
@@ -26,13 +28,44 @@ export const account = {
 	throttled: "Too many tries. Wait a while and try again",
 	refused: "The server refused this. Try again",
 	unreachable: "Can't reach the server",
+	failed: "Something went wrong. Try again",
+	unconfirmed: {
+		signUp:
+			"The server did not answer, so your account may or may not have been created. Check your connection and try again",
+		password:
+			"The server did not answer, so your password may or may not have changed. Check your connection and try again",
+		deletion:
+			"The server did not answer, so your account may or may not have been deleted. Check your connection and try again",
+	},
 	endedBy: {
 		expiry: "Your session ended. Sign in again to open your book.",
 		deletion: "The account was deleted, and its book erased from this phone.",
 	},
-	keptEdits: {
-		one: "1 change is kept here and will sync when you do.",
-		other: "%{count} changes are kept here and will sync when you do.",
+	keptBooks: {
+		title: "Books on this phone",
+		unsentEdits: {
+			one: "1 change is kept here and will sync when you sign in.",
+			other: "%{count} changes are kept here and will sync when you sign in.",
+		},
+		removeNamed: "Remove the book of %{email}",
+		removeTitle: "Remove this book?",
+		removeWarning:
+			"This erases %{email} and its book from this phone. Signing in again brings back only what the server has. If the server lost the account or part of the book, this may be the only copy.",
+		removeLoses: {
+			one: "1 change has not reached the server and will be lost.",
+			other: "%{count} changes have not reached the server and will be lost.",
+		},
+		remove: "Remove from this phone",
+	},
+	otherEmail: {
+		title: "Use a different email?",
+		message: {
+			one: "This phone keeps the book of %{keptEmails}. An account for %{email} starts with an empty book.\n\nThe kept book stays here. To open it, sign in or sign up with its own email.",
+			other:
+				"This phone keeps the books of %{keptEmails}. An account for %{email} starts with an empty book.\n\nThe kept books stay here. To open one, sign in or sign up with its own email.",
+		},
+		confirm: "Start an empty book",
+		dismiss: "Change email",
 	},
 	changePassword: "Change password",
 	changePasswordHint: "Your other devices will have to sign in again.",
@@ -44,9 +77,13 @@ export const account = {
 		one: "1 change has not reached the server. Signing out now loses it.",
 		other: "%{count} changes have not reached the server. Signing out now loses them.",
 	},
+	signOutReconciling:
+		"This phone is still checking what the server is missing. Part of your book may be only here, and signing out now loses that part.",
+	signOutUnverified:
+		"This phone could not confirm that the server has your whole book. Signing out removes it from here, and anything the server lacks is lost.",
 	delete: "Delete account",
 	deleteWarning:
-		"This erases your clients, appointments and figures from the server and from every device. It can't be undone.",
+		"This erases your clients, appointments and figures from the server and from every device, with any changes that have not synced. It can't be undone.",
 	exportFirst: "Export my book first",
 	deleteForGood: "Delete account for good",
 	appLock: "App lock",

@@ -31,6 +31,19 @@ export class UnreachableError extends Error {
 	}
 }
 
+/** A request that changes the account got no reply, and a follow-up could not establish its outcome. */
+export class UnconfirmedError extends Error {
+	override readonly name = "UnconfirmedError";
+
+	constructor(cause: unknown) {
+		super("The outcome of the request is unknown", { cause });
+	}
+}
+
+export function isRequestError(error: unknown): boolean {
+	return error instanceof UnreachableError || error instanceof ApiError;
+}
+
 export function hasCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
 	return error instanceof ApiError && codes.includes(error.code);
 }

@@ -1,32 +1,60 @@
 import type { SessionGrant } from "@halfmoon/domain/wire/messages";
 import * as z from "zod/mini";
+import type { Logger } from "../logger";
 import type { SecretStore } from "../platform";
+import { parseStoredJson } from "../storage/namespacedStorage";
 import { runStorageOperation } from "../storage/storageError";
 
-const SECRET_KEY = "halfmoon.session";
+const SESSION_KEY = "halfmoon.session";
+const PENDING_LOGOUTS_KEY = "halfmoon.pendingLogouts";
 
 const tokensSchema = z.object({ ownerId: z.string(), token: z.string(), refreshToken: z.string() });
+const pendingLogoutsSchema = z.array(z.string());
 
 export type Tokens = z.output<typeof tokensSchema>;
 
-export function tokensOf({ owner, token, refreshToken }: SessionGrant): Tokens {
+export function extractTokens({ owner, token, refreshToken }: SessionGrant): Tokens {
 	return { ownerId: owner.id, token, refreshToken };
 }
 
-export async function readTokens(secrets: SecretStore): Promise<Tokens | null> {
-	try {
-		const text = await secrets.get(SECRET_KEY);
-		return text ? tokensSchema.parse(JSON.parse(text)) : null;
-	} catch {
-		// Android cannot decrypt a secret that came from another phone's backup.
-		return null;
+/** The tokens in the keychain. A failed write rejects with `StorageError`. */
+export class TokenStore {
+	constructor(
+		private readonly secrets: SecretStore,
+		private readonly logger: Logger,
+	) {}
+
+	readSession(): Promise<Tokens | undefined> {
+		return this.readJson(SESSION_KEY, tokensSchema);
 	}
-}
 
-export function keepTokens(secrets: SecretStore, tokens: Tokens): Promise<void> {
-	return runStorageOperation(() => secrets.set(SECRET_KEY, JSON.stringify(tokens)));
-}
+	writeSession(tokens: Tokens): Promise<void> {
+		return runStorageOperation(() => this.secrets.set(SESSION_KEY, JSON.stringify(tokens)));
+	}
 
-export function forgetTokens(secrets: SecretStore): Promise<void> {
-	return runStorageOperation(() => secrets.remove(SECRET_KEY));
+	deleteSession(): Promise<void> {
+		return runStorageOperation(() => this.secrets.remove(SESSION_KEY));
+	}
+
+	async readPendingLogouts(): Promise<string[]> {
+		return (await this.readJson(PENDING_LOGOUTS_KEY, pendingLogoutsSchema)) ?? [];
+	}
+
+	writePendingLogouts(accessTokens: readonly string[]): Promise<void> {
+		return runStorageOperation(() =>
+			accessTokens.length > 0
+				? this.secrets.set(PENDING_LOGOUTS_KEY, JSON.stringify(accessTokens))
+				: this.secrets.remove(PENDING_LOGOUTS_KEY),
+		);
+	}
+
+	/** An unreadable value counts as missing: Android cannot decrypt one from another device's backup. */
+	private async readJson<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | undefined> {
+		try {
+			return schema.safeParse(parseStoredJson(await this.secrets.get(key))).data;
+		} catch (error) {
+			this.logger.error(`Reading ${key} from the keychain failed`, error);
+			return undefined;
+		}
+	}
 }

@@ -30,6 +30,11 @@ async function loadAllVersions(database: BookDatabase): Promise<StoredVersion[]>
 	return tables.flatMap((table) => table.listRows());
 }
 
+/** True if a loaded partition could not be read, so that a copy would lack its records. */
+export function hasUnreadableRecords({ database }: StoredBook): boolean {
+	return database.listRecordTables().some(([, table]) => table.listDamagedPartitions().length > 0);
+}
+
 /** Copies `source` into `target` on disk. The next download resends what the server lacks. */
 export async function copyBook(source: StoredBook, target: StoredBook): Promise<void> {
 	const { database } = target;
