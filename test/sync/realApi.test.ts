@@ -60,5 +60,5 @@ test("two phones share a book through the real API, from sign-up to deletion", a
 	const ended = new Promise((resolve) => b.session.subscribe(resolve));
 	await a.account.deleteAccount(ANA.password);
 	await b.syncNow();
-	expect(await ended).toMatchObject({ status: "signedOut", endedBy: "deletion", kept: null });
+	expect(await ended).toMatchObject({ status: "signedOut", endedBy: "deletion", keptBooks: [] });
 });

@@ -2,7 +2,7 @@ import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { WaitResult } from "@halfmoon/domain/wire/messages";
 import type { ApiClient } from "../api/apiClient";
 import type { Authorized } from "../api/authorizer";
-import { ApiError, UnreachableError } from "../api/errors";
+import { isRequestError } from "../api/errors";
 import { getBackoffMs } from "../backoff";
 import type { Logger } from "../logger";
 import { createMutex, type RunExclusive } from "../mutex";
@@ -29,10 +29,6 @@ export interface SyncLoopDependencies {
 	onConnectivityChange(isReachable: boolean): void;
 	/** A long poll has confirmed that nothing is new. */
 	onUpToDate(): void;
-}
-
-function isRequestError(error: unknown): boolean {
-	return error instanceof UnreachableError || error instanceof ApiError;
 }
 
 /** Whether the long poll that waited from `since` calls for a round. */
