@@ -275,7 +275,8 @@ describe("signing out", () => {
 			const { a, b, server, clock } = await createDevicePair();
 			await b.add("clients", client);
 			server.expireTokens();
-			a.api.intercept = ({ name }, sendCall) => sendCall().finally(() => name === heldCall && waitForDelay(clock, 5_000));
+			a.api.intercept = ({ name }, sendCall) =>
+				sendCall().finally(() => name === heldCall && waitForDelay(clock, 5_000));
 			await a.commit(buildList(20, () => put("clients", buildClient({ name: client.name }))));
 			await a.signOut();
 			await a.signIn(BEA);

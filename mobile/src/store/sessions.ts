@@ -10,7 +10,11 @@ import { extractTokens, type Tokens, type TokenStore } from "../services/api/tok
 import { waitWithTimeout } from "../services/clock";
 import { createMutex, type RunExclusive } from "../services/mutex";
 import { ignoreStorageError, StorageError } from "../services/storage/storageError";
-import { copyBook, hasUnreadableRecords, isReplacementAccount } from "../services/sync/accountRecovery";
+import {
+	copyBook,
+	hasUnreadableRecords,
+	isReplacementAccount,
+} from "../services/sync/accountRecovery";
 import type { StoredBook, StoredBooks } from "../services/sync/database/storedBooks";
 import { BookClosedError } from "../services/sync/errors";
 import type { KeptBook, SessionState, SignOutRisk } from "./appStore.types";
