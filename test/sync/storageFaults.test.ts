@@ -131,7 +131,9 @@ test("a kill while signing out leaves the whole book or none of it", () =>
 			const { book } = a.state();
 			if (book) expect([book.clients.size, book.appointments.size]).toEqual([1, 1]);
 			else expect([...a.disk.values.keys()]).toEqual(["halfmoon/1/preferences"]);
-			expect(a.disk.secrets.size).toBe(book ? 1 : 0);
+			expect([...a.disk.secrets.keys()]).toEqual([
+				book ? "halfmoon.session" : "halfmoon.pendingLogouts",
+			]);
 		},
 	}));
 
