@@ -127,13 +127,16 @@ test("a kill while signing out leaves the whole book or none of it", () =>
 	killAtEveryWrite({
 		records: { appointments: [visit], clients: [client] },
 		act: ({ a }) => a.appStore.account.signOut(),
-		check({ a }) {
+		async check({ a, server }) {
 			const { book } = a.state();
 			if (book) expect([book.clients.size, book.appointments.size]).toEqual([1, 1]);
 			else expect([...a.disk.values.keys()]).toEqual(["halfmoon/1/preferences"]);
-			expect([...a.disk.secrets.keys()]).toEqual([
-				book ? "halfmoon.session" : "halfmoon.pendingLogouts",
-			]);
+			expect(a.disk.secrets.has("halfmoon.session")).toBe(book !== null);
+
+			a.api.offline = false;
+			await a.restart();
+			expect(a.disk.secrets.size).toBe(book ? 1 : 0);
+			expect(server.sessionCount()).toBe(book ? 2 : 1);
 		},
 	}));
 
