@@ -95,7 +95,9 @@ test.each(collections)("two owners' %s with one id lead separate lives", async (
 test("no reply carries the owner's secrets", async () => {
 	const again = await signIn(api, ana.email);
 	const fields = ["id", "email", "createdAt", "updatedAt", ...Object.keys(fullSettings)].sort();
-	for (const { owner } of [ana, again, await again.refresh(), await again.pull()]) {
+	for (const { owner } of [ana, again, await again.refresh()]) {
 		expect(Object.keys(owner).sort()).toEqual(fields);
 	}
+	const pageFields = [...fields, "fieldTimes", "stamp"].sort();
+	expect(Object.keys((await again.pull()).owner).sort()).toEqual(pageFields);
 });

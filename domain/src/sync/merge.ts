@@ -147,6 +147,7 @@ function mergeFields(stored: Live<Version>, write: Live<Write>): MergeResult {
 	const isChanged = winningGroups.length > 0 || (!write.base && updatedAt > stored.updatedAt);
 	const version = isChanged ? { kind, id, updatedAt, record, fieldTimes } : stored;
 	const applied = isChanged && losingGroups.length === 0;
+	if (write.base === undefined) return { version, applied };
 
 	const differs = (group: FieldGroup): boolean =>
 		differsInGroup(stored.record, write.record, group);

@@ -10,7 +10,7 @@ import {
 import type { RecordSource, VersionChange } from "@halfmoon/domain/sync/workingSet";
 import { SET_IDLE_TRANSACTION_TIMEOUT } from "../connectionPool";
 import type { Source } from "../models/bookModels";
-import type { BindValue, OwnerRows } from "./ownerRows";
+import { toVersion, type BindValue, type OwnerRows } from "./ownerRows";
 import { getTableStatements } from "./statements";
 import { getStoredBytes } from "./storedBytes";
 
@@ -92,7 +92,7 @@ export class BookTransaction implements RecordSource {
 			}
 			return queries.join(" UNION ALL ");
 		}, transaction);
-		return found.map(({ source, row }) => rows.toVersion(source, row));
+		return found.map(({ source, row }) => toVersion(source, row));
 	}
 
 	readClientAppointments(clientId: string, after: Instant): Promise<Version[]> {

@@ -4,8 +4,8 @@ import type { FieldValues, Version } from "@halfmoon/domain/sync/version";
 import { compareStrings } from "@halfmoon/domain/text/order";
 import type { PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import type { Source } from "../models/bookModels";
-import type { BindValue, OwnerRows } from "./ownerRows";
-import { getTableStatements } from "./statements";
+import { toVersion, type BindValue, type OwnerRows } from "./ownerRows";
+import { formatAsInstant, getTableStatements } from "./statements";
 
 /** Selects the stamps later than `since`, up to and including `until`. */
 export interface ChangeFilter extends Omit<PullQuery, "maxBytes"> {
@@ -14,7 +14,7 @@ export interface ChangeFilter extends Omit<PullQuery, "maxBytes"> {
 
 interface Change {
 	source: Source;
-	stamp: Date;
+	stamp: Instant;
 }
 
 const SOURCES: readonly Source[] = [...recordTypes, "deleted"];
@@ -70,7 +70,8 @@ function listFirstChanges(rows: OwnerRows, filter: ChangeFilter, count: number):
 	return rows.runQuery<Change>((bindValue) => {
 		const limit = `ORDER BY stamp LIMIT ${bindValue(count)}`;
 		const queries = buildStampQueries(rows, filter, bindValue).map((sql) => `(${sql} ${limit})`);
-		return `${queries.join(" UNION ALL ")} ${limit}`;
+		return `SELECT source, ${formatAsInstant("stamp")} AS stamp
+			FROM (${queries.join(" UNION ALL ")} ${limit}) AS changes ORDER BY changes.stamp`;
 	});
 }
 
@@ -96,7 +97,7 @@ export async function readChanges(
 	const changes = await listFirstChanges(rows, filter, maxCount + 1);
 	const candidates = takeCandidates(rows, changes.slice(0, maxCount), maxBytes);
 	const lastStamp = candidates.length < changes.length ? candidates.at(-1)?.stamp : undefined;
-	const range = { ...filter, until: lastStamp?.toISOString() ?? filter.until };
+	const range = { ...filter, until: lastStamp ?? filter.until };
 
 	const versions: Version[] = [];
 	for (const source of new Set(candidates.map((change) => change.source))) {
@@ -104,7 +105,7 @@ export async function readChanges(
 		const found = await rows.runQuery<FieldValues>(
 			(bindValue) => `${select} AND ${buildCondition(rows, source, range, bindValue)}`,
 		);
-		versions.push(...found.map((row) => rows.toVersion(source, row)));
+		versions.push(...found.map((row) => toVersion(source, row)));
 	}
 	versions.sort((a, b) => compareStrings(a.stamp ?? "", b.stamp ?? ""));
 	return { versions, until: range.until };

@@ -2,7 +2,6 @@ import { QueryTypes, type Sequelize, type Transaction, type WhereAttributeHash }
 import { collections, type RecordType } from "@halfmoon/domain/records/collections";
 import type { FieldValues, Version } from "@halfmoon/domain/sync/version";
 import type { BookModels, Source } from "../models/bookModels";
-import { getTableStatements } from "./statements";
 
 export type BookTables = BookModels & { sequelize: Sequelize };
 
@@ -11,6 +10,27 @@ export type BindValue = (value: unknown) => string;
 
 const MAX_APPLIED_ACTIONS = 100_000;
 const ROWS_PER_DELETE = 20_000;
+
+export function toVersion(source: Source, row: FieldValues): Version {
+	const { stamp, fieldTimes = null, ...record } = row;
+	const isTombstone = source === "deleted";
+	return {
+		kind: (isTombstone ? row.collection : source) as RecordType,
+		id: row.id,
+		updatedAt: row.updatedAt,
+		record: isTombstone ? null : record,
+		fieldTimes,
+		stamp,
+	} as Version;
+}
+
+function formatInstants(row: FieldValues): FieldValues {
+	const entries = Object.entries(row).map(([name, value]) => [
+		name,
+		value instanceof Date ? value.toISOString() : value,
+	]);
+	return Object.fromEntries(entries);
+}
 
 /** One owner's rows. Every query on them takes the owner's id from `scope` or `runQuery`. */
 export class OwnerRows {
@@ -33,22 +53,6 @@ export class OwnerRows {
 		return this.tables.sequelize.query<Row>(sql, { type: QueryTypes.SELECT, bind, transaction });
 	}
 
-	toVersion(source: Source, row: FieldValues): Version {
-		for (const name of getTableStatements(this.tables[source]).instantAttributes) {
-			row[name] &&= new Date(row[name] as Date | string).toISOString();
-		}
-		const { stamp, fieldTimes = null, ...record } = row;
-		const isTombstone = source === "deleted";
-		return {
-			kind: (isTombstone ? row.collection : source) as RecordType,
-			id: row.id,
-			updatedAt: row.updatedAt,
-			record: isTombstone ? null : record,
-			fieldTimes,
-			stamp,
-		} as Version;
-	}
-
 	async findVersions(
 		source: Source,
 		where: WhereAttributeHash,
@@ -60,7 +64,7 @@ export class OwnerRows {
 			raw: true,
 			transaction,
 		});
-		return (rows as unknown as FieldValues[]).map((row) => this.toVersion(source, row));
+		return (rows as unknown as FieldValues[]).map((row) => toVersion(source, formatInstants(row)));
 	}
 
 	/**

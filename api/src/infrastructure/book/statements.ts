@@ -14,7 +14,11 @@ interface TableStatements {
 	buildUpsert(parameter: string): string;
 	serializeRows(rows: readonly FieldValues[]): string;
 	columnCount: number;
-	instantAttributes: string[];
+}
+
+/** An SQL expression for `column` as ISO 8601 text, which costs far less than a `Date` for each value. */
+export function formatAsInstant(column: string): string {
+	return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 export const getTableStatements = memoizeByReference(
@@ -30,7 +34,10 @@ export const getTableStatements = memoizeByReference(
 		const ownerCondition = keyColumns.includes("owner_id") ? "owner_id = $1" : "id = $1";
 		const aliases = attributes
 			.filter(({ name }) => name !== "ownerId")
-			.map(({ name, field }) => `"${field}" AS "${name}"`);
+			.map(({ name, field, type }) => {
+				const column = `"${field}"`;
+				return `${type instanceof DataTypes.DATE ? formatAsInstant(column) : column} AS "${name}"`;
+			});
 		const assignments = columns.map((column) => `${column} = excluded.${column}`);
 		const toColumnValues = (row: FieldValues): FieldValues =>
 			Object.fromEntries(attributes.map(({ name, field }) => [field, row[name]]));
@@ -44,9 +51,6 @@ export const getTableStatements = memoizeByReference(
 				ON CONFLICT (${keyColumns.join()}) DO UPDATE SET ${assignments.join()}`,
 			serializeRows: (rows) => JSON.stringify(rows.map(toColumnValues)),
 			columnCount: columns.length,
-			instantAttributes: attributes
-				.filter(({ type }) => type instanceof DataTypes.DATE)
-				.map(({ name }) => name),
 		};
 	},
 );
