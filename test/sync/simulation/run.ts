@@ -8,10 +8,10 @@ const [seedCount = 10_000, firstSeed = 1] = process.argv.slice(2).map(Number);
 const workerCount = Math.min(seedCount, Math.ceil(availableParallelism() / 2));
 
 async function runWorker() {
-	const logStep = seedCount === 1 ? console.log : undefined;
+	const printTrace = seedCount === 1 ? console.log : undefined;
 	for (let index = cluster.worker.id - 1; index < seedCount; index += workerCount) {
 		const seed = firstSeed + index;
-		const { problems } = await simulate(seed, logStep);
+		const { problems } = await simulate(seed, printTrace);
 		process.send({ seed, problems });
 	}
 	cluster.worker.disconnect();

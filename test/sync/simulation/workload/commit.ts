@@ -22,11 +22,11 @@ function createUser(world, { appStore }, action) {
 
 function listEdits(book, changes) {
 	const lastChanges = new Map(changes.map((change) => [getRecordKey(change), change]));
-	return Array.from(lastChanges, ([key, { kind, id, record }]) => ({
+	return Array.from(lastChanges, ([key, { kind, id, record, derivedRecord }]) => ({
 		kind,
 		id,
 		key,
-		before: findRecord(book, kind, id) ?? null,
+		before: findRecord(book, kind, id) ?? derivedRecord ?? null,
 		after: record,
 	}));
 }

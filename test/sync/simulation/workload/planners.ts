@@ -1,8 +1,10 @@
 import { planBooking, planDeletion } from "@halfmoon/domain/appointments/booking";
 import { snapshotOf } from "@halfmoon/domain/appointments/lines";
 import { nextStatuses } from "@halfmoon/domain/appointments/status";
-import { remove } from "@halfmoon/domain/book/changes";
 import { shiftInstant } from "@halfmoon/domain/calendar/interval";
+import { listConflictChoices } from "@halfmoon/domain/conflicts/choices";
+import { listConflictGroups } from "@halfmoon/domain/conflicts/conflictGroups";
+import { planConflictResolution } from "@halfmoon/domain/conflicts/resolveConflict";
 import { planShare } from "@halfmoon/domain/finance/salonShare";
 import { paymentMethods } from "@halfmoon/domain/records/appointment";
 import { planRepricing } from "@halfmoon/domain/services/services";
@@ -65,6 +67,15 @@ export const planners = {
 		fields: { clientId: pickRecord("clients")?.id ?? clientId },
 	})),
 
+	editNotes: createAppointmentPlanner(({ nextSerial }) => ({
+		fields: { notes: `Note ${nextSerial()}` },
+	})),
+
+	/** Two phones that repeat one appointment derive the same ids for its dates. */
+	repeatAppointment: createAppointmentPlanner((_user, { seriesId }) => ({
+		repeat: { everyWeeks: 2, months: 1, seriesId },
+	})),
+
 	addService: createAppointmentPlanner(({ random, pickRecord }, { services }) => {
 		const service = pickRecord("services");
 		return service && { fields: { services: [...services, snapshotOf(service, random.id())] } };
@@ -99,8 +110,10 @@ export const planners = {
 
 	setSalonShare: ({ nextSerial }, book, context) => planShare(book, context, nextSerial()),
 
-	resolveConflict({ pickRecord }) {
-		const conflict = pickRecord("conflicts");
-		return conflict ? [remove("conflicts", conflict.id)] : [];
+	resolveConflict({ random }, book, context) {
+		const group = random.pick(listConflictGroups(book));
+		if (!group) return [];
+		const choice = random.pick(listConflictChoices(group, context.now));
+		return planConflictResolution(book, context, { group, choice, restoreAsCancelledAgreed: true });
 	},
 };
