@@ -67,3 +67,19 @@ test("a reply that is read an hour late does not set the clock back", async () =
 	const { error: now } = await a.appStore.commit((_book, { now }) => ({ error: now }));
 	expect(Date.parse(now)).toBe(clock.now());
 });
+
+test("edits under a fast clock are sent even if another phone has deleted their client", async () => {
+	const deletedClient = buildClient();
+	const { a, b, clock, serverBook } = await createDevicePair({ clients: [deletedClient] });
+	a.api.offline = true;
+	await b.remove("clients", deletedClient);
+	await clock.pass(MINUTE);
+	a.clockErrorMs = YEAR;
+	await a.edit("clients", deletedClient, { notes: "Allergic" });
+	await a.edit("clients", deletedClient, { name: "Renamed" });
+	await a.reconnect();
+	expect(serverBook.get("clients", deletedClient.id)).toMatchObject({
+		notes: "Allergic",
+		name: "Renamed",
+	});
+});

@@ -19,15 +19,20 @@ describe("the simulated workload", () => {
 	const listKinds = (writes) => new Set(writes.map(({ kind }) => kind));
 
 	beforeAll(async () => {
-		for (let seed = 1; seed <= 2 * SEEDS_PER_TEST; seed++) histories.push((await simulate(seed)).history);
+		for (let seed = 1; seed <= 2 * SEEDS_PER_TEST; seed++)
+			histories.push((await simulate(seed)).history);
 	});
 
 	test("puts every kind of record", () => {
-		expect(listKinds(listSentWrites().filter(({ record }) => record))).toEqual(new Set(recordTypes));
+		expect(listKinds(listSentWrites().filter(({ record }) => record))).toEqual(
+			new Set(recordTypes),
+		);
 	});
 
 	test("deletes from every collection", () => {
-		expect(listKinds(listSentWrites().filter(({ record }) => !record))).toEqual(new Set(collections));
+		expect(listKinds(listSentWrites().filter(({ record }) => !record))).toEqual(
+			new Set(collections),
+		);
 	});
 
 	test("saves changes with every planner", () => {

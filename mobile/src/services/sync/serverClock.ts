@@ -1,9 +1,15 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { CLOCK_FIELDS } from "@halfmoon/domain/sync/fieldGroups";
-import { getRecordKey, getTimeAfter, MAX_CLOCK_SKEW_MS } from "@halfmoon/domain/sync/version";
+import {
+	getLatestTime,
+	getRecordKey,
+	getTimeAfter,
+	MAX_CLOCK_SKEW_MS,
+	type Version,
+} from "@halfmoon/domain/sync/version";
 import type { Clock } from "../clock";
 import type { BookDatabase } from "./database/bookDatabase";
-import type { QueuedAction, QueuedWrite } from "./queue/queuedAction";
+import type { QueuedAction } from "./queue/queuedAction";
 
 /** The server's clock, read at some moment between two readings of the device's. */
 export interface ClockReading {
@@ -36,21 +42,22 @@ export function correctQueuedTimes(database: BookDatabase, serverTime: Instant):
 	const timesByRecord = new Map<string, Instant>();
 	const correctedFieldValues = new Map<Instant, Instant>();
 
-	const correctWrite = (write: QueuedWrite, updatedAt: Instant): QueuedWrite => {
-		if (!write.record) return { ...write, updatedAt };
-		const record = { ...write.record, updatedAt };
+	const correctVersion = <T extends Version>(version: T, updatedAt: Instant): T => {
+		if (!version.record) return { ...version, updatedAt };
+		const record = { ...version.record, updatedAt };
 		for (const name of CLOCK_FIELDS) {
-			const value = write.record[name];
+			const value = version.record[name];
 			if (!isAhead(value)) continue;
 			if (!correctedFieldValues.has(value)) correctedFieldValues.set(value, updatedAt);
 			Reflect.set(record, name, correctedFieldValues.get(value));
 		}
-		return { ...write, updatedAt, record };
+		return { ...version, updatedAt, record };
 	};
 
 	const correctedActions: QueuedAction[] = [];
 	let lastCorrectedTime: Instant | undefined;
-	for (let action of queue.listActions()) {
+	for (const queued of queue.listActions()) {
+		let action = queued;
 		if (action.origin !== "resend" && action.writes.some(({ updatedAt }) => isAhead(updatedAt))) {
 			const madeAt = Math.min(action.madeAt + cursor.clockOffset, Date.parse(serverTime));
 			const earlierTimes = action.writes.flatMap((write) => [
@@ -62,9 +69,16 @@ export function correctQueuedTimes(database: BookDatabase, serverTime: Instant):
 				...earlierTimes,
 			]);
 			lastCorrectedTime = time;
-			action = { ...action, writes: action.writes.map((write) => correctWrite(write, time)) };
-			correctedActions.push(action);
+			action = { ...action, writes: action.writes.map((write) => correctVersion(write, time)) };
 		}
+		if (action.dependencies?.some(({ updatedAt }) => isAhead(updatedAt))) {
+			const time = getLatestTime(action.writes.map(({ updatedAt }) => updatedAt));
+			const dependencies = action.dependencies.map((dependency) =>
+				isAhead(dependency.updatedAt) ? correctVersion(dependency, time) : dependency,
+			);
+			action = { ...action, dependencies };
+		}
+		if (action !== queued) correctedActions.push(action);
 		for (const write of action.writes) timesByRecord.set(getRecordKey(write), write.updatedAt);
 	}
 	for (const action of correctedActions) queue.table.set(action);

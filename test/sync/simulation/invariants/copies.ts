@@ -38,6 +38,14 @@ function parseChunk({ table, text }) {
 	return rows.map(({ record = null, id = record.id }) => ({ version: { kind, id, record } }));
 }
 
+/** Removing a chunk whose commit failed goes back to the previous generation, which may be corrupt. */
+function findEarlierCorruption(values, { number, generation }) {
+	return [...values.values()].find(
+		(other) =>
+			other.fault && other.number === number && Number(other.generation) < Number(generation),
+	)?.fault;
+}
+
 /** Replays the writes to one phone's disk. */
 function listDiskCopies(phone, diskWrites) {
 	const values = new Map();
@@ -49,9 +57,12 @@ function listDiskCopies(phone, diskWrites) {
 
 		const previousChunks = readableChunks;
 		readableChunks = listReadableChunks(values);
-		const destroyedBy = fault ?? (key.endsWith("/manifest") ? "wipe" : undefined);
-		for (const chunk of previousChunks.filter((each) => !readableChunks.includes(each)))
+		const cause = key.endsWith("/manifest") ? "wipe" : fault;
+		for (const chunk of previousChunks.filter((each) => !readableChunks.includes(each))) {
+			const destroyedBy =
+				cause ?? (text === undefined ? findEarlierCorruption(values, chunk) : undefined);
 			Object.assign(lifetimes.get(chunk), { endTick: tick, destroyedBy });
+		}
 		for (const chunk of readableChunks.filter((each) => !previousChunks.includes(each)))
 			lifetimes.set(chunk, { startTick: tick, endTick: Infinity });
 	}

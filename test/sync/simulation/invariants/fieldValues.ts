@@ -14,7 +14,9 @@ const valuesByRecord = new WeakMap();
 /** Ignores key order, null entries and the ids and times that the app generates. */
 function serializeValue(value) {
 	if (typeof value !== "object" || value === null) return JSON.stringify(value ?? null);
-	const keys = Object.keys(value).filter((key) => value[key] != null && !GENERATED_KEYS.includes(key));
+	const keys = Object.keys(value).filter(
+		(key) => value[key] != null && !GENERATED_KEYS.includes(key),
+	);
 	return `{${keys.sort().map((key) => `${key}:${serializeValue(value[key])}`)}}`;
 }
 
@@ -43,12 +45,19 @@ export function hasValue(record, { kind, path, value }) {
 	return (getFieldValues(kind, record).get(path) ?? EMPTY_VALUE) === value;
 }
 
+/** A new time sets the values of its group again, as when a supply is counted at the same quantity. */
+function listRestatedPaths({ kind, before, after }) {
+	const hasNewTime = (name) => CLOCK_FIELDS.includes(name) && before?.[name] !== after?.[name];
+	return (declarations[kind].fieldGroups ?? []).filter((group) => group.some(hasNewTime)).flat();
+}
+
 /** What an edit sets, as `{ kind, path, value }`. */
 export function listChangedValues({ kind, before, after }) {
 	if (!before && !after) return [];
 	const previous = before && after ? getFieldValues(kind, before) : new Map();
 	const next = getFieldValues(kind, after);
+	const restatedPaths = listRestatedPaths({ kind, before, after });
 	return [...new Set([...previous.keys(), ...next.keys()])]
-		.filter((path) => previous.get(path) !== next.get(path))
+		.filter((path) => previous.get(path) !== next.get(path) || restatedPaths.includes(path))
 		.map((path) => ({ kind, path, value: next.get(path) ?? EMPTY_VALUE }));
 }
