@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { put } from "@halfmoon/domain/book/changes";
+import { findRecord } from "@halfmoon/domain/book/book";
+import { listConflictGroups } from "@halfmoon/domain/conflicts/conflictGroups";
+import { planConflictResolution } from "@halfmoon/domain/conflicts/resolveConflict";
 import { validateRecord } from "@halfmoon/domain/records/validate";
 import { buildExpense } from "../../domain/test/builders";
 import { createMemoryApi } from "../standIns/memoryApi";
@@ -36,6 +39,7 @@ function createFormat1Phone() {
 			void phone.launch();
 			await clock.pass(1_000);
 		},
+		commitPlan: (planner) => clock.until(phone.appStore.commit(planner)),
 		/** Resolves to the server's book. */
 		async syncWithEmptyServer() {
 			server.calls.signup(ANA);
@@ -84,6 +88,19 @@ describe("a phone stored in format 1", () => {
 		expect(phone.listKeys("/1/books/")).toEqual([]);
 		await phone.restart();
 		expectWholeBook(phone);
+	});
+
+	test("can restore the values of its unreviewed conflict offline", async () => {
+		const phone = createFormat1Phone();
+		await phone.restart();
+		const getBook = () => phone.appStore.book.getState().book;
+		const request = { group: listConflictGroups(getBook())[0], choice: "useOther" };
+		await phone.commitPlan((book, context) => planConflictResolution(book, context, request));
+
+		const [{ lost, fields }] = shown.sync.lost;
+		const lostValues = Object.fromEntries(fields.map((name) => [name, lost.record[name]]));
+		expect(findRecord(getBook(), lost.kind, lost.id)).toMatchObject(lostValues);
+		expect(getBook().conflicts.all()).toEqual([]);
 	});
 
 	test("still sends its waiting edits", async () => {
