@@ -64,7 +64,7 @@ export function ChipChoice<Value>({
 	columnCount,
 }: ChipChoiceProps<Value>): ReactNode {
 	const cellStyle: ViewStyle | undefined = columnCount
-		? { flexGrow: 1, minWidth: `${100 / (columnCount + 1)}%` }
+		? { flexGrow: 1, minWidth: `${100 / (columnCount + 1)}%`, paddingHorizontal: space.xs }
 		: undefined;
 	return (
 		<View role="radiogroup" aria-label={label} style={layout.wrap}>

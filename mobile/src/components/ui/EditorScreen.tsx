@@ -20,6 +20,8 @@ const USUAL_FOOTER_HEIGHT = 66;
 interface EditorScreenProps extends Omit<StackScreenProps, "actions"> {
 	onSave(): void;
 	onDelete?(): void;
+	/** Stands beside the title. */
+	badge?: ReactNode;
 	/** For a main action other than a plain Save. */
 	button?: Partial<ButtonProps>;
 	/** Stands beside Save. */
@@ -34,6 +36,7 @@ export function EditorScreen({
 	title,
 	onSave,
 	onDelete,
+	badge,
 	button,
 	summary,
 	header,
@@ -43,8 +46,14 @@ export function EditorScreen({
 	const t = useText();
 	const { bottom } = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(USUAL_FOOTER_HEIGHT);
+	const actions = (
+		<>
+			{badge}
+			{onDelete && <DeleteButton onPress={onDelete} />}
+		</>
+	);
 	return (
-		<StackScreen title={title} actions={onDelete && <DeleteButton onPress={onDelete} />}>
+		<StackScreen title={title} actions={actions}>
 			<KeyboardAwareScrollView
 				ref={scrollRef}
 				bottomOffset={footerHeight + space.xl}

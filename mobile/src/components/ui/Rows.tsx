@@ -38,18 +38,26 @@ function RowContent({ label, detail, icon, tone, figure }: RowContentProps): Rea
 interface ListRowProps extends RowContentProps {
 	/** A button or an icon in place of the chevron. `onPress` does not cover it. */
 	trailing?: ReactNode;
+	/** Set on a row that shows and hides content beneath it. */
+	isExpanded?: boolean;
 	onPress?(): void;
 }
 
 /** A plain row of a panel. Put several in a `RowGroup`. */
-export function ListRow({ trailing, onPress, ...content }: ListRowProps): ReactNode {
+export function ListRow({ trailing, isExpanded, onPress, ...content }: ListRowProps): ReactNode {
 	const styles = useStyles();
 	return (
 		<View style={layout.row}>
 			{onPress ? (
-				<Touchable onPress={() => onPress()} style={[layout.fill, styles.row]}>
+				<Touchable
+					aria-expanded={isExpanded}
+					onPress={() => onPress()}
+					style={[layout.fill, styles.row]}
+				>
 					<RowContent {...content} />
-					{!trailing && <Icon name="chevron-forward" tone="muted" size={16} />}
+					{!trailing && (
+						<Icon name={isExpanded ? "chevron-down" : "chevron-forward"} tone="muted" size={16} />
+					)}
 				</Touchable>
 			) : (
 				<View style={[layout.fill, styles.row]}>

@@ -22,6 +22,7 @@ const keyboards = {
 	text: {},
 	name: { autoCapitalize: "words", autoCorrect: false },
 	search: { autoCapitalize: "words", autoCorrect: false, returnKeyType: "search" },
+	note: { multiline: true },
 	paragraphs: { multiline: true },
 	message: { multiline: true },
 	phone: { inputMode: "tel" },
@@ -35,7 +36,7 @@ const keyboards = {
 
 export interface TextFieldProps extends Pick<
 	TextInputProps,
-	"autoFocus" | "onSelectionChange" | "placeholder"
+	"autoFocus" | "onBlur" | "onSelectionChange" | "placeholder"
 > {
 	label: string;
 	/** Where several fields share one label. */

@@ -28,6 +28,7 @@ export const booking = {
 	newTitle: "New appointment",
 	title: "Appointment",
 	client: "Client",
+	clientAlert: "Alert: %{text}",
 	findClient: "Search or add a client",
 	likely: "Likely next",
 	addClient: "Add “%{name}” as a new client",

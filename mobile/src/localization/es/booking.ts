@@ -32,6 +32,7 @@ export const booking: Dictionary["booking"] = {
 	newTitle: "Nueva cita",
 	title: "Cita",
 	client: "Cliente",
+	clientAlert: "Alerta: %{text}",
 	findClient: "Busca o añade un cliente",
 	likely: "Probables",
 	addClient: "Añadir a «%{name}» como cliente",
