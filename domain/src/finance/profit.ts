@@ -10,6 +10,7 @@ import {
 	type Day,
 	type Month,
 } from "../calendar/days";
+import { roundMoney } from "../money/rounding";
 import { sumOf } from "../money/sum";
 import { expensesIn } from "./expenses";
 import { shareIn, WHOLE_IN_BASIS_POINTS } from "./salonShare";
@@ -33,8 +34,9 @@ export function earningsIn(book: Book, month: Month, lastDay: Day = lastDayOf(mo
 	const expensesCents = sumOf(expensesIn(book, month), ({ date, amountCents }) =>
 		date <= lastDay ? amountCents : 0,
 	);
-	const salonShareCents = Math.round(
+	const salonShareCents = roundMoney(
 		(revenueCents * (shareIn(book, month)?.basisPoints ?? 0)) / WHOLE_IN_BASIS_POINTS,
+		book.owner.currency,
 	);
 	const profitCents = revenueCents - expensesCents - salonShareCents;
 	return {

@@ -12,7 +12,7 @@ import {
 	type Weekday,
 } from "../calendar/days";
 import { minutesIn } from "../calendar/interval";
-import { allocate } from "../money/allocate";
+import { allocateMoney, roundMoney } from "../money/rounding";
 import { sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
 import { priceOfAll, tallyOfMonth, type Tally } from "./tally";
@@ -58,9 +58,10 @@ function rank(visits: readonly Appointment[]): Ranked {
 
 function serviceFigures(book: Book, visits: readonly Appointment[]): ServiceFigures[] {
 	const earned = visits.flatMap(({ services, priceCents }) => {
-		const parts = allocate(
+		const parts = allocateMoney(
 			priceCents,
 			services.map((line) => line.priceCents),
+			book.owner.currency,
 		);
 		return services.map((line, index) => ({ ...line, earnedCents: parts[index] ?? 0 }));
 	});
@@ -72,7 +73,7 @@ function serviceFigures(book: Book, visits: readonly Appointment[]): ServiceFigu
 			name,
 			count: lines.length,
 			revenueCents,
-			perHourCents: Math.round((revenueCents * 60) / minutesOfLines(lines)),
+			perHourCents: roundMoney((revenueCents * 60) / minutesOfLines(lines), book.owner.currency),
 		};
 	});
 }

@@ -9,16 +9,45 @@ export function isCurrencyCode(code: string): boolean {
 	return currencies.has(code);
 }
 
-/** Currencies whose code or name contains every word of `query`, sorted by name. */
+// `Intl` is not asked, because its answer depends on the phone's CLDR version and every device must
+// round alike.
+const ZERO_DECIMAL_CODES = new Set(
+	"AFN ALL BIF CLP COP DJF GNF HUF IDR IQD IRR ISK JPY KMF KPW KRW LAK LBP MGA MMK PKR PYG RWF SOS SYP UGX VND VUV XAF XOF XPF YER".split(
+		" ",
+	),
+);
+const THREE_DECIMAL_CODES = new Set(["BHD", "JOD", "KWD", "LYD", "OMR", "TND"]);
+
+/** The number of decimals that `currency` is displayed with. Amounts are stored in hundredths. */
+export function getCurrencyDecimals(currency: string): 0 | 2 | 3 {
+	if (ZERO_DECIMAL_CODES.has(currency)) return 0;
+	return THREE_DECIMAL_CODES.has(currency) ? 3 : 2;
+}
+
+/** `word` and its possible English or Spanish singulars. */
+function listWordForms(word: string): string[] {
+	return [word, word.replace(/(.{3})s$/, "$1"), word.replace(/(.{3})es$/, "$1")];
+}
+
+/** The folded names of `currency` in every language. */
+function getSearchableNames(currency: string): string {
+	return foldText(Object.values(currencies.get(currency) ?? {}).join(" "));
+}
+
+export function isWordOfCurrencyName(word: string, currency: string): boolean {
+	const nameWords = getSearchableNames(currency).split(" ");
+	return listWordForms(foldText(word)).some((form) => nameWords.includes(form));
+}
+
+/** Currencies whose code or names contain every word of `query` or its singular, sorted by name. */
 export function searchCurrencies(
 	query: string,
 	language: "en" | "es",
 ): { code: string; name: string }[] {
-	const queryWords = foldText(cleanLine(query)).split(" ");
-	const localized = [...currencies].map(([code, name]) => ({ code, name: name[language] }));
-	return sortedByName(
-		localized.filter(({ code, name }) =>
-			queryWords.every((word) => foldText(`${code} ${name}`).includes(word)),
-		),
-	);
+	const queryForms = foldText(cleanLine(query)).split(" ").map(listWordForms);
+	const matches = [...currencies].filter(([code]) => {
+		const text = `${code.toLowerCase()} ${getSearchableNames(code)}`;
+		return queryForms.every((forms) => forms.some((form) => text.includes(form)));
+	});
+	return sortedByName(matches.map(([code, name]) => ({ code, name: name[language] })));
 }

@@ -1,19 +1,28 @@
 import { InputProblem } from "../records/problems";
 import { cleanFigures } from "../text/clean";
-import { isCurrencyCode } from "./currencies";
+import { getCurrencyDecimals } from "./currencies";
+import { stripCurrencyMarks } from "./currencyMarks";
 
 /** How the phone writes numbers. It settles only what the text itself leaves open. */
 export interface NumberStyle {
 	group: string;
 	decimal: string;
-	/** The owner's currency as the app shows it, such as `kr` or `S/`. */
-	currencyMark?: string;
+}
+
+export interface MoneyStyle extends NumberStyle {
+	/** The owner's ISO 4217 code. */
+	currency: string;
+	/** `currency` as the app shows it, such as `kr` or `S/`. */
+	currencyMark: string;
 }
 
 /** Null where nothing was typed. */
 export type ParsedNumber = number | null | InputProblem;
 
-const CURRENCY_SIGN = /^[a-z]{0,3}[$¢£¤¥฿\u20a0-\u20c0]$/i;
+// One separator before three digits, which may be thousands or decimals.
+const AMBIGUOUS_SEPARATOR = /^[1-9]\d{0,2}([.,])\d{3}$/;
+// In a currency without decimals, `15.00` may be a mistyped `15.000`.
+const INCOMPLETE_GROUP = /^[1-9]\d{0,2}[.,]\d{1,2}$/;
 // Thousands, or India's lakhs, under one separator.
 const GROUPED = /^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;
 
@@ -22,9 +31,9 @@ function splitNumber(
 	style: NumberStyle,
 	decimals: number,
 ): [whole: string, fraction: string] | InputProblem {
-	const doubtful = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(text)?.[1];
-	if (doubtful && doubtful !== style.group) {
-		if (decimals < 3 || doubtful !== style.decimal) return new InputProblem("numberAmbiguous");
+	const separator = AMBIGUOUS_SEPARATOR.exec(text)?.[1];
+	if (separator && separator !== style.group) {
+		if (decimals < 3 || separator !== style.decimal) return new InputProblem("numberAmbiguous");
 	} else if (/^\d+$/.test(text) || GROUPED.test(text)) {
 		return [text, ""];
 	}
@@ -47,21 +56,38 @@ function parseScaled(typed: string, style: NumberStyle, decimals: number): Parse
 	return text.startsWith("-") && size > 0 ? -size : size;
 }
 
-/** An amount in cents. A currency sign or code may stand before or after it. */
-export function parseMoney(typed: string, style: NumberStyle): ParsedNumber {
-	const withoutMark = (mark: string): string => {
-		const word = mark.trim().toUpperCase();
-		const isMark =
-			CURRENCY_SIGN.test(word) ||
-			isCurrencyCode(word) ||
-			word === cleanFigures(style.currencyMark ?? "").toUpperCase();
-		return isMark ? "" : mark;
-	};
-	const text = cleanFigures(typed)
-		.replace(/^[^\d-]+(?=-?\d)/, withoutMark)
-		.replace(/^[^\d.,-]+(?=[.,]\d)/, withoutMark)
-		.replace(/(\d)(\D+)$/, (_, digit: string, mark: string) => digit + withoutMark(mark));
-	return parseScaled(text, style, 2);
+function hasTooManyDecimals(parsed: ParsedNumber): boolean {
+	return parsed instanceof InputProblem && parsed.key === "tooManyDecimals";
+}
+
+function parseZeroDecimalMoney(text: string, style: NumberStyle): ParsedNumber {
+	const group = AMBIGUOUS_SEPARATOR.exec(text)?.[1] ?? style.group;
+	const units = parseScaled(text, { ...style, group }, 0);
+	if (hasTooManyDecimals(units) || INCOMPLETE_GROUP.test(text)) {
+		return new InputProblem("wholeAmountRequired");
+	}
+	return typeof units === "number" ? units * 100 : units;
+}
+
+function parseThreeDecimalMoney(text: string, style: NumberStyle): ParsedNumber {
+	// Dinar prices are written as `12.500`, so that point is decimal in every region.
+	const hasDecimalPoint = AMBIGUOUS_SEPARATOR.exec(text)?.[1] === ".";
+	const thousandths = parseScaled(text, hasDecimalPoint ? { group: ",", decimal: "." } : style, 3);
+	if (typeof thousandths !== "number") return thousandths;
+	return thousandths % 10 === 0 ? thousandths / 10 : new InputProblem("thirdDecimal");
+}
+
+/** Parses `input` as an amount of `style.currency`, with an optional currency mark, in cents. */
+export function parseMoney(input: string, style: MoneyStyle): ParsedNumber {
+	const text = stripCurrencyMarks(cleanFigures(input), style.currency, style.currencyMark);
+	switch (getCurrencyDecimals(style.currency)) {
+		case 0:
+			return parseZeroDecimalMoney(text, style);
+		case 2:
+			return parseScaled(text, style, 2);
+		case 3:
+			return parseThreeDecimalMoney(text, style);
+	}
 }
 
 /** A quantity of stock, to three decimals. */

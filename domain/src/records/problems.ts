@@ -18,6 +18,8 @@ export const problemKeys = [
 	"numberInvalid",
 	"numberAmbiguous",
 	"tooManyDecimals",
+	"wholeAmountRequired",
+	"thirdDecimal",
 	"minutesInvalid",
 	"durationRange",
 	"cleanupRange",

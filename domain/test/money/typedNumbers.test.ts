@@ -6,9 +6,10 @@ import {
 	parseQuantity,
 } from "../../src/money/typedNumbers";
 
-const us = { group: ",", decimal: "." };
-const spain = { group: ".", decimal: "," };
-const france = { group: "\u202f", decimal: "," };
+const dollars = { currency: "USD", currencyMark: "$" };
+const us = { ...dollars, group: ",", decimal: "." };
+const spain = { ...dollars, group: ".", decimal: "," };
+const france = { ...dollars, group: "\u202f", decimal: "," };
 const plain = (result) => result?.key ?? result;
 
 test.each([
@@ -68,6 +69,41 @@ test.each([
 		}),
 		{ seed: 1, numRuns: 500 },
 	);
+});
+
+test.each([
+	["COP", "1.500.000", 150_000_000],
+	["COP", "$ 1.500.000,00", 150_000_000],
+	["COP", "15.000 pesos", 1_500_000],
+	["COP", "15.00", "wholeAmountRequired"],
+	["CLP", "15.00", "wholeAmountRequired"],
+	["CLP", "15 mil", "numberInvalid"],
+	["JPY", "5,000", 500_000],
+	["JPY", "5,000.5", "wholeAmountRequired"],
+	["JPY", "5000円", 500_000],
+	["JPY", "5万円", "numberInvalid"],
+	["VND", "150.000đ", 15_000_000],
+	["IDR", "Rp.150.000", 15_000_000],
+	["JOD", "12.500", 1250],
+	["JOD", "1,200.500", 120_050],
+	["JOD", "12.505", "thirdDecimal"],
+	["KWD", "0,125", "thirdDecimal"],
+	["PEN", "S/.50", 5000],
+	["PEN", "S/. 50.50", 5050],
+	["PEN", "S/ .50", 50],
+	["PEN", "50 soles", 5000],
+	["PKR", "Rs.500", 50_000],
+	["INR", "Rs.500", 50_000],
+	["INR", "5L", "numberInvalid"],
+])("in %s, the amount %j is %j in any region", (currency, text, expected) => {
+	for (const style of [us, spain, france]) {
+		expect(plain(parseMoney(text, { ...style, currency, currencyMark: currency }))).toBe(expected);
+	}
+});
+
+test("a comma in a dinar amount follows the region", () => {
+	expect(parseMoney("12,500", { ...spain, currency: "JOD" })).toBe(1250);
+	expect(parseMoney("12,500", { ...us, currency: "JOD" })).toBe(1_250_000);
 });
 
 test("a quantity takes three decimals", () => {

@@ -1,8 +1,10 @@
-import type { NumberStyle } from "@halfmoon/domain/money/typedNumbers";
+import { getCurrencyDecimals } from "@halfmoon/domain/money/currencies";
+import { roundMoney } from "@halfmoon/domain/money/rounding";
+import type { MoneyStyle, NumberStyle } from "@halfmoon/domain/money/typedNumbers";
 
 export interface NumberFormats {
 	/** For reading what the owner types. */
-	numberStyle: NumberStyle;
+	numberStyle: MoneyStyle;
 	money(cents: number): string;
 	/** Rounds `cents` to the currency's minor unit, for averages and rates. */
 	roundedMoney(cents: number): string;
@@ -25,33 +27,33 @@ export function numberFormatsFor(
 		formatters.set(key, formatter);
 		return formatter;
 	};
-	const usual = formatterFor({ style: "currency", currency });
-	const hasDecimals = usual.resolvedOptions().maximumFractionDigits !== 0;
+	const formatMoney = (cents: number, decimals: number): string =>
+		formatterFor({
+			style: "currency",
+			currency,
+			minimumFractionDigits: decimals,
+			maximumFractionDigits: decimals,
+		}).format(cents / 100);
+	const currencyDecimals = getCurrencyDecimals(currency);
+	// Amounts from before a change to a currency without decimals still show in full.
+	const getDecimals = (cents: number): number =>
+		cents % 100 === 0 ? currencyDecimals : Math.max(2, currencyDecimals);
 	const typed = (figure: string): string =>
 		style.decimal === "," ? figure.replace(".", ",") : figure;
 
 	return {
 		numberStyle: {
 			...style,
-			currencyMark: usual
-				.format(1)
-				.replace(/\d([.,]\d+)?/, "")
-				.trim(),
+			currency,
+			currencyMark: formatMoney(100, 0).replace("1", "").trim(),
 		},
-		money: (cents) => {
-			// Amounts from before a change to a currency without decimals still show in full.
-			const formatter =
-				hasDecimals || cents % 100 === 0
-					? usual
-					: formatterFor({ style: "currency", currency, minimumFractionDigits: 2 });
-			return formatter.format(cents / 100);
-		},
-		roundedMoney: (cents) => usual.format(cents / 100),
+		money: (cents) => formatMoney(cents, getDecimals(cents)),
+		roundedMoney: (cents) => formatMoney(roundMoney(cents, currency), currencyDecimals),
 		number: (value) => formatterFor({}).format(value),
 		percent: (fraction, decimals = 0) =>
 			formatterFor({ style: "percent", maximumFractionDigits: decimals }).format(fraction),
 		moneyInput: (cents) =>
-			cents === null ? "" : typed((cents / 100).toFixed(hasDecimals || cents % 100 ? 2 : 0)),
+			cents === null ? "" : typed((cents / 100).toFixed(Math.min(2, getDecimals(cents)))),
 		numberInput: (value) => (value === null ? "" : typed(String(Number(value.toFixed(3))))),
 	};
 }

@@ -20,6 +20,8 @@ test.each([
 	["en-US", "USD", -2550, "-$25.50"],
 	["en-US", "USD", 100_000_000, "$1,000,000.00"],
 	["es-ES", "EUR", 1_234_550, "12.345,50\u00a0€"],
+	["es-ES", "COP", 150_000_000, "1.500.000\u00a0COP"],
+	["en-US", "JOD", 1250, "JOD\u00a012.500"],
 	["en-US", "JPY", 1250, "¥12.50"],
 ])("%s shows %s %i as %s", (locale, currency, cents, expected) => {
 	expect(createFormats(locale, currency).money(cents)).toBe(expected);
@@ -47,11 +49,15 @@ test("a percentage has decimals only on request", () => {
 });
 
 describe.each(Object.keys(STYLES))("in %s", (locale) => {
-	test.each(["USD", "JPY", "KWD"])("a %s amount in a field parses back unchanged", (currency) => {
+	test.each([
+		["USD", 1],
+		["JPY", 100],
+		["KWD", 1],
+	])("a %s amount in a field parses back unchanged", (currency, unitCents) => {
 		const { moneyInput, numberStyle } = createFormats(locale, currency);
 		fc.assert(
 			fc.property(
-				fc.nat(100_000_000),
+				fc.nat(100_000_000).map((units) => units * unitCents),
 				(cents) => parseMoney(moneyInput(cents), numberStyle) === cents,
 			),
 			{ seed: 1 },
@@ -66,11 +72,11 @@ describe.each(Object.keys(STYLES))("in %s", (locale) => {
 		},
 	);
 
-	test("a displayed amount parses back in every currency", () => {
+	test.each([1200, 1_234_500])("%i cents, as displayed, parse back in every currency", (cents) => {
 		const unparsed = searchCurrencies("", "en").flatMap(({ code }) => {
 			const { money, numberStyle } = createFormats(locale, code);
-			const text = money(1_234_500);
-			return parseMoney(text, numberStyle) === 1_234_500 ? [] : text;
+			const text = money(cents);
+			return parseMoney(text, numberStyle) === cents ? [] : text;
 		});
 		expect(unparsed).toEqual([]);
 	});

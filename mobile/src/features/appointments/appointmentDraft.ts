@@ -13,7 +13,7 @@ import { servicesAsOfToday, usualServicesOf } from "@halfmoon/domain/appointment
 import type { Book } from "@halfmoon/domain/book/book";
 import { type Day, toLocalDate } from "@halfmoon/domain/calendar/days";
 import { type Instant, minutesIn } from "@halfmoon/domain/calendar/interval";
-import { type NumberStyle, parseMinutes, parseMoney } from "@halfmoon/domain/money/typedNumbers";
+import { type MoneyStyle, parseMinutes, parseMoney } from "@halfmoon/domain/money/typedNumbers";
 import type {
 	Appointment,
 	AppointmentService,
@@ -145,7 +145,7 @@ export function parseDraftLines(lines: readonly DraftLine[]): TypedLine[] {
 	return lines.map((line) => ({ ...line, durationMin: parseMinutes(line.durationMin) }));
 }
 
-export function parseAppointmentDraft(draft: AppointmentDraft, style: NumberStyle): BookingFields {
+export function parseAppointmentDraft(draft: AppointmentDraft, style: MoneyStyle): BookingFields {
 	const { clientId, start, notes, paymentMethod } = draft;
 	return {
 		clientId,

@@ -17,6 +17,8 @@ export const problems = {
 	numberInvalid: "Type a number, such as 12 or 12.50",
 	numberAmbiguous: "This could be thousands or decimals. Leave out the thousands separator",
 	tooManyDecimals: "This has too many decimals",
+	wholeAmountRequired: "Your currency has no decimals. Type a whole amount, such as 15000",
+	thirdDecimal: "A third decimal can't be kept. Round the amount to two decimals",
 	minutesInvalid: "Type whole minutes, such as 45",
 	durationRange: "Use 5 to 600 minutes",
 	cleanupRange: "Use 0 to 120 minutes",

@@ -19,6 +19,8 @@ export const problems: Dictionary["problems"] = {
 	numberInvalid: "Escribe un número, como 12 o 12,50",
 	numberAmbiguous: "Pueden ser miles o decimales. Escríbelo sin separador de miles",
 	tooManyDecimals: "Tiene demasiados decimales",
+	wholeAmountRequired: "Tu moneda no tiene decimales. Escribe un importe entero, como 15000",
+	thirdDecimal: "No se puede guardar un tercer decimal. Redondea el importe a dos decimales",
 	minutesInvalid: "Escribe minutos enteros, como 45",
 	durationRange: "Usa de 5 a 600 minutos",
 	cleanupRange: "Usa de 0 a 120 minutos",
