@@ -36,6 +36,11 @@ const inMobile = [
 	ban("^react-native$", "Use the kit's dialogs: Alert does nothing in a browser.", {
 		importNames: ["Alert"],
 	}),
+	ban(
+		"^react-native(-gesture-handler|-paper)?$",
+		"Use the kit's Touchable, which ignores a double tap.",
+		{ importNames: ["Pressable", "TouchableOpacity", "TouchableRipple", "Button"] },
+	),
 ];
 
 const inApi = [...inAllSource, ban("^@halfmoon/mobile(/|$)", "Shared rules belong in domain/.")];

@@ -66,7 +66,7 @@ test.describe("offline, with two completed visits today", () => {
 	});
 
 	test("a month in the billing history opens its completed appointments", async ({ page }) => {
-		await pressButton(page, /\$60.00 2 completed/);
+		await pressButton(page, /2 completed \$60.00/);
 		await expect(getGroup(page, /Test$/)).toHaveText([
 			/Bea Test.*Completed/,
 			/Ana Test.*Completed/,
@@ -174,5 +174,5 @@ test("the billing history pages back beyond twelve months", async ({ page, openB
 	await openBook(buildSeed({ appointments: [buildCompletedAppointment(ana, -400, "10:00")] }));
 	await openTab(page, "Finance");
 	await pressButton(page, "Earlier months");
-	await expect(getButton(page, /\$40.00 1 completed/)).toBeVisible();
+	await expect(getButton(page, /1 completed \$40.00/)).toBeVisible();
 });

@@ -31,8 +31,11 @@ export async function doubleTap(locator, { afterFirstTap } = {}) {
 		session.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp: timeMs / 1000 });
 	const dispatchTap = async (timeMs, drift) => {
 		const point = { x: box.x + box.width / 2 + drift, y: box.y + box.height / 2 };
-		await dispatchTouch("touchStart", [point], timeMs - TOUCH_DURATION_MS);
-		await dispatchTouch("touchEnd", [], timeMs);
+		// Sent together, because a delay between them would make a long press.
+		await Promise.all([
+			dispatchTouch("touchStart", [point], timeMs - TOUCH_DURATION_MS),
+			dispatchTouch("touchEnd", [], timeMs),
+		]);
 		await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
 	};
 
@@ -45,9 +48,9 @@ export async function doubleTap(locator, { afterFirstTap } = {}) {
 	await session.detach();
 }
 
-/** Lists the page's headings, dialogs, cards, figures and choices, once rendering is idle. */
+/** Lists the page's headings, dialogs, cards, figures and choices at the next frame. */
 async function readScreenOutline(page) {
-	await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+	await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 	const snapshot = await page.locator("body").ariaSnapshot();
 	return snapshot.match(/(heading|dialog|group|tab|radio|checkbox|switch) ".*"( \[\w+\])?/g);
 }

@@ -36,7 +36,7 @@ function CardRow({
 	accessory: ReactNode;
 	children: ReactNode;
 }): ReactNode {
-	const styles = useCardStyles();
+	const styles = useStyles();
 	if (!accessory) return children;
 	return (
 		<View style={layout.spread}>
@@ -60,7 +60,7 @@ export function RecordCard({
 	footer,
 	onPress,
 }: RecordCardProps): ReactNode {
-	const styles = useCardStyles();
+	const styles = useStyles();
 	const { scheme } = useTheme();
 	const body = (
 		<>
@@ -106,7 +106,7 @@ export function RecordCard({
 	);
 }
 
-const useCardStyles = themedStyles((colors) => ({
+const useStyles = themedStyles((colors) => ({
 	frame: {
 		overflow: "hidden",
 		borderWidth: 1,

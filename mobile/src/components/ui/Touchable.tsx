@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import {
+	// eslint-disable-next-line no-restricted-imports -- Every other control is built on this one.
 	Pressable,
 	StyleSheet,
 	type PressableProps,
