@@ -50,7 +50,7 @@ test("a series keeps its local time across a daylight-saving change", async ({
 	]);
 });
 
-test("dates that clash or fall in time off are skipped or moved before saving", async ({
+test("dates that clash or fall in time off are left out or moved before saving", async ({
 	page,
 	openBook,
 }) => {
@@ -74,8 +74,30 @@ test("dates that clash or fall in time off are skipped or moved before saving", 
 	await getRadio(dialog, "Move").first().click();
 	await getRadio(dialog, "11:00 AM").click();
 	await pressButton(dialog, "Save the series");
+	await expect(
+		page.getByText("Ana Test: 3 appointments booked, 1 not booked", { exact: true }),
+	).toBeVisible();
 
 	await expect(await openHistoryCards(page)).toHaveText([/10:00 AM/, /11:00 AM/, /10:00 AM/]);
+});
+
+test("moving a taken date asks for a time, and accepts any free one", async ({
+	page,
+	openBook,
+}) => {
+	await openBook(buildSeed({ appointments: [buildAppointmentFor(bea, 28, "10:00")] }));
+	await submitSeries(page);
+
+	const dialog = getDialog(page, "1 date is not free");
+	await getRadio(dialog, "Move").click();
+	await pressButton(dialog, "Save the series");
+	await expect(dialog.getByText("Pick a time to move it to")).toBeVisible();
+
+	await pressButton(dialog, /^Start: /);
+	await getDialog(page, "Start").getByLabel("Start").fill("16:20");
+	await pressButton(page, "OK");
+	await pressButton(dialog, "Save the series");
+	await expect(await openHistoryCards(page)).toHaveText([/10:00/, /10:00/, /4:20 PM/, /10:00/]);
 });
 
 test("a series booked offline reaches a second device", async ({ page, openBook, openDevice }) => {
@@ -119,6 +141,9 @@ test.describe("editing today's occurrence of a series with a later completed vis
 	test("cancels this and later ones", async ({ page }) => {
 		await pressButton(page, "Cancel appointment");
 		await pressButton(page, "This and later ones");
+		await expect(
+			page.getByText("Ana Test: 2 appointments cancelled", { exact: true }),
+		).toBeVisible();
 		await expect(await openHistoryCards(page)).toHaveText([
 			/Cancelled/,
 			/Completed/,

@@ -1,5 +1,4 @@
 import { planBooking } from "@halfmoon/domain/appointments/booking";
-import { planPatternBackfill } from "@halfmoon/domain/appointments/seriesPattern";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
 import {
 	ana,
@@ -18,12 +17,10 @@ const extendSeries = (phone) =>
 	phone.runPlanner((book, context) =>
 		planBooking(book, context, buildExtension(book, originalRecord)),
 	);
-const editSeries = (edit) => async (phone) => {
-	await phone.runPlanner((book) => planPatternBackfill(book, originalRecord));
-	await phone.runPlanner((book, context) =>
+const editSeries = (edit) => (phone) =>
+	phone.runPlanner((book, context) =>
 		planBooking(book, context, { originalRecord, scope: "thisAndLater", ...edit }),
 	);
-};
 const deleteClient = (phone) =>
 	phone.runPlanner((book, { now }) => planClientDeletion(book, ana.id, now));
 

@@ -6,6 +6,7 @@ import { validateInput, validateRecord, type ValidationResult } from "../records
 import { toInvalidError, type BookingError, type BookingRequest } from "./bookingRequest";
 import { orphansAppointment } from "./integrity";
 import { hasSameServices } from "./lines";
+import { isCompleted } from "./lookup";
 import { createAppointment, reviseAppointment } from "./revise";
 import { repeatSchema } from "./series";
 import { nextStatuses, withStatus } from "./status";
@@ -64,6 +65,9 @@ export function buildBookingEdit(
 		return { error: { kind: "statusChanged" } };
 	if (status !== after.status || (base && !hasSameServices(base, after)))
 		after = withStatus(book, after, status, context.now);
+	// A visit uses its supplies as of when it took place.
+	if (isCompleted(after) && after.start !== base?.start)
+		after = { ...after, completedAt: after.start < context.now ? after.start : context.now };
 
 	const clientChanges = client ? [put("clients", client.value)] : [];
 	const choseDeletedClient = !client && fields.clientId && !book.clients.get(fields.clientId);

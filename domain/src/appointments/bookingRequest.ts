@@ -12,7 +12,7 @@ import type { DateDecisions, SeriesPlacement } from "./seriesConflicts";
 export interface BookingRequest {
 	/** The appointment as the owner saw it, unless it is new. */
 	originalRecord?: Appointment;
-	/** Id for a new appointment. The editor generates it, so that a repeated Save creates nothing. */
+	/** Id for a new appointment. With it, a retry creates nothing twice and `decisions` stay valid. */
 	id?: string;
 	/** For an existing appointment, only what she changed. */
 	fields?: Partial<BookingFields>;

@@ -1,6 +1,7 @@
 import type { Book } from "../book/book";
 import type { Change } from "../book/changes";
 import type { Appointment, Status } from "../records/appointment";
+import { findFieldGroups } from "../sync/fieldGroups";
 import type { BookingRequest } from "./bookingRequest";
 import { byStart } from "./lookup";
 import type { DateDecision } from "./seriesConflicts";
@@ -34,7 +35,11 @@ function getActionUndo(
 	inverse: readonly Change[],
 ): readonly Change[] {
 	if (action === "booked" || action === "updated") return inverse;
-	return restrictUndo(afterAction, inverse, [action === "moved" ? "start" : "status"]);
+	const fields =
+		action === "moved"
+			? ["start", "completedAt"]
+			: findFieldGroups("appointments", ["status"]).flat();
+	return restrictUndo(afterAction, inverse, fields);
 }
 
 /** `inverse` reverses all of `request`. Returns null if the request's action changed nothing. */

@@ -1,8 +1,7 @@
 import type { Book } from "../book/book";
-import { put, type EditContext, type Plan } from "../book/changes";
+import { put, type Change, type EditContext, type Plan } from "../book/changes";
 import { listHoursConflicts } from "../calendar/availability";
 import type { Appointment } from "../records/appointment";
-import type { SeriesPattern } from "../records/seriesPattern";
 import type { ValidationResult } from "../records/validate";
 import { toInvalidError, type BookingError, type BookingRequest } from "./bookingRequest";
 import { listRepeatStarts } from "./series";
@@ -14,10 +13,10 @@ import {
 } from "./seriesConflicts";
 import { createSeriesDates, deriveSeriesId } from "./seriesCreation";
 import { listAffectedDates, reviseSeries, type DateEdit } from "./seriesEdits";
-import { derivePattern, planPatternUpdate } from "./seriesPattern";
+import { derivePattern, getSeriesPattern, planPatternUpdate } from "./seriesPattern";
 
 interface SeriesProposal {
-	pattern: SeriesPattern;
+	patternChanges: Change[];
 	/** The date in the editor. */
 	first: Appointment;
 	/** Dates that are already checked. */
@@ -28,7 +27,7 @@ interface SeriesProposal {
 /** Saves the proposal, or asks about each date that is not free and has no valid decision. */
 function planProposal(
 	book: Book,
-	{ pattern, first, fixedDates, dates }: SeriesProposal,
+	{ patternChanges, first, fixedDates, dates }: SeriesProposal,
 	decisions: DateDecisions = {},
 ): Plan<BookingError> {
 	const validDates = dates.flatMap((result) => (result.ok ? result.value : []));
@@ -39,7 +38,7 @@ function planProposal(
 	const placement = placeSeriesDates(book, fixedDates, validDates, agreedConflicts);
 	if (findDecisionErrors(book, placement, decisions).size > 0)
 		return { error: { kind: "askDates", placement, decisions } };
-	return [...planPlacement(placement, decisions), ...planPatternUpdate(book, pattern)];
+	return [...planPlacement(placement, decisions), ...patternChanges];
 }
 
 /** Starts a series at `appointment`, or extends the series `repeat.seriesId` from it. */
@@ -58,10 +57,11 @@ export function planRepeat(
 	const starts = repeat.seriesId ? [first.start, ...laterStarts] : laterStarts;
 	const fixedDates = repeat.seriesId ? [] : [first];
 	const dates = createSeriesDates(book, context, pattern, starts);
-	return planProposal(book, { pattern, first, fixedDates, dates }, decisions);
+	const patternChanges = planPatternUpdate(book, pattern);
+	return planProposal(book, { patternChanges, first, fixedDates, dates }, decisions);
 }
 
-/** Applies `edit` to its date, the later dates and the pattern. A cancellation spreads alone. */
+/** Applies `edit` to its date, the later dates and the pattern. With a cancellation, later dates take only the status. */
 export function planSeriesEdit(
 	book: Book,
 	context: EditContext,
@@ -75,8 +75,10 @@ export function planSeriesEdit(
 			put("appointments", { ...date, status: "cancelled" }),
 		);
 	}
-	const { pattern, dates } = reviseSeries(book, context, edit, laterDates);
+	const previousPattern = getSeriesPattern(book, edit.before);
+	const { pattern, dates } = reviseSeries(book, context, edit, previousPattern, laterDates);
 	if (!pattern.ok) return toInvalidError([pattern]);
-	const proposal = { pattern: pattern.value, first: after, fixedDates: [after], dates };
+	const patternChanges = planPatternUpdate(book, pattern.value, previousPattern);
+	const proposal = { patternChanges, first: after, fixedDates: [after], dates };
 	return planProposal(book, proposal, decisions);
 }

@@ -10,7 +10,7 @@ import { isScheduled } from "./lookup";
 import { findPatternDay, getPhase } from "./patternDays";
 import { reviseAppointment } from "./revise";
 import { listLaterDates, type SeriesDate } from "./series";
-import { findCommonest, getSeriesPattern } from "./seriesPattern";
+import { findCommonest } from "./seriesPattern";
 
 /** The edit of one date, which the pattern and the later dates are to follow. */
 export interface DateEdit {
@@ -119,14 +119,14 @@ function getMovedPatternStart(pattern: SeriesPattern, { before, after }: DateEdi
 	return instantAt(toLocalDate(pattern.start), wallMinutesOf(after.start));
 }
 
-/** Applies `edit` to the series' pattern and to `laterDates`. */
+/** Applies `edit` to `pattern` and to `laterDates`. */
 export function reviseSeries(
 	book: Book,
 	context: EditContext,
 	edit: DateEdit,
+	pattern: SeriesPattern,
 	laterDates: readonly Appointment[],
 ): { pattern: ValidationResult<SeriesPattern>; dates: ValidationResult<Appointment>[] } {
-	const pattern = getSeriesPattern(book, edit.before);
 	// A derived pattern can have the days from before an earlier move of the remaining dates.
 	const { start: anchor } = findCommonest<{ start: Instant }>(
 		[pattern, edit.before, ...laterDates],

@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type Change } from "../book/changes";
+import type { Change } from "../book/changes";
 import { groupBy } from "../book/groupBy";
 import {
 	instantAt,
@@ -42,7 +42,7 @@ export function derivePattern(seriesId: string, dates: NonEmptyList<Appointment>
 		services: findCommonest(dates, ({ services }) => getLinesKey(services)).services,
 		customPriceCents: getCustomPrice(findCommonest(dates, getCustomPrice)),
 		notes: findCommonest(dates, ({ notes }) => notes).notes,
-		updatedAt: dates[0].updatedAt,
+		updatedAt: dates[0].createdAt,
 	};
 }
 
@@ -62,17 +62,17 @@ export function getSeriesPattern(book: Book, date: SeriesDate): SeriesPattern {
 }
 
 /**
- * Stores the derived pattern of a series that has none. Commit it as an action of its own before
- * editing the series: two devices then create equal records, and their edits merge by field.
+ * Stores `pattern` as an edit of `previousPattern`, if given. A deleted client's pattern is not
+ * stored, because it holds her note.
  */
-export function planPatternBackfill(book: Book, date: Appointment): Change[] {
-	if (!isSeriesDate(date) || book.seriesPatterns.get(getPatternId(date.seriesId))) return [];
-	return planPatternUpdate(book, getSeriesPattern(book, date));
-}
-
-/** Stores `pattern` unless its client is deleted, so that her note does not outlive her. */
-export function planPatternUpdate(book: Book, pattern: SeriesPattern): Change[] {
-	return book.clients.get(pattern.clientId) ? [put("seriesPatterns", pattern)] : [];
+export function planPatternUpdate(
+	book: Book,
+	pattern: SeriesPattern,
+	previousPattern?: SeriesPattern,
+): Change[] {
+	if (!book.clients.get(pattern.clientId)) return [];
+	const derivedRecord = book.seriesPatterns.get(pattern.id) ? undefined : previousPattern;
+	return [{ kind: "seriesPatterns", id: pattern.id, record: pattern, derivedRecord }];
 }
 
 /** `lines` at today's names and prices, without archived and deleted services. */

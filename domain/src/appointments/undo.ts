@@ -50,7 +50,7 @@ function rebaseChange(book: Book, afterAction: Book, change: Change): Change | n
 }
 
 /**
- * Narrows `undo` to the field groups of `fields` and to the records that the action deleted. What
+ * Narrows `undo` to `fields` and to the records that the action deleted. What
  * else the action saved, including the records that it created, is kept.
  */
 export function restrictUndo(
@@ -62,9 +62,9 @@ export function restrictUndo(
 		const [before, after] = [change.record as FieldValues | null, findValues(afterAction, change)];
 		if (!before) return [];
 		if (!after) return change;
-		const groups = listDifferingGroups(change.kind, before, after).filter((group) =>
-			group.some((path) => fields.includes(path)),
-		);
+		const groups = listDifferingFields(change.kind, before, after)
+			.filter((path) => fields.includes(path))
+			.map((path): FieldGroup => [path]);
 		if (groups.length === 0) return [];
 		return { ...change, record: copyFieldGroups(change.kind, after, before, groups) } as Change;
 	});

@@ -8,7 +8,16 @@ import { findRecord, getTable, type Book } from "./book";
 
 /** A record put or, where `record` is null, deleted. */
 export type Change<K extends RecordType = RecordType> = {
-	[P in K]: { kind: P; id: string; record: RecordOf<P> | null };
+	[P in K]: {
+		kind: P;
+		id: string;
+		record: RecordOf<P> | null;
+		/**
+		 * For a record that was derived until now: its derived values. The change is then an edit of
+		 * those, so it merges by field with another device's, and its undo restores them.
+		 */
+		derivedRecord?: RecordOf<P>;
+	};
 }[K];
 
 /** What a rule needs from outside to stay pure. */
@@ -45,8 +54,9 @@ export function applyChanges(book: Book, changes: readonly Change[]): Book {
 }
 
 /** The changes that bring `book` back once `changes` have been applied to it. */
-export function inverseOf(book: Book, changes: readonly Pick<Change, "kind" | "id">[]): Change[] {
+export function inverseOf(book: Book, changes: readonly Omit<Change, "record">[]): Change[] {
 	return changes.map(
-		({ kind, id }) => ({ kind, id, record: findRecord(book, kind, id) ?? null }) as Change,
+		({ kind, id, derivedRecord }) =>
+			({ kind, id, record: findRecord(book, kind, id) ?? derivedRecord ?? null }) as Change,
 	);
 }

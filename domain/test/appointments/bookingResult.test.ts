@@ -54,3 +54,24 @@ describe("a series move with one date kept and one removed", () => {
 		expect(listStarts(undone)).toEqual(listStarts(crowded.book));
 	});
 });
+
+test("undoing a series move restores a pattern that was derived", () => {
+	const { undone } = saveAndUndo(book, buildSeriesEdit(series, buildMove("2027-03-11T14:00")));
+	expect(undone.seriesPatterns.all()).toMatchObject([{ start: toInstant("2027-03-05T10:00") }]);
+});
+
+describe("moving a completed visit", () => {
+	const visit = buildSeries({
+		1: { status: "completed", completedAt: toInstant("2027-03-12T07:00") },
+	});
+	const request = { originalRecord: visit.originalRecord, ...buildMove("2027-03-10T10:00") };
+	const { result, undone } = saveAndUndo(visit.book, request);
+
+	test("moves the time at which it used its supplies", () => {
+		expect(result.appointment.completedAt).toBe(toInstant("2027-03-10T10:00"));
+	});
+
+	test("is undone with that time", () => {
+		expect(listAppointments(undone)[1]).toEqual(visit.originalRecord);
+	});
+});

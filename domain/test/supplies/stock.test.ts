@@ -1,18 +1,30 @@
 import { planMovement, planRestock, planSupplyEdit } from "../../src/supplies/counting";
 import { listStockEvents } from "../../src/supplies/history";
 import { isLow, computeStock } from "../../src/supplies/stock";
-import { buildBook, buildLine, buildService, buildSupply, createEditContext } from "../builders";
+import {
+	buildBook,
+	buildClient,
+	buildLine,
+	buildService,
+	buildSupply,
+	createEditContext,
+} from "../builders";
 import { applyPlan, buildAppointmentAt, putRecord, saveBooking, toInstant } from "../helpers";
 
 const topCoat = buildSupply({ quantity: 10 });
 const buildUse = (quantity) => [{ supplyId: topCoat.id, quantity }];
 const gel = buildService({ supplyUse: buildUse(2) });
 const art = buildService({ durationMin: 15, supplyUse: buildUse(0.5) });
-const first = buildAppointmentAt("2027-01-07T10:00", { services: [buildLine(gel)] });
+const ana = buildClient();
+const first = buildAppointmentAt("2027-01-07T10:00", {
+	clientId: ana.id,
+	services: [buildLine(gel)],
+});
 const second = buildAppointmentAt("2027-01-07T14:00", {
 	services: [buildLine(gel), buildLine(art)],
 });
 const initial = buildBook({
+	clients: [ana],
 	supplies: [topCoat],
 	services: [gel, art],
 	appointments: [first, second],
@@ -27,7 +39,7 @@ const reopenVisit = (book) => saveBooking(book, { originalRecord: first, status:
 const getStock = (book) => computeStock(book, book.supplies.get(topCoat.id));
 const setQuantity = (quantity) => putRecord(initial, "supplies", { ...topCoat, quantity });
 const completeVisit = (book, originalRecord, now = AFTERNOON) =>
-	saveBooking(book, { originalRecord, status: "completed" }, now);
+	saveBooking(book, { originalRecord, status: "completed", earlyCompletionAgreed: true }, now);
 const syncVisit = (target, source, { id }) =>
 	putRecord(target, "appointments", source.appointments.get(id));
 const adjustStock = (book, delta, now = EVENING) =>

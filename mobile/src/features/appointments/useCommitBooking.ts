@@ -1,7 +1,6 @@
 import { planBooking } from "@halfmoon/domain/appointments/booking";
 import type { BookingError, BookingRequest } from "@halfmoon/domain/appointments/bookingRequest";
 import { summarizeBooking } from "@halfmoon/domain/appointments/bookingResult";
-import { planPatternBackfill } from "@halfmoon/domain/appointments/seriesPattern";
 import type { Change } from "@halfmoon/domain/book/changes";
 import { type Day, toLocalDate } from "@halfmoon/domain/calendar/days";
 import { useAppStore } from "../../context/AppStoreContext";
@@ -62,11 +61,6 @@ export function useCommitBooking(): (
 		if (options.showInlineError?.(outcome.error)) return false;
 		const answer = await promptForPlanError(outcome.error);
 		if (!answer) return false;
-
-		const { originalRecord, status } = request;
-		const editsPattern = originalRecord && !status && answer.scope === "thisAndLater";
-		if (editsPattern && !(await commit((book) => planPatternBackfill(book, originalRecord))))
-			return false;
 		return commitBooking({ ...request, ...answer }, options);
 	};
 }

@@ -3,7 +3,12 @@ import { inverseOf, type Change, type Planner } from "@halfmoon/domain/book/chan
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { listDifferingFields } from "@halfmoon/domain/sync/fieldGroups";
 import { restoreUnknownFields } from "@halfmoon/domain/sync/unknownData";
-import { getRecordKey, getTimeAfter, type FieldValues } from "@halfmoon/domain/sync/version";
+import {
+	getRecordKey,
+	getTimeAfter,
+	type FieldValues,
+	type Version,
+} from "@halfmoon/domain/sync/version";
 import { mapInTimeSlices } from "../timeSlicing";
 import { NotDownloadedError } from "./errors";
 import { createWrite } from "./queue/createWrite";
@@ -24,6 +29,17 @@ export interface CommitOptions {
 export type CommitOutcome<PlanError> =
 	{ ok: true; undo: Change[] } | { ok: false; error: PlanError };
 
+function toDerivedVersion({ kind, id, derivedRecord }: Change): Version | undefined {
+	if (!derivedRecord) return undefined;
+	return {
+		kind,
+		id,
+		record: { ...derivedRecord },
+		updatedAt: derivedRecord.updatedAt,
+		fieldTimes: null,
+	};
+}
+
 /** Leaves out the changes that change nothing. All writes of an action share one time. */
 async function createWrites(
 	replica: Replica,
@@ -33,18 +49,16 @@ async function createWrites(
 	const lastChanges = [
 		...new Map(changes.map((change) => [getRecordKey(change), change])).values(),
 	];
-	const candidates = await mapInTimeSlices(
-		replica.clock,
-		lastChanges,
-		({ kind, id, ...change }) => {
-			const shown = findRecord(replica.book, kind, id) as FieldValues | undefined;
-			const record = restoreUnknownFields(shown, change.record) as FieldValues | null;
-			const isChanged =
-				shown && record ? listDifferingFields(kind, shown, record).length > 0 : shown || record;
-			const edit = { kind, id, record };
-			return isChanged ? [{ edit, shown, current: replica.getCurrentVersion(edit) }] : [];
-		},
-	);
+	const candidates = await mapInTimeSlices(replica.clock, lastChanges, (change) => {
+		const { kind, id } = change;
+		const shown = findRecord(replica.book, kind, id) as FieldValues | undefined;
+		const record = restoreUnknownFields(shown, change.record) as FieldValues | null;
+		const isChanged =
+			shown && record ? listDifferingFields(kind, shown, record).length > 0 : shown || record;
+		const edit = { kind, id, record };
+		const current = replica.getCurrentVersion(edit) ?? toDerivedVersion(change);
+		return isChanged ? [{ edit, shown, current }] : [];
+	});
 	const edits = candidates.flat();
 	const time = getTimeAfter(
 		now,
@@ -56,9 +70,15 @@ async function createWrites(
 }
 
 /** A deleted record comes back as it was stored, not with the fallbacks shown for unknown values. */
-function listUndoChanges(replica: Replica, writes: readonly QueuedWrite[]): Change[] {
+function listUndoChanges(
+	replica: Replica,
+	plan: readonly Change[],
+	writes: readonly QueuedWrite[],
+): Change[] {
+	const changesByKey = new Map(plan.map((change) => [getRecordKey(change), change]));
+	const writtenChanges = writes.flatMap((write) => changesByKey.get(getRecordKey(write)) ?? []);
 	const deletedKeys = new Set(writes.filter(({ record }) => !record).map(getRecordKey));
-	return inverseOf(replica.book, writes).map((change) =>
+	return inverseOf(replica.book, writtenChanges).map((change) =>
 		deletedKeys.has(getRecordKey(change))
 			? ({ ...change, record: replica.getCurrentVersion(change)?.record ?? null } as Change)
 			: change,
@@ -77,7 +97,7 @@ async function planAndQueue<PlanError>(
 	if ("error" in plan) return { ok: false, error: plan.error };
 
 	const writes = await createWrites(replica, plan, now);
-	const undo = listUndoChanges(replica, writes);
+	const undo = listUndoChanges(replica, plan, writes);
 	const rejectedIds = plan
 		.flatMap((change) => queue.listActionsForRecord(change))
 		.filter(({ error }) => error)

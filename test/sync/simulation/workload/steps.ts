@@ -37,8 +37,8 @@ function runPlanner(world, phone) {
 
 function undoLastSave(world, phone) {
 	const { lastSave } = phone;
-	return commitAction(world, phone, "undoLastSave", (_user, book) =>
-		lastSave ? planUndo(book, lastSave.book, lastSave.undo) : [],
+	return commitAction(world, phone, "undoLastSave", (_user, book, { now }) =>
+		lastSave ? planUndo(book, lastSave.book, lastSave.undo, now) : [],
 	);
 }
 
@@ -85,7 +85,9 @@ async function dismissLostEditsNotice(_world, { appStore }) {
 async function signOut({ random, history }, phone) {
 	if (random.chance(0.5)) return;
 	const { waitingCount, rejected } = phone.appStore.sync.getState();
-	history.recordNotice("signOut", phone, { warnsOfUnsentEdits: waitingCount + rejected.length > 0 });
+	history.recordNotice("signOut", phone, {
+		warnsOfUnsentEdits: waitingCount + rejected.length > 0,
+	});
 	await phone.appStore.account.signOut();
 }
 
