@@ -29,6 +29,7 @@ export function createClientMaker(random: Random): (createdAt: Instant) => Clien
 		id: random.id(),
 		name: unusedName(),
 		phone: random.chance(94) ? phoneNumber(names.size) : null,
+		alert: null,
 		notes: random.chance(35) ? random.oneOf(clientNotes) : null,
 		birthday: random.chance(25) ? birthday() : null,
 		createdAt,

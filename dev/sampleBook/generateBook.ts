@@ -88,6 +88,9 @@ export function generateBook(options: BookOptions): SampleBook {
 			stockMovements: [],
 			conflicts: [],
 			salonShares: [],
+			accountEntries: [],
+			productSales: [],
+			refunds: [],
 		},
 	};
 }

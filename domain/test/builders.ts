@@ -59,6 +59,24 @@ export const buildStockMovement = builder("stockMovements", {
 	delta: 5,
 	occurredAt: "2027-01-07T08:00:00.000Z",
 });
+export const buildAccountEntry = builder("accountEntries", {
+	clientId: randomUUID(),
+	type: "prepayment",
+	amountCents: 2000,
+	method: "cash",
+	occurredAt: "2027-01-05T12:00:00.000Z",
+});
+export const buildProductSale = builder("productSales", {
+	name: "Cuticle oil",
+	amountCents: 800,
+	method: "cash",
+	occurredAt: "2027-01-07T12:00:00.000Z",
+});
+export const buildRefund = builder("refunds", {
+	amountCents: 1000,
+	method: "cash",
+	occurredAt: "2027-01-07T12:00:00.000Z",
+});
 export const buildConflict = builder("conflicts", {
 	reason: "concurrentEdit",
 	actionId: randomUUID(),
@@ -109,6 +127,9 @@ export const builders = {
 	expenses: buildExpense,
 	salonShares: buildSalonShare,
 	stockMovements: buildStockMovement,
+	accountEntries: buildAccountEntry,
+	productSales: buildProductSale,
+	refunds: buildRefund,
 	conflicts: buildConflict,
 };
 

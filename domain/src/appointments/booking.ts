@@ -1,14 +1,13 @@
 import type { Book } from "../book/book";
-import {
-	applyChanges,
-	put,
-	remove,
-	type Change,
-	type EditContext,
-	type Plan,
-} from "../book/changes";
+import { applyChanges, put, remove, type EditContext, type Plan } from "../book/changes";
 import { listHoursConflicts } from "../calendar/availability";
 import { toLocalDate } from "../calendar/days";
+import {
+	planAppointmentMoney,
+	planVisitDeletion,
+	type PaymentQuestion,
+} from "../payments/appointmentMoney";
+import type { PaymentOutcome } from "../payments/paymentReversal";
 import { buildBookingEdit, type BookingEdit } from "./bookingEdit";
 import type { BookingError, BookingRequest } from "./bookingRequest";
 import { findClash, takesNewTime } from "./clashes";
@@ -113,12 +112,19 @@ export function planBooking(
 
 	const changes = [...edit.clientChanges, ...plan];
 	const error = findIntegrityError(book, changes, context.now);
-	return error ? { error } : changes;
+	return error ? { error } : planAppointmentMoney(book, changes, request, context.now);
 }
 
-export function planDeletion(book: Book, id: string, scope: EditScope): Change[] {
+/** A deposit of a deleted appointment becomes credit. A paid visit needs `paymentOutcome`. */
+export function planDeletion(
+	book: Book,
+	id: string,
+	scope: EditScope,
+	paymentOutcome?: PaymentOutcome,
+): Plan<PaymentQuestion> {
 	const appointment = book.appointments.get(id);
 	if (!appointment) return [];
+	if (isCompleted(appointment)) return planVisitDeletion(book, appointment, paymentOutcome);
 	const later = scope === "thisAndLater" ? listLaterDates(book.appointments, appointment) : [];
 	return [appointment, ...later].map((each) => remove("appointments", each.id));
 }

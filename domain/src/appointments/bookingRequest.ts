@@ -1,5 +1,6 @@
 import type { HoursConflict } from "../calendar/availability";
 import type { Instant } from "../calendar/interval";
+import type { MoneyAnswers, MoneyQuestion } from "../payments/appointmentMoney";
 import type { Appointment, Status } from "../records/appointment";
 import type { FieldErrors } from "../records/problems";
 import type { ValidationResult } from "../records/validate";
@@ -9,7 +10,7 @@ import type { EditScope, Repeat } from "./series";
 import type { DateDecisions, SeriesPlacement } from "./seriesConflicts";
 
 /** Every way of making or changing an appointment: Save, a drag, a status button. */
-export interface BookingRequest {
+export interface BookingRequest extends MoneyAnswers {
 	/** The appointment as the owner saw it, unless it is new. */
 	originalRecord?: Appointment;
 	/** Id for a new appointment. With it, a retry creates nothing twice and `decisions` stay valid. */
@@ -31,6 +32,7 @@ export interface BookingRequest {
 
 export type BookingError =
 	| IntegrityError
+	| MoneyQuestion
 	| { kind: "invalid"; errors: FieldErrors }
 	| { kind: "statusChanged" }
 	| { kind: "askRecreation" }

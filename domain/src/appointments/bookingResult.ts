@@ -1,5 +1,6 @@
 import type { Book } from "../book/book";
 import type { Change } from "../book/changes";
+import { isMoneyChange } from "../payments/monthRecords";
 import type { Appointment, Status } from "../records/appointment";
 import { findFieldGroups } from "../sync/fieldGroups";
 import type { BookingRequest } from "./bookingRequest";
@@ -23,6 +24,13 @@ export interface BookingResult {
 	undo: readonly Change[];
 }
 
+/** A change of status can also set or clear the payment and the tip. */
+const STATUS_FIELDS = findFieldGroups("appointments", [
+	"status",
+	"paymentMethod",
+	"tipCents",
+]).flat();
+
 function getAction({ originalRecord, status, repeat, fields }: BookingRequest): BookingAction {
 	if (status) return status;
 	if (!originalRecord || repeat) return "booked";
@@ -35,11 +43,16 @@ function getActionUndo(
 	inverse: readonly Change[],
 ): readonly Change[] {
 	if (action === "booked" || action === "updated") return inverse;
-	const fields =
-		action === "moved"
-			? ["start", "completedAt"]
-			: findFieldGroups("appointments", ["status"]).flat();
-	return restrictUndo(afterAction, inverse, fields);
+	if (action === "moved")
+		return restrictUndo(afterAction, inverse, ["start", "completedAt", "occurredAt"]);
+	return [
+		...restrictUndo(
+			afterAction,
+			inverse.filter((change) => !isMoneyChange(change)),
+			STATUS_FIELDS,
+		),
+		...inverse.filter(isMoneyChange),
+	];
 }
 
 /** `inverse` reverses all of `request`. Returns null if the request's action changed nothing. */
@@ -50,7 +63,8 @@ export function summarizeBooking(
 ): BookingResult | null {
 	const { originalRecord, decisions = {} } = request;
 	const action = getAction(request);
-	const undo = getActionUndo(afterAction, action, inverse);
+	// Money that changed hands with the appointment can only go back together with it.
+	const undo = request.clientChangeOutcome ? inverse : getActionUndo(afterAction, action, inverse);
 	const saved = undo
 		.filter(({ kind, id }) => kind === "appointments" && decisions[id]?.action !== "keep")
 		.flatMap(({ id }) => afterAction.appointments.get(id) ?? [])

@@ -9,7 +9,7 @@ export function nextStatuses(status: Status): readonly Status[] {
 
 /**
  * Completing a visit records what it takes from stock. Any other status gives that back, and keeps
- * `completedAt` for the next completion.
+ * `completedAt` for the next completion. A change of status clears the fee.
  */
 export function withStatus(
 	book: Book,
@@ -17,7 +17,8 @@ export function withStatus(
 	status: Status,
 	now: Instant,
 ): Appointment {
-	if (status !== "completed") return { ...appointment, status, supplyUse: null };
+	const feeCents = status === appointment.status ? appointment.feeCents : null;
+	if (status !== "completed") return { ...appointment, status, feeCents, supplyUse: null };
 	const used = listSuppliesUsed(book, appointment);
 	const completedAt =
 		appointment.status === "completed"

@@ -1,4 +1,5 @@
-import type { PaymentMethod, Status } from "../records/appointment";
+import type { AccountEntryType } from "../records/accountEntry";
+import type { Status, Tender } from "../records/appointment";
 import type { ExpenseCategory } from "../records/expense";
 import type { FollowUpMark } from "../records/followUpMark";
 import type { MessageKind, ThemeChoice } from "../records/owner";
@@ -43,7 +44,18 @@ type HeaderKey =
 	| "business"
 	| "email"
 	| "slotMinutes"
-	| "theme";
+	| "theme"
+	| "alert"
+	| "balance"
+	| "paymentParts"
+	| "tipMethod"
+	| "fee"
+	| "visitNote"
+	| "type"
+	| "recipient"
+	| "appointment"
+	| "product"
+	| "quantity";
 
 /** The localized text of an export. */
 export interface ExportLabels {
@@ -56,7 +68,8 @@ export interface ExportLabels {
 	formatHeader(key: HeaderKey): string;
 	formatTemplateHeader(kind: MessageKind): string;
 	formatStatus(status: Status): string;
-	formatPaymentMethod(method: PaymentMethod): string;
+	formatPaymentMethod(method: Tender): string;
+	formatEntryType(type: AccountEntryType): string;
 	formatCategory(category: ExpenseCategory): string;
 	formatFollowUp(kind: FollowUpMark["kind"]): string;
 	formatTheme(theme: ThemeChoice): string;

@@ -13,9 +13,10 @@ import type { SupplyUse } from "../records/supply";
 import { computeStock } from "../supplies/stock";
 import { foldText } from "../text/clean";
 import type { ExportLabels } from "./labels";
+import { definePaymentSheets } from "./paymentSheets";
 import type { SheetType } from "./sheetTypes";
 
-type SheetColumn<T> = readonly [header: string, getCell: (record: T) => CsvCell];
+export type SheetColumn<T> = readonly [header: string, getCell: (record: T) => CsvCell];
 
 export interface Sheet<T> {
 	getSortKey(record: T): string;
@@ -70,6 +71,7 @@ export function defineSheets(
 	];
 
 	return {
+		...definePaymentSheets(book, labels),
 		clients: {
 			getSortKey: getNameSortKey,
 			columns: [

@@ -37,6 +37,6 @@ export function planImport(
 ): Plan {
 	const selectedRows = rows.filter((row) => isRowSelected(row, toggledIndexes));
 	return excludeSyncedClients(selectedRows, clients, clientsSnapshot).map(({ details }) =>
-		put("clients", { id: newId(), ...details, createdAt: now, updatedAt: now }),
+		put("clients", { id: newId(), alert: null, ...details, createdAt: now, updatedAt: now }),
 	);
 }

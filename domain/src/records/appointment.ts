@@ -6,6 +6,10 @@ import { supplyUseSchema } from "./supply";
 
 export const statuses = ["scheduled", "completed", "cancelled", "no_show"] as const;
 export const paymentMethods = ["cash", "card", "transfer", "other"] as const;
+/** What can settle a charge: a payment method, or the client's account. */
+export const tenders = [...paymentMethods, "account"] as const;
+
+const paymentPartSchema = z.object({ method: z.enum(tenders), amountCents: field.positiveAmount });
 
 /** A service as it was when booked. */
 const appointmentServiceSchema = z.object({
@@ -32,15 +36,27 @@ export const appointmentSchema = z
 		start: field.instant,
 		end: field.instant,
 		status: z.enum(statuses),
-		priceCents: field.cents,
+		priceCents: field.wholeNumber(0, limits.maxAmountCents, "priceRange"),
 		/** Needed beside the price, since a custom one may equal the sum of the services. */
 		customPrice: field.orNull(z.boolean()),
 		notes: field.notes,
 		services: appointmentServicesSchema,
 		seriesId: field.orNull(field.id),
 		seriesEveryWeeks: field.orNull(repeatWeeksSchema),
+		/** Pays what `paymentParts` leave of the bill. */
 		paymentMethod: field.orNull(z.enum(paymentMethods)),
-		tipCents: field.orNull(field.cents),
+		paymentParts: field.orNull(z.array(paymentPartSchema).check(z.maxLength(limits.paymentParts))),
+		/** Without a `paymentMethod`, charges what the parts leave to the client's account. */
+		paysLater: field.orNull(z.boolean()),
+		tipCents: field.orNull(field.amount),
+		/** Null if the tip was paid like the visit. */
+		tipMethod: field.orNull(z.enum(paymentMethods)),
+		/** Charged to the client's account while the appointment is cancelled or a no-show. */
+		feeCents: field.orNull(field.amount),
+		/** The UTC month of the earliest deposit. Deposits are looked up from that shard on. */
+		depositMonth: field.orNull(field.month),
+		/** Shown at the client's next visit. */
+		visitNote: field.notes,
 		completedAt: field.orNull(field.instant),
 		/** What the visit took from stock, fixed when it was completed. */
 		supplyUse: field.orNull(
@@ -57,9 +73,16 @@ export const appointmentSchema = z
 			path: ["end"],
 			when: ({ issues }) => issues.length === 0,
 		}),
+		z.refine(({ priceCents, services }) => priceCents <= limits.maxPriceCents * services.length, {
+			error: field.problem("priceRange"),
+			path: ["priceCents"],
+			when: ({ issues }) => issues.length === 0,
+		}),
 	);
 
 export type Appointment = z.output<typeof appointmentSchema>;
 export type AppointmentService = z.output<typeof appointmentServiceSchema>;
 export type Status = (typeof statuses)[number];
+export type Tender = (typeof tenders)[number];
+export type PaymentPart = z.output<typeof paymentPartSchema>;
 export type PaymentMethod = (typeof paymentMethods)[number];

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { cleanFigures } from "../text/clean";
 import * as field from "./fields";
+import { limits } from "./limits";
 
 const LEAP_YEAR = "2000";
 const MAX_PHONE_LENGTH = 20;
@@ -29,6 +30,8 @@ export const clientSchema = z.object({
 	id: field.id,
 	name: field.name,
 	phone: phoneSchema,
+	/** What must be known before every visit, such as an allergy. */
+	alert: field.blankAsNull(field.line(limits.shortTextLength, "shortTextTooLong")),
 	notes: field.notes,
 	birthday: field.orNull(birthdaySchema),
 	createdAt: field.instant,

@@ -1,6 +1,7 @@
 import { NIL as NIL_UUID } from "uuid";
 import type * as z from "zod/mini";
 import { endOfLines } from "../appointments/lines";
+import { accountEntrySchema } from "./accountEntry";
 import { appointmentSchema } from "./appointment";
 import { clientSchema } from "./client";
 import { createConflictSchema } from "./conflict";
@@ -8,6 +9,8 @@ import { declareRecord, type Declaration } from "./declaration";
 import { expenseSchema } from "./expense";
 import { followUpMarkSchema } from "./followUpMark";
 import { messageKinds, ownerSchema } from "./owner";
+import { productSaleSchema } from "./productSale";
+import { refundSchema } from "./refund";
 import { salonShareSchema } from "./salonShare";
 import { seriesPatternSchema } from "./seriesPattern";
 import { serviceSchema } from "./service";
@@ -31,7 +34,9 @@ const editableRecords = {
 		dateField: "start",
 		fieldGroups: [
 			["services", "priceCents", "customPrice"],
-			["status", "completedAt", "supplyUse"],
+			["status", "completedAt", "supplyUse", "feeCents"],
+			["paymentMethod", "paymentParts", "paysLater"],
+			["tipCents", "tipMethod"],
 			["seriesId", "seriesEveryWeeks"],
 		],
 		derivedFields: { end: ({ start, services }) => endOfLines(start, services) },
@@ -65,6 +70,20 @@ const editableRecords = {
 		fallbacks: { category: "other" },
 	}),
 	salonShares: declareRecord(salonShareSchema),
+	accountEntries: declareRecord(accountEntrySchema, {
+		dateField: "occurredAt",
+		fieldGroups: [["type", "toClientId"]],
+		fallbacks: { method: "other" },
+	}),
+	productSales: declareRecord(productSaleSchema, {
+		dateField: "occurredAt",
+		fieldGroups: [
+			["amountCents", "quantity"],
+			["method", "clientId"],
+		],
+		fallbacks: { method: "other" },
+	}),
+	refunds: declareRecord(refundSchema, { dateField: "occurredAt", fallbacks: { method: "other" } }),
 };
 
 // The book, storage, sync and the API's routes all work from this one list.

@@ -16,7 +16,7 @@ export const expenseSchema = z
 		id: field.id,
 		/** For a monthly expense, its first payment. */
 		date: field.day,
-		amountCents: field.cents,
+		amountCents: field.amount,
 		category: z.enum(expenseCategories),
 		note: field.notes,
 		monthly: z._default(z.boolean(), false),

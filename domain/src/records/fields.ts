@@ -82,6 +82,8 @@ export const clockTime = z
 	.check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, problem("timeInvalid")));
 
 export const cents = wholeNumber(0, limits.maxPriceCents, "priceRange");
+export const amount = wholeNumber(0, limits.maxAmountCents, "amountRange");
+export const positiveAmount = amount.check(z.positive(problem("aboveZero")));
 export const durationMin = wholeNumber(
 	limits.minDurationMin,
 	limits.maxDurationMin,

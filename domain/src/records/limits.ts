@@ -1,6 +1,7 @@
 export const limits = {
 	nameLength: 80,
 	notesLength: 5_000,
+	shortTextLength: 200,
 	unitLength: 20,
 	templateLength: 1_000,
 	servicesPerAppointment: 20,
@@ -11,5 +12,8 @@ export const limits = {
 	maxRepeatWeeks: 8,
 	maxRepeatMonths: 12,
 	maxPriceCents: 100_000_000,
+	/** For sums that are not the price of a service. Thousands of them still add up exactly. */
+	maxAmountCents: 1_000_000_000_000,
+	paymentParts: 10,
 	maxQuantity: 1_000_000_000,
 } as const;

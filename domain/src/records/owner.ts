@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { endsAfter } from "../calendar/clock";
 import { isCurrencyCode } from "../money/currencies";
+import { phoneSchema } from "./client";
 import * as field from "./fields";
 import { limits } from "./limits";
 
@@ -22,6 +23,9 @@ export const ownerSchema = z
 		id: field.id,
 		email: z.string(),
 		businessName: field.title,
+		businessAddress: field.paragraphs(limits.shortTextLength, "shortTextTooLong"),
+		businessPhone: phoneSchema,
+		taxNumber: field.blankAsNull(field.title),
 		currency: currencySchema,
 		workStart: field.clockTime,
 		workEnd: field.clockTime,
@@ -50,6 +54,9 @@ export type OwnerSettings = Omit<Owner, "id" | "email" | "createdAt" | "updatedA
 
 export const defaultOwnerSettings: OwnerSettings = {
 	businessName: "",
+	businessAddress: null,
+	businessPhone: null,
+	taxNumber: null,
 	currency: "USD",
 	workStart: "09:00",
 	workEnd: "18:00",

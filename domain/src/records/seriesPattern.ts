@@ -13,7 +13,7 @@ export const seriesPatternSchema = z.object({
 	everyWeeks: repeatWeeksSchema,
 	services: appointmentServicesSchema,
 	/** Null charges the sum of the services. */
-	customPriceCents: field.orNull(field.cents),
+	customPriceCents: field.orNull(field.amount),
 	notes: field.notes,
 	updatedAt: field.instant,
 });

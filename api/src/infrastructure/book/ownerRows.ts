@@ -1,4 +1,10 @@
-import { QueryTypes, type Sequelize, type Transaction, type WhereAttributeHash } from "sequelize";
+import {
+	DataTypes,
+	QueryTypes,
+	type Sequelize,
+	type Transaction,
+	type WhereAttributeHash,
+} from "sequelize";
 import { collections, type RecordType } from "@halfmoon/domain/records/collections";
 import type { FieldValues, Version } from "@halfmoon/domain/sync/version";
 import type { BookModels, Source } from "../models/bookModels";
@@ -24,11 +30,14 @@ export function toVersion(source: Source, row: FieldValues): Version {
 	} as Version;
 }
 
-function formatInstants(row: FieldValues): FieldValues {
-	const entries = Object.entries(row).map(([name, value]) => [
-		name,
-		value instanceof Date ? value.toISOString() : value,
-	]);
+/** Converts the driver's dates to ISO 8601 text, and its bigint strings to numbers. */
+function toJsonValues(model: BookModels[Source], row: FieldValues): FieldValues {
+	const attributes = model.getAttributes();
+	const entries = Object.entries(row).map(([name, value]) => {
+		if (value instanceof Date) return [name, value.toISOString()];
+		const isBigint = value !== null && attributes[name]?.type instanceof DataTypes.BIGINT;
+		return [name, isBigint ? Number(value) : value];
+	});
 	return Object.fromEntries(entries);
 }
 
@@ -64,7 +73,9 @@ export class OwnerRows {
 			raw: true,
 			transaction,
 		});
-		return (rows as unknown as FieldValues[]).map((row) => toVersion(source, formatInstants(row)));
+		return (rows as unknown as FieldValues[]).map((row) =>
+			toVersion(source, toJsonValues(this.tables[source], row)),
+		);
 	}
 
 	/**

@@ -1,7 +1,7 @@
 // Builds, from a model's attributes, the SQL that Sequelize's query API cannot express: parts of a
 // UNION or of a data-modifying WITH. Only model definitions reach the text. `$1` is the owner's id.
 
-import { DataTypes, type Model, type ModelStatic } from "sequelize";
+import { DataTypes, type DataType, type Model, type ModelStatic } from "sequelize";
 import { memoizeByReference } from "@halfmoon/domain/book/memoize";
 import type { FieldValues } from "@halfmoon/domain/sync/version";
 
@@ -21,6 +21,12 @@ export function formatAsInstant(column: string): string {
 	return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
+function selectColumn(column: string, type: DataType): string {
+	if (type instanceof DataTypes.DATE) return formatAsInstant(column);
+	// The driver returns a bigint as a string. A double holds every valid amount exactly.
+	return type instanceof DataTypes.BIGINT ? `${column}::float8` : column;
+}
+
 export const getTableStatements = memoizeByReference(
 	(model: ModelStatic<Model>): TableStatements => {
 		const table = model.tableName;
@@ -34,10 +40,7 @@ export const getTableStatements = memoizeByReference(
 		const ownerCondition = keyColumns.includes("owner_id") ? "owner_id = $1" : "id = $1";
 		const aliases = attributes
 			.filter(({ name }) => name !== "ownerId")
-			.map(({ name, field, type }) => {
-				const column = `"${field}"`;
-				return `${type instanceof DataTypes.DATE ? formatAsInstant(column) : column} AS "${name}"`;
-			});
+			.map(({ name, field, type }) => `${selectColumn(`"${field}"`, type)} AS "${name}"`);
 		const assignments = columns.map((column) => `${column} = excluded.${column}`);
 		const toColumnValues = (row: FieldValues): FieldValues =>
 			Object.fromEntries(attributes.map(({ name, field }) => [field, row[name]]));

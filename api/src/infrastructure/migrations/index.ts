@@ -4,6 +4,7 @@ import { restoreGaps } from "./003-restore-gaps";
 import { fieldMerge } from "./004-field-merge";
 import { seriesPatterns } from "./005-series-patterns";
 import { storageUsage } from "./006-storage-usage";
+import { payments } from "./007-payments";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
@@ -14,4 +15,5 @@ export const migrations: Migration[] = [
 	fieldMerge,
 	seriesPatterns,
 	storageUsage,
+	payments,
 ];

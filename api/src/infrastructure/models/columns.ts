@@ -7,7 +7,7 @@ import {
 } from "sequelize";
 import type { RecordType, RecordOf } from "@halfmoon/domain/records/collections";
 
-const { BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+const { BIGINT, BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
 export type Table<Row extends object> = ModelStatic<Model<Row> & Row>;
 
@@ -25,6 +25,9 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 	owner: {
 		email: TEXT,
 		businessName: TEXT,
+		businessAddress: TEXT,
+		businessPhone: TEXT,
+		taxNumber: TEXT,
 		currency: TEXT,
 		workStart: TEXT,
 		workEnd: TEXT,
@@ -34,11 +37,11 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		templates: JSONB,
 		createdAt: DATE,
 	},
-	clients: { name: TEXT, phone: TEXT, notes: TEXT, birthday: TEXT, createdAt: DATE },
+	clients: { name: TEXT, phone: TEXT, alert: TEXT, notes: TEXT, birthday: TEXT, createdAt: DATE },
 	services: {
 		name: TEXT,
 		durationMin: INTEGER,
-		priceCents: INTEGER,
+		priceCents: BIGINT,
 		color: TEXT,
 		archived: BOOLEAN,
 		cleanupMin: INTEGER,
@@ -50,14 +53,20 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		start: DATE,
 		end: DATE,
 		status: TEXT,
-		priceCents: INTEGER,
+		priceCents: BIGINT,
 		customPrice: BOOLEAN,
 		notes: TEXT,
 		services: JSONB,
 		seriesId: UUID,
 		seriesEveryWeeks: INTEGER,
 		paymentMethod: TEXT,
-		tipCents: INTEGER,
+		paymentParts: JSONB,
+		paysLater: BOOLEAN,
+		tipCents: BIGINT,
+		tipMethod: TEXT,
+		feeCents: BIGINT,
+		depositMonth: TEXT,
+		visitNote: TEXT,
 		completedAt: DATE,
 		supplyUse: JSONB,
 		createdAt: DATE,
@@ -68,7 +77,7 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		start: DATE,
 		everyWeeks: INTEGER,
 		services: JSONB,
-		customPriceCents: INTEGER,
+		customPriceCents: BIGINT,
 		notes: TEXT,
 	},
 	supplies: {
@@ -91,13 +100,42 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 	followUpMarks: { kind: TEXT, subjectId: UUID, occasion: TEXT, until: DATEONLY },
 	expenses: {
 		date: DATEONLY,
-		amountCents: INTEGER,
+		amountCents: BIGINT,
 		category: TEXT,
 		note: TEXT,
 		monthly: BOOLEAN,
 		lastMonth: TEXT,
 	},
 	salonShares: { firstMonth: TEXT, basisPoints: INTEGER },
+	accountEntries: {
+		clientId: UUID,
+		type: TEXT,
+		amountCents: BIGINT,
+		method: TEXT,
+		appointmentId: UUID,
+		toClientId: UUID,
+		note: TEXT,
+		occurredAt: DATE,
+	},
+	productSales: {
+		name: TEXT,
+		amountCents: BIGINT,
+		quantity: DOUBLE,
+		method: TEXT,
+		clientId: UUID,
+		appointmentId: UUID,
+		supplyId: UUID,
+		occurredAt: DATE,
+	},
+	refunds: {
+		amountCents: BIGINT,
+		method: TEXT,
+		clientId: UUID,
+		appointmentId: UUID,
+		productSaleId: UUID,
+		note: TEXT,
+		occurredAt: DATE,
+	},
 	conflicts: {
 		reason: TEXT,
 		actionId: UUID,

@@ -74,6 +74,12 @@ export function useBookingPrompts(): (
 				));
 				return decisions && { decisions };
 			}
+			case "askDeposit":
+				return { depositOutcome: "credit" };
+			case "askPayment":
+				return { paymentOutcome: "credit" };
+			case "askClientChange":
+				return { clientChangeOutcome: "credit" };
 			case "clash":
 				await showClashAlert(planError.clash);
 				return null;

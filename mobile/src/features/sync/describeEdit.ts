@@ -25,8 +25,8 @@ export function getRecordTitle(context: DisplayContext, { kind, id, record }: Ch
 	const shown = record ?? findRecord(book, kind, id);
 	const kindName = t(`sync.kinds.${kind}`);
 	if (!shown) return kindName;
-	if ("clientId" in shown) {
-		const detail = kind === "appointments" ? format.dayAndTime(shown.start) : kindName;
+	if ("clientId" in shown && shown.clientId) {
+		const detail = "status" in shown ? format.dayAndTime(shown.start) : kindName;
 		return `${formatClientName(shown.clientId, context)} · ${detail}`;
 	}
 	if ("name" in shown) return shown.name;

@@ -1,7 +1,7 @@
 import type { Book } from "@halfmoon/domain/book/book";
 import { minutesOf } from "@halfmoon/domain/calendar/clock";
 import { findClientName } from "@halfmoon/domain/conflicts/conflictGroups";
-import type { AppointmentService } from "@halfmoon/domain/records/appointment";
+import type { AppointmentService, PaymentPart, Tender } from "@halfmoon/domain/records/appointment";
 import type { RecordOf, RecordType } from "@halfmoon/domain/records/collections";
 import type { MessageKind } from "@halfmoon/domain/records/owner";
 import type { SupplyUse } from "@halfmoon/domain/records/supply";
@@ -64,6 +64,24 @@ const formatSupplyUse: Formatter<SupplyUse[]> = (uses, { t, format, book }) =>
 		})
 		.join("\n");
 
+const formatSupplyName: Formatter<string> = (id, { t, book }) =>
+	book.supplies.get(id)?.name ?? t("sync.deletedSupply");
+
+const formatAppointment: Formatter<string> = (id, { t, format, book }) => {
+	const appointment = book.appointments.get(id);
+	return appointment ? format.dayAndTime(appointment.start) : t("sync.deletion");
+};
+
+const formatMethod: Formatter<Tender> = (method, { t }) => t(`finance.methods.${method}`);
+
+const formatPaymentParts: Formatter<PaymentPart[]> = (parts, { t, format }) =>
+	parts
+		.map(
+			({ method, amountCents }) =>
+				`${t(`finance.methods.${method}`)} · ${format.money(amountCents)}`,
+		)
+		.join("\n");
+
 const formatColor: Formatter<string> = (color, { t }) => {
 	const names = Object.keys(serviceColors) as (keyof typeof serviceColors)[];
 	const name = names.find((each) => serviceColors[each] === color.toUpperCase());
@@ -74,6 +92,9 @@ const fieldDisplays: FieldDisplays = {
 	owner: {
 		email: ["account.email", formatText],
 		businessName: ["settings.businessName", formatText],
+		businessAddress: ["ledger.fields.businessAddress", formatText],
+		businessPhone: ["sync.fields.phone", formatText],
+		taxNumber: ["ledger.fields.taxNumber", formatText],
 		currency: ["settings.currency", formatText],
 		workStart: ["settings.opens", formatClockTime],
 		workEnd: ["settings.closes", formatClockTime],
@@ -103,6 +124,7 @@ const fieldDisplays: FieldDisplays = {
 		name: ["common.name", formatText],
 		phone: ["sync.fields.phone", formatText],
 		notes: ["common.notes", formatText],
+		alert: ["ledger.fields.alert", formatText],
 		birthday: ["clients.birthday", (birthday, { format }) => format.birthday(birthday)],
 	},
 	services: {
@@ -125,12 +147,14 @@ const fieldDisplays: FieldDisplays = {
 		services: ["booking.services", formatServiceLines],
 		seriesId: ["booking.standing", formatBoolean, "sync.no"],
 		seriesEveryWeeks: ["sync.fields.repeat", formatWeeks, "common.none"],
-		paymentMethod: [
-			"booking.payment",
-			(method, { t }) => t(`finance.methods.${method}`),
-			"finance.methods.none",
-		],
+		paymentMethod: ["booking.payment", formatMethod, "finance.methods.none"],
+		paymentParts: ["ledger.fields.paymentParts", formatPaymentParts, "sync.no"],
+		paysLater: ["ledger.fields.paysLater", formatBoolean, "sync.no"],
 		tipCents: ["sync.fields.tip", formatMoney, "common.none"],
+		tipMethod: ["ledger.fields.tipMethod", formatMethod, "finance.methods.none"],
+		feeCents: ["ledger.types.fee", formatMoney, "common.none"],
+		depositMonth: ["ledger.types.deposit", formatMonth, "common.none"],
+		visitNote: ["ledger.fields.visitNote", formatText],
 		completedAt: ["booking.status.completed", formatInstant],
 		supplyUse: ["sync.fields.suppliesUsed", formatSupplyUse, "common.none"],
 	},
@@ -152,10 +176,7 @@ const fieldDisplays: FieldDisplays = {
 		notes: ["common.notes", formatText],
 	},
 	stockMovements: {
-		supplyId: [
-			"sync.kinds.supplies",
-			(id, { t, book }) => book.supplies.get(id)?.name ?? t("sync.deletedSupply"),
-		],
+		supplyId: ["sync.kinds.supplies", formatSupplyName],
 		reason: ["sync.kinds.stockMovements", (reason, { t }) => t(`sync.stockReasons.${reason}`)],
 		delta: ["business.quantity", formatNumber],
 		occurredAt: ["common.date", formatInstant],
@@ -179,6 +200,39 @@ const fieldDisplays: FieldDisplays = {
 		note: ["finance.note", formatText],
 		monthly: ["finance.monthly", formatBoolean],
 		lastMonth: ["sync.fields.lastMonth", formatMonth, "sync.noEnd"],
+	},
+	accountEntries: {
+		clientId: ["booking.client", formatClientName],
+		type: ["ledger.fields.type", (type, { t }) => t(`ledger.types.${type}`)],
+		amountCents: ["finance.amount", formatMoney],
+		method: ["booking.payment", formatMethod, "finance.methods.none"],
+		appointmentId: ["sync.kinds.appointments", formatAppointment, "common.none"],
+		toClientId: ["ledger.fields.recipient", formatClientName, "common.none"],
+		note: ["finance.note", formatText],
+		occurredAt: ["common.date", formatInstant],
+	},
+	productSales: {
+		name: ["common.name", formatText],
+		amountCents: ["finance.amount", formatMoney],
+		quantity: ["business.quantity", formatNumber],
+		method: ["booking.payment", formatMethod, "finance.methods.none"],
+		clientId: ["booking.client", formatClientName, "common.none"],
+		appointmentId: ["sync.kinds.appointments", formatAppointment, "common.none"],
+		supplyId: ["sync.kinds.supplies", formatSupplyName, "common.none"],
+		occurredAt: ["common.date", formatInstant],
+	},
+	refunds: {
+		amountCents: ["finance.amount", formatMoney],
+		method: ["booking.payment", formatMethod, "finance.methods.none"],
+		clientId: ["booking.client", formatClientName, "common.none"],
+		appointmentId: ["sync.kinds.appointments", formatAppointment, "common.none"],
+		productSaleId: [
+			"ledger.types.product",
+			(id, { t, book }) => book.productSales.get(id)?.name ?? t("sync.deletion"),
+			"common.none",
+		],
+		note: ["finance.note", formatText],
+		occurredAt: ["common.date", formatInstant],
 	},
 	salonShares: {
 		firstMonth: ["settings.from", formatMonth],

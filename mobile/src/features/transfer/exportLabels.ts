@@ -22,6 +22,7 @@ export function createExportLabels({ t, format }: Locale): ExportLabels {
 		formatTemplateHeader: (kind) => `${t("messages.message")}: ${t(`messages.kinds.${kind}`)}`,
 		formatStatus: (status) => translateKey(`booking.status.${status}`),
 		formatPaymentMethod: (method) => translateKey(`finance.methods.${method}`),
+		formatEntryType: (type) => translateKey(`ledger.types.${type}`),
 		formatCategory: (category) => translateKey(`finance.categories.${category}`),
 		formatFollowUp: (kind) => translateKey(`transfer.followUps.${kind}`),
 		formatTheme: (theme) => t(`settings.themes.${theme}`),

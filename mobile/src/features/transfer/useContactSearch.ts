@@ -7,7 +7,10 @@ import type { PhoneContact } from "../../services/platform";
 
 function toTableEntry({ id, name, phones, birthday }: PhoneContact): [string, Client] {
 	const phone = phones[0] ?? null;
-	return [id, { id, name, phone, birthday, notes: null, createdAt: "", updatedAt: "" }];
+	return [
+		id,
+		{ id, name, phone, birthday, alert: null, notes: null, createdAt: "", updatedAt: "" },
+	];
 }
 
 /** Filters and sorts `contacts` with the client search. */

@@ -24,6 +24,7 @@ export const finance = {
 		card: "Card",
 		transfer: "Transfer",
 		other: "Other",
+		account: "On account",
 		none: "Not recorded",
 	},
 	closeOut: "Close-out",

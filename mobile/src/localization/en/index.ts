@@ -7,6 +7,7 @@ import { common } from "./common";
 import { conflicts } from "./conflicts";
 import { finance } from "./finance";
 import { followUps } from "./followUps";
+import { ledger } from "./ledger";
 import { messages } from "./messages";
 import { problems } from "./problems";
 import { reports } from "./reports";
@@ -24,6 +25,7 @@ export const en = {
 	conflicts,
 	finance,
 	followUps,
+	ledger,
 	messages,
 	problems,
 	reports,

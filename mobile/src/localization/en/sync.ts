@@ -65,6 +65,9 @@ export const sync = {
 		timeOff: "Time off",
 		followUpMarks: "Follow-up",
 		expenses: "Expense",
+		accountEntries: "Account entry",
+		productSales: "Product sale",
+		refunds: "Refund",
 		salonShares: "Salon's share",
 	},
 	fields: {

@@ -26,6 +26,7 @@ export const finance: Dictionary["finance"] = {
 		card: "Tarjeta",
 		transfer: "Transferencia",
 		other: "Otro",
+		account: "A cuenta",
 		none: "Sin registrar",
 	},
 	closeOut: "Cierre del día",

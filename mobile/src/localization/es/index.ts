@@ -8,6 +8,7 @@ import { common } from "./common";
 import { conflicts } from "./conflicts";
 import { finance } from "./finance";
 import { followUps } from "./followUps";
+import { ledger } from "./ledger";
 import { messages } from "./messages";
 import { problems } from "./problems";
 import { reports } from "./reports";
@@ -25,6 +26,7 @@ export const es: Dictionary = {
 	conflicts,
 	finance,
 	followUps,
+	ledger,
 	messages,
 	problems,
 	reports,

@@ -68,6 +68,9 @@ export const sync: Dictionary["sync"] = {
 		timeOff: "Tiempo libre",
 		followUpMarks: "Pendiente",
 		expenses: "Gasto",
+		accountEntries: "Movimiento de cuenta",
+		productSales: "Venta de producto",
+		refunds: "Reembolso",
 		salonShares: "Parte del salón",
 	},
 	fields: {

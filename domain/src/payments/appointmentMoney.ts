@@ -1,0 +1,253 @@
+// What a change to an appointment does to its money, and the questions that it raises.
+
+import { holdsSlot, isCompleted, isScheduled } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { applyChanges, put, remove, type Change, type Plan } from "../book/changes";
+import type { Instant } from "../calendar/interval";
+import { sumAmounts, sumOf } from "../money/sum";
+import type { Appointment } from "../records/appointment";
+import { getAccount } from "./accounts";
+import { getBill, isSplitPart, joinPaymentParts } from "./bill";
+import { getDepositCents, listDeposits, payBackDeposit, releaseDeposit } from "./deposits";
+import {
+	hasRecordedPayment,
+	listBillRefunds,
+	listVisitEntries,
+	planPaymentReversal,
+	type PaymentOutcome,
+} from "./paymentReversal";
+import { getFeeCents } from "./postings";
+
+export const depositOutcomes = ["fee", "credit", "payback"] as const;
+export type DepositOutcome = (typeof depositOutcomes)[number];
+
+/** The money moves to the new client, or stays with the previous one as credit. */
+export const clientChangeOutcomes = ["move", "credit"] as const;
+export type ClientChangeOutcome = (typeof clientChangeOutcomes)[number];
+
+export interface MoneyAnswers {
+	depositOutcome?: DepositOutcome;
+	paymentOutcome?: PaymentOutcome;
+	clientChangeOutcome?: ClientChangeOutcome;
+}
+
+export type PaymentQuestion = { kind: "askPayment"; receivedCents: number; tipCents: number };
+
+export type MoneyQuestion =
+	| PaymentQuestion
+	/** `count` is the number of appointments that have a deposit. */
+	| { kind: "askDeposit"; depositCents: number; count: number }
+	| { kind: "askClientChange"; amountCents: number; fromClientId: string; toClientId: string };
+
+interface Transition {
+	before: Appointment;
+	after: Appointment;
+}
+
+/** `book` holds the earlier steps' changes, and `before` as the appointment. */
+type Step = (
+	book: Book,
+	transition: Transition,
+	options: MoneyAnswers & { now: Instant },
+) => { fields?: Partial<Appointment>; changes?: Change[] };
+
+const NO_PAYMENT = { paymentMethod: null, paymentParts: null, paysLater: null };
+const NO_TIP = { tipCents: null, tipMethod: null };
+
+const isReopening = ({ before, after }: Transition): boolean =>
+	isCompleted(before) && !isCompleted(after);
+const isCancellation = ({ before, after }: Transition): boolean =>
+	isScheduled(before) && !holdsSlot(after);
+const isClientChange = ({ before, after }: Transition): boolean =>
+	before.clientId !== after.clientId;
+
+function findPaymentQuestion(book: Book, visit: Appointment): PaymentQuestion | undefined {
+	if (!hasRecordedPayment(book, visit)) return undefined;
+	const { received, tipCents } = getBill(book, visit);
+	return { kind: "askPayment", receivedCents: sumAmounts(received), tipCents };
+}
+
+/** True if the visit stays completed and has a recorded payment. */
+function staysPaid(book: Book, { before, after }: Transition): boolean {
+	return isCompleted(before) && isCompleted(after) && hasRecordedPayment(book, before);
+}
+
+function findClientChangeQuestion(
+	book: Book,
+	transitions: readonly Transition[],
+): MoneyQuestion | undefined {
+	const getPaidCents = (transition: Transition): number =>
+		getDepositCents(book, transition.before) +
+		(staysPaid(book, transition) ? sumAmounts(getBill(book, transition.before).received) : 0);
+	const paid = transitions.filter((each) => isClientChange(each) && getPaidCents(each) > 0);
+	if (!paid[0]) return undefined;
+	return {
+		kind: "askClientChange",
+		amountCents: sumOf(paid, getPaidCents),
+		fromClientId: paid[0].before.clientId,
+		toClientId: paid[0].after.clientId,
+	};
+}
+
+function findDepositQuestion(
+	book: Book,
+	transitions: readonly Transition[],
+): MoneyQuestion | undefined {
+	const amounts = transitions
+		.filter(isCancellation)
+		.map(({ before }) => getDepositCents(book, before))
+		.filter((cents) => cents > 0);
+	if (amounts.length === 0) return undefined;
+	return {
+		kind: "askDeposit",
+		depositCents: sumOf(amounts, (cents) => cents),
+		count: amounts.length,
+	};
+}
+
+function findQuestion(
+	book: Book,
+	transitions: readonly Transition[],
+	answers: MoneyAnswers,
+): MoneyQuestion | undefined {
+	const reopening = answers.paymentOutcome ? undefined : transitions.find(isReopening);
+	return (
+		(reopening && findPaymentQuestion(book, reopening.before)) ??
+		(answers.clientChangeOutcome ? undefined : findClientChangeQuestion(book, transitions)) ??
+		(answers.depositOutcome ? undefined : findDepositQuestion(book, transitions))
+	);
+}
+
+const reversePayment: Step = (book, transition, { paymentOutcome: outcome }) => {
+	if (!isReopening(transition)) return {};
+	const { before } = transition;
+	if (!outcome) return { fields: NO_PAYMENT };
+	// A tip that was no mistake counts again, by the same method, when the visit is next completed.
+	const keptTip = before.tipCents ? { tipMethod: getBill(book, before).tipMethod } : {};
+	return {
+		fields: { ...NO_PAYMENT, ...(outcome === "mistake" ? NO_TIP : keptTip) },
+		changes: planPaymentReversal(book, before, { outcome, isDeleted: false }),
+	};
+};
+
+const reassignMoney: Step = (book, transition, { clientChangeOutcome }) => {
+	if (!isClientChange(transition)) return {};
+	const { before, after } = transition;
+	const deposits = listDeposits(book, before);
+	if (clientChangeOutcome === "credit") {
+		const reversal = staysPaid(book, transition)
+			? planPaymentReversal(book, before, { outcome: "credit", isDeleted: false })
+			: [];
+		const tipMethod = after.tipCents ? getBill(book, after).tipMethod : null;
+		return {
+			fields: { ...NO_PAYMENT, tipMethod, feeCents: null },
+			changes: [...deposits.map(releaseDeposit), ...reversal],
+		};
+	}
+	const { clientId } = after;
+	const [products, refunds] = isCompleted(before)
+		? [getBill(book, before).products, listBillRefunds(book, before)]
+		: [[], []];
+	return {
+		changes: [
+			...deposits.map((deposit) => put("accountEntries", { ...deposit, clientId })),
+			...products.map((sale) => put("productSales", { ...sale, clientId })),
+			...refunds.map((refund) => put("refunds", { ...refund, clientId })),
+		],
+	};
+};
+
+const moveBill: Step = (book, { before, after }) => {
+	if (!isCompleted(before) || before.start === after.start) return {};
+	const occurredAt = after.start;
+	return {
+		changes: [
+			...getBill(book, before).products.map((sale) => put("productSales", { ...sale, occurredAt })),
+			...listVisitEntries(book, before).map((entry) =>
+				put("accountEntries", { ...entry, occurredAt }),
+			),
+		],
+	};
+};
+
+const applyDeposit: Step = (book, { before, after }) => {
+	const depositCents =
+		isCompleted(after) && !isCompleted(before) ? getDepositCents(book, after) : 0;
+	if (depositCents === 0) return {};
+	const splitParts = after.paymentParts?.filter(isSplitPart) ?? [];
+	return { fields: { paymentParts: joinPaymentParts(depositCents, splitParts) } };
+};
+
+const settleDeposit: Step = (book, transition, { depositOutcome, now }) => {
+	const deposits = isCancellation(transition) ? listDeposits(book, transition.after) : [];
+	if (deposits.length === 0 || depositOutcome === "credit") return {};
+	return depositOutcome === "fee"
+		? { fields: { feeCents: sumAmounts(deposits) } }
+		: { changes: deposits.map((deposit) => payBackDeposit(deposit, now)) };
+};
+
+/** A deposit that became credit and was spent is not held again when its appointment is rescheduled. */
+const releaseSpentDeposit: Step = (book, { before, after }) => {
+	const deposits = !holdsSlot(before) && isScheduled(after) ? listDeposits(book, before) : [];
+	if (deposits.length === 0) return {};
+	const availableCents = getAccount(book, before.clientId).creditCents + getFeeCents(before);
+	return availableCents < sumAmounts(deposits) ? { changes: deposits.map(releaseDeposit) } : {};
+};
+
+const steps = [
+	reversePayment,
+	reassignMoney,
+	moveBill,
+	applyDeposit,
+	settleDeposit,
+	releaseSpentDeposit,
+];
+
+function planTransition(
+	book: Book,
+	transition: Transition,
+	options: Parameters<Step>[2],
+): Change[] {
+	let { after } = transition;
+	const changesById = new Map<string, Change>();
+	for (const step of steps) {
+		const currentBook = applyChanges(book, [...changesById.values()]);
+		const { fields, changes = [] } = step(currentBook, { ...transition, after }, options);
+		if (fields) after = { ...after, ...fields };
+		for (const change of changes) changesById.set(change.id, change);
+	}
+	return [put("appointments", after), ...changesById.values()];
+}
+
+/** Returns `changes` with their effects on money, or the first question that `answers` leave open. */
+export function planAppointmentMoney(
+	book: Book,
+	changes: readonly Change[],
+	answers: MoneyAnswers,
+	now: Instant,
+): Plan<MoneyQuestion> {
+	const transitions = new Map<Change, Transition>();
+	for (const change of changes) {
+		if (change.kind !== "appointments" || !change.record) continue;
+		const before = book.appointments.get(change.id);
+		if (before) transitions.set(change, { before, after: change.record });
+	}
+	const error = findQuestion(book, [...transitions.values()], answers);
+	if (error) return { error };
+	return changes.flatMap((change) => {
+		const transition = transitions.get(change);
+		return transition ? planTransition(book, transition, { ...answers, now }) : change;
+	});
+}
+
+/** Deletes a completed visit, or asks what happens to its payment. */
+export function planVisitDeletion(
+	book: Book,
+	visit: Appointment,
+	outcome: PaymentOutcome | undefined,
+): Plan<PaymentQuestion> {
+	const error = outcome ? undefined : findPaymentQuestion(book, visit);
+	if (error) return { error };
+	const options = { outcome: outcome ?? "mistake", isDeleted: true };
+	return [remove("appointments", visit.id), ...planPaymentReversal(book, visit, options)];
+}

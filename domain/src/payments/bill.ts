@@ -1,0 +1,112 @@
+import type { Book } from "../book/book";
+import { sumAmounts } from "../money/sum";
+import type { AccountEntry } from "../records/accountEntry";
+import type { Appointment, PaymentMethod, PaymentPart, Tender } from "../records/appointment";
+import type { ProductSale } from "../records/productSale";
+import { compareStrings } from "../text/order";
+import { findMonthRecords, type MonthRecords } from "./monthRecords";
+
+/** A null `method` is "not recorded". */
+export interface Payment<Method = Tender | null> {
+	method: Method;
+	amountCents: number;
+}
+
+/** What a completed visit charges and how it is settled: `accountCents`, `splitParts`, the remainder. */
+export interface Bill {
+	priceCents: number;
+	products: ProductSale[];
+	/** The old debt that is collected with the visit. */
+	debtPayments: AccountEntry[];
+	debtCents: number;
+	totalCents: number;
+	/** Taken from the client's deposit and credit. */
+	accountCents: number;
+	/** `totalCents` less `accountCents`. */
+	dueCents: number;
+	splitParts: Payment<PaymentMethod>[];
+	remainderCents: number;
+	/** "account" if the client pays later. */
+	remainderMethod: Tender | null;
+	/** The remainder if the client pays later, otherwise zero. */
+	unpaidCents: number;
+	/** The split parts and the paid remainder. */
+	received: Payment<PaymentMethod | null>[];
+	tipCents: number;
+	tipMethod: PaymentMethod | null;
+}
+
+export function isSplitPart(part: PaymentPart): part is Payment<PaymentMethod> {
+	return part.method !== "account";
+}
+
+/** The part of `visit` that is stored as paid from the account, which may exceed its bill. */
+export function getAccountPartCents({ paymentParts }: Appointment): number {
+	return sumAmounts(paymentParts?.filter((part) => !isSplitPart(part)) ?? []);
+}
+
+/** The value of `paymentParts` for these parts. */
+export function joinPaymentParts(
+	accountCents: number,
+	splitParts: readonly PaymentPart[],
+): PaymentPart[] | null {
+	const accountPart: PaymentPart = { method: "account", amountCents: accountCents };
+	const parts = accountCents > 0 ? [accountPart, ...splitParts] : [...splitParts];
+	return parts.length > 0 ? parts : null;
+}
+
+/** The share of `payments`, laid end to end, that covers `amountCents` from `offsetCents` on. */
+export function slicePayments<Method>(
+	payments: readonly Payment<Method>[],
+	offsetCents: number,
+	amountCents: number,
+): Payment<Method>[] {
+	let end = 0;
+	return payments.flatMap((payment) => {
+		const start = end;
+		end += payment.amountCents;
+		const overlap = Math.min(end, offsetCents + amountCents) - Math.max(start, offsetCents);
+		return overlap > 0 ? { method: payment.method, amountCents: overlap } : [];
+	});
+}
+
+/** `month` is the month of `visit`. Parts are cut to the bill, so no edit or merge can overpay it. */
+export function buildBill(month: MonthRecords | undefined, visit: Appointment): Bill {
+	const { id, priceCents, paymentMethod, paymentParts, paysLater } = visit;
+	const products = [...(month?.salesByAppointment.get(id) ?? [])].sort(
+		(a, b) => compareStrings(a.name, b.name) || compareStrings(a.id, b.id),
+	);
+	const debtPayments = (month?.entriesByAppointment.get(id) ?? [])
+		.filter(({ type }) => type === "debtPayment")
+		.sort((a, b) => compareStrings(a.id, b.id));
+	const chargeCents = priceCents + sumAmounts(products);
+	const debtCents = sumAmounts(debtPayments);
+	const accountCents = Math.min(getAccountPartCents(visit), chargeCents);
+	const dueCents = chargeCents + debtCents - accountCents;
+
+	const splitParts = slicePayments(paymentParts?.filter(isSplitPart) ?? [], 0, dueCents);
+	const remainderCents = dueCents - sumAmounts(splitParts);
+	// Version 1.0 of the app sets `paymentMethod` without clearing `paysLater`.
+	const isUnpaid = paysLater === true && paymentMethod === null;
+	const paidRemainder = { method: paymentMethod, amountCents: isUnpaid ? 0 : remainderCents };
+	return {
+		priceCents,
+		products,
+		debtPayments,
+		debtCents,
+		totalCents: chargeCents + debtCents,
+		accountCents,
+		dueCents,
+		splitParts,
+		remainderCents,
+		remainderMethod: isUnpaid ? "account" : paymentMethod,
+		unpaidCents: isUnpaid ? remainderCents : 0,
+		received: paidRemainder.amountCents > 0 ? [...splitParts, paidRemainder] : splitParts,
+		tipCents: visit.tipCents ?? 0,
+		tipMethod: visit.tipMethod ?? paymentMethod ?? splitParts.at(-1)?.method ?? null,
+	};
+}
+
+export function getBill(book: Book, visit: Appointment): Bill {
+	return buildBill(findMonthRecords(book, visit.start), visit);
+}

@@ -1,0 +1,63 @@
+import type { Book } from "../book/book";
+import type { Change } from "../book/changes";
+import { groupBy } from "../book/groupBy";
+import { memoizeByReference } from "../book/memoize";
+import { ALL_SHARDS, type Shard, type ShardRange } from "../book/table";
+import type { Instant } from "../calendar/interval";
+import type { AccountEntry } from "../records/accountEntry";
+import type { Appointment } from "../records/appointment";
+import { toMonthShardKey } from "../records/declaration";
+import type { ProductSale } from "../records/productSale";
+import type { Refund } from "../records/refund";
+
+export function isMoneyChange({ kind }: Change): boolean {
+	return kind === "accountEntries" || kind === "productSales" || kind === "refunds";
+}
+
+/** The records of one UTC month that hold money. */
+export interface MonthRecords {
+	appointments: Shard<Appointment>;
+	entries: Shard<AccountEntry>;
+	sales: Shard<ProductSale>;
+	refunds: Shard<Refund>;
+	entriesByAppointment: ReadonlyMap<string | null, AccountEntry[]>;
+	salesByAppointment: ReadonlyMap<string | null, ProductSale[]>;
+}
+
+const EMPTY_SHARD: Shard<never> = new Map<string, never>();
+
+/** Returns the same object until one of the shards changes, so it can be a memoization key. */
+const joinShards = memoizeByReference((appointments: Shard<Appointment>) =>
+	memoizeByReference((entries: Shard<AccountEntry>) =>
+		memoizeByReference((sales: Shard<ProductSale>) =>
+			memoizeByReference((refunds: Shard<Refund>): MonthRecords => ({
+				appointments,
+				entries,
+				sales,
+				refunds,
+				entriesByAppointment: groupBy(entries.values(), (entry) => entry.appointmentId),
+				salesByAppointment: groupBy(sales.values(), (sale) => sale.appointmentId),
+			})),
+		),
+	),
+);
+
+/** The months within `range` that have any record, oldest first. */
+export function listMonthRecords(book: Book, range: ShardRange = ALL_SHARDS): MonthRecords[] {
+	const appointments = new Map(book.appointments.listShards(range));
+	const entries = new Map(book.accountEntries.listShards(range));
+	const sales = new Map(book.productSales.listShards(range));
+	const refunds = new Map(book.refunds.listShards(range));
+	const keys = new Set([appointments, entries, sales, refunds].flatMap((map) => [...map.keys()]));
+	return [...keys].sort().map((key) => {
+		const joinEntries = joinShards(appointments.get(key) ?? EMPTY_SHARD);
+		const joinSales = joinEntries(entries.get(key) ?? EMPTY_SHARD);
+		const joinRefunds = joinSales(sales.get(key) ?? EMPTY_SHARD);
+		return joinRefunds(refunds.get(key) ?? EMPTY_SHARD);
+	});
+}
+
+export function findMonthRecords(book: Book, instant: Instant): MonthRecords | undefined {
+	const key = toMonthShardKey(instant);
+	return listMonthRecords(book, { first: key, last: key })[0];
+}

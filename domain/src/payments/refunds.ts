@@ -1,0 +1,82 @@
+import { isCompleted } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { put, type EditContext, type Plan } from "../book/changes";
+import { ALL_SHARDS } from "../book/table";
+import { instantAt, toLocalDate } from "../calendar/days";
+import type { Instant } from "../calendar/interval";
+import { sumAmounts } from "../money/sum";
+import type { ParsedNumber } from "../money/typedNumbers";
+import type { PaymentMethod } from "../records/appointment";
+import { toMonthShardKey } from "../records/declaration";
+import type { FieldErrors } from "../records/problems";
+import type { Refund } from "../records/refund";
+import { validateRecord } from "../records/validate";
+import { createRecordBase, type MoneyRequest } from "./moneyRequest";
+
+/** A completed visit's price, or a product sale. */
+export type RefundTarget = { appointmentId: string } | { productSaleId: string };
+
+export interface RefundRequest extends MoneyRequest {
+	target: RefundTarget;
+	amountCents: ParsedNumber;
+	method: PaymentMethod | null;
+	note?: string | null;
+}
+
+interface Charge {
+	id: string;
+	clientId: string | null;
+	amountCents: number;
+	occurredAt: Instant;
+}
+
+function findCharge(book: Book, target: RefundTarget): Charge | undefined {
+	if ("productSaleId" in target) return book.productSales.get(target.productSaleId);
+	const visit = book.appointments.get(target.appointmentId);
+	if (!visit || !isCompleted(visit)) return undefined;
+	const { id, clientId, priceCents, start, completedAt } = visit;
+	const occurredAt = completedAt && completedAt < start ? completedAt : start;
+	return { id, clientId, amountCents: priceCents, occurredAt };
+}
+
+function getEarliestRefundTime({ occurredAt }: Charge): Instant {
+	return instantAt(toLocalDate(occurredAt), 0);
+}
+
+export function listRefunds(book: Book, target: RefundTarget): Refund[] {
+	const charge = findCharge(book, target);
+	if (!charge) return [];
+	return book.refunds
+		.listShards({ ...ALL_SHARDS, first: toMonthShardKey(getEarliestRefundTime(charge)) })
+		.flatMap(([, shard]) => [...shard.values()])
+		.filter(({ productSaleId, appointmentId }) => (productSaleId ?? appointmentId) === charge.id);
+}
+
+/** What `target` cost, less its refunds. */
+export function getRefundableCents(book: Book, target: RefundTarget): number {
+	const chargedCents = findCharge(book, target)?.amountCents ?? 0;
+	return Math.max(0, chargedCents - sumAmounts(listRefunds(book, target)));
+}
+
+export function planRefund(
+	book: Book,
+	context: EditContext,
+	request: RefundRequest,
+): Plan<FieldErrors> {
+	if (request.id && book.refunds.get(request.id)) return [];
+	const charge = findCharge(book, request.target);
+	if (!charge) return { error: { amountCents: "recordChanged" } };
+
+	const result = validateRecord("refunds", {
+		...request,
+		...request.target,
+		...createRecordBase(context, request),
+		clientId: charge.clientId,
+	});
+	if (!result.ok) return { error: result.errors };
+	const refund = result.value;
+	if (refund.occurredAt < getEarliestRefundTime(charge)) return { error: { day: "beforeSale" } };
+	if (refund.amountCents > getRefundableCents(book, request.target))
+		return { error: { amountCents: "exceedsRefundable" } };
+	return [put("refunds", refund)];
+}

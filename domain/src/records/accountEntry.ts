@@ -1,0 +1,44 @@
+import * as z from "zod/mini";
+import { paymentMethods } from "./appointment";
+import * as field from "./fields";
+
+export const accountEntryTypes = [
+	"deposit",
+	"prepayment",
+	"voucher",
+	"debtPayment",
+	"payback",
+	"writeOff",
+	"transfer",
+] as const;
+
+/** A change to a client's balance. Entries are separate records, so those of two devices add up. */
+export const accountEntrySchema = z
+	.object({
+		id: field.id,
+		clientId: field.id,
+		type: z.enum(accountEntryTypes),
+		amountCents: field.positiveAmount,
+		/** Null if it was not recorded. A write-off and a transfer move no money and have none. */
+		method: field.orNull(z.enum(paymentMethods)),
+		/**
+		 * The appointment that a deposit is for, the visit that a debt was collected with, or the
+		 * deleted visit whose payment became this prepayment.
+		 */
+		appointmentId: field.orNull(field.id),
+		/** The recipient of a transfer. */
+		toClientId: field.orNull(field.id),
+		note: field.notes,
+		occurredAt: field.instant,
+		updatedAt: field.instant,
+	})
+	.check(
+		field.ruleOn(
+			"toClientId",
+			"required",
+			({ type, toClientId }) => type !== "transfer" || toClientId !== null,
+		),
+	);
+
+export type AccountEntry = z.output<typeof accountEntrySchema>;
+export type AccountEntryType = (typeof accountEntryTypes)[number];

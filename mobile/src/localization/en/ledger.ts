@@ -1,0 +1,27 @@
+export const ledger = {
+	types: {
+		visit: "Visit",
+		product: "Product",
+		fee: "Fee",
+		refund: "Refund",
+		tip: "Tip",
+		deposit: "Deposit",
+		prepayment: "Prepayment",
+		voucher: "Gift voucher",
+		debtPayment: "Debt paid",
+		payback: "Paid back",
+		writeOff: "Written off",
+		transfer: "Credit passed on",
+	},
+	fields: {
+		alert: "Alert",
+		businessAddress: "Address",
+		taxNumber: "Tax number",
+		type: "Type",
+		recipient: "Passed to",
+		paymentParts: "Paid in parts",
+		paysLater: "Pays later",
+		tipMethod: "Tip paid by",
+		visitNote: "Note for next time",
+	},
+};
