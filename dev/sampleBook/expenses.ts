@@ -33,6 +33,9 @@ export function createExpenses(random: Random, firstDay: Day, today: Day): Expen
 		note,
 		monthly: false,
 		lastMonth: null,
+		dueDay: null,
+		originalExpenseId: null,
+		refundCents: null,
 		updatedAt: instantAt(date, 0),
 	});
 

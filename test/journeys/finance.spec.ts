@@ -146,7 +146,9 @@ test("changing a monthly rent leaves last month unchanged on a second device", a
 	await pressButton(page, "Expenses");
 	await openCard(page, "Rent");
 	await fillFields(page, { Amount: "600" });
-	await saveEditor(page);
+	await pressButton(page, "Save");
+	await pressButton(page, /and later$/);
+	await expect(getButton(page, "Add expense")).toBeVisible();
 	await goBack(page);
 	await flushSyncQueue(page);
 

@@ -90,3 +90,11 @@ test("repricing changes only future appointments without a custom price", async 
 	await openClientDetail(page, "Ana Test");
 	await expect(getButton(page, /Gel nails/)).toHaveText([/\$50.00/, /\$30.00/, /\$40.00/]);
 });
+
+test("a second service of the same name shows a warning", async ({ page, openBook }) => {
+	await openBook(buildSeed());
+	await openTab(page, "Business");
+	await pressButton(page, "Add service");
+	await fillFields(page, { Name: "gel nails " });
+	await expect(page.getByText("You already have a service named Gel nails")).toBeVisible();
+});

@@ -195,3 +195,19 @@ test("restocking adds to the stock and records the cost as an expense", async ({
 	await openTab(page, "Finance");
 	await expect(getGroup(page, "Expenses: − $12.50")).toBeVisible();
 });
+
+test("deleting a supply names the services that use it", async ({ page, openBook }) => {
+	await openBook(buildUsageSeed([]));
+	await openSupplies(page);
+	await openCard(page, "Top coat");
+	await pressButton(page, "Delete");
+	await expect(page.getByRole("dialog")).toContainText("Gel nails uses this supply");
+});
+
+test("a second supply of the same name shows a warning", async ({ page, openBook }) => {
+	await openBook(buildSeed({ supplies: [topCoat] }));
+	await openSupplies(page);
+	await pressButton(page, "Add supply");
+	await fillFields(page, { Name: "top coat" });
+	await expect(page.getByText("You already have a supply named Top coat")).toBeVisible();
+});

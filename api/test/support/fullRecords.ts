@@ -35,7 +35,15 @@ const optionalFields = {
 	supplies: { quantity: 0.3, lowStockThreshold: 2.5, notes: "Top shelf" },
 	timeOff: { firstDay: "1900-01-01", lastDay: "2999-12-31", weekdays: [1, 5] },
 	followUpMarks: { occasion: "2027-01-07T10:00:00.000Z" },
-	expenses: { amountCents: 1_000_000_000_000, note: "Chair", monthly: true, lastMonth: "2027-12" },
+	expenses: {
+		amountCents: 1_000_000_000_000,
+		note: "Chair",
+		monthly: true,
+		lastMonth: "2027-12",
+		dueDay: 1,
+		originalExpenseId: randomUUID(),
+		refundCents: 150,
+	},
 	salonShares: {},
 	accountEntries: {
 		amountCents: 5_000_000_000,

@@ -4,6 +4,7 @@ import type { ParsedNumber } from "../money/typedNumbers";
 import type { Appointment, AppointmentService, PaymentMethod } from "../records/appointment";
 import { validateRecord, type ValidationResult } from "../records/validate";
 import { limits } from "../records/limits";
+import { InputProblem } from "../records/problems";
 import { endOfLines, getCustomPrice, priceOfLines } from "./lines";
 
 export type TypedLine = Omit<AppointmentService, "durationMin"> & { durationMin: ParsedNumber };
@@ -39,11 +40,18 @@ function assemble(
 	fields: Partial<BookingFields>,
 ): ValidationResult<Appointment> {
 	const { start, services = [], customPriceCents = null } = fields;
+	// The limit holds for a newly typed price, and not for a sum of services or a stored price.
+	const exceedsPriceLimit =
+		typeof customPriceCents === "number" &&
+		customPriceCents !== base.priceCents &&
+		customPriceCents > limits.maxPriceCents;
 	return validateRecord("appointments", {
 		...base,
 		...fields,
 		end: start && spanOfLines(start, services).end,
-		priceCents: customPriceCents ?? priceOfLines(services),
+		priceCents: exceedsPriceLimit
+			? new InputProblem("priceRange")
+			: (customPriceCents ?? priceOfLines(services)),
 		customPrice: customPriceCents === null ? null : true,
 	});
 }

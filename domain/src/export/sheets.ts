@@ -5,6 +5,7 @@ import { memoizeByReference } from "../book/memoize";
 import { hoursOn } from "../calendar/availability";
 import { clockTimeAt } from "../calendar/clock";
 import { toLocalDate, wallMinutesOf, weekdayOf, weekOf, type Day } from "../calendar/days";
+import { getNetExpenseCents } from "../finance/expenses";
 import type { CsvCell } from "../csv/write";
 import type { AppointmentService } from "../records/appointment";
 import type { RecordOf } from "../records/collections";
@@ -144,7 +145,7 @@ export function defineSheets(
 			columns: [
 				[formatHeader("date"), ({ date }) => date],
 				[formatHeader("category"), ({ category }) => labels.formatCategory(category)],
-				[formatHeader("amount"), ({ amountCents }) => toMajorUnits(amountCents)],
+				[formatHeader("amount"), (expense) => toMajorUnits(getNetExpenseCents(expense))],
 				currencyColumn,
 				[formatHeader("monthly"), ({ monthly }) => formatBoolean(monthly)],
 				[formatHeader("lastMonth"), ({ lastMonth }) => lastMonth],

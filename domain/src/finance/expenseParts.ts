@@ -1,45 +1,63 @@
-// A change to a monthly expense splits it into parts: one record for each range of months. The
-// parts share an id prefix, and the last six digits of a new part's id are its first month.
+// A change to a monthly expense splits it into parts: one record for each range of months. Every
+// later part names the first in `originalExpenseId`.
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import type { Table } from "../book/table";
-import { lastDayOf, toYearMonth, sameDateIn, type Day, type Month } from "../calendar/days";
+import { lastDayOf, toYearMonth, type Day, type Month } from "../calendar/days";
 import type { Expense } from "../records/expense";
 import { compareStrings } from "../text/order";
+import { createLinkResolver } from "./legacyExpenseLinks";
 
-const MONTH_SUFFIX = /2\d{3}(0[1-9]|1[0-2])$/;
-
-function getIdPrefix({ id }: Expense): string {
-	return id.slice(0, -6);
+export function getDayOfMonth(date: Day): number {
+	return Number(date.slice(8));
 }
 
-/** Deterministic, so that two devices making the same change offline write the same record. */
-export function derivePartId(expense: Expense, firstMonth: Month): string {
-	return getIdPrefix(expense) + firstMonth.replace("-", "");
+/** Day `dueDay` of `month`, or its last day if the month is shorter. */
+export function toDueDate(month: Month, dueDay: number): Day {
+	const day = Math.min(dueDay, getDayOfMonth(lastDayOf(month)));
+	return `${month}-${String(day).padStart(2, "0")}`;
+}
+
+/** Null if `expense` has no end. */
+export function getLastMonth({ date, monthly, lastMonth }: Expense): Month | null {
+	return monthly ? lastMonth : toYearMonth(date);
+}
+
+export function coversMonth(expense: Expense, month: Month): boolean {
+	return toYearMonth(expense.date) <= month && month <= (getLastMonth(expense) ?? month);
 }
 
 function getPrecedence({ date, updatedAt, id }: Expense): string {
 	return toYearMonth(date) + updatedAt + id;
 }
 
-const groupByIdPrefix = memoizeByReference((expenses: Table<Expense>) =>
-	groupBy(expenses.all(), getIdPrefix),
-);
+const indexPartsById = memoizeByReference((expenses: Table<Expense>) => {
+	const latestFirst = [...expenses.all()].sort((a, b) =>
+		compareStrings(getPrecedence(b), getPrecedence(a)),
+	);
+	const groups = [...groupBy(latestFirst, createLinkResolver(latestFirst)).values()];
+	return new Map(groups.flatMap((parts) => parts.map(({ id }) => [id, parts] as const)));
+});
 
-/** Every part of `expense`, latest first. Where parts overlap, the first in this order applies. */
-export function listParts(expenses: Table<Expense>, expense: Expense): Expense[] {
-	const parts: Expense[] = groupByIdPrefix(expenses).get(getIdPrefix(expense)) ?? [];
-	return parts.some(({ id }) => MONTH_SUFFIX.test(id))
-		? [...parts].sort((a, b) => compareStrings(getPrecedence(b), getPrecedence(a)))
-		: [expense];
+/** Every part of the expense that the record `id` belongs to, latest first. */
+export function listParts(expenses: Table<Expense>, id: string): readonly Expense[] {
+	return indexPartsById(expenses).get(id) ?? [];
 }
 
-/** The due date in `month`. A part whose `date` was clamped to a short month keeps the earlier day. */
-export function getDueDate(parts: readonly Expense[], part: Expense, month: Month): Day {
-	const firstMonth = toYearMonth(part.date);
-	const previous = parts.find(({ date }) => toYearMonth(date) < firstMonth);
-	const ownDate = sameDateIn(month, part.date);
-	if (!previous || part.date !== lastDayOf(firstMonth)) return ownDate;
-	const inheritedDate = getDueDate(parts, previous, month);
-	return inheritedDate > ownDate ? inheritedDate : ownDate;
+/** Parts overlap after offline devices have split one expense at different months. The latest applies. */
+export function findEffectivePart(parts: readonly Expense[], month: Month): Expense | undefined {
+	return parts.find((part) => coversMonth(part, month));
+}
+
+/** The day of the month, 1 to 31, on which `part` is due. */
+export function getDueDay(parts: readonly Expense[], { date, dueDay }: Expense): number {
+	const firstMonth = toYearMonth(date);
+	// A client that predates `dueDay` can change `date` and leave it stale.
+	if (dueDay && toDueDate(firstMonth, dueDay) === date) return dueDay;
+
+	// Without `dueDay`, a date on the last day of a short month keeps the previous part's day.
+	const previous = parts.find((part) => toYearMonth(part.date) < firstMonth);
+	return previous && date === lastDayOf(firstMonth)
+		? Math.max(getDayOfMonth(date), getDueDay(parts, previous))
+		: getDayOfMonth(date);
 }

@@ -2,7 +2,7 @@ import type { Book } from "../book/book";
 import type { EditContext, Plan } from "../book/changes";
 import { planEdit } from "../book/edit";
 import { groupBy } from "../book/groupBy";
-import { toLocalDate, toYearMonth, type Month } from "../calendar/days";
+import type { Month } from "../calendar/days";
 import type { ParsedNumber } from "../money/typedNumbers";
 import type { FieldErrors } from "../records/problems";
 import type { SalonShare } from "../records/salonShare";
@@ -21,13 +21,13 @@ export function shareIn(book: Pick<Book, "salonShares">, month: Month): SalonSha
 	return shareHistory(book).find(({ firstMonth }) => firstMonth <= month);
 }
 
-/** A new share holds from this month on. */
+/** Sets the share from `firstMonth` until the next share that is already recorded. */
 export function planShare(
 	book: Book,
 	context: EditContext,
+	firstMonth: Month,
 	basisPoints: ParsedNumber,
 ): Plan<FieldErrors> {
-	const firstMonth = toYearMonth(toLocalDate(context.now));
 	const current = shareIn(book, firstMonth);
 	if ((basisPoints ?? 0) === (current?.basisPoints ?? 0)) return [];
 	const originalRecord = current?.firstMonth === firstMonth ? current : undefined;

@@ -66,7 +66,10 @@ const editableRecords = {
 	}),
 	followUpMarks: declareRecord(followUpMarkSchema, { reportsConflicts: false }),
 	expenses: declareRecord(expenseSchema, {
-		fieldGroups: [["date", "monthly", "lastMonth"]],
+		fieldGroups: [
+			["date", "monthly", "lastMonth", "dueDay"],
+			["amountCents", "refundCents"],
+		],
 		fallbacks: { category: "other" },
 	}),
 	salonShares: declareRecord(salonShareSchema),

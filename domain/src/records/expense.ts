@@ -17,11 +17,17 @@ export const expenseSchema = z
 		/** For a monthly expense, its first payment. */
 		date: field.day,
 		amountCents: field.amount,
+		/** A supplier's refund. It has its own field so that version 1.0 cannot read it as a cost. */
+		refundCents: field.orNull(field.amount),
 		category: z.enum(expenseCategories),
 		note: field.notes,
 		monthly: z._default(z.boolean(), false),
 		/** The last month that a monthly expense is paid. Null goes on for good. */
 		lastMonth: field.orNull(field.month),
+		/** The due day of a monthly expense whose `date` may be clamped to a shorter month. */
+		dueDay: field.orNull(field.wholeNumber(1, 31, "dateInvalid")),
+		/** For a later part of a monthly expense, the id of its first part, which may be deleted. */
+		originalExpenseId: field.orNull(field.id),
 		updatedAt: field.instant,
 	})
 	.check(

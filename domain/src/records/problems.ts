@@ -12,6 +12,7 @@ export const problemKeys = [
 	"passwordLength",
 	"passwordCommon",
 	"dateInvalid",
+	"dateOutsideMonth",
 	"timeInvalid",
 	"endBeforeStart",
 	"endMismatch",

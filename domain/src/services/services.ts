@@ -8,6 +8,7 @@ import type { Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import type { Service } from "../records/service";
+import { sortedByName } from "../text/order";
 
 const servicesInShard = memoizeByReference(
 	(shard: Shard<Appointment>) =>
@@ -16,6 +17,12 @@ const servicesInShard = memoizeByReference(
 
 export function isServiceInUse(appointments: Appointments, serviceId: string): boolean {
 	return [...appointments.shards.values()].some((shard) => servicesInShard(shard).has(serviceId));
+}
+
+export function listServicesUsingSupply({ services }: Book, supplyId: string): Service[] {
+	return sortedByName(
+		services.all().filter(({ supplyUse }) => supplyUse?.some((use) => use.supplyId === supplyId)),
+	);
 }
 
 /** Returns the color of the appointment's first service. */

@@ -13,7 +13,7 @@ import { getLatestTime, getTimeAfter } from "../sync/version";
 import { listOutflows, listStockVisits } from "./outflows";
 import { getCountTime, listMovements } from "./stock";
 
-const restockSchema = z.object({ added: field.quantity, costCents: field.orNull(field.cents) });
+const restockSchema = z.object({ added: field.quantity, costCents: field.orNull(field.amount) });
 
 /** `now`, or the time of the supply's last event if a device with a faster clock made that. */
 function getLastEventTime(book: Book, supplyId: string, now: Instant): Instant {

@@ -40,7 +40,7 @@ describe("changing a salon share of 30% in February", () => {
 		salonShares: [buildSalonShare({ firstMonth: "2027-01", basisPoints: 3000 })],
 	});
 	const planChange = (book, basisPoints) =>
-		planShare(book, createEditContext("2027-02-20T12:00"), basisPoints);
+		planShare(book, createEditContext("2027-02-20T12:00"), "2027-02", basisPoints);
 	const setShare = (book, basisPoints) => applyPlan(book, planChange(book, basisPoints));
 	const listShares = (book) =>
 		["2026-12", "2027-01", "2027-02", "2027-03"].map(
@@ -52,6 +52,12 @@ describe("changing a salon share of 30% in February", () => {
 		[null, [0, 3000, 0, 0]],
 	])("to %j leaves past months alone", (basisPoints, expected) => {
 		expect(listShares(setShare(initial, basisPoints))).toEqual(expected);
+	});
+
+	test("for a past month holds from that month until the next share", () => {
+		const book = setShare(initial, 4000);
+		const plan = planShare(book, createEditContext("2027-03-20T12:00"), "2027-01", 1000);
+		expect(listShares(applyPlan(book, plan))).toEqual([0, 1000, 4000, 4000]);
 	});
 
 	test("twice keeps the second share", () => {

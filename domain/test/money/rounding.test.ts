@@ -1,5 +1,9 @@
 import fc from "fast-check";
+import { earningsIn } from "../../src/finance/profit";
+import { reportOf } from "../../src/finance/report";
 import { allocateMoney, roundMoney } from "../../src/money/rounding";
+import { buildBook, buildLine, buildOwner, buildSalonShare, buildService } from "../builders";
+import { buildVisit } from "../helpers";
 
 test.each([
 	["USD", 1234.5, 1235],
@@ -33,3 +37,26 @@ test.each(["USD", "JPY", "JOD"])(
 		);
 	},
 );
+
+describe("a visit of ¥8,980 for two services, with a 33% share", () => {
+	const services = [600_000, 350_000].map((priceCents) => buildLine(buildService({ priceCents })));
+	const book = buildBook({
+		owner: buildOwner({ currency: "JPY" }),
+		appointments: [buildVisit("2027-01-10T10:00", { services, priceCents: 898_000 })],
+		salonShares: [buildSalonShare({ basisPoints: 3300 })],
+	});
+
+	test("has a share and a profit in whole yen", () => {
+		expect(earningsIn(book, "2027-01")).toMatchObject({
+			salonShareCents: 296_300,
+			profitCents: 601_700,
+		});
+	});
+
+	test("has revenue by service in whole yen", () => {
+		expect(reportOf(book, "2027-01").services).toMatchObject([
+			{ revenueCents: 567_200 },
+			{ revenueCents: 330_800 },
+		]);
+	});
+});

@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { startingIn } from "../../src/appointments/lookup";
 import { daysOfMonth, instantAt, lastDayOf, shiftMonth, spanOfDays } from "../../src/calendar/days";
-import { expensesIn, planExpenseDeletion, planExpenseEdit } from "../../src/finance/expenses";
+import { planExpenseDeletion, planExpenseEdit } from "../../src/finance/expenseEdits";
+import { expensesIn } from "../../src/finance/expenses";
 import { earningsIn, summaryOfYear } from "../../src/finance/profit";
 import { reportOf } from "../../src/finance/report";
 import { planShare } from "../../src/finance/salonShare";
@@ -148,20 +149,17 @@ test("a change to the rent or the share never rewrites another past month's earn
 	function planChange(book, thisMonth, { action, month, value }) {
 		const context = createEditContext(`${thisMonth}-15T12:00`);
 		const originalRecord = book.expenses.get(expensesIn(book, month)[0]?.id);
-		if (action === "editShare" || !originalRecord) return planShare(book, context, value);
+		if (action === "editShare" || !originalRecord)
+			return planShare(book, context, thisMonth, value);
+		const selection = { month, scope: month < thisMonth ? "thisMonth" : "thisAndLater" };
 		return action === "editRent"
 			? planExpenseEdit(
 					book,
 					context,
 					{ kind: "expenses", originalRecord, fields: { amountCents: value } },
-					month,
+					selection,
 				)
-			: planExpenseDeletion(
-					book,
-					originalRecord.id,
-					month,
-					month < thisMonth ? "thatMonth" : "fromThatMonth",
-				);
+			: planExpenseDeletion(book, originalRecord.id, selection);
 	}
 
 	fc.assert(

@@ -56,7 +56,7 @@ export type BookRoutes = {
 	CloseOut: { day: Day };
 	Expenses: { month: Month };
 	ExpenseEditor: EditorParams & { month?: Month };
-	SalonShare: undefined;
+	SalonShare: { month?: Month } | undefined;
 	YearSummary: { year: number };
 	BusinessName: undefined;
 	WorkingHours: undefined;

@@ -7,7 +7,7 @@ import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormProblem, FormText } from "../components/ui/FormText";
 import { DayField } from "../components/ui/MomentField";
 import { Panel } from "../components/ui/Panel";
-import { SwitchRow } from "../components/ui/Rows";
+import { RowGroup, SwitchRow } from "../components/ui/Rows";
 import { Hint } from "../components/ui/Text";
 import { useLocale } from "../context/LocaleContext";
 import { useExpenseEditor } from "../features/finance/useExpenseEditor";
@@ -15,11 +15,12 @@ import type { BookScreenProps } from "../navigation/routes";
 
 export function ExpenseEditorScreen({ route }: BookScreenProps<"ExpenseEditor">): ReactNode {
 	const { t, format } = useLocale();
-	const { id, form, originalRecord, month, reach, set, save, confirmExpenseDelete } =
-		useExpenseEditor(route.params);
-	const [category, date, monthly] = useWatch({
+	const { id, form, originalRecord, month, set, save, confirmExpenseDelete } = useExpenseEditor(
+		route.params,
+	);
+	const [category, date, monthly, isRefund] = useWatch({
 		control: form.control,
-		name: ["category", "date", "monthly"],
+		name: ["category", "date", "monthly", "isRefund"],
 	});
 
 	return (
@@ -37,20 +38,26 @@ export function ExpenseEditorScreen({ route }: BookScreenProps<"ExpenseEditor">)
 					label={t("finance.amount")}
 					autoFocus={!originalRecord}
 				/>
-				{reach === "all" ? (
-					<>
-						<DayField label={t("common.date")} value={date} onChange={(day) => set("date", day)} />
-						<FormProblem form={form} name="date" />
-						<SwitchRow
-							icon="repeat"
-							label={t("finance.monthly")}
-							value={monthly}
-							onChange={(isEnabled) => set("monthly", isEnabled)}
-						/>
-					</>
-				) : (
-					<Hint>{t(`finance.reach.${reach}`, { month: format.inlineMonth(month) })}</Hint>
+				<DayField label={t("common.date")} value={date} onChange={(day) => set("date", day)} />
+				<FormProblem form={form} name="date" />
+				<RowGroup>
+					<SwitchRow
+						icon="repeat"
+						label={t("finance.monthly")}
+						value={monthly}
+						onChange={(isEnabled) => set("monthly", isEnabled)}
+					/>
+					<SwitchRow
+						icon="arrow-undo-outline"
+						label={t("finance.supplierRefund")}
+						value={isRefund}
+						onChange={(isEnabled) => set("isRefund", isEnabled)}
+					/>
+				</RowGroup>
+				{originalRecord?.monthly && !monthly && (
+					<Hint>{t("finance.lastPaymentHint", { month: format.inlineMonth(month) })}</Hint>
 				)}
+				{isRefund && <Hint>{t("finance.supplierRefundHint")}</Hint>}
 			</Panel>
 			<Panel title={t("finance.category")}>
 				<ChipChoice

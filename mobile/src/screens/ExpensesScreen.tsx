@@ -47,7 +47,7 @@ export function ExpensesScreen({
 					icon="storefront-outline"
 					label={t("finance.figures.salonShareCents")}
 					figure={format.percent((share ?? 0) / WHOLE_IN_BASIS_POINTS, 2)}
-					onPress={() => navigation.navigate("SalonShare")}
+					onPress={() => navigation.navigate("SalonShare", { month })}
 				/>
 			</RowGroup>
 		</SummaryPanel>
@@ -66,6 +66,9 @@ export function ExpensesScreen({
 			lines={[format.day(date), note]}
 			badges={
 				<>
+					{amountCents < 0 && (
+						<Badge icon="arrow-undo-outline" tone="muted" label={t("finance.supplierRefund")} />
+					)}
 					{monthly && <Badge icon="repeat" tone="muted" label={t("finance.monthly")} />}
 					<SyncErrorBadge id={id} />
 				</>

@@ -17,20 +17,31 @@ import { useLocale } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
 import { useToday } from "../features/book/useNow";
 import { useDraft } from "../features/editing/useDraft";
+import type { BookScreenProps } from "../navigation/routes";
 
-export function SalonShareScreen(): ReactNode {
+export function SalonShareScreen({ route }: BookScreenProps<"SalonShare">): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
-	const month = toYearMonth(useToday());
+	const today = useToday();
+	const month = route.params?.month ?? toYearMonth(today);
 	const [initialBasisPoints] = useState(() => shareIn(book, month)?.basisPoints);
 	const { form, finish, commitPlan } = useDraft({
 		basisPoints: format.numberInput(initialBasisPoints ? initialBasisPoints / 100 : null),
 	});
 
+	const history = shareHistory(book);
+	const nextShare = history.filter(({ firstMonth }) => firstMonth > month).at(-1);
+	const periodHint = nextShare
+		? t("finance.shareAppliesUntil", {
+				month: format.inlineMonth(month),
+				nextMonth: format.inlineMonth(nextShare.firstMonth),
+			})
+		: t("finance.shareAppliesFrom", { month: format.inlineMonth(month) });
+
 	const saveShare = (): void => {
 		const basisPoints = parsePercent(form.getValues("basisPoints"), format.numberStyle);
 		void finish(() =>
-			commitPlan((currentBook, context) => planShare(currentBook, context, basisPoints)),
+			commitPlan((currentBook, context) => planShare(currentBook, context, month, basisPoints)),
 		);
 	};
 
@@ -43,10 +54,10 @@ export function SalonShareScreen(): ReactNode {
 					name="basisPoints"
 					kind="decimal"
 					label={t("finance.sharePercent")}
-					hint={t("finance.reach.fromThatMonth", { month: format.inlineMonth(month) })}
+					hint={periodHint}
 				/>
 			</Panel>
-			{shareHistory(book).map(({ id, firstMonth, basisPoints }) => (
+			{history.map(({ id, firstMonth, basisPoints }) => (
 				<RecordCard
 					key={id}
 					title={t("finance.shareFrom", { month: format.inlineMonth(firstMonth) })}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { DuplicateNameWarning } from "../components/business/DuplicateNameWarning";
 import { SupplyUsePanel } from "../components/business/SupplyUsePanel";
 import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { Button } from "../components/ui/Button";
@@ -20,7 +21,7 @@ export function ServiceEditorScreen({ route }: BookScreenProps<"ServiceEditor">)
 	const t = useText();
 	const editor = useServiceEditor(route.params.id);
 	const { form, originalRecord } = editor;
-	const color = useWatch({ control: form.control, name: "color" });
+	const [color, serviceName] = useWatch({ control: form.control, name: ["color", "name"] });
 	const colors = colorNames.map((name) => ({
 		value: serviceColors[name],
 		swatch: serviceColors[name],
@@ -42,6 +43,7 @@ export function ServiceEditorScreen({ route }: BookScreenProps<"ServiceEditor">)
 					autoFocus={!originalRecord}
 					onSubmit={() => form.setFocus("durationMin")}
 				/>
+				<DuplicateNameWarning collection="services" draft={{ id: editor.id, name: serviceName }} />
 				<FormText form={form} name="durationMin" kind="whole" label={t("business.duration")} />
 				<FormText form={form} name="priceCents" kind="decimal" label={t("business.price")} />
 				<FormText

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useWatch } from "react-hook-form";
+import { DuplicateNameWarning } from "../components/business/DuplicateNameWarning";
 import { StockHistoryPanel } from "../components/business/StockHistoryPanel";
 import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { EditorScreen } from "../components/ui/EditorScreen";
@@ -12,12 +14,13 @@ import type { BookScreenProps } from "../navigation/routes";
 
 export function SupplyEditorScreen({ route }: BookScreenProps<"SupplyEditor">): ReactNode {
 	const t = useText();
-	const { id, form, originalRecord, save, confirmDelete } = useSupplyEditor(route.params.id);
+	const { id, form, originalRecord, save, deleteSupply } = useSupplyEditor(route.params.id);
+	const name = useWatch({ control: form.control, name: "name" });
 	return (
 		<EditorScreen
 			title={t(originalRecord ? "business.editSupply" : "business.newSupply")}
 			onSave={save}
-			onDelete={originalRecord && (() => confirmDelete(originalRecord.name))}
+			onDelete={deleteSupply}
 		>
 			<SyncErrorNotice id={id} />
 			<Panel>
@@ -28,6 +31,7 @@ export function SupplyEditorScreen({ route }: BookScreenProps<"SupplyEditor">): 
 					autoFocus={!originalRecord}
 					onSubmit={() => form.setFocus("quantity")}
 				/>
+				<DuplicateNameWarning collection="supplies" draft={{ id, name }} />
 				<View style={layout.columns}>
 					<FormText
 						form={form}

@@ -139,6 +139,12 @@ test("a monthly expense includes its recurrence", () => {
 	).toMatchObject({ Amount: "25", "Every month": "Yes", "Final month": "2027-06" });
 });
 
+test("a supplier's refund is written as a negative amount", () => {
+	expect(exportRecord("expenses", buildExpense({ amountCents: 0, refundCents: 1850 })).Amount).toBe(
+		"-18.5",
+	);
+});
+
 test("the salon share is written as a percentage", () => {
 	expect(
 		exportRecord("salonShares", buildSalonShare({ basisPoints: 3250 }))["Share of revenue (%)"],

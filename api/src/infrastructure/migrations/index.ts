@@ -5,6 +5,7 @@ import { fieldMerge } from "./004-field-merge";
 import { seriesPatterns } from "./005-series-patterns";
 import { storageUsage } from "./006-storage-usage";
 import { payments } from "./007-payments";
+import { expenseParts } from "./008-expense-parts";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
@@ -16,4 +17,5 @@ export const migrations: Migration[] = [
 	seriesPatterns,
 	storageUsage,
 	payments,
+	expenseParts,
 ];

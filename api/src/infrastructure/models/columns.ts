@@ -105,6 +105,9 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		note: TEXT,
 		monthly: BOOLEAN,
 		lastMonth: TEXT,
+		dueDay: INTEGER,
+		originalExpenseId: UUID,
+		refundCents: BIGINT,
 	},
 	salonShares: { firstMonth: TEXT, basisPoints: INTEGER },
 	accountEntries: {

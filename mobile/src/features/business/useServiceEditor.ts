@@ -93,7 +93,7 @@ export function useServiceEditor(id: string | undefined): ServiceEditor {
 		save: () => saveWithFields({}),
 		toggleArchived: () => void saveWithFields({ archived: !originalRecord?.archived }),
 		deleteUnusedService: isUnused
-			? () => void editor.confirmDelete(originalRecord.name, planServiceDeletion)
+			? () => void editor.confirmDelete(originalRecord.name, { planDelete: planServiceDeletion })
 			: undefined,
 	};
 }

@@ -1,4 +1,5 @@
 import { parseQuantity } from "@halfmoon/domain/money/typedNumbers";
+import { listServicesUsingSupply } from "@halfmoon/domain/services/services";
 import { planSupplyEdit } from "@halfmoon/domain/supplies/counting";
 import { computeStock } from "@halfmoon/domain/supplies/stock";
 import { useLocale } from "../../context/LocaleContext";
@@ -7,10 +8,15 @@ import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
 
 type SupplyDraft = Record<"name" | "quantity" | "unit" | "lowStockThreshold" | "notes", string>;
 
-export function useSupplyEditor(id: string | undefined): RecordEditor<"supplies", SupplyDraft> {
-	const { format } = useLocale();
+interface SupplyEditor extends RecordEditor<"supplies", SupplyDraft> {
+	/** Undefined for a new supply. */
+	deleteSupply?(): void;
+}
+
+export function useSupplyEditor(id: string | undefined): SupplyEditor {
+	const { t, format } = useLocale();
 	const book = useBook();
-	return useRecordEditor({
+	const editor = useRecordEditor<"supplies", SupplyDraft>({
 		kind: "supplies",
 		id,
 		plan: planSupplyEdit,
@@ -27,4 +33,19 @@ export function useSupplyEditor(id: string | undefined): RecordEditor<"supplies"
 			lowStockThreshold: parseQuantity(draft.lowStockThreshold, format.numberStyle),
 		}),
 	});
+	const { originalRecord } = editor;
+
+	const describeUsage = (): string | undefined => {
+		const names = listServicesUsingSupply(book, editor.id).map(({ name }) => name);
+		return names.length > 0
+			? t("business.supplyInUse", { count: names.length, services: names.join(", ") })
+			: undefined;
+	};
+
+	return {
+		...editor,
+		deleteSupply:
+			originalRecord &&
+			(() => void editor.confirmDelete(originalRecord.name, { message: describeUsage() })),
+	};
 }

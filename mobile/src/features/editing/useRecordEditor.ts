@@ -29,6 +29,12 @@ interface RecordEditorOptions<K extends RecordType, Draft> {
 	isDeleted?(book: Book, originalRecord: RecordOf<K>): boolean;
 }
 
+interface DeleteOptions {
+	/** What else the deletion affects, shown in the confirmation dialog. */
+	message?: string;
+	planDelete?(book: Book, id: string): Change[];
+}
+
 export interface RecordEditor<
 	K extends RecordType,
 	Draft extends FieldValues,
@@ -38,7 +44,7 @@ export interface RecordEditor<
 	/** Commits the draft, merged with `extraFields`, without closing the editor. */
 	commitDraft(extraFields?: Fields<K>): Promise<boolean>;
 	save(): Promise<void>;
-	confirmDelete(name: string, planDelete?: (book: Book, id: string) => Change[]): Promise<void>;
+	confirmDelete(name: string, options?: DeleteOptions): Promise<void>;
 }
 
 /** The road from a form to the book: draft → fields → the record's schema → one commit. */
@@ -90,10 +96,11 @@ export function useRecordEditor<K extends RecordType, Draft extends FieldValues>
 		originalRecord,
 		commitDraft,
 		save: () => draft.finish(commitDraft),
-		confirmDelete: (name, planDelete = () => [remove(kind as Collection, id)]) =>
+		confirmDelete: (name, { message, planDelete = () => [remove(kind as Collection, id)] } = {}) =>
 			draft.finish(async () => {
 				const confirmed = await confirm({
 					title: t("common.deleteNamed", { name }),
+					message,
 					label: t("common.delete"),
 					destructive: true,
 				});

@@ -199,6 +199,9 @@ const fieldDisplays: FieldDisplays = {
 		category: ["finance.category", (category, { t }) => t(`finance.categories.${category}`)],
 		note: ["finance.note", formatText],
 		monthly: ["finance.monthly", formatBoolean],
+		refundCents: ["finance.supplierRefund", formatMoney],
+		dueDay: ["finance.dueDay", formatNumber],
+		originalExpenseId: ["finance.continuesEarlierMonths", formatBoolean, "sync.no"],
 		lastMonth: ["sync.fields.lastMonth", formatMonth, "sync.noEnd"],
 	},
 	accountEntries: {

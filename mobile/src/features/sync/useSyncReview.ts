@@ -33,7 +33,10 @@ export function useSyncReview(): SyncReview {
 	return {
 		getFixHandler: ({ kind, id, record }) => {
 			if (kind === "owner") return () => navigation.popTo("Tabs", { screen: "Settings" });
-			if (kind === "salonShares") return () => navigation.navigate("SalonShare");
+			if (kind === "salonShares") {
+				const month = context.book.salonShares.get(id)?.firstMonth;
+				return () => navigation.navigate("SalonShare", { month });
+			}
 			return record && kind in editorRoutes
 				? () => navigation.navigate(editorRoutes[kind as keyof typeof editorRoutes], { id })
 				: undefined;

@@ -40,6 +40,15 @@ export const business = {
 	addSupply: "Add supply",
 	newSupply: "New supply",
 	editSupply: "Edit supply",
+	supplyInUse: {
+		one: "%{services} uses this supply, and will stop taking it from stock.",
+		other: "%{count} services use this supply, and will stop taking it from stock: %{services}.",
+	},
+	duplicate: {
+		services: "You already have a service named %{name}",
+		archived: "You have an archived service named %{name}, which you can restore",
+		supplies: "You already have a supply named %{name}",
+	},
 	quantity: "Quantity",
 	unit: "Unit",
 	unitHint: "Bottles, ml, packs…",

@@ -11,6 +11,7 @@ export const problems = {
 	passwordLength: "Use 8 to 128 characters",
 	passwordCommon: "This password is too easy to guess",
 	dateInvalid: "This date doesn't exist",
+	dateOutsideMonth: "Choose a day in the month that you opened",
 	timeInvalid: "This time doesn't exist",
 	endBeforeStart: "The end must come after the start",
 	endMismatch: "The end doesn't match the services' minutes",

@@ -43,6 +43,15 @@ export const business: Dictionary["business"] = {
 	addSupply: "Añadir insumo",
 	newSupply: "Nuevo insumo",
 	editSupply: "Editar insumo",
+	supplyInUse: {
+		one: "%{services} usa este insumo y dejará de descontarlo.",
+		other: "%{count} servicios usan este insumo y dejarán de descontarlo: %{services}.",
+	},
+	duplicate: {
+		services: "Ya tienes un servicio llamado %{name}",
+		archived: "Tienes un servicio archivado llamado %{name}, que puedes restaurar",
+		supplies: "Ya tienes un insumo llamado %{name}",
+	},
 	quantity: "Cantidad",
 	unit: "Unidad",
 	unitHint: "Frascos, ml, paquetes…",

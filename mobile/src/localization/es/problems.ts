@@ -13,6 +13,7 @@ export const problems: Dictionary["problems"] = {
 	passwordLength: "Usa de 8 a 128 caracteres",
 	passwordCommon: "Esta contraseña es demasiado fácil de adivinar",
 	dateInvalid: "Esta fecha no existe",
+	dateOutsideMonth: "Elige un día del mes que abriste",
 	timeInvalid: "Esta hora no existe",
 	endBeforeStart: "El final debe ser posterior al inicio",
 	endMismatch: "El final no coincide con los minutos de los servicios",

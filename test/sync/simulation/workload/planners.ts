@@ -108,7 +108,8 @@ export const planners = {
 		return planSupplyEdit(book, context, { kind: "supplies", originalRecord, fields });
 	},
 
-	setSalonShare: ({ nextSerial }, book, context) => planShare(book, context, nextSerial()),
+	setSalonShare: ({ nextSerial }, book, context) =>
+		planShare(book, context, context.now.slice(0, 7), nextSerial()),
 
 	resolveConflict({ random }, book, context) {
 		const group = random.pick(listConflictGroups(book));
