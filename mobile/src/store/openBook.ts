@@ -1,6 +1,5 @@
 import { getTable } from "@halfmoon/domain/book/book";
 import { collections } from "@halfmoon/domain/records/collections";
-import type { RecordRef } from "@halfmoon/domain/sync/version";
 import type { ApiClient } from "../services/api/apiClient";
 import type { Authorized } from "../services/api/authorizer";
 import type { Clock } from "../services/clock";
@@ -64,8 +63,13 @@ export async function openBook(
 		},
 	});
 
-	async function updateQueue(changeQueue: () => readonly RecordRef[]): Promise<void> {
-		await replica.runExclusive(() => replica.applyTransaction(changeQueue));
+	async function updateQueue(changeQueue: () => void): Promise<void> {
+		await replica.runExclusive(() =>
+			replica.applyTransaction(() => {
+				changeQueue();
+				return [];
+			}),
+		);
 		void loop.requestRound();
 	}
 
@@ -95,11 +99,7 @@ export async function openBook(
 		discardRejectedEdit: ({ actionId }) =>
 			updateQueue(() => discardRejectedChanges(queue, actionId)),
 
-		dismissLostEditsNotice: () =>
-			updateQueue(() => {
-				database.forgetLostEdits();
-				return [];
-			}),
+		dismissLostEditsNotice: () => updateQueue(() => database.forgetLostEdits()),
 
 		republishBook() {
 			const tables = collections.map((name) => [name, getTable(replica.book, name).clone()]);

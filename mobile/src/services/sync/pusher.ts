@@ -1,9 +1,8 @@
-import type { RecordRef } from "@halfmoon/domain/sync/version";
 import type { ActionErrorBody } from "@halfmoon/domain/wire/messages";
 import { getBackoffMs } from "../backoff";
 import { MAX_BATCH_BYTES } from "./queue/actionQueue";
 import { attachDependencies } from "./queue/dependencies";
-import { listAllWrites, type QueuedAction } from "./queue/queuedAction";
+import type { QueuedAction } from "./queue/queuedAction";
 import { mergeRejectedActions } from "./queue/rejections";
 import { selectBatch } from "./queue/selectBatch";
 import { receiveVersions } from "./receiveVersions";
@@ -67,12 +66,14 @@ export class Pusher {
 		if (result.epoch !== undefined && result.epoch !== database.cursor.epoch) return false;
 
 		await replica.applyServerChanges(async () => {
-			const changedRefs = await this.acknowledgeActions(actions, result);
+			await this.acknowledgeActions(actions, result);
 			const rejected = actions[result.appliedCount];
-			if (!result.error || !rejected) return changedRefs;
-			const { serverTime } = result.error;
-			if (serverTime) correctClockOffset(database, { serverTime, sentAt, receivedAt });
-			return [...changedRefs, ...this.handleRejection(rejected, result.error)];
+			if (result.error && rejected) {
+				const { serverTime } = result.error;
+				if (serverTime) correctClockOffset(database, { serverTime, sentAt, receivedAt });
+				this.handleRejection(rejected, result.error);
+			}
+			return result.versions;
 		});
 		return true;
 	}
@@ -119,7 +120,7 @@ export class Pusher {
 	private async acknowledgeActions(
 		actions: readonly QueuedAction[],
 		{ appliedCount, versions, syncedRange }: PushResult,
-	): Promise<RecordRef[]> {
+	): Promise<void> {
 		const { database } = this.replica;
 		const applied = actions.slice(0, appliedCount);
 		await receiveVersions(this.replica, versions);
@@ -131,26 +132,24 @@ export class Pusher {
 			database.queue.table.delete(id);
 			this.retries.delete(id);
 		}
-		return applied.flatMap(listAllWrites);
 	}
 
-	private handleRejection(sent: QueuedAction, error: ActionErrorBody): RecordRef[] {
+	private handleRejection(sent: QueuedAction, error: ActionErrorBody): void {
 		const { database } = this.replica;
 		const { queue } = database;
 		const action = queue.table.get(sent.id);
-		if (!action) return [];
+		if (!action) return;
 
 		if (error.code === "clock_ahead" && error.serverTime) {
 			const corrected = correctQueuedTimes(database, error.serverTime);
 			if (!corrected.some(({ id }) => id === sent.id)) this.delayAction(sent.id);
-			return corrected.flatMap(listAllWrites);
+			return;
 		}
 		if (error.code === "client_missing" && !sent.dependencies) {
 			if (!action.dependencies) attachDependencies(database, [action]);
-			return [];
+			return;
 		}
 		queue.table.set({ ...action, error });
 		mergeRejectedActions(queue);
-		return [...listAllWrites(action)];
 	}
 }

@@ -3,7 +3,12 @@ import { applyChanges, type Change } from "@halfmoon/domain/book/changes";
 import { isSameValue } from "@halfmoon/domain/book/equality";
 import { isRecordType } from "@halfmoon/domain/records/collections";
 import { fillDefaults, toReadableRecord } from "@halfmoon/domain/sync/unknownData";
-import type { FieldValues, RecordRef, Version } from "@halfmoon/domain/sync/version";
+import {
+	getRecordKey,
+	type FieldValues,
+	type RecordRef,
+	type Version,
+} from "@halfmoon/domain/sync/version";
 import type { Clock } from "../clock";
 import { createMutex, type RunExclusive } from "../mutex";
 import type { TransactionOptions } from "../storage/transactionalStore";
@@ -11,6 +16,7 @@ import { mapInTimeSlices } from "../timeSlicing";
 import type { BookDatabase } from "./database/bookDatabase";
 import type { StoredBook } from "./database/storedBooks";
 import { BookClosedError } from "./errors";
+import { listAllWrites } from "./queue/queuedAction";
 
 /** The open book: the server's copy of each record, with the queued actions merged over it. */
 export class Replica {
@@ -47,13 +53,19 @@ export class Replica {
 
 	/**
 	 * Runs `changeDatabase` as a transaction, and then updates the book's copies of the records that
-	 * it returns. Call it within `runExclusive`.
+	 * it returns, and of those whose queued actions it changed. Call it within `runExclusive`.
 	 */
 	async applyTransaction(
 		changeDatabase: () => readonly RecordRef[] | Promise<readonly RecordRef[]>,
 		options?: TransactionOptions,
 	): Promise<void> {
-		await this.refreshRecords(await this.database.store.runTransaction(changeDatabase, options));
+		const { queue, store } = this.database;
+		const previousActions = queue.listActions();
+		const refs = [
+			...(await store.runTransaction(changeDatabase, options)),
+			...queue.listActionsChangedSince(previousActions).flatMap(listAllWrites),
+		];
+		await this.refreshRecords([...new Map(refs.map((ref) => [getRecordKey(ref), ref])).values()]);
 		this.notifyListeners();
 	}
 

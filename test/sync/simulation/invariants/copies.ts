@@ -26,12 +26,13 @@ function listReadableChunks(values) {
 function parseChunk({ table, text }) {
 	const rows = JSON.parse(text) ?? [];
 	if (table === "queue") {
-		return rows
-			.flatMap(({ writes }) => writes)
-			.map((write) => ({
+		return rows.flatMap(({ writes, origin }) =>
+			writes.map((write) => ({
 				version: write,
 				paths: write.record && typeof write.base === "object" ? write.changedFields : undefined,
-			}));
+				isOwnEdit: origin !== "resend",
+			})),
+		);
 	}
 	const [prefix, kind] = table.split(".");
 	if (prefix !== "records") return [];
@@ -92,14 +93,16 @@ export function isHeldInConflict(conflict, saved) {
 	);
 }
 
-/** The `copies` that hold `saved`, and not an equal value that was stored before it. */
+/** The `copies` that hold `saved`, and not an equal value from another edit. */
 export function filterCopiesOf(saved, copies) {
 	const [group] = findFieldGroups(saved.kind, [saved.path]);
 	const getTime = ({ version }) => (group ? getFieldTime(version, group) : version.updatedAt);
-	const equalCopies = copies.filter(
-		({ version, paths }) =>
-			hasValue(version.record, saved) && (paths?.includes(saved.path) ?? true),
-	);
+	const equalCopies = copies
+		.filter(({ isOwnEdit, phone }) => !isOwnEdit || phone === saved.action.phone)
+		.filter(
+			({ version, paths }) =>
+				hasValue(version.record, saved) && (paths?.includes(saved.path) ?? true),
+		);
 	const earlierTimes = equalCopies
 		.filter(({ startTick }) => startTick < saved.action.tick)
 		.map(getTime);

@@ -28,20 +28,27 @@ function hasUnsentEditsNotice({ notices }, { phone, endTick, destroyedBy }) {
 }
 
 /** A discard covers the fields at fault, or the whole write if it cannot be sent without them. */
-function isDiscarded({ notices }, saved, { phone, paths, startTick, endTick }) {
-	const discard = notices.findLast(
-		(notice) => notice.type === "discard" && notice.phone === phone && notice.tick < endTick,
-	);
-	if (!(discard?.tick > startTick) || !discard.edit.recordIds.includes(saved.id)) return false;
-	const invalidPaths = Object.keys(discard.edit.fieldErrors);
-	return invalidPaths.includes(saved.path) || !paths?.some((path) => invalidPaths.includes(path));
+function isDiscarded({ notices }, saved, { phone, paths, startTick, endTick, destroyedBy }) {
+	// A running app keeps in memory an edit whose stored copy is corrupt.
+	const lastTick = destroyedBy ? Infinity : endTick;
+	return notices
+		.filter((notice) => notice.type === "discard" && notice.phone === phone)
+		.filter(
+			({ tick, edit }) => startTick < tick && tick < lastTick && edit.recordIds.includes(saved.id),
+		)
+		.map(({ edit }) => Object.keys(edit.fieldErrors))
+		.some(
+			(invalidPaths) =>
+				invalidPaths.includes(saved.path) || !paths?.some((path) => invalidPaths.includes(path)),
+		);
 }
 
 /** True if a fault or the owner, and not the app, ended the last of `copies`, and she knows. */
 function isDestroyedWithNotice(world, saved, copies) {
 	const lastCopy = findLastCopy(copies);
 	if (!lastCopy || lastCopy.endTick === Infinity) return false;
-	if (!lastCopy.destroyedBy) return isDiscarded(world.history, saved, lastCopy);
+	if (isDiscarded(world.history, saved, lastCopy)) return true;
+	if (!lastCopy.destroyedBy) return false;
 
 	const lastRow = findLastCopy(copies.filter(isOnServer));
 	if (!lastRow) return hasUnsentEditsNotice(world.history, lastCopy);

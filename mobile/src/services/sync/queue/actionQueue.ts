@@ -57,6 +57,17 @@ export class ActionQueue {
 		return this.getIndex().actions;
 	}
 
+	/** The actions that are only in `previousActions`, an earlier `listActions()`, or only in the queue. */
+	listActionsChangedSince(previousActions: readonly QueuedAction[]): QueuedAction[] {
+		const actions = this.listActions();
+		if (actions === previousActions) return [];
+		const [previous, current] = [new Set(previousActions), new Set(actions)];
+		return [
+			...previousActions.filter((action) => !current.has(action)),
+			...actions.filter((action) => !previous.has(action)),
+		];
+	}
+
 	listActionsForRecord(ref: RecordRef): QueuedAction[] {
 		return (
 			this.getIndex()

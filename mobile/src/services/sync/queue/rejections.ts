@@ -6,9 +6,9 @@ import {
 	getTopLevelField,
 	listDifferingFields,
 } from "@halfmoon/domain/sync/fieldGroups";
-import { getRecordKey, type RecordRef } from "@halfmoon/domain/sync/version";
+import { getRecordKey } from "@halfmoon/domain/sync/version";
 import { splitByBatchLimit, type ActionQueue } from "./actionQueue";
-import { listAllWrites, type QueuedAction, type QueuedWrite } from "./queuedAction";
+import type { QueuedAction, QueuedWrite } from "./queuedAction";
 
 /** One write with the effect of `first` and then `second`, both of one record. */
 function combineWrites(first: QueuedWrite, second: QueuedWrite): QueuedWrite {
@@ -42,9 +42,15 @@ function combineActions(first: QueuedAction, second: QueuedAction): QueuedAction
 		const earlier = writes.get(getRecordKey(write));
 		writes.set(getRecordKey(write), earlier ? combineWrites(earlier, write) : write);
 	}
-	const dependencies = (first.dependencies ?? second.dependencies)?.filter(
-		(dependency) => !writes.has(getRecordKey(dependency)),
+	const dependenciesByKey = new Map(
+		[first, second]
+			.flatMap(({ dependencies = [] }) => dependencies)
+			.map((dependency) => [getRecordKey(dependency), dependency]),
 	);
+	for (const key of writes.keys()) dependenciesByKey.delete(key);
+	const dependencies = (first.dependencies ?? second.dependencies) && [
+		...dependenciesByKey.values(),
+	];
 	// A corrected client keeps her place in the queue, ahead of the bookings made for her meanwhile.
 	const correctsOnlyClients =
 		writes.size === first.writes.length &&
@@ -116,11 +122,11 @@ export function listDiscardedFields(write: QueuedWrite, invalidPaths: readonly s
 
 /**
  * Drops the least that the server's error allows: the fields that it names, else the record that it
- * names, else the whole action. The rest is sent again. Returns the records that may have changed.
+ * names, else the whole action. The rest is sent again.
  */
-export function discardRejectedChanges(queue: ActionQueue, actionId: string): readonly RecordRef[] {
+export function discardRejectedChanges(queue: ActionQueue, actionId: string): void {
 	const action = queue.table.get(actionId);
-	if (!action?.error) return [];
+	if (!action?.error) return;
 	const { record, fields = {} } = action.error;
 	const writes = action.writes.flatMap((write) => {
 		if (!record) return [];
@@ -129,5 +135,4 @@ export function discardRejectedChanges(queue: ActionQueue, actionId: string): re
 	});
 	if (writes.length > 0) queue.table.set({ ...action, writes, error: undefined });
 	else queue.table.delete(actionId);
-	return listAllWrites(action);
 }
