@@ -15,7 +15,7 @@ import { getPatternId, type SeriesPattern } from "../records/seriesPattern";
 import { getCustomPrice, getLinesKey, snapshotOf } from "./lines";
 import type { Appointments } from "./lookup";
 import { findPatternDay, getPhase } from "./patternDays";
-import { isSeriesDate, listSeriesDates, type SeriesDate } from "./series";
+import { listSeriesDates, type SeriesDate } from "./series";
 
 type NonEmptyList<Item> = readonly [Item, ...Item[]];
 
