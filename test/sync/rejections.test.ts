@@ -111,3 +111,14 @@ test("correcting a rejected new client also sends the booking made for her meanw
 	expect(a.state().rejected).toEqual([]);
 	expect(serverBook.get("appointments", booking.id)).toMatchObject({ clientId: newClient.id });
 });
+
+test("an edit that would bring back a deleted client shows her before it is accepted", async () => {
+	const { a, b } = await createRejectingPair();
+	const booking = buildAppointment({ clientId: client.id, start: "2027-02-03T10:00Z" });
+	a.api.validateRecord = () => ({ start: "invalid" });
+	await a.add("appointments", booking);
+	await b.remove("clients", client);
+	a.api.offline = true;
+	await a.edit("appointments", booking, { notes: "Chrome" });
+	expect(a.get("clients", client)).toMatchObject({ name: client.name });
+});

@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { declarations, recordTypes } from "../../src/records/collections";
+import { limits } from "../../src/records/limits";
 import { copyFieldGroups } from "../../src/sync/fieldGroups";
 import { mergeWrite } from "../../src/sync/merge";
 import { builders, buildLine, buildOwner } from "../builders";
@@ -25,10 +27,13 @@ const CANDIDATE_VALUES = {
 		start: DAYS.map((day) => `${day}T10:00:00.000Z`),
 		services: [[buildLine()], [buildLine(), buildLine()]],
 		status: ["scheduled", "completed", "cancelled"],
+		priceCents: [0, 2 * limits.maxPriceCents],
 		paymentMethod: [null, "cash"],
 	},
 	timeOff: { firstDay: DAYS, lastDay: [null, ...DAYS], startTime: TIMES, endTime: TIMES },
 	expenses: { date: DAYS, monthly: [true, false], lastMonth: [null, "2026-12", "2027-02"] },
+	accountEntries: { type: ["prepayment", "transfer"], toClientId: [null, randomUUID()] },
+	productSales: { method: ["cash", "account"], clientId: [null, randomUUID()] },
 	conflicts: { fields: [[], ["notes"]] },
 };
 

@@ -14,37 +14,40 @@ test.each(firstSeeds)("three phones lose nothing under faults, from seed %i", as
 });
 
 describe("the simulated workload", () => {
+	const MAX_SEED = 200;
 	const histories = [];
-	const listSentWrites = () => histories.flatMap(({ sentWrites }) => sentWrites);
-	const listKinds = (writes) => new Set(writes.map(({ kind }) => kind));
 
-	beforeAll(async () => {
-		for (let seed = 1; seed <= 2 * SEEDS_PER_TEST; seed++)
-			histories.push((await simulate(seed)).history);
+	/** The `names` that `listExercised` finds in no run's history. Runs only the seeds that it needs. */
+	async function listUnexercised(names, listExercised) {
+		const remaining = new Set(names);
+		for (let seed = 1; seed <= MAX_SEED && remaining.size > 0; seed++) {
+			histories[seed] ??= (await simulate(seed)).history;
+			for (const name of listExercised(histories[seed])) remaining.delete(name);
+		}
+		return [...remaining];
+	}
+
+	test("puts every kind of record", async () => {
+		const listKinds = ({ sentWrites }) =>
+			sentWrites.filter(({ record }) => record).map(({ kind }) => kind);
+		expect(await listUnexercised(recordTypes, listKinds)).toEqual([]);
 	});
 
-	test("puts every kind of record", () => {
-		expect(listKinds(listSentWrites().filter(({ record }) => record))).toEqual(
-			new Set(recordTypes),
-		);
+	test("deletes from every collection", async () => {
+		const listKinds = ({ sentWrites }) =>
+			sentWrites.filter(({ record }) => !record).map(({ kind }) => kind);
+		expect(await listUnexercised(collections, listKinds)).toEqual([]);
 	});
 
-	test("deletes from every collection", () => {
-		expect(listKinds(listSentWrites().filter(({ record }) => !record))).toEqual(
-			new Set(collections),
-		);
+	test("saves changes with every planner", async () => {
+		const listNames = ({ actions }) =>
+			actions
+				.filter(({ outcome, edits }) => outcome === "saved" && edits.length > 0)
+				.map(({ name }) => name);
+		expect(await listUnexercised(Object.keys(planners), listNames)).toEqual([]);
 	});
 
-	test("saves changes with every planner", () => {
-		const savedNames = histories
-			.flatMap(({ actions }) => actions)
-			.filter(({ outcome, edits }) => outcome === "saved" && edits.length > 0)
-			.map(({ name }) => name);
-		expect(Object.keys(planners).filter((name) => !savedNames.includes(name))).toEqual([]);
-	});
-
-	test("injects every fault", () => {
-		const faultNames = histories.flatMap((history) => [...history.faultNames]);
-		expect(new Set(faultNames)).toEqual(new Set(Object.keys(faults)));
+	test("injects every fault", async () => {
+		expect(await listUnexercised(Object.keys(faults), ({ faultNames }) => faultNames)).toEqual([]);
 	});
 });

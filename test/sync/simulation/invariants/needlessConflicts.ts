@@ -49,10 +49,16 @@ export function* findNeedlessConflicts({ history: { actions, serverRows, faultNa
 		if (!conflict) continue;
 		const { recordType: kind, recordId: id, fields } = conflict;
 		const edits = allEdits.filter(({ action }) => action.tick < startTick);
-		const clientIds = serverRows
-			.filter((row) => row.version.id === id)
-			.flatMap((row) => listClientIds({ kind, id, before: row.version.record, after: conflict.record }));
-		if (!isJustified(conflict, edits) && !clientIds.some((each) => isDeletionContested(each, edits)))
+		const clientIds = [
+			...edits.filter((edit) => edit.id === id),
+			...serverRows
+				.filter((row) => row.version.id === id)
+				.map((row) => ({ kind, id, after: row.version.record })),
+		].flatMap(listClientIds);
+		if (
+			!isJustified(conflict, edits) &&
+			!clientIds.some((each) => isDeletionContested(each, edits))
+		)
 			yield `The conflict on ${kind}/${id} [${fields}] is needless`;
 	}
 }

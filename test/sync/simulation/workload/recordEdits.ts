@@ -32,6 +32,9 @@ const FIELD_EDITS = {
 	followUpMarks: (serial) => [{ occasion: `Visit ${serial}` }],
 	expenses: (serial) => [{ note: `Expense ${serial}` }, { amountCents: serial }],
 	salonShares: (serial) => [{ basisPoints: serial }],
+	accountEntries: (serial) => [{ note: `Entry ${serial}` }, { amountCents: serial }],
+	productSales: (serial) => [{ name: `Product ${serial}` }, { amountCents: serial }],
+	refunds: (serial) => [{ note: `Refund ${serial}` }, { amountCents: serial }],
 };
 
 export const editableKinds = Object.keys(FIELD_EDITS);
@@ -54,6 +57,7 @@ export function planRecordChange(user, book, { now }, kind) {
 	const mayCreate = kind !== "appointments";
 	if (mayCreate && (!record || random.chance(0.15))) return [createRecord(user, kind)];
 	if (!record) return [];
-	if (record.id === LEDGER_SUPPLY.id || random.chance(0.85)) return [editRecord(user, kind, record)];
+	if (record.id === LEDGER_SUPPLY.id || random.chance(0.85))
+		return [editRecord(user, kind, record)];
 	return kind === "clients" ? planClientDeletion(book, record.id, now) : [remove(kind, record.id)];
 }
