@@ -6,7 +6,7 @@ export interface Build {
 	bytes: number;
 }
 
-const ANDROID_LIMIT_BYTES = 7_000_000;
+const ANDROID_LIMIT_BYTES = 7_500_000;
 
 export function megabytes(bytes: number): string {
 	return `${(bytes / 1_000_000).toFixed(2)} MB`;

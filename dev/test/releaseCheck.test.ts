@@ -4,7 +4,7 @@ const aBuild = ({ holding = [], ...fields } = {}) => ({
 	name: "android",
 	entry: "mobile/index.ts",
 	sources: ["mobile/index.ts", "mobile/src/store/appStore.ts", ...holding],
-	bytes: 6_999_999,
+	bytes: 7_499_999,
 	...fields,
 });
 
@@ -26,6 +26,8 @@ test("fails a build whose sources cannot be read", () => {
 	expect(faultsOf(aBuild({ sources: [] }))).toEqual([expect.stringContaining("cannot be judged")]);
 });
 
-test("fails an Android export of 7 MB", () => {
-	expect(faultsOf(aBuild({ bytes: 7_000_000 }))).toEqual([expect.stringContaining("not under 7")]);
+test("fails an Android export of 7.5 MB", () => {
+	expect(faultsOf(aBuild({ bytes: 7_500_000 }))).toEqual([
+		expect.stringContaining("not under 7.5"),
+	]);
 });

@@ -1,12 +1,22 @@
 type FileErrorCode =
-	"tooLarge" | "tooManyRows" | "workbook" | "vCard" | "notCsv" | "unclosedQuote" | "empty";
+	| "tooLarge"
+	| "unzippedTooLarge"
+	| "tooManyRows"
+	| "tooManyColumns"
+	| "unsupportedWorkbook"
+	| "corruptWorkbook"
+	| "vCard"
+	| "unsupportedFormat"
+	| "unclosedQuote"
+	| "empty";
 
 /** Rejects a whole file. `code` selects the message that the user sees. */
-export class CsvFileError extends Error {
+export class ImportFileError extends Error {
 	constructor(
 		readonly code: FileErrorCode,
 		readonly rowNumber?: number,
+		options?: ErrorOptions,
 	) {
-		super(`CSV file rejected: code=${code}${rowNumber ? `, rowNumber=${rowNumber}` : ""}`);
+		super(`File rejected: code=${code}${rowNumber ? `, rowNumber=${rowNumber}` : ""}`, options);
 	}
 }

@@ -1,35 +1,32 @@
-import type { CsvRow } from "../csv/read";
+import type { Sheet, SheetRow } from "../csv/sheet";
 import { matchColumns, type Column } from "./columnMatching";
 import { findHeaderIndex } from "./headerRow";
 import { isClientHeader, matchHeaderRole, type ColumnRole } from "./headers";
 
 /** A parsed client file and its column mapping. */
 export interface ClientTable {
-	allRows: readonly CsvRow[];
-	/** `allRows` without titles and headers. */
-	dataRows: readonly CsvRow[];
+	sheet: Sheet;
+	/** `sheet.rows` without titles and headers. */
+	dataRows: readonly SheetRow[];
 	hasHeader: boolean;
 	columns: readonly Column[];
 }
 
-/** `headerIndex` is an index into `allRows`, or null if the file has no header. */
-export function buildClientTable(
-	allRows: readonly CsvRow[],
-	headerIndex: number | null,
-): ClientTable {
+/** `headerIndex` is an index into `sheet.rows`, or null if the file has no header. */
+export function buildClientTable(sheet: Sheet, headerIndex: number | null): ClientTable {
 	if (headerIndex === null) {
-		return { allRows, dataRows: allRows, hasHeader: false, columns: matchColumns([], allRows) };
+		return { sheet, dataRows: sheet.rows, hasHeader: false, columns: matchColumns([], sheet.rows) };
 	}
-	const headers = allRows[headerIndex]?.cells ?? [];
+	const headers = sheet.rows[headerIndex]?.cells ?? [];
 	// Concatenated files repeat their header.
-	const isRepeatedHeader = ({ cells }: CsvRow): boolean =>
+	const isRepeatedHeader = ({ cells }: SheetRow): boolean =>
 		headers.every((header, index) => cells[index] === header);
-	const dataRows = allRows.slice(headerIndex + 1).filter((row) => !isRepeatedHeader(row));
-	return { allRows, dataRows, hasHeader: true, columns: matchColumns(headers, dataRows) };
+	const dataRows = sheet.rows.slice(headerIndex + 1).filter((row) => !isRepeatedHeader(row));
+	return { sheet, dataRows, hasHeader: true, columns: matchColumns(headers, dataRows) };
 }
 
-export function setHasHeader({ allRows }: ClientTable, hasHeader: boolean): ClientTable {
-	return buildClientTable(allRows, hasHeader ? (findHeaderIndex(allRows) ?? 0) : null);
+export function setHasHeader({ sheet }: ClientTable, hasHeader: boolean): ClientTable {
+	return buildClientTable(sheet, hasHeader ? (findHeaderIndex(sheet.rows) ?? 0) : null);
 }
 
 export function setColumnRole(table: ClientTable, index: number, role: ColumnRole): ClientTable {

@@ -1,4 +1,4 @@
-import type { CsvRow } from "../csv/read";
+import type { SheetRow } from "../csv/sheet";
 import { isFirstNameLike, isLastNameLike, isNameLike, isPhoneLike } from "./cellTypes";
 import { isClientHeader, isContactHeader, matchHeaderRole, type ColumnRole } from "./headers";
 
@@ -17,7 +17,7 @@ export interface Column extends SampledColumn {
 const SAMPLE_SIZE = 20;
 
 /** Omits columns that have no values. */
-function sampleColumns(headers: readonly string[], dataRows: readonly CsvRow[]): SampledColumn[] {
+function sampleColumns(headers: readonly string[], dataRows: readonly SheetRow[]): SampledColumn[] {
 	const samplesByColumn: string[][] = [];
 	for (const { cells } of dataRows) {
 		cells.forEach((cell, index) => {
@@ -52,7 +52,7 @@ function inferNameRoles(columns: readonly SampledColumn[]): Record<number, Colum
 }
 
 /** Assigns each column a role from its header or, if the header is unknown, from its values. */
-export function matchColumns(headers: readonly string[], dataRows: readonly CsvRow[]): Column[] {
+export function matchColumns(headers: readonly string[], dataRows: readonly SheetRow[]): Column[] {
 	const columns = sampleColumns(headers, dataRows);
 	const headerRoles = headers.map(matchHeaderRole);
 	const hasNameHeader = headerRoles.includes("name") || headerRoles.includes("firstName");

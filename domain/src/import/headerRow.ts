@@ -1,4 +1,4 @@
-import type { CsvRow } from "../csv/read";
+import type { SheetRow } from "../csv/sheet";
 import { isPhoneLike } from "./cellTypes";
 import { isClientHeader, matchHeaderRole } from "./headers";
 
@@ -19,7 +19,7 @@ function countHeaderFields(cells: readonly string[]): number {
 }
 
 /** Finds a header in an unsupported language: a capitalized word above the first phone number. */
-function findHeaderAbovePhone(rows: readonly CsvRow[], phoneRowIndex: number): number | null {
+function findHeaderAbovePhone(rows: readonly SheetRow[], phoneRowIndex: number): number | null {
 	const columnIndex = rows[phoneRowIndex]?.cells.findIndex(isPhoneLike) ?? 0;
 	for (let rowIndex = phoneRowIndex - 1; rowIndex >= 0; rowIndex--) {
 		const cell = rows[rowIndex]?.cells[columnIndex];
@@ -29,7 +29,7 @@ function findHeaderAbovePhone(rows: readonly CsvRow[], phoneRowIndex: number): n
 }
 
 /** Returns the index of the header in `rows`, or null if there is none. */
-export function findHeaderIndex(rows: readonly CsvRow[]): number | null {
+export function findHeaderIndex(rows: readonly SheetRow[]): number | null {
 	const leadingRows = rows.slice(0, HEADER_SEARCH_ROWS);
 	const phoneRowIndex = leadingRows.findIndex(({ cells }) => cells.some(isPhoneLike));
 	const scores = leadingRows.map(({ cells }, index) => {

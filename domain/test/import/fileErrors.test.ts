@@ -1,4 +1,4 @@
-import { CsvFileError } from "../../src/csv/fileError";
+import { ImportFileError } from "../../src/csv/fileError";
 import { generateRows, readTable } from "./helpers";
 
 const PNG_HEX = "89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c489";
@@ -7,22 +7,22 @@ test.each([
 	["a file over 10 MB", "tooLarge", Buffer.alloc(10 * 1024 * 1024 + 1, "a")],
 	["20,001 rows", "tooManyRows", `Name,Phone\n${generateRows(20_001)}`],
 	["100,000 rows", "tooManyRows", generateRows(100_000)],
-	["an .xlsx file", "workbook", "PK\x03\x04\x14\x00[Content_Types].xml"],
-	["an .xls file", "workbook", Buffer.from("d0cf11e0a1b11ae10000", "hex")],
+	["501 columns", "tooManyColumns", "a,".repeat(501)],
+	["an .xls file", "unsupportedWorkbook", Buffer.from("d0cf11e0a1b11ae10000", "hex")],
 	["a vCard", "vCard", "BEGIN:VCARD\nFN:Ana\nEND:VCARD"],
-	["a PDF", "notCsv", "%PDF-1.7\n1 0 obj"],
-	["a PNG", "notCsv", Buffer.from(PNG_HEX, "hex")],
-	["JSON", "notCsv", '[{"name":"Ana"}]'],
-	["HTML", "notCsv", "<!doctype html><table>"],
+	["a PDF", "unsupportedFormat", "%PDF-1.7\n1 0 obj"],
+	["a PNG", "unsupportedFormat", Buffer.from(PNG_HEX, "hex")],
+	["JSON", "unsupportedFormat", '[{"name":"Ana"}]'],
+	["HTML", "unsupportedFormat", "<!doctype html><table>"],
 	["an empty file", "empty", ""],
 	["a header without data rows", "empty", "Name,Phone\n,\n"],
 ])("rejects %s with code %s", (_, code, file) => {
-	expect(() => readTable(file)).toThrow(new CsvFileError(code));
+	expect(() => readTable(file)).toThrow(new ImportFileError(code));
 });
 
 test("rejects an unclosed quote with its row number", () => {
 	const file = 'Name,Notes\nAna,fine\nBea,"short\nCleo,long\n';
-	expect(() => readTable(file)).toThrow(new CsvFileError("unclosedQuote", 3));
+	expect(() => readTable(file)).toThrow(new ImportFileError("unclosedQuote", 3));
 });
 
 test("accepts 20,000 data rows below a title and a header", () => {

@@ -1,7 +1,8 @@
 import "./textDecoderPolyfill";
 import { getCurrentYear } from "@halfmoon/domain/calendar/days";
-import { CsvFileError } from "@halfmoon/domain/csv/fileError";
-import { assertFileSize, readClientFile } from "@halfmoon/domain/import/clientFile";
+import { ImportFileError } from "@halfmoon/domain/csv/fileError";
+import { assertFileSize } from "@halfmoon/domain/csv/readSheet";
+import { readClientFile } from "@halfmoon/domain/import/clientFile";
 import { needsColumnReview, type ClientTable } from "@halfmoon/domain/import/clientTable";
 import { planImport } from "@halfmoon/domain/import/plan";
 import {
@@ -121,7 +122,7 @@ export function useClientImport(): ImportFlow {
 			return await runTask(t("transfer.progress.reading"), readClientFile(await file.readBytes()));
 		} catch (error) {
 			return showFailure(
-				error instanceof CsvFileError
+				error instanceof ImportFileError
 					? t(`transfer.fileErrors.${error.code}`, { rowNumber: error.rowNumber ?? "" })
 					: t("transfer.fileErrors.unreadable"),
 			);

@@ -26,15 +26,20 @@ export const transfer = {
 	fileErrors: {
 		tooLarge: "This file is larger than 10 MB. Split it, or remove the columns you don't need.",
 		tooManyRows: "This file has more than 20,000 rows. Split it and import each part.",
-		workbook:
-			"This is a workbook or an archive, not a CSV file. Open the list in your spreadsheet and save it as CSV.",
-		vCard:
-			"This is a vCard, not a CSV file. Open it to add its people to your phone, then use Choose contacts.",
-		notCsv: "This is not a CSV file. Save or export your list as CSV, and choose that file.",
+		tooManyColumns: "This file has more than 500 columns. Remove the ones you don't need.",
+		unzippedTooLarge:
+			"This workbook holds more than 50 MB once opened. Copy your list to a new workbook, or save it as CSV UTF-8.",
+		unsupportedWorkbook:
+			"This file has a password, or is not an .xlsx workbook. Open the list in your spreadsheet and save it as .xlsx, without a password.",
+		corruptWorkbook: "This workbook is damaged or incomplete. Save or download it again.",
+		vCard: "This is a vCard. Open it to add its people to your phone, then use Choose contacts.",
+		unsupportedFormat:
+			"This is not an Excel or CSV file. Save or export your list as .xlsx or CSV, and choose that file.",
 		unclosedQuote:
 			"A quotation mark in row %{rowNumber} is not closed at the end of its cell, so the rows after it can't be told apart. Remove it and try again.",
 		empty: "This file has no clients in it.",
-		unreadable: "This file could not be opened. Save it on this phone as CSV UTF-8, and try again.",
+		unreadable:
+			"This file could not be opened. Save it on this phone as .xlsx or CSV UTF-8, and try again.",
 	},
 	progress: {
 		reading: "Reading the file…",

@@ -29,16 +29,21 @@ export const transfer: Dictionary["transfer"] = {
 	fileErrors: {
 		tooLarge: "Este archivo pesa más de 10 MB. Divídelo o quita las columnas que no necesites.",
 		tooManyRows: "Este archivo tiene más de 20 000 filas. Divídelo e importa cada parte.",
-		workbook:
-			"Es un libro de cálculo o un archivo comprimido, no un CSV. Abre la lista en tu hoja de cálculo y guárdala como CSV.",
+		tooManyColumns: "Este archivo tiene más de 500 columnas. Quita las que no necesites.",
+		unzippedTooLarge:
+			"Este libro ocupa más de 50 MB al abrirlo. Copia tu lista a un libro nuevo o guárdala como CSV UTF-8.",
+		unsupportedWorkbook:
+			"Este archivo tiene contraseña o no es un libro .xlsx. Abre la lista en tu hoja de cálculo y guárdala como .xlsx, sin contraseña.",
+		corruptWorkbook: "Este libro está dañado o incompleto. Guárdalo o descárgalo de nuevo.",
 		vCard:
-			"Es una vCard, no un CSV. Ábrela para añadir sus contactos al teléfono y luego usa Elegir contactos.",
-		notCsv: "No es un archivo CSV. Guarda o exporta tu lista como CSV y elige ese archivo.",
+			"Es una vCard. Ábrela para añadir sus contactos al teléfono y luego usa Elegir contactos.",
+		unsupportedFormat:
+			"No es un archivo de Excel ni un CSV. Guarda o exporta tu lista como .xlsx o CSV y elige ese archivo.",
 		unclosedQuote:
 			"En la fila %{rowNumber} hay unas comillas que no se cierran al final de su celda, y no se distinguen las filas siguientes. Quítalas e inténtalo de nuevo.",
 		empty: "Este archivo no contiene clientes.",
 		unreadable:
-			"No se pudo abrir el archivo. Guárdalo en este teléfono como CSV UTF-8 e inténtalo de nuevo.",
+			"No se pudo abrir el archivo. Guárdalo en este teléfono como .xlsx o CSV UTF-8 e inténtalo de nuevo.",
 	},
 	progress: {
 		reading: "Leyendo el archivo…",

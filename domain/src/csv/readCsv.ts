@@ -1,13 +1,13 @@
 import { ensureString } from "ensure-string";
 import Papa from "papaparse";
-import { CsvFileError } from "./fileError";
+import { ImportFileError } from "./fileError";
 import type { IncrementalTask } from "./incrementalTask";
-import { unguardText } from "./textGuard";
+import { appendRow, type SheetRow } from "./sheet";
 
-export interface CsvRow {
-	/** 1-based and counting empty rows, as in a spreadsheet. */
-	rowNumber: number;
-	cells: readonly string[];
+interface DelimiterScore {
+	delimiter: string;
+	lineCount: number;
+	medianCellCount: number;
 }
 
 // In tie-break order. The comma is last because names and notes often contain one.
@@ -16,22 +16,18 @@ const DELIMITERS = ["\t", ";", "|", ","];
 const QUOTED_CELL = /(^|[\t;|,]) *"[^"]*(?:""[^"]*)*"?/gm;
 const SAMPLE_LENGTH = 16_384;
 const CHUNK_LENGTH = 32_768;
-const MAX_COLUMNS = 500;
 
-/* eslint-disable no-control-regex */
-const ZIP_OR_XLS_SIGNATURE = /^(PK\x03\x04|\xd0\xcf\x11\xe0)/;
+// eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTERS = /[\x00-\x08\x0e-\x1a]/g;
-/* eslint-enable no-control-regex */
 /** PDF, iCalendar, HTML or XML, RTF and JSON. */
 const DOCUMENT_SIGNATURE = /^\s*(%PDF|BEGIN:|<[?!a-z]|\{\s*["\\]|\[\s*[{["])/i;
 
 function assertCsvFormat(sample: string): void {
-	if (ZIP_OR_XLS_SIGNATURE.test(sample)) throw new CsvFileError("workbook");
-	if (/^\s*BEGIN:VCARD/i.test(sample)) throw new CsvFileError("vCard");
+	if (/^\s*BEGIN:VCARD/i.test(sample)) throw new ImportFileError("vCard");
 
 	const controlCount = sample.match(CONTROL_CHARACTERS)?.length ?? 0;
 	const isBinary = controlCount > 1 + sample.length / 100;
-	if (isBinary || DOCUMENT_SIGNATURE.test(sample)) throw new CsvFileError("notCsv");
+	if (isBinary || DOCUMENT_SIGNATURE.test(sample)) throw new ImportFileError("unsupportedFormat");
 }
 
 /** Hand-typed files have a space before an opening quote, which Papa then reads as literal text. */
@@ -40,25 +36,29 @@ function trimBeforeQuotes(text: string, delimiter: string): string {
 	return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "gm"), "$1$2");
 }
 
+/** Counts the lines that `delimiter` splits, and the cells that it splits the median one into. */
+function scoreDelimiter(lines: readonly string[], delimiter: string): DelimiterScore {
+	const splitLines = lines.filter((line) => line.includes(delimiter));
+	// A mark before a space is more likely punctuation, as in "Ruiz, Ana".
+	const cellCounts = splitLines
+		.map((line) => line.replaceAll(`${delimiter} `, "").split(delimiter).length)
+		.sort((a, b) => a - b);
+	const medianCellCount = cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
+	return { delimiter, lineCount: splitLines.length, medianCellCount };
+}
+
 /** Returns the delimiter that splits the most rows. Papa's own detection fails on title rows. */
 function detectDelimiter(sample: string): string {
 	const lines = sample.replace(QUOTED_CELL, "$1").split("\n");
-	const splitRowCounts = DELIMITERS.map(
-		(delimiter) => lines.filter((line) => line.includes(delimiter)).length,
+	const [best] = DELIMITERS.map((delimiter) => scoreDelimiter(lines, delimiter)).sort(
+		(a, b) => b.lineCount - a.lineCount || b.medianCellCount - a.medianCellCount,
 	);
-	return DELIMITERS[splitRowCounts.indexOf(Math.max(...splitRowCounts))] ?? ",";
-}
-
-function normalizeCells(rawCells: readonly string[]): string[] {
-	// Some programs write `="0123"` so that a spreadsheet keeps the leading zero.
-	const cells = rawCells.map((cell) => cell && unguardText(cell.trim().replace(/^="(.*)"$/, "$1")));
-	while (cells.at(-1) === "") cells.pop();
-	return cells;
+	return best?.delimiter ?? ",";
 }
 
 /** `text` must end with a line break. */
-function* parseRows(text: string, delimiter: string, maxRows: number): IncrementalTask<CsvRow[]> {
-	const rows: CsvRow[] = [];
+function* parseRows(text: string, delimiter: string, maxRows: number): IncrementalTask<SheetRow[]> {
+	const rows: SheetRow[] = [];
 	let rowNumber = 0;
 	let offset = 0;
 	while (offset < text.length) {
@@ -74,12 +74,9 @@ function* parseRows(text: string, delimiter: string, maxRows: number): Increment
 				rowNumber += 1;
 				// A misplaced quote matters only if its cell extends over the following rows.
 				if (errors.length > 0 && data.some((cell) => cell.includes("\n"))) {
-					throw new CsvFileError("unclosedQuote", rowNumber);
+					throw new ImportFileError("unclosedQuote", rowNumber);
 				}
-				const cells = normalizeCells(data);
-				if (cells.length > MAX_COLUMNS) throw new CsvFileError("notCsv");
-				if (cells.length > 0) rows.push({ rowNumber, cells });
-				if (rows.length > maxRows) throw new CsvFileError("tooManyRows");
+				appendRow(rows, { rowNumber, cells: data }, maxRows);
 				if (meta.cursor >= CHUNK_LENGTH) {
 					offset = chunkStart + meta.cursor;
 					parser.abort();
@@ -90,8 +87,8 @@ function* parseRows(text: string, delimiter: string, maxRows: number): Increment
 	return rows;
 }
 
-/** Returns the non-empty rows. Throws `CsvFileError`. */
-export function* readCsv(bytes: Uint8Array, maxRows: number): IncrementalTask<CsvRow[]> {
+/** Returns the non-empty rows. Throws `ImportFileError`. */
+export function* readCsv(bytes: Uint8Array, maxRows: number): IncrementalTask<SheetRow[]> {
 	const decodedText = ensureString(bytes);
 	assertCsvFormat(decodedText.slice(0, SAMPLE_LENGTH));
 	yield 0;
