@@ -6,6 +6,7 @@ import type { OwnerSettings } from "@halfmoon/domain/records/owner";
 import { createClientele } from "./clientele";
 import { createExpenses } from "./expenses";
 import { createMenu } from "./menu";
+import { addPayments } from "./payments";
 import { createRandom } from "./random";
 import { createTimeOff, planDays, settingsFor, type PlannedDay } from "./schedule";
 import { seatVisitors } from "./sittings";
@@ -88,9 +89,7 @@ export function generateBook(options: BookOptions): SampleBook {
 			stockMovements: [],
 			conflicts: [],
 			salonShares: [],
-			accountEntries: [],
-			productSales: [],
-			refunds: [],
+			...addPayments(random, appointments, now),
 		},
 	};
 }

@@ -1,6 +1,7 @@
 import { findRecord, type Book } from "../book/book";
 import type { Change, Plan } from "../book/changes";
 import type { Instant } from "../calendar/interval";
+import { orphansBillItems } from "../payments/bill";
 import type { RecordType } from "../records/collections";
 import {
 	copyFieldGroups,
@@ -78,7 +79,8 @@ export function planUndo(
 	now: Instant,
 ): Plan<UndoError> {
 	const changes = undo.flatMap((change) => rebaseChange(book, afterAction, change) ?? []);
-	if (changes.length < undo.length) return { error: { kind: "changedSince" } };
+	if (changes.length < undo.length || orphansBillItems(book, changes))
+		return { error: { kind: "changedSince" } };
 	const error = findIntegrityError(book, changes, now);
 	return error ? { error } : changes;
 }

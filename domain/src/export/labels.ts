@@ -46,6 +46,8 @@ type HeaderKey =
 	| "slotMinutes"
 	| "theme"
 	| "alert"
+	| "address"
+	| "taxNumber"
 	| "balance"
 	| "paymentParts"
 	| "tipMethod"
@@ -68,7 +70,7 @@ export interface ExportLabels {
 	formatHeader(key: HeaderKey): string;
 	formatTemplateHeader(kind: MessageKind): string;
 	formatStatus(status: Status): string;
-	formatPaymentMethod(method: Tender): string;
+	formatPaymentMethod(method: Tender | null): string;
 	formatEntryType(type: AccountEntryType): string;
 	formatCategory(category: ExpenseCategory): string;
 	formatFollowUp(kind: FollowUpMark["kind"]): string;

@@ -1,5 +1,5 @@
 import { minutesOfLines, namesOfLines } from "../appointments/lines";
-import type { Appointments } from "../appointments/lookup";
+import { isCompleted, type Appointments } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { memoizeByReference } from "../book/memoize";
 import { hoursOn } from "../calendar/availability";
@@ -7,7 +7,10 @@ import { clockTimeAt } from "../calendar/clock";
 import { toLocalDate, wallMinutesOf, weekdayOf, weekOf, type Day } from "../calendar/days";
 import { getNetExpenseCents } from "../finance/expenses";
 import type { CsvCell } from "../csv/write";
-import type { AppointmentService } from "../records/appointment";
+import { getAccount } from "../payments/accounts";
+import { getBill, listBillPayments } from "../payments/bill";
+import { getFeeCents } from "../payments/postings";
+import type { Appointment, AppointmentService } from "../records/appointment";
 import type { RecordOf } from "../records/collections";
 import { messageKinds, type Owner } from "../records/owner";
 import type { SupplyUse } from "../records/supply";
@@ -63,6 +66,16 @@ export function defineSheets(
 		formatHeader("suppliesUsed"),
 		({ supplyUse }) => supplyUse?.map(formatSupplyUse).join(LIST_SEPARATOR) ?? null,
 	];
+	const formatPaymentParts = (visit: Appointment): string | null => {
+		if (!isCompleted(visit) || !visit.paymentParts) return null;
+		return listBillPayments(getBill(book, visit))
+			.filter(({ amountCents }) => amountCents > 0)
+			.map(
+				({ method, amountCents }) =>
+					`${labels.formatPaymentMethod(method)}: ${labels.formatNumber(toMajorUnits(amountCents))}`,
+			)
+			.join(LIST_SEPARATOR);
+	};
 	const createHoursColumn = (day: Day): SheetColumn<Owner> => [
 		labels.formatWeekday(weekdayOf(day)),
 		(owner) => {
@@ -85,6 +98,11 @@ export function defineSheets(
 				],
 				[formatHeader("notes"), ({ notes }) => notes],
 				[formatHeader("added"), ({ createdAt }) => toLocalDate(createdAt)],
+				[formatHeader("alert"), ({ alert }) => alert],
+				[
+					formatHeader("balance"),
+					({ id }) => toMajorUnits(getAccount(book, id).balanceCents) || null,
+				],
 			],
 		},
 		appointments: {
@@ -110,11 +128,22 @@ export function defineSheets(
 				currencyColumn,
 				[
 					formatHeader("paidBy"),
-					({ paymentMethod: method }) => method && labels.formatPaymentMethod(method),
+					({ paymentMethod, paysLater }) =>
+						paymentMethod || paysLater
+							? labels.formatPaymentMethod(paymentMethod ?? "account")
+							: null,
 				],
 				[formatHeader("everyWeeks"), ({ seriesEveryWeeks }) => seriesEveryWeeks],
 				supplyUseColumn,
 				[formatHeader("notes"), ({ notes }) => notes],
+				[formatHeader("visitNote"), ({ visitNote }) => visitNote],
+				[formatHeader("paymentParts"), formatPaymentParts],
+				[
+					formatHeader("tipMethod"),
+					(visit) =>
+						visit.tipCents ? labels.formatPaymentMethod(getBill(book, visit).tipMethod) : null,
+				],
+				[formatHeader("fee"), (appointment) => toMajorUnits(getFeeCents(appointment)) || null],
 			],
 		},
 		services: {
@@ -205,6 +234,9 @@ export function defineSheets(
 					labels.formatTemplateHeader(kind),
 					({ templates }) => templates?.[kind] ?? null,
 				]),
+				[formatHeader("address"), ({ businessAddress }) => businessAddress],
+				[formatHeader("phone"), ({ businessPhone }) => businessPhone],
+				[formatHeader("taxNumber"), ({ taxNumber }) => taxNumber],
 			],
 		},
 	};

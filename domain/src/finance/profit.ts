@@ -1,4 +1,4 @@
-import { startingIn } from "../appointments/lookup";
+import { isCompleted, startingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import {
 	firstDayOf,
@@ -11,10 +11,10 @@ import {
 	type Month,
 } from "../calendar/days";
 import { roundMoney } from "../money/rounding";
-import { sumOf } from "../money/sum";
+import { sumAmounts, sumOf } from "../money/sum";
+import { getMoneyTotals } from "../payments/totals";
 import { expensesIn } from "./expenses";
 import { shareIn, WHOLE_IN_BASIS_POINTS } from "./salonShare";
-import { tallyOf } from "./tally";
 
 export const earningsFigures = [
 	"revenueCents",
@@ -22,31 +22,66 @@ export const earningsFigures = [
 	"salonShareCents",
 	"profitCents",
 	"tipsCents",
+	"productsCents",
+	"feesCents",
+	"refundsCents",
+	"writeOffsCents",
+	"receivedCents",
 ] as const;
 
-/** Profit is revenue less expenses and the salon's share. Tips stand apart. */
-export type Earnings = Record<(typeof earningsFigures)[number] | "visitCount", number>;
+export type EarningsFigure = (typeof earningsFigures)[number];
 
-export function earningsIn(book: Book, month: Month, lastDay: Day = lastDayOf(month)): Earnings {
-	const { revenueCents, tipsCents, visits } = tallyOf(
-		startingIn(book.appointments, spanOfDays(firstDayOf(month), lastDay)),
-	);
-	const expensesCents = sumOf(expensesIn(book, month), ({ date, amountCents }) =>
-		date <= lastDay ? amountCents : 0,
+/** Tips are in no other figure. */
+export type Earnings = Record<EarningsFigure | "visitCount", number>;
+
+/** The figures of `month`, or of its days from `firstDay` to `lastDay`. */
+export function earningsIn(
+	book: Book,
+	month: Month,
+	{
+		firstDay = firstDayOf(month),
+		lastDay = lastDayOf(month),
+	}: { firstDay?: Day; lastDay?: Day } = {},
+): Earnings {
+	const interval = spanOfDays(firstDay, lastDay);
+	const {
+		revenueCents,
+		productsCents,
+		feesCents,
+		refundsCents,
+		writeOffsCents,
+		receivedCents,
+		tipsCents,
+	} = getMoneyTotals(book, interval);
+	const expensesCents = sumAmounts(
+		expensesIn(book, month).filter(({ date }) => firstDay <= date && date <= lastDay),
 	);
 	const salonShareCents = roundMoney(
 		(revenueCents * (shareIn(book, month)?.basisPoints ?? 0)) / WHOLE_IN_BASIS_POINTS,
 		book.owner.currency,
 	);
-	const profitCents = revenueCents - expensesCents - salonShareCents;
+	const incomeCents = revenueCents + productsCents + feesCents - refundsCents - writeOffsCents;
 	return {
 		revenueCents,
+		productsCents,
+		feesCents,
+		refundsCents,
+		writeOffsCents,
 		expensesCents,
 		salonShareCents,
-		profitCents,
+		profitCents: incomeCents - expensesCents - salonShareCents,
+		receivedCents,
 		tipsCents,
-		visitCount: visits.length,
+		visitCount: startingIn(book.appointments, interval).filter(isCompleted).length,
 	};
+}
+
+export function sumEarnings(parts: readonly Earnings[]): Earnings {
+	const sums = [...earningsFigures, "visitCount" as const].map((figure) => [
+		figure,
+		sumOf(parts, (part) => part[figure]),
+	]);
+	return Object.fromEntries(sums) as Earnings;
 }
 
 export interface MonthChange {
@@ -65,8 +100,8 @@ export function changeOnMonthBefore(book: Book, month: Month, today: Day): Month
 	const isUnderWay = month === toYearMonth(today);
 	const lastDay = isUnderWay ? sameDateIn(previous, today) : lastDayOf(previous);
 	const [now, then] = [
-		earningsIn(book, month, isUnderWay ? today : undefined),
-		earningsIn(book, previous, lastDay),
+		earningsIn(book, month, isUnderWay ? { lastDay: today } : {}),
+		earningsIn(book, previous, { lastDay }),
 	];
 	return {
 		firstDay: firstDayOf(previous),
@@ -87,9 +122,5 @@ export function summaryOfYear(book: Book, year: number, thisMonth: Month): YearS
 	const months = Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index))
 		.map((month) => ({ month, ...earningsIn(book, month) }))
 		.filter(({ month, visitCount }) => month <= thisMonth || visitCount > 0);
-	const sums = [...earningsFigures, "visitCount" as const].map((figure) => [
-		figure,
-		sumOf(months, (month) => month[figure]),
-	]);
-	return { months, total: Object.fromEntries(sums) as Earnings };
+	return { months, total: sumEarnings(months) };
 }

@@ -14,6 +14,8 @@ import {
 import { minutesIn } from "../calendar/interval";
 import { allocateMoney, roundMoney } from "../money/rounding";
 import { sumOf } from "../money/sum";
+import { sumBalancesBefore, type BalanceTotals } from "../payments/accounts";
+import { getMoneyTotals, type MoneyTotals } from "../payments/totals";
 import type { Appointment } from "../records/appointment";
 import { priceOfAll, tallyOfMonth, type Tally } from "./tally";
 
@@ -40,6 +42,9 @@ export interface Report extends Tally {
 	clients: ClientFigures[];
 	weekdays: (Ranked & { weekday: Weekday })[];
 	newClientCount: number;
+	totals: MoneyTotals;
+	/** At the end of the month. */
+	balances: BalanceTotals;
 	/** Null in a month without working time. */
 	bookedShare: number | null;
 }
@@ -88,7 +93,7 @@ function bookedShareOf(book: Book, month: Month): number | null {
 
 export function reportOf(book: Book, month: Month): Report {
 	const tally = tallyOfMonth(book.appointments, month);
-	const { start } = spanOfMonth(month);
+	const { start, end } = spanOfMonth(month);
 	const clients = [...groupBy(tally.visits, ({ clientId }) => clientId)].map(([id, visits]) => ({
 		id,
 		...rank(visits),
@@ -104,6 +109,8 @@ export function reportOf(book: Book, month: Month): Report {
 			.map(([weekday, visits]) => ({ weekday, ...rank(visits) }))
 			.sort(byCount),
 		newClientCount: clients.filter(({ isNew }) => isNew).length,
+		totals: getMoneyTotals(book, { start, end }),
+		balances: sumBalancesBefore(book, end),
 		bookedShare: bookedShareOf(book, month),
 	};
 }

@@ -6,10 +6,10 @@ import {
 	startingIn,
 	type Appointments,
 } from "../appointments/lookup";
-import { groupBy } from "../book/groupBy";
 import { toLocalDate, toYearMonth, shiftMonth, spanOfMonth, type Month } from "../calendar/days";
+import { roundMoney } from "../money/rounding";
 import { sumOf } from "../money/sum";
-import { paymentMethods, type Appointment, type PaymentMethod } from "../records/appointment";
+import type { Appointment } from "../records/appointment";
 
 /** The figures of any set of appointments: a day's, a month's or a client's. */
 export interface Tally {
@@ -18,9 +18,8 @@ export interface Tally {
 	cancelledCount: number;
 	noShowCount: number;
 	revenueCents: number;
-	/** Null without visits. */
-	averageTicketCents: number | null;
 	tipsCents: number;
+	/** The prices of the no-shows, less their fees. */
 	noShowCents: number;
 }
 
@@ -31,16 +30,16 @@ export function priceOfAll(appointments: readonly Appointment[]): number {
 export function tallyOf(appointments: readonly Appointment[]): Tally {
 	const visits = appointments.filter(isCompleted);
 	const noShows = appointments.filter(({ status }) => status === "no_show");
-	const revenueCents = priceOfAll(visits);
 	return {
 		visits,
 		open: appointments.filter(isScheduled),
 		cancelledCount: appointments.filter(({ status }) => status === "cancelled").length,
 		noShowCount: noShows.length,
-		revenueCents,
-		averageTicketCents: visits.length > 0 ? Math.round(revenueCents / visits.length) : null,
+		revenueCents: priceOfAll(visits),
 		tipsCents: sumOf(visits, ({ tipCents }) => tipCents ?? 0),
-		noShowCents: priceOfAll(noShows),
+		noShowCents: sumOf(noShows, ({ priceCents, feeCents }) =>
+			Math.max(0, priceCents - (feeCents ?? 0)),
+		),
 	};
 }
 
@@ -48,14 +47,12 @@ export function tallyOfMonth(appointments: Appointments, month: Month): Tally {
 	return tallyOf(startingIn(appointments, spanOfMonth(month)));
 }
 
-/** Each method that was used. Null is "not recorded". */
-export function takingsByMethod(
-	visits: readonly Appointment[],
-): (Tally & { method: PaymentMethod | null })[] {
-	const paid = groupBy(visits, ({ paymentMethod }) => paymentMethod);
-	return [...paymentMethods, null]
-		.filter((method) => paid.has(method))
-		.map((method) => ({ method, ...tallyOf(paid.get(method) ?? []) }));
+/** Null without visits. */
+export function getAverageTicketCents(
+	{ visits, revenueCents }: Tally,
+	currency: string,
+): number | null {
+	return visits.length > 0 ? roundMoney(revenueCents / visits.length, currency) : null;
 }
 
 /** Every month from the first visit to this month or the last visit, newest first. */

@@ -32,6 +32,8 @@ export interface StatementLine extends Pick<
 	balanceCents: number;
 }
 
+export type BalanceTotals = Pick<Account, "creditCents" | "debtCents">;
+
 export interface Debtor {
 	client: Client;
 	debtCents: number;
@@ -129,10 +131,7 @@ export const listDebtors = memoizeByReference((book: Book): readonly Debtor[] =>
 );
 
 /** The positive and the negative balances of all clients, deleted ones too, just before `instant`. */
-export function sumBalancesBefore(
-	book: Book,
-	instant: Instant,
-): Pick<Account, "creditCents" | "debtCents"> {
+export function sumBalancesBefore(book: Book, instant: Instant): BalanceTotals {
 	const balances = Array.from(groupPostingsByClient(book).values(), (postings) =>
 		sumBalance(postings.filter(({ occurredAt }) => occurredAt < instant)),
 	);

@@ -1,4 +1,5 @@
 import type { Book } from "../book/book";
+import { applyChanges, type Change } from "../book/changes";
 import { sumAmounts } from "../money/sum";
 import type { AccountEntry } from "../records/accountEntry";
 import type { Appointment, PaymentMethod, PaymentPart, Tender } from "../records/appointment";
@@ -107,6 +108,26 @@ export function buildBill(month: MonthRecords | undefined, visit: Appointment): 
 	};
 }
 
+/** Everything that settles `bill`, in the order in which it is allocated. Amounts may be zero. */
+export function listBillPayments(bill: Bill): Payment[] {
+	return [
+		{ method: "account", amountCents: bill.accountCents },
+		...bill.splitParts,
+		{ method: bill.remainderMethod, amountCents: bill.remainderCents },
+	];
+}
+
 export function getBill(book: Book, visit: Appointment): Bill {
 	return buildBill(findMonthRecords(book, visit.start), visit);
+}
+
+/** True if `changes` reopen or delete a completed visit, and leave a product or debt of its bill. */
+export function orphansBillItems(book: Book, changes: readonly Change[]): boolean {
+	return changes.some((change) => {
+		if (change.kind !== "appointments" || change.record?.status === "completed") return false;
+		const visit = book.appointments.get(change.id);
+		if (visit?.status !== "completed") return false;
+		const { products, debtPayments } = getBill(applyChanges(book, changes), visit);
+		return products.length + debtPayments.length > 0;
+	});
 }

@@ -4,11 +4,12 @@ import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { memoizeByReference } from "../book/memoize";
 import type { Instant, Interval } from "../calendar/interval";
+import { sumAmounts } from "../money/sum";
 import type { AccountEntry, AccountEntryType } from "../records/accountEntry";
 import type { Appointment, PaymentMethod } from "../records/appointment";
 import { toMonthShardKey } from "../records/declaration";
 import type { Refund } from "../records/refund";
-import { buildBill, slicePayments, type Payment } from "./bill";
+import { buildBill, listBillPayments, slicePayments, type Payment } from "./bill";
 import { findMonthRecords, listMonthRecords, type MonthRecords } from "./monthRecords";
 
 export type PostingType = "visit" | "product" | "fee" | "refund" | "tip" | AccountEntryType;
@@ -66,11 +67,7 @@ function postAccountPayment(source: PostingSource, { method, amountCents }: Paym
 
 function postVisit(month: MonthRecords | undefined, visit: Appointment): Posting[] {
 	const bill = buildBill(month, visit);
-	const payments: Payment[] = [
-		{ method: "account", amountCents: bill.accountCents },
-		...bill.splitParts,
-		{ method: bill.remainderMethod, amountCents: bill.remainderCents },
-	];
+	const payments = listBillPayments(bill);
 	let offsetCents = 0;
 	const takePayments = (amountCents: number): Payment[] => {
 		const taken = slicePayments(payments, offsetCents, amountCents);
@@ -110,8 +107,25 @@ export function listVisitPostings(book: Book, visit: Appointment): Posting[] {
 	return postVisit(findMonthRecords(book, visit.start), visit);
 }
 
+/**
+ * A merge can bring back a deleted visit whose payment was kept as credit. The visit holds its payment
+ * again, so only what its bill no longer covers stays a prepayment.
+ */
+function postReplacedPrepayments(month: MonthRecords, visit: Appointment): Posting[] {
+	const prepayments = month.entriesByAppointment
+		.get(visit.id)
+		?.filter(({ type }) => type === "prepayment");
+	if (!prepayments?.length) return [];
+	const { received } = buildBill(month, visit);
+	const excessCents = sumAmounts(prepayments) - sumAmounts(received);
+	// The remainder's method is the one that pays less when a bill shrinks.
+	const entry = prepayments.find(({ method }) => method === visit.paymentMethod);
+	return entry && excessCents > 0 ? postEntry({ ...entry, amountCents: excessCents }) : [];
+}
+
 function postAppointment(month: MonthRecords, appointment: Appointment): Posting[] {
-	if (isCompleted(appointment)) return postVisit(month, appointment);
+	if (isCompleted(appointment))
+		return [...postVisit(month, appointment), ...postReplacedPrepayments(month, appointment)];
 	const amountCents = getFeeCents(appointment);
 	if (amountCents === 0) return [];
 	const source = toSource("fee", { ...appointment, occurredAt: appointment.start });
@@ -147,7 +161,6 @@ export function buildPostings(
 ): Posting[] {
 	const hasVisit = ({ appointmentId }: { appointmentId: string | null }): boolean =>
 		appointmentId !== null && month.appointments.get(appointmentId)?.status === "completed";
-	// A deleted visit that a merge brings back holds its payment again, in place of the prepayment.
 	const isPostedByVisit = (entry: AccountEntry): boolean =>
 		(entry.type === "debtPayment" || entry.type === "prepayment") && hasVisit(entry);
 	return [

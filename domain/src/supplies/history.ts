@@ -7,9 +7,9 @@ import { listStockVisits } from "./outflows";
 import { getCountTime, listMovements } from "./stock";
 
 export interface StockEvent {
-	/** The id of the supply, movement or visit. */
+	/** The id of the supply, movement, visit or sale. */
 	id: string;
-	type: "count" | "visit" | StockMovement["reason"];
+	type: "count" | "visit" | "sale" | StockMovement["reason"];
 	time: Instant;
 	/** The quantity counted, or the change. */
 	quantity: number;
@@ -29,6 +29,18 @@ function listRecentVisitEvents(book: Book, supplyId: string, limit: number): Sto
 	return events;
 }
 
+function listRecentSaleEvents(book: Book, supplyId: string, limit: number): StockEvent[] {
+	const events: StockEvent[] = [];
+	for (const [, shard] of book.productSales.listShards().reverse()) {
+		if (events.length >= limit) break;
+		for (const sale of shard.values()) {
+			if (sale.supplyId === supplyId)
+				events.push({ id: sale.id, type: "sale", time: sale.occurredAt, quantity: -sale.quantity });
+		}
+	}
+	return events;
+}
+
 /** The last `limit` events of `supply`, newest first. Those after its count make up its stock. */
 export function listStockEvents(book: Book, supply: Supply, limit: number): StockEvent[] {
 	const events: StockEvent[] = [
@@ -42,6 +54,7 @@ export function listStockEvents(book: Book, supply: Supply, limit: number): Stoc
 				quantity: delta,
 			})),
 		...listRecentVisitEvents(book, supply.id, limit),
+		...listRecentSaleEvents(book, supply.id, limit),
 	];
 	return events.sort((a, b) => compareStrings(b.time, a.time)).slice(0, limit);
 }

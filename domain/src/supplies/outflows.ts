@@ -3,6 +3,7 @@ import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
+import type { ProductSale } from "../records/productSale";
 import type { SupplyUse } from "../records/supply";
 import { compareStrings } from "../text/order";
 
@@ -26,23 +27,42 @@ export const listStockVisits = memoizeByReference(
 			.sort((a, b) => compareStrings(a.completedAt, b.completedAt)),
 );
 
-const indexOutflowsBySupply = memoizeByReference((visits: readonly StockVisit[]) => {
+/** `uses` must be in order of time. */
+function indexOutflows(uses: readonly (SupplyUse & { time: Instant })[]): Map<string, Outflow> {
 	const outflows = new Map<string, Outflow>();
-	for (const { completedAt, supplyUse } of visits) {
-		for (const { supplyId, quantity } of supplyUse) {
-			const outflow = outflows.get(supplyId) ?? { times: [], totals: [] };
-			outflow.times.push(completedAt);
-			outflow.totals.push((outflow.totals.at(-1) ?? 0) + quantity);
-			outflows.set(supplyId, outflow);
-		}
+	for (const { supplyId, quantity, time } of uses) {
+		const outflow = outflows.get(supplyId) ?? { times: [], totals: [] };
+		outflow.times.push(time);
+		outflow.totals.push((outflow.totals.at(-1) ?? 0) + quantity);
+		outflows.set(supplyId, outflow);
 	}
 	return outflows;
-});
+}
 
-/** The outflows of `supplyId`, leaving out the months that took nothing later than `after`. */
+const indexVisitOutflows = memoizeByReference((visits: readonly StockVisit[]) =>
+	indexOutflows(
+		visits.flatMap(({ completedAt: time, supplyUse }) =>
+			supplyUse.map(({ supplyId, quantity }) => ({ supplyId, quantity, time })),
+		),
+	),
+);
+
+const indexSaleOutflows = memoizeByReference((shard: Shard<ProductSale>) =>
+	indexOutflows(
+		[...shard.values()]
+			.flatMap(({ supplyId, quantity, occurredAt: time }) =>
+				supplyId ? { supplyId, quantity, time } : [],
+			)
+			.sort((a, b) => compareStrings(a.time, b.time)),
+	),
+);
+
+/** What visits and sales took of `supplyId`. Months that took nothing later than `after` may be omitted. */
 export function listOutflows(book: Book, supplyId: string, after: Instant): Outflow[] {
-	return [...book.appointments.shards.values()]
+	const visitIndexes = [...book.appointments.shards.values()]
 		.map(listStockVisits)
 		.filter((visits) => (visits.at(-1)?.completedAt ?? "") > after)
-		.flatMap((visits) => indexOutflowsBySupply(visits).get(supplyId) ?? []);
+		.map(indexVisitOutflows);
+	const saleIndexes = Array.from(book.productSales.shards.values(), indexSaleOutflows);
+	return [...visitIndexes, ...saleIndexes].flatMap((index) => index.get(supplyId) ?? []);
 }

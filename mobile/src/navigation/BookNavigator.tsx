@@ -25,6 +25,7 @@ import { ExportScreen } from "../screens/ExportScreen";
 import { FinanceScreen } from "../screens/FinanceScreen";
 import { FollowUpsScreen } from "../screens/FollowUpsScreen";
 import { MonthVisitsScreen } from "../screens/MonthVisitsScreen";
+import { PeriodSummaryScreen } from "../screens/PeriodSummaryScreen";
 import { ReportsScreen } from "../screens/ReportsScreen";
 import { RestockScreen } from "../screens/RestockScreen";
 import { SalonShareScreen } from "../screens/SalonShareScreen";
@@ -87,6 +88,7 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="ExpenseEditor" getComponent={() => ExpenseEditorScreen} />
 					<Stack.Screen name="SalonShare" getComponent={() => SalonShareScreen} />
 					<Stack.Screen name="YearSummary" getComponent={() => YearSummaryScreen} />
+					<Stack.Screen name="PeriodSummary" getComponent={() => PeriodSummaryScreen} />
 					<Stack.Screen name="BusinessName" getComponent={() => BusinessNameScreen} />
 					<Stack.Screen name="WorkingHours" getComponent={() => WorkingHoursScreen} />
 					<Stack.Screen name="TimeOff" getComponent={() => TimeOffScreen} />

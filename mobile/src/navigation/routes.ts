@@ -58,6 +58,7 @@ export type BookRoutes = {
 	ExpenseEditor: EditorParams & { month?: Month };
 	SalonShare: { month?: Month } | undefined;
 	YearSummary: { year: number };
+	PeriodSummary: undefined;
 	BusinessName: undefined;
 	WorkingHours: undefined;
 	TimeOff: undefined;

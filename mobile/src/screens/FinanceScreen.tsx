@@ -1,8 +1,9 @@
-import { type Month, toYearMonth } from "@halfmoon/domain/calendar/days";
+import { firstDayOf, lastDayOf, type Month, toYearMonth } from "@halfmoon/domain/calendar/days";
 import { type ReactNode, useState } from "react";
 import { BillingHistory } from "../components/finance/BillingHistory";
 import { MonthProfit } from "../components/finance/MonthProfit";
 import { MonthSummary } from "../components/finance/MonthSummary";
+import { ReceivedPanels } from "../components/finance/ReceivedPanels";
 import { RevenueChart } from "../components/finance/RevenueChart";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { Panel } from "../components/ui/Panel";
@@ -31,6 +32,7 @@ export function FinanceScreen(): ReactNode {
 				>
 					<RevenueChart month={month} currentMonth={currentMonth} onSelect={setSelectedMonth} />
 					<MonthProfit month={month} today={today} />
+					<ReceivedPanels firstDay={firstDayOf(month)} lastDay={lastDayOf(month)} />
 					<Panel>
 						<RowGroup>
 							<ListRow
@@ -47,6 +49,12 @@ export function FinanceScreen(): ReactNode {
 								icon="albums-outline"
 								label={t("finance.yearSummary")}
 								onPress={() => navigate("YearSummary", { year: Number(month.slice(0, 4)) })}
+							/>
+							<ListRow
+								icon="document-text-outline"
+								label={t("ledger.periodSummary")}
+								detail={t("ledger.periodSummaryHint")}
+								onPress={() => navigate("PeriodSummary")}
 							/>
 						</RowGroup>
 					</Panel>

@@ -47,7 +47,7 @@ export function ReportsScreen({
 							}
 						/>
 					</SummaryPanel>
-					<ReportPanels report={report} />
+					<ReportPanels month={month} report={report} />
 				</Scroll>
 			</HydrationGate>
 		</StackScreen>

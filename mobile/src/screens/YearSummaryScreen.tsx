@@ -1,8 +1,9 @@
-import { toYearMonth } from "@halfmoon/domain/calendar/days";
+import { lastDayOf, toYearMonth } from "@halfmoon/domain/calendar/days";
 import { summaryOfYear } from "@halfmoon/domain/finance/profit";
 import type { ReactNode } from "react";
 import { ProfitBreakdown } from "../components/finance/ProfitBreakdown";
 import { Ranking } from "../components/finance/Ranking";
+import { ReceivedPanels } from "../components/finance/ReceivedPanels";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { Button } from "../components/ui/Button";
 import { SummaryPanel } from "../components/ui/Panel";
@@ -25,6 +26,7 @@ export function YearSummaryScreen({
 	const book = useBook();
 	const shareCsv = useShareCsv();
 	const summary = summaryOfYear(book, year, toYearMonth(useToday()));
+	const lastMonth = summary.months.at(-1)?.month;
 	const months = summary.months.map(({ month, profitCents }) => ({
 		label: format.monthName(month, "long"),
 		value: format.money(profitCents),
@@ -55,6 +57,9 @@ export function YearSummaryScreen({
 						/>
 					</SummaryPanel>
 					<Ranking title={t("finance.profitByMonth")} rows={months} />
+					{lastMonth ? (
+						<ReceivedPanels firstDay={`${year}-01-01`} lastDay={lastDayOf(lastMonth)} />
+					) : null}
 				</Scroll>
 			</HydrationGate>
 		</StackScreen>

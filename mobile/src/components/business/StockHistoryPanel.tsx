@@ -21,6 +21,7 @@ export function StockHistoryPanel({ supplyId }: { supplyId: string }): ReactNode
 
 	const getLabel = ({ type, clientId, quantity }: StockEvent): string => {
 		if (type === "visit") return getClientName(t, book, clientId ?? "");
+		if (type === "sale") return t("ledger.sold");
 		if (type === "adjustment")
 			return t(quantity < 0 ? "business.stockEvents.taken" : "business.stockEvents.added");
 		return t(`business.stockEvents.${type}`);

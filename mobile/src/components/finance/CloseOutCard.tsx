@@ -1,42 +1,83 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { isCompleted, isScheduled } from "@halfmoon/domain/appointments/lookup";
-import type { Appointment } from "@halfmoon/domain/records/appointment";
+import { isScheduled } from "@halfmoon/domain/appointments/lookup";
+import { getBill, type Bill } from "@halfmoon/domain/payments/bill";
+import { planCheckout } from "@halfmoon/domain/payments/checkout";
+import type { Appointment, PaymentMethod } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
-import { useCommitBooking } from "../../features/appointments/useCommitBooking";
 import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
+import { useCommit } from "../../features/editing/useCommit";
+import type { Locale } from "../../localization/locale";
 import { AppointmentCard } from "../appointments/AppointmentCard";
 import { AttendanceButtons } from "../appointments/AttendanceButtons";
-import { PaymentMethodChoice } from "../appointments/PaymentPanel";
+import { MethodChips } from "../payments/MethodChips";
+import { layout } from "../ui/layout";
 
-/** Shows attendance buttons while `appointment` is scheduled, then the payment methods. */
+/** The parts of `bill` that the card's price and selected method do not already show. */
+function describePayment({ t, format }: Locale, bill: Bill): string {
+	const { priceCents, accountCents, splitParts, remainderCents, remainderMethod, tipCents } = bill;
+	const isUnpaid = remainderMethod === "account";
+	const parts = [
+		{ label: t("ledger.fromAccount"), cents: accountCents },
+		...splitParts.map(({ method, amountCents }) => ({
+			label: t(`finance.methods.${method}`),
+			cents: amountCents,
+		})),
+		{
+			label: t(
+				isUnpaid ? "ledger.fields.paysLater" : `finance.methods.${remainderMethod ?? "none"}`,
+			),
+			cents: isUnpaid || remainderCents !== priceCents ? remainderCents : 0,
+		},
+		{ label: t("ledger.types.tip"), cents: tipCents },
+	];
+	return parts
+		.filter(({ cents }) => cents > 0)
+		.map(({ label, cents }) => `${label}\u00a0${format.money(cents)}`)
+		.join(" · ");
+}
+
+/** Shows attendance buttons while `appointment` is scheduled, then the methods for what is left to pay. */
 export function CloseOutCard({ appointment }: { appointment: Appointment }): ReactNode {
-	const { t, format } = useLocale();
+	const locale = useLocale();
+	const { t, format } = locale;
 	const book = useBook();
-	const commitBooking = useCommitBooking();
-	const { start, services, clientId, paymentMethod, tipCents } = appointment;
-	const tip =
-		tipCents && isCompleted(appointment)
-			? t("finance.tip", { amount: format.money(tipCents) })
-			: null;
+	const commit = useCommit();
+	const { id, start, services, clientId, paymentMethod } = appointment;
+	const summary = `${format.time(start)} · ${namesOfLines(services)}`;
+	if (isScheduled(appointment)) {
+		return (
+			<AppointmentCard
+				appointment={appointment}
+				lines={[summary]}
+				footer={<AttendanceButtons appointment={appointment} />}
+			/>
+		);
+	}
 
-	const footer = isScheduled(appointment) ? (
-		<AttendanceButtons appointment={appointment} />
-	) : (
-		<PaymentMethodChoice
-			label={t("finance.paidBy", { name: getClientName(t, book, clientId) })}
-			value={paymentMethod}
-			onChange={(method) =>
-				void commitBooking({ originalRecord: appointment, fields: { paymentMethod: method } })
-			}
-		/>
+	const bill = getBill(book, appointment);
+	const saveMethod = (remainderMethod: PaymentMethod | null): void =>
+		void commit((currentBook, context) =>
+			planCheckout(currentBook, context, id, { remainderMethod }),
+		);
+	// A debt is settled on the day that it is paid, from the client's account, and not on this card.
+	const hasPaidRemainder = bill.remainderCents > bill.unpaidCents;
+	const methodChips = (
+		<View style={layout.fill}>
+			<MethodChips
+				label={t("finance.paidBy", { name: getClientName(t, book, clientId) })}
+				value={paymentMethod}
+				onChange={saveMethod}
+			/>
+		</View>
 	);
 	return (
 		<AppointmentCard
 			appointment={appointment}
-			lines={[`${format.time(start)} · ${namesOfLines(services)}`, tip]}
-			footer={footer}
+			lines={[summary, describePayment(locale, bill) || null]}
+			footer={hasPaidRemainder ? methodChips : undefined}
 		/>
 	);
 }

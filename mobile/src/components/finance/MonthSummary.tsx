@@ -1,5 +1,5 @@
 import { type Month, shiftMonth } from "@halfmoon/domain/calendar/days";
-import { tallyOfMonth } from "@halfmoon/domain/finance/tally";
+import { getAverageTicketCents, tallyOfMonth } from "@halfmoon/domain/finance/tally";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
@@ -22,10 +22,10 @@ export function MonthSummary({
 }): ReactNode {
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
-	const { revenueCents, averageTicketCents, visits, cancelledCount, noShowCount } = tallyOfMonth(
-		useBook().appointments,
-		month,
-	);
+	const book = useBook();
+	const tally = tallyOfMonth(book.appointments, month);
+	const { revenueCents, visits, cancelledCount, noShowCount } = tally;
+	const averageTicketCents = getAverageTicketCents(tally, book.owner.currency);
 
 	return (
 		<>

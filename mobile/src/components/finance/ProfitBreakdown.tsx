@@ -1,25 +1,27 @@
 import type { Earnings } from "@halfmoon/domain/finance/profit";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
+import { listProfitLines, type ProfitLine } from "../../features/finance/profitLines";
 import { FigureRow } from "../ui/Figures";
 
-/** Revenue, each deduction and the resulting profit. */
+export function ProfitLineRows({ lines }: { lines: readonly ProfitLine[] }): ReactNode {
+	const { t, format } = useLocale();
+	return lines.map(({ figure, cents }) => (
+		<FigureRow
+			key={figure}
+			label={t(`finance.figures.${figure}`)}
+			value={(cents < 0 ? "− " : "") + format.money(Math.abs(cents))}
+		/>
+	));
+}
+
+/** Revenue, other income, each deduction and the resulting profit. */
 export function ProfitBreakdown({ earnings }: { earnings: Earnings }): ReactNode {
 	const { t, format } = useLocale();
-	const { revenueCents, expensesCents, salonShareCents, profitCents, tipsCents } = earnings;
+	const { profitCents, tipsCents } = earnings;
 	return (
 		<>
-			<FigureRow label={t("finance.figures.revenueCents")} value={format.money(revenueCents)} />
-			<FigureRow
-				label={t("finance.figures.expensesCents")}
-				value={`− ${format.money(expensesCents)}`}
-			/>
-			{salonShareCents > 0 && (
-				<FigureRow
-					label={t("finance.figures.salonShareCents")}
-					value={`− ${format.money(salonShareCents)}`}
-				/>
-			)}
+			<ProfitLineRows lines={listProfitLines(earnings)} />
 			<FigureRow
 				total
 				label={t("finance.figures.profitCents")}

@@ -1,22 +1,26 @@
+import { firstDayOf, lastDayOf, type Month } from "@halfmoon/domain/calendar/days";
 import { byCount, type Report } from "@halfmoon/domain/finance/report";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
+import { listOtherIncomeLines } from "../../features/finance/profitLines";
 import type { TextKey } from "../../localization/translator";
 import { type Figure, FigureRow } from "../ui/Figures";
 import { Panel } from "../ui/Panel";
 import { NoRevenue } from "./NoRevenue";
-import { PaymentMethodRanking } from "./PaymentMethodRanking";
+import { ProfitLineRows } from "./ProfitBreakdown";
 import { Ranking } from "./Ranking";
+import { ReceivedPanels } from "./ReceivedPanels";
 
 const MAX_RANKING_ROWS = 5;
 
-export function ReportPanels({ report }: { report: Report }): ReactNode {
+export function ReportPanels({ month, report }: { month: Month; report: Report }): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
 	const { services, clients, weekdays, newClientCount, bookedShare, noShowCents, noShowCount } =
 		report;
+	const otherIncomeLines = listOtherIncomeLines(report.totals);
 	const createVisitsRow = (label: string, count: number): Figure & { magnitude: number } => ({
 		label,
 		value: t("reports.visits", { count }),
@@ -80,9 +84,12 @@ export function ReportPanels({ report }: { report: Report }): ReactNode {
 					]}
 				/>
 			)}
-			{report.visits.some(({ paymentMethod }) => paymentMethod) && (
-				<PaymentMethodRanking visits={report.visits} />
+			{otherIncomeLines.length > 0 && (
+				<Panel title={t("reports.besideRevenue")}>
+					<ProfitLineRows lines={otherIncomeLines} />
+				</Panel>
 			)}
+			<ReceivedPanels firstDay={firstDayOf(month)} lastDay={lastDayOf(month)} />
 			<Panel title={t("reports.time")}>
 				<FigureRow
 					label={t("reports.booked")}

@@ -1,14 +1,42 @@
 import type { Book } from "@halfmoon/domain/book/book";
 import type { CsvRows } from "@halfmoon/domain/csv/write";
+import type { PeriodSummary } from "@halfmoon/domain/finance/period";
 import { earningsFigures, type Earnings, type YearSummary } from "@halfmoon/domain/finance/profit";
 import type { Report } from "@halfmoon/domain/finance/report";
-import { takingsByMethod } from "@halfmoon/domain/finance/tally";
+import { getAverageTicketCents } from "@halfmoon/domain/finance/tally";
 import type { Locale } from "../../localization/locale";
 import type { TextKey, Translator } from "../../localization/translator";
 import { getClientName } from "../clients/clientName";
+import { listOtherIncomeLines, listProfitLines } from "./profitLines";
 
 function toMajorUnits(cents: number | null): number | null {
 	return cents === null ? null : cents / 100;
+}
+
+interface AmountLine {
+	section: TextKey;
+	name: string;
+	cents: number;
+}
+
+/** The figures of `ReceivedPanels` that are not zero: each method, its tips, and the balances. */
+function listReceivedLines(
+	t: Translator,
+	{ totals, balances }: Report | PeriodSummary,
+): AmountLine[] {
+	const listByMethod = (section: TextKey, figure: "receivedCents" | "tipsCents"): AmountLine[] =>
+		totals.byMethod.map((each) => ({
+			section,
+			name: t(`finance.methods.${each.method ?? "none"}`),
+			cents: each[figure],
+		}));
+	const lines: AmountLine[] = [
+		...listByMethod("finance.byMethod", "receivedCents"),
+		...listByMethod("ledger.tipsByMethod", "tipsCents"),
+		{ section: "ledger.balances", name: t("ledger.creditHeld"), cents: balances.creditCents },
+		{ section: "ledger.balances", name: t("ledger.debtsOwed"), cents: balances.debtCents },
+	];
+	return lines.filter(({ cents }) => cents !== 0);
 }
 
 export function buildReportRows({ t, format }: Locale, book: Book, report: Report): CsvRows {
@@ -35,8 +63,16 @@ export function buildReportRows({ t, format }: Locale, book: Book, report: Repor
 			t("reports.perHour"),
 		],
 		buildSummaryRow("finance.figures.revenueCents", report.visits.length, report.revenueCents),
-		buildSummaryRow("finance.averageTicket", null, report.averageTicketCents),
+		buildSummaryRow(
+			"finance.averageTicket",
+			null,
+			getAverageTicketCents(report, book.owner.currency),
+		),
 		buildSummaryRow("finance.figures.tipsCents", null, report.tipsCents),
+		...listOtherIncomeLines(report.totals).map(({ figure, cents }) =>
+			buildSummaryRow(`finance.figures.${figure}`, null, cents),
+		),
+		buildSummaryRow("finance.figures.receivedCents", null, report.totals.receivedCents),
 		buildSummaryRow("finance.cancelled", report.cancelledCount),
 		buildSummaryRow("reports.noShowCost", report.noShowCount, report.noShowCents),
 		buildSummaryRow("reports.newClients", report.newClientCount),
@@ -56,13 +92,8 @@ export function buildReportRows({ t, format }: Locale, book: Book, report: Repor
 		...report.weekdays.map(({ weekday, count, revenueCents }) =>
 			buildRow("reports.weekdays", format.weekday(weekday, "long"), count, revenueCents),
 		),
-		...takingsByMethod(report.visits).map(({ method, visits, revenueCents }) =>
-			buildRow(
-				"finance.byMethod",
-				t(`finance.methods.${method ?? "none"}`),
-				visits.length,
-				revenueCents,
-			),
+		...listReceivedLines(t, report).map(({ section, name, cents }) =>
+			buildRow(section, name, null, cents),
 		),
 	];
 }
@@ -85,5 +116,43 @@ export function buildYearRows(
 		],
 		...months.map((earnings) => buildRow(earnings.month, earnings)),
 		buildRow(t("booking.total"), total),
+	];
+}
+
+export function buildPeriodRows(t: Translator, currency: string, summary: PeriodSummary): CsvRows {
+	const { firstDay, lastDay, earnings, expensesByCategory } = summary;
+	const buildRow = ({ section, name, cents }: AmountLine): CsvRows[number] => [
+		t(section),
+		name,
+		null,
+		null,
+		toMajorUnits(cents),
+	];
+	const totalLines = (["profitCents", "tipsCents", "receivedCents"] as const).map((figure) => ({
+		figure,
+		cents: earnings[figure],
+	}));
+	return [
+		[
+			t("reports.section"),
+			t("common.name"),
+			t("common.date"),
+			t("reports.count"),
+			`${t("finance.amount")} (${currency})`,
+		],
+		[t("ledger.period"), t("settings.firstDay"), firstDay, null, null],
+		[t("ledger.period"), t("settings.lastDay"), lastDay, null, null],
+		[t("reports.summary"), t("finance.completed"), null, earnings.visitCount, null],
+		...[...listProfitLines(earnings), ...totalLines].map(({ figure, cents }) =>
+			buildRow({ section: "reports.summary", name: t(`finance.figures.${figure}`), cents }),
+		),
+		...expensesByCategory.map(({ category, amountCents: cents }) =>
+			buildRow({
+				section: "ledger.expensesByCategory",
+				name: t(`finance.categories.${category}`),
+				cents,
+			}),
+		),
+		...listReceivedLines(t, summary).map(buildRow),
 	];
 }

@@ -21,7 +21,7 @@ export function createExportLabels({ t, format }: Locale): ExportLabels {
 		formatHeader: (key) => t(`transfer.headers.${key}`),
 		formatTemplateHeader: (kind) => `${t("messages.message")}: ${t(`messages.kinds.${kind}`)}`,
 		formatStatus: (status) => translateKey(`booking.status.${status}`),
-		formatPaymentMethod: (method) => translateKey(`finance.methods.${method}`),
+		formatPaymentMethod: (method) => translateKey(`finance.methods.${method ?? "none"}`),
 		formatEntryType: (type) => translateKey(`ledger.types.${type}`),
 		formatCategory: (category) => translateKey(`finance.categories.${category}`),
 		formatFollowUp: (kind) => translateKey(`transfer.followUps.${kind}`),

@@ -5,6 +5,7 @@ export const reports = {
 	perHour: "Revenue an hour",
 	topClients: "Top clients",
 	busiestWeekday: "Busiest weekday",
+	besideRevenue: "Beside revenue",
 	time: "Your time",
 	booked: "Working hours booked",
 	noShowCost: "Lost to no-shows",

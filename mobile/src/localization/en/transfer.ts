@@ -160,6 +160,8 @@ export const transfer = {
 		slotMinutes: "Slot minutes",
 		theme: "Theme",
 		alert: "Alert",
+		address: "Address",
+		taxNumber: "Tax number",
 		balance: "Balance",
 		paymentParts: "Paid in parts",
 		tipMethod: "Tip paid by",

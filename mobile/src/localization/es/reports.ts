@@ -7,6 +7,7 @@ export const reports: Dictionary["reports"] = {
 	perHour: "Ingresos por hora",
 	topClients: "Mejores clientes",
 	busiestWeekday: "Día con más visitas",
+	besideRevenue: "Aparte de los ingresos",
 	time: "Tu tiempo",
 	booked: "Horario ocupado",
 	noShowCost: "Perdido por ausencias",

@@ -165,6 +165,8 @@ export const transfer: Dictionary["transfer"] = {
 		slotMinutes: "Minutos por franja",
 		theme: "Tema",
 		alert: "Alerta",
+		address: "Dirección",
+		taxNumber: "Número fiscal",
 		balance: "Saldo",
 		paymentParts: "Pago en partes",
 		tipMethod: "Forma de pago de la propina",
