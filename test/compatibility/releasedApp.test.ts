@@ -4,6 +4,7 @@ import { put } from "@halfmoon/domain/book/changes";
 import { shiftDay, toLocalDate } from "@halfmoon/domain/calendar/days";
 import { collections } from "@halfmoon/domain/records/collections";
 import { fullRecord, fullSettings } from "../../api/test/support/fullRecords";
+import { planChange, rent } from "../../domain/test/finance/expenseHelpers";
 import { createTestDatabase } from "../support/database";
 import { seedNewAccount, startApiProcess } from "../support/revision/api";
 import { createHeadlessDevice } from "../support/revision/device";
@@ -107,6 +108,31 @@ describe("the released app against the current API", () => {
 
 		expect(releasedApp.getBook().appointments.get(booking.id)).toMatchObject(booking);
 		expectConvergence();
+	});
+
+	test("stores a changed monthly expense as records that do not overlap", async () => {
+		const originalRecord = await addRecord(currentApp, "expenses", { ...rent, note: "Split rent" });
+
+		await currentApp.appStore.commit((currentBook) =>
+			planChange(
+				currentBook,
+				"2027-03",
+				"thisMonth",
+				{ amountCents: 0, refundCents: 70 },
+				originalRecord,
+			),
+		);
+		await syncBothApps();
+
+		const parts = releasedApp
+			.getBook()
+			.expenses.all()
+			.filter(({ note }) => note === "Split rent");
+		expect(parts.map((part) => [part.date, part.lastMonth, part.amountCents]).sort()).toEqual([
+			["2027-01-05", "2027-02", 500],
+			["2027-03-05", "2027-03", 0],
+			["2027-04-05", null, 500],
+		]);
 	});
 
 	test("uploads a deletion", async () => {

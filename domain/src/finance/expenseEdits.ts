@@ -41,6 +41,14 @@ function isSelected({ date }: Expense, { month, scope }: ExpenseSelection): bool
 	return { thisMonth: firstMonth === month, thisAndLater: firstMonth >= month, all: true }[scope];
 }
 
+/** A new segment is an edit of the payments that it takes over, so two devices' merge by field. */
+function planSegmentWrite(parts: readonly Expense[], segment: Expense): Change {
+	if (parts.some(({ id }) => id === segment.id)) return put("expenses", segment);
+	const uneditedSegments = splitIntoSegments(parts, [toYearMonth(segment.date)]);
+	const derivedRecord = uneditedSegments.find(({ id }) => id === segment.id);
+	return { kind: "expenses", id: segment.id, record: segment, derivedRecord };
+}
+
 /** Replaces `parts` with `segments`, writing only the records that differ. */
 function planReplacement(
 	book: Book,
@@ -52,7 +60,7 @@ function planReplacement(
 		...parts.filter(({ id }) => !segmentIds.has(id)).map(({ id }) => remove("expenses", id)),
 		...segments
 			.filter((segment) => !isSameValue(segment, book.expenses.get(segment.id)))
-			.map((segment) => put("expenses", segment)),
+			.map((segment) => planSegmentWrite(parts, segment)),
 	];
 }
 
