@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { generateBook } from "@halfmoon/dev/sampleBook/generateBook";
-import { put } from "@halfmoon/domain/book/changes";
+import { put, remove } from "@halfmoon/domain/book/changes";
 import { shiftDay, toLocalDate } from "@halfmoon/domain/calendar/days";
 import { collections } from "@halfmoon/domain/records/collections";
 import { fullRecord, fullSettings } from "../../api/test/support/fullRecords";
@@ -21,6 +21,8 @@ const EDITS_BY_COLLECTION = {
 	expenses: { note: "Edited by the released app" },
 	salonShares: { basisPoints: 1234 },
 };
+
+const MAX_RELEASED_AMOUNT_CENTS = 100_000_000;
 
 const today = toLocalDate(new Date());
 // More records than one page of a pull holds.
@@ -60,7 +62,13 @@ async function syncBothApps(first = releasedApp, second = currentApp) {
 	expect(releasedApp.appStore.sync.getState()).toMatchObject({ offline: false, refused: [] });
 }
 
-async function addRecord(device, collection, record = fullRecord(collection)) {
+/** Sets every current field, with amounts in the range that the released app accepts. */
+const buildReadableRecord = (collection) => ({
+	...fullRecord(collection),
+	...(collection === "expenses" && { amountCents: MAX_RELEASED_AMOUNT_CENTS }),
+});
+
+async function addRecord(device, collection, record = buildReadableRecord(collection)) {
 	await device.appStore.commit(() => [put(collection, record)]);
 	await syncBothApps();
 	return record;
@@ -135,6 +143,20 @@ describe("the released app against the current API", () => {
 		]);
 	});
 
+	test("skips an expense above its limit and leaves it on the server", async () => {
+		const amountCents = MAX_RELEASED_AMOUNT_CENTS + 1;
+
+		const { id } = await addRecord(currentApp, "expenses", {
+			...fullRecord("expenses"),
+			amountCents,
+		});
+
+		expect(releasedApp.getBook().expenses.get(id)).toBeUndefined();
+		expect(currentApp.getBook().expenses.get(id)).toMatchObject({ amountCents });
+		// Later tests share the book and expect both apps to hold the same records.
+		await currentApp.appStore.commit(() => [remove("expenses", id)]);
+	});
+
 	test("uploads a deletion", async () => {
 		const { id } = await addBooking(currentApp);
 
@@ -172,7 +194,9 @@ describe("the released app against the current API", () => {
 	);
 
 	test("pulls a page that holds collections added after the release", async () => {
-		const changes = collections.map((collection) => put(collection, fullRecord(collection)));
+		const changes = collections.map((collection) =>
+			put(collection, buildReadableRecord(collection)),
+		);
 
 		await currentApp.appStore.commit(() => changes);
 		await syncBothApps();
