@@ -8,6 +8,7 @@ import type { Appointment } from "../records/appointment";
 import type { Owner } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
 import { getAppointmentColor } from "../services/services";
+import { type CardMark, listCardMarks } from "./cardMarks";
 import { type FreedMarker, placeCards, type PlacedCard, placeFreedMarkers } from "./cardPlacement";
 import { getHoursRange, getRangeOnDay, type MinuteRange, subtractRanges } from "./minuteRange";
 
@@ -36,6 +37,8 @@ export interface ColumnLayout {
 	clientNames: ReadonlyMap<string, string | undefined>;
 	/** By appointment id: the colour of its first service. */
 	colors: ReadonlyMap<string, string | null>;
+	/** By appointment id. */
+	marks: ReadonlyMap<string, readonly CardMark[]>;
 }
 
 export function getColumnKey({ day, personId }: AgendaColumn): string {
@@ -62,7 +65,11 @@ function listUnavailableRanges(book: Book, day: Day, open: MinuteRange | null): 
 	return ranges;
 }
 
-export function layOutColumn(book: Book, column: AgendaColumn): ColumnLayout {
+export function layOutColumn(
+	book: Book,
+	column: AgendaColumn,
+	debtorIds?: ReadonlySet<string>,
+): ColumnLayout {
 	const { day } = column;
 	const hours = hoursOn(book.owner, day);
 	const open = hours && getHoursRange(hours);
@@ -84,15 +91,21 @@ export function layOutColumn(book: Book, column: AgendaColumn): ColumnLayout {
 				getAppointmentColor(book.services, appointment),
 			]),
 		),
+		marks: new Map(appointments.map((each) => [each.id, listCardMarks(book, each, debtorIds)])),
 	};
 }
 
 /** Every value that `layOutColumn` depends on. The day's start changes with the time zone. */
-function listLayoutInputs(book: Book, column: AgendaColumn): unknown[] {
+function listLayoutInputs(
+	book: Book,
+	column: AgendaColumn,
+	debtorIds?: ReadonlySet<string>,
+): unknown[] {
 	const appointmentInputs = listColumnAppointments(book, column).flatMap((appointment) => [
 		appointment,
 		book.clients.get(appointment.clientId)?.name,
 		getAppointmentColor(book.services, appointment),
+		listCardMarks(book, appointment, debtorIds).join(),
 	]);
 	return [book.owner, book.timeOff, spanOfDays(column.day).start, ...appointmentInputs];
 }
@@ -100,16 +113,16 @@ function listLayoutInputs(book: Book, column: AgendaColumn): unknown[] {
 /** Returns a `layOutColumn` whose result keeps its identity until an edit changes that column. */
 export function createColumnLayoutCache(): typeof layOutColumn {
 	const entries = new Map<string, { inputs: unknown[]; layout: ColumnLayout }>();
-	return (book, column) => {
+	return (book, column, debtorIds) => {
 		const key = getColumnKey(column);
-		const inputs = listLayoutInputs(book, column);
+		const inputs = listLayoutInputs(book, column, debtorIds);
 		const cached = entries.get(key);
 		const isCurrent =
 			cached?.inputs.length === inputs.length &&
 			cached.inputs.every((input, index) => input === inputs[index]);
 		if (isCurrent) return cached.layout;
 
-		const layout = layOutColumn(book, column);
+		const layout = layOutColumn(book, column, debtorIds);
 		entries.set(key, { inputs, layout });
 		return layout;
 	};

@@ -14,6 +14,7 @@ import { workingSpansOn } from "../calendar/availability";
 import { toLocalDate, daysFrom, instantAt, shiftDay, spanOfDays, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { overdueClients, type Rhythm } from "../clients/rhythm";
+import { listDebtors, type Debtor } from "../payments/accounts";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
 import type { Supply } from "../records/supply";
@@ -29,6 +30,7 @@ export type FollowUp =
 	| ({ kind: "clash" } & Clash)
 	| { kind: "reminder"; appointment: Appointment; mark: Mark; sent: boolean }
 	| { kind: "unfinished"; appointment: Appointment }
+	| ({ kind: "debt" } & Debtor)
 	| { kind: "seriesEnding"; appointment: Appointment; mark: Mark }
 	| { kind: "birthday"; client: Client; day: Day; mark: Mark }
 	| { kind: "lowStock"; supply: Supply; stock: number }
@@ -123,6 +125,7 @@ export function followUpsOf(book: Book, now: Instant): FollowUp[] {
 		...allScheduled(book.appointments)
 			.filter(({ end }) => end <= now)
 			.map((appointment) => ({ kind: "unfinished" as const, appointment })),
+		...listDebtors(book).map((debtor) => ({ kind: "debt" as const, ...debtor })),
 		...listEndingSeries(book, today),
 		...birthdays(book, today),
 		...lowStock(book),

@@ -49,7 +49,7 @@ function planWriteOff(book: Book, writeOff: AccountEntry): Plan<FieldErrors> {
 
 function planWithdrawal(book: Book, entry: AccountEntry): Plan<FieldErrors> {
 	const { clientId, toClientId, amountCents } = entry;
-	if (toClientId === clientId) return { error: { toClientId: "invalid" } };
+	if (toClientId === clientId) return { error: { toClientId: "sameClient" } };
 	if (toClientId && !book.clients.get(toClientId))
 		return { error: { toClientId: "recordChanged" } };
 	if (amountCents > getAccount(book, clientId).creditCents)

@@ -2,10 +2,12 @@ import { byStart, isScheduled } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
+import { ALL_SHARDS } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import { sumAmounts, sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
+import { toMonthShardKey } from "../records/declaration";
 import { compareStrings } from "../text/order";
 import { getDepositCents } from "./deposits";
 import { listMonthRecords, type MonthRecords } from "./monthRecords";
@@ -57,13 +59,45 @@ const listAccountPostings = memoizeByReference((month: MonthRecords): Posting[] 
 		);
 });
 
-/** Each client's postings, oldest first. */
-const groupPostingsByClient = memoizeByReference((book: Book) =>
-	groupBy(listMonthRecords(book).flatMap(listAccountPostings), ({ clientId }) => clientId),
+const groupPostingsByClient = memoizeByReference((month: MonthRecords) =>
+	groupBy(listAccountPostings(month), ({ clientId }) => clientId),
 );
 
+const listPostingIndexes = memoizeByReference((book: Book) =>
+	listMonthRecords(book).map(groupPostingsByClient),
+);
+
+/** Oldest first. */
 function listClientPostings(book: Book, clientId: string): Posting[] {
-	return groupPostingsByClient(book).get(clientId) ?? [];
+	return listPostingIndexes(book).flatMap(
+		(postingsByClient) => postingsByClient.get(clientId) ?? [],
+	);
+}
+
+/** By client id. Zero balances are omitted, which keeps it small however long the history is. */
+type Balances = ReadonlyMap<string, number>;
+
+const NO_BALANCES: Balances = new Map();
+
+function addPostings(opening: Balances, postings: readonly Posting[]): Balances {
+	if (postings.length === 0) return opening;
+	const balances = new Map(opening);
+	for (const { clientId, accountCents } of postings) {
+		if (!clientId) continue;
+		const balanceCents = (balances.get(clientId) ?? 0) + accountCents;
+		if (balanceCents === 0) balances.delete(clientId);
+		else balances.set(clientId, balanceCents);
+	}
+	return balances;
+}
+
+/** Memoized on both arguments, so an edit recomputes only its own month and the later ones. */
+const closeMonth = memoizeByReference((opening: Balances) =>
+	memoizeByReference((month: MonthRecords) => addPostings(opening, listAccountPostings(month))),
+);
+
+function getClosingBalances(months: readonly MonthRecords[]): Balances {
+	return months.reduce((opening, month) => closeMonth(opening)(month), NO_BALANCES);
 }
 
 function sumBalance(postings: readonly Posting[]): number {
@@ -117,24 +151,38 @@ function findOldestUnpaid(postings: readonly Posting[], debtCents: number): Post
 	});
 }
 
+/** The clients whose balance is less than their held deposits. Cheap enough for every render. */
+export const getDebtorIds = memoizeByReference((book: Book): ReadonlySet<string> => {
+	const balances = getClosingBalances(listMonthRecords(book));
+	const deposited = groupDepositedByClient(book);
+	const hasDebt = (clientId: string): boolean =>
+		(balances.get(clientId) ?? 0) <
+		sumOf(deposited.get(clientId) ?? [], (appointment) => getDepositCents(book, appointment));
+	return new Set([...new Set([...balances.keys(), ...deposited.keys()])].filter(hasDebt));
+});
+
 /** The clients who owe, oldest debt first. Deleted clients are omitted. */
 export const listDebtors = memoizeByReference((book: Book): readonly Debtor[] =>
-	[...groupPostingsByClient(book)]
-		.flatMap(([clientId, postings]) => {
-			const client = clientId ? book.clients.get(clientId) : undefined;
-			const debtCents = client ? getAccount(book, client.id).debtCents : 0;
-			if (!client || debtCents === 0) return [];
-			const { occurredAt } = findOldestUnpaid(postings, debtCents) ?? postings[0];
-			return { client, debtCents, since: occurredAt };
+	[...getDebtorIds(book)]
+		.flatMap((clientId) => {
+			const client = book.clients.get(clientId);
+			if (!client) return [];
+			const { debtCents } = getAccount(book, clientId);
+			const postings = listClientPostings(book, clientId);
+			const oldest = findOldestUnpaid(postings, debtCents) ?? postings[0];
+			return oldest ? { client, debtCents, since: oldest.occurredAt } : [];
 		})
 		.sort((a, b) => compareStrings(a.since, b.since)),
 );
 
 /** The positive and the negative balances of all clients, deleted ones too, just before `instant`. */
 export function sumBalancesBefore(book: Book, instant: Instant): BalanceTotals {
-	const balances = Array.from(groupPostingsByClient(book).values(), (postings) =>
-		sumBalance(postings.filter(({ occurredAt }) => occurredAt < instant)),
-	);
+	const months = listMonthRecords(book, { ...ALL_SHARDS, last: toMonthShardKey(instant) });
+	const lastPostings = months
+		.slice(-1)
+		.flatMap(listAccountPostings)
+		.filter(({ occurredAt }) => occurredAt < instant);
+	const balances = [...addPostings(getClosingBalances(months.slice(0, -1)), lastPostings).values()];
 	return {
 		creditCents: sumOf(balances, (balance) => Math.max(0, balance)),
 		debtCents: sumOf(balances, (balance) => Math.max(0, -balance)),

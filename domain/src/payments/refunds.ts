@@ -30,7 +30,15 @@ interface Charge {
 	occurredAt: Instant;
 }
 
-function findCharge(book: Book, target: RefundTarget): Charge | undefined {
+export function getRefundTarget({
+	productSaleId,
+	appointmentId,
+}: Partial<Pick<Refund, "productSaleId" | "appointmentId">>): RefundTarget | undefined {
+	if (productSaleId) return { productSaleId };
+	return appointmentId ? { appointmentId } : undefined;
+}
+
+export function findCharge(book: Book, target: RefundTarget): Charge | undefined {
 	if ("productSaleId" in target) return book.productSales.get(target.productSaleId);
 	const visit = book.appointments.get(target.appointmentId);
 	if (!visit || !isCompleted(visit)) return undefined;

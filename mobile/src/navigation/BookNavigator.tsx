@@ -7,11 +7,13 @@ import { SyncBanner } from "../components/shell/SyncBanner";
 import { ReviewBanner } from "../components/sync/ReviewBanner";
 import { layout } from "../components/ui/layout";
 import { useIsDownloading } from "../features/book/useBook";
+import { AccountEntryEditorScreen } from "../screens/AccountEntryEditorScreen";
 import { AgendaScreen } from "../screens/AgendaScreen";
 import { AppointmentEditorScreen } from "../screens/AppointmentEditorScreen";
 import { BusinessNameScreen } from "../screens/BusinessNameScreen";
 import { BusinessScreen } from "../screens/BusinessScreen";
 import { ChangePasswordScreen } from "../screens/ChangePasswordScreen";
+import { ClientAccountScreen } from "../screens/ClientAccountScreen";
 import { ClientDetailScreen } from "../screens/ClientDetailScreen";
 import { ClientEditorScreen } from "../screens/ClientEditorScreen";
 import { ClientImportScreen } from "../screens/ClientImportScreen";
@@ -26,8 +28,11 @@ import { FinanceScreen } from "../screens/FinanceScreen";
 import { FollowUpsScreen } from "../screens/FollowUpsScreen";
 import { MonthVisitsScreen } from "../screens/MonthVisitsScreen";
 import { PeriodSummaryScreen } from "../screens/PeriodSummaryScreen";
+import { ProductSaleEditorScreen } from "../screens/ProductSaleEditorScreen";
+import { RefundEditorScreen } from "../screens/RefundEditorScreen";
 import { ReportsScreen } from "../screens/ReportsScreen";
 import { RestockScreen } from "../screens/RestockScreen";
+import { SalesScreen } from "../screens/SalesScreen";
 import { SalonShareScreen } from "../screens/SalonShareScreen";
 import { ServiceEditorScreen } from "../screens/ServiceEditorScreen";
 import { SettingsScreen } from "../screens/SettingsScreen";
@@ -77,6 +82,11 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="FollowUps" getComponent={() => FollowUpsScreen} />
 					<Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
 					<Stack.Screen name="ClientEditor" getComponent={() => ClientEditorScreen} />
+					<Stack.Screen name="AccountEntryEditor" getComponent={() => AccountEntryEditorScreen} />
+					<Stack.Screen name="ClientAccount" getComponent={() => ClientAccountScreen} />
+					<Stack.Screen name="ProductSaleEditor" getComponent={() => ProductSaleEditorScreen} />
+					<Stack.Screen name="RefundEditor" getComponent={() => RefundEditorScreen} />
+					<Stack.Screen name="Sales" getComponent={() => SalesScreen} />
 					<Stack.Screen name="ClientImport" getComponent={() => ClientImportScreen} />
 					<Stack.Screen name="ServiceEditor" getComponent={() => ServiceEditorScreen} />
 					<Stack.Screen name="SupplyEditor" getComponent={() => SupplyEditorScreen} />

@@ -1,5 +1,6 @@
 import type { Day, Month } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
+import type { AccountEntryType } from "@halfmoon/domain/records/accountEntry";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type {
@@ -9,6 +10,9 @@ import type {
 
 /** No id means a new record. */
 type EditorParams = { id?: string };
+
+/** `appointmentId` is the appointment that a deposit is for, or the visit that bills a product. */
+type MoneyEditorParams = EditorParams & { clientId?: string; appointmentId?: string; day?: Day };
 
 export interface AppointmentEditorParams extends EditorParams {
 	/** A new appointment opens at `start`, or at the first free time of `day`. */
@@ -47,6 +51,11 @@ export type BookRoutes = {
 	FollowUps: undefined;
 	ClientDetail: { id: string };
 	ClientEditor: EditorParams & { query?: string };
+	ClientAccount: { id: string };
+	AccountEntryEditor: MoneyEditorParams & { type?: AccountEntryType };
+	ProductSaleEditor: MoneyEditorParams;
+	RefundEditor: EditorParams & { appointmentId?: string; productSaleId?: string };
+	Sales: { month: Month };
 	ClientImport: undefined;
 	ServiceEditor: EditorParams;
 	SupplyEditor: EditorParams;

@@ -1,18 +1,20 @@
 import { appointmentsOfClient } from "@halfmoon/domain/appointments/lookup";
+import { buildTimeline, expandTimeline } from "@halfmoon/domain/clients/timeline";
 import { tallyOf } from "@halfmoon/domain/finance/tally";
-import { type ReactNode, useMemo } from "react";
-import { AppointmentCard } from "../components/appointments/AppointmentCard";
+import { type ReactNode, useMemo, useState } from "react";
+import { AccountPanel } from "../components/clients/AccountPanel";
 import { ClientProfile } from "../components/clients/ClientProfile";
+import { TimelineCard } from "../components/clients/TimelineCard";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Tiles } from "../components/ui/Figures";
 import { DeleteButton, IconButton } from "../components/ui/IconButton";
-import { SectionTitle } from "../components/ui/Panel";
 import { StackScreen } from "../components/ui/Screen";
 import { useLocale } from "../context/LocaleContext";
 import { useBook, useBookIsWhole } from "../features/book/useBook";
+import { useNow } from "../features/book/useNow";
 import { useDeleteClient } from "../features/clients/useDeleteClient";
 import { useSingleFlight } from "../features/editing/useSingleFlight";
 import type { BookScreenProps } from "../navigation/routes";
@@ -28,12 +30,24 @@ export function ClientDetailScreen({
 	const isFullyLoaded = useBookIsWhole();
 	const deleteClient = useDeleteClient();
 	const runSingleFlight = useSingleFlight();
-	const history = useMemo(
-		() => [...appointmentsOfClient(appointments, id)].reverse(),
+	const now = useNow();
+	const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(new Set());
+	const clientAppointments = useMemo(
+		() => appointmentsOfClient(appointments, id),
 		[appointments, id],
 	);
+	const rows = useMemo(
+		() => expandTimeline(buildTimeline(clientAppointments, now), expandedIds),
+		[clientAppointments, now, expandedIds],
+	);
 	const client = clients.get(id);
-	const { visits, revenueCents, noShowCount } = tallyOf(history);
+	const { visits, revenueCents, noShowCount } = tallyOf(clientAppointments);
+
+	const toggleSeries = (appointmentId: string): void => {
+		const ids = new Set(expandedIds);
+		if (!ids.delete(appointmentId)) ids.add(appointmentId);
+		setExpandedIds(ids);
+	};
 
 	const deleteAndClose = async (): Promise<void> => {
 		if (client && (await deleteClient(client))) navigation.goBack();
@@ -66,11 +80,8 @@ export function ClientDetailScreen({
 						{ label: t("finance.noShows"), value: format.number(noShowCount) },
 					]}
 				/>
-				{history.length > 0 ? (
-					<SectionTitle>{t("clients.history")}</SectionTitle>
-				) : (
-					<EmptyState icon="calendar-outline" title={t("clients.noHistory")} />
-				)}
+				{client && <AccountPanel clientId={id} />}
+				{rows.length === 0 && <EmptyState icon="calendar-outline" title={t("clients.noHistory")} />}
 			</HydrationGate>
 		</>
 	);
@@ -79,8 +90,15 @@ export function ClientDetailScreen({
 		<StackScreen title={t("clients.title")} actions={actions}>
 			<CardList
 				header={header}
-				items={isFullyLoaded ? history : []}
-				renderItem={(appointment) => <AppointmentCard isHistoryItem appointment={appointment} />}
+				items={isFullyLoaded ? rows : []}
+				getSectionTitle={({ section }) => t(`clients.${section}`)}
+				renderItem={(row) => (
+					<TimelineCard
+						row={row}
+						isExpanded={expandedIds.has(row.appointment.id)}
+						onToggle={() => toggleSeries(row.appointment.id)}
+					/>
+				)}
 			/>
 		</StackScreen>
 	);

@@ -38,6 +38,13 @@ export function ClientEditorScreen({
 				/>
 				<FormText form={form} name="phone" kind="phone" label={t("clients.phone")} />
 				<DraftDuplicateWarning editor={editor} />
+				<FormText
+					form={form}
+					name="alert"
+					kind="note"
+					label={t("clients.alert")}
+					hint={t("clients.alertHint")}
+				/>
 				<FormText form={form} name="notes" kind="paragraphs" label={t("common.notes")} />
 			</Panel>
 			<BirthdayPanel editor={editor} />

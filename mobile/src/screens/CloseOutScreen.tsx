@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { CloseOutCard } from "../components/finance/CloseOutCard";
 import { CloseOutSummary } from "../components/finance/CloseOutSummary";
 import { NoRevenue } from "../components/finance/NoRevenue";
+import { DaySalesPanel } from "../components/payments/DaySalesPanel";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { CardList } from "../components/ui/CardList";
 import { StackScreen } from "../components/ui/Screen";
@@ -22,11 +23,14 @@ export function CloseOutScreen({
 	const tally = tallyOf(startingIn(useBook().appointments, spanOfDays(day)));
 
 	const header = (
-		<CloseOutSummary
-			day={day}
-			tally={tally}
-			onSelect={(selected) => navigation.setParams({ day: selected })}
-		/>
+		<>
+			<CloseOutSummary
+				day={day}
+				tally={tally}
+				onSelect={(selected) => navigation.setParams({ day: selected })}
+			/>
+			<DaySalesPanel day={day} />
+		</>
 	);
 	return (
 		<StackScreen title={t("finance.closeOut")}>

@@ -41,6 +41,12 @@ export function FinanceScreen(): ReactNode {
 								onPress={() => navigate("CloseOut", { day: today })}
 							/>
 							<ListRow
+								icon="bag-outline"
+								label={t("payments.sales")}
+								detail={t("payments.salesHint")}
+								onPress={() => navigate("Sales", { month })}
+							/>
+							<ListRow
 								icon="wallet-outline"
 								label={t("finance.figures.expensesCents")}
 								onPress={() => navigate("Expenses", { month })}

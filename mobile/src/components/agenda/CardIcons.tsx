@@ -1,3 +1,4 @@
+import type { CardMark } from "@halfmoon/domain/agenda/cardMarks";
 import type { ReactNode } from "react";
 import type { GridEntry } from "../../features/agenda/describeAppointment";
 import { statusStyles } from "../appointments/statusStyles";
@@ -5,8 +6,24 @@ import { Icon } from "../ui/Icon";
 
 export const warningStyles = {
 	clash: { icon: "warning", tone: "warning" },
-	rejected: { icon: "alert-circle", tone: "error" },
+	rejected: { icon: "cloud-offline", tone: "error" },
 } as const;
+
+export const markStyles = {
+	alert: { name: "alert-circle", tone: "error" },
+	debt: { name: "cash", tone: "goldText" },
+	deposit: { name: "wallet-outline", tone: "muted" },
+} as const;
+
+export function MarkIcons({
+	marks,
+	size,
+}: {
+	marks: readonly CardMark[];
+	size: number;
+}): ReactNode {
+	return marks.map((mark) => <Icon key={mark} {...markStyles[mark]} size={size} />);
+}
 
 interface CardIconsProps {
 	entry: GridEntry;

@@ -1,7 +1,7 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { wallMinutesOf } from "@halfmoon/domain/calendar/days";
 import type { Interval } from "@halfmoon/domain/calendar/interval";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { clamp } from "react-native-reanimated";
 import { useLocale } from "../../context/LocaleContext";
@@ -13,12 +13,12 @@ import { ClashBadge } from "../appointments/AppointmentBadges";
 import { SyncErrorBadge } from "../sync/SyncErrorBadge";
 import { layout } from "../ui/layout";
 import { Hint, Text } from "../ui/Text";
-import { DetailIcons, StatusIcons } from "./CardIcons";
+import { DetailIcons, MarkIcons, markStyles, StatusIcons } from "./CardIcons";
 import { MARKER_CLEARANCE } from "./FreedMarkerButton";
 
 /** The card heights, at font scale 1, from which each further part of the content fits. */
 const MIN_HEIGHTS = {
-	wide: { regularText: 20, secondRow: 38, heading: 48, badge: 56 },
+	wide: { regularText: 20, secondRow: 38, heading: 48, badge: 56, thirdRow: 66 },
 	medium: { secondRow: 36, thirdRow: 50 },
 };
 const HEADING_MIN_WIDTH = 290;
@@ -45,14 +45,15 @@ export function WideCardContent({
 	height,
 	hasMarker,
 }: GridCardContentProps): ReactNode {
-	const { format } = useLocale();
-	const { appointment, clientName, warning } = entry;
+	const { t, format } = useLocale();
+	const { appointment, clientName, warning, marks } = entry;
 	const fits = (part: keyof typeof MIN_HEIGHTS.wide): boolean =>
 		removeFontScale(height) >= MIN_HEIGHTS.wide[part];
 	const details = `${namesOfLines(appointment.services)} · ${format.money(appointment.priceCents)}`;
 	const strongVariant = fits("regularText") ? "label" : "tag";
 	const markerStyle = hasMarker && styles.besideMarker;
 	const iconSize = fits("regularText") ? 14 : 11;
+	const labelledMarks = marks.filter((mark) => fits("thirdRow") && mark !== "deposit");
 
 	return (
 		<>
@@ -70,6 +71,7 @@ export function WideCardContent({
 				>
 					{clientName}
 				</Text>
+				<MarkIcons marks={marks.filter((mark) => !labelledMarks.includes(mark))} size={iconSize} />
 				<DetailIcons entry={entry} size={iconSize} />
 				<StatusIcons entry={entry} size={iconSize} />
 				{!fits("secondRow") && (
@@ -97,13 +99,30 @@ export function WideCardContent({
 					{fits("badge") && warning === "rejected" && <SyncErrorBadge id={appointment.id} />}
 				</View>
 			)}
+			{labelledMarks.length > 0 && (
+				<View style={[styles.row, markerStyle]}>
+					{labelledMarks.map((mark) => (
+						<Fragment key={mark}>
+							<MarkIcons marks={[mark]} size={iconSize} />
+							<Text
+								{...singleLine}
+								variant="label"
+								tone={markStyles[mark].tone}
+								style={styles.markLabel}
+							>
+								{t(`clients.marks.${mark}`)}
+							</Text>
+						</Fragment>
+					))}
+				</View>
+			)}
 		</>
 	);
 }
 
 export function MediumCardContent({ entry, height }: GridCardContentProps): ReactNode {
 	const { format } = useLocale();
-	const { appointment, clientName } = entry;
+	const { appointment, clientName, marks } = entry;
 	const fits = (part: keyof typeof MIN_HEIGHTS.medium): boolean =>
 		removeFontScale(height) >= MIN_HEIGHTS.medium[part];
 
@@ -113,6 +132,7 @@ export function MediumCardContent({ entry, height }: GridCardContentProps): Reac
 				<Text {...singleLine} variant="tag" style={layout.shrink}>
 					{clientName}
 				</Text>
+				<MarkIcons marks={marks} size={11} />
 				<StatusIcons entry={entry} size={11} />
 			</View>
 		);
@@ -127,6 +147,7 @@ export function MediumCardContent({ entry, height }: GridCardContentProps): Reac
 				<Hint {...singleLine} variant="caption" style={layout.shrink}>
 					{formatBareTimes(format, appointment)}
 				</Hint>
+				<MarkIcons marks={marks} size={12} />
 				<StatusIcons entry={entry} size={12} />
 			</View>
 			{fits("thirdRow") && (
@@ -144,5 +165,6 @@ const styles = StyleSheet.create({
 	besideMarker: { marginRight: MARKER_CLEARANCE },
 	price: { flexGrow: 1, flexShrink: 0 },
 	trailing: { flexShrink: 0, marginLeft: "auto" },
+	markLabel: { flexShrink: 1, marginRight: space.xs },
 	mediumName: { marginTop: 2, fontSize: 12 },
 });

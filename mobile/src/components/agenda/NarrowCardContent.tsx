@@ -6,7 +6,7 @@ import { useLocale } from "../../context/LocaleContext";
 import { getFirstName } from "../../features/clients/clientName";
 import { layout } from "../ui/layout";
 import { Text, type TextProps } from "../ui/Text";
-import { StatusIcons } from "./CardIcons";
+import { MarkIcons, StatusIcons } from "./CardIcons";
 import type { GridCardContentProps } from "./GridCardContent";
 
 /** The card width that fits a nine-letter name such as "Stephanie", per point of font size. */
@@ -45,14 +45,20 @@ function listLines(clientName: string, startText: string, maxCount: number): Lin
 	return lines.filter(({ text }) => text !== "").slice(0, maxCount);
 }
 
-/** The content of a Week card on a phone. The icons follow the last line. */
+/** The content of a Week card on a phone. Marks get a line if one is spare, and otherwise the first follows the text. */
 export function NarrowCardContent({ entry, width, height }: GridCardContentProps): ReactNode {
 	const { format } = useLocale();
 	const stripeHeight = getTopStripeHeight(height);
 	const textHeight = height - BORDERS_HEIGHT - stripeHeight;
 	const startText = format.bareClock(wallMinutesOf(entry.appointment.start));
-	const lines = listLines(entry.clientName, startText, Math.floor(textHeight / MIN_LINE_HEIGHT));
-	const lineHeight = clamp(textHeight / lines.length, MIN_LINE_HEIGHT, MAX_LINE_HEIGHT);
+	const maxLineCount = Math.floor(textHeight / MIN_LINE_HEIGHT);
+	const lines = listLines(entry.clientName, startText, maxLineCount);
+	const { marks } = entry;
+	const hasMarkLine = marks.length > 0 && maxLineCount > lines.length;
+	const inlineMarks = hasMarkLine ? [] : marks.slice(0, 1);
+	const canTruncate = entry.warning !== null || inlineMarks.some((mark) => mark !== "deposit");
+	const lineCount = hasMarkLine ? lines.length + 1 : lines.length;
+	const lineHeight = clamp(textHeight / lineCount, MIN_LINE_HEIGHT, MAX_LINE_HEIGHT);
 	const fittingFontSize = Math.floor(Math.min(width / WIDTH_PER_FONT_POINT, lineHeight - 1));
 	const fontSize = clamp(fittingFontSize, MIN_FONT_SIZE, MAX_FONT_SIZE);
 
@@ -62,8 +68,7 @@ export function NarrowCardContent({ entry, width, height }: GridCardContentProps
 			{...textProps}
 			numberOfLines={1}
 			allowFontScaling={false}
-			// Only a warning icon is worth truncating the text for.
-			style={[styles.text, entry.warning && layout.shrink, { fontSize, lineHeight }]}
+			style={[styles.text, canTruncate && layout.shrink, { fontSize, lineHeight }]}
 		>
 			{text}
 		</Text>
@@ -74,8 +79,14 @@ export function NarrowCardContent({ entry, width, height }: GridCardContentProps
 			{texts.slice(0, -1)}
 			<View style={[styles.lastRow, { height: lineHeight }]}>
 				{texts.at(-1)}
+				<MarkIcons marks={inlineMarks} size={10} />
 				<StatusIcons entry={entry} size={10} />
 			</View>
+			{hasMarkLine && (
+				<View style={[styles.lastRow, { height: lineHeight }]}>
+					<MarkIcons marks={marks} size={11} />
+				</View>
+			)}
 		</View>
 	);
 }

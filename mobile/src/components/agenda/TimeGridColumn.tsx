@@ -31,7 +31,7 @@ export const TimeGridColumn = memo(function TimeGridColumn({
 }: TimeGridColumnProps): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
-	const { cards, markers, clientNames, colors } = column.layout;
+	const { cards, markers, clientNames, colors, marks } = column.layout;
 
 	const openEditor = (params: AppointmentEditorParams): void =>
 		navigation.navigate("AppointmentEditor", params);
@@ -45,6 +45,7 @@ export const TimeGridColumn = memo(function TimeGridColumn({
 		appointment,
 		clientName: clientNames.get(appointment.clientId) ?? t("clients.deleted"),
 		warning: getWarning(appointment),
+		marks: marks.get(appointment.id) ?? [],
 	});
 
 	return (

@@ -30,14 +30,18 @@ export function AppointmentCard({
 	const { colors } = useTheme();
 	const book = useBook();
 	const navigation = useBookNavigation();
-	const { id, clientId, start, status, services, notes, priceCents } = appointment;
+	const { id, clientId, start, status, services, notes, visitNote, priceCents } = appointment;
 	const startLabel = format.dayAndTime(start);
 
 	return (
 		<RecordCard
 			title={isHistoryItem ? startLabel : getClientName(t, book, clientId)}
 			figure={format.money(priceCents)}
-			lines={isHistoryItem ? [namesOfLines(services), notes] : [startLabel, namesOfLines(services)]}
+			lines={
+				isHistoryItem
+					? [namesOfLines(services), visitNote, notes]
+					: [startLabel, namesOfLines(services)]
+			}
 			lineRows={isHistoryItem ? 4 : 2}
 			tint={getAppointmentColor(book.services, appointment) ?? colors.gold}
 			stripe={colors[statusStyles[status].tone]}

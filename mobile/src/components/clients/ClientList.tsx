@@ -1,4 +1,4 @@
-import { searchClients } from "@halfmoon/domain/clients/search";
+import { searchClientsAndNotes } from "@halfmoon/domain/clients/noteSearch";
 import { memo, type ReactNode, useMemo } from "react";
 import { useText } from "../../context/LocaleContext";
 import { useBook, useBookIsWhole, useIsDownloading } from "../../features/book/useBook";
@@ -47,13 +47,13 @@ export const ClientList = memo(function ClientList({ query }: { query: string })
 	const isFullyLoaded = useBookIsWhole();
 	const isDownloading = useIsDownloading();
 	const refreshControl = usePullToSync();
-	const matchingClients = useMemo(() => searchClients(clients, query), [clients, query]);
+	const results = useMemo(() => searchClientsAndNotes(clients, query), [clients, query]);
 	const emptyState =
 		clients.size > 0 ? <NoSearchResults query={query.trim()} /> : <EmptyClientList />;
 
 	return (
 		<CardList
-			items={matchingClients}
+			items={results.clients}
 			query={query}
 			renderItem={(client) => (
 				<ClientCard
@@ -61,6 +61,7 @@ export const ClientList = memo(function ClientList({ query }: { query: string })
 					appointments={isFullyLoaded ? appointments : null}
 					services={services}
 					today={today}
+					noteQuery={results.noteMatches.has(client) ? query : null}
 				/>
 			)}
 			empty={isDownloading ? <Loading /> : emptyState}

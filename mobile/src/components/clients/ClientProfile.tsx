@@ -11,13 +11,14 @@ import { Initials } from "../ui/Initials";
 import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
 import { Hint, Text } from "../ui/Text";
+import { AlertBanner } from "./AlertBanner";
 import { CallButton } from "./CallButton";
 
 export function ClientProfile({ client }: { client: Client }): ReactNode {
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
 	const sendMessage = useSendMessage();
-	const { id, name, phone, notes, birthday } = client;
+	const { id, name, phone, alert, notes, birthday } = client;
 	return (
 		<Panel style={styles.panel}>
 			<View style={[layout.row, styles.panel]}>
@@ -32,6 +33,7 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
 					) : null}
 				</View>
 			</View>
+			{alert ? <AlertBanner text={alert} /> : null}
 			{notes ? <Text selectable>{notes}</Text> : null}
 			<View style={layout.row}>
 				<Button

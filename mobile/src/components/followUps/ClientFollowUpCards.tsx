@@ -1,11 +1,14 @@
 import { lastVisitOf } from "@halfmoon/domain/appointments/lookup";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Client } from "@halfmoon/domain/records/client";
 import type { ReactNode } from "react";
 import { useLocale, useText } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { useFollowUpActions } from "../../features/followUps/useFollowUpActions";
+import { useSendMessage } from "../../features/messages/useSendMessage";
 import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
+import { EntryButton } from "../payments/EntryButton";
 import { Button } from "../ui/Button";
 import { Initials } from "../ui/Initials";
 import { RecordCard } from "../ui/RecordCard";
@@ -33,6 +36,25 @@ function ClientFollowUpCard({
 			footer={children}
 			onPress={() => navigation.navigate("ClientDetail", { id })}
 		/>
+	);
+}
+
+export function DebtCard({
+	item: { client, debtCents, since },
+}: FollowUpCardProps<"debt">): ReactNode {
+	const { t, format } = useLocale();
+	const sendMessage = useSendMessage();
+	const description = t("followUps.owesSince", {
+		amount: format.money(debtCents),
+		day: format.date(toLocalDate(since)),
+	});
+
+	return (
+		<ClientFollowUpCard client={client} description={description}>
+			<EntryButton clientId={client.id} type="debtPayment" />
+			<Button label={t("messages.message")} onPress={() => sendMessage({ client })} />
+			<EntryButton clientId={client.id} type="writeOff" kind="plain" />
+		</ClientFollowUpCard>
 	);
 }
 

@@ -9,7 +9,7 @@ import { AttendanceButtons } from "../appointments/AttendanceButtons";
 import { Button } from "../ui/Button";
 import { RecordCard } from "../ui/RecordCard";
 import { ClashCard, ReminderCard, SeriesEndingCard } from "./AppointmentFollowUpCards";
-import { BirthdayCard, OverdueCard } from "./ClientFollowUpCards";
+import { BirthdayCard, DebtCard, OverdueCard } from "./ClientFollowUpCards";
 import type { FollowUpCardProps } from "./FollowUpCardProps";
 
 function LowStockCard({ item }: FollowUpCardProps<"lowStock">): ReactNode {
@@ -47,6 +47,8 @@ export function FollowUpCard({ item }: { item: FollowUp }): ReactNode {
 					footer={<AttendanceButtons appointment={item.appointment} />}
 				/>
 			);
+		case "debt":
+			return <DebtCard item={item} />;
 		case "seriesEnding":
 			return <SeriesEndingCard item={item} />;
 		case "birthday":

@@ -1,3 +1,4 @@
+import type { CardMark } from "@halfmoon/domain/agenda/cardMarks";
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
@@ -10,12 +11,13 @@ export interface GridEntry {
 	appointment: Appointment;
 	clientName: string;
 	warning: CardWarning | null;
+	marks: readonly CardMark[];
 }
 
 /** The accessibility label of a card or a marker. */
 export function describeAppointment(
 	{ t, format }: Locale,
-	{ appointment, clientName, warning }: GridEntry,
+	{ appointment, clientName, warning, marks }: GridEntry,
 	includeDay: boolean,
 ): string {
 	const parts = [
@@ -27,6 +29,7 @@ export function describeAppointment(
 		t(`booking.status.${appointment.status}`),
 		warning === "clash" && t("booking.clash"),
 		warning === "rejected" && t("sync.error"),
+		...marks.map((mark) => t(`clients.marks.${mark}`)),
 		appointment.notes && t("booking.hasNotes"),
 	];
 	return parts.filter(Boolean).join(", ");

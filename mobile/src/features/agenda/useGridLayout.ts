@@ -4,8 +4,10 @@ import {
 	getVisibleHours,
 } from "@halfmoon/domain/agenda/columnLayout";
 import type { Book } from "@halfmoon/domain/book/book";
+import { getDebtorIds } from "@halfmoon/domain/payments/accounts";
 import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
+import { useBookIsWhole } from "../book/useBook";
 import {
 	arrangeColumns,
 	computeMinuteHeight,
@@ -27,9 +29,11 @@ export function useGridLayout(
 	{ width, height }: Size,
 ): GridLayout {
 	const [layOutColumn] = useState(createColumnLayoutCache);
+	// A balance is only right once every month is loaded.
+	const debtorIds = useBookIsWhole() ? getDebtorIds(book) : undefined;
 	const layouts = useMemo(
-		() => columns.map((column) => layOutColumn(book, column)),
-		[book, columns, layOutColumn],
+		() => columns.map((column) => layOutColumn(book, column, debtorIds)),
+		[book, columns, debtorIds, layOutColumn],
 	);
 
 	const { from, to } = getVisibleHours(book.owner, layouts);

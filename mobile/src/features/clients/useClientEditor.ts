@@ -5,6 +5,7 @@ import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
 export interface ClientDraft {
 	name: string;
 	phone: string;
+	alert: string;
 	notes: string;
 	birthday: BirthdayParts;
 }
@@ -17,6 +18,7 @@ export function useClientEditor(id: string | undefined, query: string = ""): Cli
 		id,
 		toDraft: (client) => ({
 			...(client ? { name: client.name, phone: client.phone ?? "" } : buildClientFromQuery(query)),
+			alert: client?.alert ?? "",
 			notes: client?.notes ?? "",
 			birthday: splitBirthday(client?.birthday ?? null),
 		}),

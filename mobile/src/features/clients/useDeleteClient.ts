@@ -1,14 +1,15 @@
 import { appointmentsOfClient } from "@halfmoon/domain/appointments/lookup";
 import { planClientDeletion, upcomingOf } from "@halfmoon/domain/clients/clients";
+import { getAccount } from "@halfmoon/domain/payments/accounts";
 import type { Client } from "@halfmoon/domain/records/client";
-import { useText } from "../../context/LocaleContext";
+import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBook } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
 
 /** Confirms, then deletes `client` and their future appointments. Resolves to true if deleted. */
 export function useDeleteClient(): (client: Client) => Promise<boolean> {
-	const t = useText();
+	const { t, format } = useLocale();
 	const book = useBook();
 	const commit = useCommit();
 	const { confirm } = usePrompts();
@@ -16,7 +17,11 @@ export function useDeleteClient(): (client: Client) => Promise<boolean> {
 	return async ({ id, name }) => {
 		const upcomingCount = upcomingOf(book, id, new Date().toISOString()).length;
 		const retainedCount = appointmentsOfClient(book.appointments, id).length - upcomingCount;
+		const { debtCents, creditCents, heldCents } = getAccount(book, id);
+		const prepaidCents = creditCents + heldCents;
 		const consequences = [
+			debtCents > 0 && t("clients.deleteWithDebt", { amount: format.money(debtCents) }),
+			prepaidCents > 0 && t("clients.deleteWithCredit", { amount: format.money(prepaidCents) }),
 			upcomingCount > 0 && t("clients.deleteUpcoming", { count: upcomingCount }),
 			retainedCount > 0 && t("clients.deleteKeepsPast"),
 		];

@@ -4,6 +4,7 @@ import { usePrompts } from "../../context/PromptContext";
 import { type BookRoutes, useBookNavigation } from "../../navigation/routes";
 import type { RejectedEdit } from "../../store/appStore.types";
 import { useStorageErrorAlert } from "../editing/useCommit";
+import { moneyEditorRoutes } from "../payments/useOpenMoneyRecord";
 import { describeDiscard } from "./describeEdit";
 import { useDisplayContext } from "./useDisplayContext";
 
@@ -14,6 +15,7 @@ const editorRoutes = {
 	supplies: "SupplyEditor",
 	timeOff: "TimeOffEditor",
 	expenses: "ExpenseEditor",
+	...moneyEditorRoutes,
 } as const satisfies Partial<Record<RecordType, keyof BookRoutes>>;
 
 interface SyncReview {

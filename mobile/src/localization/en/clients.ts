@@ -1,6 +1,6 @@
 export const clients = {
 	count: { one: "1 client", other: "%{count} clients" },
-	search: "Search by name or phone",
+	search: "Search name, phone or notes",
 	empty: "Add your first client",
 	emptyHint: "Type them in, or bring your list from your contacts or a file.",
 	noMatch: "Nobody matches “%{query}”",
@@ -20,6 +20,14 @@ export const clients = {
 	cannotCall: "This device can't make calls",
 	visits: "Visits",
 	spent: "Total spent",
+	alert: "Alert (optional)",
+	alertHint: "An allergy, diabetes. The agenda marks it without showing the words.",
+	alertBadge: "Alert",
+	matchedIn: { alert: "Alert: %{excerpt}", notes: "Notes: %{excerpt}" },
+	marks: { alert: "Client alert", debt: "Owes", deposit: "Deposit" },
+	upcoming: "Upcoming",
+	laterDates: { one: "1 more, on %{day}", other: "%{count} more, until %{day}" },
+	hideLaterDates: "Hide later dates",
 	history: "History",
 	noHistory: "No appointments yet",
 	birthday: "Birthday",
@@ -32,6 +40,9 @@ export const clients = {
 		other: "%{count} future appointments are deleted too.",
 	},
 	deleteKeepsPast: "Past appointments stay in your figures, under “Deleted client”.",
+	deleteWithDebt: "This client owes %{amount}, which you will no longer be able to collect here.",
+	deleteWithCredit:
+		"This client has %{amount} in credit and deposits, which can then no longer be used or paid back.",
 	duplicate: "Already in your book? %{who}",
 	bringList: "Bring in my list",
 };

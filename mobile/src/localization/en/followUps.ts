@@ -7,6 +7,7 @@ export const followUps = {
 		clash: "Clashes",
 		reminder: "Reminders to send",
 		unfinished: "Past and not yet in your revenue",
+		debt: "Clients who owe you",
 		seriesEnding: "Standing appointments running out",
 		birthday: "Birthdays this week",
 		lowStock: "Low stock",
@@ -22,5 +23,6 @@ export const followUps = {
 	lastOfSeries: "Last one: %{when}",
 	extend: "Extend",
 	letEnd: "Let it end",
+	owesSince: "Owes %{amount} since %{day}",
 	usually: "Usually every %{usual} days, now %{since}",
 };

@@ -9,6 +9,7 @@ import { finance } from "./finance";
 import { followUps } from "./followUps";
 import { ledger } from "./ledger";
 import { messages } from "./messages";
+import { payments } from "./payments";
 import { problems } from "./problems";
 import { reports } from "./reports";
 import { settings } from "./settings";
@@ -27,6 +28,7 @@ export const en = {
 	followUps,
 	ledger,
 	messages,
+	payments,
 	problems,
 	reports,
 	settings,

@@ -2,7 +2,7 @@ import type { Dictionary } from "../en";
 
 export const clients: Dictionary["clients"] = {
 	count: { one: "1 cliente", other: "%{count} clientes" },
-	search: "Buscar nombre o teléfono",
+	search: "Nombre, teléfono o notas",
 	empty: "Añade tu primer cliente",
 	emptyHint: "Escribe sus datos, o trae tu lista desde tus contactos o un archivo.",
 	noMatch: "Nadie coincide con «%{query}»",
@@ -22,6 +22,14 @@ export const clients: Dictionary["clients"] = {
 	cannotCall: "Este dispositivo no puede hacer llamadas",
 	visits: "Visitas",
 	spent: "Total gastado",
+	alert: "Alerta (opcional)",
+	alertHint: "Una alergia, diabetes. La agenda la señala sin mostrar el texto.",
+	alertBadge: "Alerta",
+	matchedIn: { alert: "Alerta: %{excerpt}", notes: "Notas: %{excerpt}" },
+	marks: { alert: "Tiene alerta", debt: "Debe", deposit: "Anticipo" },
+	upcoming: "Próximas citas",
+	laterDates: { one: "1 más, el %{day}", other: "%{count} más, hasta el %{day}" },
+	hideLaterDates: "Ocultar las siguientes",
 	history: "Historial",
 	noHistory: "Aún no hay citas",
 	birthday: "Cumpleaños",
@@ -34,6 +42,9 @@ export const clients: Dictionary["clients"] = {
 		other: "También se eliminan %{count} citas futuras.",
 	},
 	deleteKeepsPast: "Las citas pasadas siguen en tus cifras, como «Cliente eliminado».",
+	deleteWithDebt: "Debe %{amount}, que ya no podrás cobrar aquí.",
+	deleteWithCredit:
+		"Tiene %{amount} entre saldo y anticipos, que ya no se podrán usar ni devolver.",
 	duplicate: "¿Ya está en tu agenda? %{who}",
 	bringList: "Traer mi lista",
 };

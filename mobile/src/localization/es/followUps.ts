@@ -9,6 +9,7 @@ export const followUps: Dictionary["followUps"] = {
 		clash: "Cruces",
 		reminder: "Recordatorios por enviar",
 		unfinished: "Pasadas y aún sin contar en tus ingresos",
+		debt: "Clientes que te deben",
 		seriesEnding: "Citas fijas por terminar",
 		birthday: "Cumpleaños de la semana",
 		lowStock: "Queda poco",
@@ -24,5 +25,6 @@ export const followUps: Dictionary["followUps"] = {
 	lastOfSeries: "La última: %{when}",
 	extend: "Prolongar",
 	letEnd: "Dejar que termine",
+	owesSince: "Debe %{amount} desde el %{day}",
 	usually: "Suele venir cada %{usual} días; van %{since}",
 };

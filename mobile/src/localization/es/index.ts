@@ -10,6 +10,7 @@ import { finance } from "./finance";
 import { followUps } from "./followUps";
 import { ledger } from "./ledger";
 import { messages } from "./messages";
+import { payments } from "./payments";
 import { problems } from "./problems";
 import { reports } from "./reports";
 import { settings } from "./settings";
@@ -28,6 +29,7 @@ export const es: Dictionary = {
 	followUps,
 	ledger,
 	messages,
+	payments,
 	problems,
 	reports,
 	settings,
