@@ -12,7 +12,12 @@ import {
 	pickValue,
 	pressButton,
 } from "../support/browser/actions";
-import { fillNewAppointment, saveEditor, toggleService } from "../support/browser/bookingActions";
+import {
+	expandRow,
+	fillNewAppointment,
+	saveEditor,
+	toggleService,
+} from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
@@ -173,12 +178,14 @@ test.describe("an existing appointment", () => {
 	});
 
 	test("does not clash with itself when moved by 15 minutes", async ({ page }) => {
+		await expandRow(page, "When");
 		await pickValue(page, "Start", "10:15");
 		await saveEditor(page);
 		await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(/10:15–11:15 AM/);
 	});
 
 	test("ends later when a service's minutes are increased", async ({ page }) => {
+		await expandRow(page, "Services");
 		await pressButton(page, "Change minutes");
 		await fillFields(page, { "Minutes for Gel nails": "85" });
 		await saveEditor(page);

@@ -6,7 +6,7 @@ import {
 	pickValue,
 	pressButton,
 } from "../support/browser/actions";
-import { toggleService } from "../support/browser/bookingActions";
+import { closeCheckout, expandRow, toggleService } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import { ana, buildAppointmentFor, buildSeed } from "../support/browser/seedData";
 
@@ -37,6 +37,7 @@ test("a duplicate client added inline offers the existing one", async ({ page })
 
 test("cancelling asks before it saves a changed time", async ({ page }) => {
 	await getAgendaCard(page, "Ana Test").click();
+	await expandRow(page, "When");
 	await pickValue(page, "Start", "14:00");
 	await pressButton(page, "Cancel appointment");
 	await pressButton(page, "Yes, without my changes");
@@ -47,5 +48,6 @@ test("completing a later day's visit asks first", async ({ page }) => {
 	await getAgendaCard(page, "Ana Test").click();
 	await pressButton(page, "Mark completed");
 	await pressButton(getDialog(page, "This visit is on a later day"), "Complete anyway");
+	await closeCheckout(page);
 	await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(/Completed/);
 });

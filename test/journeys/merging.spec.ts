@@ -13,11 +13,13 @@ import {
 	pressButton,
 } from "../support/browser/actions";
 import {
+	closeCheckout,
+	expandRow,
 	fillNewAppointment,
 	goToDay,
 	openClientDetail,
 	saveEditor,
-	setAppointmentStatus,
+	startCheckout,
 } from "../support/browser/bookingActions";
 import { buildWeeklySeries } from "../support/browser/conflictSeed";
 import { expect, signIn, test as base } from "../support/browser/fixtures";
@@ -65,16 +67,16 @@ async function bookTomorrow(page, name, time) {
 
 async function addAppointmentNote(page, name) {
 	await getAgendaCard(page, name).click();
+	await expandRow(page, "Notes");
 	await fillFields(page, { Notes: "Colour 214" });
 	await saveEditor(page);
 }
 
 async function completeInCash(page, name) {
-	await setAppointmentStatus(page, name, "Mark completed");
-	await getAgendaCard(page, name).click();
+	await startCheckout(page, name);
 	await getRadio(page, "Cash").click();
-	await fillFields(page, { "Tip (optional)": "5" });
-	await saveEditor(page);
+	await getRadio(page, "$5.00").click();
+	await closeCheckout(page);
 }
 
 const getTemplateField = (page, kind) => getField(getGroup(page, kind), "Wording");
@@ -144,15 +146,16 @@ test("a series of 53 is moved on one device and gains a note from the other", as
 	const { a, b } = await openOfflinePair(
 		buildSeed({ appointments: buildWeeklySeries(ana, "10:00") }),
 	);
-	const editSeries = async (device, editDraft) => {
+	const editSeries = async (device, rowName, editDraft) => {
 		await goToDay(device, 1);
 		await getAgendaCard(device, "Ana Test").click();
+		await expandRow(device, rowName);
 		await editDraft();
 		await pressButton(device, "Save");
 		await pressButton(device, "This and later ones");
 	};
-	await editSeries(a, () => pickValue(a, "Start", "14:00"));
-	await editSeries(b, () => fillFields(b, { Notes: "Colour 214" }));
+	await editSeries(a, "When", () => pickValue(a, "Start", "14:00"));
+	await editSeries(b, "Notes", () => fillFields(b, { Notes: "Colour 214" }));
 	await syncInOrder(a, b);
 
 	for (const device of [a, b]) {
@@ -210,6 +213,7 @@ test("a completed visit stays when it took place, and its move can be booked too
 	);
 	await completeInCash(a, "Ana Test");
 	await getAgendaCard(b, "Ana Test").click();
+	await expandRow(b, "When");
 	await pickValue(b, "Date", getDay(7));
 	await saveEditor(b);
 	await syncInOrder(b, a);

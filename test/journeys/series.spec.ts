@@ -9,7 +9,7 @@ import {
 	pickValue,
 	pressButton,
 } from "../support/browser/actions";
-import { fillNewAppointment, openClientDetail } from "../support/browser/bookingActions";
+import { expandRow, fillNewAppointment, openClientDetail } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
@@ -125,6 +125,7 @@ test.describe("editing today's occurrence of a series with a later completed vis
 	});
 
 	test("moves only this one", async ({ page }) => {
+		await expandRow(page, "When");
 		await pickValue(page, "Start", "11:00");
 		await pressButton(page, "Save");
 		await pressButton(page, "Only this one");
@@ -132,6 +133,7 @@ test.describe("editing today's occurrence of a series with a later completed vis
 	});
 
 	test("moves this and later ones", async ({ page }) => {
+		await expandRow(page, "When");
 		await pickValue(page, "Start", "11:00");
 		await pressButton(page, "Save");
 		await pressButton(page, "This and later ones");

@@ -10,7 +10,7 @@ import {
 	openTab,
 	pressButton,
 } from "../support/browser/actions";
-import { saveEditor } from "../support/browser/bookingActions";
+import { closeCheckout, expandRow, saveEditor } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import { ana, buildAppointmentFor, buildSeed } from "../support/browser/seedData";
 import { flushSyncQueue } from "../support/browser/syncActions";
@@ -62,8 +62,10 @@ test("5000 yen is ¥5,000 on the card and in totals, and 5000 in the CSV", async
 		}),
 	);
 	await getAgendaCard(page, "Ana Test").click();
+	await expandRow(page, "Services");
 	await fillFields(page, { "Custom price (optional)": "5000" });
 	await pressButton(page, "Mark completed");
+	await closeCheckout(page);
 	await expect(getAgendaCard(page, "Ana Test")).toContainText("¥5,000");
 	await openTab(page, "Finance");
 	await expect(getGroup(page, "Revenue: ¥5,000")).toBeVisible();

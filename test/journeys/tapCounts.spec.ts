@@ -5,9 +5,10 @@ import {
 	getField,
 	getGroup,
 	getHeading,
+	getRadio,
 	openTab,
 } from "../support/browser/actions";
-import { goToDay } from "../support/browser/bookingActions";
+import { closeCheckout, goToDay } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
@@ -34,9 +35,16 @@ async function trackInput(page) {
 }
 
 /** Types without pressing the field, which must already have focus. */
-async function typeClientQuery(page, query) {
-	await expect(getField(page, "Search or add a client")).toBeFocused();
-	await page.keyboard.type(query);
+async function typeInFocusedField(page, label, text) {
+	await expect(getField(page, label)).toBeFocused();
+	await page.keyboard.type(text);
+}
+
+const typeClientQuery = (page, query) => typeInFocusedField(page, "Search or add a client", query);
+
+async function tapToComplete(page) {
+	await getAgendaCard(page, "Ana Test").tap();
+	await getButton(page, "Mark completed").tap();
 }
 
 test("booking a returning client takes 3 taps and 1 field", async ({ page, openBook }) => {
@@ -88,6 +96,25 @@ test("booking a new client takes 4 taps and 1 field, and keeps their record", as
 	await expect(getGroup(page, "Cora Test")).toBeVisible();
 });
 
+test("reading a client's alert and last colour takes 1 tap", async ({ page, openBook }) => {
+	await openBook(
+		buildSeed({
+			clients: [{ ...ana, alert: "Allergic to HEMA" }],
+			appointments: [
+				buildCompletedAppointment(ana, -21, "10:00", { visitNote: "Colour 214" }),
+				buildAppointmentFor(ana, 0, "13:00"),
+			],
+		}),
+	);
+	const getInputCounts = await trackInput(page);
+	await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(/alert/i);
+
+	await getAgendaCard(page, "Ana Test").tap();
+	await expect(page.getByText("Allergic to HEMA")).toBeInViewport();
+	await expect(page.getByText("Colour 214")).toBeInViewport();
+	expect(await getInputCounts()).toEqual({ tapCount: 1, typedFieldCount: 0 });
+});
+
 test.describe("with an appointment today", () => {
 	test.beforeEach(({ openBook }) =>
 		openBook(buildSeed({ appointments: [buildAppointmentFor(ana, 0, "13:00")] })),
@@ -102,10 +129,65 @@ test.describe("with an appointment today", () => {
 
 	test("completing it takes 2 taps", async ({ page }) => {
 		const getInputCounts = await trackInput(page);
-		await getAgendaCard(page, "Ana Test").tap();
-		await getButton(page, "Mark completed").tap();
-		await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(/Completed/);
+		await tapToComplete(page);
 		expect(await getInputCounts()).toEqual({ tapCount: 2, typedFieldCount: 0 });
+		await closeCheckout(page);
+		await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(/Completed/);
+	});
+
+	test("completing it, paid by card, takes 3 taps", async ({ page }) => {
+		const getInputCounts = await trackInput(page);
+		await tapToComplete(page);
+		await getRadio(page, "Card").tap();
+		await expect(getGroup(page, "Total")).toHaveText("$40.00by card");
+		expect(await getInputCounts()).toEqual({ tapCount: 3, typedFieldCount: 0 });
+	});
+
+	test("a card payment with a tip, a note and rebooking takes 7 taps", async ({ page }) => {
+		const getInputCounts = await trackInput(page);
+		await tapToComplete(page);
+		await getRadio(page, "Card").tap();
+		await getRadio(page, "$10.00").tap();
+		await getField(page, "Note for next time").tap();
+		await page.keyboard.type("Colour 102");
+		await getButton(page, "Rebook in 3 weeks").tap();
+		await getButton(page, "Save").tap();
+		await expect(page.getByText(/^Booked for/)).toBeVisible();
+		expect(await getInputCounts()).toEqual({ tapCount: 7, typedFieldCount: 1 });
+
+		await getAgendaCard(page, "Ana Test").click();
+		await expect(getGroup(page, "Total")).toHaveText("$50.00by card, with tip");
+		await expect(getField(page, "Note for next time")).toHaveValue("Colour 102");
+	});
+
+	test("a split payment takes 4 taps and 1 field", async ({ page }) => {
+		const getInputCounts = await trackInput(page);
+		await tapToComplete(page);
+		await getCheckbox(page, "Split").tap();
+		await typeInFocusedField(page, "Cash", "15");
+		await getRadio(page, "Card").tap();
+		await expect(page.getByText("The rest, $25.00")).toBeVisible();
+		await expect(getGroup(page, "Total")).toHaveText("$40.00split");
+		expect(await getInputCounts()).toEqual({ tapCount: 4, typedFieldCount: 1 });
+	});
+
+	test("Pays later takes 3 taps", async ({ page }) => {
+		const getInputCounts = await trackInput(page);
+		await tapToComplete(page);
+		await getCheckbox(page, "Pays later").tap();
+		await expect(getGroup(page, "Total")).toHaveText("$40.00to pay later");
+		expect(await getInputCounts()).toEqual({ tapCount: 3, typedFieldCount: 0 });
+	});
+
+	test("a deposit takes 4 taps and 1 field", async ({ page }) => {
+		const getInputCounts = await trackInput(page);
+		await getAgendaCard(page, "Ana Test").tap();
+		await getButton(page, "Deposit").tap();
+		await typeInFocusedField(page, "Amount", "15");
+		await getRadio(page, "Transfer").tap();
+		await getButton(page, "Save").tap();
+		await expect(getGroup(page, "Total")).toHaveText("$25.00left to pay");
+		expect(await getInputCounts()).toEqual({ tapCount: 4, typedFieldCount: 1 });
 	});
 
 	test("rebooking it in three weeks takes 3 taps", async ({ page }) => {

@@ -27,6 +27,8 @@ export interface DateFormats {
 	/** "Thursday, January 7" */
 	fullDay(day: Day): string;
 	dayTitle(day: Day): string;
+	/** "Jan 7, 2027" */
+	dateWithYear(day: Day): string;
 	/** "Jan 4 – 10" */
 	dateRange(first: Day, last: Day): string;
 	dayAndTime(instant: Instant): string;
@@ -104,6 +106,7 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 		times: ({ start, end }) => range(wallMinutesOf(start), wallMinutesOf(end)),
 		hours: ({ start, end }) => range(minutesOf(start), minutesOf(end)),
 		date,
+		dateWithYear: (value) => writeDay(value, { month: "short", year: "numeric" }),
 		dateRange: formatDateRange,
 		dayTitle: (value) => capitalised(day(value)),
 		fullDay: (value) => writeDay(value, { weekday: "long", month: "long" }),

@@ -9,7 +9,12 @@ export function BusinessNameScreen(): ReactNode {
 	const t = useText();
 	const { form, save } = useRecordEditor({
 		kind: "owner",
-		toDraft: (owner) => ({ businessName: owner?.businessName ?? "" }),
+		toDraft: (owner) => ({
+			businessName: owner?.businessName ?? "",
+			businessAddress: owner?.businessAddress ?? "",
+			businessPhone: owner?.businessPhone ?? "",
+			taxNumber: owner?.taxNumber ?? "",
+		}),
 		toFields: (draft) => draft,
 	});
 	return (
@@ -22,7 +27,21 @@ export function BusinessNameScreen(): ReactNode {
 					label={t("settings.businessName")}
 					hint={t("settings.businessNameHint")}
 					autoFocus
-					onSubmit={save}
+				/>
+			</Panel>
+			<Panel title={t("checkout.business.title")}>
+				<FormText
+					form={form}
+					name="businessAddress"
+					kind="note"
+					label={t("checkout.business.address")}
+				/>
+				<FormText form={form} name="businessPhone" kind="phone" label={t("clients.phone")} />
+				<FormText
+					form={form}
+					name="taxNumber"
+					kind="name"
+					label={t("checkout.business.taxNumber")}
 				/>
 			</Panel>
 		</EditorScreen>

@@ -1,26 +1,16 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { launchSignedIn, setUpPhoneTests } from "../setup/phoneApp";
 import {
-	advanceTime,
 	fillFields,
 	getField,
+	goBackNatively,
 	pressButton,
 	pressHardwareBack,
 	queryHeading,
 } from "../setup/userActions";
 
 setUpPhoneTests();
-
-/** UIKit pops the screen unless `preventNativeDismiss` is set, and then reports which it did. */
-async function swipeBack() {
-	const topScreen = screen.UNSAFE_getAllByType("RNSScreen").at(-1);
-	const eventName = topScreen.props.preventNativeDismiss ? "nativeDismissCancelled" : "dismissed";
-	await fireEventAsync(topScreen, eventName, { nativeEvent: { dismissCount: 1 } });
-	await advanceTime();
-}
-
-const goBackNatively = Platform.select({ android: pressHardwareBack, ios: swipeBack });
 
 beforeEach(async () => {
 	await launchSignedIn();

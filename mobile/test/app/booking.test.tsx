@@ -55,6 +55,7 @@ test("a new owner books and completes a visit, and finds it after an offline res
 
 	await pressButton(/^Ana Test, /);
 	await pressButton("Mark completed");
+	await pressButton("Done");
 	await openTab("Finance");
 	expect(screen.getAllByLabelText("Revenue: $40.00")[0]).toBeVisible();
 	expect(screen.getByLabelText("Completed: 1")).toBeVisible();

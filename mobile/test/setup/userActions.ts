@@ -1,5 +1,5 @@
 import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { listBareStrings } from "./bareStrings";
 import { nativePicker } from "./nativePicker";
 
@@ -46,3 +46,13 @@ export async function emitNativeEvent(name, payload) {
 
 export const setAppState = (state) => emitNativeEvent("appStateDidChange", { app_state: state });
 export const pressHardwareBack = () => emitNativeEvent("hardwareBackPress");
+
+/** UIKit pops the screen unless `preventNativeDismiss` is set, and then reports which it did. */
+async function swipeBack() {
+	const topScreen = screen.UNSAFE_getAllByType("RNSScreen").at(-1);
+	const eventName = topScreen.props.preventNativeDismiss ? "nativeDismissCancelled" : "dismissed";
+	await fireEventAsync(topScreen, eventName, { nativeEvent: { dismissCount: 1 } });
+	await advanceTime();
+}
+
+export const goBackNatively = Platform.select({ android: pressHardwareBack, ios: swipeBack });

@@ -43,11 +43,27 @@ export async function expectSaveBlockedBy(page, clientName) {
 	await expect(getHeading(page, /^(New appointment|Appointment)$/)).toBeVisible();
 }
 
-/** Opens the agenda card of `clientName` and presses a status button, which closes the editor. */
+/** Expands the When, Services, Deposit or Notes row of an appointment's summary. */
+export const expandRow = (page, name) => openCard(page, name);
+
+/** Opens the agenda card of `clientName` and completes it, which leaves its checkout open. */
+export async function startCheckout(page, clientName) {
+	await getAgendaCard(page, clientName).click();
+	await pressButton(page, "Mark completed");
+	await expect(getButton(page, "Done")).toBeVisible();
+}
+
+export async function closeCheckout(page) {
+	await pressButton(page, "Done");
+	await expect(getButton(page, "Done")).toBeHidden();
+}
+
+/** Opens the agenda card of `clientName`, presses a status button and returns to the agenda. */
 export async function setAppointmentStatus(page, clientName, buttonName) {
 	await getAgendaCard(page, clientName).click();
 	await pressButton(page, buttonName);
-	await expect(getButton(page, "Save")).toBeHidden();
+	if (buttonName === "Mark completed") await closeCheckout(page);
+	await expect(getButton(page, "Delete")).toBeHidden();
 }
 
 export async function addClient(page, valuesByLabel) {

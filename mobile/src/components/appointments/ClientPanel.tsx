@@ -5,47 +5,16 @@ import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
-import { useBook } from "../../features/book/useBook";
-import { getClientName } from "../../features/clients/clientName";
-import { useBookNavigation } from "../../navigation/routes";
-import { CallButton } from "../clients/CallButton";
 import { DuplicateWarning } from "../clients/DuplicateWarning";
 import { FormProblem, FormText } from "../ui/FormText";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
-import { RecordCard } from "../ui/RecordCard";
+import { ClientOverview } from "./ClientOverview";
 import { ClientSearch } from "./ClientSearch";
 
-function SelectedClient({ id, onClear }: { id: string; onClear(): void }): ReactNode {
-	const t = useText();
-	const book = useBook();
-	const navigation = useBookNavigation();
-	const client = book.clients.get(id);
-	return (
-		<RecordCard
-			title={getClientName(t, book, id)}
-			lines={[client?.notes ?? client?.phone]}
-			lineRows={6}
-			onPress={client && (() => navigation.navigate("ClientDetail", { id }))}
-			trailing={
-				<>
-					{client?.phone ? <CallButton borderless phone={client.phone} /> : null}
-					<IconButton
-						borderless
-						icon="close"
-						tone="text"
-						label={t("booking.changeClient")}
-						onPress={onClear}
-					/>
-				</>
-			}
-		/>
-	);
-}
-
 export function ClientPanel({
-	editor: { form, set },
+	editor: { form, set, stored },
 	onSelect,
 }: {
 	editor: AppointmentEditor;
@@ -89,18 +58,25 @@ export function ClientPanel({
 			</Panel>
 		);
 	}
+	if (clientId) {
+		return (
+			<Panel role="group" aria-label={t("booking.client")}>
+				<ClientOverview
+					clientId={clientId}
+					visitStart={stored?.start ?? start}
+					onClear={stored ? undefined : () => onSelect(null)}
+				/>
+			</Panel>
+		);
+	}
 	return (
 		<Panel title={t("booking.client")}>
 			<FormProblem form={form} name="clientId" />
-			{clientId ? (
-				<SelectedClient id={clientId} onClear={() => onSelect(null)} />
-			) : (
-				<ClientSearch
-					day={toLocalDate(start)}
-					onSelect={({ id }) => onSelect(id)}
-					onCreate={startNewClient}
-				/>
-			)}
+			<ClientSearch
+				day={toLocalDate(start)}
+				onSelect={({ id }) => onSelect(id)}
+				onCreate={startNewClient}
+			/>
 		</Panel>
 	);
 }

@@ -3,6 +3,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space } from "../../theme/tokens";
 import { useControlFill } from "./controlFill";
+import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -14,6 +15,9 @@ interface ChipProps {
 	role?: "button" | "checkbox" | "radio";
 	checked?: boolean;
 	swatch?: string | null;
+	icon?: IconName;
+	/** Drawn as text until it is checked, for a rare choice. */
+	plain?: boolean;
 	style?: StyleProp<ViewStyle>;
 }
 
@@ -24,20 +28,25 @@ export function Chip({
 	role = "button",
 	checked,
 	swatch,
+	icon,
+	plain,
 	style,
 }: ChipProps): ReactNode {
 	const styles = useStyles();
 	const controlFill = useControlFill();
+	const uncheckedTone = plain ? "goldText" : "text";
+	const tone = checked ? "onGold" : uncheckedTone;
 	return (
 		<Touchable
 			role={role}
 			aria-label={accessibilityLabel ?? label}
 			aria-checked={checked}
 			onPress={() => onPress()}
-			style={[styles.chip, checked ? styles.checked : controlFill, style]}
+			style={[styles.chip, checked ? styles.checked : !plain && controlFill, style]}
 		>
 			{swatch ? <View style={[styles.swatch, { backgroundColor: swatch }]} /> : null}
-			<Text variant="label" tone={checked ? "onGold" : "text"} style={layout.shrink}>
+			{icon && <Icon name={icon} tone={tone} size={18} />}
+			<Text variant="label" tone={tone} style={layout.shrink}>
 				{label}
 			</Text>
 		</Touchable>

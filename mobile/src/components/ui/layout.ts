@@ -23,6 +23,10 @@ export const layout = StyleSheet.create({
 	},
 	/** Fields side by side, each of which may grow an error beneath it. */
 	columns: { flexDirection: "row", alignItems: "flex-start", gap: space.sm },
+	/** Text buttons beneath a screen's panels. */
+	textActions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-around" },
+	/** Text buttons in a panel, with the first label aligned to the panel's content. */
+	panelActions: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -space.sm },
 	stack: { gap: space.sm },
 	centered: { alignItems: "center", justifyContent: "center" },
 	centeredText: { textAlign: "center" },

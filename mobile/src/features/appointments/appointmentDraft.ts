@@ -14,11 +14,7 @@ import type { Book } from "@halfmoon/domain/book/book";
 import { type Day, toLocalDate } from "@halfmoon/domain/calendar/days";
 import { type Instant, minutesIn } from "@halfmoon/domain/calendar/interval";
 import { type MoneyStyle, parseMinutes, parseMoney } from "@halfmoon/domain/money/typedNumbers";
-import type {
-	Appointment,
-	AppointmentService,
-	PaymentMethod,
-} from "@halfmoon/domain/records/appointment";
+import type { Appointment, AppointmentService } from "@halfmoon/domain/records/appointment";
 import type { SeriesPattern } from "@halfmoon/domain/records/seriesPattern";
 import type { Service } from "@halfmoon/domain/records/service";
 import type { Formats } from "../../localization/locale";
@@ -35,8 +31,6 @@ export interface AppointmentDraft {
 	services: DraftLine[];
 	priceCents: string;
 	notes: string;
-	paymentMethod: PaymentMethod | null;
-	tipCents: string;
 	repeat: (Repeat & { seriesId?: string | null }) | null;
 }
 
@@ -59,16 +53,14 @@ export function createDraftFromAppointment(
 	appointment: Appointment,
 	format: Formats,
 ): AppointmentDraft {
-	const { clientId, start, customPriceCents, notes, paymentMethod } = fieldsOf(appointment);
+	const { clientId, start, customPriceCents, notes } = fieldsOf(appointment);
 	return {
 		clientId,
 		start,
-		paymentMethod,
 		newClient: null,
 		services: appointment.services.map(toDraftLine),
 		priceCents: customPriceCents === null ? "" : format.moneyInput(appointment.priceCents),
 		notes: notes ?? "",
-		tipCents: format.moneyInput(appointment.tipCents),
 		repeat: null,
 	};
 }
@@ -85,8 +77,6 @@ function createBlankDraft(
 		newClient: null,
 		priceCents: "",
 		notes: "",
-		paymentMethod: null,
-		tipCents: "",
 		repeat: null,
 	};
 }
@@ -103,7 +93,7 @@ function createExtensionDraft(pattern: SeriesPattern, format: Formats): Appointm
 
 /** The day on which a new appointment takes the first free time, or null if `params` give a time. */
 export function getDefaultStartDay(params: AppointmentEditorParams): Day | null {
-	if (params.id || params.start || params.rebook || params.extendFromId) return null;
+	if (params.start || params.rebook || params.extendFromId) return null;
 	return params.day ?? toLocalDate(new Date());
 }
 
@@ -145,15 +135,16 @@ export function parseDraftLines(lines: readonly DraftLine[]): TypedLine[] {
 	return lines.map((line) => ({ ...line, durationMin: parseMinutes(line.durationMin) }));
 }
 
-export function parseAppointmentDraft(draft: AppointmentDraft, style: MoneyStyle): BookingFields {
-	const { clientId, start, notes, paymentMethod } = draft;
+export function parseAppointmentDraft(
+	draft: AppointmentDraft,
+	style: MoneyStyle,
+): Partial<BookingFields> {
+	const { clientId, start, notes } = draft;
 	return {
 		clientId,
 		start,
 		notes,
-		paymentMethod,
 		services: parseDraftLines(draft.services),
 		customPriceCents: parseMoney(draft.priceCents, style),
-		tipCents: parseMoney(draft.tipCents, style),
 	};
 }

@@ -3,13 +3,14 @@ import type { Clash } from "@halfmoon/domain/appointments/clashes";
 import { holdsSlot } from "@halfmoon/domain/appointments/lookup";
 import { isLaterScheduledDate } from "@halfmoon/domain/appointments/series";
 import { changedFields } from "@halfmoon/domain/book/edit";
+import { isSameValue } from "@halfmoon/domain/book/equality";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
-import { useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
-import { type AppointmentEditorParams, useBookNavigation } from "../../navigation/routes";
+import type { AppointmentEditorParams } from "../../navigation/routes";
 import { newId } from "../../services/ids";
 import { useBook } from "../book/useBook";
 import { showFieldErrors } from "../editing/showFieldErrors";
@@ -23,18 +24,15 @@ import {
 } from "./appointmentDraft";
 import { useCommitBooking } from "./useCommitBooking";
 import { useDefaultStart } from "./useDefaultStart";
-import { useDeleteAppointment } from "./useDeleteAppointment";
 
 export interface AppointmentEditor extends DraftControls<AppointmentDraft> {
 	id: string;
 	/** The current stored version. Undefined for a new appointment. */
 	stored: Appointment | undefined;
 	pickStart(start: Instant): void;
-	saveAppointment(): void;
-	changeStatus(status: Status): void;
-	/** Saves the draft, then opens a copy of the appointment `weeks` later. */
-	rebookAppointment(weeks: number): void;
-	confirmDelete(): void;
+	/** These two resolve to true if saved. Pass them to `finish`. */
+	commitDraft(): Promise<boolean>;
+	commitStatus(status: Status): Promise<boolean>;
 }
 
 /** Scroll targets for validation and clash errors. */
@@ -48,31 +46,45 @@ function isClashShownInline(clash: Clash, id: string, stored: Appointment | unde
 	);
 }
 
-export function useAppointmentEditor(
-	params: AppointmentEditorParams,
-	scrollToSection: (section: EditorSection) => void,
-): AppointmentEditor {
+interface AppointmentEditorOptions {
+	/** The appointment to edit. Without it, `params` describe a new one. */
+	stored?: Appointment;
+	params?: AppointmentEditorParams;
+	scrollToSection(section: EditorSection): void;
+}
+
+export function useAppointmentEditor({
+	stored,
+	params = {},
+	scrollToSection,
+}: AppointmentEditorOptions): AppointmentEditor {
 	const { t, format } = useLocale();
 	const { choose } = usePrompts();
-	const navigation = useBookNavigation();
 	const book = useBook();
 	const commitBooking = useCommitBooking();
-	const deleteAppointment = useDeleteAppointment();
 
-	const [id] = useState(() => params.id ?? newId());
-	const [originalRecord] = useState(() => book.appointments.get(id));
-	const [initial] = useState(() =>
-		originalRecord
-			? createDraftFromAppointment(originalRecord, format)
+	const [id] = useState(() => stored?.id ?? newId());
+	const [{ originalRecord, initial }, setBaseline] = useState(() => ({
+		originalRecord: stored,
+		initial: stored
+			? createDraftFromAppointment(stored, format)
 			: createNewAppointmentDraft(book, params, format),
-	);
+	}));
 	const draft = useDraft(initial);
-	const pickStart = useDefaultStart(draft, getDefaultStartDay(params));
-	const stored = originalRecord && (book.appointments.get(id) ?? originalRecord);
+	const { form } = draft;
+
+	// An unedited draft follows `stored`, which a sync or an Undo can change while it is open.
+	if (stored && stored !== originalRecord && !form.formState.isDirty)
+		setBaseline({ originalRecord: stored, initial: createDraftFromAppointment(stored, format) });
+	useLayoutEffect(() => {
+		if (!isSameValue(form.formState.defaultValues, initial)) form.reset(initial);
+	}, [form, initial]);
+
+	const pickStart = useDefaultStart(draft, stored ? null : getDefaultStartDay(params));
 
 	const showInlineError = (planError: BookingError): boolean => {
 		if (planError.kind === "invalid") {
-			showFieldErrors(draft.form, planError.errors);
+			showFieldErrors(form, planError.errors);
 			if (planError.errors.clientId || planError.errors.services) scrollToSection("top");
 			return true;
 		}
@@ -84,7 +96,7 @@ export function useAppointmentEditor(
 	};
 
 	const buildRequest = (status?: Status): BookingRequest => {
-		const values = draft.form.getValues();
+		const values = form.getValues();
 		const draftFields = parseAppointmentDraft(values, format.numberStyle);
 		return {
 			id,
@@ -101,6 +113,8 @@ export function useAppointmentEditor(
 	const commitDraft = (status?: Status): Promise<boolean> =>
 		commitBooking(buildRequest(status), {
 			showInlineError,
+			// A snackbar would cover the checkout that follows.
+			isSilent: status === "completed",
 			visibleDay: params.start ? toLocalDate(params.start) : params.day,
 		});
 
@@ -123,17 +137,5 @@ export function useAppointmentEditor(
 		return choice === "save" ? commitDraft(status) : commitBooking({ originalRecord, status });
 	};
 
-	return {
-		...draft,
-		id,
-		stored,
-		pickStart,
-		saveAppointment: () => void draft.finish(commitDraft),
-		changeStatus: (status) => void draft.finish(() => commitStatus(status)),
-		rebookAppointment: (weeks) =>
-			void draft.finish(commitDraft, () =>
-				navigation.replace("AppointmentEditor", { rebook: { id, weeks } }),
-			),
-		confirmDelete: () => void draft.finish(async () => stored && deleteAppointment(stored)),
-	};
+	return { ...draft, id, stored, pickStart, commitDraft, commitStatus };
 }

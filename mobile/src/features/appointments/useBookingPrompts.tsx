@@ -7,6 +7,7 @@ import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import type { Locale } from "../../localization/locale";
 import { useClashAlert } from "./useClashAlert";
+import { useMoneyPrompts } from "./useMoneyPrompts";
 
 function describeHoursConflict({ t, format }: Locale, conflict: HoursConflict): string | undefined {
 	if (conflict.kind === "outsideHours")
@@ -23,6 +24,7 @@ export function useBookingPrompts(): (
 	const { t, format } = locale;
 	const prompts = usePrompts();
 	const showClashAlert = useClashAlert();
+	const { promptForMoney } = useMoneyPrompts();
 
 	return async (planError) => {
 		switch (planError.kind) {
@@ -75,11 +77,9 @@ export function useBookingPrompts(): (
 				return decisions && { decisions };
 			}
 			case "askDeposit":
-				return { depositOutcome: "credit" };
 			case "askPayment":
-				return { paymentOutcome: "credit" };
 			case "askClientChange":
-				return { clientChangeOutcome: "credit" };
+				return promptForMoney(planError);
 			case "clash":
 				await showClashAlert(planError.clash);
 				return null;

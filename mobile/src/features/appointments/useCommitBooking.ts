@@ -17,6 +17,8 @@ interface CommitBookingOptions {
 	showInlineError?(planError: BookingError): boolean;
 	/** The agenda's day. A single booking on it is in view, so it needs no snackbar. */
 	visibleDay?: Day;
+	/** Omits the snackbar. */
+	isSilent?: boolean;
 }
 
 /** Commits `request`, retrying with the user's answer after each prompt. Resolves to true if saved. */
@@ -54,7 +56,7 @@ export function useCommitBooking(): (
 		const outcome = await commit((book, context) => planBooking(book, context, request));
 		if (!outcome) return false;
 		if (outcome.ok) {
-			showResult(request, outcome.undo, options.visibleDay);
+			if (!options.isSilent) showResult(request, outcome.undo, options.visibleDay);
 			return true;
 		}
 

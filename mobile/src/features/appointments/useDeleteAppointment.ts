@@ -1,12 +1,17 @@
 import { planDeletion } from "@halfmoon/domain/appointments/booking";
 import { isCompleted } from "@halfmoon/domain/appointments/lookup";
 import { type EditScope, editScopes, listLaterDates } from "@halfmoon/domain/appointments/series";
+import type { PaymentQuestion } from "@halfmoon/domain/payments/appointmentMoney";
+import { getDepositCents } from "@halfmoon/domain/payments/deposits";
+import type { PaymentOutcome } from "@halfmoon/domain/payments/paymentReversal";
+import { getFeeCents } from "@halfmoon/domain/payments/postings";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBook } from "../book/useBook";
 import { getClientName } from "../clients/clientName";
 import { useCommit } from "../editing/useCommit";
+import { useMoneyPrompts } from "./useMoneyPrompts";
 import { useUndoSnackbar } from "./useUndoSnackbar";
 
 /** Confirms, then deletes `appointment` and optionally its later occurrences. Resolves to true if deleted. */
@@ -16,37 +21,61 @@ export function useDeleteAppointment(): (appointment: Appointment) => Promise<bo
 	const book = useBook();
 	const commit = useCommit();
 	const showUndoSnackbar = useUndoSnackbar();
+	const { promptForPayment } = useMoneyPrompts();
 
 	const promptForScope = (appointment: Appointment): Promise<EditScope | null> => {
-		const title = t("booking.deleteTitle");
-		if (listLaterDates(book.appointments, appointment).length > 0) {
-			return choose({
-				title,
-				message: t("booking.scopeHint"),
-				choices: editScopes.map((value) => ({
-					value,
-					label: t(`booking.scope.${value}`),
-					destructive: true,
-				})),
-			});
-		}
+		const laterDates = listLaterDates(book.appointments, appointment);
+		const hasDeposit = [appointment, ...laterDates].some((each) => getDepositCents(book, each) > 0);
+		const feeCents = getFeeCents(appointment);
+		const consequences = [
+			laterDates.length > 0 && t("booking.scopeHint"),
+			isCompleted(appointment) &&
+				t("booking.deleteVisit", { price: format.money(appointment.priceCents) }),
+			feeCents > 0 && t("booking.deleteFee", { amount: format.money(feeCents) }),
+			hasDeposit && t("booking.deleteDeposit"),
+		];
 		return choose<EditScope>({
-			title,
-			message: isCompleted(appointment)
-				? t("booking.deleteVisit", { price: format.money(appointment.priceCents) })
-				: undefined,
-			choices: [{ value: "thisOne", label: t("common.delete"), destructive: true }],
+			title: t("booking.deleteTitle"),
+			message: consequences.filter(Boolean).join(" "),
+			choices:
+				laterDates.length > 0
+					? editScopes.map((value) => ({
+							value,
+							label: t(`booking.scope.${value}`),
+							destructive: true,
+						}))
+					: [{ value: "thisOne", label: t("common.delete"), destructive: true }],
 		});
 	};
 
-	return async (appointment) => {
-		const scope = await promptForScope(appointment);
-		if (!scope) return false;
-		const outcome = await commit((currentBook) => planDeletion(currentBook, appointment.id, scope));
-		if (!outcome?.ok) return false;
-		const count = outcome.undo.length;
+	async function commitDeletion(
+		appointment: Appointment,
+		scope: EditScope,
+		paymentOutcome?: PaymentOutcome,
+	): Promise<boolean> {
+		const outcome = await commit((currentBook) =>
+			planDeletion(currentBook, appointment.id, scope, paymentOutcome),
+		);
+		if (!outcome) return false;
+		if (!outcome.ok) return deletePaidVisit(appointment, outcome.error);
+
+		const count = outcome.undo.filter(({ kind }) => kind === "appointments").length;
 		const name = getClientName(t, book, appointment.clientId);
 		if (count > 0) showUndoSnackbar(t("booking.result.deleted", { name, count }), outcome.undo);
 		return true;
+	}
+
+	async function deletePaidVisit(visit: Appointment, question: PaymentQuestion): Promise<boolean> {
+		const paymentOutcome = await promptForPayment(question, "delete");
+		return paymentOutcome !== null && commitDeletion(visit, "thisOne", paymentOutcome);
+	}
+
+	return async (appointment) => {
+		// The question about a paid visit's money is also its confirmation.
+		const preview = planDeletion(book, appointment.id, "thisOne");
+		if ("error" in preview) return deletePaidVisit(appointment, preview.error);
+
+		const scope = await promptForScope(appointment);
+		return scope !== null && commitDeletion(appointment, scope);
 	};
 }

@@ -15,6 +15,7 @@ import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { showFieldErrors } from "./showFieldErrors";
 import { useCommit } from "./useCommit";
+import { useConfirmDiscard } from "./useConfirmDiscard";
 import { useSingleFlight } from "./useSingleFlight";
 
 export interface DraftControls<Draft extends FieldValues> {
@@ -31,20 +32,15 @@ export interface DraftControls<Draft extends FieldValues> {
 export function useDraft<Draft extends FieldValues>(initial: Draft): DraftControls<Draft> {
 	const t = useText();
 	const navigation = useNavigation();
-	const { confirm, notify } = usePrompts();
+	const { notify } = usePrompts();
+	const confirmDiscard = useConfirmDiscard();
 	const commit = useCommit();
 	const runSingleFlight = useSingleFlight();
 	const form = useForm<Draft>({ defaultValues: initial as DefaultValues<Draft> });
 	const finished = useRef(false);
 
 	usePreventRemove(form.formState.isDirty, async ({ data }) => {
-		const question = {
-			title: t("common.discardTitle"),
-			label: t("common.discard"),
-			dismissLabel: t("common.keepEditing"),
-			destructive: true,
-		};
-		if (finished.current || (await confirm(question))) navigation.dispatch(data.action);
+		if (finished.current || (await confirmDiscard())) navigation.dispatch(data.action);
 	});
 
 	return {

@@ -2,6 +2,7 @@ import { account } from "./account";
 import { agenda } from "./agenda";
 import { booking } from "./booking";
 import { business } from "./business";
+import { checkout } from "./checkout";
 import { clients } from "./clients";
 import { common } from "./common";
 import { conflicts } from "./conflicts";
@@ -21,6 +22,7 @@ export const en = {
 	agenda,
 	booking,
 	business,
+	checkout,
 	clients,
 	common,
 	conflicts,

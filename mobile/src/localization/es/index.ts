@@ -3,6 +3,7 @@ import { account } from "./account";
 import { agenda } from "./agenda";
 import { booking } from "./booking";
 import { business } from "./business";
+import { checkout } from "./checkout";
 import { clients } from "./clients";
 import { common } from "./common";
 import { conflicts } from "./conflicts";
@@ -22,6 +23,7 @@ export const es: Dictionary = {
 	agenda,
 	booking,
 	business,
+	checkout,
 	clients,
 	common,
 	conflicts,

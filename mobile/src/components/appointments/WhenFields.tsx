@@ -5,19 +5,18 @@ import type { AppointmentEditor } from "../../features/appointments/useAppointme
 import { useDraftTime } from "../../features/appointments/useDraftTime";
 import { useBook } from "../../features/book/useBook";
 import { FormProblem } from "../ui/FormText";
-import { Panel } from "../ui/Panel";
 import { ErrorText } from "../ui/Text";
 import { ClashingAppointmentCard } from "./AppointmentCard";
 import { FreeTimes } from "./FreeTimes";
 import { StartFields } from "./StartFields";
 
-export function WhenPanel({ editor }: { editor: AppointmentEditor }): ReactNode {
+export function WhenFields({ editor }: { editor: AppointmentEditor }): ReactNode {
 	const t = useText();
 	const book = useBook();
 	const { span, services, clashingAppointment } = useDraftTime(editor);
 
 	return (
-		<Panel title={t("booking.when")}>
+		<>
 			<StartFields start={span.start} onChange={editor.pickStart} />
 			<FormProblem form={editor.form} name="start" />
 			{clashingAppointment && (
@@ -34,6 +33,6 @@ export function WhenPanel({ editor }: { editor: AppointmentEditor }): ReactNode 
 					onSelect={editor.pickStart}
 				/>
 			)}
-		</Panel>
+		</>
 	);
 }

@@ -12,21 +12,13 @@ import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import { FormProblem, FormText } from "../ui/FormText";
 import { layout } from "../ui/layout";
-import { Panel } from "../ui/Panel";
 import { ServiceOption } from "./ServiceOption";
 
 /** Above this many services, an existing selection hides the rest to keep the time fields near. */
 const COLLAPSE_THRESHOLD = 8;
 
-interface ServicesPanelProps {
-	editor: AppointmentEditor;
-	areServicesPrefilled: boolean;
-}
-
-export function ServicesPanel({
-	editor: { form, set, stored },
-	areServicesPrefilled,
-}: ServicesPanelProps): ReactNode {
+export function ServiceFields({ editor }: { editor: AppointmentEditor }): ReactNode {
+	const { form, set, stored } = editor;
 	const t = useText();
 	const { services } = useBook();
 	const navigation = useBookNavigation();
@@ -73,10 +65,7 @@ export function ServicesPanel({
 	};
 
 	return (
-		<Panel
-			title={t("booking.services")}
-			aside={areServicesPrefilled ? t("booking.asLastVisit") : undefined}
-		>
+		<>
 			<FormProblem form={form} name="services" />
 			<View style={styles.grid}>
 				{inactiveLines.map(renderLine)}
@@ -119,7 +108,7 @@ export function ServicesPanel({
 						label={t("booking.minutesOf", { name: nameSnapshot })}
 					/>
 				))}
-		</Panel>
+		</>
 	);
 }
 

@@ -6,14 +6,13 @@ import { useLocale } from "../../context/LocaleContext";
 import { DEFAULT_REPEAT } from "../../features/appointments/appointmentDraft";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { ChipChoice } from "../ui/Chip";
-import { Panel } from "../ui/Panel";
 import { SwitchRow } from "../ui/Rows";
 import { Hint } from "../ui/Text";
 
 const INTERVAL_WEEK_OPTIONS = [1, 2, 3, 4, 5, 6, 7, 8];
 const DURATION_MONTH_OPTIONS = [3, 6, 12];
 
-export function RepeatPanel({ editor: { form, set } }: { editor: AppointmentEditor }): ReactNode {
+export function RepeatFields({ editor: { form, set } }: { editor: AppointmentEditor }): ReactNode {
 	const { t, format } = useLocale();
 	const [repeat, start] = useWatch({ control: form.control, name: ["repeat", "start"] });
 	// Switching an extension off and on again must keep its series and interval.
@@ -25,7 +24,7 @@ export function RepeatPanel({ editor: { form, set } }: { editor: AppointmentEdit
 	});
 
 	return (
-		<Panel>
+		<>
 			<SwitchRow
 				icon="repeat"
 				label={t("booking.standing")}
@@ -58,6 +57,6 @@ export function RepeatPanel({ editor: { form, set } }: { editor: AppointmentEdit
 					/>
 				</>
 			)}
-		</Panel>
+		</>
 	);
 }

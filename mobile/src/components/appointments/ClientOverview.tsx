@@ -1,0 +1,135 @@
+import { namesOfLines } from "@halfmoon/domain/appointments/lines";
+import { appointmentsOfClient, lastVisitOf } from "@halfmoon/domain/appointments/lookup";
+import type { Book } from "@halfmoon/domain/book/book";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
+import { getAccount } from "@halfmoon/domain/payments/accounts";
+import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLocale, useText } from "../../context/LocaleContext";
+import { useBook, useBookIsWhole } from "../../features/book/useBook";
+import { getClientName } from "../../features/clients/clientName";
+import { useSendMessage } from "../../features/messages/useSendMessage";
+import { describeBalance } from "../../features/payments/describeBalance";
+import type { Translator } from "../../localization/translator";
+import { useBookNavigation } from "../../navigation/routes";
+import { size } from "../../theme/tokens";
+import { AlertBanner } from "../clients/AlertBanner";
+import { CallButton } from "../clients/CallButton";
+import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
+import { Initials } from "../ui/Initials";
+import { layout } from "../ui/layout";
+import { Hint, Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+const NOTE_MAX_LINES = 6;
+
+/** Such as "14 visits · 1 no-show". */
+function describeAttendance(t: Translator, book: Book, clientId: string): string {
+	const history = appointmentsOfClient(book.appointments, clientId);
+	const countStatus = (expected: Status): number =>
+		history.filter(({ status }) => status === expected).length;
+	const [visitCount, noShowCount] = [countStatus("completed"), countStatus("no_show")];
+	const visits =
+		visitCount > 0 ? t("reports.visits", { count: visitCount }) : t("booking.noVisitsYet");
+	return noShowCount > 0 ? `${visits} · ${t("booking.noShows", { count: noShowCount })}` : visits;
+}
+
+/** The client's debt or credit, without the deposits that her appointments hold. */
+function ClientBalance({ clientId }: { clientId: string }): ReactNode {
+	const locale = useLocale();
+	const { creditCents, debtCents } = getAccount(useBook(), clientId);
+	const text = describeBalance(creditCents - debtCents, locale);
+	if (!text) return null;
+	const tone = debtCents > 0 ? "warning" : "completed";
+	return (
+		<View style={layout.row}>
+			<Icon name="wallet-outline" tone={tone} size={18} />
+			<Text variant="subheading" tone={tone} style={layout.fill}>
+				{text}
+			</Text>
+		</View>
+	);
+}
+
+function LastVisitNote({ visit }: { visit: Appointment }): ReactNode {
+	const { t, format } = useLocale();
+	const note = visit.visitNote ?? visit.notes;
+	return (
+		<View>
+			<Text variant="eyebrow">
+				{t("booking.lastVisit", { date: format.date(toLocalDate(visit.start)) })}
+			</Text>
+			<Text tone={note ? "text" : "muted"} numberOfLines={NOTE_MAX_LINES}>
+				{note ?? namesOfLines(visit.services)}
+			</Text>
+		</View>
+	);
+}
+
+interface ClientOverviewProps {
+	clientId: string;
+	/** The last visit is the latest one before this time. */
+	visitStart: Instant;
+	/** Adds a button, in place of Message, that deselects the client. */
+	onClear?(): void;
+}
+
+/** What the owner needs to know about a client before a visit. */
+export function ClientOverview({ clientId, visitStart, onClear }: ClientOverviewProps): ReactNode {
+	const t = useText();
+	const book = useBook();
+	const isFullyLoaded = useBookIsWhole();
+	const navigation = useBookNavigation();
+	const sendMessage = useSendMessage();
+	const client = book.clients.get(clientId);
+	const name = getClientName(t, book, clientId);
+	const lastVisit = lastVisitOf(book.appointments, clientId, visitStart);
+
+	return (
+		<View role="group" aria-label={name} style={layout.stack}>
+			<View style={layout.row}>
+				<Touchable
+					onPress={() => navigation.navigate("ClientDetail", { id: clientId })}
+					style={[layout.row, styles.identity]}
+				>
+					{client && <Initials name={name} />}
+					<View style={layout.fill}>
+						<Text variant="heading" numberOfLines={3} style={styles.name}>
+							{name}
+						</Text>
+						{isFullyLoaded && <Hint>{describeAttendance(t, book, clientId)}</Hint>}
+					</View>
+				</Touchable>
+				{client?.phone ? <CallButton phone={client.phone} /> : null}
+				{client && !onClear && (
+					<IconButton
+						icon="chatbubble-outline"
+						label={t("messages.message")}
+						onPress={() => void sendMessage({ client })}
+					/>
+				)}
+				{onClear && (
+					<IconButton
+						borderless
+						icon="close"
+						tone="text"
+						label={t("booking.changeClient")}
+						onPress={onClear}
+					/>
+				)}
+			</View>
+			{client?.alert ? <AlertBanner text={client.alert} /> : null}
+			{isFullyLoaded && <ClientBalance clientId={clientId} />}
+			{client?.notes ? <Text numberOfLines={NOTE_MAX_LINES}>{client.notes}</Text> : null}
+			{lastVisit && <LastVisitNote visit={lastVisit} />}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	identity: { flex: 1, minHeight: size.touch },
+	name: { fontSize: 17, lineHeight: 22 },
+});

@@ -1,0 +1,121 @@
+import { getCustomPrice, namesOfLines } from "@halfmoon/domain/appointments/lines";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import { listBillRefunds } from "@halfmoon/domain/payments/paymentReversal";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLocale } from "../../context/LocaleContext";
+import { useBook, useBookIsWhole } from "../../features/book/useBook";
+import { formatDeduction, splitAccountPart } from "../../features/checkout/describeBill";
+import type { CheckoutControls } from "../../features/checkout/useCheckout";
+import { describeProduct } from "../../features/payments/describeMoneyRecord";
+import { useBookNavigation } from "../../navigation/routes";
+import { themedStyles } from "../../theme/theme";
+import { space } from "../../theme/tokens";
+import { MoneyRecordRows } from "../payments/MoneyRecordRows";
+import { Button } from "../ui/Button";
+import { layout } from "../ui/layout";
+import { Panel } from "../ui/Panel";
+import { Hint, Text } from "../ui/Text";
+import { AccountOffer } from "./AccountOffer";
+import { BillLine } from "./BillLine";
+import { EditableBillLine } from "./EditableBillLine";
+
+interface BillPanelProps {
+	checkout: CheckoutControls;
+	onEditVisit(): void;
+}
+
+export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode {
+	const locale = useLocale();
+	const { t, format } = locale;
+	const styles = useStyles();
+	const book = useBook();
+	const isFullyLoaded = useBookIsWhole();
+	const navigation = useBookNavigation();
+
+	const { visit, bill, bindAmount } = checkout;
+	const { depositCents, creditCents } = splitAccountPart(book, visit, bill);
+	const dueText = format.money(bill.dueCents);
+
+	return (
+		<Panel role="group" aria-label={t("checkout.bill")} style={styles.panel}>
+			<Text variant="eyebrow" role="heading">
+				{`${format.day(toLocalDate(visit.start))} · ${format.time(visit.start)}`}
+			</Text>
+			{visit.notes ? <Hint numberOfLines={3}>{visit.notes}</Hint> : null}
+			<View>
+				<EditableBillLine
+					label={namesOfLines(visit.services)}
+					value={format.money(bill.priceCents)}
+					fieldLabel={t("checkout.newPrice")}
+					field={bindAmount("price", getCustomPrice(visit), (customPriceCents) => ({
+						customPriceCents,
+					}))}
+				/>
+				{bill.products.map((sale) => (
+					<BillLine
+						key={sale.id}
+						label={describeProduct(sale, locale)}
+						value={format.money(sale.amountCents)}
+						onPress={() => navigation.navigate("ProductSaleEditor", { id: sale.id })}
+					/>
+				))}
+				<EditableBillLine
+					isEmpty={bill.debtCents === 0}
+					label={t("checkout.oldDebt")}
+					value={format.money(bill.debtCents)}
+					fieldLabel={t("checkout.debtToCollect")}
+					field={bindAmount("debt", bill.debtCents || null, (debtCents) => ({ debtCents }))}
+				/>
+				{depositCents > 0 && (
+					<BillLine
+						label={t("ledger.types.deposit")}
+						value={formatDeduction(format, depositCents)}
+					/>
+				)}
+				<EditableBillLine
+					isEmpty={creditCents === 0}
+					label={t("checkout.creditUsed")}
+					value={formatDeduction(format, creditCents)}
+					fieldLabel={t("checkout.creditToUse")}
+					field={bindAmount("credit", creditCents || null, (cents) => ({
+						accountCents:
+							typeof cents === "number" ? depositCents + cents : (cents ?? depositCents),
+					}))}
+				/>
+			</View>
+			<View
+				accessible
+				role="group"
+				aria-label={`${t("checkout.toPay")}: ${dueText}`}
+				style={[layout.spread, styles.total]}
+			>
+				<Text variant="title">{t("checkout.toPay")}</Text>
+				<Text variant="title">{dueText}</Text>
+			</View>
+			<MoneyRecordRows
+				items={listBillRefunds(book, visit).map((record) => ({ kind: "refunds", record }))}
+			/>
+			{isFullyLoaded && <AccountOffer checkout={checkout} />}
+			<View style={layout.panelActions}>
+				<Button
+					kind="plain"
+					icon="create-outline"
+					label={t("checkout.editVisit")}
+					onPress={onEditVisit}
+				/>
+				<Button
+					kind="plain"
+					icon="bag-add-outline"
+					label={t("payments.addProduct")}
+					onPress={() => navigation.navigate("ProductSaleEditor", { appointmentId: visit.id })}
+				/>
+			</View>
+		</Panel>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	panel: { gap: space.xs, paddingBottom: space.xs },
+	total: { paddingTop: space.gutter, borderTopWidth: 1, borderColor: colors.divider },
+}));

@@ -1,0 +1,106 @@
+import { sumAmounts } from "@halfmoon/domain/money/sum";
+import { getBill } from "@halfmoon/domain/payments/bill";
+import { type PaymentMethod, paymentMethods } from "@halfmoon/domain/records/appointment";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLocale } from "../../context/LocaleContext";
+import { useBook } from "../../features/book/useBook";
+import type { CheckoutControls } from "../../features/checkout/useCheckout";
+import type { FieldBinding } from "../../features/editing/useAutosave";
+import { space } from "../../theme/tokens";
+import { MethodChips } from "../payments/MethodChips";
+import { Chip } from "../ui/Chip";
+import { layout } from "../ui/layout";
+import { Hint, Text } from "../ui/Text";
+import { TextField } from "../ui/TextField";
+
+/** How the bill is paid: an optional amount for each method, and one method for the rest. */
+export function PaidByFields({ checkout }: { checkout: CheckoutControls }): ReactNode {
+	const { t, format } = useLocale();
+	const { clients } = useBook();
+	const { visit, bill, bindAmount, resetFields, saveFields } = checkout;
+	const { splitParts, remainderCents, remainderMethod } = bill;
+
+	// Null until Split is pressed. Clearing the last amount must not hide the fields.
+	const [splitChoice, setSplitChoice] = useState<boolean | null>(null);
+	const [wasSplitOnOpen] = useState(splitParts.length > 0);
+	const isSplit = splitParts.length > 0 || (splitChoice ?? wasSplitOnOpen);
+	const paysLater = remainderMethod === "account";
+
+	const toggleSplit = (): void => {
+		setSplitChoice(!isSplit);
+		if (!isSplit) return;
+		resetFields(paymentMethods);
+		saveFields({ splitParts: [] });
+	};
+
+	const bindPart = (method: PaymentMethod): FieldBinding => {
+		const storedCents = sumAmounts(splitParts.filter((part) => part.method === method));
+		return bindAmount(method, storedCents || null, (amountCents, book) => {
+			const savedParts = getBill(book, book.appointments.get(visit.id) ?? visit).splitParts;
+			const otherParts = savedParts.filter((part) => part.method !== method);
+			return { splitParts: amountCents ? [...otherParts, { method, amountCents }] : otherParts };
+		});
+	};
+
+	return (
+		<View style={layout.stack}>
+			<Text variant="eyebrow" role="heading">
+				{t("payments.paidBy")}
+			</Text>
+			{isSplit && (
+				<View style={styles.parts}>
+					{paymentMethods.map((method, index) => (
+						<TextField
+							key={method}
+							autoFocus={index === 0 && splitChoice === true}
+							kind="decimal"
+							label={t(`finance.methods.${method}`)}
+							{...bindPart(method)}
+							style={styles.part}
+						/>
+					))}
+				</View>
+			)}
+			{isSplit && (
+				<Hint>
+					{remainderCents > 0
+						? t("checkout.remainder", { amount: format.money(remainderCents) })
+						: t("checkout.noRemainder")}
+				</Hint>
+			)}
+			{remainderCents > 0 && (
+				<MethodChips
+					label={t("payments.paidBy")}
+					value={paysLater ? null : remainderMethod}
+					onChange={(method) => saveFields({ remainderMethod: method })}
+				/>
+			)}
+			<View style={layout.wrap}>
+				<Chip
+					plain
+					role="checkbox"
+					icon="git-branch-outline"
+					label={t("checkout.split")}
+					checked={isSplit}
+					onPress={toggleSplit}
+				/>
+				{remainderCents > 0 && (paysLater || clients.get(visit.clientId)) && (
+					<Chip
+						plain
+						role="checkbox"
+						icon="time-outline"
+						label={t("ledger.fields.paysLater")}
+						checked={paysLater}
+						onPress={() => saveFields({ remainderMethod: paysLater ? null : "account" })}
+					/>
+				)}
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	parts: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+	part: { flexGrow: 1, flexShrink: 1, flexBasis: "40%" },
+});
