@@ -37,6 +37,7 @@ export const problemKeys = [
 	"sameClient",
 	"beforeSale",
 	"recordChanged",
+	"supplyDeleted",
 	"percentRange",
 	"quantityRange",
 	"servicesRequired",

@@ -85,6 +85,8 @@ export function planRestock(
 	supplyId: string,
 	input: { added: ParsedNumber; costCents: ParsedNumber },
 ): Plan<FieldErrors> {
+	const supply = book.supplies.get(supplyId);
+	if (!supply) return { error: { added: "supplyDeleted" } };
 	const result = validateInput(restockSchema, input);
 	if (!result.ok) return { error: result.errors };
 	const { added, costCents } = result.value;
@@ -95,7 +97,7 @@ export function planRestock(
 		date: toLocalDate(context.now),
 		amountCents: costCents,
 		category: "supplies",
-		note: book.supplies.get(supplyId)?.name,
+		note: supply.name,
 	};
 	const expense = planEdit(book, context, { kind: "expenses", originalRecord: undefined, fields });
 	return "error" in expense ? expense : [...movement, ...expense];

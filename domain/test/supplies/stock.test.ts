@@ -248,6 +248,13 @@ describe("restocking", () => {
 		expect(applyPlan(completed, planPurchase(5, null)).expenses.size).toBe(0);
 	});
 
+	test("a deleted supply is rejected, so no expense is recorded", () => {
+		const input = { added: 5, costCents: 2450 };
+		expect(planRestock(buildBook(), createEditContext(), topCoat.id, input)).toEqual({
+			error: { added: "supplyDeleted" },
+		});
+	});
+
 	test("reports each invalid field", () => {
 		expect(planPurchase(null, -1).error).toEqual({ added: "required", costCents: "priceRange" });
 	});

@@ -35,6 +35,7 @@ export const problems = {
 	clientRequired: "Choose a client",
 	sameClient: "Choose another client",
 	beforeSale: "A refund can't come before the sale",
+	supplyDeleted: "This supply was deleted on another device, so nothing was saved",
 	recordChanged: "This has changed since you opened it. Go back and open it again",
 	percentRange: "Use 0 to 100",
 	quantityRange: "Use a quantity from 0 to 1,000,000,000",

@@ -37,6 +37,7 @@ export const problems: Dictionary["problems"] = {
 	clientRequired: "Elige un cliente",
 	sameClient: "Elige otro cliente",
 	beforeSale: "Un reembolso no puede ser anterior a la venta",
+	supplyDeleted: "Este insumo se eliminó en otro dispositivo, así que no se guardó nada",
 	recordChanged: "Esto cambió desde que lo abriste. Vuelve atrás y ábrelo de nuevo",
 	percentRange: "Usa de 0 a 100",
 	quantityRange: "Usa una cantidad de 0 a 1 000 000 000",
