@@ -1,0 +1,290 @@
+import { randomUUID } from "node:crypto";
+import { buildSupply } from "../../domain/test/builders";
+import {
+	fillFields,
+	getAgendaCard,
+	getButton,
+	getCheckbox,
+	getDialog,
+	getField,
+	getGroup,
+	getHeading,
+	getRadio,
+	getSwitch,
+	goBack,
+	openTab,
+	pickValue,
+	pressButton,
+} from "../support/browser/actions";
+import {
+	fillNewAppointment,
+	openClientDetail,
+	saveEditor,
+} from "../support/browser/bookingActions";
+import { expect, test } from "../support/browser/fixtures";
+import {
+	ana,
+	bea,
+	buildAppointmentFor,
+	buildCompletedAppointment,
+	buildSeed,
+	getDay,
+} from "../support/browser/seedData";
+import { flushSyncQueue, goOffline } from "../support/browser/syncActions";
+import { doubleTap, expectSecondTapIgnored } from "../support/browser/tapTiming";
+
+// A flow is a list of steps, each a function of the page. To cover a new button, add a `tap` step.
+
+/**
+ * Double-taps `control`, a button's name by default. The first tap must leave exactly one match of
+ * `result`, a heading's name by default, and the second tap must change nothing.
+ */
+function tap(control, result) {
+	return (page) =>
+		expectSecondTapIgnored(
+			(typeof control === "function" ? control(page) : getButton(page, control)).first(),
+			typeof result === "function" ? result(page) : getHeading(page, result),
+		);
+}
+
+const fill = (valuesByLabel) => (page) => fillFields(page, valuesByLabel);
+const byButton = (name) => (page) => getButton(page, name);
+const byGroup = (name) => (page) => getGroup(page, name);
+const byDialog = (name) => (page) => getDialog(page, name);
+const byDialogButton = (name) => (page) => getButton(page.getByRole("dialog"), name);
+const byTab = (name) => (page) => page.getByRole("tab", { name, selected: true });
+const tapTab = (name) => tap((page) => page.getByRole("tab", { name }), byTab(name));
+const tapChoice = (getChoice, name) =>
+	tap(
+		(page) => getChoice(page, name),
+		(page) => getChoice(page, name).and(page.locator("[aria-checked=true]")),
+	);
+
+/** Two alike appointments, so that the second one's card slides under the finger. */
+const buildPair = (dayOffset, buildFields = () => ({})) => [
+	buildAppointmentFor(ana, dayOffset, "10:00", buildFields()),
+	buildAppointmentFor(bea, dayOffset, "12:00", buildFields()),
+];
+
+const buildFollowUpFlow = (buttonName, records) => ({
+	records,
+	steps: [tap(/^Follow-ups/, "Follow-ups"), tap(buttonName, byButton(buttonName))],
+});
+
+const buildCloseOutFlow = (buttonName, ...laterSteps) => ({
+	records: { appointments: buildPair(0) },
+	steps: [
+		tapTab("Finance"),
+		tap("Today's close-out", byGroup("Bea Test")),
+		tap(buttonName, byButton(buttonName)),
+		...laterSteps,
+	],
+});
+
+const flows = {
+	"Close-out: Mark completed": buildCloseOutFlow("Mark completed", tapChoice(getRadio, "Cash")),
+	"Close-out: No-show": buildCloseOutFlow("No-show", tap("Undo", byGroup("Ana Test"))),
+	"Follow-ups: Mark completed": buildFollowUpFlow("Mark completed", {
+		appointments: buildPair(-1),
+	}),
+	"Follow-ups: No-show": buildFollowUpFlow("No-show", { appointments: buildPair(-1) }),
+	"Follow-ups: Mark as sent": buildFollowUpFlow("Mark as sent", { appointments: buildPair(1) }),
+	"Follow-ups: Done on a birthday": buildFollowUpFlow("Done", {
+		clients: [ana, bea].map((client) => ({ ...client, birthday: `--${getDay(1).slice(5)}` })),
+	}),
+	"Follow-ups: Snooze": buildFollowUpFlow("Snooze", {
+		appointments: [-58, -44, -30].flatMap((dayOffset) =>
+			buildPair(dayOffset, () => ({ status: "completed" })),
+		),
+	}),
+	"Follow-ups: Let it end": buildFollowUpFlow("Let it end", {
+		appointments: buildPair(7, () => ({ seriesId: randomUUID(), seriesEveryWeeks: 3 })),
+	}),
+	"the agenda": {
+		records: { appointments: buildPair(0) },
+		steps: [
+			tap((page) => getAgendaCard(page, "Ana Test"), byButton("Mark completed")),
+			tap("Mark completed", byButton(/^Ana Test, .*Completed/)),
+			tap(/^Book /, "New appointment"),
+			tap("Back", byTab("Agenda")),
+			tap("Week", byButton("Next week")),
+			tap("Month", byButton("Next month")),
+			tap(/, 2 appointments/, byButton("Next day")),
+			tap("Add appointment", "New appointment"),
+		],
+	},
+	"a new appointment": {
+		steps: [
+			(page) => fillNewAppointment(page, "Ana Test", "20:00"),
+			tapChoice(getCheckbox, /^Brows/),
+			tap("Save", byDialog(/hours/)),
+			tap("Book anyway", byButton(/^Ana Test, .*Scheduled/)),
+		],
+	},
+	clients: {
+		steps: [
+			tapTab("Clients"),
+			tap("Add client", "New client"),
+			fill({ Name: "Cora Test" }),
+			tap("Save", "3 clients"),
+			tap(/^Cora Test/, "Cora Test"),
+			tap("Book appointment", "New appointment"),
+			tap("Back", "Cora Test"),
+			tap("Edit", "Edit client"),
+			fill({ Notes: "Almond" }),
+			tap("Back", byDialog("Discard your changes?")),
+			tap("Discard", "Cora Test"),
+			tap("Delete", byDialog(/^Delete/)),
+			tap(byDialogButton(/^Delete/), "2 clients"),
+		],
+	},
+	"the client import": {
+		steps: [
+			tapTab("Clients"),
+			tap("Import clients", byButton("Choose contacts")),
+			(page) => pressButton(page, "Choose contacts"),
+			(page) => pressButton(page, "Allow"),
+			tap("Select all", byButton("Select none")),
+			tap("Show preview", byButton(/^Add \d+ clients/)),
+			tap(/^Add \d+ clients/, byButton("Done")),
+			tap("Done", byTab("Clients")),
+		],
+	},
+	services: {
+		records: { appointments: buildPair(3) },
+		steps: [
+			tapTab("Business"),
+			tap("Add service", "New service"),
+			fill({ Name: "Pedicure", "Duration (minutes)": "45", Price: "30" }),
+			tap("Save", "3 services"),
+			tap(/^Gel nails/, "Edit service"),
+			fill({ Price: "50" }),
+			tap("Save", byDialog(/^Reprice/)),
+			tap("Use the new price", "3 services"),
+			tap(/^Brows/, "Edit service"),
+			tap("Archive", "2 services"),
+		],
+	},
+	supplies: {
+		steps: [
+			tapTab("Business"),
+			tap("Supplies", "0 supplies"),
+			tap("Add supply", "New supply"),
+			fill({ Name: "Top coat", Quantity: "2", Unit: "bottles" }),
+			tap("Save", "1 supply"),
+			tap("Restock", (page) => getField(page, "Quantity bought")),
+			fill({ "Quantity bought": "3" }),
+			tap("Save", byButton(/5 bottles/)),
+			tap(/^Top coat/, "Edit supply"),
+			tap("Delete", byDialog(/^Delete/)),
+			tap(byDialogButton("Delete"), "0 supplies"),
+		],
+	},
+	finance: {
+		records: { appointments: [buildCompletedAppointment(ana, 0, "10:00")] },
+		steps: [
+			tapTab("Finance"),
+			tap("Reports", "Reports"),
+			tap("Back", byTab("Finance")),
+			tap("Year summary", "Year summary"),
+			tap("Back", byTab("Finance")),
+			tap(/1 completed/, byGroup("Ana Test")),
+			tap("Back", byTab("Finance")),
+			tap("Expenses", "Expenses"),
+			tap("Add expense", "New expense"),
+			fill({ Amount: "12" }),
+			tap("Save", "$12.00"),
+			tap(/^Salon's share/, "Salon's share"),
+			fill({ "Share of revenue (%)": "25" }),
+			tap("Save", byButton(/25%/)),
+		],
+	},
+	"hours and time off": {
+		records: { appointments: buildPair(1) },
+		steps: [
+			tapTab("Settings"),
+			tap(/^Working hours/, "Working hours"),
+			(page) => pickValue(page, "Opens", "11:00"),
+			tap("Save", byDialog(/outside the new hours/)),
+			tap("Save hours", byTab("Settings")),
+			tap("Time off", "Time off"),
+			tap("Add time off", "New time off"),
+			tapChoice(getSwitch, "Every week"),
+			tap("Save", byGroup("Time off")),
+		],
+	},
+	settings: {
+		steps: [
+			tapTab("Settings"),
+			tap("Business name", (page) => getField(page, "Business name")),
+			fill({ "Business name": "Luna" }),
+			tap("Save", "Luna"),
+			tap(/^Currency/, "Currency"),
+			fill({ "Search by name or code": "eur" }),
+			tap(/^Euro/, byDialog("Change to EUR?")),
+			tap("Change currency", "Luna"),
+			tap("Message templates", "Message templates"),
+			tap("Save", "Luna"),
+			tap(/^Export/, "CSV files"),
+		],
+	},
+	"the account": {
+		steps: [
+			tapTab("Settings"),
+			tap("Change password", "Change password"),
+			tap("Back", byTab("Settings")),
+			tap("Delete account", "Delete account"),
+			tap("Back", byTab("Settings")),
+			tap("Sign out", byDialog("Sign out?")),
+			tap(byDialogButton("Sign out"), byButton("Sign in")),
+			tap("Reset password", byButton("Send code")),
+			tap("Back to sign-in", byButton("Sign in")),
+			tap("Sign up", byButton("Create account")),
+			(page) =>
+				fillFields(page, { Email: `${randomUUID()}@halfmoon.test`, Password: "gel-and-glitter" }),
+			tap("Create account", byButton("Add appointment")),
+		],
+	},
+};
+
+for (const [name, { records, steps }] of Object.entries(flows)) {
+	test(`each double tap does one thing in ${name}`, async ({ page, openBook }) => {
+		await openBook(buildSeed(records));
+		for (const runStep of steps) await runStep(page);
+	});
+}
+
+test("a double tap on Keep resolves one sync conflict", async ({ page, openBook, openDevice }) => {
+	async function saveNotes(device, notes) {
+		for (const { name } of [ana, bea]) {
+			await openClientDetail(device, name);
+			await pressButton(device, "Edit");
+			await fillFields(device, { Notes: notes });
+			await saveEditor(device);
+			await goBack(device);
+		}
+		await flushSyncQueue(device);
+	}
+
+	const secondDevice = await openDevice(await openBook(buildSeed()));
+	await goOffline(page);
+	await saveNotes(secondDevice, "Almond");
+	await saveNotes(page, "Square");
+	await pressButton(page, /^Sync/);
+	await expect(getButton(page, /^Keep current/)).toHaveCount(2);
+	await tap(/^Keep current/, byButton(/^Keep current/))(page);
+});
+
+test("a stock stepper counts both taps", async ({ page, openBook }) => {
+	await openBook(buildSeed({ supplies: [buildSupply({ quantity: 10 })] }));
+	await openTab(page, "Business");
+	await pressButton(page, "Supplies");
+	await doubleTap(getButton(page, "One more of Top coat"));
+	await expect(getGroup(page, "Top coat")).toContainText("12 bottles");
+});
+
+test("a date arrow counts both taps", async ({ page, openBook }) => {
+	await openBook(buildSeed({ appointments: buildPair(2) }));
+	await doubleTap(getButton(page, "Next day"));
+	await expect(getAgendaCard(page, "Ana Test")).toBeVisible();
+});
