@@ -14,7 +14,9 @@ import {
 function createScreenCheck(page) {
 	return async (screenName) => {
 		// A screen's body mounts after its first frame.
-		await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+		await page.evaluate(
+			() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2_000 })),
+		);
 		await expect.poll(() => findAccessibilityViolations(page), screenName).toEqual([]);
 	};
 }
