@@ -89,6 +89,10 @@ export function generateBook(options: BookOptions): SampleBook {
 			stockMovements: [],
 			conflicts: [],
 			salonShares: [],
+			teamMembers: [],
+			pastHours: [],
+			commissionRates: [],
+			payouts: [],
 			...addPayments(random, appointments, now),
 		},
 	};

@@ -62,7 +62,12 @@ export function createTimeOff(random: Random, firstDay: Day, today: Day): TimeOf
 		weekdays: null,
 	};
 	const updatedAt = instantAt(firstDay, 0);
-	return [lunch, course].map((timeOff) => ({ id: random.id(), ...timeOff, updatedAt }));
+	return [lunch, course].map((timeOff) => ({
+		id: random.id(),
+		memberId: null,
+		...timeOff,
+		updatedAt,
+	}));
 }
 
 export function isWorked(day: Day, today: Day): boolean {

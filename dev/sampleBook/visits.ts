@@ -25,6 +25,7 @@ export function bookVisit(
 	return {
 		id: random.id(),
 		clientId: visitor.client.id,
+		memberId: null,
 		start,
 		end: endOfLines(start, lines),
 		status: "scheduled",

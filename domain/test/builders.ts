@@ -77,6 +77,23 @@ export const buildRefund = builder("refunds", {
 	method: "cash",
 	occurredAt: "2027-01-07T12:00:00.000Z",
 });
+export const buildTeamMember = builder("teamMembers", { name: "Bea" });
+export const buildPastHours = builder("pastHours", {
+	lastDay: "2026-12-31",
+	hours: { workStart: "10:00", workEnd: "16:00" },
+});
+export const buildCommissionRate = builder("commissionRates", {
+	memberId: randomUUID(),
+	firstDay: "2020-01-01",
+	basisPoints: 4000,
+});
+export const buildPayout = builder("payouts", {
+	memberId: randomUUID(),
+	firstDay: "2027-01-04",
+	lastDay: "2027-01-10",
+	lines: [{ appointmentId: randomUUID(), day: "2027-01-07", commissionCents: 1600, tipCents: 500 }],
+	occurredAt: "2027-01-10T18:00:00.000Z",
+});
 export const buildConflict = builder("conflicts", {
 	reason: "concurrentEdit",
 	actionId: randomUUID(),
@@ -130,6 +147,10 @@ export const builders = {
 	accountEntries: buildAccountEntry,
 	productSales: buildProductSale,
 	refunds: buildRefund,
+	teamMembers: buildTeamMember,
+	pastHours: buildPastHours,
+	commissionRates: buildCommissionRate,
+	payouts: buildPayout,
 	conflicts: buildConflict,
 };
 

@@ -2,6 +2,12 @@ import { randomUUID } from "node:crypto";
 import { buildClient, buildLine, builders } from "../../../domain/test/builders";
 
 const supplyUse = [{ supplyId: randomUUID(), quantity: 0.1 }];
+const memberId = randomUUID();
+const hours = {
+	workStart: "10:00",
+	workEnd: "16:00",
+	weekHours: ["closed", null, null, null, null, null, { start: "10:00", end: "14:00" }],
+};
 
 const optionalFields = {
 	clients: {
@@ -12,7 +18,10 @@ const optionalFields = {
 		birthday: "--02-29",
 	},
 	services: { color: "#A1B2C3", archived: true, cleanupMin: 10, supplyUse },
+	teamMembers: { serviceIds: [randomUUID()], hours, archived: true },
+	pastHours: { memberId, hours },
 	appointments: {
+		memberId,
 		services: [buildLine(), buildLine()],
 		status: "completed",
 		priceCents: 100_000_000,
@@ -31,9 +40,9 @@ const optionalFields = {
 		completedAt: "2027-01-07T12:00:00.123Z",
 		supplyUse,
 	},
-	seriesPatterns: { customPriceCents: 3000, notes: "Short almond" },
+	seriesPatterns: { memberId, customPriceCents: 3000, notes: "Short almond" },
 	supplies: { quantity: 0.3, lowStockThreshold: 2.5, notes: "Top shelf" },
-	timeOff: { firstDay: "1900-01-01", lastDay: "2999-12-31", weekdays: [1, 5] },
+	timeOff: { memberId, firstDay: "1900-01-01", lastDay: "2999-12-31", weekdays: [1, 5] },
 	followUpMarks: { occasion: "2027-01-07T10:00:00.000Z" },
 	expenses: {
 		amountCents: 1_000_000_000_000,

@@ -1,9 +1,10 @@
 import { holdsSlot, overlapping } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { hoursOn, timeOffOn } from "../calendar/availability";
+import { timeOffOn } from "../calendar/availability";
 import { MINUTES_IN_DAY } from "../calendar/clock";
 import { type Day, spanOfDays } from "../calendar/days";
 import { minutesIn } from "../calendar/interval";
+import { getCalendar } from "../calendar/memberCalendar";
 import type { Appointment } from "../records/appointment";
 import type { Owner } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
@@ -71,7 +72,7 @@ export function layOutColumn(
 	debtorIds?: ReadonlySet<string>,
 ): ColumnLayout {
 	const { day } = column;
-	const hours = hoursOn(book.owner, day);
+	const hours = getCalendar(book, null).getWorkingHours(day);
 	const open = hours && getHoursRange(hours);
 	const appointments = listColumnAppointments(book, column);
 	const freed = appointments.filter((appointment) => !holdsSlot(appointment));
@@ -107,7 +108,14 @@ function listLayoutInputs(
 		getAppointmentColor(book.services, appointment),
 		listCardMarks(book, appointment, debtorIds).join(),
 	]);
-	return [book.owner, book.timeOff, spanOfDays(column.day).start, ...appointmentInputs];
+	return [
+		book.owner,
+		book.teamMembers,
+		book.pastHours,
+		book.timeOff,
+		spanOfDays(column.day).start,
+		...appointmentInputs,
+	];
 }
 
 /** Returns a `layOutColumn` whose result keeps its identity until an edit changes that column. */

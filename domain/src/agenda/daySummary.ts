@@ -1,8 +1,9 @@
 import { type Appointments, holdsSlot, startingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { hoursOn, timeOffOn, withoutSpans, workingSpansOn } from "../calendar/availability";
+import { listWorkingIntervals, timeOffOn, withoutSpans } from "../calendar/availability";
 import { type Day, spanOfDays } from "../calendar/days";
 import { type Interval, minutesIn } from "../calendar/interval";
+import { getCalendar } from "../calendar/memberCalendar";
 import { sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
 
@@ -32,13 +33,12 @@ export function summarizeDay(book: Book, day: Day): DaySummary {
 		closure: null,
 		timeOffLabel: null,
 	};
-	if (!hoursOn(book.owner, day)) return { ...summary, closure: "closed" };
+	const calendar = getCalendar(book, null);
+	if (!calendar.getWorkingHours(day)) return { ...summary, closure: "closed" };
 
-	const working = workingSpansOn(book, day);
+	const working = listWorkingIntervals(calendar, day);
 	if (working.length === 0) {
-		const [longest] = timeOffOn(book.timeOff.all(), day).sort(
-			(a, b) => minutesIn(b) - minutesIn(a),
-		);
+		const [longest] = timeOffOn(calendar.timeOff, day).sort((a, b) => minutesIn(b) - minutesIn(a));
 		return { ...summary, closure: "timeOff", timeOffLabel: longest?.timeOff.label ?? null };
 	}
 

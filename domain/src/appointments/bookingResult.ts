@@ -34,7 +34,7 @@ const STATUS_FIELDS = findFieldGroups("appointments", [
 function getAction({ originalRecord, status, repeat, fields }: BookingRequest): BookingAction {
 	if (status) return status;
 	if (!originalRecord || repeat) return "booked";
-	return fields?.start ? "moved" : "updated";
+	return fields?.start || fields?.memberId !== undefined ? "moved" : "updated";
 }
 
 function getActionUndo(
@@ -44,7 +44,7 @@ function getActionUndo(
 ): readonly Change[] {
 	if (action === "booked" || action === "updated") return inverse;
 	if (action === "moved")
-		return restrictUndo(afterAction, inverse, ["start", "completedAt", "occurredAt"]);
+		return restrictUndo(afterAction, inverse, ["start", "memberId", "completedAt", "occurredAt"]);
 	return [
 		...restrictUndo(
 			afterAction,

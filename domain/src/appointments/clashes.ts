@@ -2,15 +2,17 @@ import type { Book } from "../book/book";
 import { applyChanges, type Change } from "../book/changes";
 import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
-import type { Instant, Interval } from "../calendar/interval";
+import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
+import { hasSameMember } from "../records/teamMember";
 import {
 	byStart,
 	holdsSlot,
-	overlapping,
+	listMemberAppointments,
 	shardsInOrder,
 	sortedShard,
 	type Appointments,
+	type Slot,
 } from "./lookup";
 
 export interface Clash {
@@ -19,12 +21,14 @@ export interface Clash {
 	conflictingAppointment: Appointment;
 }
 
-/** The first appointment that holds any of this time, other than `span.id` itself. */
+/** The same person's first appointment that holds any of `slot`, other than `slot.id` itself. */
 export function findClash(
 	appointments: Appointments,
-	span: Interval & { id?: string },
+	slot: Slot & { id?: string },
 ): Appointment | undefined {
-	return overlapping(appointments, span).find((other) => other.id !== span.id && holdsSlot(other));
+	return listMemberAppointments(appointments, slot).find(
+		(other) => other.id !== slot.id && holdsSlot(other),
+	);
 }
 
 /** Where two devices booked one time, the later appointment is flagged with the earlier one. */
@@ -38,10 +42,11 @@ export function flaggedClash(
 
 export function takesNewTime(
 	before: Appointment | undefined,
-	after: Interval & Pick<Appointment, "status">,
+	after: Slot & Pick<Appointment, "status">,
 ): boolean {
 	if (!holdsSlot(after)) return false;
-	return !before || !holdsSlot(before) || after.start < before.start || after.end > before.end;
+	if (!before || !holdsSlot(before) || !hasSameMember(before, after)) return true;
+	return after.start < before.start || after.end > before.end;
 }
 
 /**
@@ -62,29 +67,36 @@ export function clashMadeBy(book: Book, changes: readonly Change[]): Clash | und
 	return undefined;
 }
 
-/** Those that begin before an earlier one has ended, and the latest end of all. */
-function sweep(
+/** By `memberId`, the latest end of that person's appointments. */
+type LatestEnds = ReadonlyMap<string | null, Instant>;
+
+/** Finds those of `inOrder` that begin before an earlier one of the same person has ended. */
+function scanForClashes(
 	inOrder: readonly Appointment[],
-	takenUntil: Instant,
-): { flagged: Appointment[]; takenUntil: Instant } {
+	earlierEnds: LatestEnds,
+): { flagged: Appointment[]; latestEnds: LatestEnds } {
 	const flagged: Appointment[] = [];
+	const latestEnds = new Map(earlierEnds);
 	for (const appointment of inOrder.filter(holdsSlot)) {
-		if (appointment.start < takenUntil) flagged.push(appointment);
-		if (appointment.end > takenUntil) takenUntil = appointment.end;
+		const latestEnd = latestEnds.get(appointment.memberId) ?? "";
+		if (appointment.start < latestEnd) flagged.push(appointment);
+		if (appointment.end > latestEnd) latestEnds.set(appointment.memberId, appointment.end);
 	}
-	return { flagged, takenUntil };
+	return { flagged, latestEnds };
 }
 
-const sweepShard = memoizeByReference((shard: Shard<Appointment>) => sweep(sortedShard(shard), ""));
+const scanShard = memoizeByReference((shard: Shard<Appointment>) =>
+	scanForClashes(sortedShard(shard), new Map()),
+);
 
 /** Every flagged appointment in the book, in order. */
 export function allClashes(appointments: Appointments): Clash[] {
-	let takenUntil = "";
+	let latestEnds: LatestEnds = new Map();
 	return shardsInOrder(appointments).flatMap(([month, shard]) => {
-		const spillsIn = takenUntil > month;
-		const swept = spillsIn ? sweep(sortedShard(shard), takenUntil) : sweepShard(shard);
-		takenUntil = swept.takenUntil;
-		return swept.flagged.flatMap((appointment) => {
+		const spillsIn = [...latestEnds.values()].some((end) => end > month);
+		const scan = spillsIn ? scanForClashes(sortedShard(shard), latestEnds) : scanShard(shard);
+		latestEnds = scan.latestEnds;
+		return scan.flagged.flatMap((appointment) => {
 			const conflictingAppointment = flaggedClash(appointments, appointment);
 			return conflictingAppointment ? { appointment, conflictingAppointment } : [];
 		});

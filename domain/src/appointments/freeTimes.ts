@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { hoursOn, workingSpansOn } from "../calendar/availability";
+import { listWorkingIntervals } from "../calendar/availability";
 import { MINUTE_MS, MINUTES_IN_DAY, minutesOf } from "../calendar/clock";
 import {
 	toLocalDate,
@@ -11,7 +11,11 @@ import {
 	type Day,
 } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
-import { holdsSlot, overlapping, startingIn } from "./lookup";
+import { getCalendar, type Calendar } from "../calendar/memberCalendar";
+import type { Assigned } from "../records/teamMember";
+import { listQualifiedMembers } from "../team/assignment";
+import { compareStrings } from "../text/order";
+import { holdsSlot } from "./lookup";
 
 const OFFERED = 6;
 const OFFERED_ON_REQUESTED_DAY = 3;
@@ -19,7 +23,7 @@ const OFFERED_ON_OTHER_DAY = 2;
 const DAYS_SEARCHED = 60;
 const SHORT_VISIT_MIN = 30;
 
-export interface SlotQuery {
+export interface SlotQuery extends Assigned {
 	/** The appointment being moved, whose own time is free. */
 	id?: string;
 	start: Instant;
@@ -36,26 +40,29 @@ function cleanupMs(book: Book, lines: SlotQuery["services"]): number {
 }
 
 /** The starts, in milliseconds, of the cancelled and no-show appointments on `day`. */
-function listFreedStarts(book: Book, day: Day): number[] {
-	return startingIn(book.appointments, spanOfDays(day))
+function listFreedStarts(calendar: Calendar, day: Day): number[] {
+	return calendar
+		.listAppointments(spanOfDays(day))
 		.filter((appointment) => !holdsSlot(appointment))
 		.map(({ start }) => Date.parse(start));
 }
 
 /** Each start on that day, in milliseconds and in order, at which the visit fits. */
 function listFittingStarts(book: Book, day: Day, query: Omit<SlotQuery, "start">): number[] {
+	const calendar = getCalendar(book, query.memberId);
 	const length = query.minutes * MINUTE_MS;
 	const cleanup = cleanupMs(book, query.services);
-	const taken = overlapping(book.appointments, spanOfDays(day))
+	const taken = calendar
+		.listAppointments(spanOfDays(day))
 		.filter((other) => holdsSlot(other) && other.id !== query.id)
 		.map((other) => ({
 			from: Date.parse(other.start),
 			to: Date.parse(other.end) + cleanupMs(book, other.services),
 		}));
 	// Without these, a gap that fits exactly could fall between two slots.
-	const offSlotStarts = [...taken.map(({ to }) => to), ...listFreedStarts(book, day)];
+	const offSlotStarts = [...taken.map(({ to }) => to), ...listFreedStarts(calendar, day)];
 
-	return workingSpansOn(book, day).flatMap((span) => {
+	return listWorkingIntervals(calendar, day).flatMap((span) => {
 		const [opens, closes] = [Date.parse(span.start), Date.parse(span.end)];
 		const starts = new Set(offSlotStarts.filter((start) => start >= opens));
 		for (let slot = opens; slot < closes; slot += book.owner.slotMinutes * MINUTE_MS)
@@ -122,7 +129,10 @@ export function findFreeTimesNear(book: Book, query: SlotQuery, now: Instant): I
 		const nearestFirst = listNearestStarts(book, day, query, now);
 		if (day === requestedDay) {
 			// The requested start and freed starts need no spacing.
-			const preferredStarts = [Date.parse(query.start), ...listFreedStarts(book, day)];
+			const preferredStarts = [
+				Date.parse(query.start),
+				...listFreedStarts(getCalendar(book, query.memberId), day),
+			];
 			offered = nearestFirst.filter((start) => preferredStarts.includes(start)).slice(0, OFFERED);
 		}
 		offered = addSpacedStarts(offered, nearestFirst, query, maxCount);
@@ -149,6 +159,30 @@ export function findFreeTimesOnBothSides(book: Book, query: SlotQuery, now: Inst
 	]);
 }
 
+/** A free start in one person's calendar. */
+export interface MemberStart {
+	memberId: string;
+	start: Instant;
+}
+
+/** The earliest free starts from the day of `query` on, among those who do its services. */
+export function findEarliestTeamStarts(book: Book, query: SlotQuery, now: Instant): MemberStart[] {
+	const members = listQualifiedMembers(book, query.services);
+	const firstDay = toLocalDate(query.start > now ? query.start : now);
+	const offers: MemberStart[] = [];
+	for (let offset = 0; offset <= DAYS_SEARCHED && offers.length < OFFERED; offset++) {
+		const day = shiftDay(firstDay, offset);
+		for (const { id: memberId } of members) {
+			const starts = listFittingStarts(book, day, { ...query, memberId }).filter(
+				(start) => start >= Date.parse(now),
+			);
+			const spacedStarts = toSortedInstants(addSpacedStarts([], starts, query, OFFERED));
+			offers.push(...spacedStarts.map((start) => ({ memberId, start })));
+		}
+	}
+	return offers.sort((a, b) => compareStrings(a.start, b.start)).slice(0, OFFERED);
+}
+
 /** The default start of a new appointment on `day`: the first at which `visit` fits, if any. */
 export function findFirstFreeStart(
 	book: Book,
@@ -169,6 +203,8 @@ export function findFirstFreeStart(
 	);
 	return instantAt(
 		day,
-		isToday ? nextSlot : minutesOf(hoursOn(book.owner, day)?.start ?? workStart),
+		isToday
+			? nextSlot
+			: minutesOf(getCalendar(book, visit.memberId).getWorkingHours(day)?.start ?? workStart),
 	);
 }

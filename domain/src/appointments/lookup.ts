@@ -5,9 +5,13 @@ import { shiftInstant, type Instant, type Interval } from "../calendar/interval"
 import type { Appointment } from "../records/appointment";
 import { toMonthShardKey } from "../records/declaration";
 import { limits } from "../records/limits";
+import { hasSameMember, type Assigned } from "../records/teamMember";
 import { compareStrings } from "../text/order";
 
 export type Appointments = Table<Appointment>;
+
+/** A time in one person's calendar. */
+export type Slot = Interval & Assigned;
 
 const LONGEST_VISIT_MIN = limits.servicesPerAppointment * limits.maxDurationMin;
 const END_OF_TIME: Instant = "9999-12-31T00:00:00.000Z";
@@ -80,6 +84,11 @@ function reachOf({ start, end }: Interval): Interval {
 /** Appointments of any status that overlap the span, in order. */
 export function overlapping(appointments: Appointments, span: Interval): Appointment[] {
 	return startingIn(appointments, reachOf(span)).filter(({ end }) => end > span.start);
+}
+
+/** Appointments of any status that overlap `slot` in the same person's calendar, in order. */
+export function listMemberAppointments(appointments: Appointments, slot: Slot): Appointment[] {
+	return overlapping(appointments, slot).filter((other) => hasSameMember(other, slot));
 }
 
 /** The first and last shard that `overlapping` looks in. */

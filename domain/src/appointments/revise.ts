@@ -12,6 +12,8 @@ export type TypedLine = Omit<AppointmentService, "durationMin"> & { durationMin:
 /** What the owner can set on an appointment. Its end and price follow from these. */
 export interface BookingFields {
 	clientId: string | null;
+	/** The owner is null or `OWNER_MEMBER_ID`. */
+	memberId?: string | null;
 	start: Instant;
 	services: readonly TypedLine[];
 	/** Null charges the sum of the services. */
@@ -30,9 +32,9 @@ export function spanOfLines(start: Instant, lines: readonly TypedLine[]): Interv
 }
 
 export function fieldsOf(appointment: Appointment): BookingFields {
-	const { clientId, start, services, notes, paymentMethod, tipCents } = appointment;
+	const { clientId, memberId, start, services, notes, paymentMethod, tipCents } = appointment;
 	const customPriceCents = getCustomPrice(appointment);
-	return { clientId, start, services, customPriceCents, notes, paymentMethod, tipCents };
+	return { clientId, memberId, start, services, customPriceCents, notes, paymentMethod, tipCents };
 }
 
 function assemble(

@@ -1,10 +1,17 @@
 import * as z from "zod/mini";
 import { toLocalDate, daysBetween, sameTimeInDays, shiftDayByMonths } from "../calendar/days";
-import type { Instant, Interval } from "../calendar/interval";
+import type { Instant } from "../calendar/interval";
 import { repeatWeeksSchema, type Appointment } from "../records/appointment";
 import { wholeNumber } from "../records/fields";
 import { limits } from "../records/limits";
-import { holdsSlot, isScheduled, overlapping, startingFrom, type Appointments } from "./lookup";
+import {
+	holdsSlot,
+	isScheduled,
+	listMemberAppointments,
+	startingFrom,
+	type Appointments,
+	type Slot,
+} from "./lookup";
 
 export const repeatSchema = z.object({
 	everyWeeks: repeatWeeksSchema,
@@ -61,14 +68,14 @@ export function isLaterScheduledDate(appointment: Appointment, other: Appointmen
 	);
 }
 
-/** The appointment that prevents saving `stored`, or a new one, at `interval` in either scope. */
+/** The appointment that prevents saving `stored`, or a new one, in `slot` in either scope. */
 export function findBlockingAppointment(
 	appointments: Appointments,
 	stored: Appointment | undefined,
-	interval: Interval,
+	slot: Slot,
 ): Appointment | undefined {
-	const isMoved = stored !== undefined && stored.start !== interval.start;
-	return overlapping(appointments, interval)
+	const isMoved = stored !== undefined && stored.start !== slot.start;
+	return listMemberAppointments(appointments, slot)
 		.filter((other) => other.id !== stored?.id && holdsSlot(other))
 		.find((other) => !(isMoved && isLaterScheduledDate(stored, other)));
 }

@@ -4,6 +4,7 @@ import { isSameValue } from "../book/equality";
 import { listHoursConflicts, type HoursConflict } from "../calendar/availability";
 import { overlaps, type Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
+import { hasSameMember } from "../records/teamMember";
 import { findClash, takesNewTime } from "./clashes";
 import { movedTo } from "./revise";
 
@@ -35,13 +36,17 @@ export type DateDecisions = Readonly<Record<string, DateDecision>>;
 
 export type DecisionError = { kind: "choiceRequired" | "timeRequired" } | ClashReason;
 
-/** The edits of `proposed` at the time of `stored`, without longer services if those do not fit. */
+function sharesSlot(a: Appointment, b: Appointment): boolean {
+	return hasSameMember(a, b) && overlaps(a, b);
+}
+
+/** The edits of `proposed` in the slot of `stored`, without longer services if those do not fit. */
 function keepStoredTime(
 	stored: Appointment,
 	proposed: Appointment,
 	fits: (appointment: Appointment) => boolean,
 ): Appointment {
-	const withEdits = movedTo(proposed, stored.start);
+	const withEdits = { ...movedTo(proposed, stored.start), memberId: stored.memberId };
 	if (!takesNewTime(stored, withEdits) || fits(withEdits)) return withEdits;
 	const { end, services, priceCents, customPrice } = stored;
 	return { ...withEdits, end, services, priceCents, customPrice };
@@ -62,7 +67,7 @@ export function placeSeriesDates(
 
 	const findReason = (date: Appointment): ConflictReason | undefined => {
 		const conflictingAppointment =
-			findClash(otherAppointments, date) ?? placedDates.find((other) => overlaps(other, date));
+			findClash(otherAppointments, date) ?? placedDates.find((other) => sharesSlot(other, date));
 		if (conflictingAppointment) return { kind: "clash", conflictingAppointment };
 		return listHoursConflicts(book, date).find(
 			(conflict) => !agreedConflicts.some((agreed) => isSameValue(agreed, conflict)),
@@ -78,7 +83,7 @@ export function placeSeriesDates(
 
 	const conflicts = blockedDates.map(({ appointment, reason }) => {
 		const stored = book.appointments.get(appointment.id);
-		const canKeep = stored && !placedDates.some((other) => overlaps(other, stored));
+		const canKeep = stored && !placedDates.some((other) => sharesSlot(other, stored));
 		const keptAppointment = canKeep
 			? keepStoredTime(stored, appointment, (date) => !findReason(date))
 			: null;

@@ -40,11 +40,11 @@ export function createSeriesDates(
 	pattern: SeriesPattern,
 	starts: readonly Instant[],
 ): ValidationResult<Appointment>[] {
-	const { seriesId, everyWeeks, clientId, services, customPriceCents, notes } = pattern;
+	const { seriesId, everyWeeks, clientId, memberId, services, customPriceCents, notes } = pattern;
 	return starts.flatMap((start) => {
 		const id = getNewDateId(book.appointments, pattern, toLocalDate(start));
 		if (!id) return [];
-		const fields = { clientId, start, services, customPriceCents, notes };
+		const fields = { clientId, memberId, start, services, customPriceCents, notes };
 		return createAppointment(context, fields, { id, seriesId, seriesEveryWeeks: everyWeeks });
 	});
 }

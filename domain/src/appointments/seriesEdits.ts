@@ -18,13 +18,13 @@ export interface DateEdit {
 	after: Appointment;
 }
 
-const sharedFieldNames = ["clientId", "services", "customPriceCents", "notes"] as const;
+const sharedFieldNames = ["clientId", "memberId", "services", "customPriceCents", "notes"] as const;
 type SharedFieldName = (typeof sharedFieldNames)[number];
 type SharedFields = Pick<SeriesPattern, SharedFieldName>;
 
 function getSharedFields(date: Appointment): SharedFields {
-	const { clientId, services, notes } = date;
-	return { clientId, services, customPriceCents: getCustomPrice(date), notes };
+	const { clientId, memberId, services, notes } = date;
+	return { clientId, memberId, services, customPriceCents: getCustomPrice(date), notes };
 }
 
 function hasSameField(name: SharedFieldName, a: SharedFields, b: SharedFields): boolean {
@@ -86,6 +86,7 @@ function applyFieldEdit(
 	const followsPrice = follows("customPriceCents") && !isOwn("services");
 	return {
 		clientId: follows("clientId") ? newFields.clientId : fields.clientId,
+		memberId: follows("memberId") ? newFields.memberId : fields.memberId,
 		services: follows("services")
 			? applyServiceEdit(fields.services, edit, context)
 			: fields.services,

@@ -37,6 +37,7 @@ export function derivePattern(seriesId: string, dates: NonEmptyList<Appointment>
 		id: getPatternId(seriesId),
 		seriesId,
 		clientId: findCommonest(dates, ({ clientId }) => clientId).clientId,
+		memberId: findCommonest(dates, ({ memberId }) => memberId).memberId,
 		start: instantAt(day, minutes),
 		everyWeeks,
 		services: findCommonest(dates, ({ services }) => getLinesKey(services)).services,

@@ -1,13 +1,15 @@
-import { allScheduled } from "../appointments/lookup";
+import { allScheduled, type Slot } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import type { Appointment } from "../records/appointment";
-import type { OpenHours, Owner } from "../records/owner";
+import type { OpenHours } from "../records/owner";
+import { getMemberId } from "../records/teamMember";
 import type { TimeOff } from "../records/timeOff";
+import { listMembers } from "../team/members";
 import { endMinutesOf, minutesOf } from "./clock";
 import { toLocalDate, daysBetween, daysFrom, instantAt, weekdayOf, type Day } from "./days";
 import { minutesIn, overlaps, type Interval } from "./interval";
+import { appliesToMember, getCalendar, type Calendar, type CalendarSource } from "./memberCalendar";
 
-export type Schedule = Pick<Book, "owner" | "timeOff">;
 export type TimeOffSpan = Interval & { timeOff: TimeOff };
 
 /** Why booking a time needs the owner's say-so. */
@@ -18,12 +20,6 @@ export type HoursConflict =
 
 function spanOn(day: Day, { start, end }: OpenHours): Interval {
 	return { start: instantAt(day, minutesOf(start)), end: instantAt(day, endMinutesOf(end)) };
-}
-
-/** Null on a closed day. */
-export function hoursOn(owner: Owner, day: Day): OpenHours | null {
-	const hours = owner.weekHours?.[weekdayOf(day)];
-	return hours === "closed" ? null : (hours ?? { start: owner.workStart, end: owner.workEnd });
 }
 
 export function timeOffOn(all: readonly TimeOff[], day: Day): TimeOffSpan[] {
@@ -69,28 +65,34 @@ export function withoutSpans(
 }
 
 /** The day's working hours less its time off, in order. */
-export function workingSpansOn({ owner, timeOff }: Schedule, day: Day): readonly Interval[] {
-	const hours = hoursOn(owner, day);
-	return hours ? withoutSpans([spanOn(day, hours)], timeOffOn(timeOff.all(), day)) : [];
+export function listWorkingIntervals(calendar: Calendar, day: Day): readonly Interval[] {
+	const hours = calendar.getWorkingHours(day);
+	return hours ? withoutSpans([spanOn(day, hours)], timeOffOn(calendar.timeOff, day)) : [];
 }
 
-/** Every reason that booking `span` needs confirmation, most significant first. */
-export function listHoursConflicts({ owner, timeOff }: Schedule, span: Interval): HoursConflict[] {
-	const conflicts = listTimeOffDuring(timeOff.all(), span).map((record): HoursConflict => ({
+/** Everyone's working intervals on `day`. Those of two people may overlap. */
+export function workingSpansOn(book: CalendarSource, day: Day): Interval[] {
+	return listMembers(book).flatMap(({ id }) => listWorkingIntervals(getCalendar(book, id), day));
+}
+
+/** Every reason that booking `slot` needs confirmation, most significant first. */
+export function listHoursConflicts(book: CalendarSource, slot: Slot): HoursConflict[] {
+	const calendar = getCalendar(book, slot.memberId);
+	const conflicts = listTimeOffDuring(calendar.timeOff, slot).map((record): HoursConflict => ({
 		kind: "timeOff",
 		timeOff: record,
 	}));
-	const day = toLocalDate(span.start);
-	const hours = hoursOn(owner, day);
+	const day = toLocalDate(slot.start);
+	const hours = calendar.getWorkingHours(day);
 	if (!hours) return [{ kind: "closed" }, ...conflicts];
 
 	const open = spanOn(day, hours);
-	const isOutside = span.start < open.start || span.end > open.end;
+	const isOutside = slot.start < open.start || slot.end > open.end;
 	return isOutside ? [...conflicts, { kind: "outsideHours", hours }] : conflicts;
 }
 
-export function hoursConflict(schedule: Schedule, span: Interval): HoursConflict | null {
-	return listHoursConflicts(schedule, span)[0] ?? null;
+export function hoursConflict(book: CalendarSource, slot: Slot): HoursConflict | null {
+	return listHoursConflicts(book, slot)[0] ?? null;
 }
 
 /** The scheduled appointments that fall in this time off. */
@@ -99,6 +101,8 @@ export function coveredBy(
 	{ appointments }: Pick<Book, "appointments">,
 ): Appointment[] {
 	return allScheduled(appointments).filter(
-		(appointment) => listTimeOffDuring([timeOff], appointment).length > 0,
+		(appointment) =>
+			appliesToMember(timeOff, getMemberId(appointment)) &&
+			listTimeOffDuring([timeOff], appointment).length > 0,
 	);
 }

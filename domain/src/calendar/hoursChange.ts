@@ -2,14 +2,14 @@ import { isScheduled, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import type { Appointment } from "../records/appointment";
 import type { Owner } from "../records/owner";
-import { hoursOn } from "./availability";
+import { getOpenHours } from "./hoursHistory";
 import { endMinutesOf, minutesOf } from "./clock";
 import { toLocalDate, wallMinutesOf } from "./days";
 import { type Instant, minutesIn } from "./interval";
 
 function isExcludedByChange(appointment: Appointment, owner: Owner, editedOwner: Owner): boolean {
 	const day = toLocalDate(appointment.start);
-	const [before, after] = [hoursOn(owner, day), hoursOn(editedOwner, day)];
+	const [before, after] = [getOpenHours(owner, day), getOpenHours(editedOwner, day)];
 	if (!before) return false;
 	if (!after) return true;
 

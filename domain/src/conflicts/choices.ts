@@ -26,7 +26,7 @@ function hasTwoTexts({ current, other, differingGroups }: ConflictEntry): boolea
 		.some(([path]) => [current, other].every((record) => record && getFieldValue(record, path)));
 }
 
-/** True if one device completed the visit and the other moved it. */
+/** True if one device completed the visit and the other moved it or handed it over. */
 export function isMoveOfCompletedVisit(entry: ConflictEntry): boolean {
 	return (
 		entry.kind === "appointments" &&
@@ -49,7 +49,11 @@ export function appliesToEntry(
 		case "keepBoth":
 			return entry.differingGroups.some(isTextGroup);
 		case "bookOtherTime":
-			return isMoveOfCompletedVisit(entry) && String(entry.other?.start) > now;
+			return (
+				isMoveOfCompletedVisit(entry) &&
+				entry.other?.start !== entry.current?.start &&
+				String(entry.other?.start) > now
+			);
 		case "restore":
 			return entry.state === "deleted";
 		case "delete":

@@ -75,6 +75,7 @@ function planBookingAtOtherTime({ now, newId }: EditContext, entry: ConflictEntr
 	return put("appointments", {
 		id: deriveId("conflict booking", entry.conflict.id),
 		clientId: moved.clientId,
+		memberId: moved.memberId,
 		start: moved.start,
 		end: moved.end,
 		services: moved.services.map((line) => ({ ...line, id: newId() })),

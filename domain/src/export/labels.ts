@@ -3,6 +3,7 @@ import type { Status, Tender } from "../records/appointment";
 import type { ExpenseCategory } from "../records/expense";
 import type { FollowUpMark } from "../records/followUpMark";
 import type { MessageKind, ThemeChoice } from "../records/owner";
+import type { TeamMember } from "../records/teamMember";
 
 type HeaderKey =
 	| "name"
@@ -56,6 +57,8 @@ type HeaderKey =
 	| "type"
 	| "recipient"
 	| "appointment"
+	| "member"
+	| "commission"
 	| "product"
 	| "quantity";
 
@@ -69,6 +72,7 @@ export interface ExportLabels {
 	deletedSupply: string;
 	formatHeader(key: HeaderKey): string;
 	formatTemplateHeader(kind: MessageKind): string;
+	formatMember(member: TeamMember): string;
 	formatStatus(status: Status): string;
 	formatPaymentMethod(method: Tender | null): string;
 	formatEntryType(type: AccountEntryType): string;

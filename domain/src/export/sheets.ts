@@ -2,9 +2,8 @@ import { minutesOfLines, namesOfLines } from "../appointments/lines";
 import { isCompleted, type Appointments } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { memoizeByReference } from "../book/memoize";
-import { hoursOn } from "../calendar/availability";
 import { clockTimeAt } from "../calendar/clock";
-import { toLocalDate, wallMinutesOf, weekdayOf, weekOf, type Day } from "../calendar/days";
+import { toLocalDate, wallMinutesOf } from "../calendar/days";
 import { getNetExpenseCents } from "../finance/expenses";
 import type { CsvCell } from "../csv/write";
 import { getAccount } from "../payments/accounts";
@@ -15,10 +14,12 @@ import type { RecordOf } from "../records/collections";
 import { messageKinds, type Owner } from "../records/owner";
 import type { SupplyUse } from "../records/supply";
 import { computeStock } from "../supplies/stock";
+import { hasTeam } from "../team/members";
 import { foldText } from "../text/clean";
 import type { ExportLabels } from "./labels";
 import { definePaymentSheets } from "./paymentSheets";
 import type { SheetType } from "./sheetTypes";
+import { createHoursColumns, createMemberColumn, defineTeamSheets } from "./teamSheets";
 
 export type SheetColumn<T> = readonly [header: string, getCell: (record: T) => CsvCell];
 
@@ -28,7 +29,6 @@ export interface Sheet<T> {
 }
 
 const LIST_SEPARATOR = " · ";
-const MONDAY_TO_SUNDAY = weekOf("2024-01-01", 1);
 
 const toMajorUnits = (cents: number): number => cents / 100;
 const formatTime = (instant: string): string => clockTimeAt(wallMinutesOf(instant));
@@ -76,16 +76,10 @@ export function defineSheets(
 			)
 			.join(LIST_SEPARATOR);
 	};
-	const createHoursColumn = (day: Day): SheetColumn<Owner> => [
-		labels.formatWeekday(weekdayOf(day)),
-		(owner) => {
-			const hours = hoursOn(owner, day);
-			return hours ? `${hours.start}–${hours.end}` : labels.closed;
-		},
-	];
 
 	return {
 		...definePaymentSheets(book, labels),
+		...defineTeamSheets(book, labels),
 		clients: {
 			getSortKey: getNameSortKey,
 			columns: [
@@ -192,6 +186,7 @@ export function defineSheets(
 			getSortKey: ({ firstDay, startTime }) => firstDay + startTime,
 			columns: [
 				[formatHeader("name"), ({ label }) => label],
+				...(hasTeam(book) ? [createMemberColumn(book, labels)] : []),
 				[formatHeader("firstDay"), ({ firstDay }) => firstDay],
 				[formatHeader("lastDay"), ({ lastDay }) => lastDay],
 				[formatHeader("start"), ({ startTime }) => startTime],
@@ -227,7 +222,7 @@ export function defineSheets(
 				[formatHeader("business"), ({ businessName }) => businessName],
 				[formatHeader("email"), ({ email }) => email],
 				currencyColumn,
-				...MONDAY_TO_SUNDAY.map(createHoursColumn),
+				...createHoursColumns(labels, (owner: Owner) => owner),
 				[formatHeader("slotMinutes"), ({ slotMinutes }) => slotMinutes],
 				[formatHeader("theme"), ({ theme }) => labels.formatTheme(theme)],
 				...messageKinds.map((kind): SheetColumn<Owner> => [

@@ -3,6 +3,7 @@ import { endOfLines } from "../appointments/lines";
 import * as field from "./fields";
 import { limits } from "./limits";
 import { supplyUseSchema } from "./supply";
+import { assigneeSchema } from "./teamMember";
 
 export const statuses = ["scheduled", "completed", "cancelled", "no_show"] as const;
 export const paymentMethods = ["cash", "card", "transfer", "other"] as const;
@@ -33,6 +34,7 @@ export const appointmentSchema = z
 	.object({
 		id: field.id,
 		clientId: field.id,
+		memberId: assigneeSchema,
 		start: field.instant,
 		end: field.instant,
 		status: z.enum(statuses),

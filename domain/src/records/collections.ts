@@ -4,11 +4,13 @@ import { endOfLines } from "../appointments/lines";
 import { accountEntrySchema } from "./accountEntry";
 import { appointmentSchema } from "./appointment";
 import { clientSchema } from "./client";
+import { commissionRateSchema } from "./commissionRate";
 import { createConflictSchema } from "./conflict";
 import { declareRecord, type Declaration } from "./declaration";
 import { expenseSchema } from "./expense";
 import { followUpMarkSchema } from "./followUpMark";
 import { messageKinds, ownerSchema } from "./owner";
+import { payoutSchema } from "./payout";
 import { productSaleSchema } from "./productSale";
 import { refundSchema } from "./refund";
 import { salonShareSchema } from "./salonShare";
@@ -16,7 +18,9 @@ import { seriesPatternSchema } from "./seriesPattern";
 import { serviceSchema } from "./service";
 import { stockMovementSchema } from "./stockMovement";
 import { supplySchema } from "./supply";
+import { teamMemberSchema } from "./teamMember";
 import { timeOffSchema } from "./timeOff";
+import { pastHoursSchema } from "./weeklyHours";
 
 // Fields that share a validation rule must share a group, so that every merged record is valid.
 const editableRecords = {
@@ -30,9 +34,12 @@ const editableRecords = {
 	}),
 	clients: declareRecord(clientSchema),
 	services: declareRecord(serviceSchema),
+	teamMembers: declareRecord(teamMemberSchema),
+	pastHours: declareRecord(pastHoursSchema, { reportsConflicts: false }),
 	appointments: declareRecord(appointmentSchema, {
 		dateField: "start",
 		fieldGroups: [
+			["start", "memberId"],
 			["services", "priceCents", "customPrice"],
 			["status", "completedAt", "supplyUse", "feeCents"],
 			["paymentMethod", "paymentParts", "paysLater"],
@@ -87,6 +94,11 @@ const editableRecords = {
 		fallbacks: { method: "other" },
 	}),
 	refunds: declareRecord(refundSchema, { dateField: "occurredAt", fallbacks: { method: "other" } }),
+	commissionRates: declareRecord(commissionRateSchema),
+	payouts: declareRecord(payoutSchema, {
+		dateField: "lastDay",
+		fieldGroups: [["firstDay", "lastDay", "lines"]],
+	}),
 };
 
 // The book, storage, sync and the API's routes all work from this one list.

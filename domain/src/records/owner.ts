@@ -4,6 +4,7 @@ import { isCurrencyCode } from "../money/currencies";
 import { phoneSchema } from "./client";
 import * as field from "./fields";
 import { limits } from "./limits";
+import { openHoursSchema, weekHoursSchema } from "./weeklyHours";
 
 export const themeChoices = ["light", "dark", "system"] as const;
 export const messageKinds = ["reminder", "comeBack", "birthday"] as const;
@@ -11,10 +12,6 @@ export const messageKinds = ["reminder", "comeBack", "birthday"] as const;
 export const currencySchema = z
 	.string()
 	.check(z.trim(), z.toUpperCase(), z.refine(isCurrencyCode, field.problem("currencyUnknown")));
-
-const openHoursSchema = z
-	.object({ start: field.clockTime, end: field.clockTime })
-	.check(field.ruleOn("end", "endBeforeStart", ({ start, end }) => endsAfter(start, end)));
 
 const templateSchema = field.paragraphs(limits.templateLength, "templateTooLong");
 
@@ -31,10 +28,7 @@ export const ownerSchema = z
 		workEnd: field.clockTime,
 		slotMinutes: field.wholeNumber(5, 60, "invalid"),
 		theme: z.enum(themeChoices),
-		/** Sunday first. A null day keeps `workStart` and `workEnd`. */
-		weekHours: field.orNull(
-			z.array(z.nullable(z.union([openHoursSchema, z.literal("closed")]))).check(z.length(7)),
-		),
+		weekHours: weekHoursSchema,
 		/** A null template is the app's own wording. */
 		templates: field.orNull(
 			z.object({ reminder: templateSchema, comeBack: templateSchema, birthday: templateSchema }),

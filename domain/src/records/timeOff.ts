@@ -6,6 +6,8 @@ import * as field from "./fields";
 export const timeOffSchema = z
 	.object({
 		id: field.id,
+		/** Null is everyone's. */
+		memberId: field.orNull(field.id),
 		label: field.blankAsNull(field.title),
 		firstDay: field.day,
 		/** Null goes on for good. */

@@ -2,8 +2,9 @@ import {
 	coveredBy,
 	hoursConflict,
 	timeOffOn,
-	workingSpansOn,
+	listWorkingIntervals,
 } from "../../src/calendar/availability";
+import { getCalendar } from "../../src/calendar/memberCalendar";
 import { buildBook, buildOwner, buildTimeOff } from "../builders";
 import {
 	buildAppointmentAt,
@@ -58,7 +59,7 @@ test("overlapping time off is subtracted from working time once", () => {
 	const book = buildBook({
 		timeOff: [lunch, buildTimeOff({ startTime: "12:30", endTime: "15:00" })],
 	});
-	expect(workingSpansOn(book, "2027-01-07").map(formatSpan)).toEqual([
+	expect(listWorkingIntervals(getCalendar(book, null), "2027-01-07").map(formatSpan)).toEqual([
 		"09:00-12:00",
 		"15:00-18:00",
 	]);

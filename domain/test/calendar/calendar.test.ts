@@ -1,4 +1,5 @@
-import { hoursConflict, workingSpansOn } from "../../src/calendar/availability";
+import { hoursConflict, listWorkingIntervals } from "../../src/calendar/availability";
+import { getCalendar } from "../../src/calendar/memberCalendar";
 import {
 	toLocalDate,
 	instantAt,
@@ -51,14 +52,13 @@ describe("with Sundays closed, short Saturdays and lunch off", () => {
 	});
 
 	test("working time leaves out lunch and closed days", () => {
-		const hours = workingSpansOn(book, "2027-01-09").map(({ start, end }) => [
-			wallMinutesOf(start) / 60,
-			wallMinutesOf(end) / 60,
-		]);
+		const hours = listWorkingIntervals(getCalendar(book, null), "2027-01-09").map(
+			({ start, end }) => [wallMinutesOf(start) / 60, wallMinutesOf(end) / 60],
+		);
 		expect(hours).toEqual([
 			[10, 12],
 			[13, 14],
 		]);
-		expect(workingSpansOn(book, "2027-01-10")).toEqual([]);
+		expect(listWorkingIntervals(getCalendar(book, null), "2027-01-10")).toEqual([]);
 	});
 });

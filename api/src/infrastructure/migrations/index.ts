@@ -6,6 +6,7 @@ import { seriesPatterns } from "./005-series-patterns";
 import { storageUsage } from "./006-storage-usage";
 import { payments } from "./007-payments";
 import { expenseParts } from "./008-expense-parts";
+import { team } from "./009-team";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
@@ -18,4 +19,5 @@ export const migrations: Migration[] = [
 	storageUsage,
 	payments,
 	expenseParts,
+	team,
 ];

@@ -48,8 +48,11 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		supplyUse: JSONB,
 		createdAt: DATE,
 	},
+	teamMembers: { name: TEXT, serviceIds: JSONB, hours: JSONB, archived: BOOLEAN, createdAt: DATE },
+	pastHours: { memberId: UUID, lastDay: DATEONLY, hours: JSONB },
 	appointments: {
 		clientId: UUID,
+		memberId: UUID,
 		start: DATE,
 		end: DATE,
 		status: TEXT,
@@ -74,6 +77,7 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 	seriesPatterns: {
 		seriesId: UUID,
 		clientId: UUID,
+		memberId: UUID,
 		start: DATE,
 		everyWeeks: INTEGER,
 		services: JSONB,
@@ -90,6 +94,7 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 	},
 	stockMovements: { supplyId: UUID, reason: TEXT, delta: DOUBLE, occurredAt: DATE },
 	timeOff: {
+		memberId: UUID,
 		label: TEXT,
 		firstDay: DATEONLY,
 		lastDay: DATEONLY,
@@ -137,6 +142,14 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		appointmentId: UUID,
 		productSaleId: UUID,
 		note: TEXT,
+		occurredAt: DATE,
+	},
+	commissionRates: { memberId: UUID, firstDay: DATEONLY, basisPoints: INTEGER },
+	payouts: {
+		memberId: UUID,
+		firstDay: DATEONLY,
+		lastDay: DATEONLY,
+		lines: JSONB,
 		occurredAt: DATE,
 	},
 	conflicts: {

@@ -21,15 +21,25 @@ const SHEET_ICONS: Record<SheetType, IconName> = {
 	refunds: "arrow-undo-outline",
 	expenses: "receipt-outline",
 	salonShares: "pie-chart-outline",
+	teamMembers: "id-card-outline",
+	commissionRates: "trending-up-outline",
+	payouts: "cash-outline",
+	pastHours: "time-outline",
 	timeOff: "cafe-outline",
 	followUpMarks: "notifications-outline",
 	owner: "settings-outline",
 };
 
+const HIDDEN_WHEN_EMPTY = ["teamMembers", "commissionRates", "payouts", "pastHours"] as const;
+
 export function ExportList(): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
 	const { progressStore, exportSheet } = useExport();
+	const hiddenKinds: SheetType[] = HIDDEN_WHEN_EMPTY.filter((kind) => book[kind].size === 0);
+	const kinds = (Object.keys(SHEET_ICONS) as SheetType[]).filter(
+		(kind) => !hiddenKinds.includes(kind),
+	);
 	const describeSheet = (kind: SheetType): string =>
 		kind === "owner"
 			? t("transfer.settingsHint")
@@ -47,7 +57,7 @@ export function ExportList(): ReactNode {
 				</Panel>
 				<Panel title={t("transfer.files")}>
 					<RowGroup>
-						{(Object.keys(SHEET_ICONS) as SheetType[]).map((kind) => (
+						{kinds.map((kind) => (
 							<ListRow
 								key={kind}
 								icon={SHEET_ICONS[kind]}

@@ -44,7 +44,7 @@ function toFields({
 	weekdays,
 	allDay,
 	hours,
-}: TimeOffDraft): Omit<TimeOff, "id" | "updatedAt"> {
+}: TimeOffDraft): Omit<TimeOff, "id" | "memberId" | "updatedAt"> {
 	const { start, end } = allDay ? ALL_DAY_HOURS : hours;
 	return {
 		label,

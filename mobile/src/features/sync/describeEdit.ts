@@ -9,6 +9,7 @@ import type { RejectedEdit } from "../../store/appStore.types";
 import {
 	formatClientName,
 	formatFieldValue,
+	formatMemberName,
 	getFieldLabel,
 	type DisplayContext,
 } from "./fieldDisplays";
@@ -29,10 +30,12 @@ export function getRecordTitle(context: DisplayContext, { kind, id, record }: Ch
 		const detail = "status" in shown ? format.dayAndTime(shown.start) : kindName;
 		return `${formatClientName(shown.clientId, context)} · ${detail}`;
 	}
-	if ("name" in shown) return shown.name;
+	if ("name" in shown) return shown.name ?? kindName;
 	if ("category" in shown)
 		return `${t(`finance.categories.${shown.category}`)} · ${format.date(shown.date)}`;
-	if ("firstDay" in shown) return `${shown.label ?? kindName} · ${format.date(shown.firstDay)}`;
+	if ("label" in shown) return `${shown.label ?? kindName} · ${format.date(shown.firstDay)}`;
+	if ("memberId" in shown && shown.memberId)
+		return `${formatMemberName(shown.memberId, context)} · ${kindName}`;
 	if ("firstMonth" in shown) return `${kindName} · ${format.month(shown.firstMonth)}`;
 	return kindName;
 }

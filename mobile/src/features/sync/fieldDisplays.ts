@@ -1,15 +1,21 @@
 import type { Book } from "@halfmoon/domain/book/book";
 import { minutesOf } from "@halfmoon/domain/calendar/clock";
+import { listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
 import { findClientName } from "@halfmoon/domain/conflicts/conflictGroups";
+import { sumOf } from "@halfmoon/domain/money/sum";
 import type { AppointmentService, PaymentPart, Tender } from "@halfmoon/domain/records/appointment";
 import type { RecordOf, RecordType } from "@halfmoon/domain/records/collections";
 import type { MessageKind } from "@halfmoon/domain/records/owner";
 import type { SupplyUse } from "@halfmoon/domain/records/supply";
+import { OWNER_MEMBER_ID } from "@halfmoon/domain/records/teamMember";
+import type { WeeklyHours } from "@halfmoon/domain/records/weeklyHours";
 import { getFieldValue } from "@halfmoon/domain/sync/fieldGroups";
 import type { FieldValues } from "@halfmoon/domain/sync/version";
+import { getMember } from "@halfmoon/domain/team/members";
 import type { Locale } from "../../localization/locale";
 import type { TextKey } from "../../localization/translator";
 import { serviceColors } from "../../theme/tokens";
+import { getMemberName } from "../team/memberName";
 
 export interface DisplayContext extends Pick<Locale, "t" | "format"> {
 	book: Book;
@@ -22,12 +28,12 @@ type FieldDisplay<Value> = readonly [
 	label: TextKey | ((context: DisplayContext, key: string) => string),
 	formatValue: Formatter<Value>,
 	/** What null means, if not "empty". */
-	nullText?: TextKey,
+	nullText?: TextKey | ((context: DisplayContext) => string),
 ];
 
 /** A new collection or field is a type error until it has a label and a format. */
 type FieldDisplays = {
-	[K in Exclude<RecordType, "conflicts" | "followUpMarks">]: {
+	[K in Exclude<RecordType, "conflicts" | "followUpMarks" | "pastHours">]: {
 		[Field in Exclude<keyof RecordOf<K>, "id" | "createdAt" | "updatedAt">]: FieldDisplay<
 			NonNullable<RecordOf<K>[Field]>
 		>;
@@ -48,6 +54,29 @@ const formatClockTime: Formatter<string> = (time, { format }) => format.clock(mi
 export function formatClientName(id: string, { t, book }: DisplayContext): string {
 	return findClientName(book, id) ?? t("clients.deleted");
 }
+
+export function formatMemberName(id: string, { t, book }: DisplayContext): string {
+	return getMemberName(t, getMember(book, id));
+}
+
+const assigneeDisplay: FieldDisplay<string> = [
+	"sync.kinds.teamMembers",
+	formatMemberName,
+	(context) => formatMemberName(OWNER_MEMBER_ID, context),
+];
+
+const formatWeeklyHours: Formatter<WeeklyHours> = (
+	{ workStart, workEnd, weekHours },
+	{ t, format },
+) => {
+	const exceptions = listWeekdaysFrom(1).flatMap((weekday) => {
+		const hours = weekHours?.[weekday];
+		if (!hours) return [];
+		const text = hours === "closed" ? t("settings.dayModes.closed") : format.hours(hours);
+		return `${format.weekday(weekday, "short")} · ${text}`;
+	});
+	return [format.hours({ start: workStart, end: workEnd }), ...exceptions].join("\n");
+};
 
 const formatServiceLines: Formatter<AppointmentService[]> = (lines, { t, format }) =>
 	lines
@@ -136,7 +165,37 @@ const fieldDisplays: FieldDisplays = {
 		cleanupMin: ["sync.fields.cleanup", formatMinutes, "common.none"],
 		supplyUse: ["business.suppliesUsed", formatSupplyUse, "common.none"],
 	},
+	teamMembers: {
+		name: ["common.name", formatText],
+		serviceIds: [
+			"booking.services",
+			(ids, { book }) => ids.flatMap((id) => book.services.get(id)?.name ?? []).join(", "),
+			"sync.allServices",
+		],
+		hours: ["settings.workingHours", formatWeeklyHours, "sync.salonHours"],
+		archived: ["business.archived", formatBoolean],
+	},
+	commissionRates: {
+		memberId: assigneeDisplay,
+		firstDay: ["settings.firstDay", formatDay],
+		basisPoints: [
+			"sync.kinds.commissionRates",
+			(points, { format }) => format.percent(points / 10_000, 2),
+		],
+	},
+	payouts: {
+		memberId: assigneeDisplay,
+		firstDay: ["settings.firstDay", formatDay],
+		lastDay: ["settings.lastDay", formatDay],
+		lines: [
+			"finance.amount",
+			(lines, { format }) =>
+				format.money(sumOf(lines, (line) => line.commissionCents + line.tipCents)),
+		],
+		occurredAt: ["common.date", formatInstant],
+	},
 	appointments: {
+		memberId: assigneeDisplay,
 		clientId: ["booking.client", formatClientName],
 		start: ["booking.start", formatInstant],
 		end: ["settings.until", formatInstant],
@@ -159,6 +218,7 @@ const fieldDisplays: FieldDisplays = {
 		supplyUse: ["sync.fields.suppliesUsed", formatSupplyUse, "common.none"],
 	},
 	seriesPatterns: {
+		memberId: assigneeDisplay,
 		seriesId: ["booking.standing", formatBoolean],
 		clientId: ["booking.client", formatClientName],
 		start: ["booking.start", formatInstant],
@@ -182,6 +242,7 @@ const fieldDisplays: FieldDisplays = {
 		occurredAt: ["common.date", formatInstant],
 	},
 	timeOff: {
+		memberId: ["sync.kinds.teamMembers", formatMemberName, "sync.everyone"],
 		label: ["common.name", formatText],
 		firstDay: ["settings.firstDay", formatDay],
 		lastDay: ["settings.lastDay", formatDay, "sync.noEnd"],
@@ -267,5 +328,5 @@ export function formatFieldValue(
 	const [name = path, key = ""] = path.split(".");
 	const [, formatValue, nullText = "sync.emptyValue"] = findDisplay(kind, name) ?? [];
 	const text = getFieldValue(record, path) !== null && formatValue?.(record[name], context, key);
-	return text || context.t(nullText);
+	return text || (typeof nullText === "string" ? context.t(nullText) : nullText(context));
 }

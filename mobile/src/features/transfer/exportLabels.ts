@@ -1,6 +1,7 @@
 import type { ExportLabels } from "@halfmoon/domain/export/labels";
 import type { Locale } from "../../localization/locale";
 import type { TextKey } from "../../localization/translator";
+import { getMemberName } from "../team/memberName";
 
 export function createExportLabels({ t, format }: Locale): ExportLabels {
 	// Every row repeats the same few keys, and an i18n-js lookup costs more than the rest of the row.
@@ -20,6 +21,7 @@ export function createExportLabels({ t, format }: Locale): ExportLabels {
 		deletedSupply: t("transfer.deletedSupply"),
 		formatHeader: (key) => t(`transfer.headers.${key}`),
 		formatTemplateHeader: (kind) => `${t("messages.message")}: ${t(`messages.kinds.${kind}`)}`,
+		formatMember: (member) => getMemberName(translateKey, member),
 		formatStatus: (status) => translateKey(`booking.status.${status}`),
 		formatPaymentMethod: (method) => translateKey(`finance.methods.${method ?? "none"}`),
 		formatEntryType: (type) => translateKey(`ledger.types.${type}`),

@@ -53,6 +53,10 @@ export const sync = {
 	originalWording: "The original wording",
 	deletedSupply: "Deleted supply",
 	stockReasons: { adjustment: "Adjustment", restock: "Restock" },
+	ownerName: "Owner",
+	everyone: "Everyone",
+	allServices: "All services",
+	salonHours: "The salon's hours",
 	kinds: {
 		owner: "Settings",
 		clients: "Client",
@@ -68,6 +72,10 @@ export const sync = {
 		accountEntries: "Account entry",
 		productSales: "Product sale",
 		refunds: "Refund",
+		teamMembers: "Team member",
+		pastHours: "Earlier working hours",
+		commissionRates: "Commission",
+		payouts: "Payout",
 		salonShares: "Salon's share",
 	},
 	fields: {

@@ -56,6 +56,10 @@ export const sync: Dictionary["sync"] = {
 	originalWording: "El texto original",
 	deletedSupply: "Insumo eliminado",
 	stockReasons: { adjustment: "Ajuste", restock: "Reposición" },
+	ownerName: "Titular",
+	everyone: "Todo el equipo",
+	allServices: "Todos los servicios",
+	salonHours: "El horario del salón",
 	kinds: {
 		owner: "Ajustes",
 		clients: "Cliente",
@@ -71,6 +75,10 @@ export const sync: Dictionary["sync"] = {
 		accountEntries: "Movimiento de cuenta",
 		productSales: "Venta de producto",
 		refunds: "Reembolso",
+		teamMembers: "Profesional",
+		pastHours: "Horario anterior",
+		commissionRates: "Comisión",
+		payouts: "Liquidación",
 		salonShares: "Parte del salón",
 	},
 	fields: {
