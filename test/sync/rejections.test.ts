@@ -1,4 +1,4 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { put, remove } from "@halfmoon/domain/book/changes";
 import { buildAppointment, buildClient } from "../../domain/test/builders";
 import { createApiError } from "../standIns/memoryBook";
 import { createDevicePair, isWrite, MINUTE } from "./harness";
@@ -121,4 +121,18 @@ test("an edit that would bring back a deleted client shows her before it is acce
 	a.api.offline = true;
 	await a.edit("appointments", booking, { notes: "Chrome" });
 	expect(a.get("clients", client)).toMatchObject({ name: client.name });
+});
+
+test("discarding the edit of a deleted client sends the rest of its action", async () => {
+	const { a, b, serverBook, discardEdit } = await createRejectingPair();
+	const booking = buildAppointment({ clientId: client.id, start: "2027-02-03T10:00Z" });
+	const newClient = buildClient();
+	await b.add("appointments", booking);
+	a.api.offline = true;
+	await b.commit([remove("clients", client.id), remove("appointments", booking.id)]);
+	await a.commit([put("clients", { ...client, name: "Bad" }), put("clients", newClient)]);
+	await a.reconnect();
+	await discardEdit();
+	expect(a.state().rejected).toEqual([]);
+	expect(serverBook.get("clients", newClient.id)).toMatchObject({ name: newClient.name });
 });

@@ -3,7 +3,7 @@ import { getBackoffMs } from "../backoff";
 import { MAX_BATCH_BYTES } from "./queue/actionQueue";
 import { attachDependencies } from "./queue/dependencies";
 import type { QueuedAction } from "./queue/queuedAction";
-import { mergeRejectedActions } from "./queue/rejections";
+import { recordRejection } from "./queue/rejections";
 import { selectBatch } from "./queue/selectBatch";
 import { receiveVersions } from "./receiveVersions";
 import type { PushResult, Remote } from "./remote";
@@ -149,7 +149,6 @@ export class Pusher {
 			if (!action.dependencies) attachDependencies(database, [action]);
 			return;
 		}
-		queue.table.set({ ...action, error });
-		mergeRejectedActions(queue);
+		recordRejection(queue, action, error);
 	}
 }

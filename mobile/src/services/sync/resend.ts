@@ -1,6 +1,6 @@
 // After the server is restored from a backup, each device sends back the versions that it lost.
 
-import type { Interval } from "@halfmoon/domain/calendar/interval";
+import type { Instant, Interval } from "@halfmoon/domain/calendar/interval";
 import { isRecordType } from "@halfmoon/domain/records/collections";
 import {
 	copyFieldGroups,
@@ -36,10 +36,16 @@ export function createResendWrite(held: Version): Write {
 	};
 }
 
-/** True if the write that set `group` in `source` also set some field of `version`. */
-function includesWrite(version: Version, source: Version, group: FieldGroup): boolean {
+function getEarliestFieldTime(version: Version): Instant | undefined {
+	return listFieldGroups(version.kind)
+		.map((group) => getFieldTime(version, group))
+		.sort()[0];
+}
+
+/** True if `group` of `source` still has the value that both it and `other` started from. */
+function isUnedited(source: Version, other: Version, group: FieldGroup): boolean {
 	const time = getFieldTime(source, group);
-	return listFieldGroups(version.kind).some((other) => getFieldTime(version, other) === time);
+	return [source, other].every((version) => getEarliestFieldTime(version) === time);
 }
 
 /**
@@ -56,7 +62,7 @@ function listLostFields(held: Version, received: Version): string[] {
 			(group) =>
 				getFieldTime(held, group) > getFieldTime(received, group) ||
 				(group.some((path) => differingFields.includes(path)) &&
-					!includesWrite(received, held, group)),
+					!isUnedited(held, received, group)),
 		)
 		.flat();
 }
@@ -65,7 +71,7 @@ function listLostFields(held: Version, received: Version): string[] {
 function buildDivergedBase(held: Version, received: Version): FieldValues {
 	const { kind, record } = held;
 	if (!record || !received.record || !isRecordType(kind)) return {};
-	const seenGroups = listFieldGroups(kind).filter((group) => includesWrite(held, received, group));
+	const seenGroups = listFieldGroups(kind).filter((group) => isUnedited(received, held, group));
 	return copyFieldGroups(kind, record, received.record, seenGroups);
 }
 

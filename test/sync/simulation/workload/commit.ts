@@ -20,13 +20,26 @@ function createUser(world, { appStore }, action) {
 	};
 }
 
-function listEdits(book, changes) {
+function wasDeleted({ actions, serverRows }, key) {
+	return (
+		serverRows.some((row) => row.key === key && !row.version.record) ||
+		actions.some(
+			({ outcome, edits }) =>
+				outcome !== "failed" && edits.some((edit) => edit.key === key && !edit.after),
+		)
+	);
+}
+
+/** The first change to a derived record edits its derived values, unless it re-creates the record. */
+function listEdits(history, book, changes) {
 	const lastChanges = new Map(changes.map((change) => [getRecordKey(change), change]));
 	return Array.from(lastChanges, ([key, { kind, id, record, derivedRecord }]) => ({
 		kind,
 		id,
 		key,
-		before: findRecord(book, kind, id) ?? derivedRecord ?? null,
+		before:
+			findRecord(book, kind, id) ??
+			(derivedRecord && !wasDeleted(history, key) ? derivedRecord : null),
 		after: record,
 	}));
 }
@@ -45,7 +58,7 @@ export async function commitAction(world, phone, name, planner, options = {}) {
 	function runPlanner(book, context) {
 		action.intent = {};
 		const plan = planner(user, book, context);
-		action.edits = "error" in plan ? [] : listEdits(book, plan);
+		action.edits = "error" in plan ? [] : listEdits(history, book, plan);
 		action.book = book;
 		action.tick = history.nextTick();
 		action.seenStamp = phone.polledStamp;

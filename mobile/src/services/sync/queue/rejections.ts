@@ -7,6 +7,7 @@ import {
 	listDifferingFields,
 } from "@halfmoon/domain/sync/fieldGroups";
 import { getRecordKey } from "@halfmoon/domain/sync/version";
+import type { ActionErrorBody } from "@halfmoon/domain/wire/messages";
 import { splitByBatchLimit, type ActionQueue } from "./actionQueue";
 import type { QueuedAction, QueuedWrite } from "./queuedAction";
 
@@ -86,6 +87,24 @@ export function mergeRejectedActions(queue: ActionQueue): void {
 		queue.table.delete(id);
 		queue.table.set(combined);
 	}
+}
+
+/** An invalid dependency is not the owner's edit, so the action is sent again without it. */
+export function recordRejection(
+	queue: ActionQueue,
+	action: QueuedAction,
+	error: ActionErrorBody,
+): void {
+	const invalidKey = error.code === "invalid" && error.record && getRecordKey(error.record);
+	const dependencies = action.dependencies?.filter(
+		(dependency) => getRecordKey(dependency) !== invalidKey,
+	);
+	if (dependencies?.length !== action.dependencies?.length) {
+		queue.table.set({ ...action, dependencies });
+		return;
+	}
+	queue.table.set({ ...action, error });
+	mergeRejectedActions(queue);
 }
 
 export function retryActions(queue: ActionQueue, actions: readonly QueuedAction[]): void {
