@@ -199,6 +199,19 @@ const flows = {
 			tap("Save", byButton(/25%/)),
 		],
 	},
+	"a client's account": {
+		records: { appointments: [buildCompletedAppointment(ana, -1, "10:00", { paysLater: true })] },
+		steps: [
+			(page) => openClientDetail(page, "Ana Test"),
+			tap(/^Owes/, byGroup("Owes: $40.00")),
+			tap("Collect", "Collect"),
+			fill({ Amount: "15" }),
+			tap("Save", byGroup("Owes: $25.00")),
+			tap("Sell a product", "Product sale"),
+			fill({ Product: "Cuticle oil", "Price each": "8" }),
+			tap("Save", byGroup("Cuticle oil")),
+		],
+	},
 	"hours and time off": {
 		records: { appointments: buildPair(1) },
 		steps: [

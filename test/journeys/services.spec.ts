@@ -88,7 +88,7 @@ test("repricing changes only future appointments without a custom price", async 
 	await pressButton(page, "Save");
 	await pressButton(getDialog(page, "Reprice 1 future appointment?"), "Use the new price");
 	await openClientDetail(page, "Ana Test");
-	await expect(getButton(page, /Gel nails/)).toHaveText([/\$50.00/, /\$30.00/, /\$40.00/]);
+	await expect(getButton(page, /Gel nails/)).toHaveText([/\$30.00/, /\$50.00/, /\$40.00/]);
 });
 
 test("a second service of the same name shows a warning", async ({ page, openBook }) => {

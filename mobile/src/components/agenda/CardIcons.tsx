@@ -9,9 +9,9 @@ export const warningStyles = {
 	rejected: { icon: "cloud-offline", tone: "error" },
 } as const;
 
-export const markStyles = {
+const markStyles = {
 	alert: { name: "alert-circle", tone: "error" },
-	debt: { name: "cash", tone: "goldText" },
+	debt: { name: "pricetag", tone: "goldText" },
 	deposit: { name: "wallet-outline", tone: "muted" },
 } as const;
 

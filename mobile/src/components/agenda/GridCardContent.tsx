@@ -1,7 +1,7 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { wallMinutesOf } from "@halfmoon/domain/calendar/days";
 import type { Interval } from "@halfmoon/domain/calendar/interval";
-import { Fragment, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { clamp } from "react-native-reanimated";
 import { useLocale } from "../../context/LocaleContext";
@@ -13,7 +13,7 @@ import { ClashBadge } from "../appointments/AppointmentBadges";
 import { SyncErrorBadge } from "../sync/SyncErrorBadge";
 import { layout } from "../ui/layout";
 import { Hint, Text } from "../ui/Text";
-import { DetailIcons, MarkIcons, markStyles, StatusIcons } from "./CardIcons";
+import { DetailIcons, MarkIcons, StatusIcons } from "./CardIcons";
 import { MARKER_CLEARANCE } from "./FreedMarkerButton";
 
 /** The card heights, at font scale 1, from which each further part of the content fits. */
@@ -53,7 +53,8 @@ export function WideCardContent({
 	const strongVariant = fits("regularText") ? "label" : "tag";
 	const markerStyle = hasMarker && styles.besideMarker;
 	const iconSize = fits("regularText") ? 14 : 11;
-	const labelledMarks = marks.filter((mark) => fits("thirdRow") && mark !== "deposit");
+	const hasAlertRow = fits("thirdRow") && marks.includes("alert");
+	const inlineMarks = hasAlertRow ? marks.filter((mark) => mark !== "alert") : marks;
 
 	return (
 		<>
@@ -71,7 +72,7 @@ export function WideCardContent({
 				>
 					{clientName}
 				</Text>
-				<MarkIcons marks={marks.filter((mark) => !labelledMarks.includes(mark))} size={iconSize} />
+				<MarkIcons marks={inlineMarks} size={iconSize} />
 				<DetailIcons entry={entry} size={iconSize} />
 				<StatusIcons entry={entry} size={iconSize} />
 				{!fits("secondRow") && (
@@ -99,21 +100,12 @@ export function WideCardContent({
 					{fits("badge") && warning === "rejected" && <SyncErrorBadge id={appointment.id} />}
 				</View>
 			)}
-			{labelledMarks.length > 0 && (
+			{hasAlertRow && (
 				<View style={[styles.row, markerStyle]}>
-					{labelledMarks.map((mark) => (
-						<Fragment key={mark}>
-							<MarkIcons marks={[mark]} size={iconSize} />
-							<Text
-								{...singleLine}
-								variant="label"
-								tone={markStyles[mark].tone}
-								style={styles.markLabel}
-							>
-								{t(`clients.marks.${mark}`)}
-							</Text>
-						</Fragment>
-					))}
+					<MarkIcons marks={["alert"]} size={iconSize} />
+					<Text {...singleLine} variant="label" tone="error" style={layout.shrink}>
+						{t("clients.marks.alert")}
+					</Text>
 				</View>
 			)}
 		</>
@@ -165,6 +157,5 @@ const styles = StyleSheet.create({
 	besideMarker: { marginRight: MARKER_CLEARANCE },
 	price: { flexGrow: 1, flexShrink: 0 },
 	trailing: { flexShrink: 0, marginLeft: "auto" },
-	markLabel: { flexShrink: 1, marginRight: space.xs },
 	mediumName: { marginTop: 2, fontSize: 12 },
 });

@@ -10,6 +10,7 @@ import { Button } from "../ui/Button";
 import { FigureRow, Headline } from "../ui/Figures";
 import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
+import { Hint } from "../ui/Text";
 import { EntryButton } from "./EntryButton";
 
 function getBalanceState({ debtCents, creditCents }: Account): "debt" | "credit" | "settled" {
@@ -39,6 +40,7 @@ export function AccountSummary({ clientId }: { clientId: string }): ReactNode {
 						value={format.money(amountCents)}
 					/>
 				))}
+				{account.heldCents > 0 && <Hint>{t("payments.heldHint")}</Hint>}
 				{state === "debt" && (
 					<View style={layout.wrap}>
 						<EntryButton

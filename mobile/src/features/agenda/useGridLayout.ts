@@ -29,8 +29,9 @@ export function useGridLayout(
 	{ width, height }: Size,
 ): GridLayout {
 	const [layOutColumn] = useState(createColumnLayoutCache);
-	// A balance is only right once every month is loaded.
-	const debtorIds = useBookIsWhole() ? getDebtorIds(book) : undefined;
+	// Debts are summed as months load, which spreads the work, but are only right once all have.
+	const loadedDebtorIds = getDebtorIds(book);
+	const debtorIds = useBookIsWhole() ? loadedDebtorIds : undefined;
 	const layouts = useMemo(
 		() => columns.map((column) => layOutColumn(book, column, debtorIds)),
 		[book, columns, debtorIds, layOutColumn],

@@ -1,4 +1,4 @@
-import type { Planner } from "@halfmoon/domain/book/changes";
+import type { Change, Planner } from "@halfmoon/domain/book/changes";
 import type { FieldErrors } from "@halfmoon/domain/records/problems";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
@@ -23,7 +23,10 @@ export interface DraftControls<Draft extends FieldValues> {
 	/** Changes a field that is picked rather than typed. */
 	set<Name extends FieldPath<Draft>>(name: Name, value: FieldPathValue<Draft, Name>): void;
 	/** Commits `planner`, or sets its validation errors on the form. Resolves to true on success. */
-	commitPlan(planner: Planner<FieldErrors>): Promise<boolean>;
+	commitPlan(
+		planner: Planner<FieldErrors>,
+		onCommit?: (undoChanges: readonly Change[]) => void,
+	): Promise<boolean>;
 	/** Runs a save or a deletion, once however often it is tapped, and leaves if it answers true. */
 	finish(action: () => Promise<boolean | undefined>, leave?: () => void): Promise<void>;
 }
@@ -49,7 +52,7 @@ export function useDraft<Draft extends FieldValues>(initial: Draft): DraftContro
 			form.setValue(name, value, { shouldDirty: true });
 			form.clearErrors(name);
 		},
-		commitPlan: async (planner) => {
+		commitPlan: async (planner, onCommit) => {
 			const outcome = await commit(planner);
 			if (outcome?.ok === false) {
 				showFieldErrors(form, outcome.error);
@@ -60,6 +63,7 @@ export function useDraft<Draft extends FieldValues>(initial: Draft): DraftContro
 					notify(`${t("common.notSaved")}. ${t(`problems.${problem}`)}`);
 				}
 			}
+			if (outcome?.ok) onCommit?.(outcome.undo);
 			return outcome?.ok ?? false;
 		},
 		finish: (action, leave = navigation.goBack) =>

@@ -1,11 +1,5 @@
 import type { Book } from "@halfmoon/domain/book/book";
-import {
-	type Change,
-	type EditContext,
-	inverseOf,
-	type Plan,
-	type Planner,
-} from "@halfmoon/domain/book/changes";
+import type { Change, EditContext, Plan, Planner } from "@halfmoon/domain/book/changes";
 import { changedFields } from "@halfmoon/domain/book/edit";
 import type { Day } from "@halfmoon/domain/calendar/days";
 import { includeNewClient, type NewClient } from "@halfmoon/domain/clients/newClient";
@@ -66,19 +60,8 @@ export function useMoneyEditor<
 	const [initialDraft] = useState(options.initialDraft);
 	const controls = useDraft(initialDraft);
 
-	const commitWithUndo = async (
-		planner: Planner<FieldErrors>,
-		message: string,
-	): Promise<boolean> => {
-		let undoChanges: Change[] = [];
-		const isCommitted = await controls.commitPlan((book, context) => {
-			const plan = planner(book, context);
-			if (!("error" in plan)) undoChanges = inverseOf(book, plan);
-			return plan;
-		});
-		if (isCommitted) showUndoSnackbar(message, undoChanges);
-		return isCommitted;
-	};
+	const commitWithUndo = (planner: Planner<FieldErrors>, message: string): Promise<boolean> =>
+		controls.commitPlan(planner, (undoChanges) => showUndoSnackbar(message, undoChanges));
 
 	const commitDraft = async (): Promise<boolean> => {
 		const draft = controls.form.getValues();

@@ -6,6 +6,7 @@ export const payments = {
 	settled: "Nothing owed",
 	balanceLabels: { debt: "Owes", credit: "Credit", settled: "Balance" },
 	held: "%{amount} held as a deposit",
+	heldHint: "A deposit is kept for its visit. The statement's balance includes it.",
 	total: "Total",
 	depositFor: "Deposit for %{day}",
 	statement: "Statement",

@@ -8,6 +8,7 @@ export const payments: Dictionary["payments"] = {
 	settled: "No debe nada",
 	balanceLabels: { debt: "Debe", credit: "Saldo a favor", settled: "Saldo" },
 	held: "%{amount} de anticipo",
+	heldHint: "El anticipo se guarda para su visita. El saldo de los movimientos lo incluye.",
 	total: "Total",
 	depositFor: "Anticipo para el %{day}",
 	statement: "Movimientos",
