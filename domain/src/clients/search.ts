@@ -3,27 +3,23 @@ import type { Shard, Table } from "../book/table";
 import type { Client } from "../records/client";
 import { cleanFigures, cleanLine, foldText } from "../text/clean";
 import { compareStrings, toNaturalSortKey } from "../text/order";
-import { dialable } from "./clients";
+import { matchesPhone, parseSearchPhone } from "./phoneSearch";
 
-const SHORTEST_WHOLE_NUMBER = 7;
-
-function extractDigits(phone: string): string {
-	return dialable(phone).replace("+", "");
-}
+const PHONE_TOKEN = /^[\d+().-]+$/;
 
 /** Folded, with a space before each word and no apostrophes: "O'Neil-Díaz" is " oneil diaz". */
-function wordsOf(text: string): string {
+function toSearchWords(text: string): string {
 	return ` ${foldText(text).replace(/'/g, "").replace(/[-,.]/g, " ")}`;
 }
 
 const indexShard = memoizeByReference((shard: Shard<Client>) =>
 	[...shard.values()].map((client) => {
-		const words = wordsOf(client.name);
+		const words = toSearchWords(client.name);
 		return {
 			client,
 			words,
 			sortKey: toNaturalSortKey(words),
-			digits: extractDigits(client.phone ?? ""),
+			phone: parseSearchPhone(client.phone ?? ""),
 		};
 	}),
 );
@@ -43,34 +39,32 @@ export function buildClientFromQuery(query: string): { name: string; phone: stri
 	return looksLikePhone(query) ? { name: "", phone: query } : { name: query, phone: "" };
 }
 
-/** By name in any order, case and accents, or by phone however it is written. Best matches first. */
-export function searchClients(clients: Table<Client>, typed: string): Client[] {
-	const words = wordsOf(cleanLine(typed)).split(" ").filter(Boolean);
+function splitWords(text: string): string[] {
+	return toSearchWords(text).split(" ").filter(Boolean);
+}
+
+/** Matches by name in any order, case and accents, by phone in any format, or by both. Best first. */
+export function searchClients(clients: Table<Client>, query: string): Client[] {
+	const words = splitWords(cleanLine(query));
 	const beginnings = words.map((word) => ` ${word}`);
-	// A leading 0 is the trunk prefix, which a number stored with its country code lacks.
-	const digits = looksLikePhone(typed)
-		? extractDigits(cleanFigures(typed)).replace(/^0+(?=\d{6})/, "")
-		: "";
 	const prefix = beginnings.join("");
+
+	const tokens = cleanFigures(query).split(" ");
+	const phone = parseSearchPhone(tokens.filter((token) => PHONE_TOKEN.test(token)).join(""));
+	const nameWords = splitWords(tokens.filter((token) => !PHONE_TOKEN.test(token)).join(" "));
+
 	const prefixMatches: Client[] = [];
 	const wordMatches: Client[] = [];
 	const otherMatches: Client[] = [];
-
 	for (const entry of indexTable(clients)) {
+		const isInName = (word: string): boolean => entry.words.includes(word);
 		if (entry.words.startsWith(prefix)) prefixMatches.push(entry.client);
-		else if (beginnings.every((word) => entry.words.includes(word))) wordMatches.push(entry.client);
+		else if (beginnings.every(isInName)) wordMatches.push(entry.client);
 		else if (
-			words.every((word) => entry.words.includes(word)) ||
-			(digits && matchesPhone(entry.digits, digits))
+			words.every(isInName) ||
+			(matchesPhone(entry.phone, phone) && nameWords.every(isInName))
 		)
 			otherMatches.push(entry.client);
 	}
 	return prefixMatches.concat(wordMatches, otherMatches);
-}
-
-function matchesPhone(stored: string, typed: string): boolean {
-	return (
-		stored.includes(typed) ||
-		(stored.length >= SHORTEST_WHOLE_NUMBER && typed.endsWith(stored.replace(/^0/, "")))
-	);
 }
