@@ -80,7 +80,7 @@ test("exported clients import into another account unchanged", async ({
 	await openTab(secondDevice, "Clients");
 	await pressButton(secondDevice, "Import clients");
 	secondDevice.once("filechooser", (fileChooser) => fileChooser.setFiles(original.filePath));
-	await pressButton(secondDevice, "Choose a CSV file");
+	await pressButton(secondDevice, "Choose a file");
 	await pressButton(secondDevice, "Add 3 clients");
 	await pressButton(secondDevice, "Done");
 	await openExport(secondDevice);

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { buildClient } from "../../domain/test/builders";
+import { buildXlsxFile } from "../../domain/test/xlsx/workbooks";
 import {
 	fillFields,
 	getButton,
@@ -30,7 +31,7 @@ async function openImport(page) {
 async function openFile(page, contents) {
 	await openImport(page);
 	const fileChooser = page.waitForEvent("filechooser");
-	await pressButton(page, "Choose a CSV file");
+	await pressButton(page, "Choose a file");
 	const file = { name: "clients.csv", mimeType: "text/csv", buffer: Buffer.from(contents) };
 	await (await fileChooser).setFiles(file);
 }
@@ -69,7 +70,7 @@ test.describe("a CSV file", () => {
 		await openFile(page, generateFile(2));
 		await expect(getButton(page, "Add 2 clients")).toBeVisible();
 		await goBack(page);
-		await expect(getButton(page, "Choose a CSV file")).toBeVisible();
+		await expect(getButton(page, "Choose a file")).toBeVisible();
 		await goBack(page);
 		await expect(getHeading(page, "0 clients")).toBeVisible();
 	});
@@ -109,7 +110,6 @@ test.describe("a CSV file", () => {
 	test("uses the owner's correction of a column", async ({ page, openBook }) => {
 		await openBook();
 		await openFile(page, "Name,Shape\nAna,Almond");
-		await pressButton(page, /Columns/);
 		await openCard(page, "Shape");
 		await getRadio(page, "Notes").click();
 		await pressButton(page, "Show preview");
@@ -125,6 +125,26 @@ test.describe("a CSV file", () => {
 		await expect(getGroup(page, "Ana")).toContainText("could be two different days");
 		await getRadio(page, "April 3, 1990").click();
 		await expect(getCheckbox(page, "Ana, No phone, Birthday: April 3, 1990")).toBeChecked();
+	});
+
+	test("names the filled columns that are left out", async ({ page, openBook }) => {
+		await openBook();
+		await openFile(
+			page,
+			"Name,Phone,Email,Town,Tags\nAna Ruiz,2025550101,ana@halfmoon.test,Leeds,",
+		);
+		await expect(page.getByText("Columns left out: Email, Town", { exact: true })).toBeVisible();
+	});
+
+	test("keeps the selection and the date order after Columns", async ({ page, openBook }) => {
+		await openBook();
+		await openFile(page, "Name,Birthday\nAna,03/04/1990\nBea,");
+		await getCheckbox(page, /^Bea, /).uncheck();
+		await getRadio(page, "April 3, 1990").click();
+		await pressButton(page, /Columns/);
+		await pressButton(page, "Show preview");
+		await expect(getCheckbox(page, "Ana, No phone, Birthday: April 3, 1990")).toBeChecked();
+		await expect(getCheckbox(page, /^Bea, /)).not.toBeChecked();
 	});
 
 	test("shows progress while a long import is saved", async ({ page, openBook }) => {
@@ -162,7 +182,7 @@ test.describe("a CSV file", () => {
 	for (const [description, createContents, expectedMessage] of [
 		["it exceeds 10 MB", () => Buffer.alloc(10 * 1024 * 1024 + 1, "a"), "larger than 10 MB"],
 		["it exceeds 20,000 rows", () => generateFile(20_001), "more than 20,000 rows"],
-		["it is a renamed PDF", () => "%PDF-1.7\n1 0 obj", "not a CSV file"],
+		["it is a renamed PDF", () => "%PDF-1.7\n1 0 obj", "not an Excel or CSV file"],
 		["a quote is not closed", () => 'Name,Notes\nAna,"short\nBea,long', "quotation mark in row 2"],
 	]) {
 		test(`is rejected with the reason if ${description}`, async ({ page, openBook }) => {
@@ -174,6 +194,19 @@ test.describe("a CSV file", () => {
 			await expect(getHeading(page, "0 clients")).toBeVisible();
 		});
 	}
+});
+
+test("an .xlsx file is imported", async ({ page, openBook }) => {
+	await openBook();
+	await openFile(
+		page,
+		buildXlsxFile([
+			["Nome", "Celular"],
+			["João Lima", 11987654321],
+		]),
+	);
+	await finishImport(page, "Add 1 client");
+	await expect(getGroup(page, "João Lima")).toContainText("11987654321");
 });
 
 test.describe("phone contacts", () => {

@@ -1,6 +1,7 @@
 import { twoDigits } from "../calendar/clock";
 import { birthdaySchema } from "../records/client";
 import { cleanFigures, foldText } from "../text/clean";
+import { formatSerialDate } from "../xlsx/cellText";
 
 export type DateOrder = "dayFirst" | "monthFirst";
 
@@ -22,24 +23,26 @@ interface DateParts {
 }
 
 const MONTH_NAMES = [
-	["january", "enero"],
-	["february", "febrero"],
-	["march", "marzo"],
+	["january", "enero", "janeiro"],
+	["february", "febrero", "fevereiro"],
+	["march", "marzo", "marco"],
 	["april", "abril"],
-	["may", "mayo"],
-	["june", "junio"],
-	["july", "julio"],
+	["may", "mayo", "maio"],
+	["june", "junio", "junho"],
+	["july", "julio", "julho"],
 	["august", "agosto"],
-	["september", "septiembre", "setiembre"],
-	["october", "octubre"],
-	["november", "noviembre"],
-	["december", "diciembre"],
+	["september", "septiembre", "setiembre", "setembro"],
+	["october", "octubre", "outubro"],
+	["november", "noviembre", "novembro"],
+	["december", "diciembre", "dezembro"],
 ];
 
 const MAX_AGE = 110;
 /** Address books store an unknown year as 0000 or 1604. */
 const MIN_YEAR = 1900;
 const MIDNIGHT_SUFFIX = /[ t](0?0:00(:00(\.0+)?)?(z|\+00:?00)?|12:00(:00)? am)$/;
+/** A spreadsheet date from 1927 on that lost its format. Four digits are more likely a year. */
+const SERIAL_DATE = /^[1-9]\d{4}([.,]0+)?$/;
 const YEAR_FIRST_DATE = /^(\d{4}|-)[-/. ](\d\d?)[-/. ](\d\d?)$/;
 const COMPACT_DATE = /^(19\d\d|20\d\d|--)(\d\d)(\d\d)$/;
 const YEAR_LAST_TOKENS = /^(\d\d?|[a-z]{3,}) (\d\d?|[a-z]{3,})(?: (\d\d|\d{4}))?$/;
@@ -78,9 +81,26 @@ function buildBirthday(year: number | undefined, month: number, day: number): st
 	return birthdaySchema.safeParse(birthday).data ?? null;
 }
 
-export function parseBirthday(text: string, currentYear: number): ParsedBirthday {
-	const parts = splitDate(foldText(cleanFigures(text)).replace(MIDNIGHT_SUFFIX, ""));
-	if (!parts) return { text, dayFirst: null, monthFirst: null, isYearAmbiguous: false };
+/** Joins the cells of separate columns into text that `parseBirthday` reads in only one order. */
+export function joinDateParts(day: string, month: string, year: string): string {
+	const monthName = MONTH_NAMES[Number(month) - 1]?.[0];
+	if (/^\d+$/.test(month) && (!monthName || year.length !== 2))
+		return `${year || "-"}-${month}-${day}`;
+	return `${day} ${monthName ?? month} ${year}`.trim();
+}
+
+function normalizeDateText(text: string): string {
+	const folded = foldText(cleanFigures(text));
+	if (SERIAL_DATE.test(folded)) return formatSerialDate(parseInt(folded, 10), false) ?? folded;
+	return folded.replace(MIDNIGHT_SUFFIX, "");
+}
+
+/** A date after `maxYear` is invalid. */
+export function parseBirthday(text: string, currentYear: number, maxYear: number): ParsedBirthday {
+	const parts = splitDate(normalizeDateText(text));
+	if (!parts || Number(parts.yearText) > maxYear) {
+		return { text, dayFirst: null, monthFirst: null, isYearAmbiguous: false };
+	}
 
 	const years = listPossibleYears(parts.yearText, currentYear);
 	const isYearAmbiguous = years.length > 1;

@@ -3,7 +3,7 @@ import { validateInput } from "../records/validate";
 import { clientSchema } from "../records/client";
 import type { FieldErrors } from "../records/problems";
 import { isAmbiguous, resolveBirthday, type DateOrder, type ParsedBirthday } from "./birthdays";
-import { parsePhones } from "./phones";
+import { parseExportedPhones, parsePhones } from "./phones";
 import type { RawClient } from "./rawClients";
 
 const detailsSchema = z.pick(clientSchema, {
@@ -11,13 +11,14 @@ const detailsSchema = z.pick(clientSchema, {
 	phone: true,
 	notes: true,
 	birthday: true,
+	alert: true,
 });
 
 export type ClientDetails = z.output<typeof detailsSchema>;
 
 /** A value that could not be stored in its field. The client is still imported. */
 interface RowWarning {
-	code: "phoneInvalid" | "phoneOmitted" | "birthdayInvalid" | "birthdayAmbiguous" | "yearAmbiguous";
+	code: "phoneInvalid" | "birthdayInvalid" | "birthdayAmbiguous" | "yearAmbiguous";
 	text: string;
 }
 
@@ -46,28 +47,25 @@ function getBirthdayWarning(parsed: ParsedBirthday, birthday: string | null): Ro
 	return { code: isAmbiguous(parsed) ? "birthdayAmbiguous" : "birthdayInvalid", text };
 }
 
-/** The phone and birthday are already valid or null, so only the name or the notes can fail. */
+/** The other fields are already valid or null, so only the name or the notes can fail. */
 function getRowError(errors: FieldErrors): RowError {
 	if (errors.name === "required") return "nameMissing";
 	return errors.name ? "nameTooLong" : "notesTooLong";
 }
 
 export function buildCandidate(
-	{ rowNumber, name, phones, notes = [] }: RawClient,
+	{ rowNumber, name, phones, alert = null, notes = [], isVerbatim }: RawClient,
 	parsedBirthday: ParsedBirthday | undefined,
 	dateOrder: DateOrder | null,
 	labels: NoteLabels,
 ): Candidate {
-	const { valid, invalid, omitted } = parsePhones(phones);
+	const { valid, invalid } = isVerbatim ? parseExportedPhones(phones) : parsePhones(phones);
 	const [phone = null, ...otherPhones] = valid;
 	const noteLines = [
 		...notes,
 		...[...otherPhones, ...invalid].map((text) => `${labels.phone}: ${text}`),
 	];
-	const warnings = [
-		...invalid.map((text): RowWarning => ({ code: "phoneInvalid", text })),
-		...omitted.map((text): RowWarning => ({ code: "phoneOmitted", text })),
-	];
+	const warnings = invalid.map((text): RowWarning => ({ code: "phoneInvalid", text }));
 
 	const birthday = parsedBirthday ? resolveBirthday(parsedBirthday, dateOrder) : null;
 	const birthdayWarning = parsedBirthday && getBirthdayWarning(parsedBirthday, birthday);
@@ -76,7 +74,7 @@ export function buildCandidate(
 		noteLines.push(`${labels.birthday}: ${birthdayWarning.text}`);
 	}
 
-	const details = { name, phone, birthday, notes: noteLines.join("\n") };
+	const details = { name, phone, birthday, alert, notes: noteLines.join("\n") };
 	const result = validateInput(detailsSchema, details);
 	return result.ok
 		? { rowNumber, otherPhones, details: result.value, warnings, error: null }

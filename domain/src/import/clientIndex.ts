@@ -3,21 +3,22 @@ import { foldText } from "../text/clean";
 import type { ClientDetails } from "./candidates";
 
 /** A client is identified by name and phone or, without a phone, by all the other fields. */
-function getIdentityKey({ name, phone, birthday, notes }: ClientDetails): string {
-	return [foldText(name), ...(phone ? [getPhoneKey(phone)] : [birthday, notes])].join("\n");
+function getIdentityKey({ name, phone, birthday, alert, notes }: ClientDetails): string {
+	return [foldText(name), ...(phone ? [getPhoneKey(phone)] : [birthday, alert, notes])].join("\n");
 }
 
 /** Hash lookups for duplicate detection. */
 export class ClientIndex {
 	private readonly clientsByIdentity = new Map<string, ClientDetails[]>();
-	private readonly names = new Set<string>();
+	private readonly clientsByName = new Map<string, ClientDetails>();
 	private readonly namesWithoutPhone = new Set<string>();
 
 	addClient(client: ClientDetails): void {
 		const key = getIdentityKey(client);
 		this.clientsByIdentity.set(key, [...(this.clientsByIdentity.get(key) ?? []), client]);
 		const name = foldText(client.name);
-		this.names.add(name);
+		const namesake = this.clientsByName.get(name);
+		if (!namesake || (client.phone && !namesake.phone)) this.clientsByName.set(name, client);
 		if (!client.phone) this.namesWithoutPhone.add(name);
 	}
 
@@ -32,8 +33,13 @@ export class ClientIndex {
 		return this.findDuplicates(client).length > 0;
 	}
 
+	/** Returns the first client with this name and a phone or, if none has a phone, the first. */
+	findByName(name: string): ClientDetails | undefined {
+		return this.clientsByName.get(foldText(name));
+	}
+
 	/** True if an indexed client has the same name, and either of the two has no phone to compare. */
 	hasNameMatch({ name, phone }: ClientDetails): boolean {
-		return (phone ? this.namesWithoutPhone : this.names).has(foldText(name));
+		return (phone ? this.namesWithoutPhone : this.clientsByName).has(foldText(name));
 	}
 }

@@ -1,7 +1,9 @@
 import type { Sheet, SheetRow } from "../csv/sheet";
-import { matchColumns, type Column } from "./columnMatching";
+import { hasMajority, matchColumns, type Column } from "./columnMatching";
 import { findHeaderIndex } from "./headerRow";
 import { isClientHeader, matchHeaderRole, type ColumnRole } from "./headers";
+
+const NAME_ROLES: readonly ColumnRole[] = ["name", "firstName", "lastName", "company"];
 
 /** A parsed client file and its column mapping. */
 export interface ClientTable {
@@ -37,7 +39,7 @@ export function setColumnRole(table: ClientTable, index: number, role: ColumnRol
 }
 
 export function hasNameColumn({ columns }: ClientTable): boolean {
-	return columns.some(({ role }) => role === "name" || role === "firstName" || role === "lastName");
+	return columns.some(({ role }) => NAME_ROLES.includes(role));
 }
 
 function isRoleInferred({ header, role }: Column): boolean {
@@ -45,9 +47,27 @@ function isRoleInferred({ header, role }: Column): boolean {
 	return role !== matchHeaderRole(header);
 }
 
-/** True if the user should confirm the mapping, because no header backs some part of it. */
+/** Returns the columns whose values are not imported. */
+export function listIgnoredColumns({ columns }: ClientTable): Column[] {
+	return columns.filter(({ role }) => role === "ignored");
+}
+
+function holdsLastNames(column: Column): boolean {
+	const isFullName = (cell: string): boolean => /\s/.test(cell);
+	return column.role === "lastName" || (column.role === "name" && hasMajority(column, isFullName));
+}
+
+/** True if a column with an unknown header may hold the missing phones or last names. */
+function mayOmitMainField(table: ClientTable): boolean {
+	const hasPhones = table.columns.some(({ role }) => role === "phone");
+	if (hasPhones && table.columns.some(holdsLastNames)) return false;
+	return listIgnoredColumns(table).some(({ header }) => matchHeaderRole(header) === null);
+}
+
+/** True if the user should confirm the mapping, because it is incomplete or no header backs it. */
 export function needsColumnReview(table: ClientTable): boolean {
-	return !hasNameColumn(table) || table.columns.some(isRoleInferred);
+	if (!hasNameColumn(table) || table.columns.some(isRoleInferred)) return true;
+	return !isHalfmoonExport(table) && mayOmitMainField(table);
 }
 
 /** Detects this app's client export by its "Added to Halfmoon" header, in any language. */

@@ -1,6 +1,12 @@
 import type { SheetRow } from "../csv/sheet";
 import { isFirstNameLike, isLastNameLike, isNameLike, isPhoneLike } from "./cellTypes";
-import { isClientHeader, isContactHeader, matchHeaderRole, type ColumnRole } from "./headers";
+import {
+	isAnniversaryHeader,
+	isClientHeader,
+	isContactHeader,
+	matchHeaderRole,
+	type ColumnRole,
+} from "./headers";
 
 interface SampledColumn {
 	index: number;
@@ -16,6 +22,10 @@ export interface Column extends SampledColumn {
 
 const SAMPLE_SIZE = 20;
 
+export function prefixWithHeader({ header }: Column, value: string): string {
+	return header ? `${header}: ${value}` : value;
+}
+
 /** Omits columns that have no values. */
 function sampleColumns(headers: readonly string[], dataRows: readonly SheetRow[]): SampledColumn[] {
 	const samplesByColumn: string[][] = [];
@@ -30,7 +40,10 @@ function sampleColumns(headers: readonly string[], dataRows: readonly SheetRow[]
 		.filter(({ samples }) => samples.length > 0);
 }
 
-function hasMajority({ samples }: SampledColumn, predicate: (cell: string) => boolean): boolean {
+export function hasMajority(
+	{ samples }: SampledColumn,
+	predicate: (cell: string) => boolean,
+): boolean {
 	return samples.filter(predicate).length * 2 >= samples.length;
 }
 
@@ -51,10 +64,20 @@ function inferNameRoles(columns: readonly SampledColumn[]): Record<number, Colum
 		: { [first.index]: "name" };
 }
 
+/** "Aniversario" is the birthday only if no other header names one. */
+function matchHeaderRoles(headers: readonly string[]): (ColumnRole | null)[] {
+	const hasOtherBirthday = headers.some(
+		(header) => matchHeaderRole(header) === "birthday" && !isAnniversaryHeader(header),
+	);
+	return headers.map((header) =>
+		hasOtherBirthday && isAnniversaryHeader(header) ? "ignored" : matchHeaderRole(header),
+	);
+}
+
 /** Assigns each column a role from its header or, if the header is unknown, from its values. */
 export function matchColumns(headers: readonly string[], dataRows: readonly SheetRow[]): Column[] {
 	const columns = sampleColumns(headers, dataRows);
-	const headerRoles = headers.map(matchHeaderRole);
+	const headerRoles = matchHeaderRoles(headers);
 	const hasNameHeader = headerRoles.includes("name") || headerRoles.includes("firstName");
 	const hasOnlyUnknownHeaders = headerRoles.every((role) => role === null);
 	const unmatchedColumns = columns.filter(({ index }) => !headerRoles[index]);

@@ -5,13 +5,16 @@ import type { Client } from "../records/client";
 import { ClientIndex } from "./clientIndex";
 import type { Preview, PreviewRow } from "./preview";
 
+/** Whether the user selected or deselected a row, by `PreviewRow.key`. */
+export type RowChoices = ReadonlyMap<number, boolean>;
+
 export function isRowSelectable({ status }: PreviewRow): boolean {
-	return status === "new" || status === "nameMatch";
+	return status === "new" || status === "nameMatch" || status === "likelyRepeat";
 }
 
-/** New rows start selected and name matches unselected. `toggledIndexes` inverts that default. */
-export function isRowSelected(row: PreviewRow, toggledIndexes: ReadonlySet<number>): boolean {
-	return toggledIndexes.has(row.index) ? row.status === "nameMatch" : row.status === "new";
+/** Only new rows start selected. */
+export function isRowSelected(row: PreviewRow, rowChoices: RowChoices): boolean {
+	return isRowSelectable(row) && (rowChoices.get(row.key) ?? row.status === "new");
 }
 
 /** A sync may add some of the same clients while the preview is open. */
@@ -33,10 +36,10 @@ export function planImport(
 	{ clients }: Book,
 	{ now, newId }: EditContext,
 	{ rows, clientsSnapshot }: Preview,
-	toggledIndexes: ReadonlySet<number>,
+	rowChoices: RowChoices,
 ): Plan {
-	const selectedRows = rows.filter((row) => isRowSelected(row, toggledIndexes));
+	const selectedRows = rows.filter((row) => isRowSelected(row, rowChoices));
 	return excludeSyncedClients(selectedRows, clients, clientsSnapshot).map(({ details }) =>
-		put("clients", { id: newId(), alert: null, ...details, createdAt: now, updatedAt: now }),
+		put("clients", { id: newId(), ...details, createdAt: now, updatedAt: now }),
 	);
 }

@@ -1,7 +1,6 @@
 import type { Table } from "../book/table";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
 import type { Client } from "../records/client";
-import { limits } from "../records/limits";
 import {
 	inferDateOrder,
 	isAmbiguous,
@@ -9,10 +8,11 @@ import {
 	type AmbiguousBirthday,
 	type DateOrder,
 } from "./birthdays";
-import { buildCandidate, type Candidate, type ClientDetails, type NoteLabels } from "./candidates";
+import { buildCandidate, type Candidate, type NoteLabels } from "./candidates";
 import { ClientIndex } from "./clientIndex";
 import { isHalfmoonExport, type ClientTable } from "./clientTable";
 import { extractRawClients, type RawClient } from "./rawClients";
+import { isLikelyRepeat, mergeOrAddClient } from "./repeats";
 
 export interface FileSource {
 	table: ClientTable;
@@ -26,12 +26,15 @@ export const previewGroups = ["new", "existing", "problems"] as const;
 
 export type PreviewGroup = (typeof previewGroups)[number];
 
-/** "nameMatch" may be an existing client. "repeated" was merged into an earlier row. */
-type RowStatus = "new" | "existing" | "nameMatch" | "repeated" | "invalid";
+/**
+ * "nameMatch" may be an existing client, and "likelyRepeat" may be the client of another row.
+ * "repeated" was merged into an earlier row.
+ */
+type RowStatus = "new" | "existing" | "nameMatch" | "likelyRepeat" | "repeated" | "invalid";
 
 export interface PreviewRow extends Candidate {
-	/** The index in `Preview.rows`. */
-	index: number;
+	/** Identifies the row in its source, whatever the column mapping. */
+	key: number;
 	status: RowStatus;
 }
 
@@ -57,28 +60,6 @@ function groupRows(rows: readonly PreviewRow[]): Preview["groups"] {
 	};
 }
 
-/** Returns null if merging would lose a birthday or exceed the notes limit. */
-function mergeDetails(first: ClientDetails, second: ClientDetails): ClientDetails | null {
-	if (first.birthday && second.birthday && first.birthday !== second.birthday) return null;
-	const hasNewNotes = second.notes && !first.notes?.includes(second.notes);
-	const notes = hasNewNotes ? [first.notes, second.notes].filter(Boolean).join("\n") : first.notes;
-	if (notes && notes.length > limits.notesLength) return null;
-	return { ...first, notes, birthday: first.birthday ?? second.birthday };
-}
-
-/** Merges `details` into its duplicate in `newClients`, in place, or else adds it to that index. */
-function mergeOrAddClient(newClients: ClientIndex, details: ClientDetails): RowStatus {
-	for (const duplicate of newClients.findDuplicates(details)) {
-		const merged = mergeDetails(duplicate, details);
-		if (merged) {
-			Object.assign(duplicate, merged);
-			return "repeated";
-		}
-	}
-	newClients.addClient(details);
-	return "new";
-}
-
 function classifyCandidate(
 	{ details, otherPhones, error }: Candidate,
 	existingClients: ClientIndex,
@@ -101,8 +82,10 @@ export function* previewImport(
 		? yield* scaleProgress(0, 0.15, extractRawClients(source.table))
 		: source.contacts;
 
-	const parseTask = mapIncrementally(rawClients, ({ birthday }) =>
-		birthday ? parseBirthday(birthday, currentYear) : undefined,
+	const parseTask = mapIncrementally(rawClients, ({ birthday, isVerbatim }) =>
+		birthday
+			? parseBirthday(birthday, currentYear, isVerbatim ? Infinity : currentYear)
+			: undefined,
 	);
 	const birthdaysByRow = yield* scaleProgress(0.15, 0.35, parseTask);
 	const birthdays = birthdaysByRow.filter((birthday) => birthday !== undefined);
@@ -120,9 +103,16 @@ export function* previewImport(
 		const candidate = buildCandidate(rawClient, birthdaysByRow[index], dateOrder, labels);
 		let status = classifyCandidate(candidate, existingClients);
 		if (status === "new" && mergesRepeats) status = mergeOrAddClient(newClients, candidate.details);
-		return { ...candidate, index, status };
+		return { ...candidate, key: rawClient.rowNumber ?? index, status };
 	});
-	const rows = yield* scaleProgress(0.45, 1, classifyTask);
+	const classifiedRows = yield* scaleProgress(0.45, 0.95, classifyTask);
+
+	const repeatTask = mapIncrementally(classifiedRows, (row): PreviewRow =>
+		row.status === "new" && mergesRepeats && isLikelyRepeat(newClients, row.details)
+			? { ...row, status: "likelyRepeat" }
+			: row,
+	);
+	const rows = yield* scaleProgress(0.95, 1, repeatTask);
 
 	const ambiguousBirthday = inferredOrder ? null : (birthdays.find(isAmbiguous) ?? null);
 	return { rows, groups: groupRows(rows), ambiguousBirthday, clientsSnapshot: clients };

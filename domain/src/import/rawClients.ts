@@ -1,7 +1,9 @@
-import { getNameKey } from "../clients/duplicates";
 import { mapIncrementally, type IncrementalTask } from "../csv/incrementalTask";
+import { createBirthdayReader } from "./birthdayColumns";
 import { isHalfmoonExport, type ClientTable } from "./clientTable";
-import { isMobileHeader, isNotesHeader, type ColumnRole } from "./headers";
+import { createNameReader } from "./nameColumns";
+import { createNoteReader } from "./noteColumns";
+import { createPhoneReader } from "./phoneColumns";
 
 /** The unvalidated fields of one file row or phone contact. */
 export interface RawClient {
@@ -11,58 +13,25 @@ export interface RawClient {
 	/** Mobile numbers first. */
 	phones: readonly string[];
 	birthday: string | null;
+	alert?: string | null;
 	notes?: readonly string[];
-}
-
-const NO_BREAK_SPACE = "\u00a0";
-/** Text that means "no value". Outlook writes an empty birthday as 0/0/00. */
-const PLACEHOLDER = /^([-–—?/. ]+|0|0+[/.]0+[/.]0+|#?n\/?a|nan|none|null)$/i;
-
-function containsWords(name: string, words: string): boolean {
-	const padWords = (text: string): string => ` ${getNameKey(text.replaceAll(",", " "))} `;
-	return padWords(name).includes(padWords(words));
-}
-
-/** `name` may be the full name, which repeats the parts, or only a first name ("Nombre"). */
-function joinName(
-	leadingParts: string[],
-	name: string | undefined,
-	trailingParts: string[],
-): string {
-	if (!name) return [...leadingParts, ...trailingParts].join(" ");
-	const isMissing = (part: string): boolean => !containsWords(name, part);
-	return [...leadingParts.filter(isMissing), name, ...trailingParts.filter(isMissing)].join(" ");
+	/** The row comes from this app's export, so its values are imported as they are. */
+	isVerbatim?: boolean;
 }
 
 export function extractRawClients(table: ClientTable): IncrementalTask<RawClient[]> {
-	const columns = [
-		...table.columns.filter(({ header }) => isMobileHeader(header)),
-		...table.columns.filter(({ header }) => !isMobileHeader(header)),
-	];
-	// A value such as "Latex" needs its header, "Allergies", to make sense in the notes.
-	const noteColumns = table.columns
-		.filter(({ role }) => role === "notes")
-		.map(({ index, header }) => ({
-			index,
-			prefix: header && !isNotesHeader(header) ? `${header}: ` : "",
-		}));
-	const keepsNotesVerbatim = isHalfmoonExport(table);
+	const isVerbatim = isHalfmoonExport(table);
+	const readName = createNameReader(table.columns, isVerbatim);
+	const readPhones = createPhoneReader(table.columns);
+	const readBirthday = createBirthdayReader(table.columns);
+	const readNotes = createNoteReader(table.columns, isVerbatim);
 
 	return mapIncrementally(table.dataRows, ({ rowNumber, cells }) => {
-		const getCells = (role: ColumnRole): string[] =>
-			columns.filter((column) => column.role === role).flatMap(({ index }) => cells[index] || []);
-		const getValues = (role: ColumnRole): string[] =>
-			getCells(role).filter((cell) => !PLACEHOLDER.test(cell));
-		const notes = noteColumns.flatMap(({ index, prefix }) =>
-			cells[index] ? prefix + cells[index] : [],
-		);
-		const trailingNameParts = [...getCells("middleName"), ...getCells("lastName")];
-		return {
-			rowNumber,
-			name: joinName(getCells("firstName"), getCells("name")[0], trailingNameParts),
-			phones: getValues("phone"),
-			birthday: getValues("birthday")[0] ?? null,
-			notes: keepsNotesVerbatim ? notes : notes.map((note) => note.replaceAll(NO_BREAK_SPACE, " ")),
-		};
+		const { name, notes: nameNotes } = readName(cells);
+		const { phones, notes: phoneNotes } = readPhones(cells);
+		const { birthday, notes: birthdayNotes } = readBirthday(cells);
+		const { alert, notes: columnNotes } = readNotes(cells);
+		const notes = [...columnNotes, ...nameNotes, ...phoneNotes, ...birthdayNotes];
+		return { rowNumber, name, phones, birthday, alert, notes, isVerbatim };
 	});
 }

@@ -19,6 +19,9 @@ test.each([
 	["4/4/05", "2005-04-04"],
 	["March 4th, 1990", "1990-03-04"],
 	["4 de marzo de 1990", "1990-03-04"],
+	["25 de março de 1990", "1990-03-25"],
+	["4 out", "--10-04"],
+	["32957", "1990-03-25"],
 	["04-dic", "--12-04"],
 	["--02-29", "--02-29"],
 	["1604-03-04", "--03-04"],
@@ -26,7 +29,7 @@ test.each([
 	expect(previewBirthdays([cell]).rows[0].details).toMatchObject({ birthday, notes: null });
 });
 
-test.each(["1990-02-30", "29/02/1991", "March 1990", "spring", "32957"])(
+test.each(["1990-02-30", "29/02/1991", "March 1990", "spring", "1990", "25/03/2090", "99999"])(
 	"moves the invalid date %s to the notes",
 	(text) => {
 		expect(previewBirthdays([text]).rows[0]).toMatchObject({
@@ -35,6 +38,24 @@ test.each(["1990-02-30", "29/02/1991", "March 1990", "spring", "32957"])(
 		});
 	},
 );
+
+test.each([
+	["1990,3,25", "1990-03-25"],
+	["90,3,4", "1990-03-04"],
+	["1990,March,4", "1990-03-04"],
+	[",3,4", "--03-04"],
+])("joins the year, month and day columns %s as %s", (cells, birthday) => {
+	const { rows } = previewFile(`Name,Birth Year,Birth Month,Birth Day\nCora,${cells}`);
+	expect(rows[0].details).toMatchObject({ birthday, notes: null });
+});
+
+test("moves the parts of an incomplete birthday to the notes", () => {
+	const { rows } = previewFile("Name,Birth Year,Birth Month,Birth Day\nCora,1990,3,\nDina,,4,5");
+	expect(rows[0].details).toMatchObject({
+		birthday: null,
+		notes: "Birth Year: 1990\nBirth Month: 3",
+	});
+});
 
 test("omits a two-digit year that fits two centuries", () => {
 	expect(previewBirthdays(["25/12/20"]).rows[0]).toMatchObject({

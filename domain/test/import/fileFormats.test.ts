@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import { readClientFile } from "../../src/import/clientFile";
+import { buildXlsxFile } from "../xlsx/workbooks";
 import { generateRows, previewFile, readNewClients } from "./helpers";
 
 const readFixture = (fileName) => readFileSync(path.join(__dirname, "fixtures", fileName));
@@ -9,16 +10,24 @@ test.each(["google.csv", "outlook.csv", "square.csv", "excel-es.csv"])(
 	"%s imports as expected.json",
 	(fileName) => {
 		const expected = JSON.parse(readFixture("expected.json").toString());
+		// Only this layout has a further number.
+		if (fileName === "google.csv") expected[1].notes = "Phone: +1 202-555-0199";
 		expect(readNewClients(readFixture(fileName))).toEqual(
-			expected.map((client) => ({ ...client, birthday: null })),
+			expected.map((client) => ({ ...client, birthday: null, alert: null })),
 		);
 	},
 );
 
 const expectedClients = [
-	{ name: "Inés Muñoz", phone: "+1 415-555-0111", notes: "Almond, long.\nRed", birthday: null },
-	{ name: "Chloé Baker", phone: "(415) 555-0112", notes: null, birthday: null },
-	{ name: "Tove Berg", phone: null, notes: 'Likes "quiet"', birthday: null },
+	{
+		name: "Inés Muñoz",
+		phone: "+1 415-555-0111",
+		notes: "Almond, long.\nRed",
+		birthday: null,
+		alert: null,
+	},
+	{ name: "Chloé Baker", phone: "(415) 555-0112", notes: null, birthday: null, alert: null },
+	{ name: "Tove Berg", phone: null, notes: 'Likes "quiet"', birthday: null, alert: null },
 ];
 const header = ["Name", "Phone", "Notes"];
 const dataRows = [
@@ -44,6 +53,10 @@ Tove;Berg;;"Likes ""quiet"""`,
 Inés Muñoz,+1 415-555-0111,0/0/00,"Almond, long.\nRed"
 Chloé Baker,(415) 555-0112,-,
 Tove Berg,N/A,,"Likes ""quiet"""`,
+	"the .xlsx format": buildXlsxFile([
+		header,
+		...expectedClients.map(({ name, phone, notes }) => [name, phone ?? "", notes ?? ""]),
+	]),
 	"Windows-1252": Buffer.from(cleanFile, "latin1"),
 	"UTF-8 with a byte order mark": `\ufeff${cleanFile}`,
 	"UTF-16 with tabs": Buffer.from(`\ufeff${joinRows(rows, "\t", "\r\n")}`, "utf16le"),
@@ -77,6 +90,18 @@ test.each(["utf8", "latin1"])(
 test("delimiter detection ignores the commas in a multi-line note", () => {
 	const notes = "Red, short\nBlue, long\nNude, square";
 	expect(readNewClients(`Name;Notes\nAna;"${notes}"`)).toMatchObject([{ name: "Ana", notes }]);
+});
+
+test("a comma file with a semicolon in every line is split on its commas", () => {
+	expect(readNewClients("Name,Phone,Notes; other\nAna,4155550111,Red; short")).toMatchObject([
+		{ name: "Ana", phone: "4155550111", notes: "Red; short" },
+	]);
+});
+
+test("a semicolon file with a comma in every line is split on its semicolons", () => {
+	expect(readNewClients("Apellidos, Nombre;Móvil\nRuiz, Ana;655111222")).toMatchObject([
+		{ name: "Ruiz, Ana", phone: "655111222" },
+	]);
 });
 
 describe("a file of many chunks", () => {

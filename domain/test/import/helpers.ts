@@ -24,7 +24,7 @@ export const previewFile = (file, { book = buildBook(), dateOrder = null } = {})
 export const readNewClients = (file) => previewFile(file).groups.new.map(({ details }) => details);
 
 export const importFile = (file, book = buildBook()) =>
-	applyChanges(book, planImport(book, createEditContext(), previewFile(file, { book }), new Set()));
+	applyChanges(book, planImport(book, createEditContext(), previewFile(file, { book }), new Map()));
 
 export const generateRows = (rowCount) =>
 	Array.from({ length: rowCount }, (_, index) => `Client ${index},${4150000000 + index}\n`).join(

@@ -33,7 +33,13 @@ describe("rows with the same name and number", () => {
 	test("are merged into one client", () => {
 		const file = buildFile("Ana,(415) 555-0111,Red", "ana,+14155550111,Short,1990-03-04");
 		expect(readNewClients(file)).toEqual([
-			{ name: "Ana", phone: "(415) 555-0111", notes: "Red\nShort", birthday: "1990-03-04" },
+			{
+				name: "Ana",
+				phone: "(415) 555-0111",
+				notes: "Red\nShort",
+				birthday: "1990-03-04",
+				alert: null,
+			},
 		]);
 	});
 
@@ -41,6 +47,29 @@ describe("rows with the same name and number", () => {
 		const file = buildFile("Ana,4155550111,,1960-03-04", "Ana,4155550111,,1990-07-08");
 		expect(readNewClients(file)).toHaveLength(2);
 	});
+});
+
+test.each([
+	[
+		["Ana,4155550111", "ana"],
+		["new", "likelyRepeat"],
+	],
+	[
+		["Ana", "Ana,4155550111"],
+		["likelyRepeat", "new"],
+	],
+	[
+		["Ana,,Red", "Ana,,Blue"],
+		["new", "likelyRepeat"],
+	],
+	[
+		["Ana,4155550111", "Ana,4155550112"],
+		["new", "new"],
+	],
+])("the rows %j with one name have the statuses %j", (rows, expectedStatuses) => {
+	expect(previewFile(buildFile(...rows)).rows.map(({ status }) => status)).toEqual(
+		expectedStatuses,
+	);
 });
 
 describe("an invalid row", () => {
@@ -69,14 +98,14 @@ describe("planImport", () => {
 		"Bea,ask,,03/04/1990",
 		"Cleo",
 	);
-	const listPlannedNames = (currentBook, preview, toggledIndexes = []) =>
-		planImport(currentBook, createEditContext(), preview, new Set(toggledIndexes)).map(
+	const listPlannedNames = (currentBook, preview, rowChoices = []) =>
+		planImport(currentBook, createEditContext(), preview, new Map(rowChoices)).map(
 			({ record }) => record.name,
 		);
 
 	test("creates records that the client schema accepts unchanged", () => {
 		const clients = importFile(file).clients.all();
-		expect(clients).toHaveLength(5);
+		expect(clients).toHaveLength(4);
 		expect(clients.map((client) => validateRecord("clients", client).value)).toEqual(clients);
 	});
 
@@ -87,12 +116,17 @@ describe("planImport", () => {
 
 	test("skips a new row that the user deselected", () => {
 		const preview = previewFile(buildFile("Ana", "Bea"), { book });
-		expect(listPlannedNames(book, preview, [0])).toEqual(["Bea"]);
+		expect(listPlannedNames(book, preview, [[2, false]])).toEqual(["Bea"]);
 	});
 
 	test("adds a name match only if the user selected it", () => {
 		const preview = previewFile(buildFile("Maria,4155550111", "Zoë Hart"), { book });
-		expect(listPlannedNames(book, preview, [0])).toEqual(["Maria"]);
+		expect(listPlannedNames(book, preview, [[2, true]])).toEqual(["Maria"]);
+	});
+
+	test("adds a likely repeat that the user selected", () => {
+		const preview = previewFile(buildFile("Ana,4155550111", "Ana"), { book });
+		expect(listPlannedNames(book, preview, [[3, true]])).toEqual(["Ana", "Ana"]);
 	});
 
 	test("skips a client that synced after the preview was computed", () => {

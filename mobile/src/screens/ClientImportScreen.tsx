@@ -25,7 +25,7 @@ export function ClientImportScreen(): ReactNode {
 						initialSelectedIds={step.selectedIds}
 					/>
 				)}
-				{step.name === "columns" && <ColumnsStep flow={flow} initialTable={step.table} />}
+				{step.name === "columns" && <ColumnsStep flow={flow} source={step.source} />}
 				{step.name === "preview" && (
 					<PreviewStep flow={flow} source={step.source} preview={step.preview} />
 				)}

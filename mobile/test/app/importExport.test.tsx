@@ -25,7 +25,7 @@ test("a Windows-1252 file from the document picker is imported", async () => {
 	mockPickedFile("Clients.csv", Uint8Array.from(bytes));
 
 	await openImportScreen();
-	await pressButton("Choose a CSV file");
+	await pressButton("Choose a file");
 	await pressButton("Add 1 client");
 
 	expect(listServerRecords("clients")).toMatchObject([expectedClient]);

@@ -24,6 +24,7 @@ const clientArbitrary = fc
 	.record({
 		name: fc.oneof(textArbitrary, fc.constant("Maria")),
 		phone: fc.option(fc.stringMatching(/^[\d +()-]{6,20}$/), { freq: 2 }),
+		alert: fc.option(textArbitrary, { freq: 2 }),
 		notes: fc.option(textArbitrary, { freq: 2 }),
 		birthday: fc.option(fc.oneof(dayArbitrary, yearlessDayArbitrary), { freq: 2 }),
 	})
@@ -34,7 +35,9 @@ const RUN_COUNT = 300;
 
 const serializeClients = (clients) =>
 	clients
-		.map(({ name, phone, notes, birthday }) => JSON.stringify([name, phone, notes, birthday]))
+		.map(({ name, phone, alert, notes, birthday }) =>
+			JSON.stringify([name, phone, alert, notes, birthday]),
+		)
 		.sort();
 
 describe.each(languages)("clients exported in %s", (language) => {

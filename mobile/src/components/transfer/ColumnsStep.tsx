@@ -1,11 +1,7 @@
-import {
-	hasNameColumn,
-	setColumnRole,
-	setHasHeader,
-	type ClientTable,
-} from "@halfmoon/domain/import/clientTable";
+import { hasNameColumn, setColumnRole, setHasHeader } from "@halfmoon/domain/import/clientTable";
 import type { Column } from "@halfmoon/domain/import/columnMatching";
 import { columnRoles, type ColumnRole } from "@halfmoon/domain/import/headers";
+import type { FileSource } from "@halfmoon/domain/import/preview";
 import { useState, type ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
@@ -21,6 +17,7 @@ import { RecordCard } from "../ui/RecordCard";
 import { SwitchRow } from "../ui/Rows";
 import { ErrorText, Hint } from "../ui/Text";
 import { TaskFooter } from "./Footer";
+import { formatColumnTitle, OmissionNotice } from "./OmissionNotice";
 
 const VISIBLE_SAMPLE_COUNT = 3;
 
@@ -33,7 +30,7 @@ function ColumnCard({ column, onChangeRole }: ColumnCardProps): ReactNode {
 	const t = useText();
 	const { colors } = useTheme();
 	const { open } = usePrompts();
-	const title = column.header || t("transfer.column", { columnNumber: column.index + 1 });
+	const title = formatColumnTitle(t, column);
 	const sampleText = column.samples.slice(0, VISIBLE_SAMPLE_COUNT).join(" · ");
 	const isIgnored = column.role === "ignored";
 
@@ -76,12 +73,12 @@ function ColumnCard({ column, onChangeRole }: ColumnCardProps): ReactNode {
 
 interface ColumnsStepProps {
 	flow: ImportFlow;
-	initialTable: ClientTable;
+	source: FileSource;
 }
 
-export function ColumnsStep({ flow, initialTable }: ColumnsStepProps): ReactNode {
+export function ColumnsStep({ flow, source }: ColumnsStepProps): ReactNode {
 	const t = useText();
-	const [table, setTable] = useState(initialTable);
+	const [table, setTable] = useState(source.table);
 	const canPreview = hasNameColumn(table);
 
 	return (
@@ -95,6 +92,7 @@ export function ColumnsStep({ flow, initialTable }: ColumnsStepProps): ReactNode
 							value={table.hasHeader}
 							onChange={(hasHeader) => setTable(setHasHeader(table, hasHeader))}
 						/>
+						<OmissionNotice table={table} />
 					</Panel>
 				}
 				items={table.columns}
@@ -113,7 +111,7 @@ export function ColumnsStep({ flow, initialTable }: ColumnsStepProps): ReactNode
 					kind="primary"
 					label={t("transfer.showPreview")}
 					disabled={!canPreview}
-					onPress={() => flow.previewFile({ table, dateOrder: null })}
+					onPress={() => flow.previewFile({ ...source, table })}
 				/>
 			</TaskFooter>
 		</>

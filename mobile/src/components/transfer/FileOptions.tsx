@@ -9,6 +9,7 @@ import { ChipChoice } from "../ui/Chip";
 import { Panel } from "../ui/Panel";
 import { ListRow, RowGroup } from "../ui/Rows";
 import { Hint, Text } from "../ui/Text";
+import { OmissionNotice } from "./OmissionNotice";
 
 interface FileOptionsProps {
 	flow: ImportFlow;
@@ -18,10 +19,7 @@ interface FileOptionsProps {
 
 function summarizeColumns(t: Translator, { columns }: ClientTable): string {
 	const importedRoles = columns.map(({ role }) => role).filter((role) => role !== "ignored");
-	const ignoredCount = columns.length - importedRoles.length;
-	const parts = [...new Set(importedRoles)].map((role) => t(`transfer.roles.${role}`));
-	if (ignoredCount > 0) parts.push(t("transfer.ignoredCount", { count: ignoredCount }));
-	return parts.join(" · ");
+	return [...new Set(importedRoles)].map((role) => t(`transfer.roles.${role}`)).join(" · ");
 }
 
 /** The parsing choices that the user can correct: the column mapping and the date order. */
@@ -38,9 +36,10 @@ export function FileOptions({ flow, source, ambiguousBirthday }: FileOptionsProp
 						icon="grid-outline"
 						label={t("transfer.columns")}
 						detail={summarizeColumns(t, table)}
-						onPress={() => flow.editColumns(table)}
+						onPress={() => flow.editColumns(source)}
 					/>
 				</RowGroup>
+				<OmissionNotice table={table} />
 			</Panel>
 			{ambiguousBirthday && (
 				<Panel>

@@ -12,7 +12,7 @@ import { CheckboxCard } from "./CheckboxCard";
 
 function getRowTone({ status, warnings }: PreviewRow): Tone {
 	if (status === "new") return warnings.length > 0 ? "warning" : "gold";
-	if (status === "nameMatch") return "warning";
+	if (status === "nameMatch" || status === "likelyRepeat") return "warning";
 	return status === "invalid" ? "error" : "muted";
 }
 
@@ -39,6 +39,7 @@ export function PreviewCard({ row, ...checkboxProps }: PreviewCardProps): ReactN
 		title: row.error === "nameMissing" ? t("transfer.noName") : details.name,
 		lines: [
 			details.phone ?? t("clients.noPhone"),
+			details.alert && t("transfer.alertLine", { alert: details.alert }),
 			details.birthday && t("clients.birthdayOn", { day: format.birthday(details.birthday) }),
 			details.notes && t("transfer.notesLine", { notes: details.notes.replaceAll("\n", " · ") }),
 		],

@@ -8,7 +8,6 @@ import {
 import { useMemo, useState, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import type { ImportFlow } from "../../features/transfer/useClientImport";
-import { useSelection } from "../../features/transfer/useSelection";
 import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
 import { CardList } from "../ui/CardList";
@@ -33,10 +32,10 @@ export function PreviewStep({ flow, source, preview }: PreviewStepProps): ReactN
 	const [activeGroup, setActiveGroup] = useState<PreviewGroup>(
 		previewGroups.find((group) => groups[group].length > 0) ?? "new",
 	);
-	const { selectedKeys: toggledIndexes, toggleKey } = useSelection<number>();
+	const { rowChoices } = flow;
 	const selectedCount = useMemo(
-		() => rows.filter((row) => isRowSelected(row, toggledIndexes)).length,
-		[rows, toggledIndexes],
+		() => rows.filter((row) => isRowSelected(row, rowChoices)).length,
+		[rows, rowChoices],
 	);
 
 	const header = (
@@ -64,8 +63,8 @@ export function PreviewStep({ flow, source, preview }: PreviewStepProps): ReactN
 				renderItem={(row) => (
 					<PreviewCard
 						row={row}
-						checked={isRowSelected(row, toggledIndexes)}
-						onToggle={() => toggleKey(row.index)}
+						checked={isRowSelected(row, rowChoices)}
+						onToggle={() => flow.setRowSelected(row.key, !isRowSelected(row, rowChoices))}
 					/>
 				)}
 				empty={<EmptyState icon="checkmark" title={t(`transfer.emptyGroups.${activeGroup}`)} />}
@@ -78,7 +77,7 @@ export function PreviewStep({ flow, source, preview }: PreviewStepProps): ReactN
 							count: selectedCount,
 							formattedCount: format.number(selectedCount),
 						})}
-						onPress={() => flow.saveClients(preview, toggledIndexes)}
+						onPress={() => flow.saveClients(preview)}
 					/>
 				) : (
 					<>

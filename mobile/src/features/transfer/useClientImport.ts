@@ -4,7 +4,7 @@ import { ImportFileError } from "@halfmoon/domain/csv/fileError";
 import { assertFileSize } from "@halfmoon/domain/csv/readSheet";
 import { readClientFile } from "@halfmoon/domain/import/clientFile";
 import { needsColumnReview, type ClientTable } from "@halfmoon/domain/import/clientTable";
-import { planImport } from "@halfmoon/domain/import/plan";
+import { planImport, type RowChoices } from "@halfmoon/domain/import/plan";
 import {
 	previewImport,
 	type FileSource,
@@ -27,7 +27,7 @@ import { useTaskRunner, type ProgressStore } from "./useTaskRunner";
 type ImportStep = (
 	| { name: "source" }
 	| ({ name: "contacts"; selectedIds: readonly string[] } & SharedContacts)
-	| { name: "columns"; table: ClientTable }
+	| { name: "columns"; source: FileSource }
 	| { name: "preview"; source: ImportSource; preview: Preview }
 	| { name: "done"; addedCount: number }
 ) & {
@@ -40,13 +40,16 @@ const SOURCE_STEP: ImportStep = { name: "source" };
 export interface ImportFlow {
 	step: ImportStep;
 	progressStore: ProgressStore;
+	/** Kept while the user changes the columns or the date order of one file. */
+	rowChoices: RowChoices;
+	setRowSelected(rowKey: number, isSelected: boolean): void;
 	openContacts(): Promise<void>;
 	shareMoreContacts(): Promise<void>;
 	openFile(): Promise<void>;
 	previewContacts(selectedContacts: readonly PhoneContact[]): Promise<void>;
 	previewFile(source: FileSource): Promise<void>;
-	editColumns(table: ClientTable): void;
-	saveClients(preview: Preview, toggledIndexes: ReadonlySet<number>): Promise<void>;
+	editColumns(source: FileSource): void;
+	saveClients(preview: Preview): Promise<void>;
 }
 
 /** The state machine of the import screen. Only `saveClients` changes the book, in one commit. */
@@ -60,6 +63,7 @@ export function useClientImport(): ImportFlow {
 	const runSingleFlight = useSingleFlight();
 	const { progressStore, runTask, cancelTask } = useTaskRunner();
 	const [step, setStep] = useState<ImportStep>(SOURCE_STEP);
+	const [rowChoices, setRowChoices] = useState<RowChoices>(new Map());
 	const isSaving = useRef(false);
 
 	function showStep(nextStep: ImportStep): void {
@@ -110,6 +114,7 @@ export function useClientImport(): ImportFlow {
 
 	async function previewContacts(contacts: readonly PhoneContact[]): Promise<void> {
 		if (step.name !== "contacts") return;
+		setRowChoices(new Map());
 		await showPreview({ contacts }, { ...step, selectedIds: contacts.map(({ id }) => id) });
 	}
 
@@ -132,11 +137,13 @@ export function useClientImport(): ImportFlow {
 	async function openFile(): Promise<void> {
 		const table = await pickClientFile();
 		if (!table) return;
-		if (needsColumnReview(table)) showStep({ name: "columns", table, previousStep: SOURCE_STEP });
-		else await showPreview({ table, dateOrder: null }, SOURCE_STEP);
+		setRowChoices(new Map());
+		const source: FileSource = { table, dateOrder: null };
+		if (needsColumnReview(table)) showStep({ name: "columns", source, previousStep: SOURCE_STEP });
+		else await showPreview(source, SOURCE_STEP);
 	}
 
-	async function saveClients(preview: Preview, toggledIndexes: ReadonlySet<number>): Promise<void> {
+	async function saveClients(preview: Preview): Promise<void> {
 		const reportProgress = (fraction: number): void =>
 			progressStore.setState({ label: t("transfer.progress.saving"), fraction });
 		isSaving.current = true;
@@ -144,7 +151,7 @@ export function useClientImport(): ImportFlow {
 		// Lets the progress bar render before the synchronous planning starts.
 		await waitForDelay(systemClock, 0);
 		const outcome = await commit(
-			(book, context) => planImport(book, context, preview, toggledIndexes),
+			(book, context) => planImport(book, context, preview, rowChoices),
 			{ bulk: true, onProgress: reportProgress },
 		).finally(() => {
 			isSaving.current = false;
@@ -156,13 +163,15 @@ export function useClientImport(): ImportFlow {
 	return {
 		step,
 		progressStore,
+		rowChoices,
+		setRowSelected: (rowKey, isSelected) =>
+			setRowChoices((choices) => new Map(choices).set(rowKey, isSelected)),
 		openContacts: () => runSingleFlight(openContacts),
 		shareMoreContacts: () => runSingleFlight(shareMoreContacts),
 		openFile: () => runSingleFlight(openFile),
 		previewContacts,
 		previewFile: (source) => showPreview(source, SOURCE_STEP),
-		editColumns: (table) => showStep({ name: "columns", table, previousStep: step }),
-		saveClients: (preview, toggledIndexes) =>
-			runSingleFlight(() => saveClients(preview, toggledIndexes)),
+		editColumns: (source) => showStep({ name: "columns", source, previousStep: step }),
+		saveClients: (preview) => runSingleFlight(() => saveClients(preview)),
 	};
 }

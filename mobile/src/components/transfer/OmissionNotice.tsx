@@ -1,0 +1,30 @@
+import { listIgnoredColumns, type ClientTable } from "@halfmoon/domain/import/clientTable";
+import type { Column } from "@halfmoon/domain/import/columnMatching";
+import type { ReactNode } from "react";
+import { useText } from "../../context/LocaleContext";
+import type { Translator } from "../../localization/translator";
+import { Text } from "../ui/Text";
+
+export function formatColumnTitle(t: Translator, { header, index }: Column): string {
+	return header || t("transfer.column", { columnNumber: index + 1 });
+}
+
+/** Names the filled columns and the sheets that the import leaves out. */
+export function OmissionNotice({ table }: { table: ClientTable }): ReactNode {
+	const t = useText();
+	const omissions = [
+		{
+			key: "ignoredColumns",
+			names: listIgnoredColumns(table).map((column) => formatColumnTitle(t, column)),
+		},
+		{ key: "skippedSheets", names: table.sheet.skippedSheetNames },
+	] as const;
+
+	return omissions
+		.filter(({ names }) => names.length > 0)
+		.map(({ key, names }) => (
+			<Text key={key} variant="label" tone="warning">
+				{t(`transfer.${key}`, { count: names.length, names: names.join(", ") })}
+			</Text>
+		));
+}
