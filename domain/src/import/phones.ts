@@ -29,7 +29,7 @@ function parsePhone(text: string): string | null {
 		.replace(/^tel[:.]|^'/i, "")
 		// A numeric column appends a zero fraction.
 		.replace(/^(\d{6,})[.,]0+$/, "$1")
-		.replace(/([\d)])(?:\.| ?\/ ?)(?=\d)/g, "$1-");
+		.replace(/([\d)]) ?\/ ?(?=\d)/g, "$1-");
 	const phone = phoneSchema.safeParse(normalized).data;
 	return phone && countDigits(phone) <= MAX_DIGITS ? phone : null;
 }

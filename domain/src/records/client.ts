@@ -7,10 +7,15 @@ const LEAP_YEAR = "2000";
 const MAX_PHONE_LENGTH = 20;
 const PHONE_PATTERN = /^$|^(?=\D*\d)[\d +()-]{6,20}$/;
 
+/** Dots between digit groups become hyphens: "415.555.0166" gives "415-555-0166". */
+function cleanPhone(text: string): string {
+	return cleanFigures(text).replace(/([\d)])\.(?=\d)/g, "$1-");
+}
+
 export const phoneSchema = field.blankAsNull(
 	z.string().check(
 		field.limitRawLength(MAX_PHONE_LENGTH, "phoneInvalid"),
-		z.overwrite(cleanFigures),
+		z.overwrite(cleanPhone),
 		// A refinement, so that `toReadableRecord` still shows a number that breaks it.
 		z.refine((phone) => PHONE_PATTERN.test(phone), field.problem("phoneInvalid")),
 	),

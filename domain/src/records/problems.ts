@@ -11,6 +11,7 @@ export const problemKeys = [
 	"emailInvalid",
 	"passwordLength",
 	"passwordCommon",
+	"birthdayInFuture",
 	"dateInvalid",
 	"dateOutsideMonth",
 	"timeInvalid",

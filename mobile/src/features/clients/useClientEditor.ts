@@ -1,3 +1,4 @@
+import { planClientEdit } from "@halfmoon/domain/clients/clientEdit";
 import { joinBirthday, splitBirthday, type BirthdayParts } from "@halfmoon/domain/clients/clients";
 import { buildClientFromQuery } from "@halfmoon/domain/clients/search";
 import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
@@ -23,5 +24,6 @@ export function useClientEditor(id: string | undefined, query: string = ""): Cli
 			birthday: splitBirthday(client?.birthday ?? null),
 		}),
 		toFields: (draft) => ({ ...draft, birthday: joinBirthday(draft.birthday) }),
+		plan: planClientEdit,
 	});
 }

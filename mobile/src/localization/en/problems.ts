@@ -10,6 +10,7 @@ export const problems = {
 	emailInvalid: "This doesn't look like an email address",
 	passwordLength: "Use 8 to 128 characters",
 	passwordCommon: "This password is too easy to guess",
+	birthdayInFuture: "This birthday is in the future. Check the year",
 	dateInvalid: "This date doesn't exist",
 	dateOutsideMonth: "Choose a day in the month that you opened",
 	timeInvalid: "This time doesn't exist",

@@ -12,6 +12,7 @@ export const problems: Dictionary["problems"] = {
 	emailInvalid: "Esto no parece un correo electrónico",
 	passwordLength: "Usa de 8 a 128 caracteres",
 	passwordCommon: "Esta contraseña es demasiado fácil de adivinar",
+	birthdayInFuture: "Esta fecha de nacimiento es futura. Revisa el año",
 	dateInvalid: "Esta fecha no existe",
 	dateOutsideMonth: "Elige un día del mes que abriste",
 	timeInvalid: "Esta hora no existe",
