@@ -15,6 +15,8 @@ export interface Workbook {
 }
 
 export const DEFAULT_NUMBER_FORMAT = "General";
+/** Excel's own limit. It bounds the work for each numeric cell. */
+const MAX_NUMBER_FORMAT_LENGTH = 255;
 
 function getTargetXml(parts: XmlParts, relationship: XmlAttributes | undefined): string {
 	const target = relationship?.Target ?? "";
@@ -45,7 +47,12 @@ function* readNumberFormats(xml: string | undefined): IncrementalTask<string[]> 
 	if (!xml) return [];
 	const customFormats = yield* scaleProgress(0, 0.5, listElements(xml, "numFmts", "numFmt"));
 	const styles = yield* scaleProgress(0.5, 1, listElements(xml, "cellXfs", "xf"));
-	const codesById = new Map(customFormats.map((format) => [format.numFmtId, format.formatCode]));
+	const codesById = new Map(
+		customFormats.map((format) => [
+			format.numFmtId,
+			format.formatCode?.slice(0, MAX_NUMBER_FORMAT_LENGTH),
+		]),
+	);
 	const builtInCodes = SSF.get_table();
 	return styles.map(
 		({ numFmtId }) =>
