@@ -67,16 +67,20 @@ describe.each(["cancelled", "no_show"])("a %s appointment whose slot was taken",
 	});
 });
 
-test("reopening a visit and completing it again keeps its payment and tip", () => {
-	const payment = { paymentMethod: "card", tipCents: 500 };
-	const originalRecord = buildVisit(START, { clientId: ana.id, ...payment });
+test("a tip keeps its method when the visit is reopened with credit and completed again", () => {
+	const originalRecord = buildVisit(START, {
+		clientId: ana.id,
+		paymentMethod: "card",
+		tipCents: 500,
+	});
 	const reopened = saveBooking(buildBook({ clients: [ana], appointments: [originalRecord] }), {
 		originalRecord,
 		status: "scheduled",
+		paymentOutcome: "credit",
 	});
 	expect(
 		listAppointments(saveBooking(reopened, { originalRecord, status: "completed" })),
-	).toMatchObject([payment]);
+	).toMatchObject([{ paymentMethod: null, tipCents: 500, tipMethod: "card" }]);
 });
 
 test.each(["cancelled", "no_show", "completed"])(

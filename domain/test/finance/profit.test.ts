@@ -14,6 +14,11 @@ test("profit is revenue less expenses and the salon's share, with tips apart", (
 	});
 	expect(earningsIn(book, "2027-01")).toEqual({
 		revenueCents: 10_005,
+		productsCents: 0,
+		feesCents: 0,
+		refundsCents: 0,
+		writeOffsCents: 0,
+		receivedCents: 10_005,
 		expensesCents: 2500,
 		salonShareCents: 3002,
 		profitCents: 4503,

@@ -6,7 +6,7 @@ import { expensesIn } from "../../src/finance/expenses";
 import { earningsIn, summaryOfYear } from "../../src/finance/profit";
 import { reportOf } from "../../src/finance/report";
 import { planShare } from "../../src/finance/salonShare";
-import { takingsByMethod, tallyOf, tallyOfMonth } from "../../src/finance/tally";
+import { tallyOf, tallyOfMonth } from "../../src/finance/tally";
 import { paymentMethods } from "../../src/records/appointment";
 import {
 	buildBook,
@@ -125,11 +125,10 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
 	test("the splits by service, client, weekday and payment method each equal revenue", () => {
 		checkBooks((book) => {
 			for (const month of MONTHS) {
-				const { services, clients, weekdays, visits } = reportOf(book, month);
-				const totals = [services, clients, weekdays, takingsByMethod(visits)].map((split) =>
-					sumField(split, "revenueCents"),
-				);
-				expect(totals).toEqual(Array(4).fill(computeRevenue(book, month)));
+				const { services, clients, weekdays, totals } = reportOf(book, month);
+				const sums = [services, clients, weekdays].map((split) => sumField(split, "revenueCents"));
+				sums.push(sumField(totals.byMethod, "receivedCents"));
+				expect(sums).toEqual(Array(4).fill(computeRevenue(book, month)));
 			}
 		});
 	});

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { declarations, recordTypes } from "../../src/records/collections";
 import { limits } from "../../src/records/limits";
@@ -29,10 +30,13 @@ const CANDIDATE_VALUES = {
 		status: ["scheduled", "completed", "cancelled"],
 		priceCents: [0, 2 * limits.maxPriceCents],
 		paymentMethod: [null, "cash"],
+		priceCents: [4000, 150_000_000],
 	},
 	timeOff: { firstDay: DAYS, lastDay: [null, ...DAYS], startTime: TIMES, endTime: TIMES },
 	expenses: { date: DAYS, monthly: [true, false], lastMonth: [null, "2026-12", "2027-02"] },
 	accountEntries: { type: ["prepayment", "transfer"], toClientId: [null, randomUUID()] },
+	productSales: { method: ["cash", "account"], clientId: [null, randomUUID()] },
+	accountEntries: { type: ["voucher", "transfer"], toClientId: [null, randomUUID()] },
 	productSales: { method: ["cash", "account"], clientId: [null, randomUUID()] },
 	conflicts: { fields: [[], ["notes"]] },
 };

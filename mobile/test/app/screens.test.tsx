@@ -62,6 +62,7 @@ const stackScreens = {
 	Expenses: { params: { month }, texts: ["$12.75"] },
 	ExpenseEditor: { params: { id: expense.id, month }, texts: ["12.75"] },
 	SalonShare: { texts: ["36"] },
+	PeriodSummary: { texts: ["$82.50", "Expenses by category"] },
 	YearSummary: { params: { year: 2027 }, texts: ["$82.50", "$12.75"] },
 	BusinessName: { texts: ["Business name"] },
 	WorkingHours: { texts: ["9:00"] },

@@ -5,12 +5,12 @@ import { buildVisit } from "../../../domain/test/helpers";
 import { buildReportRows } from "../../src/features/finance/csvRows";
 import { localeFor } from "../../src/localization/locale";
 
-function exportReport(clientName, currency, priceCents) {
+function exportReport(clientName, currency, priceCents, payment = {}) {
 	const client = buildClient({ name: clientName });
 	const book = buildBook({
 		owner: buildOwner({ currency }),
 		clients: [client],
-		appointments: [buildVisit("2027-01-07T10:00", { clientId: client.id, priceCents })],
+		appointments: [buildVisit("2027-01-07T10:00", { clientId: client.id, priceCents, ...payment })],
 	});
 	const locale = localeFor({ locales: [{ languageCode: "en" }], calendar: {} }, "system", currency);
 	return toCsv(buildReportRows(locale, book, reportOf(book, "2027-01")), locale.format.numberStyle);
@@ -25,4 +25,13 @@ test.each([
 
 test("a client named =1+1 is exported as text", () => {
 	expect(exportReport("=1+1", "USD", 4000)).toContain(",'=1+1,1,40,");
+});
+
+test("tips are exported by payment method", () => {
+	const csv = exportReport("Ana", "USD", 4000, {
+		paymentMethod: "card",
+		tipCents: 550,
+		tipMethod: "cash",
+	});
+	expect(csv).toContain("By payment method,Card,,40,\r\nTips by payment method,Cash,,5.5,");
 });

@@ -71,6 +71,23 @@ describe("appointments", () => {
 		});
 	});
 
+	test("list each part of a split payment", () => {
+		const paymentParts = [
+			{ method: "account", amountCents: 1500 },
+			{ method: "cash", amountCents: 1000 },
+		];
+		expect(
+			exportRecord("appointments", { ...paidAppointment, paymentParts })["Paid in parts"],
+		).toBe("On account: 15 · Cash: 10 · Card: 15");
+	});
+
+	test("give their method to the products on their bill", () => {
+		const sale = builders.productSales({ appointmentId: paidAppointment.id, method: null });
+		expect(exportRecord("productSales", sale, { appointments: [paidAppointment] })["Paid by"]).toBe(
+			"Card",
+		);
+	});
+
 	test("use the user's language and decimal separator", () => {
 		expect(exportRows({ appointments: [paidAppointment] }, "appointments", "es")).toMatchObject([
 			{ Propina: "5,5", "Forma de pago": "Tarjeta" },

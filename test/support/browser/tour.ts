@@ -68,6 +68,7 @@ async function tourFinance(page, visitScreen) {
 	await visitChildScreen(page, visitScreen, "Reports", "reports");
 	await visitChildScreen(page, visitScreen, "Today's close-out", "close-out");
 	await visitChildScreen(page, visitScreen, "Year summary", "year-summary");
+	await visitChildScreen(page, visitScreen, /^Tax summary/, "tax-summary");
 	await visitScreen("finance-scrolled");
 	await pressButton(page, "Expenses");
 	await visitScreen("expenses");

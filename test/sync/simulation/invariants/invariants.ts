@@ -5,6 +5,7 @@ import { findOrphanedAppointments } from "./orphanedAppointments";
 import { findLostValues } from "./savedValues";
 import { findUnsavedWrites } from "./sentValues";
 import { findStockErrors } from "./stock";
+import { findTillErrors } from "./till";
 
 /** Each takes the world once every phone is idle, and yields a message for each violation. */
 export const invariants = [
@@ -14,5 +15,6 @@ export const invariants = [
 	findPartialActions,
 	findOrphanedAppointments,
 	findStockErrors,
+	findTillErrors,
 	findNeedlessConflicts,
 ];

@@ -16,12 +16,18 @@ function listVisitEvents(serverBook, supplyId) {
 		);
 }
 
+function listSaleEvents(serverBook, supplyId) {
+	return listRecords(serverBook, "productSales")
+		.filter((sale) => sale.supplyId === supplyId)
+		.map(({ occurredAt, quantity }) => ({ occurredAt, delta: -quantity }));
+}
+
 /** Replays the server's records one event at a time. At equal times, movements precede visits. */
 function replayStock(serverBook, { id, quantity, countedAt }) {
 	const movements = listRecords(serverBook, "stockMovements")
 		.filter(({ supplyId }) => supplyId === id)
 		.sort((a, b) => compareStrings(a.id, b.id));
-	return [...movements, ...listVisitEvents(serverBook, id)]
+	return [...movements, ...listVisitEvents(serverBook, id), ...listSaleEvents(serverBook, id)]
 		.filter(({ occurredAt }) => occurredAt > countedAt)
 		.sort((a, b) => compareStrings(a.occurredAt, b.occurredAt))
 		.reduce((stock, { delta }) => Math.max(0, stock + delta), quantity);
@@ -34,7 +40,11 @@ function sumLedgerStock({ history, serverBook }) {
 	const intents = history.actions
 		.filter((action) => action.intent.supplyId === LEDGER_SUPPLY.id && isInEffect(action))
 		.map(({ intent }) => intent);
-	const events = [...intents, ...listVisitEvents(serverBook, LEDGER_SUPPLY.id)];
+	const events = [
+		...intents,
+		...listVisitEvents(serverBook, LEDGER_SUPPLY.id),
+		...listSaleEvents(serverBook, LEDGER_SUPPLY.id),
+	];
 	return LEDGER_SUPPLY.quantity + sumOf(events, ({ delta }) => delta);
 }
 

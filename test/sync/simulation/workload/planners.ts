@@ -10,6 +10,7 @@ import { paymentMethods } from "@halfmoon/domain/records/appointment";
 import { planRepricing } from "@halfmoon/domain/services/services";
 import { planMovement, planRestock, planSupplyEdit } from "@halfmoon/domain/supplies/counting";
 import { LEDGER_SUPPLY } from "./initialRecords";
+import { paymentPlanners, pickMoneyAnswers } from "./paymentPlanners";
 
 /** In months both near and far, past and future. */
 const BOOKING_DAYS = ["2026-03-02", "2026-12-31", "2027-01-07", "2027-01-11", "2027-09-14"];
@@ -37,13 +38,15 @@ function createAppointmentPlanner(buildRequest) {
 		const originalRecord = user.pickRecord("appointments");
 		if (!originalRecord) return planNewBooking(user, book, context);
 		const scope = user.random.pick(["thisOne", "thisAndLater"]);
-		const request = buildRequest(user, originalRecord);
+		const request = { ...pickMoneyAnswers(user), ...buildRequest(user, originalRecord) };
 		return planBooking(book, context, { originalRecord, scope, hoursAgreed: true, ...request });
 	};
 }
 
 /** The app's own actions. Each takes `(user, book, context)` and returns a plan. */
 export const planners = {
+	...paymentPlanners,
+
 	bookAppointment: planNewBooking,
 
 	bookSeries: (user, book, context) =>
@@ -81,9 +84,10 @@ export const planners = {
 		return service && { fields: { services: [...services, snapshotOf(service, random.id())] } };
 	}),
 
-	deleteAppointments({ pickRecord }, book) {
-		const appointment = pickRecord("appointments");
-		return appointment ? planDeletion(book, appointment.id, "thisAndLater") : [];
+	deleteAppointments(user, book) {
+		const appointment = user.pickRecord("appointments");
+		const { paymentOutcome } = pickMoneyAnswers(user);
+		return appointment ? planDeletion(book, appointment.id, "thisAndLater", paymentOutcome) : [];
 	},
 
 	repriceAppointments: ({ pickRecord }, book, { now }) =>

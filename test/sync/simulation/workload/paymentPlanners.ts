@@ -1,0 +1,95 @@
+import { isCompleted, isScheduled } from "@halfmoon/domain/appointments/lookup";
+import { remove } from "@halfmoon/domain/book/changes";
+import { planAccountEntry, planEntryDeletion } from "@halfmoon/domain/payments/accountEntries";
+import { planCheckout } from "@halfmoon/domain/payments/checkout";
+import {
+	planCheckoutProduct,
+	planProductSale,
+	planSaleDeletion,
+} from "@halfmoon/domain/payments/productSales";
+import { planRefund } from "@halfmoon/domain/payments/refunds";
+import { accountEntryTypes } from "@halfmoon/domain/records/accountEntry";
+import { paymentMethods, tenders } from "@halfmoon/domain/records/appointment";
+
+/** The owner's answers to the money questions of `planBooking`. */
+export const pickMoneyAnswers = ({ random }) => ({
+	depositOutcome: random.pick(["fee", "credit", "payback"]),
+	paymentOutcome: random.pick(["mistake", "credit"]),
+	clientChangeOutcome: random.pick(["move", "credit"]),
+});
+
+const pickPayment = ({ random, nextSerial }) => ({
+	amountCents: nextSerial(),
+	method: random.pick(paymentMethods),
+});
+
+const pickProduct = ({ random, pickRecord, nextSerial }) => ({
+	name: random.pick(["Cuticle oil", "Hand cream"]),
+	amountCents: 1000 + nextSerial(),
+	supplyId: pickRecord("supplies")?.id,
+});
+
+/** Each takes `(user, book, context)` and returns a plan. */
+export const paymentPlanners = {
+	editCheckout(user, book, context) {
+		const { random, pickRecord, nextSerial } = user;
+		const fields = random.pick([
+			{ remainderMethod: "account" },
+			{ remainderMethod: random.pick(tenders), splitParts: [pickPayment(user)] },
+			{ accountCents: nextSerial() },
+			{ debtCents: nextSerial() },
+			{ customPriceCents: nextSerial() },
+		]);
+		return planCheckout(book, context, pickRecord("appointments", isCompleted)?.id, fields);
+	},
+
+	addCheckoutProduct: (user, book, context) =>
+		planCheckoutProduct(
+			book,
+			context,
+			user.pickRecord("appointments", isCompleted)?.id,
+			pickProduct(user),
+		),
+
+	sellProduct: (user, book, context) =>
+		planProductSale(book, context, {
+			...pickProduct(user),
+			method: user.random.pick(tenders),
+			clientId: user.pickRecord("clients")?.id,
+		}),
+
+	takeDeposit(user, book, context) {
+		const { id: appointmentId, clientId } = user.pickRecord("appointments", isScheduled) ?? {};
+		return planAccountEntry(book, context, {
+			...pickPayment(user),
+			type: "deposit",
+			appointmentId,
+			clientId,
+		});
+	},
+
+	addAccountEntry: (user, book, context) =>
+		planAccountEntry(book, context, {
+			...pickPayment(user),
+			type: user.random.pick(accountEntryTypes.filter((type) => type !== "deposit")),
+			clientId: user.pickRecord("clients")?.id,
+			toClientId: user.pickRecord("clients")?.id,
+		}),
+
+	giveRefund(user, book, context) {
+		const sale = user.pickRecord("productSales");
+		const target = sale
+			? { productSaleId: sale.id }
+			: { appointmentId: user.pickRecord("appointments", isCompleted)?.id };
+		return planRefund(book, context, { ...pickPayment(user), target });
+	},
+
+	deleteMoneyRecord({ pickRecord }, book) {
+		const [refund, sale, entry] = ["refunds", "productSales", "accountEntries"].map((kind) =>
+			pickRecord(kind),
+		);
+		if (refund) return [remove("refunds", refund.id)];
+		if (sale) return planSaleDeletion(book, sale.id);
+		return entry ? planEntryDeletion(book, entry.id) : [];
+	},
+};
