@@ -11,6 +11,7 @@ import { toMonthShardKey } from "../records/declaration";
 import type { FieldErrors } from "../records/problems";
 import type { Refund } from "../records/refund";
 import { validateRecord } from "../records/validate";
+import { getAccount, getStatement } from "./accounts";
 import { createRecordBase, type MoneyRequest } from "./moneyRequest";
 
 /** A completed visit's price, or a product sale. */
@@ -28,6 +29,8 @@ interface Charge {
 	clientId: string | null;
 	amountCents: number;
 	occurredAt: Instant;
+	/** True if some of it may have been charged to the client's account. */
+	usesAccount: boolean;
 }
 
 export function getRefundTarget({
@@ -39,12 +42,17 @@ export function getRefundTarget({
 }
 
 export function findCharge(book: Book, target: RefundTarget): Charge | undefined {
-	if ("productSaleId" in target) return book.productSales.get(target.productSaleId);
+	if ("productSaleId" in target) {
+		const sale = book.productSales.get(target.productSaleId);
+		return (
+			sale && { ...sale, usesAccount: sale.method === "account" || sale.appointmentId !== null }
+		);
+	}
 	const visit = book.appointments.get(target.appointmentId);
 	if (!visit || !isCompleted(visit)) return undefined;
-	const { id, clientId, priceCents, start, completedAt } = visit;
+	const { id, clientId, priceCents, start, completedAt, paysLater } = visit;
 	const occurredAt = completedAt && completedAt < start ? completedAt : start;
-	return { id, clientId, amountCents: priceCents, occurredAt };
+	return { id, clientId, amountCents: priceCents, occurredAt, usesAccount: paysLater === true };
 }
 
 function getEarliestRefundTime({ occurredAt }: Charge): Instant {
@@ -60,10 +68,24 @@ export function listRefunds(book: Book, target: RefundTarget): Refund[] {
 		.filter(({ productSaleId, appointmentId }) => (productSaleId ?? appointmentId) === charge.id);
 }
 
-/** What `target` cost, less its refunds. */
+/** Payments settle the oldest charges first, so a debt reaches `chargeId` only after the newer ones. */
+function getUnpaidCents(book: Book, clientId: string, chargeId: string): number {
+	let { debtCents } = getAccount(book, clientId);
+	for (const { sourceId, amountCents } of getStatement(book, clientId)) {
+		const unpaidCents = Math.min(debtCents, Math.max(0, -amountCents));
+		if (sourceId === chargeId) return unpaidCents;
+		debtCents -= unpaidCents;
+	}
+	return 0;
+}
+
+/** What `target` cost, less its refunds and what the client still owes for it. */
 export function getRefundableCents(book: Book, target: RefundTarget): number {
-	const chargedCents = findCharge(book, target)?.amountCents ?? 0;
-	return Math.max(0, chargedCents - sumAmounts(listRefunds(book, target)));
+	const charge = findCharge(book, target);
+	if (!charge) return 0;
+	const { id, clientId, amountCents, usesAccount } = charge;
+	const unpaidCents = clientId && usesAccount ? getUnpaidCents(book, clientId, id) : 0;
+	return Math.max(0, amountCents - unpaidCents - sumAmounts(listRefunds(book, target)));
 }
 
 export function planRefund(

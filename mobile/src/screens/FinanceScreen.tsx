@@ -32,7 +32,6 @@ export function FinanceScreen(): ReactNode {
 				>
 					<RevenueChart month={month} currentMonth={currentMonth} onSelect={setSelectedMonth} />
 					<MonthProfit month={month} today={today} />
-					<ReceivedPanels firstDay={firstDayOf(month)} lastDay={lastDayOf(month)} />
 					<Panel>
 						<RowGroup>
 							<ListRow
@@ -64,6 +63,7 @@ export function FinanceScreen(): ReactNode {
 							/>
 						</RowGroup>
 					</Panel>
+					<ReceivedPanels firstDay={firstDayOf(month)} lastDay={lastDayOf(month)} />
 					<BillingHistory currentMonth={currentMonth} />
 				</Scroll>
 			</HydrationGate>

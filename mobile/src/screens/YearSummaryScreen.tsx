@@ -51,9 +51,7 @@ export function YearSummaryScreen({
 						<Button
 							icon="share-outline"
 							label={t("finance.exportCsv")}
-							onPress={() =>
-								shareCsv(`halfmoon-${year}.csv`, buildYearRows(t, book.owner.currency, summary))
-							}
+							onPress={() => shareCsv(`halfmoon-${year}.csv`, buildYearRows(t, book, summary))}
 						/>
 					</SummaryPanel>
 					<Ranking title={t("finance.profitByMonth")} rows={months} />

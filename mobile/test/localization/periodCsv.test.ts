@@ -1,17 +1,19 @@
 import { summarizePeriod } from "@halfmoon/domain/finance/period";
+import { summaryOfYear } from "@halfmoon/domain/finance/profit";
 import { buildBook, buildExpense, buildProductSale } from "../../../domain/test/builders";
 import { buildVisit } from "../../../domain/test/helpers";
-import { buildPeriodRows } from "../../src/features/finance/csvRows";
+import { buildPeriodRows, buildYearRows } from "../../src/features/finance/csvRows";
 import { getPresetRange } from "../../src/features/finance/periodPresets";
 import { localeFor } from "../../src/localization/locale";
 
+const book = buildBook({
+	appointments: [buildVisit("2027-01-07T10:00", { paymentMethod: "card", tipCents: 500 })],
+	productSales: [buildProductSale()],
+	expenses: [buildExpense()],
+});
+const { t } = localeFor({ locales: [{ languageCode: "en" }], calendar: {} }, "system", "USD");
+
 test("a period's CSV lists the lines of its profit, then categories and methods", () => {
-	const book = buildBook({
-		appointments: [buildVisit("2027-01-07T10:00", { paymentMethod: "card", tipCents: 500 })],
-		productSales: [buildProductSale()],
-		expenses: [buildExpense()],
-	});
-	const { t } = localeFor({ locales: [{ languageCode: "en" }], calendar: {} }, "system", "USD");
 	const rows = buildPeriodRows(t, "USD", summarizePeriod(book, "2027-01-01", "2027-03-31"));
 	expect(rows.map((row) => row.join())).toEqual([
 		"Section,Name,Date,Count,Amount (USD)",
@@ -29,6 +31,18 @@ test("a period's CSV lists the lines of its profit, then categories and methods"
 		"By payment method,Card,,,40",
 		"Tips by payment method,Card,,,5",
 	]);
+});
+
+test("the year's CSV has a column for each method in use and for its tips", () => {
+	const [headers, january] = buildYearRows(t, book, summaryOfYear(book, 2027, "2027-02"));
+	expect(
+		Object.fromEntries(headers.map((header, index) => [header, january[index]])),
+	).toMatchObject({
+		"Products (USD)": 8,
+		"Received (USD)": 48,
+		"By payment method: Cash (USD)": 8,
+		"Tips by payment method: Card (USD)": 5,
+	});
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import type { Book } from "@halfmoon/domain/book/book";
+import { firstDayOf, lastDayOf, type Month } from "@halfmoon/domain/calendar/days";
 import type { CsvRows } from "@halfmoon/domain/csv/write";
 import type { PeriodSummary } from "@halfmoon/domain/finance/period";
-import { earningsFigures, type Earnings, type YearSummary } from "@halfmoon/domain/finance/profit";
+import { earningsFigures, type YearSummary } from "@halfmoon/domain/finance/profit";
 import type { Report } from "@halfmoon/domain/finance/report";
 import { getAverageTicketCents } from "@halfmoon/domain/finance/tally";
 import type { Locale } from "../../localization/locale";
@@ -98,24 +99,47 @@ export function buildReportRows({ t, format }: Locale, book: Book, report: Repor
 	];
 }
 
-export function buildYearRows(
-	t: Translator,
-	currency: string,
-	{ months, total }: YearSummary,
-): CsvRows {
-	const buildRow = (label: string, earnings: Earnings): CsvRows[number] => [
-		label,
-		earnings.visitCount,
-		...earningsFigures.map((figure) => toMajorUnits(earnings[figure])),
+/** One row for each month and one for the total. Only the methods and balances in use get a column. */
+export function buildYearRows(t: Translator, book: Book, { months, total }: YearSummary): CsvRows {
+	const getReceivedColumns = (firstMonth?: Month, lastMonth = firstMonth): Map<string, number> => {
+		if (!firstMonth || !lastMonth) return new Map();
+		const lines = listReceivedLines(
+			t,
+			summarizePeriod(book, firstDayOf(firstMonth), lastDayOf(lastMonth)),
+		);
+		return new Map(lines.map(({ section, name, cents }) => [`${t(section)}: ${name}`, cents]));
+	};
+	const periods = [
+		...months.map((earnings) => ({
+			label: earnings.month,
+			earnings,
+			received: getReceivedColumns(earnings.month),
+		})),
+		{
+			label: t("booking.total"),
+			earnings: total,
+			received: getReceivedColumns(months[0]?.month, months.at(-1)?.month),
+		},
+	];
+	const receivedHeaders = [
+		...new Set(periods.flatMap(({ received }) => [...received.keys()])),
+	].sort();
+	const amountHeaders = [
+		...earningsFigures.map((figure) => t(`finance.figures.${figure}`)),
+		...receivedHeaders,
 	];
 	return [
 		[
 			t("agenda.views.month"),
 			t("finance.completed"),
-			...earningsFigures.map((figure) => `${t(`finance.figures.${figure}`)} (${currency})`),
+			...amountHeaders.map((header) => `${header} (${book.owner.currency})`),
 		],
-		...months.map((earnings) => buildRow(earnings.month, earnings)),
-		buildRow(t("booking.total"), total),
+		...periods.map(({ label, earnings, received }) => [
+			label,
+			earnings.visitCount,
+			...earningsFigures.map((figure) => toMajorUnits(earnings[figure])),
+			...receivedHeaders.map((header) => toMajorUnits(received.get(header) ?? 0)),
+		]),
 	];
 }
 
