@@ -6,7 +6,7 @@ import {
 	openTab,
 	pressButton,
 } from "../support/browser/actions";
-import { saveEditor } from "../support/browser/bookingActions";
+import { closeCheckout } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import {
 	ana,
@@ -32,11 +32,12 @@ test.beforeEach(async ({ page, openBook }) => {
 	await goOffline(page);
 });
 
-test("a payment method and tip entered in the editor appear in the close-out", async ({ page }) => {
+test("a payment method and tip entered at checkout appear in the close-out", async ({ page }) => {
 	await getAgendaCard(page, "Ana Test").click();
 	await getRadio(page, "Card").click();
-	await fillFields(page, { "Tip (optional)": "7,50" });
-	await saveEditor(page);
+	await getRadio(page, "Other tip").click();
+	await fillFields(page, { "Tip amount": "7,50" });
+	await closeCheckout(page);
 	await pressButton(page, "Close-out");
 	await expect(getGroup(page, "Received: $40.00")).toBeVisible();
 	await expect(getGroup(page, "Card: $40.00 + $7.50 in tips")).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Book } from "@halfmoon/domain/book/book";
 import { firstDayOf, lastDayOf, type Month } from "@halfmoon/domain/calendar/days";
 import type { CsvRows } from "@halfmoon/domain/csv/write";
-import type { PeriodSummary } from "@halfmoon/domain/finance/period";
+import { summarizePeriod, type PeriodSummary } from "@halfmoon/domain/finance/period";
 import { earningsFigures, type YearSummary } from "@halfmoon/domain/finance/profit";
 import type { Report } from "@halfmoon/domain/finance/report";
 import { getAverageTicketCents } from "@halfmoon/domain/finance/tally";
