@@ -1,10 +1,12 @@
 import { generateBook } from "@halfmoon/dev/sampleBook/generateBook";
 import { act, screen } from "@testing-library/react-native";
 import {
+	buildAccountEntry,
 	buildAppointment,
 	buildClient,
 	buildExpense,
 	buildLine,
+	buildProductSale,
 	buildSalonShare,
 	buildService,
 	buildSupply,
@@ -23,6 +25,8 @@ const service = buildService({ name: "Silk wrap", priceCents: 4125 });
 const supply = buildSupply({ name: "Cuticle oil", quantity: 17 });
 const expense = buildExpense({ date: "2027-01-04", amountCents: 1275 });
 const timeOff = buildTimeOff({ label: "School run" });
+const voucher = buildAccountEntry({ clientId: client.id, type: "voucher", amountCents: 7350 });
+const sale = buildProductSale({ name: "Hand cream", amountCents: 925 });
 const buildVisit = (start, status) =>
 	buildAppointment({ clientId: client.id, services: [buildLine(service)], start, status });
 const records = {
@@ -31,6 +35,8 @@ const records = {
 	supplies: [supply],
 	expenses: [expense],
 	timeOff: [timeOff],
+	accountEntries: [voucher],
+	productSales: [sale],
 	salonShares: [buildSalonShare({ basisPoints: 3600 })],
 	appointments: [
 		buildVisit("2027-01-05T10:00", "completed"),
@@ -52,6 +58,11 @@ const stackScreens = {
 		texts: ["Ana Test", "Almond shape", "Silk wrap", "$82.50"],
 	},
 	ClientEditor: { params: { id: client.id }, texts: ["Ana Test", "202-555-0100", "Almond shape"] },
+	ClientAccount: { params: { id: client.id }, texts: ["Ana Test", "Gift voucher", "+$73.50"] },
+	AccountEntryEditor: { params: { id: voucher.id }, texts: ["Ana Test", "73.50"] },
+	ProductSaleEditor: { params: { id: sale.id }, texts: ["Hand cream", "$9.25"] },
+	RefundEditor: { params: { productSaleId: sale.id }, texts: ["Hand cream", "$9.25"] },
+	Sales: { params: { month }, texts: ["Hand cream", "$73.50"] },
 	ClientImport: { texts: ["Choose contacts", "Choose a CSV file"] },
 	ServiceEditor: { params: { id: service.id }, texts: ["Silk wrap", "41.25"] },
 	SupplyEditor: { params: { id: supply.id }, texts: ["Cuticle oil", "17"] },

@@ -9,6 +9,7 @@ import {
 	openTab,
 	pressButton,
 } from "./actions";
+import { ACCOUNT_BUTTON_NAME } from "./paymentActions";
 import { getReviewBanner } from "./syncActions";
 
 // Each tour navigates through a group of screens and awaits `visitScreen(name)` on each one.
@@ -70,6 +71,11 @@ async function tourFinance(page, visitScreen) {
 	await visitChildScreen(page, visitScreen, "Year summary", "year-summary");
 	await visitChildScreen(page, visitScreen, /^Tax summary/, "tax-summary");
 	await visitScreen("finance-scrolled");
+	await pressButton(page, /^Sales and payments/);
+	await visitScreen("sales");
+	await visitChildScreen(page, visitScreen, "Sell a product", "product-sale-new");
+	await visitChildScreen(page, visitScreen, "Gift voucher", "voucher-new");
+	await goBack(page);
 	await pressButton(page, "Expenses");
 	await visitScreen("expenses");
 	await visitChildScreen(page, visitScreen, "Add expense", "expense-new");
@@ -123,8 +129,9 @@ async function tourAppointments(page, visitScreen) {
 		.click();
 	await visitScreen("appointment-scheduled");
 	await getGroup(page, "Client").getByRole("button").first().click();
-	await getHeading(page, "History").waitFor();
+	await getHeading(page, "Upcoming").waitFor();
 	await visitScreen("client-detail");
+	await visitChildScreen(page, visitScreen, ACCOUNT_BUTTON_NAME, "client-account");
 	await goBack(page);
 	await goBack(page);
 	await pressButton(page, "Go to today");
