@@ -2,12 +2,13 @@ import type { Book } from "../book/book";
 import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
+import { listMonthRecords, type MonthRecords } from "../payments/monthRecords";
 import type { Appointment } from "../records/appointment";
-import type { ProductSale } from "../records/productSale";
 import type { SupplyUse } from "../records/supply";
 import { compareStrings } from "../text/order";
 
 export type StockVisit = Appointment & { completedAt: Instant; supplyUse: SupplyUse[] };
+export type StockSale = SupplyUse & { id: string; time: Instant };
 
 /** What one month's records took of one supply. `totals[i]` is the sum up to and including `times[i]`. */
 export interface Outflow {
@@ -47,15 +48,23 @@ const indexVisitOutflows = memoizeByReference((visits: readonly StockVisit[]) =>
 	),
 );
 
-const indexSaleOutflows = memoizeByReference((shard: Shard<ProductSale>) =>
-	indexOutflows(
-		[...shard.values()]
-			.flatMap(({ supplyId, quantity, occurredAt: time }) =>
-				supplyId ? { supplyId, quantity, time } : [],
-			)
-			.sort((a, b) => compareStrings(a.time, b.time)),
-	),
+const listMonthSales = memoizeByReference(({ sales, appointments }: MonthRecords): StockSale[] =>
+	[...sales.values()]
+		.flatMap(({ id, supplyId, quantity, appointmentId, occurredAt }) => {
+			// A sale is dated with its visit, which may have been checked out before it starts.
+			const completedAt = appointmentId && appointments.get(appointmentId)?.completedAt;
+			const time = completedAt && completedAt < occurredAt ? completedAt : occurredAt;
+			return supplyId ? { id, supplyId, quantity, time } : [];
+		})
+		.sort((a, b) => compareStrings(a.time, b.time)),
 );
+
+/** The sales that took supplies, by month, in the order in which they did. */
+export function listStockSalesByMonth(book: Book): StockSale[][] {
+	return listMonthRecords(book).map(listMonthSales);
+}
+
+const indexSaleOutflows = memoizeByReference(indexOutflows);
 
 /** What visits and sales took of `supplyId`. Months that took nothing later than `after` may be omitted. */
 export function listOutflows(book: Book, supplyId: string, after: Instant): Outflow[] {
@@ -63,6 +72,6 @@ export function listOutflows(book: Book, supplyId: string, after: Instant): Outf
 		.map(listStockVisits)
 		.filter((visits) => (visits.at(-1)?.completedAt ?? "") > after)
 		.map(indexVisitOutflows);
-	const saleIndexes = Array.from(book.productSales.shards.values(), indexSaleOutflows);
+	const saleIndexes = listStockSalesByMonth(book).map(indexSaleOutflows);
 	return [...visitIndexes, ...saleIndexes].flatMap((index) => index.get(supplyId) ?? []);
 }

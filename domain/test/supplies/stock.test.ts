@@ -5,6 +5,7 @@ import {
 	buildBook,
 	buildClient,
 	buildLine,
+	buildProductSale,
 	buildService,
 	buildSupply,
 	createEditContext,
@@ -133,6 +134,17 @@ describe("a visit stored with the time at which it was marked completed", () => 
 	});
 });
 
+test("a product sold with a visit completed early does not postdate the next count", () => {
+	const sale = buildProductSale({
+		supplyId: topCoat.id,
+		appointmentId: second.id,
+		occurredAt: second.start,
+	});
+	const sold = putRecord(completeVisit(initial, second, MORNING), "productSales", sale);
+	const counted = editSupply(sold, { quantity: 20 }, "2027-01-07T09:00");
+	expect(getStock(completeVisit(counted, first))).toBe(18);
+});
+
 describe("a supply's history", () => {
 	const book = adjustStock(completed, 3);
 
@@ -142,6 +154,23 @@ describe("a supply's history", () => {
 			{ type: "visit", quantity: -2, clientId: first.clientId },
 			{ type: "count", quantity: 10 },
 		]);
+	});
+
+	const listQuantities = (book) =>
+		listStockEvents(book, book.supplies.get(topCoat.id), 10).map(({ quantity }) => quantity);
+
+	test("sums consecutive adjustments in one direction", () => {
+		const adjusted = [1, 1, 1, -1, -1].reduce((book, delta) => adjustStock(book, delta), initial);
+		expect(listQuantities(adjusted)).toEqual([-2, 3, 10]);
+	});
+
+	test("separates adjustments that are hours apart", () => {
+		expect(listQuantities(adjustStock(adjustStock(initial, 1, MORNING), 1))).toEqual([1, 1, 10]);
+	});
+
+	test("separates the adjustments before and after a count", () => {
+		const counted = editSupply(adjustStock(initial, 1), { quantity: 4 });
+		expect(listQuantities(adjustStock(counted, 1))).toEqual([1, 4, 1]);
 	});
 
 	test("ends at the limit", () => {
