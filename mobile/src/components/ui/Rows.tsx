@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Switch } from "react-native-paper";
 import { themedStyles } from "../../theme/theme";
 import { space, type Tone } from "../../theme/tokens";
@@ -7,6 +7,9 @@ import { Icon, type IconName } from "./Icon";
 import { layout } from "./layout";
 import { Hint, Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+/** At font scale 1. A figure that would leave the label less wraps beneath it. */
+const MIN_LABEL_WIDTH = 110;
 
 interface RowContentProps {
 	label: string;
@@ -19,11 +22,12 @@ interface RowContentProps {
 
 function RowContent({ label, detail, icon, tone, figure }: RowContentProps): ReactNode {
 	const styles = useStyles();
+	const { fontScale } = useWindowDimensions();
 	return (
 		<>
 			{icon && <Icon name={icon} tone={tone} />}
 			<View style={[layout.fill, layout.spread]}>
-				<View style={styles.text}>
+				<View style={[styles.text, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
 					<Text variant="subheading" tone={tone}>
 						{label}
 					</Text>
@@ -116,7 +120,7 @@ const useStyles = themedStyles((colors) => ({
 		minHeight: 48,
 		paddingVertical: 6,
 	},
-	text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+	text: { flexGrow: 1, flexShrink: 1 },
 	switch: { pointerEvents: "none" },
 	// The rows' own padding replaces part of the panel's.
 	group: { marginVertical: -6 },
