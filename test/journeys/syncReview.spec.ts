@@ -19,7 +19,14 @@ import {
 	saveEditor,
 } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
-import { ana, bea, buildAppointmentFor, buildSeed, getDay } from "../support/browser/seedData";
+import {
+	ana,
+	bea,
+	buildAppointmentFor,
+	buildCompletedAppointment,
+	buildSeed,
+	getDay,
+} from "../support/browser/seedData";
 import {
 	flushSyncQueue,
 	getOfflineBanner,
@@ -128,6 +135,21 @@ test("Delete anyway asks first, and can be undone", async ({ page, openBook }) =
 	await pressButton(page, "Undo");
 	await expect(page.getByText("Nothing is waiting · 1 to review")).toBeVisible();
 	await expect(getGroup(page, "Ana Test")).toContainText("Gel nails");
+});
+
+test("Delete anyway on a paid visit asks what becomes of the payment", async ({
+	page,
+	openBook,
+}) => {
+	const visit = buildCompletedAppointment(ana, -1, "10:00", { paymentMethod: "cash" });
+	await openBook(
+		buildSeed({ appointments: [visit], conflicts: [buildLostDeletion("appointments", visit)] }),
+	);
+	await getReviewBanner(page).click();
+	await pressButton(page, "Delete anyway");
+	await pressButton(getDialog(page, /^Delete Ana Test/), "Delete");
+	await pressButton(getDialog(page, "Delete this paid visit?"), "Delete, and keep it as credit");
+	await expect(page.getByText(/^Deleted: Ana Test/).first()).toBeVisible();
 });
 
 test.describe("after the server refuses a client", () => {

@@ -1,6 +1,7 @@
 import type { Instant } from "../calendar/interval";
 import { getFieldValue, getTopLevelField, type FieldGroup } from "../sync/fieldGroups";
 import type { ConflictEntry, ConflictGroup } from "./conflictGroups";
+import { textSeparators } from "./joinTexts";
 
 const conflictChoices = [
 	"keepBoth",
@@ -13,11 +14,8 @@ const conflictChoices = [
 
 export type ConflictChoice = (typeof conflictChoices)[number];
 
-/** Free text, of which two versions can be joined. */
-const TEXT_FIELDS = ["notes", "note", "templates"];
-
 export function isTextGroup([path]: FieldGroup): boolean {
-	return TEXT_FIELDS.includes(getTopLevelField(path));
+	return getTopLevelField(path) in textSeparators;
 }
 
 function hasTwoTexts({ current, other, differingGroups }: ConflictEntry): boolean {

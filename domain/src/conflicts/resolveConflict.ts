@@ -1,3 +1,4 @@
+import { planDeletion } from "../appointments/booking";
 import { findClash, type Clash } from "../appointments/clashes";
 import { findIntegrityError, type IntegrityError } from "../appointments/integrity";
 import { hasSameServices } from "../appointments/lines";
@@ -7,6 +8,11 @@ import type { Book } from "../book/book";
 import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { planClientDeletion } from "../clients/clients";
+import {
+	planAppointmentMoney,
+	type MoneyAnswers,
+	type MoneyQuestion,
+} from "../payments/appointmentMoney";
 import type { Appointment } from "../records/appointment";
 import { datedCollections } from "../records/collections";
 import type { FieldErrors } from "../records/problems";
@@ -16,8 +22,9 @@ import { copyFieldGroups, getFieldValue, type FieldGroup } from "../sync/fieldGr
 import { getTypedRecord, type FieldValues } from "../sync/version";
 import { appliesToEntry, isTextGroup, type ConflictChoice } from "./choices";
 import { toConflictEntry, type ConflictEntry, type ConflictGroup } from "./conflictGroups";
+import { joinTexts } from "./joinTexts";
 
-export interface ResolutionRequest {
+export interface ResolutionRequest extends MoneyAnswers {
 	/** The group as the owner saw it. A conflict that has joined it since stays for review. */
 	group: ConflictGroup;
 	choice: ConflictChoice;
@@ -27,6 +34,7 @@ export interface ResolutionRequest {
 
 export type ResolutionError =
 	| IntegrityError
+	| MoneyQuestion
 	| { kind: "invalid"; errors: FieldErrors }
 	| { kind: "askRestoreAsCancelled"; clashes: Clash[] };
 
@@ -45,13 +53,31 @@ function planOtherValues(book: Book, { now }: EditContext, entry: ConflictEntry)
 	return toChange(entry, record);
 }
 
-/** `current`, followed by the lines of `other` that it lacks. */
-function joinTexts(current: unknown, other: unknown): string {
-	const splitLines = (text: unknown): string[] =>
-		typeof text === "string" ? text.split("\n") : [];
-	const currentLines = splitLines(current);
-	const addedLines = splitLines(other).filter((line) => !currentLines.includes(line));
-	return [...currentLines, ...addedLines].join("\n");
+function isCompletion(book: Book, change: Change): boolean {
+	return (
+		change.kind === "appointments" &&
+		change.record?.status === "completed" &&
+		book.appointments.get(change.id)?.status !== "completed"
+	);
+}
+
+/** A visit that is moved, reopened or reassigned takes its money along, as in its own editor. */
+function planOtherVersions(
+	book: Book,
+	context: EditContext,
+	entries: readonly ConflictEntry[],
+	request: ResolutionRequest,
+): Plan<ResolutionError> {
+	const changes = entries.map((entry) => planOtherValues(book, context, entry));
+	// The device that completed or cancelled a visit has already settled its deposit.
+	const completions = changes.filter((change) => isCompletion(book, change));
+	const plan = planAppointmentMoney(
+		book,
+		changes.filter((change) => !completions.includes(change)),
+		{ ...request, depositOutcome: "credit" },
+		context.now,
+	);
+	return "error" in plan ? plan : [...completions, ...plan];
 }
 
 /** Joins the entry's texts. If other fields differ too, its conflict stays and holds only those. */
@@ -60,7 +86,7 @@ function planJoinedTexts(entry: ConflictEntry): Change[] {
 	const joinGroup = (record: FieldValues, group: FieldGroup): FieldValues => {
 		const [path] = group;
 		const [name = path, key] = path.split(".");
-		const text = joinTexts(getFieldValue(record, path), getFieldValue(other ?? {}, path));
+		const text = joinTexts(name, getFieldValue(record, path), getFieldValue(other ?? {}, path));
 		return copyFieldGroups(kind, record, { [name]: key ? { [key]: text } : text }, [group]);
 	};
 	const record = differingGroups.filter(isTextGroup).reduce(joinGroup, current ?? {});
@@ -132,15 +158,21 @@ function planDeletions(
 	book: Book,
 	{ now }: EditContext,
 	entries: readonly ConflictEntry[],
-): Change[] {
+	{ paymentOutcome }: ResolutionRequest,
+): Plan<ResolutionError> {
 	const clientIds = new Set<unknown>(
 		entries.filter(({ kind }) => kind === "clients").map(({ id }) => id),
 	);
-	return entries.flatMap(({ kind, id, current }) => {
+	const plans = entries.map(({ kind, id, current }): Plan<ResolutionError> => {
 		if (kind === "clients") return planClientDeletion(book, id, now);
 		if (kind === "services") return planServiceDeletion(book, id);
-		return kind === "owner" || clientIds.has(current?.clientId) ? [] : remove(kind, id);
+		if (kind === "owner" || clientIds.has(current?.clientId)) return [];
+		if (kind === "appointments") return planDeletion(book, id, "thisOne", paymentOutcome);
+		return [remove(kind, id)];
 	});
+	return (
+		plans.find((plan) => "error" in plan) ?? plans.flatMap((plan) => ("error" in plan ? [] : plan))
+	);
 }
 
 function planChoice(
@@ -153,7 +185,7 @@ function planChoice(
 		case "keepCurrent":
 			return [];
 		case "useOther":
-			return entries.map((entry) => planOtherValues(book, context, entry));
+			return planOtherVersions(book, context, entries, request);
 		case "keepBoth":
 			return entries.flatMap(planJoinedTexts);
 		case "bookOtherTime":
@@ -161,7 +193,7 @@ function planChoice(
 		case "restore":
 			return planRestoration(book, entries, request);
 		case "delete":
-			return planDeletions(book, context, entries);
+			return planDeletions(book, context, entries, request);
 	}
 }
 

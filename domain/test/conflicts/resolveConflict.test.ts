@@ -7,6 +7,8 @@ import {
 	listConflictGroups,
 } from "../../src/conflicts/conflictGroups";
 import { planConflictResolution } from "../../src/conflicts/resolveConflict";
+import { getAccount } from "../../src/payments/accounts";
+import { getBill } from "../../src/payments/bill";
 import {
 	buildAppointment,
 	buildBook,
@@ -14,6 +16,7 @@ import {
 	buildConflict,
 	buildLine,
 	buildOwner,
+	buildProductSale,
 	buildService,
 	buildSupply,
 	createEditContext,
@@ -85,6 +88,36 @@ describe("a field conflict", () => {
 		expect(book.conflicts.size).toBe(0);
 	});
 
+	test("keepBoth joins two alerts on one line", () => {
+		const book = putRecord(buildClientConflictBook({ alert: "Diabetic; No HEMA" }), "clients", {
+			...client,
+			alert: "Diabetic; No latex",
+		});
+		expect(applyChoice(book, "keepBoth").clients.get(client.id).alert).toBe(
+			"Diabetic; No latex; No HEMA",
+		);
+	});
+
+	test("keepBoth joins two visit notes", () => {
+		const book = buildBook({
+			appointments: [{ ...visit, visitNote: "Colour 102" }],
+			conflicts: [
+				buildLostValues("appointments", { ...visit, visitNote: "Chrome" }, ["visitNote"]),
+			],
+		});
+		expect(listField(applyChoice(book, "keepBoth"), "visitNote")).toEqual(["Colour 102\nChrome"]);
+	});
+
+	test("useOther restores a count with its time", () => {
+		const supply = buildSupply({ quantity: 4, countedAt: "2027-01-06T12:00:00.000Z" });
+		const lost = { ...supply, quantity: 10, countedAt: "2027-01-06T08:00:00.000Z" };
+		const book = buildBook({
+			supplies: [supply],
+			conflicts: [buildLostValues("supplies", lost, ["quantity"])],
+		});
+		expect(applyChoice(book, "useOther").supplies.all()).toEqual([lost]);
+	});
+
 	test("keepBoth leaves a conflicting phone number for review", () => {
 		const book = applyChoice(
 			buildClientConflictBook({ notes: "Allergic", phone: "555 0199" }),
@@ -146,6 +179,18 @@ describe("useOther on an appointment", () => {
 		expect(planChoice(book, "useOther").error.kind).toBe("clash");
 	});
 
+	test("restores services with their price, at the time to which it has moved", () => {
+		const services = [buildLine(buildService({ durationMin: 90, priceCents: 5500 }))];
+		const buildLonger = ({ id, clientId, start }) =>
+			buildAppointment({ id, clientId, start, services });
+		const book = buildBook({
+			clients: [client],
+			appointments: [moved],
+			conflicts: [buildLostValues("appointments", buildLonger(upcoming), ["services"])],
+		});
+		expect(listAppointments(applyChoice(book, "useOther"))).toEqual([buildLonger(moved)]);
+	});
+
 	test("does not assign it to a deleted client", () => {
 		const book = buildBook({
 			clients: [client],
@@ -168,6 +213,47 @@ describe("useOther on an appointment", () => {
 			conflicts: [buildLostValues("appointments", lost, ["services"])],
 		});
 		expect(listField(applyChoice(book, "useOther"), "supplyUse")).toEqual([service.supplyUse]);
+	});
+});
+
+describe("a paid visit with a product on its bill", () => {
+	const sale = buildProductSale({
+		appointmentId: visit.id,
+		clientId: client.id,
+		occurredAt: visit.start,
+	});
+	const receivedCents = visit.priceCents + sale.amountCents;
+	const buildPaidBook = (conflict) =>
+		buildBook({
+			clients: [client],
+			appointments: [visit],
+			productSales: [sale],
+			conflicts: [conflict],
+		});
+
+	test("keeps the product when useOther moves it to another month", () => {
+		const { start, end } = buildAppointment({ start: "2026-12-30T10:00" });
+		const conflict = buildLostValues("appointments", { ...visit, start, end }, ["start"]);
+		const book = applyChoice(buildPaidBook(conflict), "useOther");
+		expect(getBill(book, book.appointments.get(visit.id)).totalCents).toBe(receivedCents);
+	});
+
+	describe.each([
+		["useOther", buildLostValues("appointments", { ...visit, status: "cancelled" }, ["status"])],
+		["delete", buildLostDeletion("appointments", visit)],
+	])("that %s takes out of revenue", (choice, conflict) => {
+		test("needs an answer about its payment", () => {
+			expect(planChoice(buildPaidBook(conflict), choice).error).toMatchObject({
+				kind: "askPayment",
+				receivedCents,
+			});
+		});
+
+		test("can leave its payment as credit", () => {
+			const book = applyChoice(buildPaidBook(conflict), choice, { paymentOutcome: "credit" });
+			expect(getAccount(book, client.id).creditCents).toBe(receivedCents);
+			expect(book.productSales.size).toBe(0);
+		});
 	});
 });
 

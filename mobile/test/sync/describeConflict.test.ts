@@ -12,7 +12,7 @@ import {
 	createEditContext,
 } from "../../../domain/test/builders";
 import { buildLostDeletion, buildLostValues } from "../../../domain/test/conflicts/builders";
-import { describeConflict } from "../../src/features/sync/describeConflict";
+import { describeConflict, describeResolution } from "../../src/features/sync/describeConflict";
 import { createDisplayContext } from "./displayContext";
 
 const client = buildClient({ notes: "Likes red" });
@@ -136,4 +136,12 @@ test.each([
 	["a conflict that no longer differs", buildLostValues("clients", client, ["notes"]), ["Dismiss"]],
 ])("%s has its own buttons", (_name, conflict, expected) => {
 	expect(listLabels(describeFirstConflict({ conflicts: [conflict] }))).toEqual(expected);
+});
+
+test("the message of a resolution names the client", () => {
+	const conflict = buildLostValues("clients", { ...client, notes: "Allergic" }, ["notes"]);
+	const book = buildBook({ clients: [client], conflicts: [conflict] });
+	expect(
+		describeResolution(createDisplayContext(book), listConflictGroups(book)[0], "keepBoth"),
+	).toBe(`Both versions kept: ${client.name}`);
 });

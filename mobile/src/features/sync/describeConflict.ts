@@ -140,3 +140,14 @@ export function describeConflict(
 		choices,
 	};
 }
+
+/** Such as "Both versions kept: Ana Test". */
+export function describeResolution(
+	context: DisplayContext,
+	group: ConflictGroup,
+	choice: ConflictChoice,
+): string {
+	const result = context.t(`conflicts.done.${choice}`);
+	const entries = listVisibleEntries(group);
+	return entries.length > 0 ? `${result}: ${getEntriesTitle(context, entries)}` : result;
+}

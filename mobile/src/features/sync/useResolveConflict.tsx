@@ -1,6 +1,5 @@
 import type { Clash } from "@halfmoon/domain/appointments/clashes";
 import { isCompleted } from "@halfmoon/domain/appointments/lookup";
-import { upcomingOf } from "@halfmoon/domain/clients/clients";
 import type { ConflictChoice } from "@halfmoon/domain/conflicts/choices";
 import type { ConflictGroup } from "@halfmoon/domain/conflicts/conflictGroups";
 import {
@@ -12,11 +11,13 @@ import { sumOf } from "@halfmoon/domain/money/sum";
 import { ClashingAppointmentCard } from "../../components/appointments/AppointmentCard";
 import { usePrompts } from "../../context/PromptContext";
 import { useClashAlert } from "../appointments/useClashAlert";
+import { useMoneyPrompts } from "../appointments/useMoneyPrompts";
 import { useUndoSnackbar } from "../appointments/useUndoSnackbar";
+import { describeClientDeletion } from "../clients/describeClientDeletion";
 import { useCommit } from "../editing/useCommit";
 import { useSingleFlight } from "../editing/useSingleFlight";
 import { listEntryAppointments } from "./conflictRows";
-import { getEntriesTitle } from "./describeConflict";
+import { describeResolution, getEntriesTitle } from "./describeConflict";
 import { useDisplayContext } from "./useDisplayContext";
 
 /** Commits the owner's choice, after any question that it needs, and offers Undo. */
@@ -31,17 +32,17 @@ export function useResolveConflict(): (
 	const runSingleFlight = useSingleFlight();
 	const showClashAlert = useClashAlert();
 	const showUndoSnackbar = useUndoSnackbar();
+	const { promptForPayment, promptForMoney } = useMoneyPrompts();
 
 	const confirmDeletion = (group: ConflictGroup): Promise<boolean> => {
 		const entries = group.entries.filter(({ state }) => state === "kept");
 		const client = entries.find(({ kind }) => kind === "clients");
-		const appointments = client
-			? upcomingOf(book, client.id, new Date().toISOString())
-			: listEntryAppointments(entries);
+		const appointments = client ? [] : listEntryAppointments(entries);
 		const count = appointments.length;
 		const revenueCents = sumOf(appointments.filter(isCompleted), ({ priceCents }) => priceCents);
 		const consequences = [
-			count > 0 && t(client ? "clients.deleteUpcoming" : "conflicts.deleteAppointments", { count }),
+			client && describeClientDeletion(context, book, client.id),
+			count > 0 && t("conflicts.deleteAppointments", { count }),
 			revenueCents > 0 && t("conflicts.deleteRevenue", { amount: format.money(revenueCents) }),
 			entries.some(({ kind }) => kind === "services") && t("conflicts.deleteService"),
 		];
@@ -77,6 +78,18 @@ export function useResolveConflict(): (
 					message: t(isTooLong ? "conflicts.tooLong" : "problems.invalid"),
 				});
 			}
+			case "askPayment": {
+				const action = request.choice === "delete" ? "delete" : "reopen";
+				const paymentOutcome = await promptForPayment(error, action);
+				if (paymentOutcome) await commitResolution({ ...request, paymentOutcome });
+				return;
+			}
+			case "askDeposit":
+			case "askClientChange": {
+				const answers = await promptForMoney(error);
+				if (answers) await commitResolution({ ...request, ...answers });
+				return;
+			}
 			case "askRestoreAsCancelled":
 				if (await confirmRestoreAsCancelled(error.clashes))
 					await commitResolution({ ...request, restoreAsCancelledAgreed: true });
@@ -90,8 +103,8 @@ export function useResolveConflict(): (
 		if (!outcome) return;
 		if (!outcome.ok) return handleError(request, outcome.error);
 		// Nothing was written if another device resolved the conflict first.
-		if (outcome.undo.length > 0)
-			showUndoSnackbar(t(`conflicts.done.${request.choice}`), outcome.undo);
+		if (outcome.undo.length === 0) return;
+		showUndoSnackbar(describeResolution(context, request.group, request.choice), outcome.undo);
 	};
 
 	return (group, choice) =>
