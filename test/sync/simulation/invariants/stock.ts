@@ -19,7 +19,11 @@ function listVisitEvents(serverBook, supplyId) {
 function listSaleEvents(serverBook, supplyId) {
 	return listRecords(serverBook, "productSales")
 		.filter((sale) => sale.supplyId === supplyId)
-		.map(({ occurredAt, quantity }) => ({ occurredAt, delta: -quantity }));
+		.map(({ appointmentId, occurredAt, quantity }) => {
+			const visit = listRecords(serverBook, "appointments").find(({ id }) => id === appointmentId);
+			const [earliestTime] = [occurredAt, visit?.completedAt ?? occurredAt].sort();
+			return { occurredAt: earliestTime, delta: -quantity };
+		});
 }
 
 /** Replays the server's records one event at a time. At equal times, movements precede visits. */
