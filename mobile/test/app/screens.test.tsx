@@ -63,7 +63,7 @@ const stackScreens = {
 	ProductSaleEditor: { params: { id: sale.id }, texts: ["Hand cream", "$9.25"] },
 	RefundEditor: { params: { productSaleId: sale.id }, texts: ["Hand cream", "$9.25"] },
 	Sales: { params: { month }, texts: ["Hand cream", "$73.50"] },
-	ClientImport: { texts: ["Choose contacts", "Choose a CSV file"] },
+	ClientImport: { texts: ["Choose contacts", "Choose a file"] },
 	ServiceEditor: { params: { id: service.id }, texts: ["Silk wrap", "41.25"] },
 	SupplyEditor: { params: { id: supply.id }, texts: ["Cuticle oil", "17"] },
 	Restock: { params: { id: supply.id }, texts: ["Cuticle oil"] },
