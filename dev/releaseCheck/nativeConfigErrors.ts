@@ -1,4 +1,5 @@
 import { STORAGE_SIZE_MB, STORAGE_SIZE_PROPERTY } from "@halfmoon/mobile/plugins/withStorageSize";
+import { AndroidConfig } from "expo/config-plugins";
 import type { NativeConfig } from "./nativeConfig";
 
 /** docs/phone.md explains these two lists. */
@@ -12,6 +13,9 @@ const ANDROID_PERMISSIONS = [
 ];
 const IOS_PERMISSIONS = ["NSContactsUsageDescription", "NSFaceIDUsageDescription"];
 
+/** Android recreates an activity that does not handle these, which would discard a draft. */
+const ROTATION_CONFIG_CHANGES = ["orientation", "screenSize", "screenLayout", "smallestScreenSize"];
+
 /** The dev client's URL scheme, Bonjour service, packages and settings. */
 const DEV_CLIENT_PATTERN = /exp\+[\w-]+|_expo\._tcp|dev[-_ ]?(client|launcher|menu)/gi;
 
@@ -19,6 +23,29 @@ function checkSceneManifest({ infoPlist }: NativeConfig): string[] {
 	return infoPlist.UIApplicationSceneManifest
 		? []
 		: ["Info.plist lacks UIApplicationSceneManifest"];
+}
+
+function checkIosOrientations({ infoPlist }: NativeConfig): string[] {
+	const allowsLandscape = (key: string): boolean => String(infoPlist[key]).includes("Landscape");
+	const phoneKey = "UISupportedInterfaceOrientations";
+	const tabletKey = `${phoneKey}~ipad`;
+	const errors: string[] = [];
+	if (allowsLandscape(phoneKey)) errors.push(`${phoneKey} allows landscape on an iPhone`);
+	if (!allowsLandscape(tabletKey)) errors.push(`${tabletKey} lacks landscape`);
+	return errors;
+}
+
+function checkAndroidRotation({ androidManifest }: NativeConfig): string[] {
+	const activity = AndroidConfig.Manifest.getMainActivityOrThrow(androidManifest).$;
+	const orientation = activity["android:screenOrientation"] ?? "unspecified";
+	const handledChanges = activity["android:configChanges"]?.split("|") ?? [];
+	const errors = ROTATION_CONFIG_CHANGES.filter((name) => !handledChanges.includes(name)).map(
+		(name) => `android:configChanges lacks ${name}`,
+	);
+	if (orientation !== "unspecified") {
+		errors.push(`android:screenOrientation is ${orientation}, expected unspecified`);
+	}
+	return errors;
 }
 
 function diffPermissions(platform: string, actual: string[], expected: string[]): string[] {
@@ -61,6 +88,8 @@ function checkDevClient({ infoPlist, androidManifest, linkedPackages }: NativeCo
 export function listNativeConfigErrors(config: NativeConfig): string[] {
 	return [
 		...checkSceneManifest(config),
+		...checkIosOrientations(config),
+		...checkAndroidRotation(config),
 		...checkPermissions(config),
 		...checkStorageLimit(config),
 		...checkDevClient(config),

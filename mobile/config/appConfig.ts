@@ -64,7 +64,6 @@ export function createAppConfig(root: string): ExpoConfig {
 		slug: "halfmoon",
 		version,
 		platforms: ["android", "ios"],
-		orientation: "portrait",
 		userInterfaceStyle: "automatic",
 		icon: asset("icon"),
 		locales: { en: { ios: permissionTexts.en }, es: { ios: permissionTexts.es } },
@@ -72,7 +71,12 @@ export function createAppConfig(root: string): ExpoConfig {
 			bundleIdentifier: APP_ID,
 			supportsTablet: true,
 			config: { usesNonExemptEncryption: false },
-			infoPlist: { CFBundleAllowMixedLocalizations: true, ...permissionTexts.en },
+			infoPlist: {
+				// For iPhones only. Expo's `orientation` would also lock Android tablets.
+				UISupportedInterfaceOrientations: ["UIInterfaceOrientationPortrait"],
+				CFBundleAllowMixedLocalizations: true,
+				...permissionTexts.en,
+			},
 		},
 		android: {
 			package: APP_ID,

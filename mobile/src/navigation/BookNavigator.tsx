@@ -1,30 +1,23 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SyncBanner } from "../components/shell/SyncBanner";
-import { ReviewBanner } from "../components/sync/ReviewBanner";
 import { layout } from "../components/ui/layout";
 import { useIsDownloading } from "../features/book/useBook";
 import { AccountEntryEditorScreen } from "../screens/AccountEntryEditorScreen";
-import { AgendaScreen } from "../screens/AgendaScreen";
 import { AppointmentEditorScreen } from "../screens/AppointmentEditorScreen";
 import { BusinessNameScreen } from "../screens/BusinessNameScreen";
-import { BusinessScreen } from "../screens/BusinessScreen";
 import { ChangePasswordScreen } from "../screens/ChangePasswordScreen";
 import { ClientAccountScreen } from "../screens/ClientAccountScreen";
 import { ClientDetailScreen } from "../screens/ClientDetailScreen";
 import { ClientEditorScreen } from "../screens/ClientEditorScreen";
 import { ClientImportScreen } from "../screens/ClientImportScreen";
-import { ClientsScreen } from "../screens/ClientsScreen";
 import { CloseOutScreen } from "../screens/CloseOutScreen";
 import { CurrencyScreen } from "../screens/CurrencyScreen";
 import { DeleteAccountScreen } from "../screens/DeleteAccountScreen";
 import { ExpenseEditorScreen } from "../screens/ExpenseEditorScreen";
 import { ExpensesScreen } from "../screens/ExpensesScreen";
 import { ExportScreen } from "../screens/ExportScreen";
-import { FinanceScreen } from "../screens/FinanceScreen";
 import { FollowUpsScreen } from "../screens/FollowUpsScreen";
 import { MonthVisitsScreen } from "../screens/MonthVisitsScreen";
 import { PeriodSummaryScreen } from "../screens/PeriodSummaryScreen";
@@ -35,7 +28,6 @@ import { RestockScreen } from "../screens/RestockScreen";
 import { SalesScreen } from "../screens/SalesScreen";
 import { SalonShareScreen } from "../screens/SalonShareScreen";
 import { ServiceEditorScreen } from "../screens/ServiceEditorScreen";
-import { SettingsScreen } from "../screens/SettingsScreen";
 import { SupplyEditorScreen } from "../screens/SupplyEditorScreen";
 import { SyncStatusScreen } from "../screens/SyncStatusScreen";
 import { TemplatesScreen } from "../screens/TemplatesScreen";
@@ -43,41 +35,25 @@ import { TimeOffEditorScreen } from "../screens/TimeOffEditorScreen";
 import { TimeOffScreen } from "../screens/TimeOffScreen";
 import { WorkingHoursScreen } from "../screens/WorkingHoursScreen";
 import { YearSummaryScreen } from "../screens/YearSummaryScreen";
-import type { BookRoutes, TabRoutes } from "./routes";
-import { TabBar } from "./TabBar";
+import { createSplitStackNavigator } from "./createSplitStackNavigator";
+import type { BookRoutes } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+import { useStackOptions } from "./useStackOptions";
 
 // With Metro's inline requires, `getComponent` defers loading a screen's module until it opens.
-const Tab = createBottomTabNavigator<TabRoutes>();
-const Stack = createNativeStackNavigator<BookRoutes>();
-
-function Tabs(): ReactNode {
-	return (
-		<>
-			<ReviewBanner />
-			<Tab.Navigator
-				screenOptions={{ headerShown: false }}
-				tabBar={(props) => <TabBar {...props} />}
-			>
-				<Tab.Screen name="Agenda" getComponent={() => AgendaScreen} />
-				<Tab.Screen name="Clients" getComponent={() => ClientsScreen} />
-				<Tab.Screen name="Finance" getComponent={() => FinanceScreen} />
-				<Tab.Screen name="Business" getComponent={() => BusinessScreen} />
-				<Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
-			</Tab.Navigator>
-		</>
-	);
-}
+const Stack = createSplitStackNavigator<BookRoutes>();
 
 export function BookNavigator(): ReactNode {
 	const { top, left, right } = useSafeAreaInsets();
+	const screenOptions = useStackOptions();
 	// Interruptible after sign-in. At launch it is synchronous, so loading old months cannot delay it.
 	const isReady = useDeferredValue(true, !useIsDownloading());
 	return (
 		<View style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
 			<SyncBanner />
 			{isReady && (
-				<Stack.Navigator screenOptions={{ headerShown: false }}>
-					<Stack.Screen name="Tabs" component={Tabs} />
+				<Stack.Navigator screenOptions={screenOptions}>
+					<Stack.Screen name="Tabs" component={TabNavigator} />
 					<Stack.Screen name="AppointmentEditor" getComponent={() => AppointmentEditorScreen} />
 					<Stack.Screen name="FollowUps" getComponent={() => FollowUpsScreen} />
 					<Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />

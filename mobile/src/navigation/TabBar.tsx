@@ -7,9 +7,10 @@ import { Panel } from "../components/ui/Panel";
 import { Text, TIGHT_TEXT_SCALE } from "../components/ui/Text";
 import { Touchable } from "../components/ui/Touchable";
 import { useText } from "../context/LocaleContext";
+import { useIsSplitLayout } from "../theme/breakpoints";
 import { themedStyles } from "../theme/theme";
-import { radius, space } from "../theme/tokens";
-import type { TabRoutes } from "./routes";
+import { radius, size, space } from "../theme/tokens";
+import { type TabRoutes, useBookNavigation } from "./routes";
 
 const icons = {
 	Agenda: "calendar",
@@ -22,10 +23,24 @@ const icons = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 	const t = useText();
 	const styles = useStyles();
+	const stack = useBookNavigation();
+	const isSplit = useIsSplitLayout();
+
+	const selectTab = (name: keyof TabRoutes): void => {
+		// Closing the detail pane in the same action lets an unsaved draft cancel both.
+		if (stack.isFocused()) navigation.navigate(name);
+		else stack.popTo("Tabs", { screen: name });
+	};
+
 	return (
 		<View
 			role="navigation"
-			style={[layout.readable, styles.area, { paddingBottom: insets.bottom + space.sm }]}
+			style={[
+				layout.readable,
+				styles.area,
+				isSplit && styles.wide,
+				{ paddingBottom: insets.bottom + space.sm },
+			]}
 		>
 			<Panel role="tablist" style={styles.bar}>
 				{state.routes.map((route, index) => {
@@ -39,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 							role="tab"
 							aria-label={label}
 							aria-selected={selected}
-							onPress={() => navigation.navigate(name)}
+							onPress={() => selectTab(name)}
 							style={styles.tab}
 						>
 							<View style={[layout.centered, styles.pill, selected && styles.selected]}>
@@ -63,6 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const useStyles = themedStyles((colors) => ({
 	area: { paddingTop: space.sm, paddingHorizontal: space.gutter },
+	wide: { maxWidth: size.wide },
 	bar: { flexDirection: "row", gap: 0, paddingVertical: 0, paddingHorizontal: space.xs },
 	tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: space.sm },
 	pill: { width: 46, height: 32, overflow: "hidden", borderRadius: radius.input },

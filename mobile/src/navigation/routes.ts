@@ -19,6 +19,8 @@ export interface AppointmentEditorParams extends EditorParams {
 	start?: Instant;
 	day?: Day;
 	clientId?: string;
+	/** The person whose calendar was tapped. */
+	memberId?: string;
 	/** Starts from a copy of another appointment, some weeks on. */
 	rebook?: { id: string; weeks: number };
 	/** Extends the series of the appointment with this id. */

@@ -1,6 +1,7 @@
 import { themeChoices } from "@halfmoon/domain/records/owner";
 import type { ReactNode } from "react";
 import { Panel, SummaryPanel } from "../components/ui/Panel";
+import { PanelColumns } from "../components/ui/PanelColumns";
 import { ListRow, RowGroup, SwitchRow } from "../components/ui/Rows";
 import { Scroll, TabScreen } from "../components/ui/Screen";
 import { Segmented } from "../components/ui/Segmented";
@@ -24,98 +25,103 @@ export function SettingsScreen(): ReactNode {
 	const syncSummary = useSyncSummary();
 
 	return (
-		<TabScreen>
+		<TabScreen wide>
 			<Scroll>
-				<SummaryPanel
-					eyebrow={t("common.tabs.Settings")}
-					title={owner.businessName || t("settings.yourBusiness")}
-				>
-					<RowGroup>
-						<ListRow
-							icon="storefront-outline"
-							label={t("settings.businessName")}
-							onPress={() => navigate("BusinessName")}
+				<PanelColumns>
+					<SummaryPanel
+						eyebrow={t("common.tabs.Settings")}
+						title={owner.businessName || t("settings.yourBusiness")}
+					>
+						<RowGroup>
+							<ListRow
+								icon="storefront-outline"
+								label={t("settings.businessName")}
+								onPress={() => navigate("BusinessName")}
+							/>
+							<ListRow
+								icon="time-outline"
+								label={t("settings.workingHours")}
+								detail={format.hours({ start: owner.workStart, end: owner.workEnd })}
+								onPress={() => navigate("WorkingHours")}
+							/>
+							<ListRow
+								icon="cafe-outline"
+								label={t("settings.timeOff")}
+								onPress={() => navigate("TimeOff")}
+							/>
+							<ListRow
+								icon="cash-outline"
+								label={t("settings.currency")}
+								figure={owner.currency}
+								onPress={() => navigate("Currency")}
+							/>
+							<ListRow
+								icon="chatbubble-outline"
+								label={t("messages.templates")}
+								onPress={() => navigate("Templates")}
+							/>
+						</RowGroup>
+					</SummaryPanel>
+					<Panel title={t("settings.theme")}>
+						<Segmented
+							options={themeChoices.map((value) => ({
+								value,
+								label: t(`settings.themes.${value}`),
+							}))}
+							value={owner.theme}
+							onChange={setTheme}
 						/>
-						<ListRow
-							icon="time-outline"
-							label={t("settings.workingHours")}
-							detail={format.hours({ start: owner.workStart, end: owner.workEnd })}
-							onPress={() => navigate("WorkingHours")}
+					</Panel>
+					<Panel title={t("settings.language")}>
+						<Segmented
+							options={languageChoices.map((value) => ({
+								value,
+								label: t(`settings.languages.${value}`),
+							}))}
+							value={language}
+							onChange={(selected) => setPreferences({ language: selected })}
 						/>
-						<ListRow
-							icon="cafe-outline"
-							label={t("settings.timeOff")}
-							onPress={() => navigate("TimeOff")}
-						/>
-						<ListRow
-							icon="cash-outline"
-							label={t("settings.currency")}
-							figure={owner.currency}
-							onPress={() => navigate("Currency")}
-						/>
-						<ListRow
-							icon="chatbubble-outline"
-							label={t("messages.templates")}
-							onPress={() => navigate("Templates")}
-						/>
-					</RowGroup>
-				</SummaryPanel>
-				<Panel title={t("settings.theme")}>
-					<Segmented
-						options={themeChoices.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
-						value={owner.theme}
-						onChange={setTheme}
-					/>
-				</Panel>
-				<Panel title={t("settings.language")}>
-					<Segmented
-						options={languageChoices.map((value) => ({
-							value,
-							label: t(`settings.languages.${value}`),
-						}))}
-						value={language}
-						onChange={(selected) => setPreferences({ language: selected })}
-					/>
-				</Panel>
-				<Panel title={t("settings.data")}>
-					<RowGroup>
-						<ListRow
-							icon="sync-outline"
-							label={t("sync.title")}
-							detail={syncSummary.join("\n")}
-							onPress={() => navigate("SyncStatus")}
-						/>
-						<ListRow
-							icon="share-outline"
-							label={t("transfer.exportBook")}
-							onPress={() => navigate("Export")}
-						/>
-						<SwitchRow
-							icon="finger-print-outline"
-							label={t("account.appLock")}
-							detail={t("account.appLockHint")}
-							value={appLock}
-							onChange={setAppLock}
-						/>
-					</RowGroup>
-				</Panel>
-				<Panel title={t("settings.account")}>
-					<Hint>{owner.email}</Hint>
-					<RowGroup>
-						<ListRow
-							icon="key-outline"
-							label={t("account.changePassword")}
-							onPress={() => navigate("ChangePassword")}
-						/>
-						<ListRow icon="log-out-outline" label={t("account.signOut")} onPress={signOut} />
-						<ListRow
-							icon="trash-outline"
-							tone="error"
-							label={t("account.delete")}
-							onPress={() => navigate("DeleteAccount")}
-						/>
-					</RowGroup>
-				</Panel>
+					</Panel>
+					<Panel title={t("settings.data")}>
+						<RowGroup>
+							<ListRow
+								icon="sync-outline"
+								label={t("sync.title")}
+								detail={syncSummary.join("\n")}
+								onPress={() => navigate("SyncStatus")}
+							/>
+							<ListRow
+								icon="share-outline"
+								label={t("transfer.exportBook")}
+								onPress={() => navigate("Export")}
+							/>
+							<SwitchRow
+								icon="finger-print-outline"
+								label={t("account.appLock")}
+								detail={t("account.appLockHint")}
+								value={appLock}
+								onChange={setAppLock}
+							/>
+						</RowGroup>
+					</Panel>
+					<Panel title={t("settings.account")}>
+						<Hint>{owner.email}</Hint>
+						<RowGroup>
+							<ListRow
+								icon="key-outline"
+								label={t("account.changePassword")}
+								onPress={() => navigate("ChangePassword")}
+							/>
+							<ListRow icon="log-out-outline" label={t("account.signOut")} onPress={signOut} />
+							<ListRow
+								icon="trash-outline"
+								tone="error"
+								label={t("account.delete")}
+								onPress={() => navigate("DeleteAccount")}
+							/>
+						</RowGroup>
+					</Panel>
+				</PanelColumns>
 			</Scroll>
 		</TabScreen>
 	);

@@ -62,7 +62,7 @@ export const serviceColors = {
 
 export const space = { xs: 4, sm: 8, gutter: 12, md: 16, lg: 24, xl: 32 } as const;
 export const radius = { panel: 20, card: 14, input: 12, small: 8, round: 999 } as const;
-export const size = { touch: 44, addButton: 56, readable: 640, wide: 1120 } as const;
+export const size = { touch: 44, addButton: 56, pane: 400, readable: 640, wide: 1400 } as const;
 export const fontFamily = {
 	regular: "Inter-Regular",
 	semiBold: "Inter-SemiBold",

@@ -36,6 +36,11 @@ test("iOS explains each permission in our own words, in every language", () => {
 describe("the release check reports", () => {
 	test.each([
 		["UIApplicationSceneManifest", { UIApplicationSceneManifest: undefined }],
+		[
+			"landscape on an iPhone",
+			{ UISupportedInterfaceOrientations: ["UIInterfaceOrientationLandscapeLeft"] },
+		],
+		["~ipad lacks landscape", { "UISupportedInterfaceOrientations~ipad": undefined }],
 		["NSCameraUsageDescription", { NSCameraUsageDescription: "Takes photos." }],
 		["exp+halfmoon", { CFBundleURLTypes: [{ CFBundleURLSchemes: ["exp+halfmoon"] }] }],
 		["_expo._tcp", { NSBonjourServices: ["_expo._tcp"] }],
@@ -43,6 +48,16 @@ describe("the release check reports", () => {
 		const infoPlist = { ...nativeConfig.infoPlist, ...overrides };
 		const errors = listNativeConfigErrors({ ...nativeConfig, infoPlist });
 		expect(errors).toEqual([expect.stringContaining(expected)]);
+	});
+
+	test.each([
+		["screenOrientation is portrait", { "android:screenOrientation": "portrait" }],
+		["configChanges lacks screenSize", { "android:configChanges": "orientation" }],
+	])("%s in the Android manifest", (expected, overrides) => {
+		const androidManifest = structuredClone(nativeConfig.androidManifest);
+		Object.assign(androidManifest.manifest.application[0].activity[0].$, overrides);
+		const errors = listNativeConfigErrors({ ...nativeConfig, androidManifest });
+		expect(errors).toContainEqual(expect.stringContaining(expected));
 	});
 
 	test.each([

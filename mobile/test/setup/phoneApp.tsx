@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { renderAsync, screen } from "@testing-library/react-native";
 import { keychain } from "expo-secure-store";
-import { AppState } from "react-native";
+import { AppState, Dimensions } from "react-native";
 import { parseCall, toResponse } from "../../../test/standIns/memoryHttp";
 import { createMemoryServer } from "../../../test/standIns/memoryServer";
 import { createApp } from "../../App";
@@ -13,6 +13,9 @@ const API_URL = "https://api.halfmoon.test";
 /** Thursday, January 7, 2027, 08:00 in the local time zone. */
 export const START_TIME = new Date(2027, 0, 7, 8);
 export const credentials = { email: "owner@halfmoon.test", password: "gel-and-acrylic" };
+
+// The preset's window is 750 by 1,334 points, which is a tablet.
+Dimensions.set({ window: { ...Dimensions.get("window"), width: 390, height: 844 } });
 
 let server;
 

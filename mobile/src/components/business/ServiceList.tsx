@@ -33,6 +33,7 @@ export function ServiceList(): ReactNode {
 		archived,
 	}: Service): ReactElement => (
 		<RecordCard
+			recordId={id}
 			title={name}
 			figure={format.money(priceCents)}
 			lines={[

@@ -31,6 +31,7 @@ export function SupplyCard({ outlook }: { outlook: SupplyOutlook }): ReactNode {
 
 	return (
 		<RecordCard
+			recordId={id}
 			title={name}
 			figure={formatStock(format, outlook)}
 			lines={[

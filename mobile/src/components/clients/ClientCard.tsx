@@ -53,6 +53,7 @@ export const ClientCard = memo(function ClientCard({
 
 	return (
 		<RecordCard
+			recordId={id}
 			title={name}
 			lines={[
 				phone ?? t("clients.noPhone"),

@@ -1,6 +1,6 @@
 import { shiftMonth, type Month } from "@halfmoon/domain/calendar/days";
 import { tallyOfMonth } from "@halfmoon/domain/finance/tally";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 import { useLocale } from "../../context/LocaleContext";
@@ -30,7 +30,10 @@ export function RevenueChart({
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
 	const { appointments } = useBook();
-	const width = Math.min(useWindowDimensions().width, size.readable) - HORIZONTAL_INSET;
+	const estimatedWidth = Math.min(useWindowDimensions().width, size.readable) - HORIZONTAL_INSET;
+	// Zero before the first layout, and while the tab is inactive.
+	const [measuredWidth, setMeasuredWidth] = useState(0);
+	const width = measuredWidth || estimatedWidth;
 
 	const lastMonth =
 		month <= currentMonth && month > shiftMonth(currentMonth, -MONTH_COUNT) ? currentMonth : month;
@@ -51,7 +54,10 @@ export function RevenueChart({
 					: undefined
 			}
 		>
-			<View style={styles.chart}>
+			<View
+				style={styles.chart}
+				onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
+			>
 				<View aria-hidden style={styles.bars}>
 					<BarChart
 						data={bars.map((bar) => ({

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import type { NoticeAction } from "../../context/PromptContext";
+import { useIsSplitLayout } from "../../theme/breakpoints";
 import { SchemeContext, useTheme } from "../../theme/theme";
 import { radius, size, space } from "../../theme/tokens";
 import { Button } from "./Button";
@@ -20,6 +21,7 @@ interface NoticeProps {
 /** A snackbar in the inverse theme. Its action is the kit's button, which ignores a double tap. */
 export function Notice({ message, action, onDismiss }: NoticeProps): ReactNode {
 	const inverseScheme = useTheme().scheme === "dark" ? "light" : "dark";
+	const isSplit = useIsSplitLayout();
 	useAnnouncement(action ? `${message}. ${action.label}` : message);
 
 	const runAction = (): void => {
@@ -34,7 +36,7 @@ export function Notice({ message, action, onDismiss }: NoticeProps): ReactNode {
 			onDismiss={onDismiss}
 			// With Paper's live region, TalkBack would speak the message twice.
 			accessibilityLiveRegion="none"
-			wrapperStyle={[layout.readable, styles.area]}
+			wrapperStyle={[isSplit ? styles.inPrimaryPane : layout.readable, styles.area]}
 			style={styles.notice}
 			contentStyle={styles.content}
 		>
@@ -53,6 +55,7 @@ export function Notice({ message, action, onDismiss }: NoticeProps): ReactNode {
 // A notice covers neither the tab bar, an editor's Save, nor the "+".
 const styles = StyleSheet.create({
 	area: { bottom: 84 },
+	inPrimaryPane: { maxWidth: size.pane },
 	notice: {
 		marginLeft: space.gutter + space.sm,
 		marginRight: size.addButton + space.gutter + space.md,

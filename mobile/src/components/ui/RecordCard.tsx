@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactNode, useContext } from "react";
+import { StyleSheet, View } from "react-native";
 import { Card } from "react-native-paper";
+import { OpenRecordIdContext } from "../../context/PaneContext";
 import { themedStyles, useTheme } from "../../theme/theme";
 import { getCardTint } from "../../theme/tint";
 import { radius, size, space } from "../../theme/tokens";
@@ -10,6 +11,8 @@ import { Hint, Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 export interface RecordCardProps {
+	/** Outlines the card while this record is open in a tablet's detail pane. */
+	recordId?: string;
 	title: string;
 	/** A time or an amount, opposite the title. */
 	figure?: string;
@@ -48,6 +51,7 @@ function CardRow({
 
 /** The one card of appointments, clients, services and supplies. */
 export function RecordCard({
+	recordId,
 	title,
 	figure,
 	lines = [],
@@ -62,6 +66,8 @@ export function RecordCard({
 }: RecordCardProps): ReactNode {
 	const styles = useStyles();
 	const { scheme } = useTheme();
+	const openRecordId = useContext(OpenRecordIdContext);
+	const isOpen = recordId !== undefined && recordId === openRecordId;
 	const body = (
 		<>
 			{leading}
@@ -101,6 +107,9 @@ export function RecordCard({
 					{trailing}
 					{footer ? <View style={[layout.wrap, styles.footer]}>{footer}</View> : null}
 				</ControlFillContext>
+				{isOpen && (
+					<View testID="openRecordOutline" style={[StyleSheet.absoluteFill, styles.outline]} />
+				)}
 			</View>
 		</Card>
 	);
@@ -113,6 +122,12 @@ const useStyles = themedStyles((colors) => ({
 		borderRadius: radius.card,
 		borderColor: colors.border,
 		backgroundColor: colors.card,
+	},
+	outline: {
+		borderWidth: 2,
+		borderRadius: radius.card - 1,
+		borderColor: colors.goldText,
+		pointerEvents: "none",
 	},
 	stripe: {
 		position: "absolute",

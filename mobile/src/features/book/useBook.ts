@@ -5,21 +5,25 @@ import { NavigationContext } from "@react-navigation/native";
 import { useCallback, useContext, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useAppStore } from "../../context/AppStoreContext";
+import { IsAlwaysVisibleContext } from "../../context/PaneContext";
 
 /** The signed-in owner's book. A screen out of sight catches up when it comes back, not on each edit. */
 export function useBook(): Book {
 	const store = useAppStore().book;
 	const screen = useContext(NavigationContext);
+	const isAlwaysVisible = useContext(IsAlwaysVisibleContext);
 	const subscribe = useCallback(
 		(redraw: () => void) => {
-			const stopWatchingBook = store.subscribe(() => (screen?.isFocused() ?? true) && redraw());
+			const stopWatchingBook = store.subscribe(() => {
+				if (isAlwaysVisible || !screen || screen.isFocused()) redraw();
+			});
 			const stopWatchingFocus = screen?.addListener("focus", redraw);
 			return () => {
 				stopWatchingBook();
 				stopWatchingFocus?.();
 			};
 		},
-		[store, screen],
+		[store, screen, isAlwaysVisible],
 	);
 	const book = useSyncExternalStore(subscribe, () => store.getState().book);
 	if (!book) throw new Error("The book is read while signed out");

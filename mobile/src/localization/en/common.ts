@@ -28,6 +28,10 @@ export const common = {
 	troubleTitle: "Something went wrong",
 	troubleHint: "Everything you saved is still on this phone.",
 	reopen: "Reopen Halfmoon",
+	emptyPane: {
+		Clients: { title: "Choose a client", hint: "Their visits, notes and balance open here." },
+		Business: { title: "Choose from the list", hint: "Its details open here, ready to edit." },
+	},
 	tabs: {
 		Agenda: "Agenda",
 		Clients: "Clients",

@@ -30,6 +30,10 @@ export const common: Dictionary["common"] = {
 	troubleTitle: "Algo salió mal",
 	troubleHint: "Todo lo que guardaste sigue en este teléfono.",
 	reopen: "Volver a abrir Halfmoon",
+	emptyPane: {
+		Clients: { title: "Elige un cliente", hint: "Aquí verás sus visitas, sus notas y su saldo." },
+		Business: { title: "Elige de la lista", hint: "Aquí verás sus detalles, listos para editar." },
+	},
 	tabs: {
 		Agenda: "Agenda",
 		Clients: "Clientes",
