@@ -1,10 +1,10 @@
 import { exitWith, SetupError } from "@halfmoon/api/setupError";
 import { lanNetwork } from "lan-network";
 import { renderUnicodeCompact } from "uqr";
-import { testLogin } from "../sampleBook/testLogin";
+import { salonLogin, testLogin } from "../sampleBook/testLogin";
 import { startDevServer } from "../server/startDevServer";
 import { startPreview } from "./preview";
-import { seedTestLogin } from "./seedTestLogin";
+import { seedSalonLogin, seedTestLogin } from "./seedTestLogin";
 
 function portFrom(setting: string, usual: number): number {
 	const port = Number(process.env[setting] || usual);
@@ -26,6 +26,7 @@ async function main(): Promise<void> {
 
 	const api = await startDevServer({ host: openToPhones ? "0.0.0.0" : "127.0.0.1", port: apiPort });
 	await seedTestLogin(api.database, new Date());
+	await seedSalonLogin(api.database, new Date());
 	await startPreview({ port, apiPort, openToPhones });
 
 	if (phoneLink) {
@@ -38,6 +39,7 @@ Halfmoon is running. Ctrl-C stops it.
   Preview     http://localhost:${port}
   API         http://localhost:${apiPort}
   Test login  ${testLogin.email}
+  With a team ${salonLogin.email}
   Password    ${testLogin.password}
 `);
 }

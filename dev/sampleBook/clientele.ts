@@ -1,7 +1,6 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { sumOf } from "@halfmoon/domain/money/sum";
 import type { Client } from "@halfmoon/domain/records/client";
-import { createClientMaker } from "./clients";
 import { habits, type ServiceKey } from "./menu";
 import type { Random } from "./random";
 import { VISITS_A_WEEK } from "./schedule";
@@ -32,8 +31,12 @@ const LEAVING_PERCENT = 1.5;
 const DRIFT_OFFSETS = [-66, -58, -50];
 
 /** Regulars return on their rhythm, a few leave, and newcomers stay while there is room. */
-export function createClientele(random: Random, size: number, visits: number): Clientele {
-	const newClient = createClientMaker(random);
+export function createClientele(
+	random: Random,
+	newClient: (createdAt: Instant) => Client,
+	size: number,
+	visits: number,
+): Clientele {
 	const clients: Client[] = [];
 	const regulars: { visitor: Visitor; dueOffset: number }[] = [];
 	const driftOffsets = [...DRIFT_OFFSETS];

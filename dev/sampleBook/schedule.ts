@@ -82,13 +82,18 @@ function visitsOn(random: Random, day: Day, offset: number): number {
 }
 
 /** Spreads the visits back from the last booked day until none are left. Oldest day first. */
-export function planDays(random: Random, total: number, today: Day): PlannedDay[] {
+export function planDays(
+	random: Random,
+	total: number,
+	today: Day,
+	weekdayOff: Weekday | null,
+): PlannedDay[] {
 	const plan: PlannedDay[] = [];
 	// A small book looks less far ahead, so that it still has a today and a past.
 	let offset = Math.min(DAYS_BOOKED_AHEAD, Math.floor(total / 20));
 	for (let left = total; left > 0; offset--) {
 		const day = shiftDay(today, offset);
-		if (!isWorked(day, today)) continue;
+		if (!isWorked(day, today) || weekdayOf(day) === weekdayOff) continue;
 		const visits = Math.min(left, visitsOn(random, day, offset));
 		plan.push({ day, offset, visits });
 		left -= visits;

@@ -13,3 +13,17 @@ export function testLoginBook(now: Date): SampleBook {
 		now: now.toISOString(),
 	});
 }
+
+export const salonLogin = { email: "salon@halfmoon.test", password: testLogin.password };
+
+/** Four people, with about six months of history. */
+export function generateSalonBook(now: Date): SampleBook {
+	return generateBook({
+		seed: 8,
+		people: 4,
+		clients: 560,
+		appointments: 4000,
+		today: toLocalDate(now),
+		now: now.toISOString(),
+	});
+}

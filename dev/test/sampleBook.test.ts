@@ -1,3 +1,4 @@
+import { allClashes } from "@halfmoon/domain/appointments/clashes";
 import { hoursConflict } from "@halfmoon/domain/calendar/availability";
 import { toLocalDate, daysBetween, instantAt } from "@halfmoon/domain/calendar/days";
 import { validateRecord } from "@halfmoon/domain/records/validate";
@@ -44,6 +45,31 @@ describe.each([
 			.map((visit) => toLocalDate(visit.start));
 		expect(days.filter((day) => day === options.today)).toHaveLength(6);
 		expect(days.filter((day) => day < options.today)).toHaveLength(2);
+	});
+});
+
+describe("a salon of five", () => {
+	const options = { ...usual, people: 5, clients: 1500, appointments: 10_000 };
+	let book, records;
+	beforeAll(() => {
+		const sample = generateBook(options);
+		records = sample.records;
+		book = buildBook({ owner: buildOwner(sample.settings), ...records });
+	});
+
+	test("spreads the appointments asked for over five calendars", () => {
+		expect(records.appointments).toHaveLength(options.appointments);
+		expect(new Set(records.appointments.map(({ memberId }) => memberId)).size).toBe(5);
+	});
+
+	test("double-books nobody, and books nobody outside her hours", () => {
+		expect(allClashes(book.appointments)).toEqual([]);
+		expect(records.appointments.filter((visit) => hoursConflict(book, visit))).toEqual([]);
+	});
+
+	test("makes about one year of 10,000 appointments", () => {
+		const years = daysBetween(toLocalDate(records.appointments[0].start), usual.today) / 365;
+		expect(years).toBeCloseTo(1, 0);
 	});
 });
 

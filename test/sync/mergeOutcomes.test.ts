@@ -2,7 +2,7 @@ import { planBooking } from "@halfmoon/domain/appointments/booking";
 import { put } from "@halfmoon/domain/book/changes";
 import { shiftInstant } from "@halfmoon/domain/calendar/interval";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
-import { buildAppointment, buildClient } from "../../domain/test/builders";
+import { buildAppointment, buildClient, buildTeamMember } from "../../domain/test/builders";
 import { createDevicePair, buildList, MINUTE } from "./harness";
 
 const client = buildClient({ phone: "555 0100", notes: "Short almond" });
@@ -121,6 +121,21 @@ describe.each(["a", "b"])("when phone %s syncs first, and b edited later,", (fir
 			);
 			expect(countConflictActions(book)).toBe(1);
 		});
+	});
+
+	test("a completed visit keeps its person, and a conflict holds the hand-over", async () => {
+		const colleague = buildTeamMember();
+		const book = await mergeEdits(
+			completeVisit("cash"),
+			saveVisit({ fields: { memberId: colleague.id } }),
+			{ ...records, teamMembers: [colleague] },
+		);
+		expect(book.appointments.get(visit.id)).toMatchObject({
+			status: "completed",
+			paymentMethod: "cash",
+			memberId: null,
+		});
+		expect(listConflicts(book)).toMatchObject([{ record: { memberId: colleague.id } }]);
 	});
 
 	test("the same checkout twice makes no conflict", async () => {

@@ -8,9 +8,11 @@ import {
 	type PaymentQuestion,
 } from "../payments/appointmentMoney";
 import type { PaymentOutcome } from "../payments/paymentReversal";
+import { getMember } from "../team/members";
 import { buildBookingEdit, type BookingEdit } from "./bookingEdit";
 import type { BookingError, BookingRequest } from "./bookingRequest";
 import { findClash, takesNewTime } from "./clashes";
+import { findClientOverlap } from "./clientOverlap";
 import { findIntegrityError } from "./integrity";
 import { isCompleted, isUpcoming } from "./lookup";
 import { findBlockingAppointment, isSeriesDate, listLaterDates, type EditScope } from "./series";
@@ -65,7 +67,8 @@ const checkHours: BookingCheck = ({ book, context, request, before, after }) => 
 	const conflict = listHoursConflicts(book, after).find(
 		({ kind }) => kind !== "timeOff" || !isExtension(request),
 	);
-	return conflict && { kind: "askHours", conflict };
+	const member = after.memberId ? getMember(book, after.memberId) : undefined;
+	return conflict && { kind: "askHours", conflict, member };
 };
 
 const checkEarlyCompletion: BookingCheck = ({ context, request, before, after }) => {
@@ -112,7 +115,11 @@ export function planBooking(
 
 	const changes = [...edit.clientChanges, ...plan];
 	const error = findIntegrityError(book, changes, context.now);
-	return error ? { error } : planAppointmentMoney(book, changes, request, context.now);
+	if (error) return { error };
+
+	const clash = !request.clientOverlapAgreed && findClientOverlap(book, changes);
+	if (clash) return { error: { kind: "askClientOverlap", clash } };
+	return planAppointmentMoney(book, changes, request, context.now);
 }
 
 /** A deposit of a deleted appointment becomes credit. A paid visit needs `paymentOutcome`. */

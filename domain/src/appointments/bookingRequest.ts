@@ -3,7 +3,9 @@ import type { Instant } from "../calendar/interval";
 import type { MoneyAnswers, MoneyQuestion } from "../payments/appointmentMoney";
 import type { Appointment, Status } from "../records/appointment";
 import type { FieldErrors } from "../records/problems";
+import type { TeamMember } from "../records/teamMember";
 import type { ValidationResult } from "../records/validate";
+import type { Clash } from "./clashes";
 import type { IntegrityError } from "./integrity";
 import type { BookingFields } from "./revise";
 import type { EditScope, Repeat } from "./series";
@@ -25,6 +27,7 @@ export interface BookingRequest extends MoneyAnswers {
 	// Her answers to earlier questions about this request.
 	scope?: EditScope;
 	hoursAgreed?: boolean;
+	clientOverlapAgreed?: boolean;
 	earlyCompletionAgreed?: boolean;
 	recreationAgreed?: boolean;
 	decisions?: DateDecisions;
@@ -38,7 +41,8 @@ export type BookingError =
 	| { kind: "askRecreation" }
 	| { kind: "askEarlyCompletion"; start: Instant; priceCents: number }
 	| { kind: "askScope" }
-	| { kind: "askHours"; conflict: HoursConflict }
+	| { kind: "askHours"; conflict: HoursConflict; member?: TeamMember }
+	| { kind: "askClientOverlap"; clash: Clash }
 	| { kind: "askDates"; placement: SeriesPlacement; decisions: DateDecisions };
 
 /** Merges the field errors of the failed `results`. */

@@ -2,13 +2,14 @@ import type { Book } from "../book/book";
 import type { Change } from "../book/changes";
 import { isMoneyChange } from "../payments/monthRecords";
 import type { Appointment, Status } from "../records/appointment";
+import { hasSameMember } from "../records/teamMember";
 import { findFieldGroups } from "../sync/fieldGroups";
 import type { BookingRequest } from "./bookingRequest";
 import { byStart } from "./lookup";
 import type { DateDecision } from "./seriesConflicts";
 import { restrictUndo } from "./undo";
 
-export type BookingAction = "booked" | "moved" | "updated" | Status;
+export type BookingAction = "booked" | "moved" | "handedOver" | "updated" | Status;
 
 /** What a saved request did, for the message that reports it. */
 export interface BookingResult {
@@ -34,7 +35,8 @@ const STATUS_FIELDS = findFieldGroups("appointments", [
 function getAction({ originalRecord, status, repeat, fields }: BookingRequest): BookingAction {
 	if (status) return status;
 	if (!originalRecord || repeat) return "booked";
-	return fields?.start || fields?.memberId !== undefined ? "moved" : "updated";
+	if (fields?.memberId !== undefined && !hasSameMember(fields, originalRecord)) return "handedOver";
+	return fields?.start ? "moved" : "updated";
 }
 
 function getActionUndo(
@@ -43,7 +45,7 @@ function getActionUndo(
 	inverse: readonly Change[],
 ): readonly Change[] {
 	if (action === "booked" || action === "updated") return inverse;
-	if (action === "moved")
+	if (action === "moved" || action === "handedOver")
 		return restrictUndo(afterAction, inverse, ["start", "memberId", "completedAt", "occurredAt"]);
 	return [
 		...restrictUndo(

@@ -188,10 +188,11 @@ export function findFirstFreeStart(
 	book: Book,
 	day: Day,
 	now: Instant,
-	visit: Omit<SlotQuery, "start"> = { minutes: SHORT_VISIT_MIN, services: [] },
+	visit: Omit<SlotQuery, "start"> = { minutes: 0, services: [] },
 ): Instant {
 	const isToday = day === toLocalDate(now);
-	const free = listFittingStarts(book, day, visit).find(
+	const minutes = visit.minutes > 0 ? visit.minutes : SHORT_VISIT_MIN;
+	const free = listFittingStarts(book, day, { ...visit, minutes }).find(
 		(start) => !isToday || start >= Date.parse(now),
 	);
 	if (free) return new Date(free).toISOString();

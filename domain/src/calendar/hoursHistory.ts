@@ -44,6 +44,10 @@ export function findPastHours(
 	return listPastHours(history, memberId).find(({ lastDay }) => day <= lastDay);
 }
 
+export function createPastHours(fields: Omit<PastHours, "id">): PastHours {
+	return { ...fields, id: deriveId("pastHours", fields.memberId ?? "salon", fields.lastDay) };
+}
+
 /**
  * Fixes the hours of the days before `firstDay`, so that the replacement of `latestHours` holds
  * only from then on. Earlier changes that begin after `firstDay` are dropped.
@@ -61,7 +65,9 @@ export function planHoursHistory(
 	const covering = findPastHours(history, memberId, lastDay);
 	if (covering?.lastDay === lastDay) return removals;
 
-	const id = deriveId("pastHours", memberId ?? "salon", lastDay);
 	const hours = covering ? covering.hours : latestHours;
-	return [put("pastHours", { id, memberId, lastDay, hours, updatedAt: now }), ...removals];
+	return [
+		put("pastHours", createPastHours({ memberId, lastDay, hours, updatedAt: now })),
+		...removals,
+	];
 }

@@ -44,6 +44,7 @@ export const problemKeys = [
 	"servicesRequired",
 	"tooManyServices",
 	"tooManySupplies",
+	"teamFull",
 ] as const;
 
 export type ProblemKey = (typeof problemKeys)[number];

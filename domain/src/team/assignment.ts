@@ -53,3 +53,15 @@ export function findUsualMemberId(
 		.reverse();
 	return latestId && findCommonest([latestId, ...earlierIds], (id) => id);
 }
+
+/** Whom a new appointment starts with: the client's usual person, or else someone working on `day`. */
+export function findDefaultMemberId(
+	book: CalendarSource,
+	{ clientId, services, day }: { clientId: string | null; services: Lines; day: Day },
+): string {
+	const usualId = clientId && findUsualMemberId(book, clientId, services);
+	if (usualId) return usualId;
+	const qualified = listQualifiedMembers(book, services);
+	const working = listWorkingMembers(book, day).find((member) => qualified.includes(member));
+	return (working ?? qualified[0] ?? listActiveMembers(book)[0]).id;
+}

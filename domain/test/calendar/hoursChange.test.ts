@@ -1,3 +1,4 @@
+import { put } from "../../src/book/changes";
 import { listExcludedAppointments } from "../../src/calendar/hoursChange";
 import { buildAppointment, buildBook, buildOwner } from "../builders";
 import { toInstant } from "../helpers";
@@ -8,7 +9,9 @@ const CLOSED_WEDNESDAYS = { weekHours: [null, null, null, "closed", null, null, 
 function isListed(appointmentFields, ownerEdit, owner = buildOwner()) {
 	const book = buildBook({ owner, appointments: [buildAppointment(appointmentFields)] });
 	const now = toInstant("2027-01-07T08:00");
-	return listExcludedAppointments(book, { ...owner, ...ownerEdit }, now).length === 1;
+	return (
+		listExcludedAppointments(book, [put("owner", { ...owner, ...ownerEdit })], now).length === 1
+	);
 }
 
 describe("closing Wednesdays", () => {

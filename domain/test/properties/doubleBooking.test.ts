@@ -4,11 +4,22 @@ import { editScopes } from "../../src/appointments/series";
 import { planUndo } from "../../src/appointments/undo";
 import { servicesAsOfToday } from "../../src/appointments/usualServices";
 import { applyChanges, inverseOf, put } from "../../src/book/changes";
+import { groupBy } from "../../src/book/groupBy";
 import { instantAt, sameTimeInDays, shiftDay } from "../../src/calendar/days";
 import { shiftInstant } from "../../src/calendar/interval";
+import { getMemberId, OWNER_MEMBER_ID } from "../../src/records/teamMember";
 import { validateRecord } from "../../src/records/validate";
 import { planRepricing } from "../../src/services/services";
-import { buildBook, buildClient, buildLine, buildService, buildTimeOff } from "../builders";
+import { planHandOver } from "../../src/team/handOver";
+import { planMemberArchival } from "../../src/team/memberEdits";
+import {
+	buildBook,
+	buildClient,
+	buildLine,
+	buildService,
+	buildTeamMember,
+	buildTimeOff,
+} from "../builders";
 import { listAppointments, TIME_ZONES } from "../helpers";
 import { anyStatus, generateInteger } from "./arbitraries";
 
@@ -16,6 +27,7 @@ const FIRST_SATURDAY = "2027-03-06";
 const NOW = "2027-03-01T00:00:00.000Z";
 const client = buildClient();
 const services = [30, 60, 240].map((durationMin) => buildService({ durationMin }));
+const TEAM = [buildTeamMember(), buildTeamMember()];
 
 // Few days and times, so that requests collide. These weekends include the zones' clock changes.
 const anyStart = fc
@@ -31,6 +43,7 @@ function planWithAnswers({ book, context, scope, dateAction, moveMinutes }, requ
 		id: context.newId(),
 		scope,
 		hoursAgreed: true,
+		clientOverlapAgreed: true,
 		earlyCompletionAgreed: true,
 	};
 	const plan = planBooking(book, context, answered);
@@ -49,7 +62,12 @@ function planWithAnswers({ book, context, scope, dateAction, moveMinutes }, requ
 
 const planCreation = (step, repeat?) =>
 	planWithAnswers(step, {
-		fields: { clientId: client.id, start: step.start, services: step.services.map(buildLine) },
+		fields: {
+			clientId: client.id,
+			memberId: step.memberId,
+			start: step.start,
+			services: step.services.map(buildLine),
+		},
 		repeat,
 	});
 const planUpdate = (step, request) =>
@@ -66,6 +84,12 @@ const ACTIONS = {
 			services: servicesAsOfToday(step.book, step.target),
 		}),
 	move: (step) => planUpdate(step, { fields: { start: step.start } }),
+	handOver: (step) => planUpdate(step, { fields: { memberId: step.memberId } }),
+	moveAndHandOver: (step) =>
+		planUpdate(step, { fields: { start: step.start, memberId: step.memberId } }),
+	handOverCalendar: ({ book, target, memberId }) =>
+		planHandOver(book, { fromMemberId: getMemberId(target), toMemberId: memberId }, NOW),
+	archiveMember: ({ book, context, memberId }) => planMemberArchival(book, context, memberId),
 	postpone: (step) =>
 		planUpdate(step, { fields: { start: sameTimeInDays(step.target.start, step.weeks * 7) } }),
 	changeServices: (step) =>
@@ -92,6 +116,7 @@ const ACTIONS = {
 const anyStep = fc.record({
 	action: fc.constantFrom(...Object.keys(ACTIONS)),
 	index: fc.nat(1000),
+	memberIndex: fc.nat(TEAM.length),
 	start: anyStart,
 	services: fc.subarray(services, { minLength: 1 }),
 	weeks: generateInteger(1, 2),
@@ -113,14 +138,15 @@ function createContext() {
 }
 
 /** Returns the book after each step that the rules accept. */
-function runSteps(steps) {
+function runSteps(steps, teamMembers) {
 	const context = createContext();
 	const history = [];
-	let book = buildBook({ clients: [client], services, timeOff: [buildTimeOff()] });
+	let book = buildBook({ clients: [client], services, teamMembers, timeOff: [buildTimeOff()] });
 	for (const step of steps) {
 		const target = listAppointments(book)[step.index % book.appointments.size];
 		const plan = ACTIONS[target ? step.action : "createSeries"]({
 			...step,
+			memberId: teamMembers[step.memberIndex]?.id ?? OWNER_MEMBER_ID,
 			book,
 			context,
 			target,
@@ -134,10 +160,8 @@ function runSteps(steps) {
 	return history.map(({ afterAction }) => afterAction);
 }
 
-function listOverlaps(book) {
-	const active = book.appointments
-		.all()
-		.filter(({ status }) => ["scheduled", "completed"].includes(status));
+function listOverlaps(appointments) {
+	const active = appointments.filter(({ status }) => ["scheduled", "completed"].includes(status));
 	return active.filter((a) => active.some((b) => a !== b && a.start < b.end && b.start < a.end));
 }
 
@@ -147,16 +171,26 @@ test.each(TIME_ZONES)("no sequence of actions on one device double-books in %s",
 	setTimeZone(zone);
 	fc.assert(
 		fc.property(anySteps, (steps) => {
-			expect(runSteps(steps).flatMap(listOverlaps)).toEqual([]);
+			expect(runSteps(steps, []).map(listAppointments).flatMap(listOverlaps)).toEqual([]);
 		}),
 		{ seed: TIME_ZONES.indexOf(zone), numRuns: 50 },
+	);
+});
+
+test("no sequence of actions on one device double-books a member of a team", () => {
+	const listCalendars = (book) => [...groupBy(listAppointments(book), getMemberId).values()];
+	fc.assert(
+		fc.property(anySteps, (steps) => {
+			expect(runSteps(steps, TEAM).flatMap(listCalendars).flatMap(listOverlaps)).toEqual([]);
+		}),
+		{ seed: 1, numRuns: 200 },
 	);
 });
 
 test("every sequence of actions leaves appointments that the API's schema accepts", () => {
 	fc.assert(
 		fc.property(anySteps, (steps) => {
-			const appointments = runSteps(steps).slice(-1).flatMap(listAppointments);
+			const appointments = runSteps(steps, TEAM).slice(-1).flatMap(listAppointments);
 			expect(appointments.map((record) => validateRecord("appointments", record).value)).toEqual(
 				appointments,
 			);

@@ -32,6 +32,7 @@ const CANDIDATE_VALUES = {
 		paymentMethod: [null, "cash"],
 		priceCents: [4000, 150_000_000],
 	},
+	teamMembers: { name: [null, "Bea", "Kim"], archived: [true, false] },
 	timeOff: { firstDay: DAYS, lastDay: [null, ...DAYS], startTime: TIMES, endTime: TIMES },
 	expenses: { date: DAYS, monthly: [true, false], lastMonth: [null, "2026-12", "2027-02"] },
 	accountEntries: { type: ["prepayment", "transfer"], toClientId: [null, randomUUID()] },

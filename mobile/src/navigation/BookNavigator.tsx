@@ -19,6 +19,7 @@ import { ExpenseEditorScreen } from "../screens/ExpenseEditorScreen";
 import { ExpensesScreen } from "../screens/ExpensesScreen";
 import { ExportScreen } from "../screens/ExportScreen";
 import { FollowUpsScreen } from "../screens/FollowUpsScreen";
+import { HandOverScreen } from "../screens/HandOverScreen";
 import { MonthVisitsScreen } from "../screens/MonthVisitsScreen";
 import { PeriodSummaryScreen } from "../screens/PeriodSummaryScreen";
 import { ProductSaleEditorScreen } from "../screens/ProductSaleEditorScreen";
@@ -30,6 +31,7 @@ import { SalonShareScreen } from "../screens/SalonShareScreen";
 import { ServiceEditorScreen } from "../screens/ServiceEditorScreen";
 import { SupplyEditorScreen } from "../screens/SupplyEditorScreen";
 import { SyncStatusScreen } from "../screens/SyncStatusScreen";
+import { TeamMemberEditorScreen } from "../screens/TeamMemberEditorScreen";
 import { TemplatesScreen } from "../screens/TemplatesScreen";
 import { TimeOffEditorScreen } from "../screens/TimeOffEditorScreen";
 import { TimeOffScreen } from "../screens/TimeOffScreen";
@@ -66,6 +68,8 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="ClientImport" getComponent={() => ClientImportScreen} />
 					<Stack.Screen name="ServiceEditor" getComponent={() => ServiceEditorScreen} />
 					<Stack.Screen name="SupplyEditor" getComponent={() => SupplyEditorScreen} />
+					<Stack.Screen name="TeamMemberEditor" getComponent={() => TeamMemberEditorScreen} />
+					<Stack.Screen name="HandOver" getComponent={() => HandOverScreen} />
 					<Stack.Screen name="Restock" getComponent={() => RestockScreen} />
 					<Stack.Screen name="MonthVisits" getComponent={() => MonthVisitsScreen} />
 					<Stack.Screen name="Reports" getComponent={() => ReportsScreen} />

@@ -61,6 +61,8 @@ export type BookRoutes = {
 	ClientImport: undefined;
 	ServiceEditor: EditorParams;
 	SupplyEditor: EditorParams;
+	TeamMemberEditor: EditorParams;
+	HandOver: { memberId: string };
 	Restock: { id: string };
 	MonthVisits: { month: Month };
 	Reports: { month: Month };
@@ -71,9 +73,9 @@ export type BookRoutes = {
 	YearSummary: { year: number };
 	PeriodSummary: undefined;
 	BusinessName: undefined;
-	WorkingHours: undefined;
-	TimeOff: undefined;
-	TimeOffEditor: EditorParams;
+	WorkingHours: { memberId: string } | undefined;
+	TimeOff: { memberId: string } | undefined;
+	TimeOffEditor: EditorParams & { memberId?: string };
 	Currency: undefined;
 	Templates: undefined;
 	Export: undefined;

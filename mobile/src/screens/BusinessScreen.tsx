@@ -1,36 +1,51 @@
+import { listActiveMembers } from "@halfmoon/domain/team/members";
 import { useState, type ReactNode } from "react";
 import { ServiceList } from "../components/business/ServiceList";
 import { SupplyList } from "../components/business/SupplyList";
 import { HydrationGate } from "../components/shell/HydrationGate";
+import { TeamList } from "../components/team/TeamList";
 import { SummaryPanel } from "../components/ui/Panel";
 import { TabScreen } from "../components/ui/Screen";
 import { Segmented } from "../components/ui/Segmented";
 import { useText } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
 
-const sections = ["services", "supplies"] as const;
+const sections = ["services", "supplies", "team"] as const;
 
 export function BusinessScreen(): ReactNode {
 	const t = useText();
-	const { services, supplies } = useBook();
+	const book = useBook();
 	const [section, setSection] = useState<(typeof sections)[number]>("services");
-	const title =
-		section === "services"
-			? t("business.serviceCount", {
-					count: services.all().filter(({ archived }) => !archived).length,
-				})
-			: t("business.supplyCount", { count: supplies.size });
+	const views = {
+		services: {
+			label: t("business.services"),
+			title: t("business.serviceCount", {
+				count: book.services.all().filter(({ archived }) => !archived).length,
+			}),
+			list: <ServiceList />,
+		},
+		supplies: {
+			label: t("business.supplies"),
+			title: t("business.supplyCount", { count: book.supplies.size }),
+			list: <SupplyList />,
+		},
+		team: {
+			label: t("team.title"),
+			title: t("team.count", { count: listActiveMembers(book).length }),
+			list: <TeamList />,
+		},
+	};
 
 	return (
 		<TabScreen>
-			<SummaryPanel eyebrow={t("common.tabs.Business")} title={title}>
+			<SummaryPanel eyebrow={t("common.tabs.Business")} title={views[section].title}>
 				<Segmented
-					options={sections.map((value) => ({ value, label: t(`business.${value}`) }))}
+					options={sections.map((value) => ({ value, label: views[value].label }))}
 					value={section}
 					onChange={setSection}
 				/>
 			</SummaryPanel>
-			<HydrationGate>{section === "services" ? <ServiceList /> : <SupplyList />}</HydrationGate>
+			<HydrationGate>{views[section].list}</HydrationGate>
 		</TabScreen>
 	);
 }

@@ -1,9 +1,11 @@
 import { listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
+import { hasTeam } from "@halfmoon/domain/team/members";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { HoursFields } from "../components/settings/HoursFields";
 import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
+import { MemberChips } from "../components/team/MemberChips";
 import { Button } from "../components/ui/Button";
 import { Chip } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";
@@ -13,16 +15,18 @@ import { DayField } from "../components/ui/MomentField";
 import { Panel } from "../components/ui/Panel";
 import { SwitchRow } from "../components/ui/Rows";
 import { useLocale } from "../context/LocaleContext";
+import { useBook } from "../features/book/useBook";
 import { useTimeOffEditor } from "../features/settings/useTimeOffEditor";
 import type { BookScreenProps } from "../navigation/routes";
 
 export function TimeOffEditorScreen({ route }: BookScreenProps<"TimeOffEditor">): ReactNode {
 	const { t, format, weekStartsOn } = useLocale();
 	const { id, form, originalRecord, set, setFirstDay, setWeekly, save, confirmDelete } =
-		useTimeOffEditor(route.params.id);
-	const [firstDay, lastDay, weekly, weekdays, allDay, hours] = useWatch({
+		useTimeOffEditor(route.params);
+	const book = useBook();
+	const [memberId, firstDay, lastDay, weekly, weekdays, allDay, hours] = useWatch({
 		control: form.control,
-		name: ["firstDay", "lastDay", "weekly", "weekdays", "allDay", "hours"],
+		name: ["memberId", "firstDay", "lastDay", "weekly", "weekdays", "allDay", "hours"],
 	});
 
 	const toggleWeekday = (weekday: number): void =>
@@ -40,6 +44,16 @@ export function TimeOffEditorScreen({ route }: BookScreenProps<"TimeOffEditor">)
 			}
 		>
 			<SyncErrorNotice id={id} />
+			{hasTeam(book) && (
+				<Panel title={t("team.timeOffFor")}>
+					<MemberChips
+						label={t("team.timeOffFor")}
+						selectedId={memberId}
+						onSelect={(selectedId) => set("memberId", selectedId)}
+						groupOption={{ label: t("sync.everyone"), onSelect: () => set("memberId", null) }}
+					/>
+				</Panel>
+			)}
 			<Panel>
 				<FormText form={form} name="label" label={t("settings.label")} />
 				<SwitchRow

@@ -1,5 +1,7 @@
 import { listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
+import { appliesToMember } from "@halfmoon/domain/calendar/memberCalendar";
 import type { TimeOff } from "@halfmoon/domain/records/timeOff";
+import { getMember, hasTeam } from "@halfmoon/domain/team/members";
 import { compareStrings } from "@halfmoon/domain/text/order";
 import type { ReactElement, ReactNode } from "react";
 import { SyncErrorBadge } from "../components/sync/SyncErrorBadge";
@@ -12,16 +14,23 @@ import { StackScreen } from "../components/ui/Screen";
 import { useLocale } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
 import { useToday } from "../features/book/useNow";
+import { getMemberName } from "../features/team/memberName";
 import type { BookScreenProps } from "../navigation/routes";
 
-export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): ReactNode {
+export function TimeOffScreen({ navigation, route }: BookScreenProps<"TimeOff">): ReactNode {
 	const { t, format, weekStartsOn } = useLocale();
 	const today = useToday();
-	const all = [...useBook().timeOff.all()].sort((a, b) =>
-		compareStrings(a.firstDay + a.startTime, b.firstDay + b.startTime),
-	);
+	const book = useBook();
+	const shownMemberId = route.params?.memberId;
+	const all = book.timeOff
+		.all()
+		.filter((timeOff) => !shownMemberId || appliesToMember(timeOff, shownMemberId))
+		.sort((a, b) => compareStrings(a.firstDay + a.startTime, b.firstDay + b.startTime));
 	const isPast = ({ lastDay }: TimeOff): boolean => lastDay !== null && lastDay < today;
-	const openNewEditor = (): void => navigation.navigate("TimeOffEditor", {});
+	const openNewEditor = (): void =>
+		navigation.navigate("TimeOffEditor", { memberId: shownMemberId });
+	const formatMember = (id: string | null): string =>
+		id ? getMemberName(t, getMember(book, id)) : t("sync.everyone");
 	const formatWeekdays = (weekdays: readonly number[]): string =>
 		listWeekdaysFrom(weekStartsOn)
 			.filter((day) => weekdays.includes(day))
@@ -30,6 +39,7 @@ export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): React
 
 	const renderItem = ({
 		id,
+		memberId,
 		label,
 		firstDay,
 		lastDay,
@@ -45,6 +55,7 @@ export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): React
 					: format.hours({ start: startTime, end: endTime })
 			}
 			lines={[
+				hasTeam(book) && formatMember(memberId),
 				lastDay
 					? format.dateRange(firstDay, lastDay)
 					: t("settings.weeklyFrom", { day: format.date(firstDay) }),
@@ -65,7 +76,13 @@ export function TimeOffScreen({ navigation }: BookScreenProps<"TimeOff">): React
 	);
 
 	return (
-		<StackScreen title={t("settings.timeOff")}>
+		<StackScreen
+			title={
+				shownMemberId
+					? t("team.timeOffOf", { name: formatMember(shownMemberId) })
+					: t("settings.timeOff")
+			}
+		>
 			<CardList
 				items={[...all.filter((timeOff) => !isPast(timeOff)), ...all.filter(isPast).reverse()]}
 				getSectionTitle={(timeOff) => (isPast(timeOff) ? t("settings.past") : "")}

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
+import { appendAssigneeName } from "../../features/team/memberName";
 import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
 import { SyncErrorBadge } from "../sync/SyncErrorBadge";
@@ -32,16 +33,13 @@ export function AppointmentCard({
 	const navigation = useBookNavigation();
 	const { id, clientId, start, status, services, notes, visitNote, priceCents } = appointment;
 	const startLabel = format.dayAndTime(start);
+	const servicesLabel = appendAssigneeName(t, book, appointment, namesOfLines(services));
 
 	return (
 		<RecordCard
 			title={isHistoryItem ? startLabel : getClientName(t, book, clientId)}
 			figure={format.money(priceCents)}
-			lines={
-				isHistoryItem
-					? [namesOfLines(services), visitNote, notes]
-					: [startLabel, namesOfLines(services)]
-			}
+			lines={isHistoryItem ? [servicesLabel, visitNote, notes] : [startLabel, servicesLabel]}
 			lineRows={isHistoryItem ? 4 : 2}
 			tint={getAppointmentColor(book.services, appointment) ?? colors.gold}
 			stripe={colors[statusStyles[status].tone]}
@@ -68,7 +66,7 @@ export function ClashingAppointmentCard({ appointment, ...card }: AppointmentCar
 			title={getClientName(t, book, appointment.clientId)}
 			figure={format.times(appointment)}
 			lines={[
-				`${format.day(toLocalDate(appointment.start))} · ${namesOfLines(appointment.services)}`,
+				`${format.day(toLocalDate(appointment.start))} · ${appendAssigneeName(t, book, appointment, namesOfLines(appointment.services))}`,
 			]}
 			tint={getAppointmentColor(book.services, appointment) ?? colors.gold}
 			stripe={colors.error}

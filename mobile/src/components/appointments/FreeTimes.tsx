@@ -21,7 +21,7 @@ interface FreeTimesProps {
 }
 
 /** Omits as much of the date as `requestedDay` makes unambiguous, so that more options fit a row. */
-function formatOptionLabel(format: Formats, start: Instant, requestedDay: Day): string {
+export function formatOptionLabel(format: Formats, start: Instant, requestedDay: Day): string {
 	const day = toLocalDate(start);
 	if (day === requestedDay) return format.time(start);
 	if (Math.abs(daysBetween(requestedDay, day)) > SHORT_LABEL_MAX_DAYS)

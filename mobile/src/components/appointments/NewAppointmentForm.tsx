@@ -12,7 +12,7 @@ import { DraftSummary } from "./DraftSummary";
 import { PriceAndNotesPanel } from "./PriceAndNotesPanel";
 import { RepeatFields } from "./RepeatFields";
 import { ServiceFields } from "./ServiceFields";
-import { WhenFields } from "./WhenFields";
+import { WhenPanel } from "./WhenPanel";
 
 export function NewAppointmentForm({ params }: { params: AppointmentEditorParams }): ReactNode {
 	const t = useText();
@@ -51,9 +51,7 @@ export function NewAppointmentForm({ params }: { params: AppointmentEditorParams
 			>
 				<ServiceFields editor={editor} />
 			</Panel>
-			<Panel title={t("booking.when")}>
-				<WhenFields editor={editor} />
-			</Panel>
+			<WhenPanel editor={editor} />
 			<PriceAndNotesPanel form={editor.form} />
 			<Panel>
 				<RepeatFields editor={editor} />

@@ -10,10 +10,13 @@ import type { Book } from "@halfmoon/domain/book/book";
 import { hoursConflict } from "@halfmoon/domain/calendar/availability";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { type Instant, minutesIn } from "@halfmoon/domain/calendar/interval";
+import type { Appointment } from "@halfmoon/domain/records/appointment";
+import { hasSameMember } from "@halfmoon/domain/records/teamMember";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { getClientName } from "../../features/clients/clientName";
+import { getAssigneeName } from "../../features/team/memberName";
 import type { Locale } from "../../localization/locale";
 import { useTheme } from "../../theme/theme";
 import { ChipChoice } from "../ui/Chip";
@@ -34,7 +37,14 @@ interface SeriesConflictCardProps {
 	onDecide(decision: DateDecision): void;
 }
 
-function describeReason({ t, format }: Locale, book: Book, reason: ConflictReason): string {
+function describeReason(
+	{ t, format }: Locale,
+	book: Book,
+	appointment: Appointment,
+	reason: ConflictReason,
+): string {
+	if (reason.kind !== "clash" && appointment.memberId)
+		return t("team.notWorking", { name: getAssigneeName(t, book, appointment) });
 	if (reason.kind !== "clash") return t(`booking.hours.${reason.kind}`);
 	return t("booking.clashesWith", {
 		name: getClientName(t, book, reason.conflictingAppointment.clientId),
@@ -44,11 +54,17 @@ function describeReason({ t, format }: Locale, book: Book, reason: ConflictReaso
 
 function listActionOptions(
 	{ t, format }: Locale,
+	book: Book,
 	{ appointment, reason, isNew, keptAppointment }: SeriesConflict,
 ): { value: Action; label: string }[] {
 	const options: { value: Action; label: string }[] = [];
 	if (isNew) options.push({ value: "omit", label: t("booking.dontBook") });
-	if (keptAppointment) {
+	if (keptAppointment && !hasSameMember(keptAppointment, appointment)) {
+		options.push({
+			value: "keep",
+			label: t("team.keepWith", { name: getAssigneeName(t, book, keptAppointment) }),
+		});
+	} else if (keptAppointment) {
 		const { start } = keptAppointment;
 		const label =
 			toLocalDate(start) === toLocalDate(appointment.start)
@@ -90,7 +106,7 @@ export function SeriesConflictCard({
 		<View style={[layout.stack, layout.fill]}>
 			<ChipChoice
 				label={format.dayAndTime(appointment.start)}
-				options={listActionOptions(locale, conflict)}
+				options={listActionOptions(locale, book, conflict)}
 				value={decision?.action}
 				onChange={selectAction}
 			/>
@@ -107,12 +123,12 @@ export function SeriesConflictCard({
 				</>
 			)}
 			{newHoursConflict ? (
-				<WarningText>{describeReason(locale, book, newHoursConflict)}</WarningText>
+				<WarningText>{describeReason(locale, book, appointment, newHoursConflict)}</WarningText>
 			) : null}
 			{error && (
 				<ErrorText>
 					{error.kind === "clash"
-						? describeReason(locale, book, error)
+						? describeReason(locale, book, appointment, error)
 						: t(`booking.${error.kind}`)}
 				</ErrorText>
 			)}
@@ -125,7 +141,7 @@ export function SeriesConflictCard({
 			lines={[
 				newStart
 					? t("booking.movesTo", { when: format.dayAndTime(newStart) })
-					: describeReason(locale, book, reason),
+					: describeReason(locale, book, appointment, reason),
 			]}
 			footer={footer}
 		/>

@@ -1,4 +1,3 @@
-import { minutesIn } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
@@ -9,11 +8,23 @@ import { ErrorText } from "../ui/Text";
 import { ClashingAppointmentCard } from "./AppointmentCard";
 import { FreeTimes } from "./FreeTimes";
 import { StartFields } from "./StartFields";
+import { TeamFreeTimes } from "./TeamFreeTimes";
 
-export function WhenFields({ editor }: { editor: AppointmentEditor }): ReactNode {
+interface WhenFieldsProps {
+	editor: AppointmentEditor;
+	/** Offers the whole team's free times in place of one person's. */
+	isAnyone?: boolean;
+}
+
+export function WhenFields({ editor, isAnyone }: WhenFieldsProps): ReactNode {
 	const t = useText();
 	const book = useBook();
-	const { span, services, clashingAppointment } = useDraftTime(editor);
+	const { span, query, clashingAppointment } = useDraftTime(editor);
+	const freeTimes = isAnyone ? (
+		<TeamFreeTimes query={query} onSelect={editor.pickSlot} />
+	) : (
+		<FreeTimes book={book} query={query} selected={span.start} onSelect={editor.pickStart} />
+	);
 
 	return (
 		<>
@@ -25,14 +36,7 @@ export function WhenFields({ editor }: { editor: AppointmentEditor }): ReactNode
 					<ClashingAppointmentCard appointment={clashingAppointment} />
 				</>
 			)}
-			{minutesIn(span) > 0 && (
-				<FreeTimes
-					book={book}
-					query={{ id: editor.id, start: span.start, minutes: minutesIn(span), services }}
-					selected={span.start}
-					onSelect={editor.pickStart}
-				/>
-			)}
+			{query.minutes > 0 && freeTimes}
 		</>
 	);
 }

@@ -17,6 +17,9 @@ import { type MoneyStyle, parseMinutes, parseMoney } from "@halfmoon/domain/mone
 import type { Appointment, AppointmentService } from "@halfmoon/domain/records/appointment";
 import type { SeriesPattern } from "@halfmoon/domain/records/seriesPattern";
 import type { Service } from "@halfmoon/domain/records/service";
+import { type Assigned, getMemberId } from "@halfmoon/domain/records/teamMember";
+import { findDefaultMemberId } from "@halfmoon/domain/team/assignment";
+import { getMember } from "@halfmoon/domain/team/members";
 import type { Formats } from "../../localization/locale";
 import type { AppointmentEditorParams } from "../../navigation/routes";
 import { newId } from "../../services/ids";
@@ -27,6 +30,7 @@ export type DraftLine = Omit<AppointmentService, "durationMin"> & { durationMin:
 export interface AppointmentDraft {
 	clientId: string | null;
 	newClient: { name: string; phone: string } | null;
+	memberId: string;
 	start: Instant;
 	services: DraftLine[];
 	priceCents: string;
@@ -57,6 +61,7 @@ export function createDraftFromAppointment(
 	return {
 		clientId,
 		start,
+		memberId: getMemberId(appointment),
 		newClient: null,
 		services: appointment.services.map(toDraftLine),
 		priceCents: customPriceCents === null ? "" : format.moneyInput(appointment.priceCents),
@@ -66,25 +71,34 @@ export function createDraftFromAppointment(
 }
 
 function createBlankDraft(
-	clientId: string | null,
-	start: Instant,
-	services: DraftLine[],
+	fields: Pick<AppointmentDraft, "clientId" | "memberId" | "start" | "services">,
 ): AppointmentDraft {
-	return {
-		clientId,
-		start,
-		services,
-		newClient: null,
-		priceCents: "",
-		notes: "",
-		repeat: null,
-	};
+	return { ...fields, newClient: null, priceCents: "", notes: "", repeat: null };
 }
 
-function createExtensionDraft(pattern: SeriesPattern, format: Formats): AppointmentDraft {
+/** The person of `source`, or the default one if she has left. */
+function getFollowingMemberId(
+	book: Book,
+	source: Assigned & Pick<SeriesPattern, "clientId" | "services">,
+	start: Instant,
+): string {
+	const { id, archived } = getMember(book, getMemberId(source));
+	return archived ? findDefaultMemberId(book, { ...source, day: toLocalDate(start) }) : id;
+}
+
+function createExtensionDraft(
+	book: Book,
+	pattern: SeriesPattern,
+	format: Formats,
+): AppointmentDraft {
 	const { seriesId, clientId, start, everyWeeks, services, customPriceCents, notes } = pattern;
 	return {
-		...createBlankDraft(clientId, start, services.map(toDraftLine)),
+		...createBlankDraft({
+			clientId,
+			memberId: getFollowingMemberId(book, pattern, start),
+			start,
+			services: services.map(toDraftLine),
+		}),
 		priceCents: format.moneyInput(customPriceCents),
 		notes: notes ?? "",
 		repeat: { ...DEFAULT_REPEAT, everyWeeks, seriesId },
@@ -97,38 +111,50 @@ export function getDefaultStartDay(params: AppointmentEditorParams): Day | null 
 	return params.day ?? toLocalDate(new Date());
 }
 
-export function findDefaultStart(book: Book, day: Day, lines: readonly DraftLine[]): Instant {
+export function findDefaultStart(
+	book: Book,
+	memberId: string,
+	day: Day,
+	lines: readonly DraftLine[],
+): Instant {
 	const now = new Date().toISOString();
 	const minutes = minutesIn(spanOfLines(now, parseDraftLines(lines)));
-	return findFirstFreeStart(book, day, now, minutes > 0 ? { minutes, services: lines } : undefined);
+	return findFirstFreeStart(book, day, now, { memberId, minutes, services: lines });
 }
 
 export function createNewAppointmentDraft(
 	book: Book,
-	{ start, day, clientId, rebook, extendFromId }: AppointmentEditorParams,
+	{ start, day, clientId, memberId, rebook, extendFromId }: AppointmentEditorParams,
 	format: Formats,
 ): AppointmentDraft {
 	const today = toLocalDate(new Date());
 	const seriesDate = extendFromId && book.appointments.get(extendFromId);
 	if (seriesDate && isSeriesDate(seriesDate))
-		return createExtensionDraft(getExtensionPattern(book, seriesDate), format);
+		return createExtensionDraft(book, getExtensionPattern(book, seriesDate), format);
 
 	const source = rebook && book.appointments.get(rebook.id);
 	if (source) {
-		return createBlankDraft(
-			source.clientId,
-			getRebookStart(source.start, rebook.weeks, today),
-			servicesAsOfToday(book, source).map((service) => createDraftLine(service)),
-		);
+		const rebookStart = getRebookStart(source.start, rebook.weeks, today);
+		return createBlankDraft({
+			clientId: source.clientId,
+			memberId: getFollowingMemberId(book, source, rebookStart),
+			start: rebookStart,
+			services: servicesAsOfToday(book, source).map((service) => createDraftLine(service)),
+		});
 	}
 
 	const services = clientId ? usualServicesOf(book, clientId) : [];
 	const lines = services.map((service) => createDraftLine(service));
-	return createBlankDraft(
-		clientId ?? null,
-		start ?? findDefaultStart(book, day ?? today, lines),
-		lines,
-	);
+	const draftDay = start ? toLocalDate(start) : (day ?? today);
+	const draftMemberId =
+		memberId ??
+		findDefaultMemberId(book, { clientId: clientId ?? null, services: lines, day: draftDay });
+	return createBlankDraft({
+		clientId: clientId ?? null,
+		memberId: draftMemberId,
+		start: start ?? findDefaultStart(book, draftMemberId, draftDay, lines),
+		services: lines,
+	});
 }
 
 export function parseDraftLines(lines: readonly DraftLine[]): TypedLine[] {
@@ -139,9 +165,10 @@ export function parseAppointmentDraft(
 	draft: AppointmentDraft,
 	style: MoneyStyle,
 ): Partial<BookingFields> {
-	const { clientId, start, notes } = draft;
+	const { clientId, memberId, start, notes } = draft;
 	return {
 		clientId,
+		memberId,
 		start,
 		notes,
 		services: parseDraftLines(draft.services),

@@ -1,5 +1,6 @@
 import type { BookingError, BookingRequest } from "@halfmoon/domain/appointments/bookingRequest";
 import type { Clash } from "@halfmoon/domain/appointments/clashes";
+import type { MemberStart } from "@halfmoon/domain/appointments/freeTimes";
 import { holdsSlot } from "@halfmoon/domain/appointments/lookup";
 import { isLaterScheduledDate } from "@halfmoon/domain/appointments/series";
 import { changedFields } from "@halfmoon/domain/book/edit";
@@ -23,6 +24,7 @@ import {
 	parseAppointmentDraft,
 } from "./appointmentDraft";
 import { useCommitBooking } from "./useCommitBooking";
+import { useDefaultMember } from "./useDefaultMember";
 import { useDefaultStart } from "./useDefaultStart";
 
 export interface AppointmentEditor extends DraftControls<AppointmentDraft> {
@@ -30,6 +32,8 @@ export interface AppointmentEditor extends DraftControls<AppointmentDraft> {
 	/** The current stored version. Undefined for a new appointment. */
 	stored: Appointment | undefined;
 	pickStart(start: Instant): void;
+	pickMember(memberId: string): void;
+	pickSlot(slot: MemberStart): void;
 	/** These two resolve to true if saved. Pass them to `finish`. */
 	commitDraft(): Promise<boolean>;
 	commitStatus(status: Status): Promise<boolean>;
@@ -80,7 +84,13 @@ export function useAppointmentEditor({
 		if (!isSameValue(form.formState.defaultValues, initial)) form.reset(initial);
 	}, [form, initial]);
 
-	const pickStart = useDefaultStart(draft, stored ? null : getDefaultStartDay(params));
+	const defaultDay = stored ? null : getDefaultStartDay(params);
+	const pickMember = useDefaultMember(draft, params.memberId ? null : defaultDay);
+	const pickStart = useDefaultStart(draft, defaultDay);
+	const pickSlot = ({ memberId, start }: MemberStart): void => {
+		pickStart(start);
+		pickMember(memberId);
+	};
 
 	const showInlineError = (planError: BookingError): boolean => {
 		if (planError.kind === "invalid") {
@@ -137,5 +147,5 @@ export function useAppointmentEditor({
 		return choice === "save" ? commitDraft(status) : commitBooking({ originalRecord, status });
 	};
 
-	return { ...draft, id, stored, pickStart, commitDraft, commitStatus };
+	return { ...draft, id, stored, pickStart, pickMember, pickSlot, commitDraft, commitStatus };
 }

@@ -1,17 +1,23 @@
 import type { BookingError, BookingRequest } from "@halfmoon/domain/appointments/bookingRequest";
 import { editScopes } from "@halfmoon/domain/appointments/series";
 import type { DateDecisions } from "@halfmoon/domain/appointments/seriesConflicts";
-import type { HoursConflict } from "@halfmoon/domain/calendar/availability";
+import { ClashingAppointmentCard } from "../../components/appointments/AppointmentCard";
 import { SeriesConflictsDialog } from "../../components/appointments/SeriesConflictsDialog";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import type { Locale } from "../../localization/locale";
+import { getMemberName } from "../team/memberName";
 import { useClashAlert } from "./useClashAlert";
 import { useMoneyPrompts } from "./useMoneyPrompts";
 
-function describeHoursConflict({ t, format }: Locale, conflict: HoursConflict): string | undefined {
+function describeHoursConflict(
+	{ t, format }: Locale,
+	{ conflict, member }: Extract<BookingError, { kind: "askHours" }>,
+): string | undefined {
 	if (conflict.kind === "outsideHours")
-		return t("booking.workHours", { hours: format.hours(conflict.hours) });
+		return t(member ? "team.workHours" : "booking.workHours", {
+			hours: format.hours(conflict.hours),
+		});
 	if (conflict.kind === "timeOff") return conflict.timeOff.label ?? undefined;
 	return undefined;
 }
@@ -60,11 +66,23 @@ export function useBookingPrompts(): (
 			}
 			case "askHours": {
 				const isConfirmed = await prompts.confirm({
-					title: t(`booking.hours.${planError.conflict.kind}`),
-					message: describeHoursConflict(locale, planError.conflict),
+					title: planError.member
+						? t("team.notWorking", { name: getMemberName(t, planError.member) })
+						: t(`booking.hours.${planError.conflict.kind}`),
+					message: describeHoursConflict(locale, planError),
 					label: t("booking.bookAnyway"),
 				});
 				return isConfirmed ? { hoursAgreed: true } : null;
+			}
+			case "askClientOverlap": {
+				const isConfirmed = await prompts.confirm({
+					title: t("team.clientOverlap"),
+					message: t("team.clientOverlapHint"),
+					detail: <ClashingAppointmentCard appointment={planError.clash.conflictingAppointment} />,
+					label: t("team.bookBoth"),
+					dismissLabel: t("common.back"),
+				});
+				return isConfirmed ? { clientOverlapAgreed: true } : null;
 			}
 			case "askDates": {
 				const decisions = await prompts.open<DateDecisions>((onClose) => (

@@ -15,6 +15,7 @@ export function useDefaultStart(
 	day: Day | null,
 ): (start: Instant) => void {
 	const appStore = useAppStore();
+	const memberId = useWatch({ control: form.control, name: "memberId" });
 	const lines = useWatch({ control: form.control, name: "services" });
 	const isStartPicked = useRef(false);
 
@@ -22,8 +23,8 @@ export function useDefaultStart(
 		// Not a dependency: saving the draft changes the book, and must not move the start.
 		const { book } = appStore.book.getState();
 		if (book && day && !isStartPicked.current)
-			form.setValue("start", findDefaultStart(book, day, lines));
-	}, [appStore, form, day, lines]);
+			form.setValue("start", findDefaultStart(book, memberId, day, lines));
+	}, [appStore, form, memberId, day, lines]);
 
 	return (start) => {
 		isStartPicked.current = true;

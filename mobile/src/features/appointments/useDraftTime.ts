@@ -1,7 +1,8 @@
 import { takesNewTime } from "@halfmoon/domain/appointments/clashes";
+import type { SlotQuery } from "@halfmoon/domain/appointments/freeTimes";
 import { spanOfLines } from "@halfmoon/domain/appointments/revise";
 import { findBlockingAppointment } from "@halfmoon/domain/appointments/series";
-import type { Interval } from "@halfmoon/domain/calendar/interval";
+import { type Interval, minutesIn } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { useWatch } from "react-hook-form";
 import { useBook, useSpanIsRead } from "../book/useBook";
@@ -11,6 +12,8 @@ import type { AppointmentEditor } from "./useAppointmentEditor";
 interface DraftTime {
 	span: Interval;
 	services: DraftLine[];
+	/** Finds other times for the draft. */
+	query: SlotQuery & { memberId: string };
 	/** The overlapping appointment that would block the save. */
 	clashingAppointment: Appointment | undefined;
 }
@@ -18,17 +21,21 @@ interface DraftTime {
 /** The draft's time span and clash, recomputed on each edit. */
 export function useDraftTime({ form, id, stored }: AppointmentEditor): DraftTime {
 	const { appointments } = useBook();
-	const [start, services] = useWatch({ control: form.control, name: ["start", "services"] });
+	const [memberId, start, services] = useWatch({
+		control: form.control,
+		name: ["memberId", "start", "services"],
+	});
 	const span = spanOfLines(start, parseDraftLines(services));
 	const isLoaded = useSpanIsRead(span);
 	const current = appointments.get(id);
 	const needsClashCheck =
-		isLoaded && takesNewTime(current, { ...span, status: stored?.status ?? "scheduled" });
+		isLoaded && takesNewTime(current, { ...span, memberId, status: stored?.status ?? "scheduled" });
 	return {
 		span,
 		services,
+		query: { id, memberId, start, minutes: minutesIn(span), services },
 		clashingAppointment: needsClashCheck
-			? findBlockingAppointment(appointments, current, span)
+			? findBlockingAppointment(appointments, current, { ...span, memberId })
 			: undefined,
 	};
 }

@@ -5,6 +5,7 @@ import { validateRecord } from "@halfmoon/domain/records/validate";
 import type { OpenHours } from "@halfmoon/domain/records/owner";
 import type { TimeOff } from "@halfmoon/domain/records/timeOff";
 import { useText } from "../../context/LocaleContext";
+import type { BookRoutes } from "../../navigation/routes";
 import { useBook } from "../book/useBook";
 import { useToday } from "../book/useNow";
 import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
@@ -14,6 +15,7 @@ const ALL_DAY_HOURS: OpenHours = { start: "00:00", end: "00:00" };
 const DEFAULT_PARTIAL_HOURS: OpenHours = { start: "13:00", end: "14:00" };
 
 interface TimeOffDraft {
+	memberId: string | null;
 	label: string;
 	firstDay: Day;
 	lastDay: Day;
@@ -23,9 +25,14 @@ interface TimeOffDraft {
 	hours: OpenHours;
 }
 
-function toDraft(timeOff: TimeOff | undefined, today: Day): TimeOffDraft {
+function toDraft(
+	timeOff: TimeOff | undefined,
+	today: Day,
+	defaultMemberId: string | null,
+): TimeOffDraft {
 	const allDay = !timeOff || timeOff.startTime === timeOff.endTime;
 	return {
+		memberId: timeOff ? timeOff.memberId : defaultMemberId,
 		label: timeOff?.label ?? "",
 		firstDay: timeOff?.firstDay ?? today,
 		lastDay: timeOff?.lastDay ?? timeOff?.firstDay ?? today,
@@ -37,6 +44,7 @@ function toDraft(timeOff: TimeOff | undefined, today: Day): TimeOffDraft {
 }
 
 function toFields({
+	memberId,
 	label,
 	firstDay,
 	lastDay,
@@ -44,9 +52,10 @@ function toFields({
 	weekdays,
 	allDay,
 	hours,
-}: TimeOffDraft): Omit<TimeOff, "id" | "memberId" | "updatedAt"> {
+}: TimeOffDraft): Omit<TimeOff, "id" | "updatedAt"> {
 	const { start, end } = allDay ? ALL_DAY_HOURS : hours;
 	return {
+		memberId,
 		label,
 		firstDay,
 		lastDay: weekly ? null : lastDay,
@@ -61,7 +70,7 @@ interface TimeOffEditor extends RecordEditor<"timeOff", TimeOffDraft> {
 	setWeekly(isWeekly: boolean): void;
 }
 
-export function useTimeOffEditor(id: string | undefined): TimeOffEditor {
+export function useTimeOffEditor({ id, memberId }: BookRoutes["TimeOffEditor"]): TimeOffEditor {
 	const t = useText();
 	const confirmAffectedAppointments = useConfirmAffectedAppointments();
 	const book = useBook();
@@ -69,7 +78,7 @@ export function useTimeOffEditor(id: string | undefined): TimeOffEditor {
 	const editor = useRecordEditor({
 		kind: "timeOff",
 		id,
-		toDraft: (timeOff) => toDraft(timeOff, today),
+		toDraft: (timeOff) => toDraft(timeOff, today, memberId ?? null),
 		toFields,
 	});
 

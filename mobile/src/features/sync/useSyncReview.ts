@@ -13,6 +13,7 @@ const editorRoutes = {
 	services: "ServiceEditor",
 	appointments: "AppointmentEditor",
 	supplies: "SupplyEditor",
+	teamMembers: "TeamMemberEditor",
 	timeOff: "TimeOffEditor",
 	expenses: "ExpenseEditor",
 	...moneyEditorRoutes,

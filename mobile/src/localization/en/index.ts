@@ -15,6 +15,7 @@ import { problems } from "./problems";
 import { reports } from "./reports";
 import { settings } from "./settings";
 import { sync } from "./sync";
+import { team } from "./team";
 import { transfer } from "./transfer";
 
 export const en = {
@@ -35,6 +36,7 @@ export const en = {
 	reports,
 	settings,
 	sync,
+	team,
 	transfer,
 };
 

@@ -42,5 +42,6 @@ export const problems = {
 	quantityRange: "Use a quantity from 0 to 1,000,000,000",
 	servicesRequired: "Choose at least one service",
 	tooManyServices: "Choose 20 services or fewer",
+	teamFull: "A team can have up to 20 people. Archive someone who has left first.",
 	tooManySupplies: "Choose 20 supplies or fewer",
 };

@@ -16,6 +16,7 @@ import { problems } from "./problems";
 import { reports } from "./reports";
 import { settings } from "./settings";
 import { sync } from "./sync";
+import { team } from "./team";
 import { transfer } from "./transfer";
 
 export const es: Dictionary = {
@@ -36,5 +37,6 @@ export const es: Dictionary = {
 	reports,
 	settings,
 	sync,
+	team,
 	transfer,
 };

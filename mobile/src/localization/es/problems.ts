@@ -44,5 +44,6 @@ export const problems: Dictionary["problems"] = {
 	quantityRange: "Usa una cantidad de 0 a 1 000 000 000",
 	servicesRequired: "Elige al menos un servicio",
 	tooManyServices: "Elige 20 servicios como máximo",
+	teamFull: "Un equipo puede tener hasta 20 personas. Archiva primero a quien ya no esté.",
 	tooManySupplies: "Elige 20 insumos como máximo",
 };

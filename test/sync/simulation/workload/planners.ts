@@ -1,6 +1,7 @@
 import { planBooking, planDeletion } from "@halfmoon/domain/appointments/booking";
 import { snapshotOf } from "@halfmoon/domain/appointments/lines";
 import { nextStatuses } from "@halfmoon/domain/appointments/status";
+import { planHoursChange } from "@halfmoon/domain/calendar/hoursChange";
 import { shiftInstant } from "@halfmoon/domain/calendar/interval";
 import { listConflictChoices } from "@halfmoon/domain/conflicts/choices";
 import { listConflictGroups } from "@halfmoon/domain/conflicts/conflictGroups";
@@ -9,11 +10,21 @@ import { planShare } from "@halfmoon/domain/finance/salonShare";
 import { paymentMethods } from "@halfmoon/domain/records/appointment";
 import { planRepricing } from "@halfmoon/domain/services/services";
 import { planMovement, planRestock, planSupplyEdit } from "@halfmoon/domain/supplies/counting";
+import { planHandOver } from "@halfmoon/domain/team/handOver";
+import {
+	planMemberArchival,
+	planMemberEdit,
+	planMemberRestoration,
+} from "@halfmoon/domain/team/memberEdits";
+import { listMembers } from "@halfmoon/domain/team/members";
 import { LEDGER_SUPPLY } from "./initialRecords";
+import { buildHours } from "./recordEdits";
 import { paymentPlanners, pickMoneyAnswers } from "./paymentPlanners";
 
 /** In months both near and far, past and future. */
 const BOOKING_DAYS = ["2026-03-02", "2026-12-31", "2027-01-07", "2027-01-11", "2027-09-14"];
+
+const pickMemberId = (random, book) => random.pick(listMembers(book)).id;
 
 function planNewBooking({ random, pickRecord, nextSerial }, book, context, request = {}) {
 	const service = pickRecord("services");
@@ -25,9 +36,11 @@ function planNewBooking({ random, pickRecord, nextSerial }, book, context, reque
 			start: shiftInstant(opening, 30 * random.between(0, 16)),
 			services: [snapshotOf(service, random.id())],
 			clientId: client?.id,
+			memberId: pickMemberId(random, book),
 		},
 		newClient: client ? undefined : { name: `Client ${nextSerial()}`, phone: "" },
 		hoursAgreed: true,
+		clientOverlapAgreed: true,
 		...request,
 	});
 }
@@ -65,6 +78,34 @@ export const planners = {
 	moveAppointment: createAppointmentPlanner(({ random }, { start }) => ({
 		fields: { start: shiftInstant(start, random.pick([-30, 30, 90, 400 * 24 * 60])) },
 	})),
+
+	handOverAppointment: createAppointmentPlanner(({ pickRecord }, { memberId }) => ({
+		fields: { memberId: pickRecord("teamMembers", ({ id }) => id !== memberId)?.id ?? null },
+	})),
+
+	handOverCalendar: ({ random }, book, { now }) =>
+		planHandOver(
+			book,
+			{ fromMemberId: pickMemberId(random, book), toMemberId: pickMemberId(random, book) },
+			now,
+		),
+
+	renameMember: ({ random, nextSerial }, book, context) =>
+		planMemberEdit(book, context, pickMemberId(random, book), { name: `Member ${nextSerial()}` }),
+
+	toggleMemberArchived({ random }, book, context) {
+		const { id, archived } = random.pick(listMembers(book));
+		return archived
+			? planMemberRestoration(book, context, id)
+			: planMemberArchival(book, context, id);
+	},
+
+	changeHours: ({ random, nextSerial }, book, context) =>
+		planHoursChange(book, context, {
+			memberId: random.pick([null, pickMemberId(random, book)]),
+			firstDay: random.pick(BOOKING_DAYS),
+			hours: buildHours(nextSerial()),
+		}),
 
 	changeClient: createAppointmentPlanner(({ pickRecord }, { clientId }) => ({
 		fields: { clientId: pickRecord("clients")?.id ?? clientId },

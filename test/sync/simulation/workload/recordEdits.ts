@@ -1,12 +1,19 @@
 // Creates, edits and deletes single records of any kind, without a planner.
 
 import { put, remove } from "@halfmoon/domain/book/changes";
+import { clockTimeAt } from "@halfmoon/domain/calendar/clock";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
 import { messageKinds } from "@halfmoon/domain/records/owner";
 import { builders } from "../../../../domain/test/builders";
 import { LEDGER_SUPPLY } from "./initialRecords";
 
 const NO_TEMPLATES = Object.fromEntries(messageKinds.map((kind) => [kind, null]));
+
+export const buildHours = (serial) => ({
+	workStart: clockTimeAt(serial),
+	workEnd: "00:00",
+	weekHours: null,
+});
 
 /**
  * The edits of each kind, one of which is picked. `serial` makes the value unique, so that no other
@@ -31,6 +38,10 @@ const FIELD_EDITS = {
 	timeOff: (serial) => [{ label: `Break ${serial}` }],
 	followUpMarks: (serial) => [{ occasion: `Visit ${serial}` }],
 	expenses: (serial) => [{ note: `Expense ${serial}` }, { amountCents: serial }],
+	teamMembers: (serial) => [{ name: `Member ${serial}` }, { hours: buildHours(serial) }],
+	pastHours: (serial) => [{ hours: buildHours(serial) }],
+	commissionRates: (serial) => [{ basisPoints: serial }],
+	payouts: (serial, { lines }) => [{ lines: lines.map((line) => ({ ...line, tipCents: serial })) }],
 	salonShares: (serial) => [{ basisPoints: serial }],
 	accountEntries: (serial) => [{ note: `Entry ${serial}` }, { amountCents: serial }],
 	productSales: (serial) => [{ name: `Product ${serial}` }, { amountCents: serial }],
