@@ -91,7 +91,16 @@ export const buildPayout = builder("payouts", {
 	memberId: randomUUID(),
 	firstDay: "2027-01-04",
 	lastDay: "2027-01-10",
-	lines: [{ appointmentId: randomUUID(), day: "2027-01-07", commissionCents: 1600, tipCents: 500 }],
+	lines: [
+		{
+			appointmentId: randomUUID(),
+			clientId: randomUUID(),
+			start: "2027-01-07T10:00:00.000Z",
+			sequence: 0,
+			commissionCents: 1600,
+			tipCents: 500,
+		},
+	],
 	occurredAt: "2027-01-10T18:00:00.000Z",
 });
 export const buildConflict = builder("conflicts", {

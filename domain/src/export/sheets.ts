@@ -19,7 +19,12 @@ import { foldText } from "../text/clean";
 import type { ExportLabels } from "./labels";
 import { definePaymentSheets } from "./paymentSheets";
 import type { SheetType } from "./sheetTypes";
-import { createHoursColumns, createMemberColumn, defineTeamSheets } from "./teamSheets";
+import {
+	createAssigneeColumns,
+	createHoursColumns,
+	createMemberColumn,
+	defineTeamSheets,
+} from "./teamSheets";
 
 export type SheetColumn<T> = readonly [header: string, getCell: (record: T) => CsvCell];
 
@@ -138,6 +143,7 @@ export function defineSheets(
 						visit.tipCents ? labels.formatPaymentMethod(getBill(book, visit).tipMethod) : null,
 				],
 				[formatHeader("fee"), (appointment) => toMajorUnits(getFeeCents(appointment)) || null],
+				...createAssigneeColumns(book, labels),
 			],
 		},
 		services: {

@@ -1,10 +1,15 @@
+import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { toLocalDate, weekdayOf, weekOf } from "../calendar/days";
 import { getOpenHours } from "../calendar/hoursHistory";
-import { sumOf } from "../money/sum";
+import { getCommissionCents } from "../finance/commission";
+import { listCountedLines } from "../payouts/paidLines";
+import { sumPay } from "../payouts/payoutItems";
+import type { Appointment } from "../records/appointment";
 import type { RecordOf } from "../records/collections";
+import { getMemberId } from "../records/teamMember";
 import type { WeeklyHours } from "../records/weeklyHours";
-import { getMember } from "../team/members";
+import { getMember, hasTeam } from "../team/members";
 import type { ExportLabels } from "./labels";
 import type { Sheet, SheetColumn } from "./sheets";
 
@@ -36,6 +41,25 @@ export function createMemberColumn(
 	return [
 		labels.formatHeader("member"),
 		({ memberId }) => memberId && labels.formatMember(getMember(book, memberId)),
+	];
+}
+
+/** Who does an appointment, and her commission. A solo owner gets no columns. */
+export function createAssigneeColumns(
+	book: Book,
+	labels: ExportLabels,
+): SheetColumn<Appointment>[] {
+	if (!hasTeam(book)) return [];
+	return [
+		[
+			labels.formatHeader("member"),
+			(appointment) => labels.formatMember(getMember(book, getMemberId(appointment))),
+		],
+		[
+			labels.formatHeader("commission"),
+			(appointment) =>
+				isCompleted(appointment) ? getCommissionCents(book, appointment) / 100 : null,
+		],
 	];
 }
 
@@ -85,9 +109,12 @@ export function defineTeamSheets(
 				[formatHeader("lastDay"), ({ lastDay }) => lastDay],
 				[
 					formatHeader("commission"),
-					({ lines }) => sumOf(lines, (line) => line.commissionCents) / 100,
+					(payout) => sumPay(listCountedLines(book.payouts, payout)).commissionCents / 100,
 				],
-				[formatHeader("tip"), ({ lines }) => sumOf(lines, (line) => line.tipCents) / 100],
+				[
+					formatHeader("tip"),
+					(payout) => sumPay(listCountedLines(book.payouts, payout)).tipCents / 100,
+				],
 				[formatHeader("currency"), () => book.owner.currency],
 			],
 		},

@@ -13,6 +13,7 @@ import {
 import { roundMoney } from "../money/rounding";
 import { sumAmounts, sumOf } from "../money/sum";
 import { getMoneyTotals } from "../payments/totals";
+import { sumCommission } from "./commission";
 import { expensesIn } from "./expenses";
 import { shareIn, WHOLE_IN_BASIS_POINTS } from "./salonShare";
 
@@ -27,6 +28,7 @@ export const earningsFigures = [
 	"refundsCents",
 	"writeOffsCents",
 	"receivedCents",
+	"commissionCents",
 ] as const;
 
 export type EarningsFigure = (typeof earningsFigures)[number];
@@ -60,6 +62,8 @@ export function earningsIn(
 		(revenueCents * (shareIn(book, month)?.basisPoints ?? 0)) / WHOLE_IN_BASIS_POINTS,
 		book.owner.currency,
 	);
+	const visits = startingIn(book.appointments, interval).filter(isCompleted);
+	const commissionCents = sumCommission(book, visits);
 	const incomeCents = revenueCents + productsCents + feesCents - refundsCents - writeOffsCents;
 	return {
 		revenueCents,
@@ -69,10 +73,11 @@ export function earningsIn(
 		writeOffsCents,
 		expensesCents,
 		salonShareCents,
-		profitCents: incomeCents - expensesCents - salonShareCents,
+		commissionCents,
+		profitCents: incomeCents - expensesCents - salonShareCents - commissionCents,
 		receivedCents,
 		tipsCents,
-		visitCount: startingIn(book.appointments, interval).filter(isCompleted).length,
+		visitCount: visits.length,
 	};
 }
 

@@ -1,22 +1,14 @@
 import { minutesOfLines } from "../appointments/lines";
-import { holdsSlot, lastVisitOf, overlapping } from "../appointments/lookup";
+import { lastVisitOf } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
-import { withoutSpans, workingSpansOn } from "../calendar/availability";
-import {
-	toLocalDate,
-	daysOfMonth,
-	spanOfMonth,
-	weekdayOf,
-	type Month,
-	type Weekday,
-} from "../calendar/days";
-import { minutesIn } from "../calendar/interval";
+import { toLocalDate, spanOfMonth, weekdayOf, type Month, type Weekday } from "../calendar/days";
 import { allocateMoney, roundMoney } from "../money/rounding";
 import { sumOf } from "../money/sum";
 import { sumBalancesBefore, type BalanceTotals } from "../payments/accounts";
 import { getMoneyTotals, type MoneyTotals } from "../payments/totals";
 import type { Appointment } from "../records/appointment";
+import { getBookedShare, listMemberFigures, type MemberFigures } from "./memberReport";
 import { priceOfAll, tallyOfMonth, type Tally } from "./tally";
 
 export interface Ranked {
@@ -41,6 +33,7 @@ export interface Report extends Tally {
 	services: ServiceFigures[];
 	clients: ClientFigures[];
 	weekdays: (Ranked & { weekday: Weekday })[];
+	members: MemberFigures[];
 	newClientCount: number;
 	totals: MoneyTotals;
 	/** At the end of the month. */
@@ -83,14 +76,6 @@ function serviceFigures(book: Book, visits: readonly Appointment[]): ServiceFigu
 	});
 }
 
-function bookedShareOf(book: Book, month: Month): number | null {
-	const working = daysOfMonth(month).flatMap((day) => workingSpansOn(book, day));
-	const free = working.flatMap((span) =>
-		withoutSpans([span], overlapping(book.appointments, span).filter(holdsSlot)),
-	);
-	return working.length > 0 ? 1 - sumOf(free, minutesIn) / sumOf(working, minutesIn) : null;
-}
-
 export function reportOf(book: Book, month: Month): Report {
 	const tally = tallyOfMonth(book.appointments, month);
 	const { start, end } = spanOfMonth(month);
@@ -100,6 +85,7 @@ export function reportOf(book: Book, month: Month): Report {
 		isNew: !lastVisitOf(book.appointments, id, start),
 	}));
 	const weekdays = groupBy(tally.visits, (visit) => weekdayOf(toLocalDate(visit.start)));
+	const members = listMemberFigures(book, month);
 
 	return {
 		...tally,
@@ -111,6 +97,7 @@ export function reportOf(book: Book, month: Month): Report {
 		newClientCount: clients.filter(({ isNew }) => isNew).length,
 		totals: getMoneyTotals(book, { start, end }),
 		balances: sumBalancesBefore(book, end),
-		bookedShare: bookedShareOf(book, month),
+		members,
+		bookedShare: getBookedShare(members),
 	};
 }

@@ -11,7 +11,11 @@ const signedAmount = field.wholeNumber(
 /** What one payout paid for one visit. Negative where it takes back an earlier overpayment. */
 const payoutLineSchema = z.object({
 	appointmentId: field.id,
-	day: field.day,
+	/** The client and start when it was paid, since the visit can be moved or deleted. */
+	clientId: field.id,
+	start: field.instant,
+	/** Zero for the visit's first payment, and one more for each difference. Duplicates count once. */
+	sequence: z.int().check(z.nonnegative()),
 	commissionCents: signedAmount,
 	tipCents: signedAmount,
 });

@@ -21,6 +21,7 @@ test("profit is revenue less expenses and the salon's share, with tips apart", (
 		receivedCents: 10_005,
 		expensesCents: 2500,
 		salonShareCents: 3002,
+		commissionCents: 0,
 		profitCents: 4503,
 		tipsCents: 2000,
 		visitCount: 1,

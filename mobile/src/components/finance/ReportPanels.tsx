@@ -1,5 +1,6 @@
 import { firstDayOf, lastDayOf, type Month } from "@halfmoon/domain/calendar/days";
 import { byCount, type Report } from "@halfmoon/domain/finance/report";
+import { hasTeam } from "@halfmoon/domain/team/members";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
@@ -8,6 +9,7 @@ import { listOtherIncomeLines } from "../../features/finance/profitLines";
 import type { TextKey } from "../../localization/translator";
 import { type Figure, FigureRow } from "../ui/Figures";
 import { Panel } from "../ui/Panel";
+import { MemberReportPanel } from "./MemberReportPanel";
 import { NoRevenue } from "./NoRevenue";
 import { ProfitLineRows } from "./ProfitBreakdown";
 import { Ranking } from "./Ranking";
@@ -40,6 +42,7 @@ export function ReportPanels({ month, report }: { month: Month; report: Report }
 	return (
 		<>
 			{report.visits.length === 0 && <NoRevenue />}
+			{hasTeam(book) && <MemberReportPanel members={report.members} />}
 			<Ranking
 				title={t("reports.servicesByCount")}
 				rows={[...services]
@@ -90,7 +93,7 @@ export function ReportPanels({ month, report }: { month: Month; report: Report }
 				</Panel>
 			)}
 			<ReceivedPanels firstDay={firstDayOf(month)} lastDay={lastDayOf(month)} />
-			<Panel title={t("reports.time")}>
+			<Panel title={t(hasTeam(book) ? "reports.teamTime" : "reports.time")}>
 				<FigureRow
 					label={t("reports.booked")}
 					value={bookedShare === null ? "—" : format.percent(bookedShare)}

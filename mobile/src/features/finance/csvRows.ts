@@ -1,13 +1,16 @@
 import type { Book } from "@halfmoon/domain/book/book";
 import { firstDayOf, lastDayOf, type Month } from "@halfmoon/domain/calendar/days";
 import type { CsvRows } from "@halfmoon/domain/csv/write";
+import type { MemberFigures } from "@halfmoon/domain/finance/memberReport";
 import { summarizePeriod, type PeriodSummary } from "@halfmoon/domain/finance/period";
 import { earningsFigures, type YearSummary } from "@halfmoon/domain/finance/profit";
 import type { Report } from "@halfmoon/domain/finance/report";
 import { getAverageTicketCents } from "@halfmoon/domain/finance/tally";
+import { hasTeam } from "@halfmoon/domain/team/members";
 import type { Locale } from "../../localization/locale";
 import type { TextKey, Translator } from "../../localization/translator";
 import { getClientName } from "../clients/clientName";
+import { getMemberName } from "../team/memberName";
 import { listOtherIncomeLines, listProfitLines } from "./profitLines";
 
 function toMajorUnits(cents: number | null): number | null {
@@ -38,6 +41,18 @@ function listReceivedLines(
 		{ section: "ledger.balances", name: t("ledger.debtsOwed"), cents: balances.debtCents },
 	];
 	return lines.filter(({ cents }) => cents !== 0);
+}
+
+/** Rows of the report, with the member's name as their section. */
+function buildMemberRows(t: Translator, figures: MemberFigures): CsvRows {
+	const { member, visitCount, revenueCents, tipsCents, commissionCents, bookedHours } = figures;
+	const name = getMemberName(t, member);
+	return [
+		[name, t("finance.figures.revenueCents"), visitCount, toMajorUnits(revenueCents), null],
+		[name, t("finance.figures.tipsCents"), null, toMajorUnits(tipsCents), null],
+		[name, t("finance.figures.commissionCents"), null, toMajorUnits(commissionCents), null],
+		[name, t("reports.hoursBooked"), bookedHours, null, null],
+	];
 }
 
 export function buildReportRows({ t, format }: Locale, book: Book, report: Report): CsvRows {
@@ -84,6 +99,7 @@ export function buildReportRows({ t, format }: Locale, book: Book, report: Repor
 			report.bookedShare && Math.round(report.bookedShare * 100),
 			null,
 		),
+		...(hasTeam(book) ? report.members.flatMap((figures) => buildMemberRows(t, figures)) : []),
 		...report.services.map(({ name, count, revenueCents, perHourCents }) =>
 			buildRow("business.services", name, count, revenueCents, perHourCents),
 		),
@@ -124,8 +140,10 @@ export function buildYearRows(t: Translator, book: Book, { months, total }: Year
 	const receivedHeaders = [
 		...new Set(periods.flatMap(({ received }) => [...received.keys()])),
 	].sort();
+	const hasCommission = hasTeam(book) || total.commissionCents !== 0;
+	const figures = earningsFigures.filter((figure) => hasCommission || figure !== "commissionCents");
 	const amountHeaders = [
-		...earningsFigures.map((figure) => t(`finance.figures.${figure}`)),
+		...figures.map((figure) => t(`finance.figures.${figure}`)),
 		...receivedHeaders,
 	];
 	return [
@@ -137,7 +155,7 @@ export function buildYearRows(t: Translator, book: Book, { months, total }: Year
 		...periods.map(({ label, earnings, received }) => [
 			label,
 			earnings.visitCount,
-			...earningsFigures.map((figure) => toMajorUnits(earnings[figure])),
+			...figures.map((figure) => toMajorUnits(earnings[figure])),
 			...receivedHeaders.map((header) => toMajorUnits(received.get(header) ?? 0)),
 		]),
 	];

@@ -24,12 +24,13 @@ export function listOtherIncomeLines(income: OtherIncome): ProfitLine[] {
 
 /** The lines that add up to profit. Only revenue and expenses are listed when they are zero. */
 export function listProfitLines(earnings: Earnings): ProfitLine[] {
-	const { revenueCents, expensesCents, salonShareCents } = earnings;
+	const { revenueCents, expensesCents, salonShareCents, commissionCents } = earnings;
 	const lines: ProfitLine[] = [
 		{ figure: "revenueCents", cents: revenueCents },
 		...listOtherIncomeLines(earnings),
 		{ figure: "expensesCents", cents: -expensesCents },
 	];
 	if (salonShareCents !== 0) lines.push({ figure: "salonShareCents", cents: -salonShareCents });
+	if (commissionCents !== 0) lines.push({ figure: "commissionCents", cents: -commissionCents });
 	return lines;
 }

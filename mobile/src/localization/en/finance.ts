@@ -15,6 +15,7 @@ export const finance = {
 		revenueCents: "Revenue",
 		expensesCents: "Expenses",
 		salonShareCents: "Salon's share",
+		commissionCents: "Commission",
 		profitCents: "Profit",
 		tipsCents: "Tips",
 		productsCents: "Products",

@@ -17,6 +17,7 @@ export const finance: Dictionary["finance"] = {
 		revenueCents: "Ingresos",
 		expensesCents: "Gastos",
 		salonShareCents: "Parte del salón",
+		commissionCents: "Comisión",
 		profitCents: "Ganancia",
 		tipsCents: "Propinas",
 		productsCents: "Productos",

@@ -1,0 +1,72 @@
+import { holdsSlot, startingIn } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { groupBy } from "../book/groupBy";
+import { listWorkingIntervals, withoutSpans } from "../calendar/availability";
+import { daysOfMonth, spanOfMonth, type Month } from "../calendar/days";
+import { minutesIn } from "../calendar/interval";
+import { getCalendar } from "../calendar/memberCalendar";
+import { sumOf } from "../money/sum";
+import { getMemberId, type TeamMember } from "../records/teamMember";
+import { getMember, listMembers } from "../team/members";
+import { sumCommission } from "./commission";
+import { tallyOf } from "./tally";
+
+interface WorkingTime {
+	/** Working hours less time off. */
+	workingMinutes: number;
+	/** The part of `workingMinutes` without a scheduled or completed appointment. */
+	freeMinutes: number;
+}
+
+export interface MemberFigures extends WorkingTime {
+	member: TeamMember;
+	visitCount: number;
+	revenueCents: number;
+	tipsCents: number;
+	commissionCents: number;
+	/** The length of her scheduled and completed appointments, within working hours or not, to two decimals. */
+	bookedHours: number;
+}
+
+function measureWorkingTime(book: Book, memberId: string, month: Month): WorkingTime {
+	const calendar = getCalendar(book, memberId);
+	const working = daysOfMonth(month).flatMap((day) => listWorkingIntervals(calendar, day));
+	const free = working.flatMap((interval) =>
+		withoutSpans([interval], calendar.listAppointments(interval).filter(holdsSlot)),
+	);
+	return { workingMinutes: sumOf(working, minutesIn), freeMinutes: sumOf(free, minutesIn) };
+}
+
+/** The booked fraction of all `times` together. Null without working time. */
+export function getBookedShare(times: readonly WorkingTime[]): number | null {
+	const workingMinutes = sumOf(times, (time) => time.workingMinutes);
+	return workingMinutes > 0 ? 1 - sumOf(times, (time) => time.freeMinutes) / workingMinutes : null;
+}
+
+/** Everyone with working time or a booking in `month`, in the order of `listMembers`. */
+export function listMemberFigures(book: Book, month: Month): MemberFigures[] {
+	const appointmentsByMember = groupBy(
+		startingIn(book.appointments, spanOfMonth(month)),
+		getMemberId,
+	);
+	const memberIds = new Set([
+		...listMembers(book).map(({ id }) => id),
+		...appointmentsByMember.keys(),
+	]);
+	return [...memberIds]
+		.map((memberId) => {
+			const appointments = appointmentsByMember.get(memberId) ?? [];
+			const { visits, revenueCents, tipsCents } = tallyOf(appointments);
+			const bookedMinutes = sumOf(appointments.filter(holdsSlot), minutesIn);
+			return {
+				...measureWorkingTime(book, memberId, month),
+				member: getMember(book, memberId),
+				visitCount: visits.length,
+				revenueCents,
+				tipsCents,
+				commissionCents: sumCommission(book, visits),
+				bookedHours: Number((bookedMinutes / 60).toFixed(2)),
+			};
+		})
+		.filter(({ workingMinutes, bookedHours }) => workingMinutes > 0 || bookedHours > 0);
+}
