@@ -1,10 +1,9 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { appointmentsOfClient, lastVisitOf } from "@halfmoon/domain/appointments/lookup";
-import type { Book } from "@halfmoon/domain/book/book";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { getAccount } from "@halfmoon/domain/payments/accounts";
-import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
+import type { Status } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
@@ -12,11 +11,11 @@ import { useBook, useBookIsWhole } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { useSendMessage } from "../../features/messages/useSendMessage";
 import { describeBalance } from "../../features/payments/describeBalance";
-import type { Translator } from "../../localization/translator";
 import { useBookNavigation } from "../../navigation/routes";
 import { size } from "../../theme/tokens";
 import { AlertBanner } from "../clients/AlertBanner";
 import { CallButton } from "../clients/CallButton";
+import { DeferredMount } from "../ui/DeferredMount";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Initials } from "../ui/Initials";
@@ -27,14 +26,16 @@ import { Touchable } from "../ui/Touchable";
 const NOTE_MAX_LINES = 6;
 
 /** Such as "14 visits · 1 no-show". */
-function describeAttendance(t: Translator, book: Book, clientId: string): string {
-	const history = appointmentsOfClient(book.appointments, clientId);
+function ClientAttendance({ clientId }: { clientId: string }): ReactNode {
+	const t = useText();
+	const history = appointmentsOfClient(useBook().appointments, clientId);
 	const countStatus = (expected: Status): number =>
 		history.filter(({ status }) => status === expected).length;
 	const [visitCount, noShowCount] = [countStatus("completed"), countStatus("no_show")];
 	const visits =
 		visitCount > 0 ? t("reports.visits", { count: visitCount }) : t("booking.noVisitsYet");
-	return noShowCount > 0 ? `${visits} · ${t("booking.noShows", { count: noShowCount })}` : visits;
+	const noShows = t("booking.noShows", { count: noShowCount });
+	return <Hint>{noShowCount > 0 ? `${visits} · ${noShows}` : visits}</Hint>;
 }
 
 /** The client's debt or credit, without the deposits that her appointments hold. */
@@ -54,8 +55,10 @@ function ClientBalance({ clientId }: { clientId: string }): ReactNode {
 	);
 }
 
-function LastVisitNote({ visit }: { visit: Appointment }): ReactNode {
+function LastVisitNote({ clientId, before }: { clientId: string; before: Instant }): ReactNode {
 	const { t, format } = useLocale();
+	const visit = lastVisitOf(useBook().appointments, clientId, before);
+	if (!visit) return null;
 	const note = visit.visitNote ?? visit.notes;
 	return (
 		<View>
@@ -86,7 +89,6 @@ export function ClientOverview({ clientId, visitStart, onClear }: ClientOverview
 	const sendMessage = useSendMessage();
 	const client = book.clients.get(clientId);
 	const name = getClientName(t, book, clientId);
-	const lastVisit = lastVisitOf(book.appointments, clientId, visitStart);
 
 	return (
 		<View role="group" aria-label={name} style={layout.stack}>
@@ -100,7 +102,9 @@ export function ClientOverview({ clientId, visitStart, onClear }: ClientOverview
 						<Text variant="heading" numberOfLines={3} style={styles.name}>
 							{name}
 						</Text>
-						{isFullyLoaded && <Hint>{describeAttendance(t, book, clientId)}</Hint>}
+						<DeferredMount>
+							{isFullyLoaded && <ClientAttendance clientId={clientId} />}
+						</DeferredMount>
 					</View>
 				</Touchable>
 				{client?.phone ? <CallButton phone={client.phone} /> : null}
@@ -122,9 +126,12 @@ export function ClientOverview({ clientId, visitStart, onClear }: ClientOverview
 				)}
 			</View>
 			{client?.alert ? <AlertBanner text={client.alert} /> : null}
-			{isFullyLoaded && <ClientBalance clientId={clientId} />}
-			{client?.notes ? <Text numberOfLines={NOTE_MAX_LINES}>{client.notes}</Text> : null}
-			{lastVisit && <LastVisitNote visit={lastVisit} />}
+			{/* Deferred, since these read the whole history. */}
+			<DeferredMount>
+				{isFullyLoaded && <ClientBalance clientId={clientId} />}
+				{client?.notes ? <Text numberOfLines={NOTE_MAX_LINES}>{client.notes}</Text> : null}
+				<LastVisitNote clientId={clientId} before={visitStart} />
+			</DeferredMount>
 		</View>
 	);
 }

@@ -48,7 +48,7 @@ export function SummaryRows({ editor, appointment }: SummaryRowsProps): ReactNod
 				<ExpandableRow
 					groupLabel={t("booking.when")}
 					icon="time-outline"
-					label={format.day(toLocalDate(span.start))}
+					label={format.dayTitle(toLocalDate(span.start))}
 					detail={
 						seriesEveryWeeks
 							? `${times} · ${t("booking.repeats", { count: seriesEveryWeeks })}`

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { size } from "../../theme/tokens";
+import { size, space } from "../../theme/tokens";
 import type { Figure } from "../ui/Figures";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
@@ -13,23 +13,35 @@ interface BillLineProps extends Figure {
 }
 
 export function BillLine({ label, value, onPress }: BillLineProps): ReactNode {
-	const lineProps = { "aria-label": `${label}: ${value}`, style: [layout.row, styles.line] };
+	const accessibilityLabel = `${label}: ${value}`;
 	const content = (
 		<>
 			<Text style={layout.fill}>{label}</Text>
-			{onPress && <Icon name="pencil-outline" size={14} />}
+			{onPress && <Icon name="create-outline" size={16} />}
 			<Text variant="subheading">{value}</Text>
 		</>
 	);
 	return onPress ? (
-		<Touchable {...lineProps} onPress={() => onPress()}>
+		<Touchable
+			aria-label={accessibilityLabel}
+			style={[layout.row, styles.pressable]}
+			onPress={() => onPress()}
+		>
 			{content}
 		</Touchable>
 	) : (
-		<View {...lineProps} accessible role="group">
+		<View
+			aria-label={accessibilityLabel}
+			style={[layout.row, styles.readOnly]}
+			accessible
+			role="group"
+		>
 			{content}
 		</View>
 	);
 }
 
-const styles = StyleSheet.create({ line: { minHeight: size.touch } });
+const styles = StyleSheet.create({
+	pressable: { minHeight: size.touch },
+	readOnly: { paddingBottom: space.sm },
+});

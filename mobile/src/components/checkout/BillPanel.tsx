@@ -1,5 +1,4 @@
 import { getCustomPrice, namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { listBillRefunds } from "@halfmoon/domain/payments/paymentReversal";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -13,6 +12,7 @@ import { themedStyles } from "../../theme/theme";
 import { space } from "../../theme/tokens";
 import { MoneyRecordRows } from "../payments/MoneyRecordRows";
 import { Button } from "../ui/Button";
+import { DeferredMount } from "../ui/DeferredMount";
 import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
 import { Hint, Text } from "../ui/Text";
@@ -40,7 +40,7 @@ export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode 
 	return (
 		<Panel role="group" aria-label={t("checkout.bill")} style={styles.panel}>
 			<Text variant="eyebrow" role="heading">
-				{`${format.day(toLocalDate(visit.start))} · ${format.time(visit.start)}`}
+				{format.dayAndTime(visit.start)}
 			</Text>
 			{visit.notes ? <Hint numberOfLines={3}>{visit.notes}</Hint> : null}
 			<View>
@@ -96,7 +96,7 @@ export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode 
 			<MoneyRecordRows
 				items={listBillRefunds(book, visit).map((record) => ({ kind: "refunds", record }))}
 			/>
-			{isFullyLoaded && <AccountOffer checkout={checkout} />}
+			<DeferredMount>{isFullyLoaded && <AccountOffer checkout={checkout} />}</DeferredMount>
 			<View style={layout.panelActions}>
 				<Button
 					kind="plain"

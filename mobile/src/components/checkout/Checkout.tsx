@@ -98,7 +98,7 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 				{checkout.bill.dueCents > 0 && <PaidByFields checkout={checkout} />}
 				<TipFields checkout={checkout} />
 			</Panel>
-			<Panel title={t("checkout.nextTime")}>
+			<Panel>
 				<TextField
 					kind="note"
 					label={t("ledger.fields.visitNote")}

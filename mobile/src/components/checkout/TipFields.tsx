@@ -1,8 +1,9 @@
 import { suggestTips } from "@halfmoon/domain/money/suggestTips";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import type { CheckoutControls } from "../../features/checkout/useCheckout";
+import { space } from "../../theme/tokens";
 import { MethodChips } from "../payments/MethodChips";
 import { Button } from "../ui/Button";
 import { ChipChoice } from "../ui/Chip";
@@ -80,7 +81,7 @@ export function TipFields({ checkout }: { checkout: CheckoutControls }): ReactNo
 				</>
 			)}
 			{tipCents > 0 && !showsMethods && (
-				<View style={layout.panelActions}>
+				<View style={[layout.panelActions, styles.lastAction]}>
 					<Button
 						kind="plain"
 						icon="swap-horizontal-outline"
@@ -92,3 +93,6 @@ export function TipFields({ checkout }: { checkout: CheckoutControls }): ReactNo
 		</View>
 	);
 }
+
+// The button's own padding replaces the gap above it and part of the panel's padding.
+const styles = StyleSheet.create({ lastAction: { marginVertical: -space.sm } });

@@ -20,8 +20,6 @@ const USUAL_FOOTER_HEIGHT = 66;
 interface EditorScreenProps extends Omit<StackScreenProps, "actions"> {
 	onSave(): void;
 	onDelete?(): void;
-	/** Stands beside the title. */
-	badge?: ReactNode;
 	/** For a main action other than a plain Save. */
 	button?: Partial<ButtonProps>;
 	/** Stands beside Save. */
@@ -46,14 +44,12 @@ export function EditorScreen({
 	const t = useText();
 	const { bottom } = useSafeAreaInsets();
 	const [footerHeight, setFooterHeight] = useState(USUAL_FOOTER_HEIGHT);
-	const actions = (
-		<>
-			{badge}
-			{onDelete && <DeleteButton onPress={onDelete} />}
-		</>
-	);
 	return (
-		<StackScreen title={title} actions={actions}>
+		<StackScreen
+			title={title}
+			badge={badge}
+			actions={onDelete && <DeleteButton onPress={onDelete} />}
+		>
 			<KeyboardAwareScrollView
 				ref={scrollRef}
 				bottomOffset={footerHeight + space.xl}

@@ -20,12 +20,14 @@ export function TabScreen({ wide, children }: { wide?: boolean; children: ReactN
 
 export interface StackScreenProps {
 	title: string;
+	/** Shown beside the title, or beneath it if they do not fit one line. */
+	badge?: ReactNode;
 	actions?: ReactNode;
 	children: ReactNode;
 }
 
 /** The frame of a screen that opens over the tabs. */
-export function StackScreen({ title, actions, children }: StackScreenProps): ReactNode {
+export function StackScreen({ title, badge, actions, children }: StackScreenProps): ReactNode {
 	const t = useText();
 	const navigation = useNavigation();
 	const { bottom } = useSafeAreaInsets();
@@ -38,15 +40,18 @@ export function StackScreen({ title, actions, children }: StackScreenProps): Rea
 					label={t("common.back")}
 					onPress={navigation.goBack}
 				/>
-				<Text
-					variant="title"
-					role="heading"
-					numberOfLines={2}
-					maxFontSizeMultiplier={1.4}
-					style={layout.fill}
-				>
-					{title}
-				</Text>
+				<View style={[layout.fill, layout.spread]}>
+					<Text
+						variant="title"
+						role="heading"
+						numberOfLines={2}
+						maxFontSizeMultiplier={1.4}
+						style={layout.shrink}
+					>
+						{title}
+					</Text>
+					{badge}
+				</View>
 				{actions}
 			</View>
 			{children}

@@ -20,7 +20,6 @@ export const checkout = {
 	otherTipLabel: "Other tip",
 	tipAmount: "Tip amount",
 	tipByOtherMethod: "Tip paid another way",
-	nextTime: "For next time",
 	footer: {
 		toPay: "to pay",
 		leftToPay: "left to pay",
@@ -58,7 +57,7 @@ export const checkout = {
 		outcomes: { fee: "Keep it as a fee", credit: "Leave it as credit", payback: "Pay it back" },
 	},
 	paymentQuestion:
-		"You recorded %{amount} for it. Keep that as the client's credit, or remove it from your takings if it was a mistake. Any products on its bill are removed.",
+		"Keep the %{amount} as the client's credit, or remove it if it was never paid. Any products leave the bill.",
 	reopen: {
 		title: "Reopen this paid visit?",
 		tip: "With credit, the %{amount} tip counts again when you complete the visit.",

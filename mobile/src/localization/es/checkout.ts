@@ -22,7 +22,6 @@ export const checkout: Dictionary["checkout"] = {
 	otherTipLabel: "Otra propina",
 	tipAmount: "Importe de la propina",
 	tipByOtherMethod: "Propina pagada de otra forma",
-	nextTime: "Para la próxima vez",
 	footer: {
 		toPay: "a pagar",
 		leftToPay: "por pagar",
@@ -70,7 +69,7 @@ export const checkout: Dictionary["checkout"] = {
 		},
 	},
 	paymentQuestion:
-		"Registraste %{amount} por ella. Déjalo como saldo a favor del cliente, o quítalo de lo cobrado si fue un error. Los productos de su cuenta se quitan.",
+		"Deja los %{amount} como saldo a favor del cliente, o quítalos si nunca se pagaron. Los productos salen de la cuenta.",
 	reopen: {
 		title: "¿Reabrir esta visita pagada?",
 		tip: "Si dejas el saldo, la propina de %{amount} vuelve a contar cuando completes la visita.",
