@@ -7,6 +7,8 @@ import { listConflictChoices } from "@halfmoon/domain/conflicts/choices";
 import { listConflictGroups } from "@halfmoon/domain/conflicts/conflictGroups";
 import { planConflictResolution } from "@halfmoon/domain/conflicts/resolveConflict";
 import { planShare } from "@halfmoon/domain/finance/salonShare";
+import { clientChangeOutcomes } from "@halfmoon/domain/payments/appointmentMoney";
+import { paymentOutcomes } from "@halfmoon/domain/payments/paymentReversal";
 import { paymentMethods } from "@halfmoon/domain/records/appointment";
 import { planRepricing } from "@halfmoon/domain/services/services";
 import { planMovement, planRestock, planSupplyEdit } from "@halfmoon/domain/supplies/counting";
@@ -160,6 +162,12 @@ export const planners = {
 		const group = random.pick(listConflictGroups(book));
 		if (!group) return [];
 		const choice = random.pick(listConflictChoices(group, context.now));
-		return planConflictResolution(book, context, { group, choice, restoreAsCancelledAgreed: true });
+		return planConflictResolution(book, context, {
+			group,
+			choice,
+			restoreAsCancelledAgreed: true,
+			paymentOutcome: random.pick(paymentOutcomes),
+			clientChangeOutcome: random.pick(clientChangeOutcomes),
+		});
 	},
 };
