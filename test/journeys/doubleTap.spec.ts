@@ -273,7 +273,7 @@ const flows = {
 	settings: {
 		steps: [
 			tapTab("Settings"),
-			tap("Business name", (page) => getField(page, "Business name")),
+			tap("Business details", (page) => getField(page, "Business name")),
 			fill({ "Business name": "Luna" }),
 			tap("Save", "Luna"),
 			tap(/^Currency/, "Currency"),

@@ -25,7 +25,7 @@ test("the business name and theme reach a second device", async ({
 	const login = await openBook();
 	await openTab(page, "Settings");
 	await pressButton(page, "Dark");
-	await pressButton(page, "Business name");
+	await pressButton(page, "Business details");
 	await fillFields(page, { "Business name": "Luna" });
 	await saveEditor(page);
 	await flushSyncQueue(page);
@@ -49,6 +49,26 @@ test("changing the currency warns, then relabels amounts without converting them
 	await pressButton(page, "Change currency");
 	await openTab(page, "Business");
 	await expect(getGroup(page, "Gel nails")).toContainText("€40.00");
+});
+
+test("the business's details appear on a receipt", async ({ page, openBook }) => {
+	await openBook(
+		buildSeed({ appointments: [buildAppointmentFor(ana, 0, "10:00", { status: "completed" })] }),
+	);
+	await openTab(page, "Settings");
+	await pressButton(page, "Business details");
+	await fillFields(page, {
+		"Address (optional)": "12 Elm Street",
+		"Phone (optional)": "202 555 0150",
+		"Tax number (optional)": "B-123",
+	});
+	await saveEditor(page);
+	await openTab(page, "Agenda");
+	await getAgendaCard(page, "Ana Test").click();
+	await pressButton(page, "Share receipt");
+	await expect(page.getByRole("dialog")).toContainText(
+		"12 Elm Street 202 555 0150 Tax number: B-123",
+	);
 });
 
 test("5000 yen is ¥5,000 on the card and in totals, and 5000 in the CSV", async ({

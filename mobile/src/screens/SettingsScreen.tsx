@@ -35,7 +35,7 @@ export function SettingsScreen(): ReactNode {
 						<RowGroup>
 							<ListRow
 								icon="storefront-outline"
-								label={t("settings.businessName")}
+								label={t("settings.businessDetails")}
 								onPress={() => navigate("BusinessName")}
 							/>
 							<ListRow

@@ -96,7 +96,7 @@ async function tourBusiness(page, visitScreen) {
 async function tourSettings(page, visitScreen) {
 	await openTab(page, "Settings");
 	await visitScreen("settings");
-	await visitChildScreen(page, visitScreen, "Business name", "business-name");
+	await visitChildScreen(page, visitScreen, "Business details", "business-details");
 	await visitChildScreen(page, visitScreen, /^Working hours/, "working-hours");
 	await pressButton(page, "Time off");
 	await visitScreen("time-off");
@@ -121,7 +121,14 @@ async function tourAppointments(page, visitScreen) {
 	await openTab(page, "Agenda");
 	await pressButton(page, "Week");
 	await pressButton(page, "Previous week");
-	await visitChildScreen(page, visitScreen, /, Completed/, "appointment-completed");
+	await getButton(page, /, Completed/)
+		.first()
+		.click();
+	await visitScreen("appointment-completed");
+	await pressButton(page, "Edit visit");
+	await openCard(page, "Services");
+	await visitScreen("appointment-row-expanded");
+	await goBack(page);
 	await pressButton(page, "Go to today");
 	await pressButton(page, "Next week");
 	await getButton(page, /, Scheduled/)

@@ -1,5 +1,6 @@
 export const settings = {
 	yourBusiness: "Your business",
+	businessDetails: "Business details",
 	businessName: "Business name",
 	workingHours: "Working hours",
 	usualHours: "Usual hours",

@@ -2,6 +2,7 @@ import type { Dictionary } from "../en";
 
 export const settings: Dictionary["settings"] = {
 	yourBusiness: "Tu negocio",
+	businessDetails: "Datos del negocio",
 	businessName: "Nombre del negocio",
 	workingHours: "Horario de trabajo",
 	usualHours: "Horario habitual",
