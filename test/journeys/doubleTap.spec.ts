@@ -224,6 +224,20 @@ const flows = {
 			tap(byDialogButton("Delete"), "0 supplies"),
 		],
 	},
+	team: {
+		records: { appointments: [buildAppointmentFor(ana, 1, "10:00")] },
+		steps: [
+			tapTab("Business"),
+			tap("Team", "1 person"),
+			tap("Add a team member", "New team member"),
+			fill({ Name: "Kim" }),
+			tap("Save", "2 people"),
+			tap(/Your calendar/, "Your calendar"),
+			tap("Hide my calendar", "Hand over"),
+			tap("Hand 1 over to Kim", byButton("Hide my calendar")),
+			tap("Hide my calendar", "1 person"),
+		],
+	},
 	finance: {
 		records: { appointments: [buildCompletedAppointment(ana, 0, "10:00")] },
 		steps: [

@@ -33,6 +33,11 @@ export function isMoveOfCompletedVisit(entry: ConflictEntry): boolean {
 	);
 }
 
+/** True if one device completed the visit and the other changed its person but not its time. */
+export function isHandOverOfCompletedVisit(entry: ConflictEntry): boolean {
+	return isMoveOfCompletedVisit(entry) && entry.other?.start === entry.current?.start;
+}
+
 /** True if `choice` resolves `entry`. The other entries of its group stay for review. */
 export function appliesToEntry(
 	choice: ConflictChoice,
@@ -49,7 +54,7 @@ export function appliesToEntry(
 		case "bookOtherTime":
 			return (
 				isMoveOfCompletedVisit(entry) &&
-				entry.other?.start !== entry.current?.start &&
+				!isHandOverOfCompletedVisit(entry) &&
 				String(entry.other?.start) > now
 			);
 		case "restore":

@@ -1,4 +1,5 @@
 import { generateBook } from "@halfmoon/dev/sampleBook/generateBook";
+import { OWNER_MEMBER_ID } from "@halfmoon/domain/records/teamMember";
 import { act, screen } from "@testing-library/react-native";
 import {
 	buildAccountEntry,
@@ -66,6 +67,11 @@ const stackScreens = {
 	ClientImport: { texts: ["Choose contacts", "Choose a file"] },
 	ServiceEditor: { params: { id: service.id }, texts: ["Silk wrap", "41.25"] },
 	SupplyEditor: { params: { id: supply.id }, texts: ["Cuticle oil", "17"] },
+	TeamMemberEditor: {
+		params: { id: OWNER_MEMBER_ID },
+		texts: ["Your calendar", "Does all services"],
+	},
+	HandOver: { params: { memberId: OWNER_MEMBER_ID }, texts: ["Ana Test", "Silk wrap"] },
 	Restock: { params: { id: supply.id }, texts: ["Cuticle oil"] },
 	MonthVisits: { params: { month }, texts: ["Ana Test", "$41.25", "$82.50"] },
 	Reports: { params: { month }, texts: ["Ana Test", "Silk wrap", "$82.50"] },

@@ -178,6 +178,9 @@ async function tourBusinessRecords(page, visitScreen) {
 	await goBack(page);
 	await pressButton(page, "Supplies");
 	await visitChildScreen(page, visitScreen, "Restock", "restock");
+	await pressButton(page, "Team");
+	await visitScreen("team");
+	await visitChildScreen(page, visitScreen, "Add a team member", "team-member");
 	await pressButton(page, "Services");
 }
 

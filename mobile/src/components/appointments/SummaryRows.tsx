@@ -4,6 +4,7 @@ import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { minutesIn } from "@halfmoon/domain/calendar/interval";
 import { listDeposits } from "@halfmoon/domain/payments/deposits";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
+import { hasTeam } from "@halfmoon/domain/team/members";
 import type { ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useLocale } from "../../context/LocaleContext";
@@ -11,11 +12,13 @@ import type { AppointmentEditor } from "../../features/appointments/useAppointme
 import { useDraftPrice } from "../../features/appointments/useDraftPrice";
 import { useDraftTime } from "../../features/appointments/useDraftTime";
 import { useBook } from "../../features/book/useBook";
+import { getAssigneeName } from "../../features/team/memberName";
 import { FormText } from "../ui/FormText";
 import { Panel } from "../ui/Panel";
 import { RowGroup } from "../ui/Rows";
 import { DepositRow } from "./DepositRow";
 import { ExpandableRow } from "./ExpandableRow";
+import { MemberFields } from "./MemberFields";
 import { RepeatFields } from "./RepeatFields";
 import { ServiceFields } from "./ServiceFields";
 import { WhenFields } from "./WhenFields";
@@ -31,7 +34,7 @@ export function SummaryRows({ editor, appointment }: SummaryRowsProps): ReactNod
 	const { form } = editor;
 	const { errors } = useFormState({ control: form.control });
 	const [clientId, notes] = useWatch({ control: form.control, name: ["clientId", "notes"] });
-	const { span, services, clashingAppointment } = useDraftTime(editor);
+	const { span, services, query, clashingAppointment } = useDraftTime(editor);
 	const priceText = useDraftPrice(editor);
 
 	const { seriesId, seriesEveryWeeks } = appointment;
@@ -59,6 +62,15 @@ export function SummaryRows({ editor, appointment }: SummaryRowsProps): ReactNod
 					<WhenFields editor={editor} />
 					{isScheduled(appointment) && !seriesId && <RepeatFields editor={editor} />}
 				</ExpandableRow>
+				{(hasTeam(book) || appointment.memberId !== null) && (
+					<ExpandableRow
+						groupLabel={t("team.with")}
+						icon="person-outline"
+						label={t("team.withName", { name: getAssigneeName(t, book, query) })}
+					>
+						<MemberFields editor={editor} />
+					</ExpandableRow>
+				)}
 				<ExpandableRow
 					groupLabel={t("booking.services")}
 					icon="color-palette-outline"

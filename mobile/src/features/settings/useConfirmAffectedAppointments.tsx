@@ -5,6 +5,7 @@ import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBook } from "../book/useBook";
 import { getClientName } from "../clients/clientName";
+import { appendAssigneeName } from "../team/memberName";
 
 /** The dialog's list is not virtualized. */
 const MAX_LISTED_COUNT = 100;
@@ -24,11 +25,11 @@ export function useConfirmAffectedAppointments(): (
 		const detail = (
 			<>
 				<RowGroup>
-					{appointments.slice(0, MAX_LISTED_COUNT).map(({ id, clientId, start }) => (
+					{appointments.slice(0, MAX_LISTED_COUNT).map(({ id, clientId, memberId, start }) => (
 						<ListRow
 							key={id}
 							label={getClientName(t, book, clientId)}
-							detail={format.dayAndTime(start)}
+							detail={appendAssigneeName(t, book, { memberId }, format.dayAndTime(start))}
 						/>
 					))}
 				</RowGroup>

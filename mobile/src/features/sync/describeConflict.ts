@@ -1,6 +1,7 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { upcomingOf } from "@halfmoon/domain/clients/clients";
 import {
+	isHandOverOfCompletedVisit,
 	isMoveOfCompletedVisit,
 	listConflictChoices,
 	type ConflictChoice,
@@ -80,8 +81,11 @@ function listSections(
 	const sections: ConflictSection[] = [];
 	if (comparisons.length > 0) {
 		const isMove = entries.every(isMoveOfCompletedVisit);
+		const moveText = entries.every(isHandOverOfCompletedVisit)
+			? "conflicts.completedHandOver"
+			: "conflicts.completedMove";
 		sections.push({
-			explanation: t(isMove ? "conflicts.completedMove" : "conflicts.edited"),
+			explanation: t(isMove ? moveText : "conflicts.edited"),
 			comparisons,
 		});
 	}
@@ -104,6 +108,7 @@ function listSections(
 
 function getChoiceLabel(choice: ConflictChoice, entries: readonly ConflictEntry[]): ChoiceLabel {
 	const deleted = filterByState(entries, "deleted");
+	if (choice === "useOther" && entries.every(isHandOverOfCompletedVisit)) return "handOverVisit";
 	if (choice === "useOther" && entries.every(isMoveOfCompletedVisit)) return "moveVisit";
 	if (choice === "restore" && findClientEntry(deleted))
 		return listEntryAppointments(deleted).length > 0 ? "restoreWithAppointments" : "restoreClient";

@@ -2,6 +2,8 @@ export const conflicts = {
 	title: "To review",
 	banner: { one: "1 edit to review", other: "%{count} edits to review" },
 	edited: "Two devices changed this before they could sync.",
+	completedHandOver:
+		"One device completed this visit and another handed it over. It stays with the person who did it.",
 	completedMove:
 		"One device completed this visit and another moved it. It keeps the time when it took place.",
 	deleted: "One device changed this and another deleted it. It is deleted now.",
@@ -30,6 +32,7 @@ export const conflicts = {
 		keepRecord: "Keep in my book",
 		dismiss: "Dismiss",
 		useOther: "Use other version",
+		handOverVisit: "Hand the completed visit over",
 		moveVisit: "Move the completed visit",
 		delete: "Delete anyway",
 	},

@@ -4,6 +4,8 @@ export const conflicts: Dictionary["conflicts"] = {
 	title: "Por revisar",
 	banner: { one: "1 cambio por revisar", other: "%{count} cambios por revisar" },
 	edited: "Dos dispositivos cambiaron esto antes de poder sincronizarse.",
+	completedHandOver:
+		"Un dispositivo completó esta visita y otro la traspasó. Se queda con la persona que la atendió.",
 	completedMove:
 		"Un dispositivo completó esta visita y otro la movió. Se queda a la hora en que tuvo lugar.",
 	deleted: "Un dispositivo cambió esto y otro lo eliminó. Ahora está eliminado.",
@@ -33,6 +35,7 @@ export const conflicts: Dictionary["conflicts"] = {
 		keepRecord: "Dejar en mi agenda",
 		dismiss: "Cerrar aviso",
 		useOther: "Usar la otra versión",
+		handOverVisit: "Traspasar la visita completada",
 		moveVisit: "Mover la visita completada",
 		delete: "Eliminar igualmente",
 	},
