@@ -19,7 +19,27 @@ function cancelClickAfterDrag(): void {
 
 /** Gesture Handler sets `touch-action: none`, which blocks scrolling in a browser only. */
 function allowScrollOverGestures(): void {
-	addStyleRule("div { touch-action: pan-y !important; }");
+	addStyleRule("div { touch-action: var(--touch-action, pan-y) !important; }");
+}
+
+/**
+ * On a phone, a pan gesture sees a swipe that a horizontal scroll view cannot follow. A browser
+ * cancels it, unless `touch-action` allows only the directions that are left to scroll.
+ */
+function allowHorizontalScroll(): void {
+	const selector = "[data-testid=columnScroll], [data-testid=memberPickerScroll]";
+	addStyleRule(`${selector} { --touch-action: pan-y pan-right; }`);
+	addEventListener(
+		"scroll",
+		({ target }) => {
+			if (!(target instanceof HTMLElement) || !target.matches(selector)) return;
+			let direction = "pan-x";
+			if (target.scrollLeft <= 1) direction = "pan-right";
+			if (target.scrollLeft >= target.scrollWidth - target.clientWidth - 1) direction = "pan-left";
+			target.style.setProperty("--touch-action", `pan-y ${direction}`);
+		},
+		{ capture: true },
+	);
 }
 
 /** On a phone an active pan gesture blocks scrolling. A browser would scroll and cancel it. */
@@ -38,5 +58,6 @@ function preventScrollDuringDrag(): void {
 export function emulatePhoneTouch(): void {
 	cancelClickAfterDrag();
 	allowScrollOverGestures();
+	allowHorizontalScroll();
 	preventScrollDuringDrag();
 }

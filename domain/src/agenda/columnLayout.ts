@@ -1,12 +1,13 @@
-import { holdsSlot, overlapping } from "../appointments/lookup";
+import { holdsSlot } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { timeOffOn } from "../calendar/availability";
 import { MINUTES_IN_DAY } from "../calendar/clock";
 import { type Day, spanOfDays } from "../calendar/days";
 import { minutesIn } from "../calendar/interval";
-import { getCalendar } from "../calendar/memberCalendar";
+import { type Calendar, getCalendar } from "../calendar/memberCalendar";
 import type { Appointment } from "../records/appointment";
 import type { Owner } from "../records/owner";
+import type { TeamMember } from "../records/teamMember";
 import type { TimeOff } from "../records/timeOff";
 import { getAppointmentColor } from "../services/services";
 import { type CardMark, listCardMarks } from "./cardMarks";
@@ -18,7 +19,7 @@ const WHOLE_DAY: MinuteRange = { from: 0, to: MINUTES_IN_DAY };
 /** One person's calendar on one day. */
 export interface AgendaColumn {
 	day: Day;
-	personId: string;
+	memberId: string;
 }
 
 export interface UnavailableRange extends MinuteRange {
@@ -29,6 +30,7 @@ export interface UnavailableRange extends MinuteRange {
 /** Everything that a column draws, so that rendering it never reads the book. */
 export interface ColumnLayout {
 	column: AgendaColumn;
+	member: TeamMember;
 	/** Null on a closed day. */
 	open: MinuteRange | null;
 	unavailable: UnavailableRange[];
@@ -42,23 +44,25 @@ export interface ColumnLayout {
 	marks: ReadonlyMap<string, readonly CardMark[]>;
 }
 
-export function getColumnKey({ day, personId }: AgendaColumn): string {
-	return `${day} ${personId}`;
+export function getColumnKey({ day, memberId }: AgendaColumn): string {
+	return `${day} ${memberId}`;
 }
 
-function listColumnAppointments(book: Book, { day }: AgendaColumn): Appointment[] {
-	return overlapping(book.appointments, spanOfDays(day));
+function listColumnAppointments(book: Book, { day, memberId }: AgendaColumn): Appointment[] {
+	return getCalendar(book, memberId).listAppointments(spanOfDays(day));
 }
 
 /** The ranges never overlap: closed hours hide time off, and longer time off hides shorter. */
-function listUnavailableRanges(book: Book, day: Day, open: MinuteRange | null): UnavailableRange[] {
+function listUnavailableRanges(
+	calendar: Calendar,
+	day: Day,
+	open: MinuteRange | null,
+): UnavailableRange[] {
 	const ranges = subtractRanges(WHOLE_DAY, open ? [open] : []).map((range): UnavailableRange => ({
 		...range,
 		timeOff: null,
 	}));
-	const longestFirst = timeOffOn(book.timeOff.all(), day).sort(
-		(a, b) => minutesIn(b) - minutesIn(a),
-	);
+	const longestFirst = timeOffOn(calendar.timeOff, day).sort((a, b) => minutesIn(b) - minutesIn(a));
 	for (const interval of longestFirst) {
 		const parts = subtractRanges(getRangeOnDay(day, interval), ranges);
 		ranges.push(...parts.map((part) => ({ ...part, timeOff: interval.timeOff })));
@@ -72,15 +76,17 @@ export function layOutColumn(
 	debtorIds?: ReadonlySet<string>,
 ): ColumnLayout {
 	const { day } = column;
-	const hours = getCalendar(book, null).getWorkingHours(day);
+	const calendar = getCalendar(book, column.memberId);
+	const hours = calendar.getWorkingHours(day);
 	const open = hours && getHoursRange(hours);
 	const appointments = listColumnAppointments(book, column);
 	const freed = appointments.filter((appointment) => !holdsSlot(appointment));
 	const cards = placeCards(appointments.filter(holdsSlot), day);
 	return {
 		column,
+		member: calendar.member,
 		open,
-		unavailable: listUnavailableRanges(book, day, open),
+		unavailable: listUnavailableRanges(calendar, day, open),
 		cards,
 		markers: placeFreedMarkers(freed, cards, day),
 		clientNames: new Map(

@@ -3,9 +3,12 @@ import type { Book } from "../book/book";
 import { listWorkingIntervals, timeOffOn, withoutSpans } from "../calendar/availability";
 import { type Day, spanOfDays } from "../calendar/days";
 import { type Interval, minutesIn } from "../calendar/interval";
-import { getCalendar } from "../calendar/memberCalendar";
+import { type Calendar, getCalendar } from "../calendar/memberCalendar";
 import { sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
+import { getMemberId } from "../records/teamMember";
+import type { TimeOff } from "../records/timeOff";
+import { listMembers } from "../team/members";
 
 /** What a Month cell shows. */
 export interface DaySummary {
@@ -17,32 +20,48 @@ export interface DaySummary {
 	timeOffLabel: string | null;
 }
 
-/** The scheduled and completed appointments that start within `interval`. */
+/** The scheduled and completed appointments that start within `interval`. A null `memberId` is everyone. */
 export function listCountedAppointments(
 	appointments: Appointments,
 	interval: Interval,
+	memberId: string | null = null,
 ): Appointment[] {
-	return startingIn(appointments, interval).filter(holdsSlot);
+	const counted = startingIn(appointments, interval).filter(holdsSlot);
+	return memberId ? counted.filter((each) => getMemberId(each) === memberId) : counted;
 }
 
-export function summarizeDay(book: Book, day: Day): DaySummary {
-	const appointments = listCountedAppointments(book.appointments, spanOfDays(day));
+function findLongestTimeOff({ timeOff }: Calendar, day: Day): TimeOff | undefined {
+	return timeOffOn(timeOff, day).sort((a, b) => minutesIn(b) - minutesIn(a))[0]?.timeOff;
+}
+
+/** A null `memberId` is everyone. Time off is named only if all of them are away for the same reason. */
+export function summarizeDay(book: Book, day: Day, memberId: string | null = null): DaySummary {
+	const appointments = listCountedAppointments(book.appointments, spanOfDays(day), memberId);
 	const summary = {
 		count: appointments.length,
 		bookedPercent: 0,
 		closure: null,
 		timeOffLabel: null,
 	};
-	const calendar = getCalendar(book, null);
-	if (!calendar.getWorkingHours(day)) return { ...summary, closure: "closed" };
+	const openCalendars = (memberId ? [memberId] : listMembers(book).map(({ id }) => id))
+		.map((id) => getCalendar(book, id))
+		.filter((calendar) => calendar.getWorkingHours(day));
+	if (openCalendars.length === 0) return { ...summary, closure: "closed" };
 
-	const working = listWorkingIntervals(calendar, day);
-	if (working.length === 0) {
-		const [longest] = timeOffOn(calendar.timeOff, day).sort((a, b) => minutesIn(b) - minutesIn(a));
-		return { ...summary, closure: "timeOff", timeOffLabel: longest?.timeOff.label ?? null };
+	let workingMinutes = 0;
+	let freeMinutes = 0;
+	for (const calendar of openCalendars) {
+		const working = listWorkingIntervals(calendar, day);
+		const booked = appointments.filter((each) => getMemberId(each) === calendar.member.id);
+		workingMinutes += sumOf(working, minutesIn);
+		freeMinutes += sumOf(withoutSpans(working, booked), minutesIn);
+	}
+	if (workingMinutes > 0) {
+		return { ...summary, bookedPercent: Math.round((1 - freeMinutes / workingMinutes) * 100) };
 	}
 
-	const freeShare =
-		sumOf(withoutSpans(working, appointments), minutesIn) / sumOf(working, minutesIn);
-	return { ...summary, bookedPercent: Math.round((1 - freeShare) * 100) };
+	const [label = null, ...otherLabels] = new Set(
+		openCalendars.map((calendar) => findLongestTimeOff(calendar, day)?.label),
+	);
+	return { ...summary, closure: "timeOff", timeOffLabel: otherLabels.length === 0 ? label : null };
 }

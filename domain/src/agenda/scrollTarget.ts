@@ -46,10 +46,10 @@ export function findRescheduledCard(
 	previousLayouts: readonly ColumnLayout[],
 	layouts: readonly ColumnLayout[],
 ): PlacedCard | undefined {
-	const previousStarts = new Map(
-		listCardsFromTop(previousLayouts).map(({ appointment }) => [appointment.id, appointment.start]),
-	);
+	const getSlotKey = ({ appointment: { id, start, memberId } }: PlacedCard): string =>
+		`${id} ${start} ${memberId}`;
+	const previousKeys = new Set(listCardsFromTop(previousLayouts).map(getSlotKey));
 	return listCardsFromTop(layouts)
-		.filter(({ appointment }) => previousStarts.get(appointment.id) !== appointment.start)
+		.filter((card) => !previousKeys.has(getSlotKey(card)))
 		.sort((a, b) => compareStrings(b.appointment.updatedAt, a.appointment.updatedAt))[0];
 }

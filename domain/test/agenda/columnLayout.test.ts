@@ -191,7 +191,7 @@ describe("a cached layout", () => {
 
 	function isReusedAfter(recordType, record) {
 		const layOutCached = createColumnLayoutCache();
-		const column = { day: DAY, personId: book.owner.id };
+		const column = { day: DAY };
 		return layOutCached(book, column) === layOutCached(putRecord(book, recordType, record), column);
 	}
 

@@ -21,7 +21,12 @@ export function AgendaScreen({ route }: TabScreenProps<"Agenda">): ReactNode {
 			<AgendaBody period={period} {...bodySize} />
 			<AddButton
 				label={t("agenda.add")}
-				onPress={() => navigation.navigate("AppointmentEditor", { day: period.selectedDay })}
+				onPress={() =>
+					navigation.navigate("AppointmentEditor", {
+						day: period.selectedDay,
+						memberId: period.memberId ?? undefined,
+					})
+				}
 			/>
 		</TabScreen>
 	);

@@ -7,6 +7,7 @@ import { ReceivedPanels } from "../components/finance/ReceivedPanels";
 import { RevenueChart } from "../components/finance/RevenueChart";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { Panel } from "../components/ui/Panel";
+import { PanelColumns } from "../components/ui/PanelColumns";
 import { ListRow, RowGroup } from "../components/ui/Rows";
 import { Scroll, TabScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
@@ -24,47 +25,49 @@ export function FinanceScreen(): ReactNode {
 	const month = selectedMonth ?? currentMonth;
 
 	return (
-		<TabScreen>
+		<TabScreen wide>
 			<HydrationGate>
 				<Scroll
 					refreshControl={refreshControl}
 					header={<MonthSummary month={month} onSelect={setSelectedMonth} />}
 				>
-					<RevenueChart month={month} currentMonth={currentMonth} onSelect={setSelectedMonth} />
-					<MonthProfit month={month} today={today} />
-					<Panel>
-						<RowGroup>
-							<ListRow
-								icon="receipt-outline"
-								label={t("finance.closeOutToday")}
-								onPress={() => navigate("CloseOut", { day: today })}
-							/>
-							<ListRow
-								icon="bag-outline"
-								label={t("payments.sales")}
-								detail={t("payments.salesHint")}
-								onPress={() => navigate("Sales", { month })}
-							/>
-							<ListRow
-								icon="wallet-outline"
-								label={t("finance.figures.expensesCents")}
-								onPress={() => navigate("Expenses", { month })}
-							/>
-							<ListRow
-								icon="albums-outline"
-								label={t("finance.yearSummary")}
-								onPress={() => navigate("YearSummary", { year: Number(month.slice(0, 4)) })}
-							/>
-							<ListRow
-								icon="document-text-outline"
-								label={t("ledger.periodSummary")}
-								detail={t("ledger.periodSummaryHint")}
-								onPress={() => navigate("PeriodSummary")}
-							/>
-						</RowGroup>
-					</Panel>
-					<ReceivedPanels firstDay={firstDayOf(month)} lastDay={lastDayOf(month)} />
-					<BillingHistory currentMonth={currentMonth} />
+					<PanelColumns>
+						<RevenueChart month={month} currentMonth={currentMonth} onSelect={setSelectedMonth} />
+						<MonthProfit month={month} today={today} />
+						<Panel>
+							<RowGroup>
+								<ListRow
+									icon="receipt-outline"
+									label={t("finance.closeOutToday")}
+									onPress={() => navigate("CloseOut", { day: today })}
+								/>
+								<ListRow
+									icon="bag-outline"
+									label={t("payments.sales")}
+									detail={t("payments.salesHint")}
+									onPress={() => navigate("Sales", { month })}
+								/>
+								<ListRow
+									icon="wallet-outline"
+									label={t("finance.figures.expensesCents")}
+									onPress={() => navigate("Expenses", { month })}
+								/>
+								<ListRow
+									icon="albums-outline"
+									label={t("finance.yearSummary")}
+									onPress={() => navigate("YearSummary", { year: Number(month.slice(0, 4)) })}
+								/>
+								<ListRow
+									icon="document-text-outline"
+									label={t("ledger.periodSummary")}
+									detail={t("ledger.periodSummaryHint")}
+									onPress={() => navigate("PeriodSummary")}
+								/>
+							</RowGroup>
+						</Panel>
+						<ReceivedPanels firstDay={firstDayOf(month)} lastDay={lastDayOf(month)} />
+						<BillingHistory currentMonth={currentMonth} />
+					</PanelColumns>
 				</Scroll>
 			</HydrationGate>
 		</TabScreen>

@@ -46,11 +46,13 @@ export function AgendaBody({ period, width, height, onLayout }: AgendaBodyProps)
 		const pageProps: PageProps = {
 			view: page.view,
 			firstDay: page.firstDay,
+			memberId: page.memberId,
 			book: isVisible ? book : preloaded.book,
 			today: period.today,
 			width,
 			height,
 			onOpenDay: period.openDayView,
+			onSelectMember: period.selectMember,
 			onShiftPeriod: period.shiftPeriod,
 		};
 		return (

@@ -22,7 +22,7 @@ import { Touchable } from "../ui/Touchable";
 import { AgendaActions } from "./AgendaActions";
 
 const FULL_TITLE_MIN_WIDTH = 375;
-const SINGLE_ROW_MIN_WIDTH = 760;
+const SINGLE_ROW_MIN_WIDTH = 730;
 
 interface PeriodProps {
 	period: AgendaPeriod;
@@ -45,7 +45,7 @@ function PeriodSummary({ period, isCompact }: PeriodProps): ReactNode {
 	const isDownloading = useIsDownloading();
 	const { view, today, visibleDays } = period;
 
-	const count = listCountedAppointments(appointments, span).length;
+	const count = listCountedAppointments(appointments, span, period.memberId).length;
 	const parts = [
 		isLoaded && !isDownloading ? t("agenda.visitCount", { count }) : t("common.loading"),
 	];

@@ -5,6 +5,8 @@ import { type ReactNode, useRef, useState } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { getRangeRect, type GridColumn, type TimeScale } from "../../features/agenda/gridGeometry";
+import type { ColumnKind } from "../../features/agenda/usePageColumns";
+import { getMemberName } from "../../features/team/memberName";
 import type { AppointmentEditorParams } from "../../navigation/routes";
 import { themedStyles } from "../../theme/theme";
 import { space } from "../../theme/tokens";
@@ -88,23 +90,26 @@ function RangeButton({
 
 /** Day has a button for each free range, so a screen reader can list them. Week has one a column. */
 export function BookingButtons({
-	isWeek,
+	columnKind,
 	...props
-}: ColumnBookingProps & { isWeek: boolean }): ReactNode {
+}: ColumnBookingProps & { columnKind: ColumnKind }): ReactNode {
 	const { t, format } = useLocale();
 	const { layout } = props.column;
 	const { day } = layout.column;
+	if (layout.member.archived) return null;
 
-	if (isWeek) {
+	if (columnKind === "day") {
 		const label = t("agenda.bookOn", { day: format.day(day) });
 		return <RangeButton {...props} range={props.scale} label={label} defaultParams={{ day }} />;
 	}
+	const name = getMemberName(t, layout.member);
+	const labelKey = columnKind === "member" ? "agenda.bookWith" : "agenda.bookAt";
 	return listFreeRanges(layout, props.scale).map((range) => (
 		<RangeButton
 			key={range.from}
 			{...props}
 			range={range}
-			label={t("agenda.bookAt", { time: format.clock(range.from) })}
+			label={t(labelKey, { time: format.clock(range.from), name })}
 			defaultParams={{ start: instantAt(day, range.from) }}
 		/>
 	));

@@ -1,10 +1,12 @@
 import { instantAt } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
+import { hasSameMember } from "@halfmoon/domain/records/teamMember";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { DropTarget } from "../../features/agenda/dropTarget";
 import { useCardDrag } from "../../features/agenda/useCardDrag";
+import type { ColumnScroll } from "../../features/agenda/useColumnScroll";
 import type { GridLayout } from "../../features/agenda/useGridLayout";
 import type { ScrollController } from "../../features/agenda/useScrollController";
 import { useCommitBooking } from "../../features/appointments/useCommitBooking";
@@ -16,6 +18,7 @@ interface CardDragLayerProps {
 	pageKey: string;
 	grid: GridLayout;
 	scrollController: ScrollController;
+	columnScroll: ColumnScroll | null;
 	children: ReactNode;
 }
 
@@ -28,6 +31,7 @@ export function CardDragLayer({
 	pageKey,
 	grid,
 	scrollController,
+	columnScroll,
 	children,
 }: CardDragLayerProps): ReactNode {
 	const navigation = useBookNavigation();
@@ -36,9 +40,11 @@ export function CardDragLayer({
 	const handleDrop = (target: DropTarget): void => {
 		const { appointment } = target.source.card;
 		if (target.isMoved) {
+			const start = getTargetStart(target);
+			const { memberId } = target.column.layout.column;
 			void commitBooking({
 				originalRecord: appointment,
-				fields: { start: getTargetStart(target) },
+				fields: hasSameMember(appointment, { memberId }) ? { start } : { start, memberId },
 			});
 		} else {
 			// A long press with no movement is handled as a tap.
@@ -49,6 +55,7 @@ export function CardDragLayer({
 	const { gesture, dropTarget } = useCardDrag({
 		grid,
 		scrollController,
+		columnScroll,
 		testId: `cardDrag ${pageKey}`,
 		onDrop: handleDrop,
 	});
@@ -58,7 +65,12 @@ export function CardDragLayer({
 			<View collapsable={false} style={layout.fill}>
 				{children}
 				{dropTarget && (
-					<DropPreview scale={grid.scale} target={dropTarget} start={getTargetStart(dropTarget)} />
+					<DropPreview
+						grid={grid}
+						scrollOffset={columnScroll?.getOffset() ?? 0}
+						target={dropTarget}
+						start={getTargetStart(dropTarget)}
+					/>
 				)}
 			</View>
 		</GestureDetector>

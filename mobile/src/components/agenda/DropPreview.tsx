@@ -2,39 +2,48 @@ import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
-import { getRangeRect, type TimeScale } from "../../features/agenda/gridGeometry";
+import { getRangeRect } from "../../features/agenda/gridGeometry";
 import type { DropTarget } from "../../features/agenda/dropTarget";
+import type { GridLayout } from "../../features/agenda/useGridLayout";
+import { getMemberName } from "../../features/team/memberName";
 import { themedStyles } from "../../theme/theme";
 import { radius, space } from "../../theme/tokens";
 import { Text } from "../ui/Text";
 
 interface DropPreviewProps {
-	scale: TimeScale;
+	grid: GridLayout;
+	/** The columns' horizontal offset. */
+	scrollOffset: number;
 	target: DropTarget;
 	start: Instant;
 }
 
-/** The outline and new start time of the card being dragged. */
+/** The outline and the new start and person of the card being dragged. */
 export function DropPreview({
-	scale,
+	grid: { scale, width, columnKind },
+	scrollOffset,
 	target: { source, column, minute },
 	start,
 }: DropPreviewProps): ReactNode {
-	const { format } = useLocale();
+	const { t, format } = useLocale();
 	const styles = useStyles();
 	const durationMin = source.card.to - source.card.from;
 	const rect = getRangeRect(scale, column, { from: minute, to: minute + durationMin });
+	const labelTop = Math.max(-space.sm, rect.top - space.xl);
+	const label =
+		columnKind === "member"
+			? `${format.time(start)} · ${getMemberName(t, column.layout.member)}`
+			: format.dayAndTime(start);
 
 	return (
 		<>
 			<View testID="dropPreview" style={[styles.outline, rect]} />
-			<View
-				role="status"
-				style={[styles.timeLabel, { top: Math.max(-space.sm, rect.top - space.xl) }]}
-			>
-				<Text variant="label" tone="onGold">
-					{format.dayAndTime(start)}
-				</Text>
+			<View style={[styles.labelRow, { top: labelTop, left: scrollOffset, width }]}>
+				<View role="status" style={styles.timeLabel}>
+					<Text variant="label" tone="onGold">
+						{label}
+					</Text>
+				</View>
 			</View>
 		</>
 	);
@@ -50,13 +59,12 @@ const useStyles = themedStyles((colors) => ({
 		opacity: 0.85,
 		pointerEvents: "none",
 	},
+	labelRow: { position: "absolute", alignItems: "center", pointerEvents: "none" },
 	timeLabel: {
-		position: "absolute",
-		alignSelf: "center",
+		maxWidth: "100%",
 		paddingVertical: space.xs,
 		paddingHorizontal: space.gutter,
 		borderRadius: radius.round,
 		backgroundColor: colors.gold,
-		pointerEvents: "none",
 	},
 }));

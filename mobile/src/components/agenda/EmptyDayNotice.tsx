@@ -9,7 +9,7 @@ import { Button } from "../ui/Button";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 
-export function EmptyDayNotice({ day }: { day: Day }): ReactNode {
+export function EmptyDayNotice({ day, memberId }: { day: Day; memberId?: string }): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
 	if (useIsDownloading()) return null;
@@ -21,7 +21,7 @@ export function EmptyDayNotice({ day }: { day: Day }): ReactNode {
 			</Text>
 			<Button
 				label={t("agenda.addOne")}
-				onPress={() => navigation.navigate("AppointmentEditor", { day })}
+				onPress={() => navigation.navigate("AppointmentEditor", { day, memberId })}
 			/>
 		</View>
 	);

@@ -14,12 +14,17 @@ import { Calendar, type DateData } from "react-native-calendars";
 import { clamp } from "react-native-reanimated";
 import { useLocale } from "../../context/LocaleContext";
 import { requiredContext } from "../../context/requiredContext";
-import type { Size } from "../../features/agenda/gridGeometry";
+import {
+	MEMBER_PICKER_HEIGHT,
+	type Size,
+	TALL_PAGE_MIN_HEIGHT,
+} from "../../features/agenda/gridGeometry";
 import { getPageKey } from "../../features/agenda/useAgendaPeriod";
 import { space } from "../../theme/tokens";
 import { ADD_BUTTON_CLEARANCE } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Text, TIGHT_TEXT_SCALE } from "../ui/Text";
+import { listPickerMembers, MemberPicker } from "./MemberPicker";
 import { MonthCell } from "./MonthCell";
 import type { PageProps } from "./pageProps";
 import { PageScroll } from "./PageScroll";
@@ -30,10 +35,12 @@ const CALENDAR_PADDING = 5;
 const CELL_GAP = 4;
 const MIN_CELL_HEIGHT = 70;
 const MAX_CELL_HEIGHT = 104;
+const TALL_PAGE_MAX_CELL_HEIGHT = 180;
 
 /** `width` and `height` are those of one cell. */
 interface MonthCells extends Size {
 	book: Book;
+	memberId: string | null;
 	today: Day;
 	onOpenDay(day: Day): void;
 }
@@ -61,11 +68,16 @@ function WeekdayHeader(): ReactNode {
 }
 
 function CalendarDay({ date }: { date?: DateData }): ReactNode {
-	const { book, today, ...cellProps } = useMonthCells();
+	const { book, memberId, today, ...cellProps } = useMonthCells();
 	if (!date) return null;
 	const day = date.dateString;
 	return (
-		<MonthCell {...cellProps} {...summarizeDay(book, day)} day={day} isToday={day === today} />
+		<MonthCell
+			{...cellProps}
+			{...summarizeDay(book, day, memberId)}
+			day={day}
+			isToday={day === today}
+		/>
 	);
 }
 
@@ -95,25 +107,41 @@ function countWeekRows(firstDay: Day, weekStartsOn: Weekday): number {
 export const MonthPage = memo(function MonthPage({
 	view,
 	firstDay,
+	memberId,
 	book,
 	today,
 	width,
 	height,
 	onOpenDay,
+	onSelectMember,
 	onShiftPeriod,
 }: PageProps): ReactNode {
 	const { weekStartsOn } = useLocale();
-	const rowsHeight = height - WEEKDAY_HEADER_HEIGHT - ADD_BUTTON_CLEARANCE - CELL_GAP;
+	const pickerMembers = listPickerMembers(book, { view, firstDay, memberId });
+	const hasPicker = pickerMembers.length > 0;
+	const headerHeight = WEEKDAY_HEADER_HEIGHT + (hasPicker ? MEMBER_PICKER_HEIGHT : 0);
+	const maxCellHeight =
+		height >= TALL_PAGE_MIN_HEIGHT ? TALL_PAGE_MAX_CELL_HEIGHT : MAX_CELL_HEIGHT;
+	const rowsHeight = height - headerHeight - ADD_BUTTON_CLEARANCE - CELL_GAP;
 	const rowHeight = Math.floor(rowsHeight / countWeekRows(firstDay, weekStartsOn));
 	const cellSize = {
 		width: (width - SURFACE_INSET - 2 * CALENDAR_PADDING) / 7 - CELL_GAP,
-		height: clamp(rowHeight - CELL_GAP, MIN_CELL_HEIGHT, MAX_CELL_HEIGHT),
+		height: clamp(rowHeight - CELL_GAP, MIN_CELL_HEIGHT, maxCellHeight),
 	};
 
 	return (
 		<PageSurface isInset>
+			{hasPicker && (
+				<MemberPicker
+					view={view}
+					memberId={memberId}
+					members={pickerMembers}
+					width={width}
+					onSelectMember={onSelectMember}
+				/>
+			)}
 			<PageScroll pageKey={getPageKey({ view, firstDay })} onSwipe={onShiftPeriod}>
-				<MonthCellsContext value={{ ...cellSize, book, today, onOpenDay }}>
+				<MonthCellsContext value={{ ...cellSize, book, memberId, today, onOpenDay }}>
 					<MonthCalendar firstDay={firstDay} />
 				</MonthCellsContext>
 			</PageScroll>

@@ -1,17 +1,17 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
+import { createPeriodSwipeGesture } from "../../features/agenda/swipeGesture";
+import type { ColumnScroll } from "../../features/agenda/useColumnScroll";
 import type { ScrollController } from "../../features/agenda/useScrollController";
 import { usePullToSync } from "../../features/sync/usePullToSync";
 import { ADD_BUTTON_CLEARANCE } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 
-const SWIPE_ACTIVATION_DISTANCE = 20;
-const SWIPE_MIN_TRANSLATION = 40;
-
 interface PageScrollProps {
 	pageKey: string;
 	scrollController?: ScrollController;
+	columnScroll?: ColumnScroll | null;
 	/** Shown beside the "+" button, in the space that lets `children` scroll clear of it. */
 	footer?: ReactNode;
 	onSwipe(delta: 1 | -1): void;
@@ -22,20 +22,16 @@ interface PageScrollProps {
 export function PageScroll({
 	pageKey,
 	scrollController,
+	columnScroll = null,
 	footer,
 	onSwipe,
 	children,
 }: PageScrollProps): ReactNode {
 	const refreshControl = usePullToSync();
-	const swipeGesture = Gesture.Pan()
-		.withTestId(`periodSwipe ${pageKey}`)
-		.runOnJS(true)
-		.activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-		.failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-		.onEnd(({ translationX }, isSuccessful) => {
-			if (!isSuccessful || Math.abs(translationX) < SWIPE_MIN_TRANSLATION) return;
-			onSwipe(translationX < 0 ? 1 : -1);
-		});
+	const swipeGesture = useMemo(
+		() => createPeriodSwipeGesture(onSwipe, columnScroll).withTestId(`periodSwipe ${pageKey}`),
+		[onSwipe, columnScroll, pageKey],
+	);
 
 	return (
 		<ScrollView

@@ -4,14 +4,17 @@ import { memo, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { getMinuteOffset, GRID_VERTICAL_PADDING } from "../../features/agenda/gridGeometry";
-import { type AgendaPage, getPageKey } from "../../features/agenda/useAgendaPeriod";
+import { getPageKey, type PageDates } from "../../features/agenda/useAgendaPeriod";
+import type { ColumnScroll } from "../../features/agenda/useColumnScroll";
 import type { GridLayout } from "../../features/agenda/useGridLayout";
 import type { ScrollController } from "../../features/agenda/useScrollController";
 import { useRejectedEdits } from "../../features/sync/useRejectedEdits";
 import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
 import { CardDragLayer } from "./CardDragLayer";
+import { ColumnScrollView } from "./ColumnScrollView";
 import { CurrentTimeLine, CurrentTimeMarker } from "./CurrentTime";
+import { OpenCardOutline } from "./OpenCardOutline";
 import { PageScroll } from "./PageScroll";
 import { COMPACT_AXIS_WIDTH, TimeAxis } from "./TimeAxis";
 import { TimeGridColumn } from "./TimeGridColumn";
@@ -22,11 +25,12 @@ export interface GridMargins {
 	marginRight: number;
 }
 
-interface TimeGridProps extends AgendaPage {
+interface TimeGridProps extends PageDates {
 	grid: GridLayout;
 	margins: GridMargins;
 	today: Day;
 	scrollController: ScrollController;
+	columnScroll: ColumnScroll | null;
 	onShiftPeriod(delta: 1 | -1): void;
 }
 
@@ -59,19 +63,22 @@ export const TimeGrid = memo(function TimeGrid({
 	margins,
 	today,
 	scrollController,
+	columnScroll,
 	onShiftPeriod,
 }: TimeGridProps): ReactNode {
 	const rejectedIds = useRejectedIds();
-	const { columns, scale, slotMinutes } = grid;
+	const { columns, columnKind, scale, slotMinutes } = grid;
 	const pageKey = getPageKey({ view, firstDay });
 	const isCompact = margins.marginLeft === COMPACT_AXIS_WIDTH;
 	const todayColumns = columns.filter(({ layout }) => layout.column.day === today);
 	const hasToday = todayColumns.length > 0;
+	const todayFrames = view === "week" ? todayColumns : [{ left: 0, width: grid.width }];
 
 	return (
 		<PageScroll
 			pageKey={pageKey}
 			scrollController={scrollController}
+			columnScroll={columnScroll}
 			footer={view === "day" && <CloseOutButton day={firstDay} />}
 			onSwipe={onShiftPeriod}
 		>
@@ -82,22 +89,28 @@ export const TimeGrid = memo(function TimeGrid({
 				]}
 			>
 				<TimeAxis scale={scale} isCompact={isCompact} hasToday={hasToday} />
-				{hasToday && <CurrentTimeLine scale={scale} frames={todayColumns} />}
-				<CardDragLayer pageKey={pageKey} grid={grid} scrollController={scrollController}>
-					{columns.map((column) => (
-						<TimeGridColumn
-							key={getColumnKey(column.layout.column)}
-							{...column}
-							scale={scale}
-							slotMinutes={slotMinutes}
-							isWeek={view === "week"}
-							rejectedIds={rejectedIds}
-						/>
-					))}
-				</CardDragLayer>
-				{hasToday && (
-					<CurrentTimeMarker scale={scale} frames={todayColumns} isCompact={isCompact} />
-				)}
+				{hasToday && <CurrentTimeLine scale={scale} frames={todayFrames} />}
+				<ColumnScrollView columnScroll={columnScroll} contentWidth={grid.contentWidth}>
+					<CardDragLayer
+						pageKey={pageKey}
+						grid={grid}
+						scrollController={scrollController}
+						columnScroll={columnScroll}
+					>
+						{columns.map((column) => (
+							<TimeGridColumn
+								key={getColumnKey(column.layout.column)}
+								{...column}
+								scale={scale}
+								slotMinutes={slotMinutes}
+								columnKind={columnKind}
+								rejectedIds={rejectedIds}
+							/>
+						))}
+						<OpenCardOutline grid={grid} columnScroll={columnScroll} />
+					</CardDragLayer>
+				</ColumnScrollView>
+				{hasToday && <CurrentTimeMarker scale={scale} frames={todayFrames} isCompact={isCompact} />}
 			</View>
 		</PageScroll>
 	);

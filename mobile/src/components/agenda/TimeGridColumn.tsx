@@ -8,6 +8,8 @@ import {
 	type GridColumn,
 	type TimeScale,
 } from "../../features/agenda/gridGeometry";
+import type { ColumnKind } from "../../features/agenda/usePageColumns";
+import { getMemberName } from "../../features/team/memberName";
 import { type AppointmentEditorParams, useBookNavigation } from "../../navigation/routes";
 import { BookingButtons } from "./BookingButtons";
 import { FreedMarkerButton } from "./FreedMarkerButton";
@@ -17,7 +19,7 @@ import { UnavailableRanges } from "./UnavailableRanges";
 interface TimeGridColumnProps extends GridColumn {
 	scale: TimeScale;
 	slotMinutes: number;
-	isWeek: boolean;
+	columnKind: ColumnKind;
 	rejectedIds: ReadonlySet<string>;
 }
 
@@ -25,13 +27,14 @@ interface TimeGridColumnProps extends GridColumn {
 export const TimeGridColumn = memo(function TimeGridColumn({
 	scale,
 	slotMinutes,
-	isWeek,
+	columnKind,
 	rejectedIds,
 	...column
 }: TimeGridColumnProps): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
-	const { cards, markers, clientNames, colors, marks } = column.layout;
+	const { member, cards, markers, clientNames, colors, marks } = column.layout;
+	const isWeek = columnKind === "day";
 
 	const openEditor = (params: AppointmentEditorParams): void =>
 		navigation.navigate("AppointmentEditor", params);
@@ -44,6 +47,7 @@ export const TimeGridColumn = memo(function TimeGridColumn({
 	const createEntry = (appointment: Appointment): GridEntry => ({
 		appointment,
 		clientName: clientNames.get(appointment.clientId) ?? t("clients.deleted"),
+		memberName: columnKind === "member" ? getMemberName(t, member) : null,
 		warning: getWarning(appointment),
 		marks: marks.get(appointment.id) ?? [],
 	});
@@ -55,8 +59,8 @@ export const TimeGridColumn = memo(function TimeGridColumn({
 				column={column}
 				scale={scale}
 				slotMinutes={slotMinutes}
-				isWeek={isWeek}
-				onBook={openEditor}
+				columnKind={columnKind}
+				onBook={(params) => openEditor({ ...params, memberId: member.id })}
 			/>
 			{cards.map((card) => (
 				<GridCard

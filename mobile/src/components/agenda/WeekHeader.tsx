@@ -2,7 +2,7 @@ import { type Day, weekdayOf } from "@halfmoon/domain/calendar/days";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
-import { type GridColumn, WEEK_HEADER_HEIGHT } from "../../features/agenda/gridGeometry";
+import { type GridColumn, COLUMN_HEADER_HEIGHT } from "../../features/agenda/gridGeometry";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space } from "../../theme/tokens";
 import { layout } from "../ui/layout";
@@ -60,7 +60,7 @@ export const WeekHeader = memo(function WeekHeader({
 });
 
 const useStyles = themedStyles((colors) => ({
-	row: { flexDirection: "row", height: WEEK_HEADER_HEIGHT, paddingTop: space.xs },
+	row: { flexDirection: "row", height: COLUMN_HEADER_HEIGHT, paddingTop: space.xs },
 	todayHighlight: {
 		position: "absolute",
 		top: 2,

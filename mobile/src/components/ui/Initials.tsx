@@ -5,12 +5,22 @@ import { radius } from "../../theme/tokens";
 import { layout } from "./layout";
 import { Text } from "./Text";
 
-export function Initials({ name, large }: { name: string; large?: boolean }): ReactNode {
+interface InitialsProps {
+	name: string;
+	large?: boolean;
+	small?: boolean;
+}
+
+export function Initials({ name, large, small }: InitialsProps): ReactNode {
 	const styles = useStyles();
 	const [first = "", ...others] = name.split(" ").map((word) => [...word][0]);
+	const regularVariant = small ? "tag" : "label";
 	return (
-		<View aria-hidden style={[layout.centered, styles.ring, large && styles.large]}>
-			<Text variant={large ? "title" : "label"} tone="goldText" allowFontScaling={false}>
+		<View
+			aria-hidden
+			style={[layout.centered, styles.ring, large && styles.large, small && styles.small]}
+		>
+			<Text variant={large ? "title" : regularVariant} tone="goldText" allowFontScaling={false}>
 				{(first + (others.at(-1) ?? "")).toUpperCase()}
 			</Text>
 		</View>
@@ -26,5 +36,6 @@ const useStyles = themedStyles((colors) => ({
 		borderColor: colors.gold,
 		backgroundColor: colors.card,
 	},
+	small: { width: 30, height: 30 },
 	large: { width: 56, height: 56 },
 }));

@@ -10,6 +10,8 @@ export type CardWarning = "clash" | "rejected";
 export interface GridEntry {
 	appointment: Appointment;
 	clientName: string;
+	/** Null unless the grid has a column for each person. */
+	memberName: string | null;
 	warning: CardWarning | null;
 	marks: readonly CardMark[];
 }
@@ -17,13 +19,14 @@ export interface GridEntry {
 /** The accessibility label of a card or a marker. */
 export function describeAppointment(
 	{ t, format }: Locale,
-	{ appointment, clientName, warning, marks }: GridEntry,
+	{ appointment, clientName, memberName, warning, marks }: GridEntry,
 	includeDay: boolean,
 ): string {
 	const parts = [
 		clientName,
 		includeDay && format.day(toLocalDate(appointment.start)),
 		format.times(appointment),
+		memberName && t("agenda.withMember", { name: memberName }),
 		namesOfLines(appointment.services),
 		format.money(appointment.priceCents),
 		t(`booking.status.${appointment.status}`),

@@ -3,11 +3,14 @@ import { getColumnKey } from "@halfmoon/domain/agenda/columnLayout";
 import { isScheduled } from "@halfmoon/domain/appointments/lookup";
 import { toLocalDate, wallMinutesOf } from "@halfmoon/domain/calendar/days";
 import { clamp } from "react-native-reanimated";
-import type { GridColumn } from "./gridGeometry";
+import type { ColumnFrame, GridColumn } from "./gridGeometry";
 import type { GridLayout } from "./useGridLayout";
 
 /** Vertical movement below this many points leaves the start unchanged, even between two slots. */
 const VERTICAL_DEAD_ZONE = 9;
+
+/** A drag pages the columns once it has moved this far sideways, and is this close to that edge. */
+const HORIZONTAL_EDGE_WIDTH = 24;
 
 export interface Point {
 	x: number;
@@ -47,15 +50,24 @@ export function hasMovedVertically({ origin, pointer }: ActiveDrag): boolean {
 	return Math.abs(pointer.y - origin.y) >= VERTICAL_DEAD_ZONE;
 }
 
+/** The edge of `viewport` that the drag has reached: 1 for the right, -1 for the left, else 0. */
+export function findReachedEdge({ origin, pointer }: ActiveDrag, viewport: ColumnFrame): number {
+	if (Math.abs(pointer.x - origin.x) < HORIZONTAL_EDGE_WIDTH) return 0;
+	if (pointer.x < viewport.left + HORIZONTAL_EDGE_WIDTH) return -1;
+	return pointer.x > viewport.left + viewport.width - HORIZONTAL_EDGE_WIDTH ? 1 : 0;
+}
+
 /** Follows the column's centre and not the pointer, so it does not matter where the card is held. */
 function findTargetColumn(
 	{ source, origin, pointer }: ActiveDrag,
 	{ columns }: GridLayout,
 ): GridColumn {
 	const centerX = source.column.left + source.column.width / 2 + pointer.x - origin.x;
-	return (
-		columns.find(({ left, width }) => centerX < left + width) ?? columns.at(-1) ?? source.column
-	);
+	const column =
+		columns.find(({ left, width }) => centerX < left + width) ?? columns.at(-1) ?? source.column;
+	const { member } = column.layout;
+	const isHandOver = member.id !== source.column.layout.member.id;
+	return isHandOver && member.archived ? source.column : column;
 }
 
 export function computeDropTarget(drag: ActiveDrag, grid: GridLayout): DropTarget {

@@ -7,7 +7,10 @@ import { clamp } from "react-native-reanimated";
 export const GRID_MAX_FONT_SCALE = 1.5;
 /** The space above the first hour line and below the last, which their labels need. */
 export const GRID_VERTICAL_PADDING = 10;
-export const WEEK_HEADER_HEIGHT = 48;
+export const COLUMN_HEADER_HEIGHT = 48;
+export const MEMBER_PICKER_HEIGHT = 52;
+/** A page taller than any phone's lets its rows grow to fill it. */
+export const TALL_PAGE_MIN_HEIGHT = 720;
 /** Narrower cards and columns use the Week view's compact text. */
 export const MEDIUM_CARD_MIN_WIDTH = 84;
 export const WIDE_CARD_MIN_WIDTH = 215;
@@ -15,6 +18,10 @@ export const WIDE_CARD_MIN_WIDTH = 215;
 const FITTED_HOUR_COUNT = 9;
 const MIN_HOUR_HEIGHT = 52;
 const MAX_HOUR_HEIGHT = 60;
+const TALL_PAGE_MAX_HOUR_HEIGHT = 120;
+const MIN_VISIBLE_MEMBER_COUNT = 3;
+const PREFERRED_MEMBER_COLUMN_WIDTH = 130;
+const MEMBER_COLUMN_GAP = 2;
 const COLLAPSED_COLUMN_WIDTH = 24;
 const CARD_GAP = 1;
 
@@ -45,11 +52,11 @@ export interface TimeScale extends MinuteRange {
 
 /** Fits a nine-hour day in `pageHeight`, within the bounds at which cards stay legible. */
 export function computeMinuteHeight(pageHeight: number, fontScale: number): number {
-	const gridHeight = pageHeight - WEEK_HEADER_HEIGHT - 2 * GRID_VERTICAL_PADDING;
+	const gridHeight = pageHeight - COLUMN_HEADER_HEIGHT - 2 * GRID_VERTICAL_PADDING;
 	const hourHeight = clamp(
 		Math.floor(gridHeight / FITTED_HOUR_COUNT),
 		MIN_HOUR_HEIGHT,
-		MAX_HOUR_HEIGHT,
+		pageHeight >= TALL_PAGE_MIN_HEIGHT ? TALL_PAGE_MAX_HOUR_HEIGHT : MAX_HOUR_HEIGHT,
 	);
 	return (hourHeight / 60) * clamp(fontScale, 1, GRID_MAX_FONT_SCALE);
 }
@@ -69,6 +76,26 @@ export function arrangeColumns(layouts: readonly ColumnLayout[], gridWidth: numb
 		left += width;
 	}
 	return columns;
+}
+
+/** The total width of `memberCount` columns, of which a whole number fill `gridWidth`. */
+export function computeMemberColumnsWidth(memberCount: number, gridWidth: number): number {
+	const fittingCount = Math.floor(gridWidth / PREFERRED_MEMBER_COLUMN_WIDTH);
+	const visibleCount = Math.min(memberCount, Math.max(MIN_VISIBLE_MEMBER_COUNT, fittingCount));
+	return (gridWidth / visibleCount) * memberCount;
+}
+
+export function arrangeMemberColumns(
+	layouts: readonly ColumnLayout[],
+	contentWidth: number,
+): GridColumn[] {
+	const pitch = contentWidth / layouts.length;
+	return layouts.map((layout, index) => ({
+		layout,
+		isCollapsed: false,
+		left: index * pitch,
+		width: pitch - MEMBER_COLUMN_GAP,
+	}));
 }
 
 export function getMinuteOffset(scale: TimeScale, minute: number): number {

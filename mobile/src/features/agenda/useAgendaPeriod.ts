@@ -15,17 +15,23 @@ import { useMemo, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import type { AgendaRequest } from "../../navigation/routes";
 import { useToday } from "../book/useNow";
+import { type MemberFilter, useMemberFilter } from "./useMemberFilter";
 
 export const agendaViews = ["day", "week", "month"] as const;
 export type AgendaView = (typeof agendaViews)[number];
 
 /** Identifies one day, week or month. */
-export interface AgendaPage {
+export interface PageDates {
 	view: AgendaView;
 	firstDay: Day;
 }
 
-export interface AgendaPeriod extends AgendaPage {
+export interface AgendaPage extends PageDates {
+	/** Null shows everyone. */
+	memberId: string | null;
+}
+
+export interface AgendaPeriod extends AgendaPage, Pick<MemberFilter, "selectMember"> {
 	today: Day;
 	selectedDay: Day;
 	visibleDays: readonly Day[];
@@ -46,16 +52,16 @@ interface Selection {
 	request?: AgendaRequest;
 }
 
-export function getPageKey({ view, firstDay }: AgendaPage): string {
+export function getPageKey({ view, firstDay }: PageDates): string {
 	return `${view} ${firstDay}`;
 }
 
-export function listPageDays({ view, firstDay }: AgendaPage): Day[] {
+export function listPageDays({ view, firstDay }: PageDates): Day[] {
 	if (view === "month") return daysOfMonth(toYearMonth(firstDay));
 	return daysFrom(firstDay, view === "week" ? 7 : 1);
 }
 
-function getPage(view: AgendaView, day: Day, weekStartsOn: Weekday): AgendaPage {
+function getPageDates(view: AgendaView, day: Day, weekStartsOn: Weekday): PageDates {
 	if (view === "month") return { view, firstDay: firstDayOf(toYearMonth(day)) };
 	if (view === "week") return { view, firstDay: weekOf(day, weekStartsOn)[0] ?? day };
 	return { view, firstDay: day };
@@ -71,7 +77,7 @@ function createSelection(view: AgendaView, day: Day, today: Day): Selection {
 }
 
 /**
- * Holds the agenda's view and date. Each new `request` object opens its day in the Day view.
+ * Holds the agenda's view, date and person. Each new `request` object opens its day for everyone.
  * The actions keep their identity across pages, so that a page change renders no preloaded page.
  */
 export function useAgendaPeriod(request: AgendaRequest | undefined): AgendaPeriod {
@@ -79,9 +85,11 @@ export function useAgendaPeriod(request: AgendaRequest | undefined): AgendaPerio
 	const today = useToday();
 	const [selection, setSelection] = useState<Selection>({ view: "day", day: null });
 	const [appliedRequest, setAppliedRequest] = useState<AgendaRequest>();
+	const { memberIds, selectMember } = useMemberFilter();
 
 	if (request && request !== appliedRequest) {
 		setAppliedRequest(request);
+		selectMember("day", null);
 		setSelection({ ...createSelection("day", request.day, today), request });
 	}
 
@@ -101,22 +109,27 @@ export function useAgendaPeriod(request: AgendaRequest | undefined): AgendaPerio
 	return useMemo(() => {
 		const { view } = selection;
 		const selectedDay = selection.day ?? today;
-		const page = getPage(view, selectedDay, weekStartsOn);
+		const getPage = (pageView: AgendaView, day: Day): AgendaPage => ({
+			...getPageDates(pageView, day, weekStartsOn),
+			memberId: memberIds[pageView],
+		});
+		const page = getPage(view, selectedDay);
 		return {
 			...page,
 			...actions,
+			selectMember,
 			today,
 			selectedDay,
 			visibleDays: listPageDays(page),
 			nearbyPages: [
-				...agendaViews.map((nearbyView) => getPage(nearbyView, selectedDay, weekStartsOn)),
-				getPage(view, shiftDayByPeriods(selectedDay, view, 1), weekStartsOn),
+				...agendaViews.map((nearbyView) => getPage(nearbyView, selectedDay)),
+				getPage(view, shiftDayByPeriods(selectedDay, view, 1)),
 			],
 			request: selection.request,
 		};
-	}, [selection, today, weekStartsOn, actions]);
+	}, [selection, today, weekStartsOn, actions, memberIds, selectMember]);
 }
 
-export function getPeriodSpan({ firstDay, visibleDays }: AgendaPeriod): Interval {
-	return spanOfDays(firstDay, visibleDays.at(-1));
+export function getPeriodSpan(page: PageDates): Interval {
+	return spanOfDays(page.firstDay, listPageDays(page).at(-1));
 }

@@ -11,15 +11,17 @@ import {
 import { useLayoutEffect, useRef } from "react";
 import type { AgendaRequest } from "../../navigation/routes";
 import { getMinuteOffset, GRID_VERTICAL_PADDING } from "./gridGeometry";
-import type { GridLayout } from "./useGridLayout";
+import type { ColumnScroll } from "./useColumnScroll";
+import { findGridCard, type GridLayout } from "./useGridLayout";
 import type { ScrollController } from "./useScrollController";
 
 interface AutoScrollOptions {
 	grid: GridLayout;
 	viewportHeight: number;
 	scrollController: ScrollController;
+	columnScroll: ColumnScroll | null;
 	isVisible: boolean;
-	/** True while another screen or tab is in front of the visible page. */
+	/** True while another screen or tab has the focus. */
 	isCovered: boolean;
 	request: AgendaRequest | undefined;
 }
@@ -30,13 +32,15 @@ interface ShownState extends Pick<AutoScrollOptions, "request" | "isCovered"> {
 
 /** Scrolls a page to its first appointment when it opens, and to one that was just booked or moved. */
 export function useAutoScroll({
-	grid: { columns, scale },
+	grid,
 	viewportHeight,
 	scrollController,
+	columnScroll,
 	isVisible,
 	isCovered,
 	request,
 }: AutoScrollOptions): void {
+	const { columns, scale } = grid;
 	const layouts = columns.map(({ layout }) => layout);
 	const lastShown = useRef<ShownState | null>(null);
 
@@ -49,6 +53,8 @@ export function useAutoScroll({
 		scrollController.scrollToOffset(isWholeGridInView ? 0 : getMinuteOffset(scale, minute));
 	};
 	const revealCard = (card: PlacedCard | undefined): void => {
+		const column = card && findGridCard(grid, card.appointment.id)?.column;
+		if (column) columnScroll?.revealColumn(column.left);
 		if (!card || isInView(card, getViewport(scrollController.getOffset()))) return;
 		scrollToMinute(card.from - SCROLL_MARGIN_MINUTES);
 	};
@@ -62,7 +68,8 @@ export function useAutoScroll({
 	// Not `useEffectEvent`: in React 19.2 it keeps its first closure inside a `memo` component.
 	useLayoutEffect(() => {
 		const previous = lastShown.current;
-		if (!isVisible || isCovered) {
+		// Beside a tablet's detail pane, a page can open without the focus.
+		if (!isVisible || (isCovered && previous)) {
 			lastShown.current = isVisible && previous ? { ...previous, isCovered } : null;
 			return;
 		}

@@ -5,25 +5,35 @@ import {
 	type ActiveDrag,
 	computeDropTarget,
 	type DropTarget,
+	findReachedEdge,
 	hasMovedVertically,
 	listDraggableCards,
 } from "./dropTarget";
 import { getCardRect } from "./gridGeometry";
+import type { ColumnScroll } from "./useColumnScroll";
 import type { GridLayout } from "./useGridLayout";
 import type { ScrollController } from "./useScrollController";
 
 const LONG_PRESS_MS = 300;
 const AUTO_SCROLL_INTERVAL_MS = 120;
+const COLUMN_SCROLL_INTERVAL_MS = 500;
 
 interface CardDragOptions {
 	grid: GridLayout;
 	scrollController: ScrollController;
+	columnScroll: ColumnScroll | null;
 	testId: string;
 	onDrop(target: DropTarget): void;
 }
 
 /** Long-press drag. The grid has one gesture with hit testing, as one per card slows rendering. */
-export function useCardDrag({ grid, scrollController, testId, onDrop }: CardDragOptions): {
+export function useCardDrag({
+	grid,
+	scrollController,
+	columnScroll,
+	testId,
+	onDrop,
+}: CardDragOptions): {
 	gesture: PanGesture;
 	dropTarget: DropTarget | null;
 } {
@@ -65,6 +75,18 @@ export function useCardDrag({ grid, scrollController, testId, onDrop }: CardDrag
 		}, AUTO_SCROLL_INTERVAL_MS);
 		return () => clearInterval(timer);
 	}, [isDragging, updateDrag, scrollController]);
+
+	useEffect(() => {
+		if (!isDragging || !columnScroll) return;
+		const timer = setInterval(() => {
+			if (!activeDrag.current) return;
+			const viewport = { left: columnScroll.getOffset(), width: grid.width };
+			const distance = findReachedEdge(activeDrag.current, viewport) * columnScroll.columnPitch;
+			const { x, y } = activeDrag.current.pointer;
+			if (distance !== 0) updateDrag(x + columnScroll.scrollByDistance(distance, false), y);
+		}, COLUMN_SCROLL_INTERVAL_MS);
+		return () => clearInterval(timer);
+	}, [isDragging, updateDrag, columnScroll, grid.width]);
 
 	const cardRects = draggableCards.map(({ card, column }) => getCardRect(grid.scale, column, card));
 	const findCardIndex = (x: number, y: number): number => {

@@ -1,3 +1,4 @@
+import type { PlacedCard } from "@halfmoon/domain/agenda/cardPlacement";
 import {
 	type AgendaColumn,
 	createColumnLayoutCache,
@@ -10,22 +11,39 @@ import { useWindowDimensions } from "react-native";
 import { useBookIsWhole } from "../book/useBook";
 import {
 	arrangeColumns,
+	arrangeMemberColumns,
+	computeMemberColumnsWidth,
 	computeMinuteHeight,
 	type GridColumn,
 	type Size,
 	type TimeScale,
 } from "./gridGeometry";
+import type { ColumnKind } from "./usePageColumns";
 
 export interface GridLayout {
 	columns: readonly GridColumn[];
+	columnKind: ColumnKind;
+	/** The visible width. The columns scroll if `contentWidth` exceeds it. */
+	width: number;
+	contentWidth: number;
 	scale: TimeScale;
 	slotMinutes: number;
+}
+
+export function findGridCard(
+	{ columns }: GridLayout,
+	appointmentId: string | undefined,
+): { card: PlacedCard; column: GridColumn } | undefined {
+	return columns
+		.flatMap((column) => column.layout.cards.map((card) => ({ card, column })))
+		.find(({ card }) => card.appointment.id === appointmentId);
 }
 
 /** `scale` and each column's `layout` keep their identity across edits that do not change them. */
 export function useGridLayout(
 	book: Book,
 	columns: readonly AgendaColumn[],
+	columnKind: ColumnKind,
 	{ width, height }: Size,
 ): GridLayout {
 	const [layOutColumn] = useState(createColumnLayoutCache);
@@ -42,8 +60,12 @@ export function useGridLayout(
 	const scale = useMemo(() => ({ from, to, minuteHeight }), [from, to, minuteHeight]);
 	const { slotMinutes } = book.owner;
 
-	return useMemo(
-		() => ({ columns: arrangeColumns(layouts, width), scale, slotMinutes }),
-		[layouts, width, scale, slotMinutes],
-	);
+	return useMemo(() => {
+		const isByMember = columnKind === "member";
+		const contentWidth = isByMember ? computeMemberColumnsWidth(layouts.length, width) : width;
+		const arranged = isByMember
+			? arrangeMemberColumns(layouts, contentWidth)
+			: arrangeColumns(layouts, width);
+		return { columns: arranged, columnKind, width, contentWidth, scale, slotMinutes };
+	}, [layouts, columnKind, width, scale, slotMinutes]);
 }

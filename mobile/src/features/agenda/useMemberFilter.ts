@@ -1,0 +1,28 @@
+import { hasTeam, listActiveMembers } from "@halfmoon/domain/team/members";
+import { useCallback, useMemo, useState } from "react";
+import { useBook } from "../book/useBook";
+import type { AgendaView } from "./useAgendaPeriod";
+
+export interface MemberFilter {
+	/** Whose calendar each view shows. Null is everyone, which Week shows only without a team. */
+	memberIds: Record<AgendaView, string | null>;
+	selectMember(view: AgendaView, memberId: string | null): void;
+}
+
+/** Week must show one person, so a choice there does not narrow a Day that shows everyone. */
+export function useMemberFilter(): MemberFilter {
+	const book = useBook();
+	const [isEveryone, setIsEveryone] = useState(true);
+	const [selectedId, setSelectedId] = useState<string | null>(null);
+	const memberId = hasTeam(book) ? (selectedId ?? listActiveMembers(book)[0].id) : null;
+
+	const selectMember = useCallback((view: AgendaView, id: string | null) => {
+		if (id) setSelectedId(id);
+		if (view !== "week") setIsEveryone(id === null);
+	}, []);
+
+	return useMemo(() => {
+		const filterId = isEveryone ? null : memberId;
+		return { memberIds: { day: filterId, week: memberId, month: filterId }, selectMember };
+	}, [isEveryone, memberId, selectMember]);
+}
