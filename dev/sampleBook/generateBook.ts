@@ -17,6 +17,7 @@ import { planStandingVisits, STANDING_CLIENTS } from "./standing";
 import { countSupplies, createSupplyIds } from "./supplies";
 import { createTeam, getWeekdayOff, MAX_PEOPLE, splitAmongPeople } from "./team";
 import { bookVisit, completeVisit, missVisit } from "./visits";
+import { createWaitlist } from "./waitlist";
 
 export interface BookOptions {
 	seed: number;
@@ -124,6 +125,12 @@ export function generateBook(options: BookOptions): SampleBook {
 			pastHours: [],
 			payouts: [],
 			...addPayments(random, appointments, now),
+			waitlistEntries: createWaitlist(random, {
+				clients,
+				services: Object.values(menu),
+				today,
+				createdAt: daysAgo(1),
+			}),
 		},
 	};
 }

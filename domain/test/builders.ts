@@ -103,6 +103,14 @@ export const buildPayout = builder("payouts", {
 	],
 	occurredAt: "2027-01-10T18:00:00.000Z",
 });
+export const buildWaitlistEntry = builder("waitlistEntries", {
+	clientId: randomUUID(),
+	serviceIds: [randomUUID()],
+	firstDay: "2027-01-07",
+	lastDay: "2027-01-31",
+	startTime: "00:00",
+	endTime: "00:00",
+});
 export const buildConflict = builder("conflicts", {
 	reason: "concurrentEdit",
 	actionId: randomUUID(),
@@ -160,6 +168,7 @@ export const builders = {
 	pastHours: buildPastHours,
 	commissionRates: buildCommissionRate,
 	payouts: buildPayout,
+	waitlistEntries: buildWaitlistEntry,
 	conflicts: buildConflict,
 };
 

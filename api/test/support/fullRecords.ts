@@ -53,6 +53,7 @@ const optionalFields = {
 		originalExpenseId: randomUUID(),
 		refundCents: 150,
 	},
+	waitlistEntries: { appointmentId: randomUUID(), memberId, weekdays: [4, 5] },
 	salonShares: {},
 	accountEntries: {
 		amountCents: 5_000_000_000,

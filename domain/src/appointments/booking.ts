@@ -2,6 +2,7 @@ import type { Book } from "../book/book";
 import { applyChanges, put, remove, type EditContext, type Plan } from "../book/changes";
 import { listHoursConflicts } from "../calendar/availability";
 import { toLocalDate } from "../calendar/days";
+import { cascadeToWaitlist, planFulfilledEntryRemoval } from "../openings/entryRemoval";
 import {
 	planAppointmentMoney,
 	planVisitDeletion,
@@ -119,7 +120,9 @@ export function planBooking(
 
 	const clash = !request.clientOverlapAgreed && findClientOverlap(book, changes);
 	if (clash) return { error: { kind: "askClientOverlap", clash } };
-	return planAppointmentMoney(book, changes, request, context.now);
+
+	const entryRemovals = planFulfilledEntryRemoval(book, changes, context.now);
+	return planAppointmentMoney(book, [...changes, ...entryRemovals], request, context.now);
 }
 
 /** A deposit of a deleted appointment becomes credit. A paid visit needs `paymentOutcome`. */
@@ -133,5 +136,6 @@ export function planDeletion(
 	if (!appointment) return [];
 	if (isCompleted(appointment)) return planVisitDeletion(book, appointment, paymentOutcome);
 	const later = scope === "thisAndLater" ? listLaterDates(book.appointments, appointment) : [];
-	return [appointment, ...later].map((each) => remove("appointments", each.id));
+	const deletions = [appointment, ...later].map((each) => remove("appointments", each.id));
+	return cascadeToWaitlist(book, deletions);
 }

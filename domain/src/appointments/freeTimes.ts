@@ -21,7 +21,7 @@ const OFFERED = 6;
 const OFFERED_ON_REQUESTED_DAY = 3;
 const OFFERED_ON_OTHER_DAY = 2;
 const DAYS_SEARCHED = 60;
-const SHORT_VISIT_MIN = 30;
+export const SHORT_VISIT_MIN = 30;
 
 export interface SlotQuery extends Assigned {
 	/** The appointment being moved, whose own time is free. */
@@ -32,7 +32,7 @@ export interface SlotQuery extends Assigned {
 }
 
 /** One clean-up follows a visit: the longest that any of its services needs. */
-function cleanupMs(book: Book, lines: SlotQuery["services"]): number {
+export function cleanupMs(book: Book, lines: SlotQuery["services"]): number {
 	return (
 		Math.max(0, ...lines.map(({ serviceId }) => book.services.get(serviceId)?.cleanupMin ?? 0)) *
 		MINUTE_MS
@@ -48,7 +48,7 @@ function listFreedStarts(calendar: Calendar, day: Day): number[] {
 }
 
 /** Each start on that day, in milliseconds and in order, at which the visit fits. */
-function listFittingStarts(book: Book, day: Day, query: Omit<SlotQuery, "start">): number[] {
+export function listFittingStarts(book: Book, day: Day, query: Omit<SlotQuery, "start">): number[] {
 	const calendar = getCalendar(book, query.memberId);
 	const length = query.minutes * MINUTE_MS;
 	const cleanup = cleanupMs(book, query.services);

@@ -3,6 +3,7 @@ import type { Book } from "../book/book";
 import { remove, type Change } from "../book/changes";
 import { twoDigits } from "../calendar/clock";
 import type { Instant } from "../calendar/interval";
+import { cascadeToWaitlist } from "../openings/entryRemoval";
 import type { Appointment } from "../records/appointment";
 import { cleanFigures } from "../text/clean";
 
@@ -12,16 +13,16 @@ export function upcomingOf(book: Book, clientId: string, now: Instant): Appointm
 	);
 }
 
-/** Series patterns and future scheduled appointments go with the client. Past ones stay. */
+/** Series patterns, waitlist entries and upcoming appointments go with the client. */
 export function planClientDeletion(book: Book, clientId: string, now: Instant): Change[] {
-	return [
+	return cascadeToWaitlist(book, [
 		remove("clients", clientId),
 		...upcomingOf(book, clientId, now).map(({ id }) => remove("appointments", id)),
 		...book.seriesPatterns
 			.all()
 			.filter((pattern) => pattern.clientId === clientId)
 			.map(({ id }) => remove("seriesPatterns", id)),
-	];
+	]);
 }
 
 /** The number as a dialer takes it. The "(0)" of "+44 (0)20…" is not dialled. */

@@ -25,6 +25,7 @@ import {
 	createMemberColumn,
 	defineTeamSheets,
 } from "./teamSheets";
+import { defineWaitlistSheet } from "./waitlistSheet";
 
 export type SheetColumn<T> = readonly [header: string, getCell: (record: T) => CsvCell];
 
@@ -85,6 +86,7 @@ export function defineSheets(
 	return {
 		...definePaymentSheets(book, labels),
 		...defineTeamSheets(book, labels),
+		waitlistEntries: defineWaitlistSheet(book, labels),
 		clients: {
 			getSortKey: getNameSortKey,
 			columns: [

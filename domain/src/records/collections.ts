@@ -20,6 +20,7 @@ import { stockMovementSchema } from "./stockMovement";
 import { supplySchema } from "./supply";
 import { teamMemberSchema } from "./teamMember";
 import { timeOffSchema } from "./timeOff";
+import { waitlistEntrySchema } from "./waitlistEntry";
 import { pastHoursSchema } from "./weeklyHours";
 
 // Fields that share a validation rule must share a group, so that every merged record is valid.
@@ -68,6 +69,12 @@ const editableRecords = {
 	timeOff: declareRecord(timeOffSchema, {
 		fieldGroups: [
 			["firstDay", "lastDay", "weekdays"],
+			["startTime", "endTime"],
+		],
+	}),
+	waitlistEntries: declareRecord(waitlistEntrySchema, {
+		fieldGroups: [
+			["appointmentId", "serviceIds", "firstDay", "lastDay"],
 			["startTime", "endTime"],
 		],
 	}),

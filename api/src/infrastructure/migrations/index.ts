@@ -7,6 +7,7 @@ import { storageUsage } from "./006-storage-usage";
 import { payments } from "./007-payments";
 import { expenseParts } from "./008-expense-parts";
 import { team } from "./009-team";
+import { waitlist } from "./011-waitlist";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
@@ -20,4 +21,5 @@ export const migrations: Migration[] = [
 	payments,
 	expenseParts,
 	team,
+	waitlist,
 ];

@@ -144,6 +144,18 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		note: TEXT,
 		occurredAt: DATE,
 	},
+	waitlistEntries: {
+		clientId: UUID,
+		appointmentId: UUID,
+		serviceIds: JSONB,
+		memberId: UUID,
+		firstDay: DATEONLY,
+		lastDay: DATEONLY,
+		weekdays: JSONB,
+		startTime: TEXT,
+		endTime: TEXT,
+		createdAt: DATE,
+	},
 	commissionRates: { memberId: UUID, firstDay: DATEONLY, basisPoints: INTEGER },
 	payouts: {
 		memberId: UUID,

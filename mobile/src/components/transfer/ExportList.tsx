@@ -25,12 +25,19 @@ const SHEET_ICONS: Record<SheetType, IconName> = {
 	commissionRates: "trending-up-outline",
 	payouts: "cash-outline",
 	pastHours: "time-outline",
+	waitlistEntries: "hourglass-outline",
 	timeOff: "cafe-outline",
 	followUpMarks: "notifications-outline",
 	owner: "settings-outline",
 };
 
-const HIDDEN_WHEN_EMPTY = ["teamMembers", "commissionRates", "payouts", "pastHours"] as const;
+const HIDDEN_WHEN_EMPTY = [
+	"teamMembers",
+	"commissionRates",
+	"payouts",
+	"pastHours",
+	"waitlistEntries",
+] as const;
 
 export function ExportList(): ReactNode {
 	const { t, format } = useLocale();

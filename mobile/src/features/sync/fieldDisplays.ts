@@ -85,6 +85,12 @@ const formatServiceLines: Formatter<AppointmentService[]> = (lines, { t, format 
 		)
 		.join("\n");
 
+const formatServiceNames: Formatter<string[]> = (ids, { book }) =>
+	ids.flatMap((id) => book.services.get(id)?.name ?? []).join(", ");
+
+const formatWeekdays: Formatter<number[]> = (weekdays, { format }) =>
+	weekdays.map((day) => format.weekday(day, "short")).join(", ");
+
 const formatSupplyUse: Formatter<SupplyUse[]> = (uses, { t, format, book }) =>
 	uses
 		.map(({ supplyId, quantity }) => {
@@ -167,11 +173,7 @@ const fieldDisplays: FieldDisplays = {
 	},
 	teamMembers: {
 		name: ["common.name", formatText],
-		serviceIds: [
-			"booking.services",
-			(ids, { book }) => ids.flatMap((id) => book.services.get(id)?.name ?? []).join(", "),
-			"sync.allServices",
-		],
+		serviceIds: ["booking.services", formatServiceNames, "sync.allServices"],
 		hours: ["settings.workingHours", formatWeeklyHours, "sync.salonHours"],
 		archived: ["business.archived", formatBoolean],
 	},
@@ -248,11 +250,18 @@ const fieldDisplays: FieldDisplays = {
 		lastDay: ["settings.lastDay", formatDay, "sync.noEnd"],
 		startTime: ["settings.from", formatClockTime],
 		endTime: ["settings.until", formatClockTime],
-		weekdays: [
-			"settings.days",
-			(weekdays, { format }) => weekdays.map((day) => format.weekday(day, "short")).join(", "),
-			"settings.everyDay",
-		],
+		weekdays: ["settings.days", formatWeekdays, "settings.everyDay"],
+	},
+	waitlistEntries: {
+		clientId: ["booking.client", formatClientName],
+		appointmentId: ["sync.kinds.appointments", formatAppointment, "common.none"],
+		serviceIds: ["booking.services", formatServiceNames],
+		memberId: ["sync.kinds.teamMembers", formatMemberName, "openings.anyone"],
+		firstDay: ["settings.firstDay", formatDay],
+		lastDay: ["settings.lastDay", formatDay],
+		weekdays: ["settings.days", formatWeekdays, "openings.anyDay"],
+		startTime: ["openings.startsFrom", formatClockTime],
+		endTime: ["openings.startsBefore", formatClockTime],
 	},
 	expenses: {
 		date: ["common.date", formatDay],

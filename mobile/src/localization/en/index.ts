@@ -10,6 +10,7 @@ import { finance } from "./finance";
 import { followUps } from "./followUps";
 import { ledger } from "./ledger";
 import { messages } from "./messages";
+import { openings } from "./openings";
 import { payments } from "./payments";
 import { problems } from "./problems";
 import { reports } from "./reports";
@@ -31,6 +32,7 @@ export const en = {
 	followUps,
 	ledger,
 	messages,
+	openings,
 	payments,
 	problems,
 	reports,

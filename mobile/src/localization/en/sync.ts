@@ -74,6 +74,7 @@ export const sync = {
 		refunds: "Refund",
 		teamMembers: "Team member",
 		pastHours: "Earlier working hours",
+		waitlistEntries: "Waitlist",
 		commissionRates: "Commission",
 		payouts: "Payout",
 		salonShares: "Salon's share",

@@ -124,6 +124,7 @@ export const transfer = {
 		expenses: "Expenses",
 		teamMembers: "Team",
 		pastHours: "Earlier working hours",
+		waitlistEntries: "Waitlist",
 		commissionRates: "Commission rates",
 		payouts: "Payouts",
 		salonShares: "Salon share",

@@ -11,6 +11,7 @@ import { finance } from "./finance";
 import { followUps } from "./followUps";
 import { ledger } from "./ledger";
 import { messages } from "./messages";
+import { openings } from "./openings";
 import { payments } from "./payments";
 import { problems } from "./problems";
 import { reports } from "./reports";
@@ -32,6 +33,7 @@ export const es: Dictionary = {
 	followUps,
 	ledger,
 	messages,
+	openings,
 	payments,
 	problems,
 	reports,

@@ -77,6 +77,7 @@ export const sync: Dictionary["sync"] = {
 		refunds: "Reembolso",
 		teamMembers: "Profesional",
 		pastHours: "Horario anterior",
+		waitlistEntries: "Lista de espera",
 		commissionRates: "Comisión",
 		payouts: "Liquidación",
 		salonShares: "Parte del salón",

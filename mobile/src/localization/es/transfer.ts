@@ -131,6 +131,7 @@ export const transfer: Dictionary["transfer"] = {
 		expenses: "Gastos",
 		teamMembers: "Equipo",
 		pastHours: "Horarios anteriores",
+		waitlistEntries: "Lista de espera",
 		commissionRates: "Comisiones",
 		payouts: "Liquidaciones",
 		salonShares: "Parte del salón",

@@ -1,0 +1,86 @@
+import { cleanupMs, listFittingStarts, SHORT_VISIT_MIN } from "../appointments/freeTimes";
+import { minutesOfLines } from "../appointments/lines";
+import type { Book } from "../book/book";
+import { memoizeByReference } from "../book/memoize";
+import { endMinutesOf, MINUTE_MS, minutesOf } from "../calendar/clock";
+import { instantAt } from "../calendar/days";
+import {
+	minutesIn,
+	overlaps,
+	shiftInstant,
+	type Instant,
+	type Interval,
+} from "../calendar/interval";
+import { sumOf } from "../money/sum";
+import { compareStrings } from "../text/order";
+import type { Gap } from "./gaps";
+import { includesDay, listSearchMemberIds, type TimeSearch } from "./timeSearch";
+
+/** One position of a visit within a gap. */
+export interface Placement extends Interval {
+	memberId: string;
+	/** How many parts of the gap stay free: 0, 1 or 2. */
+	remainderCount: number;
+	/** The minutes of those parts that are too short for another visit. */
+	unusableMinutes: number;
+}
+
+const getMinUsableMinutes = memoizeByReference((services: Book["services"]) => {
+	const durations = services
+		.all()
+		.filter(({ archived }) => !archived)
+		.map(({ durationMin }) => durationMin);
+	return Math.max(SHORT_VISIT_MIN, Math.min(...durations));
+});
+
+/** Best first: the least unusable time, then the least fragmentation, then the earliest. */
+export function comparePlacements(a: Placement, b: Placement): number {
+	return (
+		a.unusableMinutes - b.unusableMinutes ||
+		a.remainderCount - b.remainderCount ||
+		compareStrings(a.start, b.start)
+	);
+}
+
+/** Every placement in `gap`, from `now` on, that satisfies `search`. Best first. */
+export function listPlacements(
+	book: Book,
+	gap: Gap,
+	search: TimeSearch,
+	now: Instant,
+): Placement[] {
+	const { day, memberId } = gap;
+	const minutes = minutesOfLines(search.lines);
+	if (minutes === 0 || minutes > minutesIn(gap) || !includesDay(search, day)) return [];
+	if (!listSearchMemberIds(book, search).includes(memberId)) return [];
+
+	const startWindow = {
+		start: instantAt(day, minutesOf(search.startTime)),
+		end: instantAt(day, endMinutesOf(search.endTime)),
+	};
+	if (!overlaps(gap, startWindow)) return [];
+
+	const starts = listFittingStarts(book, day, { memberId, minutes, services: search.lines })
+		.map((startMs) => new Date(startMs).toISOString())
+		.filter((start) => start >= now && start >= gap.start && start < gap.end);
+	// Time that has passed is lost whichever start is chosen.
+	const usableStart = gap.start < now ? (starts[0] ?? now) : gap.start;
+	const cleanupMinutes = cleanupMs(book, search.lines) / MINUTE_MS;
+	const minUsableMinutes = getMinUsableMinutes(book.services);
+
+	const createPlacement = (start: Instant): Placement => {
+		const end = shiftInstant(start, minutes);
+		const remainders = [
+			minutesIn({ start: usableStart, end: start }),
+			minutesIn({ start: end, end: gap.end }) - cleanupMinutes,
+		].filter((remainder) => remainder > 0);
+		const unusableMinutes = sumOf(remainders, (remainder) =>
+			remainder < minUsableMinutes ? remainder : 0,
+		);
+		return { memberId, start, end, remainderCount: remainders.length, unusableMinutes };
+	};
+	return starts
+		.filter((start) => start >= startWindow.start && start < startWindow.end)
+		.map(createPlacement)
+		.sort(comparePlacements);
+}
