@@ -18,6 +18,7 @@ export const limits = {
 	/** The owner counts unless her calendar is hidden. */
 	activeMembers: 20,
 	servicesPerMember: 1_000,
-	linesPerPayout: 500,
+	/** An edit carries the lines twice, and must fit in one request body. */
+	linesPerPayout: 100,
 	maxQuantity: 1_000_000_000,
 } as const;

@@ -13,6 +13,7 @@ import { ClientDetailScreen } from "../screens/ClientDetailScreen";
 import { ClientEditorScreen } from "../screens/ClientEditorScreen";
 import { ClientImportScreen } from "../screens/ClientImportScreen";
 import { CloseOutScreen } from "../screens/CloseOutScreen";
+import { CommissionScreen } from "../screens/CommissionScreen";
 import { CurrencyScreen } from "../screens/CurrencyScreen";
 import { DeleteAccountScreen } from "../screens/DeleteAccountScreen";
 import { ExpenseEditorScreen } from "../screens/ExpenseEditorScreen";
@@ -21,6 +22,8 @@ import { ExportScreen } from "../screens/ExportScreen";
 import { FollowUpsScreen } from "../screens/FollowUpsScreen";
 import { HandOverScreen } from "../screens/HandOverScreen";
 import { MonthVisitsScreen } from "../screens/MonthVisitsScreen";
+import { PayoutScreen } from "../screens/PayoutScreen";
+import { PayoutsScreen } from "../screens/PayoutsScreen";
 import { PeriodSummaryScreen } from "../screens/PeriodSummaryScreen";
 import { ProductSaleEditorScreen } from "../screens/ProductSaleEditorScreen";
 import { RefundEditorScreen } from "../screens/RefundEditorScreen";
@@ -79,6 +82,9 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="SalonShare" getComponent={() => SalonShareScreen} />
 					<Stack.Screen name="YearSummary" getComponent={() => YearSummaryScreen} />
 					<Stack.Screen name="PeriodSummary" getComponent={() => PeriodSummaryScreen} />
+					<Stack.Screen name="Payouts" getComponent={() => PayoutsScreen} />
+					<Stack.Screen name="Payout" getComponent={() => PayoutScreen} />
+					<Stack.Screen name="Commission" getComponent={() => CommissionScreen} />
 					<Stack.Screen name="BusinessName" getComponent={() => BusinessNameScreen} />
 					<Stack.Screen name="WorkingHours" getComponent={() => WorkingHoursScreen} />
 					<Stack.Screen name="TimeOff" getComponent={() => TimeOffScreen} />

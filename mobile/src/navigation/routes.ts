@@ -1,5 +1,6 @@
 import type { Day, Month } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
+import type { PayPeriod } from "@halfmoon/domain/payouts/payPeriod";
 import type { AccountEntryType } from "@halfmoon/domain/records/accountEntry";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
@@ -72,6 +73,9 @@ export type BookRoutes = {
 	SalonShare: { month?: Month } | undefined;
 	YearSummary: { year: number };
 	PeriodSummary: undefined;
+	Payouts: undefined;
+	Payout: { memberId: string; period: PayPeriod };
+	Commission: { memberId: string };
 	BusinessName: undefined;
 	WorkingHours: { memberId: string } | undefined;
 	TimeOff: { memberId: string } | undefined;

@@ -1,4 +1,5 @@
 import { firstDayOf, lastDayOf, type Month, toYearMonth } from "@halfmoon/domain/calendar/days";
+import { hasTeam } from "@halfmoon/domain/team/members";
 import { type ReactNode, useState } from "react";
 import { BillingHistory } from "../components/finance/BillingHistory";
 import { MonthProfit } from "../components/finance/MonthProfit";
@@ -11,6 +12,7 @@ import { PanelColumns } from "../components/ui/PanelColumns";
 import { ListRow, RowGroup } from "../components/ui/Rows";
 import { Scroll, TabScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
+import { useBook } from "../features/book/useBook";
 import { useToday } from "../features/book/useNow";
 import { usePullToSync } from "../features/sync/usePullToSync";
 import { useBookNavigation } from "../navigation/routes";
@@ -19,6 +21,7 @@ export function FinanceScreen(): ReactNode {
 	const t = useText();
 	const { navigate } = useBookNavigation();
 	const refreshControl = usePullToSync();
+	const book = useBook();
 	const today = useToday();
 	const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
 	const currentMonth = toYearMonth(today);
@@ -41,6 +44,14 @@ export function FinanceScreen(): ReactNode {
 									label={t("finance.closeOutToday")}
 									onPress={() => navigate("CloseOut", { day: today })}
 								/>
+								{hasTeam(book) && (
+									<ListRow
+										icon="people-outline"
+										label={t("payouts.title")}
+										detail={t("payouts.hint")}
+										onPress={() => navigate("Payouts")}
+									/>
+								)}
 								<ListRow
 									icon="bag-outline"
 									label={t("payments.sales")}

@@ -1,15 +1,13 @@
-import type { Day } from "@halfmoon/domain/calendar/days";
 import { summarizePeriod } from "@halfmoon/domain/finance/period";
+import type { DayRange } from "@halfmoon/domain/payouts/payPeriod";
 import { type ReactNode, useMemo, useState } from "react";
-import { View } from "react-native";
+import { DayRangeFields } from "../components/finance/DayRangeFields";
 import { ProfitBreakdown } from "../components/finance/ProfitBreakdown";
 import { Ranking } from "../components/finance/Ranking";
 import { ReceivedPanels } from "../components/finance/ReceivedPanels";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { Button } from "../components/ui/Button";
 import { ChipChoice } from "../components/ui/Chip";
-import { layout } from "../components/ui/layout";
-import { DayField } from "../components/ui/MomentField";
 import { Panel } from "../components/ui/Panel";
 import { Scroll, StackScreen } from "../components/ui/Screen";
 import { useLocale } from "../context/LocaleContext";
@@ -19,7 +17,6 @@ import { buildPeriodRows } from "../features/finance/csvRows";
 import {
 	getPresetRange,
 	periodPresets,
-	type DayRange,
 	type PeriodPreset,
 } from "../features/finance/periodPresets";
 import { useShareCsv } from "../features/transfer/useShareCsv";
@@ -41,21 +38,12 @@ export function PeriodSummaryScreen(): ReactNode {
 		[book, firstDay, lastDay],
 	);
 
-	// A day that is picked beyond the other end moves that end with it.
-	const setFirstDay = (day: Day): void =>
-		setRange({ firstDay: day, lastDay: day > lastDay ? day : lastDay });
-	const setLastDay = (day: Day): void =>
-		setRange({ firstDay: day < firstDay ? day : firstDay, lastDay: day });
-
 	return (
 		<StackScreen title={t("ledger.periodSummary")}>
 			<HydrationGate>
 				<Scroll>
 					<Panel>
-						<View style={layout.wrap}>
-							<DayField label={t("settings.firstDay")} value={firstDay} onChange={setFirstDay} />
-							<DayField label={t("settings.lastDay")} value={lastDay} onChange={setLastDay} />
-						</View>
+						<DayRangeFields range={{ firstDay, lastDay }} onChange={setRange} />
 						<ChipChoice
 							label={t("ledger.period")}
 							columnCount={2}

@@ -1,3 +1,4 @@
+import { getCommissionBasisPoints } from "@halfmoon/domain/finance/commission";
 import { OWNER_MEMBER_ID } from "@halfmoon/domain/records/teamMember";
 import { listUpcomingAppointments } from "@halfmoon/domain/team/handOver";
 import { canDeleteMember, isLastActiveMember } from "@halfmoon/domain/team/memberEdits";
@@ -16,6 +17,8 @@ import { ListRow, RowGroup } from "../components/ui/Rows";
 import { Hint, WarningText } from "../components/ui/Text";
 import { useLocale } from "../context/LocaleContext";
 import { useBook, useBookIsWhole } from "../features/book/useBook";
+import { useToday } from "../features/book/useNow";
+import { formatBasisPoints } from "../features/payouts/describePayoutItem";
 import { getMemberName } from "../features/team/memberName";
 import { useMemberActions } from "../features/team/useMemberActions";
 import { useMemberEditor } from "../features/team/useMemberEditor";
@@ -39,7 +42,8 @@ export function TeamMemberEditorScreen({
 	navigation,
 	route,
 }: BookScreenProps<"TeamMemberEditor">): ReactNode {
-	const { t } = useLocale();
+	const { t, format } = useLocale();
+	const today = useToday();
 	const book = useBook();
 	const isFullyLoaded = useBookIsWhole();
 	const editor = useMemberEditor(route.params.id);
@@ -50,13 +54,14 @@ export function TeamMemberEditorScreen({
 	const member = listMembers(book).find((each) => each.id === id);
 	const texts = id === OWNER_MEMBER_ID ? OWNER_TEXTS : MEMBER_TEXTS;
 	const canDelete = member && isFullyLoaded && canDeleteMember(book, id);
+	const basisPoints = getCommissionBasisPoints(book, id, today);
 	const namesake = findDuplicateName(
 		listActiveMembers(book).map((each) => ({ id: each.id, name: getMemberName(t, each) })),
 		{ id, name },
 	);
 
 	/** Saves first, since `screen` needs the member to exist. Going back shows the saved member. */
-	const openScreen = (screen: "WorkingHours" | "TimeOff"): void => {
+	const openScreen = (screen: "WorkingHours" | "TimeOff" | "Commission"): void => {
 		const navigate = (): void => navigation.navigate(screen, { memberId: id });
 		if (member && !form.formState.isDirty) return navigate();
 		void finish(commitDraft, () => {
@@ -97,6 +102,18 @@ export function TeamMemberEditorScreen({
 							icon="cafe-outline"
 							label={t("settings.timeOff")}
 							onPress={() => openScreen("TimeOff")}
+						/>
+					</RowGroup>
+				</Panel>
+			)}
+			{id !== OWNER_MEMBER_ID && (
+				<Panel>
+					<RowGroup>
+						<ListRow
+							icon="trending-up-outline"
+							label={t("finance.figures.commissionCents")}
+							figure={basisPoints > 0 ? formatBasisPoints(format, basisPoints) : t("common.none")}
+							onPress={() => openScreen("Commission")}
 						/>
 					</RowGroup>
 				</Panel>

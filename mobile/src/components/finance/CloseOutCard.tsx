@@ -9,6 +9,7 @@ import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { useCommit } from "../../features/editing/useCommit";
+import { appendAssigneeName } from "../../features/team/memberName";
 import type { Locale } from "../../localization/locale";
 import { AppointmentCard } from "../appointments/AppointmentCard";
 import { AttendanceButtons } from "../appointments/AttendanceButtons";
@@ -46,7 +47,7 @@ export function CloseOutCard({ appointment }: { appointment: Appointment }): Rea
 	const book = useBook();
 	const commit = useCommit();
 	const { id, start, services, clientId, paymentMethod } = appointment;
-	const summary = `${format.time(start)} · ${namesOfLines(services)}`;
+	const summary = `${format.time(start)} · ${appendAssigneeName(t, book, appointment, namesOfLines(services))}`;
 	if (isScheduled(appointment)) {
 		return (
 			<AppointmentCard

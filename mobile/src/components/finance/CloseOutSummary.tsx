@@ -11,6 +11,7 @@ import { Button } from "../ui/Button";
 import { Headline, Tiles } from "../ui/Figures";
 import { SummaryPanel } from "../ui/Panel";
 import { PeriodStepper } from "../ui/PeriodStepper";
+import { MemberTallyPanel } from "./MemberTallyPanel";
 import { MethodRows } from "./MethodRows";
 
 interface CloseOutSummaryProps {
@@ -55,6 +56,7 @@ export function CloseOutSummary({ day, tally, onSelect }: CloseOutSummaryProps):
 					{ label: t("finance.stillOpen"), value: format.money(priceOfAll(open)) },
 				]}
 			/>
+			<MemberTallyPanel visits={visits} />
 			{open.length > 1 && day <= today && (
 				<Button
 					kind="primary"

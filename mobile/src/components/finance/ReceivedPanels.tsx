@@ -1,10 +1,10 @@
 import { spanOfDays } from "@halfmoon/domain/calendar/days";
 import { sumBalancesBefore } from "@halfmoon/domain/payments/accounts";
 import { getMoneyTotals } from "@halfmoon/domain/payments/totals";
+import type { DayRange } from "@halfmoon/domain/payouts/payPeriod";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
-import type { DayRange } from "../../features/finance/periodPresets";
 import { FigureRow } from "../ui/Figures";
 import { Panel } from "../ui/Panel";
 import { MethodRows } from "./MethodRows";

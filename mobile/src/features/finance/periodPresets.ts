@@ -5,11 +5,7 @@ import {
 	toYearMonth,
 	type Day,
 } from "@halfmoon/domain/calendar/days";
-
-export interface DayRange {
-	firstDay: Day;
-	lastDay: Day;
-}
+import type { DayRange } from "@halfmoon/domain/payouts/payPeriod";
 
 const presets = {
 	thisQuarter: { monthCount: 3, offset: 0 },

@@ -12,6 +12,7 @@ import { ledger } from "./ledger";
 import { messages } from "./messages";
 import { openings } from "./openings";
 import { payments } from "./payments";
+import { payouts } from "./payouts";
 import { problems } from "./problems";
 import { reports } from "./reports";
 import { settings } from "./settings";
@@ -34,6 +35,7 @@ export const en = {
 	messages,
 	openings,
 	payments,
+	payouts,
 	problems,
 	reports,
 	settings,

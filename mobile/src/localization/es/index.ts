@@ -13,6 +13,7 @@ import { ledger } from "./ledger";
 import { messages } from "./messages";
 import { openings } from "./openings";
 import { payments } from "./payments";
+import { payouts } from "./payouts";
 import { problems } from "./problems";
 import { reports } from "./reports";
 import { settings } from "./settings";
@@ -35,6 +36,7 @@ export const es: Dictionary = {
 	messages,
 	openings,
 	payments,
+	payouts,
 	problems,
 	reports,
 	settings,
