@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { isCompleted } from "../appointments/lookup";
+import { byStart, isCompleted } from "../appointments/lookup";
 import { reviseAppointment } from "../appointments/revise";
 import type { Book } from "../book/book";
 import {
@@ -11,7 +11,7 @@ import {
 	type Plan,
 } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
-import { sumAmounts } from "../money/sum";
+import { sumAmounts, sumOf } from "../money/sum";
 import type { ParsedNumber } from "../money/typedNumbers";
 import {
 	paymentMethods,
@@ -42,7 +42,7 @@ export interface CheckoutFields {
 	visitNote: string | null;
 }
 
-const checkoutSchema = z.partial(
+export const checkoutSchema = z.partial(
 	z.object({
 		remainderMethod: z.nullable(z.enum(tenders)),
 		splitParts: z.array(
@@ -57,7 +57,9 @@ const checkoutSchema = z.partial(
 	}),
 );
 
-type CheckoutEdit = z.output<typeof checkoutSchema>;
+export type CheckoutEdit = z.output<typeof checkoutSchema>;
+
+export type Visits = readonly [Appointment, ...Appointment[]];
 
 /** The client's account as it would be without the bill of a visit. */
 export interface CheckoutAccount {
@@ -69,15 +71,20 @@ export interface CheckoutAccount {
 	oldDebtCents: number;
 }
 
-/** Reads every month. */
-export function getCheckoutAccount(book: Book, visit: Appointment): CheckoutAccount {
+/** As much of the deposit for `visit` as its bill can use. */
+export function getUsableDepositCents(book: Book, visit: Appointment): number {
 	const { totalCents, debtCents } = getBill(book, visit);
-	const depositCents = Math.min(getDepositCents(book, visit), totalCents - debtCents);
-	const otherLines = getStatement(book, visit.clientId).filter(
-		({ visitId }) => visitId !== visit.id,
+	return Math.min(getDepositCents(book, visit), totalCents - debtCents);
+}
+
+/** For one visit, or for several of one client that are paid together. Reads every month. */
+export function getCheckoutAccount(book: Book, ...visits: Visits): CheckoutAccount {
+	const [{ clientId }] = visits;
+	const depositCents = sumOf(visits, (visit) => getUsableDepositCents(book, visit));
+	const otherLines = getStatement(book, clientId).filter(({ visitId }) =>
+		visits.every(({ id }) => id !== visitId),
 	);
-	const freeCents =
-		sumAmounts(otherLines) - getAccount(book, visit.clientId).heldCents - depositCents;
+	const freeCents = sumAmounts(otherLines) - getAccount(book, clientId).heldCents - depositCents;
 	return {
 		depositCents,
 		availableCents: depositCents + Math.max(0, freeCents),
@@ -130,20 +137,70 @@ function planDebtCollection(
 	];
 }
 
-/** `book` and `visit` already hold `edit`. The account is read only if `edit` draws on it. */
-function findLimitErrors(
+/** `book` and `visits` already hold `edit`. The account is read only if `edit` draws on it. */
+function findAccountErrors(
 	book: Book,
-	visit: Appointment,
+	visits: Visits,
 	edit: CheckoutEdit,
 ): FieldErrors | undefined {
-	const { accountCents, debtCents, splitParts } = edit;
-	if (accountCents && accountCents > getCheckoutAccount(book, visit).availableCents)
+	const { accountCents, debtCents } = edit;
+	if (accountCents && accountCents > getCheckoutAccount(book, ...visits).availableCents)
 		return { accountCents: "exceedsCredit" };
-	if (debtCents && debtCents > getCheckoutAccount(book, visit).oldDebtCents)
+	if (debtCents && debtCents > getCheckoutAccount(book, ...visits).oldDebtCents)
 		return { debtCents: "exceedsDebt" };
-	if (splitParts && sumAmounts(splitParts) > getBill(book, visit).dueCents)
-		return { splitParts: "exceedsBill" };
 	return undefined;
+}
+
+/** Returns `changes`, unless `edit` exceeds the account or the bills of `visitIds` together. */
+export function checkCheckoutLimits(
+	book: Book,
+	visitIds: readonly string[],
+	edit: CheckoutEdit,
+	changes: readonly Change[],
+): Plan<FieldErrors> {
+	const editedBook = applyChanges(book, changes);
+	const visits = findVisits(editedBook, visitIds);
+	if (!visits) return { error: { status: "recordChanged" } };
+	const error = findAccountErrors(editedBook, visits, edit);
+	if (error) return { error };
+	const dueCents = sumOf(visits, (visit) => getBill(editedBook, visit).dueCents);
+	return sumAmounts(edit.splitParts ?? []) > dueCents
+		? { error: { splitParts: "exceedsBill" } }
+		: changes;
+}
+
+/** The appointments `ids` in order of start, if all are completed visits of one client. */
+export function findVisits(book: Book, ids: readonly string[]): Visits | undefined {
+	const [first, ...others] = ids
+		.flatMap((id) => book.appointments.get(id) ?? [])
+		.filter(isCompleted)
+		.sort(byStart);
+	if (!first || others.length + 1 < ids.length) return undefined;
+	return others.every(({ clientId }) => clientId === first.clientId)
+		? [first, ...others]
+		: undefined;
+}
+
+/** Applies `edit` to `visit` without checking its limits. */
+export function planVisitEdit(
+	book: Book,
+	context: EditContext,
+	visit: Appointment,
+	edit: CheckoutEdit,
+): Plan<FieldErrors> {
+	const { customPriceCents, debtCents } = edit;
+	const revised = reviseAppointment(
+		applyPaymentEdit(visit, edit),
+		customPriceCents === undefined ? {} : { customPriceCents },
+	);
+	if (!revised.ok) {
+		const { priceCents: priceError, ...errors } = revised.errors;
+		return { error: priceError ? { ...errors, customPriceCents: priceError } : errors };
+	}
+	return [
+		put("appointments", revised.value),
+		...(debtCents === undefined ? [] : planDebtCollection(book, context, visit, debtCents ?? 0)),
+	];
 }
 
 /** Sets the given `fields` of a completed visit and keeps the others. Errors are keyed by field. */
@@ -158,21 +215,6 @@ export function planCheckout(
 	const validated = validateInput(checkoutSchema, fields);
 	if (!validated.ok) return { error: validated.errors };
 
-	const edit = validated.value;
-	const { customPriceCents, debtCents } = edit;
-	const revised = reviseAppointment(
-		applyPaymentEdit(visit, edit),
-		customPriceCents === undefined ? {} : { customPriceCents },
-	);
-	if (!revised.ok) {
-		const { priceCents: priceError, ...errors } = revised.errors;
-		return { error: priceError ? { ...errors, customPriceCents: priceError } : errors };
-	}
-
-	const changes = [
-		put("appointments", revised.value),
-		...(debtCents === undefined ? [] : planDebtCollection(book, context, visit, debtCents ?? 0)),
-	];
-	const error = findLimitErrors(applyChanges(book, changes), revised.value, edit);
-	return error ? { error } : changes;
+	const plan = planVisitEdit(book, context, visit, validated.value);
+	return "error" in plan ? plan : checkCheckoutLimits(book, [visitId], validated.value, plan);
 }

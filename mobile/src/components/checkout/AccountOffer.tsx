@@ -9,8 +9,8 @@ import { ListRow } from "../ui/Rows";
 /** Offers to collect the client's old debt, or to use her credit. Needs the whole book. */
 export function AccountOffer({ checkout }: { checkout: CheckoutControls }): ReactNode {
 	const { t, format } = useLocale();
-	const { visit, bill, resetFields, saveFields } = checkout;
-	const { availableCents, oldDebtCents } = getCheckoutAccount(useBook(), visit);
+	const { visits, bill, resetFields, saveFields } = checkout;
+	const { availableCents, oldDebtCents } = getCheckoutAccount(useBook(), ...visits);
 	const usableCents = Math.min(availableCents, bill.totalCents - bill.debtCents);
 
 	const collectDebt = (): void => {

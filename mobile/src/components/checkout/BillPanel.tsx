@@ -1,5 +1,6 @@
 import { getCustomPrice, namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { listBillRefunds } from "@halfmoon/domain/payments/paymentReversal";
+import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
@@ -7,6 +8,7 @@ import { useBook, useBookIsWhole } from "../../features/book/useBook";
 import { formatDeduction, splitAccountPart } from "../../features/checkout/describeBill";
 import type { CheckoutControls } from "../../features/checkout/useCheckout";
 import { describeProduct } from "../../features/payments/describeMoneyRecord";
+import { appendAssigneeName } from "../../features/team/memberName";
 import { useBookNavigation } from "../../navigation/routes";
 import { themedStyles } from "../../theme/theme";
 import { space } from "../../theme/tokens";
@@ -33,25 +35,40 @@ export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode 
 	const isFullyLoaded = useBookIsWhole();
 	const navigation = useBookNavigation();
 
-	const { visit, bill, bindAmount } = checkout;
-	const { depositCents, creditCents } = splitAccountPart(book, visit, bill);
+	const { visits, bill, bindAmount } = checkout;
+	// A product goes on the first visit, so that two devices derive the same id for its sale.
+	const [firstVisit] = visits;
+	const { depositCents, creditCents } = splitAccountPart(book, visits);
 	const dueText = format.money(bill.dueCents);
+	const describeServices = (visit: Appointment): string =>
+		appendAssigneeName(t, book, visit, namesOfLines(visit.services));
 
 	return (
 		<Panel role="group" aria-label={t("checkout.bill")} style={styles.panel}>
 			<Text variant="eyebrow" role="heading">
-				{format.dayAndTime(visit.start)}
+				{format.dayAndTime(firstVisit.start)}
 			</Text>
-			{visit.notes ? <Hint numberOfLines={3}>{visit.notes}</Hint> : null}
+			{visits.map(({ id, notes }) =>
+				notes ? (
+					<Hint key={id} numberOfLines={3}>
+						{notes}
+					</Hint>
+				) : null,
+			)}
 			<View>
-				<EditableBillLine
-					label={namesOfLines(visit.services)}
-					value={format.money(bill.priceCents)}
-					fieldLabel={t("checkout.newPrice")}
-					field={bindAmount("price", getCustomPrice(visit), (customPriceCents) => ({
-						customPriceCents,
-					}))}
-				/>
+				{visits.map((visit) => (
+					<EditableBillLine
+						key={visit.id}
+						label={describeServices(visit)}
+						value={format.money(visit.priceCents)}
+						fieldLabel={t("checkout.newPrice")}
+						field={checkout
+							.getVisitControls(visit.id)
+							.bindAmount("price", getCustomPrice(visit), (customPriceCents) => ({
+								customPriceCents,
+							}))}
+					/>
+				))}
 				{bill.products.map((sale) => (
 					<BillLine
 						key={sale.id}
@@ -94,7 +111,9 @@ export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode 
 				<Text variant="title">{dueText}</Text>
 			</View>
 			<MoneyRecordRows
-				items={listBillRefunds(book, visit).map((record) => ({ kind: "refunds", record }))}
+				items={visits
+					.flatMap((visit) => listBillRefunds(book, visit))
+					.map((record) => ({ kind: "refunds", record }))}
 			/>
 			<DeferredMount>{isFullyLoaded && <AccountOffer checkout={checkout} />}</DeferredMount>
 			<View style={layout.panelActions}>
@@ -108,7 +127,7 @@ export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode 
 					kind="plain"
 					icon="bag-add-outline"
 					label={t("payments.addProduct")}
-					onPress={() => navigation.navigate("ProductSaleEditor", { appointmentId: visit.id })}
+					onPress={() => navigation.navigate("ProductSaleEditor", { appointmentId: firstVisit.id })}
 				/>
 			</View>
 		</Panel>

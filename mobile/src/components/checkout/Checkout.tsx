@@ -1,6 +1,8 @@
+import type { Book } from "@halfmoon/domain/book/book";
+import { findVisits, type Visits } from "@halfmoon/domain/payments/checkout";
 import { getRefundableCents } from "@halfmoon/domain/payments/refunds";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useAppStore, usePlatform } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
@@ -28,6 +30,7 @@ import { Panel } from "../ui/Panel";
 import { TextField } from "../ui/TextField";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { BillPanel } from "./BillPanel";
+import { JointCheckoutSwitch } from "./JointCheckoutSwitch";
 import { PaidByFields } from "./PaidByFields";
 import { TipFields } from "./TipFields";
 
@@ -48,7 +51,11 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 	const commitBooking = useCommitBooking();
 	const deleteAppointment = useDeleteAppointment();
 	const runSingleFlight = useSingleFlight();
-	const checkout = useCheckout(visit);
+	const [joinedIds, setJoinedIds] = useState<readonly string[]>([]);
+	const listVisits = (source: Book): Visits =>
+		findVisits(source, [visit.id, ...joinedIds]) ?? [source.appointments.get(visit.id) ?? visit];
+	const checkout = useCheckout(listVisits(book));
+	const isJoint = checkout.visits.length > 1;
 
 	const { id, clientId, visitNote } = visit;
 	const name = getClientName(t, book, clientId);
@@ -68,7 +75,7 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 	const shareReceipt = (): void => {
 		// Read from the store: this render's `book` lacks the text that was just saved.
 		const savedBook = appStore.book.getState().book ?? book;
-		const text = buildReceiptText(locale, savedBook, savedBook.appointments.get(id) ?? visit);
+		const text = buildReceiptText(locale, savedBook, ...listVisits(savedBook));
 		void shareSheet.shareText(text).catch(() => showDialog({ title: t("common.notShared") }));
 	};
 
@@ -80,6 +87,7 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 				onOpen={(otherId) => runAfterAutosave(() => onReplace({ id: otherId }))}
 			/>
 			{alert ? <AlertBanner text={alert} /> : null}
+			<JointCheckoutSwitch checkout={checkout} visit={visit} onChange={setJoinedIds} />
 			<BillPanel checkout={checkout} onEditVisit={() => runAfterAutosave(onEditVisit)} />
 		</>
 	);
@@ -88,7 +96,7 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 		<EditorScreen
 			title={name}
 			badge={<StatusBadge status="completed" />}
-			onDelete={() => runAfterAutosave(deleteVisit)}
+			onDelete={isJoint ? undefined : () => runAfterAutosave(deleteVisit)}
 			button={{ label: t("common.done") }}
 			onSave={() => runAfterAutosave(onClose)}
 			summary={<FooterTotal {...describePayment(locale, checkout.bill)} />}
@@ -96,13 +104,17 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 		>
 			<Panel>
 				{checkout.bill.dueCents > 0 && <PaidByFields checkout={checkout} />}
-				<TipFields checkout={checkout} />
+				{checkout.visits.map((each) => (
+					<TipFields key={each.id} checkout={checkout} visit={each} />
+				))}
 			</Panel>
 			<Panel>
 				<TextField
 					kind="note"
 					label={t("ledger.fields.visitNote")}
-					{...checkout.bindText("visitNote", visitNote ?? "", (text) => ({ visitNote: text }))}
+					{...checkout
+						.getVisitControls(id)
+						.bindText("visitNote", visitNote ?? "", (text) => ({ visitNote: text }))}
 				/>
 				{book.clients.get(clientId) && (
 					<RebookChips
@@ -117,7 +129,7 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 					label={t("checkout.receipt.share")}
 					onPress={() => runAfterAutosave(shareReceipt)}
 				/>
-				{getRefundableCents(book, { appointmentId: id }) > 0 && (
+				{!isJoint && getRefundableCents(book, { appointmentId: id }) > 0 && (
 					<Button
 						kind="plain"
 						label={t("ledger.types.refund")}
@@ -126,12 +138,14 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 						}
 					/>
 				)}
-				<Button
-					kind="plain"
-					icon="arrow-undo-outline"
-					label={t("booking.setStatus.scheduled")}
-					onPress={() => runAfterAutosave(reopenVisit)}
-				/>
+				{!isJoint && (
+					<Button
+						kind="plain"
+						icon="arrow-undo-outline"
+						label={t("booking.setStatus.scheduled")}
+						onPress={() => runAfterAutosave(reopenVisit)}
+					/>
+				)}
 			</View>
 		</EditorScreen>
 	);

@@ -1,5 +1,5 @@
 import { sumAmounts } from "@halfmoon/domain/money/sum";
-import { getBill } from "@halfmoon/domain/payments/bill";
+import { getJointBill } from "@halfmoon/domain/payments/jointBill";
 import { type PaymentMethod, paymentMethods } from "@halfmoon/domain/records/appointment";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -18,7 +18,7 @@ import { TextField } from "../ui/TextField";
 export function PaidByFields({ checkout }: { checkout: CheckoutControls }): ReactNode {
 	const { t, format } = useLocale();
 	const { clients } = useBook();
-	const { visit, bill, bindAmount, resetFields, saveFields } = checkout;
+	const { visits, bill, bindAmount, resetFields, saveFields } = checkout;
 	const { splitParts, remainderCents, remainderMethod } = bill;
 
 	// Null until Split is pressed. Clearing the last amount must not hide the fields.
@@ -37,7 +37,8 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 	const bindPart = (method: PaymentMethod): FieldBinding => {
 		const storedCents = sumAmounts(splitParts.filter((part) => part.method === method));
 		return bindAmount(method, storedCents || null, (amountCents, book) => {
-			const savedParts = getBill(book, book.appointments.get(visit.id) ?? visit).splitParts;
+			const savedVisits = visits.map((visit) => book.appointments.get(visit.id) ?? visit);
+			const savedParts = getJointBill(book, savedVisits).splitParts;
 			const otherParts = savedParts.filter((part) => part.method !== method);
 			return { splitParts: amountCents ? [...otherParts, { method, amountCents }] : otherParts };
 		});
@@ -85,7 +86,7 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 					checked={isSplit}
 					onPress={toggleSplit}
 				/>
-				{remainderCents > 0 && (paysLater || clients.get(visit.clientId)) && (
+				{remainderCents > 0 && (paysLater || clients.get(visits[0].clientId)) && (
 					<Chip
 						plain
 						role="checkbox"

@@ -1,8 +1,12 @@
 import { suggestTips } from "@halfmoon/domain/money/suggestTips";
+import { getBill } from "@halfmoon/domain/payments/bill";
+import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
+import { useBook } from "../../features/book/useBook";
 import type { CheckoutControls } from "../../features/checkout/useCheckout";
+import { getAssigneeName } from "../../features/team/memberName";
 import { space } from "../../theme/tokens";
 import { MethodChips } from "../payments/MethodChips";
 import { Button } from "../ui/Button";
@@ -13,9 +17,20 @@ import { TextField } from "../ui/TextField";
 
 type TipOption = number | "custom";
 
-export function TipFields({ checkout }: { checkout: CheckoutControls }): ReactNode {
+interface TipFieldsProps {
+	checkout: CheckoutControls;
+	visit: Appointment;
+}
+
+export function TipFields({ checkout, visit }: TipFieldsProps): ReactNode {
 	const { t, format } = useLocale();
-	const { visit, bill, bindAmount, resetFields, saveFields } = checkout;
+	const book = useBook();
+	const { bindAmount, resetFields, saveFields } = checkout.getVisitControls(visit.id);
+	const title =
+		checkout.visits.length > 1
+			? t("checkout.tipFor", { name: getAssigneeName(t, book, visit) })
+			: t("ledger.types.tip");
+	const bill = getBill(book, visit);
 	const { tipCents, tipMethod } = bill;
 	const presets = [0, ...suggestTips(bill.priceCents)];
 
@@ -52,10 +67,10 @@ export function TipFields({ checkout }: { checkout: CheckoutControls }): ReactNo
 	return (
 		<View style={layout.stack}>
 			<Text variant="eyebrow" role="heading">
-				{t("ledger.types.tip")}
+				{title}
 			</Text>
 			<ChipChoice
-				label={t("ledger.types.tip")}
+				label={title}
 				columnCount={options.length}
 				options={options}
 				value={isCustom ? "custom" : tipCents}

@@ -1,19 +1,22 @@
 import type { Book } from "@halfmoon/domain/book/book";
-import { sumAmounts } from "@halfmoon/domain/money/sum";
-import type { Bill } from "@halfmoon/domain/payments/bill";
+import { sumAmounts, sumOf } from "@halfmoon/domain/money/sum";
+import { getBill } from "@halfmoon/domain/payments/bill";
 import { getDepositCents } from "@halfmoon/domain/payments/deposits";
+import type { JointBill } from "@halfmoon/domain/payments/jointBill";
 import type { Appointment, PaymentMethod } from "@halfmoon/domain/records/appointment";
 import type { Formats, Locale } from "../../localization/locale";
 import type { Translator } from "../../localization/translator";
 
-/** Divides what `bill` takes from the account into the visit's deposit and other credit. */
+/** Divides what `visits` take from the account into their deposits and other credit. */
 export function splitAccountPart(
 	book: Book,
-	visit: Appointment,
-	{ accountCents }: Bill,
+	visits: readonly Appointment[],
 ): { depositCents: number; creditCents: number } {
-	const depositCents = Math.min(accountCents, getDepositCents(book, visit));
-	return { depositCents, creditCents: accountCents - depositCents };
+	const getAccountCents = (visit: Appointment): number => getBill(book, visit).accountCents;
+	const depositCents = sumOf(visits, (visit) =>
+		Math.min(getAccountCents(visit), getDepositCents(book, visit)),
+	);
+	return { depositCents, creditCents: sumOf(visits, getAccountCents) - depositCents };
 }
 
 export function formatDeduction(format: Formats, cents: number): string {
@@ -30,11 +33,10 @@ function describeMethods(t: Translator, methods: readonly (PaymentMethod | null)
 /** What the client hands over now, such as "$58.00" and "by card, with tip". */
 export function describePayment(
 	{ t, format }: Locale,
-	bill: Bill,
+	bill: JointBill,
 ): { amount: string; detail: string } {
-	const { received, unpaidCents, tipCents, tipMethod } = bill;
-	const payments =
-		tipCents > 0 ? [...received, { method: tipMethod, amountCents: tipCents }] : received;
+	const { received, unpaidCents, tips } = bill;
+	const payments = [...received, ...tips];
 	if (payments.length === 0 && unpaidCents > 0)
 		return { amount: format.money(unpaidCents), detail: t("checkout.footer.later") };
 
@@ -43,7 +45,7 @@ export function describePayment(
 			t,
 			payments.map(({ method }) => method),
 		),
-		tipCents > 0 && t("checkout.footer.withTip"),
+		tips.length > 0 && t("checkout.footer.withTip"),
 		unpaidCents > 0 && t("checkout.footer.restLater", { amount: format.money(unpaidCents) }),
 	];
 	return { amount: format.money(sumAmounts(payments)), detail: details.filter(Boolean).join(", ") };

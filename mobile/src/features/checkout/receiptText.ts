@@ -2,23 +2,34 @@ import { hasCustomPrice, namesOfLines } from "@halfmoon/domain/appointments/line
 import type { Book } from "@halfmoon/domain/book/book";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { sumAmounts } from "@halfmoon/domain/money/sum";
-import { getBill } from "@halfmoon/domain/payments/bill";
+import type { Visits } from "@halfmoon/domain/payments/checkout";
+import { getJointBill } from "@halfmoon/domain/payments/jointBill";
 import { listBillRefunds } from "@halfmoon/domain/payments/paymentReversal";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { Locale } from "../../localization/locale";
 import { describeProduct } from "../payments/describeMoneyRecord";
+import { appendAssigneeName } from "../team/memberName";
 import { splitAccountPart } from "./describeBill";
 
 /** A plain-text receipt for the client. It has none of the owner's notes. */
-export function buildReceiptText(locale: Locale, book: Book, visit: Appointment): string {
+export function buildReceiptText(locale: Locale, book: Book, ...visits: Visits): string {
 	const { t, format } = locale;
 	const { businessName, businessAddress, businessPhone, taxNumber } = book.owner;
-	const bill = getBill(book, visit);
-	const { depositCents, creditCents } = splitAccountPart(book, visit, bill);
+	const [{ start, clientId }] = visits;
+	const bill = getJointBill(book, visits);
+	const { depositCents, creditCents } = splitAccountPart(book, visits);
 
 	const formatLine = (label: string, cents: number): string => `${label}: ${format.money(cents)}`;
 	const formatOptionalLine = (label: string, cents: number): string | null =>
 		cents > 0 ? formatLine(label, cents) : null;
+	const formatServiceLines = (visit: Appointment): string[] => {
+		const lines = hasCustomPrice(visit)
+			? [{ nameSnapshot: namesOfLines(visit.services), priceCents: visit.priceCents }]
+			: visit.services;
+		return lines.map(({ nameSnapshot, priceCents }) =>
+			formatLine(appendAssigneeName(t, book, visit, nameSnapshot), priceCents),
+		);
+	};
 
 	const business = [
 		businessName,
@@ -28,13 +39,11 @@ export function buildReceiptText(locale: Locale, book: Book, visit: Appointment)
 	];
 	const heading = [
 		t("checkout.receipt.title"),
-		`${format.dateWithYear(toLocalDate(visit.start))}, ${format.time(visit.start)}`,
-		book.clients.get(visit.clientId)?.name,
+		`${format.dateWithYear(toLocalDate(start))}, ${format.time(start)}`,
+		book.clients.get(clientId)?.name,
 	];
 	const charges = [
-		...(hasCustomPrice(visit)
-			? [formatLine(namesOfLines(visit.services), visit.priceCents)]
-			: visit.services.map((line) => formatLine(line.nameSnapshot, line.priceCents))),
+		...visits.flatMap(formatServiceLines),
 		...bill.products.map((sale) => formatLine(describeProduct(sale, locale), sale.amountCents)),
 		formatOptionalLine(t("checkout.oldDebt"), bill.debtCents),
 		formatLine(t("booking.total"), bill.totalCents),
@@ -46,8 +55,16 @@ export function buildReceiptText(locale: Locale, book: Book, visit: Appointment)
 			formatLine(t(method ? `finance.methods.${method}` : "checkout.receipt.paid"), amountCents),
 		),
 		formatOptionalLine(t("checkout.receipt.onAccount"), bill.unpaidCents),
-		formatOptionalLine(t("ledger.types.tip"), bill.tipCents),
-		formatOptionalLine(t("ledger.types.refund"), sumAmounts(listBillRefunds(book, visit))),
+		...visits.map((visit) =>
+			formatOptionalLine(
+				appendAssigneeName(t, book, visit, t("ledger.types.tip")),
+				visit.tipCents ?? 0,
+			),
+		),
+		formatOptionalLine(
+			t("ledger.types.refund"),
+			sumAmounts(visits.flatMap((visit) => listBillRefunds(book, visit))),
+		),
 	];
 
 	return [business, heading, charges, payments, [t("checkout.receipt.thanks")]]

@@ -1,8 +1,10 @@
 import type { Book } from "@halfmoon/domain/book/book";
+import type { EditContext, Plan, Planner } from "@halfmoon/domain/book/changes";
 import { type ParsedNumber, parseMoney } from "@halfmoon/domain/money/typedNumbers";
-import { type Bill, getBill } from "@halfmoon/domain/payments/bill";
-import { type CheckoutFields, planCheckout } from "@halfmoon/domain/payments/checkout";
-import type { Appointment } from "@halfmoon/domain/records/appointment";
+import { type CheckoutFields, planCheckout, type Visits } from "@halfmoon/domain/payments/checkout";
+import { getJointBill, type JointBill } from "@halfmoon/domain/payments/jointBill";
+import { type JointPaymentFields, planJointPayment } from "@halfmoon/domain/payments/jointCheckout";
+import type { FieldErrors } from "@halfmoon/domain/records/problems";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBook } from "../book/useBook";
@@ -10,57 +12,81 @@ import { type Autosave, type FieldBinding, useAutosave } from "../editing/useAut
 import { useCommit } from "../editing/useCommit";
 
 /** `book` is the book at the time of the save. */
-type ToFields<Value> = (value: Value, book: Book) => Partial<CheckoutFields>;
+type ToFields<Value, Fields> = (value: Value, book: Book) => Fields;
 
-export interface CheckoutControls extends Pick<Autosave, "resetFields" | "flushOrDiscard"> {
-	visit: Appointment;
-	bill: Bill;
+interface FieldControls<Fields> extends Pick<Autosave, "resetFields"> {
 	/** Saves any typed text, and then `fields`. */
-	saveFields(fields: Partial<CheckoutFields>): void;
-	bindText(name: string, storedText: string, toFields: ToFields<string>): FieldBinding;
+	saveFields(fields: Fields): void;
+	bindText(name: string, storedText: string, toFields: ToFields<string, Fields>): FieldBinding;
 	bindAmount(
 		name: string,
 		storedCents: number | null,
-		toFields: ToFields<ParsedNumber>,
+		toFields: ToFields<ParsedNumber, Fields>,
 	): FieldBinding;
 }
 
-/** Edits the payment of a completed `visit`. There is no draft: each change is committed as it is made. */
-export function useCheckout(visit: Appointment): CheckoutControls {
+export interface CheckoutControls
+	extends FieldControls<JointPaymentFields>, Pick<Autosave, "flushOrDiscard"> {
+	visits: Visits;
+	bill: JointBill;
+	/** For what each visit keeps to itself: its price, tip and note. */
+	getVisitControls(visitId: string): FieldControls<Partial<CheckoutFields>>;
+}
+
+/** Edits the one payment of completed `visits`. There is no draft: each change is committed as it is made. */
+export function useCheckout(visits: Visits): CheckoutControls {
 	const { t, format } = useLocale();
 	const { showDialog } = usePrompts();
 	const book = useBook();
 	const commit = useCommit();
 	const { bindField, resetFields, flushEdits, flushOrDiscard } = useAutosave();
+	const visitIds = visits.map(({ id }) => id);
 
-	const commitFields = async (fields: Partial<CheckoutFields>): Promise<void> => {
+	const commitAfterAutosave = async (planner: Planner<FieldErrors>): Promise<void> => {
 		await flushEdits();
-		const outcome = await commit((currentBook, context) =>
-			planCheckout(currentBook, context, visit.id, fields),
-		);
+		const outcome = await commit(planner);
 		if (outcome?.ok !== false) return;
 		const messages = Object.values(outcome.error).map((problem) => t(`problems.${problem}`));
 		await showDialog({ title: t("common.notSaved"), message: messages.join("\n") });
 	};
 
-	const bindText: CheckoutControls["bindText"] = (name, storedText, toFields) =>
-		bindField(
-			name,
-			storedText,
-			(text) => (currentBook, context) =>
-				planCheckout(currentBook, context, visit.id, toFields(text, currentBook)),
-		);
+	/** `scope` keeps apart the fields of the same name in different visits. */
+	const createControls = <Fields>(
+		scope: string,
+		planFields: (currentBook: Book, context: EditContext, fields: Fields) => Plan<FieldErrors>,
+	): FieldControls<Fields> => {
+		const toScopedName = (name: string): string => `${scope}/${name}`;
+		const bindText: FieldControls<Fields>["bindText"] = (name, storedText, toFields) =>
+			bindField(
+				toScopedName(name),
+				storedText,
+				(text) => (currentBook, context) =>
+					planFields(currentBook, context, toFields(text, currentBook)),
+			);
+		return {
+			resetFields: (names) => resetFields(names.map(toScopedName)),
+			saveFields: (fields) =>
+				void commitAfterAutosave((currentBook, context) =>
+					planFields(currentBook, context, fields),
+				),
+			bindText,
+			bindAmount: (name, storedCents, toFields) =>
+				bindText(name, format.moneyInput(storedCents), (text, currentBook) =>
+					toFields(parseMoney(text, format.numberStyle), currentBook),
+				),
+		};
+	};
 
 	return {
-		visit,
-		bill: getBill(book, visit),
-		resetFields,
+		...createControls<JointPaymentFields>("payment", (currentBook, context, fields) =>
+			planJointPayment(currentBook, context, visitIds, fields),
+		),
+		visits,
+		bill: getJointBill(book, visits),
 		flushOrDiscard,
-		saveFields: (fields) => void commitFields(fields),
-		bindText,
-		bindAmount: (name, storedCents, toFields) =>
-			bindText(name, format.moneyInput(storedCents), (text, currentBook) =>
-				toFields(parseMoney(text, format.numberStyle), currentBook),
+		getVisitControls: (visitId) =>
+			createControls(visitId, (currentBook, context, fields) =>
+				planCheckout(currentBook, context, visitId, fields),
 			),
 	};
 }

@@ -15,6 +15,12 @@ export const checkout = {
 	split: "Split",
 	remainder: "The rest, %{amount}",
 	noRemainder: "That covers the whole bill.",
+	together: "Check out together",
+	joined: {
+		one: "1 more visit completed and on this bill",
+		other: "%{count} more visits completed and on this bill",
+	},
+	tipFor: "Tip · %{name}",
 	noTip: "None",
 	otherTip: "Other",
 	otherTipLabel: "Other tip",

@@ -17,6 +17,12 @@ export const checkout: Dictionary["checkout"] = {
 	split: "Dividir",
 	remainder: "El resto, %{amount}",
 	noRemainder: "Con eso se cubre toda la cuenta.",
+	together: "Cobrar todo junto",
+	joined: {
+		one: "1 visita más completada y en esta cuenta",
+		other: "%{count} visitas más completadas y en esta cuenta",
+	},
+	tipFor: "Propina · %{name}",
 	noTip: "Nada",
 	otherTip: "Otra",
 	otherTipLabel: "Otra propina",
