@@ -118,6 +118,7 @@ export function generateBook(options: BookOptions): SampleBook {
 			expenses: createExpenses(random, firstDay, today),
 			seriesPatterns: [],
 			followUpMarks: [],
+			clientChannels: [],
 			stockMovements: [],
 			conflicts: [],
 			salonShares: [],

@@ -24,6 +24,10 @@ export const buildOwner = builder("owner", {
 	email: "owner@halfmoon.test",
 });
 export const buildClient = builder("clients", { name: "Ana Test" });
+export const buildClientChannel = builder("clientChannels", {
+	clientId: randomUUID(),
+	channel: "sms",
+});
 export const buildService = builder("services", {
 	name: "Gel nails",
 	durationMin: 60,
@@ -158,6 +162,7 @@ export const builders = {
 	supplies: buildSupply,
 	timeOff: buildTimeOff,
 	followUpMarks: buildFollowUpMark,
+	clientChannels: buildClientChannel,
 	expenses: buildExpense,
 	salonShares: buildSalonShare,
 	stockMovements: buildStockMovement,

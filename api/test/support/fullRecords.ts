@@ -43,7 +43,11 @@ const optionalFields = {
 	seriesPatterns: { memberId, customPriceCents: 3000, notes: "Short almond" },
 	supplies: { quantity: 0.3, lowStockThreshold: 2.5, notes: "Top shelf" },
 	timeOff: { memberId, firstDay: "1900-01-01", lastDay: "2999-12-31", weekdays: [1, 5] },
-	followUpMarks: { occasion: "2027-01-07T10:00:00.000Z" },
+	followUpMarks: {
+		occasion: "2027-01-07T10:00:00.000Z",
+		clientId: randomUUID(),
+		outcome: "messaged",
+	},
 	expenses: {
 		amountCents: 1_000_000_000_000,
 		note: "Chair",
@@ -93,4 +97,14 @@ export const fullSettings = {
 	theme: "dark",
 	weekHours: ["closed", null, null, null, null, null, { start: "10:00", end: "14:00" }],
 	templates: { reminder: "See you soon", comeBack: "Come back", birthday: "¡Felicidades!" },
+	noticeTemplates: {
+		booked: "Booked",
+		moved: "Moved",
+		handedOver: "Now with {person}",
+		cancelled: "Cancelled",
+		late: "Late",
+		opening: "Free",
+		debt: "You owe {amount}",
+	},
+	timeZone: "Europe/Madrid",
 };

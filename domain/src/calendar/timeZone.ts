@@ -18,9 +18,12 @@ interface TimeZone {
 }
 
 let currentZone: TimeZone | undefined;
+const zonesByName = new Map<string, TimeZone | null>();
 
-function readSystemTimeZone(): TimeZone {
+/** Reads the system's zone if `name` is omitted. */
+function readTimeZone(name?: string): TimeZone {
 	const formatter = new Intl.DateTimeFormat("en-US", {
+		...(name && { timeZone: name }),
 		year: "numeric",
 		month: "numeric",
 		day: "numeric",
@@ -32,35 +35,51 @@ function readSystemTimeZone(): TimeZone {
 }
 
 function getTimeZone(): TimeZone {
-	return (currentZone ??= readSystemTimeZone());
+	return (currentZone ??= readTimeZone());
 }
 
-function computeOffsetMs(epochMs: number): number {
-	const text = getTimeZone().formatter.format(new Date(epochMs));
+/** Returns null for a zone that this device does not know. */
+function findTimeZone(name: string): TimeZone | null {
+	if (!zonesByName.has(name)) {
+		try {
+			zonesByName.set(name, readTimeZone(name));
+		} catch {
+			zonesByName.set(name, null);
+		}
+	}
+	return zonesByName.get(name) ?? null;
+}
+
+export function isKnownTimeZone(name: string): boolean {
+	return findTimeZone(name) !== null;
+}
+
+function computeOffsetMs(zone: TimeZone, epochMs: number): number {
+	const text = zone.formatter.format(new Date(epochMs));
 	const [month = NaN, day, year = NaN, hour = NaN, minute] = text.split(/\D+/).map(Number);
 	// Hermes on Android formats midnight as 24:00.
 	return Date.UTC(year, month - 1, day, hour % 24, minute) - epochMs;
 }
 
 /** Finds the period's transition, if it has one, by binary search to the minute. */
-function computePeriodOffsets(startMs: number): PeriodOffsets {
+function computePeriodOffsets(zone: TimeZone, startMs: number): PeriodOffsets {
 	let [lowMs, highMs] = [startMs, startMs + PERIOD_MS];
-	const offsetBeforeMs = computeOffsetMs(lowMs);
-	const offsetAfterMs = computeOffsetMs(highMs);
+	const offsetBeforeMs = computeOffsetMs(zone, lowMs);
+	const offsetAfterMs = computeOffsetMs(zone, highMs);
 	while (offsetBeforeMs !== offsetAfterMs && highMs - lowMs > MINUTE_MS) {
 		const middleMs = Math.floor((lowMs + highMs) / 2 / MINUTE_MS) * MINUTE_MS;
-		if (computeOffsetMs(middleMs) === offsetBeforeMs) lowMs = middleMs;
+		if (computeOffsetMs(zone, middleMs) === offsetBeforeMs) lowMs = middleMs;
 		else highMs = middleMs;
 	}
 	return { transitionMs: highMs, offsetBeforeMs, offsetAfterMs };
 }
 
-function getOffsetMs(epochMs: number): number {
-	const { offsetsByPeriod } = getTimeZone();
+function getOffsetMs(epochMs: number, zone: TimeZone = getTimeZone()): number {
+	const { offsetsByPeriod } = zone;
 	const period = Math.floor(epochMs / PERIOD_MS);
 	let offsets = offsetsByPeriod.get(period);
 	if (!offsets) {
-		offsets = computePeriodOffsets(period * PERIOD_MS);
+		offsets = computePeriodOffsets(zone, period * PERIOD_MS);
 		offsetsByPeriod.set(period, offsets);
 	}
 	return epochMs < offsets.transitionMs ? offsets.offsetBeforeMs : offsets.offsetAfterMs;
@@ -72,7 +91,7 @@ export function getTimeZoneName(): string {
 
 /** Switches to the system's current time zone. Returns true if it differs from the previous one. */
 export function refreshTimeZone(): boolean {
-	const systemZone = readSystemTimeZone();
+	const systemZone = readTimeZone();
 	const hasChanged = systemZone.name !== getTimeZoneName();
 	if (hasChanged) currentZone = systemZone;
 	return hasChanged;
@@ -81,6 +100,12 @@ export function refreshTimeZone(): boolean {
 /** Returns a `Date` whose UTC fields are the wall clock's reading at `epochMs`. */
 export function toWallClock(epochMs: number): Date {
 	return new Date(epochMs + getOffsetMs(epochMs));
+}
+
+/** Like `toWallClock`, in the zone `name`. Uses the device's zone if `name` is null or unknown. */
+export function toWallClockIn(name: string | null, epochMs: number): Date {
+	const zone = (name && findTimeZone(name)) || getTimeZone();
+	return new Date(epochMs + getOffsetMs(epochMs, zone));
 }
 
 /** The inverse of `toWallClock`. A repeated time is its first occurrence, and a skipped one moves forward. */

@@ -12,7 +12,7 @@ const RECENT_GAP_COUNT = 5;
 const MIN_SINGLE_GAP_DAYS = 7;
 const COMMON_INTERVAL_DAYS = 21;
 const GRACE_DAYS = 3;
-const GONE_AFTER_DAYS = 120;
+const LAPSED_AFTER_DAYS = 120;
 
 export interface Rhythm {
 	client: Client;
@@ -57,17 +57,20 @@ function unbookedRhythms(book: Book, day: Day): Rhythm[] {
 	});
 }
 
-/** Late by a quarter of their usual interval, but not so late as to have left. The least late first. */
-export function overdueClients(book: Book, today: Day): Rhythm[] {
-	const daysLate = ({ daysSince, usualDays }: Rhythm): number =>
-		daysSince - (usualDays ?? Infinity);
+function getDaysLate({ daysSince, usualDays }: Rhythm): number {
+	return daysSince - (usualDays ?? Infinity);
+}
+
+/** Clients who are late by a quarter of their usual interval. The least late first. */
+export function listLateClients(book: Book, today: Day): Rhythm[] {
 	return unbookedRhythms(book, today)
-		.filter(
-			(rhythm) =>
-				daysLate(rhythm) > Math.max(GRACE_DAYS, (rhythm.usualDays ?? 0) / 4) &&
-				daysLate(rhythm) <= GONE_AFTER_DAYS,
-		)
-		.sort((a, b) => daysLate(a) - daysLate(b));
+		.filter((rhythm) => getDaysLate(rhythm) > Math.max(GRACE_DAYS, (rhythm.usualDays ?? 0) / 4))
+		.sort((a, b) => getDaysLate(a) - getDaysLate(b));
+}
+
+/** True for a client so late that she has probably stopped coming. */
+export function isLapsed(rhythm: Rhythm): boolean {
+	return getDaysLate(rhythm) > LAPSED_AFTER_DAYS;
 }
 
 /** Those nearest to being due on that day, then the newest in the book. */

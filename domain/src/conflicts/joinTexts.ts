@@ -4,6 +4,7 @@ export const textSeparators: Readonly<Record<string, string>> = {
 	note: "\n",
 	visitNote: "\n",
 	templates: "\n",
+	noticeTemplates: "\n",
 	// An alert is a single line.
 	alert: "; ",
 };

@@ -1,5 +1,6 @@
 import type { AccountEntryType } from "../records/accountEntry";
 import type { Status, Tender } from "../records/appointment";
+import type { Channel } from "../records/clientChannel";
 import type { ExpenseCategory } from "../records/expense";
 import type { FollowUpMark } from "../records/followUpMark";
 import type { MessageKind, ThemeChoice } from "../records/owner";
@@ -49,6 +50,8 @@ type HeaderKey =
 	| "alert"
 	| "address"
 	| "taxNumber"
+	| "timeZone"
+	| "channel"
 	| "balance"
 	| "paymentParts"
 	| "tipMethod"
@@ -77,7 +80,8 @@ export interface ExportLabels {
 	formatPaymentMethod(method: Tender | null): string;
 	formatEntryType(type: AccountEntryType): string;
 	formatCategory(category: ExpenseCategory): string;
-	formatFollowUp(kind: FollowUpMark["kind"]): string;
+	formatFollowUp(mark: FollowUpMark): string;
+	formatChannel(channel: Channel): string;
 	formatTheme(theme: ThemeChoice): string;
 	formatWeekday(weekday: number): string;
 	formatBirthday(birthday: string): string;

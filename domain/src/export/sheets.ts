@@ -1,10 +1,10 @@
 import { minutesOfLines, namesOfLines } from "../appointments/lines";
-import { isCompleted, type Appointments } from "../appointments/lookup";
+import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { memoizeByReference } from "../book/memoize";
 import { clockTimeAt } from "../calendar/clock";
 import { toLocalDate, wallMinutesOf } from "../calendar/days";
 import { getNetExpenseCents } from "../finance/expenses";
+import { findCustomTemplate } from "../messages/templates";
 import type { CsvCell } from "../csv/write";
 import { getAccount } from "../payments/accounts";
 import { getBill, listBillPayments } from "../payments/bill";
@@ -16,6 +16,7 @@ import type { SupplyUse } from "../records/supply";
 import { computeStock } from "../supplies/stock";
 import { hasTeam } from "../team/members";
 import { foldText } from "../text/clean";
+import { defineFollowUpSheets } from "./followUpSheets";
 import type { ExportLabels } from "./labels";
 import { definePaymentSheets } from "./paymentSheets";
 import type { SheetType } from "./sheetTypes";
@@ -39,16 +40,6 @@ const LIST_SEPARATOR = " · ";
 const toMajorUnits = (cents: number): number => cents / 100;
 const formatTime = (instant: string): string => clockTimeAt(wallMinutesOf(instant));
 const getNameSortKey = ({ name }: { name: string }): string => foldText(name);
-
-/** Maps each appointment id and series id to its client id. */
-const indexClientIds = memoizeByReference((appointments: Appointments) => {
-	const ids = new Map<string, string>();
-	for (const { id, seriesId, clientId } of appointments.all()) {
-		ids.set(id, clientId);
-		if (seriesId) ids.set(seriesId, clientId);
-	}
-	return ids;
-});
 
 /** The return type makes a collection without a sheet a compile error. */
 export function defineSheets(
@@ -84,6 +75,7 @@ export function defineSheets(
 	};
 
 	return {
+		...defineFollowUpSheets(book, labels),
 		...definePaymentSheets(book, labels),
 		...defineTeamSheets(book, labels),
 		waitlistEntries: defineWaitlistSheet(book, labels),
@@ -206,24 +198,6 @@ export function defineSheets(
 				],
 			],
 		},
-		followUpMarks: {
-			getSortKey: ({ updatedAt }) => updatedAt,
-			columns: [
-				[formatHeader("date"), ({ updatedAt }) => toLocalDate(updatedAt)],
-				[formatHeader("followUp"), ({ kind }) => labels.formatFollowUp(kind)],
-				[
-					formatHeader("client"),
-					({ kind, subjectId }) => {
-						const isClientSubject = kind === "overdue" || kind === "birthday";
-						const id = isClientSubject
-							? subjectId
-							: indexClientIds(book.appointments).get(subjectId);
-						return id ? getClientName(id) : null;
-					},
-				],
-				[formatHeader("until"), ({ until }) => until],
-			],
-		},
 		owner: {
 			getSortKey: ({ id }) => id,
 			columns: [
@@ -235,11 +209,12 @@ export function defineSheets(
 				[formatHeader("theme"), ({ theme }) => labels.formatTheme(theme)],
 				...messageKinds.map((kind): SheetColumn<Owner> => [
 					labels.formatTemplateHeader(kind),
-					({ templates }) => templates?.[kind] ?? null,
+					(owner) => findCustomTemplate(owner, kind),
 				]),
 				[formatHeader("address"), ({ businessAddress }) => businessAddress],
 				[formatHeader("phone"), ({ businessPhone }) => businessPhone],
 				[formatHeader("taxNumber"), ({ taxNumber }) => taxNumber],
+				[formatHeader("timeZone"), ({ timeZone }) => timeZone],
 			],
 		},
 	};

@@ -1,19 +1,12 @@
 import { allClashes, type Clash } from "../appointments/clashes";
-import {
-	allScheduled,
-	holdsSlot,
-	isScheduled,
-	startingFrom,
-	startingIn,
-} from "../appointments/lookup";
+import { allScheduled, holdsSlot, isScheduled, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import type { Table } from "../book/table";
-import { workingSpansOn } from "../calendar/availability";
-import { toLocalDate, daysFrom, instantAt, shiftDay, spanOfDays, type Day } from "../calendar/days";
+import { toLocalDate, daysFrom, instantAt, shiftDay, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
-import { overdueClients, type Rhythm } from "../clients/rhythm";
+import { isLapsed, listLateClients, type Rhythm } from "../clients/rhythm";
 import { listDebtors, type Debtor } from "../payments/accounts";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
@@ -21,37 +14,39 @@ import type { Supply } from "../records/supply";
 import { isLow, computeStock } from "../supplies/stock";
 import { sortedByName } from "../text/order";
 import { isMarked, type Mark } from "./marks";
+import { listReminders, type Reminder } from "./reminders";
 
-const SNOOZE_DAYS = 14;
+const SNOOZE_DAYS = { overdue: 14, lapsed: 90 };
 const SERIES_NOTICE_DAYS = 28;
-const LONGEST_BREAK_DAYS = 31;
 
 export type FollowUp =
 	| ({ kind: "clash" } & Clash)
-	| { kind: "reminder"; appointment: Appointment; mark: Mark; sent: boolean }
+	| Reminder
 	| { kind: "unfinished"; appointment: Appointment }
 	| ({ kind: "debt" } & Debtor)
 	| { kind: "seriesEnding"; appointment: Appointment; mark: Mark }
 	| { kind: "birthday"; client: Client; day: Day; mark: Mark }
 	| { kind: "lowStock"; supply: Supply; stock: number }
-	| ({ kind: "overdue"; mark: Mark } & Rhythm);
+	| ({ kind: "overdue"; mark: Mark } & Rhythm)
+	| ({ kind: "lapsed"; mark: Mark } & Rhythm);
 
-function reminders(book: Book, today: Day): FollowUp[] {
-	const tomorrow = shiftDay(today, 1);
-	const nextWorkingDay = daysFrom(tomorrow, LONGEST_BREAK_DAYS).find(
-		(day) => workingSpansOn(book, day).length > 0,
-	);
-	return startingIn(book.appointments, spanOfDays(tomorrow, nextWorkingDay))
-		.filter(isScheduled)
-		.map((appointment) => {
-			const mark: Mark = {
-				kind: "reminder",
-				subjectId: appointment.id,
-				occasion: appointment.start,
-				until: toLocalDate(appointment.start),
-			};
-			return { kind: "reminder", appointment, mark, sent: isMarked(book, mark, today) };
-		});
+export type FollowUpKind = FollowUp["kind"];
+export type FollowUpOf<Kind extends FollowUpKind> = Extract<FollowUp, { kind: Kind }>;
+
+function listClashes(book: Book): FollowUp[] {
+	// Two visits that both took place leave nothing to resolve.
+	return allClashes(book.appointments)
+		.filter(
+			({ appointment, conflictingAppointment }) =>
+				isScheduled(appointment) || isScheduled(conflictingAppointment),
+		)
+		.map((clash) => ({ kind: "clash", ...clash }));
+}
+
+function listUnfinished(book: Book, now: Instant): FollowUp[] {
+	return allScheduled(book.appointments)
+		.filter(({ end }) => end <= now)
+		.map((appointment) => ({ kind: "unfinished", appointment }));
 }
 
 function listEndingSeries(book: Book, today: Day): FollowUp[] {
@@ -79,7 +74,7 @@ const clientsByBirthday = memoizeByReference((clients: Table<Client>) =>
 	groupBy(clients.all(), ({ birthday }) => birthday?.slice(-5)),
 );
 
-function birthdays(book: Book, today: Day): FollowUp[] {
+function listBirthdays(book: Book, today: Day): FollowUp[] {
 	return daysFrom(today, 7).flatMap((day) => {
 		const standsInForLeapDay = day.endsWith("02-28") && shiftDay(day, 1).endsWith("03-01");
 		return [day.slice(5), ...(standsInForLeapDay ? ["02-29"] : [])]
@@ -93,7 +88,7 @@ function birthdays(book: Book, today: Day): FollowUp[] {
 	});
 }
 
-function lowStock(book: Book): FollowUp[] {
+function listLowStock(book: Book): FollowUp[] {
 	return sortedByName(
 		book.supplies.all().filter(({ lowStockThreshold }) => lowStockThreshold !== null),
 	)
@@ -101,41 +96,52 @@ function lowStock(book: Book): FollowUp[] {
 		.filter(({ supply, stock }) => isLow(supply, stock));
 }
 
-function overdue(book: Book, today: Day): FollowUp[] {
-	const until = shiftDay(today, SNOOZE_DAYS);
-	return overdueClients(book, today).map((rhythm) => ({
-		kind: "overdue",
-		...rhythm,
-		mark: { kind: "overdue", subjectId: rhythm.client.id, occasion: rhythm.lastVisit.id, until },
-	}));
+function listAbsentClients(book: Book, today: Day): FollowUp[] {
+	return listLateClients(book, today).map((rhythm) => {
+		const kind = isLapsed(rhythm) ? "lapsed" : "overdue";
+		const until = shiftDay(today, SNOOZE_DAYS[kind]);
+		return {
+			kind,
+			...rhythm,
+			mark: { kind: "overdue", subjectId: rhythm.client.id, occasion: rhythm.lastVisit.id, until },
+		};
+	});
 }
 
-/** What needs the owner, the most pressing kinds first. A sent reminder stays, to show that it was. */
-export function followUpsOf(book: Book, now: Instant): FollowUp[] {
+/** What needs the owner today, the most pressing kinds first. */
+export function listUrgentFollowUps(book: Book, now: Instant): FollowUp[] {
+	return [
+		...listClashes(book),
+		...listReminders(book, toLocalDate(now)),
+		...listUnfinished(book, now),
+	];
+}
+
+/** What can wait for another day. */
+export function listDeferrableFollowUps(book: Book, now: Instant): FollowUp[] {
 	const today = toLocalDate(now);
 	const all: FollowUp[] = [
-		// Two visits that both took place leave nothing to resolve.
-		...allClashes(book.appointments)
-			.filter(
-				({ appointment, conflictingAppointment }) =>
-					isScheduled(appointment) || isScheduled(conflictingAppointment),
-			)
-			.map((clash) => ({ kind: "clash" as const, ...clash })),
-		...reminders(book, today),
-		...allScheduled(book.appointments)
-			.filter(({ end }) => end <= now)
-			.map((appointment) => ({ kind: "unfinished" as const, appointment })),
 		...listDebtors(book).map((debtor) => ({ kind: "debt" as const, ...debtor })),
+		...listAbsentClients(book, today),
+		...listBirthdays(book, today),
 		...listEndingSeries(book, today),
-		...birthdays(book, today),
-		...lowStock(book),
-		...overdue(book, today),
+		...listLowStock(book),
 	];
-	return all.filter(
-		(item) => item.kind === "reminder" || !("mark" in item) || !isMarked(book, item.mark, today),
+	return all.filter((item) => !("mark" in item) || !isMarked(book, item.mark, today));
+}
+
+export function listFollowUps(book: Book, now: Instant, kind: FollowUpKind): FollowUp[] {
+	return [...listUrgentFollowUps(book, now), ...listDeferrableFollowUps(book, now)].filter(
+		(item) => item.kind === kind,
 	);
 }
 
-export function countToDo(followUps: readonly FollowUp[]): number {
-	return followUps.filter((item) => item.kind !== "reminder" || !item.sent).length;
+export function isPending(item: FollowUp): boolean {
+	return item.kind !== "reminder" || !item.sent;
+}
+
+/** A task is all the urgent follow-ups of one kind, such as sending the reminders. */
+export function countUrgentTasks(book: Book, now: Instant): number {
+	const pending = listUrgentFollowUps(book, now).filter(isPending);
+	return new Set(pending.map(({ kind }) => kind)).size;
 }

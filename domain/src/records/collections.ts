@@ -4,12 +4,13 @@ import { endOfLines } from "../appointments/lines";
 import { accountEntrySchema } from "./accountEntry";
 import { appointmentSchema } from "./appointment";
 import { clientSchema } from "./client";
+import { clientChannelSchema } from "./clientChannel";
 import { commissionRateSchema } from "./commissionRate";
 import { createConflictSchema } from "./conflict";
 import { declareRecord, type Declaration } from "./declaration";
 import { expenseSchema } from "./expense";
 import { followUpMarkSchema } from "./followUpMark";
-import { messageKinds, ownerSchema } from "./owner";
+import { followUpMessageKinds, noticeKinds, ownerSchema } from "./owner";
 import { payoutSchema } from "./payout";
 import { productSaleSchema } from "./productSale";
 import { refundSchema } from "./refund";
@@ -29,11 +30,17 @@ const editableRecords = {
 		fieldGroups: [["workStart", "workEnd"]],
 		nestedFields: {
 			weekHours: Array(7).fill(null),
-			templates: Object.fromEntries(messageKinds.map((kind) => [kind, null])),
+			templates: Object.fromEntries(followUpMessageKinds.map((kind) => [kind, null])),
+			noticeTemplates: Object.fromEntries(noticeKinds.map((kind) => [kind, null])),
 		},
+		autoFilledFields: ["timeZone"],
 		fallbacks: { theme: "system" },
 	}),
 	clients: declareRecord(clientSchema),
+	clientChannels: declareRecord(clientChannelSchema, {
+		reportsConflicts: false,
+		fallbacks: { channel: "shareSheet" },
+	}),
 	services: declareRecord(serviceSchema),
 	teamMembers: declareRecord(teamMemberSchema),
 	pastHours: declareRecord(pastHoursSchema, { reportsConflicts: false }),

@@ -25,6 +25,8 @@ export interface RecordOptions<T> {
 	 * the groups of `lockedFields`, whichever is later.
 	 */
 	finalState?: { isFinal(record: T): boolean; lockedFields: readonly FieldName<T>[] };
+	/** Fields that any device fills in while they are null. The first value stays, with no conflict. */
+	autoFilledFields?: readonly FieldName<T>[];
 	/** False where a value that loses a merge is not worth the owner's attention. */
 	reportsConflicts?: boolean;
 	/** What the app shows in place of a value from a newer schema. The default is null. */

@@ -7,13 +7,30 @@ import { limits } from "./limits";
 import { openHoursSchema, weekHoursSchema } from "./weeklyHours";
 
 export const themeChoices = ["light", "dark", "system"] as const;
-export const messageKinds = ["reminder", "comeBack", "birthday"] as const;
+/** The keys of `templates`. */
+export const followUpMessageKinds = ["reminder", "comeBack", "birthday"] as const;
+/** The keys of `noticeTemplates`. */
+export const noticeKinds = [
+	"booked",
+	"moved",
+	"handedOver",
+	"cancelled",
+	"late",
+	"opening",
+	"debt",
+] as const;
+export const messageKinds = [...followUpMessageKinds, ...noticeKinds] as const;
 
 export const currencySchema = z
 	.string()
 	.check(z.trim(), z.toUpperCase(), z.refine(isCurrencyCode, field.problem("currencyUnknown")));
 
 const templateSchema = field.paragraphs(limits.templateLength, "templateTooLong");
+
+// Checks only the form of the name, because phones and servers know different sets of zones.
+export const timeZoneSchema = z
+	.string()
+	.check(z.regex(/^[\w/:+-]{1,64}$/, field.problem("invalid")));
 
 export const ownerSchema = z
 	.object({
@@ -33,6 +50,20 @@ export const ownerSchema = z
 		templates: field.orNull(
 			z.object({ reminder: templateSchema, comeBack: templateSchema, birthday: templateSchema }),
 		),
+		/** Not in `templates`, from which version 1.0 of the app strips unknown keys. */
+		noticeTemplates: field.orNull(
+			z.object({
+				booked: templateSchema,
+				moved: templateSchema,
+				handedOver: templateSchema,
+				cancelled: templateSchema,
+				late: templateSchema,
+				opening: templateSchema,
+				debt: templateSchema,
+			}),
+		),
+		/** The salon's IANA time zone. Null until a device supplies its own. */
+		timeZone: field.orNull(timeZoneSchema),
 		createdAt: field.instant,
 		updatedAt: field.instant,
 	})
@@ -58,4 +89,6 @@ export const defaultOwnerSettings: OwnerSettings = {
 	theme: "system",
 	weekHours: null,
 	templates: null,
+	noticeTemplates: null,
+	timeZone: null,
 };

@@ -128,10 +128,24 @@ function listWinningGroups(
 	return isWriteFinal ? [...otherGroups, ...lockedGroups] : otherGroups;
 }
 
+/** The write's changed fields, without those that it auto-fills after another device has. */
+function listFieldsToMerge(stored: Live<Version>, write: Live<Write>): readonly string[] {
+	if (write.base === undefined) return write.changedFields;
+	const { autoFilledFields = [] } = getDeclaration(write.kind);
+	const alreadyFilled = autoFilledFields.filter(
+		(name) =>
+			getFieldValue(getSeenRecord(write), name) === null &&
+			getFieldValue(stored.record, name) !== null,
+	);
+	return write.changedFields.filter((path) => !alreadyFilled.includes(path));
+}
+
 function mergeFields(stored: Live<Version>, write: Live<Write>): MergeResult {
 	const { kind, id } = write;
 	const changedGroups =
-		write.base === "absent" ? listFieldGroups(kind) : findFieldGroups(kind, write.changedFields);
+		write.base === "absent"
+			? listFieldGroups(kind)
+			: findFieldGroups(kind, listFieldsToMerge(stored, write));
 	const winningGroups = listWinningGroups(stored, write, changedGroups);
 	const losingGroups = changedGroups.filter((group) => !winningGroups.includes(group));
 

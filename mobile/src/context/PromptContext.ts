@@ -26,7 +26,7 @@ export interface Prompts {
 	confirm(question: Question & Omit<Choice<true>, "value">): Promise<boolean>;
 	showDialog(question: Question): Promise<void>;
 	/** A passing line at the foot of the screen. */
-	notify(message: string, action?: NoticeAction): void;
+	notify(message: string, ...actions: NoticeAction[]): void;
 }
 
 export const [PromptContext, usePrompts] = requiredContext<Prompts>("Prompts");

@@ -37,6 +37,8 @@ export interface DateFormats {
 	inlineMonth(month: Month): string;
 	monthName(month: Month, width: Width): string;
 	weekday(weekday: number, width: Width): string;
+	/** Not capitalised, for use inside a sentence. */
+	inlineWeekday(day: Day): string;
 	birthday(birthday: string): string;
 }
 
@@ -117,6 +119,7 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 			capitalised(write(Date.parse(firstDayOf(month)), { month: width })),
 		weekday: (weekday, width) =>
 			capitalised(write(A_SUNDAY + weekday * DAY_MS, { weekday: width })),
+		inlineWeekday: (value) => write(Date.parse(value), { weekday: "long" }),
 		birthday: (birthday) =>
 			birthday.startsWith("--")
 				? write(Date.parse(`2000${birthday.slice(1)}`), { month: "long", day: "numeric" })

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SyncBanner } from "../components/shell/SyncBanner";
 import { layout } from "../components/ui/layout";
 import { useIsDownloading } from "../features/book/useBook";
+import { useInitialTimeZone } from "../features/settings/useInitialTimeZone";
 import { AccountEntryEditorScreen } from "../screens/AccountEntryEditorScreen";
 import { AppointmentEditorScreen } from "../screens/AppointmentEditorScreen";
 import { BusinessNameScreen } from "../screens/BusinessNameScreen";
@@ -19,6 +20,7 @@ import { DeleteAccountScreen } from "../screens/DeleteAccountScreen";
 import { ExpenseEditorScreen } from "../screens/ExpenseEditorScreen";
 import { ExpensesScreen } from "../screens/ExpensesScreen";
 import { ExportScreen } from "../screens/ExportScreen";
+import { FollowUpListScreen } from "../screens/FollowUpListScreen";
 import { FollowUpsScreen } from "../screens/FollowUpsScreen";
 import { HandOverScreen } from "../screens/HandOverScreen";
 import { MonthVisitsScreen } from "../screens/MonthVisitsScreen";
@@ -35,9 +37,11 @@ import { ServiceEditorScreen } from "../screens/ServiceEditorScreen";
 import { SupplyEditorScreen } from "../screens/SupplyEditorScreen";
 import { SyncStatusScreen } from "../screens/SyncStatusScreen";
 import { TeamMemberEditorScreen } from "../screens/TeamMemberEditorScreen";
+import { TemplateEditorScreen } from "../screens/TemplateEditorScreen";
 import { TemplatesScreen } from "../screens/TemplatesScreen";
 import { TimeOffEditorScreen } from "../screens/TimeOffEditorScreen";
 import { TimeOffScreen } from "../screens/TimeOffScreen";
+import { TimeZoneScreen } from "../screens/TimeZoneScreen";
 import { WorkingHoursScreen } from "../screens/WorkingHoursScreen";
 import { YearSummaryScreen } from "../screens/YearSummaryScreen";
 import { createSplitStackNavigator } from "./createSplitStackNavigator";
@@ -51,6 +55,7 @@ const Stack = createSplitStackNavigator<BookRoutes>();
 export function BookNavigator(): ReactNode {
 	const { top, left, right } = useSafeAreaInsets();
 	const screenOptions = useStackOptions();
+	useInitialTimeZone();
 	// Interruptible after sign-in. At launch it is synchronous, so loading old months cannot delay it.
 	const isReady = useDeferredValue(true, !useIsDownloading());
 	return (
@@ -61,6 +66,7 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="Tabs" component={TabNavigator} />
 					<Stack.Screen name="AppointmentEditor" getComponent={() => AppointmentEditorScreen} />
 					<Stack.Screen name="FollowUps" getComponent={() => FollowUpsScreen} />
+					<Stack.Screen name="FollowUpList" getComponent={() => FollowUpListScreen} />
 					<Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
 					<Stack.Screen name="ClientEditor" getComponent={() => ClientEditorScreen} />
 					<Stack.Screen name="AccountEntryEditor" getComponent={() => AccountEntryEditorScreen} />
@@ -90,7 +96,9 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="TimeOff" getComponent={() => TimeOffScreen} />
 					<Stack.Screen name="TimeOffEditor" getComponent={() => TimeOffEditorScreen} />
 					<Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
+					<Stack.Screen name="TimeZone" getComponent={() => TimeZoneScreen} />
 					<Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />
+					<Stack.Screen name="TemplateEditor" getComponent={() => TemplateEditorScreen} />
 					<Stack.Screen name="Export" getComponent={() => ExportScreen} />
 					<Stack.Screen name="SyncStatus" getComponent={() => SyncStatusScreen} />
 					<Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />

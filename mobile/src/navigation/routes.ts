@@ -1,7 +1,9 @@
 import type { Day, Month } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { PayPeriod } from "@halfmoon/domain/payouts/payPeriod";
+import type { FollowUpKind } from "@halfmoon/domain/followUps/followUps";
 import type { AccountEntryType } from "@halfmoon/domain/records/accountEntry";
+import type { MessageKind } from "@halfmoon/domain/records/owner";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type {
@@ -52,6 +54,7 @@ export type BookRoutes = {
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	AppointmentEditor: AppointmentEditorParams;
 	FollowUps: undefined;
+	FollowUpList: { kind: FollowUpKind };
 	ClientDetail: { id: string };
 	ClientEditor: EditorParams & { query?: string };
 	ClientAccount: { id: string };
@@ -81,7 +84,9 @@ export type BookRoutes = {
 	TimeOff: { memberId: string } | undefined;
 	TimeOffEditor: EditorParams & { memberId?: string };
 	Currency: undefined;
+	TimeZone: undefined;
 	Templates: undefined;
+	TemplateEditor: { kind: MessageKind };
 	Export: undefined;
 	SyncStatus: undefined;
 	ChangePassword: undefined;

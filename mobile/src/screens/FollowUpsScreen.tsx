@@ -1,55 +1,87 @@
-import { followUpsOf } from "@halfmoon/domain/followUps/followUps";
+import { groupBy } from "@halfmoon/domain/book/groupBy";
+import {
+	type FollowUp,
+	listDeferrableFollowUps,
+	listUrgentFollowUps,
+} from "@halfmoon/domain/followUps/followUps";
 import { useMemo, type ReactNode } from "react";
-import { FollowUpCard } from "../components/followUps/FollowUpCard";
+import { FollowUpRow } from "../components/followUps/FollowUpRow";
+import { SummaryRow } from "../components/followUps/SummaryRow";
 import { HydrationGate } from "../components/shell/HydrationGate";
-import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
-import { Panel } from "../components/ui/Panel";
-import { ListRow, RowGroup } from "../components/ui/Rows";
-import { StackScreen } from "../components/ui/Screen";
+import { Panel, SectionTitle } from "../components/ui/Panel";
+import { RowGroup } from "../components/ui/Rows";
+import { Scroll, StackScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
 import { useNow } from "../features/book/useNow";
+import { useFollowUpActions } from "../features/followUps/useFollowUpActions";
 import { useReviewCount } from "../features/sync/useRejectedEdits";
 import { useBookNavigation } from "../navigation/routes";
 
-function FollowUpList(): ReactNode {
+function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+	return (
+		<>
+			<SectionTitle>{title}</SectionTitle>
+			<Panel role="group" aria-label={title}>
+				<RowGroup>{children}</RowGroup>
+			</Panel>
+		</>
+	);
+}
+
+function FollowUpSections(): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
 	const book = useBook();
 	const now = useNow();
 	const reviewCount = useReviewCount();
-	const items = useMemo(() => followUpsOf(book, now), [book, now]);
+	const { sendReminders } = useFollowUpActions();
+	const urgent = useMemo(() => listUrgentFollowUps(book, now), [book, now]);
+	const deferrable = useMemo(() => listDeferrableFollowUps(book, now), [book, now]);
+	const hasUrgentTasks = reviewCount > 0 || urgent.length > 0;
 
-	const reviewLink = reviewCount > 0 && (
-		<Panel>
-			<RowGroup>
-				<ListRow
-					icon="alert-circle-outline"
-					tone="error"
-					label={t("sync.review")}
-					detail={t("sync.toReview", { count: reviewCount })}
-					onPress={() => navigation.navigate("SyncStatus")}
-				/>
-			</RowGroup>
-		</Panel>
-	);
+	const startReminders = (): void =>
+		void sendReminders(urgent.filter((item) => item.kind === "reminder"));
+	const renderRows = (followUps: readonly FollowUp[]): ReactNode =>
+		[...groupBy(followUps, ({ kind }) => kind)].map(([kind, items]) => (
+			<FollowUpRow
+				key={kind}
+				kind={kind}
+				items={items}
+				onAction={kind === "reminder" ? startReminders : undefined}
+			/>
+		));
+
+	if (!hasUrgentTasks && deferrable.length === 0) {
+		return (
+			<EmptyState
+				icon="checkmark-done-outline"
+				title={t("followUps.empty")}
+				hint={t("followUps.emptyHint")}
+			/>
+		);
+	}
 	return (
-		<CardList
-			header={reviewLink}
-			items={items}
-			getSectionTitle={({ kind }) => t(`followUps.sections.${kind}`)}
-			renderItem={(item) => <FollowUpCard item={item} />}
-			empty={
-				reviewLink ? undefined : (
-					<EmptyState
-						icon="checkmark-done-outline"
-						title={t("followUps.empty")}
-						hint={t("followUps.emptyHint")}
-					/>
-				)
-			}
-		/>
+		<Scroll>
+			{hasUrgentTasks && (
+				<Section title={t("followUps.urgent")}>
+					{reviewCount > 0 && (
+						<SummaryRow
+							icon="alert-circle-outline"
+							tone="error"
+							label={t("sync.review")}
+							detail={t("sync.toReview", { count: reviewCount })}
+							onPress={() => navigation.navigate("SyncStatus")}
+						/>
+					)}
+					{renderRows(urgent)}
+				</Section>
+			)}
+			{deferrable.length > 0 && (
+				<Section title={t("followUps.deferrable")}>{renderRows(deferrable)}</Section>
+			)}
+		</Scroll>
 	);
 }
 
@@ -58,7 +90,7 @@ export function FollowUpsScreen(): ReactNode {
 	return (
 		<StackScreen title={t("followUps.title")}>
 			<HydrationGate>
-				<FollowUpList />
+				<FollowUpSections />
 			</HydrationGate>
 		</StackScreen>
 	);

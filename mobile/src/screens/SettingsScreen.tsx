@@ -1,3 +1,4 @@
+import { getTimeZoneName } from "@halfmoon/domain/calendar/timeZone";
 import { themeChoices } from "@halfmoon/domain/records/owner";
 import type { ReactNode } from "react";
 import { Panel, SummaryPanel } from "../components/ui/Panel";
@@ -9,6 +10,7 @@ import { Hint } from "../components/ui/Text";
 import { useLocale } from "../context/LocaleContext";
 import { usePreferences } from "../features/account/usePreferences";
 import { useBook } from "../features/book/useBook";
+import { getTimeZoneCity } from "../features/settings/timeZoneCity";
 import { useSettingsActions } from "../features/settings/useSettingsActions";
 import { useSyncSummary } from "../features/sync/useSyncSummary";
 import { languages } from "../localization/translator";
@@ -54,6 +56,12 @@ export function SettingsScreen(): ReactNode {
 								label={t("settings.currency")}
 								figure={owner.currency}
 								onPress={() => navigate("Currency")}
+							/>
+							<ListRow
+								icon="globe-outline"
+								label={t("settings.timeZone.title")}
+								detail={getTimeZoneCity(owner.timeZone ?? getTimeZoneName())}
+								onPress={() => navigate("TimeZone")}
 							/>
 							<ListRow
 								icon="chatbubble-outline"

@@ -1,52 +1,53 @@
-import { isScheduled, startingFrom } from "@halfmoon/domain/appointments/lookup";
-import { type MessageKind, messageKinds } from "@halfmoon/domain/records/owner";
+import { findCustomTemplate } from "@halfmoon/domain/messages/templates";
+import type { MessageKind } from "@halfmoon/domain/records/owner";
+import { hasTeam } from "@halfmoon/domain/team/members";
 import type { ReactNode } from "react";
-import { TemplatePanel, type TemplatesDraft } from "../components/settings/TemplatePanel";
-import { EditorScreen } from "../components/ui/EditorScreen";
+import type { IconName } from "../components/ui/Icon";
+import { Panel } from "../components/ui/Panel";
+import { ListRow, RowGroup } from "../components/ui/Rows";
+import { Scroll, StackScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
-import { useNow } from "../features/book/useNow";
-import { getClientName } from "../features/clients/clientName";
-import { useRecordEditor } from "../features/editing/useRecordEditor";
-import { getTemplate } from "../features/messages/messageText";
+import type { BookScreenProps } from "../navigation/routes";
 
-export function TemplatesScreen(): ReactNode {
+/** In display order. */
+const TEMPLATE_ICONS: Record<MessageKind, IconName> = {
+	reminder: "notifications-outline",
+	booked: "calendar-outline",
+	moved: "swap-horizontal-outline",
+	handedOver: "people-outline",
+	cancelled: "close-circle-outline",
+	late: "hourglass-outline",
+	opening: "sparkles-outline",
+	debt: "wallet-outline",
+	comeBack: "heart-outline",
+	birthday: "gift-outline",
+};
+
+export function TemplatesScreen({ navigation }: BookScreenProps<"Templates">): ReactNode {
 	const t = useText();
 	const book = useBook();
-	const now = useNow();
-	const mapMessageKinds = <Value,>(
-		getValue: (kind: MessageKind) => Value,
-	): Record<MessageKind, Value> =>
-		Object.fromEntries(messageKinds.map((kind) => [kind, getValue(kind)])) as Record<
-			MessageKind,
-			Value
-		>;
-	const editor = useRecordEditor<"owner", TemplatesDraft>({
-		kind: "owner",
-		toDraft: () => ({ templates: mapMessageKinds((kind) => getTemplate(t, book.owner, kind)) }),
-		// A default template is stored as null, so that it follows the language setting.
-		toFields: ({ templates }) => ({
-			templates: mapMessageKinds((kind) =>
-				templates[kind] === t(`messages.defaults.${kind}`) ? null : templates[kind],
-			),
-		}),
-	});
-
-	// The preview uses the next scheduled appointment as its data.
-	const nextAppointment = startingFrom(book.appointments, now).find(isScheduled);
-	const example = nextAppointment
-		? { ...nextAppointment, name: getClientName(t, book, nextAppointment.clientId) }
-		: {
-				name: t("booking.client"),
-				start: now,
-				services: [{ nameSnapshot: t("sync.kinds.services") }],
-			};
+	const kinds = (Object.keys(TEMPLATE_ICONS) as MessageKind[]).filter(
+		(kind) => kind !== "handedOver" || hasTeam(book),
+	);
 
 	return (
-		<EditorScreen title={t("messages.templates")} onSave={editor.save}>
-			{messageKinds.map((kind) => (
-				<TemplatePanel key={kind} kind={kind} editor={editor} example={example} />
-			))}
-		</EditorScreen>
+		<StackScreen title={t("messages.templates")}>
+			<Scroll>
+				<Panel>
+					<RowGroup>
+						{kinds.map((kind) => (
+							<ListRow
+								key={kind}
+								icon={TEMPLATE_ICONS[kind]}
+								label={t(`messages.kinds.${kind}`)}
+								detail={findCustomTemplate(book.owner, kind) ? t("messages.edited") : undefined}
+								onPress={() => navigation.navigate("TemplateEditor", { kind })}
+							/>
+						))}
+					</RowGroup>
+				</Panel>
+			</Scroll>
+		</StackScreen>
 	);
 }

@@ -1,6 +1,7 @@
 import { seedAccount } from "@halfmoon/dev/server/seedAccount";
 import { randomUUID } from "node:crypto";
 import { fillFields, pressButton } from "./actions";
+import { phone } from "./chromium";
 
 function generateLogin() {
 	return { email: `owner-${randomUUID().slice(0, 8)}@halfmoon.test`, password: "gel-and-glitter" };
@@ -14,7 +15,8 @@ async function waitForInitialSync(page) {
 /** Creates an account from `seed.settings` and `seed.records`, and returns its credentials. */
 export async function createAccount(api, seed = {}) {
 	const login = generateLogin();
-	await seedAccount(api, { ...seed, ...login });
+	const settings = { ...seed.settings, timeZone: seed.settings?.timeZone ?? phone.timezoneId };
+	await seedAccount(api, { ...seed, settings, ...login });
 	return login;
 }
 

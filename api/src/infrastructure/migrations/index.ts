@@ -7,6 +7,7 @@ import { storageUsage } from "./006-storage-usage";
 import { payments } from "./007-payments";
 import { expenseParts } from "./008-expense-parts";
 import { team } from "./009-team";
+import { messages } from "./010-messages";
 import { waitlist } from "./011-waitlist";
 import type { Migration } from "./migration";
 
@@ -21,5 +22,6 @@ export const migrations: Migration[] = [
 	payments,
 	expenseParts,
 	team,
+	messages,
 	waitlist,
 ];

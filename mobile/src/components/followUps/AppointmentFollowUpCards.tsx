@@ -1,9 +1,12 @@
+import { namesOfLines } from "@halfmoon/domain/appointments/lines";
+import { sumOf } from "@halfmoon/domain/money/sum";
 import type { ReactNode } from "react";
-import { useLocale, useText } from "../../context/LocaleContext";
+import { useLocale } from "../../context/LocaleContext";
 import { DEFAULT_REPEAT } from "../../features/appointments/appointmentDraft";
 import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { useFollowUpActions } from "../../features/followUps/useFollowUpActions";
+import { joinList } from "../../localization/joinList";
 import { useBookNavigation } from "../../navigation/routes";
 import { AppointmentCard } from "../appointments/AppointmentCard";
 import { Badge } from "../ui/Badge";
@@ -36,26 +39,37 @@ export function ClashCard({
 }
 
 export function ReminderCard({
-	item: { appointment, sent, mark },
+	item: { appointments, sent, marks },
 }: FollowUpCardProps<"reminder">): ReactNode {
-	const t = useText();
-	const { saveMark, sendAndMark } = useFollowUpActions();
-	const client = useBook().clients.get(appointment.clientId);
+	const { t, format } = useLocale();
+	const book = useBook();
+	const { saveMarks, sendAndMark } = useFollowUpActions();
+	const client = book.clients.get(appointments[0].clientId);
+	const names = appointments.map(({ clientId }) => getClientName(t, book, clientId));
 
 	return (
 		<AppointmentCard
-			appointment={appointment}
+			appointment={appointments[0]}
+			title={joinList(t, names)}
+			figure={format.money(sumOf(appointments, ({ priceCents }) => priceCents))}
+			lines={appointments.map(
+				({ start, services }) => `${format.dayAndTime(start)} · ${namesOfLines(services)}`,
+			)}
 			badges={sent && <Badge icon="checkmark" tone="completed" label={t("followUps.sent")} />}
 			footer={
 				<>
 					{client && (
 						<Button
 							label={t(sent ? "followUps.remindAgain" : "followUps.remind")}
-							onPress={() => sendAndMark({ client, kind: "reminder", appointment }, mark)}
+							onPress={() => sendAndMark({ client, kind: "reminder", visits: appointments }, marks)}
 						/>
 					)}
 					{!sent && (
-						<Button kind="plain" label={t("followUps.markSent")} onPress={() => saveMark(mark)} />
+						<Button
+							kind="plain"
+							label={t("followUps.markSent")}
+							onPress={() => saveMarks(marks, "messaged")}
+						/>
 					)}
 				</>
 			}
@@ -68,7 +82,7 @@ export function SeriesEndingCard({
 }: FollowUpCardProps<"seriesEnding">): ReactNode {
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
-	const { saveMark } = useFollowUpActions();
+	const { saveMarks } = useFollowUpActions();
 	const weeks = appointment.seriesEveryWeeks ?? DEFAULT_REPEAT.everyWeeks;
 	const extendSeries = (): void =>
 		navigation.navigate("AppointmentEditor", { extendFromId: appointment.id });
@@ -84,7 +98,11 @@ export function SeriesEndingCard({
 			footer={
 				<>
 					<Button label={t("followUps.extend")} onPress={extendSeries} />
-					<Button kind="plain" label={t("followUps.letEnd")} onPress={() => saveMark(mark)} />
+					<Button
+						kind="plain"
+						label={t("followUps.letEnd")}
+						onPress={() => saveMarks([mark], "dismissed")}
+					/>
 				</>
 			}
 		/>

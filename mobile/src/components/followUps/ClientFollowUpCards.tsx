@@ -1,9 +1,7 @@
-import { lastVisitOf } from "@halfmoon/domain/appointments/lookup";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Client } from "@halfmoon/domain/records/client";
 import type { ReactNode } from "react";
 import { useLocale, useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
 import { useFollowUpActions } from "../../features/followUps/useFollowUpActions";
 import { useSendMessage } from "../../features/messages/useSendMessage";
 import { useBookNavigation } from "../../navigation/routes";
@@ -52,7 +50,10 @@ export function DebtCard({
 	return (
 		<ClientFollowUpCard client={client} description={description}>
 			<EntryButton clientId={client.id} type="debtPayment" />
-			<Button label={t("messages.message")} onPress={() => sendMessage({ client })} />
+			<Button
+				label={t("messages.message")}
+				onPress={() => sendMessage({ client, kind: "debt", amountCents: debtCents })}
+			/>
 			<EntryButton clientId={client.id} type="writeOff" kind="plain" />
 		</ClientFollowUpCard>
 	);
@@ -62,25 +63,24 @@ export function BirthdayCard({
 	item: { client, day, mark },
 }: FollowUpCardProps<"birthday">): ReactNode {
 	const { t, format } = useLocale();
-	const { appointments } = useBook();
-	const { saveMark, sendAndMark } = useFollowUpActions();
-	const sendGreeting = (): Promise<void> =>
-		sendAndMark(
-			{ client, kind: "birthday", appointment: lastVisitOf(appointments, client.id) },
-			mark,
-		);
+	const { saveMarks, sendAndMark } = useFollowUpActions();
+	const sendGreeting = (): Promise<void> => sendAndMark({ client, kind: "birthday", day }, [mark]);
 
 	return (
 		<ClientFollowUpCard client={client} description={format.fullDay(day)}>
 			<Button label={t("messages.message")} onPress={sendGreeting} />
-			<Button kind="plain" label={t("common.done")} onPress={() => saveMark(mark)} />
+			<Button
+				kind="plain"
+				label={t("common.done")}
+				onPress={() => saveMarks([mark], "dismissed")}
+			/>
 		</ClientFollowUpCard>
 	);
 }
 
 export function OverdueCard({
 	item: { client, lastVisit, usualDays, daysSince, mark },
-}: FollowUpCardProps<"overdue">): ReactNode {
+}: FollowUpCardProps<"overdue" | "lapsed">): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
 	const { snoozeFollowUp, sendAndMark } = useFollowUpActions();
@@ -92,7 +92,7 @@ export function OverdueCard({
 		>
 			<Button
 				label={t("messages.message")}
-				onPress={() => sendAndMark({ client, kind: "comeBack", appointment: lastVisit }, mark)}
+				onPress={() => sendAndMark({ client, kind: "comeBack", visits: [lastVisit] }, [mark])}
 			/>
 			<Button
 				label={t("followUps.book")}

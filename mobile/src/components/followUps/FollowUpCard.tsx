@@ -54,6 +54,7 @@ export function FollowUpCard({ item }: { item: FollowUp }): ReactNode {
 		case "birthday":
 			return <BirthdayCard item={item} />;
 		case "overdue":
+		case "lapsed":
 			return <OverdueCard item={item} />;
 		case "lowStock":
 			return <LowStockCard item={item} />;

@@ -1,6 +1,6 @@
-import type { FollowUp } from "@halfmoon/domain/followUps/followUps";
+import type { FollowUpKind, FollowUpOf } from "@halfmoon/domain/followUps/followUps";
 
 /** Props of the card for one kind of follow-up. */
-export interface FollowUpCardProps<RecordType extends FollowUp["kind"]> {
-	item: Extract<FollowUp, { kind: RecordType }>;
+export interface FollowUpCardProps<Kind extends FollowUpKind> {
+	item: FollowUpOf<Kind>;
 }

@@ -58,7 +58,7 @@ export function PromptHost({ children }: { children: ReactNode }): ReactNode {
 	const [notice, setNotice] = useState<{
 		key: number;
 		message: string;
-		action?: NoticeAction;
+		actions: NoticeAction[];
 	} | null>(null);
 
 	const prompts = useMemo((): Prompts => {
@@ -82,7 +82,7 @@ export function PromptHost({ children }: { children: ReactNode }): ReactNode {
 			confirm: async ({ label, destructive, ...question }) =>
 				(await choose({ ...question, choices: [{ value: true, label, destructive }] })) ?? false,
 			showDialog: async (question) => void (await choose({ ...question, choices: [] })),
-			notify: (message, action) => setNotice({ key: counter.next++, message, action }),
+			notify: (message, ...actions) => setNotice({ key: counter.next++, message, actions }),
 		};
 	}, []);
 
@@ -94,7 +94,7 @@ export function PromptHost({ children }: { children: ReactNode }): ReactNode {
 				<Notice
 					key={notice.key}
 					message={notice.message}
-					action={notice.action}
+					actions={notice.actions}
 					onDismiss={() => setNotice((shown) => (shown === notice ? null : shown))}
 				/>
 			)}

@@ -28,10 +28,12 @@ const SHEET_ICONS: Record<SheetType, IconName> = {
 	waitlistEntries: "hourglass-outline",
 	timeOff: "cafe-outline",
 	followUpMarks: "notifications-outline",
+	clientChannels: "chatbubble-outline",
 	owner: "settings-outline",
 };
 
 const HIDDEN_WHEN_EMPTY = [
+	"clientChannels",
 	"teamMembers",
 	"commissionRates",
 	"payouts",

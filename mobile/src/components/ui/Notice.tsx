@@ -14,18 +14,18 @@ const NOTICE_DURATION_MS = 8_000;
 
 interface NoticeProps {
 	message: string;
-	action?: NoticeAction;
+	actions: readonly NoticeAction[];
 	onDismiss(): void;
 }
 
-/** A snackbar in the inverse theme. Its action is the kit's button, which ignores a double tap. */
-export function Notice({ message, action, onDismiss }: NoticeProps): ReactNode {
+/** A snackbar in the inverse theme. Its actions are the kit's buttons, which ignore a double tap. */
+export function Notice({ message, actions, onDismiss }: NoticeProps): ReactNode {
 	const inverseScheme = useTheme().scheme === "dark" ? "light" : "dark";
 	const isSplit = useIsSplitLayout();
-	useAnnouncement(action ? `${message}. ${action.label}` : message);
+	useAnnouncement([message, ...actions.map(({ label }) => label)].join(". "));
 
-	const runAction = (): void => {
-		action?.onPress();
+	const runAction = (action: NoticeAction): void => {
+		action.onPress();
 		onDismiss();
 	};
 
@@ -41,11 +41,20 @@ export function Notice({ message, action, onDismiss }: NoticeProps): ReactNode {
 			contentStyle={styles.content}
 		>
 			<SchemeContext value={inverseScheme}>
-				<View style={layout.spread}>
+				<View style={[layout.spread, styles.row]}>
 					<Text variant="small" style={styles.message}>
 						{message}
 					</Text>
-					{action && <Button kind="plain" label={action.label} onPress={runAction} />}
+					<View style={styles.actions}>
+						{actions.map((action) => (
+							<Button
+								key={action.label}
+								kind="plain"
+								label={action.label}
+								onPress={() => runAction(action)}
+							/>
+						))}
+					</View>
 				</View>
 			</SchemeContext>
 		</Snackbar>
@@ -62,5 +71,13 @@ const styles = StyleSheet.create({
 		borderRadius: radius.card,
 	},
 	content: { justifyContent: "center", marginVertical: 0, marginRight: space.sm },
+	row: { rowGap: 0 },
+	actions: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		flexShrink: 1,
+		justifyContent: "flex-end",
+		marginLeft: "auto",
+	},
 	message: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: space.sm },
 });

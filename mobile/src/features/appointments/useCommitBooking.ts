@@ -8,6 +8,7 @@ import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBookNavigation } from "../../navigation/routes";
 import { useCommit } from "../editing/useCommit";
+import { useTellActions } from "../messages/useTellActions";
 import { describeBookingResult } from "./describeBookingResult";
 import { useBookingPrompts } from "./useBookingPrompts";
 import { useUndoSnackbar } from "./useUndoSnackbar";
@@ -15,7 +16,7 @@ import { useUndoSnackbar } from "./useUndoSnackbar";
 interface CommitBookingOptions {
 	/** Returns true if the caller displayed `planError` itself, which suppresses the dialog. */
 	showInlineError?(planError: BookingError): boolean;
-	/** The agenda's day. A single booking on it is in view, so it needs no snackbar. */
+	/** The agenda's day. A single booking on it is in view, so it needs no Show button. */
 	visibleDay?: Day;
 	/** Omits the snackbar. */
 	isSilent?: boolean;
@@ -33,6 +34,7 @@ export function useCommitBooking(): (
 	const commit = useCommit();
 	const promptForPlanError = useBookingPrompts();
 	const showUndoSnackbar = useUndoSnackbar();
+	const buildTellActions = useTellActions();
 
 	const showResult = (request: BookingRequest, inverse: Change[], visibleDay?: Day): void => {
 		const { book } = appStore.book.getState();
@@ -40,16 +42,18 @@ export function useCommitBooking(): (
 		if (!result || (result.action === "updated" && request.scope !== "thisAndLater")) return;
 
 		const message = describeBookingResult(locale, book, result);
-		if (result.action !== "booked") return showUndoSnackbar(message, result.undo);
+		const tellActions = buildTellActions(inverse);
+		if (result.action !== "booked") return showUndoSnackbar(message, result.undo, ...tellActions);
 
 		const { id, start } = result.appointment;
 		const show = { day: toLocalDate(start), appointmentId: id };
-		if (show.day === visibleDay && !request.repeat) return;
-		notify(message, {
-			label: locale.t("booking.show"),
-			onPress: () =>
-				navigation.navigate("Tabs", { screen: "Agenda", params: { show } }, { pop: true }),
-		});
+		if (show.day !== visibleDay || request.repeat) {
+			const showBooking = (): void =>
+				navigation.navigate("Tabs", { screen: "Agenda", params: { show } }, { pop: true });
+			notify(message, { label: locale.t("booking.show"), onPress: showBooking }, ...tellActions);
+		} else if (tellActions.length > 0) {
+			notify(message, ...tellActions);
+		}
 	};
 
 	return async function commitBooking(request, options = {}): Promise<boolean> {

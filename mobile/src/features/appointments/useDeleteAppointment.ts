@@ -11,6 +11,7 @@ import { usePrompts } from "../../context/PromptContext";
 import { useBook } from "../book/useBook";
 import { getClientName } from "../clients/clientName";
 import { useCommit } from "../editing/useCommit";
+import { useTellActions } from "../messages/useTellActions";
 import { useMoneyPrompts } from "./useMoneyPrompts";
 import { useUndoSnackbar } from "./useUndoSnackbar";
 
@@ -21,6 +22,7 @@ export function useDeleteAppointment(): (appointment: Appointment) => Promise<bo
 	const book = useBook();
 	const commit = useCommit();
 	const showUndoSnackbar = useUndoSnackbar();
+	const buildTellActions = useTellActions();
 	const { promptForPayment } = useMoneyPrompts();
 
 	const promptForScope = (appointment: Appointment): Promise<EditScope | null> => {
@@ -61,7 +63,8 @@ export function useDeleteAppointment(): (appointment: Appointment) => Promise<bo
 
 		const count = outcome.undo.filter(({ kind }) => kind === "appointments").length;
 		const name = getClientName(t, book, appointment.clientId);
-		if (count > 0) showUndoSnackbar(t("booking.result.deleted", { name, count }), outcome.undo);
+		const message = t("booking.result.deleted", { name, count });
+		if (count > 0) showUndoSnackbar(message, outcome.undo, ...buildTellActions(outcome.undo));
 		return true;
 	}
 

@@ -2,12 +2,16 @@ import { planUndo, type UndoError } from "@halfmoon/domain/appointments/undo";
 import type { Change } from "@halfmoon/domain/book/changes";
 import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
-import { usePrompts } from "../../context/PromptContext";
+import { type NoticeAction, usePrompts } from "../../context/PromptContext";
 import { useCommit } from "../editing/useCommit";
 import { useClashAlert } from "./useClashAlert";
 
 /** Shows `message` in a snackbar whose Undo button commits `undoChanges`. */
-export function useUndoSnackbar(): (message: string, undoChanges: readonly Change[]) => void {
+export function useUndoSnackbar(): (
+	message: string,
+	undoChanges: readonly Change[],
+	...otherActions: NoticeAction[]
+) => void {
 	const t = useText();
 	const appStore = useAppStore();
 	const commit = useCommit();
@@ -22,7 +26,7 @@ export function useUndoSnackbar(): (message: string, undoChanges: readonly Chang
 					message: t(`booking.undoErrors.${error.kind}`),
 				});
 
-	return (message, undoChanges) => {
+	return (message, undoChanges, ...otherActions) => {
 		const { book: bookAfterAction } = appStore.book.getState();
 		const undoAction = async (): Promise<void> => {
 			const outcome = await commit((book, { now }) =>
@@ -30,6 +34,6 @@ export function useUndoSnackbar(): (message: string, undoChanges: readonly Chang
 			);
 			if (outcome?.ok === false) await showUndoError(outcome.error);
 		};
-		notify(message, { label: t("common.undo"), onPress: () => void undoAction() });
+		notify(message, { label: t("common.undo"), onPress: () => void undoAction() }, ...otherActions);
 	};
 }

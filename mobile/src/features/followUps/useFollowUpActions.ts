@@ -1,38 +1,60 @@
-import { type Mark, planMark } from "@halfmoon/domain/followUps/marks";
+import { type Mark, planMarks } from "@halfmoon/domain/followUps/marks";
+import type { Reminder } from "@halfmoon/domain/followUps/reminders";
+import type { Message } from "@halfmoon/domain/messages/message";
+import type { MarkOutcome } from "@halfmoon/domain/records/followUpMark";
 import { useLocale } from "../../context/LocaleContext";
 import type { CommitOutcome } from "../../store/appStore.types";
 import { useUndoSnackbar } from "../appointments/useUndoSnackbar";
+import { useBook } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
-import { useSingleFlight } from "../editing/useSingleFlight";
-import { type Message, useSendMessage } from "../messages/useSendMessage";
+import type { QueuedMessage } from "../messages/messageQueue";
+import { useMessageQueue } from "../messages/useMessageQueue";
+import { useSendMessage } from "../messages/useSendMessage";
 
 interface FollowUpActions {
-	saveMark(mark: Mark): Promise<unknown>;
+	saveMarks(marks: readonly Mark[], outcome: MarkOutcome): Promise<CommitOutcome<never> | null>;
 	snoozeFollowUp(mark: Mark): Promise<void>;
-	/** Saves `mark` only if `message` was sent. */
-	sendAndMark(message: Message, mark: Mark): Promise<void>;
+	/** Saves `marks` only if `message` was sent. */
+	sendAndMark(message: Message, marks: readonly Mark[]): Promise<void>;
+	/** Queues those of `reminders` that are not yet sent. */
+	sendReminders(reminders: readonly Reminder[]): Promise<void>;
 }
 
 export function useFollowUpActions(): FollowUpActions {
 	const { t, format } = useLocale();
+	const { clients } = useBook();
 	const commit = useCommit();
 	const sendMessage = useSendMessage();
+	const sendMessages = useMessageQueue();
 	const showUndoSnackbar = useUndoSnackbar();
-	const runSingleFlight = useSingleFlight();
 
-	const saveMark = (mark: Mark): Promise<CommitOutcome<never> | null> =>
-		commit((book, context) => planMark(book, context, mark));
+	const saveMarks: FollowUpActions["saveMarks"] = (marks, outcome) =>
+		commit((book, context) => planMarks(book, context, marks, outcome));
 
 	const snoozeFollowUp = async (mark: Mark): Promise<void> => {
-		const outcome = await saveMark(mark);
+		const outcome = await saveMarks([mark], "dismissed");
 		if (outcome?.ok)
 			showUndoSnackbar(t("followUps.snoozed", { day: format.date(mark.until) }), outcome.undo);
 	};
 
-	const sendAndMark = (message: Message, mark: Mark): Promise<void> =>
-		runSingleFlight(async () => {
-			if (await sendMessage(message)) await saveMark(mark);
-		});
+	const attachMarks = (message: Message, marks: readonly Mark[]): QueuedMessage => ({
+		...message,
+		onSent: () => saveMarks(marks, "messaged"),
+	});
 
-	return { saveMark, snoozeFollowUp, sendAndMark };
+	const sendReminders = (reminders: readonly Reminder[]): Promise<void> =>
+		sendMessages(
+			reminders.flatMap(({ appointments, marks, sent }) => {
+				const client = clients.get(appointments[0].clientId);
+				if (sent || !client) return [];
+				return attachMarks({ client, kind: "reminder", visits: appointments }, marks);
+			}),
+		);
+
+	return {
+		saveMarks,
+		snoozeFollowUp,
+		sendAndMark: (message, marks) => sendMessage(attachMarks(message, marks)),
+		sendReminders,
+	};
 }

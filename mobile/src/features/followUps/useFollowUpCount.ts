@@ -1,4 +1,4 @@
-import { countToDo, followUpsOf } from "@halfmoon/domain/followUps/followUps";
+import { countUrgentTasks } from "@halfmoon/domain/followUps/followUps";
 import { useEffect, useState } from "react";
 import { useBook, useBookIsWhole } from "../book/useBook";
 import { useNow } from "../book/useNow";
@@ -6,7 +6,7 @@ import { useReviewCount } from "../sync/useRejectedEdits";
 
 const DEBOUNCE_MS = 300;
 
-/** The badge count on the follow-ups button. Debounced, so that it never delays a render. */
+/** The number of today's tasks in Follow-ups. Debounced, so that it never delays a render. */
 export function useFollowUpCount(): number {
 	const book = useBook();
 	const now = useNow();
@@ -15,9 +15,9 @@ export function useFollowUpCount(): number {
 
 	useEffect(() => {
 		if (!isFullyLoaded) return;
-		const timer = setTimeout(() => setCount(countToDo(followUpsOf(book, now))), DEBOUNCE_MS);
+		const timer = setTimeout(() => setCount(countUrgentTasks(book, now)), DEBOUNCE_MS);
 		return () => clearTimeout(timer);
 	}, [book, now, isFullyLoaded]);
 
-	return count + useReviewCount();
+	return useReviewCount() > 0 ? count + 1 : count;
 }

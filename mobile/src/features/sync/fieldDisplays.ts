@@ -33,7 +33,7 @@ type FieldDisplay<Value> = readonly [
 
 /** A new collection or field is a type error until it has a label and a format. */
 type FieldDisplays = {
-	[K in Exclude<RecordType, "conflicts" | "followUpMarks" | "pastHours">]: {
+	[K in Exclude<RecordType, "conflicts" | "clientChannels" | "followUpMarks" | "pastHours">]: {
 		[Field in Exclude<keyof RecordOf<K>, "id" | "createdAt" | "updatedAt">]: FieldDisplay<
 			NonNullable<RecordOf<K>[Field]>
 		>;
@@ -123,6 +123,15 @@ const formatColor: Formatter<string> = (color, { t }) => {
 	return name ? t(`business.colors.${name}`) : color;
 };
 
+const templatesDisplay: FieldDisplay<Partial<Record<MessageKind, string | null>>> = [
+	({ t }, kind) =>
+		[t("messages.templates"), kind && t(`messages.kinds.${kind as MessageKind}`)]
+			.filter(Boolean)
+			.join(" · "),
+	(templates, _context, kind) => templates[kind as MessageKind] ?? "",
+	"sync.originalWording",
+];
+
 const fieldDisplays: FieldDisplays = {
 	owner: {
 		email: ["account.email", formatText],
@@ -146,14 +155,9 @@ const fieldDisplays: FieldDisplays = {
 			},
 			"settings.usualHours",
 		],
-		templates: [
-			({ t }, kind) =>
-				[t("messages.templates"), kind && t(`messages.kinds.${kind as MessageKind}`)]
-					.filter(Boolean)
-					.join(" · "),
-			(templates, _context, kind) => templates[kind as MessageKind] ?? "",
-			"sync.originalWording",
-		],
+		templates: templatesDisplay,
+		noticeTemplates: templatesDisplay,
+		timeZone: ["settings.timeZone.title", formatText],
 	},
 	clients: {
 		name: ["common.name", formatText],

@@ -26,7 +26,11 @@ export function createExportLabels({ t, format }: Locale): ExportLabels {
 		formatPaymentMethod: (method) => translateKey(`finance.methods.${method ?? "none"}`),
 		formatEntryType: (type) => translateKey(`ledger.types.${type}`),
 		formatCategory: (category) => translateKey(`finance.categories.${category}`),
-		formatFollowUp: (kind) => translateKey(`transfer.followUps.${kind}`),
+		formatFollowUp: ({ kind, outcome }) =>
+			kind === "overdue" || kind === "birthday"
+				? translateKey(`transfer.followUps.${kind}.${outcome ?? "unknown"}`)
+				: translateKey(`transfer.followUps.${kind}`),
+		formatChannel: (channel) => translateKey(`messages.channels.${channel}`),
 		formatTheme: (theme) => t(`settings.themes.${theme}`),
 		formatWeekday: (weekday) => format.weekday(weekday, "long"),
 		formatBirthday: format.birthday,

@@ -46,4 +46,14 @@ export const settings = {
 	account: "Account",
 	businessNameHint: "It appears in your messages to clients.",
 	past: "Past",
+	timeZone: {
+		title: "Salon's time zone",
+		hint: "Messages give clients the time in this zone. The agenda follows this phone.",
+		search: "Search a city or country",
+		noMatch: "No city or country matches",
+		unknown: "This phone does not know that zone. Choose a nearby city.",
+		thisPhone: "This phone's time zone",
+		differs: "Times are this phone's. It is %{time} at the salon (%{city}).",
+		atSalon: "%{time} at the salon",
+	},
 };

@@ -49,4 +49,14 @@ export const settings: Dictionary["settings"] = {
 	account: "Cuenta",
 	businessNameHint: "Aparece en tus mensajes a clientes.",
 	past: "Pasado",
+	timeZone: {
+		title: "Zona horaria del salón",
+		hint: "Los mensajes dan a tus clientes la hora de esta zona. La agenda sigue a este teléfono.",
+		search: "Busca una ciudad o un país",
+		noMatch: "Nada coincide. Prueba con el nombre en inglés",
+		unknown: "Este teléfono no conoce esa zona. Elige una ciudad cercana.",
+		thisPhone: "Zona horaria de este teléfono",
+		differs: "Ves las horas de este teléfono. Hora del salón (%{city}): %{time}",
+		atSalon: "%{time} en el salón",
+	},
 };

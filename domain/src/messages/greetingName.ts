@@ -1,0 +1,47 @@
+import { foldText } from "../text/clean";
+
+const TITLE = /^(mr|mrs|ms|miss|mx|dr|dra|prof|rev|sr|sra|srta|senor|senora|senorita|dna|lic)\.?$/;
+// Matched with its accent, since "Dona" is a given name.
+const ACCENTED_TITLE = /^(doña|d\.?ª)$/i;
+const SUFFIX = /^(jr|sr|ii|iii|iv|m\.?d|ph\.?d|rn|esq)\.?$/;
+/** An initial, or an abbreviation such as "Mª" or "Fco.". */
+const ABBREVIATION = /^\p{L}$|^\p{L}{1,3}(\.?ª\.?|\.)$/u;
+const PARTICLE = /^(de|del|la|las|los)$/;
+const PARENTHESIZED = /\([^()]*\)/g;
+
+function splitWords(text: string): string[] {
+	return text.match(/\p{L}[\p{L}\p{M}\d.'’·\u200c-]*/gu) ?? [];
+}
+
+function isTitle(word: string): boolean {
+	return TITLE.test(foldText(word)) || ACCENTED_TITLE.test(word);
+}
+
+function isLowerCase(word: string): boolean {
+	return /^\p{Ll}/u.test(word);
+}
+
+/** The words of `name`, with "Surname, Given" reversed. A suffix or a remark after a comma is dropped. */
+function listNameWords(name: string): { words: string[]; hasSurname: boolean } {
+	const [before = [], after = []] = name.replace(PARENTHESIZED, " ").split(",").map(splitWords);
+	const [nextWord] = after;
+	const isReversed =
+		nextWord !== undefined &&
+		!after.every((word) => isTitle(word) || SUFFIX.test(foldText(word))) &&
+		(!isLowerCase(nextWord) || before.every(isLowerCase));
+	return { words: isReversed ? after : before, hasSurname: !isReversed };
+}
+
+/** The name to greet a client by, such as "Cora" for "Mrs. Cora Lind". */
+export function getGreetingName(name: string): string {
+	const { words, hasSurname } = listNameWords(name);
+	const names = words.filter((word) => !isTitle(word));
+	if (names.length === 0) return name;
+	// A single word after a title is usually a surname, which needs the title.
+	if (names.length === 1 && hasSurname) return words.join(" ");
+
+	const lastIndex = names.findIndex(
+		(word, index) => !ABBREVIATION.test(word) && !(index > 0 && PARTICLE.test(foldText(word))),
+	);
+	return (lastIndex < 0 ? names : names.slice(0, lastIndex + 1)).join(" ");
+}

@@ -1,0 +1,82 @@
+import type { Book } from "../book/book";
+import type { EditContext, Plan } from "../book/changes";
+import { planEdit } from "../book/edit";
+import { noticeKinds, type MessageKind, type Owner } from "../records/owner";
+import type { FieldErrors } from "../records/problems";
+import { foldText } from "../text/clean";
+
+/** Each blank's word in each language. A template may use either, whatever the app's language. */
+export const blankWords = {
+	name: { en: "name", es: "nombre" },
+	date: { en: "date", es: "fecha" },
+	time: { en: "time", es: "hora" },
+	services: { en: "services", es: "servicios" },
+	person: { en: "person", es: "persona" },
+	price: { en: "price", es: "precio" },
+	deposit: { en: "deposit", es: "anticipo" },
+	amount: { en: "amount", es: "importe" },
+	business: { en: "business", es: "negocio" },
+} as const;
+
+export type Blank = keyof typeof blankWords;
+
+const VISIT_BLANKS: Blank[] = ["name", "date", "time", "services", "person", "business"];
+const BOOKING_BLANKS: Blank[] = [...VISIT_BLANKS, "price", "deposit"];
+
+/** The blanks that each kind of message has a value for. */
+export const blanksByKind: Record<MessageKind, readonly Blank[]> = {
+	reminder: BOOKING_BLANKS,
+	booked: BOOKING_BLANKS,
+	moved: BOOKING_BLANKS,
+	handedOver: BOOKING_BLANKS,
+	late: BOOKING_BLANKS,
+	cancelled: VISIT_BLANKS,
+	opening: [...VISIT_BLANKS, "price"],
+	comeBack: VISIT_BLANKS,
+	birthday: ["name", "date", "business"],
+	debt: ["name", "amount", "business"],
+};
+
+const IN_BRACES = /\{[^{}]*\}/g;
+
+function findBlank(braced: string, blanks: readonly Blank[]): Blank | undefined {
+	const word = foldText(braced.slice(1, -1).trim());
+	return blanks.find((blank) => Object.values<string>(blankWords[blank]).includes(word));
+}
+
+/** Fills only `blanks`, in one pass, so that a client called "{date}" keeps her name. */
+export function fillTemplate(
+	template: string,
+	blanks: readonly Blank[],
+	values: Record<Blank, string>,
+): string {
+	return template.replace(IN_BRACES, (braced) => {
+		const blank = findBlank(braced, blanks);
+		return blank ? values[blank] : braced;
+	});
+}
+
+export function listUnknownBlanks(template: string, blanks: readonly Blank[]): string[] {
+	return (template.match(IN_BRACES) ?? []).filter((braced) => !findBlank(braced, blanks));
+}
+
+/** The owner's wording for `kind`, or null if she uses the default. */
+export function findCustomTemplate(owner: Owner, kind: MessageKind): string | null {
+	return { ...owner.templates, ...owner.noticeTemplates }[kind] ?? null;
+}
+
+/** Sets the wording of `kind` and keeps the others. A null `template` restores the default. */
+export function planTemplate(
+	book: Book,
+	context: EditContext,
+	kind: MessageKind,
+	template: string | null,
+): Plan<FieldErrors> {
+	const { owner } = book;
+	const fieldName = noticeKinds.some((each) => each === kind) ? "noticeTemplates" : "templates";
+	const fields = { [fieldName]: { ...owner[fieldName], [kind]: template } };
+	const plan = planEdit(book, context, { kind: "owner", originalRecord: owner, fields });
+	return "error" in plan
+		? { error: { template: Object.values(plan.error)[0] ?? "invalid" } }
+		: plan;
+}

@@ -1,0 +1,31 @@
+import type { ComponentProps, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../ui/Button";
+import { ListRow } from "../ui/Rows";
+
+interface SummaryRowProps extends Pick<
+	ComponentProps<typeof ListRow>,
+	"icon" | "tone" | "label" | "detail"
+> {
+	/** Adds a button, which calls `onAction` or else `onPress`. */
+	actionLabel?: string;
+	onAction?(): void;
+	onPress(): void;
+}
+
+export function SummaryRow({ actionLabel, onAction, ...row }: SummaryRowProps): ReactNode {
+	const button = actionLabel ? (
+		<Button
+			label={actionLabel}
+			accessibilityLabel={`${actionLabel}: ${row.label}`}
+			onPress={onAction ?? row.onPress}
+		/>
+	) : undefined;
+	return (
+		<View style={styles.row}>
+			<ListRow {...row} trailing={button} />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: 6 } });

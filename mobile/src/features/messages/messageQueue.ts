@@ -1,0 +1,69 @@
+import type { Message } from "@halfmoon/domain/messages/message";
+import type { Channel } from "@halfmoon/domain/records/clientChannel";
+import type { Composer } from "./useComposer";
+
+export interface QueuedMessage extends Message {
+	/** Called once the phone reports, or the owner confirms, that the message was sent. */
+	onSent?(): Promise<unknown>;
+}
+
+export interface QueueStep {
+	message: Message;
+	index: number;
+	total: number;
+	/** The previous message, if its result is unknown. Sending or skipping this one confirms it. */
+	unconfirmed?: Message;
+}
+
+export type StepAnswer = Channel | "skip" | "back";
+
+export interface QueueDependencies extends Composer {
+	getChannel(message: Message): { channel: Channel; isRemembered: boolean };
+	/** Resolves to null if the owner stops the queue. */
+	promptForStep(step: QueueStep): Promise<StepAnswer | null>;
+}
+
+interface Attempt {
+	message: QueuedMessage;
+	channel: Channel;
+}
+
+/** Opens the first of `messages` at once, and each later one after a single prompt. */
+export async function runMessageQueue(
+	messages: readonly QueuedMessage[],
+	{ compose, confirmSent, rememberChannel, getChannel, promptForStep }: QueueDependencies,
+): Promise<void> {
+	const recordSent = async ({ message, channel }: Attempt): Promise<void> => {
+		await message.onSent?.();
+		await rememberChannel(message, channel);
+	};
+	const total = messages.length;
+	let index = 0;
+	let hasComposed = false;
+	let unconfirmed: Attempt | undefined;
+
+	for (let message = messages[0]; message; message = messages[index]) {
+		const preferred = getChannel(message);
+		const answer = hasComposed
+			? await promptForStep({ message, index, total, unconfirmed: unconfirmed?.message })
+			: preferred.channel;
+		if (!answer) break;
+		if (unconfirmed && answer !== "back") await recordSent(unconfirmed);
+		unconfirmed = undefined;
+		if (answer === "back" || answer === "skip") {
+			index += answer === "back" ? -1 : 1;
+			continue;
+		}
+
+		const attempt = { message, channel: answer };
+		const result = await compose(message, answer);
+		hasComposed = true;
+		if (result === "sent") await recordSent(attempt);
+		if (result === "unknown") unconfirmed = attempt;
+		if (result === "sent" || result === "unknown") index++;
+		// Otherwise the prompt follows a cancellation, to offer the other channel or the next message.
+		if (result === "cancelled" && total === 1 && preferred.isRemembered) break;
+	}
+
+	if (unconfirmed?.message.onSent && (await confirmSent())) await recordSent(unconfirmed);
+}

@@ -1,0 +1,32 @@
+import { type MessageChoice, MessageDialog } from "../../components/messages/MessageDialog";
+import { usePrompts } from "../../context/PromptContext";
+import { useBook } from "../book/useBook";
+import { useSingleFlight } from "../editing/useSingleFlight";
+import type { QueuedMessage } from "./messageQueue";
+import { useComposer } from "./useComposer";
+
+/** Previews `message`, lets the owner pick a channel or one of `alternatives`, and opens the composer. */
+export function useSendMessage(): (
+	message: QueuedMessage,
+	...alternatives: QueuedMessage[]
+) => Promise<void> {
+	const book = useBook();
+	const { open } = usePrompts();
+	const { compose, confirmSent, rememberChannel } = useComposer();
+	const runSingleFlight = useSingleFlight();
+
+	const sendChoice = async ({ message, channel }: MessageChoice): Promise<void> => {
+		const result = await compose(message, channel);
+		if (result !== "sent" && result !== "unknown") return;
+		await rememberChannel(message, channel);
+		if (message.onSent && (result === "sent" || (await confirmSent()))) await message.onSent();
+	};
+
+	return (...messages) =>
+		runSingleFlight(async () => {
+			const choice = await open<MessageChoice>((answer) => (
+				<MessageDialog book={book} messages={messages} onAnswer={answer} />
+			));
+			if (choice) await sendChoice(choice);
+		});
+}
