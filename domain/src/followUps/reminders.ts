@@ -19,7 +19,7 @@ export interface Reminder {
 	sent: boolean;
 }
 
-function buildMark({ id, clientId, start }: Appointment): Mark {
+export function buildReminderMark({ id, clientId, start }: Appointment): Mark {
 	return { kind: "reminder", subjectId: id, clientId, occasion: start, until: toLocalDate(start) };
 }
 
@@ -43,7 +43,7 @@ export function listReminders(book: Book, today: Day): Reminder[] {
 		return `${toSalonTime(book.owner, start).day}/${recipientId}`;
 	});
 	return [...groups.values()].map((appointments) => {
-		const marks = appointments.map(buildMark);
+		const marks = appointments.map(buildReminderMark);
 		const sent = marks.every((mark) => isMarked(book, mark, today));
 		return { kind: "reminder", appointments, marks, sent };
 	});

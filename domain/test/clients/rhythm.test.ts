@@ -1,5 +1,5 @@
 import { shiftDay } from "../../src/calendar/days";
-import { likelyClients, overdueClients } from "../../src/clients/rhythm";
+import { isLapsed, likelyClients, listLateClients } from "../../src/clients/rhythm";
 import { buildBook, buildClient } from "../builders";
 import { buildAppointmentAt, buildVisit } from "../helpers";
 
@@ -9,10 +9,10 @@ const ana = buildClient();
 const buildVisits = (client, daysAgo) =>
 	daysAgo.map((days) => buildVisit(`${shiftDay(TODAY, -days)}T10:00`, { clientId: client.id }));
 const listOverdue = (daysAgo, others = []) =>
-	overdueClients(
+	listLateClients(
 		buildBook({ clients: [ana], appointments: [...buildVisits(ana, daysAgo), ...others] }),
 		TODAY,
-	);
+	).filter((rhythm) => !isLapsed(rhythm));
 
 test.each([
 	["a fortnightly client after three weeks", [49, 35, 21], 14],
@@ -49,7 +49,7 @@ test.each([
 
 test("a deleted client is not overdue", () => {
 	expect(
-		overdueClients(buildBook({ appointments: buildVisits(ana, [49, 35, 21]) }), TODAY),
+		listLateClients(buildBook({ appointments: buildVisits(ana, [49, 35, 21]) }), TODAY),
 	).toEqual([]);
 });
 

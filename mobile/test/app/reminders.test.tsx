@@ -14,8 +14,7 @@ async function sendReminder(composerResult) {
 	sendSMSAsync.mockResolvedValue({ result: composerResult });
 	await launchSignedIn({ clients: [client], appointments: [appointment] });
 	await pressButton(/^Follow-ups/);
-	await pressButton("Remind");
-	await pressButton("Text message");
+	await pressButton("Send: 1 reminder");
 }
 
 test("a reminder that iOS reports as sent is marked with no question", async () => {
@@ -23,7 +22,7 @@ test("a reminder that iOS reports as sent is marked with no question", async () 
 
 	expect(sendSMSAsync).toHaveBeenCalledWith("+12025550100", expect.stringMatching(/^Hi Ana, /));
 	expect(queryHeading("Did you send it?")).toBeNull();
-	expect(screen.getByText("Sent")).toBeVisible();
+	expect(screen.getByText("Reminders sent")).toBeVisible();
 });
 
 test("after Android's unknown result, the reminder is marked once the owner confirms", async () => {
@@ -31,13 +30,13 @@ test("after Android's unknown result, the reminder is marked once the owner conf
 	expect(queryHeading("Did you send it?")).toBeVisible();
 	await pressButton("Yes, it's sent");
 
-	expect(screen.getByText("Sent")).toBeVisible();
+	expect(screen.getByText("Reminders sent")).toBeVisible();
 });
 
 test("after Android's unknown result, Not yet leaves the reminder unmarked", async () => {
 	await sendReminder("unknown");
 	await pressButton("Not yet");
 
-	expect(screen.queryByText("Sent")).toBeNull();
-	expect(queryButton("Remind")).toBeVisible();
+	expect(screen.queryByText("Reminders sent")).toBeNull();
+	expect(queryButton("Send: 1 reminder")).toBeVisible();
 });

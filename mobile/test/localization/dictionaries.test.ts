@@ -1,4 +1,4 @@
-import { blanks, fillTemplate, unknownBlanks } from "@halfmoon/domain/followUps/templates";
+import { blanksByKind, fillTemplate, listUnknownBlanks } from "@halfmoon/domain/messages/templates";
 import { messageKinds } from "@halfmoon/domain/records/owner";
 import { problemKeys } from "@halfmoon/domain/records/problems";
 import { en } from "../../src/localization/en";
@@ -32,11 +32,14 @@ test("every validation problem has a text", () => {
 test.each(messageKinds)(
 	"the default %s message has the same known blanks in both languages",
 	(kind) => {
+		const blanks = blanksByKind[kind];
 		const markers = Object.fromEntries(blanks.map((blank) => [blank, `<${blank}>`]));
 		const listBlanks = ({ messages }) =>
-			listMatches(fillTemplate(messages.defaults[kind], markers), /<\w+>/g);
+			listMatches(fillTemplate(messages.defaults[kind], blanks, markers), /<\w+>/g);
 		expect(listBlanks(es)).toEqual(listBlanks(en));
-		expect(unknownBlanks(en.messages.defaults[kind] + es.messages.defaults[kind])).toEqual([]);
+		expect(
+			listUnknownBlanks(en.messages.defaults[kind] + es.messages.defaults[kind], blanks),
+		).toEqual([]);
 	},
 );
 

@@ -184,6 +184,18 @@ test("a sent reminder names the client of its appointment", () => {
 	});
 });
 
+test.each([
+	["birthday", "messaged", "Birthday greeting sent"],
+	["birthday", "dismissed", "Birthday dismissed"],
+	["birthday", null, "Birthday greeted or dismissed"],
+	["overdue", "messaged", "Overdue client messaged"],
+	["overdue", "dismissed", "Overdue client snoozed"],
+])("a %s mark with the outcome %s reads %j", (kind, outcome, expected) => {
+	expect(exportRecord("followUpMarks", buildFollowUpMark({ kind, outcome }))["Follow-up"]).toBe(
+		expected,
+	);
+});
+
 test("settings include the working hours of each weekday", () => {
 	const weekHours = ["closed", null, null, null, null, null, { start: "10:00", end: "14:00" }];
 	expect(exportRows({ owner: buildOwner({ weekHours }) }, "owner")).toMatchObject([

@@ -1,0 +1,71 @@
+import { runMessageQueue } from "../../src/features/messages/messageQueue";
+
+/** Runs a queue to `names` with scripted composer results and prompt answers. */
+async function runQueue(names, { results, answers = [], isConfirmed = true, isRemembered = true }) {
+	const [composed, sent, prompted] = [[], [], []];
+	await runMessageQueue(
+		names.map((name) => ({ client: { name }, onSent: async () => sent.push(name) })),
+		{
+			getChannel: () => ({ channel: "sms", isRemembered }),
+			compose: async ({ client }) => results[composed.push(client.name) - 1],
+			promptForStep: async ({ message }) => answers[prompted.push(message.client.name) - 1] ?? null,
+			confirmSent: async () => isConfirmed,
+			rememberChannel: async () => {},
+		},
+	);
+	return { composed, sent, prompted };
+}
+
+test("only messages after the first are prompted for", async () => {
+	expect(
+		await runQueue(["Ana", "Bea"], { results: ["sent", "sent"], answers: ["sms"] }),
+	).toMatchObject({ prompted: ["Bea"], sent: ["Ana", "Bea"] });
+});
+
+test("a cancelled message is prompted for again", async () => {
+	expect(await runQueue(["Ana", "Bea"], { results: ["cancelled"] })).toMatchObject({
+		prompted: ["Ana"],
+		sent: [],
+	});
+});
+
+test.each([
+	[true, []],
+	[false, ["Ana"]],
+])(
+	"cancelling a single message with isRemembered %s prompts for %j",
+	async (isRemembered, prompted) => {
+		expect(await runQueue(["Ana"], { results: ["cancelled"], isRemembered })).toMatchObject({
+			prompted,
+		});
+	},
+);
+
+test("a skipped message is not recorded as sent", async () => {
+	const { sent } = await runQueue(["Ana", "Bea", "Cora"], {
+		results: ["sent", "sent"],
+		answers: ["skip", "sms"],
+	});
+	expect(sent).toEqual(["Ana", "Cora"]);
+});
+
+describe("after an unknown result", () => {
+	const script = { results: ["unknown", "unknown"], isConfirmed: false };
+
+	test("continuing records only the previous message", async () => {
+		expect((await runQueue(["Ana", "Bea"], { ...script, answers: ["sms"] })).sent).toEqual(["Ana"]);
+	});
+
+	test("going back composes it again without recording it", async () => {
+		expect(await runQueue(["Ana", "Bea"], { ...script, answers: ["back", "sms"] })).toMatchObject({
+			composed: ["Ana", "Ana"],
+			sent: [],
+		});
+	});
+
+	test("stopping records it once the owner confirms", async () => {
+		expect((await runQueue(["Ana", "Bea"], { ...script, isConfirmed: true })).sent).toEqual([
+			"Ana",
+		]);
+	});
+});
