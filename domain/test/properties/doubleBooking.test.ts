@@ -7,6 +7,8 @@ import { applyChanges, inverseOf, put } from "../../src/book/changes";
 import { groupBy } from "../../src/book/groupBy";
 import { instantAt, sameTimeInDays, shiftDay } from "../../src/calendar/days";
 import { shiftInstant } from "../../src/calendar/interval";
+import { findTimes } from "../../src/openings/findTimes";
+import { createCandidateRequest, listOpenings } from "../../src/openings/openings";
 import { getMemberId, OWNER_MEMBER_ID } from "../../src/records/teamMember";
 import { validateRecord } from "../../src/records/validate";
 import { planRepricing } from "../../src/services/services";
@@ -19,6 +21,7 @@ import {
 	buildService,
 	buildTeamMember,
 	buildTimeOff,
+	buildWaitlistEntry,
 } from "../builders";
 import { listAppointments, TIME_ZONES } from "../helpers";
 import { anyStatus, generateInteger } from "./arbitraries";
@@ -73,6 +76,24 @@ const planCreation = (step, repeat?) =>
 const planUpdate = (step, request) =>
 	planWithAnswers(step, { originalRecord: step.target, ...request });
 
+const buildStepEntry = ({ context, memberId, services: stepServices, start }, fields = {}) =>
+	buildWaitlistEntry({
+		id: context.newId(),
+		clientId: client.id,
+		serviceIds: stepServices.map(({ id }) => id),
+		memberId,
+		firstDay: start.slice(0, 10),
+		lastDay: start.slice(0, 10),
+		...fields,
+	});
+
+/** An offered time must be accepted without a clash or a question. */
+function planOfferedTime({ book, context }, request) {
+	const plan = planBooking(book, context, request);
+	expect(plan.error).toBeUndefined();
+	return plan;
+}
+
 const ACTIONS = {
 	create: (step) => planCreation(step),
 	createSeries: (step) => planCreation(step, { everyWeeks: step.weeks, months: 1 }),
@@ -103,6 +124,24 @@ const ACTIONS = {
 	changeStatus: (step) => planUpdate(step, { status: step.status }),
 	restore: (step) => planUpdate(step, { status: "scheduled" }),
 	delete: ({ book, target, scope }) => planDeletion(book, target.id, scope),
+	bookFoundTime(step) {
+		const lines = step.services.map(buildLine);
+		const times = findTimes(step.book, { ...buildStepEntry(step), lines }, NOW)[0]?.times;
+		if (!times) return [];
+		const { start, memberId } = times[step.index % times.length];
+		const fields = { clientId: client.id, start, memberId, services: lines };
+		return planOfferedTime(step, { fields, clientOverlapAgreed: true });
+	},
+	addToWaitlist: (step) => [put("waitlistEntries", buildStepEntry(step))],
+	requestSoonerTime: (step) => [
+		put("waitlistEntries", buildStepEntry(step, { appointmentId: step.target.id })),
+	],
+	bookFromWaitlist(step) {
+		const candidates = listOpenings(step.book, NOW).flatMap((opening) => opening.candidates);
+		const candidate = candidates[step.index % candidates.length];
+		if (!candidate) return [];
+		return planOfferedTime(step, createCandidateRequest(candidate, step.context.newId));
+	},
 	reprice({ book, services: [service], priceCents }) {
 		const change = put("services", { ...service, priceCents });
 		return [change, ...planRepricing(applyChanges(book, [change]), service.id, NOW)];

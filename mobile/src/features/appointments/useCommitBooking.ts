@@ -39,11 +39,15 @@ export function useCommitBooking(): (
 	const showResult = (request: BookingRequest, inverse: Change[], visibleDay?: Day): void => {
 		const { book } = appStore.book.getState();
 		const result = book && summarizeBooking(book, request, inverse);
-		if (!result || (result.action === "updated" && request.scope !== "thisAndLater")) return;
+		if (!result) return;
+		const endsWaitlistEntry = result.undo.some(({ kind }) => kind === "waitlistEntries");
+		if (result.action === "updated" && request.scope !== "thisAndLater" && !endsWaitlistEntry)
+			return;
 
 		const message = describeBookingResult(locale, book, result);
 		const tellActions = buildTellActions(inverse);
-		if (result.action !== "booked") return showUndoSnackbar(message, result.undo, ...tellActions);
+		if (result.action !== "booked" || endsWaitlistEntry)
+			return showUndoSnackbar(message, result.undo, ...tellActions);
 
 		const { id, start } = result.appointment;
 		const show = { day: toLocalDate(start), appointmentId: id };

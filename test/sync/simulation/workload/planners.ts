@@ -22,6 +22,7 @@ import { listMembers } from "@halfmoon/domain/team/members";
 import { LEDGER_SUPPLY } from "./initialRecords";
 import { buildHours } from "./recordEdits";
 import { paymentPlanners, pickMoneyAnswers } from "./paymentPlanners";
+import { waitlistPlanners } from "./waitlistPlanners";
 
 /** In months both near and far, past and future. */
 const BOOKING_DAYS = ["2026-03-02", "2026-12-31", "2027-01-07", "2027-01-11", "2027-09-14"];
@@ -61,6 +62,7 @@ function createAppointmentPlanner(buildRequest) {
 /** The app's own actions. Each takes `(user, book, context)` and returns a plan. */
 export const planners = {
 	...paymentPlanners,
+	...waitlistPlanners,
 
 	bookAppointment: planNewBooking,
 

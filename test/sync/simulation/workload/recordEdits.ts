@@ -36,6 +36,7 @@ const FIELD_EDITS = {
 	appointments: (serial) => [{ notes: `Note ${serial}` }, { tipCents: serial }],
 	supplies: (serial) => [{ name: `Supply ${serial}` }, { lowStockThreshold: serial }],
 	timeOff: (serial) => [{ label: `Break ${serial}` }],
+	waitlistEntries: (serial) => [{ startTime: clockTimeAt(serial) }],
 	followUpMarks: (serial) => [{ occasion: `Visit ${serial}` }],
 	expenses: (serial) => [{ note: `Expense ${serial}` }, { amountCents: serial }],
 	teamMembers: (serial) => [{ name: `Member ${serial}` }, { hours: buildHours(serial) }],
