@@ -66,6 +66,7 @@ export function createTimeOff(random: Random, firstDay: Day, today: Day): TimeOf
 		id: random.id(),
 		memberId: null,
 		...timeOff,
+		createdAt: updatedAt,
 		updatedAt,
 	}));
 }

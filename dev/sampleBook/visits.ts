@@ -41,6 +41,7 @@ export function bookVisit(
 		tipCents: null,
 		tipMethod: null,
 		feeCents: null,
+		agreedTimeOffIds: null,
 		depositMonth: null,
 		visitNote: null,
 		completedAt: null,

@@ -35,6 +35,7 @@ const optionalFields = {
 		tipCents: 500,
 		tipMethod: "cash",
 		feeCents: 0,
+		agreedTimeOffIds: [randomUUID()],
 		depositMonth: "2026-12",
 		visitNote: "Shorter next time",
 		completedAt: "2027-01-07T12:00:00.123Z",

@@ -9,6 +9,7 @@ import {
 	type PaymentQuestion,
 } from "../payments/appointmentMoney";
 import type { PaymentOutcome } from "../payments/paymentReversal";
+import { recordTimeOffAgreements } from "../rescheduling/timeOffAgreement";
 import { getMember } from "../team/members";
 import { buildBookingEdit, type BookingEdit } from "./bookingEdit";
 import type { BookingError, BookingRequest } from "./bookingRequest";
@@ -114,7 +115,7 @@ export function planBooking(
 	const plan = planAppointments(booking);
 	if ("error" in plan) return plan;
 
-	const changes = [...edit.clientChanges, ...plan];
+	const changes = [...edit.clientChanges, ...recordTimeOffAgreements(book, plan)];
 	const error = findIntegrityError(book, changes, context.now);
 	if (error) return { error };
 

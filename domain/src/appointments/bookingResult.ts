@@ -32,6 +32,8 @@ const STATUS_FIELDS = findFieldGroups("appointments", [
 	"tipCents",
 ]).flat();
 
+const MOVE_FIELDS = ["start", "memberId", "agreedTimeOffIds", "completedAt", "occurredAt"];
+
 function getAction({ originalRecord, status, repeat, fields }: BookingRequest): BookingAction {
 	if (status) return status;
 	if (!originalRecord || repeat) return "booked";
@@ -46,7 +48,7 @@ function getActionUndo(
 ): readonly Change[] {
 	if (action === "booked" || action === "updated") return inverse;
 	if (action === "moved" || action === "handedOver")
-		return restrictUndo(afterAction, inverse, ["start", "memberId", "completedAt", "occurredAt"]);
+		return restrictUndo(afterAction, inverse, MOVE_FIELDS);
 	return [
 		...restrictUndo(
 			afterAction,

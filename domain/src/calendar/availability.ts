@@ -1,14 +1,11 @@
-import { allScheduled, type Slot } from "../appointments/lookup";
-import type { Book } from "../book/book";
-import type { Appointment } from "../records/appointment";
+import type { Slot } from "../appointments/lookup";
 import type { OpenHours } from "../records/owner";
-import { getMemberId } from "../records/teamMember";
 import type { TimeOff } from "../records/timeOff";
 import { listMembers } from "../team/members";
 import { endMinutesOf, minutesOf } from "./clock";
 import { toLocalDate, daysBetween, daysFrom, instantAt, weekdayOf, type Day } from "./days";
 import { minutesIn, overlaps, type Interval } from "./interval";
-import { appliesToMember, getCalendar, type Calendar, type CalendarSource } from "./memberCalendar";
+import { getCalendar, type Calendar, type CalendarSource } from "./memberCalendar";
 
 export type TimeOffSpan = Interval & { timeOff: TimeOff };
 
@@ -34,7 +31,7 @@ export function timeOffOn(all: readonly TimeOff[], day: Day): TimeOffSpan[] {
 }
 
 /** The time off that overlaps `span`, longest first, so that lunch never hides a day away. */
-function listTimeOffDuring(all: readonly TimeOff[], span: Interval): TimeOff[] {
+export function listTimeOffDuring(all: readonly TimeOff[], span: Interval): TimeOff[] {
 	const firstDay = toLocalDate(span.start);
 	return daysFrom(firstDay, daysBetween(firstDay, toLocalDate(span.end)) + 1)
 		.flatMap((day) => timeOffOn(all, day))
@@ -93,16 +90,4 @@ export function listHoursConflicts(book: CalendarSource, slot: Slot): HoursConfl
 
 export function hoursConflict(book: CalendarSource, slot: Slot): HoursConflict | null {
 	return listHoursConflicts(book, slot)[0] ?? null;
-}
-
-/** The scheduled appointments that fall in this time off. */
-export function coveredBy(
-	timeOff: TimeOff,
-	{ appointments }: Pick<Book, "appointments">,
-): Appointment[] {
-	return allScheduled(appointments).filter(
-		(appointment) =>
-			appliesToMember(timeOff, getMemberId(appointment)) &&
-			listTimeOffDuring([timeOff], appointment).length > 0,
-	);
 }

@@ -110,6 +110,7 @@ function planBookingAtOtherTime({ now, newId }: EditContext, entry: ConflictEntr
 		notes: moved.notes,
 		seriesId: moved.seriesId,
 		seriesEveryWeeks: moved.seriesEveryWeeks,
+		agreedTimeOffIds: moved.agreedTimeOffIds,
 		status: "scheduled",
 		paymentMethod: null,
 		paymentParts: null,

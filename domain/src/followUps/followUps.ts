@@ -11,16 +11,19 @@ import { listDebtors, type Debtor } from "../payments/accounts";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
 import type { Supply } from "../records/supply";
+import { listCoveredAppointments } from "../rescheduling/coveredAppointments";
 import { isLow, computeStock } from "../supplies/stock";
 import { sortedByName } from "../text/order";
 import { isMarked, type Mark } from "./marks";
 import { listReminders, type Reminder } from "./reminders";
 
 const SNOOZE_DAYS = { overdue: 14, lapsed: 90 };
+const COVERED_NOTICE_DAYS = 7;
 const SERIES_NOTICE_DAYS = 28;
 
 export type FollowUp =
 	| ({ kind: "clash" } & Clash)
+	| { kind: "covered"; appointment: Appointment }
 	| Reminder
 	| { kind: "unfinished"; appointment: Appointment }
 	| ({ kind: "debt" } & Debtor)
@@ -41,6 +44,16 @@ function listClashes(book: Book): FollowUp[] {
 				isScheduled(appointment) || isScheduled(conflictingAppointment),
 		)
 		.map((clash) => ({ kind: "clash", ...clash }));
+}
+
+/** Appointments in time off are one task, which is urgent once the first of them is near. */
+function listCovered(book: Book, now: Instant, priority: "urgent" | "deferrable"): FollowUp[] {
+	const today = toLocalDate(now);
+	const covered = listCoveredAppointments(book, today);
+	const noticeEnd = instantAt(shiftDay(today, COVERED_NOTICE_DAYS + 1), 0);
+	const actualPriority = covered.some(({ start }) => start < noticeEnd) ? "urgent" : "deferrable";
+	if (actualPriority !== priority) return [];
+	return covered.map((appointment) => ({ kind: "covered", appointment }));
 }
 
 function listUnfinished(book: Book, now: Instant): FollowUp[] {
@@ -112,6 +125,7 @@ function listAbsentClients(book: Book, today: Day): FollowUp[] {
 export function listUrgentFollowUps(book: Book, now: Instant): FollowUp[] {
 	return [
 		...listClashes(book),
+		...listCovered(book, now, "urgent"),
 		...listReminders(book, toLocalDate(now)),
 		...listUnfinished(book, now),
 	];
@@ -121,6 +135,7 @@ export function listUrgentFollowUps(book: Book, now: Instant): FollowUp[] {
 export function listDeferrableFollowUps(book: Book, now: Instant): FollowUp[] {
 	const today = toLocalDate(now);
 	const all: FollowUp[] = [
+		...listCovered(book, now, "deferrable"),
 		...listDebtors(book).map((debtor) => ({ kind: "debt" as const, ...debtor })),
 		...listAbsentClients(book, today),
 		...listBirthdays(book, today),

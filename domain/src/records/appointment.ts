@@ -45,6 +45,10 @@ export const appointmentSchema = z
 		services: appointmentServicesSchema,
 		seriesId: field.orNull(field.id),
 		seriesEveryWeeks: field.orNull(repeatWeeksSchema),
+		/** The time off that the owner knowingly booked or kept it in. */
+		agreedTimeOffIds: field.orNull(
+			z.array(field.id).check(z.maxLength(limits.timeOffPerAppointment)),
+		),
 		/** Pays what `paymentParts` leave of the bill. */
 		paymentMethod: field.orNull(z.enum(paymentMethods)),
 		paymentParts: field.orNull(z.array(paymentPartSchema).check(z.maxLength(limits.paymentParts))),

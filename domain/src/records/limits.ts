@@ -15,6 +15,7 @@ export const limits = {
 	/** For sums that are not the price of a service. Thousands of them still add up exactly. */
 	maxAmountCents: 1_000_000_000_000,
 	paymentParts: 10,
+	timeOffPerAppointment: 50,
 	/** The owner counts unless her calendar is hidden. */
 	activeMembers: 20,
 	servicesPerMember: 1_000,

@@ -19,6 +19,8 @@ export const timeOffSchema = z
 		weekdays: field.orNull(
 			z.array(field.wholeNumber(0, 6, "invalid")).check(field.filled, z.maxLength(7)),
 		),
+		/** Null if version 1.0 stored it. */
+		createdAt: field.orNull(field.instant),
 		updatedAt: field.instant,
 	})
 	.check(

@@ -31,6 +31,7 @@ import { ProductSaleEditorScreen } from "../screens/ProductSaleEditorScreen";
 import { RefundEditorScreen } from "../screens/RefundEditorScreen";
 import { ReportsScreen } from "../screens/ReportsScreen";
 import { RestockScreen } from "../screens/RestockScreen";
+import { RunningLateScreen } from "../screens/RunningLateScreen";
 import { SalesScreen } from "../screens/SalesScreen";
 import { SalonShareScreen } from "../screens/SalonShareScreen";
 import { ServiceEditorScreen } from "../screens/ServiceEditorScreen";
@@ -95,6 +96,7 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="WorkingHours" getComponent={() => WorkingHoursScreen} />
 					<Stack.Screen name="TimeOff" getComponent={() => TimeOffScreen} />
 					<Stack.Screen name="TimeOffEditor" getComponent={() => TimeOffEditorScreen} />
+					<Stack.Screen name="RunningLate" getComponent={() => RunningLateScreen} />
 					<Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
 					<Stack.Screen name="TimeZone" getComponent={() => TimeZoneScreen} />
 					<Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />

@@ -54,7 +54,7 @@ export type BookRoutes = {
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	AppointmentEditor: AppointmentEditorParams;
 	FollowUps: undefined;
-	FollowUpList: { kind: FollowUpKind };
+	FollowUpList: { kind: FollowUpKind; timeOffId?: string };
 	ClientDetail: { id: string };
 	ClientEditor: EditorParams & { query?: string };
 	ClientAccount: { id: string };
@@ -82,7 +82,10 @@ export type BookRoutes = {
 	BusinessName: undefined;
 	WorkingHours: { memberId: string } | undefined;
 	TimeOff: { memberId: string } | undefined;
-	TimeOffEditor: EditorParams & { memberId?: string };
+	/** With `day`, the editor opens as Block time. */
+	TimeOffEditor: EditorParams & { memberId?: string; day?: Day };
+	/** Without `appointmentId`, the delay starts with the current appointment of `memberId`. */
+	RunningLate: { appointmentId?: string; memberId?: string };
 	Currency: undefined;
 	TimeZone: undefined;
 	Templates: undefined;

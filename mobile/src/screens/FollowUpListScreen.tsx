@@ -1,6 +1,7 @@
 import { isPending, listFollowUps, type FollowUpKind } from "@halfmoon/domain/followUps/followUps";
 import { useMemo, type ReactNode } from "react";
 import { FollowUpCard } from "../components/followUps/FollowUpCard";
+import { CoveredList } from "../components/rescheduling/CoveredList";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";
@@ -40,11 +41,11 @@ function FollowUpList({ kind }: { kind: FollowUpKind }): ReactNode {
 
 export function FollowUpListScreen({ route }: BookScreenProps<"FollowUpList">): ReactNode {
 	const t = useText();
-	const { kind } = route.params;
+	const { kind, timeOffId } = route.params;
 	return (
 		<StackScreen title={t(`followUps.sections.${kind}`)}>
 			<HydrationGate>
-				<FollowUpList kind={kind} />
+				{kind === "covered" ? <CoveredList timeOffId={timeOffId} /> : <FollowUpList kind={kind} />}
 			</HydrationGate>
 		</StackScreen>
 	);

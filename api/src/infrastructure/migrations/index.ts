@@ -9,6 +9,7 @@ import { expenseParts } from "./008-expense-parts";
 import { team } from "./009-team";
 import { messages } from "./010-messages";
 import { waitlist } from "./011-waitlist";
+import { timeOffAgreements } from "./012-time-off-agreements";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
@@ -24,4 +25,5 @@ export const migrations: Migration[] = [
 	team,
 	messages,
 	waitlist,
+	timeOffAgreements,
 ];

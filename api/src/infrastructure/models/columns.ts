@@ -64,6 +64,7 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		services: JSONB,
 		seriesId: UUID,
 		seriesEveryWeeks: INTEGER,
+		agreedTimeOffIds: JSONB,
 		paymentMethod: TEXT,
 		paymentParts: JSONB,
 		paysLater: BOOLEAN,
@@ -103,6 +104,7 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		startTime: TEXT,
 		endTime: TEXT,
 		weekdays: JSONB,
+		createdAt: DATE,
 	},
 	followUpMarks: {
 		kind: TEXT,

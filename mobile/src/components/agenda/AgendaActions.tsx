@@ -21,22 +21,28 @@ const FollowUpsButton = memo(function FollowUpsButton(): ReactNode {
 	);
 });
 
-function MoreButton({ day }: { day: Day }): ReactNode {
+function MoreButton({ day, memberId }: { day: Day; memberId?: string }): ReactNode {
 	const { t, format } = useLocale();
 	const { choose } = usePrompts();
 	const navigation = useBookNavigation();
 
 	const showMenu = async (): Promise<void> => {
-		const screen = await choose<"CloseOut" | "TimeOff" | "WorkingHours">({
+		const screen = await choose<
+			"RunningLate" | "TimeOffEditor" | "CloseOut" | "TimeOff" | "WorkingHours"
+		>({
 			title: format.dayTitle(day),
 			dismissLabel: t("agenda.dismiss"),
 			choices: [
+				{ value: "RunningLate", label: t("rescheduling.late.title") },
+				{ value: "TimeOffEditor", label: t("rescheduling.block.title") },
 				{ value: "CloseOut", label: t("finance.closeOut") },
 				{ value: "TimeOff", label: t("settings.timeOff") },
 				{ value: "WorkingHours", label: t("settings.workingHours") },
 			],
 		});
 		if (screen === "CloseOut") navigation.navigate(screen, { day });
+		else if (screen === "RunningLate") navigation.navigate(screen, { memberId });
+		else if (screen === "TimeOffEditor") navigation.navigate(screen, { day, memberId });
 		else if (screen) navigation.navigate(screen);
 	};
 
@@ -52,12 +58,15 @@ function MoreButton({ day }: { day: Day }): ReactNode {
 interface AgendaActionsProps {
 	today: Day;
 	selectedDay: Day;
+	/** The person whose calendar is shown alone. */
+	memberId?: string;
 	onSelectDay(day: Day): void;
 }
 
 export const AgendaActions = memo(function AgendaActions({
 	today,
 	selectedDay,
+	memberId,
 	onSelectDay,
 }: AgendaActionsProps): ReactNode {
 	const t = useText();
@@ -69,7 +78,7 @@ export const AgendaActions = memo(function AgendaActions({
 				onPress={() => onSelectDay(today)}
 			/>
 			<FollowUpsButton />
-			<MoreButton day={selectedDay} />
+			<MoreButton day={selectedDay} memberId={memberId} />
 		</View>
 	);
 });

@@ -148,6 +148,7 @@ export function AgendaHeader({
 				<PeriodTitle period={period} isCompact={width < FULL_TITLE_MIN_WIDTH} />
 				{isSingleRow && <View style={styles.inlineSwitcher}>{switcher}</View>}
 				<AgendaActions
+					memberId={period.memberId ?? undefined}
 					today={period.today}
 					selectedDay={period.selectedDay}
 					onSelectDay={period.selectDay}

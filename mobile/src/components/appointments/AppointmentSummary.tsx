@@ -1,6 +1,7 @@
 import { isCompleted } from "@halfmoon/domain/appointments/lookup";
 import { nextStatuses } from "@halfmoon/domain/appointments/status";
 import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
+import { canDelay } from "@halfmoon/domain/rescheduling/delay";
 import { type ReactNode, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
@@ -9,7 +10,9 @@ import { useAppointmentEditor } from "../../features/appointments/useAppointment
 import { useClientSelection } from "../../features/appointments/useClientSelection";
 import { useDeleteAppointment } from "../../features/appointments/useDeleteAppointment";
 import { useBook } from "../../features/book/useBook";
+import { useNow } from "../../features/book/useNow";
 import { useRejectedEdit } from "../../features/sync/useRejectedEdits";
+import { useBookNavigation } from "../../navigation/routes";
 import { space } from "../../theme/tokens";
 import { SyncErrorNotice } from "../sync/SyncErrorCard";
 import { EditorScreen } from "../ui/EditorScreen";
@@ -47,6 +50,8 @@ export function AppointmentSummary({
 }: AppointmentSummaryProps): ReactNode {
 	const t = useText();
 	const { clients } = useBook();
+	const now = useNow();
+	const navigation = useBookNavigation();
 	const deleteAppointment = useDeleteAppointment();
 	const rejectedEdit = useRejectedEdit(appointment.id);
 	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -76,6 +81,10 @@ export function AppointmentSummary({
 		);
 	const rebookAppointment = (weeks: number): void =>
 		void editor.finish(editor.commitDraft, () => onReplace({ rebook: { id, weeks } }));
+	const openRunningLate = (): void =>
+		void editor.finish(editor.commitDraft, () =>
+			navigation.replace("RunningLate", { appointmentId: id }),
+		);
 	const changeClient = (): void => {
 		selectClient(null);
 		scrollRef.current?.scrollTo({ y: 0 });
@@ -115,6 +124,7 @@ export function AppointmentSummary({
 				statuses={nextStatuses(status).filter((nextStatus) => nextStatus !== mainStatus)}
 				onChangeStatus={changeStatus}
 				onChangeClient={changeClient}
+				onRunLate={canDelay(appointment, now) ? openRunningLate : undefined}
 			/>
 		</EditorScreen>
 	);

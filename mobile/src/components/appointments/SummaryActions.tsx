@@ -16,6 +16,8 @@ interface SummaryActionsProps {
 	statuses: readonly Status[];
 	onChangeStatus(status: Status): void;
 	onChangeClient(): void;
+	/** Omitted if the appointment cannot be delayed. */
+	onRunLate?(): void;
 }
 
 /** The text actions beneath an appointment's summary. */
@@ -23,10 +25,19 @@ export function SummaryActions({
 	statuses,
 	onChangeStatus,
 	onChangeClient,
+	onRunLate,
 }: SummaryActionsProps): ReactNode {
 	const t = useText();
 	return (
 		<View style={layout.textActions}>
+			{onRunLate && (
+				<Button
+					kind="plain"
+					icon="hourglass-outline"
+					label={t("rescheduling.late.title")}
+					onPress={onRunLate}
+				/>
+			)}
 			<Button kind="plain" label={t("booking.changeClient")} onPress={onChangeClient} />
 			{STATUS_BUTTONS.filter(({ status }) => statuses.includes(status)).map(
 				({ status, ...button }) => (

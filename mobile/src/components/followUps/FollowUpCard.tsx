@@ -6,6 +6,7 @@ import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
 import { AppointmentCard } from "../appointments/AppointmentCard";
 import { AttendanceButtons } from "../appointments/AttendanceButtons";
+import { CoveredCard } from "../rescheduling/CoveredCard";
 import { Button } from "../ui/Button";
 import { RecordCard } from "../ui/RecordCard";
 import { ClashCard, ReminderCard, SeriesEndingCard } from "./AppointmentFollowUpCards";
@@ -38,6 +39,8 @@ export function FollowUpCard({ item }: { item: FollowUp }): ReactNode {
 	switch (item.kind) {
 		case "clash":
 			return <ClashCard item={item} />;
+		case "covered":
+			return <CoveredCard appointment={item.appointment} />;
 		case "reminder":
 			return <ReminderCard item={item} />;
 		case "unfinished":

@@ -46,6 +46,11 @@ export const followUpSummaries: { [Kind in FollowUpKind]: FollowUpSummary<Kind> 
 		actionLabel: "followUps.review",
 		describe: describeAppointments,
 	},
+	covered: {
+		icon: "calendar-clear-outline",
+		actionLabel: "followUps.review",
+		describe: describeAppointments,
+	},
 	reminder: {
 		icon: "chatbubble-outline",
 		actionLabel: "followUps.send",

@@ -212,6 +212,7 @@ const fieldDisplays: FieldDisplays = {
 		services: ["booking.services", formatServiceLines],
 		seriesId: ["booking.standing", formatBoolean, "sync.no"],
 		seriesEveryWeeks: ["sync.fields.repeat", formatWeeks, "common.none"],
+		agreedTimeOffIds: ["rescheduling.agreedTimeOff", formatBoolean, "sync.no"],
 		paymentMethod: ["booking.payment", formatMethod, "finance.methods.none"],
 		paymentParts: ["ledger.fields.paymentParts", formatPaymentParts, "sync.no"],
 		paysLater: ["ledger.fields.paysLater", formatBoolean, "sync.no"],

@@ -4,6 +4,7 @@ export const followUps = {
 	empty: "Nothing needs you now",
 	emptyHint: "Reminders, birthdays and clients who are due will show here.",
 	sections: {
+		covered: "Appointments in time off",
 		clash: "Clashes",
 		reminder: "Reminders",
 		unfinished: "Past visits still open",
@@ -17,6 +18,7 @@ export const followUps = {
 	urgent: "For today",
 	deferrable: "When you have a moment",
 	counts: {
+		covered: { one: "1 appointment in time off", other: "%{count} appointments in time off" },
 		clash: { one: "1 clash", other: "%{count} clashes" },
 		reminder: { one: "1 reminder", other: "%{count} reminders" },
 		unfinished: { one: "1 past visit still open", other: "%{count} past visits still open" },

@@ -15,6 +15,7 @@ import { payments } from "./payments";
 import { payouts } from "./payouts";
 import { problems } from "./problems";
 import { reports } from "./reports";
+import { rescheduling } from "./rescheduling";
 import { settings } from "./settings";
 import { sync } from "./sync";
 import { team } from "./team";
@@ -38,6 +39,7 @@ export const en = {
 	payouts,
 	problems,
 	reports,
+	rescheduling,
 	settings,
 	sync,
 	team,

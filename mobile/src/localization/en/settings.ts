@@ -22,9 +22,7 @@ export const settings = {
 	allDay: "All day",
 	from: "From",
 	until: "Until",
-	covers: { one: "This covers 1 appointment", other: "This covers %{count} appointments" },
 	coversHint: "They stay booked until you move or cancel them.",
-	saveTimeOff: "Save time off",
 	outsideNewHours: {
 		one: "1 appointment is outside the new hours",
 		other: "%{count} appointments are outside the new hours",

@@ -6,6 +6,7 @@ export const followUps: Dictionary["followUps"] = {
 	empty: "No hay nada pendiente",
 	emptyHint: "Aquí verás recordatorios, cumpleaños y clientes a quienes ya les toca volver.",
 	sections: {
+		covered: "Citas en tiempo libre",
 		clash: "Cruces",
 		reminder: "Recordatorios",
 		unfinished: "Citas pasadas sin cerrar",
@@ -19,6 +20,7 @@ export const followUps: Dictionary["followUps"] = {
 	urgent: "Para hoy",
 	deferrable: "Cuando tengas un momento",
 	counts: {
+		covered: { one: "1 cita en tiempo libre", other: "%{count} citas en tiempo libre" },
 		clash: { one: "1 cruce", other: "%{count} cruces" },
 		reminder: { one: "1 recordatorio", other: "%{count} recordatorios" },
 		unfinished: { one: "1 cita pasada sin cerrar", other: "%{count} citas pasadas sin cerrar" },

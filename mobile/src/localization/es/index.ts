@@ -16,6 +16,7 @@ import { payments } from "./payments";
 import { payouts } from "./payouts";
 import { problems } from "./problems";
 import { reports } from "./reports";
+import { rescheduling } from "./rescheduling";
 import { settings } from "./settings";
 import { sync } from "./sync";
 import { team } from "./team";
@@ -39,6 +40,7 @@ export const es: Dictionary = {
 	payouts,
 	problems,
 	reports,
+	rescheduling,
 	settings,
 	sync,
 	team,

@@ -25,9 +25,7 @@ export const settings: Dictionary["settings"] = {
 	allDay: "Todo el día",
 	from: "Desde",
 	until: "Hasta",
-	covers: { one: "Coincide con 1 cita", other: "Coincide con %{count} citas" },
 	coversHint: "Siguen agendadas hasta que las muevas o canceles.",
-	saveTimeOff: "Guardar tiempo libre",
 	outsideNewHours: {
 		one: "1 cita queda fuera del nuevo horario",
 		other: "%{count} citas quedan fuera del nuevo horario",

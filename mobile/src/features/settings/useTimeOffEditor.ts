@@ -1,15 +1,21 @@
-import { coveredBy } from "@halfmoon/domain/calendar/availability";
-import { listWeekdaysFrom, type Day, weekdayOf } from "@halfmoon/domain/calendar/days";
+import { clockTimeAt } from "@halfmoon/domain/calendar/clock";
+import {
+	listWeekdaysFrom,
+	type Day,
+	wallMinutesOf,
+	weekdayOf,
+} from "@halfmoon/domain/calendar/days";
 import { listRepeatedWeekdays } from "@halfmoon/domain/calendar/weeklyTimeOff";
 import { validateRecord } from "@halfmoon/domain/records/validate";
 import type { OpenHours } from "@halfmoon/domain/records/owner";
 import type { TimeOff } from "@halfmoon/domain/records/timeOff";
-import { useText } from "../../context/LocaleContext";
-import type { BookRoutes } from "../../navigation/routes";
+import { listCoveredAppointments } from "@halfmoon/domain/rescheduling/coveredAppointments";
+import { useMemo } from "react";
+import { useWatch } from "react-hook-form";
+import { type BookRoutes, useBookNavigation } from "../../navigation/routes";
 import { useBook } from "../book/useBook";
-import { useToday } from "../book/useNow";
+import { useNow, useToday } from "../book/useNow";
 import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
-import { useConfirmAffectedAppointments } from "./useConfirmAffectedAppointments";
 
 const ALL_DAY_HOURS: OpenHours = { start: "00:00", end: "00:00" };
 const DEFAULT_PARTIAL_HOURS: OpenHours = { start: "13:00", end: "14:00" };
@@ -52,7 +58,7 @@ function toFields({
 	weekdays,
 	allDay,
 	hours,
-}: TimeOffDraft): Omit<TimeOff, "id" | "updatedAt"> {
+}: TimeOffDraft): Omit<TimeOff, "id" | "createdAt" | "updatedAt"> {
 	const { start, end } = allDay ? ALL_DAY_HOURS : hours;
 	return {
 		memberId,
@@ -65,22 +71,51 @@ function toFields({
 	};
 }
 
-interface TimeOffEditor extends RecordEditor<"timeOff", TimeOffDraft> {
+/** How many appointments the draft would cover once saved. */
+function useCoveredCount({
+	id,
+	form,
+	originalRecord,
+}: RecordEditor<"timeOff", TimeOffDraft>): number {
+	const book = useBook();
+	const now = useNow();
+	const today = useToday();
+	// Without the label, so that typing it does not count again.
+	const fields = useWatch({
+		control: form.control,
+		compute: (draft) => toFields({ ...draft, label: "" }),
+	});
+	return useMemo(() => {
+		const result = validateRecord("timeOff", {
+			createdAt: now,
+			...originalRecord,
+			...fields,
+			id,
+			updatedAt: now,
+		});
+		return result.ok ? listCoveredAppointments(book, today, [result.value]).length : 0;
+	}, [book, fields, id, now, originalRecord, today]);
+}
+
+export interface TimeOffEditor extends RecordEditor<"timeOff", TimeOffDraft> {
+	coveredCount: number;
+	setWholeDay(day: Day): void;
+	/** Starts now if `day` is today. */
+	setRestOfDay(day: Day): void;
 	setFirstDay(day: Day): void;
 	setWeekly(isWeekly: boolean): void;
 }
 
-export function useTimeOffEditor({ id, memberId }: BookRoutes["TimeOffEditor"]): TimeOffEditor {
-	const t = useText();
-	const confirmAffectedAppointments = useConfirmAffectedAppointments();
-	const book = useBook();
+export function useTimeOffEditor(params: BookRoutes["TimeOffEditor"]): TimeOffEditor {
+	const navigation = useBookNavigation();
 	const today = useToday();
 	const editor = useRecordEditor({
 		kind: "timeOff",
-		id,
-		toDraft: (timeOff) => toDraft(timeOff, today, memberId ?? null),
+		id: params.id,
+		toDraft: (timeOff) => toDraft(timeOff, params.day ?? today, params.memberId ?? null),
 		toFields,
 	});
+	const coveredCount = useCoveredCount(editor);
 
 	// A single day, or a single weekday, moves with the first day.
 	const setFirstDay = (day: Day): void => {
@@ -100,24 +135,34 @@ export function useTimeOffEditor({ id, memberId }: BookRoutes["TimeOffEditor"]):
 		);
 	};
 
-	const confirmCoveredAppointments = (): Promise<boolean> => {
-		const checked = validateRecord("timeOff", {
-			...toFields(editor.form.getValues()),
-			id: editor.id,
-			updatedAt: new Date().toISOString(),
-		});
-		const coveredAppointments = checked.ok ? coveredBy(checked.value, book) : [];
-		return confirmAffectedAppointments(coveredAppointments, {
-			title: t("settings.covers", { count: coveredAppointments.length }),
-			label: t("settings.saveTimeOff"),
-		});
+	const setWholeDay = (day: Day): void => {
+		setWeekly(false);
+		editor.set("firstDay", day);
+		editor.set("lastDay", day);
+		editor.set("allDay", true);
+	};
+
+	const setRestOfDay = (day: Day): void => {
+		const start =
+			day === today ? clockTimeAt(wallMinutesOf(new Date())) : DEFAULT_PARTIAL_HOURS.start;
+		setWholeDay(day);
+		editor.set("allDay", false);
+		editor.set("hours", { start, end: ALL_DAY_HOURS.end });
+	};
+
+	const leaveEditor = (): void => {
+		if (coveredCount > 0)
+			navigation.replace("FollowUpList", { kind: "covered", timeOffId: editor.id });
+		else navigation.goBack();
 	};
 
 	return {
 		...editor,
+		coveredCount,
+		setWholeDay,
+		setRestOfDay,
 		setFirstDay,
 		setWeekly,
-		save: () =>
-			editor.finish(async () => (await confirmCoveredAppointments()) && editor.commitDraft()),
+		save: () => editor.finish(editor.commitDraft, leaveEditor),
 	};
 }

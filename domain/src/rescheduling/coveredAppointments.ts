@@ -1,0 +1,35 @@
+// An appointment is covered while it is scheduled in time off without the owner's agreement.
+
+import { isScheduled, startingFrom } from "../appointments/lookup";
+import type { Book } from "../book/book";
+import { put, type Change } from "../book/changes";
+import { memoizeByReference } from "../book/memoize";
+import { instantAt, type Day } from "../calendar/days";
+import type { Appointment } from "../records/appointment";
+import type { TimeOff } from "../records/timeOff";
+import { agreeToTimeOff, listUnagreedTimeOff } from "./timeOffAgreement";
+
+const getCoveredPredicate = memoizeByReference((timeOff: readonly TimeOff[]) =>
+	memoizeByReference(
+		(appointment: Appointment) =>
+			isScheduled(appointment) && listUnagreedTimeOff(timeOff, appointment).length > 0,
+	),
+);
+
+/** The appointments from `today` on that `timeOff` covers, in order. */
+export function listCoveredAppointments(
+	book: Book,
+	today: Day,
+	timeOff: readonly TimeOff[] = book.timeOff.all(),
+): Appointment[] {
+	if (timeOff.length === 0) return [];
+	return startingFrom(book.appointments, instantAt(today, 0)).filter(getCoveredPredicate(timeOff));
+}
+
+/** Keeps those of `appointmentIds` that are still covered at their time. */
+export function planKeepAppointments(book: Book, appointmentIds: readonly string[]): Change[] {
+	return appointmentIds
+		.flatMap((id) => book.appointments.get(id) ?? [])
+		.filter(getCoveredPredicate(book.timeOff.all()))
+		.map((appointment) => put("appointments", agreeToTimeOff(book, appointment)));
+}
