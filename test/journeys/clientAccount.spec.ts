@@ -52,12 +52,13 @@ test("a debt leaves Follow-ups once it is collected or written off, until Undo",
 }) => {
 	await openBook(debtSeed);
 	await pressButton(page, /^Follow-ups/);
+	await pressButton(page, /^1 client owes you/);
 	await pressButton(page, "Collect");
 	await savePayment(page, { amount: "25", method: "Cash" });
 	await expect(getGroup(page, "Ana Test")).toContainText("Owes $15.00");
 	await pressButton(page, "Write off");
 	await savePayment(page);
-	await expect(page.getByText("Nothing needs you now")).toBeVisible();
+	await expect(page.getByText("Nothing left here")).toBeVisible();
 	await pressButton(page, "Undo");
 	await expect(getGroup(page, "Ana Test")).toContainText("Owes $15.00");
 });

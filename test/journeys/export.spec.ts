@@ -35,7 +35,7 @@ test("every collection exports while offline", async ({ page, context, openBook 
 		Expenses: "2027-01-01,Supplies,25,USD",
 		"Salon share": "2027-01,30",
 		"Time off": "Lunch,2020-01-01,,12:00,13:00",
-		"Handled follow-ups": "Overdue client snoozed",
+		"Handled follow-ups": "Overdue client messaged or snoozed",
 		Settings: "USD,09:00–18:00",
 	};
 	await openBook({ records });

@@ -23,8 +23,12 @@ import {
 } from "../support/browser/seedData";
 import { flushSyncQueue } from "../support/browser/syncActions";
 
-const openFollowUps = (page) => pressButton(page, /^Follow-ups/);
-const getEmptyState = (page) => page.getByText("Nothing needs you now");
+const getEmptyState = (page) => page.getByText("Nothing left here");
+
+async function openFollowUpList(page, rowName) {
+	await pressButton(page, /^Follow-ups/);
+	await pressButton(page, rowName);
+}
 
 test.describe("a reminder for tomorrow", () => {
 	let login;
@@ -39,7 +43,7 @@ test.describe("a reminder for tomorrow", () => {
 	});
 
 	async function openSmsComposer(page) {
-		await openFollowUps(page);
+		await openFollowUpList(page, /^1 reminder/);
 		await pressButton(page, "Remind");
 		await pressButton(page, "Text message");
 		return getDialog(page, "SMS to +12025550100");
@@ -60,13 +64,12 @@ test.describe("a reminder for tomorrow", () => {
 
 	test("stays unsent when the SMS is cancelled", async ({ page }) => {
 		await pressButton(await openSmsComposer(page), "Cancel");
-		await goBack(page);
 		await page.reload();
 		await expect(getButton(page, "Follow-ups: 1")).toBeVisible();
 	});
 
 	test("can be sent through the share sheet", async ({ page }) => {
-		await openFollowUps(page);
+		await openFollowUpList(page, /^1 reminder/);
 		await pressButton(page, "Remind");
 		await pressButton(page, "Another app");
 		await expect(getDialog(page, "Share sheet")).toContainText("Hi Ana, a reminder");
@@ -81,13 +84,14 @@ test.describe("a reminder for tomorrow", () => {
 			if (request.method() === "PUT")
 				writtenCollections.add(new URL(request.url()).pathname.split("/")[1]);
 		});
-		await openFollowUps(page);
+		await openFollowUpList(page, /^1 reminder/);
 		await pressButton(page, "Mark as sent");
+		await goBack(page);
 		await goBack(page);
 		await flushSyncQueue(page);
 
 		const secondDevice = await openDevice(login);
-		await openFollowUps(secondDevice);
+		await openFollowUpList(secondDevice, /^Reminders sent/);
 		await expect(getButton(secondDevice, "Send again")).toBeVisible();
 		expect([...writtenCollections]).toEqual(["followUpMarks"]);
 	});
@@ -96,11 +100,12 @@ test.describe("a reminder for tomorrow", () => {
 		const expectedText = "Ana, see you at 10:00 AM at Luna";
 		await openTab(page, "Settings");
 		await pressButton(page, "Message templates");
-		const panel = getGroup(page, "Reminder");
-		await fillFields(panel, { Wording: "{name}, see you at {time} at " });
-		await pressButton(panel, "Insert {business}");
-		await expect(getGroup(panel, "Preview")).toContainText(expectedText);
+		await pressButton(page, "Reminder");
+		await fillFields(page, { Wording: "{name}, see you at {time} at " });
+		await pressButton(page, "Insert {business}");
+		await expect(getGroup(page, "Preview")).toContainText(expectedText);
 		await saveEditor(page);
+		await goBack(page);
 
 		await openTab(page, "Agenda");
 		await expect(await openSmsComposer(page)).toContainText(expectedText);
@@ -116,7 +121,7 @@ for (const [action, expectedStatus] of [
 		openBook,
 	}) => {
 		await openBook(buildSeed({ appointments: [buildAppointmentFor(ana, -1, "10:00")] }));
-		await openFollowUps(page);
+		await openFollowUpList(page, /^1 past visit still open/);
 		await pressButton(page, action);
 		await expect(getEmptyState(page)).toBeVisible();
 		await goBack(page);
@@ -134,7 +139,7 @@ test.describe("an overdue client", () => {
 				),
 			}),
 		);
-		await openFollowUps(page);
+		await openFollowUpList(page, /^1 overdue client/);
 	});
 
 	test("shows their usual interval", async ({ page }) => {
@@ -163,7 +168,7 @@ test("extending a series that is ending removes its follow-up", async ({ page, o
 			],
 		}),
 	);
-	await openFollowUps(page);
+	await openFollowUpList(page, /^1 standing appointment ends/);
 	await pressButton(page, "Extend");
 	await expect(getRadio(page, "3 weeks")).toBeChecked();
 	await saveEditor(page);
@@ -172,14 +177,23 @@ test("extending a series that is ending removes its follow-up", async ({ page, o
 
 test("a birthday this week offers a greeting", async ({ page, openBook }) => {
 	await openBook(buildSeed({ clients: [{ ...ana, birthday: `--${getDay(3).slice(5)}` }] }));
-	await openFollowUps(page);
+	await openFollowUpList(page, /^1 birthday/);
 	await pressButton(page, "Message");
 	await expect(getDialog(page, "Message Ana Test")).toContainText("Happy birthday, Ana!");
 });
 
+test("a debt offers a message with its amount", async ({ page, openBook }) => {
+	await openBook(
+		buildSeed({ appointments: [buildCompletedAppointment(ana, -2, "10:00", { paysLater: true })] }),
+	);
+	await openFollowUpList(page, /^1 client owes you/);
+	await pressButton(page, "Message");
+	await expect(getDialog(page, "Message Ana Test")).toContainText("$40.00 is still to pay");
+});
+
 test("restocking a low supply removes its follow-up", async ({ page, openBook }) => {
 	await openBook(buildSeed({ supplies: [buildSupply({ quantity: 0, lowStockThreshold: 0 })] }));
-	await openFollowUps(page);
+	await openFollowUpList(page, /^1 supply is low/);
 	await pressButton(page, "Restock");
 	await fillFields(page, { "Quantity bought": "5" });
 	await saveEditor(page);

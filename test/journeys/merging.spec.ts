@@ -79,12 +79,12 @@ async function completeInCash(page, name) {
 	await closeCheckout(page);
 }
 
-const getTemplateField = (page, kind) => getField(getGroup(page, kind), "Wording");
-
 async function editTemplate(page, kind, wording) {
 	await pressButton(page, "Message templates");
-	await getTemplateField(page, kind).fill(wording);
+	await pressButton(page, kind);
+	await fillFields(page, { Wording: wording });
 	await saveEditor(page);
+	await pressButton(page, "Back");
 }
 
 test("edits to different fields of clients and visits merge without a conflict", async ({
@@ -135,8 +135,11 @@ test("different settings and templates merge without a conflict", async ({ openO
 		await expect(getGroup(device, "Theme")).toHaveCSS("background-color", "rgb(27, 26, 24)");
 		await expect(getReviewBanner(device)).toBeHidden();
 		await pressButton(device, "Message templates");
-		await expect(getTemplateField(device, "Reminder")).toHaveValue("See you soon");
-		await expect(getTemplateField(device, "Birthday")).toHaveValue("Happy day");
+		await pressButton(device, /^Reminder/);
+		await expect(getField(device, "Wording")).toHaveValue("See you soon");
+		await pressButton(device, "Back");
+		await pressButton(device, /^Birthday/);
+		await expect(getField(device, "Wording")).toHaveValue("Happy day");
 	}
 });
 

@@ -89,6 +89,7 @@ test.describe("after two offline devices book overlapping times", () => {
 
 	test("the clash is a follow-up that explains itself when opened", async ({ page }) => {
 		await pressButton(page, /^Follow-ups/);
+		await pressButton(page, "Review: 1 clash");
 		await pressButton(page, /Clashes with Ana Test/);
 		await expect(page.getByText(/Two devices booked this time/)).toBeVisible();
 	});

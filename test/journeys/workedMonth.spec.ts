@@ -143,8 +143,10 @@ test("a month of deposits, a voucher, a split payment and a debt adds up", async
 		await setClock(page, "2021-02-02T10:00");
 		await openTab(page, "Agenda");
 		await pressButton(page, /^Follow-ups/);
+		await pressButton(page, / owes? you/);
 		await pressButton(getGroup(page, "Carla"), "Collect");
 		await savePayment(page, { method: "Cash" });
+		await goBack(page);
 		await goBack(page);
 		await openTab(page, "Finance");
 		await expect(getHeading(page, "February 2021")).toBeVisible();

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { AgendaBody } from "../components/agenda/AgendaBody";
 import { AgendaHeader } from "../components/agenda/AgendaHeader";
 import { FirstServicePrompt } from "../components/agenda/FirstServicePrompt";
+import { TimeZoneNotice } from "../components/agenda/TimeZoneNotice";
 import { AddButton } from "../components/ui/IconButton";
 import { TabScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
@@ -17,6 +18,7 @@ export function AgendaScreen({ route }: TabScreenProps<"Agenda">): ReactNode {
 	return (
 		<TabScreen wide>
 			<AgendaHeader period={period} width={bodySize.width} />
+			<TimeZoneNotice />
 			<FirstServicePrompt />
 			<AgendaBody period={period} {...bodySize} />
 			<AddButton

@@ -72,3 +72,10 @@ test("a receipt has none of the owner's notes", () => {
 	const text = renderReceipt(buildVisit({ notes: "Came late", visitNote: "Colour 214" }));
 	expect(text).not.toMatch(/Talks a lot|Diabetes|Came late|Colour 214/);
 });
+
+test("a receipt gives the time in the salon's zone", () => {
+	const owner = buildOwner({ timeZone: "America/New_York" });
+	expect(renderReceipt(buildVisit({ start: "2027-01-12T15:00Z" }), { owner })).toContain(
+		"Jan 12, 2027, 10:00",
+	);
+});

@@ -3,19 +3,19 @@ import { appointmentsOfClient, lastVisitOf } from "@halfmoon/domain/appointments
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { getAccount } from "@halfmoon/domain/payments/accounts";
-import type { Status } from "@halfmoon/domain/records/appointment";
+import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
 import { useBook, useBookIsWhole } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
-import { useSendMessage } from "../../features/messages/useSendMessage";
 import { describeBalance } from "../../features/payments/describeBalance";
 import { useBookNavigation } from "../../navigation/routes";
 import { size } from "../../theme/tokens";
 import { AlertBanner } from "../clients/AlertBanner";
 import { CallButton } from "../clients/CallButton";
 import { DeferredMount } from "../ui/DeferredMount";
+import { MessageButton } from "../messages/MessageButton";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Initials } from "../ui/Initials";
@@ -76,17 +76,23 @@ interface ClientOverviewProps {
 	clientId: string;
 	/** The last visit is the latest one before this time. */
 	visitStart: Instant;
+	/** The saved appointment, which Message offers templates for. */
+	appointment?: Appointment;
 	/** Adds a button, in place of Message, that deselects the client. */
 	onClear?(): void;
 }
 
 /** What the owner needs to know about a client before a visit. */
-export function ClientOverview({ clientId, visitStart, onClear }: ClientOverviewProps): ReactNode {
+export function ClientOverview({
+	clientId,
+	visitStart,
+	appointment,
+	onClear,
+}: ClientOverviewProps): ReactNode {
 	const t = useText();
 	const book = useBook();
 	const isFullyLoaded = useBookIsWhole();
 	const navigation = useBookNavigation();
-	const sendMessage = useSendMessage();
 	const client = book.clients.get(clientId);
 	const name = getClientName(t, book, clientId);
 
@@ -108,13 +114,7 @@ export function ClientOverview({ clientId, visitStart, onClear }: ClientOverview
 					</View>
 				</Touchable>
 				{client?.phone ? <CallButton phone={client.phone} /> : null}
-				{client && !onClear && (
-					<IconButton
-						icon="chatbubble-outline"
-						label={t("messages.message")}
-						onPress={() => void sendMessage({ client })}
-					/>
-				)}
+				{client && !onClear && <MessageButton client={client} appointment={appointment} />}
 				{onClear && (
 					<IconButton
 						borderless

@@ -64,6 +64,7 @@ export function ClientPanel({
 				<ClientOverview
 					clientId={clientId}
 					visitStart={stored?.start ?? start}
+					appointment={stored}
 					onClear={stored ? undefined : () => onSelect(null)}
 				/>
 			</Panel>

@@ -12,6 +12,7 @@ import type { AppointmentEditor } from "../../features/appointments/useAppointme
 import { useDraftPrice } from "../../features/appointments/useDraftPrice";
 import { useDraftTime } from "../../features/appointments/useDraftTime";
 import { useBook } from "../../features/book/useBook";
+import { describeSalonTime } from "../../features/settings/describeSalonTime";
 import { getAssigneeName } from "../../features/team/memberName";
 import { FormText } from "../ui/FormText";
 import { Panel } from "../ui/Panel";
@@ -29,7 +30,8 @@ interface SummaryRowsProps {
 }
 
 export function SummaryRows({ editor, appointment }: SummaryRowsProps): ReactNode {
-	const { t, format } = useLocale();
+	const locale = useLocale();
+	const { t, format } = locale;
 	const book = useBook();
 	const { form } = editor;
 	const { errors } = useFormState({ control: form.control });
@@ -44,6 +46,11 @@ export function SummaryRows({ editor, appointment }: SummaryRowsProps): ReactNod
 		clientId === appointment.clientId &&
 		Boolean(book.clients.get(clientId));
 	const times = minutesIn(span) > 0 ? format.times(span) : format.time(span.start);
+	const timeDetails = [
+		times,
+		describeSalonTime(locale, book.owner, span.start),
+		seriesEveryWeeks && t("booking.repeats", { count: seriesEveryWeeks }),
+	];
 
 	return (
 		<Panel>
@@ -52,11 +59,7 @@ export function SummaryRows({ editor, appointment }: SummaryRowsProps): ReactNod
 					groupLabel={t("booking.when")}
 					icon="time-outline"
 					label={format.dayTitle(toLocalDate(span.start))}
-					detail={
-						seriesEveryWeeks
-							? `${times} · ${t("booking.repeats", { count: seriesEveryWeeks })}`
-							: times
-					}
+					detail={timeDetails.filter(Boolean).join(" · ")}
 					hasError={Boolean(errors.start ?? clashingAppointment)}
 				>
 					<WhenFields editor={editor} />

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { useText } from "../../context/LocaleContext";
+import { useLocale } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { useDraftTime } from "../../features/appointments/useDraftTime";
 import { useBook } from "../../features/book/useBook";
+import { describeSalonTime } from "../../features/settings/describeSalonTime";
 import { FormProblem } from "../ui/FormText";
-import { ErrorText } from "../ui/Text";
+import { ErrorText, Text } from "../ui/Text";
 import { ClashingAppointmentCard } from "./AppointmentCard";
 import { FreeTimes } from "./FreeTimes";
 import { StartFields } from "./StartFields";
@@ -17,9 +18,11 @@ interface WhenFieldsProps {
 }
 
 export function WhenFields({ editor, isAnyone }: WhenFieldsProps): ReactNode {
-	const t = useText();
+	const locale = useLocale();
+	const { t } = locale;
 	const book = useBook();
 	const { span, query, clashingAppointment } = useDraftTime(editor);
+	const salonTime = describeSalonTime(locale, book.owner, span.start);
 	const freeTimes = isAnyone ? (
 		<TeamFreeTimes query={query} onSelect={editor.pickSlot} />
 	) : (
@@ -29,6 +32,11 @@ export function WhenFields({ editor, isAnyone }: WhenFieldsProps): ReactNode {
 	return (
 		<>
 			<StartFields start={span.start} onChange={editor.pickStart} />
+			{salonTime ? (
+				<Text variant="label" tone="goldText">
+					{salonTime}
+				</Text>
+			) : null}
 			<FormProblem form={editor.form} name="start" />
 			{clashingAppointment && (
 				<>

@@ -2,11 +2,10 @@ import type { Client } from "@halfmoon/domain/records/client";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
-import { useSendMessage } from "../../features/messages/useSendMessage";
 import { useBookNavigation } from "../../navigation/routes";
 import { space } from "../../theme/tokens";
+import { MessageButton } from "../messages/MessageButton";
 import { Button } from "../ui/Button";
-import { IconButton } from "../ui/IconButton";
 import { Initials } from "../ui/Initials";
 import { layout } from "../ui/layout";
 import { Panel } from "../ui/Panel";
@@ -17,7 +16,6 @@ import { CallButton } from "./CallButton";
 export function ClientProfile({ client }: { client: Client }): ReactNode {
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
-	const sendMessage = useSendMessage();
 	const { id, name, phone, alert, notes, birthday } = client;
 	return (
 		<Panel style={styles.panel}>
@@ -43,11 +41,7 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
 					style={layout.fill}
 				/>
 				{phone ? <CallButton phone={phone} /> : null}
-				<IconButton
-					icon="chatbubble-outline"
-					label={t("messages.message")}
-					onPress={() => void sendMessage({ client })}
-				/>
+				<MessageButton client={client} />
 			</View>
 		</Panel>
 	);

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
+import { useSendMessage } from "../../features/messages/useSendMessage";
 import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
 import { FigureRow, Headline } from "../ui/Figures";
@@ -23,6 +24,8 @@ export function AccountSummary({ clientId }: { clientId: string }): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
 	const navigation = useBookNavigation();
+	const sendMessage = useSendMessage();
+	const client = book.clients.get(clientId);
 	const account = getAccount(book, clientId);
 	const state = getBalanceState(account);
 
@@ -49,6 +52,14 @@ export function AccountSummary({ clientId }: { clientId: string }): ReactNode {
 							kind="primary"
 							style={layout.grow}
 						/>
+						{client && (
+							<Button
+								label={t("messages.message")}
+								onPress={() =>
+									sendMessage({ client, kind: "debt", amountCents: account.debtCents })
+								}
+							/>
+						)}
 						<EntryButton clientId={clientId} type="writeOff" kind="plain" />
 					</View>
 				)}

@@ -1,6 +1,6 @@
 import { hasCustomPrice, namesOfLines } from "@halfmoon/domain/appointments/lines";
 import type { Book } from "@halfmoon/domain/book/book";
-import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import { toSalonTime } from "@halfmoon/domain/calendar/salonTime";
 import { sumAmounts } from "@halfmoon/domain/money/sum";
 import type { Visits } from "@halfmoon/domain/payments/checkout";
 import { getJointBill } from "@halfmoon/domain/payments/jointBill";
@@ -16,6 +16,7 @@ export function buildReceiptText(locale: Locale, book: Book, ...visits: Visits):
 	const { t, format } = locale;
 	const { businessName, businessAddress, businessPhone, taxNumber } = book.owner;
 	const [{ start, clientId }] = visits;
+	const { day, minutes } = toSalonTime(book.owner, start);
 	const bill = getJointBill(book, visits);
 	const { depositCents, creditCents } = splitAccountPart(book, visits);
 
@@ -39,7 +40,7 @@ export function buildReceiptText(locale: Locale, book: Book, ...visits: Visits):
 	];
 	const heading = [
 		t("checkout.receipt.title"),
-		`${format.dateWithYear(toLocalDate(start))}, ${format.time(start)}`,
+		`${format.dateWithYear(day)}, ${format.clock(minutes)}`,
 		book.clients.get(clientId)?.name,
 	];
 	const charges = [
