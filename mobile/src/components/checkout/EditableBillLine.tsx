@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import type { FieldBinding } from "../../features/editing/useAutosave";
+import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
 import type { Figure } from "../ui/Figures";
 import { layout } from "../ui/layout";
@@ -37,7 +38,7 @@ export function EditableBillLine({
 		<>
 			<BillLine {...figure} onPress={() => setIsOpen(!isOpen)} />
 			{isOpen && (
-				<View style={layout.row}>
+				<View style={[layout.row, styles.field]}>
 					<TextField autoFocus kind="decimal" label={fieldLabel} {...field} style={layout.fill} />
 					<Button kind="plain" label={t("common.clear")} onPress={clearAmount} />
 				</View>
@@ -45,3 +46,5 @@ export function EditableBillLine({
 		</>
 	);
 }
+
+const styles = StyleSheet.create({ field: { paddingBottom: space.sm } });
