@@ -2,6 +2,8 @@ import { planBooking } from "@halfmoon/domain/appointments/booking";
 import { put } from "@halfmoon/domain/book/changes";
 import { shiftInstant } from "@halfmoon/domain/calendar/interval";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
+import { listConflictChoices } from "@halfmoon/domain/conflicts/choices";
+import { listConflictGroups } from "@halfmoon/domain/conflicts/conflictGroups";
 import { buildAppointment, buildClient, buildTeamMember } from "../../domain/test/builders";
 import { createDevicePair, buildList, MINUTE } from "./harness";
 
@@ -136,6 +138,18 @@ describe.each(["a", "b"])("when phone %s syncs first, and b edited later,", (fir
 			memberId: null,
 		});
 		expect(listConflicts(book)).toMatchObject([{ record: { memberId: colleague.id } }]);
+	});
+
+	test("a lost hand-over does not offer to book the same time again", async () => {
+		const book = await mergeEdits(
+			completeVisit("cash"),
+			saveVisit({ fields: { memberId: buildTeamMember().id } }),
+		);
+		const [group] = listConflictGroups(book);
+		expect(listConflictChoices(group, shiftInstant(visit.start, -60))).toEqual([
+			"keepCurrent",
+			"useOther",
+		]);
 	});
 
 	test("the same checkout twice makes no conflict", async () => {
