@@ -1,7 +1,6 @@
 import type { Slot } from "../appointments/lookup";
 import type { OpenHours } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
-import { listMembers } from "../team/members";
 import { endMinutesOf, minutesOf } from "./clock";
 import { toLocalDate, daysBetween, daysFrom, instantAt, weekdayOf, type Day } from "./days";
 import { minutesIn, overlaps, type Interval } from "./interval";
@@ -65,11 +64,6 @@ export function withoutSpans(
 export function listWorkingIntervals(calendar: Calendar, day: Day): readonly Interval[] {
 	const hours = calendar.getWorkingHours(day);
 	return hours ? withoutSpans([spanOn(day, hours)], timeOffOn(calendar.timeOff, day)) : [];
-}
-
-/** Everyone's working intervals on `day`. Those of two people may overlap. */
-export function workingSpansOn(book: CalendarSource, day: Day): Interval[] {
-	return listMembers(book).flatMap(({ id }) => listWorkingIntervals(getCalendar(book, id), day));
 }
 
 /** Every reason that booking `slot` needs confirmation, most significant first. */
