@@ -4,13 +4,7 @@ import type { Book } from "../book/book";
 import { memoizeByReference } from "../book/memoize";
 import { endMinutesOf, MINUTE_MS, minutesOf } from "../calendar/clock";
 import { instantAt } from "../calendar/days";
-import {
-	minutesIn,
-	overlaps,
-	shiftInstant,
-	type Instant,
-	type Interval,
-} from "../calendar/interval";
+import { minutesIn, overlaps, type Instant, type Interval } from "../calendar/interval";
 import { sumOf } from "../money/sum";
 import { compareStrings } from "../text/order";
 import type { Gap } from "./gaps";
@@ -60,27 +54,32 @@ export function listPlacements(
 	};
 	if (!overlaps(gap, startWindow)) return [];
 
-	const starts = listFittingStarts(book, day, { memberId, minutes, services: search.lines })
-		.map((startMs) => new Date(startMs).toISOString())
-		.filter((start) => start >= now && start >= gap.start && start < gap.end);
+	const [gapStart, gapEnd] = [Date.parse(gap.start), Date.parse(gap.end)];
+	const [windowStart, windowEnd] = [Date.parse(startWindow.start), Date.parse(startWindow.end)];
+	const earliestStart = Math.max(gapStart, Date.parse(now));
+	const starts = listFittingStarts(book, day, { memberId, minutes, services: search.lines }).filter(
+		(start) => start >= earliestStart && start < gapEnd,
+	);
 	// Time that has passed is lost whichever start is chosen.
-	const usableStart = gap.start < now ? (starts[0] ?? now) : gap.start;
-	const cleanupMinutes = cleanupMs(book, search.lines) / MINUTE_MS;
+	const usableStart = gap.start < now ? Math.min(...starts) : gapStart;
+	const usableEnd = gapEnd - cleanupMs(book, search.lines);
 	const minUsableMinutes = getMinUsableMinutes(book.services);
 
-	const createPlacement = (start: Instant): Placement => {
-		const end = shiftInstant(start, minutes);
-		const remainders = [
-			minutesIn({ start: usableStart, end: start }),
-			minutesIn({ start: end, end: gap.end }) - cleanupMinutes,
-		].filter((remainder) => remainder > 0);
-		const unusableMinutes = sumOf(remainders, (remainder) =>
-			remainder < minUsableMinutes ? remainder : 0,
-		);
-		return { memberId, start, end, remainderCount: remainders.length, unusableMinutes };
+	const createPlacement = (start: number): Placement => {
+		const end = start + minutes * MINUTE_MS;
+		const remainders = [start - usableStart, usableEnd - end]
+			.map((remainderMs) => remainderMs / MINUTE_MS)
+			.filter((remainder) => remainder > 0);
+		return {
+			memberId,
+			start: new Date(start).toISOString(),
+			end: new Date(end).toISOString(),
+			remainderCount: remainders.length,
+			unusableMinutes: sumOf(remainders, (each) => (each < minUsableMinutes ? each : 0)),
+		};
 	};
 	return starts
-		.filter((start) => start >= startWindow.start && start < startWindow.end)
+		.filter((start) => start >= windowStart && start < windowEnd)
 		.map(createPlacement)
 		.sort(comparePlacements);
 }

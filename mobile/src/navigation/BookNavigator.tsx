@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { OpeningBanner } from "../components/openings/OpeningBanner";
 import { SyncBanner } from "../components/shell/SyncBanner";
 import { layout } from "../components/ui/layout";
 import { useIsDownloading } from "../features/book/useBook";
@@ -20,10 +21,12 @@ import { DeleteAccountScreen } from "../screens/DeleteAccountScreen";
 import { ExpenseEditorScreen } from "../screens/ExpenseEditorScreen";
 import { ExpensesScreen } from "../screens/ExpensesScreen";
 import { ExportScreen } from "../screens/ExportScreen";
+import { FindTimeScreen } from "../screens/FindTimeScreen";
 import { FollowUpListScreen } from "../screens/FollowUpListScreen";
 import { FollowUpsScreen } from "../screens/FollowUpsScreen";
 import { HandOverScreen } from "../screens/HandOverScreen";
 import { MonthVisitsScreen } from "../screens/MonthVisitsScreen";
+import { OpeningsScreen } from "../screens/OpeningsScreen";
 import { PayoutScreen } from "../screens/PayoutScreen";
 import { PayoutsScreen } from "../screens/PayoutsScreen";
 import { PeriodSummaryScreen } from "../screens/PeriodSummaryScreen";
@@ -43,6 +46,8 @@ import { TemplatesScreen } from "../screens/TemplatesScreen";
 import { TimeOffEditorScreen } from "../screens/TimeOffEditorScreen";
 import { TimeOffScreen } from "../screens/TimeOffScreen";
 import { TimeZoneScreen } from "../screens/TimeZoneScreen";
+import { WaitlistEditorScreen } from "../screens/WaitlistEditorScreen";
+import { WaitlistScreen } from "../screens/WaitlistScreen";
 import { WorkingHoursScreen } from "../screens/WorkingHoursScreen";
 import { YearSummaryScreen } from "../screens/YearSummaryScreen";
 import { createSplitStackNavigator } from "./createSplitStackNavigator";
@@ -62,12 +67,17 @@ export function BookNavigator(): ReactNode {
 	return (
 		<View style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
 			<SyncBanner />
+			<OpeningBanner />
 			{isReady && (
 				<Stack.Navigator screenOptions={screenOptions}>
 					<Stack.Screen name="Tabs" component={TabNavigator} />
 					<Stack.Screen name="AppointmentEditor" getComponent={() => AppointmentEditorScreen} />
 					<Stack.Screen name="FollowUps" getComponent={() => FollowUpsScreen} />
 					<Stack.Screen name="FollowUpList" getComponent={() => FollowUpListScreen} />
+					<Stack.Screen name="FindTime" getComponent={() => FindTimeScreen} />
+					<Stack.Screen name="Waitlist" getComponent={() => WaitlistScreen} />
+					<Stack.Screen name="WaitlistEditor" getComponent={() => WaitlistEditorScreen} />
+					<Stack.Screen name="Openings" getComponent={() => OpeningsScreen} />
 					<Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
 					<Stack.Screen name="ClientEditor" getComponent={() => ClientEditorScreen} />
 					<Stack.Screen name="AccountEntryEditor" getComponent={() => AccountEntryEditorScreen} />

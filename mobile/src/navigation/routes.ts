@@ -1,7 +1,9 @@
+import type { Slot } from "@halfmoon/domain/appointments/lookup";
 import type { Day, Month } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { PayPeriod } from "@halfmoon/domain/payouts/payPeriod";
 import type { FollowUpKind } from "@halfmoon/domain/followUps/followUps";
+import type { TimePreferences } from "@halfmoon/domain/openings/timeSearch";
 import type { AccountEntryType } from "@halfmoon/domain/records/accountEntry";
 import type { MessageKind } from "@halfmoon/domain/records/owner";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
@@ -22,6 +24,7 @@ export interface AppointmentEditorParams extends EditorParams {
 	start?: Instant;
 	day?: Day;
 	clientId?: string;
+	serviceIds?: string[];
 	/** The person whose calendar was tapped. */
 	memberId?: string;
 	/** Starts from a copy of another appointment, some weeks on. */
@@ -55,6 +58,16 @@ export type BookRoutes = {
 	AppointmentEditor: AppointmentEditorParams;
 	FollowUps: undefined;
 	FollowUpList: { kind: FollowUpKind; timeOffId?: string };
+	FindTime: undefined;
+	Waitlist: undefined;
+	/** `appointmentId` asks for a sooner time. `serviceIds` and `preferences` prefill a new entry. */
+	WaitlistEditor: EditorParams & {
+		appointmentId?: string;
+		serviceIds?: string[];
+		preferences?: TimePreferences;
+	};
+	/** Without `freedSlots`, lists every opening. */
+	Openings: { freedSlots?: Slot[] };
 	ClientDetail: { id: string };
 	ClientEditor: EditorParams & { query?: string };
 	ClientAccount: { id: string };

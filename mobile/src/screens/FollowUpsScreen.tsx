@@ -4,10 +4,14 @@ import {
 	listDeferrableFollowUps,
 	listUrgentFollowUps,
 } from "@halfmoon/domain/followUps/followUps";
+import { listOpenings, listUrgentOpenings } from "@halfmoon/domain/openings/openings";
+import { listActiveEntries } from "@halfmoon/domain/openings/waitlist";
 import { useMemo, type ReactNode } from "react";
 import { FollowUpRow } from "../components/followUps/FollowUpRow";
 import { SummaryRow } from "../components/followUps/SummaryRow";
+import { OpeningRow } from "../components/openings/OpeningRow";
 import { HydrationGate } from "../components/shell/HydrationGate";
+import { Button } from "../components/ui/Button";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Panel, SectionTitle } from "../components/ui/Panel";
 import { RowGroup } from "../components/ui/Rows";
@@ -39,7 +43,13 @@ function FollowUpSections(): ReactNode {
 	const { sendReminders } = useFollowUpActions();
 	const urgent = useMemo(() => listUrgentFollowUps(book, now), [book, now]);
 	const deferrable = useMemo(() => listDeferrableFollowUps(book, now), [book, now]);
-	const hasUrgentTasks = reviewCount > 0 || urgent.length > 0;
+	const urgentOpenings = useMemo(() => listUrgentOpenings(book, now), [book, now]);
+	const deferrableOpenings = useMemo(
+		() => (urgentOpenings.length > 0 ? [] : listOpenings(book, now)),
+		[book, now, urgentOpenings],
+	);
+	const waitingCount = new Set(listActiveEntries(book, now).map(({ client }) => client.id)).size;
+	const hasUrgentTasks = reviewCount > 0 || urgent.length > 0 || urgentOpenings.length > 0;
 
 	const startReminders = (): void =>
 		void sendReminders(urgent.filter((item) => item.kind === "reminder"));
@@ -53,13 +63,24 @@ function FollowUpSections(): ReactNode {
 			/>
 		));
 
-	if (!hasUrgentTasks && deferrable.length === 0) {
+	const startWaitlistButton = (
+		<Button
+			kind="plain"
+			icon="hourglass-outline"
+			label={t("openings.start")}
+			onPress={() => navigation.navigate("WaitlistEditor", {})}
+		/>
+	);
+
+	if (!hasUrgentTasks && deferrable.length === 0 && waitingCount === 0) {
 		return (
 			<EmptyState
 				icon="checkmark-done-outline"
 				title={t("followUps.empty")}
 				hint={t("followUps.emptyHint")}
-			/>
+			>
+				{startWaitlistButton}
+			</EmptyState>
 		);
 	}
 	return (
@@ -75,12 +96,25 @@ function FollowUpSections(): ReactNode {
 							onPress={() => navigation.navigate("SyncStatus")}
 						/>
 					)}
+					{urgentOpenings.length > 0 && <OpeningRow openings={urgentOpenings} />}
 					{renderRows(urgent)}
 				</Section>
 			)}
-			{deferrable.length > 0 && (
-				<Section title={t("followUps.deferrable")}>{renderRows(deferrable)}</Section>
+			{(deferrable.length > 0 || waitingCount > 0) && (
+				<Section title={t("followUps.deferrable")}>
+					{deferrableOpenings.length > 0 && <OpeningRow openings={deferrableOpenings} />}
+					{renderRows(deferrable)}
+					{waitingCount > 0 && (
+						<SummaryRow
+							icon="hourglass-outline"
+							label={t("openings.waitlist")}
+							detail={t("openings.clientCount", { count: waitingCount })}
+							onPress={() => navigation.navigate("Waitlist")}
+						/>
+					)}
+				</Section>
 			)}
+			{waitingCount === 0 && startWaitlistButton}
 		</Scroll>
 	);
 }

@@ -33,11 +33,31 @@ export async function tourSignedOutScreens(page, visitScreen) {
 	await pressButton(page, "Back to sign-in");
 }
 
+async function tourFindTime(page, visitScreen) {
+	await pressButton(page, "More");
+	await pressButton(page, "Find a time");
+	await getGroup(page, "Services").getByRole("checkbox").first().click();
+	await visitScreen("find-time");
+	await visitChildScreen(page, visitScreen, /Add to the waitlist$/, "waitlist-new");
+	await goBack(page);
+}
+
+async function tourWaitlist(page, visitScreen) {
+	await pressButton(page, /^Follow-ups/);
+	await pressButton(page, /^Waitlist/);
+	await visitScreen("waitlist");
+	await visitChildScreen(page, visitScreen, /^Offer/, "openings");
+	await goBack(page);
+	await goBack(page);
+}
+
 async function tourAgenda(page, visitScreen) {
 	await openTab(page, "Agenda");
 	await visitScreen("agenda-day");
 	await visitChildScreen(page, visitScreen, /^Follow-ups/, "follow-ups");
 	await visitChildScreen(page, visitScreen, "Add appointment", "appointment-new");
+	await tourFindTime(page, visitScreen);
+	await tourWaitlist(page, visitScreen);
 	await pressButton(page, "Week");
 	await visitScreen("agenda-week");
 	await pressButton(page, "Month");

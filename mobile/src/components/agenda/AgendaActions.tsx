@@ -28,11 +28,12 @@ function MoreButton({ day, memberId }: { day: Day; memberId?: string }): ReactNo
 
 	const showMenu = async (): Promise<void> => {
 		const screen = await choose<
-			"RunningLate" | "TimeOffEditor" | "CloseOut" | "TimeOff" | "WorkingHours"
+			"RunningLate" | "TimeOffEditor" | "FindTime" | "CloseOut" | "TimeOff" | "WorkingHours"
 		>({
 			title: format.dayTitle(day),
 			dismissLabel: t("agenda.dismiss"),
 			choices: [
+				{ value: "FindTime", label: t("openings.findTime") },
 				{ value: "RunningLate", label: t("rescheduling.late.title") },
 				{ value: "TimeOffEditor", label: t("rescheduling.block.title") },
 				{ value: "CloseOut", label: t("finance.closeOut") },

@@ -14,6 +14,7 @@ import { useNow } from "../../features/book/useNow";
 import { useRejectedEdit } from "../../features/sync/useRejectedEdits";
 import { useBookNavigation } from "../../navigation/routes";
 import { space } from "../../theme/tokens";
+import { SoonerButton } from "../openings/SoonerButton";
 import { SyncErrorNotice } from "../sync/SyncErrorCard";
 import { EditorScreen } from "../ui/EditorScreen";
 import { layout } from "../ui/layout";
@@ -125,7 +126,9 @@ export function AppointmentSummary({
 				onChangeStatus={changeStatus}
 				onChangeClient={changeClient}
 				onRunLate={canDelay(appointment, now) ? openRunningLate : undefined}
-			/>
+			>
+				<SoonerButton appointment={appointment} />
+			</SummaryActions>
 		</EditorScreen>
 	);
 }

@@ -18,6 +18,8 @@ interface SummaryActionsProps {
 	onChangeClient(): void;
 	/** Omitted if the appointment cannot be delayed. */
 	onRunLate?(): void;
+	/** Further text buttons, shown first. */
+	children?: ReactNode;
 }
 
 /** The text actions beneath an appointment's summary. */
@@ -26,10 +28,12 @@ export function SummaryActions({
 	onChangeStatus,
 	onChangeClient,
 	onRunLate,
+	children,
 }: SummaryActionsProps): ReactNode {
 	const t = useText();
 	return (
 		<View style={layout.textActions}>
+			{children}
 			{onRunLate && (
 				<Button
 					kind="plain"

@@ -124,7 +124,7 @@ export function findDefaultStart(
 
 export function createNewAppointmentDraft(
 	book: Book,
-	{ start, day, clientId, memberId, rebook, extendFromId }: AppointmentEditorParams,
+	{ start, day, clientId, memberId, serviceIds, rebook, extendFromId }: AppointmentEditorParams,
 	format: Formats,
 ): AppointmentDraft {
 	const today = toLocalDate(new Date());
@@ -143,7 +143,8 @@ export function createNewAppointmentDraft(
 		});
 	}
 
-	const services = clientId ? usualServicesOf(book, clientId) : [];
+	const usualServices = clientId ? usualServicesOf(book, clientId) : [];
+	const services = serviceIds?.flatMap((id) => book.services.get(id) ?? []) ?? usualServices;
 	const lines = services.map((service) => createDraftLine(service));
 	const draftDay = start ? toLocalDate(start) : (day ?? today);
 	const draftMemberId =

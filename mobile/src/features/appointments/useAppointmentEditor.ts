@@ -5,7 +5,7 @@ import { holdsSlot } from "@halfmoon/domain/appointments/lookup";
 import { isLaterScheduledDate } from "@halfmoon/domain/appointments/series";
 import { changedFields } from "@halfmoon/domain/book/edit";
 import { isSameValue } from "@halfmoon/domain/book/equality";
-import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import { toLocalDate, type Day } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
 import { useLayoutEffect, useState } from "react";
@@ -48,6 +48,12 @@ function isClashShownInline(clash: Clash, id: string, stored: Appointment | unde
 	return (
 		!stored || (holdsSlot(stored) && !isLaterScheduledDate(stored, clash.conflictingAppointment))
 	);
+}
+
+/** The day of the agenda that opened the editor. Find a time, which sets `serviceIds`, has none. */
+function getAgendaDay({ start, day, serviceIds }: AppointmentEditorParams): Day | undefined {
+	if (serviceIds) return undefined;
+	return start ? toLocalDate(start) : day;
 }
 
 interface AppointmentEditorOptions {
@@ -125,7 +131,7 @@ export function useAppointmentEditor({
 			showInlineError,
 			// A snackbar would cover the checkout that follows.
 			isSilent: status === "completed",
-			visibleDay: params.start ? toLocalDate(params.start) : params.day,
+			visibleDay: getAgendaDay(params),
 		});
 
 	/** A status that frees the time saves the draft's other edits only if the user confirms them. */

@@ -30,6 +30,7 @@ export const openings = {
 
 	waitlist: "Waitlist",
 	clientCount: { one: "1 client", other: "%{count} clients" },
+	start: "Start a waitlist",
 	add: "Add to the waitlist",
 	empty: "Nobody is waiting",
 	emptyHint: "Add a client whom you can't fit in. When a time frees up, you'll see who wants it.",

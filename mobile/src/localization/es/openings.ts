@@ -36,6 +36,7 @@ export const openings: Dictionary["openings"] = {
 
 	waitlist: "Lista de espera",
 	clientCount: { one: "1 cliente", other: "%{count} clientes" },
+	start: "Empezar una lista de espera",
 	add: "Añadir a la lista de espera",
 	empty: "No hay nadie en espera",
 	emptyHint: "Añade a quien no puedas dar cita. Cuando se libere un hueco, verás a quién le sirve.",
