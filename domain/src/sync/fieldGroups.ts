@@ -11,8 +11,11 @@ export type FieldGroup = readonly [name: string, ...others: string[]];
 /** Fields that a device fills in from its clock. */
 export const CLOCK_FIELDS = ["createdAt", "completedAt", "countedAt", "occurredAt"];
 
-/** Two devices that make the same edit still differ in these. `id` covers an appointment's lines. */
-const GENERATED_FIELDS = ["id", ...CLOCK_FIELDS];
+/**
+ * Two devices that make the same edit still differ in these. `id` covers an appointment's lines.
+ * `occurredAt` is not one, because the owner can change the date of a payment.
+ */
+const GENERATED_FIELDS = ["id", "createdAt", "completedAt", "countedAt"];
 
 const buildFieldGroups = memoizeByReference(
 	(declaration: Declaration<FieldValues>): FieldGroup[] => {

@@ -1,6 +1,7 @@
 import { isDerivedId } from "../book/derivedIds";
 import {
 	buildFieldTimes,
+	CLOCK_FIELDS,
 	copyFieldGroups,
 	differsInGroup,
 	findFieldGroups,
@@ -99,7 +100,9 @@ function mergeOverTombstone(tombstone: Version, write: Live<Write>): MergeResult
 /** The record already exists, and may have been edited since, so the creation changes nothing. */
 function mergeRepeatedCreation(stored: Live<Version>, write: Live<Write>): MergeResult {
 	const lostGroups = listUnseenGroups(stored.record, write).filter((group) =>
-		group.some((path) => getFieldValue(write.record, path) !== null),
+		group.some(
+			(path) => !CLOCK_FIELDS.includes(path) && getFieldValue(write.record, path) !== null,
+		),
 	);
 	const record = copyFieldGroups(write.kind, stored.record, write.record, lostGroups);
 	const loss = lostGroups.length > 0 ? { record, fields: lostGroups.flat() } : undefined;

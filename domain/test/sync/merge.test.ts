@@ -1,6 +1,6 @@
 import { deriveId } from "../../src/book/derivedIds";
 import { mergeWrite } from "../../src/sync/merge";
-import { buildAppointment, buildClient, buildFollowUpMark } from "../builders";
+import { buildAccountEntry, buildAppointment, buildClient, buildFollowUpMark } from "../builders";
 import { buildCreation, buildDeletion, buildEdit, buildVersion } from "./writes";
 
 const client = buildClient({ notes: "Short almond" });
@@ -34,6 +34,17 @@ describe.each([
 		expect(result.loss).toMatchObject({ record: { notes: "A" }, fields: ["notes"] });
 	});
 
+	test("of two dates given to one payment, the earlier edit is the loss", () => {
+		const entry = buildAccountEntry({ occurredAt: "2027-01-06T12:00:00.000Z" });
+		const [monday, tuesday] = ["2027-01-04T12:00:00.000Z", "2027-01-05T12:00:00.000Z"];
+		const result = mergeWrites(
+			entry,
+			buildEdit("accountEntries", entry, { occurredAt: monday }, 1),
+			buildEdit("accountEntries", entry, { occurredAt: tuesday }, 2),
+		);
+		expect(result.loss).toMatchObject({ record: { occurredAt: monday }, fields: ["occurredAt"] });
+	});
+
 	test("equal edits lose nothing", () => {
 		const result = mergeWrites(
 			client,
@@ -64,7 +75,7 @@ describe.each([
 	test("a completion wins over a later move", () => {
 		const result = mergeWrites(visit, editVisit({ status: "completed" }, 1), editVisit(move, 2));
 		expect(result.version.record).toMatchObject({ start: visit.start, end: visit.end });
-		expect(result.loss).toMatchObject({ record: move, fields: ["start"] });
+		expect(result.loss).toMatchObject({ record: move, fields: ["start", "memberId"] });
 	});
 
 	test("a completion wins over a later deletion", () => {
