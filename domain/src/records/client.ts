@@ -7,9 +7,9 @@ const LEAP_YEAR = "2000";
 const MAX_PHONE_LENGTH = 20;
 const PHONE_PATTERN = /^$|^(?=\D*\d)[\d +()-]{6,20}$/;
 
-/** Dots between digit groups become hyphens: "415.555.0166" gives "415-555-0166". */
+/** Dots between digit groups become spaces: "415.555.0166" gives "415 555 0166". */
 function cleanPhone(text: string): string {
-	return cleanFigures(text).replace(/([\d)])\.(?=\d)/g, "$1-");
+	return cleanFigures(text).replace(/([\d)])\.(?=\d)/g, "$1 ");
 }
 
 export const phoneSchema = field.blankAsNull(

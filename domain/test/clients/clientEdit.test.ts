@@ -11,8 +11,8 @@ function editClient(fields, originalRecord = buildClient()) {
 const editBirthYear = (year) =>
 	editClient({ birthday: joinBirthday({ day: "25", month: 3, year }) });
 
-test("a phone with dots is saved with hyphens", () => {
-	expect(editClient({ phone: "415.555.0166" })[0].record.phone).toBe("415-555-0166");
+test("a phone with dots is saved with spaces", () => {
+	expect(editClient({ phone: "415.555.0166" })[0].record.phone).toBe("415 555 0166");
 });
 
 test.each([

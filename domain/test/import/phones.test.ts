@@ -3,7 +3,7 @@ import { previewFile, readNewClients } from "./helpers";
 const previewPhone = (cell) => previewFile(`Name,Phone,Notes\nAna,"${cell}",Red`).rows[0];
 
 test.each([
-	["415.555.0111", "415-555-0111"],
+	["415.555.0111", "415 555 0111"],
 	["4155550111.0", "4155550111"],
 	["tel:+14155550111", "+14155550111"],
 	['=""07700900123""', "07700900123"],
