@@ -121,6 +121,7 @@ export function generateBook(options: BookOptions): SampleBook {
 			clientChannels: [],
 			stockMovements: [],
 			conflicts: [],
+			importBatches: [],
 			salonShares: [],
 			...team,
 			pastHours: [],

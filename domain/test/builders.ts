@@ -115,6 +115,11 @@ export const buildWaitlistEntry = builder("waitlistEntries", {
 	startTime: "00:00",
 	endTime: "00:00",
 });
+const buildImportBatch = builder("importBatches", {
+	importId: randomUUID(),
+	fileName: "bookings.ics",
+	entries: [{ id: randomUUID(), checksum: "0a1b2c3d" }],
+});
 export const buildConflict = builder("conflicts", {
 	reason: "concurrentEdit",
 	actionId: randomUUID(),
@@ -174,6 +179,7 @@ export const builders = {
 	commissionRates: buildCommissionRate,
 	payouts: buildPayout,
 	waitlistEntries: buildWaitlistEntry,
+	importBatches: buildImportBatch,
 	conflicts: buildConflict,
 };
 

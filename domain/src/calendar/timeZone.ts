@@ -110,10 +110,16 @@ export function toWallClockIn(name: string | null, epochMs: number): Date {
 
 /** The inverse of `toWallClock`. A repeated time is its first occurrence, and a skipped one moves forward. */
 export function fromWallClock(wallClockMs: number): Date {
-	const offsetBeforeMs = getOffsetMs(wallClockMs - DAY_MS);
-	const offsetAfterMs = getOffsetMs(wallClockMs + DAY_MS);
+	return fromWallClockIn(null, wallClockMs);
+}
+
+/** The inverse of `toWallClockIn`. */
+export function fromWallClockIn(name: string | null, wallClockMs: number): Date {
+	const zone = (name && findTimeZone(name)) || getTimeZone();
+	const offsetBeforeMs = getOffsetMs(wallClockMs - DAY_MS, zone);
+	const offsetAfterMs = getOffsetMs(wallClockMs + DAY_MS, zone);
 	const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
-		(offsetMs) => getOffsetMs(wallClockMs - offsetMs) === offsetMs,
+		(offsetMs) => getOffsetMs(wallClockMs - offsetMs, zone) === offsetMs,
 	);
 	return new Date(wallClockMs - (validOffsetMs ?? offsetBeforeMs));
 }

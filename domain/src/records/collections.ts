@@ -10,6 +10,7 @@ import { createConflictSchema } from "./conflict";
 import { declareRecord, type Declaration } from "./declaration";
 import { expenseSchema } from "./expense";
 import { followUpMarkSchema } from "./followUpMark";
+import { importBatchSchema } from "./importBatch";
 import { followUpMessageKinds, noticeKinds, ownerSchema } from "./owner";
 import { payoutSchema } from "./payout";
 import { productSaleSchema } from "./productSale";
@@ -112,6 +113,10 @@ const editableRecords = {
 	payouts: declareRecord(payoutSchema, {
 		dateField: "lastDay",
 		fieldGroups: [["firstDay", "lastDay", "lines"]],
+	}),
+	importBatches: declareRecord(importBatchSchema, {
+		dateField: "createdAt",
+		reportsConflicts: false,
 	}),
 };
 

@@ -10,6 +10,7 @@ import { team } from "./009-team";
 import { messages } from "./010-messages";
 import { waitlist } from "./011-waitlist";
 import { timeOffAgreements } from "./012-time-off-agreements";
+import { importBatches } from "./013-import-batches";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
@@ -26,4 +27,5 @@ export const migrations: Migration[] = [
 	messages,
 	waitlist,
 	timeOffAgreements,
+	importBatches,
 ];

@@ -176,6 +176,7 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		lines: JSONB,
 		occurredAt: DATE,
 	},
+	importBatches: { importId: UUID, fileName: TEXT, entries: JSONB, createdAt: DATE },
 	conflicts: {
 		reason: TEXT,
 		actionId: UUID,

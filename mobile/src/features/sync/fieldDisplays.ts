@@ -33,7 +33,12 @@ type FieldDisplay<Value> = readonly [
 
 /** A new collection or field is a type error until it has a label and a format. */
 type FieldDisplays = {
-	[K in Exclude<RecordType, "conflicts" | "clientChannels" | "followUpMarks" | "pastHours">]: {
+	[
+		K in Exclude<
+			RecordType,
+			"conflicts" | "clientChannels" | "followUpMarks" | "importBatches" | "pastHours"
+		>
+	]: {
 		[Field in Exclude<keyof RecordOf<K>, "id" | "createdAt" | "updatedAt">]: FieldDisplay<
 			NonNullable<RecordOf<K>[Field]>
 		>;

@@ -74,6 +74,7 @@ export const sync = {
 		productSales: "Product sale",
 		refunds: "Refund",
 		teamMembers: "Team member",
+		importBatches: "Import",
 		pastHours: "Earlier working hours",
 		waitlistEntries: "Waitlist",
 		commissionRates: "Commission",

@@ -77,6 +77,7 @@ export const sync: Dictionary["sync"] = {
 		productSales: "Venta de producto",
 		refunds: "Reembolso",
 		teamMembers: "Profesional",
+		importBatches: "Importación",
 		pastHours: "Horario anterior",
 		waitlistEntries: "Lista de espera",
 		commissionRates: "Comisión",

@@ -43,6 +43,7 @@ const FIELD_EDITS = {
 	pastHours: (serial) => [{ hours: buildHours(serial) }],
 	commissionRates: (serial) => [{ basisPoints: serial }],
 	payouts: (serial, { lines }) => [{ lines: lines.map((line) => ({ ...line, tipCents: serial })) }],
+	importBatches: (serial) => [{ fileName: `File ${serial}` }],
 	salonShares: (serial) => [{ basisPoints: serial }],
 	accountEntries: (serial) => [{ note: `Entry ${serial}` }, { amountCents: serial }],
 	productSales: (serial) => [{ name: `Product ${serial}` }, { amountCents: serial }],
