@@ -5,12 +5,15 @@ import { planUndo } from "../../src/appointments/undo";
 import { servicesAsOfToday } from "../../src/appointments/usualServices";
 import { applyChanges, inverseOf, put } from "../../src/book/changes";
 import { groupBy } from "../../src/book/groupBy";
-import { instantAt, sameTimeInDays, shiftDay } from "../../src/calendar/days";
+import { instantAt, sameTimeInDays, shiftDay, toLocalDate } from "../../src/calendar/days";
 import { shiftInstant } from "../../src/calendar/interval";
 import { findTimes } from "../../src/openings/findTimes";
 import { createCandidateRequest, listOpenings } from "../../src/openings/openings";
 import { getMemberId, OWNER_MEMBER_ID } from "../../src/records/teamMember";
 import { validateRecord } from "../../src/records/validate";
+import { planKeepAppointments } from "../../src/rescheduling/coveredAppointments";
+import { planDelay } from "../../src/rescheduling/delay";
+import { suggestColleagues, suggestStarts } from "../../src/rescheduling/suggestions";
 import { planRepricing } from "../../src/services/services";
 import { planHandOver } from "../../src/team/handOver";
 import { planMemberArchival } from "../../src/team/memberEdits";
@@ -23,7 +26,7 @@ import {
 	buildTimeOff,
 	buildWaitlistEntry,
 } from "../builders";
-import { listAppointments, TIME_ZONES } from "../helpers";
+import { listAppointments, TIME_ZONES, WHOLE_DAY } from "../helpers";
 import { anyStatus, generateInteger } from "./arbitraries";
 
 const FIRST_SATURDAY = "2027-03-06";
@@ -111,6 +114,27 @@ const ACTIONS = {
 	handOverCalendar: ({ book, target, memberId }) =>
 		planHandOver(book, { fromMemberId: getMemberId(target), toMemberId: memberId }, NOW),
 	archiveMember: ({ book, context, memberId }) => planMemberArchival(book, context, memberId),
+	delay: ({ book, target, minutes }) =>
+		planDelay(book, { originalRecord: target, minutes, warningsAgreed: true }, NOW),
+	blockDay({ context, target }) {
+		const day = toLocalDate(target.start);
+		const fields = {
+			id: context.newId(),
+			memberId: getMemberId(target),
+			firstDay: day,
+			lastDay: day,
+		};
+		return [put("timeOff", buildTimeOff({ ...WHOLE_DAY, ...fields }))];
+	},
+	keepInTimeOff: ({ book, target }) => planKeepAppointments(book, [target.id]),
+	moveToSuggestedStart(step) {
+		const [start = step.start] = suggestStarts(step.book, step.target, NOW);
+		return planUpdate(step, { fields: { start } });
+	},
+	handToSuggestedColleague(step) {
+		const [colleague] = suggestColleagues(step.book, step.target, NOW);
+		return planUpdate(step, { fields: { memberId: colleague?.id ?? step.memberId } });
+	},
 	postpone: (step) =>
 		planUpdate(step, { fields: { start: sameTimeInDays(step.target.start, step.weeks * 7) } }),
 	changeServices: (step) =>

@@ -58,6 +58,10 @@ async function tourAgenda(page, visitScreen) {
 	await visitChildScreen(page, visitScreen, "Add appointment", "appointment-new");
 	await tourFindTime(page, visitScreen);
 	await tourWaitlist(page, visitScreen);
+	await pressButton(page, "More");
+	await visitChildScreen(page, visitScreen, "Running late", "running-late");
+	await pressButton(page, "More");
+	await visitChildScreen(page, visitScreen, "Block time", "block-time");
 	await pressButton(page, "Week");
 	await visitScreen("agenda-week");
 	await pressButton(page, "Month");

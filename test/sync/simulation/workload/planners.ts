@@ -22,6 +22,7 @@ import { listMembers } from "@halfmoon/domain/team/members";
 import { LEDGER_SUPPLY } from "./initialRecords";
 import { buildHours } from "./recordEdits";
 import { paymentPlanners, pickMoneyAnswers } from "./paymentPlanners";
+import { reschedulingPlanners } from "./reschedulingPlanners";
 import { waitlistPlanners } from "./waitlistPlanners";
 
 /** In months both near and far, past and future. */
@@ -62,6 +63,7 @@ function createAppointmentPlanner(buildRequest) {
 /** The app's own actions. Each takes `(user, book, context)` and returns a plan. */
 export const planners = {
 	...paymentPlanners,
+	...reschedulingPlanners,
 	...waitlistPlanners,
 
 	bookAppointment: planNewBooking,
