@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { buildSupply } from "../../domain/test/builders";
+import { buildSupply, buildTeamMember } from "../../domain/test/builders";
 import { buildLostDeletion, buildLostValues } from "../../domain/test/conflicts/builders";
 import {
 	fillFields,
@@ -90,6 +90,8 @@ const buildConflictFlow = (buildConflictFor, ...steps) => ({
 const buildLostNotes = (client) =>
 	buildLostValues("clients", { ...client, notes: "Almond" }, ["notes"]);
 const tapFirstOfTwo = (buttonName) => tap(buttonName, byButton(buttonName));
+
+const kim = buildTeamMember({ name: "Kim" });
 
 const flows = {
 	"Sync: Keep current version": buildConflictFlow(
@@ -222,6 +224,21 @@ const flows = {
 			tap(/^Top coat/, "Edit supply"),
 			tap("Delete", byDialog(/^Delete/)),
 			tap(byDialogButton("Delete"), "0 supplies"),
+		],
+	},
+	payouts: {
+		records: {
+			teamMembers: [kim],
+			appointments: [
+				buildCompletedAppointment(ana, 0, "10:00", { memberId: kim.id, tipCents: 500 }),
+			],
+		},
+		steps: [
+			tapTab("Finance"),
+			tap(/^Payouts/, "Payouts"),
+			tap(/^Kim/, "Payout for Kim"),
+			tap("Mark as paid", byButton("Mark as not paid")),
+			tap("Undo", byButton("Mark as paid")),
 		],
 	},
 	team: {

@@ -1,3 +1,4 @@
+import { buildTeamMember } from "../../domain/test/builders";
 import {
 	getAgendaCard,
 	getButton,
@@ -202,4 +203,16 @@ test.describe("with an appointment today", () => {
 		await goToDay(page, 21);
 		await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(/1:00–2:00 PM, Gel nails/);
 	});
+});
+
+test("a payout is 2 taps from Finance", async ({ page, openBook }) => {
+	const member = buildTeamMember({ name: "Kim" });
+	const visit = buildCompletedAppointment(ana, 0, "10:00", { memberId: member.id, tipCents: 500 });
+	await openBook(buildSeed({ teamMembers: [member], appointments: [visit] }));
+	await openTab(page, "Finance");
+	const getInputCounts = await trackInput(page);
+	await getButton(page, /^Payouts/).tap();
+	await getGroup(page, "Kim").getByRole("button").tap();
+	await expect(getGroup(page, "Ana Test")).toContainText("Tip $5.00");
+	expect(await getInputCounts()).toEqual({ tapCount: 2, typedFieldCount: 0 });
 });

@@ -1,3 +1,4 @@
+import { applyChanges, put } from "../../src/book/changes";
 import { spanOfDays } from "../../src/calendar/days";
 import { earningsIn } from "../../src/finance/profit";
 import { reportOf } from "../../src/finance/report";
@@ -5,7 +6,14 @@ import { getAverageTicketCents } from "../../src/finance/tally";
 import { getAccount, getStatement, listDebtors } from "../../src/payments/accounts";
 import { getBill } from "../../src/payments/bill";
 import { getMoneyTotals } from "../../src/payments/totals";
-import { buildAppointment, buildBook, buildClient } from "../builders";
+import { getPayoutStatement } from "../../src/payouts/statement";
+import {
+	buildAppointment,
+	buildBook,
+	buildClient,
+	buildCommissionRate,
+	buildTeamMember,
+} from "../builders";
 import {
 	addDeposit,
 	addEntry,
@@ -101,4 +109,27 @@ test("Carla's statement runs to a balance of zero, newest first", () => {
 		{ type: "debtPayment", method: "cash", amountCents: 5500, balanceCents: 0 },
 		{ type: "visit", amountCents: -5500, balanceCents: -5500 },
 	]);
+});
+
+describe("if a team member on 40% served Lucía and Carla,", () => {
+	const member = buildTeamMember();
+	const book = applyChanges(february, [
+		put("teamMembers", member),
+		put("commissionRates", buildCommissionRate({ memberId: member.id, basisPoints: 4000 })),
+		...[luciaVisit, carlaVisit].map(({ id }) =>
+			put("appointments", { ...february.appointments.get(id), memberId: member.id }),
+		),
+	]);
+
+	test("a commission of 46 leaves a profit of 177", () => {
+		expect(earningsIn(book, "2027-01")).toMatchObject({
+			commissionCents: 4600,
+			profitCents: 17_700,
+		});
+	});
+
+	test("her payout is 56 with the tip", () => {
+		const range = { firstDay: "2027-01-01", lastDay: "2027-01-31" };
+		expect(getPayoutStatement(book, member.id, range).dueCents).toBe(5600);
+	});
 });

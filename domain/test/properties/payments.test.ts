@@ -14,8 +14,10 @@ import {
 	buildAppointment,
 	buildBook,
 	buildClient,
+	buildCommissionRate,
 	buildExpense,
 	buildSalonShare,
+	buildTeamMember,
 	createEditContext,
 } from "../builders";
 import { TIME_ZONES } from "../helpers";
@@ -37,6 +39,7 @@ const NOW = "2027-02-05T12:00";
 /** Across the end of a month, where local days and UTC shards disagree. */
 const DAYS = [0, 1, 2, 3].map((offset) => shiftDay("2027-01-30", offset));
 const clients = ["Ana", "Bea", "Cleo"].map((name) => buildClient({ name }));
+const member = buildTeamMember();
 
 /** Each takes the values of one step, and returns a planner. */
 const actions = {
@@ -109,6 +112,7 @@ function playHistory(steps) {
 		buildAppointment({
 			clientId: clients[index % 3].id,
 			start: instantAt(DAYS[index % 4], index < 4 ? 30 : 1350),
+			memberId: index % 3 === 0 ? null : member.id,
 			status: index % 2 === 0 ? "scheduled" : "completed",
 		}),
 	);
@@ -117,6 +121,8 @@ function playHistory(steps) {
 		clients,
 		appointments,
 		expenses,
+		teamMembers: [member],
+		commissionRates: [buildCommissionRate({ memberId: member.id, basisPoints: 2500 })],
 		salonShares: [buildSalonShare({ basisPoints: 5000 })],
 	});
 	const appliedActions = [];
@@ -176,12 +182,16 @@ describe("for any history and period,", () => {
 		});
 	});
 
-	test("profit equals income less expenses and the salon's share", () => {
+	test("profit equals income less expenses, the salon's share and commission", () => {
 		checkHistories(({ book, records, period: [firstDay, lastDay], interval }) => {
 			const { revenue, income } = sumIncome(records, interval);
 			const expenses = 2500 * DAYS.filter((day) => firstDay <= day && day <= lastDay).length;
+			const commission = records.appointments
+				.filter(({ status, memberId }) => status === "completed" && memberId === member.id)
+				.filter(({ start }) => interval.start <= start && start < interval.end)
+				.reduce((sum, { priceCents }) => sum + Math.round(priceCents / 4), 0);
 			expect(summarizePeriod(book, firstDay, lastDay).earnings.profitCents).toBe(
-				income - expenses - revenue / 2,
+				income - expenses - revenue / 2 - commission,
 			);
 		});
 	});

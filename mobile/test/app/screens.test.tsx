@@ -5,8 +5,10 @@ import {
 	buildAccountEntry,
 	buildAppointment,
 	buildClient,
+	buildCommissionRate,
 	buildExpense,
 	buildLine,
+	buildPayout,
 	buildProductSale,
 	buildSalonShare,
 	buildService,
@@ -28,6 +30,8 @@ const expense = buildExpense({ date: "2027-01-04", amountCents: 1275 });
 const timeOff = buildTimeOff({ label: "School run" });
 const voucher = buildAccountEntry({ clientId: client.id, type: "voucher", amountCents: 7350 });
 const sale = buildProductSale({ name: "Hand cream", amountCents: 925 });
+const formerMemberPayout = buildPayout();
+const { memberId } = formerMemberPayout;
 const buildVisit = (start, status) =>
 	buildAppointment({ clientId: client.id, services: [buildLine(service)], start, status });
 const records = {
@@ -38,6 +42,8 @@ const records = {
 	timeOff: [timeOff],
 	accountEntries: [voucher],
 	productSales: [sale],
+	payouts: [formerMemberPayout],
+	commissionRates: [buildCommissionRate({ memberId, basisPoints: 4250 })],
 	salonShares: [buildSalonShare({ basisPoints: 3600 })],
 	appointments: [
 		buildVisit("2027-01-05T10:00", "completed"),
@@ -79,6 +85,12 @@ const stackScreens = {
 	Expenses: { params: { month }, texts: ["$12.75"] },
 	ExpenseEditor: { params: { id: expense.id, month }, texts: ["12.75"] },
 	SalonShare: { texts: ["36"] },
+	Payouts: { texts: ["Changed since paid", "-$21.00"] },
+	Payout: {
+		params: { memberId, period: { unit: "week", firstDay: "2027-01-04", lastDay: "2027-01-10" } },
+		texts: ["Overpaid", "Paid $21.00, now $0.00"],
+	},
+	Commission: { params: { memberId }, texts: ["42.5%"] },
 	PeriodSummary: { texts: ["$82.50", "Expenses by category"] },
 	YearSummary: { params: { year: 2027 }, texts: ["$82.50", "$12.75"] },
 	BusinessName: { texts: ["Business name"] },

@@ -14,7 +14,19 @@ export function seedInitialRecords({ random, serverBook }) {
 	const supplies = [LEDGER_SUPPLY, { quantity: 2 }].map((fields) => seedRecord("supplies", fields));
 	const supplyUse = supplies.map(({ id }) => ({ supplyId: id, quantity: 1.5 }));
 	const service = seedRecord("services", { supplyUse });
-	for (const name of ["Bea", "Kim"]) seedRecord("teamMembers", { name });
+	// One client's visits with two members, for a joint checkout and for payouts.
+	const { id: clientId } = seedRecord("clients");
+	for (const [name, status] of Object.entries({ Bea: "completed", Kim: "scheduled" })) {
+		const { id: memberId } = seedRecord("teamMembers", { name });
+		const services = [snapshotOf(service, random.id())];
+		seedRecord("appointments", {
+			clientId,
+			memberId,
+			start: "2027-01-05T10:00Z",
+			services,
+			status,
+		});
+	}
 	for (const start of ["2027-01-07T06:00Z", "2027-09-14T10:00Z"]) {
 		const services = [snapshotOf(service, random.id())];
 		seedRecord("appointments", { clientId: seedRecord("clients").id, start, services });

@@ -2,6 +2,8 @@ import { isCompleted, isScheduled } from "@halfmoon/domain/appointments/lookup";
 import { remove } from "@halfmoon/domain/book/changes";
 import { planAccountEntry, planEntryDeletion } from "@halfmoon/domain/payments/accountEntries";
 import { planCheckout } from "@halfmoon/domain/payments/checkout";
+import { listJoinableAppointments } from "@halfmoon/domain/payments/jointBill";
+import { planJointCheckout, planJointPayment } from "@halfmoon/domain/payments/jointCheckout";
 import {
 	planCheckoutProduct,
 	planProductSale,
@@ -10,6 +12,7 @@ import {
 import { planRefund } from "@halfmoon/domain/payments/refunds";
 import { accountEntryTypes } from "@halfmoon/domain/records/accountEntry";
 import { paymentMethods, tenders } from "@halfmoon/domain/records/appointment";
+import { payoutPlanners } from "./payoutPlanners";
 
 /** The owner's answers to the money questions of `planBooking`. */
 export const pickMoneyAnswers = ({ random }) => ({
@@ -29,8 +32,32 @@ const pickProduct = ({ random, pickRecord, nextSerial }) => ({
 	supplyId: pickRecord("supplies")?.id,
 });
 
+/** The ids of a visit and of the bookings that can be checked out with it. */
+function pickJointVisitIds({ pickRecord }, book) {
+	const hasOthers = (visit) => listJoinableAppointments(book, visit).length > 0;
+	const visit = pickRecord("appointments", (each) => isCompleted(each) && hasOthers(each));
+	return visit ? [visit, ...listJoinableAppointments(book, visit)].map(({ id }) => id) : [];
+}
+
 /** Each takes `(user, book, context)` and returns a plan. */
 export const paymentPlanners = {
+	...payoutPlanners,
+
+	joinVisits(user, book, context) {
+		const [visitId, ...otherIds] = pickJointVisitIds(user, book);
+		return planJointCheckout(book, context, visitId, otherIds);
+	},
+
+	payJointly(user, book, context) {
+		const fields = user.random.pick([
+			{ remainderMethod: user.random.pick(tenders) },
+			{ splitParts: [{ method: "cash", amountCents: 4000 + user.nextSerial() }] },
+			{ accountCents: user.nextSerial() },
+			{ debtCents: user.nextSerial() },
+		]);
+		return planJointPayment(book, context, pickJointVisitIds(user, book), fields);
+	},
+
 	editCheckout(user, book, context) {
 		const { random, pickRecord, nextSerial } = user;
 		const fields = random.pick([
