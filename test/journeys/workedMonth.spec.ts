@@ -6,12 +6,14 @@ import {
 	getHeading,
 	getRadio,
 	goBack,
+	openCard,
 	openTab,
 	pickValue,
 	pressButton,
 } from "../support/browser/actions";
 import {
 	closeCheckout,
+	expandRow,
 	fillNewAppointment,
 	openClientDetail,
 	saveEditor,
@@ -172,5 +174,45 @@ test("a month of deposits, a voucher, a split payment and a debt adds up", async
 		await expectFigures(page, { "Credit and deposits held": "$60.00", "Owed to you": "$55.00" });
 		await pressButton(page, "Reports");
 		await expectFigures(page, { "Lost to no-shows": "$25.00 (1)" });
+	});
+
+	await test.step("a team member on 40% is given Lucía's and Carla's visits", async () => {
+		await goBack(page);
+		await openTab(page, "Business");
+		await pressButton(page, "Team");
+		await pressButton(page, "New team member");
+		await fillFields(page, { Name: "Bea" });
+		await pressButton(page, /^Commission/);
+		await fillFields(page, { "Commission (%)": "40" });
+		await pickValue(page, "Applies from", "2021-01-01");
+		await pressButton(page, "Save");
+		await expect(getHeading(page, "Team member")).toBeVisible();
+		await goBack(page);
+
+		await openTab(page, "Agenda");
+		await pickValue(page, "Go to date", VISIT_DAY);
+		for (const clientName of ["Lucía", "Carla"]) {
+			await getAgendaCard(page, clientName).click();
+			await pressButton(page, "Edit visit");
+			await expandRow(page, "With");
+			await getRadio(page, "Bea").click();
+			await pressButton(page, "Save");
+			await pressButton(page, "Book anyway");
+			await closeCheckout(page);
+		}
+	});
+
+	await test.step("January's commission and payout", async () => {
+		await openTab(page, "Finance");
+		await expectFigures(page, { Commission: "− $46.00", Profit: "$177.00" });
+		await pressButton(page, /^Payouts/);
+		await getRadio(page, "Month").click();
+		await pressButton(page, "Previous period");
+		await openCard(page, "Bea");
+		await expectFigures(getGroup(page, "Summary"), {
+			Commission: "$46.00",
+			Tips: "$10.00",
+			"To pay": "$56.00",
+		});
 	});
 });

@@ -33,7 +33,7 @@ export function MemberReportPanel({ members }: { members: readonly MemberFigures
 	return (
 		<Panel title={t("reports.byPerson")} aside={t("finance.figures.revenueCents")}>
 			{members.map((figures) => (
-				<View key={figures.member.id} style={{ gap: space.xs }}>
+				<View key={figures.member.id} style={{ gap: space.xs, paddingVertical: space.xs }}>
 					<FigureRow
 						label={getMemberName(t, figures.member)}
 						value={format.money(figures.revenueCents)}

@@ -28,6 +28,7 @@ export function PayoutItemCard({ item }: { item: PayoutItem }): ReactNode {
 				describeEarnings(locale, book, item),
 				describeDifference(locale, item),
 			]}
+			lineRows={4}
 			badges={nextSequence > 0 && <PayoutBadge status={isUnsettled(item) ? "changed" : "paid"} />}
 			onPress={
 				book.appointments.get(id) && (() => navigation.navigate("AppointmentEditor", { id }))
