@@ -111,7 +111,7 @@ test("adding time off lists the appointments that it covers", async ({ page, ope
 	await pickValue(page, "First day", getDay(1));
 	await pickValue(page, "Last day", getDay(14));
 	await pressButton(page, "Save");
-	await expect(page.getByText("1 appointment in time off")).toBeVisible();
+	await expect(page.getByText("1 left to decide")).toBeVisible();
 	await expect(getGroup(page, "Ana Test")).toBeVisible();
 });
 

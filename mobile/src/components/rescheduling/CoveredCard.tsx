@@ -34,7 +34,10 @@ export function CoveredCard({ appointment }: { appointment: Appointment }): Reac
 	const starts = suggestStarts(book, appointment, now);
 	const colleagues = suggestColleagues(book, appointment, now);
 	const saveChange = (change: Pick<BookingRequest, "fields" | "status">): void =>
-		void commitBooking({ originalRecord: appointment, scope: "thisOne", ...change });
+		void commitBooking(
+			{ originalRecord: appointment, scope: "thisOne", ...change },
+			{ omitsTellAction: true },
+		);
 
 	const choices = (
 		<View style={[layout.fill, layout.stack]}>
@@ -81,8 +84,7 @@ export function CoveredCard({ appointment }: { appointment: Appointment }): Reac
 				/>
 				<Button
 					kind="plainDestructive"
-					label={t("common.cancel")}
-					accessibilityLabel={t("booking.setStatus.cancelled")}
+					label={t("booking.setStatus.cancelled")}
 					onPress={() => saveChange({ status: "cancelled" })}
 				/>
 			</View>

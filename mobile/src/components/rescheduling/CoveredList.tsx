@@ -47,7 +47,9 @@ export function CoveredList({ timeOffId }: { timeOffId?: string }): ReactNode {
 	const header = items.length > 0 && (
 		<Panel>
 			<Text variant="heading">
-				{count > 0 ? t("followUps.counts.covered", { count }) : t("rescheduling.covered.done")}
+				{count > 0
+					? t("rescheduling.covered.remaining", { count })
+					: t("rescheduling.covered.done")}
 			</Text>
 			<Hint>{t(count > 0 ? "rescheduling.covered.hint" : "rescheduling.covered.doneHint")}</Hint>
 			{count > 1 && (

@@ -20,6 +20,8 @@ interface CommitBookingOptions {
 	visibleDay?: Day;
 	/** Omits the snackbar. */
 	isSilent?: boolean;
+	/** Set by a caller that offers the message to the client itself. */
+	omitsTellAction?: boolean;
 }
 
 /** Commits `request`, retrying with the user's answer after each prompt. Resolves to true if saved. */
@@ -36,7 +38,11 @@ export function useCommitBooking(): (
 	const showUndoSnackbar = useUndoSnackbar();
 	const buildTellActions = useTellActions();
 
-	const showResult = (request: BookingRequest, inverse: Change[], visibleDay?: Day): void => {
+	const showResult = (
+		request: BookingRequest,
+		inverse: Change[],
+		{ visibleDay, omitsTellAction }: CommitBookingOptions,
+	): void => {
 		const { book } = appStore.book.getState();
 		const result = book && summarizeBooking(book, request, inverse);
 		if (!result) return;
@@ -45,7 +51,7 @@ export function useCommitBooking(): (
 			return;
 
 		const message = describeBookingResult(locale, book, result);
-		const tellActions = buildTellActions(inverse);
+		const tellActions = omitsTellAction ? [] : buildTellActions(inverse);
 		if (result.action !== "booked" || endsWaitlistEntry)
 			return showUndoSnackbar(message, result.undo, ...tellActions);
 
@@ -64,7 +70,7 @@ export function useCommitBooking(): (
 		const outcome = await commit((book, context) => planBooking(book, context, request));
 		if (!outcome) return false;
 		if (outcome.ok) {
-			if (!options.isSilent) showResult(request, outcome.undo, options.visibleDay);
+			if (!options.isSilent) showResult(request, outcome.undo, options);
 			return true;
 		}
 

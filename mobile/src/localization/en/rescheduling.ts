@@ -31,7 +31,8 @@ export const rescheduling = {
 		covers: { one: "Covers 1 appointment", other: "Covers %{count} appointments" },
 	},
 	covered: {
-		hint: "Each stays booked until you decide. Any that you leave wait in Follow-ups.",
+		remaining: "%{count} left to decide",
+		hint: "Any that you leave stay booked, and wait in Follow-ups.",
 		moveTo: "Move to",
 		moveToTime: "Move to %{when}",
 		sameTimeWith: "Same time with",

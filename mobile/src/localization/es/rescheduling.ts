@@ -33,7 +33,8 @@ export const rescheduling: Dictionary["rescheduling"] = {
 		covers: { one: "Afecta a 1 cita", other: "Afecta a %{count} citas" },
 	},
 	covered: {
-		hint: "Cada cita sigue en pie hasta que decidas. Las que dejes esperan en Pendientes.",
+		remaining: "%{count} por decidir",
+		hint: "Las que dejes siguen en pie y esperan en Pendientes.",
 		moveTo: "Mover a",
 		moveToTime: "Mover a %{when}",
 		sameTimeWith: "A la misma hora con",
