@@ -8,7 +8,13 @@ type FileErrorCode =
 	| "vCard"
 	| "unsupportedFormat"
 	| "unclosedQuote"
-	| "empty";
+	| "empty"
+	| "unsupportedAppointmentFormat"
+	| "zippedCalendar"
+	| "corruptCalendar"
+	| "tooManyRepeats"
+	| "tooManyEvents"
+	| "noEvents";
 
 /** Rejects a whole file. `code` selects the message that the user sees. */
 export class ImportFileError extends Error {

@@ -2,7 +2,8 @@ import * as z from "zod/mini";
 import { validateInput } from "../records/validate";
 import { clientSchema } from "../records/client";
 import type { FieldErrors } from "../records/problems";
-import { isAmbiguous, resolveBirthday, type DateOrder, type ParsedBirthday } from "./birthdays";
+import type { ParsedBirthday } from "./birthdays";
+import { isAmbiguous, resolveDate, type DateOrder } from "./dateOrder";
 import { parseExportedPhones, parsePhones } from "./phones";
 import type { RawClient } from "./rawClients";
 
@@ -67,7 +68,7 @@ export function buildCandidate(
 	];
 	const warnings = invalid.map((text): RowWarning => ({ code: "phoneInvalid", text }));
 
-	const birthday = parsedBirthday ? resolveBirthday(parsedBirthday, dateOrder) : null;
+	const birthday = parsedBirthday ? resolveDate(parsedBirthday, dateOrder) : null;
 	const birthdayWarning = parsedBirthday && getBirthdayWarning(parsedBirthday, birthday);
 	if (birthdayWarning) {
 		warnings.push(birthdayWarning);

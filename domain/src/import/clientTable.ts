@@ -1,41 +1,19 @@
-import type { Sheet, SheetRow } from "../csv/sheet";
+import type { Sheet } from "../csv/sheet";
 import { hasMajority, matchColumns, type Column } from "./columnMatching";
 import { findHeaderIndex } from "./headerRow";
 import { isClientHeader, matchHeaderRole, type ColumnRole } from "./headers";
+import { buildImportTable, listIgnoredColumns, type ImportTable } from "./importTable";
 
 const NAME_ROLES: readonly ColumnRole[] = ["name", "firstName", "lastName", "company"];
 
-/** A parsed client file and its column mapping. */
-export interface ClientTable {
-	sheet: Sheet;
-	/** `sheet.rows` without titles and headers. */
-	dataRows: readonly SheetRow[];
-	hasHeader: boolean;
-	columns: readonly Column[];
-}
+export type ClientTable = ImportTable<ColumnRole>;
 
-/** `headerIndex` is an index into `sheet.rows`, or null if the file has no header. */
 export function buildClientTable(sheet: Sheet, headerIndex: number | null): ClientTable {
-	if (headerIndex === null) {
-		return { sheet, dataRows: sheet.rows, hasHeader: false, columns: matchColumns([], sheet.rows) };
-	}
-	const headers = sheet.rows[headerIndex]?.cells ?? [];
-	// Concatenated files repeat their header.
-	const isRepeatedHeader = ({ cells }: SheetRow): boolean =>
-		headers.every((header, index) => cells[index] === header);
-	const dataRows = sheet.rows.slice(headerIndex + 1).filter((row) => !isRepeatedHeader(row));
-	return { sheet, dataRows, hasHeader: true, columns: matchColumns(headers, dataRows) };
+	return buildImportTable(sheet, headerIndex, matchColumns);
 }
 
 export function setHasHeader({ sheet }: ClientTable, hasHeader: boolean): ClientTable {
 	return buildClientTable(sheet, hasHeader ? (findHeaderIndex(sheet.rows) ?? 0) : null);
-}
-
-export function setColumnRole(table: ClientTable, index: number, role: ColumnRole): ClientTable {
-	const columns = table.columns.map((column) =>
-		column.index === index ? { ...column, role } : column,
-	);
-	return { ...table, columns };
 }
 
 export function hasNameColumn({ columns }: ClientTable): boolean {
@@ -45,11 +23,6 @@ export function hasNameColumn({ columns }: ClientTable): boolean {
 function isRoleInferred({ header, role }: Column): boolean {
 	if (role === "ignored" || (role === "name" && isClientHeader(header))) return false;
 	return role !== matchHeaderRole(header);
-}
-
-/** Returns the columns whose values are not imported. */
-export function listIgnoredColumns({ columns }: ClientTable): Column[] {
-	return columns.filter(({ role }) => role === "ignored");
 }
 
 function holdsLastNames(column: Column): boolean {

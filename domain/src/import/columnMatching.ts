@@ -16,18 +16,21 @@ interface SampledColumn {
 	samples: readonly string[];
 }
 
-export interface Column extends SampledColumn {
-	role: ColumnRole;
+export interface Column<Role extends string = ColumnRole> extends SampledColumn {
+	role: Role;
 }
 
 const SAMPLE_SIZE = 20;
 
-export function prefixWithHeader({ header }: Column, value: string): string {
+export function prefixWithHeader({ header }: SampledColumn, value: string): string {
 	return header ? `${header}: ${value}` : value;
 }
 
 /** Omits columns that have no values. */
-function sampleColumns(headers: readonly string[], dataRows: readonly SheetRow[]): SampledColumn[] {
+export function sampleColumns(
+	headers: readonly string[],
+	dataRows: readonly SheetRow[],
+): SampledColumn[] {
 	const samplesByColumn: string[][] = [];
 	for (const { cells } of dataRows) {
 		cells.forEach((cell, index) => {

@@ -1,16 +1,11 @@
 import type { Table } from "../book/table";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
 import type { Client } from "../records/client";
-import {
-	inferDateOrder,
-	isAmbiguous,
-	parseBirthday,
-	type AmbiguousBirthday,
-	type DateOrder,
-} from "./birthdays";
+import { parseBirthday, type AmbiguousBirthday } from "./birthdays";
 import { buildCandidate, type Candidate, type NoteLabels } from "./candidates";
 import { ClientIndex } from "./clientIndex";
 import { isHalfmoonExport, type ClientTable } from "./clientTable";
+import { inferDateOrder, isAmbiguous, type DateOrder } from "./dateOrder";
 import { extractRawClients, type RawClient } from "./rawClients";
 import { isLikelyRepeat, mergeOrAddClient } from "./repeats";
 

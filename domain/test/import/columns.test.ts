@@ -1,4 +1,5 @@
-import { needsColumnReview, setColumnRole, setHasHeader } from "../../src/import/clientTable";
+import { needsColumnReview, setHasHeader } from "../../src/import/clientTable";
+import { setColumnRole } from "../../src/import/importTable";
 import { previewSource, readNewClients, readTable } from "./helpers";
 
 const readRoles = (file) => readTable(file).columns.map(({ role }) => role);

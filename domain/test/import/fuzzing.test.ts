@@ -3,6 +3,7 @@ import { ImportFileError } from "../../src/csv/fileError";
 import { validateRecord } from "../../src/records/validate";
 import { buildRowsXml, buildWorkbookParts, buildXlsxFile, zipParts } from "../xlsx/workbooks";
 import { importFile } from "./helpers";
+import { applyEdits, buildEditsArbitrary } from "./mutations";
 
 const FUZZ_OPTIONS = { seed: 20_270_109, numRuns: 250 };
 
@@ -27,23 +28,6 @@ const tokenArbitrary = fc.constantFrom(
 	...`,;|"'\t\r\n\0 /+-.<>&=[09Zé😀`,
 	...[":::", "999999999", "1e999", "_xD800_", "</row>", "<c>", "sep=;", "__proto__", "\ufeff"],
 );
-const buildEditsArbitrary = (insertionArbitrary) =>
-	fc.array(
-		fc.record({
-			position: fc.noBias(fc.nat()),
-			deleteCount: fc.nat(2),
-			insertion: insertionArbitrary,
-		}),
-		{ minLength: 1, maxLength: 4 },
-	);
-
-function applyEdits(original, edits) {
-	const items = [...original];
-	for (const { position, deleteCount, insertion } of edits) {
-		items.splice(position % items.length, deleteCount, insertion);
-	}
-	return items;
-}
 
 const fileArbitraries = {
 	"random bytes": fc.uint8Array({ maxLength: 300, size: "max" }),

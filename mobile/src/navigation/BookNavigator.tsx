@@ -8,6 +8,7 @@ import { useIsDownloading } from "../features/book/useBook";
 import { useInitialTimeZone } from "../features/settings/useInitialTimeZone";
 import { AccountEntryEditorScreen } from "../screens/AccountEntryEditorScreen";
 import { AppointmentEditorScreen } from "../screens/AppointmentEditorScreen";
+import { AppointmentImportScreen } from "../screens/AppointmentImportScreen";
 import { BusinessNameScreen } from "../screens/BusinessNameScreen";
 import { ChangePasswordScreen } from "../screens/ChangePasswordScreen";
 import { ClientAccountScreen } from "../screens/ClientAccountScreen";
@@ -86,6 +87,7 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="RefundEditor" getComponent={() => RefundEditorScreen} />
 					<Stack.Screen name="Sales" getComponent={() => SalesScreen} />
 					<Stack.Screen name="ClientImport" getComponent={() => ClientImportScreen} />
+					<Stack.Screen name="AppointmentImport" getComponent={() => AppointmentImportScreen} />
 					<Stack.Screen name="ServiceEditor" getComponent={() => ServiceEditorScreen} />
 					<Stack.Screen name="SupplyEditor" getComponent={() => SupplyEditorScreen} />
 					<Stack.Screen name="TeamMemberEditor" getComponent={() => TeamMemberEditorScreen} />

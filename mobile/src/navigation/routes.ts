@@ -76,6 +76,7 @@ export type BookRoutes = {
 	RefundEditor: EditorParams & { appointmentId?: string; productSaleId?: string };
 	Sales: { month: Month };
 	ClientImport: undefined;
+	AppointmentImport: undefined;
 	ServiceEditor: EditorParams;
 	SupplyEditor: EditorParams;
 	TeamMemberEditor: EditorParams;

@@ -1,3 +1,5 @@
+import { hasNameColumn, setHasHeader } from "@halfmoon/domain/import/clientTable";
+import { columnRoles } from "@halfmoon/domain/import/headers";
 import type { ReactNode } from "react";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { ColumnsStep } from "../components/transfer/ColumnsStep";
@@ -25,7 +27,19 @@ export function ClientImportScreen(): ReactNode {
 						initialSelectedIds={step.selectedIds}
 					/>
 				)}
-				{step.name === "columns" && <ColumnsStep flow={flow} source={step.source} />}
+				{step.name === "columns" && (
+					<ColumnsStep
+						initialTable={step.source.table}
+						roles={columnRoles}
+						formatRole={(role) => t(`transfer.roles.${role}`)}
+						progressStore={flow.progressStore}
+						setHasHeader={setHasHeader}
+						validateTable={(table) =>
+							hasNameColumn(table) ? null : t("transfer.nameColumnRequired")
+						}
+						onConfirm={(table) => flow.previewFile({ ...step.source, table })}
+					/>
+				)}
 				{step.name === "preview" && (
 					<PreviewStep flow={flow} source={step.source} preview={step.preview} />
 				)}

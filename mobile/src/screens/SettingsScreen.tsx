@@ -99,6 +99,11 @@ export function SettingsScreen(): ReactNode {
 								onPress={() => navigate("SyncStatus")}
 							/>
 							<ListRow
+								icon="download-outline"
+								label={t("appointmentImport.title")}
+								onPress={() => navigate("AppointmentImport")}
+							/>
+							<ListRow
 								icon="share-outline"
 								label={t("transfer.exportBook")}
 								onPress={() => navigate("Export")}

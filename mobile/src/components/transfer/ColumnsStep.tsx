@@ -1,11 +1,9 @@
-import { hasNameColumn, setColumnRole, setHasHeader } from "@halfmoon/domain/import/clientTable";
 import type { Column } from "@halfmoon/domain/import/columnMatching";
-import { columnRoles, type ColumnRole } from "@halfmoon/domain/import/headers";
-import type { FileSource } from "@halfmoon/domain/import/preview";
+import { setColumnRole, type ImportTable } from "@halfmoon/domain/import/importTable";
 import { useState, type ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
-import type { ImportFlow } from "../../features/transfer/useClientImport";
+import type { ProgressStore } from "../../features/transfer/useTaskRunner";
 import { useTheme } from "../../theme/theme";
 import { Badge } from "../ui/Badge";
 import { Button } from "../ui/Button";
@@ -21,12 +19,22 @@ import { formatColumnTitle, OmissionNotice } from "./OmissionNotice";
 
 const VISIBLE_SAMPLE_COUNT = 3;
 
-interface ColumnCardProps {
-	column: Column;
-	onChangeRole(role: ColumnRole): void;
+interface RoleOptions<Role extends string> {
+	roles: readonly Role[];
+	formatRole(role: Role): string;
 }
 
-function ColumnCard({ column, onChangeRole }: ColumnCardProps): ReactNode {
+interface ColumnCardProps<Role extends string> extends RoleOptions<Role> {
+	column: Column<Role>;
+	onChangeRole(role: Role): void;
+}
+
+function ColumnCard<Role extends string>({
+	column,
+	roles,
+	formatRole,
+	onChangeRole,
+}: ColumnCardProps<Role>): ReactNode {
 	const t = useText();
 	const { colors } = useTheme();
 	const { open } = usePrompts();
@@ -36,7 +44,7 @@ function ColumnCard({ column, onChangeRole }: ColumnCardProps): ReactNode {
 
 	async function promptForRole(): Promise<void> {
 		const question = t("transfer.roleQuestion", { name: title });
-		const role = await open<ColumnRole>((resolve) => (
+		const role = await open<Role>((resolve) => (
 			<Dialog
 				title={question}
 				onDismiss={() => resolve(null)}
@@ -45,7 +53,7 @@ function ColumnCard({ column, onChangeRole }: ColumnCardProps): ReactNode {
 				<Hint numberOfLines={3}>{sampleText}</Hint>
 				<ChipChoice
 					label={question}
-					options={columnRoles.map((value) => ({ value, label: t(`transfer.roles.${value}`) }))}
+					options={roles.map((value) => ({ value, label: formatRole(value) }))}
 					value={column.role}
 					onChange={resolve}
 				/>
@@ -61,7 +69,7 @@ function ColumnCard({ column, onChangeRole }: ColumnCardProps): ReactNode {
 			stripe={isIgnored ? colors.border : null}
 			badges={
 				<Badge
-					label={t(`transfer.roles.${column.role}`)}
+					label={formatRole(column.role)}
 					tone={isIgnored ? "muted" : "goldText"}
 					icon={isIgnored ? "close" : "arrow-forward"}
 				/>
@@ -71,15 +79,26 @@ function ColumnCard({ column, onChangeRole }: ColumnCardProps): ReactNode {
 	);
 }
 
-interface ColumnsStepProps {
-	flow: ImportFlow;
-	source: FileSource;
+interface ColumnsStepProps<Role extends string> extends RoleOptions<Role> {
+	initialTable: ImportTable<Role>;
+	progressStore: ProgressStore;
+	setHasHeader(table: ImportTable<Role>, hasHeader: boolean): ImportTable<Role>;
+	/** Returns the message for a mapping that lacks a required column, or else null. */
+	validateTable(table: ImportTable<Role>): string | null;
+	onConfirm(table: ImportTable<Role>): void;
 }
 
-export function ColumnsStep({ flow, source }: ColumnsStepProps): ReactNode {
+export function ColumnsStep<Role extends string>({
+	initialTable,
+	progressStore,
+	setHasHeader,
+	validateTable,
+	onConfirm,
+	...roleOptions
+}: ColumnsStepProps<Role>): ReactNode {
 	const t = useText();
-	const [table, setTable] = useState(source.table);
-	const canPreview = hasNameColumn(table);
+	const [table, setTable] = useState(initialTable);
+	const error = validateTable(table);
 
 	return (
 		<>
@@ -98,6 +117,7 @@ export function ColumnsStep({ flow, source }: ColumnsStepProps): ReactNode {
 				items={table.columns}
 				renderItem={(column) => (
 					<ColumnCard
+						{...roleOptions}
 						column={column}
 						onChangeRole={(role) =>
 							setTable((current) => setColumnRole(current, column.index, role))
@@ -105,13 +125,13 @@ export function ColumnsStep({ flow, source }: ColumnsStepProps): ReactNode {
 					/>
 				)}
 			/>
-			<TaskFooter progressStore={flow.progressStore}>
-				<ErrorText>{canPreview ? null : t("transfer.nameColumnRequired")}</ErrorText>
+			<TaskFooter progressStore={progressStore}>
+				<ErrorText>{error}</ErrorText>
 				<Button
 					kind="primary"
 					label={t("transfer.showPreview")}
-					disabled={!canPreview}
-					onPress={() => flow.previewFile({ ...source, table })}
+					disabled={error !== null}
+					onPress={() => onConfirm(table)}
 				/>
 			</TaskFooter>
 		</>

@@ -1,25 +1,18 @@
-import type { AmbiguousBirthday, DateOrder } from "@halfmoon/domain/import/birthdays";
-import type { ClientTable } from "@halfmoon/domain/import/clientTable";
+import type { AmbiguousBirthday } from "@halfmoon/domain/import/birthdays";
+import type { DateOrder } from "@halfmoon/domain/import/dateOrder";
 import type { FileSource } from "@halfmoon/domain/import/preview";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import type { ImportFlow } from "../../features/transfer/useClientImport";
-import type { Translator } from "../../localization/translator";
 import { ChipChoice } from "../ui/Chip";
 import { Panel } from "../ui/Panel";
-import { ListRow, RowGroup } from "../ui/Rows";
 import { Hint, Text } from "../ui/Text";
-import { OmissionNotice } from "./OmissionNotice";
+import { ColumnsPanel } from "./ColumnsPanel";
 
 interface FileOptionsProps {
 	flow: ImportFlow;
 	source: FileSource;
 	ambiguousBirthday: AmbiguousBirthday | null;
-}
-
-function summarizeColumns(t: Translator, { columns }: ClientTable): string {
-	const importedRoles = columns.map(({ role }) => role).filter((role) => role !== "ignored");
-	return [...new Set(importedRoles)].map((role) => t(`transfer.roles.${role}`)).join(" · ");
 }
 
 /** The parsing choices that the user can correct: the column mapping and the date order. */
@@ -30,17 +23,11 @@ export function FileOptions({ flow, source, ambiguousBirthday }: FileOptionsProp
 
 	return (
 		<>
-			<Panel>
-				<RowGroup>
-					<ListRow
-						icon="grid-outline"
-						label={t("transfer.columns")}
-						detail={summarizeColumns(t, table)}
-						onPress={() => flow.editColumns(source)}
-					/>
-				</RowGroup>
-				<OmissionNotice table={table} />
-			</Panel>
+			<ColumnsPanel
+				table={table}
+				formatRole={(role) => t(`transfer.roles.${role}`)}
+				onEdit={() => flow.editColumns(source)}
+			/>
 			{ambiguousBirthday && (
 				<Panel>
 					<Text variant="heading">{question}</Text>

@@ -1,16 +1,16 @@
-import { listIgnoredColumns, type ClientTable } from "@halfmoon/domain/import/clientTable";
 import type { Column } from "@halfmoon/domain/import/columnMatching";
+import { listIgnoredColumns, type ImportTable } from "@halfmoon/domain/import/importTable";
 import type { ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
 import type { Translator } from "../../localization/translator";
 import { Text } from "../ui/Text";
 
-export function formatColumnTitle(t: Translator, { header, index }: Column): string {
+export function formatColumnTitle(t: Translator, { header, index }: Column<string>): string {
 	return header || t("transfer.column", { columnNumber: index + 1 });
 }
 
 /** Names the filled columns and the sheets that the import leaves out. */
-export function OmissionNotice({ table }: { table: ClientTable }): ReactNode {
+export function OmissionNotice({ table }: { table: ImportTable<string> }): ReactNode {
 	const t = useText();
 	const omissions = [
 		{

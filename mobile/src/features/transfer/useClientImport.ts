@@ -1,7 +1,4 @@
-import "./textDecoderPolyfill";
 import { getCurrentYear } from "@halfmoon/domain/calendar/days";
-import { ImportFileError } from "@halfmoon/domain/csv/fileError";
-import { assertFileSize } from "@halfmoon/domain/csv/readSheet";
 import { readClientFile } from "@halfmoon/domain/import/clientFile";
 import { needsColumnReview, type ClientTable } from "@halfmoon/domain/import/clientTable";
 import { planImport, type RowChoices } from "@halfmoon/domain/import/plan";
@@ -11,18 +8,15 @@ import {
 	type ImportSource,
 	type Preview,
 } from "@halfmoon/domain/import/preview";
-import { usePreventRemove } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
-import { useBookNavigation } from "../../navigation/routes";
 import type { PhoneContact, SharedContacts } from "../../services/platform";
-import { systemClock, waitForDelay } from "../../services/clock";
 import { useBook } from "../book/useBook";
-import { useCommit } from "../editing/useCommit";
 import { useSingleFlight } from "../editing/useSingleFlight";
-import { useTaskRunner, type ProgressStore } from "./useTaskRunner";
+import { useImportSteps } from "./useImportSteps";
+import type { ProgressStore } from "./useTaskRunner";
 
 type ImportStep = (
 	| { name: "source" }
@@ -55,32 +49,13 @@ export interface ImportFlow {
 /** The state machine of the import screen. Only `saveClients` changes the book, in one commit. */
 export function useClientImport(): ImportFlow {
 	const t = useText();
-	const navigation = useBookNavigation();
 	const { clients } = useBook();
-	const { addressBook, filePicker } = usePlatform();
-	const { confirm, showDialog } = usePrompts();
-	const commit = useCommit();
+	const { addressBook } = usePlatform();
+	const { confirm } = usePrompts();
 	const runSingleFlight = useSingleFlight();
-	const { progressStore, runTask, cancelTask } = useTaskRunner();
-	const [step, setStep] = useState<ImportStep>(SOURCE_STEP);
+	const { step, showStep, progressStore, runTask, showFailure, pickFile, commitInBulk } =
+		useImportSteps(SOURCE_STEP);
 	const [rowChoices, setRowChoices] = useState<RowChoices>(new Map());
-	const isSaving = useRef(false);
-
-	function showStep(nextStep: ImportStep): void {
-		cancelTask();
-		setStep(nextStep);
-	}
-
-	usePreventRemove(step.previousStep !== undefined, ({ data: { action } }) => {
-		// Done dispatches POP_TO_TOP. Any other removal comes from a Back button or gesture.
-		if (action.type === "POP_TO_TOP") navigation.dispatch(action);
-		else if (step.previousStep && !isSaving.current) showStep(step.previousStep);
-	});
-
-	async function showFailure(message: string): Promise<null> {
-		await showDialog({ title: t("transfer.notImported"), message });
-		return null;
-	}
 
 	async function showPreview(source: ImportSource, previousStep: ImportStep): Promise<void> {
 		const labels = { phone: t("transfer.headers.phone"), birthday: t("transfer.headers.birthday") };
@@ -118,24 +93,8 @@ export function useClientImport(): ImportFlow {
 		await showPreview({ contacts }, { ...step, selectedIds: contacts.map(({ id }) => id) });
 	}
 
-	/** Resolves to null if the user cancels or the file is rejected. */
-	async function pickClientFile(): Promise<ClientTable | null> {
-		try {
-			const file = await filePicker.pick();
-			if (!file) return null;
-			assertFileSize(file.size);
-			return await runTask(t("transfer.progress.reading"), readClientFile(await file.readBytes()));
-		} catch (error) {
-			return showFailure(
-				error instanceof ImportFileError
-					? t(`transfer.fileErrors.${error.code}`, { rowNumber: error.rowNumber ?? "" })
-					: t("transfer.fileErrors.unreadable"),
-			);
-		}
-	}
-
 	async function openFile(): Promise<void> {
-		const table = await pickClientFile();
+		const table = (await pickFile(readClientFile))?.contents;
 		if (!table) return;
 		setRowChoices(new Map());
 		const source: FileSource = { table, dateOrder: null };
@@ -144,19 +103,9 @@ export function useClientImport(): ImportFlow {
 	}
 
 	async function saveClients(preview: Preview): Promise<void> {
-		const reportProgress = (fraction: number): void =>
-			progressStore.setState({ label: t("transfer.progress.saving"), fraction });
-		isSaving.current = true;
-		reportProgress(0);
-		// Lets the progress bar render before the synchronous planning starts.
-		await waitForDelay(systemClock, 0);
-		const outcome = await commit(
-			(book, context) => planImport(book, context, preview, rowChoices),
-			{ bulk: true, onProgress: reportProgress },
-		).finally(() => {
-			isSaving.current = false;
-			progressStore.setState(null);
-		});
+		const outcome = await commitInBulk(t("transfer.progress.saving"), (book, context) =>
+			planImport(book, context, preview, rowChoices),
+		);
 		if (outcome?.ok) showStep({ name: "done", addedCount: outcome.undo.length });
 	}
 

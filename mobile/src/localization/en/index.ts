@@ -1,5 +1,6 @@
 import { account } from "./account";
 import { agenda } from "./agenda";
+import { appointmentImport } from "./appointmentImport";
 import { booking } from "./booking";
 import { business } from "./business";
 import { checkout } from "./checkout";
@@ -24,6 +25,7 @@ import { transfer } from "./transfer";
 export const en = {
 	account,
 	agenda,
+	appointmentImport,
 	booking,
 	business,
 	checkout,

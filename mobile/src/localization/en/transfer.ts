@@ -38,6 +38,16 @@ export const transfer = {
 		unclosedQuote:
 			"A quotation mark in row %{rowNumber} is not closed at the end of its cell, so the rows after it can't be told apart. Remove it and try again.",
 		empty: "This file has no clients in it.",
+		unsupportedAppointmentFormat:
+			"This is not a calendar, Excel or CSV file. Export your appointments as .ics, .xlsx or CSV, and choose that file.",
+		zippedCalendar:
+			"This is a .zip of calendars. Open it in your Files app, then choose the .ics file inside.",
+		corruptCalendar: "This calendar is damaged or incomplete. Export or download it again.",
+		tooManyRepeats:
+			"The repeats in this calendar make more than 100,000 dates. Export a shorter period, or only your work calendar.",
+		tooManyEvents:
+			"That makes more than 20,000 appointments. Export a shorter period and import each part.",
+		noEvents: "This file has no appointments in it.",
 		unreadable:
 			"This file could not be opened. Save it on this phone as .xlsx or CSV UTF-8, and try again.",
 	},

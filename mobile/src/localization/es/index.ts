@@ -1,6 +1,7 @@
 import type { Dictionary } from "../en";
 import { account } from "./account";
 import { agenda } from "./agenda";
+import { appointmentImport } from "./appointmentImport";
 import { booking } from "./booking";
 import { business } from "./business";
 import { checkout } from "./checkout";
@@ -25,6 +26,7 @@ import { transfer } from "./transfer";
 export const es: Dictionary = {
 	account,
 	agenda,
+	appointmentImport,
 	booking,
 	business,
 	checkout,

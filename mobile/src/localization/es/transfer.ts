@@ -41,6 +41,15 @@ export const transfer: Dictionary["transfer"] = {
 		unclosedQuote:
 			"En la fila %{rowNumber} hay unas comillas que no se cierran al final de su celda, y no se distinguen las filas siguientes. Quítalas e inténtalo de nuevo.",
 		empty: "Este archivo no contiene clientes.",
+		unsupportedAppointmentFormat:
+			"No es un calendario, un archivo de Excel ni un CSV. Exporta tus citas como .ics, .xlsx o CSV y elige ese archivo.",
+		zippedCalendar:
+			"Es un .zip con calendarios. Ábrelo en tu app de archivos y elige el .ics que contiene.",
+		corruptCalendar: "Este calendario está dañado o incompleto. Expórtalo o descárgalo de nuevo.",
+		tooManyRepeats:
+			"Las repeticiones de este calendario suman más de 100 000 fechas. Exporta un periodo más corto o solo tu calendario de trabajo.",
+		tooManyEvents: "Son más de 20 000 citas. Exporta un periodo más corto e importa cada parte.",
+		noEvents: "Este archivo no contiene citas.",
 		unreadable:
 			"No se pudo abrir el archivo. Guárdalo en este teléfono como .xlsx o CSV UTF-8 e inténtalo de nuevo.",
 	},

@@ -1,0 +1,69 @@
+import { findRecord, type Book } from "../book/book";
+import { put, type Change } from "../book/changes";
+import { deriveId } from "../book/derivedIds";
+import type { Instant } from "../calendar/interval";
+import type { RecordOf } from "../records/collections";
+import { limits } from "../records/limits";
+import type { FieldErrors } from "../records/problems";
+import { validateRecord, type ValidationResult } from "../records/validate";
+import { listActiveMembers } from "../team/members";
+import { EventError, type EventErrorCode } from "./events";
+import type { NameMatch } from "./nameMatches";
+
+type NamedKind = "clients" | "services" | "teamMembers";
+
+function getErrorCode(errors: FieldErrors): EventErrorCode {
+	const problems = Object.values(errors);
+	if (problems.includes("nameTooLong")) return "nameTooLong";
+	if (problems.includes("notesTooLong")) return "notesTooLong";
+	return problems.includes("durationRange") ? "lengthOutOfRange" : "valueOutOfRange";
+}
+
+/** Throws `EventError` if `result` is not valid. */
+export function requireValid<Value>(result: ValidationResult<Value>): Value {
+	if (!result.ok) throw new EventError(getErrorCode(result.errors));
+	return result.value;
+}
+
+/** The clients, services and team members that the user asked to add. Each is built once. */
+export class NewRecords {
+	private readonly changesById = new Map<string, Change>();
+	private memberCount: number;
+
+	constructor(
+		private readonly book: Book,
+		private readonly now: Instant,
+	) {
+		this.memberCount = listActiveMembers(book).length;
+	}
+
+	/** Throws `EventError`. */
+	getOrCreate<Kind extends NamedKind>(
+		kind: Kind,
+		{ key, name, phone }: NameMatch,
+		fields: Partial<RecordOf<Kind>> = {},
+	): RecordOf<Kind> {
+		const id = deriveId("importedName", key);
+		const known = findRecord(this.book, kind, id) ?? this.changesById.get(id)?.record;
+		if (known) return known as RecordOf<Kind>;
+
+		const record = requireValid(
+			validateRecord(kind, {
+				id,
+				name,
+				phone,
+				...fields,
+				createdAt: this.now,
+				updatedAt: this.now,
+			}),
+		);
+		if (kind === "teamMembers" && ++this.memberCount > limits.activeMembers)
+			throw new EventError("teamFull");
+		this.changesById.set(id, put(kind, record));
+		return record;
+	}
+
+	listChanges(usedIds: ReadonlySet<string>): Change[] {
+		return [...this.changesById.values()].filter(({ id }) => usedIds.has(id));
+	}
+}
