@@ -29,7 +29,7 @@ export function createWaitlist(
 		id: random.id(),
 		clientId: clients.at(-1 - index)!.id,
 		appointmentId: null,
-		serviceIds: [random.oneOf(activeServices).id],
+		serviceIds: [activeServices[index]!.id],
 		memberId: null,
 		firstDay: today,
 		lastDay: shiftDay(today, 27),

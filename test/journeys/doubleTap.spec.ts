@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { buildSupply, buildTeamMember } from "../../domain/test/builders";
+import { buildSupply, buildTeamMember, buildWaitlistEntry } from "../../domain/test/builders";
 import { buildLostDeletion, buildLostValues } from "../../domain/test/conflicts/builders";
 import {
 	fillFields,
@@ -24,6 +24,7 @@ import {
 	buildAppointmentFor,
 	buildCompletedAppointment,
 	buildSeed,
+	gelNails,
 	getDay,
 } from "../support/browser/seedData";
 import { doubleTap, expectSecondTapIgnored } from "../support/browser/tapTiming";
@@ -94,6 +95,35 @@ const tapFirstOfTwo = (buttonName) => tap(buttonName, byButton(buttonName));
 const kim = buildTeamMember({ name: "Kim" });
 
 const flows = {
+	"Find a time": {
+		steps: [
+			tap("More", byDialogButton("Find a time")),
+			tap("Find a time", byButton("Share")),
+			tap((page) => getCheckbox(page, /^Gel nails/), byButton(/^Gel nails/)),
+			tapChoice(getCheckbox, "Friday"),
+			tap(/Add to the waitlist$/, "Waitlist"),
+			fill({ "Search or add a client": "Ana" }),
+			tap(/^Ana Test/, byButton(/Ana Test$/)),
+			tap("Add to the waitlist", byButton("Share")),
+		],
+	},
+	"Who fits: Book": {
+		records: {
+			waitlistEntries: [
+				buildWaitlistEntry({
+					clientId: ana.id,
+					serviceIds: [gelNails.id],
+					firstDay: getDay(1),
+					lastDay: getDay(1),
+				}),
+			],
+		},
+		steps: [
+			tap(/^Follow-ups/, "Follow-ups"),
+			tap(/^Offer/, byButton("Book Ana Test")),
+			tap("Book Ana Test", byButton("See the waitlist")),
+		],
+	},
 	"Sync: Keep current version": buildConflictFlow(
 		buildLostNotes,
 		tapFirstOfTwo("Keep current version"),

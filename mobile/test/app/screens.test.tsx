@@ -14,6 +14,7 @@ import {
 	buildService,
 	buildSupply,
 	buildTimeOff,
+	buildWaitlistEntry,
 } from "../../../domain/test/builders";
 import { AgendaScreen } from "../../src/screens/AgendaScreen";
 import { credentials, launchApp, launchSignedIn, setUpPhoneTests } from "../setup/phoneApp";
@@ -32,6 +33,7 @@ const voucher = buildAccountEntry({ clientId: client.id, type: "voucher", amount
 const sale = buildProductSale({ name: "Hand cream", amountCents: 925 });
 const formerMemberPayout = buildPayout();
 const { memberId } = formerMemberPayout;
+const waitlistEntry = buildWaitlistEntry({ clientId: client.id, serviceIds: [service.id] });
 const buildVisit = (start, status) =>
 	buildAppointment({ clientId: client.id, services: [buildLine(service)], start, status });
 const records = {
@@ -40,6 +42,7 @@ const records = {
 	supplies: [supply],
 	expenses: [expense],
 	timeOff: [timeOff],
+	waitlistEntries: [waitlistEntry],
 	accountEntries: [voucher],
 	productSales: [sale],
 	payouts: [formerMemberPayout],
@@ -60,6 +63,10 @@ const stackScreens = {
 		texts: ["Ana Test", "Silk wrap", "$41.25"],
 	},
 	FollowUps: { texts: ["Ana Test"] },
+	FindTime: { texts: ["Silk wrap", "Next 7 days"] },
+	Waitlist: { texts: ["Ana Test", "Until Jan 31"] },
+	WaitlistEditor: { params: { id: waitlistEntry.id }, texts: ["Ana Test", "Silk wrap"] },
+	Openings: { params: {}, texts: ["Ana Test", "Silk wrap"] },
 	ClientDetail: {
 		params: { id: client.id },
 		texts: ["Ana Test", "Almond shape", "Silk wrap", "$82.50"],

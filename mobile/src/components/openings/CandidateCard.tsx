@@ -23,9 +23,8 @@ export function CandidateCard({ candidate, onMessage, onBook }: CandidateCardPro
 	return (
 		<RecordCard
 			title={name}
-			figure={format.times(placement)}
 			lines={[
-				namesOfLines(search.lines),
+				`${format.times(placement)} · ${namesOfLines(search.lines)}`,
 				appointment
 					? t("openings.nowBooked", { time: format.dayAndTime(appointment.start) })
 					: t("openings.waitingSince", { date: format.date(toLocalDate(entry.createdAt)) }),

@@ -1,10 +1,11 @@
 import { MAX_RESULT_DAYS, type FreeDay } from "@halfmoon/domain/openings/findTimes";
 import type { Placement } from "@halfmoon/domain/openings/placements";
+import { getMember, listActiveMembers } from "@halfmoon/domain/team/members";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
-import { appendMemberName } from "../../features/openings/describeOpenings";
+import { getMemberName } from "../../features/team/memberName";
 import { space } from "../../theme/tokens";
 import { Chip } from "../ui/Chip";
 import { EmptyState } from "../ui/EmptyState";
@@ -21,8 +22,11 @@ interface FreeDayListProps {
 export function FreeDayList({ freeDays, showsMembers, onSelect }: FreeDayListProps): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
+	const hasMemberNames = showsMembers && listActiveMembers(book).length > 1;
 	const formatTime = ({ start, memberId }: Placement): string =>
-		showsMembers ? appendMemberName(t, book, format.time(start), memberId) : format.time(start);
+		hasMemberNames
+			? `${format.time(start)} · ${getMemberName(t, getMember(book, memberId))}`
+			: format.time(start);
 
 	if (freeDays.length === 0) {
 		return (
@@ -45,7 +49,7 @@ export function FreeDayList({ freeDays, showsMembers, onSelect }: FreeDayListPro
 								label={formatTime(time)}
 								accessibilityLabel={`${format.day(day)}, ${formatTime(time)}`}
 								onPress={() => onSelect(time)}
-								style={styles.time}
+								style={[styles.time, hasMemberNames && styles.memberTime]}
 							/>
 						))}
 					</View>
@@ -62,4 +66,5 @@ const styles = StyleSheet.create({
 	day: { gap: 6 },
 	times: { gap: space.xs },
 	time: { minWidth: 78, paddingHorizontal: space.sm },
+	memberTime: { minWidth: "49%", paddingHorizontal: space.xs },
 });
