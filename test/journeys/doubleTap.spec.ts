@@ -317,6 +317,26 @@ const flows = {
 			tap("Save", byGroup("Cuticle oil")),
 		],
 	},
+	"running late": {
+		records: { appointments: buildPair(0) },
+		steps: [
+			tap("More", byButton("Running late")),
+			tap("Running late", "Running late"),
+			tapChoice(getRadio, "20 min"),
+			tap("Save new times", byButton("Undo")),
+		],
+	},
+	"blocking time": {
+		records: { appointments: buildPair(0) },
+		steps: [
+			tap("More", byButton("Block time")),
+			tap("Block time", "Block time"),
+			tap("Save", byGroup("Bea Test")),
+			tap(/^Move to/, byButton("Tell client")),
+			tap("Keep", (page) => page.getByText("Nothing left to move")),
+			tap("Tell client", byDialog(/^SMS to/)),
+		],
+	},
 	"hours and time off": {
 		records: { appointments: buildPair(1) },
 		steps: [

@@ -104,6 +104,7 @@ const stackScreens = {
 	WorkingHours: { texts: ["9:00"] },
 	TimeOff: { texts: ["School run"] },
 	TimeOffEditor: { params: { id: timeOff.id }, texts: ["School run", "12:00"] },
+	RunningLate: { params: {}, texts: ["Ana Test", "10:15"] },
 	Currency: { texts: ["USD"] },
 	Templates: { texts: ["Reminder"] },
 	Export: { texts: ["Clients", "Appointments"] },
