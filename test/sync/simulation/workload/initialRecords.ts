@@ -25,6 +25,7 @@ export function seedInitialRecords({ random, serverBook }) {
 			start: "2027-01-05T10:00Z",
 			services,
 			status,
+			completedAt: status === "completed" ? "2027-01-05T11:00:00.000Z" : null,
 		});
 	}
 	for (const start of ["2027-01-07T06:00Z", "2027-09-14T10:00Z"]) {
