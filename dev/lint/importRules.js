@@ -30,8 +30,12 @@ const inDomain = [
 const inMobile = [
 	...onThePhone,
 	ban(
-		"^@expo/vector-icons$|^@expo-google-fonts/[^/]+$",
+		"^@expo-google-fonts/[^/]+$",
 		"The package's root ships every font in it. Import one by path.",
+	),
+	ban(
+		"^@expo/vector-icons(?!/createIconSet$)",
+		"This ships a whole icon font. Use the kit's Icon, and `npm run icons` to add a glyph.",
 	),
 	ban("^react-native$", "Use the kit's dialogs: Alert does nothing in a browser.", {
 		importNames: ["Alert"],

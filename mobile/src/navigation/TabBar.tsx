@@ -13,11 +13,11 @@ import { radius, size, space } from "../theme/tokens";
 import { type TabRoutes, useBookNavigation } from "./routes";
 
 const icons = {
-	Agenda: "calendar",
-	Clients: "people",
-	Finance: "bar-chart",
-	Business: "briefcase",
-	Settings: "settings",
+	Agenda: { selected: "calendar", unselected: "calendar-outline" },
+	Clients: { selected: "people", unselected: "people-outline" },
+	Finance: { selected: "bar-chart", unselected: "bar-chart-outline" },
+	Business: { selected: "briefcase", unselected: "briefcase-outline" },
+	Settings: { selected: "settings", unselected: "settings-outline" },
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -58,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 							style={styles.tab}
 						>
 							<View style={[layout.centered, styles.pill, selected && styles.selected]}>
-								<Icon name={selected ? icons[name] : `${icons[name]}-outline`} tone={tone} />
+								<Icon name={selected ? icons[name].selected : icons[name].unselected} tone={tone} />
 							</View>
 							<Text
 								variant="tag"

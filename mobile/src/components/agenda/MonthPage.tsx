@@ -1,5 +1,4 @@
 import { summarizeDay } from "@halfmoon/domain/agenda/daySummary";
-import type { Book } from "@halfmoon/domain/book/book";
 import {
 	type Day,
 	daysOfMonth,
@@ -10,15 +9,9 @@ import {
 } from "@halfmoon/domain/calendar/days";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Calendar, type DateData } from "react-native-calendars";
 import { clamp } from "react-native-reanimated";
 import { useLocale } from "../../context/LocaleContext";
-import { requiredContext } from "../../context/requiredContext";
-import {
-	MEMBER_PICKER_HEIGHT,
-	type Size,
-	TALL_PAGE_MIN_HEIGHT,
-} from "../../features/agenda/gridGeometry";
+import { MEMBER_PICKER_HEIGHT, TALL_PAGE_MIN_HEIGHT } from "../../features/agenda/gridGeometry";
 import { getPageKey } from "../../features/agenda/useAgendaPeriod";
 import { space } from "../../theme/tokens";
 import { ADD_BUTTON_CLEARANCE } from "../ui/IconButton";
@@ -37,18 +30,7 @@ const MIN_CELL_HEIGHT = 70;
 const MAX_CELL_HEIGHT = 104;
 const TALL_PAGE_MAX_CELL_HEIGHT = 180;
 
-/** `width` and `height` are those of one cell. */
-interface MonthCells extends Size {
-	book: Book;
-	memberId: string | null;
-	today: Day;
-	onOpenDay(day: Day): void;
-}
-
-// `Calendar` instantiates `dayComponent` itself, so cell data is passed through context.
-const [MonthCellsContext, useMonthCells] = requiredContext<MonthCells>("The month's cells");
-
-function WeekdayHeader(): ReactNode {
+const WeekdayHeader = memo(function WeekdayHeader(): ReactNode {
 	const { format, weekStartsOn } = useLocale();
 	return (
 		<View aria-hidden style={styles.weekdays}>
@@ -65,43 +47,11 @@ function WeekdayHeader(): ReactNode {
 			))}
 		</View>
 	);
-}
-
-function CalendarDay({ date }: { date?: DateData }): ReactNode {
-	const { book, memberId, today, ...cellProps } = useMonthCells();
-	if (!date) return null;
-	const day = date.dateString;
-	return (
-		<MonthCell
-			{...cellProps}
-			{...summarizeDay(book, day, memberId)}
-			day={day}
-			isToday={day === today}
-		/>
-	);
-}
-
-const calendarTheme = { calendarBackground: "transparent", weekVerticalMargin: CELL_GAP / 2 };
-
-/** `firstDay` must not change while mounted, because `Calendar` reads `current` only once. */
-const MonthCalendar = memo(function MonthCalendar({ firstDay }: { firstDay: Day }): ReactNode {
-	const { weekStartsOn } = useLocale();
-	return (
-		<Calendar
-			current={firstDay}
-			firstDay={weekStartsOn}
-			hideExtraDays
-			customHeader={WeekdayHeader}
-			dayComponent={CalendarDay}
-			theme={calendarTheme}
-			style={styles.calendar}
-		/>
-	);
 });
 
-function countWeekRows(firstDay: Day, weekStartsOn: Weekday): number {
-	const leadingCellCount = listWeekdaysFrom(weekStartsOn).indexOf(weekdayOf(firstDay));
-	return Math.ceil((leadingCellCount + daysOfMonth(toYearMonth(firstDay)).length) / 7);
+/** The number of cells that precede `firstDay` in its week. */
+function countLeadingCells(firstDay: Day, weekStartsOn: Weekday): number {
+	return listWeekdaysFrom(weekStartsOn).indexOf(weekdayOf(firstDay));
 }
 
 export const MonthPage = memo(function MonthPage({
@@ -123,10 +73,14 @@ export const MonthPage = memo(function MonthPage({
 	const maxCellHeight =
 		height >= TALL_PAGE_MIN_HEIGHT ? TALL_PAGE_MAX_CELL_HEIGHT : MAX_CELL_HEIGHT;
 	const rowsHeight = height - headerHeight - ADD_BUTTON_CLEARANCE - CELL_GAP;
-	const rowHeight = Math.floor(rowsHeight / countWeekRows(firstDay, weekStartsOn));
+	const days = daysOfMonth(toYearMonth(firstDay));
+	const leadingCellCount = countLeadingCells(firstDay, weekStartsOn);
+	const weeks = Array.from({ length: Math.ceil((leadingCellCount + days.length) / 7) }, (_, row) =>
+		days.slice(Math.max(0, row * 7 - leadingCellCount), (row + 1) * 7 - leadingCellCount),
+	);
 	const cellSize = {
 		width: (width - SURFACE_INSET - 2 * CALENDAR_PADDING) / 7 - CELL_GAP,
-		height: clamp(rowHeight - CELL_GAP, MIN_CELL_HEIGHT, maxCellHeight),
+		height: clamp(Math.floor(rowsHeight / weeks.length) - CELL_GAP, MIN_CELL_HEIGHT, maxCellHeight),
 	};
 
 	return (
@@ -141,20 +95,39 @@ export const MonthPage = memo(function MonthPage({
 				/>
 			)}
 			<PageScroll pageKey={getPageKey({ view, firstDay })} onSwipe={onShiftPeriod}>
-				<MonthCellsContext value={{ ...cellSize, book, memberId, today, onOpenDay }}>
-					<MonthCalendar firstDay={firstDay} />
-				</MonthCellsContext>
+				<WeekdayHeader />
+				{weeks.map((week, row) => (
+					<View key={row} style={[styles.week, row === 0 && styles.firstWeek]}>
+						{week.map((day) => (
+							<MonthCell
+								key={day}
+								{...cellSize}
+								{...summarizeDay(book, day, memberId)}
+								day={day}
+								isToday={day === today}
+								onOpenDay={onOpenDay}
+							/>
+						))}
+					</View>
+				))}
 			</PageScroll>
 		</PageSurface>
 	);
 });
 
 const styles = StyleSheet.create({
-	calendar: { paddingLeft: CALENDAR_PADDING, paddingRight: CALENDAR_PADDING },
 	weekdays: {
 		flexDirection: "row",
 		alignItems: "center",
 		height: WEEKDAY_HEADER_HEIGHT,
 		paddingTop: space.xs,
+		paddingHorizontal: CALENDAR_PADDING,
 	},
+	week: {
+		flexDirection: "row",
+		gap: CELL_GAP,
+		paddingVertical: CELL_GAP / 2,
+		paddingHorizontal: CALENDAR_PADDING + CELL_GAP / 2,
+	},
+	firstWeek: { justifyContent: "flex-end" },
 });

@@ -1,9 +1,9 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo, type ReactNode } from "react";
+import { type IconName, IconSet } from "../../theme/iconSet";
 import { useTheme } from "../../theme/theme";
 import type { Tone } from "../../theme/tokens";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface IconProps {
 	name: IconName;
@@ -16,5 +16,5 @@ export const Icon = memo(function Icon({
 	tone = "goldText",
 	size = 20,
 }: IconProps): ReactNode {
-	return <Ionicons name={name} size={size} color={useTheme().colors[tone]} aria-hidden />;
+	return <IconSet name={name} size={size} color={useTheme().colors[tone]} aria-hidden />;
 });
