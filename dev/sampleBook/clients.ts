@@ -30,6 +30,7 @@ export function createClientMaker(random: Random): (createdAt: Instant) => Clien
 		name: unusedName(),
 		phone: random.chance(94) ? phoneNumber(names.size) : null,
 		alert: null,
+		omittedDetails: null,
 		notes: random.chance(35) ? random.oneOf(clientNotes) : null,
 		birthday: random.chance(25) ? birthday() : null,
 		createdAt,

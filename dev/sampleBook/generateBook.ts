@@ -119,6 +119,7 @@ export function generateBook(options: BookOptions): SampleBook {
 			seriesPatterns: [],
 			followUpMarks: [],
 			clientChannels: [],
+			clientMerges: [],
 			stockMovements: [],
 			conflicts: [],
 			importBatches: [],

@@ -62,6 +62,8 @@ export function createMenu(random: Random, supplyIds: SupplyIds, createdAt: Inst
 				durationMin,
 				priceCents: price * 100,
 				color,
+				groupName: null,
+				addOn: null,
 				archived: key === ARCHIVED_SERVICE,
 				cleanupMin,
 				supplyUse,

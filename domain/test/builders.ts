@@ -28,6 +28,10 @@ export const buildClientChannel = builder("clientChannels", {
 	clientId: randomUUID(),
 	channel: "sms",
 });
+export const buildClientMerge = builder("clientMerges", {
+	clientId: randomUUID(),
+	duplicateId: randomUUID(),
+});
 export const buildService = builder("services", {
 	name: "Gel nails",
 	durationMin: 60,
@@ -168,6 +172,7 @@ export const builders = {
 	timeOff: buildTimeOff,
 	followUpMarks: buildFollowUpMark,
 	clientChannels: buildClientChannel,
+	clientMerges: buildClientMerge,
 	expenses: buildExpense,
 	salonShares: buildSalonShare,
 	stockMovements: buildStockMovement,

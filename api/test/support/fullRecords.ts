@@ -16,8 +16,16 @@ const optionalFields = {
 		notes: 'Pays $1 extra\n"always" \\ 100%',
 		alert: "Allergic to acrylic",
 		birthday: "--02-29",
+		omittedDetails: "Jo\n202-555-0199",
 	},
-	services: { color: "#A1B2C3", archived: true, cleanupMin: 10, supplyUse },
+	services: {
+		color: "#A1B2C3",
+		groupName: "Nails",
+		addOn: true,
+		archived: true,
+		cleanupMin: 10,
+		supplyUse,
+	},
 	teamMembers: { serviceIds: [randomUUID()], hours, archived: true },
 	pastHours: { memberId, hours },
 	appointments: {

@@ -29,6 +29,8 @@ type HeaderKey =
 	| "cleanupMinutes"
 	| "color"
 	| "archived"
+	| "group"
+	| "addOn"
 	| "stock"
 	| "unit"
 	| "lowStock"

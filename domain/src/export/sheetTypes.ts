@@ -4,6 +4,7 @@ import { recordTypes } from "../records/collections";
 export const sheetTypes = recordTypes.filter(
 	(kind) =>
 		kind !== "conflicts" &&
+		kind !== "clientMerges" &&
 		kind !== "importBatches" &&
 		kind !== "stockMovements" &&
 		kind !== "seriesPatterns",

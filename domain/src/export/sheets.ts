@@ -151,6 +151,8 @@ export function defineSheets(
 				supplyUseColumn,
 				[formatHeader("color"), ({ color }) => color],
 				[formatHeader("archived"), ({ archived }) => formatBoolean(archived)],
+				[formatHeader("group"), ({ groupName }) => groupName],
+				[formatHeader("addOn"), ({ addOn }) => formatBoolean(addOn === true)],
 			],
 		},
 		supplies: {

@@ -40,6 +40,12 @@ export function planImport(
 ): Plan {
 	const selectedRows = rows.filter((row) => isRowSelected(row, rowChoices));
 	return excludeSyncedClients(selectedRows, clients, clientsSnapshot).map(({ details }) =>
-		put("clients", { id: newId(), ...details, createdAt: now, updatedAt: now }),
+		put("clients", {
+			id: newId(),
+			...details,
+			omittedDetails: null,
+			createdAt: now,
+			updatedAt: now,
+		}),
 	);
 }

@@ -39,6 +39,8 @@ export const clientSchema = z.object({
 	alert: field.blankAsNull(field.line(limits.shortTextLength, "shortTextTooLong")),
 	notes: field.notes,
 	birthday: field.orNull(birthdaySchema),
+	/** The details of her merged duplicates that are not to be shown again, one on each line. */
+	omittedDetails: field.paragraphs(limits.omittedDetailsLength, "notesTooLong"),
 	createdAt: field.instant,
 	updatedAt: field.instant,
 });

@@ -5,6 +5,7 @@ import { accountEntrySchema } from "./accountEntry";
 import { appointmentSchema } from "./appointment";
 import { clientSchema } from "./client";
 import { clientChannelSchema } from "./clientChannel";
+import { clientMergeSchema } from "./clientMerge";
 import { commissionRateSchema } from "./commissionRate";
 import { createConflictSchema } from "./conflict";
 import { declareRecord, type Declaration } from "./declaration";
@@ -38,6 +39,7 @@ const editableRecords = {
 		fallbacks: { theme: "system" },
 	}),
 	clients: declareRecord(clientSchema),
+	clientMerges: declareRecord(clientMergeSchema, { fieldGroups: [["clientId", "duplicateId"]] }),
 	clientChannels: declareRecord(clientChannelSchema, {
 		reportsConflicts: false,
 		fallbacks: { channel: "shareSheet" },

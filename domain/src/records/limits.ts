@@ -1,6 +1,7 @@
 export const limits = {
 	nameLength: 80,
 	notesLength: 5_000,
+	omittedDetailsLength: 20_000,
 	shortTextLength: 200,
 	unitLength: 20,
 	templateLength: 1_000,

@@ -11,6 +11,8 @@ import { messages } from "./010-messages";
 import { waitlist } from "./011-waitlist";
 import { timeOffAgreements } from "./012-time-off-agreements";
 import { importBatches } from "./013-import-batches";
+import { serviceGroups } from "./014-service-groups";
+import { clientMerges } from "./015-client-merges";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
@@ -28,4 +30,6 @@ export const migrations: Migration[] = [
 	waitlist,
 	timeOffAgreements,
 	importBatches,
+	serviceGroups,
+	clientMerges,
 ];

@@ -170,6 +170,11 @@ const fieldDisplays: FieldDisplays = {
 		notes: ["common.notes", formatText],
 		alert: ["ledger.fields.alert", formatText],
 		birthday: ["clients.birthday", (birthday, { format }) => format.birthday(birthday)],
+		omittedDetails: ["clientMerge.omittedDetails", formatText],
+	},
+	clientMerges: {
+		clientId: ["booking.client", formatClientName],
+		duplicateId: ["clientMerge.duplicate", formatClientName],
 	},
 	services: {
 		name: ["common.name", formatText],
@@ -177,6 +182,8 @@ const fieldDisplays: FieldDisplays = {
 		priceCents: ["business.price", formatMoney],
 		color: ["business.color", formatColor, "common.none"],
 		archived: ["business.archived", formatBoolean],
+		groupName: ["transfer.headers.group", formatText, "common.none"],
+		addOn: ["menu.addOn", formatBoolean, "sync.no"],
 		cleanupMin: ["sync.fields.cleanup", formatMinutes, "common.none"],
 		supplyUse: ["business.suppliesUsed", formatSupplyUse, "common.none"],
 	},

@@ -9,7 +9,17 @@ function toTableEntry({ id, name, phones, birthday }: PhoneContact): [string, Cl
 	const phone = phones[0] ?? null;
 	return [
 		id,
-		{ id, name, phone, birthday, alert: null, notes: null, createdAt: "", updatedAt: "" },
+		{
+			id,
+			name,
+			phone,
+			birthday,
+			alert: null,
+			omittedDetails: null,
+			notes: null,
+			createdAt: "",
+			updatedAt: "",
+		},
 	];
 }
 

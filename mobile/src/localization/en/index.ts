@@ -4,12 +4,14 @@ import { appointmentImport } from "./appointmentImport";
 import { booking } from "./booking";
 import { business } from "./business";
 import { checkout } from "./checkout";
+import { clientMerge } from "./clientMerge";
 import { clients } from "./clients";
 import { common } from "./common";
 import { conflicts } from "./conflicts";
 import { finance } from "./finance";
 import { followUps } from "./followUps";
 import { ledger } from "./ledger";
+import { menu } from "./menu";
 import { messages } from "./messages";
 import { openings } from "./openings";
 import { payments } from "./payments";
@@ -29,12 +31,14 @@ export const en = {
 	booking,
 	business,
 	checkout,
+	clientMerge,
 	clients,
 	common,
 	conflicts,
 	finance,
 	followUps,
 	ledger,
+	menu,
 	messages,
 	openings,
 	payments,

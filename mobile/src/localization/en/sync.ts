@@ -67,6 +67,7 @@ export const sync = {
 		stockMovements: "Stock change",
 		conflicts: "Reviewed edit",
 		timeOff: "Time off",
+		clientMerges: "Merge of two clients",
 		clientChannels: "How to message",
 		followUpMarks: "Follow-up",
 		expenses: "Expense",

@@ -166,6 +166,8 @@ export const transfer = {
 		cleanupMinutes: "Clean-up minutes",
 		color: "Colour",
 		archived: "Archived",
+		group: "Group",
+		addOn: "Add-on",
 		stock: "In stock",
 		unit: "Unit",
 		lowStock: "Low at",

@@ -5,12 +5,14 @@ import { appointmentImport } from "./appointmentImport";
 import { booking } from "./booking";
 import { business } from "./business";
 import { checkout } from "./checkout";
+import { clientMerge } from "./clientMerge";
 import { clients } from "./clients";
 import { common } from "./common";
 import { conflicts } from "./conflicts";
 import { finance } from "./finance";
 import { followUps } from "./followUps";
 import { ledger } from "./ledger";
+import { menu } from "./menu";
 import { messages } from "./messages";
 import { openings } from "./openings";
 import { payments } from "./payments";
@@ -30,12 +32,14 @@ export const es: Dictionary = {
 	booking,
 	business,
 	checkout,
+	clientMerge,
 	clients,
 	common,
 	conflicts,
 	finance,
 	followUps,
 	ledger,
+	menu,
 	messages,
 	openings,
 	payments,

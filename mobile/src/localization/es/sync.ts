@@ -70,6 +70,7 @@ export const sync: Dictionary["sync"] = {
 		stockMovements: "Cambio de existencias",
 		conflicts: "Cambio revisado",
 		timeOff: "Tiempo libre",
+		clientMerges: "Unión de dos clientes",
 		clientChannels: "Vía de contacto",
 		followUpMarks: "Pendiente",
 		expenses: "Gasto",

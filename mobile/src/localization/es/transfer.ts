@@ -172,6 +172,8 @@ export const transfer: Dictionary["transfer"] = {
 		cleanupMinutes: "Minutos de limpieza",
 		color: "Color",
 		archived: "Archivado",
+		group: "Grupo",
+		addOn: "Extra",
 		stock: "Existencias",
 		unit: "Unidad",
 		lowStock: "Mínimo",

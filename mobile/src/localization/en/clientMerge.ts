@@ -1,0 +1,28 @@
+export const clientMerge = {
+	open: "Merge with a duplicate",
+	title: "Merge clients",
+	question: "Who else is %{name}?",
+	likely: "Likely the same person",
+	others: "Other clients",
+	nobodyElse: "There is no other client to merge with",
+	duplicate: "Duplicate",
+	keep: "Keep the name of",
+	chooseAnother: "Choose someone else",
+	result: "After merging",
+	resultHint: "Appointments, payments, deposits and waitlist entries all come together.",
+	appointments: { one: "1 appointment", other: "%{count} appointments" },
+	merge: "Merge",
+	merged: "Merged into %{name}",
+	noteLines: {
+		name: "Other name: %{value}",
+		phone: "Other phone: %{value}",
+		birthday: "Other birthday: %{value}",
+	},
+	omittedDetails: "Left out after a merge",
+	errors: {
+		alertTooLong: "Together, their alerts are over 200 characters. Shorten one, then merge.",
+		notesTooLong: "Together, their notes are over 5,000 characters. Shorten one, then merge.",
+		invalidDetails: "One of them has details that can't be saved. Edit that client, then merge.",
+		clientChanged: "One of them has been deleted or merged on another device.",
+	},
+};
