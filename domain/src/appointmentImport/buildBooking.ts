@@ -69,7 +69,9 @@ export function buildLines(
 	choices: readonly ServiceChoice[],
 	newRecords: NewRecords,
 ): AppointmentService[] {
-	const knownServices = choices.flatMap(({ service }) => service ?? []);
+	const knownServices = choices.flatMap(
+		({ match, service }) => service ?? newRecords.findCreated("services", match) ?? [],
+	);
 	const newCount = choices.length - knownServices.length;
 	const lines = choices.map(({ match, service, priceCents }) => {
 		const record =

@@ -3,10 +3,17 @@ import { groupBy } from "../book/groupBy";
 import { DAY_MS, MINUTE_MS } from "../calendar/clock";
 import { shiftDayByMonths, toLocalDate, type Day } from "../calendar/days";
 import { fromWallClock } from "../calendar/timeZone";
+import { ImportFileError } from "../csv/fileError";
 import { scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
 import { listCalendarTimes, MAX_WALL_CLOCK_MS, type CalendarTime } from "../ical/calendarTime";
 import { getPropertyText, listProperties, type Component } from "../ical/components";
-import { createRuleExpander, parseRule, type Rule, type RuleExpander } from "../ical/recurrence";
+import {
+	createRuleExpander,
+	MAX_GENERATED_DATES,
+	parseRule,
+	type Rule,
+	type RuleExpander,
+} from "../ical/recurrence";
 import { resolveZones } from "../ical/zones";
 import { limits } from "../records/limits";
 import {
@@ -204,14 +211,16 @@ export function* listCalendarEvents(
 		eventComponents.filter((component) => !isOverride(component)).map(getUid),
 	);
 	const context = { today, expandRule, overridesByUid, toEpochMs };
-	const eventLists: ImportEvent[][] = [];
+	const events: ImportEvent[] = [];
 	const rejectedEvents: RejectedEvent[] = [];
 
 	for (const [index, component] of eventComponents.entries()) {
 		if (isOverride(component) && masterUids.has(getUid(component))) continue;
 		const progress = index / eventComponents.length;
 		try {
-			eventLists.push(yield* scaleProgress(progress, progress, expandEvent(context, component)));
+			const dates = yield* scaleProgress(progress, progress, expandEvent(context, component));
+			for (const event of dates) events.push(event);
+			if (events.length > MAX_GENERATED_DATES) throw new ImportFileError("tooManyRepeats");
 		} catch (error) {
 			if (!(error instanceof EventError)) throw error;
 			rejectedEvents.push({ label: getPropertyText(component, "summary"), error });
@@ -224,5 +233,5 @@ export function* listCalendarEvents(
 	const unknownZoneIds = [...converters.keys()].filter(
 		(id) => !converters.get(id) || zoneAnswers.has(id),
 	);
-	return { events: makeKeysUnique(eventLists.flat()), rejectedEvents, unknownZoneIds };
+	return { events: makeKeysUnique(events), rejectedEvents, unknownZoneIds };
 }

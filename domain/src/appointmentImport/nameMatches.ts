@@ -24,6 +24,8 @@ export interface NameMatch {
 	matchedId?: string;
 	/** False if `matchedId` is missing or inferred, so that the user is shown it. */
 	isExact: boolean;
+	/** Several records fit. */
+	isAmbiguous?: boolean;
 	suggestedIds: readonly string[];
 }
 
@@ -40,7 +42,7 @@ export interface EventNames {
 	keepsTitle: boolean;
 }
 
-type Candidates = Pick<NameMatch, "matchedId" | "isExact" | "suggestedIds">;
+type Candidates = Pick<NameMatch, "matchedId" | "isExact" | "isAmbiguous" | "suggestedIds">;
 
 const MAX_SUGGESTIONS = 5;
 const NO_CANDIDATES: Candidates = { isExact: false, suggestedIds: [] };
@@ -60,6 +62,7 @@ function selectCandidate(
 	return {
 		matchedId,
 		isExact: isExact && matchedId !== undefined,
+		isAmbiguous: matches.length > 1,
 		suggestedIds: [...suggestedIds],
 	};
 }

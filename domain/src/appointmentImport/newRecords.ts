@@ -12,6 +12,10 @@ import type { NameMatch } from "./nameMatches";
 
 type NamedKind = "clients" | "services" | "teamMembers";
 
+function getRecordId({ key }: NameMatch): string {
+	return deriveId("importedName", key);
+}
+
 function getErrorCode(errors: FieldErrors): EventErrorCode {
 	const problems = Object.values(errors);
 	if (problems.includes("nameTooLong")) return "nameTooLong";
@@ -37,16 +41,26 @@ export class NewRecords {
 		this.memberCount = listActiveMembers(book).length;
 	}
 
+	/** Returns the record that this import, or an earlier one, built for `match`. */
+	findCreated<Kind extends NamedKind>(kind: Kind, match: NameMatch): RecordOf<Kind> | undefined {
+		const id = getRecordId(match);
+		return (
+			findRecord(this.book, kind, id) ??
+			(this.changesById.get(id)?.record as RecordOf<Kind> | undefined)
+		);
+	}
+
 	/** Throws `EventError`. */
 	getOrCreate<Kind extends NamedKind>(
 		kind: Kind,
-		{ key, name, phone }: NameMatch,
+		match: NameMatch,
 		fields: Partial<RecordOf<Kind>> = {},
 	): RecordOf<Kind> {
-		const id = deriveId("importedName", key);
-		const known = findRecord(this.book, kind, id) ?? this.changesById.get(id)?.record;
-		if (known) return known as RecordOf<Kind>;
+		const created = this.findCreated(kind, match);
+		if (created) return created;
 
+		const id = getRecordId(match);
+		const { name, phone } = match;
 		const record = requireValid(
 			validateRecord(kind, {
 				id,

@@ -1,5 +1,4 @@
 import type { Book } from "../book/book";
-import type { Instant } from "../calendar/interval";
 import { ImportFileError } from "../csv/fileError";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
 import { compareStrings } from "../text/order";

@@ -24,6 +24,7 @@ const SERVICE_SEPARATOR = /([;|·•+]|,(?!\d))/;
 const PHONE_NUMBER = /\+?\(?\d[\d ().-]{5,18}\d/;
 const PRICE_OR_TIME =
 	/(?:R?\$|[€£]) ?\d[\d.,]*|\d[\d.,]* ?[$€£]|\b\d\d?(?:[:h]\d\d(?: ?[ap]m)?| ?[ap]m)\b/gi;
+const QUANTITY_SUFFIX = /^(.+?)(?: ?×| x) ?([1-9]\d?)$/i;
 
 function cleanNames(text: string): string {
 	if (text.length > MAX_TEXT_LENGTH) throw new EventError("nameTooLong", text);
@@ -53,12 +54,19 @@ function splitSegments(
 	return segments.filter(Boolean);
 }
 
+/** "Nail art × 4" is that service four times, unless a service has that very name. */
+function expandQuantity(text: string, { services }: BookNames): string[] {
+	const [, name, quantity] = QUANTITY_SUFFIX.exec(text) ?? [];
+	return name && services.findExact(text).length === 0
+		? Array<string>(Number(quantity)).fill(name)
+		: [text];
+}
+
 /** Splits a cell such as "Gel nails, Brows". */
-export function splitServiceNames(cell: string, { services }: BookNames): string[] {
-	return splitSegments(
-		cleanNames(cell),
-		SERVICE_SEPARATOR,
-		(text) => services.findExact(text).length > 0,
+export function splitServiceNames(cell: string, names: BookNames): string[] {
+	const isService = (text: string): boolean => names.services.findExact(text).length > 0;
+	return splitSegments(cleanNames(cell), SERVICE_SEPARATOR, isService).flatMap((text) =>
+		expandQuantity(text, names),
 	);
 }
 
@@ -122,7 +130,9 @@ export function parseTitle(title: string, names: BookNames): TitleNames {
 	const [clientName = "", ...attachedServices] = splitClientFromService(clientSegment, names);
 	return {
 		clientName,
-		serviceNames: joinPartsOfOneService([...attachedServices, ...segments], names),
+		serviceNames: joinPartsOfOneService([...attachedServices, ...segments], names).flatMap((name) =>
+			expandQuantity(name, names),
+		),
 		memberName,
 		phone: parsePhones([phoneText]).valid[0],
 		hasOtherText: text !== fullText || allSegments.some((segment) => !/\p{L}/u.test(segment)),

@@ -15,18 +15,24 @@ export interface Component {
 	name: string;
 	properties: Property[];
 	children: Component[];
+	/** The total length of the lines in `properties`. */
+	textLength: number;
 	/** The first line that could not be parsed. */
 	invalidLine?: string;
 }
 
 const MAX_LINE_LENGTH = 50_000;
+/** Bounds the dates that one event lists in RDATE and EXDATE, which are read in one step. */
+const MAX_COMPONENT_LENGTH = 200_000;
 const BOUNDARY_LINE = /^(BEGIN|END):([\w-]+)\s*$/i;
 const USED_PROPERTY =
 	/^(UID|SUMMARY|DESCRIPTION|LOCATION|STATUS|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TZID|TZOFFSETFROM|TZOFFSETTO)[;:]/i;
 
 function addProperty(component: Component, line: string): void {
+	component.textLength += line.length;
+	const isTooLong = line.length > MAX_LINE_LENGTH || component.textLength > MAX_COMPONENT_LENGTH;
 	try {
-		if (line.length > MAX_LINE_LENGTH) component.invalidLine ??= line;
+		if (isTooLong) component.invalidLine ??= line;
 		else component.properties.push(ICAL.parse.property(line) as Property);
 	} catch {
 		// ical.js reports a malformed value as a ParserError, an Error or a TypeError.
@@ -39,7 +45,7 @@ function addProperty(component: Component, line: string): void {
  * be time-sliced and rejects a whole file for one malformed line. Throws `ImportFileError`.
  */
 export function* parseComponents(text: string): IncrementalTask<Component[]> {
-	const root: Component = { name: "", properties: [], children: [] };
+	const root: Component = { name: "", properties: [], children: [], textLength: 0 };
 	const openComponents: Component[] = [];
 	const lines = text.replace(/\r?\n[ \t]/g, "").split(/[\r\n]+/);
 
@@ -48,7 +54,7 @@ export function* parseComponents(text: string): IncrementalTask<Component[]> {
 		if (USED_PROPERTY.test(line)) return addProperty(current, line);
 		const [, boundary, name = ""] = BOUNDARY_LINE.exec(line.toLowerCase()) ?? [];
 		if (boundary === "begin") {
-			const child: Component = { name, properties: [], children: [] };
+			const child: Component = { name, properties: [], children: [], textLength: 0 };
 			current.children.push(child);
 			openComponents.push(child);
 		} else if (boundary === "end" && openComponents.pop()?.name !== name) {

@@ -6,7 +6,7 @@ import { parseCalendarTime, type CalendarTime } from "./calendarTime";
 import { listProperties, type Component } from "./components";
 
 /** The dates that all the rules of one file may generate, past ones included. */
-const MAX_GENERATED_DATES = 100_000;
+export const MAX_GENERATED_DATES = 100_000;
 const MAX_INTERVAL = 366;
 const TIME_PARTS = ["BYHOUR", "BYMINUTE", "BYSECOND"];
 /** ical.js ignores or miscomputes the other combinations. */

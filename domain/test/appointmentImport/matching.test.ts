@@ -95,6 +95,13 @@ describe("an unmatched name", () => {
 	});
 });
 
+test.each(["Gel nails + Brows × 2", "Gel nails + Brows x2"])("%s is three lines", (cell) => {
+	const [{ services }] = listAppointments(
+		importFile(`Date,Client,Service\n2027-01-11 10:00,Ana Ruiz,${cell}`),
+	);
+	expect(services.map(({ serviceId }) => serviceId)).toEqual([gel.id, brows.id, brows.id]);
+});
+
 test("a new service takes its length and price from the file", () => {
 	const file = "Date,Client,Service,Minutes,Price\n2027-01-11 10:00,Ana Ruiz,Lashes,75,55";
 	const book = importFile(file, buildSalon({ services: [] }), { otherNames: "new" });

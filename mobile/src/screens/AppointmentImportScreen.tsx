@@ -48,6 +48,7 @@ function CurrentStep({ flow }: { flow: AppointmentImportFlow }): ReactNode {
 			return (
 				<>
 					<NamePicker
+						key={step.match.key}
 						match={step.match}
 						onAnswer={(answer) => flow.answerNames([step.match], answer)}
 					/>

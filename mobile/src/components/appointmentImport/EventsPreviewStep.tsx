@@ -36,7 +36,7 @@ export function EventsPreviewStep({ flow, state }: PreviewProps): ReactNode {
 	const openMatches = questions
 		.map(({ match }) => match)
 		.filter((match) => !getNameAnswer(answers, match));
-	const addableMatches = openMatches.filter(canAddAsNew);
+	const addableMatches = openMatches.filter((match) => canAddAsNew(match) && !match.isAmbiguous);
 	const groups = GROUPS.filter((group) => listItems(group).length > 0);
 	const preferredGroup = selectedGroup ?? (openMatches.length > 0 ? "names" : "new");
 	const activeGroup = groups.includes(preferredGroup) ? preferredGroup : (groups[0] ?? "new");

@@ -17,6 +17,7 @@ import { ListRow, RowGroup } from "../ui/Rows";
 import { Scroll } from "../ui/Screen";
 import { Hint, Text } from "../ui/Text";
 import { TextField } from "../ui/TextField";
+import { useAnnouncement } from "../ui/useAnnouncement";
 
 interface NamePickerProps {
 	match: NameMatch;
@@ -30,6 +31,7 @@ export function NamePicker({ match, onAnswer }: NamePickerProps): ReactNode {
 	const [query, setQuery] = useState("");
 	const { kind, phone } = match;
 	const optionIds = listOptionIds(book, match, query);
+	useAnnouncement(formatMatchName(t, match));
 
 	return (
 		<Scroll>

@@ -83,16 +83,15 @@ export function QuestionCard({ book, question, answer, onPress }: QuestionCardPr
 	return (
 		<RecordCard
 			title={formatMatchName(t, match)}
-			lines={[details.filter(Boolean).join(" · "), formatEventTime(locale, firstEvent)]}
+			lines={[
+				details.filter(Boolean).join(" · "),
+				answer
+					? `→ ${formatAnswer(t, book, match.kind, answer)}`
+					: formatEventTime(locale, firstEvent),
+			]}
 			stripe={answer ? null : colors.warning}
 			badges={
-				answer ? (
-					<Badge
-						label={formatAnswer(t, book, match.kind, answer)}
-						tone="goldText"
-						icon="arrow-forward"
-					/>
-				) : (
+				!answer && (
 					<Badge label={t("appointmentImport.choose")} tone="warning" icon="help-circle-outline" />
 				)
 			}

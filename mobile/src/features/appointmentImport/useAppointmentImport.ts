@@ -6,6 +6,7 @@ import {
 import { needsColumnReview } from "@halfmoon/domain/appointmentImport/appointmentTable";
 import type { CalendarSource } from "@halfmoon/domain/appointmentImport/calendarEvents";
 import {
+	getNameAnswer,
 	INITIAL_ANSWERS,
 	type ImportAnswers,
 } from "@halfmoon/domain/appointmentImport/eventOutcomes";
@@ -111,7 +112,18 @@ export function useAppointmentImport(): AppointmentImportFlow {
 		if (!preview) return;
 		// Set together, so that the answers on screen are always those of the preview that Add saves.
 		setAnswers(currentAnswers);
-		showStep({ name: "preview", source, eventList, preview, previousStep: SOURCE_STEP });
+		const previewStep: ImportStep = {
+			name: "preview",
+			source,
+			eventList,
+			preview,
+			previousStep: SOURCE_STEP,
+		};
+		// Answering an unmatched name opens the next one, so each costs one tap.
+		const match = preview.questions[0]?.match;
+		const wasUnanswered = step.name === "name" && !getNameAnswer(answers, step.match);
+		const opensNextName = wasUnanswered && match && !getNameAnswer(currentAnswers, match);
+		showStep(opensNextName ? { name: "name", match, previousStep: previewStep } : previewStep);
 	}
 
 	async function previewSource(

@@ -1,6 +1,6 @@
 import { getCurrentYear } from "@halfmoon/domain/calendar/days";
 import { readClientFile } from "@halfmoon/domain/import/clientFile";
-import { needsColumnReview, type ClientTable } from "@halfmoon/domain/import/clientTable";
+import { needsColumnReview } from "@halfmoon/domain/import/clientTable";
 import { planImport, type RowChoices } from "@halfmoon/domain/import/plan";
 import {
 	previewImport,
