@@ -18,6 +18,7 @@ import {
 } from "../support/browser/actions";
 import { fillNewAppointment } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
+import { chooseFile, generateCalendar } from "../support/browser/importActions";
 import {
 	ana,
 	bea,
@@ -212,6 +213,19 @@ const flows = {
 			tap("Discard", "Cora Test"),
 			tap("Delete", byDialog(/^Delete/)),
 			tap(byDialogButton(/^Delete/), "2 clients"),
+		],
+	},
+	"the appointment import": {
+		steps: [
+			tapTab("Settings"),
+			tap("Import appointments", byButton("Choose a file")),
+			(page) => chooseFile(page, "salon.ics", generateCalendar(["Zoe - gel", "Yara - gel"])),
+			tap(/^Zoe/, byButton("Add as new")),
+			tap("Add as new", (page) => getGroup(page, "Client").getByText("Yara")),
+			tap("Leave out", byButton("Add 1 appointment")),
+			tap("Add 1 appointment", byButton("Undo import")),
+			tap("Undo import", byDialogButton("Undo import")),
+			tap(byDialogButton("Undo import"), byDialog("Import undone")),
 		],
 	},
 	"the client import": {

@@ -77,6 +77,7 @@ const stackScreens = {
 	ProductSaleEditor: { params: { id: sale.id }, texts: ["Hand cream", "$9.25"] },
 	RefundEditor: { params: { productSaleId: sale.id }, texts: ["Hand cream", "$9.25"] },
 	Sales: { params: { month }, texts: ["Hand cream", "$73.50"] },
+	AppointmentImport: { texts: ["Bring your bookings with you", "Choose a file"] },
 	ClientImport: { texts: ["Choose contacts", "Choose a file"] },
 	ServiceEditor: { params: { id: service.id }, texts: ["Silk wrap", "41.25"] },
 	SupplyEditor: { params: { id: supply.id }, texts: ["Cuticle oil", "17"] },
