@@ -61,24 +61,35 @@ async function cancelTomorrowsVisit(page) {
 	await setAppointmentStatus(page, "Bea Test", "Cancel appointment");
 }
 
-test("answering Thursday or Friday after 4 takes 7 taps, offline", async ({ page, openBook }) => {
-	await openBook(buildSeed());
-	await goOffline(page);
-	const getInputCounts = await trackInput(page);
+const searchCases = {
+	alone: { teamMembers: [], tapCount: 7 },
+	"for one of a team": { teamMembers: [kim], tapCount: 8 },
+};
 
-	await openFindTime(page);
-	await getCheckbox(page, "Thursday").tap();
-	await getCheckbox(page, "Friday").tap();
-	await getRadio(page, "After 4").tap();
-	await getButton(page, "Share").tap();
+for (const [name, { teamMembers, tapCount }] of Object.entries(searchCases)) {
+	test(`answering Thursday or Friday after 4 takes ${tapCount} taps, offline and ${name}`, async ({
+		page,
+		openBook,
+	}) => {
+		await openBook(buildSeed({ teamMembers }));
+		await goOffline(page);
+		const getInputCounts = await trackInput(page);
 
-	// Today's times may have passed.
-	const weekday = weekdayOf(getDay(0)) === 4 ? "Fri" : "Thu";
-	await expect(getDialog(page, "Share sheet")).toContainText(
-		new RegExp(`${weekday}, [^:]+: 4:00\\sPM, 5:00\\sPM`),
-	);
-	expect(await getInputCounts()).toEqual({ tapCount: 7, typedFieldCount: 0 });
-});
+		await openFindTime(page);
+		for (const member of teamMembers) await getRadio(page, member.name).tap();
+		await getCheckbox(page, "Thursday").tap();
+		await getCheckbox(page, "Friday").tap();
+		await getRadio(page, "After 4").tap();
+		await getButton(page, "Share").tap();
+
+		// Today's times may have passed.
+		const weekday = weekdayOf(getDay(0)) === 4 ? "Fri" : "Thu";
+		await expect(getDialog(page, "Share sheet")).toContainText(
+			new RegExp(`${weekday}, [^:]+: 4:00\\sPM, 5:00\\sPM`),
+		);
+		expect(await getInputCounts()).toEqual({ tapCount, typedFieldCount: 0 });
+	});
+}
 
 test("a found time is booked with its services and person", async ({ page, openBook }) => {
 	await openBook(buildSeed({ teamMembers: [kim] }));
