@@ -62,11 +62,11 @@ async function cancelTomorrowsVisit(page) {
 }
 
 const searchCases = {
-	alone: { teamMembers: [], tapCount: 7 },
-	"for one of a team": { teamMembers: [kim], tapCount: 8 },
+	alone: { teamMembers: [], tapCount: 7, timeSuffix: "" },
+	"for one of a team": { teamMembers: [kim], tapCount: 8, timeSuffix: " with Kim" },
 };
 
-for (const [name, { teamMembers, tapCount }] of Object.entries(searchCases)) {
+for (const [name, { teamMembers, tapCount, timeSuffix }] of Object.entries(searchCases)) {
 	test(`answering Thursday or Friday after 4 takes ${tapCount} taps, offline and ${name}`, async ({
 		page,
 		openBook,
@@ -85,7 +85,7 @@ for (const [name, { teamMembers, tapCount }] of Object.entries(searchCases)) {
 		// Today's times may have passed.
 		const weekday = weekdayOf(getDay(0)) === 4 ? "Fri" : "Thu";
 		await expect(getDialog(page, "Share sheet")).toContainText(
-			new RegExp(`${weekday}, [^:]+: 4:00\\sPM, 5:00\\sPM`),
+			new RegExp(`${weekday}, [^:]+: 4:00\\sPM${timeSuffix}, 5:00\\sPM${timeSuffix}`),
 		);
 		expect(await getInputCounts()).toEqual({ tapCount, typedFieldCount: 0 });
 	});
