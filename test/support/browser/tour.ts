@@ -54,7 +54,10 @@ async function tourWaitlist(page, visitScreen) {
 async function tourAgenda(page, visitScreen) {
 	await openTab(page, "Agenda");
 	await visitScreen("agenda-day");
-	await visitChildScreen(page, visitScreen, /^Follow-ups/, "follow-ups");
+	await pressButton(page, /^Follow-ups/);
+await visitScreen("follow-ups");
+await visitChildScreen(page, visitScreen, /^\d+ overdue/, "follow-up-list");
+await goBack(page);
 	await visitChildScreen(page, visitScreen, "Add appointment", "appointment-new");
 	await tourFindTime(page, visitScreen);
 	await tourWaitlist(page, visitScreen);
@@ -127,7 +130,11 @@ async function tourSettings(page, visitScreen) {
 	await visitChildScreen(page, visitScreen, "Add time off", "time-off-new");
 	await goBack(page);
 	await visitChildScreen(page, visitScreen, /^Currency/, "currency");
-	await visitChildScreen(page, visitScreen, "Message templates", "templates");
+	await visitChildScreen(page, visitScreen, /^Salon's time zone/, "time-zone");
+await pressButton(page, "Message templates");
+await visitScreen("templates");
+await visitChildScreen(page, visitScreen, /^Reminder/, "template");
+await goBack(page);
 }
 
 async function tourAccount(page, visitScreen) {

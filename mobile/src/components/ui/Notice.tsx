@@ -42,7 +42,7 @@ export function Notice({ message, actions, onDismiss }: NoticeProps): ReactNode 
 		>
 			<SchemeContext value={inverseScheme}>
 				<View style={[layout.spread, styles.row]}>
-					<Text variant="small" style={styles.message}>
+					<Text variant="small" style={[styles.message, actions.length > 1 && styles.fullRow]}>
 						{message}
 					</Text>
 					<View style={styles.actions}>
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
 		borderRadius: radius.card,
 	},
 	content: { justifyContent: "center", marginVertical: 0, marginRight: space.sm },
+	fullRow: { flexBasis: "100%", paddingTop: space.gutter, paddingBottom: 0 },
 	row: { rowGap: 0 },
 	actions: {
 		flexDirection: "row",

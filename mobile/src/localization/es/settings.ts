@@ -54,7 +54,7 @@ export const settings: Dictionary["settings"] = {
 		noMatch: "Nada coincide. Prueba con el nombre en inglés",
 		unknown: "Este teléfono no conoce esa zona. Elige una ciudad cercana.",
 		thisPhone: "Zona horaria de este teléfono",
-		differs: "Ves las horas de este teléfono. Hora del salón (%{city}): %{time}",
+		differs: "Horas de este teléfono. En el salón (%{city}): %{time}",
 		atSalon: "%{time} en el salón",
 	},
 };
