@@ -125,6 +125,7 @@ for (const [action, expectedStatus] of [
 		await pressButton(page, action);
 		await expect(getEmptyState(page)).toBeVisible();
 		await goBack(page);
+		await goBack(page);
 		await pressButton(page, "Previous day");
 		await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(expectedStatus);
 	});

@@ -54,10 +54,7 @@ async function tourWaitlist(page, visitScreen) {
 async function tourAgenda(page, visitScreen) {
 	await openTab(page, "Agenda");
 	await visitScreen("agenda-day");
-	await pressButton(page, /^Follow-ups/);
-await visitScreen("follow-ups");
-await visitChildScreen(page, visitScreen, /^\d+ overdue/, "follow-up-list");
-await goBack(page);
+	await visitChildScreen(page, visitScreen, /^Follow-ups/, "follow-ups");
 	await visitChildScreen(page, visitScreen, "Add appointment", "appointment-new");
 	await tourFindTime(page, visitScreen);
 	await tourWaitlist(page, visitScreen);
@@ -131,10 +128,10 @@ async function tourSettings(page, visitScreen) {
 	await goBack(page);
 	await visitChildScreen(page, visitScreen, /^Currency/, "currency");
 	await visitChildScreen(page, visitScreen, /^Salon's time zone/, "time-zone");
-await pressButton(page, "Message templates");
-await visitScreen("templates");
-await visitChildScreen(page, visitScreen, /^Reminder/, "template");
-await goBack(page);
+	await pressButton(page, "Message templates");
+	await visitScreen("templates");
+	await visitChildScreen(page, visitScreen, /^Reminder/, "template");
+	await goBack(page);
 }
 
 async function tourAccount(page, visitScreen) {
@@ -241,6 +238,18 @@ export async function tourConflicts(page, visitScreen) {
 	await pressButton(page, "Cancel");
 }
 
+async function tourReminders(page, visitScreen) {
+	await openTab(page, "Agenda");
+	await pressButton(page, /^Follow-ups/);
+	await pressButton(page, /^\d+ reminder/);
+	await visitScreen("reminders");
+	await getButton(page, "Remind").first().click();
+	await visitScreen("message");
+	await pressButton(page, "Cancel");
+	await goBack(page);
+	await goBack(page);
+}
+
 /** Tours that work on any book, including an empty one. */
 export const commonTours = {
 	agenda: tourAgenda,
@@ -254,6 +263,7 @@ export const commonTours = {
 /** Tours that open records of the sample book. */
 export const sampleBookTours = {
 	appointments: tourAppointments,
+	reminders: tourReminders,
 	records: tourBusinessRecords,
 	series: tourSeriesDraft,
 	lock: tourAppLock,
