@@ -106,6 +106,26 @@ describe.each(["a", "b"])("when phone %s syncs first, and b edited later,", (fir
 		});
 	});
 
+	describe("a visit that one phone discounts and takes by card, and the other", () => {
+		const payDiscounted = [
+			saveAppointment(visit, { fields: { customPriceCents: 3000 } }),
+			...checkOut(visit, { remainderMethod: "card" }),
+		];
+
+		test.each([
+			["takes later in cash", { onA: payDiscounted, onB: payCash }, { cash: 4000 }],
+			["took earlier in cash", { onA: payCash, onB: payDiscounted }, { card: 3000 }],
+			["only completes later", { onA: payDiscounted, onB: [completeVisit(visit)] }, { card: 3000 }],
+			[
+				"only completed earlier",
+				{ onA: [completeVisit(visit)], onB: payDiscounted },
+				{ card: 3000 },
+			],
+		])("%s has the price of the payment that wins", async (_title, actions, till) => {
+			expect(await mergeActions(actions)).toMatchObject({ till });
+		});
+	});
+
 	test("two prepayments add up", async () => {
 		expect(await mergeActions({ onA: [addEntry(client, "prepayment", 1000)] })).toEqual({
 			till: { cash: 2000 },

@@ -49,6 +49,30 @@ describe.each(["a", "b"])("when phone %s syncs first, a stock of 10", (firstPhon
 	});
 });
 
+describe.each(["a", "b"])("when phone %s syncs first, a visit that both complete", (firstPhone) => {
+	const addService = (book, context) =>
+		planBooking(book, context, {
+			originalRecord: visit,
+			fields: { services: [...visit.services, buildLine(service)] },
+			hoursAgreed: true,
+		});
+
+	test.each(["a", "b"])("uses supplies for the service that phone %s added", async (editorName) => {
+		const { clock, ...phones } = await createDevicePair(records);
+		const { a, b } = phones;
+		a.api.offline = b.api.offline = true;
+		await phones[editorName].runPlanner(addService);
+		for (const phone of [a, b]) {
+			await clock.pass(MINUTE);
+			await phone.runPlanner(completeVisit);
+		}
+		for (const phone of firstPhone === "a" ? [a, b, a] : [b, a, b]) await phone.reconnect();
+
+		expect(a.state().book.appointments.get(visit.id).services).toHaveLength(2);
+		expect([getStock(a), getStock(b)]).toEqual([7, 7]);
+	});
+});
+
 test("a count made under a clock a year fast does not hide a later restock", async () => {
 	const { a, b, clock } = await createDevicePair(records);
 	a.api.offline = b.api.offline = true;

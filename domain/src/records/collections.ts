@@ -61,6 +61,7 @@ const editableRecords = {
 		finalState: {
 			isFinal: ({ status }) => status === "completed",
 			lockedFields: ["clientId", "start", "services"],
+			checkoutFields: { state: "status", charge: "services", payment: "paymentMethod" },
 		},
 		fallbacks: {
 			status: "scheduled",

@@ -24,7 +24,15 @@ export interface RecordOptions<T> {
 	 * A state that records a fact. It wins over a concurrent deletion, and over concurrent changes to
 	 * the groups of `lockedFields`, whichever is later.
 	 */
-	finalState?: { isFinal(record: T): boolean; lockedFields: readonly FieldName<T>[] };
+	finalState?: {
+		isFinal(record: T): boolean;
+		lockedFields: readonly FieldName<T>[];
+		/**
+		 * A field of each group that a checkout sets. Where two devices reach the state with different
+		 * charges, the charge and the state are those of the device whose payment wins.
+		 */
+		checkoutFields: Record<"state" | "charge" | "payment", FieldName<T>>;
+	};
 	/** Fields that any device fills in while they are null. The first value stays, with no conflict. */
 	autoFilledFields?: readonly FieldName<T>[];
 	/** False where a value that loses a merge is not worth the owner's attention. */

@@ -109,6 +109,31 @@ function mergeRepeatedCreation(stored: Live<Version>, write: Live<Write>): Merge
 	return { version: stored, applied: false, loss };
 }
 
+/** For two final sides. Returns `laterGroups`, with the charge and the state taken from one side. */
+function alignCheckoutGroups(
+	stored: Live<Version>,
+	write: Live<Write>,
+	laterGroups: FieldGroup[],
+): FieldGroup[] {
+	const fields = getDeclaration(write.kind).finalState?.checkoutFields;
+	if (!fields) return laterGroups;
+	const [state, charge, payment] = [fields.state, fields.charge, fields.payment].flatMap((name) =>
+		findFieldGroups(write.kind, [name]),
+	);
+	if (!state || !charge || !payment) return laterGroups;
+	const sharesState = getFieldTime(write, state) === getFieldTime(stored, state);
+	if (sharesState || !differsInGroup(stored.record, write.record, charge)) return laterGroups;
+
+	const changedGroups = findFieldGroups(write.kind, write.changedFields);
+	const hasLaterCharge =
+		(changedGroups.includes(state) || changedGroups.includes(charge)) &&
+		getFieldTime(write, charge) > getFieldTime(stored, charge);
+	const hasUnseenPayment = listUnseenGroups(stored.record, write).includes(payment);
+	const writeWins = laterGroups.includes(payment) || (hasLaterCharge && !hasUnseenPayment);
+	const otherGroups = laterGroups.filter((group) => group !== state && group !== charge);
+	return writeWins ? [...otherGroups, state, charge] : otherGroups;
+}
+
 /** The later time wins each group. Where one side alone is final, it wins the locked groups. */
 function listWinningGroups(
 	stored: Live<Version>,
@@ -119,10 +144,13 @@ function listWinningGroups(
 	const laterGroups = changedGroups.filter(
 		(group) => getFieldTime(write, group) > getFieldTime(stored, group),
 	);
+	if (write.base === undefined) return laterGroups;
 	const isWriteFinal = isFinal(write, write.record);
+	const isStoredFinal = isFinal(write, stored.record);
+	if (isWriteFinal && isStoredFinal) return alignCheckoutGroups(stored, write, laterGroups);
+
 	const isLocked =
-		write.base !== undefined &&
-		isWriteFinal !== isFinal(write, stored.record) &&
+		isWriteFinal !== isStoredFinal &&
 		isFinal(write, copyFieldGroups(kind, stored.record, write.record, laterGroups));
 	if (!isLocked) return laterGroups;
 
