@@ -9,6 +9,7 @@ import {
 	type PaymentQuestion,
 } from "../payments/appointmentMoney";
 import type { PaymentOutcome } from "../payments/paymentReversal";
+import { cascadeToWriteOffs } from "../payments/writeOffs";
 import { recordTimeOffAgreements } from "../rescheduling/timeOffAgreement";
 import { getMember } from "../team/members";
 import { buildBookingEdit, type BookingEdit } from "./bookingEdit";
@@ -138,5 +139,5 @@ export function planDeletion(
 	if (isCompleted(appointment)) return planVisitDeletion(book, appointment, paymentOutcome);
 	const later = scope === "thisAndLater" ? listLaterDates(book.appointments, appointment) : [];
 	const deletions = [appointment, ...later].map((each) => remove("appointments", each.id));
-	return cascadeToWaitlist(book, deletions);
+	return cascadeToWriteOffs(book, cascadeToWaitlist(book, deletions));
 }

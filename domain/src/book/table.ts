@@ -29,6 +29,11 @@ export class Table<T extends Versioned> {
 		return this.shardsByKey;
 	}
 
+	/** The shards that are in memory. Like `get`, it reports no read, so a planner waits for none. */
+	get loadedShards(): ReadonlyMap<string, Shard<T>> {
+		return this.shardsByKey;
+	}
+
 	get(id: string): T | undefined {
 		for (const shard of this.shardsByKey.values()) {
 			const record = shard.get(id);

@@ -86,6 +86,7 @@ export function reportOf(book: Book, month: Month): Report {
 	}));
 	const weekdays = groupBy(tally.visits, (visit) => weekdayOf(toLocalDate(visit.start)));
 	const members = listMemberFigures(book, month);
+	const totals = getMoneyTotals(book, { start, end });
 
 	return {
 		...tally,
@@ -95,7 +96,8 @@ export function reportOf(book: Book, month: Month): Report {
 			.map(([weekday, visits]) => ({ weekday, ...rank(visits) }))
 			.sort(byCount),
 		newClientCount: clients.filter(({ isNew }) => isNew).length,
-		totals: getMoneyTotals(book, { start, end }),
+		totals,
+		tipsCents: totals.tipsCents,
 		balances: sumBalancesBefore(book, end),
 		members,
 		bookedShare: getBookedShare(members),

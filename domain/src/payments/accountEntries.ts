@@ -11,6 +11,7 @@ import { validateRecord } from "../records/validate";
 import { getAccount, getStatement } from "./accounts";
 import { getPaybackId, listDeposits, payBackDeposit } from "./deposits";
 import { createRecordBase, type MoneyRequest } from "./moneyRequest";
+import { cascadeToWriteOffs } from "./writeOffs";
 
 export interface AccountEntryRequest extends MoneyRequest {
 	type: AccountEntryType;
@@ -112,5 +113,7 @@ export function planFee(
 	if (appointment?.status !== "cancelled" && appointment?.status !== "no_show")
 		return { error: { feeCents: "recordChanged" } };
 	const result = validateRecord("appointments", { ...appointment, feeCents: feeCents || null });
-	return result.ok ? [put("appointments", result.value)] : { error: result.errors };
+	return result.ok
+		? cascadeToWriteOffs(book, [put("appointments", result.value)])
+		: { error: result.errors };
 }

@@ -1,17 +1,17 @@
-import { byStart, isScheduled } from "../appointments/lookup";
+import { byStart, isCompleted, isScheduled } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
-import { ALL_SHARDS } from "../book/table";
+import { ALL_SHARDS, type Shard, type ShardRange } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import { sumAmounts, sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
 import { toMonthShardKey } from "../records/declaration";
 import { compareStrings } from "../text/order";
-import { getDepositCents } from "./deposits";
+import { getDepositCents, getDepositCentsBefore, groupDepositsByAppointment } from "./deposits";
 import { listMonthRecords, type MonthRecords } from "./monthRecords";
-import { buildPostings, type Posting } from "./postings";
+import { buildPostings, getFeeCents, type Posting } from "./postings";
 
 export interface Account {
 	/** Positive if the owner holds the client's money, deposits included. */
@@ -104,14 +104,32 @@ function sumBalance(postings: readonly Posting[]): number {
 	return sumOf(postings, ({ accountCents }) => accountCents);
 }
 
-const listDepositedAppointments = memoizeByReference((month: MonthRecords) =>
-	[...month.appointments.values()]
-		.filter((each) => each.depositMonth && isScheduled(each))
-		.sort(byStart),
+const listScheduled = memoizeByReference((shard: Shard<Appointment>) =>
+	[...shard.values()].filter(isScheduled),
 );
 
+/** The appointments that can have used a deposit, as part of the payment or as a fee. */
+const listCharged = memoizeByReference((shard: Shard<Appointment>) =>
+	[...shard.values()].filter((each) => (isCompleted(each) ? each.paymentParts : getFeeCents(each))),
+);
+
+/** Those of the appointments from `selectAppointments` that a deposit was ever paid for. */
+function listDeposited(
+	book: Book,
+	selectAppointments: (shard: Shard<Appointment>) => Appointment[],
+	range?: ShardRange,
+): Appointment[] {
+	const depositsByAppointment = groupDepositsByAppointment(book);
+	if (depositsByAppointment.size === 0) return [];
+	return book.appointments
+		.listShards(range)
+		.flatMap(([, shard]) =>
+			selectAppointments(shard).filter(({ id }) => depositsByAppointment.has(id)),
+		);
+}
+
 const groupDepositedByClient = memoizeByReference((book: Book) =>
-	groupBy(listMonthRecords(book).flatMap(listDepositedAppointments), ({ clientId }) => clientId),
+	groupBy(listDeposited(book, listScheduled).sort(byStart), ({ clientId }) => clientId),
 );
 
 /** Reads every month. */
@@ -175,16 +193,34 @@ export const listDebtors = memoizeByReference((book: Book): readonly Debtor[] =>
 		.sort((a, b) => compareStrings(a.since, b.since)),
 );
 
-/** The positive and the negative balances of all clients, deleted ones too, just before `instant`. */
+/** The appointments whose deposits were still held just before `instant`. */
+function listDepositedBefore(book: Book, instant: Instant): Appointment[] {
+	const laterMonths = { ...ALL_SHARDS, first: toMonthShardKey(instant) };
+	return [
+		...listDeposited(book, listScheduled),
+		...listDeposited(book, listCharged, laterMonths).filter(({ start }) => start >= instant),
+	];
+}
+
+/**
+ * The debts of all clients, deleted ones too, and their credit and deposits, just before `instant`.
+ * As in `getAccount`, a held deposit settles no debt.
+ */
 export function sumBalancesBefore(book: Book, instant: Instant): BalanceTotals {
 	const months = listMonthRecords(book, { ...ALL_SHARDS, last: toMonthShardKey(instant) });
 	const lastPostings = months
 		.slice(-1)
 		.flatMap(listAccountPostings)
 		.filter(({ occurredAt }) => occurredAt < instant);
-	const balances = [...addPostings(getClosingBalances(months.slice(0, -1)), lastPostings).values()];
-	return {
-		creditCents: sumOf(balances, (balance) => Math.max(0, balance)),
-		debtCents: sumOf(balances, (balance) => Math.max(0, -balance)),
-	};
+	const balances = addPostings(getClosingBalances(months.slice(0, -1)), lastPostings);
+
+	const freeBalances = new Map(balances);
+	for (const appointment of listDepositedBefore(book, instant)) {
+		const { clientId } = appointment;
+		const heldCents = getDepositCentsBefore(book, appointment, instant);
+		freeBalances.set(clientId, (freeBalances.get(clientId) ?? 0) - heldCents);
+	}
+	const netCents = sumOf([...balances.values()], (balance) => balance);
+	const debtCents = sumOf([...freeBalances.values()], (balance) => Math.max(0, -balance));
+	return { creditCents: netCents + debtCents, debtCents };
 }

@@ -10,13 +10,17 @@ import { getAccount } from "./accounts";
 import { getBill, isSplitPart, joinPaymentParts } from "./bill";
 import { getDepositCents, listDeposits, payBackDeposit, releaseDeposit } from "./deposits";
 import {
+	findKeptTip,
+	getKeptPaymentCents,
 	hasRecordedPayment,
 	listBillRefunds,
 	listVisitEntries,
 	planPaymentReversal,
+	planVisitReversal,
 	type PaymentOutcome,
 } from "./paymentReversal";
 import { getFeeCents } from "./postings";
+import { cascadeToWriteOffs } from "./writeOffs";
 
 export const depositOutcomes = ["fee", "credit", "payback"] as const;
 export type DepositOutcome = (typeof depositOutcomes)[number];
@@ -54,6 +58,8 @@ type Step = (
 const NO_PAYMENT = { paymentMethod: null, paymentParts: null, paysLater: null };
 const NO_TIP = { tipCents: null, tipMethod: null };
 
+const isCompletion = ({ before, after }: Transition): boolean =>
+	!isCompleted(before) && isCompleted(after);
 const isReopening = ({ before, after }: Transition): boolean =>
 	isCompleted(before) && !isCompleted(after);
 const isCancellation = ({ before, after }: Transition): boolean =>
@@ -122,11 +128,20 @@ const reversePayment: Step = (book, transition, { paymentOutcome: outcome }) => 
 	if (!isReopening(transition)) return {};
 	const { before } = transition;
 	if (!outcome) return { fields: NO_PAYMENT };
-	// A tip that was no mistake counts again, by the same method, when the visit is next completed.
-	const keptTip = before.tipCents ? { tipMethod: getBill(book, before).tipMethod } : {};
 	return {
-		fields: { ...NO_PAYMENT, ...(outcome === "mistake" ? NO_TIP : keptTip) },
-		changes: planPaymentReversal(book, before, { outcome, isDeleted: false }),
+		fields: { ...NO_PAYMENT, ...NO_TIP },
+		changes: planVisitReversal(book, before, { outcome, isDeleted: false }),
+	};
+};
+
+/** A visit that is completed again on the same day takes its tip back, for its receipt and payout. */
+const restoreTip: Step = (book, transition) => {
+	const { after } = transition;
+	const tip = isCompletion(transition) && findKeptTip(book, after);
+	if (!tip) return {};
+	return {
+		fields: after.tipCents ? {} : { tipCents: tip.amountCents, tipMethod: tip.method },
+		changes: [remove("accountEntries", tip.id)],
 	};
 };
 
@@ -170,12 +185,16 @@ const moveBill: Step = (book, { before, after }) => {
 	};
 };
 
-const applyDeposit: Step = (book, { before, after }) => {
-	const depositCents =
-		isCompleted(after) && !isCompleted(before) ? getDepositCents(book, after) : 0;
-	if (depositCents === 0) return {};
+/** A deposit, and what is left of a payment kept as credit, are not received a second time. */
+const applyEarlierPayments: Step = (book, transition) => {
+	if (!isCompletion(transition)) return {};
+	const { after } = transition;
+	const keptCents = after.paymentMethod ? 0 : getKeptPaymentCents(book, after);
+	const creditCents = keptCents > 0 ? getAccount(book, after.clientId).creditCents : 0;
+	const accountCents = getDepositCents(book, after) + Math.min(keptCents, creditCents);
+	if (accountCents === 0) return {};
 	const splitParts = after.paymentParts?.filter(isSplitPart) ?? [];
-	return { fields: { paymentParts: joinPaymentParts(depositCents, splitParts) } };
+	return { fields: { paymentParts: joinPaymentParts(accountCents, splitParts) } };
 };
 
 const settleDeposit: Step = (book, transition, { depositOutcome, now }) => {
@@ -198,7 +217,8 @@ const steps = [
 	reversePayment,
 	reassignMoney,
 	moveBill,
-	applyDeposit,
+	applyEarlierPayments,
+	restoreTip,
 	settleDeposit,
 	releaseSpentDeposit,
 ];
@@ -234,10 +254,11 @@ export function planAppointmentMoney(
 	}
 	const error = findQuestion(book, [...transitions.values()], answers);
 	if (error) return { error };
-	return changes.flatMap((change) => {
+	const allChanges = changes.flatMap((change) => {
 		const transition = transitions.get(change);
 		return transition ? planTransition(book, transition, { ...answers, now }) : change;
 	});
+	return cascadeToWriteOffs(book, allChanges);
 }
 
 /** Deletes a completed visit, or asks what happens to its payment. */
@@ -249,5 +270,8 @@ export function planVisitDeletion(
 	const error = outcome ? undefined : findPaymentQuestion(book, visit);
 	if (error) return { error };
 	const options = { outcome: outcome ?? "mistake", isDeleted: true };
-	return [remove("appointments", visit.id), ...planPaymentReversal(book, visit, options)];
+	return cascadeToWriteOffs(book, [
+		remove("appointments", visit.id),
+		...planVisitReversal(book, visit, options),
+	]);
 }

@@ -108,6 +108,15 @@ export function buildBill(month: MonthRecords | undefined, visit: Appointment): 
 	};
 }
 
+/**
+ * True if the completed `visit`, which `entry` names, accounts for the entry's money. A payment or tip
+ * that was kept from the visit is on it again if a merge has overruled its deletion.
+ */
+export function isVisitEntry({ type, occurredAt }: AccountEntry, visit: Appointment): boolean {
+	if (type === "tip") return occurredAt === visit.start && Boolean(visit.tipCents);
+	return type === "debtPayment" || type === "prepayment";
+}
+
 /** Everything that settles `bill`, in the order in which it is allocated. Amounts may be zero. */
 export function listBillPayments(bill: Bill): Payment[] {
 	return [

@@ -26,6 +26,7 @@ import { validateInput } from "../records/validate";
 import { getAccount, getStatement } from "./accounts";
 import { getAccountPartCents, getBill, isSplitPart, joinPaymentParts } from "./bill";
 import { getDepositCents } from "./deposits";
+import { cascadeToWriteOffs } from "./writeOffs";
 
 /** What checkout can set on a completed visit. Null clears a field. */
 export interface CheckoutFields {
@@ -151,7 +152,7 @@ function findAccountErrors(
 	return undefined;
 }
 
-/** Returns `changes`, unless `edit` exceeds the account or the bills of `visitIds` together. */
+/** Returns `changes` and their effect on write-offs, unless `edit` exceeds the account or the bills. */
 export function checkCheckoutLimits(
 	book: Book,
 	visitIds: readonly string[],
@@ -166,7 +167,7 @@ export function checkCheckoutLimits(
 	const dueCents = sumOf(visits, (visit) => getBill(editedBook, visit).dueCents);
 	return sumAmounts(edit.splitParts ?? []) > dueCents
 		? { error: { splitParts: "exceedsBill" } }
-		: changes;
+		: cascadeToWriteOffs(book, changes);
 }
 
 /** The appointments `ids` in order of start, if all are completed visits of one client. */

@@ -21,6 +21,7 @@ import { getAccount } from "./accounts";
 import { createRecordBase } from "./moneyRequest";
 import type { ProductSaleRequest } from "./productSales";
 import { getRefundTarget, listRefunds, planRefund, type RefundRequest } from "./refunds";
+import { cascadeToWriteOffs } from "./writeOffs";
 
 export type EntryFields = Omit<AccountEntryRequest, "id" | "type" | "appointmentId">;
 export type SaleFields = Omit<ProductSaleRequest, "id">;
@@ -56,7 +57,7 @@ function findEntryErrors(
 	return undefined;
 }
 
-/** Keeps a backdated deposit within the months in which its appointment looks for it. */
+/** Keeps a backdated deposit within the months that a planner loads for its appointment. */
 function planDepositMonth(book: Book, { type, appointmentId, occurredAt }: AccountEntry): Change[] {
 	const appointment = type === "deposit" && appointmentId && book.appointments.get(appointmentId);
 	const depositMonth = toMonthShardKey(occurredAt);
@@ -102,12 +103,12 @@ export function planSaleCorrection(
 	if (amountCents < sumAmounts(refunds)) return { error: { amountCents: "belowRefunded" } };
 	if (day && refunds.some((refund) => toLocalDate(refund.occurredAt) < day))
 		return { error: { day: "beforeSale" } };
-	return [
+	return cascadeToWriteOffs(book, [
 		put("productSales", result.value),
 		...refunds
 			.filter((refund) => refund.clientId !== clientId)
 			.map((refund) => put("refunds", { ...refund, clientId })),
-	];
+	]);
 }
 
 export function planRefundCorrection(

@@ -2,21 +2,27 @@ import type { Book } from "../book/book";
 import { put, remove, type Change } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
+import { toLocalDate } from "../calendar/days";
 import { sumAmounts } from "../money/sum";
 import type { AccountEntry } from "../records/accountEntry";
-import type { Appointment, PaymentMethod } from "../records/appointment";
+import { paymentMethods, type Appointment, type PaymentMethod } from "../records/appointment";
 import type { Refund } from "../records/refund";
-import { getBill } from "./bill";
+import { getBill, isVisitEntry } from "./bill";
 import { findMonthRecords } from "./monthRecords";
 import { listRefunds } from "./refunds";
 
 export const paymentOutcomes = ["mistake", "credit"] as const;
 export type PaymentOutcome = (typeof paymentOutcomes)[number];
 
-/** The entries that are dated with `visit`: its collected debt, and prepayments that it replaces. */
+interface ReversalOptions {
+	outcome: PaymentOutcome;
+	isDeleted: boolean;
+}
+
+/** The entries that are dated with `visit`: its collected debt, and kept entries that it replaces. */
 export function listVisitEntries(book: Book, visit: Appointment): AccountEntry[] {
 	const entries = findMonthRecords(book, visit.start)?.entriesByAppointment.get(visit.id) ?? [];
-	return entries.filter(({ type }) => type === "debtPayment" || type === "prepayment");
+	return entries.filter((entry) => isVisitEntry(entry, visit));
 }
 
 /** The refunds of `visit` and of the products on its bill. */
@@ -27,23 +33,46 @@ export function listBillRefunds(book: Book, visit: Appointment): Refund[] {
 	];
 }
 
-/** False for a visit that was only marked completed, or only charged to the account. */
+/** False for a visit that was only marked completed, or only charged to the account, with no tip. */
 export function hasRecordedPayment(book: Book, visit: Appointment): boolean {
-	const { received, products, debtCents } = getBill(book, visit);
+	const { received, products, debtCents, tipCents } = getBill(book, visit);
 	return (
 		received.some(({ method }) => method !== null) ||
 		products.length > 0 ||
 		debtCents > 0 ||
+		tipCents > 0 ||
 		listBillRefunds(book, visit).length > 0
 	);
 }
 
-/** The same on every device, and new each time that the visit's payment is reversed. */
-function getPrepaymentId(book: Book, visit: Appointment, method: PaymentMethod | null): string {
-	for (let attempt = 0; ; attempt++) {
-		const id = deriveId("keptPayment", visit.id, visit.start, String(method), String(attempt));
-		if (!book.accountEntries.get(id)) return id;
+type KeptPart = PaymentMethod | "tip" | null;
+
+function deriveKeptEntryId({ id, start }: Appointment, part: KeptPart, index: number): string {
+	return deriveId("keptPayment", id, start, String(part), String(index));
+}
+
+/** The entries that earlier reversals kept of `part`, while `visit` had its present start. */
+function listKeptEntries(book: Book, visit: Appointment, part: KeptPart): AccountEntry[] {
+	const entries: AccountEntry[] = [];
+	for (;;) {
+		const entry = book.accountEntries.get(deriveKeptEntryId(visit, part, entries.length));
+		if (!entry) return entries;
+		entries.push(entry);
 	}
+}
+
+/** The same on every device, and new each time that the visit's payment is reversed. */
+function getKeptEntryId(book: Book, visit: Appointment, part: KeptPart): string {
+	return deriveKeptEntryId(visit, part, listKeptEntries(book, visit, part).length);
+}
+
+/** What the client of the reopened `visit` had paid for it, and was given as credit. */
+export function getKeptPaymentCents(book: Book, visit: Appointment): number {
+	return sumAmounts(
+		[...paymentMethods, null]
+			.flatMap((method) => listKeptEntries(book, visit, method))
+			.filter(({ clientId }) => clientId === visit.clientId),
+	);
 }
 
 /** Entries with the dates and methods of the visit's payments and refunds, so no day's till changes. */
@@ -57,7 +86,7 @@ function createCreditEntries(book: Book, visit: Appointment, isDeleted: boolean)
 	const paymentsByMethod = groupBy(getBill(book, visit).received, ({ method }) => method);
 	const prepayments = Array.from(paymentsByMethod, ([method, payments]): AccountEntry => ({
 		...shared,
-		id: getPrepaymentId(book, visit, method),
+		id: getKeptEntryId(book, visit, method),
 		type: "prepayment",
 		amountCents: sumAmounts(payments),
 		method,
@@ -83,7 +112,7 @@ function createCreditEntries(book: Book, visit: Appointment, isDeleted: boolean)
 export function planPaymentReversal(
 	book: Book,
 	visit: Appointment,
-	{ outcome, isDeleted }: { outcome: PaymentOutcome; isDeleted: boolean },
+	{ outcome, isDeleted }: ReversalOptions,
 ): Change[] {
 	const entries = outcome === "credit" ? createCreditEntries(book, visit, isDeleted) : [];
 	return [
@@ -92,4 +121,42 @@ export function planPaymentReversal(
 		...listBillRefunds(book, visit).map(({ id }) => remove("refunds", id)),
 		...entries.map((entry) => put("accountEntries", entry)),
 	];
+}
+
+function planKeptTip(book: Book, visit: Appointment): Change[] {
+	const { tipCents, tipMethod } = getBill(book, visit);
+	if (tipCents === 0) return [];
+	return [
+		put("accountEntries", {
+			id: getKeptEntryId(book, visit, "tip"),
+			clientId: visit.clientId,
+			type: "tip",
+			amountCents: tipCents,
+			method: tipMethod,
+			appointmentId: visit.id,
+			toClientId: null,
+			note: null,
+			occurredAt: visit.start,
+			updatedAt: visit.updatedAt,
+		}),
+	];
+}
+
+/** The tip that was kept when `visit` was reopened, unless `visit` has moved to another day since. */
+export function findKeptTip(book: Book, { id, start }: Appointment): AccountEntry | undefined {
+	return findMonthRecords(book, start)
+		?.entriesByAppointment.get(id)
+		?.find(
+			({ type, occurredAt }) => type === "tip" && toLocalDate(occurredAt) === toLocalDate(start),
+		);
+}
+
+/** For a visit that is reopened or deleted. With "credit", its tip stays in its day's till too. */
+export function planVisitReversal(
+	book: Book,
+	visit: Appointment,
+	options: ReversalOptions,
+): Change[] {
+	const tipChanges = options.outcome === "credit" ? planKeptTip(book, visit) : [];
+	return [...planPaymentReversal(book, visit, options), ...tipChanges];
 }

@@ -9,10 +9,10 @@ import type { AccountEntry, AccountEntryType } from "../records/accountEntry";
 import type { Appointment, PaymentMethod } from "../records/appointment";
 import { toMonthShardKey } from "../records/declaration";
 import type { Refund } from "../records/refund";
-import { buildBill, listBillPayments, slicePayments, type Payment } from "./bill";
+import { buildBill, isVisitEntry, listBillPayments, slicePayments, type Payment } from "./bill";
 import { findMonthRecords, listMonthRecords, type MonthRecords } from "./monthRecords";
 
-export type PostingType = "visit" | "product" | "fee" | "refund" | "tip" | AccountEntryType;
+export type PostingType = "visit" | "product" | "fee" | "refund" | AccountEntryType;
 
 interface PostingSource {
 	type: PostingType;
@@ -145,6 +145,8 @@ function postEntry(entry: AccountEntry): Posting[] {
 			];
 		case "payback":
 			return postAccountPayment(source, { method, amountCents: -amountCents });
+		case "tip":
+			return [{ ...source, ...NO_AMOUNTS, method, tipCents: amountCents }];
 		default:
 			return postAccountPayment(source, entry);
 	}
@@ -159,15 +161,19 @@ export function buildPostings(
 	month: MonthRecords,
 	appointments: readonly Appointment[],
 ): Posting[] {
-	const hasVisit = ({ appointmentId }: { appointmentId: string | null }): boolean =>
-		appointmentId !== null && month.appointments.get(appointmentId)?.status === "completed";
-	const isPostedByVisit = (entry: AccountEntry): boolean =>
-		(entry.type === "debtPayment" || entry.type === "prepayment") && hasVisit(entry);
+	const findVisit = (appointmentId: string | null): Appointment | undefined => {
+		const appointment = appointmentId ? month.appointments.get(appointmentId) : undefined;
+		return appointment && isCompleted(appointment) ? appointment : undefined;
+	};
+	const isPostedByVisit = (entry: AccountEntry): boolean => {
+		const visit = findVisit(entry.appointmentId);
+		return visit !== undefined && isVisitEntry(entry, visit);
+	};
 	return [
 		...appointments.flatMap((appointment) => postAppointment(month, appointment)),
 		...[...month.entries.values()].filter((entry) => !isPostedByVisit(entry)).flatMap(postEntry),
 		...[...month.sales.values()]
-			.filter((sale) => !hasVisit(sale))
+			.filter((sale) => !findVisit(sale.appointmentId))
 			.map((sale) => postCharge(toSource("product", sale), sale)),
 		...Array.from(month.refunds.values(), postRefund),
 	];

@@ -14,6 +14,7 @@ import { foldText } from "../text/clean";
 import { compareStrings } from "../text/order";
 import { createRecordBase, type MoneyRequest } from "./moneyRequest";
 import { listRefunds } from "./refunds";
+import { cascadeToWriteOffs } from "./writeOffs";
 
 export interface ProductFields {
 	name: string;
@@ -83,10 +84,10 @@ export function planCheckoutProduct(
 /** Deletes a sale, on a bill or not, together with its refunds. */
 export function planSaleDeletion(book: Book, productSaleId: string): Change[] {
 	if (!book.productSales.get(productSaleId)) return [];
-	return [
+	return cascadeToWriteOffs(book, [
 		remove("productSales", productSaleId),
 		...listRefunds(book, { productSaleId }).map(({ id }) => remove("refunds", id)),
-	];
+	]);
 }
 
 const sortNewestFirst = memoizeByReference((shard: Shard<ProductSale>) =>

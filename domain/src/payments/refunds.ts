@@ -71,7 +71,8 @@ export function listRefunds(book: Book, target: RefundTarget): Refund[] {
 /** Payments settle the oldest charges first, so a debt reaches `chargeId` only after the newer ones. */
 function getUnpaidCents(book: Book, clientId: string, chargeId: string): number {
 	let { debtCents } = getAccount(book, clientId);
-	for (const { sourceId, amountCents } of getStatement(book, clientId)) {
+	for (const { type, sourceId, amountCents } of getStatement(book, clientId)) {
+		if (type === "writeOff") debtCents += amountCents;
 		const unpaidCents = Math.min(debtCents, Math.max(0, -amountCents));
 		if (sourceId === chargeId) return unpaidCents;
 		debtCents -= unpaidCents;
@@ -79,7 +80,7 @@ function getUnpaidCents(book: Book, clientId: string, chargeId: string): number 
 	return 0;
 }
 
-/** What `target` cost, less its refunds and what the client still owes for it. */
+/** What `target` cost, less its refunds and what is still owed for it or was written off. */
 export function getRefundableCents(book: Book, target: RefundTarget): number {
 	const charge = findCharge(book, target);
 	if (!charge) return 0;

@@ -10,6 +10,8 @@ export const accountEntryTypes = [
 	"payback",
 	"writeOff",
 	"transfer",
+	/** Kept from a reopened or deleted visit. It is in the till, and leaves the balance alone. */
+	"tip",
 ] as const;
 
 /** A change to a client's balance. Entries are separate records, so those of two devices add up. */
@@ -23,7 +25,7 @@ export const accountEntrySchema = z
 		method: field.orNull(z.enum(paymentMethods)),
 		/**
 		 * The appointment that a deposit is for, the visit that a debt was collected with, or the
-		 * deleted visit whose payment became this prepayment.
+		 * visit that this prepayment or tip was kept from.
 		 */
 		appointmentId: field.orNull(field.id),
 		/** The recipient of a transfer. */

@@ -59,7 +59,7 @@ export const appointmentSchema = z
 		tipMethod: field.orNull(z.enum(paymentMethods)),
 		/** Charged to the client's account while the appointment is cancelled or a no-show. */
 		feeCents: field.orNull(field.amount),
-		/** The UTC month of the earliest deposit. Deposits are looked up from that shard on. */
+		/** The UTC month of the earliest deposit. A commit loads the months from it on. */
 		depositMonth: field.orNull(field.month),
 		/** Shown at the client's next visit. */
 		visitNote: field.notes,

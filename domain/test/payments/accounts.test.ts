@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 import { planClientDeletion } from "../../src/clients/clients";
 import { earningsIn } from "../../src/finance/profit";
 import { planDepositPayback, planEntryDeletion, planFee } from "../../src/payments/accountEntries";
-import { getAccount, listDebtors } from "../../src/payments/accounts";
+import { getAccount, listDebtors, sumBalancesBefore } from "../../src/payments/accounts";
 import { planProductSale, planSaleDeletion } from "../../src/payments/productSales";
 import { planRefund } from "../../src/payments/refunds";
 import { buildAppointment, buildBook, buildClient } from "../builders";
-import { buildVisit, putRecord } from "../helpers";
+import { buildVisit, putRecord, toInstant } from "../helpers";
 import {
 	addDeposit,
 	addEntry,
@@ -15,6 +15,7 @@ import {
 	getTill,
 	refundVisit,
 	runPlanners,
+	saveAppointment,
 } from "./helpers";
 
 const DAY = "2027-01-12";
@@ -37,6 +38,39 @@ test("a held deposit does not settle a debt", () => {
 		debtCents: 4000,
 		creditCents: 0,
 	});
+});
+
+describe("the balances at a month's end keep a debt apart from a deposit", () => {
+	const depositedBook = runPlanners(initialBook, [addDeposit(upcoming, 1500)]);
+
+	test.each([
+		["that is still held", []],
+		["that a later visit used", [saveAppointment(upcoming, { status: "completed" })]],
+		[
+			"that was later kept",
+			[saveAppointment(upcoming, { status: "no_show", depositOutcome: "fee" })],
+		],
+		[
+			"that was later paid back",
+			[(book, context) => planDepositPayback(book, context, upcoming.id)],
+		],
+	])("%s", (_title, planners) => {
+		const book = runPlanners(depositedBook, planners, "2027-02-10T12:00");
+		expect(sumBalancesBefore(book, toInstant("2027-02-01T00:00"))).toEqual({
+			creditCents: 1500,
+			debtCents: 4000,
+		});
+	});
+});
+
+test("a fee below the deposit leaves the rest on the account", () => {
+	const book = runPlanners(initialBook, [
+		addEntry(ana, "debtPayment", 4000),
+		addDeposit(upcoming, 1500),
+		saveAppointment(upcoming, { status: "cancelled", depositOutcome: "fee" }),
+		(current) => planFee(current, upcoming.id, 1000),
+	]);
+	expect(getAccount(book, ana.id).creditCents).toBe(500);
 });
 
 test("a payment above the debt leaves credit", () => {

@@ -16,6 +16,7 @@ import {
 	editCheckout,
 	getError,
 	getTill,
+	getTips,
 	NOW,
 	refundVisit,
 	runPlanners,
@@ -157,11 +158,82 @@ describe.each([
 		expect(getAccount(book, ana.id).balanceCents).toBe(4800);
 	});
 
+	test.each([
+		["credit", { card: 500 }],
+		["mistake", {}],
+	])("with the answer %s leaves its day the tips %j", (paymentOutcome, expected) => {
+		expect(getTips(runPlanners(paidBook, [createPlanner(paymentOutcome)]), DAY)).toEqual(expected);
+	});
+
+	test("asks if a tip is all that was paid", () => {
+		const book = runPlanners(plainBook, [
+			completeVisit(visit),
+			editCheckout(visit, { remainderMethod: "account", tipCents: 500, tipMethod: "cash" }),
+		]);
+		expect(getError(book, createPlanner())).toMatchObject({ receivedCents: 0, tipCents: 500 });
+	});
+
 	test("gives no credit for what was refunded", () => {
 		const book = runPlanners(paidBook, [refundVisit(visit, 500), createPlanner("credit")]);
 		expect(getAccount(book, ana.id).balanceCents).toBe(4300);
 	});
 });
+
+describe("a visit that is completed again after its payment was kept as credit", () => {
+	const reopenedBook = saveVisit(paidBook, { status: "scheduled", paymentOutcome: "credit" });
+
+	test("is paid from that credit, so the till is unchanged", () => {
+		expect(getTill(saveVisit(reopenedBook, { status: "completed" }), DAY)).toEqual(PAID_TILL);
+	});
+
+	test("makes no debt if the credit has been spent", () => {
+		const spentBook = runPlanners(reopenedBook, [addEntry(ana, "payback", 3300)]);
+		expect(getAccount(saveVisit(spentBook, { status: "completed" }), ana.id).debtCents).toBe(0);
+	});
+});
+
+describe("the tip of a reopened visit", () => {
+	const reopenedBook = saveVisit(paidBook, { status: "scheduled", paymentOutcome: "credit" });
+
+	test("returns to the visit when it is completed again, and counts once", () => {
+		const book = saveVisit(reopenedBook, { status: "completed" });
+		expect(book.appointments.get(visit.id).tipCents).toBe(500);
+		expect(getTips(book, DAY)).toEqual({ card: 500 });
+	});
+
+	test("stays on its day when the visit is completed on another with a new tip", () => {
+		const book = saveVisit(
+			reopenedBook,
+			{ fields: { start: toInstant("2027-01-11T10:00") } },
+			{ status: "completed", fields: { paymentMethod: "cash", tipCents: 200 } },
+		);
+		expect([getTips(book, DAY), getTips(book, "2027-01-11")]).toEqual([
+			{ card: 500 },
+			{ cash: 200 },
+		]);
+	});
+});
+
+test("a deleted visit that comes back does not double its tip", () => {
+	const deletedBook = runPlanners(paidBook, [deleteAppointment(visit, "credit")]);
+	const book = putRecord(deletedBook, "appointments", paidBook.appointments.get(visit.id));
+	expect(getTips(book, DAY)).toEqual({ card: 500 });
+});
+
+describe.each([null, "2027-02"])(
+	"a deposit whose appointment has the depositMonth %s",
+	(depositMonth) => {
+		const book = putRecord(depositedBook, "appointments", { ...visit, depositMonth });
+
+		test("is held", () => {
+			expect(getAccount(book, ana.id)).toMatchObject({ heldCents: 1500, creditCents: 0 });
+		});
+
+		test("is taken off the bill", () => {
+			expect(getTill(saveVisit(book, { status: "completed" }), DAY)).toEqual({ none: 2500 });
+		});
+	},
+);
 
 test("a payment that is kept as credit twice counts twice", () => {
 	const payAndReopen = [

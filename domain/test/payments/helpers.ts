@@ -77,3 +77,11 @@ export function getTill(book, firstDay, lastDay = firstDay) {
 		used.map(({ method, receivedCents }) => [method ?? "none", receivedCents]),
 	);
 }
+
+/** The tips of `day`, as `{ card: 500 }`. */
+export function getTips(book, day) {
+	const used = getMoneyTotals(book, spanOfDays(day)).byMethod.filter(
+		({ tipsCents }) => tipsCents > 0,
+	);
+	return Object.fromEntries(used.map(({ method, tipsCents }) => [method ?? "none", tipsCents]));
+}

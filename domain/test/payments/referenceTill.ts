@@ -10,6 +10,7 @@ const ENTRY_SIGNS = {
 	payback: -1,
 	writeOff: 0,
 	transfer: 0,
+	tip: 0,
 };
 
 const isOnBill = (record, visit) =>

@@ -1,7 +1,7 @@
 import { holdsSlot, isScheduled } from "@halfmoon/domain/appointments/lookup";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { sumAmounts } from "@halfmoon/domain/money/sum";
-import { planDepositPayback, planFee } from "@halfmoon/domain/payments/accountEntries";
+import { planDepositPayback } from "@halfmoon/domain/payments/accountEntries";
 import { getFeeCents } from "@halfmoon/domain/payments/postings";
 import type { AccountEntry } from "@halfmoon/domain/records/accountEntry";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
@@ -14,8 +14,9 @@ import { useBookNavigation } from "../../navigation/routes";
 import { MoneyRecordRows } from "../payments/MoneyRecordRows";
 import { Button } from "../ui/Button";
 import { layout } from "../ui/layout";
-import { ListRow, SwitchRow } from "../ui/Rows";
+import { ListRow } from "../ui/Rows";
 import { ExpandableRow } from "./ExpandableRow";
+import { FeeFields } from "./FeeFields";
 
 interface DepositRowProps {
 	appointment: Appointment;
@@ -32,12 +33,17 @@ export function DepositRow({ appointment, deposits }: DepositRowProps): ReactNod
 	const { id: appointmentId, clientId } = appointment;
 	const label = t("ledger.types.deposit");
 	const depositCents = sumAmounts(deposits);
-	const isKept = getFeeCents(appointment) > 0;
+	const feeCents = getFeeCents(appointment);
 
 	const describeDeposit = ({ method, occurredAt }: AccountEntry): string =>
 		[method && t(`finance.methods.${method}`), format.date(toLocalDate(occurredAt))]
 			.filter(Boolean)
 			.join(", ");
+	const describeOutcome = (): string => {
+		if (feeCents === 0) return t("checkout.deposit.leftAsCredit");
+		if (feeCents >= depositCents) return t("checkout.deposit.keptAsFee");
+		return t("checkout.deposit.partKeptAsFee", { amount: format.money(feeCents) });
+	};
 	const addDeposit = (): void =>
 		navigation.navigate("AccountEntryEditor", { type: "deposit", clientId, appointmentId });
 	const payBackDeposits = async (): Promise<void> => {
@@ -52,14 +58,13 @@ export function DepositRow({ appointment, deposits }: DepositRowProps): ReactNod
 	if (deposits.length === 0)
 		return <ListRow icon="wallet-outline" label={label} onPress={addDeposit} />;
 
-	const outcomeText = t(isKept ? "checkout.deposit.keptAsFee" : "checkout.deposit.leftAsCredit");
 	return (
 		<ExpandableRow
 			groupLabel={label}
 			icon="wallet-outline"
 			label={label}
 			collapsedDetail={
-				holdsSlot(appointment) ? deposits.map(describeDeposit).join(" · ") : outcomeText
+				holdsSlot(appointment) ? deposits.map(describeDeposit).join(" · ") : describeOutcome()
 			}
 			figure={format.money(depositCents)}
 		>
@@ -76,13 +81,7 @@ export function DepositRow({ appointment, deposits }: DepositRowProps): ReactNod
 				</View>
 			)}
 			{!holdsSlot(appointment) && (
-				<SwitchRow
-					label={t("checkout.deposit.outcomes.fee")}
-					value={isKept}
-					onChange={(shouldKeep) =>
-						void commit((book) => planFee(book, appointmentId, shouldKeep ? depositCents : null))
-					}
-				/>
+				<FeeFields appointment={appointment} depositCents={depositCents} />
 			)}
 		</ExpandableRow>
 	);

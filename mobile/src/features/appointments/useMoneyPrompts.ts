@@ -33,8 +33,10 @@ export function useMoneyPrompts(): MoneyPrompts {
 		choose<PaymentOutcome>({
 			title: t(`checkout.${action}.title`),
 			message: [
-				t("checkout.paymentQuestion", { amount: format.money(receivedCents) }),
-				tipCents > 0 && t(`checkout.${action}.tip`, { amount: format.money(tipCents) }),
+				receivedCents > 0
+					? t("checkout.paymentQuestion", { amount: format.money(receivedCents) })
+					: t("checkout.accountPaymentQuestion"),
+				tipCents > 0 && t("checkout.tipQuestion", { amount: format.money(tipCents) }),
 			]
 				.filter(Boolean)
 				.join(" "),

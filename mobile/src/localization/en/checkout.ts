@@ -54,25 +54,32 @@ export const checkout = {
 		add: "Add to it",
 		paidBack: "%{amount} deposit paid back",
 		keptAsFee: "Kept as a fee",
+		partKeptAsFee: "%{amount} kept as a fee",
+		feeAmount: "Amount to keep",
+		restIsCredit:
+			"The other %{amount} is credit, which you can pay back from the client's account.",
+		restIsCharged: "The %{amount} above the deposit is charged to the client's account.",
 		leftAsCredit: "Left as credit",
 		question: {
 			one: "What happens to the %{amount} deposit?",
 			other: "What happens to the %{amount} left as deposits?",
 		},
-		questionHint: "A fee counts as your income. Credit can pay for another visit.",
+		questionHint:
+			"A fee counts as your income. To keep only part, change it afterwards under Deposit. Credit can pay for another visit.",
 		outcomes: { fee: "Keep it as a fee", credit: "Leave it as credit", payback: "Pay it back" },
 	},
 	paymentQuestion:
 		"Keep the %{amount} as the client's credit, or remove it if it was never paid. Any products leave the bill.",
+	accountPaymentQuestion:
+		"What the visit took from the client's account goes back to it. Any products leave the bill.",
+	tipQuestion: "The %{amount} tip stays in that day's tips, unless it was a mistake.",
 	reopen: {
 		title: "Reopen this paid visit?",
-		tip: "With credit, the %{amount} tip counts again when you complete the visit.",
 		credit: "Keep it as credit",
 		mistake: "It was entered by mistake",
 	},
 	delete: {
 		title: "Delete this paid visit?",
-		tip: "The %{amount} tip is removed too.",
 		credit: "Delete, and keep it as credit",
 		mistake: "Delete, it was a mistake",
 	},

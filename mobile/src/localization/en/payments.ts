@@ -22,6 +22,7 @@ export const payments = {
 		payback: "Pay back",
 		writeOff: "Write off",
 		transfer: "Pass on credit",
+		tip: "Tip",
 	},
 	hints: {
 		deposit: "It is taken off the bill when the visit is completed.",
@@ -31,6 +32,7 @@ export const payments = {
 		payback: "Money that you hand back from the client's credit.",
 		writeOff: "The client no longer owes it. Your revenue stays, and your profit goes down.",
 		transfer: "The credit moves to another client. No money changes hands.",
+		tip: "Kept from a visit that was reopened or deleted. It is not the client's credit.",
 	},
 	amount: "Amount",
 	paidBy: "Paid by",

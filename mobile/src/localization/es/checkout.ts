@@ -61,13 +61,17 @@ export const checkout: Dictionary["checkout"] = {
 		add: "Añadir otro",
 		paidBack: "Anticipo de %{amount} devuelto",
 		keptAsFee: "Retenido como penalización",
+		partKeptAsFee: "Penalización de %{amount}",
+		feeAmount: "Importe que retienes",
+		restIsCredit: "El resto, %{amount}, es saldo a favor. Puedes devolverlo desde su cuenta.",
+		restIsCharged: "Lo que supera el anticipo, %{amount}, se carga a su cuenta.",
 		leftAsCredit: "Quedó como saldo a favor",
 		question: {
 			one: "¿Qué hacer con el anticipo de %{amount}?",
 			other: "¿Qué hacer con los %{amount} de anticipos?",
 		},
 		questionHint:
-			"Una penalización cuenta como ganancia tuya. El saldo a favor sirve para pagar otra visita.",
+			"Una penalización cuenta como ganancia tuya. Para retener solo una parte, cámbiala después en Anticipo. El saldo a favor sirve para pagar otra visita.",
 		outcomes: {
 			fee: "Retener como penalización",
 			credit: "Dejar como saldo a favor",
@@ -76,15 +80,16 @@ export const checkout: Dictionary["checkout"] = {
 	},
 	paymentQuestion:
 		"Deja los %{amount} como saldo a favor del cliente, o quítalos si nunca se pagaron. Los productos salen de la cuenta.",
+	accountPaymentQuestion:
+		"Lo que la visita descontó del saldo del cliente se le repone. Los productos salen de la cuenta.",
+	tipQuestion: "La propina de %{amount} sigue contando ese día, salvo que fuera un error.",
 	reopen: {
 		title: "¿Reabrir esta visita pagada?",
-		tip: "Si dejas el saldo, la propina de %{amount} vuelve a contar cuando completes la visita.",
 		credit: "Dejar como saldo a favor",
 		mistake: "Se registró por error",
 	},
 	delete: {
 		title: "¿Eliminar esta visita pagada?",
-		tip: "La propina de %{amount} también se quita.",
 		credit: "Eliminar y dejar saldo a favor",
 		mistake: "Eliminar, fue un error",
 	},

@@ -25,6 +25,7 @@ export const payments: Dictionary["payments"] = {
 		payback: "Devolver saldo",
 		writeOff: "Perdonar deuda",
 		transfer: "Traspasar saldo",
+		tip: "Propina",
 	},
 	hints: {
 		deposit: "Se descuenta del total al completar la visita.",
@@ -35,6 +36,7 @@ export const payments: Dictionary["payments"] = {
 		payback: "Dinero que devuelves de su saldo a favor.",
 		writeOff: "Deja de deberlo. Tus ingresos no cambian y tu ganancia baja.",
 		transfer: "El saldo pasa a otro cliente. No entra ni sale dinero.",
+		tip: "Viene de una visita reabierta o eliminada. No es saldo a favor del cliente.",
 	},
 	amount: "Importe",
 	paidBy: "Forma de pago",
