@@ -3,11 +3,11 @@
 import { put, remove } from "@halfmoon/domain/book/changes";
 import { clockTimeAt } from "@halfmoon/domain/calendar/clock";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
-import { messageKinds } from "@halfmoon/domain/records/owner";
+import { followUpMessageKinds } from "@halfmoon/domain/records/owner";
 import { builders } from "../../../../domain/test/builders";
 import { LEDGER_SUPPLY } from "./initialRecords";
 
-const NO_TEMPLATES = Object.fromEntries(messageKinds.map((kind) => [kind, null]));
+const NO_TEMPLATES = Object.fromEntries(followUpMessageKinds.map((kind) => [kind, null]));
 
 export const buildHours = (serial) => ({
 	workStart: clockTimeAt(serial),
@@ -37,6 +37,7 @@ const FIELD_EDITS = {
 	supplies: (serial) => [{ name: `Supply ${serial}` }, { lowStockThreshold: serial }],
 	timeOff: (serial) => [{ label: `Break ${serial}` }],
 	waitlistEntries: (serial) => [{ startTime: clockTimeAt(serial) }],
+	clientChannels: (serial) => [{ channel: serial % 2 ? "sms" : "shareSheet" }],
 	followUpMarks: (serial) => [{ occasion: `Visit ${serial}` }],
 	expenses: (serial) => [{ note: `Expense ${serial}` }, { amountCents: serial }],
 	teamMembers: (serial) => [{ name: `Member ${serial}` }, { hours: buildHours(serial) }],
