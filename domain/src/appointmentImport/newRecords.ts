@@ -12,10 +12,6 @@ import type { NameMatch } from "./nameMatches";
 
 type NamedKind = "clients" | "services" | "teamMembers";
 
-function getRecordId({ key }: NameMatch): string {
-	return deriveId("importedName", key);
-}
-
 function getErrorCode(errors: FieldErrors): EventErrorCode {
 	const problems = Object.values(errors);
 	if (problems.includes("nameTooLong")) return "nameTooLong";
@@ -32,18 +28,20 @@ export function requireValid<Value>(result: ValidationResult<Value>): Value {
 /** The clients, services and team members that the user asked to add. Each is built once. */
 export class NewRecords {
 	private readonly changesById = new Map<string, Change>();
+	private readonly mergedIds: ReadonlySet<string>;
 	private memberCount: number;
 
 	constructor(
 		private readonly book: Book,
 		private readonly now: Instant,
 	) {
+		this.mergedIds = new Set(book.clientMerges.all().map(({ duplicateId }) => duplicateId));
 		this.memberCount = listActiveMembers(book).length;
 	}
 
 	/** Returns the record that this import, or an earlier one, built for `match`. */
 	findCreated<Kind extends NamedKind>(kind: Kind, match: NameMatch): RecordOf<Kind> | undefined {
-		const id = getRecordId(match);
+		const id = this.getRecordId(match);
 		return (
 			findRecord(this.book, kind, id) ??
 			(this.changesById.get(id)?.record as RecordOf<Kind> | undefined)
@@ -59,7 +57,7 @@ export class NewRecords {
 		const created = this.findCreated(kind, match);
 		if (created) return created;
 
-		const id = getRecordId(match);
+		const id = this.getRecordId(match);
 		const { name, phone } = match;
 		const record = requireValid(
 			validateRecord(kind, {
@@ -79,5 +77,12 @@ export class NewRecords {
 
 	listChanges(usedIds: ReadonlySet<string>): Change[] {
 		return [...this.changesById.values()].filter(({ id }) => usedIds.has(id));
+	}
+
+	/** Skips the id of a client who has been merged into another, which must not come back. */
+	private getRecordId({ key }: NameMatch): string {
+		let id = deriveId("importedName", key);
+		while (this.mergedIds.has(id)) id = deriveId("importedName", id);
+		return id;
 	}
 }

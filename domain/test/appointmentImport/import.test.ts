@@ -3,7 +3,7 @@ import { movedTo } from "../../src/appointments/revise";
 import { planAccountEntry } from "../../src/payments/accountEntries";
 import { getDepositCents } from "../../src/payments/deposits";
 import { collections } from "../../src/records/collections";
-import { buildAppointment, createEditContext } from "../builders";
+import { buildAppointment, builders, createEditContext } from "../builders";
 import { applyPlan, listAppointments, listField, listStarts, putRecord } from "../helpers";
 import { buildCalendar, buildEvent } from "./calendars";
 import {
@@ -183,6 +183,12 @@ describe("after an import", () => {
 	test("another device derives the same ids and checksums", () => {
 		const getEntries = (book) => book.importBatches.all()[0].entries;
 		expect(getEntries(importFile(file, buildSalon(), options))).toEqual(getEntries(imported));
+	});
+
+	test("a client who was merged into another does not get her id again", () => {
+		const merge = builders.clientMerges({ clientId: ana.id, duplicateId: zoes.clientId });
+		const book = importFile(file, buildSalon({ clientMerges: [merge] }), options);
+		expect([book.clients.size, book.clients.get(zoes.clientId)]).toEqual([4, undefined]);
 	});
 
 	test("undo removes all that was added", () => {
