@@ -9,6 +9,7 @@ import {
 	openTab,
 	pressButton,
 } from "./actions";
+import { chooseFile, generateCalendar } from "./importActions";
 import { ACCOUNT_BUTTON_NAME } from "./paymentActions";
 import { getReviewBanner } from "./syncActions";
 
@@ -137,6 +138,14 @@ async function tourSettings(page, visitScreen) {
 async function tourAccount(page, visitScreen) {
 	await openTab(page, "Settings");
 	await visitChildScreen(page, visitScreen, /^Sync/, "sync");
+	await pressButton(page, "Import appointments");
+	await visitScreen("appointment-import");
+	await chooseFile(page, "salon.ics", generateCalendar(["Zuleika Test - waxing"]));
+	await getGroup(page, "Zuleika Test").waitFor();
+	await visitScreen("appointment-import-preview");
+	await visitChildScreen(page, visitScreen, /^Zuleika Test/, "appointment-import-name");
+	await goBack(page);
+	await goBack(page);
 	await visitChildScreen(page, visitScreen, /^Export/, "export");
 	await visitChildScreen(page, visitScreen, "Change password", "change-password");
 	await visitChildScreen(page, visitScreen, "Delete account", "delete-account");
