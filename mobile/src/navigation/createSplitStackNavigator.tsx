@@ -15,7 +15,7 @@ import {
 	NativeStackView,
 } from "@react-navigation/native-stack";
 import { type ReactNode, useContext } from "react";
-import { useIsSplitLayout, useIsTablet } from "../theme/breakpoints";
+import { useIsTablet } from "../theme/breakpoints";
 import { DetailPlaceholder } from "./DetailPlaceholder";
 import type { TabRoutes } from "./routes";
 import { SplitPanes } from "./SplitPanes";
@@ -31,8 +31,8 @@ function SplitStackNavigator({
 	screenOptions,
 }: NativeStackNavigatorProps): ReactNode {
 	const container = useContext(NavigationContainerRefContext);
-	const isTablet = useIsTablet();
-	const isSplit = useIsSplitLayout();
+	// A tablet has the pane at every width, so that crossing the breakpoint remounts nothing.
+	const hasPrimaryPane = useIsTablet();
 
 	// Unlike the stack's own state, the container's includes tabs that have not navigated yet.
 	const listPrimaryKeys = (): (string | undefined)[] => {
@@ -54,8 +54,6 @@ function SplitStackNavigator({
 	const tabRoute = rootRoute.state?.routes[rootRoute.state.index ?? 0];
 	const tab = (tabRoute?.name ?? "Agenda") as keyof TabRoutes;
 
-	// A tablet has the pane at every width, so that crossing the breakpoint remounts nothing.
-	const hasPrimaryPane = isTablet || isSplit;
 	const bottomDescriptor = hasPrimaryPane
 		? { ...rootDescriptor, render: () => <DetailPlaceholder tab={tab} /> }
 		: rootDescriptor;

@@ -10,18 +10,23 @@ function subscribeToDimensions(onChange: () => void): () => void {
 	return () => subscription.remove();
 }
 
-/** Whether the window has room for the tabs beside an open screen. */
+function isTabletDisplay(): boolean {
+	const { width, height } = Dimensions.get("screen");
+	return Math.min(width, height) >= TABLET_MIN_SIDE;
+}
+
+/**
+ * Whether a tablet's window has room for the tabs beside an open screen. An Android phone can be as
+ * wide at launch, but tabs outside the stack make react-native-screens reset its portrait lock.
+ */
 export function useIsSplitLayout(): boolean {
 	return useSyncExternalStore(
 		subscribeToDimensions,
-		() => Dimensions.get("window").width >= SPLIT_MIN_WIDTH,
+		() => isTabletDisplay() && Dimensions.get("window").width >= SPLIT_MIN_WIDTH,
 	);
 }
 
 /** Depends on the display, so neither rotation nor multitasking changes it. */
 export function useIsTablet(): boolean {
-	return useSyncExternalStore(subscribeToDimensions, () => {
-		const { width, height } = Dimensions.get("screen");
-		return Math.min(width, height) >= TABLET_MIN_SIDE;
-	});
+	return useSyncExternalStore(subscribeToDimensions, isTabletDisplay);
 }

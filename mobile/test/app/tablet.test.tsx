@@ -74,6 +74,13 @@ describe.each([
 	});
 });
 
+test("a phone that launches in landscape keeps its tabs inside the portrait stack", async () => {
+	await setDisplaySize({ width: PHONE.height, height: PHONE.width });
+	await launchSignedIn();
+
+	expect(getDetailPane().getByRole("tab", { name: "Agenda" })).toBeVisible();
+});
+
 describe("in the split layout", () => {
 	beforeEach(async () => {
 		await setDisplaySize(LANDSCAPE);
