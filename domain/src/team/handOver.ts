@@ -63,17 +63,25 @@ export function previewHandOver(
 	});
 }
 
-/** Hands over each upcoming appointment that the colleague can take, and the series that they are of. */
+function canTakeSeries(items: readonly HandOverItem[], seriesId: string): boolean {
+	const dates = items.filter(({ appointment }) => appointment.seriesId === seriesId);
+	return dates.filter(({ obstacle }) => !obstacle).length > dates.length / 2;
+}
+
+/**
+ * Hands over each upcoming appointment that the colleague can take. She also gets the pattern of a
+ * series if she takes most of its remaining dates.
+ */
 export function planHandOver(book: Book, handOver: HandOver, now: Instant): Change[] {
 	const memberId = assigneeSchema.parse(handOver.toMemberId);
-	const appointments = previewHandOver(book, handOver, now)
+	const items = previewHandOver(book, handOver, now);
+	const appointments = items
 		.filter(({ obstacle }) => !obstacle)
 		.map(({ appointment }) => appointment);
-	const seriesIds = new Set(appointments.map(({ seriesId }) => seriesId));
 	const patterns = book.seriesPatterns
 		.all()
-		.filter((pattern) => seriesIds.has(pattern.seriesId))
-		.filter((pattern) => getMemberId(pattern) === handOver.fromMemberId);
+		.filter((pattern) => getMemberId(pattern) === handOver.fromMemberId)
+		.filter((pattern) => canTakeSeries(items, pattern.seriesId));
 	return [
 		...appointments.map((appointment) => put("appointments", { ...appointment, memberId })),
 		...patterns.map((pattern) => put("seriesPatterns", { ...pattern, memberId })),

@@ -115,6 +115,15 @@ describe("handing over a calendar", () => {
 		expect(planHandOver(book, handOver, NOW)).toEqual([]);
 	});
 
+	test("keeps a series' pattern if the colleague takes few of its dates", () => {
+		const request = buildRequest(bea, "2027-01-08T10:00", { repeat: { everyWeeks: 2, months: 1 } });
+		const appointments = ["2027-01-22T10:00", "2027-02-05T10:00"].map((start) =>
+			buildAppointmentWith(kim, start),
+		);
+		const book = saveBooking(buildSalon({ appointments }), request);
+		expect(planHandOver(book, handOver, NOW)).toMatchObject([{ kind: "appointments" }]);
+	});
+
 	test("changes a series' upcoming dates and pattern, and not its past", () => {
 		const request = buildRequest(bea, "2027-01-01T10:00", { repeat: { everyWeeks: 2, months: 1 } });
 		const book = saveBooking(buildSalon(), request);
