@@ -10,8 +10,10 @@ import {
 } from "../payments/appointmentMoney";
 import type { PaymentOutcome } from "../payments/paymentReversal";
 import { cascadeToWriteOffs } from "../payments/writeOffs";
+import { getMemberId } from "../records/teamMember";
 import { recordTimeOffAgreements } from "../rescheduling/timeOffAgreement";
-import { getMember } from "../team/members";
+import { getMember, hasTeam } from "../team/members";
+import { booksArchivedMember } from "../team/unassigned";
 import { buildBookingEdit, type BookingEdit } from "./bookingEdit";
 import type { BookingError, BookingRequest } from "./bookingRequest";
 import { findClash, takesNewTime } from "./clashes";
@@ -52,6 +54,11 @@ const checkRecreation: BookingCheck = ({ request, before }) =>
 		? { kind: "askRecreation" }
 		: undefined;
 
+const checkMember: BookingCheck = ({ book, context, after }) =>
+	booksArchivedMember(book, after, context.now)
+		? { kind: "memberArchived", member: getMember(book, getMemberId(after)) }
+		: undefined;
+
 const checkClash: BookingCheck = ({ book, request, before, after, seriesEdit }) => {
 	if (!takesNewTime(before, after) || isExtension(request)) return undefined;
 	const conflictingAppointment = seriesEdit
@@ -70,7 +77,7 @@ const checkHours: BookingCheck = ({ book, context, request, before, after }) => 
 	const conflict = listHoursConflicts(book, after).find(
 		({ kind }) => kind !== "timeOff" || !isExtension(request),
 	);
-	const member = after.memberId ? getMember(book, after.memberId) : undefined;
+	const member = hasTeam(book) ? getMember(book, getMemberId(after)) : undefined;
 	return conflict && { kind: "askHours", conflict, member };
 };
 
@@ -83,7 +90,14 @@ const checkEarlyCompletion: BookingCheck = ({ context, request, before, after })
 };
 
 /** In the order in which the owner meets them. */
-const bookingChecks = [checkRecreation, checkClash, checkScope, checkHours, checkEarlyCompletion];
+const bookingChecks = [
+	checkRecreation,
+	checkMember,
+	checkClash,
+	checkScope,
+	checkHours,
+	checkEarlyCompletion,
+];
 
 function planAppointments(booking: Booking): Plan<BookingError> {
 	const { context, request, after, seriesEdit } = booking;

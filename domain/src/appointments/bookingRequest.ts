@@ -38,6 +38,7 @@ export type BookingError =
 	| MoneyQuestion
 	| { kind: "invalid"; errors: FieldErrors }
 	| { kind: "statusChanged" }
+	| { kind: "memberArchived"; member: TeamMember }
 	| { kind: "askRecreation" }
 	| { kind: "askEarlyCompletion"; start: Instant; priceCents: number }
 	| { kind: "askScope" }

@@ -14,6 +14,7 @@ import type { Client } from "../records/client";
 import type { Supply } from "../records/supply";
 import { listCoveredAppointments } from "../rescheduling/coveredAppointments";
 import { isLow, computeStock } from "../supplies/stock";
+import { listUnassignedAppointments } from "../team/unassigned";
 import { sortedByName } from "../text/order";
 import { isMarked, type Mark } from "./marks";
 import { listReminders, type Reminder } from "./reminders";
@@ -25,6 +26,7 @@ const SERIES_NOTICE_DAYS = 28;
 export type FollowUp =
 	| ({ kind: "clash" } & Clash)
 	| { kind: "covered"; appointment: Appointment }
+	| { kind: "unassigned"; appointment: Appointment }
 	| Reminder
 	| { kind: "unfinished"; appointment: Appointment }
 	| ({ kind: "debt" } & Debtor)
@@ -55,6 +57,11 @@ function listCovered(book: Book, now: Instant, priority: "urgent" | "deferrable"
 	const actualPriority = covered.some(({ start }) => start < noticeEnd) ? "urgent" : "deferrable";
 	if (actualPriority !== priority) return [];
 	return covered.map((appointment) => ({ kind: "covered", appointment }));
+}
+
+function listUnassigned(book: Book, now: Instant): FollowUp[] {
+	const appointments = listUnassignedAppointments(book, now);
+	return appointments.map((appointment) => ({ kind: "unassigned", appointment }));
 }
 
 function listUnfinished(book: Book, now: Instant): FollowUp[] {
@@ -126,6 +133,7 @@ function listAbsentClients(book: Book, today: Day): FollowUp[] {
 export function listUrgentFollowUps(book: Book, now: Instant): FollowUp[] {
 	return [
 		...listClashes(book),
+		...listUnassigned(book, now),
 		...listCovered(book, now, "urgent"),
 		...listReminders(book, toLocalDate(now)),
 		...listUnfinished(book, now),

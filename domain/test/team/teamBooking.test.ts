@@ -131,3 +131,12 @@ describe("handing over a series", () => {
 		expect(dates.map(({ memberId }) => memberId)).toEqual([kim.id, bea.id, kim.id]);
 	});
 });
+
+test.each([
+	["names the owner in a team", [bea], OWNER_MEMBER_ID],
+	["names nobody for a solo owner", [], undefined],
+])("the question about working hours %s", (_, teamMembers, expectedId) => {
+	const request = buildRequest({ id: OWNER_MEMBER_ID }, "2027-01-08T23:00");
+	const { kind, member } = getPlanError(buildSalon({ teamMembers }), request);
+	expect([kind, member?.id]).toEqual(["askHours", expectedId]);
+});

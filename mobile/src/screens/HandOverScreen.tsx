@@ -40,7 +40,8 @@ export function HandOverScreen({ navigation, route }: BookScreenProps<"HandOver"
 		[book, fromMemberId, toMemberId, now],
 	);
 	const fittingCount = items.filter(({ obstacle }) => !obstacle).length;
-	const fromName = getMemberName(t, getMember(book, fromMemberId));
+	const fromMember = getMember(book, fromMemberId);
+	const fromName = getMemberName(t, fromMember);
 	const toName = getMemberName(t, getMember(book, toMemberId));
 
 	const handOverAppointments = async (): Promise<void> => {
@@ -52,7 +53,7 @@ export function HandOverScreen({ navigation, route }: BookScreenProps<"HandOver"
 		showUndoSnackbar(t("team.handOver.done", { count, name: toName }), outcome.undo);
 	};
 	const finishArchival = async (): Promise<void> => {
-		if (await archiveMember()) navigation.goBack();
+		if (fromMember.archived || (await archiveMember())) navigation.goBack();
 	};
 
 	const header = items.length > 0 && (
@@ -91,6 +92,7 @@ export function HandOverScreen({ navigation, route }: BookScreenProps<"HandOver"
 			}
 		/>
 	);
+	const archiveLabel = t(fromMemberId === OWNER_MEMBER_ID ? "team.hide" : "team.archive");
 	const empty = (
 		<EmptyState
 			icon="checkmark-done-outline"
@@ -98,7 +100,7 @@ export function HandOverScreen({ navigation, route }: BookScreenProps<"HandOver"
 		>
 			<Button
 				kind="primary"
-				label={t(fromMemberId === OWNER_MEMBER_ID ? "team.hide" : "team.archive")}
+				label={fromMember.archived ? t("common.done") : archiveLabel}
 				onPress={() => void runSingleFlight(finishArchival)}
 			/>
 		</EmptyState>

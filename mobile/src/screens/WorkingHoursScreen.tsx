@@ -1,5 +1,5 @@
 import { listWeekdaysFrom, type Weekday } from "@halfmoon/domain/calendar/days";
-import { getMember } from "@halfmoon/domain/team/members";
+import { getMember, listActiveMembers } from "@halfmoon/domain/team/members";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -15,6 +15,7 @@ import { useLocale } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
 import { useWorkingHoursEditor } from "../features/settings/useWorkingHoursEditor";
 import { getMemberName } from "../features/team/memberName";
+import { joinList } from "../localization/joinList";
 import type { BookScreenProps } from "../navigation/routes";
 
 export function WorkingHoursScreen({ route }: BookScreenProps<"WorkingHours">): ReactNode {
@@ -34,6 +35,9 @@ export function WorkingHoursScreen({ route }: BookScreenProps<"WorkingHours">): 
 	const title = memberId
 		? t("team.hoursOf", { name: getMemberName(t, getMember(book, memberId)) })
 		: t("settings.workingHours");
+	const namesWithOwnHours = listActiveMembers(book)
+		.filter(({ hours }) => hours !== null)
+		.map((member) => getMemberName(t, member));
 
 	const hoursPanels = (
 		<>
@@ -75,6 +79,9 @@ export function WorkingHoursScreen({ route }: BookScreenProps<"WorkingHours">): 
 					/>
 				</View>
 				<Hint>{t("team.hoursFromHint")}</Hint>
+				{memberId === null && namesWithOwnHours.length > 0 && (
+					<Hint>{t("team.ownHoursHint", { names: joinList(t, namesWithOwnHours) })}</Hint>
+				)}
 			</Panel>
 			{!usesSalonHours && hoursPanels}
 		</EditorScreen>

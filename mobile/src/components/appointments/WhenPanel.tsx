@@ -1,11 +1,14 @@
 import { findEarliestTeamStarts } from "@halfmoon/domain/appointments/freeTimes";
-import { listActiveMembers } from "@halfmoon/domain/team/members";
-import { type ReactNode, useState } from "react";
+import { getMemberId } from "@halfmoon/domain/records/teamMember";
+import { getMember, listActiveMembers } from "@halfmoon/domain/team/members";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useText } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { useDraftTime } from "../../features/appointments/useDraftTime";
 import { useBook } from "../../features/book/useBook";
+import { getMemberName } from "../../features/team/memberName";
 import { Panel } from "../ui/Panel";
+import { WarningText } from "../ui/Text";
 import { MemberFields } from "./MemberFields";
 import { WhenFields } from "./WhenFields";
 
@@ -15,14 +18,20 @@ export function WhenPanel({ editor }: { editor: AppointmentEditor }): ReactNode 
 	const book = useBook();
 	const { query } = useDraftTime(editor);
 	const [isAnyone, setIsAnyone] = useState(false);
-	const hasMemberChoice = listActiveMembers(book).length > 1;
+	// Another device can archive the draft's member.
+	const member = getMember(book, getMemberId(query));
+	const hasMemberChoice = listActiveMembers(book).length > 1 || member.archived;
 
-	const selectAnyone = (): void => {
-		setIsAnyone(true);
-		if (query.minutes === 0) return;
+	const pickEarliestSlot = useEffectEvent(() => {
 		const [earliest] = findEarliestTeamStarts(book, query, new Date().toISOString());
 		if (earliest) editor.pickSlot(earliest);
-	};
+	});
+	// "Anyone" can be selected before or after the services.
+	const hasDuration = query.minutes > 0;
+	useEffect(() => {
+		if (isAnyone && hasDuration) pickEarliestSlot();
+	}, [isAnyone, hasDuration]);
+
 	const selectMember = (memberId: string): void => {
 		setIsAnyone(false);
 		editor.pickMember(memberId);
@@ -35,8 +44,11 @@ export function WhenPanel({ editor }: { editor: AppointmentEditor }): ReactNode 
 					editor={editor}
 					selectedId={isAnyone ? null : query.memberId}
 					onSelect={selectMember}
-					groupOption={{ label: t("team.anyone"), onSelect: selectAnyone }}
+					groupOption={{ label: t("team.anyone"), onSelect: () => setIsAnyone(true) }}
 				/>
+			)}
+			{member.archived && (
+				<WarningText>{t("team.archivedNotice", { name: getMemberName(t, member) })}</WarningText>
 			)}
 			<WhenFields editor={editor} isAnyone={isAnyone} />
 		</Panel>

@@ -1,5 +1,6 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { sumOf } from "@halfmoon/domain/money/sum";
+import { getMemberId } from "@halfmoon/domain/records/teamMember";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { DEFAULT_REPEAT } from "../../features/appointments/appointmentDraft";
@@ -32,6 +33,25 @@ export function ClashCard({
 				<Button
 					label={t("booking.move")}
 					onPress={() => navigation.navigate("AppointmentEditor", { id: appointment.id })}
+				/>
+			}
+		/>
+	);
+}
+
+export function UnassignedCard({
+	item: { appointment },
+}: FollowUpCardProps<"unassigned">): ReactNode {
+	const { t } = useLocale();
+	const navigation = useBookNavigation();
+
+	return (
+		<AppointmentCard
+			appointment={appointment}
+			footer={
+				<Button
+					label={t("team.handOver.title")}
+					onPress={() => navigation.navigate("HandOver", { memberId: getMemberId(appointment) })}
 				/>
 			}
 		/>

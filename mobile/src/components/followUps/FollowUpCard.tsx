@@ -9,7 +9,12 @@ import { AttendanceButtons } from "../appointments/AttendanceButtons";
 import { CoveredCard } from "../rescheduling/CoveredCard";
 import { Button } from "../ui/Button";
 import { RecordCard } from "../ui/RecordCard";
-import { ClashCard, ReminderCard, SeriesEndingCard } from "./AppointmentFollowUpCards";
+import {
+	ClashCard,
+	ReminderCard,
+	SeriesEndingCard,
+	UnassignedCard,
+} from "./AppointmentFollowUpCards";
 import { BirthdayCard, DebtCard, OverdueCard } from "./ClientFollowUpCards";
 import type { FollowUpCardProps } from "./FollowUpCardProps";
 
@@ -41,6 +46,8 @@ export function FollowUpCard({ item }: { item: FollowUp }): ReactNode {
 			return <ClashCard item={item} />;
 		case "covered":
 			return <CoveredCard appointment={item.appointment} />;
+		case "unassigned":
+			return <UnassignedCard item={item} />;
 		case "reminder":
 			return <ReminderCard item={item} />;
 		case "unfinished":

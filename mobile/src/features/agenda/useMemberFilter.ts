@@ -14,7 +14,18 @@ export function useMemberFilter(): MemberFilter {
 	const book = useBook();
 	const [isEveryone, setIsEveryone] = useState(true);
 	const [selectedId, setSelectedId] = useState<string | null>(null);
-	const memberId = hasTeam(book) ? (selectedId ?? listActiveMembers(book)[0].id) : null;
+	const activeMembers = listActiveMembers(book);
+	const memberId = hasTeam(book) ? (selectedId ?? activeMembers[0].id) : null;
+
+	// Archiving or deleting the selected member clears the filter. She can be selected again.
+	const [previousMembers, setPreviousMembers] = useState(activeMembers);
+	if (activeMembers !== previousMembers) {
+		setPreviousMembers(activeMembers);
+		if (!activeMembers.some(({ id }) => id === selectedId)) {
+			setSelectedId(null);
+			setIsEveryone(true);
+		}
+	}
 
 	const selectMember = useCallback((view: AgendaView, id: string | null) => {
 		if (id) setSelectedId(id);

@@ -107,6 +107,12 @@ export function useBookingPrompts(): (
 					message: t("booking.clientDeletedHint"),
 				});
 				return null;
+			case "memberArchived":
+				await prompts.showDialog({
+					title: t("team.archivedNotice", { name: getMemberName(t, planError.member) }),
+					message: t("team.archivedHint"),
+				});
+				return null;
 			case "statusChanged":
 				await prompts.showDialog({
 					title: t("booking.changedSince"),

@@ -51,6 +51,11 @@ export const followUpSummaries: { [Kind in FollowUpKind]: FollowUpSummary<Kind> 
 		actionLabel: "followUps.review",
 		describe: describeAppointments,
 	},
+	unassigned: {
+		icon: "people-outline",
+		actionLabel: "followUps.review",
+		describe: describeAppointments,
+	},
 	reminder: {
 		icon: "chatbubble-outline",
 		actionLabel: "followUps.send",

@@ -6,6 +6,7 @@ export const followUps = {
 	sections: {
 		covered: "Appointments in time off",
 		clash: "Clashes",
+		unassigned: "Appointments to hand over",
 		reminder: "Reminders",
 		unfinished: "Past visits still open",
 		debt: "Clients who owe you",
@@ -20,6 +21,7 @@ export const followUps = {
 	counts: {
 		covered: { one: "1 appointment in time off", other: "%{count} appointments in time off" },
 		clash: { one: "1 clash", other: "%{count} clashes" },
+		unassigned: { one: "1 appointment to hand over", other: "%{count} appointments to hand over" },
 		reminder: { one: "1 reminder", other: "%{count} reminders" },
 		unfinished: { one: "1 past visit still open", other: "%{count} past visits still open" },
 		debt: { one: "1 client owes you", other: "%{count} clients owe you" },

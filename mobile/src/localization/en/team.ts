@@ -16,6 +16,8 @@ export const team = {
 	timeOffOf: "%{name}'s time off",
 	hoursFrom: "These hours apply from",
 	hoursFromHint: "Earlier days and their reports keep the hours they had.",
+	ownHoursHint:
+		"These hours don't apply to %{names}. Change theirs under Team, in the Business tab.",
 	timeOffFor: "Who is off",
 	archive: "Archive",
 	archiveHint: "For someone who has left. Past visits and payouts stay.",
@@ -24,6 +26,7 @@ export const team = {
 	hideHint: "For an owner who takes no clients. Past visits stay.",
 	show: "Show my calendar",
 	archivedNotice: "%{name} is off the agenda",
+	archivedHint: "Choose someone else for this appointment.",
 	errors: {
 		lastMember: "The agenda needs at least one calendar. Add someone or show your own first.",
 		hasUpcoming: "Hand over the upcoming appointments first.",

@@ -8,6 +8,7 @@ export const followUps: Dictionary["followUps"] = {
 	sections: {
 		covered: "Citas en tiempo libre",
 		clash: "Cruces",
+		unassigned: "Citas por traspasar",
 		reminder: "Recordatorios",
 		unfinished: "Citas pasadas sin cerrar",
 		debt: "Clientes que te deben",
@@ -22,6 +23,7 @@ export const followUps: Dictionary["followUps"] = {
 	counts: {
 		covered: { one: "1 cita en tiempo libre", other: "%{count} citas en tiempo libre" },
 		clash: { one: "1 cruce", other: "%{count} cruces" },
+		unassigned: { one: "1 cita por traspasar", other: "%{count} citas por traspasar" },
 		reminder: { one: "1 recordatorio", other: "%{count} recordatorios" },
 		unfinished: { one: "1 cita pasada sin cerrar", other: "%{count} citas pasadas sin cerrar" },
 		debt: { one: "1 cliente te debe", other: "%{count} clientes te deben" },

@@ -18,6 +18,8 @@ export const team: Dictionary["team"] = {
 	timeOffOf: "Tiempo libre de %{name}",
 	hoursFrom: "Este horario se aplica desde",
 	hoursFromHint: "Los días anteriores y sus informes conservan el horario que tenían.",
+	ownHoursHint:
+		"Este horario no se aplica a %{names}. Cambia el suyo en Equipo, en la pestaña Negocio.",
 	timeOffFor: "Quién descansa",
 	archive: "Archivar",
 	archiveHint: "Para quien ya no trabaja aquí. Sus visitas y liquidaciones se conservan.",
@@ -26,6 +28,7 @@ export const team: Dictionary["team"] = {
 	hideHint: "Si no atiendes clientes. Tus visitas pasadas se conservan.",
 	show: "Mostrar mi calendario",
 	archivedNotice: "%{name} ya no está en la agenda",
+	archivedHint: "Elige a otra persona para esta cita.",
 	errors: {
 		lastMember:
 			"La agenda necesita al menos un calendario. Añade a alguien o muestra el tuyo primero.",
