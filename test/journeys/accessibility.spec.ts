@@ -1,8 +1,9 @@
-import { testLoginBook } from "@halfmoon/dev/sampleBook/testLogin";
+import { generateSalonBook, testLoginBook } from "@halfmoon/dev/sampleBook/testLogin";
 import { findAccessibilityViolations } from "../support/browser/accessibility";
 import { signUp } from "../support/browser/accounts";
 import { buildConflictSeed } from "../support/browser/conflictSeed";
 import { expect, test } from "../support/browser/fixtures";
+import { tourTablet, tourTeam } from "../support/browser/teamTour";
 import {
 	commonTours,
 	sampleBookTours,
@@ -40,6 +41,17 @@ for (const colorScheme of ["light", "dark"]) {
 		test("the conflict cards", async ({ page, openBook }) => {
 			await openBook(buildConflictSeed());
 			await tourConflicts(page, createScreenCheck(page));
+		});
+
+		test("a salon's screens", async ({ page, openBook }) => {
+			await openBook(generateSalonBook(new Date()));
+			await tourTeam(page, createScreenCheck(page));
+		});
+
+		test("a tablet's split screens", async ({ page, openBook }) => {
+			await page.setViewportSize({ width: 1133, height: 744 });
+			await openBook(generateSalonBook(new Date()));
+			await tourTablet(page, createScreenCheck(page));
 		});
 
 		for (const [tourName, runTour] of Object.entries({ ...commonTours, ...sampleBookTours })) {

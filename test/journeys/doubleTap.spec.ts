@@ -16,7 +16,7 @@ import {
 	pickValue,
 	pressButton,
 } from "../support/browser/actions";
-import { fillNewAppointment } from "../support/browser/bookingActions";
+import { fillNewAppointment, openClientDetail } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import { chooseFile, generateCalendar } from "../support/browser/importActions";
 import {
@@ -297,6 +297,32 @@ const flows = {
 			tap("Hide my calendar", "Hand over"),
 			tap("Hand 1 over to Kim", byButton("Hide my calendar")),
 			tap("Hide my calendar", "1 person"),
+		],
+	},
+	"the team's agenda": {
+		records: { teamMembers: [kim] },
+		steps: [
+			tap("Show only Kim", (page) =>
+				getRadio(page, "Kim").and(page.locator("[aria-checked=true]")),
+			),
+			tapChoice(getRadio, "Owner"),
+			tap((page) => getRadio(page, "Everyone"), byButton("Show only Kim")),
+			tap("Add appointment", "New appointment"),
+			tapChoice(getRadio, "Kim"),
+			tapChoice(getRadio, "Anyone"),
+		],
+	},
+	"Follow-ups: Hand over": {
+		records: {
+			teamMembers: [{ ...kim, archived: true }],
+			appointments: [buildAppointmentFor(ana, 3, "10:00", { memberId: kim.id })],
+		},
+		steps: [
+			tap(/^Follow-ups/, "Follow-ups"),
+			tap(/^1 appointment to hand over/, byButton("Hand over")),
+			tap("Hand over", "Hand over"),
+			tap("Hand 1 over to Owner", byButton("Done")),
+			tap("Done", "Appointments to hand over"),
 		],
 	},
 	finance: {

@@ -87,6 +87,44 @@ test("a member is archived after her appointments are handed over", async ({ pag
 	await expect(getButton(page, "With Owner")).toBeVisible();
 });
 
+test.describe("when another device archives the member whom the agenda shows", () => {
+	let archiveKim;
+
+	test.beforeEach(async ({ page, openBook, openDevice }) => {
+		const otherDevice = await openDevice(await openBook(buildTeamSeed([])));
+		await openTeam(otherDevice);
+		await openCard(otherDevice, "Kim");
+		archiveKim = () => pressButton(otherDevice, "Archive");
+		await goToDay(page, 1);
+		await pressButton(page, "Show only Kim");
+	});
+
+	test("the agenda returns to everyone", async ({ page }) => {
+		await expect(getRadio(page, "Kim")).toBeChecked();
+		await archiveKim();
+		await expect(getRadio(page, "Kim")).toBeHidden();
+	});
+
+	test("her open draft is saved only with someone else", async ({ page }) => {
+		await fillNewAppointment(page, "Ana Test", "10:00");
+		await archiveKim();
+		await expect(page.getByText("Kim is off the agenda")).toBeVisible();
+		await pressButton(page, "Save");
+		await pressButton(getDialog(page, "Kim is off the agenda"), "OK");
+		await getRadio(page, "Owner").click();
+		await saveEditor(page);
+		await expect(getAgendaCard(page, "Ana Test")).toBeVisible();
+	});
+});
+
+test("the salon's hours name those who keep their own", async ({ page, openBook }) => {
+	const hours = { workStart: "10:00", workEnd: "14:00", weekHours: null };
+	await openBook(buildSeed({ teamMembers: [{ ...kim, hours }] }));
+	await openTab(page, "Settings");
+	await pressButton(page, /^Working hours/);
+	await expect(page.getByText("These hours don't apply to Kim.")).toBeVisible();
+});
+
 test("Anyone replaces the usual person with the first who is free", async ({ page, openBook }) => {
 	await openBook(
 		buildTeamSeed([
@@ -103,6 +141,15 @@ test("Anyone replaces the usual person with the first who is free", async ({ pag
 	await saveEditor(page);
 	await getAgendaCard(page, "Ana Test").click();
 	await expect(getButton(page, "With Owner")).toBeVisible();
+});
+
+test("Anyone can be selected before the client and services", async ({ page, openBook }) => {
+	await openBook(buildTeamSeed([buildAppointmentFor(bea, 1, "09:00")]));
+	await goToDay(page, 1);
+	await pressButton(page, "Add appointment");
+	await getRadio(page, "Anyone").click();
+	await getCheckbox(page, /^Gel nails/).click();
+	await expect(getRadio(page, /^9:00\sAM · Kim/)).toBeChecked();
 });
 
 test("booking a client with two people at once asks first", async ({ page, openBook }) => {
