@@ -1,3 +1,4 @@
+import type { Language } from "@halfmoon/domain/text/languages";
 import type { ExpoConfig } from "expo/config";
 import { version } from "../package.json";
 import { palettes, type Tone } from "../src/theme/tokens";
@@ -15,7 +16,7 @@ const permissionTexts = {
 			"Halfmoon muestra tus contactos para que elijas cuáles añadir como clientes.",
 		NSFaceIDUsageDescription: "Halfmoon usa Face ID para desbloquear tu agenda.",
 	},
-};
+} satisfies Record<Language, object>;
 
 /**
  * Added by Expo's template or by a library, and not used. DETECT_SCREEN_CAPTURE must stay:
@@ -66,7 +67,9 @@ export function createAppConfig(root: string): ExpoConfig {
 		platforms: ["android", "ios"],
 		userInterfaceStyle: "automatic",
 		icon: asset("icon"),
-		locales: { en: { ios: permissionTexts.en }, es: { ios: permissionTexts.es } },
+		locales: Object.fromEntries(
+			Object.entries(permissionTexts).map(([language, ios]) => [language, { ios }]),
+		),
 		ios: {
 			bundleIdentifier: APP_ID,
 			supportsTablet: true,
@@ -96,7 +99,7 @@ export function createAppConfig(root: string): ExpoConfig {
 			["expo-build-properties", { ios: { enableSceneSupport: true } }],
 			"expo-contacts",
 			"expo-local-authentication",
-			// Both languages are left-to-right, and a mirrored grid would break the drag's hit testing.
+			// Every language is left-to-right, and a mirrored grid would break the drag's hit testing.
 			["expo-localization", { supportedLocales: Object.keys(permissionTexts), supportsRTL: false }],
 			"expo-secure-store",
 			["expo-splash-screen", { imageWidth: 120, ...splash("light"), dark: splash("dark") }],

@@ -96,7 +96,7 @@ test("5000 yen is ¥5,000 on the card and in totals, and 5000 in the CSV", async
 test("the selected language persists across a reload", async ({ page, openBook }) => {
 	await openBook();
 	await openTab(page, "Settings");
-	await pressButton(page, "Español");
+	await page.getByRole("radio", { name: "Español" }).click();
 	await expect(page.getByRole("tab", { name: "Clientes" })).toBeVisible();
 	await page.reload();
 	await expect(page.getByRole("tab", { name: "Clientes" })).toBeVisible();

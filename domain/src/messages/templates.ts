@@ -4,8 +4,9 @@ import { planEdit } from "../book/edit";
 import { noticeKinds, type MessageKind, type Owner } from "../records/owner";
 import type { FieldErrors } from "../records/problems";
 import { foldText } from "../text/clean";
+import type { Language } from "../text/languages";
 
-/** Each blank's word in each language. A template may use either, whatever the app's language. */
+/** Each blank's word in each language. A template may use any of them, whatever the app's language. */
 export const blankWords = {
 	name: { en: "name", es: "nombre" },
 	date: { en: "date", es: "fecha" },
@@ -16,7 +17,7 @@ export const blankWords = {
 	deposit: { en: "deposit", es: "anticipo" },
 	amount: { en: "amount", es: "importe" },
 	business: { en: "business", es: "negocio" },
-} as const;
+} as const satisfies Record<string, Record<Language, string>>;
 
 export type Blank = keyof typeof blankWords;
 

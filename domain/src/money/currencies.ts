@@ -1,4 +1,5 @@
 import { cleanLine, foldText } from "../text/clean";
+import type { Language } from "../text/languages";
 import { sortedByName } from "../text/order";
 import names from "./currencyNames.json";
 
@@ -42,7 +43,7 @@ export function isWordOfCurrencyName(word: string, currency: string): boolean {
 /** Currencies whose code or names contain every word of `query` or its singular, sorted by name. */
 export function searchCurrencies(
 	query: string,
-	language: "en" | "es",
+	language: Language,
 ): { code: string; name: string }[] {
 	const queryForms = foldText(cleanLine(query)).split(" ").map(listWordForms);
 	const matches = [...currencies].filter(([code]) => {

@@ -2,11 +2,11 @@ import * as z from "zod/mini";
 import * as field from "../records/fields";
 import { currencySchema } from "../records/owner";
 import { cleanFigures } from "../text/clean";
+import { languages } from "../text/languages";
 
 export const passwordLength = { min: 8, max: 128 } as const;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_MINUTES = 10;
-export const mailLanguages = ["en", "es"] as const;
 
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL = /^(?=.{1,254}$)[^\s@<>()[\],;:"\\]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
@@ -60,7 +60,7 @@ export const signUpSchema = z.object({
 });
 export const signInSchema = z.object({ email, password });
 export const refreshSchema = z.object({ refreshToken: z.string() });
-export const resetRequestSchema = z.object({ email, language: z.optional(z.enum(mailLanguages)) });
+export const resetRequestSchema = z.object({ email, language: z.optional(z.enum(languages)) });
 export const resetConfirmSchema = z.object({ email, code: resetCode, password: newPassword });
 export const passwordChangeSchema = z.object({ currentPassword: password, password: newPassword });
 
@@ -69,4 +69,3 @@ export type SignIn = z.output<typeof signInSchema>;
 export type ResetRequest = z.output<typeof resetRequestSchema>;
 export type ResetConfirm = z.output<typeof resetConfirmSchema>;
 export type PasswordChange = z.output<typeof passwordChangeSchema>;
-export type MailLanguage = (typeof mailLanguages)[number];

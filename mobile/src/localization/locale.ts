@@ -1,8 +1,9 @@
 import type { Weekday } from "@halfmoon/domain/calendar/days";
+import { languages, type Language } from "@halfmoon/domain/text/languages";
 import type { Calendar, Locale as PhoneLocale } from "expo-localization";
 import { dateFormatsFor, type DateFormats } from "./dateFormats";
 import { numberFormatsFor, type NumberFormats } from "./numberFormats";
-import { languages, translatorFor, type Language, type Translator } from "./translator";
+import { translatorFor, type Translator } from "./translator";
 
 export type Formats = DateFormats & NumberFormats;
 
@@ -52,7 +53,7 @@ export function localeFor(
 		uses24Hours,
 		// The library counts from Sunday as 1.
 		weekStartsOn: calendar.firstWeekday ? ((calendar.firstWeekday - 1) as Weekday) : 1,
-		t: translatorFor(language),
+		t: translatorFor(language, currency),
 		format: {
 			...dateFormatsFor(inRegion(language), uses24Hours),
 			...numberFormatsFor(phoneTag, separators, currency),

@@ -1,9 +1,9 @@
+import type { Language } from "@halfmoon/domain/text/languages";
 import { I18n } from "i18n-js";
 import { en, type Dictionary } from "./en";
 import { es } from "./es";
 
-export const languages = ["en", "es"] as const;
-export type Language = (typeof languages)[number];
+export const dictionaries: Record<Language, Dictionary> = { en, es };
 
 type Phrase = string | { one: string; other: string };
 type KeysOf<Tree> = {
@@ -14,8 +14,17 @@ export type TextKey = KeysOf<Dictionary>;
 export type Translator = (key: TextKey, values?: Record<string, string | number>) => string;
 
 // Only %{name} is ours: message templates keep their own {name} for the owner to edit.
-const phrases = new I18n({ en, es }, { placeholder: /%\{(\w+)\}/g });
+const phrases = new I18n(dictionaries, { placeholder: /%\{(\w+)\}/g });
 
-export function translatorFor(locale: Language): Translator {
-	return (key, values) => phrases.t(key, { ...values, locale });
+/** Texts that a currency replaces in every language. A transfer in reais is a Pix. */
+const keyOverridesByCurrency: Record<string, Partial<Record<TextKey, TextKey>>> = {
+	BRL: {
+		"finance.methods.transfer": "finance.methods.pix",
+		"checkout.footer.by.transfer": "checkout.footer.by.pix",
+	},
+};
+
+export function translatorFor(locale: Language, currency = ""): Translator {
+	const keyOverrides = keyOverridesByCurrency[currency];
+	return (key, values) => phrases.t(keyOverrides?.[key] ?? key, { ...values, locale });
 }

@@ -1,6 +1,8 @@
 import { getTimeZoneName } from "@halfmoon/domain/calendar/timeZone";
 import { themeChoices } from "@halfmoon/domain/records/owner";
+import { languageNames, languages } from "@halfmoon/domain/text/languages";
 import type { ReactNode } from "react";
+import { ChipChoice } from "../components/ui/Chip";
 import { Panel, SummaryPanel } from "../components/ui/Panel";
 import { PanelColumns } from "../components/ui/PanelColumns";
 import { ListRow, RowGroup, SwitchRow } from "../components/ui/Rows";
@@ -13,7 +15,6 @@ import { useBook } from "../features/book/useBook";
 import { getTimeZoneCity } from "../features/settings/timeZoneCity";
 import { useSettingsActions } from "../features/settings/useSettingsActions";
 import { useSyncSummary } from "../features/sync/useSyncSummary";
-import { languages } from "../localization/translator";
 import { useBookNavigation } from "../navigation/routes";
 
 const languageChoices = ["system", ...languages] as const;
@@ -81,10 +82,11 @@ export function SettingsScreen(): ReactNode {
 						/>
 					</Panel>
 					<Panel title={t("settings.language")}>
-						<Segmented
+						<ChipChoice
+							label={t("settings.language")}
 							options={languageChoices.map((value) => ({
 								value,
-								label: t(`settings.languages.${value}`),
+								label: value === "system" ? t("settings.systemLanguage") : languageNames[value],
 							}))}
 							value={language}
 							onChange={(selected) => setPreferences({ language: selected })}

@@ -2,6 +2,7 @@ import type { Book } from "@halfmoon/domain/book/book";
 import type { Change, Planner } from "@halfmoon/domain/book/changes";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { FieldErrors } from "@halfmoon/domain/records/problems";
+import type { Language } from "@halfmoon/domain/text/languages";
 import type { ErrorCode } from "@halfmoon/domain/wire/messages";
 import type { StoreApi } from "zustand/vanilla";
 import type { CommitOptions, CommitOutcome } from "../services/sync/commit";
@@ -70,7 +71,7 @@ export interface SyncState {
 
 /** Kept on this device only. */
 export interface Preferences {
-	language: "system" | "en" | "es";
+	language: "system" | Language;
 	appLock: boolean;
 	/** Set by signing up. */
 	promptFirstService: boolean;
@@ -88,7 +89,7 @@ export interface Account {
 		currency?: string;
 	}): Promise<void>;
 	signIn(credentials: { email: string; password: string }): Promise<void>;
-	requestReset(request: { email: string; language?: "en" | "es" }): Promise<void>;
+	requestReset(request: { email: string; language?: Language }): Promise<void>;
 	confirmReset(request: { email: string; code: string; password: string }): Promise<void>;
 	changePassword(request: { currentPassword: string; password: string }): Promise<void>;
 	assessSignOut(): Promise<SignOutRisk>;

@@ -1,3 +1,4 @@
+import { languages } from "@halfmoon/domain/text/languages";
 import * as z from "zod/mini";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createMutex } from "../services/mutex";
@@ -9,7 +10,7 @@ import { setIfChanged } from "./stores";
 const PREFERENCES_KEY = "1/preferences";
 
 const preferencesSchema = z.object({
-	language: z.catch(z.enum(["system", "en", "es"]), "system"),
+	language: z.catch(z.enum(["system", ...languages]), "system"),
 	appLock: z.catch(z.boolean(), false),
 	promptFirstService: z.catch(z.boolean(), false),
 });

@@ -1,3 +1,4 @@
+import { languages } from "@halfmoon/domain/text/languages";
 import {
 	brows,
 	ana,
@@ -13,7 +14,6 @@ import {
 	buildLine,
 	buildTeamMember,
 } from "../../../domain/test/builders";
-import { languages } from "../../src/localization/translator";
 import { exportSheet } from "./helpers";
 
 const bea = buildTeamMember();

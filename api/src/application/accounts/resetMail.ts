@@ -1,7 +1,8 @@
-import { RESET_CODE_MINUTES, type MailLanguage } from "@halfmoon/domain/wire/credentials";
+import type { Language } from "@halfmoon/domain/text/languages";
+import { RESET_CODE_MINUTES } from "@halfmoon/domain/wire/credentials";
 import type { Mail } from "../../infrastructure/mailer";
 
-const wording: Record<MailLanguage, { subject: string; opening: string; closing: string }> = {
+const wording: Record<Language, { subject: string; opening: string; closing: string }> = {
 	en: {
 		subject: "Your Halfmoon code",
 		opening: "Enter this code in Halfmoon to choose a new password:",
@@ -14,7 +15,7 @@ const wording: Record<MailLanguage, { subject: string; opening: string; closing:
 	},
 };
 
-export function resetMail(to: string, code: string, language: MailLanguage = "en"): Mail {
+export function resetMail(to: string, code: string, language: Language = "en"): Mail {
 	const { subject, opening, closing } = wording[language];
 	const inFours = code.replace(/\d{4}(?=\d)/g, "$& ");
 	return { to, subject, text: `${opening}\n\n${inFours}\n\n${closing}\n` };

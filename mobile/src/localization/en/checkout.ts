@@ -35,7 +35,13 @@ export const checkout = {
 		restLater: "%{amount} later",
 		split: "split",
 		withTip: "with tip",
-		by: { cash: "in cash", card: "by card", transfer: "by transfer", other: "paid another way" },
+		by: {
+			cash: "in cash",
+			card: "by card",
+			transfer: "by transfer",
+			pix: "by Pix",
+			other: "paid another way",
+		},
 	},
 	receipt: {
 		share: "Share receipt",

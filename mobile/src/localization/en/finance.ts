@@ -29,6 +29,7 @@ export const finance = {
 		cash: "Cash",
 		card: "Card",
 		transfer: "Transfer",
+		pix: "Pix",
 		other: "Other",
 		account: "On account",
 		none: "Not recorded",

@@ -39,7 +39,7 @@ export const settings = {
 	theme: "Theme",
 	themes: { light: "Light", dark: "Dark", system: "System" },
 	language: "Language",
-	languages: { system: "Phone's", en: "English", es: "Español" },
+	systemLanguage: "Phone's",
 	data: "Your data",
 	account: "Account",
 	businessNameHint: "It appears in your messages to clients.",

@@ -41,6 +41,7 @@ export const checkout: Dictionary["checkout"] = {
 			cash: "en efectivo",
 			card: "con tarjeta",
 			transfer: "por transferencia",
+			pix: "por Pix",
 			other: "por otro medio",
 		},
 	},

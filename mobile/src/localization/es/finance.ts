@@ -31,6 +31,7 @@ export const finance: Dictionary["finance"] = {
 		cash: "Efectivo",
 		card: "Tarjeta",
 		transfer: "Transferencia",
+		pix: "Pix",
 		other: "Otro",
 		account: "A cuenta",
 		none: "Sin registrar",

@@ -42,7 +42,7 @@ export const settings: Dictionary["settings"] = {
 	theme: "Tema",
 	themes: { light: "Claro", dark: "Oscuro", system: "Sistema" },
 	language: "Idioma",
-	languages: { system: "Del teléfono", en: "English", es: "Español" },
+	systemLanguage: "Del teléfono",
 	data: "Tus datos",
 	account: "Cuenta",
 	businessNameHint: "Aparece en tus mensajes a clientes.",

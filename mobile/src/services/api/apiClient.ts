@@ -1,6 +1,7 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Collection, RecordType } from "@halfmoon/domain/records/collections";
 import type { FieldValues } from "@halfmoon/domain/sync/version";
+import type { Language } from "@halfmoon/domain/text/languages";
 import type { ActionRequest, EditDetails } from "@halfmoon/domain/wire/actions";
 import type {
 	BatchResult,
@@ -30,7 +31,7 @@ export interface ApiClient {
 	login(credentials: Credentials): Promise<SessionGrant>;
 	refresh(refreshToken: string): Promise<SessionGrant>;
 	logout(token: string): Promise<void>;
-	requestReset(request: { email: string; language?: "en" | "es" }): Promise<void>;
+	requestReset(request: { email: string; language?: Language }): Promise<void>;
 	confirmReset(request: Credentials & { code: string }): Promise<void>;
 	changePassword(
 		token: string,
