@@ -16,6 +16,11 @@ const permissionTexts = {
 			"Halfmoon muestra tus contactos para que elijas cuáles añadir como clientes.",
 		NSFaceIDUsageDescription: "Halfmoon usa Face ID para desbloquear tu agenda.",
 	},
+	pt: {
+		NSContactsUsageDescription:
+			"O Halfmoon mostra seus contatos para você escolher quais cadastrar como clientes.",
+		NSFaceIDUsageDescription: "O Halfmoon usa o Face ID para desbloquear sua agenda.",
+	},
 } satisfies Record<Language, object>;
 
 /**

@@ -83,9 +83,12 @@ test("a code is stored under a slow hash", async () => {
 	expect(rows.reset_codes.at(-1).code_hash).toMatch(/^\$argon2id\$/);
 });
 
-test("the mail comes in the language asked for", async () => {
-	await askForCode({ language: "es" });
-	expect(api.mails.at(-1).subject).toBe("Tu código de Halfmoon");
+test.each([
+	["es", "Tu código de Halfmoon"],
+	["pt", "Seu código do Halfmoon"],
+])("the mail requested in %s has the subject %j", async (language, expected) => {
+	await askForCode({ language });
+	expect(api.mails.at(-1).subject).toBe(expected);
 });
 
 test("no step tells a known email from an unknown one", async () => {

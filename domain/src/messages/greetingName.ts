@@ -1,12 +1,16 @@
 import { foldText } from "../text/clean";
+import type { Language } from "../text/languages";
 
-const TITLE = /^(mr|mrs|ms|miss|mx|dr|dra|prof|rev|sr|sra|srta|senor|senora|senorita|dna|lic)\.?$/;
+const TITLE =
+	/^(mr|mrs|ms|miss|mx|dr|dra|prof|rev|sr|sra|srta|senor|senora|senorita|senhor|senhora|senhorita|dna|lic)\.?$/;
 // Matched with its accent, since "Dona" is a given name.
 const ACCENTED_TITLE = /^(doña|d\.?ª)$/i;
+/** Kept in a Portuguese greeting, with the given name: "Dona Maria", "Seu José". */
+const PORTUGUESE_HONORIFIC = /^(dona|seu|ti[ao])$/i;
 const SUFFIX = /^(jr|sr|ii|iii|iv|m\.?d|ph\.?d|rn|esq)\.?$/;
 /** An initial, or an abbreviation such as "Mª" or "Fco.". */
 const ABBREVIATION = /^\p{L}$|^\p{L}{1,3}(\.?ª\.?|\.)$/u;
-const PARTICLE = /^(de|del|la|las|los)$/;
+const PARTICLE = /^(de|del|la|las|los|d[ao]s?)$/;
 const PARENTHESIZED = /\([^()]*\)/g;
 
 function splitWords(text: string): string[] {
@@ -33,8 +37,11 @@ function listNameWords(name: string): { words: string[]; hasSurname: boolean } {
 }
 
 /** The name to greet a client by, such as "Cora" for "Mrs. Cora Lind". */
-export function getGreetingName(name: string): string {
+export function getGreetingName(name: string, language?: Language): string {
 	const { words, hasSurname } = listNameWords(name);
+	if (language === "pt" && PORTUGUESE_HONORIFIC.test(words[0] ?? "")) {
+		return words.slice(0, 2).join(" ");
+	}
 	const names = words.filter((word) => !isTitle(word));
 	if (names.length === 0) return name;
 	// A single word after a title is usually a surname, which needs the title.

@@ -8,15 +8,15 @@ import type { Language } from "../text/languages";
 
 /** Each blank's word in each language. A template may use any of them, whatever the app's language. */
 export const blankWords = {
-	name: { en: "name", es: "nombre" },
-	date: { en: "date", es: "fecha" },
-	time: { en: "time", es: "hora" },
-	services: { en: "services", es: "servicios" },
-	person: { en: "person", es: "persona" },
-	price: { en: "price", es: "precio" },
-	deposit: { en: "deposit", es: "anticipo" },
-	amount: { en: "amount", es: "importe" },
-	business: { en: "business", es: "negocio" },
+	name: { en: "name", es: "nombre", pt: "nome" },
+	date: { en: "date", es: "fecha", pt: "data" },
+	time: { en: "time", es: "hora", pt: "hora" },
+	services: { en: "services", es: "servicios", pt: "serviços" },
+	person: { en: "person", es: "persona", pt: "profissional" },
+	price: { en: "price", es: "precio", pt: "preço" },
+	deposit: { en: "deposit", es: "anticipo", pt: "sinal" },
+	amount: { en: "amount", es: "importe", pt: "valor" },
+	business: { en: "business", es: "negocio", pt: "negócio" },
 } as const satisfies Record<string, Record<Language, string>>;
 
 export type Blank = keyof typeof blankWords;
@@ -42,7 +42,9 @@ const IN_BRACES = /\{[^{}]*\}/g;
 
 function findBlank(braced: string, blanks: readonly Blank[]): Blank | undefined {
 	const word = foldText(braced.slice(1, -1).trim());
-	return blanks.find((blank) => Object.values<string>(blankWords[blank]).includes(word));
+	return blanks.find((blank) =>
+		Object.values<string>(blankWords[blank]).map(foldText).includes(word),
+	);
 }
 
 /** Fills only `blanks`, in one pass, so that a client called "{date}" keeps her name. */

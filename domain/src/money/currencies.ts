@@ -25,9 +25,17 @@ export function getCurrencyDecimals(currency: string): 0 | 2 | 3 {
 	return THREE_DECIMAL_CODES.has(currency) ? 3 : 2;
 }
 
-/** `word` and its possible English or Spanish singulars. */
+/** Each plural ending with its singular: "pesos", "dólares", "reais", "florins". */
+const PLURAL_ENDINGS: readonly [RegExp, string][] = [
+	[/(.{3})s$/, "$1"],
+	[/(.{3})es$/, "$1"],
+	[/(.[aeo])is$/, "$1l"],
+	[/(.{3})ns$/, "$1m"],
+];
+
+/** `word` and its possible singulars. */
 function listWordForms(word: string): string[] {
-	return [word, word.replace(/(.{3})s$/, "$1"), word.replace(/(.{3})es$/, "$1")];
+	return [word, ...PLURAL_ENDINGS.map(([plural, singular]) => word.replace(plural, singular))];
 }
 
 /** The folded names of `currency` in every language. */

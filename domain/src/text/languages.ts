@@ -1,5 +1,5 @@
 /** The languages of the app and its mail. After adding one, the type errors list what it needs. */
-export const languages = ["en", "es"] as const;
+export const languages = ["en", "es", "pt"] as const;
 
 export type Language = (typeof languages)[number];
 
@@ -7,4 +7,5 @@ export type Language = (typeof languages)[number];
 export const languageNames: Record<Language, string> = {
 	en: "English",
 	es: "Español",
+	pt: "Português",
 };

@@ -16,6 +16,8 @@ test.each([
 	["Mª José Pérez", "Mª José"],
 	["M.ª del Carmen Ruiz", "M.ª del Carmen"],
 	["Pérez, Ma. José", "Ma. José"],
+	["Mª das Graças Silva", "Mª das Graças"],
+	["Senhora Lúcia Alves", "Lúcia"],
 	["Ana R.", "Ana"],
 	["Anne-Marie O’Hara", "Anne-Marie"],
 	["💅 Ana (gym)", "Ana"],
@@ -23,4 +25,12 @@ test.each([
 	["555 0100", "555 0100"],
 ])("%j is greeted as %j", (name, expected) => {
 	expect(getGreetingName(name)).toBe(expected);
+});
+
+test.each([
+	["Dona Maria Silva", "Dona Maria"],
+	["Seu José", "Seu José"],
+	["Maria Silva", "Maria"],
+])("in Portuguese, %j is greeted as %j", (name, expected) => {
+	expect(getGreetingName(name, "pt")).toBe(expected);
 });

@@ -8,6 +8,10 @@ test.each([
 	["dólares canadienses", "es", "CAD"],
 	["indian rupees", "en", "INR"],
 	["dolar canadiense", "es", "CAD"],
+	["reais brasileiros", "pt", "BRL"],
+	["dólares canadenses", "pt", "CAD"],
+	["florins húngaros", "pt", "HUF"],
+	["iene", "pt", "JPY"],
 ])("the query %j in %s finds %s", (query, language, expected) => {
 	expect(searchCurrencies(query, language).map(({ code }) => code)).toEqual([expected]);
 });

@@ -51,6 +51,11 @@ function capitalised(text: string): string {
 	return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Shortens "qui., 7 de jan." to "qui, 7 jan", which fits a title and can end a sentence. */
+function compactPortugueseDate(text: string): string {
+	return text.replace(/\.| de(?= )/g, "");
+}
+
 export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormats {
 	const formatters = new Map<string, Intl.DateTimeFormat>();
 	// Local values are written as if in UTC, so a kept formatter outlives a change of time zone.
@@ -59,7 +64,9 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 		const formatter =
 			formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
 		formatters.set(key, formatter);
-		return formatter.format(utcMs);
+		const text = formatter.format(utcMs);
+		const isAbbreviated = options.month === "short" || options.weekday === "short";
+		return isAbbreviated && locale.startsWith("pt") ? compactPortugueseDate(text) : text;
 	};
 	const writeDay = (day: Day, options: Intl.DateTimeFormatOptions): string => {
 		const isThisYear = day.startsWith(String(getCurrentYear()));

@@ -38,6 +38,8 @@ export function localeFor(
 	const language = chosen === "system" ? preferredLanguage(locales) : chosen;
 	const inRegion = (code: string): string =>
 		phone.regionCode ? `${code}-${phone.regionCode}` : code;
+	// The texts are Brazilian, and other regions abbreviate a Portuguese date as digits only.
+	const tag = language === "pt" ? "pt-BR" : inRegion(language);
 	const phoneTag = inRegion(phone.languageCode ?? language);
 	const uses24Hours =
 		calendar.uses24hourClock ??
@@ -49,13 +51,13 @@ export function localeFor(
 
 	return {
 		language,
-		tag: inRegion(language),
+		tag,
 		uses24Hours,
 		// The library counts from Sunday as 1.
 		weekStartsOn: calendar.firstWeekday ? ((calendar.firstWeekday - 1) as Weekday) : 1,
 		t: translatorFor(language, currency),
 		format: {
-			...dateFormatsFor(inRegion(language), uses24Hours),
+			...dateFormatsFor(tag, uses24Hours),
 			...numberFormatsFor(phoneTag, separators, currency),
 		},
 	};

@@ -2,8 +2,9 @@ import type { Language } from "@halfmoon/domain/text/languages";
 import { I18n } from "i18n-js";
 import { en, type Dictionary } from "./en";
 import { es } from "./es";
+import { pt } from "./pt";
 
-export const dictionaries: Record<Language, Dictionary> = { en, es };
+export const dictionaries: Record<Language, Dictionary> = { en, es, pt };
 
 type Phrase = string | { one: string; other: string };
 type KeysOf<Tree> = {

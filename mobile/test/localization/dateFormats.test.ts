@@ -76,3 +76,14 @@ test.each([
 ])("the birthday %s is %s", (birthday, expected) => {
 	expect(english.birthday(birthday)).toBe(expected);
 });
+
+test.each([
+	["day", ["2027-01-07"], "qui, 7 jan"],
+	["date", ["2026-12-31"], "31 dez 2026"],
+	["dateRange", ["2027-01-04", "2027-01-10"], "4 – 10 jan"],
+	["fullDay", ["2027-01-07"], "quinta-feira, 7 de janeiro"],
+	["month", ["2027-03"], "Março de 2027"],
+	["weekday", [6, "short"], "Sáb"],
+])("in Portuguese, %s of %j is %j", (formatName, values, expected) => {
+	expect(dateFormatsFor("pt-BR", true)[formatName](...values)).toBe(expected);
+});

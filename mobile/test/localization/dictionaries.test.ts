@@ -1,9 +1,11 @@
 import { blanksByKind, fillTemplate, listUnknownBlanks } from "@halfmoon/domain/messages/templates";
 import { messageKinds } from "@halfmoon/domain/records/owner";
 import { problemKeys } from "@halfmoon/domain/records/problems";
+import { languages } from "@halfmoon/domain/text/languages";
 import { en } from "../../src/localization/en";
-import { es } from "../../src/localization/es";
-import { translatorFor } from "../../src/localization/translator";
+import { dictionaries, translatorFor } from "../../src/localization/translator";
+
+const translatedLanguages = languages.filter((language) => language !== "en");
 
 function flattenTexts(node, path = []) {
 	return typeof node === "string"
@@ -17,12 +19,12 @@ const indexPlaceholders = (dictionary) =>
 		flattenTexts(dictionary).map(([key, text]) => [key, listMatches(text, /%\{\w+\}/g)]),
 	);
 
-test("English and Spanish have the same texts with the same placeholders", () => {
-	expect(indexPlaceholders(es)).toEqual(indexPlaceholders(en));
+test.each(translatedLanguages)("%s has the keys and placeholders of English", (language) => {
+	expect(indexPlaceholders(dictionaries[language])).toEqual(indexPlaceholders(en));
 });
 
 test("no text is empty", () => {
-	expect(flattenTexts({ en, es }).filter(([, text]) => !text.trim())).toEqual([]);
+	expect(flattenTexts(dictionaries).filter(([, text]) => !text.trim())).toEqual([]);
 });
 
 test("every validation problem has a text", () => {
@@ -30,16 +32,16 @@ test("every validation problem has a text", () => {
 });
 
 test.each(messageKinds)(
-	"the default %s message has the same known blanks in both languages",
+	"the default %s message has the same known blanks in every language",
 	(kind) => {
 		const blanks = blanksByKind[kind];
 		const markers = Object.fromEntries(blanks.map((blank) => [blank, `<${blank}>`]));
 		const listBlanks = ({ messages }) =>
 			listMatches(fillTemplate(messages.defaults[kind], blanks, markers), /<\w+>/g);
-		expect(listBlanks(es)).toEqual(listBlanks(en));
-		expect(
-			listUnknownBlanks(en.messages.defaults[kind] + es.messages.defaults[kind], blanks),
-		).toEqual([]);
+		for (const dictionary of Object.values(dictionaries)) {
+			expect(listBlanks(dictionary)).toEqual(listBlanks(en));
+			expect(listUnknownBlanks(dictionary.messages.defaults[kind], blanks)).toEqual([]);
+		}
 	},
 );
 
@@ -48,10 +50,20 @@ test.each([
 	["en", 1, "1 visit"],
 	["es", 1, "1 visita"],
 	["es", 2, "2 visitas"],
+	["pt", 0, "0 visitas"],
+	["pt", 1, "1 visita"],
+	["pt", 2, "2 visitas"],
 ])("%s pluralises %i as %j", (language, count, expected) => {
 	expect(translatorFor(language)("reports.visits", { count })).toBe(expected);
 });
 
 test.each(["$& $1 $$", "%{count}", "<b>Ana</b>"])("the value %j is inserted as text", (name) => {
 	expect(translatorFor("en")("messages.to", { name })).toBe(`Message ${name}`);
+});
+
+test.each(languages)("in %s, a transfer is named Pix only in reais", (language) => {
+	for (const key of ["finance.methods.transfer", "checkout.footer.by.transfer"]) {
+		expect(translatorFor(language, "BRL")(key)).toMatch(/Pix$/);
+		expect(translatorFor(language, "EUR")(key)).toMatch(/transfer/i);
+	}
 });

@@ -12,6 +12,7 @@ test.each([
 	[["es-MX"], "es"],
 	[["es"], "es"],
 	[["ca-ES", "es-ES", "en-GB"], "es"],
+	[["pt-BR"], "pt"],
 	[["de-DE"], "en"],
 ])("a phone set to %j gets the language %s", (tags, expected) => {
 	expect(createLocale(tags).language).toBe(expected);
@@ -38,4 +39,8 @@ test.each([
 	["es-ES", null, true],
 ])("in %s with uses24hourClock %j, the 24-hour clock is %s", (tag, uses24hourClock, expected) => {
 	expect(createLocale([tag], { uses24hourClock }).uses24Hours).toBe(expected);
+});
+
+test("a phone in Portugal gets the Brazilian date format, like the texts", () => {
+	expect(createLocale(["pt-PT"]).format.dateWithYear("2027-01-07")).toBe("7 jan 2027");
 });

@@ -1,3 +1,4 @@
+import { languages } from "@halfmoon/domain/text/languages";
 import { sheetTypes } from "@halfmoon/domain/export/sheetTypes";
 import { collections } from "@halfmoon/domain/records/collections";
 import Papa from "papaparse";
@@ -15,7 +16,6 @@ import {
 	buildTimeOff,
 	builders,
 } from "../../../domain/test/builders";
-import { languages } from "../../src/localization/translator";
 import { exportSheet } from "./helpers";
 
 const exportRows = (records, kind, language) =>

@@ -6,6 +6,7 @@ import { localeFor } from "../../src/localization/locale";
 const regionSettings = {
 	en: { regionCode: "US", digitGroupingSeparator: ",", decimalSeparator: "." },
 	es: { regionCode: "ES", digitGroupingSeparator: ".", decimalSeparator: "," },
+	pt: { regionCode: "BR", digitGroupingSeparator: ".", decimalSeparator: "," },
 };
 
 export function exportSheet(book, kind, languageCode = "en") {

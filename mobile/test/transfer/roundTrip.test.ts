@@ -1,8 +1,8 @@
+import { languages } from "@halfmoon/domain/text/languages";
 import { validateRecord } from "@halfmoon/domain/records/validate";
 import fc from "fast-check";
 import { buildBook, buildClient } from "../../../domain/test/builders";
 import { importFile } from "../../../domain/test/import/helpers";
-import { languages } from "../../src/localization/translator";
 import { exportSheet } from "./helpers";
 
 const syntaxArbitrary = fc.constantFrom(

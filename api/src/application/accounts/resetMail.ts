@@ -13,6 +13,11 @@ const wording: Record<Language, { subject: string; opening: string; closing: str
 		opening: "Escribe este código en Halfmoon para elegir una contraseña nueva:",
 		closing: `Sirve una sola vez, durante ${RESET_CODE_MINUTES} minutos. Si no lo pediste, ignora este mensaje: tu contraseña no ha cambiado.`,
 	},
+	pt: {
+		subject: "Seu código do Halfmoon",
+		opening: "Digite este código no Halfmoon para escolher uma nova senha:",
+		closing: `Ele vale uma única vez, por ${RESET_CODE_MINUTES} minutos. Se você não pediu o código, ignore esta mensagem: sua senha não mudou.`,
+	},
 };
 
 export function resetMail(to: string, code: string, language: Language = "en"): Mail {

@@ -1,0 +1,101 @@
+import type { Dictionary } from "../en";
+
+export const checkout: Dictionary["checkout"] = {
+	open: "Fechar a conta",
+	bill: "Comanda",
+	toPay: "A pagar",
+	newPrice: "Novo preço",
+	editVisit: "Editar atendimento",
+	alsoOwes: "Também deve %{amount}",
+	collectDebt: "Receber agora",
+	oldDebt: "Dívida anterior",
+	debtToCollect: "Valor a receber",
+	creditAvailable: "%{amount} de crédito",
+	useCredit: "Usar crédito",
+	creditUsed: "Crédito usado",
+	creditToUse: "Crédito a usar",
+	split: "Dividir",
+	remainder: "O restante, %{amount}",
+	noRemainder: "Isso cobre a conta toda.",
+	together: "Pagar junto",
+	joined: {
+		one: "Mais 1 atendimento concluído nesta comanda",
+		other: "Mais %{count} atendimentos concluídos nesta comanda",
+	},
+	tipFor: "Gorjeta · %{name}",
+	noTip: "Sem",
+	otherTip: "Outra",
+	otherTipLabel: "Outra gorjeta",
+	tipAmount: "Valor da gorjeta",
+	tipByOtherMethod: "Gorjeta paga de outra forma",
+	footer: {
+		toPay: "a pagar",
+		leftToPay: "falta pagar",
+		price: "preço",
+		fee: "retido como taxa",
+		later: "para pagar depois",
+		restLater: "%{amount} depois",
+		split: "dividido",
+		withTip: "com gorjeta",
+		by: {
+			cash: "em dinheiro",
+			card: "no cartão",
+			transfer: "por transferência",
+			pix: "no Pix",
+			other: "de outra forma",
+		},
+	},
+	receipt: {
+		share: "Enviar recibo",
+		title: "Recibo",
+		taxNumber: "CPF/CNPJ: %{number}",
+		paid: "Pago",
+		onAccount: "Lançado na sua conta",
+		thanks: "Agradecemos a preferência!",
+	},
+	business: {
+		title: "Nos seus recibos",
+		address: "Endereço (opcional)",
+		taxNumber: "CPF ou CNPJ (opcional)",
+	},
+	deposit: {
+		add: "Acrescentar",
+		paidBack: "Sinal de %{amount} devolvido",
+		keptAsFee: "Retido como taxa",
+		partKeptAsFee: "Taxa retida: %{amount}",
+		feeAmount: "Valor a reter",
+		restIsCredit:
+			"O restante, %{amount}, fica como crédito, que você pode devolver pela conta da pessoa.",
+		restIsCharged: "O que passa do sinal, %{amount}, é lançado na conta da pessoa.",
+		leftAsCredit: "Ficou como crédito",
+		question: {
+			one: "O que fazer com o sinal de %{amount}?",
+			other: "O que fazer com os sinais, que somam %{amount}?",
+		},
+		questionHint:
+			"A taxa conta como ganho seu. Para reter só uma parte, altere depois em Sinal. O crédito pode pagar outro atendimento.",
+		outcomes: { fee: "Reter como taxa", credit: "Deixar como crédito", payback: "Devolver" },
+	},
+	paymentQuestion:
+		"Deixe o valor de %{amount} como crédito de cliente, ou remova se nunca foi pago. Os produtos saem da comanda.",
+	accountPaymentQuestion:
+		"O que o atendimento tirou da conta da pessoa volta para ela. Os produtos saem da comanda.",
+	tipQuestion:
+		"A gorjeta de %{amount} continua nas gorjetas daquele dia, a não ser que tenha sido engano.",
+	reopen: {
+		title: "Reabrir este atendimento pago?",
+		credit: "Deixar como crédito",
+		mistake: "Foi lançado por engano",
+	},
+	delete: {
+		title: "Excluir este atendimento pago?",
+		credit: "Excluir e deixar como crédito",
+		mistake: "Excluir, foi engano",
+	},
+	clientChange: {
+		title: "Quem pagou %{amount}?",
+		hint: "Está registrado como pago por %{name}.",
+		move: "Passar para a nova pessoa",
+		credit: "Deixar como crédito para %{name}",
+	},
+};

@@ -1,0 +1,50 @@
+import type { Dictionary } from "../en";
+
+export const common: Dictionary["common"] = {
+	save: "Salvar",
+	cancel: "Cancelar",
+	ok: "OK",
+	done: "Pronto",
+	back: "Voltar",
+	edit: "Editar",
+	delete: "Excluir",
+	undo: "Desfazer",
+	clear: "Limpar",
+	name: "Nome",
+	notes: "Observações",
+	date: "Data",
+	none: "Nenhum",
+	loading: "Carregando",
+	reveal: "Mostrar o que digitei",
+	conceal: "Ocultar o que digitei",
+	deleteNamed: "Excluir %{name}?",
+	minutes: "%{count} min",
+	discardTitle: "Descartar as alterações?",
+	discard: "Descartar",
+	keepEditing: "Continuar editando",
+	notSaved: "Não foi salvo",
+	diskFull:
+		"O celular não conseguiu guardar a alteração. Libere espaço e tente de novo: o que você digitou continua aqui.",
+	notShared: "Não foi possível compartilhar",
+	notSharedHint: "Veja se o celular tem espaço livre e tente de novo.",
+	troubleTitle: "Algo deu errado",
+	troubleHint: "Tudo o que você salvou continua neste celular.",
+	reopen: "Reabrir o Halfmoon",
+	emptyPane: {
+		Clients: {
+			title: "Escolha alguém da lista",
+			hint: "Os atendimentos, as observações e o saldo aparecem aqui.",
+		},
+		Business: {
+			title: "Escolha um item da lista",
+			hint: "Os detalhes aparecem aqui, prontos para editar.",
+		},
+	},
+	tabs: {
+		Agenda: "Agenda",
+		Clients: "Clientes",
+		Finance: "Finanças",
+		Business: "Negócio",
+		Settings: "Ajustes",
+	},
+};
