@@ -63,9 +63,13 @@ const buildPair = (dayOffset, buildFields = () => ({})) => [
 	buildAppointmentFor(bea, dayOffset, "12:00", buildFields()),
 ];
 
-const buildFollowUpFlow = (buttonName, records) => ({
+const buildFollowUpFlow = (listTitle, buttonName, records) => ({
 	records,
-	steps: [tap(/^Follow-ups/, "Follow-ups"), tap(buttonName, byButton(buttonName))],
+	steps: [
+		tap(/^Follow-ups/, "Follow-ups"),
+		tap(/^2 /, listTitle),
+		tap(buttonName, byButton(buttonName)),
+	],
 });
 
 const buildCloseOutFlow = (buttonName, ...laterSteps) => ({
@@ -141,20 +145,24 @@ const flows = {
 	),
 	"Close-out: Mark completed": buildCloseOutFlow("Mark completed", tapChoice(getRadio, "Cash")),
 	"Close-out: No-show": buildCloseOutFlow("No-show", tap("Undo", byGroup("Ana Test"))),
-	"Follow-ups: Mark completed": buildFollowUpFlow("Mark completed", {
+	"Follow-ups: Mark completed": buildFollowUpFlow("Past visits still open", "Mark completed", {
 		appointments: buildPair(-1),
 	}),
-	"Follow-ups: No-show": buildFollowUpFlow("No-show", { appointments: buildPair(-1) }),
-	"Follow-ups: Mark as sent": buildFollowUpFlow("Mark as sent", { appointments: buildPair(1) }),
-	"Follow-ups: Done on a birthday": buildFollowUpFlow("Done", {
+	"Follow-ups: No-show": buildFollowUpFlow("Past visits still open", "No-show", {
+		appointments: buildPair(-1),
+	}),
+	"Follow-ups: Mark as sent": buildFollowUpFlow("Reminders", "Mark as sent", {
+		appointments: buildPair(1),
+	}),
+	"Follow-ups: Done on a birthday": buildFollowUpFlow("Birthdays this week", "Done", {
 		clients: [ana, bea].map((client) => ({ ...client, birthday: `--${getDay(1).slice(5)}` })),
 	}),
-	"Follow-ups: Snooze": buildFollowUpFlow("Snooze", {
+	"Follow-ups: Snooze": buildFollowUpFlow("Overdue clients", "Snooze", {
 		appointments: [-58, -44, -30].flatMap((dayOffset) =>
 			buildPair(dayOffset, () => ({ status: "completed" })),
 		),
 	}),
-	"Follow-ups: Let it end": buildFollowUpFlow("Let it end", {
+	"Follow-ups: Let it end": buildFollowUpFlow("Standing appointments running out", "Let it end", {
 		appointments: buildPair(7, () => ({ seriesId: randomUUID(), seriesEveryWeeks: 3 })),
 	}),
 	"the agenda": {
@@ -402,7 +410,11 @@ const flows = {
 			tap(/^Euro/, byDialog("Change to EUR?")),
 			tap("Change currency", "Luna"),
 			tap("Message templates", "Message templates"),
-			tap("Save", "Luna"),
+			tap("Reminder", "Reminder"),
+			tap("Save", "Message templates"),
+			tap("Back", "Luna"),
+			tap(/^Salon's time zone/, "Salon's time zone"),
+			tap(/^New York/, "Luna"),
 			tap(/^Export/, "CSV files"),
 		],
 	},
