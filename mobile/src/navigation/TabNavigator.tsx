@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useNavigationState } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { ReviewBanner } from "../components/sync/ReviewBanner";
+import { layout } from "../components/ui/layout";
 import { IsAlwaysVisibleContext } from "../context/PaneContext";
 import { AgendaScreen } from "../screens/AgendaScreen";
 import { BusinessScreen } from "../screens/BusinessScreen";
@@ -17,7 +19,11 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 function TabScene({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
 	const isSplit = useIsSplitLayout();
 	const isSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
-	return <IsAlwaysVisibleContext value={isSplit && isSelected}>{children}</IsAlwaysVisibleContext>;
+	return (
+		<View testID="tabScene" style={layout.fill}>
+			<IsAlwaysVisibleContext value={isSplit && isSelected}>{children}</IsAlwaysVisibleContext>
+		</View>
+	);
 }
 
 export function TabNavigator(): ReactNode {
