@@ -21,7 +21,7 @@ export function withStatus(
 	if (status !== "completed") return { ...appointment, status, feeCents, supplyUse: null };
 	const used = listSuppliesUsed(book, appointment);
 	const completedAt =
-		appointment.status === "completed"
+		appointment.status === "completed" && appointment.completedAt
 			? appointment.completedAt
 			: getSupplyUseTime(book, appointment, now);
 	return { ...appointment, status, completedAt, supplyUse: used.length > 0 ? used : null };

@@ -298,3 +298,10 @@ test.each([
 ])("quantity %d with threshold %j is low: %s", (stock, lowStockThreshold, expected) => {
 	expect(isLow(buildSupply({ lowStockThreshold }), stock)).toBe(expected);
 });
+
+test("adding a service to a completed visit without `completedAt` takes its supplies", () => {
+	const originalRecord = { ...first, status: "completed" };
+	const fields = { services: [...first.services, buildLine(art)] };
+	const book = putRecord(initial, "appointments", originalRecord);
+	expect(getStock(saveBooking(book, { originalRecord, fields }, AFTERNOON))).toBe(7.5);
+});
