@@ -2,9 +2,9 @@ import { ensureString } from "ensure-string";
 import type { Day } from "../calendar/days";
 import { ImportFileError } from "../csv/fileError";
 import type { IncrementalTask } from "../csv/incrementalTask";
-import { assertFileSize, readSheet } from "../csv/readSheet";
+import { assertFileSize } from "../csv/readSheet";
 import { parseComponents } from "../ical/components";
-import { HEADER_SEARCH_ROWS } from "../import/headerRow";
+import { readTable } from "../import/readTable";
 import type { MoneyStyle } from "../money/typedNumbers";
 import { buildAppointmentTable } from "./appointmentTable";
 import { listCalendarEvents, type CalendarSource } from "./calendarEvents";
@@ -13,20 +13,12 @@ import { listSheetEvents, type SheetSource } from "./sheetEvents";
 
 export type AppointmentSource = CalendarSource | SheetSource;
 
-const MAX_DATA_ROWS = 20_000;
 const SIGNATURE_BYTES = 256;
 
 function* readCalendarSource(bytes: Uint8Array): IncrementalTask<CalendarSource> {
 	const components = yield* parseComponents(ensureString(bytes).trimStart());
 	if (!components.some(({ name }) => name === "vevent")) throw new ImportFileError("noEvents");
 	return { components, zoneAnswers: new Map() };
-}
-
-function* readSheetSource(bytes: Uint8Array): IncrementalTask<SheetSource> {
-	const table = buildAppointmentTable(yield* readSheet(bytes, HEADER_SEARCH_ROWS + MAX_DATA_ROWS));
-	if (table.dataRows.length > MAX_DATA_ROWS) throw new ImportFileError("tooManyRows");
-	if (table.dataRows.length === 0) throw new ImportFileError("noEvents");
-	return { table, dateOrder: null };
 }
 
 /** Parses an .ics, CSV or .xlsx file. Throws `ImportFileError`. */
@@ -37,7 +29,7 @@ export function* readAppointmentFile(bytes: Uint8Array): IncrementalTask<Appoint
 	// A ZIP archive starts with the name of its first entry.
 	if (/^PK[^]*\.ics/.test(signature)) throw new ImportFileError("zippedCalendar");
 	try {
-		return yield* readSheetSource(bytes);
+		return { table: yield* readTable(bytes, buildAppointmentTable, "noEvents"), dateOrder: null };
 	} catch (cause) {
 		const isOtherFormat =
 			cause instanceof ImportFileError && ["vCard", "unsupportedFormat"].includes(cause.code);

@@ -11,7 +11,7 @@ import { limits } from "../records/limits";
 import type { Service } from "../records/service";
 import { validateRecord } from "../records/validate";
 import { cleanText } from "../text/clean";
-import { EventError, type ImportEvent } from "./events";
+import { EventError, type ImportEvent, type ServiceLine } from "./events";
 import type { NameMatch } from "./nameMatches";
 import { requireValid, type NewRecords } from "./newRecords";
 
@@ -24,8 +24,8 @@ export interface ServiceChoice {
 	match: NameMatch;
 	/** Undefined if the service is to be added. */
 	service: Service | undefined;
-	/** This line's own price in the file. */
-	priceCents: number | undefined;
+	/** Set if the file gives each service its own price or length. */
+	fileLine: ServiceLine | undefined;
 }
 
 interface BookingDetails {
@@ -73,18 +73,25 @@ export function buildLines(
 		({ match, service }) => service ?? newRecords.findCreated("services", match) ?? [],
 	);
 	const newCount = choices.length - knownServices.length;
-	const lines = choices.map(({ match, service, priceCents }) => {
+	const sharedMin = event.durationMin
+		? clampMinutes(Math.round((event.durationMin - minutesOfLines(knownServices)) / newCount))
+		: DEFAULT_SERVICE_MIN;
+	const lines = choices.map(({ match, service, fileLine }) => {
+		const priceCents = fileLine?.priceCents;
+		const durationMin = fileLine?.durationMin;
 		const record =
 			service ??
 			newRecords.getOrCreate("services", match, {
-				durationMin: event.durationMin
-					? clampMinutes(Math.round((event.durationMin - minutesOfLines(knownServices)) / newCount))
-					: DEFAULT_SERVICE_MIN,
+				durationMin: durationMin ?? sharedMin,
 				priceCents:
 					priceCents ??
 					(newCount === 1 ? Math.max(0, (event.priceCents ?? 0) - priceOfLines(knownServices)) : 0),
 			});
-		return { ...snapshotOf(record, record.id), priceCents: priceCents ?? record.priceCents };
+		return {
+			...snapshotOf(record, record.id),
+			priceCents: priceCents ?? record.priceCents,
+			durationMin: durationMin ?? record.durationMin,
+		};
 	});
 	return event.durationMin === null ? lines : fitLines(lines, event.durationMin);
 }

@@ -16,6 +16,7 @@ import {
 } from "../ical/recurrence";
 import { resolveZones } from "../ical/zones";
 import { limits } from "../records/limits";
+import { findTitleStatus } from "./cellValues";
 import {
 	EventError,
 	makeKeysUnique,
@@ -95,7 +96,7 @@ function buildEvent(
 		notes: ["description", "location"]
 			.map((name) => getPropertyText(component, name))
 			.filter(Boolean),
-		status: isCancelled(component) ? "cancelled" : null,
+		status: isCancelled(component) ? "cancelled" : findTitleStatus(title),
 	};
 }
 

@@ -22,6 +22,10 @@ const STATUS_PATTERNS: readonly [Status | null, RegExp][] = [
 	],
 ];
 
+/** A calendar has no field for the outcome, so people write it in the title. */
+export const TITLE_STATUS =
+	/\b(?:cancell?ed|(?:cancel|anul|desmarc)ad[ao]|no[ -]?show|no vino|n[aã]o veio|faltou)\b/i;
+
 const METHOD_PATTERNS: readonly [PaymentMethod, RegExp][] = [
 	["cash", /^(cash|efectivo|dinheiro)$/],
 	["card", /^((credit |debit )?card|(tarjeta|cartao)( de (credito|debito))?|credito|debito)$/],
@@ -34,6 +38,10 @@ export function parseStatus(cell: string): Status | null | undefined {
 	if (!cell) return null;
 	const words = normalizeHeader(cell);
 	return STATUS_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0];
+}
+
+export function findTitleStatus(title: string): Status | null {
+	return parseStatus(TITLE_STATUS.exec(title)?.[0] ?? "") ?? null;
 }
 
 export function parsePaymentMethod(cell: string): PaymentMethod | null {

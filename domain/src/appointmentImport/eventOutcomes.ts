@@ -3,9 +3,13 @@ import { holdsSlot, isUpcoming, startingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import type { Change } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
+import { groupBy } from "../book/groupBy";
+import { memoizeByReference } from "../book/memoize";
 import { minutesIn, shiftInstant, type Instant } from "../calendar/interval";
 import { getCalendar } from "../calendar/memberCalendar";
+import { isSamePhone } from "../clients/duplicates";
 import { statuses, type Appointment } from "../records/appointment";
+import type { Client } from "../records/client";
 import type { TeamMember } from "../records/teamMember";
 import type { TimeOff } from "../records/timeOff";
 import { getMember, hasTeam, listActiveMembers } from "../team/members";
@@ -92,17 +96,27 @@ export function classifyEvent(
 	return { type: "booking", matches: listDefined(client, ...services, member, status) };
 }
 
+/** An import never edits a client, so a number that she lacks goes to the appointment's notes. */
+function addPhoneNote(event: ImportEvent, client: Client | undefined): ImportEvent {
+	const { phone, notes } = event;
+	const isKnown = !phone || (client?.phone && isSamePhone(phone, client.phone));
+	return isKnown ? event : { ...event, notes: [...notes, phone] };
+}
+
 /**
- * The returned function decides what becomes of an event, and throws `EventError`. It remembers the
- * times that it has given out, so it must be called in order of start.
+ * The returned function decides what becomes of one of `events`, and throws `EventError`. It remembers
+ * the times that it has given out, so it must be called in order of start.
  */
 export function createEventResolver(
 	book: Book,
 	context: ImportContext,
+	events: readonly ImportEvent[],
 	answers: ImportAnswers,
 	newRecords: NewRecords,
 ): (event: ImportEvent, id: string, names: EventNames) => EventOutcome {
 	const latestByMember = new Map<string, Booking>();
+	const eventsByStart = groupBy(events, ({ start }) => start);
+	const getEventIds = memoizeByReference((group: ImportEvent[]) => new Set(group.map(getEventId)));
 
 	function getExistingId(match: NameMatch | undefined): string | undefined {
 		const answer = match && getNameAnswer(answers, match);
@@ -115,12 +129,15 @@ export function createEventResolver(
 		return id ? getMember(book, id) : newRecords.getOrCreate("teamMembers", match);
 	}
 
-	/** True if the client has an appointment at this start, however it came into the book. */
+	/** True if the client has an appointment at this start that no other event accounts for. */
 	function isAlreadyBooked({ start }: ImportEvent, clientId: string | undefined): boolean {
-		return startingIn(book.appointments, { start, end: shiftInstant(start, 1) }).some(
-			(other) =>
-				other.clientId === clientId || (clientId === NIL_UUID && !book.clients.get(other.clientId)),
-		);
+		return startingIn(book.appointments, { start, end: shiftInstant(start, 1) })
+			.filter(
+				(other) =>
+					other.clientId === clientId ||
+					(clientId === NIL_UUID && !book.clients.get(other.clientId)),
+			)
+			.some(({ id }) => !getEventIds(eventsByStart.get(start) ?? []).has(id));
 	}
 
 	function findBlocking({ appointment, member }: Booking): Booking | undefined {
@@ -154,11 +171,11 @@ export function createEventResolver(
 			.map((match, index) => ({
 				match,
 				service: book.services.get(getExistingId(match) ?? ""),
-				priceCents: event.servicePrices?.[index]?.amountCents,
+				fileLine: event.serviceLines?.[index],
 			}))
 			.filter(({ match }) => getNameAnswer(answers, match)?.type !== "leftOut");
 		const member = resolveMember(names.member);
-		const appointment = buildAppointment(context, event, {
+		const appointment = buildAppointment(context, addPhoneNote(event, client), {
 			id,
 			clientId: client?.id ?? NIL_UUID,
 			memberId: member.id,

@@ -13,6 +13,8 @@ export interface ImportEvent {
 	start: Instant;
 	/** Null if the file gives no length. */
 	durationMin: number | null;
+	/** The length comes from an end time, which every row of one booking may repeat. */
+	hasEndTime?: boolean;
 	isAllDay: boolean;
 	/** Free text, such as "Ana R - gel". */
 	title: string;
@@ -26,7 +28,7 @@ export interface ImportEvent {
 	phone?: string;
 	serviceText?: string;
 	/** Takes the place of `serviceText`. */
-	servicePrices?: readonly NamedAmount[];
+	serviceLines?: readonly ServiceLine[];
 	memberName?: string;
 	priceCents?: number;
 	depositCents?: number;
@@ -36,9 +38,10 @@ export interface ImportEvent {
 	payment?: Pick<Appointment, "paymentMethod" | "paymentParts" | "tipCents" | "tipMethod">;
 }
 
-export interface NamedAmount {
+export interface ServiceLine {
 	name: string;
-	amountCents: number;
+	priceCents?: number;
+	durationMin?: number | null;
 }
 
 export type EventErrorCode =
@@ -54,6 +57,7 @@ export type EventErrorCode =
 	| "zoneUnknown"
 	| "ruleUnsupported"
 	| "lineInvalid"
+	| "rowRepeated"
 	| "clientMissing"
 	| "nameTooLong"
 	| "notesTooLong"
@@ -89,7 +93,7 @@ export interface EventList {
 	unknownZoneIds: readonly string[];
 }
 
-/** Numbers the keys that repeat, as those of a booking with one row for each service do. */
+/** Numbers the keys that repeat, as those of one booking with two team members do. */
 export function makeKeysUnique(events: readonly ImportEvent[]): ImportEvent[] {
 	const countsByKey = new Map<string, number>();
 	return events.map((event) => {

@@ -16,12 +16,12 @@ export function getWordsKey(text: string): string {
 	return listWords(text).sort().join(" ");
 }
 
-/** "Ana", "Ana R" and "Ana Ruiz" abbreviate "Ana Ruiz Paz", but "Ana Martín" is not "Ana Martínez". */
+/** "Ana", "Ana R" and "A. Ruiz" abbreviate "Ana Ruiz Paz", but "Ana Martín" is not "Ana Martínez". */
 export const abbreviatesPerson: AbbreviationTest = (
 	[first, ...others],
 	[firstName, ...otherNames],
 ) =>
-	first === firstName &&
+	(first === firstName || (others.length > 0 && first === firstName?.[0])) &&
 	others.every((word) => otherNames.some((name) => word === name || word === name[0]));
 
 /** "gel" and "gel mani" abbreviate "Gel manicure". */
@@ -58,17 +58,19 @@ export class NameIndex<Item> {
 		const exactMatches = this.findExact(text);
 		if (exactMatches.length > 0) return exactMatches;
 		const words = listWords(text);
-		return this.listEntries(words[0])
+		return this.listEntries(words.find((word) => word.length > 1) ?? words[0])
 			.filter((entry) => this.isAbbreviation(words, entry.words))
 			.map(({ item }) => item);
 	}
 
-	/** The items that have the first word of `text` in their name. */
+	/** The items with a word that starts like the first or last of `text`: "Jen" finds Jennifer. */
 	findSimilar(text: string): readonly Item[] {
-		const [firstWord = ""] = listWords(text);
-		return this.listEntries(firstWord)
-			.filter(({ words }) => words.includes(firstWord))
-			.map(({ item }) => item);
+		const [firstWord = "", ...otherWords] = listWords(text);
+		return [firstWord, ...otherWords.slice(-1)].flatMap((word) =>
+			this.listEntries(word)
+				.filter(({ words }) => words.some((name) => name.startsWith(word)))
+				.map(({ item }) => item),
+		);
 	}
 
 	private listEntries(word: string = ""): readonly Entry<Item>[] {

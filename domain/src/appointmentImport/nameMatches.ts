@@ -150,7 +150,7 @@ export function createNameMatcher(
 	}
 
 	return (event) => {
-		const { title, serviceText, servicePrices, unknownStatus } = event;
+		const { title, serviceText, serviceLines, unknownStatus } = event;
 		const matchMember = (name: string | undefined): NameMatch | undefined =>
 			name ? matchName("member", name, findMember) : undefined;
 		if (event.isAllDay) {
@@ -167,7 +167,7 @@ export function createNameMatcher(
 		const phone = event.phone ?? titleNames?.phone;
 
 		const columnServices =
-			servicePrices?.map(({ name }) => name) ?? splitServiceNames(serviceText ?? "", names);
+			serviceLines?.map(({ name }) => name) ?? splitServiceNames(serviceText ?? "", names);
 		const isFromTitle = columnServices.length === 0;
 		const serviceNames = isFromTitle
 			? (titleNames?.serviceNames ?? splitServiceNames(title, names))

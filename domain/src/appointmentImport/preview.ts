@@ -66,7 +66,7 @@ export function* previewAppointments(
 		events,
 	);
 	const newRecords = new NewRecords(book, context.now);
-	const resolveEvent = createEventResolver(book, context, answers, newRecords);
+	const resolveEvent = createEventResolver(book, context, events, answers, newRecords);
 	const importedIds = new Set(
 		book.importBatches.all().flatMap(({ entries }) => entries.map(({ id }) => id)),
 	);

@@ -4,13 +4,18 @@ import { parseMoney, parsePercent, type MoneyStyle } from "../money/typedNumbers
 import type { Status } from "../records/appointment";
 import { parseBoolean, parsePaymentMethod } from "./cellValues";
 import { isSalesHeader, type AppointmentRole } from "./columnRoles";
-import { EventError, type ImportEvent, type NamedAmount } from "./events";
+import { EventError, type ImportEvent } from "./events";
 import type { RowCells } from "./rowCells";
 
-type RowMoney = Pick<ImportEvent, "priceCents" | "depositCents" | "servicePrices" | "payment"> & {
+type RowMoney = Pick<ImportEvent, "priceCents" | "depositCents" | "serviceLines" | "payment"> & {
 	/** The values that have no field to go to, each with its header. */
 	notes: string[];
 };
+
+interface NamedAmount {
+	name: string;
+	amountCents: number;
+}
 
 const MAX_AMOUNT_LENGTH = 40;
 const BASIS_POINTS_IN_WHOLE = 10_000;
@@ -83,7 +88,9 @@ export function readRowMoney(row: RowCells, status: Status | null, style: MoneyS
 	const priceCents = readPrice(row, status, style);
 	const isPaid = parseBoolean(getCell("deposit"));
 	const prepaidCents = isPaid ? priceCents : undefined;
-	const servicePrices = parseNamedAmounts(getCell("servicePrices"), style);
+	const serviceLines = parseNamedAmounts(getCell("servicePrices"), style).map(
+		({ name, amountCents }) => ({ name, priceCents: amountCents }),
+	);
 
 	const unusedRoles: AppointmentRole[] = [];
 	if (priceCents === undefined) unusedRoles.push("discount");
@@ -93,7 +100,7 @@ export function readRowMoney(row: RowCells, status: Status | null, style: MoneyS
 		priceCents,
 		depositCents:
 			(isPaid === undefined ? parseAmount(getCell("deposit"), style) : prepaidCents) || undefined,
-		servicePrices: servicePrices.length > 0 ? servicePrices : undefined,
+		serviceLines: serviceLines.length > 0 ? serviceLines : undefined,
 		payment: readPayment(row, style),
 		notes: unusedRoles
 			.filter(getCell)

@@ -7,7 +7,7 @@ import { buildInstant, parseDateTimeCell, type DateTimeCell } from "./dateTimeCe
 import { EventError, type ImportEvent } from "./events";
 import type { RowCells } from "./rowCells";
 
-type RowTimes = Pick<ImportEvent, "start" | "durationMin" | "isAllDay" | "bookedOn">;
+type RowTimes = Pick<ImportEvent, "start" | "durationMin" | "hasEndTime" | "isAllDay" | "bookedOn">;
 type CellDate = NonNullable<DateTimeCell["date"]>;
 
 const DATE_ROLES = ["date", "startTime", "endDate", "endTime", "bookedOn"] as const;
@@ -82,5 +82,6 @@ export function readRowTimes({ getCell }: RowCells, dateOrder: DateOrder | null)
 		endMinutes,
 		endCell.offsetMin ?? endDateCell.offsetMin ?? offsetMin,
 	);
-	return { start, durationMin: minutesIn({ start, end }) || null, isAllDay: false, bookedOn };
+	const durationMin = minutesIn({ start, end }) || null;
+	return { start, durationMin, hasEndTime: true, isAllDay: false, bookedOn };
 }

@@ -13,7 +13,8 @@ import { parsePhones } from "../import/phones";
 import type { MoneyStyle } from "../money/typedNumbers";
 import { repeatWeeksSchema } from "../records/appointment";
 import { isClientColumn, type AppointmentTable } from "./appointmentTable";
-import { parseStatus } from "./cellValues";
+import { createRepeatFilter, joinBookingRows } from "./bookingRows";
+import { findTitleStatus, parseStatus } from "./cellValues";
 import { matchAppointmentHeader } from "./columnRoles";
 import {
 	EventError,
@@ -53,6 +54,7 @@ function createEventReader(
 		.map((column) =>
 			matchAppointmentHeader(column.header).role === "notes" ? { ...column, header: "" } : column,
 		);
+	const rejectRepeat = createRepeatFilter();
 
 	return ({ rowNumber, cells }) => {
 		const row = readRow(cells);
@@ -66,13 +68,14 @@ function createEventReader(
 			const cell = cells[column.index];
 			return cell && !isPlaceholder(cell) ? prefixWithHeader(column, cell) : [];
 		});
-		const status = parseStatus(row.getCell("status"));
+		const statusCell = row.getCell("status");
+		const status = statusCell ? parseStatus(statusCell) : findTitleStatus(title);
 		const reference = row.getCell("reference");
 		try {
 			const times = readRowTimes(row, dateOrder);
 			const money = readRowMoney(row, status ?? null, style);
 			const everyWeeks = repeatWeeksSchema.safeParse(Number(row.getCell("everyWeeks"))).data;
-			return {
+			return rejectRepeat({
 				...times,
 				...money,
 				key: `${getClientKey({ clientName, title })}/${reference.length >= MIN_REFERENCE_LENGTH ? reference : times.start}`,
@@ -83,11 +86,11 @@ function createEventReader(
 				serviceText: row.getCell("services"),
 				memberName: row.getCell("member"),
 				status: status ?? null,
-				unknownStatus: status === undefined ? row.getCell("status") : undefined,
+				unknownStatus: status === undefined ? statusCell : undefined,
 				series: everyWeeks ? { key: "", everyWeeks } : undefined,
 				notes: [...notes, ...otherNames, ...otherPhones, ...phones.invalid, ...money.notes],
 				visitNote: row.getCell("visitNote"),
-			};
+			});
 		} catch (error) {
 			if (error instanceof EventError) return { label: clientName || title, rowNumber, error };
 			throw error;
@@ -116,7 +119,7 @@ function assignSeriesKeys(events: readonly ImportEvent[]): ImportEvent[] {
 	});
 }
 
-/** Reads one event from each row of a sheet. */
+/** Reads one event for each booking in a sheet. */
 export function* listSheetEvents(
 	{ table, dateOrder }: SheetSource,
 	style: MoneyStyle,
@@ -136,8 +139,14 @@ export function* listSheetEvents(
 		results.filter((result) => "key" in result),
 		getClientKey,
 	);
+	const events = [...eventsByClient.values()]
+		.map(fillPhones)
+		.map(joinBookingRows)
+		.flatMap(assignSeriesKeys);
+	// A cancelled booking keeps its key when a later export also lists its replacement.
+	events.sort((a, b) => Number(b.status === "cancelled") - Number(a.status === "cancelled"));
 	return {
-		events: makeKeysUnique([...eventsByClient.values()].map(fillPhones).flatMap(assignSeriesKeys)),
+		events: makeKeysUnique(events),
 		rejectedEvents: results.filter((result) => "error" in result),
 		ambiguousDate: inferredOrder ? undefined : dates.find(isAmbiguous),
 		unknownZoneIds: [],

@@ -3,6 +3,7 @@ import { isPhoneLike } from "../import/cellTypes";
 import { parsePhones } from "../import/phones";
 import { cleanLine } from "../text/clean";
 import type { BookNames } from "./bookNames";
+import { TITLE_STATUS } from "./cellValues";
 import { EventError } from "./events";
 import { getWordsKey } from "./nameIndex";
 
@@ -65,9 +66,14 @@ function expandQuantity(text: string, { services }: BookNames): string[] {
 /** Splits a cell such as "Gel nails, Brows". */
 export function splitServiceNames(cell: string, names: BookNames): string[] {
 	const isService = (text: string): boolean => names.services.findExact(text).length > 0;
-	return splitSegments(cleanNames(cell), SERVICE_SEPARATOR, isService).flatMap((text) =>
-		expandQuantity(text, names),
-	);
+	// "Cut and colour" may be one new service, so it is split only into services that exist.
+	const splitKnownServices = (text: string): string[] => {
+		const parts = splitSegments(text, TITLE_SEPARATOR, isService);
+		return parts.length > 1 && !isService(text) && parts.every(isService) ? parts : [text];
+	};
+	return splitSegments(cleanNames(cell), SERVICE_SEPARATOR, isService)
+		.flatMap(splitKnownServices)
+		.flatMap((text) => expandQuantity(text, names));
 }
 
 /** Splits text without a separator, such as "Ana gel" or "gel Ana", into a client and a service. */
@@ -107,7 +113,7 @@ export function parseTitle(title: string, names: BookNames): TitleNames {
 
 	const fullText = cleanNames(title);
 	const phoneText = PHONE_NUMBER.exec(fullText)?.find(isPhoneLike) ?? "";
-	const text = fullText.replace(phoneText, "").replace(PRICE_OR_TIME, "");
+	const text = fullText.replace(phoneText, "").replace(PRICE_OR_TIME, "").replace(TITLE_STATUS, "");
 	const allSegments = splitSegments(text, TITLE_SEPARATOR, isKnownName);
 	const segments = allSegments.filter((segment) => /\p{L}/u.test(segment));
 

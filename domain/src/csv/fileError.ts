@@ -7,6 +7,7 @@ type FileErrorCode =
 	| "corruptWorkbook"
 	| "vCard"
 	| "unsupportedFormat"
+	| "unsupportedEncoding"
 	| "unclosedQuote"
 	| "empty"
 	| "unsupportedAppointmentFormat"

@@ -21,6 +21,8 @@ const CHUNK_LENGTH = 32_768;
 const CONTROL_CHARACTERS = /[\x00-\x08\x0e-\x1a]/g;
 /** PDF, iCalendar, HTML or XML, RTF and JSON. */
 const DOCUMENT_SIGNATURE = /^\s*(%PDF|BEGIN:|<[?!a-z]|\{\s*["\\]|\[\s*[{["])/i;
+/** What Windows-1252 makes of the accents of Mac Roman and MS-DOS text, as in "JosŽ" and "L¢pez". */
+const MOJIBAKE = /[\x81\x8d\x8f\x90\x9d]|[a-z][ŽŸÆ]|[A-Za-z][‚‡¤]|[A-Za-z][¡¢£‰‹›™][a-z]/;
 
 function assertCsvFormat(sample: string): void {
 	if (/^\s*BEGIN:VCARD/i.test(sample)) throw new ImportFileError("vCard");
@@ -91,6 +93,8 @@ function* parseRows(text: string, delimiter: string, maxRows: number): Increment
 export function* readCsv(bytes: Uint8Array, maxRows: number): IncrementalTask<SheetRow[]> {
 	const decodedText = ensureString(bytes);
 	assertCsvFormat(decodedText.slice(0, SAMPLE_LENGTH));
+	const isSingleByte = decodedText.length === bytes.length;
+	if (isSingleByte && MOJIBAKE.test(decodedText)) throw new ImportFileError("unsupportedEncoding");
 	yield 0;
 
 	// Excel's `sep=;` directive and a Markdown code fence are not rows.

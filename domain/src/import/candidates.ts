@@ -15,6 +15,9 @@ const detailsSchema = z.pick(clientSchema, {
 	alert: true,
 });
 
+/** A replacement character, or the dash that a Mac Roman ñ or ó is decoded as. */
+const DAMAGED_NAME = /\ufffd|\p{L}[–—]\p{Ll}/u;
+
 export type ClientDetails = z.output<typeof detailsSchema>;
 
 /** A value that could not be stored in its field. The client is still imported. */
@@ -23,7 +26,7 @@ interface RowWarning {
 	text: string;
 }
 
-type RowError = "nameMissing" | "nameTooLong" | "notesTooLong";
+type RowError = "nameMissing" | "nameDamaged" | "nameTooLong" | "notesTooLong";
 
 /** A validated `RawClient`. */
 export interface Candidate {
@@ -76,6 +79,9 @@ export function buildCandidate(
 	}
 
 	const details = { name, phone, birthday, alert, notes: noteLines.join("\n") };
+	// Contacts and this app's own export hold names as the owner has them.
+	if (rowNumber !== undefined && !isVerbatim && DAMAGED_NAME.test(name))
+		return { rowNumber, otherPhones, details, warnings: [], error: "nameDamaged" };
 	const result = validateInput(detailsSchema, details);
 	return result.ok
 		? { rowNumber, otherPhones, details: result.value, warnings, error: null }

@@ -27,6 +27,7 @@ test.each([
 	["ANA RUÍZ: Gel nails + brows", "Gel nails, Brows", null],
 	["Ruiz, Ana (gel)", "Gel nails", null],
 	["gel - Ana R.", "Gel nails", null],
+	["A. Ruiz gel", "Gel nails", null],
 	["Ana gel", "Gel nails", null],
 	["Ana-gel 💅 $40", "Gel nails", null],
 	["Manicure and pedicure for Ana", "Manicure and pedicure", null],
@@ -48,6 +49,35 @@ test("a name that fits two clients is asked about, with both suggested", () => {
 	);
 	expect(rows[0].outcome.type).toBe("unanswered");
 	expect(new Set(questions[0].match.suggestedIds)).toEqual(new Set([ana.id, namesake.id]));
+});
+
+test.each(["Jen W", "Jenny Wu"])("the nickname %s suggests its client", (nickname) => {
+	const jennifer = buildClient({ name: "Jennifer Wu" });
+	const { questions } = previewFile(
+		buildFile(`${nickname} - gel`),
+		buildSalon({ clients: [ana, jennifer] }),
+	);
+	expect(questions[0].match).toMatchObject({ matchedId: undefined, suggestedIds: [jennifer.id] });
+});
+
+test.each([
+	["Canceled: Ana - gel", "cancelled"],
+	["Ana - gel - CANCELADA", "cancelled"],
+	["Ana gel (no-show)", "no_show"],
+])("the title %s gives the status %s", (title, status) => {
+	expect(listAppointments(importFile(buildFile(title)))).toMatchObject([
+		{ clientId: ana.id, status, notes: title },
+	]);
+});
+
+test.each(["Gel nails / Brows", "Gel nails and Brows"])("the cell %s is two services", (cell) => {
+	const book = importFile(`Date,Client,Service\n2027-01-11 10:00,Ana Ruiz,${cell}`);
+	expect(listField(book, "services").map(namesOfLines)).toEqual(["Gel nails, Brows"]);
+});
+
+test("a phone that the matched client lacks goes to the appointment's notes", () => {
+	const file = "Date,Client,Phone,Service\n2027-01-11 10:00,Cora Diaz,202 555 0177,Brows";
+	expect(listField(importFile(file), "notes")).toEqual(["202 555 0177"]);
 });
 
 test("a phone tells namesakes apart", () => {

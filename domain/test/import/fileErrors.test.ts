@@ -1,5 +1,5 @@
 import { ImportFileError } from "../../src/csv/fileError";
-import { generateRows, readTable } from "./helpers";
+import { generateRows, previewFile, readTable } from "./helpers";
 
 const PNG_HEX = "89504e470d0a1a0a0000000d49484452000000010000000108060000001f15c489";
 
@@ -14,6 +14,8 @@ test.each([
 	["a PNG", "unsupportedFormat", Buffer.from(PNG_HEX, "hex")],
 	["JSON", "unsupportedFormat", '[{"name":"Ana"}]'],
 	["HTML", "unsupportedFormat", "<!doctype html><table>"],
+	["Mac Roman text", "unsupportedEncoding", Buffer.from("Name\nJos\x8e Gon\x8dalves", "latin1")],
+	["MS-DOS text", "unsupportedEncoding", Buffer.from("Name\nMar\xa1a L\xa2pez", "latin1")],
 	["an empty file", "empty", ""],
 	["a header without data rows", "empty", "Name,Phone\n,\n"],
 ])("rejects %s with code %s", (_, code, file) => {
@@ -28,4 +30,19 @@ test("rejects an unclosed quote with its row number", () => {
 test("accepts 20,000 data rows below a title and a header", () => {
 	const file = `My list\nName,Phone\n${generateRows(20_000)}`;
 	expect(readTable(file).dataRows).toHaveLength(20_000);
+});
+
+test.each(["Mar\ufffda", "Mu–oz"])("the damaged name %s is a problem, and is not added", (name) => {
+	expect(previewFile(`Name\n${name}`).groups).toMatchObject({
+		new: [],
+		problems: [{ error: "nameDamaged" }],
+	});
+});
+
+test("accepts the punctuation and symbols of Windows-1252", () => {
+	const file = Buffer.from(
+		"Name,Notes\nIn\xe9s O\x92Neil,\xa1Gel\x99! red\x97short \x8040",
+		"latin1",
+	);
+	expect(previewFile(file).groups).toMatchObject({ new: [{ rowNumber: 2 }], problems: [] });
 });

@@ -94,6 +94,7 @@ export const appointmentImport = {
 		zoneUnknown: "The time zone “%{text}” is unknown. Answer the question above.",
 		ruleUnsupported: "It repeats in a way that Halfmoon can't follow. Book it by hand.",
 		lineInvalid: "This part of the event is damaged or too long: “%{text}”",
+		rowRepeated: "It is the same as row %{text}, so it counts once.",
 		clientMissing: "It names no client.",
 		nameTooLong: "A name has more than 80 characters.",
 		notesTooLong: "The notes have more than 5,000 characters.",

@@ -35,6 +35,8 @@ export const transfer = {
 		vCard: "This is a vCard. Open it to add its people to your phone, then use Choose contacts.",
 		unsupportedFormat:
 			"This is not an Excel or CSV file. Save or export your list as .xlsx or CSV, and choose that file.",
+		unsupportedEncoding:
+			"The accents in this file can't be read, as happens with Excel's Macintosh and MS-DOS CSV. Save it as .xlsx or CSV UTF-8, and choose that file.",
 		unclosedQuote:
 			"A quotation mark in row %{rowNumber} is not closed at the end of its cell, so the rows after it can't be told apart. Remove it and try again.",
 		empty: "This file has no clients in it.",
@@ -104,6 +106,8 @@ export const transfer = {
 		likelyRepeat: "Likely a repeat: this name is listed again. Tick to add both.",
 		repeated: "Listed more than once, and added once.",
 		nameMissing: "Not added: there is no name.",
+		nameDamaged:
+			"Not added: a letter of the name can't be read. Correct it, or save the list as .xlsx or CSV UTF-8.",
 		nameTooLong: "Not added: the name has more than 80 characters.",
 		notesTooLong: "Not added: the notes have more than 5,000 characters.",
 		phoneInvalid: "“%{text}” is not a usable phone number, so it goes to the notes.",

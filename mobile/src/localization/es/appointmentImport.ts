@@ -107,6 +107,7 @@ export const appointmentImport: Dictionary["appointmentImport"] = {
 		zoneUnknown: "No se conoce la zona horaria «%{text}». Responde a la pregunta de arriba.",
 		ruleUnsupported: "Se repite de una forma que Halfmoon no puede seguir. Agéndala a mano.",
 		lineInvalid: "Esta parte del evento está dañada o es demasiado larga: «%{text}»",
+		rowRepeated: "Es igual que la fila %{text}, así que cuenta una sola vez.",
 		clientMissing: "No nombra a ningún cliente.",
 		nameTooLong: "Un nombre tiene más de 80 caracteres.",
 		notesTooLong: "Las notas tienen más de 5000 caracteres.",

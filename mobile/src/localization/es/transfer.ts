@@ -38,6 +38,8 @@ export const transfer: Dictionary["transfer"] = {
 			"Es una vCard. Ábrela para añadir sus contactos al teléfono y luego usa Elegir contactos.",
 		unsupportedFormat:
 			"No es un archivo de Excel ni un CSV. Guarda o exporta tu lista como .xlsx o CSV y elige ese archivo.",
+		unsupportedEncoding:
+			"No se pueden leer los acentos de este archivo, como pasa con los CSV de Excel para Macintosh y MS-DOS. Guárdalo como .xlsx o CSV UTF-8 y elige ese archivo.",
 		unclosedQuote:
 			"En la fila %{rowNumber} hay unas comillas que no se cierran al final de su celda, y no se distinguen las filas siguientes. Quítalas e inténtalo de nuevo.",
 		empty: "Este archivo no contiene clientes.",
@@ -109,6 +111,8 @@ export const transfer: Dictionary["transfer"] = {
 		likelyRepeat: "Parece repetido: este nombre aparece otra vez. Márcalo para añadir ambos.",
 		repeated: "Aparece más de una vez y se añade una sola.",
 		nameMissing: "No se añade: falta el nombre.",
+		nameDamaged:
+			"No se añade: una letra del nombre no se puede leer. Corrígela o guarda la lista como .xlsx o CSV UTF-8.",
 		nameTooLong: "No se añade: el nombre tiene más de 80 caracteres.",
 		notesTooLong: "No se añade: las notas tienen más de 5000 caracteres.",
 		phoneInvalid: "«%{text}» no es un teléfono válido, así que pasa a las notas.",

@@ -103,6 +103,7 @@ export const appointmentImport: Dictionary["appointmentImport"] = {
 		zoneUnknown: "O fuso horário “%{text}” é desconhecido. Responda à pergunta acima.",
 		ruleUnsupported: "O Halfmoon não consegue seguir esse tipo de repetição. Agende manualmente.",
 		lineInvalid: "Esta parte do evento está danificada ou é longa demais: “%{text}”",
+		rowRepeated: "É igual à linha %{text}, então conta uma vez só.",
 		clientMissing: "Falta o nome de cliente.",
 		nameTooLong: "Um nome tem mais de 80 caracteres.",
 		notesTooLong: "As observações têm mais de 5.000 caracteres.",

@@ -38,6 +38,8 @@ export const transfer: Dictionary["transfer"] = {
 			"Este arquivo é um vCard. Abra-o para salvar as pessoas no celular e depois use Escolher contatos.",
 		unsupportedFormat:
 			"Este arquivo não é Excel nem CSV. Salve ou exporte sua lista como .xlsx ou CSV e escolha esse arquivo.",
+		unsupportedEncoding:
+			"Não dá para ler os acentos deste arquivo, como acontece com o CSV do Excel para Macintosh e MS-DOS. Salve como .xlsx ou CSV UTF-8 e escolha esse arquivo.",
 		unclosedQuote:
 			"Na linha %{rowNumber} há aspas que não fecham no fim da célula, então não dá para separar as linhas seguintes. Remova as aspas e tente de novo.",
 		empty: "Não há clientes neste arquivo.",
@@ -110,6 +112,8 @@ export const transfer: Dictionary["transfer"] = {
 		likelyRepeat: "Parece repetido: este nome aparece de novo. Marque para adicionar os dois.",
 		repeated: "Aparece mais de uma vez e é adicionado só uma.",
 		nameMissing: "Não adicionado: falta o nome.",
+		nameDamaged:
+			"Não adicionado: não dá para ler uma letra do nome. Corrija o nome ou salve a lista como .xlsx ou CSV UTF-8.",
 		nameTooLong: "Não adicionado: o nome tem mais de 80 caracteres.",
 		notesTooLong: "Não adicionado: as observações têm mais de 5.000 caracteres.",
 		phoneInvalid: "“%{text}” não é um telefone válido, então vai para as observações.",
