@@ -8,4 +8,7 @@ export function keepFocusOutOfHiddenPages(): void {
 	addStyleRule(`[data-testid="primaryPane"] [aria-hidden="true"] [data-testid="tabScene"] {
 		visibility: hidden;
 	}`);
+	// The chart library wraps its bars in a Pressable, which must be drawn but not take focus.
+	addStyleRule(`[data-testid="chartBars"] [tabindex] { visibility: hidden; }`);
+	addStyleRule(`[data-testid="chartBars"] [tabindex] > * { visibility: visible; }`);
 }

@@ -58,7 +58,7 @@ export function RevenueChart({
 				style={styles.chart}
 				onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
 			>
-				<View aria-hidden style={styles.bars}>
+				<View testID="chartBars" aria-hidden style={styles.bars}>
 					<BarChart
 						data={bars.map((bar) => ({
 							value: bar.value,
