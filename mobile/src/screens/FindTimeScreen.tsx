@@ -13,20 +13,18 @@ import { layout } from "../components/ui/layout";
 import { Panel } from "../components/ui/Panel";
 import { RowGroup } from "../components/ui/Rows";
 import { Hint } from "../components/ui/Text";
-import { usePlatform } from "../context/AppStoreContext";
 import { useLocale } from "../context/LocaleContext";
-import { usePrompts } from "../context/PromptContext";
 import { useBook, useBookIsWhole } from "../features/book/useBook";
 import { useNow, useToday } from "../features/book/useNow";
 import { buildFreeTimesText } from "../features/openings/freeTimesText";
 import { createOpenPreferences, getPeriods } from "../features/openings/periods";
+import { useShareText } from "../features/transfer/useShareText";
 import type { BookScreenProps } from "../navigation/routes";
 
 export function FindTimeScreen({ navigation }: BookScreenProps<"FindTime">): ReactNode {
 	const locale = useLocale();
 	const { t, weekStartsOn } = locale;
-	const { shareSheet } = usePlatform();
-	const { showDialog } = usePrompts();
+	const shareText = useShareText();
 	const book = useBook();
 	const isBookLoaded = useBookIsWhole();
 	const now = useNow();
@@ -43,10 +41,7 @@ export function FindTimeScreen({ navigation }: BookScreenProps<"FindTime">): Rea
 
 	const updatePreferences = (changes: Partial<TimePreferences>): void =>
 		setPreferences({ ...preferences, ...changes });
-	const shareTimes = (): void => {
-		const text = buildFreeTimesText(locale, book, search.lines, times);
-		void shareSheet.shareText(text).catch(() => showDialog({ title: t("common.notShared") }));
-	};
+	const shareTimes = (): void => shareText(buildFreeTimesText(locale, book, search.lines, times));
 
 	return (
 		<EditorScreen

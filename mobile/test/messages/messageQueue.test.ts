@@ -1,19 +1,20 @@
 import { runMessageQueue } from "../../src/features/messages/messageQueue";
 
 /** Runs a queue to `names` with scripted composer results and prompt answers. */
-async function runQueue(names, { results, answers = [], isConfirmed = true, isRemembered = true }) {
-	const [composed, sent, prompted] = [[], [], []];
+async function runQueue(names, { results, answers = [], isConfirmed = true, isKnown = true }) {
+	const [composed, sent, prompted, remembered] = [[], [], [], []];
+	const onComposed = jest.fn();
 	await runMessageQueue(
-		names.map((name) => ({ client: { name }, onSent: async () => sent.push(name) })),
+		names.map((name) => ({ client: { name }, onSent: async () => sent.push(name), onComposed })),
 		{
-			getChannel: () => ({ channel: "sms", isRemembered }),
+			getChannel: () => ({ channel: "sms", isKnown }),
 			compose: async ({ client }) => results[composed.push(client.name) - 1],
 			promptForStep: async ({ message }) => answers[prompted.push(message.client.name) - 1] ?? null,
 			confirmSent: async () => isConfirmed,
-			rememberChannel: async () => {},
+			rememberChannel: async ({ client }, channel) => remembered.push([client.name, channel]),
 		},
 	);
-	return { composed, sent, prompted };
+	return { composed, sent, prompted, remembered, onComposed };
 }
 
 test("only messages after the first are prompted for", async () => {
@@ -32,14 +33,21 @@ test("a cancelled message is prompted for again", async () => {
 test.each([
 	[true, []],
 	[false, ["Ana"]],
-])(
-	"cancelling a single message with isRemembered %s prompts for %j",
-	async (isRemembered, prompted) => {
-		expect(await runQueue(["Ana"], { results: ["cancelled"], isRemembered })).toMatchObject({
-			prompted,
-		});
-	},
-);
+])("cancelling a single message with isKnown %s prompts for %j", async (isKnown, prompted) => {
+	expect(await runQueue(["Ana"], { results: ["cancelled"], isKnown })).toMatchObject({
+		prompted,
+	});
+});
+
+test.each([
+	["sent", 1],
+	["unknown", 1],
+	["cancelled", 0],
+	["unavailable", 0],
+])("the result %s calls onComposed %i times", async (result, expected) => {
+	const { onComposed } = await runQueue(["Ana"], { results: [result] });
+	expect(onComposed).toHaveBeenCalledTimes(expected);
+});
 
 test("a skipped message is not recorded as sent", async () => {
 	const { sent } = await runQueue(["Ana", "Bea", "Cora"], {
@@ -61,6 +69,11 @@ describe("after an unknown result", () => {
 			composed: ["Ana", "Ana"],
 			sent: [],
 		});
+	});
+
+	test("a change of channel is remembered without confirmation", async () => {
+		const { remembered } = await runQueue(["Ana", "Bea"], { ...script, answers: ["shareSheet"] });
+		expect(remembered).toContainEqual(["Bea", "shareSheet"]);
 	});
 
 	test("stopping records it once the owner confirms", async () => {

@@ -1,12 +1,11 @@
 import { supplyOutlooks } from "@halfmoon/domain/supplies/outlook";
 import { type ReactNode, useMemo } from "react";
-import { usePlatform } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
-import { usePrompts } from "../../context/PromptContext";
 import { useBook } from "../../features/book/useBook";
 import { useToday } from "../../features/book/useNow";
 import { formatStock } from "../../features/business/formatStock";
 import { usePullToSync } from "../../features/sync/usePullToSync";
+import { useShareText } from "../../features/transfer/useShareText";
 import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
 import { CardList } from "../ui/CardList";
@@ -16,8 +15,7 @@ import { SupplyCard } from "./SupplyCard";
 
 export function SupplyList(): ReactNode {
 	const { t, format } = useLocale();
-	const { shareSheet } = usePlatform();
-	const { showDialog } = usePrompts();
+	const shareText = useShareText();
 	const navigation = useBookNavigation();
 	const refreshControl = usePullToSync();
 	const book = useBook();
@@ -31,9 +29,7 @@ export function SupplyList(): ReactNode {
 			(outlook) =>
 				`• ${outlook.supply.name} (${t("business.left", { stock: formatStock(format, outlook) })})`,
 		);
-		shareSheet
-			.shareText([t("business.shoppingList"), ...lines].join("\n"))
-			.catch(() => showDialog({ title: t("common.notShared") }));
+		shareText([t("business.shoppingList"), ...lines].join("\n"));
 	};
 	const empty = (
 		<EmptyState

@@ -4,9 +4,8 @@ import { getRefundableCents } from "@halfmoon/domain/payments/refunds";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { useAppStore, usePlatform } from "../../context/AppStoreContext";
+import { useAppStore } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
-import { usePrompts } from "../../context/PromptContext";
 import { useCommitBooking } from "../../features/appointments/useCommitBooking";
 import { useDeleteAppointment } from "../../features/appointments/useDeleteAppointment";
 import { useBook } from "../../features/book/useBook";
@@ -15,6 +14,7 @@ import { buildReceiptText } from "../../features/checkout/receiptText";
 import { useCheckout } from "../../features/checkout/useCheckout";
 import { getClientName } from "../../features/clients/clientName";
 import { useSingleFlight } from "../../features/editing/useSingleFlight";
+import { useShareText } from "../../features/transfer/useShareText";
 import { useBookNavigation } from "../../navigation/routes";
 import { StatusBadge } from "../appointments/AppointmentBadges";
 import type { AppointmentHostProps } from "../appointments/appointmentHostProps";
@@ -46,8 +46,7 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 	const book = useBook();
 	const appStore = useAppStore();
 	const navigation = useBookNavigation();
-	const { shareSheet } = usePlatform();
-	const { showDialog } = usePrompts();
+	const shareText = useShareText();
 	const commitBooking = useCommitBooking();
 	const deleteAppointment = useDeleteAppointment();
 	const runSingleFlight = useSingleFlight();
@@ -76,7 +75,7 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 		// Read from the store: this render's `book` lacks the text that was just saved.
 		const savedBook = appStore.book.getState().book ?? book;
 		const text = buildReceiptText(locale, savedBook, ...listVisits(savedBook));
-		void shareSheet.shareText(text).catch(() => showDialog({ title: t("common.notShared") }));
+		shareText(text);
 	};
 
 	const header = (

@@ -22,7 +22,7 @@ export function CoveredList({ timeOffId }: { timeOffId?: string }): ReactNode {
 	const { appointments } = useBook();
 	const items = useCoveredAppointments(timeOffId);
 	const keepAppointments = useKeepAppointments();
-	const [openedMessageKeys, setOpenedMessageKeys] = useState<readonly string[]>([]);
+	const [composedKeys, setComposedKeys] = useState<readonly string[]>([]);
 	const pendingIds = items.flatMap(({ pending }) => pending?.id ?? []);
 	const count = pendingIds.length;
 
@@ -38,8 +38,8 @@ export function CoveredList({ timeOffId }: { timeOffId?: string }): ReactNode {
 		return (
 			<ResolvedCard
 				original={original}
-				wasMessageOpened={openedMessageKeys.includes(messageKey)}
-				onMessageOpened={() => setOpenedMessageKeys((keys) => [...keys, messageKey])}
+				wasComposed={composedKeys.includes(messageKey)}
+				onComposed={() => setComposedKeys((keys) => [...keys, messageKey])}
 			/>
 		);
 	};

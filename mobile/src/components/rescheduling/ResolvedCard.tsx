@@ -26,23 +26,23 @@ function OutcomeBadge({ original, current }: OutcomeBadgeProps): ReactNode {
 	const timeOutcome = current.start === original.start ? "kept" : "moved";
 	const outcome = hasSameMember(original, current) ? timeOutcome : "handedOver";
 	return (
-		<Badge tone="completed" icon="checkmark" label={t(`rescheduling.covered.outcomes.${outcome}`)} />
+		<Badge
+			tone="completed"
+			icon="checkmark"
+			label={t(`rescheduling.covered.outcomes.${outcome}`)}
+		/>
 	);
 }
 
 interface ResolvedCardProps {
 	/** The appointment as it was while time off covered it. */
 	original: Appointment;
-	wasMessageOpened: boolean;
-	onMessageOpened(): void;
+	wasComposed: boolean;
+	onComposed(): void;
 }
 
 /** What became of a covered appointment, with the message that tells its client. */
-export function ResolvedCard({
-	original,
-	wasMessageOpened,
-	onMessageOpened,
-}: ResolvedCardProps): ReactNode {
+export function ResolvedCard({ original, wasComposed, onComposed }: ResolvedCardProps): ReactNode {
 	const t = useText();
 	const book = useBook();
 	const now = useNow();
@@ -50,10 +50,8 @@ export function ResolvedCard({
 	const current = book.appointments.get(original.id);
 	const messages = listChangeMessages(book, [put("appointments", original)], now);
 
-	const tellClient = (): void => {
-		onMessageOpened();
-		void sendMessages(messages);
-	};
+	const tellClient = (): void =>
+		void sendMessages(messages.map((message) => ({ ...message, onComposed })));
 
 	return (
 		<AppointmentCard
@@ -62,9 +60,9 @@ export function ResolvedCard({
 			footer={
 				messages.length > 0 && (
 					<Button
-						icon={wasMessageOpened ? "refresh-outline" : "chatbubble-outline"}
+						icon={wasComposed ? "refresh-outline" : "chatbubble-outline"}
 						label={
-							wasMessageOpened
+							wasComposed
 								? t("rescheduling.covered.tellAgain")
 								: t("messages.tell", { count: messages.length })
 						}

@@ -5,6 +5,8 @@ import type { Composer } from "./useComposer";
 export interface QueuedMessage extends Message {
 	/** Called once the phone reports, or the owner confirms, that the message was sent. */
 	onSent?(): Promise<unknown>;
+	/** Called by the queue unless the composer is cancelled or fails. It needs no confirmation. */
+	onComposed?(): void;
 }
 
 export interface QueueStep {
@@ -18,7 +20,8 @@ export interface QueueStep {
 export type StepAnswer = Channel | "skip" | "back";
 
 export interface QueueDependencies extends Composer {
-	getChannel(message: Message): { channel: Channel; isRemembered: boolean };
+	/** `isKnown` is false if `channel` is only the default. */
+	getChannel(message: Message): { channel: Channel; isKnown: boolean };
 	/** Resolves to null if the owner stops the queue. */
 	promptForStep(step: QueueStep): Promise<StepAnswer | null>;
 }
@@ -59,10 +62,17 @@ export async function runMessageQueue(
 		const result = await compose(message, answer);
 		hasComposed = true;
 		if (result === "sent") await recordSent(attempt);
-		if (result === "unknown") unconfirmed = attempt;
-		if (result === "sent" || result === "unknown") index++;
+		if (result === "unknown") {
+			unconfirmed = attempt;
+			// A last message without `onSent` is never confirmed, so a change of channel is stored now.
+			if (answer !== preferred.channel) await rememberChannel(message, answer);
+		}
+		if (result === "sent" || result === "unknown") {
+			message.onComposed?.();
+			index++;
+		}
 		// Otherwise the prompt follows a cancellation, to offer the other channel or the next message.
-		if (result === "cancelled" && total === 1 && preferred.isRemembered) break;
+		if (result === "cancelled" && total === 1 && preferred.isKnown) break;
 	}
 
 	if (unconfirmed?.message.onSent && (await confirmSent())) await recordSent(unconfirmed);

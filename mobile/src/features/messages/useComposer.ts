@@ -45,7 +45,10 @@ export function useComposer(): Composer {
 				label: t("messages.yesSent"),
 				dismissLabel: t("messages.notYet"),
 			}),
-		rememberChannel: ({ client }, channel) =>
-			commit((book, context) => planChannel(book, context, client.id, channel)),
+		async rememberChannel({ client }, channel) {
+			// Without a phone the share sheet is not a preference, and must not become others' default.
+			if (client.phone)
+				await commit((book, context) => planChannel(book, context, client.id, channel));
+		},
 	};
 }

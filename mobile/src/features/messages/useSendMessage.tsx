@@ -1,7 +1,6 @@
 import { type MessageChoice, MessageDialog } from "../../components/messages/MessageDialog";
 import { usePrompts } from "../../context/PromptContext";
 import { useBook } from "../book/useBook";
-import { useSingleFlight } from "../editing/useSingleFlight";
 import type { QueuedMessage } from "./messageQueue";
 import { useComposer } from "./useComposer";
 
@@ -13,7 +12,6 @@ export function useSendMessage(): (
 	const book = useBook();
 	const { open } = usePrompts();
 	const { compose, confirmSent, rememberChannel } = useComposer();
-	const runSingleFlight = useSingleFlight();
 
 	const sendChoice = async ({ message, channel }: MessageChoice): Promise<void> => {
 		const result = await compose(message, channel);
@@ -22,11 +20,11 @@ export function useSendMessage(): (
 		if (message.onSent && (result === "sent" || (await confirmSent()))) await message.onSent();
 	};
 
-	return (...messages) =>
-		runSingleFlight(async () => {
-			const choice = await open<MessageChoice>((answer) => (
-				<MessageDialog book={book} messages={messages} onAnswer={answer} />
-			));
-			if (choice) await sendChoice(choice);
-		});
+	// Not single-flight: on iOS, a share that is cancelled inside the chosen app may never settle.
+	return async (...messages) => {
+		const choice = await open<MessageChoice>((answer) => (
+			<MessageDialog book={book} messages={messages} onAnswer={answer} />
+		));
+		if (choice) await sendChoice(choice);
+	};
 }

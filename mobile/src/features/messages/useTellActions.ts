@@ -1,5 +1,6 @@
 import type { Change } from "@halfmoon/domain/book/changes";
 import { listChangeMessages } from "@halfmoon/domain/messages/changeMessages";
+import type { Message } from "@halfmoon/domain/messages/message";
 import type { MessageKind } from "@halfmoon/domain/records/owner";
 import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
@@ -8,7 +9,7 @@ import { useMessageQueue } from "./useMessageQueue";
 
 /**
  * Builds the snackbar action that tells clients about the commit which `inverse` reverses, or none
- * if nobody's plans changed. `kind` overrides the template that the change implies.
+ * if nobody's plans changed. `kind` replaces the template of a move.
  */
 export function useTellActions(): (
 	inverse: readonly Change[],
@@ -18,15 +19,20 @@ export function useTellActions(): (
 	const appStore = useAppStore();
 	const sendMessages = useMessageQueue();
 
-	return (inverse, kind) => {
+	const listMessages = (inverse: readonly Change[], kind?: MessageKind): Message[] => {
 		const { book } = appStore.book.getState();
 		if (!book) return [];
-		const messages = listChangeMessages(book, inverse, new Date().toISOString()).map((message) => ({
+		return listChangeMessages(book, inverse, new Date().toISOString()).map((message) => ({
 			...message,
-			kind: kind ?? message.kind,
+			kind: message.kind === "moved" ? (kind ?? "moved") : message.kind,
 		}));
-		if (messages.length === 0) return [];
-		const label = t("messages.tell", { count: messages.length });
-		return [{ label, onPress: () => void sendMessages(messages) }];
+	};
+
+	return (inverse, kind) => {
+		const count = listMessages(inverse, kind).length;
+		if (count === 0) return [];
+		// Listed again on press, because a sync may have changed the appointments since.
+		const tellClients = (): void => void sendMessages(listMessages(inverse, kind));
+		return [{ label: t("messages.tell", { count }), onPress: tellClients }];
 	};
 }

@@ -1,6 +1,5 @@
 import { planPayout, planPayoutDeletion } from "@halfmoon/domain/payouts/payoutEdits";
 import type { PayoutStatement, RecordedPayout } from "@halfmoon/domain/payouts/statement";
-import { usePlatform } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useUndoSnackbar } from "../appointments/useUndoSnackbar";
@@ -8,12 +7,13 @@ import { useBook } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
 import { getMemberName } from "../team/memberName";
 import { useShareCsv } from "../transfer/useShareCsv";
+import { useShareText } from "../transfer/useShareText";
 import { buildStatementFileName, buildStatementRows, buildStatementText } from "./statementExport";
 
 interface PayoutActions {
 	markPaid(): Promise<void>;
 	markUnpaid(payout: RecordedPayout): Promise<void>;
-	shareAsText(): Promise<unknown>;
+	shareAsText(): void;
 	shareAsCsv(): Promise<void>;
 }
 
@@ -24,7 +24,7 @@ export function usePayoutActions(statement: PayoutStatement): PayoutActions {
 	const commit = useCommit();
 	const shareCsv = useShareCsv();
 	const showUndoSnackbar = useUndoSnackbar();
-	const { shareSheet } = usePlatform();
+	const shareText = useShareText();
 	const { confirm, showDialog } = usePrompts();
 	const { member, firstDay, lastDay, dueCents } = statement;
 
@@ -55,10 +55,7 @@ export function usePayoutActions(statement: PayoutStatement): PayoutActions {
 			if (isConfirmed)
 				await commit((currentBook) => planPayoutDeletion(currentBook, member.id, payout.ids));
 		},
-		shareAsText: () =>
-			shareSheet
-				.shareText(buildStatementText(locale, book, statement))
-				.catch(() => showDialog({ title: t("common.notShared") })),
+		shareAsText: () => shareText(buildStatementText(locale, book, statement)),
 		shareAsCsv: () =>
 			shareCsv(buildStatementFileName(statement), buildStatementRows(locale, book, statement)),
 	};
