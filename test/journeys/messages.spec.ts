@@ -19,7 +19,7 @@ import {
 } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import { trackInput } from "../support/browser/inputCounts";
-import { ana, buildAppointmentFor, buildSeed } from "../support/browser/seedData";
+import { ana, bea, buildAppointmentFor, buildSeed, getDay } from "../support/browser/seedData";
 import { goOffline } from "../support/browser/syncActions";
 import { dragCard, HOUR_HEIGHT } from "../support/browser/touch";
 
@@ -123,6 +123,56 @@ test("the channel chosen on the appointment is used for the next change", async 
 	await expect(getButton(page, "Undo")).toBeVisible();
 	await pressButton(page, "Tell client");
 	await expect(getDialog(page, "Share sheet")).toContainText("is cancelled");
+});
+
+test("sharing with a client without a phone does not change other clients' channel", async ({
+	page,
+	openBook,
+}) => {
+	const appointments = [buildAppointmentFor(bea, 1, "10:00"), buildAppointmentFor(ana, 1, "11:00")];
+	await openBook(buildSeed({ appointments }));
+	await pressButton(page, "Follow-ups: 1");
+	await pressButton(page, "Send: 2 reminders");
+	await pressButton(getDialog(page, "Share sheet"), "Send");
+
+	await expect(getDialog(page, "Message Ana Test").getByRole("button").first()).toHaveText(
+		"Text message",
+	);
+});
+
+test("a queued reminder gives the time that another device has saved since", async ({
+	page,
+	openBook,
+	openDevice,
+}) => {
+	const appointments = [buildAppointmentFor(bea, 1, "09:00"), buildAppointmentFor(ana, 1, "11:00")];
+	const secondDevice = await openDevice(await openBook(buildSeed({ appointments })));
+	await pressButton(page, "Follow-ups: 1");
+	await pressButton(page, /^2 reminders/);
+	await pressButton(page, /^Send all/);
+	await pressButton(getDialog(page, "Share sheet"), "Send");
+
+	await pressButton(secondDevice, "Next day");
+	await dragCard(getAgendaCard(secondDevice, "Ana Test"), { deltaY: HOUR_HEIGHT });
+	await expect(page.getByText(/12:00\sPM · Gel nails/)).toBeAttached();
+
+	await pressButton(page, "Text message");
+	await expect(getSmsComposer(page)).toContainText(/at 12:00\sPM/);
+});
+
+test("the preview warns of a blank that a saved template cannot fill", async ({
+	page,
+	openBook,
+}) => {
+	const templates = { reminder: null, comeBack: null, birthday: "Enjoy 10% off {services}!" };
+	const clients = [{ ...ana, birthday: `--${getDay(3).slice(5)}` }];
+	await openBook(buildSeed({ settings: { templates }, clients }));
+	await pressButton(page, /^Follow-ups/);
+	await pressButton(page, /^1 birthday/);
+	await pressButton(page, "Message");
+	await expect(getDialog(page, "Message Ana Test")).toContainText(
+		"{services} could not be filled in",
+	);
 });
 
 test("from Madrid, the editor and the message give a New York visit's time at the salon", async ({

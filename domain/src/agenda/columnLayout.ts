@@ -1,9 +1,9 @@
 import { holdsSlot } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { timeOffOn } from "../calendar/availability";
+import { getHoursInterval, listTimeOffSpans } from "../calendar/availability";
 import { MINUTES_IN_DAY } from "../calendar/clock";
-import { type Day, spanOfDays } from "../calendar/days";
-import { minutesIn } from "../calendar/interval";
+import { type Day, daysFrom, shiftDay, spanOfDays } from "../calendar/days";
+import { minutesIn, overlaps } from "../calendar/interval";
 import { type Calendar, getCalendar } from "../calendar/memberCalendar";
 import type { Appointment } from "../records/appointment";
 import type { Owner } from "../records/owner";
@@ -52,17 +52,36 @@ function listColumnAppointments(book: Book, { day, memberId }: AgendaColumn): Ap
 	return getCalendar(book, memberId).listAppointments(spanOfDays(day));
 }
 
+/** The salon's days that can overlap the device's `day`. */
+function listSalonDaysAround(day: Day): Day[] {
+	return daysFrom(shiftDay(day, -1), 3);
+}
+
+/** In order. There are two if the salon is open at the device's midnight. */
+function listOpenRanges({ salon, getWorkingHours }: Calendar, day: Day): MinuteRange[] {
+	const dayInterval = spanOfDays(day);
+	return listSalonDaysAround(day).flatMap((salonDay) => {
+		const hours = getWorkingHours(salonDay);
+		const interval = hours && getHoursInterval(salon, salonDay, hours);
+		return interval && overlaps(interval, dayInterval) ? getRangeOnDay(day, interval) : [];
+	});
+}
+
 /** The ranges never overlap: closed hours hide time off, and longer time off hides shorter. */
 function listUnavailableRanges(
-	calendar: Calendar,
+	{ salon, timeOff }: Calendar,
 	day: Day,
-	open: MinuteRange | null,
+	openRanges: readonly MinuteRange[],
 ): UnavailableRange[] {
-	const ranges = subtractRanges(WHOLE_DAY, open ? [open] : []).map((range): UnavailableRange => ({
+	const ranges = subtractRanges(WHOLE_DAY, openRanges).map((range): UnavailableRange => ({
 		...range,
 		timeOff: null,
 	}));
-	const longestFirst = timeOffOn(calendar.timeOff, day).sort((a, b) => minutesIn(b) - minutesIn(a));
+	const dayInterval = spanOfDays(day);
+	const longestFirst = listSalonDaysAround(day)
+		.flatMap((salonDay) => listTimeOffSpans(salon, timeOff, salonDay))
+		.filter((interval) => overlaps(interval, dayInterval))
+		.sort((a, b) => minutesIn(b) - minutesIn(a));
 	for (const interval of longestFirst) {
 		const parts = subtractRanges(getRangeOnDay(day, interval), ranges);
 		ranges.push(...parts.map((part) => ({ ...part, timeOff: interval.timeOff })));
@@ -77,16 +96,16 @@ export function layOutColumn(
 ): ColumnLayout {
 	const { day } = column;
 	const calendar = getCalendar(book, column.memberId);
-	const hours = calendar.getWorkingHours(day);
-	const open = hours && getHoursRange(hours);
+	const openRanges = listOpenRanges(calendar, day);
+	const [firstOpen, secondOpen] = openRanges;
 	const appointments = listColumnAppointments(book, column);
 	const freed = appointments.filter((appointment) => !holdsSlot(appointment));
 	const cards = placeCards(appointments.filter(holdsSlot), day);
 	return {
 		column,
 		member: calendar.member,
-		open,
-		unavailable: listUnavailableRanges(calendar, day, open),
+		open: firstOpen ? { from: firstOpen.from, to: (secondOpen ?? firstOpen).to } : null,
+		unavailable: listUnavailableRanges(calendar, day, openRanges),
 		cards,
 		markers: placeFreedMarkers(freed, cards, day),
 		clientNames: new Map(

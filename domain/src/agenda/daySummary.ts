@@ -1,6 +1,6 @@
 import { type Appointments, holdsSlot, startingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { listWorkingIntervals, timeOffOn, withoutSpans } from "../calendar/availability";
+import { listTimeOffSpans, listWorkingIntervals, withoutSpans } from "../calendar/availability";
 import { type Day, spanOfDays } from "../calendar/days";
 import { type Interval, minutesIn } from "../calendar/interval";
 import { type Calendar, getCalendar } from "../calendar/memberCalendar";
@@ -30,8 +30,9 @@ export function listCountedAppointments(
 	return memberId ? counted.filter((each) => getMemberId(each) === memberId) : counted;
 }
 
-function findLongestTimeOff({ timeOff }: Calendar, day: Day): TimeOff | undefined {
-	return timeOffOn(timeOff, day).sort((a, b) => minutesIn(b) - minutesIn(a))[0]?.timeOff;
+function findLongestTimeOff({ salon, timeOff }: Calendar, day: Day): TimeOff | undefined {
+	return listTimeOffSpans(salon, timeOff, day).sort((a, b) => minutesIn(b) - minutesIn(a))[0]
+		?.timeOff;
 }
 
 /** A null `memberId` is everyone. Time off is named only if all of them are away for the same reason. */

@@ -6,12 +6,12 @@ import {
 	daysBetween,
 	instantAt,
 	shiftDay,
-	spanOfDays,
 	wallMinutesOf,
 	type Day,
 } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { getCalendar, type Calendar } from "../calendar/memberCalendar";
+import { fromSalonTime, getSalonDayInterval, toSalonTime } from "../calendar/salonTime";
 import type { Assigned } from "../records/teamMember";
 import { listQualifiedMembers } from "../team/assignment";
 import { compareStrings } from "../text/order";
@@ -42,18 +42,18 @@ export function cleanupMs(book: Book, lines: SlotQuery["services"]): number {
 /** The starts, in milliseconds, of the cancelled and no-show appointments on `day`. */
 function listFreedStarts(calendar: Calendar, day: Day): number[] {
 	return calendar
-		.listAppointments(spanOfDays(day))
+		.listAppointments(getSalonDayInterval(calendar.salon, day))
 		.filter((appointment) => !holdsSlot(appointment))
 		.map(({ start }) => Date.parse(start));
 }
 
-/** Each start on that day, in milliseconds and in order, at which the visit fits. */
+/** Each start on the salon's `day`, in milliseconds and in order, at which the visit fits. */
 export function listFittingStarts(book: Book, day: Day, query: Omit<SlotQuery, "start">): number[] {
 	const calendar = getCalendar(book, query.memberId);
 	const length = query.minutes * MINUTE_MS;
 	const cleanup = cleanupMs(book, query.services);
 	const taken = calendar
-		.listAppointments(spanOfDays(day))
+		.listAppointments(getSalonDayInterval(calendar.salon, day))
 		.filter((other) => holdsSlot(other) && other.id !== query.id)
 		.map((other) => ({
 			from: Date.parse(other.start),
@@ -91,8 +91,10 @@ function* iterateSearchDays(requestedDay: Day, today: Day): Generator<Day> {
 
 /** The free starts on `day`, in milliseconds, nearest first to the time of day of `query`. */
 function listNearestStarts(book: Book, day: Day, query: SlotQuery, now: Instant): number[] {
-	const ideal = Date.parse(instantAt(day, wallMinutesOf(query.start)));
-	const isToday = day === toLocalDate(now);
+	const ideal = Date.parse(
+		fromSalonTime(book.owner, day, toSalonTime(book.owner, query.start).minutes),
+	);
+	const isToday = day === toSalonTime(book.owner, now).day;
 	return listFittingStarts(book, day, query)
 		.filter((start) => !isToday || start >= Date.parse(now))
 		.sort((a, b) => Math.abs(a - ideal) - Math.abs(b - ideal));
@@ -120,10 +122,10 @@ function toSortedInstants(starts: readonly number[]): Instant[] {
 
 /** A few free starts around `query.start`, in order. Only those on a past requested day are past. */
 export function findFreeTimesNear(book: Book, query: SlotQuery, now: Instant): Instant[] {
-	const requestedDay = toLocalDate(query.start);
+	const requestedDay = toSalonTime(book.owner, query.start).day;
 	let offered: number[] = [];
 
-	for (const day of iterateSearchDays(requestedDay, toLocalDate(now))) {
+	for (const day of iterateSearchDays(requestedDay, toSalonTime(book.owner, now).day)) {
 		const dayLimit = day === requestedDay ? OFFERED_ON_REQUESTED_DAY : OFFERED_ON_OTHER_DAY;
 		const maxCount = Math.min(OFFERED, offered.length + dayLimit);
 		const nearestFirst = listNearestStarts(book, day, query, now);
@@ -143,8 +145,8 @@ export function findFreeTimesNear(book: Book, query: SlotQuery, now: Instant): I
 
 /** Free starts on the day of `query`, and on the nearest earlier and later days that have any. */
 export function findFreeTimesOnBothSides(book: Book, query: SlotQuery, now: Instant): Instant[] {
-	const requestedDay = toLocalDate(query.start);
-	const searchDays = [...iterateSearchDays(requestedDay, toLocalDate(now))];
+	const requestedDay = toSalonTime(book.owner, query.start).day;
+	const searchDays = [...iterateSearchDays(requestedDay, toSalonTime(book.owner, now).day)];
 	const pickFromFirstFreeDay = (days: readonly Day[]): number[] => {
 		for (const day of days) {
 			const starts = listNearestStarts(book, day, query, now);
@@ -168,7 +170,7 @@ export interface MemberStart {
 /** The earliest free starts from the day of `query` on, among those who do its services. */
 export function findEarliestTeamStarts(book: Book, query: SlotQuery, now: Instant): MemberStart[] {
 	const members = listQualifiedMembers(book, query.services);
-	const firstDay = toLocalDate(query.start > now ? query.start : now);
+	const firstDay = toSalonTime(book.owner, query.start > now ? query.start : now).day;
 	const offers: MemberStart[] = [];
 	for (let offset = 0; offset <= DAYS_SEARCHED && offers.length < OFFERED; offset++) {
 		const day = shiftDay(firstDay, offset);
@@ -202,10 +204,7 @@ export function findFirstFreeStart(
 		Math.ceil(wallMinutesOf(now) / slotMinutes) * slotMinutes,
 		MINUTES_IN_DAY - slotMinutes,
 	);
-	return instantAt(
-		day,
-		isToday
-			? nextSlot
-			: minutesOf(getCalendar(book, visit.memberId).getWorkingHours(day)?.start ?? workStart),
-	);
+	if (isToday) return instantAt(day, nextSlot);
+	const openingTime = getCalendar(book, visit.memberId).getWorkingHours(day)?.start ?? workStart;
+	return fromSalonTime(book.owner, day, minutesOf(openingTime));
 }

@@ -1,10 +1,13 @@
+// Working hours and time off are dates and clock times at the salon, whatever the device's zone.
+
 import type { Slot } from "../appointments/lookup";
 import type { OpenHours } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
 import { endMinutesOf, minutesOf } from "./clock";
-import { toLocalDate, daysBetween, daysFrom, instantAt, weekdayOf, type Day } from "./days";
+import { daysBetween, daysFrom, weekdayOf, type Day } from "./days";
 import { minutesIn, overlaps, type Interval } from "./interval";
 import { getCalendar, type Calendar, type CalendarSource } from "./memberCalendar";
+import { fromSalonTime, toSalonTime, type Salon } from "./salonTime";
 
 export type TimeOffSpan = Interval & { timeOff: TimeOff };
 
@@ -14,26 +17,33 @@ export type HoursConflict =
 	| { kind: "outsideHours"; hours: OpenHours }
 	| { kind: "timeOff"; timeOff: TimeOff };
 
-function spanOn(day: Day, { start, end }: OpenHours): Interval {
-	return { start: instantAt(day, minutesOf(start)), end: instantAt(day, endMinutesOf(end)) };
+export function getHoursInterval(salon: Salon, day: Day, { start, end }: OpenHours): Interval {
+	return {
+		start: fromSalonTime(salon, day, minutesOf(start)),
+		end: fromSalonTime(salon, day, endMinutesOf(end)),
+	};
 }
 
-export function timeOffOn(all: readonly TimeOff[], day: Day): TimeOffSpan[] {
+export function listTimeOffSpans(salon: Salon, all: readonly TimeOff[], day: Day): TimeOffSpan[] {
 	return all
 		.filter((off) => off.firstDay <= day && day <= (off.lastDay ?? day))
 		.filter((off) => off.weekdays?.includes(weekdayOf(day)) ?? true)
 		.map((timeOff) => ({
-			...spanOn(day, { start: timeOff.startTime, end: timeOff.endTime }),
+			...getHoursInterval(salon, day, { start: timeOff.startTime, end: timeOff.endTime }),
 			timeOff,
 		}))
 		.filter(({ start, end }) => start < end);
 }
 
 /** The time off that overlaps `span`, longest first, so that lunch never hides a day away. */
-export function listTimeOffDuring(all: readonly TimeOff[], span: Interval): TimeOff[] {
-	const firstDay = toLocalDate(span.start);
-	return daysFrom(firstDay, daysBetween(firstDay, toLocalDate(span.end)) + 1)
-		.flatMap((day) => timeOffOn(all, day))
+export function listTimeOffDuring(
+	salon: Salon,
+	all: readonly TimeOff[],
+	span: Interval,
+): TimeOff[] {
+	const firstDay = toSalonTime(salon, span.start).day;
+	return daysFrom(firstDay, daysBetween(firstDay, toSalonTime(salon, span.end).day) + 1)
+		.flatMap((day) => listTimeOffSpans(salon, all, day))
 		.filter((timeOffSpan) => overlaps(timeOffSpan, span))
 		.sort((a, b) => minutesIn(b) - minutesIn(a))
 		.map(({ timeOff }) => timeOff);
@@ -63,21 +73,22 @@ export function withoutSpans(
 /** The day's working hours less its time off, in order. */
 export function listWorkingIntervals(calendar: Calendar, day: Day): readonly Interval[] {
 	const hours = calendar.getWorkingHours(day);
-	return hours ? withoutSpans([spanOn(day, hours)], timeOffOn(calendar.timeOff, day)) : [];
+	if (!hours) return [];
+	const { salon, timeOff } = calendar;
+	return withoutSpans([getHoursInterval(salon, day, hours)], listTimeOffSpans(salon, timeOff, day));
 }
 
 /** Every reason that booking `slot` needs confirmation, most significant first. */
 export function listHoursConflicts(book: CalendarSource, slot: Slot): HoursConflict[] {
 	const calendar = getCalendar(book, slot.memberId);
-	const conflicts = listTimeOffDuring(calendar.timeOff, slot).map((record): HoursConflict => ({
-		kind: "timeOff",
-		timeOff: record,
-	}));
-	const day = toLocalDate(slot.start);
+	const conflicts = listTimeOffDuring(book.owner, calendar.timeOff, slot).map(
+		(timeOff): HoursConflict => ({ kind: "timeOff", timeOff }),
+	);
+	const { day } = toSalonTime(book.owner, slot.start);
 	const hours = calendar.getWorkingHours(day);
 	if (!hours) return [{ kind: "closed" }, ...conflicts];
 
-	const open = spanOn(day, hours);
+	const open = getHoursInterval(book.owner, day, hours);
 	const isOutside = slot.start < open.start || slot.end > open.end;
 	return isOutside ? [...conflicts, { kind: "outsideHours", hours }] : conflicts;
 }

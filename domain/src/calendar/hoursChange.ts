@@ -16,10 +16,11 @@ import type { WeeklyHours } from "../records/weeklyHours";
 import { planMemberEdit } from "../team/memberEdits";
 import { getMember } from "../team/members";
 import { endMinutesOf, minutesOf } from "./clock";
-import { shiftDay, toLocalDate, wallMinutesOf, type Day } from "./days";
+import { shiftDay, toLocalDate, type Day } from "./days";
 import { createPastHours, listPastHours, planHoursHistory } from "./hoursHistory";
 import { type Instant, minutesIn } from "./interval";
 import { getCalendar } from "./memberCalendar";
+import { toSalonTime } from "./salonTime";
 
 export interface HoursChange {
 	/** Null for the salon's hours. */
@@ -88,13 +89,12 @@ export function planHoursChange(
 }
 
 function isExcludedByChange(appointment: Appointment, book: Book, editedBook: Book): boolean {
-	const day = toLocalDate(appointment.start);
+	const { day, minutes: start } = toSalonTime(book.owner, appointment.start);
 	const before = getCalendar(book, appointment.memberId).getWorkingHours(day);
 	const after = getCalendar(editedBook, appointment.memberId).getWorkingHours(day);
 	if (!before) return false;
 	if (!after) return true;
 
-	const start = wallMinutesOf(appointment.start);
 	const includedStart = Math.max(start, minutesOf(before.start));
 	const includedEnd = Math.min(start + minutesIn(appointment), endMinutesOf(before.end));
 	if (includedStart >= includedEnd) return false;

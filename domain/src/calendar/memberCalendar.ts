@@ -8,6 +8,7 @@ import { getMember } from "../team/members";
 import { toLocalDate, type Day } from "./days";
 import { findPastHours, getOpenHours } from "./hoursHistory";
 import type { Interval } from "./interval";
+import type { Salon } from "./salonTime";
 
 /** The parts of the book that a calendar depends on. */
 export type CalendarSource = Pick<
@@ -18,6 +19,8 @@ export type CalendarSource = Pick<
 /** One person's hours, time off and appointments. A solo owner's calendar is the whole book. */
 export interface Calendar {
 	member: TeamMember;
+	/** Supplies the time zone of the hours and the time off. */
+	salon: Salon;
 	/** Her own and everyone's. */
 	timeOff: readonly TimeOff[];
 	/** The hours that hold on `day`. Null on a closed day, before she was added and after she left. */
@@ -43,6 +46,7 @@ export function getCalendar(book: CalendarSource, memberId: string | null | unde
 	const member = getMember(book, memberId ?? OWNER_MEMBER_ID);
 	return {
 		member,
+		salon: book.owner,
 		timeOff: book.timeOff.all().filter((timeOff) => appliesToMember(timeOff, member.id)),
 		getWorkingHours: (day) => getMemberHours(book, member, day),
 		listAppointments: ({ start, end }) =>

@@ -1,11 +1,12 @@
 import type { Book } from "../book/book";
 import { put, type Change } from "../book/changes";
 import { timeZoneSchema, type Owner } from "../records/owner";
+import { MINUTE_MS, MINUTES_IN_DAY } from "./clock";
 import type { Day } from "./days";
-import type { Instant } from "./interval";
-import { getTimeZoneName, toWallClock, toWallClockIn } from "./timeZone";
+import type { Instant, Interval } from "./interval";
+import { fromWallClockIn, getTimeZoneName, toWallClock, toWallClockIn } from "./timeZone";
 
-type Salon = Pick<Owner, "timeZone">;
+export type Salon = Pick<Owner, "timeZone">;
 
 /** The date and the minutes that the salon's wall clock reads at `instant`. */
 export function toSalonTime({ timeZone }: Salon, instant: Instant): { day: Day; minutes: number } {
@@ -14,6 +15,15 @@ export function toSalonTime({ timeZone }: Salon, instant: Instant): { day: Day; 
 		day: wallClock.toISOString().slice(0, 10),
 		minutes: wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes(),
 	};
+}
+
+/** The inverse of `toSalonTime`. */
+export function fromSalonTime({ timeZone }: Salon, day: Day, minutes: number): Instant {
+	return fromWallClockIn(timeZone, Date.parse(day) + minutes * MINUTE_MS).toISOString();
+}
+
+export function getSalonDayInterval(salon: Salon, day: Day): Interval {
+	return { start: fromSalonTime(salon, day, 0), end: fromSalonTime(salon, day, MINUTES_IN_DAY) };
 }
 
 /** True if the device and the salon have the same UTC offset at `instant`. */

@@ -7,7 +7,6 @@ import type { Table } from "../book/table";
 import { toLocalDate, daysFrom, instantAt, shiftDay, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { isLapsed, listLateClients, type Rhythm } from "../clients/rhythm";
-import { listUrgentOpenings } from "../openings/openings";
 import { listDebtors, type Debtor } from "../payments/accounts";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
@@ -167,6 +166,5 @@ export function isPending(item: FollowUp): boolean {
 /** A task is all the urgent follow-ups of one kind, such as sending the reminders. */
 export function countUrgentTasks(book: Book, now: Instant): number {
 	const pending = listUrgentFollowUps(book, now).filter(isPending);
-	const offerTaskCount = listUrgentOpenings(book, now).length > 0 ? 1 : 0;
-	return new Set(pending.map(({ kind }) => kind)).size + offerTaskCount;
+	return new Set(pending.map(({ kind }) => kind)).size;
 }

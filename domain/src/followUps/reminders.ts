@@ -6,6 +6,7 @@ import { toSalonTime } from "../calendar/salonTime";
 import { isSamePhone } from "../clients/duplicates";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
+import { isCovered } from "../rescheduling/coveredAppointments";
 import { listWorkingMembers } from "../team/assignment";
 import { isMarked, type Mark } from "./marks";
 
@@ -28,14 +29,17 @@ function findRecipient(clients: readonly Client[], client: Client | undefined): 
 	return clients.find(({ phone }) => phone && client?.phone && isSamePhone(phone, client.phone));
 }
 
-/** Covers tomorrow and up to the next working day. A sent reminder stays, to show that it was. */
+/**
+ * From tomorrow up to the next working day, without the appointments in time off that are still to
+ * be moved. A sent reminder stays, to show that it was.
+ */
 export function listReminders(book: Book, today: Day): Reminder[] {
 	const tomorrow = shiftDay(today, 1);
 	const nextWorkingDay = daysFrom(tomorrow, LONGEST_BREAK_DAYS).find(
 		(day) => listWorkingMembers(book, day).length > 0,
 	);
 	const due = startingIn(book.appointments, spanOfDays(tomorrow, nextWorkingDay)).filter(
-		isScheduled,
+		(appointment) => isScheduled(appointment) && !isCovered(book, appointment),
 	);
 	const clients = due.flatMap(({ clientId }) => book.clients.get(clientId) ?? []);
 	const groups = groupBy(due, ({ clientId, start }) => {
@@ -47,4 +51,16 @@ export function listReminders(book: Book, today: Day): Reminder[] {
 		const sent = marks.every((mark) => isMarked(book, mark, today));
 		return { kind: "reminder", appointments, marks, sent };
 	});
+}
+
+/** The reminder in `book` for any of the appointments of `earlier`, if one is still due. */
+export function findCurrentReminder(
+	book: Book,
+	earlier: Reminder,
+	today: Day,
+): Reminder | undefined {
+	const ids = earlier.appointments.map(({ id }) => id);
+	return listReminders(book, today).find(({ appointments }) =>
+		appointments.some(({ id }) => ids.includes(id)),
+	);
 }

@@ -1,7 +1,8 @@
 import { SHORT_VISIT_MIN } from "../appointments/freeTimes";
 import type { Book } from "../book/book";
-import { toLocalDate, type Day } from "../calendar/days";
+import type { Day } from "../calendar/days";
 import { minutesIn, type Instant } from "../calendar/interval";
+import { toSalonTime } from "../calendar/salonTime";
 import { compareStrings } from "../text/order";
 import { listGaps } from "./gaps";
 import { comparePlacements, listPlacements, type Placement } from "./placements";
@@ -51,7 +52,7 @@ function selectTimes(placements: readonly Placement[]): Placement[] {
 /** The best few times on each of the first `MAX_RESULT_DAYS` days on which `search` has any. */
 export function findTimes(book: Book, search: TimeSearch, now: Instant): FreeDay[] {
 	const freeDays: FreeDay[] = [];
-	for (const day of listSearchDays(search, toLocalDate(now))) {
+	for (const day of listSearchDays(search, toSalonTime(book.owner, now).day)) {
 		const placements = listGaps(book, day).flatMap((gap) => {
 			const bestFirst = listPlacements(book, gap, search, now);
 			return bestFirst.filter((each) => each.unusableMinutes === bestFirst[0]?.unusableMinutes);

@@ -4,21 +4,23 @@ import type { Book } from "../book/book";
 import { memoizeByReference } from "../book/memoize";
 import { listWorkingIntervals, withoutSpans } from "../calendar/availability";
 import { MINUTE_MS } from "../calendar/clock";
-import { spanOfDays, type Day } from "../calendar/days";
+import type { Day } from "../calendar/days";
 import { shiftInstant, type Interval } from "../calendar/interval";
 import { getCalendar } from "../calendar/memberCalendar";
+import { getSalonDayInterval } from "../calendar/salonTime";
 import { listActiveMembers } from "../team/members";
 
 /** A maximal interval of one person's working time without an appointment or its clean-up. */
 export interface Gap extends Interval {
 	memberId: string;
+	/** The date at the salon. */
 	day: Day;
 }
 
 function computeMemberGaps(book: Book, memberId: string, day: Day): Gap[] {
 	const calendar = getCalendar(book, memberId);
 	const takenIntervals = calendar
-		.listAppointments(spanOfDays(day))
+		.listAppointments(getSalonDayInterval(book.owner, day))
 		.filter(holdsSlot)
 		.map(({ start, end, services }) => ({
 			start,

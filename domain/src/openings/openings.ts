@@ -1,9 +1,9 @@
 import type { BookingRequest } from "../appointments/bookingRequest";
-import { holdsSlot, overlapping, startingIn, type Slot } from "../appointments/lookup";
+import { holdsSlot, overlapping, startingFrom, type Slot } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import type { EditContext } from "../book/changes";
-import { shiftDay, spanOfDays, toLocalDate, type Day } from "../calendar/days";
 import { overlaps, type Instant } from "../calendar/interval";
+import { toSalonTime } from "../calendar/salonTime";
 import { hasSameMember } from "../records/teamMember";
 import { compareStrings } from "../text/order";
 import { listGaps, type Gap } from "./gaps";
@@ -13,7 +13,6 @@ import { listSearchDays } from "./timeSearch";
 import { listActiveEntries, type ActiveEntry } from "./waitlist";
 
 const EARLIEST_GAPS_PER_ENTRY = 2;
-const END_OF_CALENDAR: Day = "2999-12-31";
 
 /** A waiting client who fits a gap, with the best time for her in it. */
 export interface Candidate extends ActiveEntry {
@@ -35,7 +34,7 @@ function overlapsAny(slot: Slot, others: readonly Slot[]): boolean {
 }
 
 /** Leaves out the times at which the client has, or has cancelled, another appointment. */
-function listEntryPlacements(
+export function listEntryPlacements(
 	book: Book,
 	gap: Gap,
 	{ client, appointment, search }: ActiveEntry,
@@ -86,14 +85,16 @@ function buildOpenings(
 
 function listGapsAround(book: Book, slots: readonly Slot[]): Gap[] {
 	return slots.flatMap((slot) =>
-		listGaps(book, toLocalDate(slot.start)).filter((gap) => overlapsAny(gap, [slot])),
+		listGaps(book, toSalonTime(book.owner, slot.start).day).filter((gap) =>
+			overlapsAny(gap, [slot]),
+		),
 	);
 }
 
-function listEarliestGaps(book: Book, active: ActiveEntry, now: Instant, lastDay: Day): Gap[] {
+function listEarliestGaps(book: Book, active: ActiveEntry, now: Instant): Gap[] {
 	const gaps: Gap[] = [];
-	for (const day of listSearchDays(active.search, toLocalDate(now))) {
-		if (gaps.length >= EARLIEST_GAPS_PER_ENTRY || day > lastDay) break;
+	for (const day of listSearchDays(active.search, toSalonTime(book.owner, now).day)) {
+		if (gaps.length >= EARLIEST_GAPS_PER_ENTRY) break;
 		gaps.push(
 			...listGaps(book, day).filter(
 				(gap) => listEntryPlacements(book, gap, active, now).length > 0,
@@ -115,29 +116,19 @@ export function listFreedOpenings(
 }
 
 /** Each waiting client's earliest times, and every cancelled time that one fits, in order of time. */
-export function listOpenings(book: Book, now: Instant, lastDay: Day = END_OF_CALENDAR): Opening[] {
+export function listOpenings(book: Book, now: Instant): Opening[] {
 	const entries = listActiveEntries(book, now);
 	if (entries.length === 0) return [];
-	const period = { start: now, end: spanOfDays(lastDay).end };
-	const cancelled = startingIn(book.appointments, period).filter((each) => !holdsSlot(each));
+	const cancelled = startingFrom(book.appointments, now).filter((each) => !holdsSlot(each));
 	const gaps = [
 		...listGapsAround(book, cancelled),
-		...entries.flatMap((active) => listEarliestGaps(book, active, now, lastDay)),
+		...entries.flatMap((active) => listEarliestGaps(book, active, now)),
 	];
 	return buildOpenings(
 		book,
 		gaps,
 		now,
 		(placements) => selectFreedPlacement(placements, cancelled) ?? placements[0],
-	);
-}
-
-/** The openings of today and tomorrow whose candidates have no pending offer for those days. */
-export function listUrgentOpenings(book: Book, now: Instant): Opening[] {
-	const tomorrow = shiftDay(toLocalDate(now), 1);
-	const period = { start: now, end: spanOfDays(tomorrow).end };
-	return listOpenings(book, now, tomorrow).filter(
-		({ candidates }) => !candidates.some(({ client }) => wasOffered(book, client.id, period)),
 	);
 }
 

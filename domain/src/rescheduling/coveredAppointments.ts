@@ -5,16 +5,26 @@ import type { Book } from "../book/book";
 import { put, type Change } from "../book/changes";
 import { memoizeByReference } from "../book/memoize";
 import { instantAt, type Day } from "../calendar/days";
+import type { Salon } from "../calendar/salonTime";
 import type { Appointment } from "../records/appointment";
 import type { TimeOff } from "../records/timeOff";
 import { agreeToTimeOff, listUnagreedTimeOff } from "./timeOffAgreement";
 
-const getCoveredPredicate = memoizeByReference((timeOff: readonly TimeOff[]) =>
-	memoizeByReference(
-		(appointment: Appointment) =>
-			isScheduled(appointment) && listUnagreedTimeOff(timeOff, appointment).length > 0,
+const getCoverageCache = memoizeByReference((salon: Salon) =>
+	memoizeByReference((timeOff: readonly TimeOff[]) =>
+		memoizeByReference(
+			(appointment: Appointment) => listUnagreedTimeOff(salon, timeOff, appointment).length > 0,
+		),
 	),
 );
+
+export function isCovered(
+	book: Book,
+	appointment: Appointment,
+	timeOff: readonly TimeOff[] = book.timeOff.all(),
+): boolean {
+	return isScheduled(appointment) && getCoverageCache(book.owner)(timeOff)(appointment);
+}
 
 /** The appointments from `today` on that `timeOff` covers, in order. */
 export function listCoveredAppointments(
@@ -23,13 +33,15 @@ export function listCoveredAppointments(
 	timeOff: readonly TimeOff[] = book.timeOff.all(),
 ): Appointment[] {
 	if (timeOff.length === 0) return [];
-	return startingFrom(book.appointments, instantAt(today, 0)).filter(getCoveredPredicate(timeOff));
+	return startingFrom(book.appointments, instantAt(today, 0)).filter((appointment) =>
+		isCovered(book, appointment, timeOff),
+	);
 }
 
 /** Keeps those of `appointmentIds` that are still covered at their time. */
 export function planKeepAppointments(book: Book, appointmentIds: readonly string[]): Change[] {
 	return appointmentIds
 		.flatMap((id) => book.appointments.get(id) ?? [])
-		.filter(getCoveredPredicate(book.timeOff.all()))
+		.filter((appointment) => isCovered(book, appointment))
 		.map((appointment) => put("appointments", agreeToTimeOff(book, appointment)));
 }

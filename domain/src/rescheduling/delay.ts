@@ -86,7 +86,7 @@ function findNextMove(book: Book, { before, after }: Move): Move | undefined {
 
 function listWarnings(book: Book, { before, after }: Move): DelayWarning[] {
 	const earlierConflicts = listHoursConflicts(book, before);
-	const unagreedTimeOff = listUnagreedTimeOff(book.timeOff.all(), after);
+	const unagreedTimeOff = listUnagreedTimeOff(book.owner, book.timeOff.all(), after);
 	const warnings: DelayWarning[] = listHoursConflicts(book, after).filter((conflict) =>
 		conflict.kind === "timeOff"
 			? unagreedTimeOff.includes(conflict.timeOff)

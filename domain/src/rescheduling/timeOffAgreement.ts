@@ -3,14 +3,19 @@ import type { Book } from "../book/book";
 import type { Change } from "../book/changes";
 import { listTimeOffDuring } from "../calendar/availability";
 import { appliesToMember } from "../calendar/memberCalendar";
+import type { Salon } from "../calendar/salonTime";
 import type { Appointment } from "../records/appointment";
 import { limits } from "../records/limits";
 import { getMemberId } from "../records/teamMember";
 import type { TimeOff } from "../records/timeOff";
 
-function listCoveringTimeOff(all: readonly TimeOff[], appointment: Appointment): TimeOff[] {
+function listCoveringTimeOff(
+	salon: Salon,
+	all: readonly TimeOff[],
+	appointment: Appointment,
+): TimeOff[] {
 	const applicable = all.filter((timeOff) => appliesToMember(timeOff, getMemberId(appointment)));
-	return [...new Set(listTimeOffDuring(applicable, appointment))];
+	return [...new Set(listTimeOffDuring(salon, applicable, appointment))];
 }
 
 function isAgreed(appointment: Appointment, timeOff: TimeOff): boolean {
@@ -20,13 +25,19 @@ function isAgreed(appointment: Appointment, timeOff: TimeOff): boolean {
 }
 
 /** Those of `all` that overlap `appointment` without the owner's agreement, longest first. */
-export function listUnagreedTimeOff(all: readonly TimeOff[], appointment: Appointment): TimeOff[] {
-	return listCoveringTimeOff(all, appointment).filter((timeOff) => !isAgreed(appointment, timeOff));
+export function listUnagreedTimeOff(
+	salon: Salon,
+	all: readonly TimeOff[],
+	appointment: Appointment,
+): TimeOff[] {
+	return listCoveringTimeOff(salon, all, appointment).filter(
+		(timeOff) => !isAgreed(appointment, timeOff),
+	);
 }
 
 /** Records that `appointment` stands in spite of the time off that it overlaps in `book`. */
 export function agreeToTimeOff(book: Book, appointment: Appointment): Appointment {
-	const ids = listCoveringTimeOff(book.timeOff.all(), appointment)
+	const ids = listCoveringTimeOff(book.owner, book.timeOff.all(), appointment)
 		.map(({ id }) => id)
 		.sort()
 		.slice(0, limits.timeOffPerAppointment);

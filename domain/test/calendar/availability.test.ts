@@ -1,8 +1,13 @@
-import { hoursConflict, timeOffOn, listWorkingIntervals } from "../../src/calendar/availability";
+import {
+	hoursConflict,
+	listTimeOffSpans,
+	listWorkingIntervals,
+} from "../../src/calendar/availability";
 import { getCalendar } from "../../src/calendar/memberCalendar";
 import { buildBook, buildOwner, buildTimeOff } from "../builders";
 import { buildAppointmentAt, CLOSED_WEEKENDS, toLocalTime, WHOLE_DAY } from "../helpers";
 
+const owner = buildOwner();
 const lunch = buildTimeOff();
 const holiday = buildTimeOff({
 	label: "Holiday",
@@ -21,27 +26,27 @@ test.each([
 	["2027-01-24", 1],
 	["2027-01-25", 0],
 ])("a holiday from the 11th to the 24th gives %s %i spans", (day, expected) => {
-	expect(timeOffOn([holiday], day)).toHaveLength(expected);
+	expect(listTimeOffSpans(owner, [holiday], day)).toHaveLength(expected);
 });
 
 test("time off on chosen weekdays leaves the other days free", () => {
 	const mondays = buildTimeOff({ weekdays: [1] });
-	expect(timeOffOn([mondays], "2027-01-11")).toHaveLength(1);
-	expect(timeOffOn([mondays], "2027-01-12")).toHaveLength(0);
+	expect(listTimeOffSpans(owner, [mondays], "2027-01-11")).toHaveLength(1);
+	expect(listTimeOffSpans(owner, [mondays], "2027-01-12")).toHaveLength(0);
 });
 
 test("lunch stays at noon when the clocks change", () => {
 	setTimeZone("America/New_York");
-	expect(timeOffOn([lunch], "2027-03-14")).toMatchObject([
+	expect(listTimeOffSpans(owner, [lunch], "2027-03-14")).toMatchObject([
 		{ start: "2027-03-14T16:00:00.000Z", end: "2027-03-14T17:00:00.000Z" },
 	]);
 });
 
 test("time off within the hour that the clocks skip takes no time", () => {
 	setTimeZone("America/New_York");
-	expect(timeOffOn([buildTimeOff({ startTime: "02:30", endTime: "03:00" })], "2027-03-14")).toEqual(
-		[],
-	);
+	expect(
+		listTimeOffSpans(owner, [buildTimeOff({ startTime: "02:30", endTime: "03:00" })], "2027-03-14"),
+	).toEqual([]);
 });
 
 test("overlapping time off is subtracted from working time once", () => {

@@ -50,6 +50,7 @@ test("a new account has no follow-ups", () => {
 describe("reminders", () => {
 	const appointments = buildOnDays(["2027-01-08", "2027-01-09", "2027-01-11", "2027-01-12"]);
 	const book = buildBook({ appointments });
+	const weekendOff = buildTimeOff({ firstDay: "2027-01-09", lastDay: "2027-01-10", ...WHOLE_DAY });
 
 	test("are for tomorrow", () => {
 		expect(listDays(book, "reminder")).toEqual(["2027-01-09"]);
@@ -57,15 +58,18 @@ describe("reminders", () => {
 
 	test.each([
 		["closed days", { owner: buildOwner({ weekHours: CLOSED_WEEKENDS }) }],
-		[
-			"time off",
-			{ timeOff: [buildTimeOff({ firstDay: "2027-01-09", lastDay: "2027-01-10", ...WHOLE_DAY })] },
-		],
+		["time off", { timeOff: [weekendOff] }],
 	])("reach the next working day after %s", (_, schedule) => {
-		expect(listDays(buildBook({ appointments, ...schedule }), "reminder")).toEqual([
+		const kept = appointments.map((each) => ({ ...each, agreedTimeOffIds: [weekendOff.id] }));
+		expect(listDays(buildBook({ appointments: kept, ...schedule }), "reminder")).toEqual([
 			"2027-01-09",
 			"2027-01-11",
 		]);
+	});
+
+	test("leave out an appointment in time off that is still to be moved", () => {
+		const blocked = buildBook({ appointments, timeOff: [weekendOff] });
+		expect(listDays(blocked, "reminder")).toEqual(["2027-01-11"]);
 	});
 
 	test("leave out cancelled appointments", () => {

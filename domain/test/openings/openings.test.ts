@@ -6,8 +6,8 @@ import {
 	createCandidateRequest,
 	listFreedOpenings,
 	listOpenings,
-	listUrgentOpenings,
 } from "../../src/openings/openings";
+import { hasUrgentOpening, listUrgentOpeningInputs } from "../../src/openings/urgency";
 import {
 	buildClient,
 	buildService,
@@ -15,7 +15,7 @@ import {
 	buildTimeOff,
 	createEditContext,
 } from "../builders";
-import { applyPlan, saveBooking, toInstant, toLocalTime, WHOLE_DAY } from "../helpers";
+import { applyPlan, putRecord, saveBooking, toInstant, toLocalTime, WHOLE_DAY } from "../helpers";
 import {
 	ana,
 	buildFridayEntry,
@@ -133,18 +133,31 @@ test("booking a candidate who asked for a sooner time moves her appointment", ()
 
 describe("an opening", () => {
 	const book = cancelTenOClock(buildWaitingBook());
-	const isUrgent = (source, instant) => listUrgentOpenings(source, instant).length > 0;
 
 	test("is urgent on the day before", () => {
-		expect(isUrgent(book, now)).toBe(true);
+		expect(hasUrgentOpening(book, now)).toBe(true);
 	});
 
 	test("is not urgent two days before", () => {
-		expect(isUrgent(book, toInstant("2027-01-06T08:00"))).toBe(false);
+		expect(hasUrgentOpening(book, toInstant("2027-01-06T08:00"))).toBe(false);
 	});
 
 	test("is not urgent once it has been offered", () => {
 		const plan = planOfferMark(book, createEditContext(), ana.id, originalRecord.start);
-		expect(isUrgent(applyPlan(book, plan), now)).toBe(false);
+		expect(hasUrgentOpening(applyPlan(book, plan), now)).toBe(false);
+	});
+});
+
+describe("the inputs of hasUrgentOpening", () => {
+	const book = buildWaitingBook();
+	const inputs = listUrgentOpeningInputs(book, now);
+
+	test("change with a cancellation tomorrow", () => {
+		expect(listUrgentOpeningInputs(cancelTenOClock(book), now)).not.toEqual(inputs);
+	});
+
+	test("do not change with a booking after tomorrow", () => {
+		const edited = putRecord(book, "appointments", saturdayAppointment);
+		expect(listUrgentOpeningInputs(edited, now)).toEqual(inputs);
 	});
 });

@@ -4,7 +4,8 @@ import {
 	listDeferrableFollowUps,
 	listUrgentFollowUps,
 } from "@halfmoon/domain/followUps/followUps";
-import { listOpenings, listUrgentOpenings } from "@halfmoon/domain/openings/openings";
+import { listOpenings } from "@halfmoon/domain/openings/openings";
+import { hasUrgentOpening } from "@halfmoon/domain/openings/urgency";
 import { listActiveEntries } from "@halfmoon/domain/openings/waitlist";
 import { useMemo, type ReactNode } from "react";
 import { FollowUpRow } from "../components/followUps/FollowUpRow";
@@ -43,13 +44,10 @@ function FollowUpSections(): ReactNode {
 	const { sendReminders } = useFollowUpActions();
 	const urgent = useMemo(() => listUrgentFollowUps(book, now), [book, now]);
 	const deferrable = useMemo(() => listDeferrableFollowUps(book, now), [book, now]);
-	const urgentOpenings = useMemo(() => listUrgentOpenings(book, now), [book, now]);
-	const deferrableOpenings = useMemo(
-		() => (urgentOpenings.length > 0 ? [] : listOpenings(book, now)),
-		[book, now, urgentOpenings],
-	);
+	const openings = useMemo(() => listOpenings(book, now), [book, now]);
+	const isOpeningUrgent = useMemo(() => hasUrgentOpening(book, now), [book, now]);
 	const waitingCount = new Set(listActiveEntries(book, now).map(({ client }) => client.id)).size;
-	const hasUrgentTasks = reviewCount > 0 || urgent.length > 0 || urgentOpenings.length > 0;
+	const hasUrgentTasks = reviewCount > 0 || urgent.length > 0 || isOpeningUrgent;
 
 	const startReminders = (): void =>
 		void sendReminders(urgent.filter((item) => item.kind === "reminder"));
@@ -96,13 +94,13 @@ function FollowUpSections(): ReactNode {
 							onPress={() => navigation.navigate("SyncStatus")}
 						/>
 					)}
-					{urgentOpenings.length > 0 && <OpeningRow openings={urgentOpenings} />}
+					{isOpeningUrgent && <OpeningRow openings={openings} />}
 					{renderRows(urgent)}
 				</Section>
 			)}
 			{(deferrable.length > 0 || waitingCount > 0) && (
 				<Section title={t("followUps.deferrable")}>
-					{deferrableOpenings.length > 0 && <OpeningRow openings={deferrableOpenings} />}
+					{!isOpeningUrgent && <OpeningRow openings={openings} />}
 					{renderRows(deferrable)}
 					{waitingCount > 0 && (
 						<SummaryRow

@@ -1,3 +1,4 @@
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Gap } from "@halfmoon/domain/openings/gaps";
 import { listFreedOpenings, listOpenings } from "@halfmoon/domain/openings/openings";
 import type { ReactNode } from "react";
@@ -26,7 +27,12 @@ function CandidateList({ freedSlots }: BookRoutes["Openings"]): ReactNode {
 		candidates.map((candidate) => ({ gap, candidate })),
 	);
 	const describeGap = (gap: Gap): string =>
-		appendMemberName(t, book, `${format.day(gap.day)} · ${format.times(gap)}`, gap.memberId);
+		appendMemberName(
+			t,
+			book,
+			`${format.day(toLocalDate(gap.start))} · ${format.times(gap)}`,
+			gap.memberId,
+		);
 
 	return (
 		<CardList

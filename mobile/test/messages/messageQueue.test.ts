@@ -1,11 +1,19 @@
 import { runMessageQueue } from "../../src/features/messages/messageQueue";
 
 /** Runs a queue to `names` with scripted composer results and prompt answers. */
-async function runQueue(names, { results, answers = [], isConfirmed = true, isKnown = true }) {
+async function runQueue(
+	names,
+	{ results, answers = [], isConfirmed = true, isKnown = true, obsoleteName },
+) {
 	const [composed, sent, prompted, remembered] = [[], [], [], []];
 	const onComposed = jest.fn();
 	await runMessageQueue(
-		names.map((name) => ({ client: { name }, onSent: async () => sent.push(name), onComposed })),
+		names.map((name) => ({
+			client: { name },
+			onSent: async () => sent.push(name),
+			rebuildMessage: name === obsoleteName ? () => undefined : undefined,
+			onComposed,
+		})),
 		{
 			getChannel: () => ({ channel: "sms", isKnown }),
 			compose: async ({ client }) => results[composed.push(client.name) - 1],
@@ -49,6 +57,14 @@ test.each([
 	expect(onComposed).toHaveBeenCalledTimes(expected);
 });
 
+test("a message that no longer applies is neither prompted for nor composed", async () => {
+	const script = { results: ["sent", "sent"], answers: ["sms"], obsoleteName: "Bea" };
+	expect(await runQueue(["Ana", "Bea", "Cora"], script)).toMatchObject({
+		prompted: ["Cora"],
+		composed: ["Ana", "Cora"],
+	});
+});
+
 test("a skipped message is not recorded as sent", async () => {
 	const { sent } = await runQueue(["Ana", "Bea", "Cora"], {
 		results: ["sent", "sent"],
@@ -74,6 +90,15 @@ describe("after an unknown result", () => {
 	test("a change of channel is remembered without confirmation", async () => {
 		const { remembered } = await runQueue(["Ana", "Bea"], { ...script, answers: ["shareSheet"] });
 		expect(remembered).toContainEqual(["Bea", "shareSheet"]);
+	});
+
+	test("going back passes over a message that no longer applies", async () => {
+		const { composed } = await runQueue(["Ana", "Bea", "Cora"], {
+			...script,
+			answers: ["back", "sms"],
+			obsoleteName: "Bea",
+		});
+		expect(composed).toEqual(["Ana", "Ana"]);
 	});
 
 	test("stopping records it once the owner confirms", async () => {

@@ -1,13 +1,15 @@
 import type { Book } from "@halfmoon/domain/book/book";
 import { listChannels } from "@halfmoon/domain/messages/channels";
+import { blanksByKind, listUnknownBlanks } from "@halfmoon/domain/messages/templates";
 import type { Channel } from "@halfmoon/domain/records/clientChannel";
 import { type ReactNode, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import type { QueuedMessage } from "../../features/messages/messageQueue";
-import { renderMessage } from "../../features/messages/messageText";
+import { getTemplate, renderMessage } from "../../features/messages/messageText";
 import { Button } from "../ui/Button";
 import { ChipChoice } from "../ui/Chip";
 import { Dialog } from "../ui/Dialog";
+import { Text } from "../ui/Text";
 import { ChannelButtons } from "./ChannelButtons";
 import { MessageBubble } from "./MessageBubble";
 
@@ -28,6 +30,9 @@ export function MessageDialog({ book, messages, onAnswer }: MessageDialogProps):
 	const { t } = locale;
 	const [selectedKind, setSelectedKind] = useState(messages[0].kind);
 	const message = messages.find(({ kind }) => kind === selectedKind) ?? messages[0];
+	const [unfilledBlank] = message.kind
+		? listUnknownBlanks(getTemplate(t, book.owner, message.kind), blanksByKind[message.kind])
+		: [];
 	const dismiss = (): void => onAnswer(null);
 	const actions = (
 		<>
@@ -57,6 +62,11 @@ export function MessageDialog({ book, messages, onAnswer }: MessageDialogProps):
 				/>
 			)}
 			<MessageBubble text={renderMessage(locale, book, message)} />
+			{unfilledBlank ? (
+				<Text variant="label" tone="warning">
+					{t("messages.unfilledBlank", { blank: unfilledBlank })}
+				</Text>
+			) : null}
 		</Dialog>
 	);
 }

@@ -1,3 +1,4 @@
+import { hasSalonOffset, toSalonTime } from "@halfmoon/domain/calendar/salonTime";
 import { MAX_RESULT_DAYS, type FreeDay } from "@halfmoon/domain/openings/findTimes";
 import type { Placement } from "@halfmoon/domain/openings/placements";
 import { getMember, listActiveMembers } from "@halfmoon/domain/team/members";
@@ -19,14 +20,15 @@ interface FreeDayListProps {
 	onSelect(time: Placement): void;
 }
 
+/** Shows the salon's dates and times, like the filters and the shared message. */
 export function FreeDayList({ freeDays, showsMembers, onSelect }: FreeDayListProps): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
 	const hasMemberNames = showsMembers && listActiveMembers(book).length > 1;
-	const formatTime = ({ start, memberId }: Placement): string =>
-		hasMemberNames
-			? `${format.time(start)} · ${getMemberName(t, getMember(book, memberId))}`
-			: format.time(start);
+	const formatTime = ({ start, memberId }: Placement): string => {
+		const time = format.clock(toSalonTime(book.owner, start).minutes);
+		return hasMemberNames ? `${time} · ${getMemberName(t, getMember(book, memberId))}` : time;
+	};
 
 	if (freeDays.length === 0) {
 		return (
@@ -41,7 +43,11 @@ export function FreeDayList({ freeDays, showsMembers, onSelect }: FreeDayListPro
 		<Panel title={t("openings.results")}>
 			{freeDays.map(({ day, times }) => (
 				<View key={day} role="group" aria-label={format.fullDay(day)} style={styles.day}>
-					<Text variant="subheading">{format.dayTitle(day)}</Text>
+					<Text variant="subheading">
+						{times.every(({ start }) => hasSalonOffset(book.owner, start))
+							? format.dayTitle(day)
+							: t("settings.timeZone.atSalon", { time: format.dayTitle(day) })}
+					</Text>
 					<View style={[layout.wrap, styles.times]}>
 						{times.map((time) => (
 							<Chip

@@ -1,7 +1,10 @@
+import type { Book } from "@halfmoon/domain/book/book";
+import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { type Mark, planMarks } from "@halfmoon/domain/followUps/marks";
-import type { Reminder } from "@halfmoon/domain/followUps/reminders";
+import { findCurrentReminder, type Reminder } from "@halfmoon/domain/followUps/reminders";
 import type { Message } from "@halfmoon/domain/messages/message";
 import type { MarkOutcome } from "@halfmoon/domain/records/followUpMark";
+import { useAppStore } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
 import type { CommitOutcome } from "../../store/appStore.types";
 import { useUndoSnackbar } from "../appointments/useUndoSnackbar";
@@ -22,7 +25,8 @@ interface FollowUpActions {
 
 export function useFollowUpActions(): FollowUpActions {
 	const { t, format } = useLocale();
-	const { clients } = useBook();
+	const renderedBook = useBook();
+	const appStore = useAppStore();
 	const commit = useCommit();
 	const sendMessage = useSendMessage();
 	const sendMessages = useMessageQueue();
@@ -42,12 +46,27 @@ export function useFollowUpActions(): FollowUpActions {
 		onSent: () => saveMarks(marks, "messaged"),
 	});
 
+	const buildReminderMessage = (
+		book: Book,
+		{ appointments, marks, sent }: Reminder,
+	): QueuedMessage | undefined => {
+		const client = book.clients.get(appointments[0].clientId);
+		if (sent || !client) return undefined;
+		return attachMarks({ client, kind: "reminder", visits: appointments }, marks);
+	};
+
+	const buildCurrentMessage = (reminder: Reminder): QueuedMessage | undefined => {
+		const { book } = appStore.book.getState();
+		if (!book) return undefined;
+		const current = findCurrentReminder(book, reminder, toLocalDate(new Date()));
+		return current && buildReminderMessage(book, current);
+	};
+
 	const sendReminders = (reminders: readonly Reminder[]): Promise<void> =>
 		sendMessages(
-			reminders.flatMap(({ appointments, marks, sent }) => {
-				const client = clients.get(appointments[0].clientId);
-				if (sent || !client) return [];
-				return attachMarks({ client, kind: "reminder", visits: appointments }, marks);
+			reminders.flatMap((reminder) => {
+				const message = buildReminderMessage(renderedBook, reminder);
+				return message ? { ...message, rebuildMessage: () => buildCurrentMessage(reminder) } : [];
 			}),
 		);
 

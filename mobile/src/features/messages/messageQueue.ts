@@ -7,6 +7,8 @@ export interface QueuedMessage extends Message {
 	onSent?(): Promise<unknown>;
 	/** Called by the queue unless the composer is cancelled or fails. It needs no confirmation. */
 	onComposed?(): void;
+	/** Rebuilds the message from the current book. Returns undefined if it no longer applies. */
+	rebuildMessage?(): QueuedMessage | undefined;
 }
 
 export interface QueueStep {
@@ -29,6 +31,11 @@ export interface QueueDependencies extends Composer {
 interface Attempt {
 	message: QueuedMessage;
 	channel: Channel;
+	index: number;
+}
+
+function getCurrentMessage(queued: QueuedMessage): QueuedMessage | undefined {
+	return queued.rebuildMessage ? queued.rebuildMessage() : queued;
 }
 
 /** Opens the first of `messages` at once, and each later one after a single prompt. */
@@ -45,20 +52,34 @@ export async function runMessageQueue(
 	let hasComposed = false;
 	let unconfirmed: Attempt | undefined;
 
-	for (let message = messages[0]; message; message = messages[index]) {
-		const preferred = getChannel(message);
-		const answer = hasComposed
-			? await promptForStep({ message, index, total, unconfirmed: unconfirmed?.message })
-			: preferred.channel;
-		if (!answer) break;
-		if (unconfirmed && answer !== "back") await recordSent(unconfirmed);
-		unconfirmed = undefined;
-		if (answer === "back" || answer === "skip") {
-			index += answer === "back" ? -1 : 1;
+	for (let queued = messages[0]; queued; queued = messages[index]) {
+		const preview = getCurrentMessage(queued);
+		if (!preview) {
+			index++;
 			continue;
 		}
 
-		const attempt = { message, channel: answer };
+		const preferred = getChannel(preview);
+		const answer = hasComposed
+			? await promptForStep({ message: preview, index, total, unconfirmed: unconfirmed?.message })
+			: preferred.channel;
+		if (!answer) break;
+		const previous: Attempt | undefined = unconfirmed;
+		unconfirmed = undefined;
+		if (answer === "back") {
+			index = previous?.index ?? index;
+			continue;
+		}
+		if (previous) await recordSent(previous);
+
+		// A sync may have arrived while the prompt was open.
+		const message = getCurrentMessage(queued);
+		if (answer === "skip" || !message) {
+			index++;
+			continue;
+		}
+
+		const attempt = { message, channel: answer, index };
 		const result = await compose(message, answer);
 		hasComposed = true;
 		if (result === "sent") await recordSent(attempt);

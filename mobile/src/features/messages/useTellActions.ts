@@ -29,10 +29,13 @@ export function useTellActions(): (
 	};
 
 	return (inverse, kind) => {
-		const count = listMessages(inverse, kind).length;
-		if (count === 0) return [];
-		// Listed again on press, because a sync may have changed the appointments since.
-		const tellClients = (): void => void sendMessages(listMessages(inverse, kind));
-		return [{ label: t("messages.tell", { count }), onPress: tellClients }];
+		const messages = listMessages(inverse, kind).map((message) => ({
+			...message,
+			rebuildMessage: () =>
+				listMessages(inverse, kind).find(({ client }) => client.id === message.client.id),
+		}));
+		if (messages.length === 0) return [];
+		const label = t("messages.tell", { count: messages.length });
+		return [{ label, onPress: () => void sendMessages(messages) }];
 	};
 }

@@ -1,7 +1,7 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import type { Book } from "@halfmoon/domain/book/book";
 import { minutesOf } from "@halfmoon/domain/calendar/clock";
-import { listWeekdaysFrom, type Day } from "@halfmoon/domain/calendar/days";
+import { listWeekdaysFrom, toLocalDate, type Day } from "@halfmoon/domain/calendar/days";
 import type { Opening } from "@halfmoon/domain/openings/openings";
 import { timeWindows, type TimeWindow } from "@halfmoon/domain/openings/timeSearch";
 import type { ActiveEntry } from "@halfmoon/domain/openings/waitlist";
@@ -58,10 +58,11 @@ export function describeEntry(
 /** Names `opening`, and counts the `otherCount` openings after it. */
 export function describeOpening(
 	{ t, format }: Locale,
-	{ gap, start, candidates }: Opening,
+	{ start, candidates }: Opening,
 	otherCount: number,
 	today: Day,
 ): { label: string; detail: string } {
+	const day = toLocalDate(start);
 	const time = format.time(start);
 	const details = [
 		t("openings.fitCount", { count: candidates.length }),
@@ -69,9 +70,9 @@ export function describeOpening(
 	];
 	return {
 		label:
-			gap.day === today
+			day === today
 				? t("openings.freeToday", { time })
-				: t("openings.freeOn", { time, day: format.day(gap.day) }),
+				: t("openings.freeOn", { time, day: format.day(day) }),
 		detail: details.filter(Boolean).join(" · "),
 	};
 }

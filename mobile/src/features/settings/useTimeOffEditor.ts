@@ -1,10 +1,6 @@
 import { clockTimeAt } from "@halfmoon/domain/calendar/clock";
-import {
-	listWeekdaysFrom,
-	type Day,
-	wallMinutesOf,
-	weekdayOf,
-} from "@halfmoon/domain/calendar/days";
+import { listWeekdaysFrom, type Day, weekdayOf } from "@halfmoon/domain/calendar/days";
+import { toSalonTime } from "@halfmoon/domain/calendar/salonTime";
 import { listRepeatedWeekdays } from "@halfmoon/domain/calendar/weeklyTimeOff";
 import { validateRecord } from "@halfmoon/domain/records/validate";
 import type { OpenHours } from "@halfmoon/domain/records/owner";
@@ -100,7 +96,7 @@ function useCoveredCount({
 export interface TimeOffEditor extends RecordEditor<"timeOff", TimeOffDraft> {
 	coveredCount: number;
 	setWholeDay(day: Day): void;
-	/** Starts now if `day` is today. */
+	/** Starts now if `day` is today at the salon. */
 	setRestOfDay(day: Day): void;
 	setFirstDay(day: Day): void;
 	setWeekly(isWeekly: boolean): void;
@@ -108,6 +104,7 @@ export interface TimeOffEditor extends RecordEditor<"timeOff", TimeOffDraft> {
 
 export function useTimeOffEditor(params: BookRoutes["TimeOffEditor"]): TimeOffEditor {
 	const navigation = useBookNavigation();
+	const { owner } = useBook();
 	const today = useToday();
 	const editor = useRecordEditor({
 		kind: "timeOff",
@@ -143,8 +140,9 @@ export function useTimeOffEditor(params: BookRoutes["TimeOffEditor"]): TimeOffEd
 	};
 
 	const setRestOfDay = (day: Day): void => {
+		const salonNow = toSalonTime(owner, new Date().toISOString());
 		const start =
-			day === today ? clockTimeAt(wallMinutesOf(new Date())) : DEFAULT_PARTIAL_HOURS.start;
+			day === salonNow.day ? clockTimeAt(salonNow.minutes) : DEFAULT_PARTIAL_HOURS.start;
 		setWholeDay(day);
 		editor.set("allDay", false);
 		editor.set("hours", { start, end: ALL_DAY_HOURS.end });

@@ -57,5 +57,7 @@ export const messages = {
 	insert: "Insert %{blank}",
 	preview: "Preview",
 	unknownBlank: "%{blank} is not one of the blanks below, so it is sent as it stands.",
+	unfilledBlank:
+		"%{blank} could not be filled in. Change it before you send, or in Message templates.",
 	useDefault: "Use the original wording",
 };

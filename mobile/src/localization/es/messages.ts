@@ -59,5 +59,7 @@ export const messages: Dictionary["messages"] = {
 	insert: "Insertar %{blank}",
 	preview: "Vista previa",
 	unknownBlank: "%{blank} no es uno de los campos de abajo, así que se enviará tal cual.",
+	unfilledBlank:
+		"No se pudo rellenar %{blank}. Cámbialo antes de enviar, o en Plantillas de mensajes.",
 	useDefault: "Usar el texto original",
 };

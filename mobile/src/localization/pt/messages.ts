@@ -61,5 +61,7 @@ export const messages: Dictionary["messages"] = {
 	insert: "Inserir %{blank}",
 	preview: "Prévia",
 	unknownBlank: "%{blank} não é um dos campos abaixo, então será enviado como está.",
+	unfilledBlank:
+		"Não foi possível preencher %{blank}. Altere antes de enviar, ou em Modelos de mensagem.",
 	useDefault: "Usar o texto original",
 };
