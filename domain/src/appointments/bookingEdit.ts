@@ -1,5 +1,6 @@
 import type { Book } from "../book/book";
 import { put, type Change, type EditContext } from "../book/changes";
+import { resolveClientId } from "../clientMerges/mergeGroups";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
 import { validateInput, validateRecord, type ValidationResult } from "../records/validate";
@@ -48,8 +49,10 @@ export function buildBookingEdit(
 	const base = before ?? originalRecord;
 
 	const client = newClient && validateNewClient(context, newClient);
+	const chosenId = request.fields?.clientId;
 	const fields = {
 		...request.fields,
+		...(chosenId && { clientId: resolveClientId(book, chosenId) }),
 		...(client && { clientId: client.ok ? client.value.id : context.newId() }),
 	};
 	const revised = base

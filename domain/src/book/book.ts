@@ -14,6 +14,8 @@ export type Tables = { readonly [C in Collection]: Table<RecordOf<C>> };
 /** Everything that one owner keeps. */
 export interface Book extends Tables {
 	readonly owner: Owner;
+	/** Set on a book whose client merges are resolved: the records as they are stored. */
+	readonly storedBook?: Book;
 }
 
 export function emptyBook(owner: Owner): Book {

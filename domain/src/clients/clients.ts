@@ -3,6 +3,7 @@ import type { Book } from "../book/book";
 import { remove, type Change } from "../book/changes";
 import { twoDigits } from "../calendar/clock";
 import type { Instant } from "../calendar/interval";
+import { listMergedIds } from "../clientMerges/mergeGroups";
 import { cascadeToWaitlist } from "../openings/entryRemoval";
 import type { Appointment } from "../records/appointment";
 import { cleanFigures } from "../text/clean";
@@ -13,10 +14,10 @@ export function upcomingOf(book: Book, clientId: string, now: Instant): Appointm
 	);
 }
 
-/** Series patterns, waitlist entries and upcoming appointments go with the client. */
+/** Merged duplicates, series patterns, waitlist entries and upcoming appointments go with the client. */
 export function planClientDeletion(book: Book, clientId: string, now: Instant): Change[] {
 	return cascadeToWaitlist(book, [
-		remove("clients", clientId),
+		...listMergedIds(book, clientId).map((id) => remove("clients", id)),
 		...upcomingOf(book, clientId, now).map(({ id }) => remove("appointments", id)),
 		...book.seriesPatterns
 			.all()

@@ -2,11 +2,13 @@ import { memoizeByReference } from "../book/memoize";
 import type { Shard, Table } from "../book/table";
 import type { Client } from "../records/client";
 import { cleanFigures, cleanLine, foldText } from "../text/clean";
+import { compareStrings } from "../text/order";
 
 const PHONE_KEY_LENGTH = 6;
 const MIN_LOCAL_NUMBER_LENGTH = 7;
 /** A country code, plus the mobile or area code that some numbers omit. */
 const MAX_PREFIX_LENGTH = 4;
+const NAME_SEPARATORS = /[ .,-]+/;
 
 export function getNameKey(name: string): string {
 	return foldText(cleanLine(name));
@@ -70,4 +72,35 @@ export function likelyDuplicate(
 		}
 	}
 	return partialMatch;
+}
+
+/** True if the first names match, and each other word of `shortName` begins one of `fullName`. */
+function isShortFormOf(shortName: string, fullName: string): boolean {
+	const [firstName, ...otherWords] = shortName.split(NAME_SEPARATORS);
+	const [fullFirstName, ...fullWords] = fullName.split(NAME_SEPARATORS);
+	return (
+		firstName === fullFirstName &&
+		otherWords.filter(Boolean).every((word) => fullWords.some((each) => each.startsWith(word)))
+	);
+}
+
+/** The others with the phone of `client`, or her name in full or in short. Likeliest first. */
+export function listLikelyDuplicates(
+	clients: Table<Client>,
+	{ id, name, phone }: Client,
+): Client[] {
+	const [ownNameKey, ownPhoneKey] = [getNameKey(name), phone && getPhoneKey(phone)];
+	return [...clients.shards.values()]
+		.flatMap(indexShard)
+		.map(({ client, nameKey, phoneKey }) => {
+			const matches = [
+				nameKey === ownNameKey,
+				isShortFormOf(nameKey, ownNameKey) || isShortFormOf(ownNameKey, nameKey),
+				phone !== null && phoneKey === ownPhoneKey && isSamePhone(phone, client.phone ?? ""),
+			];
+			return { client, score: matches.filter(Boolean).length };
+		})
+		.filter(({ client, score }) => client.id !== id && score > 0)
+		.sort((a, b) => b.score - a.score || compareStrings(a.client.name, b.client.name))
+		.map(({ client }) => client);
 }

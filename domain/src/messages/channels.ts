@@ -3,6 +3,7 @@ import { put, type Change, type EditContext } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { memoizeByReference } from "../book/memoize";
 import type { Table } from "../book/table";
+import { listMergedIds } from "../clientMerges/mergeGroups";
 import type { Channel, ClientChannel } from "../records/clientChannel";
 import type { Recipient } from "./message";
 
@@ -16,7 +17,9 @@ const getUsualChannel = memoizeByReference((channels: Table<ClientChannel>): Cha
 });
 
 export function findRememberedChannel(book: Book, clientId: string): Channel | undefined {
-	return book.clientChannels.get(getChannelId(clientId))?.channel;
+	const ids = new Set([clientId, ...listMergedIds(book, clientId)]);
+	const [remembered] = [...ids].flatMap((id) => book.clientChannels.get(getChannelId(id)) ?? []);
+	return remembered?.channel;
 }
 
 /** The channels that reach `client`. The first is her last one or, without one, most clients'. */

@@ -15,6 +15,7 @@ import { ClientAccountScreen } from "../screens/ClientAccountScreen";
 import { ClientDetailScreen } from "../screens/ClientDetailScreen";
 import { ClientEditorScreen } from "../screens/ClientEditorScreen";
 import { ClientImportScreen } from "../screens/ClientImportScreen";
+import { ClientMergeScreen } from "../screens/ClientMergeScreen";
 import { CloseOutScreen } from "../screens/CloseOutScreen";
 import { CommissionScreen } from "../screens/CommissionScreen";
 import { CurrencyScreen } from "../screens/CurrencyScreen";
@@ -80,6 +81,7 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="WaitlistEditor" getComponent={() => WaitlistEditorScreen} />
 					<Stack.Screen name="Openings" getComponent={() => OpeningsScreen} />
 					<Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
+					<Stack.Screen name="ClientMerge" getComponent={() => ClientMergeScreen} />
 					<Stack.Screen name="ClientEditor" getComponent={() => ClientEditorScreen} />
 					<Stack.Screen name="AccountEntryEditor" getComponent={() => AccountEntryEditorScreen} />
 					<Stack.Screen name="ClientAccount" getComponent={() => ClientAccountScreen} />

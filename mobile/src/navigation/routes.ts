@@ -69,6 +69,7 @@ export type BookRoutes = {
 	/** Without `freedSlots`, lists every opening. */
 	Openings: { freedSlots?: Slot[] };
 	ClientDetail: { id: string };
+	ClientMerge: { id: string };
 	ClientEditor: EditorParams & { query?: string };
 	ClientAccount: { id: string };
 	AccountEntryEditor: MoneyEditorParams & { type?: AccountEntryType };

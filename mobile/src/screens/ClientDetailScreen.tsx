@@ -1,4 +1,5 @@
 import { appointmentsOfClient } from "@halfmoon/domain/appointments/lookup";
+import { resolveClientId } from "@halfmoon/domain/clientMerges/mergeGroups";
 import { buildTimeline, expandTimeline } from "@halfmoon/domain/clients/timeline";
 import { tallyOf } from "@halfmoon/domain/finance/tally";
 import { type ReactNode, useMemo, useState } from "react";
@@ -21,12 +22,11 @@ import type { BookScreenProps } from "../navigation/routes";
 
 export function ClientDetailScreen({
 	navigation,
-	route: {
-		params: { id },
-	},
+	route,
 }: BookScreenProps<"ClientDetail">): ReactNode {
 	const { t, format } = useLocale();
-	const { clients, appointments } = useBook();
+	const { clients, clientMerges, appointments } = useBook();
+	const id = resolveClientId({ clients, clientMerges }, route.params.id);
 	const isFullyLoaded = useBookIsWhole();
 	const deleteClient = useDeleteClient();
 	const runSingleFlight = useSingleFlight();
@@ -55,6 +55,14 @@ export function ClientDetailScreen({
 
 	const actions = client && (
 		<>
+			{clients.size > 1 && (
+				<IconButton
+					borderless
+					icon="git-merge-outline"
+					label={t("clientMerge.open")}
+					onPress={() => navigation.navigate("ClientMerge", { id })}
+				/>
+			)}
 			<IconButton
 				borderless
 				icon="create-outline"

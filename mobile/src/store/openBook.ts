@@ -104,7 +104,7 @@ export async function openBook(
 		republishBook() {
 			const tables = collections.map((name) => [name, getTable(replica.book, name).clone()]);
 			replica.book = { ...replica.book, ...Object.fromEntries(tables) };
-			stores.book.setState({ book: replica.book });
+			stores.book.setState({ book: replica.shownBook });
 		},
 
 		close() {

@@ -55,7 +55,7 @@ function findOutdatedSide({ cursor, queue }: BookDatabase): SyncState["outdated"
 }
 
 /** Copies the replica's state into the stores. Whatever has not changed keeps its identity. */
-export function publishReplica(stores: Stores, { book, database }: Replica): void {
+export function publishReplica(stores: Stores, { shownBook: book, database }: Replica): void {
 	const previous = { ...stores.book.getState(), ...stores.sync.getState() };
 	const { download, lastSyncAt } = database.cursor;
 	const isIncomplete = download !== null && download.missingPartitions.length > 0;

@@ -2,6 +2,7 @@ import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { appointmentsOfClient, lastVisitOf } from "@halfmoon/domain/appointments/lookup";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
+import { resolveClientId } from "@halfmoon/domain/clientMerges/mergeGroups";
 import { getAccount } from "@halfmoon/domain/payments/accounts";
 import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
@@ -84,7 +85,7 @@ interface ClientOverviewProps {
 
 /** What the owner needs to know about a client before a visit. */
 export function ClientOverview({
-	clientId,
+	clientId: chosenId,
 	visitStart,
 	appointment,
 	onClear,
@@ -93,6 +94,7 @@ export function ClientOverview({
 	const book = useBook();
 	const isFullyLoaded = useBookIsWhole();
 	const navigation = useBookNavigation();
+	const clientId = resolveClientId(book, chosenId);
 	const client = book.clients.get(clientId);
 	const name = getClientName(t, book, clientId);
 

@@ -1,12 +1,8 @@
-import type { Book } from "@halfmoon/domain/book/book";
+import { type ClientTables, resolveClientId } from "@halfmoon/domain/clientMerges/mergeGroups";
 import type { Translator } from "../../localization/translator";
 
-export function getClientName(
-	t: Translator,
-	{ clients }: Pick<Book, "clients">,
-	id: string,
-): string {
-	return clients.get(id)?.name ?? t("clients.deleted");
+export function getClientName(t: Translator, book: ClientTables, id: string): string {
+	return book.clients.get(resolveClientId(book, id))?.name ?? t("clients.deleted");
 }
 
 export function getFirstName(name: string): string {

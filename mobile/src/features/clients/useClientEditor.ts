@@ -1,3 +1,4 @@
+import { resolveClientId } from "@halfmoon/domain/clientMerges/mergeGroups";
 import { planClientEdit } from "@halfmoon/domain/clients/clientEdit";
 import { joinBirthday, splitBirthday, type BirthdayParts } from "@halfmoon/domain/clients/clients";
 import { buildClientFromQuery } from "@halfmoon/domain/clients/search";
@@ -25,5 +26,6 @@ export function useClientEditor(id: string | undefined, query: string = ""): Cli
 		}),
 		toFields: (draft) => ({ ...draft, birthday: joinBirthday(draft.birthday) }),
 		plan: planClientEdit,
+		isDeleted: (book, client) => !book.clients.get(resolveClientId(book, client.id)),
 	});
 }

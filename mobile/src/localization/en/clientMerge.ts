@@ -1,7 +1,8 @@
 export const clientMerge = {
 	open: "Merge with a duplicate",
 	title: "Merge clients",
-	question: "Who else is %{name}?",
+	question: "Who is the same person as %{name}?",
+	search: "Search name or phone",
 	likely: "Likely the same person",
 	others: "Other clients",
 	nobodyElse: "There is no other client to merge with",

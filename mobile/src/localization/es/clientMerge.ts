@@ -3,7 +3,8 @@ import type { Dictionary } from "../en";
 export const clientMerge: Dictionary["clientMerge"] = {
 	open: "Unir con un duplicado",
 	title: "Unir clientes",
-	question: "¿Quién más es %{name}?",
+	question: "¿Quién es la misma persona que %{name}?",
+	search: "Nombre o teléfono",
 	likely: "Quizá sea la misma persona",
 	others: "Otros clientes",
 	nobodyElse: "No hay otro cliente con quien unir",

@@ -1,6 +1,7 @@
 import { findRecord } from "@halfmoon/domain/book/book";
 import { inverseOf, type Change, type Planner } from "@halfmoon/domain/book/changes";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
+import { toShownChanges, toStoredChanges } from "@halfmoon/domain/clientMerges/storedChanges";
 import { listDifferingFields } from "@halfmoon/domain/sync/fieldGroups";
 import { restoreUnknownFields } from "@halfmoon/domain/sync/unknownData";
 import {
@@ -96,8 +97,9 @@ async function planAndQueue<PlanError>(
 	const plan = await runPlanner(replica, planner, { now, newId });
 	if ("error" in plan) return { ok: false, error: plan.error };
 
-	const writes = await createWrites(replica, plan, now);
-	const undo = listUndoChanges(replica, plan, writes);
+	const { shownBook } = replica;
+	const writes = await createWrites(replica, toStoredChanges(shownBook, plan), now);
+	const undo = toShownChanges(shownBook, listUndoChanges(replica, plan, writes));
 	const rejectedIds = plan
 		.flatMap((change) => queue.listActionsForRecord(change))
 		.filter(({ error }) => error)

@@ -1,6 +1,7 @@
 import { emptyBook, findRecord, type Book } from "@halfmoon/domain/book/book";
 import { applyChanges, type Change } from "@halfmoon/domain/book/changes";
 import { isSameValue } from "@halfmoon/domain/book/equality";
+import { resolveClientMerges } from "@halfmoon/domain/clientMerges/resolveBook";
 import { isRecordType } from "@halfmoon/domain/records/collections";
 import { fillDefaults, toReadableRecord } from "@halfmoon/domain/sync/unknownData";
 import {
@@ -34,6 +35,11 @@ export class Replica {
 	) {
 		this.database = database;
 		this.book = emptyBook(owner);
+	}
+
+	/** `book` as screens and planners read it, with merged clients as one. */
+	get shownBook(): Book {
+		return resolveClientMerges(this.book);
 	}
 
 	/** Calls `listener` after each change. Returns a function that removes it. */

@@ -24,7 +24,7 @@ function isRangeDownloaded(download: Download | null, range: ShardRange): boolea
 }
 
 function runWithReadTracking<PlanError>(
-	{ book }: Replica,
+	{ shownBook: book }: Replica,
 	planner: Planner<PlanError>,
 	context: EditContext,
 ): { plan: Plan<PlanError>; readRanges: ShardRange[] } {

@@ -25,7 +25,7 @@ export function* findDivergence({ phones, serverBook }) {
 	let firstDerivedValues;
 	for (const { name, appStore } of phones) {
 		const { book } = appStore.book.getState();
-		const actual = indexRecords(book);
+		const actual = indexRecords(book.storedBook ?? book);
 		for (const key of new Set([...actual.keys(), ...expected.keys()])) {
 			if (!isSameValue(actual.get(key), expected.get(key)))
 				yield `${name} and the server differ on ${key}`;

@@ -1,5 +1,6 @@
 import { findPartialActions } from "./atomicity";
 import { findDivergence } from "./convergence";
+import { findUnmergedClients } from "./mergedClients";
 import { findNeedlessConflicts } from "./needlessConflicts";
 import { findOrphanedAppointments } from "./orphanedAppointments";
 import { findLostValues } from "./savedValues";
@@ -14,6 +15,7 @@ export const invariants = [
 	findUnsavedWrites,
 	findPartialActions,
 	findOrphanedAppointments,
+	findUnmergedClients,
 	findStockErrors,
 	findTillErrors,
 	findNeedlessConflicts,

@@ -23,7 +23,8 @@ function listSavedValues({ actions }) {
 
 /** The conflicts that are open or that the owner resolved, each with the book that showed it. */
 function listShownConflicts({ phones: [phone], history }) {
-	const finalBook = phone.appStore.book.getState().book;
+	const { book: shownBook } = phone.appStore.book.getState();
+	const finalBook = shownBook.storedBook ?? shownBook;
 	const resolved = history.actions
 		.filter(({ outcome }) => outcome !== "failed")
 		.flatMap(({ edits, book }) =>

@@ -1,4 +1,5 @@
 import { findRecord } from "@halfmoon/domain/book/book";
+import { toStoredChanges } from "@halfmoon/domain/clientMerges/storedChanges";
 import { getRecordKey } from "@halfmoon/domain/sync/version";
 import { compareStrings } from "@halfmoon/domain/text/order";
 import { formatEdits } from "../trace";
@@ -58,8 +59,10 @@ export async function commitAction(world, phone, name, planner, options = {}) {
 	function runPlanner(book, context) {
 		action.intent = {};
 		const plan = planner(user, book, context);
-		action.edits = "error" in plan ? [] : listEdits(history, book, plan);
-		action.book = book;
+		const { storedBook = book } = book;
+		action.edits =
+			"error" in plan ? [] : listEdits(history, storedBook, toStoredChanges(book, plan));
+		action.book = storedBook;
 		action.tick = history.nextTick();
 		action.seenStamp = phone.polledStamp;
 		log?.(`${phone.name} plans ${name} at ${context.now}${formatEdits(action.edits)}`);

@@ -19,6 +19,7 @@ import {
 	planMemberRestoration,
 } from "@halfmoon/domain/team/memberEdits";
 import { listMembers } from "@halfmoon/domain/team/members";
+import { clientMergePlanners } from "./clientMergePlanners";
 import { LEDGER_SUPPLY } from "./initialRecords";
 import { buildHours } from "./recordEdits";
 import { paymentPlanners, pickMoneyAnswers } from "./paymentPlanners";
@@ -62,6 +63,7 @@ function createAppointmentPlanner(buildRequest) {
 
 /** The app's own actions. Each takes `(user, book, context)` and returns a plan. */
 export const planners = {
+	...clientMergePlanners,
 	...paymentPlanners,
 	...reschedulingPlanners,
 	...waitlistPlanners,
