@@ -4,6 +4,7 @@ import { put, remove } from "@halfmoon/domain/book/changes";
 import { shiftDay, toLocalDate } from "@halfmoon/domain/calendar/days";
 import { collections } from "@halfmoon/domain/records/collections";
 import { fullRecord, fullSettings } from "../../api/test/support/fullRecords";
+import { mergeClients } from "../../domain/test/clientMerges/helpers";
 import { planChange, rent } from "../../domain/test/finance/expenseHelpers";
 import { createTestDatabase } from "../support/database";
 import { seedNewAccount, startApiProcess } from "../support/revision/api";
@@ -74,9 +75,9 @@ async function addRecord(device, collection, record = buildReadableRecord(collec
 	return record;
 }
 
-/** Books a new client on a day of its own, after the generated book's last appointment. */
-async function addBooking(device) {
-	const { id: clientId } = await addRecord(device, "clients");
+/** Books `client`, or a new one, on a day of its own after the generated book's last appointment. */
+async function addBooking(device, client = undefined) {
+	const { id: clientId } = client ?? (await addRecord(device, "clients"));
 	const start = new Date(`${shiftDay(today, 100 + bookingCount++)}T10:00`).toISOString();
 	const booking = { id: randomUUID(), clientId, start };
 	expect(await device.bookAppointment({ ...booking, service })).toMatchObject({ ok: true });
@@ -231,4 +232,17 @@ describe("the released app against the current API", () => {
 
 		expect(currentApp.getBook().owner).toMatchObject({ ...fullSettings, businessName: "Renamed" });
 	});
+});
+
+// Last, because the two apps show different clients once the book has a merge.
+test("the released app's booking for a merged duplicate goes to the merged client", async () => {
+	const client = await addRecord(currentApp, "clients");
+	const duplicate = await addRecord(currentApp, "clients");
+	await currentApp.appStore.commit(mergeClients(client, duplicate));
+	await syncBothApps();
+
+	const { id } = await addBooking(releasedApp, duplicate);
+
+	expect(currentApp.getBook().appointments.get(id).clientId).toBe(client.id);
+	expect(currentApp.getBook().clients.get(duplicate.id)).toBeUndefined();
 });

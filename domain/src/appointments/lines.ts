@@ -1,3 +1,4 @@
+import { groupBy } from "../book/groupBy";
 import { shiftInstant, type Instant } from "../calendar/interval";
 import { sumOf } from "../money/sum";
 import type { Appointment, AppointmentService } from "../records/appointment";
@@ -20,8 +21,23 @@ export function endOfLines(start: Instant, lines: readonly { durationMin: number
 	return shiftInstant(start, minutesOfLines(lines));
 }
 
+/** Each name once, in order, with its count where it repeats: "Nail art × 4". */
+export function listCountedNames(names: readonly string[]): string[] {
+	return Array.from(
+		groupBy(names, (name) => name),
+		([name, { length }]) => (length > 1 ? `${name} × ${length}` : name),
+	);
+}
+
 export function namesOfLines(lines: readonly { nameSnapshot: string }[]): string {
-	return lines.map((line) => line.nameSnapshot).join(", ");
+	return listCountedNames(lines.map((line) => line.nameSnapshot)).join(", ");
+}
+
+/** The lines of each service, in order. An add-on has a line for each time that it is booked. */
+export function groupLines<Line extends { serviceId: string }>(
+	lines: readonly Line[],
+): [Line, ...Line[]][] {
+	return [...groupBy(lines, ({ serviceId }) => serviceId).values()];
 }
 
 export function hasCustomPrice({ customPrice, priceCents, services }: Appointment): boolean {

@@ -44,11 +44,16 @@ export function listAffectedDates(book: Book, { before, after }: DateEdit): Appo
 	return appliesToSeries ? listLaterDates(book.appointments, before).filter(isScheduled) : [];
 }
 
-function findSameService(
-	lines: readonly AppointmentService[],
-	{ serviceId }: AppointmentService,
-): AppointmentService | undefined {
-	return lines.find((line) => line.serviceId === serviceId);
+/** By service and occurrence, so that each line of a repeated add-on has its own key. */
+function indexLines(lines: readonly AppointmentService[]): Map<string, AppointmentService> {
+	return new Map(
+		lines.map((line, index) => {
+			const earlierLines = lines
+				.slice(0, index)
+				.filter((each) => each.serviceId === line.serviceId);
+			return [`${line.serviceId}/${earlierLines.length}`, line];
+		}),
+	);
 }
 
 /** Applies the edit's added, removed and resized services to `lines`. */
@@ -57,17 +62,17 @@ function applyServiceEdit(
 	{ before, after }: DateEdit,
 	{ newId }: EditContext,
 ): AppointmentService[] {
-	const kept = lines.flatMap((line) => {
-		const oldLine = findSameService(before.services, line);
-		const newLine = findSameService(after.services, line);
+	const currentLines = indexLines(lines);
+	const [oldLines, newLines] = [indexLines(before.services), indexLines(after.services)];
+	const kept = [...currentLines].flatMap(([key, line]) => {
+		const [oldLine, newLine] = [oldLines.get(key), newLines.get(key)];
 		if (!oldLine || oldLine.durationMin === newLine?.durationMin) return line;
 		return newLine ? { ...line, durationMin: newLine.durationMin } : [];
 	});
-	const added =
-		kept.length === 0
-			? after.services
-			: after.services.filter((line) => !findSameService([...before.services, ...kept], line));
-	return [...kept, ...added.map((line) => ({ ...line, id: newId() }))];
+	const added = [...newLines].filter(
+		([key]) => kept.length === 0 || !(oldLines.has(key) || currentLines.has(key)),
+	);
+	return [...kept, ...added.map(([, line]) => ({ ...line, id: newId() }))];
 }
 
 /** Applies the edit to those of `fields` that hold no value of their own. */

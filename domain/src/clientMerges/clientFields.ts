@@ -17,6 +17,8 @@ export const clientFields: {
 	refunds: ["clientId"],
 	payouts: ["lines"],
 	conflicts: ["recordId", "record"],
+	// Its entries name the records that an import created, and undoing it must not reach any other.
+	importBatches: [],
 	services: [],
 	teamMembers: [],
 	pastHours: [],

@@ -1,4 +1,4 @@
-import { namesOfLines } from "../appointments/lines";
+import { listCountedNames, namesOfLines } from "../appointments/lines";
 import type { Book } from "../book/book";
 import { toLocalDate } from "../calendar/days";
 import type { Appointment } from "../records/appointment";
@@ -13,8 +13,11 @@ export function defineWaitlistSheet(book: Book, labels: ExportLabels): Sheet<Wai
 	const findAppointment = ({ appointmentId }: WaitlistEntry): Appointment | undefined =>
 		appointmentId ? book.appointments.get(appointmentId) : undefined;
 	const formatServices = (entry: WaitlistEntry): string =>
-		entry.serviceIds?.flatMap((id) => book.services.get(id)?.name ?? []).join(", ") ??
-		namesOfLines(findAppointment(entry)?.services ?? []);
+		entry.serviceIds
+			? listCountedNames(entry.serviceIds.flatMap((id) => book.services.get(id)?.name ?? [])).join(
+					", ",
+				)
+			: namesOfLines(findAppointment(entry)?.services ?? []);
 	const formatAppointmentDay = (entry: WaitlistEntry): string | null => {
 		const appointment = findAppointment(entry);
 		return appointment ? toLocalDate(appointment.start) : null;

@@ -22,7 +22,7 @@ export interface Placement extends Interval {
 const getMinUsableMinutes = memoizeByReference((services: Book["services"]) => {
 	const durations = services
 		.all()
-		.filter(({ archived }) => !archived)
+		.filter(({ archived, addOn }) => !archived && !addOn)
 		.map(({ durationMin }) => durationMin);
 	return Math.max(SHORT_VISIT_MIN, Math.min(...durations));
 });

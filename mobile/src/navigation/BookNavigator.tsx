@@ -40,6 +40,7 @@ import { RunningLateScreen } from "../screens/RunningLateScreen";
 import { SalesScreen } from "../screens/SalesScreen";
 import { SalonShareScreen } from "../screens/SalonShareScreen";
 import { ServiceEditorScreen } from "../screens/ServiceEditorScreen";
+import { StarterMenuScreen } from "../screens/StarterMenuScreen";
 import { SupplyEditorScreen } from "../screens/SupplyEditorScreen";
 import { SyncStatusScreen } from "../screens/SyncStatusScreen";
 import { TeamMemberEditorScreen } from "../screens/TeamMemberEditorScreen";
@@ -90,6 +91,7 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="Sales" getComponent={() => SalesScreen} />
 					<Stack.Screen name="ClientImport" getComponent={() => ClientImportScreen} />
 					<Stack.Screen name="AppointmentImport" getComponent={() => AppointmentImportScreen} />
+					<Stack.Screen name="StarterMenu" getComponent={() => StarterMenuScreen} />
 					<Stack.Screen name="ServiceEditor" getComponent={() => ServiceEditorScreen} />
 					<Stack.Screen name="SupplyEditor" getComponent={() => SupplyEditorScreen} />
 					<Stack.Screen name="TeamMemberEditor" getComponent={() => TeamMemberEditorScreen} />

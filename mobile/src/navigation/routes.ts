@@ -78,6 +78,7 @@ export type BookRoutes = {
 	Sales: { month: Month };
 	ClientImport: undefined;
 	AppointmentImport: undefined;
+	StarterMenu: undefined;
 	ServiceEditor: EditorParams;
 	SupplyEditor: EditorParams;
 	TeamMemberEditor: EditorParams;

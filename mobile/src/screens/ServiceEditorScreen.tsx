@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { DuplicateNameWarning } from "../components/business/DuplicateNameWarning";
+import { ServiceGroupPanel } from "../components/business/ServiceGroupPanel";
 import { SupplyUsePanel } from "../components/business/SupplyUsePanel";
 import { SyncErrorNotice } from "../components/sync/SyncErrorCard";
 import { Button } from "../components/ui/Button";
@@ -54,6 +55,7 @@ export function ServiceEditorScreen({ route }: BookScreenProps<"ServiceEditor">)
 					hint={t("business.cleanupHint")}
 				/>
 			</Panel>
+			<ServiceGroupPanel editor={editor} />
 			<Panel title={t("business.color")}>
 				<ChipChoice
 					label={t("business.color")}

@@ -3,9 +3,11 @@ import {
 	buildAppointment,
 	buildBook,
 	buildClient,
+	buildLine,
 	buildOwner,
 	buildProductSale,
 	buildRefund,
+	buildService,
 } from "../../../domain/test/builders";
 import { buildReceiptText } from "../../src/features/checkout/receiptText";
 import { createDisplayContext } from "../sync/displayContext";
@@ -78,4 +80,10 @@ test("a receipt gives the time in the salon's zone", () => {
 	expect(renderReceipt(buildVisit({ start: "2027-01-12T15:00Z" }), { owner })).toContain(
 		"Jan 12, 2027, 10:00",
 	);
+});
+
+test("a repeated add-on is one line with its count and total", () => {
+	const art = buildService({ name: "Nail art", priceCents: 300, addOn: true });
+	const services = [buildService(), art, art, art, art].map((service) => buildLine(service));
+	expect(renderReceipt(buildVisit({ services }))).toContain("Gel nails: $40.00\nNail art × 4: $12.00\n");
 });

@@ -18,21 +18,21 @@ export function FirstServicePrompt(): ReactNode {
 	if (!promptFirstService || services.size > 0) return null;
 
 	const dismissPrompt = (): void => setPreferences({ promptFirstService: false });
-	const acceptPrompt = (): void => {
+	const openServiceEditor = (): void => {
 		dismissPrompt();
 		navigation.navigate("ServiceEditor", {});
+	};
+	const openStarterMenu = (): void => {
+		dismissPrompt();
+		navigation.navigate("StarterMenu");
 	};
 	return (
 		<Panel>
 			<Text variant="heading">{t("agenda.firstServiceTitle")}</Text>
 			<Hint>{t("agenda.firstServiceHint")}</Hint>
+			<Button kind="primary" label={t("menu.starter.open")} onPress={openStarterMenu} />
 			<View style={layout.wrap}>
-				<Button
-					kind="primary"
-					label={t("business.addService")}
-					onPress={acceptPrompt}
-					style={layout.grow}
-				/>
+				<Button label={t("business.addService")} onPress={openServiceEditor} style={layout.grow} />
 				<Button kind="plain" label={t("agenda.notNow")} onPress={dismissPrompt} />
 			</View>
 		</Panel>

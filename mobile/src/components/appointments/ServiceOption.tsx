@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space } from "../../theme/tokens";
@@ -10,16 +11,19 @@ interface ServiceOptionProps {
 	durationMin: number | string;
 	priceCents: number;
 	isSelected: boolean;
+	disabled?: boolean;
 	onToggle(): void;
+	style?: StyleProp<ViewStyle>;
 }
 
-/** One checkbox in the appointment editor's two-column service grid. */
 export function ServiceOption({
 	name,
 	durationMin,
 	priceCents,
 	isSelected,
+	disabled,
 	onToggle,
+	style,
 }: ServiceOptionProps): ReactNode {
 	const { t, format } = useLocale();
 	const styles = useStyles();
@@ -30,8 +34,9 @@ export function ServiceOption({
 			role="checkbox"
 			aria-label={`${name}, ${detail}`}
 			aria-checked={isSelected}
+			disabled={disabled}
 			onPress={onToggle}
-			style={[styles.option, isSelected && styles.selected]}
+			style={[styles.option, isSelected && styles.selected, style]}
 		>
 			<Text variant="label" tone={isSelected ? "onGold" : "text"} numberOfLines={3}>
 				{name}
@@ -45,8 +50,6 @@ export function ServiceOption({
 
 const useStyles = themedStyles((colors) => ({
 	option: {
-		flexGrow: 1,
-		flexBasis: "40%",
 		justifyContent: "center",
 		minHeight: size.touch,
 		paddingVertical: space.xs,

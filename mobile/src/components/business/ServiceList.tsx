@@ -1,8 +1,10 @@
 import type { Service } from "@halfmoon/domain/records/service";
+import { listMenuSections } from "@halfmoon/domain/services/menuSections";
 import { sortedByName } from "@halfmoon/domain/text/order";
 import type { ReactElement, ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
+import { getSectionTitle } from "../../features/business/sectionTitle";
 import { usePullToSync } from "../../features/sync/usePullToSync";
 import { useBookNavigation } from "../../navigation/routes";
 import { useTheme } from "../../theme/theme";
@@ -18,9 +20,20 @@ export function ServiceList(): ReactNode {
 	const { colors } = useTheme();
 	const navigation = useBookNavigation();
 	const refreshControl = usePullToSync();
-	const services = sortedByName(useBook().services.all()).sort(
-		(a, b) => Number(a.archived) - Number(b.archived),
-	);
+	const allServices = useBook().services.all();
+	const sections = listMenuSections(allServices);
+	const services = [
+		...sections.flatMap((section) => section.services),
+		...sortedByName(allServices.filter(({ archived }) => archived)),
+	];
+	const findSectionTitle = (service: Service): string => {
+		const section = sections.find((each) => each.services.includes(service));
+		if (!section) return t("business.archived");
+		return section === sections[0] && section.kind === "ungrouped"
+			? ""
+			: getSectionTitle(t, section);
+	};
+	const openStarterMenu = (): void => navigation.navigate("StarterMenu");
 	const openNewEditor = (): void => navigation.navigate("ServiceEditor", {});
 
 	const renderItem = ({
@@ -51,7 +64,8 @@ export function ServiceList(): ReactNode {
 			title={t("business.noServices")}
 			hint={t("business.noServicesHint")}
 		>
-			<Button label={t("business.newService")} onPress={openNewEditor} />
+			<Button label={t("menu.starter.open")} onPress={openStarterMenu} />
+			<Button kind="plain" label={t("business.newService")} onPress={openNewEditor} />
 		</EmptyState>
 	);
 
@@ -59,7 +73,17 @@ export function ServiceList(): ReactNode {
 		<>
 			<CardList
 				items={services}
-				getSectionTitle={({ archived }) => (archived ? t("business.archived") : "")}
+				getSectionTitle={findSectionTitle}
+				header={
+					services.length > 0 && (
+						<Button
+							kind="plain"
+							icon="sparkles-outline"
+							label={t("menu.starter.open")}
+							onPress={openStarterMenu}
+						/>
+					)
+				}
 				renderItem={renderItem}
 				empty={empty}
 				refreshControl={refreshControl}

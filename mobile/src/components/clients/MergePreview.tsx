@@ -31,7 +31,7 @@ export function MergePreview({ pair, onChooseAnother }: MergePreviewProps): Reac
 		const icon = (
 			<View style={styles.radio}>
 				<Icon
-					name={isKept ? "radio-button-on" : "radio-button-off"}
+					name={isKept ? "checkmark-circle" : "ellipse-outline"}
 					tone={isKept ? "goldText" : "outline"}
 					size={24}
 				/>

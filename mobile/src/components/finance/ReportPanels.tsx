@@ -6,6 +6,7 @@ import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { listOtherIncomeLines } from "../../features/finance/profitLines";
+import { getServiceLabel } from "../../features/finance/serviceLabel";
 import type { TextKey } from "../../localization/translator";
 import { type Figure, FigureRow } from "../ui/Figures";
 import { Panel } from "../ui/Panel";
@@ -48,13 +49,19 @@ export function ReportPanels({ month, report }: { month: Month; report: Report }
 				rows={[...services]
 					.sort(byCount)
 					.slice(0, MAX_RANKING_ROWS)
-					.map(({ name, count }) => createVisitsRow(name, count))}
+					.map((service) => ({
+						label: getServiceLabel(t, service),
+						value: t(service.isAddOn ? "menu.timesSold" : "reports.visits", {
+							count: service.count,
+						}),
+						magnitude: service.count,
+					}))}
 			/>
 			<Ranking
 				title={t("reports.servicesByRevenue")}
 				rows={services
 					.slice(0, MAX_RANKING_ROWS)
-					.map(({ name, revenueCents }) => createMoneyRow(name, revenueCents))}
+					.map((service) => createMoneyRow(getServiceLabel(t, service), service.revenueCents))}
 			/>
 			<Ranking
 				title={t("reports.topClients")}
@@ -71,10 +78,10 @@ export function ReportPanels({ month, report }: { month: Month; report: Report }
 			<Ranking
 				title={t("reports.perHour")}
 				rows={services
-					.map(({ name, perHourCents }) => ({
-						label: name,
-						value: format.roundedMoney(perHourCents),
-						magnitude: perHourCents,
+					.map((service) => ({
+						label: getServiceLabel(t, service),
+						value: format.roundedMoney(service.perHourCents),
+						magnitude: service.perHourCents,
 					}))
 					.sort((a, b) => b.magnitude - a.magnitude)}
 			/>

@@ -1,15 +1,11 @@
 import { minutesOfLines, namesOfLines } from "@halfmoon/domain/appointments/lines";
 import type { SearchLine } from "@halfmoon/domain/openings/timeSearch";
-import { sortedByName } from "@halfmoon/domain/text/order";
+import { setLineCount } from "@halfmoon/domain/services/lineCounts";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { useBook } from "../../features/book/useBook";
-import { useBookNavigation } from "../../navigation/routes";
 import { ExpandableRow } from "../appointments/ExpandableRow";
-import { ServiceOption } from "../appointments/ServiceOption";
-import { Button } from "../ui/Button";
-import { layout } from "../ui/layout";
+import { ServicePicker } from "../appointments/ServicePicker";
 
 interface ServicesRowProps {
 	lines: readonly SearchLine[];
@@ -18,15 +14,18 @@ interface ServicesRowProps {
 
 export function ServicesRow({ lines, onChange }: ServicesRowProps): ReactNode {
 	const t = useText();
-	const navigation = useBookNavigation();
-	const services = sortedByName(useBook().services.all()).filter(({ archived }) => !archived);
-	const selectedIds = lines.map(({ serviceId }) => serviceId);
+	const { services } = useBook();
 	const isEmpty = lines.length === 0;
 
-	const toggleService = (id: string): void =>
-		onChange(
-			selectedIds.includes(id) ? selectedIds.filter((each) => each !== id) : [...selectedIds, id],
+	const changeCount = (serviceId: string, count: number): void => {
+		const newLines = setLineCount<Pick<SearchLine, "serviceId">>(
+			services,
+			lines,
+			{ serviceId, count },
+			() => ({ serviceId }),
 		);
+		onChange(newLines.map((line) => line.serviceId));
+	};
 
 	return (
 		<ExpandableRow
@@ -38,27 +37,7 @@ export function ServicesRow({ lines, onChange }: ServicesRowProps): ReactNode {
 			detail={isEmpty ? undefined : t("common.minutes", { count: minutesOfLines(lines) })}
 			hasError={isEmpty}
 		>
-			<View style={[layout.wrap, styles.grid]}>
-				{services.map(({ id, name, durationMin, priceCents }) => (
-					<ServiceOption
-						key={id}
-						name={name}
-						durationMin={durationMin}
-						priceCents={priceCents}
-						isSelected={selectedIds.includes(id)}
-						onToggle={() => toggleService(id)}
-					/>
-				))}
-				{services.length === 0 && (
-					<Button
-						icon="add"
-						label={t("business.addService")}
-						onPress={() => navigation.navigate("ServiceEditor", {})}
-					/>
-				)}
-			</View>
+			<ServicePicker lines={lines} onChangeCount={changeCount} />
 		</ExpandableRow>
 	);
 }
-
-const styles = StyleSheet.create({ grid: { alignItems: "stretch" } });

@@ -20,6 +20,8 @@ export interface ServiceDraft {
 	priceCents: string;
 	cleanupMin: string;
 	color: string | null;
+	groupName: string;
+	addOn: boolean;
 	supplyUse: { supplyId: string; quantity: string }[];
 }
 
@@ -45,6 +47,8 @@ export function useServiceEditor(id: string | undefined): ServiceEditor {
 			durationMin: String(service?.durationMin ?? ""),
 			priceCents: format.moneyInput(service?.priceCents ?? null),
 			cleanupMin: String(service?.cleanupMin ?? ""),
+			groupName: service?.groupName ?? "",
+			addOn: service?.addOn ?? false,
 			color: service
 				? service.color
 				: pickLeastUsedColor(services.all(), Object.values(serviceColors)),
@@ -54,6 +58,7 @@ export function useServiceEditor(id: string | undefined): ServiceEditor {
 		}),
 		toFields: (draft) => ({
 			...draft,
+			groupName: draft.addOn ? null : draft.groupName,
 			durationMin: parseMinutes(draft.durationMin),
 			priceCents: parseMoney(draft.priceCents, format.numberStyle),
 			cleanupMin: parseMinutes(draft.cleanupMin),

@@ -1,4 +1,9 @@
-import { hasCustomPrice, namesOfLines } from "@halfmoon/domain/appointments/lines";
+import {
+	groupLines,
+	hasCustomPrice,
+	namesOfLines,
+	priceOfLines,
+} from "@halfmoon/domain/appointments/lines";
 import type { Book } from "@halfmoon/domain/book/book";
 import { toSalonTime } from "@halfmoon/domain/calendar/salonTime";
 import { sumAmounts } from "@halfmoon/domain/money/sum";
@@ -26,7 +31,10 @@ export function buildReceiptText(locale: Locale, book: Book, ...visits: Visits):
 	const formatServiceLines = (visit: Appointment): string[] => {
 		const lines = hasCustomPrice(visit)
 			? [{ nameSnapshot: namesOfLines(visit.services), priceCents: visit.priceCents }]
-			: visit.services;
+			: groupLines(visit.services).map((group) => ({
+					nameSnapshot: namesOfLines(group),
+					priceCents: priceOfLines(group),
+				}));
 		return lines.map(({ nameSnapshot, priceCents }) =>
 			formatLine(appendAssigneeName(t, book, visit, nameSnapshot), priceCents),
 		);

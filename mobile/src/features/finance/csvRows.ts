@@ -12,6 +12,7 @@ import type { TextKey, Translator } from "../../localization/translator";
 import { getClientName } from "../clients/clientName";
 import { getMemberName } from "../team/memberName";
 import { listOtherIncomeLines, listProfitLines } from "./profitLines";
+import { getServiceLabel } from "./serviceLabel";
 
 function toMajorUnits(cents: number | null): number | null {
 	return cents === null ? null : cents / 100;
@@ -100,8 +101,14 @@ export function buildReportRows({ t, format }: Locale, book: Book, report: Repor
 			null,
 		),
 		...(hasTeam(book) ? report.members.flatMap((figures) => buildMemberRows(t, figures)) : []),
-		...report.services.map(({ name, count, revenueCents, perHourCents }) =>
-			buildRow("business.services", name, count, revenueCents, perHourCents),
+		...report.services.map((service) =>
+			buildRow(
+				"business.services",
+				getServiceLabel(t, service),
+				service.count,
+				service.revenueCents,
+				service.perHourCents,
+			),
 		),
 		...report.clients.map(({ id, count, revenueCents }) =>
 			buildRow("common.tabs.Clients", getClientName(t, book, id), count, revenueCents),

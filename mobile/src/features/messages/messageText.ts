@@ -1,3 +1,4 @@
+import { listCountedNames } from "@halfmoon/domain/appointments/lines";
 import type { Book } from "@halfmoon/domain/book/book";
 import { toSalonTime } from "@halfmoon/domain/calendar/salonTime";
 import { getGreetingName } from "@halfmoon/domain/messages/greetingName";
@@ -37,7 +38,9 @@ function buildBlankValues(
 	};
 	const getPersonName = (visit: MessageVisit): string =>
 		getMember(book, getMemberId(visit)).name ?? t("messages.unnamedOwner");
-	const serviceNames = visits.flatMap(({ services }) => services.map((line) => line.nameSnapshot));
+	const serviceNames = visits.flatMap(({ services }) =>
+		listCountedNames(services.map((line) => line.nameSnapshot)),
+	);
 	const appointments = visits.flatMap(({ id }) => (id && book.appointments.get(id)) || []);
 
 	return {

@@ -1,3 +1,10 @@
+import {
+	groupLines,
+	listCountedNames,
+	minutesOfLines,
+	namesOfLines,
+	priceOfLines,
+} from "@halfmoon/domain/appointments/lines";
 import type { Book } from "@halfmoon/domain/book/book";
 import { minutesOf } from "@halfmoon/domain/calendar/clock";
 import { listWeekdaysFrom } from "@halfmoon/domain/calendar/days";
@@ -84,14 +91,18 @@ const formatWeeklyHours: Formatter<WeeklyHours> = (
 };
 
 const formatServiceLines: Formatter<AppointmentService[]> = (lines, { t, format }) =>
-	lines
-		.map(({ nameSnapshot, durationMin: count, priceCents }) =>
-			[nameSnapshot, t("common.minutes", { count }), format.money(priceCents)].join(" · "),
+	groupLines(lines)
+		.map((group) =>
+			[
+				namesOfLines(group),
+				t("common.minutes", { count: minutesOfLines(group) }),
+				format.money(priceOfLines(group)),
+			].join(" · "),
 		)
 		.join("\n");
 
 const formatServiceNames: Formatter<string[]> = (ids, { book }) =>
-	ids.flatMap((id) => book.services.get(id)?.name ?? []).join(", ");
+	listCountedNames(ids.flatMap((id) => book.services.get(id)?.name ?? [])).join(", ");
 
 const formatWeekdays: Formatter<number[]> = (weekdays, { format }) =>
 	weekdays.map((day) => format.weekday(day, "short")).join(", ");

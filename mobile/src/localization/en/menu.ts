@@ -2,6 +2,7 @@ export const menu = {
 	group: "Group (optional)",
 	groups: "Service groups",
 	all: "All",
+	chosen: "Chosen: %{names}",
 	ungrouped: "Other services",
 	addOn: "Add-on",
 	addOns: "Add-ons",

@@ -4,6 +4,7 @@ export const menu: Dictionary["menu"] = {
 	group: "Grupo (opcional)",
 	groups: "Grupos de servicios",
 	all: "Todos",
+	chosen: "Elegido: %{names}",
 	ungrouped: "Otros servicios",
 	addOn: "Extra",
 	addOns: "Extras",
