@@ -1,14 +1,34 @@
 import { buildAccountEntry, buildClient } from "../../domain/test/builders";
-import { getAgendaCard, getButton, getGroup, getHeading, goBack, openCard, openTab, pressButton } from "../support/browser/actions";
+import {
+	getAgendaCard,
+	getButton,
+	getGroup,
+	getHeading,
+	goBack,
+	openCard,
+	openTab,
+	pressButton,
+} from "../support/browser/actions";
 import { expect, test } from "../support/browser/fixtures";
 import { trackInput } from "../support/browser/inputCounts";
-import { ana, bea, buildAppointmentFor, buildCompletedAppointment, buildSeed } from "../support/browser/seedData";
+import {
+	ana,
+	bea,
+	buildAppointmentFor,
+	buildCompletedAppointment,
+	buildSeed,
+} from "../support/browser/seedData";
 
 const duplicate = buildClient({ name: "Ana T", phone: "202-555-0199", alert: "Allergic to HEMA" });
 const seed = buildSeed({
 	clients: [ana, bea, duplicate],
-	appointments: [buildCompletedAppointment(ana, -21, "10:00"), buildAppointmentFor(duplicate, 0, "13:00")],
-	accountEntries: [buildAccountEntry({ clientId: duplicate.id, type: "prepayment", amountCents: 1500 })],
+	appointments: [
+		buildCompletedAppointment(ana, -21, "10:00"),
+		buildAppointmentFor(duplicate, 0, "13:00"),
+	],
+	accountEntries: [
+		buildAccountEntry({ clientId: duplicate.id, type: "prepayment", amountCents: 1500 }),
+	],
 });
 
 async function mergeFromClientList(page) {
@@ -20,7 +40,11 @@ async function mergeFromClientList(page) {
 	await expect(page.getByText("Merged into Ana Test")).toBeVisible();
 }
 
-test("merging two clients takes 4 taps, and reaches another device", async ({ page, openBook, openDevice }) => {
+test("merging two clients takes 4 taps, and reaches another device", async ({
+	page,
+	openBook,
+	openDevice,
+}) => {
 	const login = await openBook(seed);
 	await openTab(page, "Clients");
 	const getInputCounts = await trackInput(page);

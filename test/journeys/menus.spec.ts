@@ -1,6 +1,18 @@
 import { buildService } from "../../domain/test/builders";
 import { signUp } from "../support/browser/accounts";
-import { getAgendaCard, getButton, getCheckbox, getField, getGroup, getHeading, getRadio, getSwitch, openCard, openTab, pressButton } from "../support/browser/actions";
+import {
+	getAgendaCard,
+	getButton,
+	getCheckbox,
+	getField,
+	getGroup,
+	getHeading,
+	getRadio,
+	getSwitch,
+	openCard,
+	openTab,
+	pressButton,
+} from "../support/browser/actions";
 import { openServiceEditor, saveEditor, selectClient } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
 import { trackInput } from "../support/browser/inputCounts";
@@ -26,7 +38,10 @@ test("fifteen starter services take 17 taps besides typing their prices", async 
 	await expect(getGroup(page, "Acrylic nails")).toContainText("$26.0090 min");
 });
 
-test("a missing price in another trade is shown, and nothing is lost", async ({ page, openBook }) => {
+test("a missing price in another trade is shown, and nothing is lost", async ({
+	page,
+	openBook,
+}) => {
 	await openBook(buildSeed());
 	await openTab(page, "Business");
 	await pressButton(page, "Pick from a starter menu");
@@ -87,6 +102,8 @@ test.describe("with 30 services,", () => {
 		await getCheckbox(page, /^Nail art/).click();
 		await getButton(page, "One more of Nail art").click({ clickCount: 3 });
 		await saveEditor(page);
-		await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(/2:00–3:20 PM, Gel nails, Nail art × 4, \$52.00/);
+		await expect(getAgendaCard(page, "Ana Test")).toHaveAccessibleName(
+			/2:00–3:20 PM, Gel nails, Nail art × 4, \$52.00/,
+		);
 	});
 });

@@ -1,3 +1,4 @@
+import { sumOf } from "../money/sum";
 import type { Versioned } from "../records/declaration";
 import { compareStrings } from "../text/order";
 
@@ -66,6 +67,14 @@ export class Table<T extends Versioned> {
 	/** Skips the lookups of `with`, so no id in `records` may be in the table already. */
 	addRecords(records: readonly T[]): Table<T> {
 		return this.replaceRecords([], records);
+	}
+
+	/** A table of the shards that `transform` returns. A record must keep its shard key. */
+	mapShards(transform: (shard: Shard<T>) => Shard<T>): Table<T> {
+		const shards = Array.from(this.shardsByKey, ([key, shard]) => [key, transform(shard)] as const);
+		if (shards.every(([key, shard]) => shard === this.shardsByKey.get(key))) return this;
+		const size = sumOf(shards, ([, shard]) => shard.size);
+		return new Table(this.getShardKey, new Map(shards), size, this.onRead);
 	}
 
 	clone(): Table<T> {

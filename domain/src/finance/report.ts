@@ -19,6 +19,8 @@ export interface Ranked {
 export interface ServiceFigures extends Ranked {
 	id: string;
 	name: string;
+	/** Its `count` is then of lines, of which a visit can have several. */
+	isAddOn: boolean;
 	perHourCents: number;
 }
 
@@ -69,6 +71,7 @@ function serviceFigures(book: Book, visits: readonly Appointment[]): ServiceFigu
 		return {
 			id,
 			name,
+			isAddOn: book.services.get(id)?.addOn === true,
 			count: lines.length,
 			revenueCents,
 			perHourCents: roundMoney((revenueCents * 60) / minutesOfLines(lines), book.owner.currency),

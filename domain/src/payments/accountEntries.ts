@@ -2,6 +2,7 @@ import { isScheduled } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
+import { resolveClientId } from "../clientMerges/mergeGroups";
 import type { ParsedNumber } from "../money/typedNumbers";
 import type { AccountEntry, AccountEntryType } from "../records/accountEntry";
 import type { PaymentMethod } from "../records/appointment";
@@ -69,6 +70,7 @@ export function planAccountEntry(
 	const result = validateRecord("accountEntries", {
 		...request,
 		...createRecordBase(context, request),
+		clientId: resolveClientId(book, request.clientId),
 		method: type === "writeOff" || type === "transfer" ? null : request.method,
 		appointmentId: type === "deposit" ? request.appointmentId : null,
 		toClientId: type === "transfer" ? request.toClientId : null,

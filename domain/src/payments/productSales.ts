@@ -5,6 +5,7 @@ import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
+import { resolveClientId } from "../clientMerges/mergeGroups";
 import type { ParsedNumber } from "../money/typedNumbers";
 import type { Tender } from "../records/appointment";
 import type { FieldErrors } from "../records/problems";
@@ -38,11 +39,12 @@ export function planProductSale(
 	request: ProductSaleRequest,
 ): Plan<FieldErrors> {
 	if (request.id && book.productSales.get(request.id)) return [];
-	if (request.clientId && !book.clients.get(request.clientId))
-		return { error: { clientId: "recordChanged" } };
+	const clientId = request.clientId && resolveClientId(book, request.clientId);
+	if (clientId && !book.clients.get(clientId)) return { error: { clientId: "recordChanged" } };
 	const result = validateRecord("productSales", {
 		...request,
 		...createRecordBase(context, request),
+		clientId,
 		quantity: request.quantity ?? 1,
 	});
 	return result.ok ? [put("productSales", result.value)] : { error: result.errors };

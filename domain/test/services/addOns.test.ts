@@ -32,12 +32,23 @@ test.each([
 ])("changing an add-on from %i to %i reaches the later dates of a series", (count, newCount) => {
 	const overrides = [0, 1, 2, 3].map(() => ({ services: buildLines(count) }));
 	const book = editLater(buildSeries(overrides), { fields: { services: buildLines(newCount) } });
-	expect(listField(book, "services").map(({ length }) => length - 1)).toEqual([count, newCount, newCount, newCount]);
+	expect(listField(book, "services").map(({ length }) => length - 1)).toEqual([
+		count,
+		newCount,
+		newCount,
+		newCount,
+	]);
 });
 
 test("a report counts each time that an add-on was sold", () => {
-	const visit = buildAppointment({ start: "2027-01-05T10:00", status: "completed", services: buildLines(4) });
-	expect(reportOf(buildBook({ services: [gel, art], appointments: [visit] }), "2027-01").services).toMatchObject([
+	const visit = buildAppointment({
+		start: "2027-01-05T10:00",
+		status: "completed",
+		services: buildLines(4),
+	});
+	expect(
+		reportOf(buildBook({ services: [gel, art], appointments: [visit] }), "2027-01").services,
+	).toMatchObject([
 		{ name: "Gel nails", isAddOn: false, count: 1, revenueCents: 4000 },
 		{ name: "Nail art", isAddOn: true, count: 4, revenueCents: 1200 },
 	]);

@@ -1,7 +1,13 @@
 import { listMenuSections, sortByPopularity } from "../../src/services/menuSections";
 import { planStarterMenu } from "../../src/services/planStarterMenu";
 import { starterServices } from "../../src/services/starterMenus";
-import { buildAppointment, buildBook, buildLine, buildService, createEditContext } from "../builders";
+import {
+	buildAppointment,
+	buildBook,
+	buildLine,
+	buildService,
+	createEditContext,
+} from "../builders";
 import { applyPlan, putRecord } from "../helpers";
 
 const listNames = (services) => services.map(({ name }) => name);
@@ -15,7 +21,9 @@ test("a menu lists its groups, then other services, then add-ons", () => {
 		{ name: "Henna", groupName: "Cejas" },
 		{ name: "Silk", groupName: "Old", archived: true },
 	].map((fields) => buildService(fields));
-	expect(listMenuSections(services).map((each) => [each.name || each.kind, ...listNames(each.services)])).toEqual([
+	expect(
+		listMenuSections(services).map((each) => [each.name || each.kind, ...listNames(each.services)]),
+	).toEqual([
 		["Cejas", "Henna"],
 		["Uñas", "Acrylic", "Gel"],
 		["ungrouped", "Wax"],
@@ -26,26 +34,49 @@ test("a menu lists its groups, then other services, then add-ons", () => {
 test("popularity counts appointments, not the repeats of an add-on", () => {
 	const [art, gel] = [buildService({ name: "Art" }), buildService({ name: "Gel" })];
 	const appointments = [[gel], [gel, art, art, art]].map((services) =>
-		buildAppointment({ start: "2027-01-05T10:00", services: services.map((each) => buildLine(each)) }),
+		buildAppointment({
+			start: "2027-01-05T10:00",
+			services: services.map((each) => buildLine(each)),
+		}),
 	);
-	expect(sortByPopularity([art, gel], buildBook({ appointments }).appointments, "2027-01-07")).toEqual([gel, art]);
+	expect(
+		sortByPopularity([art, gel], buildBook({ appointments }).appointments, "2027-01-07"),
+	).toEqual([gel, art]);
 });
 
 describe("a starter menu", () => {
-	const buildChoice = (key, fields = {}) => ({ key, name: key, groupName: "Hands", addOn: false, durationMin: 30, priceCents: 2000, ...fields });
-	const planChoices = (book, ...choices) => planStarterMenu(book, createEditContext(), choices, ["#111111", "#222222"]);
+	const buildChoice = (key, fields = {}) => ({
+		key,
+		name: key,
+		groupName: "Hands",
+		addOn: false,
+		durationMin: 30,
+		priceCents: 2000,
+		...fields,
+	});
+	const planChoices = (book, ...choices) =>
+		planStarterMenu(book, createEditContext(), choices, ["#111111", "#222222"]);
 
 	test("has a distinct key for each service", () => {
 		expect(new Set(starterServices.map(({ key }) => key)).size).toBe(starterServices.length);
 	});
 
 	test("gives each group one color", () => {
-		const plan = planChoices(buildBook(), buildChoice("manicure"), buildChoice("infill"), buildChoice("pedicure", { groupName: "Feet" }));
+		const plan = planChoices(
+			buildBook(),
+			buildChoice("manicure"),
+			buildChoice("infill"),
+			buildChoice("pedicure", { groupName: "Feet" }),
+		);
 		expect(plan.map(({ record }) => record.color)).toEqual(["#111111", "#111111", "#222222"]);
 	});
 
 	test("saves nothing while a price is missing", () => {
-		const plan = planChoices(buildBook(), buildChoice("manicure"), buildChoice("infill", { priceCents: null }));
+		const plan = planChoices(
+			buildBook(),
+			buildChoice("manicure"),
+			buildChoice("infill", { priceCents: null }),
+		);
 		expect(plan).toEqual({ error: { "infill.priceCents": "required" } });
 	});
 
@@ -55,7 +86,9 @@ describe("a starter menu", () => {
 	});
 
 	test("creates the same id on two devices", () => {
-		const [[first], [second]] = [buildBook(), buildBook()].map((book) => planChoices(book, buildChoice("manicure")));
+		const [[first], [second]] = [buildBook(), buildBook()].map((book) =>
+			planChoices(book, buildChoice("manicure")),
+		);
 		expect(first.id).toBe(second.id);
 	});
 

@@ -85,5 +85,7 @@ test("a receipt gives the time in the salon's zone", () => {
 test("a repeated add-on is one line with its count and total", () => {
 	const art = buildService({ name: "Nail art", priceCents: 300, addOn: true });
 	const services = [buildService(), art, art, art, art].map((service) => buildLine(service));
-	expect(renderReceipt(buildVisit({ services }))).toContain("Gel nails: $40.00\nNail art × 4: $12.00\n");
+	expect(renderReceipt(buildVisit({ services }))).toContain(
+		"Gel nails: $40.00\nNail art × 4: $12.00\n",
+	);
 });
