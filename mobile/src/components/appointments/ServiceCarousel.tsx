@@ -66,6 +66,7 @@ export function ServiceCarousel({
 						<Chip
 							role="radio"
 							label={t("menu.all")}
+							accessibilityLabel={t("booking.allServices")}
 							checked={!selectedSection}
 							onPress={() => setSectionKey(null)}
 						/>
@@ -98,5 +99,6 @@ const styles = StyleSheet.create({
 	scroll: { flexGrow: 0, marginHorizontal: -PANEL_PADDING },
 	content: { paddingHorizontal: PANEL_PADDING },
 	row: { flexDirection: "row", gap: space.sm },
-	option: { minWidth: 132, maxWidth: 240 },
+	// At common phone widths, the edge cuts through an option, which shows that the rows scroll.
+	option: { minWidth: 146, maxWidth: 240 },
 });

@@ -3,7 +3,6 @@ import type { Service } from "@halfmoon/domain/records/service";
 import { setLineCount } from "@halfmoon/domain/services/lineCounts";
 import { Fragment, type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { createDraftLine, type DraftLine } from "../../features/appointments/appointmentDraft";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
@@ -11,7 +10,6 @@ import { useBook } from "../../features/book/useBook";
 import { newId } from "../../services/ids";
 import { Button } from "../ui/Button";
 import { FormProblem, FormText } from "../ui/FormText";
-import { layout } from "../ui/layout";
 import { TextField } from "../ui/TextField";
 import { ServicePicker } from "./ServicePicker";
 
@@ -65,17 +63,21 @@ export function ServiceFields({ editor }: { editor: AppointmentEditor }): ReactN
 	return (
 		<>
 			<FormProblem form={form} name="services" />
-			<ServicePicker lines={lines} onChangeCount={changeCount} />
-			{lines.length > 0 && !isEditingMinutes && (
-				<View style={layout.panelActions}>
-					<Button
-						kind="plain"
-						icon="timer-outline"
-						label={t("booking.adjustMinutes")}
-						onPress={() => setIsEditingMinutes(true)}
-					/>
-				</View>
-			)}
+			<ServicePicker
+				lines={lines}
+				onChangeCount={changeCount}
+				action={
+					lines.length > 0 &&
+					!isEditingMinutes && (
+						<Button
+							kind="plain"
+							icon="timer-outline"
+							label={t("booking.adjustMinutes")}
+							onPress={() => setIsEditingMinutes(true)}
+						/>
+					)
+				}
+			/>
 			{isEditingMinutes && groupLines(lines).map(renderMinutesField)}
 		</>
 	);

@@ -10,6 +10,7 @@ import { useBook } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
 import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
+import { layout } from "../ui/layout";
 import { Hint, WarningText } from "../ui/Text";
 import { AddOnStepper } from "./AddOnStepper";
 import { ServiceCarousel } from "./ServiceCarousel";
@@ -22,11 +23,13 @@ type PickerLine = Omit<AppointmentService, "id" | "durationMin"> & { durationMin
 
 interface ServicePickerProps {
 	lines: readonly PickerLine[];
+	/** A text button beneath the services. */
+	action?: ReactNode;
 	/** Asks for `count` lines of the service, where 0 removes it. */
 	onChangeCount(serviceId: string, count: number): void;
 }
 
-export function ServicePicker({ lines, onChangeCount }: ServicePickerProps): ReactNode {
+export function ServicePicker({ lines, action, onChangeCount }: ServicePickerProps): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
 	const { services } = useBook();
@@ -47,6 +50,11 @@ export function ServicePicker({ lines, onChangeCount }: ServicePickerProps): Rea
 	);
 	const mainLines = lineGroups.filter((group) => !addOnGroups.includes(group)).flat();
 	const inactiveLines = mainLines.filter((line) => !isActive(line));
+
+	const chosenText =
+		isLongMenu && mainLines.length > 0
+			? t("menu.chosen", { names: namesOfLines(mainLines) })
+			: null;
 
 	const changeCount = (serviceId: string, count: number): void => {
 		setFrozenIds(leadingIds);
@@ -107,9 +115,6 @@ export function ServicePicker({ lines, onChangeCount }: ServicePickerProps): Rea
 					renderService={renderService}
 				/>
 			)}
-			{isLongMenu && mainLines.length > 0 && (
-				<Hint>{t("menu.chosen", { names: namesOfLines(mainLines) })}</Hint>
-			)}
 			{addOnGroups.map((group) => (
 				<AddOnStepper
 					key={group[0].serviceId}
@@ -122,11 +127,18 @@ export function ServicePicker({ lines, onChangeCount }: ServicePickerProps): Rea
 			{isFull && (
 				<WarningText>{t("menu.lineLimit", { count: limits.servicesPerAppointment })}</WarningText>
 			)}
+			{chosenText || action ? (
+				<View style={layout.spread}>
+					{chosenText ? <Hint style={styles.chosen}>{chosenText}</Hint> : null}
+					{action}
+				</View>
+			) : null}
 		</>
 	);
 }
 
 const styles = StyleSheet.create({
 	grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+	chosen: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 	cell: { flexGrow: 1, flexBasis: "40%" },
 });

@@ -40,6 +40,7 @@ export const booking = {
 	useClient: "Book %{name} instead",
 	services: "Services",
 	asLastVisit: "As last visit",
+	allServices: "All services",
 	adjustMinutes: "Change minutes",
 	minutesOf: "Minutes for %{name}",
 	when: "When",

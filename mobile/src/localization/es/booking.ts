@@ -44,6 +44,7 @@ export const booking: Dictionary["booking"] = {
 	useClient: "Agendar a %{name}",
 	services: "Servicios",
 	asLastVisit: "Como la última vez",
+	allServices: "Todos los servicios",
 	adjustMinutes: "Cambiar minutos",
 	minutesOf: "Minutos de %{name}",
 	when: "Cuándo",

@@ -4,6 +4,7 @@ export const clientMerge: Dictionary["clientMerge"] = {
 	open: "Juntar com cadastro repetido",
 	title: "Juntar cadastros",
 	question: "Qual é o outro cadastro de %{name}?",
+	search: "Nome ou telefone",
 	likely: "Parece a mesma pessoa",
 	others: "Outros clientes",
 	nobodyElse: "Não há outro cadastro para juntar",

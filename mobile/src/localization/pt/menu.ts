@@ -4,6 +4,7 @@ export const menu: Dictionary["menu"] = {
 	group: "Grupo (opcional)",
 	groups: "Grupos de serviços",
 	all: "Todos",
+	chosen: "Escolhido: %{names}",
 	ungrouped: "Outros serviços",
 	addOn: "Adicional",
 	addOns: "Adicionais",
