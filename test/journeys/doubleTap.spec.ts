@@ -236,6 +236,24 @@ const flows = {
 			tap(byDialogButton("Undo import"), byDialog("Import undone")),
 		],
 	},
+	"a client merge": {
+		steps: [
+			(page) => openClientDetail(page, "Ana Test"),
+			tap("Merge with a duplicate", "Other clients"),
+			tap(/^Bea Test/, "After merging"),
+			tap("Merge", byButton("Undo")),
+			tap("Undo", byButton("Merge with a duplicate")),
+		],
+	},
+	"a starter menu": {
+		steps: [
+			tapTab("Business"),
+			tap("Pick from a starter menu", "Manicures"),
+			tapChoice(getCheckbox, "Manicure"),
+			fill({ "Price of Manicure": "25" }),
+			tap("Save", "3 services"),
+		],
+	},
 	"the client import": {
 		steps: [
 			tapTab("Clients"),

@@ -2,6 +2,7 @@ import { put, remove } from "@halfmoon/domain/book/changes";
 import { collections } from "@halfmoon/domain/records/collections";
 import { buildClient, buildAppointment, builders } from "../../domain/test/builders";
 import { StorageError } from "../../mobile/src/services/storage/storageError";
+import { WAITING_PREVIEW_COUNT } from "../../mobile/src/store/publishReplica";
 import { buildList, MINUTE, createDevicePair } from "./harness";
 
 const client = buildClient();
@@ -16,7 +17,9 @@ test("edits of every kind outlast a restart offline, then reach the other phone"
 	await a.commit(changes);
 	await a.restart();
 	expect(a.state()).toMatchObject({ waitingCount: changes.length, offline: true });
-	expect(a.state().nextWaiting).toMatchObject(changes.map(({ kind, id }) => ({ kind, id })));
+	expect(a.state().nextWaiting).toMatchObject(
+		changes.slice(0, WAITING_PREVIEW_COUNT).map(({ kind, id }) => ({ kind, id })),
+	);
 
 	await a.reconnect();
 	await b.sync();

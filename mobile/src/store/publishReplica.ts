@@ -14,7 +14,7 @@ import { MIN_SERVER_SCHEMA_VERSION } from "../services/sync/serverVersion";
 import type { RejectedEdit, SyncState } from "./appStore.types";
 import { setIfChanged, type Stores } from "./stores";
 
-const WAITING_PREVIEW_COUNT = 20;
+export const WAITING_PREVIEW_COUNT = 20;
 
 function reuseIfEqual<T>(previous: T, next: T, isEqual: (a: T, b: T) => boolean = isSameValue): T {
 	return isEqual(previous, next) ? previous : next;

@@ -72,6 +72,7 @@ const stackScreens = {
 		params: { id: client.id },
 		texts: ["Ana Test", "Almond shape", "Silk wrap", "$82.50"],
 	},
+	ClientMerge: { params: { id: client.id }, texts: ["Who is the same person as Ana Test?"] },
 	ClientEditor: { params: { id: client.id }, texts: ["Ana Test", "202-555-0100", "Almond shape"] },
 	ClientAccount: { params: { id: client.id }, texts: ["Ana Test", "Gift voucher", "+$73.50"] },
 	AccountEntryEditor: { params: { id: voucher.id }, texts: ["Ana Test", "73.50"] },
@@ -80,6 +81,7 @@ const stackScreens = {
 	Sales: { params: { month }, texts: ["Hand cream", "$73.50"] },
 	AppointmentImport: { texts: ["Bring your bookings with you", "Choose a file"] },
 	ClientImport: { texts: ["Choose contacts", "Choose a file"] },
+	StarterMenu: { texts: ["Prices are in USD", "Gel manicure", "Nail art"] },
 	ServiceEditor: { params: { id: service.id }, texts: ["Silk wrap", "41.25"] },
 	SupplyEditor: { params: { id: supply.id }, texts: ["Cuticle oil", "17"] },
 	TeamMemberEditor: {
