@@ -1,4 +1,5 @@
 import { newAccount } from "@halfmoon/api/application/accounts/accounts";
+import { getTableStatements } from "@halfmoon/api/infrastructure/book/statements";
 import type { RunningServer } from "@halfmoon/api/server";
 import {
 	collections,
@@ -38,10 +39,10 @@ export async function seedAccount(
 				ownerId: account.id,
 				stamp: new Date(stamp++),
 			}));
+			const { buildUpsert, serializeRows } = getTableStatements(database.sequelize.model(collection));
 			while (rows.length > 0) {
-				await database.sequelize
-					.model(collection)
-					.bulkCreate(rows.splice(0, ROWS_PER_INSERT), { transaction, returning: false });
+				const bind = [serializeRows(rows.splice(0, ROWS_PER_INSERT))];
+				await database.sequelize.query(buildUpsert("$1"), { bind, transaction });
 			}
 		}
 	});

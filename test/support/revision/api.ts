@@ -56,15 +56,24 @@ export async function startApiProcess(revision: Revision, databaseUrl: string) {
 	};
 }
 
-/** Stores `book` in a new account, with the revision's own schema, and returns its credentials. */
-export async function seedNewAccount(revision: Revision, databaseUrl: string, book) {
+/** Stores each of `books` in a new account, with the revision's own schema. Returns the credentials. */
+export async function seedNewAccounts(revision: Revision, databaseUrl: string, books) {
 	const { openDatabase, seedAccount } = await loadSeedModules(revision);
-	const login = { email: `owner-${randomUUID()}@halfmoon.test`, password: "gel-and-glitter" };
 	const database = await openDatabase(databaseUrl);
+	const logins = [];
 	try {
-		await seedAccount({ database }, { ...book, ...login });
+		for (const book of books) {
+			const login = { email: `owner-${randomUUID()}@halfmoon.test`, password: "gel-and-glitter" };
+			await seedAccount({ database }, { ...book, ...login });
+			logins.push(login);
+		}
 	} finally {
 		await database.sequelize.close();
 	}
+	return logins;
+}
+
+export async function seedNewAccount(revision: Revision, databaseUrl: string, book) {
+	const [login] = await seedNewAccounts(revision, databaseUrl, [book]);
 	return login;
 }

@@ -1,42 +1,32 @@
 import { randomUUID } from "node:crypto";
+import { createRequire } from "node:module";
 import { setTimeout } from "node:timers/promises";
 import { memoizeByReference } from "@halfmoon/domain/book/memoize";
-import { hasFile, loadModules, type Revision } from "./revision";
+import { createOffHeapDisk } from "./offHeapDisk";
+import { bundleModules, hasFile, type Revision } from "./revision";
 
 const POLL_INTERVAL_MS = 2;
 const DEFAULT_TIMEOUT_MS = 600_000;
 
-const loadAppModules = memoizeByReference(async (revision: Revision) => {
-	// The first release calls the app's store a device.
-	const [storePath, factoryName] = hasFile(revision, "mobile/src/store/appStore.ts")
-		? ["mobile/src/store/appStore", "createAppStore"]
-		: ["mobile/src/store/device", "createDevice"];
-	const modules = await loadModules(revision, "app", [
-		storePath,
+/** Bundles the revision's store and the domain functions that run on it, and returns the path. */
+export const bundleApp = memoizeByReference((revision: Revision) =>
+	bundleModules(revision, "app", [
+		// The first release calls the app's store a device.
+		hasFile(revision, "mobile/src/store/appStore.ts")
+			? "mobile/src/store/appStore"
+			: "mobile/src/store/device",
 		"mobile/src/services/api/httpApi",
 		"domain/src/appointments/booking",
+		"domain/src/appointments/freeTimes",
 		"domain/src/book/changes",
-	]);
-	return { ...modules, createAppStore: modules[factoryName] };
-});
+		"domain/src/clients/search",
+		"domain/src/finance/report",
+	]),
+);
 
-/** AsyncStorage and the keychain. Stored values are Buffers, which stay out of the JavaScript heap. */
-function createOffHeapDisk() {
-	const values = new Map();
-	const secrets = new Map();
-	return {
-		storage: {
-			getAllKeys: async () => [...values.keys()],
-			multiGet: async (keys) => keys.map((key) => [key, values.get(key)?.toString() ?? null]),
-			multiSet: async (pairs) => pairs.forEach(([key, text]) => values.set(key, Buffer.from(text))),
-			multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
-		},
-		secrets: {
-			get: async (key) => secrets.get(key) ?? null,
-			set: async (key, value) => void secrets.set(key, value),
-			remove: async (key) => void secrets.delete(key),
-		},
-	};
+async function loadAppModules(revision: Revision) {
+	const modules = createRequire(__filename)(await bundleApp(revision));
+	return { createAppStore: modules.createDevice, ...modules };
 }
 
 /** The revision's real store and HTTP client, without screens. Its disk outlives each launch. */
@@ -47,7 +37,8 @@ export async function createHeadlessDevice(
 ) {
 	const { createAppStore, createHttpApi, planBooking, planDeletion, put } =
 		await loadAppModules(revision);
-	const disk = createOffHeapDisk();
+	const diskContents = { values: new Map(), secrets: new Map() };
+	const disk = createOffHeapDisk(diskContents);
 	let stopController;
 
 	async function sendRequest(url, init, stopSignal) {
@@ -60,6 +51,7 @@ export async function createHeadlessDevice(
 	const device = {
 		/** Null while the app is not running. */
 		appStore: null,
+		diskContents,
 		isOffline: false,
 		/** Latency added to each request. */
 		roundTripMs: 0,

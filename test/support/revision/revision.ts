@@ -41,8 +41,8 @@ export function hasFile(revision: Revision, filePath: string): boolean {
 	return existsSync(path.join(revision.root, filePath));
 }
 
-/** Bundles the modules at `modulePaths`, relative to the revision's root, and returns their exports. */
-export async function loadModules(revision: Revision, bundleName: string, modulePaths: string[]) {
+/** Bundles the modules at `modulePaths`, relative to the revision's root, and returns the bundle's path. */
+export async function bundleModules(revision: Revision, bundleName: string, modulePaths: string[]) {
 	const outfile = path.join(revision.buildDirectory, `${bundleName}.cjs`);
 	await build({
 		stdin: {
@@ -54,5 +54,9 @@ export async function loadModules(revision: Revision, bundleName: string, module
 		platform: "node",
 		external: Object.keys(readManifest(path.join(revision.root, "api")).dependencies),
 	});
-	return createRequire(__filename)(outfile);
+	return outfile;
+}
+
+export async function loadModules(revision: Revision, bundleName: string, modulePaths: string[]) {
+	return createRequire(__filename)(await bundleModules(revision, bundleName, modulePaths));
 }
