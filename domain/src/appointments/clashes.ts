@@ -1,7 +1,7 @@
 import type { Book } from "../book/book";
 import { applyChanges, type Change } from "../book/changes";
 import { memoizeByReference } from "../book/memoize";
-import type { Shard } from "../book/table";
+import { ALL_SHARDS, type Shard, type ShardRange } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import { hasSameMember } from "../records/teamMember";
@@ -9,7 +9,6 @@ import {
 	byStart,
 	holdsSlot,
 	listMemberAppointments,
-	shardsInOrder,
 	sortedShard,
 	type Appointments,
 	type Slot,
@@ -89,10 +88,10 @@ const scanShard = memoizeByReference((shard: Shard<Appointment>) =>
 	scanForClashes(sortedShard(shard), new Map()),
 );
 
-/** Every flagged appointment in the book, in order. */
-export function allClashes(appointments: Appointments): Clash[] {
+/** Every flagged appointment in the months of `range`, in order. */
+export function allClashes(appointments: Appointments, range: ShardRange = ALL_SHARDS): Clash[] {
 	let latestEnds: LatestEnds = new Map();
-	return shardsInOrder(appointments).flatMap(([month, shard]) => {
+	return appointments.listShards(range).flatMap(([month, shard]) => {
 		const spillsIn = [...latestEnds.values()].some((end) => end > month);
 		const scan = spillsIn ? scanForClashes(sortedShard(shard), latestEnds) : scanShard(shard);
 		latestEnds = scan.latestEnds;

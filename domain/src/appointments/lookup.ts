@@ -96,17 +96,31 @@ export function monthsRead(span: Interval): [first: string, last: string] {
 	return [toMonthShardKey(reachOf(span).start), toMonthShardKey(span.end)];
 }
 
-/** One shard's appointments by client id, in order. */
-const shardByClient = memoizeByReference((shard: Shard<Appointment>) =>
-	groupBy(sortedShard(shard), ({ clientId }) => clientId),
+/** Unsorted, so that finding one client's appointments does not sort every month. */
+const groupShardByClient = memoizeByReference((shard: Shard<Appointment>) =>
+	groupBy(shard.values(), ({ clientId }) => clientId),
 );
 
 /** A client's appointments of any status, oldest first. */
 export function appointmentsOfClient(appointments: Appointments, clientId: string): Appointment[] {
-	return shardsInOrder(appointments).flatMap(
-		([, shard]) => shardByClient(shard).get(clientId) ?? [],
-	);
+	return shardsInOrder(appointments)
+		.flatMap(([, shard]) => groupShardByClient(shard).get(clientId) ?? [])
+		.sort(byStart);
 }
+
+interface ClientIndex {
+	month: string;
+	shard: Shard<Appointment>;
+	/** Filled in when a lookup first reaches this month. */
+	byClient?: ReadonlyMap<string, readonly Appointment[]>;
+}
+
+/** Newest month first. */
+const listClientIndexes = memoizeByReference((appointments: Appointments) =>
+	shardsInOrder(appointments)
+		.map(([month, shard]): ClientIndex => ({ month, shard }))
+		.reverse(),
+);
 
 /** A client's latest completed appointment that starts earlier than `before`. */
 export function lastVisitOf(
@@ -114,12 +128,13 @@ export function lastVisitOf(
 	clientId: string,
 	before: Instant = END_OF_TIME,
 ): Appointment | undefined {
-	for (const [key, shard] of [...shardsInOrder(appointments)].reverse()) {
-		if (key > before) continue;
-		const visits = shardByClient(shard)
+	for (const index of listClientIndexes(appointments)) {
+		if (index.month > before) continue;
+		index.byClient ??= groupShardByClient(index.shard);
+		const visits = index.byClient
 			.get(clientId)
 			?.filter((visit) => isCompleted(visit) && visit.start < before);
-		if (visits?.length) return visits.at(-1);
+		if (visits?.length) return visits.sort(byStart).at(-1);
 	}
 	return undefined;
 }

@@ -18,3 +18,16 @@ export function memoizeByReference<Source extends object, Result>(
 		return results.get(source) as Result;
 	};
 }
+
+/** Computes once for each primitive key. Results live as long as the returned function. */
+export function memoizeByKey<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+	const results = new Map<Key, Result>();
+	return (key) => {
+		let result = results.get(key);
+		if (result === undefined) {
+			result = compute(key);
+			results.set(key, result);
+		}
+		return result;
+	};
+}

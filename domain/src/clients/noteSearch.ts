@@ -53,6 +53,7 @@ export function searchClientsAndNotes(
 ): { clients: Client[]; noteMatches: ReadonlySet<Client> } {
 	const nameMatches = searchClients(table, query);
 	const noteMatches = new Set(searchClientNotes(table, query));
+	if (noteMatches.size === 0) return { clients: nameMatches, noteMatches };
 	for (const client of nameMatches) noteMatches.delete(client);
 	return { clients: [...nameMatches, ...noteMatches], noteMatches };
 }

@@ -3,7 +3,7 @@ import type { Shard, Table } from "../book/table";
 import type { Client } from "../records/client";
 import { cleanFigures, cleanLine, foldText } from "../text/clean";
 import { compareStrings, toNaturalSortKey } from "../text/order";
-import { matchesPhone, parseSearchPhone } from "./phoneSearch";
+import { matchesPhone, parseSearchPhone, type SearchPhone } from "./phoneSearch";
 
 const PHONE_TOKEN = /^[\d+().-]+$/;
 
@@ -12,15 +12,18 @@ function toSearchWords(text: string): string {
 	return ` ${foldText(text).replace(/'/g, "").replace(/[-,.]/g, " ")}`;
 }
 
+interface IndexEntry {
+	client: Client;
+	words: string;
+	sortKey: string;
+	/** Parsed by the first query that holds digits. */
+	phone?: SearchPhone;
+}
+
 const indexShard = memoizeByReference((shard: Shard<Client>) =>
-	[...shard.values()].map((client) => {
+	[...shard.values()].map((client): IndexEntry => {
 		const words = toSearchWords(client.name);
-		return {
-			client,
-			words,
-			sortKey: toNaturalSortKey(words),
-			phone: parseSearchPhone(client.phone ?? ""),
-		};
+		return { client, words, sortKey: toNaturalSortKey(words) };
 	}),
 );
 
@@ -43,6 +46,11 @@ function splitWords(text: string): string[] {
 	return toSearchWords(text).split(" ").filter(Boolean);
 }
 
+function includesAll(text: string, parts: readonly string[]): boolean {
+	for (const part of parts) if (!text.includes(part)) return false;
+	return true;
+}
+
 /** Matches by name in any order, case and accents, by phone in any format, or by both. Best first. */
 export function searchClients(clients: Table<Client>, query: string): Client[] {
 	const words = splitWords(cleanLine(query));
@@ -53,18 +61,20 @@ export function searchClients(clients: Table<Client>, query: string): Client[] {
 	const phone = parseSearchPhone(tokens.filter((token) => PHONE_TOKEN.test(token)).join(""));
 	const nameWords = splitWords(tokens.filter((token) => !PHONE_TOKEN.test(token)).join(" "));
 
+	const matchesByPhone = (entry: IndexEntry): boolean => {
+		entry.phone ??= parseSearchPhone(entry.client.phone ?? "");
+		return matchesPhone(entry.phone, phone) && includesAll(entry.words, nameWords);
+	};
+
 	const prefixMatches: Client[] = [];
 	const wordMatches: Client[] = [];
 	const otherMatches: Client[] = [];
 	for (const entry of indexTable(clients)) {
-		const isInName = (word: string): boolean => entry.words.includes(word);
-		if (entry.words.startsWith(prefix)) prefixMatches.push(entry.client);
-		else if (beginnings.every(isInName)) wordMatches.push(entry.client);
-		else if (
-			words.every(isInName) ||
-			(matchesPhone(entry.phone, phone) && nameWords.every(isInName))
-		)
-			otherMatches.push(entry.client);
+		if (!includesAll(entry.words, words)) {
+			if (phone.digits && matchesByPhone(entry)) otherMatches.push(entry.client);
+		} else if (entry.words.startsWith(prefix)) prefixMatches.push(entry.client);
+		else if (includesAll(entry.words, beginnings)) wordMatches.push(entry.client);
+		else otherMatches.push(entry.client);
 	}
 	return prefixMatches.concat(wordMatches, otherMatches);
 }

@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { memoizeByKey } from "../book/memoize";
 import type { NumberStyle } from "../money/typedNumbers";
 import { guardText } from "./textGuard";
 
@@ -9,20 +10,23 @@ export type CsvRows = readonly (readonly CsvCell[])[];
 // Without it, Excel reads UTF-8 in the computer's own code page.
 const BYTE_ORDER_MARK = "\ufeff";
 
-/** Rows that can be appended to a file begun by `toCsv`. */
-export function toCsvLines(rows: CsvRows, style: NumberStyle): string {
+/**
+ * Returns a function that serializes rows, for appending to a file begun by `toCsv`. It escapes each
+ * distinct cell once, since most cells of a long sheet are repeats.
+ */
+export function createCsvSerializer(style: NumberStyle): (rows: CsvRows) => string {
 	// Where the comma is the decimal mark, spreadsheets expect semicolons between cells.
 	const [decimal, delimiter] = style.decimal === "," ? [",", ";"] : [".", ","];
-	const written = (cell: CsvCell): string =>
-		typeof cell === "number" ? String(cell).replace(".", decimal) : guardText(cell ?? "");
 	const otherSeparators = delimiter === "," ? /[;\t|]/ : /[\t|]|,(?!\d+$)/;
-	const lines = Papa.unparse(
-		rows.map((row) => row.map(written)),
-		{ delimiter, quotes: (text: string) => otherSeparators.test(text) },
-	);
-	return rows.length > 0 ? `${lines}\r\n` : "";
+	const options = { delimiter, quotes: (text: string) => otherSeparators.test(text) };
+	const serializeCell = memoizeByKey((cell: CsvCell) => {
+		const text =
+			typeof cell === "number" ? String(cell).replace(".", decimal) : guardText(cell ?? "");
+		return Papa.unparse([[text]], options);
+	});
+	return (rows) => rows.map((row) => `${row.map(serializeCell).join(delimiter)}\r\n`).join("");
 }
 
 export function toCsv(rows: CsvRows, style: NumberStyle): string {
-	return BYTE_ORDER_MARK + toCsvLines(rows, style);
+	return BYTE_ORDER_MARK + createCsvSerializer(style)(rows);
 }

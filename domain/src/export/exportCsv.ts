@@ -1,6 +1,6 @@
 import type { Book } from "../book/book";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
-import { toCsv, toCsvLines } from "../csv/write";
+import { createCsvSerializer, toCsv } from "../csv/write";
 import type { NumberStyle } from "../money/typedNumbers";
 import type { Collection, RecordOf } from "../records/collections";
 import { compareStrings } from "../text/order";
@@ -31,16 +31,15 @@ export function* exportCsv<K extends SheetType>(
 	const entries = yield* scaleProgress(0, SORT_PROGRESS, keyTask);
 	entries.sort((a, b) => compareStrings(a.sortKey, b.sortKey));
 
+	const cellGetters = columns.map(([, getCell]) => getCell);
+	const serializeRows = createCsvSerializer(numberStyle);
 	const chunks = [toCsv([columns.map(([header]) => header)], numberStyle)];
 	for (let offset = 0; offset < entries.length; offset += ROWS_PER_BATCH) {
 		yield SORT_PROGRESS + (1 - SORT_PROGRESS) * (offset / entries.length);
-		const lines = entries
+		const rows = entries
 			.slice(offset, offset + ROWS_PER_BATCH)
-			.map(({ record }) =>
-				toCsvLines([columns.map(([, getCell]) => getCell(record))], numberStyle),
-			);
-		// Joining each batch flattens Papa's concatenated strings, which keeps the final join short.
-		chunks.push(lines.join(""));
+			.map(({ record }) => cellGetters.map((getCell) => getCell(record)));
+		chunks.push(serializeRows(rows));
 	}
 	const csvText = chunks.join("");
 	yield 1;

@@ -6,6 +6,7 @@ import {
 	startingIn,
 	type Appointments,
 } from "../appointments/lookup";
+import type { Shard } from "../book/table";
 import { toLocalDate, toYearMonth, shiftMonth, spanOfMonth, type Month } from "../calendar/days";
 import { roundMoney } from "../money/rounding";
 import { sumOf } from "../money/sum";
@@ -57,10 +58,11 @@ export function getAverageTicketCents(
 
 /** Every month from the first visit to this month or the last visit, newest first. */
 export function billingMonths(appointments: Appointments, thisMonth: Month): Month[] {
-	const shards = shardsInOrder(appointments)
-		.map(([, shard]) => sortedShard(shard))
-		.filter((shard) => shard.some(isCompleted));
-	const [first, last] = [shards[0]?.find(isCompleted), shards.at(-1)?.filter(isCompleted).at(-1)];
+	const shards = shardsInOrder(appointments).map(([, shard]) => shard);
+	const hasVisit = (shard: Shard<Appointment>): boolean => sortedShard(shard).some(isCompleted);
+	const [firstShard, lastShard] = [shards.find(hasVisit), [...shards].reverse().find(hasVisit)];
+	const first = firstShard && sortedShard(firstShard).find(isCompleted);
+	const last = lastShard && sortedShard(lastShard).filter(isCompleted).at(-1);
 	if (!first || !last) return [];
 
 	const [oldest, newest] = [

@@ -28,6 +28,15 @@ export const listStockVisits = memoizeByReference(
 			.sort((a, b) => compareStrings(a.completedAt, b.completedAt)),
 );
 
+/** Tells without sorting whether a month can have taken stock since a count. */
+const getLastCompletion = memoizeByReference((shard: Shard<Appointment>): Instant => {
+	let last = "";
+	for (const { completedAt } of shard.values()) {
+		if (completedAt && completedAt > last) last = completedAt;
+	}
+	return last;
+});
+
 /** `uses` must be in order of time. */
 function indexOutflows(uses: readonly (SupplyUse & { time: Instant })[]): Map<string, Outflow> {
 	const outflows = new Map<string, Outflow>();
@@ -69,8 +78,8 @@ const indexSaleOutflows = memoizeByReference(indexOutflows);
 /** What visits and sales took of `supplyId`. Months that took nothing later than `after` may be omitted. */
 export function listOutflows(book: Book, supplyId: string, after: Instant): Outflow[] {
 	const visitIndexes = [...book.appointments.shards.values()]
+		.filter((shard) => getLastCompletion(shard) > after)
 		.map(listStockVisits)
-		.filter((visits) => (visits.at(-1)?.completedAt ?? "") > after)
 		.map(indexVisitOutflows);
 	const saleIndexes = listStockSalesByMonth(book).map(indexSaleOutflows);
 	return [...visitIndexes, ...saleIndexes].flatMap((index) => index.get(supplyId) ?? []);

@@ -4,6 +4,8 @@ import * as field from "../records/fields";
 /** A page ends at whichever limit it reaches first, but always holds at least one change. */
 export const pageLimits = {
 	changes: 500,
+	/** With `datedFrom`. The first booking waits for these pages, which hold mostly small records. */
+	recentChanges: 2_000,
 	minBytes: 8_000,
 	defaultBytes: 160_000,
 	maxBytes: 640_000,

@@ -112,6 +112,13 @@ export async function createHeadlessDevice(
 
 		deleteAppointment: (id) => device.appStore.commit((book) => planDeletion(book, id, "thisOne")),
 
+		/** Queues one edit for each record, in a single commit. */
+		editAllRecords: (collection, fields) =>
+			device.appStore.commit(
+				(book) => book[collection].all().map((record) => put(collection, { ...record, ...fields })),
+				{ bulk: true },
+			),
+
 		editRecord: (recordType, id, fields) =>
 			device.appStore.commit((book) => {
 				const record = recordType === "owner" ? book.owner : book[recordType].get(id);

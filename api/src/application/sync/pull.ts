@@ -15,7 +15,8 @@ export async function pullPage(
 	const head = caller.head.toISOString();
 	const isUpToDate = query.since !== undefined && query.since >= head;
 	const queueKey = `pull/${caller.ownerId}`;
-	const limits = { maxCount: pageLimits.changes, maxBytes };
+	const maxCount = query.datedFrom ? pageLimits.recentChanges : pageLimits.changes;
+	const limits = { maxCount, maxBytes };
 	const changes = isUpToDate
 		? { versions: [], until: head }
 		: await connectionQueue.runExclusive(queueKey, () =>

@@ -7,8 +7,11 @@ import { useStore } from "zustand";
 import { useAppStore } from "../../context/AppStoreContext";
 import { IsAlwaysVisibleContext } from "../../context/PaneContext";
 
-/** The signed-in owner's book. A screen out of sight catches up when it comes back, not on each edit. */
-export function useBook(): Book {
+/**
+ * Renders when the result of `select` changes, so that must be a primitive or keep its identity. A
+ * screen out of sight catches up when it comes back, not on each edit.
+ */
+export function useBookSelector<Selected>(select: (book: Book) => Selected): Selected {
 	const store = useAppStore().book;
 	const screen = useContext(NavigationContext);
 	const isAlwaysVisible = useContext(IsAlwaysVisibleContext);
@@ -25,9 +28,21 @@ export function useBook(): Book {
 		},
 		[store, screen, isAlwaysVisible],
 	);
-	const book = useSyncExternalStore(subscribe, () => store.getState().book);
-	if (!book) throw new Error("The book is read while signed out");
-	return book;
+	return useSyncExternalStore(subscribe, () => {
+		const { book } = store.getState();
+		if (!book) throw new Error("The book is read while signed out");
+		return select(book);
+	});
+}
+
+/** Renders on every edit. For what is derived from several tables. */
+export function useBook(): Book {
+	return useBookSelector((book) => book);
+}
+
+/** One table of the book, or its owner. */
+export function useBookPart<Name extends keyof Book>(name: Name): Book[Name] {
+	return useBookSelector((book) => book[name]);
 }
 
 /** False while old months are being read or the first download is running. */
