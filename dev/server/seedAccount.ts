@@ -39,7 +39,9 @@ export async function seedAccount(
 				ownerId: account.id,
 				stamp: new Date(stamp++),
 			}));
-			const { buildUpsert, serializeRows } = getTableStatements(database.sequelize.model(collection));
+			const { buildUpsert, serializeRows } = getTableStatements(
+				database.sequelize.model(collection),
+			);
 			while (rows.length > 0) {
 				const bind = [serializeRows(rows.splice(0, ROWS_PER_INSERT))];
 				await database.sequelize.query(buildUpsert("$1"), { bind, transaction });

@@ -1,9 +1,15 @@
 import { allClashes, type Clash } from "../appointments/clashes";
-import { allScheduled, holdsSlot, isScheduled, startingFrom } from "../appointments/lookup";
+import {
+	allScheduled,
+	holdsSlot,
+	isScheduled,
+	monthsRead,
+	startingFrom,
+} from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
-import type { Table } from "../book/table";
+import { ALL_SHARDS, type Table } from "../book/table";
 import { toLocalDate, daysFrom, instantAt, shiftDay, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { isLapsed, listLateClients, type Rhythm } from "../clients/rhythm";
@@ -40,7 +46,10 @@ export type FollowUpOf<Kind extends FollowUpKind> = Extract<FollowUp, { kind: Ki
 
 function listClashes(book: Book): FollowUp[] {
 	// Two visits that both took place leave nothing to resolve.
-	return allClashes(book.appointments)
+	const [firstScheduled] = allScheduled(book.appointments);
+	if (!firstScheduled) return [];
+	const [firstMonth] = monthsRead(firstScheduled);
+	return allClashes(book.appointments, { ...ALL_SHARDS, first: firstMonth })
 		.filter(
 			({ appointment, conflictingAppointment }) =>
 				isScheduled(appointment) || isScheduled(conflictingAppointment),

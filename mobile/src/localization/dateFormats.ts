@@ -1,3 +1,4 @@
+import { memoizeByKey } from "@halfmoon/domain/book/memoize";
 import { clockTimeAt, DAY_MS, MINUTE_MS, minutesOf } from "@halfmoon/domain/calendar/clock";
 import {
 	toLocalDate,
@@ -76,10 +77,12 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 			...(!isThisYear && { year: "numeric" }),
 		});
 	};
-	const clock = (minutes: number): string =>
+	// On Hermes each `Intl` call crosses to the platform, and a grid formats the same times often.
+	const clock = memoizeByKey((minutes: number) =>
 		uses24Hours
 			? clockTimeAt(minutes)
-			: write(minutes * MINUTE_MS, { hour: "numeric", minute: "2-digit", hourCycle: "h12" });
+			: write(minutes * MINUTE_MS, { hour: "numeric", minute: "2-digit", hourCycle: "h12" }),
+	);
 	const bareClock = (minutes: number): string =>
 		CLOCK_DIGITS.exec(clock(minutes))?.[0] ?? clock(minutes);
 	const range = (from: number, to: number): string => {

@@ -1,3 +1,4 @@
+import { memoizeByKey } from "@halfmoon/domain/book/memoize";
 import type { Language } from "@halfmoon/domain/text/languages";
 import { I18n } from "i18n-js";
 import { en, type Dictionary } from "./en";
@@ -27,5 +28,9 @@ const keyOverridesByCurrency: Record<string, Partial<Record<TextKey, TextKey>>> 
 
 export function translatorFor(locale: Language, currency = ""): Translator {
 	const keyOverrides = keyOverridesByCurrency[currency];
-	return (key, values) => phrases.t(keyOverrides?.[key] ?? key, { ...values, locale });
+	const translate: Translator = (key, values) =>
+		phrases.t(keyOverrides?.[key] ?? key, { ...values, locale });
+	// An i18n-js lookup costs more than rendering its text.
+	const translateKey = memoizeByKey(translate);
+	return (key, values) => (values ? translate(key, values) : translateKey(key));
 }

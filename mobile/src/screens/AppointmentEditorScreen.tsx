@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from "react";
 import { AppointmentView } from "../components/appointments/AppointmentView";
 import { NewAppointmentForm } from "../components/appointments/NewAppointmentForm";
-import { useBook } from "../features/book/useBook";
+import { useBookPart } from "../features/book/useBook";
 import type { BookScreenProps } from "../navigation/routes";
 
 export function AppointmentEditorScreen({
 	navigation,
 	route: { params },
 }: BookScreenProps<"AppointmentEditor">): ReactNode {
-	const { appointments } = useBook();
+	const appointments = useBookPart("appointments");
 	const [initialAppointment] = useState(() =>
 		params.id ? appointments.get(params.id) : undefined,
 	);

@@ -6,13 +6,13 @@ import { SummaryPanel } from "../components/ui/Panel";
 import { TabScreen } from "../components/ui/Screen";
 import { TextField } from "../components/ui/TextField";
 import { useText } from "../context/LocaleContext";
-import { useBook } from "../features/book/useBook";
+import { useBookPart } from "../features/book/useBook";
 import { useBookNavigation } from "../navigation/routes";
 
 export function ClientsScreen(): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
-	const { clients } = useBook();
+	const clients = useBookPart("clients");
 	const [query, setQuery] = useState("");
 
 	return (

@@ -10,7 +10,7 @@ import { HydrationGate } from "../components/shell/HydrationGate";
 import { CardList } from "../components/ui/CardList";
 import { StackScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
-import { useBook } from "../features/book/useBook";
+import { useBookPart } from "../features/book/useBook";
 import type { BookScreenProps } from "../navigation/routes";
 
 export function CloseOutScreen({
@@ -20,7 +20,7 @@ export function CloseOutScreen({
 	},
 }: BookScreenProps<"CloseOut">): ReactNode {
 	const t = useText();
-	const tally = tallyOf(startingIn(useBook().appointments, spanOfDays(day)));
+	const tally = tallyOf(startingIn(useBookPart("appointments"), spanOfDays(day)));
 
 	const header = (
 		<>

@@ -10,7 +10,7 @@ import { StackScreen } from "../components/ui/Screen";
 import { TextField } from "../components/ui/TextField";
 import { useLocale } from "../context/LocaleContext";
 import { usePrompts } from "../context/PromptContext";
-import { useBook } from "../features/book/useBook";
+import { useBookPart } from "../features/book/useBook";
 import { useCommit } from "../features/editing/useCommit";
 import { useSingleFlight } from "../features/editing/useSingleFlight";
 import type { BookScreenProps } from "../navigation/routes";
@@ -21,7 +21,7 @@ export function CurrencyScreen({ navigation }: BookScreenProps<"Currency">): Rea
 	const { confirm } = usePrompts();
 	const commit = useCommit();
 	const runSingleFlight = useSingleFlight();
-	const currentCurrency = useBook().owner.currency;
+	const currentCurrency = useBookPart("owner").currency;
 	const [query, setQuery] = useState("");
 
 	const selectCurrency = async (currency: string): Promise<void> => {

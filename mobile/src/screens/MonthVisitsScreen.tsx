@@ -7,7 +7,7 @@ import { CardList } from "../components/ui/CardList";
 import { Tiles } from "../components/ui/Figures";
 import { StackScreen } from "../components/ui/Screen";
 import { useLocale } from "../context/LocaleContext";
-import { useBook } from "../features/book/useBook";
+import { useBookPart } from "../features/book/useBook";
 import type { BookScreenProps } from "../navigation/routes";
 
 export function MonthVisitsScreen({
@@ -16,7 +16,7 @@ export function MonthVisitsScreen({
 	},
 }: BookScreenProps<"MonthVisits">): ReactNode {
 	const { t, format } = useLocale();
-	const { visits, revenueCents } = tallyOfMonth(useBook().appointments, month);
+	const { visits, revenueCents } = tallyOfMonth(useBookPart("appointments"), month);
 	const figures = [
 		{ label: t("finance.figures.revenueCents"), value: format.money(revenueCents) },
 		{ label: t("finance.completed"), value: format.number(visits.length) },

@@ -11,7 +11,7 @@ import { Segmented } from "../components/ui/Segmented";
 import { Hint } from "../components/ui/Text";
 import { useLocale } from "../context/LocaleContext";
 import { usePreferences } from "../features/account/usePreferences";
-import { useBook } from "../features/book/useBook";
+import { useBookPart } from "../features/book/useBook";
 import { getTimeZoneCity } from "../features/settings/timeZoneCity";
 import { useSettingsActions } from "../features/settings/useSettingsActions";
 import { useSyncSummary } from "../features/sync/useSyncSummary";
@@ -22,7 +22,7 @@ const languageChoices = ["system", ...languages] as const;
 export function SettingsScreen(): ReactNode {
 	const { t, format } = useLocale();
 	const { navigate } = useBookNavigation();
-	const { owner } = useBook();
+	const owner = useBookPart("owner");
 	const [{ language, appLock }, setPreferences] = usePreferences();
 	const { setTheme, setAppLock, signOut } = useSettingsActions();
 	const syncSummary = useSyncSummary();

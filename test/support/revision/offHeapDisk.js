@@ -13,5 +13,4 @@ exports.createOffHeapDisk = function createOffHeapDisk({ values, secrets }) {
 			remove: async (key) => void secrets.delete(key),
 		},
 	};
-}
-
+};

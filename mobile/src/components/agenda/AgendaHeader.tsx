@@ -8,7 +8,7 @@ import {
 	agendaViews,
 	getPeriodSpan,
 } from "../../features/agenda/useAgendaPeriod";
-import { useBook, useIsDownloading, useSpanIsRead } from "../../features/book/useBook";
+import { useBookPart, useIsDownloading, useSpanIsRead } from "../../features/book/useBook";
 import type { Formats } from "../../localization/locale";
 import { size, space } from "../../theme/tokens";
 import { Icon } from "../ui/Icon";
@@ -39,7 +39,7 @@ function formatPeriodTitle(format: Formats, { period, isCompact }: PeriodProps):
 
 function PeriodSummary({ period, isCompact }: PeriodProps): ReactNode {
 	const t = useText();
-	const { appointments } = useBook();
+	const appointments = useBookPart("appointments");
 	const span = getPeriodSpan(period);
 	const isLoaded = useSpanIsRead(span);
 	const isDownloading = useIsDownloading();

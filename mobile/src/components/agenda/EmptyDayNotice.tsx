@@ -2,7 +2,7 @@ import type { Day } from "@halfmoon/domain/calendar/days";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useText } from "../../context/LocaleContext";
-import { useBook, useBookIsWhole, useIsDownloading } from "../../features/book/useBook";
+import { useBookPart, useBookIsWhole, useIsDownloading } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
 import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
@@ -12,7 +12,7 @@ import { Text } from "../ui/Text";
 export function EmptyDayNotice({ day, memberId }: { day: Day; memberId?: string }): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
-	const { appointments } = useBook();
+	const appointments = useBookPart("appointments");
 	const hasNoAppointments = useBookIsWhole() && appointments.size === 0;
 	if (useIsDownloading()) return null;
 

@@ -1,4 +1,5 @@
-import type { ComponentType, ReactNode } from "react";
+import { isSameValue } from "@halfmoon/domain/book/equality";
+import { type ComponentType, memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { describeAppointment, type GridEntry } from "../../features/agenda/describeAppointment";
@@ -31,7 +32,7 @@ interface GridCardProps {
 	hasMarker: boolean;
 	/** Adds the date to the accessibility label, for the Week view. */
 	includeDayInLabel: boolean;
-	onPress(): void;
+	onOpen(appointmentId: string): void;
 }
 
 function selectVariant(width: number): CardVariant {
@@ -39,14 +40,17 @@ function selectVariant(width: number): CardVariant {
 	return width >= MEDIUM_CARD_MIN_WIDTH ? "medium" : "narrow";
 }
 
-/** An appointment on the time grid. The size of `rect` determines how much content it shows. */
-export function GridCard({
+/**
+ * An appointment on the time grid. The size of `rect` determines how much content it shows. Props are
+ * compared by value, so an edit renders only the cards that it changed.
+ */
+export const GridCard = memo(function GridCard({
 	entry,
 	color,
 	rect,
 	hasMarker,
 	includeDayInLabel,
-	onPress,
+	onOpen,
 }: GridCardProps): ReactNode {
 	const locale = useLocale();
 	const { scheme, colors } = useTheme();
@@ -56,7 +60,7 @@ export function GridCard({
 	return (
 		<Touchable
 			aria-label={describeAppointment(locale, entry, includeDayInLabel)}
-			onPress={onPress}
+			onPress={() => onOpen(entry.appointment.id)}
 			style={[styles.card, styles[variant], getCardTint(scheme, color), rect]}
 		>
 			<View
@@ -71,7 +75,7 @@ export function GridCard({
 			<Content entry={entry} width={rect.width} height={rect.height} hasMarker={hasMarker} />
 		</Touchable>
 	);
-}
+}, isSameValue);
 
 const styles = StyleSheet.create({
 	card: { position: "absolute", overflow: "hidden", borderWidth: 1 },

@@ -1,5 +1,5 @@
 import type { Appointment } from "@halfmoon/domain/records/appointment";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useCallback } from "react";
 import { useText } from "../../context/LocaleContext";
 import type { CardWarning, GridEntry } from "../../features/agenda/describeAppointment";
 import {
@@ -10,7 +10,7 @@ import {
 } from "../../features/agenda/gridGeometry";
 import type { ColumnKind } from "../../features/agenda/usePageColumns";
 import { getMemberName } from "../../features/team/memberName";
-import { type AppointmentEditorParams, useBookNavigation } from "../../navigation/routes";
+import { useBookNavigation } from "../../navigation/routes";
 import { BookingButtons } from "./BookingButtons";
 import { FreedMarkerButton } from "./FreedMarkerButton";
 import { GridCard } from "./GridCard";
@@ -36,8 +36,10 @@ export const TimeGridColumn = memo(function TimeGridColumn({
 	const { member, cards, markers, clientNames, colors, marks } = column.layout;
 	const isWeek = columnKind === "day";
 
-	const openEditor = (params: AppointmentEditorParams): void =>
-		navigation.navigate("AppointmentEditor", params);
+	const openAppointment = useCallback(
+		(id: string) => navigation.navigate("AppointmentEditor", { id }),
+		[navigation],
+	);
 
 	const getWarning = ({ id }: Appointment): CardWarning | null => {
 		if (rejectedIds.has(id)) return "rejected";
@@ -60,7 +62,9 @@ export const TimeGridColumn = memo(function TimeGridColumn({
 				scale={scale}
 				slotMinutes={slotMinutes}
 				columnKind={columnKind}
-				onBook={(params) => openEditor({ ...params, memberId: member.id })}
+				onBook={(params) =>
+					navigation.navigate("AppointmentEditor", { ...params, memberId: member.id })
+				}
 			/>
 			{cards.map((card) => (
 				<GridCard
@@ -70,7 +74,7 @@ export const TimeGridColumn = memo(function TimeGridColumn({
 					rect={getCardRect(scale, column, card)}
 					hasMarker={markers.some(({ hostId }) => hostId === card.appointment.id)}
 					includeDayInLabel={isWeek}
-					onPress={() => openEditor({ id: card.appointment.id })}
+					onOpen={openAppointment}
 				/>
 			))}
 			{markers.map((marker) => (
@@ -80,7 +84,7 @@ export const TimeGridColumn = memo(function TimeGridColumn({
 					rowRect={getRangeRect(scale, column, marker)}
 					isOnCard={marker.hostId !== null}
 					includeDayInLabel={isWeek}
-					onOpen={(id) => openEditor({ id })}
+					onOpen={openAppointment}
 				/>
 			))}
 		</>

@@ -1,7 +1,7 @@
 import { hasSalonOffset } from "@halfmoon/domain/calendar/salonTime";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { useNow } from "../../features/book/useNow";
 import { formatSalonTime } from "../../features/settings/describeSalonTime";
 import { getTimeZoneCity } from "../../features/settings/timeZoneCity";
@@ -18,7 +18,7 @@ export function TimeZoneNotice(): ReactNode {
 	const locale = useLocale();
 	const styles = useStyles();
 	const navigation = useBookNavigation();
-	const { owner } = useBook();
+	const owner = useBookPart("owner");
 	const now = useNow();
 	if (!owner.timeZone || hasSalonOffset(owner, now)) return null;
 

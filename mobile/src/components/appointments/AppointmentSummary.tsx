@@ -9,7 +9,7 @@ import { useText } from "../../context/LocaleContext";
 import { useAppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { useClientSelection } from "../../features/appointments/useClientSelection";
 import { useDeleteAppointment } from "../../features/appointments/useDeleteAppointment";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { useNow } from "../../features/book/useNow";
 import { useRejectedEdit } from "../../features/sync/useRejectedEdits";
 import { useBookNavigation } from "../../navigation/routes";
@@ -50,7 +50,7 @@ export function AppointmentSummary({
 	onReplace,
 }: AppointmentSummaryProps): ReactNode {
 	const t = useText();
-	const { clients } = useBook();
+	const clients = useBookPart("clients");
 	const now = useNow();
 	const navigation = useBookNavigation();
 	const deleteAppointment = useDeleteAppointment();

@@ -1,7 +1,7 @@
 import { isCompleted } from "@halfmoon/domain/appointments/lookup";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { type ReactNode, useState } from "react";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { Checkout } from "../checkout/Checkout";
 import type { AppointmentHostProps } from "./appointmentHostProps";
 import { AppointmentSummary } from "./AppointmentSummary";
@@ -12,7 +12,7 @@ interface AppointmentViewProps extends AppointmentHostProps {
 
 /** An existing appointment: its checkout if it is completed, and otherwise its summary. */
 export function AppointmentView({ initialAppointment, ...host }: AppointmentViewProps): ReactNode {
-	const stored = useBook().appointments.get(initialAppointment.id);
+	const stored = useBookPart("appointments").get(initialAppointment.id);
 	// The last version stays on screen if the appointment is deleted while it is open.
 	const [appointment, setAppointment] = useState(initialAppointment);
 	if (stored && stored !== appointment) setAppointment(stored);

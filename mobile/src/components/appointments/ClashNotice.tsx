@@ -2,7 +2,7 @@ import { flaggedClash } from "@halfmoon/domain/appointments/clashes";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { Panel } from "../ui/Panel";
 import { Text } from "../ui/Text";
 import { ClashingAppointmentCard } from "./AppointmentCard";
@@ -15,7 +15,7 @@ interface ClashNoticeProps {
 /** Shown if a sync left `appointment` overlapping another. */
 export function ClashNotice({ appointment, onOpen }: ClashNoticeProps): ReactNode {
 	const t = useText();
-	const clashingAppointment = flaggedClash(useBook().appointments, appointment);
+	const clashingAppointment = flaggedClash(useBookPart("appointments"), appointment);
 	if (!clashingAppointment) return null;
 	return (
 		<Panel>

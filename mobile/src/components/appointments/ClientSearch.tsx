@@ -6,7 +6,7 @@ import { cleanLine } from "@halfmoon/domain/text/clean";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBook, useBookPart } from "../../features/book/useBook";
 import { Chip } from "../ui/Chip";
 import { DeferredMount } from "../ui/DeferredMount";
 import { layout } from "../ui/layout";
@@ -42,7 +42,7 @@ function SearchResults({
 	onCreate,
 }: ClientSearchProps & { query: string }): ReactNode {
 	const t = useText();
-	const clients = searchClients(useBook().clients, query).slice(0, MAX_CLIENT_COUNT);
+	const clients = searchClients(useBookPart("clients"), query).slice(0, MAX_CLIENT_COUNT);
 
 	return (
 		<View>

@@ -1,7 +1,7 @@
 import { findDuplicateName } from "@halfmoon/domain/text/duplicateNames";
 import type { ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { WarningText } from "../ui/Text";
 
 interface DuplicateNameWarningProps {
@@ -13,7 +13,7 @@ interface DuplicateNameWarningProps {
 export function DuplicateNameWarning({ collection, draft }: DuplicateNameWarningProps): ReactNode {
 	const t = useText();
 	const records: readonly { id: string; name: string; archived?: boolean }[] =
-		useBook()[collection].all();
+		useBookPart(collection).all();
 	const duplicate = findDuplicateName(records, draft);
 	if (!duplicate) return null;
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import type { ServiceEditor } from "../../features/business/useServiceEditor";
 import { Chip } from "../ui/Chip";
 import { FormProblem, FormText } from "../ui/FormText";
@@ -13,7 +13,7 @@ import { Hint } from "../ui/Text";
 
 export function SupplyUsePanel({ editor: { form, set } }: { editor: ServiceEditor }): ReactNode {
 	const t = useText();
-	const { supplies } = useBook();
+	const supplies = useBookPart("supplies");
 	const usages = useWatch({ control: form.control, name: "supplyUse" });
 	if (supplies.size === 0) return null;
 

@@ -4,7 +4,7 @@ import { type PaymentMethod, paymentMethods } from "@halfmoon/domain/records/app
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import type { CheckoutControls } from "../../features/checkout/useCheckout";
 import type { FieldBinding } from "../../features/editing/useAutosave";
 import { space } from "../../theme/tokens";
@@ -17,7 +17,7 @@ import { TextField } from "../ui/TextField";
 /** How the bill is paid: an optional amount for each method, and one method for the rest. */
 export function PaidByFields({ checkout }: { checkout: CheckoutControls }): ReactNode {
 	const { t, format } = useLocale();
-	const { clients } = useBook();
+	const clients = useBookPart("clients");
 	const { visits, bill, bindAmount, resetFields, saveFields } = checkout;
 	const { splitParts, remainderCents, remainderMethod } = bill;
 

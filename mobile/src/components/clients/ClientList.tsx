@@ -1,7 +1,7 @@
 import { searchClientsAndNotes } from "@halfmoon/domain/clients/noteSearch";
 import { memo, type ReactNode, useMemo } from "react";
 import { useText } from "../../context/LocaleContext";
-import { useBook, useBookIsWhole, useIsDownloading } from "../../features/book/useBook";
+import { useBookPart, useBookIsWhole, useIsDownloading } from "../../features/book/useBook";
 import { useToday } from "../../features/book/useNow";
 import { usePullToSync } from "../../features/sync/usePullToSync";
 import { useBookNavigation } from "../../navigation/routes";
@@ -43,7 +43,9 @@ function NoSearchResults({ query }: { query: string }): ReactNode {
 
 export const ClientList = memo(function ClientList({ query }: { query: string }): ReactNode {
 	const today = useToday();
-	const { clients, appointments, services } = useBook();
+	const clients = useBookPart("clients");
+	const appointments = useBookPart("appointments");
+	const services = useBookPart("services");
 	const isFullyLoaded = useBookIsWhole();
 	const isDownloading = useIsDownloading();
 	const refreshControl = usePullToSync();

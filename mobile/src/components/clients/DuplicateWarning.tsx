@@ -1,7 +1,7 @@
 import { likelyDuplicate } from "@halfmoon/domain/clients/duplicates";
 import type { ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { Button } from "../ui/Button";
 import { WarningText } from "../ui/Text";
 
@@ -14,7 +14,7 @@ interface DuplicateWarningProps {
 /** Names the existing client who has the name or phone of `draft`, if there is one. */
 export function DuplicateWarning({ draft, onSelect }: DuplicateWarningProps): ReactNode {
 	const t = useText();
-	const duplicate = likelyDuplicate(useBook().clients, draft);
+	const duplicate = likelyDuplicate(useBookPart("clients"), draft);
 	if (!duplicate) return null;
 
 	const { id, name, phone } = duplicate;

@@ -2,7 +2,7 @@ import type { Month } from "@halfmoon/domain/calendar/days";
 import { billingMonths, tallyOfMonth } from "@halfmoon/domain/finance/tally";
 import { type ReactNode, useMemo, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
 import { Panel } from "../ui/Panel";
@@ -14,7 +14,7 @@ const PAGE_SIZE = 12;
 export function BillingHistory({ currentMonth }: { currentMonth: Month }): ReactNode {
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
-	const { appointments } = useBook();
+	const appointments = useBookPart("appointments");
 	const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 	const months = useMemo(
 		() => billingMonths(appointments, currentMonth),

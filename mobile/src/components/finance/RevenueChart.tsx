@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { useTheme } from "../../theme/theme";
 import { size, space } from "../../theme/tokens";
 import { Panel } from "../ui/Panel";
@@ -29,7 +29,7 @@ export function RevenueChart({
 }): ReactNode {
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
-	const { appointments } = useBook();
+	const appointments = useBookPart("appointments");
 	const estimatedWidth = Math.min(useWindowDimensions().width, size.readable) - HORIZONTAL_INSET;
 	// Zero before the first layout, and while the tab is inactive.
 	const [measuredWidth, setMeasuredWidth] = useState(0);

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBook, useBookPart } from "../../features/book/useBook";
 import { joinDetails } from "../../features/payments/describeMoneyRecord";
 import type { ProductSaleEditor } from "../../features/payments/useProductSaleEditor";
 import { Chip, ChipChoice } from "../ui/Chip";
@@ -47,7 +47,7 @@ function ProductSuggestions({ editor: { form, set } }: ProductPanelProps): React
 
 function SupplyField({ editor: { form, set } }: ProductPanelProps): ReactNode {
 	const t = useText();
-	const { supplies } = useBook();
+	const supplies = useBookPart("supplies");
 	const [supplyId, quantity] = useWatch({ control: form.control, name: ["supplyId", "quantity"] });
 	const [isExpanded, setExpanded] = useState(false);
 	if (supplies.size === 0) return null;

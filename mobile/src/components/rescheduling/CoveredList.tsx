@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import {
 	type CoveredItem,
 	useCoveredAppointments,
@@ -19,7 +19,7 @@ import { ResolvedCard } from "./ResolvedCard";
 /** The appointments that the time off `timeOffId` covers or, without it, that any time off does. */
 export function CoveredList({ timeOffId }: { timeOffId?: string }): ReactNode {
 	const t = useText();
-	const { appointments } = useBook();
+	const appointments = useBookPart("appointments");
 	const items = useCoveredAppointments(timeOffId);
 	const keepAppointments = useKeepAppointments();
 	const [composedKeys, setComposedKeys] = useState<readonly string[]>([]);

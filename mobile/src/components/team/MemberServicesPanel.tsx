@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import type { MemberEditor } from "../../features/team/useMemberEditor";
 import { Chip } from "../ui/Chip";
 import { FormProblem } from "../ui/FormText";
@@ -18,8 +18,8 @@ export function MemberServicesPanel({
 }): ReactNode {
 	const t = useText();
 	const services = sortedByName(
-		useBook()
-			.services.all()
+		useBookPart("services")
+			.all()
 			.filter(({ archived }) => !archived),
 	);
 	const serviceIds = useWatch({ control: form.control, name: "serviceIds" });

@@ -1,6 +1,6 @@
 import { hasTeam, listActiveMembers } from "@halfmoon/domain/team/members";
 import { useCallback, useMemo, useState } from "react";
-import { useBook } from "../book/useBook";
+import { useBookSelector } from "../book/useBook";
 import type { AgendaView } from "./useAgendaPeriod";
 
 export interface MemberFilter {
@@ -11,11 +11,11 @@ export interface MemberFilter {
 
 /** Week must show one person, so a choice there does not narrow a Day that shows everyone. */
 export function useMemberFilter(): MemberFilter {
-	const book = useBook();
+	const isTeam = useBookSelector(hasTeam);
 	const [isEveryone, setIsEveryone] = useState(true);
 	const [selectedId, setSelectedId] = useState<string | null>(null);
-	const activeMembers = listActiveMembers(book);
-	const memberId = hasTeam(book) ? (selectedId ?? activeMembers[0].id) : null;
+	const activeMembers = useBookSelector(listActiveMembers);
+	const memberId = isTeam ? (selectedId ?? activeMembers[0].id) : null;
 
 	// Archiving or deleting the selected member clears the filter. She can be selected again.
 	const [previousMembers, setPreviousMembers] = useState(activeMembers);

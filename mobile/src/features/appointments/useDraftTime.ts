@@ -5,7 +5,7 @@ import { findBlockingAppointment } from "@halfmoon/domain/appointments/series";
 import { type Interval, minutesIn } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { useWatch } from "react-hook-form";
-import { useBook, useSpanIsRead } from "../book/useBook";
+import { useBookPart, useSpanIsRead } from "../book/useBook";
 import { parseDraftLines, type DraftLine } from "./appointmentDraft";
 import type { AppointmentEditor } from "./useAppointmentEditor";
 
@@ -20,7 +20,7 @@ interface DraftTime {
 
 /** The draft's time span and clash, recomputed on each edit. */
 export function useDraftTime({ form, id, stored }: AppointmentEditor): DraftTime {
-	const { appointments } = useBook();
+	const appointments = useBookPart("appointments");
 	const [memberId, start, services] = useWatch({
 		control: form.control,
 		name: ["memberId", "start", "services"],

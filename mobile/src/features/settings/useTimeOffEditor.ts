@@ -9,7 +9,7 @@ import { listCoveredAppointments } from "@halfmoon/domain/rescheduling/coveredAp
 import { useMemo } from "react";
 import { useWatch } from "react-hook-form";
 import { type BookRoutes, useBookNavigation } from "../../navigation/routes";
-import { useBook } from "../book/useBook";
+import { useBook, useBookPart } from "../book/useBook";
 import { useNow, useToday } from "../book/useNow";
 import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
 
@@ -104,7 +104,7 @@ export interface TimeOffEditor extends RecordEditor<"timeOff", TimeOffDraft> {
 
 export function useTimeOffEditor(params: BookRoutes["TimeOffEditor"]): TimeOffEditor {
 	const navigation = useBookNavigation();
-	const { owner } = useBook();
+	const owner = useBookPart("owner");
 	const today = useToday();
 	const editor = useRecordEditor({
 		kind: "timeOff",

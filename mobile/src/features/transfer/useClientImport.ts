@@ -13,7 +13,7 @@ import { usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import type { PhoneContact, SharedContacts } from "../../services/platform";
-import { useBook } from "../book/useBook";
+import { useBookPart } from "../book/useBook";
 import { useSingleFlight } from "../editing/useSingleFlight";
 import { useImportSteps } from "./useImportSteps";
 import type { ProgressStore } from "./useTaskRunner";
@@ -49,7 +49,7 @@ export interface ImportFlow {
 /** The state machine of the import screen. Only `saveClients` changes the book, in one commit. */
 export function useClientImport(): ImportFlow {
 	const t = useText();
-	const { clients } = useBook();
+	const clients = useBookPart("clients");
 	const { addressBook } = usePlatform();
 	const { confirm } = usePrompts();
 	const runSingleFlight = useSingleFlight();

@@ -46,6 +46,10 @@ function compareActions(a: QueuedAction, b: QueuedAction): number {
 	return Number(b.origin === "resend") - Number(a.origin === "resend") || a.sequence - b.sequence;
 }
 
+const listIndexEntries = memoizeByReference((action: QueuedAction) =>
+	listAllWrites(action).map((write) => ({ action, write, key: getRecordKey(write) })),
+);
+
 /** The actions that the server has not acknowledged, in the order in which they apply. */
 export class ActionQueue {
 	private index: QueueIndex | undefined;
@@ -106,10 +110,7 @@ export class ActionQueue {
 		const { revision } = this.table;
 		if (this.index?.revision === revision) return this.index;
 		const actions = this.table.listRows().sort(compareActions);
-		const entries = actions.flatMap((action) =>
-			listAllWrites(action).map((write) => ({ action, write })),
-		);
-		const writesByRecord = groupBy(entries, ({ write }) => getRecordKey(write));
+		const writesByRecord = groupBy(actions.flatMap(listIndexEntries), ({ key }) => key);
 		this.index = { revision, actions, writesByRecord };
 		return this.index;
 	}
