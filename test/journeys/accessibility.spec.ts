@@ -1,63 +1,134 @@
+import path from "node:path";
 import { generateSalonBook, testLoginBook } from "@halfmoon/dev/sampleBook/testLogin";
 import { findAccessibilityViolations } from "../support/browser/accessibility";
-import { signUp } from "../support/browser/accounts";
+import { signIn, signUp } from "../support/browser/accounts";
+import { phone } from "../support/browser/chromium";
 import { buildConflictSeed } from "../support/browser/conflictSeed";
 import { expect, test } from "../support/browser/fixtures";
-import { tourTablet, tourTeam } from "../support/browser/teamTour";
-import {
-	commonTours,
-	sampleBookTours,
-	tourConflicts,
-	tourSignedOutScreens,
-} from "../support/browser/tour";
+import { tourAccount, tourAppLock, tourConflicts, tourSettings, tourSignedOutScreens } from "../support/browser/tour/accountTours";
+import { tourAgenda, tourAppointments, tourOpenings, tourReminders, tourSeriesDraft } from "../support/browser/tour/agendaTours";
+import { tourBusiness, tourBusinessRecords, tourFinance, tourStarterMenu } from "../support/browser/tour/businessTours";
+import { tourClientAccount, tourClients } from "../support/browser/tour/clientTours";
+import { createTourDriver } from "../support/browser/tour/driver";
+import { buildCheckoutSeed, tourCheckout, tourTablet, tourTeam } from "../support/browser/tour/teamTours";
+import { findTextFaults } from "../support/browser/tour/textFaults";
 
-/** Polls, because text in a dialog that is still fading in fails the contrast rule. */
-function createScreenCheck(page) {
-	return async (screenName) => {
-		// A screen's body mounts after its first frame.
-		await page.evaluate(
-			() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2_000 })),
-		);
-		await expect.poll(() => findAccessibilityViolations(page), screenName).toEqual([]);
-	};
+const VIEWPORTS = {
+	small: { width: 320, height: 640 },
+	phone: phone.viewport,
+	tablet: { width: 1133, height: 744 },
+};
+const REGIONS = {
+	en: { locale: "en-US", currency: "USD" },
+	es: { locale: "es-ES", currency: "EUR" },
+	pt: { locale: "pt-BR", currency: "BRL" },
+};
+
+// TOUR_VARIANTS lists language-viewport-theme triples. TOUR_SCREENSHOTS is an output directory.
+const { TOUR_VARIANTS = "pt-small-light,en-phone-dark", TOUR_SCREENSHOTS } = process.env;
+
+/** Tours that work on any book, including an empty one. Each ends on a tab. */
+const commonTours = {
+	agenda: tourAgenda,
+	clients: tourClients,
+	finance: tourFinance,
+	business: tourBusiness,
+	settings: tourSettings,
+	account: tourAccount,
+};
+const sampleBookTours = {
+	...commonTours,
+	appointments: tourAppointments,
+	openings: tourOpenings,
+	reminders: tourReminders,
+	records: tourBusinessRecords,
+	series: tourSeriesDraft,
+	lock: tourAppLock,
+};
+
+/** Runs in the page. A screen's body mounts after its first frame, and a dialog fades in. */
+function waitForStableDom() {
+	const QUIET_PERIOD_MS = 100;
+	return new Promise((resolve) => {
+		let hasMutated = true;
+		const observer = new MutationObserver(() => (hasMutated = true));
+		observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+		function checkMutations() {
+			if (!hasMutated) return resolve(observer.disconnect());
+			hasMutated = false;
+			setTimeout(() => requestIdleCallback(checkMutations, { timeout: 2_000 }), QUIET_PERIOD_MS);
+		}
+		checkMutations();
+	});
 }
 
-for (const colorScheme of ["light", "dark"]) {
-	test.describe(`in the ${colorScheme} theme, axe finds no serious violation on`, () => {
-		test.use({ colorScheme });
+for (const variant of TOUR_VARIANTS.split(",")) {
+	const [language, viewportName, colorScheme] = variant.split("-");
+	const { locale, currency } = REGIONS[language];
+	const setCurrency = (seed) => ({ ...seed, settings: { ...seed.settings, currency } });
+	// The tours of these two books save nothing, so a worker's tests share one account for each.
+	let sampleLogin;
+	let salonLogin;
+
+	function createDriver(page, bookName) {
+		return createTourDriver(page, language, async (screenName) => {
+			await page.evaluate(waitForStableDom);
+			if (TOUR_SCREENSHOTS) {
+				await page.screenshot({ path: path.join(TOUR_SCREENSHOTS, variant, `${bookName}-${screenName}.png`) });
+			}
+			expect.soft(await findTextFaults(page, language), screenName).toEqual([]);
+			expect.soft(await findAccessibilityViolations(page), screenName).toEqual([]);
+		});
+	}
+
+	async function openAccount(page, login, bookName) {
+		const app = createDriver(page, bookName);
+		await signIn(page, login, app.t);
+		return app;
+	}
+
+	test.describe(`${variant}: no axe violation, overflow, clipped or untranslated text on`, () => {
+		test.use({ locale, colorScheme, viewport: VIEWPORTS[viewportName] });
 		test.slow();
 
 		test("the signed-out screens", async ({ page }) => {
 			await page.goto("/");
-			await tourSignedOutScreens(page, createScreenCheck(page));
+			await tourSignedOutScreens(createDriver(page, "welcome"));
 		});
 
 		test("the screens of a new account", async ({ page }) => {
-			await signUp(page);
-			for (const runTour of Object.values(commonTours))
-				await runTour(page, createScreenCheck(page));
+			const app = createDriver(page, "empty");
+			await signUp(page, app.t);
+			await tourStarterMenu(app);
+			for (const runTour of Object.values(commonTours)) await runTour(app);
 		});
 
-		test("the conflict cards", async ({ page, openBook }) => {
-			await openBook(buildConflictSeed());
-			await tourConflicts(page, createScreenCheck(page));
+		for (const [tourName, runTour] of Object.entries(sampleBookTours)) {
+			test(`the sample book's ${tourName} screens`, async ({ page, createAccount }) => {
+				sampleLogin ??= await createAccount(setCurrency(testLoginBook(new Date())));
+				await runTour(await openAccount(page, sampleLogin, "sample"));
+			});
+		}
+
+		test("a salon's screens", async ({ page, createAccount }) => {
+			salonLogin ??= await createAccount(setCurrency(generateSalonBook(new Date())));
+			await tourTeam(await openAccount(page, salonLogin, "salon"));
 		});
 
-		test("a salon's screens", async ({ page, openBook }) => {
-			await openBook(generateSalonBook(new Date()));
-			await tourTeam(page, createScreenCheck(page));
+		test("a tablet's split screens", async ({ page, createAccount }) => {
+			await page.setViewportSize(VIEWPORTS.tablet);
+			salonLogin ??= await createAccount(setCurrency(generateSalonBook(new Date())));
+			await tourTablet(await openAccount(page, salonLogin, "salon"));
 		});
 
-		test("a tablet's split screens", async ({ page, openBook }) => {
-			await page.setViewportSize({ width: 1133, height: 744 });
-			await openBook(generateSalonBook(new Date()));
-			await tourTablet(page, createScreenCheck(page));
-		});
-
-		for (const [tourName, runTour] of Object.entries({ ...commonTours, ...sampleBookTours })) {
-			test(`the sample book's ${tourName} screens`, async ({ page, openBook }) => {
-				await openBook(testLoginBook(new Date()));
-				await runTour(page, createScreenCheck(page));
+		for (const [title, buildSeed, runTour] of [
+			["the conflict cards", buildConflictSeed, tourConflicts],
+			["the checkout screens", buildCheckoutSeed, tourCheckout],
+			["a client's account and merge screens", buildCheckoutSeed, tourClientAccount],
+		]) {
+			test(title, async ({ page, createAccount }) => {
+				const login = await createAccount(setCurrency(buildSeed()));
+				await runTour(await openAccount(page, login, "seeded"));
 			});
 		}
 	});

@@ -1,3 +1,4 @@
+import { translatorFor } from "../../../mobile/src/localization/translator";
 import { getButton } from "./actions";
 import { getDay } from "./seedData";
 import { buildCalendar, buildEvent } from "../../../domain/test/appointmentImport/calendars";
@@ -13,9 +14,9 @@ export function generateCalendar(titles) {
 	return buildCalendar(...events);
 }
 
-export async function chooseFile(page, name, contents) {
+export async function chooseFile(page, name, contents, t = translatorFor("en")) {
 	const fileChooser = page.waitForEvent("filechooser");
-	await getButton(page, "Choose a file").click();
+	await getButton(page, t("transfer.chooseFile")).click();
 	await (
 		await fileChooser
 	).setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(contents) });
