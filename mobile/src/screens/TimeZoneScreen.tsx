@@ -9,7 +9,7 @@ import { ListRow } from "../components/ui/Rows";
 import { StackScreen } from "../components/ui/Screen";
 import { Hint } from "../components/ui/Text";
 import { TextField } from "../components/ui/TextField";
-import { useText } from "../context/LocaleContext";
+import { useLocale } from "../context/LocaleContext";
 import { usePrompts } from "../context/PromptContext";
 import { useBook } from "../features/book/useBook";
 import { useCommit } from "../features/editing/useCommit";
@@ -20,7 +20,7 @@ import type { BookScreenProps } from "../navigation/routes";
 import { space } from "../theme/tokens";
 
 export function TimeZoneScreen({ navigation }: BookScreenProps<"TimeZone">): ReactNode {
-	const t = useText();
+	const { t, language } = useLocale();
 	const { showDialog } = usePrompts();
 	const commit = useCommit();
 	const runSingleFlight = useSingleFlight();
@@ -53,7 +53,7 @@ export function TimeZoneScreen({ navigation }: BookScreenProps<"TimeZone">): Rea
 							detail={
 								timeZone === phoneZone
 									? t("settings.timeZone.thisPhone")
-									: describeTimeZone(timeZone)
+									: describeTimeZone(timeZone, language)
 							}
 							icon={timeZone === salonZone ? "checkmark-circle" : undefined}
 							onPress={() => runSingleFlight(() => selectTimeZone(timeZone))}

@@ -1,6 +1,6 @@
 import { getTimeZoneName, isKnownTimeZone } from "@halfmoon/domain/calendar/timeZone";
 import { useState, type ReactNode } from "react";
-import { useText } from "../../context/LocaleContext";
+import { useLocale } from "../../context/LocaleContext";
 import { getTimeZoneCity } from "../../features/settings/timeZoneCity";
 import { describeTimeZone, searchTimeZones } from "../../features/settings/searchTimeZones";
 import { Panel } from "../ui/Panel";
@@ -23,7 +23,7 @@ function suggestZones(zoneId: string): string[] {
 }
 
 export function ZonePicker({ zoneId, onAnswer }: ZonePickerProps): ReactNode {
-	const t = useText();
+	const { t, language } = useLocale();
 	const [query, setQuery] = useState("");
 	const deviceZone = getTimeZoneName();
 	const matches = query.trim()
@@ -47,7 +47,9 @@ export function ZonePicker({ zoneId, onAnswer }: ZonePickerProps): ReactNode {
 							key={name}
 							label={getTimeZoneCity(name)}
 							detail={
-								name === deviceZone ? t("appointmentImport.deviceZone") : describeTimeZone(name)
+								name === deviceZone
+									? t("appointmentImport.deviceZone")
+									: describeTimeZone(name, language)
 							}
 							onPress={() => onAnswer(name)}
 						/>

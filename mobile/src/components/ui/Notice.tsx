@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
 		justifyContent: "flex-end",
 		marginLeft: "auto",
 	},
-	message: { flexGrow: 1, flexShrink: 1, flexBasis: 110, paddingVertical: space.sm },
+	message: { flexGrow: 1, flexShrink: 1, flexBasis: 130, paddingVertical: space.sm },
 });

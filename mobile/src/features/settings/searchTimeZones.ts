@@ -1,15 +1,30 @@
 import { foldText } from "@halfmoon/domain/text/clean";
+import type { Language } from "@halfmoon/domain/text/languages";
 import { rawTimeZones } from "@vvo/tzdb";
+import countryNames from "./countryNames.json";
 import { getTimeZoneCity } from "./timeZoneCity";
 
-const zones = rawTimeZones.map(({ name, group, countryName, mainCities, alternativeName }) => ({
-	name,
-	group,
-	description: `${countryName} · ${alternativeName}`,
-	searchText: foldText(
-		[name, getTimeZoneCity(name), countryName, alternativeName, ...mainCities].join(" "),
-	),
-}));
+// Country names by ISO 3166 code, from the Unicode CLDR.
+const countries: Record<string, Record<Language, string>> = countryNames;
+
+const zones = rawTimeZones.map(
+	({ name, group, countryCode, countryName, mainCities, alternativeName }) => ({
+		name,
+		group,
+		countryCode,
+		cities: mainCities.slice(0, 2).join(", "),
+		searchText: foldText(
+			[
+				name,
+				getTimeZoneCity(name),
+				countryName,
+				...Object.values(countries[countryCode] ?? {}),
+				alternativeName,
+				...mainCities,
+			].join(" "),
+		),
+	}),
+);
 
 /** The names of the zones whose cities, country or name contain every word of `query`. */
 export function searchTimeZones(query: string): string[] {
@@ -19,9 +34,9 @@ export function searchTimeZones(query: string): string[] {
 		.map(({ name }) => name);
 }
 
-export function describeTimeZone(timeZone: string): string | undefined {
+export function describeTimeZone(timeZone: string, language: Language): string | undefined {
 	const zone =
 		zones.find(({ name }) => name === timeZone) ??
 		zones.find(({ group }) => group.includes(timeZone));
-	return zone?.description;
+	return zone && [countries[zone.countryCode]?.[language], zone.cities].filter(Boolean).join(" · ");
 }

@@ -31,6 +31,6 @@ export const agenda: Dictionary["agenda"] = {
 	firstServiceTitle: "Cadastre seu primeiro serviço",
 	firstServiceHint: "Com preço e duração definidos, você agenda em poucos toques.",
 	notNow: "Agora não",
-	addOne: "Cadastrar",
+	addOne: "Agendar",
 	now: "Agora, %{time}",
 };

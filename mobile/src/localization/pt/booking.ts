@@ -100,7 +100,7 @@ export const booking: Dictionary["booking"] = {
 	changedSince: "Este agendamento mudou depois disso",
 	changedSinceHint: "Abra para ver como ele está agora.",
 	hasNotes: "tem observações",
-	weeksShort: "%{count} sem.",
+	weeksShort: "%{count} sem",
 	result: {
 		booked: { one: "Agendado para %{when}", other: "%{name}: %{count} horários agendados" },
 		moved: {

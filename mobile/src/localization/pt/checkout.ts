@@ -5,7 +5,7 @@ export const checkout: Dictionary["checkout"] = {
 	bill: "Comanda",
 	toPay: "A pagar",
 	newPrice: "Novo preço",
-	editVisit: "Editar atendimento",
+	editVisit: "Editar",
 	alsoOwes: "Também deve %{amount}",
 	collectDebt: "Receber agora",
 	oldDebt: "Dívida anterior",

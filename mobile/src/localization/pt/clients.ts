@@ -2,7 +2,7 @@ import type { Dictionary } from "../en";
 
 export const clients: Dictionary["clients"] = {
 	count: { one: "1 cliente", other: "%{count} clientes" },
-	search: "Buscar nome, telefone ou obs.",
+	search: "Nome, telefone ou obs.",
 	empty: "Cadastre seus clientes",
 	emptyHint: "Digite os dados ou traga sua lista dos contatos ou de um arquivo.",
 	noMatch: "Ninguém encontrado com “%{query}”",

@@ -11,7 +11,7 @@ export const openings: Dictionary["openings"] = {
 	},
 	anyDay: "Qualquer dia",
 	timeOfDay: "Período do dia",
-	windows: { any: "Qualquer", morning: "Manhã", midday: "Meio do dia", late: "Após %{hour}" },
+	windows: { any: "Qualquer", morning: "Manhã", midday: "Meio do dia", late: "Após as %{hour}" },
 	otherHours: "Outro horário",
 	startsFrom: "A partir de",
 	startsBefore: "Antes de",
@@ -54,10 +54,10 @@ export const openings: Dictionary["openings"] = {
 
 	title: "Encaixes",
 	freeToday: "Vaga hoje às %{time}",
-	freeOn: "Vaga %{day}, às %{time}",
+	freeOn: "Vaga: %{day}, às %{time}",
 	fitCount: {
-		one: "Serve para 1 cliente na espera",
-		other: "Serve para %{count} clientes na espera",
+		one: "1 cliente na espera",
+		other: "%{count} clientes na espera",
 	},
 	moreCount: { one: "Mais 1 horário", other: "Mais %{count} horários" },
 	offer: "Oferecer",

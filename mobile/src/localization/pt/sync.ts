@@ -60,7 +60,7 @@ export const sync: Dictionary["sync"] = {
 	ownerName: "Responsável",
 	everyone: "Todos",
 	allServices: "Todos os serviços",
-	salonHours: "O horário do salão",
+	salonHours: "Horário do salão",
 	kinds: {
 		owner: "Ajustes",
 		clients: "Cliente",

@@ -1,3 +1,4 @@
+import { lastNames } from "@halfmoon/dev/sampleBook/words";
 import { dictionaries } from "../../../../mobile/src/localization/translator";
 import { PLACEHOLDER } from "./driver";
 
@@ -17,7 +18,9 @@ function measureTextNodes() {
 	function isInHorizontalScroller(element) {
 		if (!element) return false;
 		const { overflowX } = getComputedStyle(element);
-		return ["auto", "scroll"].includes(overflowX) || isInHorizontalScroller(element.parentElement);
+		// The names over a team's Day follow the scrolling columns through a transform.
+		const followsScroller = element.style.transform.includes("translateX") && element.offsetWidth > element.parentElement.offsetWidth;
+		return ["auto", "scroll"].includes(overflowX) || followsScroller || isInHorizontalScroller(element.parentElement);
 	}
 
 	function createRange(node, start, end) {
@@ -59,8 +62,9 @@ function measureTextNodes() {
 /** Returns one line for each text on the page that overflows, is clipped or is not in `language`. */
 export async function findTextFaults(page, language) {
 	const appTexts = new Set(listTexts(dictionaries[language]).map(maskNumbers));
-	// The sample books name their services like the English starter menus.
-	const englishTexts = new Set(listTexts({ ...dictionaries.en, menu: {} }).map(maskNumbers));
+	// The sample books' own texts: surnames such as "Price", and services named like the starter menus.
+	const sampleTexts = [...lastNames, ...listTexts(dictionaries.en.menu.starter.services), ...listTexts(dictionaries.en.menu.starter.groups)];
+	const englishTexts = new Set(listTexts(dictionaries.en).filter((text) => !sampleTexts.includes(text)).map(maskNumbers));
 	const isAppText = (text) => appTexts.has(maskNumbers(text));
 	const isUntranslated = (text) =>
 		UNRESOLVED_TEXT.test(text) || (englishTexts.has(maskNumbers(text)) && !isAppText(text));
