@@ -5,12 +5,34 @@ import { signIn, signUp } from "../support/browser/accounts";
 import { phone } from "../support/browser/chromium";
 import { buildConflictSeed } from "../support/browser/conflictSeed";
 import { expect, test } from "../support/browser/fixtures";
-import { tourAccount, tourAppLock, tourConflicts, tourSettings, tourSignedOutScreens } from "../support/browser/tour/accountTours";
-import { tourAgenda, tourAppointments, tourOpenings, tourReminders, tourSeriesDraft } from "../support/browser/tour/agendaTours";
-import { tourBusiness, tourBusinessRecords, tourFinance, tourStarterMenu } from "../support/browser/tour/businessTours";
+import {
+	tourAccount,
+	tourAppLock,
+	tourConflicts,
+	tourSettings,
+	tourSignedOutScreens,
+} from "../support/browser/tour/accountTours";
+import {
+	tourAgenda,
+	tourAppointments,
+	tourOpenings,
+	tourReminders,
+	tourSeriesDraft,
+} from "../support/browser/tour/agendaTours";
+import {
+	tourBusiness,
+	tourBusinessRecords,
+	tourFinance,
+	tourStarterMenu,
+} from "../support/browser/tour/businessTours";
 import { tourClientAccount, tourClients } from "../support/browser/tour/clientTours";
 import { createTourDriver } from "../support/browser/tour/driver";
-import { buildCheckoutSeed, tourCheckout, tourTablet, tourTeam } from "../support/browser/tour/teamTours";
+import {
+	buildCheckoutSeed,
+	tourCheckout,
+	tourTablet,
+	tourTeam,
+} from "../support/browser/tour/teamTours";
 import { findTextFaults } from "../support/browser/tour/textFaults";
 
 const VIEWPORTS = {
@@ -74,7 +96,9 @@ for (const variant of TOUR_VARIANTS.split(",")) {
 		return createTourDriver(page, language, async (screenName) => {
 			await page.evaluate(waitForStableDom);
 			if (TOUR_SCREENSHOTS) {
-				await page.screenshot({ path: path.join(TOUR_SCREENSHOTS, variant, `${bookName}-${screenName}.png`) });
+				await page.screenshot({
+					path: path.join(TOUR_SCREENSHOTS, variant, `${bookName}-${screenName}.png`),
+				});
 			}
 			expect.soft(await findTextFaults(page, language), screenName).toEqual([]);
 			expect.soft(await findAccessibilityViolations(page), screenName).toEqual([]);

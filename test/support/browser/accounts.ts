@@ -35,7 +35,10 @@ export async function signUp(page, t = translatorFor("en")) {
 	const login = generateLogin();
 	await page.goto("/");
 	await pressButton(page, t("account.signUp"));
-	await fillFields(page, { [t("account.email")]: login.email, [t("account.password")]: login.password });
+	await fillFields(page, {
+		[t("account.email")]: login.email,
+		[t("account.password")]: login.password,
+	});
 	await pressButton(page, t("account.create"));
 	await waitForInitialSync(page, t);
 	return login;

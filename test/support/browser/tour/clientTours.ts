@@ -26,7 +26,10 @@ export async function tourClientAccount(app) {
 	await app.visitChildScreen("payments.actions.transfer", "credit-transfer");
 	await app.goBack();
 	await app.openScreen("clientMerge.open", "merge-picker");
-	await app.page.getByRole("button", { name: /^Bea Test/ }).last().click();
+	await app.page
+		.getByRole("button", { name: /^Bea Test/ })
+		.last()
+		.click();
 	await app.findButton("clientMerge.merge").waitFor();
 	await app.visitScreen("merge-preview");
 }

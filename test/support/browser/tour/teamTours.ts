@@ -45,7 +45,9 @@ export function buildCheckoutSeed() {
 	const kim = buildTeamMember({ name: "Kim" });
 	return buildSeed({
 		teamMembers: [kim],
-		accountEntries: [buildAccountEntry({ clientId: ana.id, type: "prepayment", amountCents: 1500 })],
+		accountEntries: [
+			buildAccountEntry({ clientId: ana.id, type: "prepayment", amountCents: 1500 }),
+		],
 		appointments: [
 			buildAppointmentFor(ana, 0, "10:00"),
 			buildAppointmentFor(ana, 0, "11:00", { memberId: kim.id, service: brows }),

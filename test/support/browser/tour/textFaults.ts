@@ -19,8 +19,14 @@ function measureTextNodes() {
 		if (!element) return false;
 		const { overflowX } = getComputedStyle(element);
 		// The names over a team's Day follow the scrolling columns through a transform.
-		const followsScroller = element.style.transform.includes("translateX") && element.offsetWidth > element.parentElement.offsetWidth;
-		return ["auto", "scroll"].includes(overflowX) || followsScroller || isInHorizontalScroller(element.parentElement);
+		const followsScroller =
+			element.style.transform.includes("translateX") &&
+			element.offsetWidth > element.parentElement.offsetWidth;
+		return (
+			["auto", "scroll"].includes(overflowX) ||
+			followsScroller ||
+			isInHorizontalScroller(element.parentElement)
+		);
 	}
 
 	function createRange(node, start, end) {
@@ -47,13 +53,16 @@ function measureTextNodes() {
 				(getComputedStyle(element).webkitLineClamp !== "none" &&
 					element.scrollHeight > element.clientHeight * 1.2),
 			hasBrokenWord: [...node.data.matchAll(/\p{L}{2,}/gu)].some(
-				({ 0: word, index }) => createRange(node, index, index + word.length).getClientRects().length > 1,
+				({ 0: word, index }) =>
+					createRange(node, index, index + word.length).getClientRects().length > 1,
 			),
 		};
 	}
 
 	return [...document.querySelectorAll("body *")]
-		.filter((element) => element.checkVisibility() && !element.closest("[aria-hidden=true], [inert]"))
+		.filter(
+			(element) => element.checkVisibility() && !element.closest("[aria-hidden=true], [inert]"),
+		)
 		.flatMap((element) => [...element.childNodes])
 		.filter((node) => node.nodeType === Node.TEXT_NODE && node.data.trim())
 		.map(measureNode);
@@ -63,8 +72,16 @@ function measureTextNodes() {
 export async function findTextFaults(page, language) {
 	const appTexts = new Set(listTexts(dictionaries[language]).map(maskNumbers));
 	// The sample books' own texts: surnames such as "Price", and services named like the starter menus.
-	const sampleTexts = [...lastNames, ...listTexts(dictionaries.en.menu.starter.services), ...listTexts(dictionaries.en.menu.starter.groups)];
-	const englishTexts = new Set(listTexts(dictionaries.en).filter((text) => !sampleTexts.includes(text)).map(maskNumbers));
+	const sampleTexts = [
+		...lastNames,
+		...listTexts(dictionaries.en.menu.starter.services),
+		...listTexts(dictionaries.en.menu.starter.groups),
+	];
+	const englishTexts = new Set(
+		listTexts(dictionaries.en)
+			.filter((text) => !sampleTexts.includes(text))
+			.map(maskNumbers),
+	);
 	const isAppText = (text) => appTexts.has(maskNumbers(text));
 	const isUntranslated = (text) =>
 		UNRESOLVED_TEXT.test(text) || (englishTexts.has(maskNumbers(text)) && !isAppText(text));
