@@ -9,7 +9,7 @@ import { useInitialTimeZone } from "../features/settings/useInitialTimeZone";
 import { AccountEntryEditorScreen } from "../screens/AccountEntryEditorScreen";
 import { AppointmentEditorScreen } from "../screens/AppointmentEditorScreen";
 import { AppointmentImportScreen } from "../screens/AppointmentImportScreen";
-import { BusinessNameScreen } from "../screens/BusinessNameScreen";
+import { BusinessDetailsScreen } from "../screens/BusinessDetailsScreen";
 import { ChangePasswordScreen } from "../screens/ChangePasswordScreen";
 import { ClientAccountScreen } from "../screens/ClientAccountScreen";
 import { ClientDetailScreen } from "../screens/ClientDetailScreen";
@@ -108,7 +108,7 @@ export function BookNavigator(): ReactNode {
 					<Stack.Screen name="Payouts" getComponent={() => PayoutsScreen} />
 					<Stack.Screen name="Payout" getComponent={() => PayoutScreen} />
 					<Stack.Screen name="Commission" getComponent={() => CommissionScreen} />
-					<Stack.Screen name="BusinessName" getComponent={() => BusinessNameScreen} />
+					<Stack.Screen name="BusinessDetails" getComponent={() => BusinessDetailsScreen} />
 					<Stack.Screen name="WorkingHours" getComponent={() => WorkingHoursScreen} />
 					<Stack.Screen name="TimeOff" getComponent={() => TimeOffScreen} />
 					<Stack.Screen name="TimeOffEditor" getComponent={() => TimeOffEditorScreen} />

@@ -95,7 +95,7 @@ export type BookRoutes = {
 	Payouts: undefined;
 	Payout: { memberId: string; period: PayPeriod };
 	Commission: { memberId: string };
-	BusinessName: undefined;
+	BusinessDetails: undefined;
 	WorkingHours: { memberId: string } | undefined;
 	TimeOff: { memberId: string } | undefined;
 	/** With `day`, the editor opens as Block time. */

@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactNode {
 							<ListRow
 								icon="storefront-outline"
 								label={t("settings.businessDetails")}
-								onPress={() => navigate("BusinessName")}
+								onPress={() => navigate("BusinessDetails")}
 							/>
 							<ListRow
 								icon="time-outline"

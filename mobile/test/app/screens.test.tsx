@@ -104,7 +104,7 @@ const stackScreens = {
 	Commission: { params: { memberId }, texts: ["42.5%"] },
 	PeriodSummary: { texts: ["$82.50", "Expenses by category"] },
 	YearSummary: { params: { year: 2027 }, texts: ["$82.50", "$12.75"] },
-	BusinessName: { texts: ["Business name"] },
+	BusinessDetails: { texts: ["Business name"] },
 	WorkingHours: { texts: ["9:00"] },
 	TimeOff: { texts: ["School run"] },
 	TimeOffEditor: { params: { id: timeOff.id }, texts: ["School run", "12:00"] },

@@ -5,7 +5,7 @@ import { Panel } from "../components/ui/Panel";
 import { useText } from "../context/LocaleContext";
 import { useRecordEditor } from "../features/editing/useRecordEditor";
 
-export function BusinessNameScreen(): ReactNode {
+export function BusinessDetailsScreen(): ReactNode {
 	const t = useText();
 	const { form, save } = useRecordEditor({
 		kind: "owner",
