@@ -24,13 +24,13 @@ export function getTemplate(t: Translator, owner: Owner, kind: MessageKind | und
 }
 
 function buildBlankValues(
-	{ t, format }: Locale,
+	{ t, format, language }: Locale,
 	book: Book,
 	{ client, visits = [], day, amountCents = 0 }: Message,
 ): Record<Blank, string> {
 	const { owner } = book;
 	const getVisitorName = ({ clientId = client.id }: MessageVisit): string =>
-		getGreetingName((book.clients.get(clientId) ?? client).name);
+		getGreetingName((book.clients.get(clientId) ?? client).name, language);
 	const isShared = visits.some(({ clientId = client.id }) => clientId !== client.id);
 	const formatTime = (visit: MessageVisit): string => {
 		const time = format.clock(toSalonTime(owner, visit.start).minutes);
@@ -44,7 +44,7 @@ function buildBlankValues(
 	const appointments = visits.flatMap(({ id }) => (id && book.appointments.get(id)) || []);
 
 	return {
-		name: joinList(t, [getGreetingName(client.name), ...visits.map(getVisitorName)]),
+		name: joinList(t, [getGreetingName(client.name, language), ...visits.map(getVisitorName)]),
 		date: day ? format.fullDay(day) : "",
 		time: joinList(t, visits.map(formatTime)),
 		services: [...new Set(serviceNames)].join(", "),
