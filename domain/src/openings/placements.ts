@@ -3,8 +3,8 @@ import { minutesOfLines } from "../appointments/lines";
 import type { Book } from "../book/book";
 import { memoizeByReference } from "../book/memoize";
 import { endMinutesOf, MINUTE_MS, minutesOf } from "../calendar/clock";
-import { instantAt } from "../calendar/days";
-import { minutesIn, overlaps, type Instant, type Interval } from "../calendar/interval";
+import { minutesIn, type Instant, type Interval } from "../calendar/interval";
+import { fromSalonTime } from "../calendar/salonTime";
 import { sumOf } from "../money/sum";
 import { compareStrings } from "../text/order";
 import type { Gap } from "./gaps";
@@ -49,14 +49,16 @@ export function listPlacements(
 	if (!listSearchMemberIds(book, search).includes(memberId)) return [];
 
 	const startWindow = {
-		start: instantAt(day, minutesOf(search.startTime)),
-		end: instantAt(day, endMinutesOf(search.endTime)),
+		start: fromSalonTime(book.owner, day, minutesOf(search.startTime)),
+		end: fromSalonTime(book.owner, day, endMinutesOf(search.endTime)),
 	};
-	if (!overlaps(gap, startWindow)) return [];
-
 	const [gapStart, gapEnd] = [Date.parse(gap.start), Date.parse(gap.end)];
 	const [windowStart, windowEnd] = [Date.parse(startWindow.start), Date.parse(startWindow.end)];
 	const earliestStart = Math.max(gapStart, Date.parse(now));
+	const latestStart = gapEnd - minutes * MINUTE_MS;
+	// Skips listing the day's starts, which is the slow step, if none of them could match.
+	if (earliestStart >= windowEnd || Math.max(earliestStart, windowStart) > latestStart) return [];
+
 	const starts = listFittingStarts(book, day, { memberId, minutes, services: search.lines }).filter(
 		(start) => start >= earliestStart && start < gapEnd,
 	);
