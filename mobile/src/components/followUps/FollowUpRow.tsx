@@ -24,12 +24,12 @@ export function FollowUpRow<Kind extends FollowUpKind>({
 	items,
 	onAction,
 }: FollowUpRowProps<Kind>): ReactNode {
-	const { t, format } = useLocale();
+	const { t, format, language } = useLocale();
 	const book = useBook();
 	const today = useToday();
 	const navigation = useBookNavigation();
 	const { icon, actionLabel, describe } = followUpSummaries[kind];
-	const context = { t, format, book, today };
+	const context = { t, format, language, book, today };
 	const pending = items.filter(isPending);
 	const openList = (): void => navigation.navigate("FollowUpList", { kind });
 

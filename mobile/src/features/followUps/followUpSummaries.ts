@@ -10,7 +10,7 @@ import type { Locale } from "../../localization/locale";
 import type { TextKey, Translator } from "../../localization/translator";
 import { getClientName } from "../clients/clientName";
 
-export interface SummaryContext extends Pick<Locale, "t" | "format"> {
+export interface SummaryContext extends Pick<Locale, "t" | "format" | "language"> {
 	book: Book;
 	today: Day;
 }
@@ -80,10 +80,10 @@ export const followUpSummaries: { [Kind in FollowUpKind]: FollowUpSummary<Kind> 
 	lapsed: { icon: "moon-outline", describe: (_items, { t }) => t("followUps.details.lapsed") },
 	birthday: {
 		icon: "gift-outline",
-		describe: (items, { t, format, today }) => {
+		describe: (items, { t, format, language, today }) => {
 			const texts = items.map(({ client, day }) =>
 				t(day === today ? "followUps.details.birthdayToday" : "followUps.details.birthday", {
-					name: getGreetingName(client.name),
+					name: getGreetingName(client.name, language),
 					day: format.inlineWeekday(day),
 				}),
 			);
