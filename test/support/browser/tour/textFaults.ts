@@ -91,7 +91,7 @@ export async function findTextFaults(page, language) {
 		.locator("[aria-label]")
 		.evaluateAll((elements) => elements.map((element) => element.ariaLabel));
 	// The owner's own text, such as a long name, is truncated by design.
-	const appNodes = nodes.filter(({ text }) => isAppText(text));
+	const appNodes = nodes.filter(({ text }) => isAppText(text) && !sampleTexts.includes(text));
 	return [
 		...nodes.filter((node) => node.overflows).map(({ text }) => `overflow: ${text}`),
 		...appNodes.filter((node) => node.isClipped).map(({ text }) => `clipped: ${text}`),
