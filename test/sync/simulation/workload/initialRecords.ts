@@ -14,9 +14,13 @@ export function seedInitialRecords({ random, serverBook }) {
 	const supplies = [LEDGER_SUPPLY, { quantity: 2 }].map((fields) => seedRecord("supplies", fields));
 	const supplyUse = supplies.map(({ id }) => ({ supplyId: id, quantity: 1.5 }));
 	const service = seedRecord("services", { supplyUse });
-	// One client's visits with two members, for a joint checkout and for payouts.
+	// One client's visits with three members, for a joint checkout and for payouts.
 	const { id: clientId } = seedRecord("clients");
-	for (const [name, status] of Object.entries({ Bea: "completed", Kim: "scheduled" })) {
+	for (const [name, status] of Object.entries({
+		Bea: "completed",
+		Eva: "completed",
+		Kim: "scheduled",
+	})) {
 		const { id: memberId } = seedRecord("teamMembers", { name });
 		const services = [snapshotOf(service, random.id())];
 		seedRecord("appointments", {
@@ -29,7 +33,8 @@ export function seedInitialRecords({ random, serverBook }) {
 		});
 	}
 	for (const start of ["2027-01-07T06:00Z", "2027-09-14T10:00Z"]) {
-		const services = [snapshotOf(service, random.id())];
+		// Booked at an earlier price, for repricing.
+		const services = [{ ...snapshotOf(service, random.id()), priceCents: 3500 }];
 		seedRecord("appointments", { clientId: seedRecord("clients").id, start, services });
 	}
 }
