@@ -43,7 +43,9 @@ export function ClientImportScreen(): ReactNode {
 				{step.name === "preview" && (
 					<PreviewStep flow={flow} source={step.source} preview={step.preview} />
 				)}
-				{step.name === "done" && <DoneStep addedCount={step.addedCount} />}
+				{step.name === "done" && (
+					<DoneStep addedCount={step.addedCount} progressStore={flow.progressStore} />
+				)}
 			</HydrationGate>
 		</StackScreen>
 	);

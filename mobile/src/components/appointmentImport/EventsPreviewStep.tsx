@@ -3,7 +3,7 @@ import type { EventRow, NameQuestion } from "@halfmoon/domain/appointmentImport/
 import { groupBy } from "@halfmoon/domain/book/groupBy";
 import { useMemo, useState, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { formatCount } from "../../features/appointmentImport/describeEvent";
+import { formatCount } from "../../features/transfer/formatCount";
 import { canAddAsNew } from "../../features/appointmentImport/nameOptions";
 import { useBook } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";

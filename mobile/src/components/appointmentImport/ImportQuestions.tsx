@@ -3,7 +3,7 @@ import type { DateOrder } from "@halfmoon/domain/import/dateOrder";
 import { listActiveMembers } from "@halfmoon/domain/team/members";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { formatCount } from "../../features/appointmentImport/describeEvent";
+import { formatCount } from "../../features/transfer/formatCount";
 import type {
 	AppointmentImportFlow,
 	PreviewState,

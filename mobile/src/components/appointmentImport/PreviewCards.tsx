@@ -5,12 +5,12 @@ import { hasTeam } from "@halfmoon/domain/team/members";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import {
-	formatCount,
 	formatEventTime,
 	formatRowReason,
 	listBookingLines,
 } from "../../features/appointmentImport/describeEvent";
 import { formatAnswer, formatMatchName } from "../../features/appointmentImport/nameOptions";
+import { formatCount } from "../../features/transfer/formatCount";
 import { useTheme } from "../../theme/theme";
 import type { Tone } from "../../theme/tokens";
 import { Badge } from "../ui/Badge";

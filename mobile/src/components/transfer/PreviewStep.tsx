@@ -7,6 +7,7 @@ import {
 } from "@halfmoon/domain/import/preview";
 import { useMemo, useState, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
+import { formatCount } from "../../features/transfer/formatCount";
 import type { ImportFlow } from "../../features/transfer/useClientImport";
 import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
@@ -26,7 +27,8 @@ interface PreviewStepProps {
 }
 
 export function PreviewStep({ flow, source, preview }: PreviewStepProps): ReactNode {
-	const { t, format } = useLocale();
+	const locale = useLocale();
+	const { t, format } = locale;
 	const navigation = useBookNavigation();
 	const { rows, groups, ambiguousBirthday } = preview;
 	const [activeGroup, setActiveGroup] = useState<PreviewGroup>(
@@ -73,10 +75,7 @@ export function PreviewStep({ flow, source, preview }: PreviewStepProps): ReactN
 				{selectedCount > 0 ? (
 					<Button
 						kind="primary"
-						label={t("transfer.add", {
-							count: selectedCount,
-							formattedCount: format.number(selectedCount),
-						})}
+						label={formatCount(locale, "transfer.add", selectedCount)}
 						onPress={() => flow.saveClients(preview)}
 					/>
 				) : (

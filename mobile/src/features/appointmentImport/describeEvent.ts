@@ -5,12 +5,7 @@ import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { shiftInstant } from "@halfmoon/domain/calendar/interval";
 import type { Locale } from "../../localization/locale";
-import type { TextKey } from "../../localization/translator";
 import { getMemberName } from "../team/memberName";
-
-export function formatCount({ t, format }: Locale, key: TextKey, count: number): string {
-	return t(key, { count, formattedCount: format.number(count) });
-}
 
 export function formatEventTime(
 	{ format }: Locale,

@@ -35,9 +35,9 @@ import { usePrompts } from "../../context/PromptContext";
 import { newId } from "../../services/ids";
 import { useBook } from "../book/useBook";
 import { useSingleFlight } from "../editing/useSingleFlight";
+import { formatCount } from "../transfer/formatCount";
 import { useImportSteps } from "../transfer/useImportSteps";
 import type { ProgressStore } from "../transfer/useTaskRunner";
-import { formatCount } from "./describeEvent";
 
 export interface PreviewState {
 	source: AppointmentSource;
