@@ -44,7 +44,8 @@ describe("the simulated workload", () => {
 			actions
 				.filter(({ outcome, edits }) => outcome === "saved" && edits.length > 0)
 				.map(({ name }) => name);
-		expect(await listUnexercised(Object.keys(planners), listNames)).toEqual([]);
+		const names = [...Object.keys(planners), "importAppointments", "undoAppointmentImport"];
+		expect(await listUnexercised(names, listNames)).toEqual([]);
 	});
 
 	test("injects every fault", async () => {

@@ -2,6 +2,7 @@ import { planUndo } from "@halfmoon/domain/appointments/undo";
 import { put } from "@halfmoon/domain/book/changes";
 import { REJECTED_NOTES } from "../network";
 import { commitAction } from "./commit";
+import { importAppointments, undoAppointmentImport } from "./importSteps";
 import { planners } from "./planners";
 import { createRecord, editableKinds, editRecord, planRecordChange } from "./recordEdits";
 
@@ -99,6 +100,8 @@ const STEP_WEIGHTS = [
 	[undoLastSave, 2],
 	[editSeveralRecords, 1],
 	[importClients, 1],
+	[importAppointments, 1],
+	[undoAppointmentImport, 1],
 	[saveInvalidClient, 1],
 	[reviewRejectedEdit, 2],
 	[switchApp, 1],
