@@ -2,6 +2,7 @@ import { getTable, type Book } from "../book/book";
 import { remove, type Change, type Planner } from "../book/changes";
 import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
+import { listMergedIds } from "../clientMerges/mergeGroups";
 import type { IncrementalTask } from "../csv/incrementalTask";
 import { collections, type Collection } from "../records/collections";
 import type { Versioned } from "../records/declaration";
@@ -55,6 +56,12 @@ function getParentId(book: Book, kind: Collection, id: string): string | null | 
 	return kind === "seriesPatterns" ? book.seriesPatterns.get(id)?.seriesId : undefined;
 }
 
+/** A client merge is not an edit of `record`, although the book shows it with another client id. */
+function listPreMergeVariants(book: Book, record: Versioned): object[] {
+	if (!("clientId" in record) || typeof record.clientId !== "string") return [record];
+	return listMergedIds(book, record.clientId).map((clientId) => ({ ...record, clientId }));
+}
+
 /**
  * Returns a planner that deletes what an import added, except for each record that has been edited
  * or that a remaining record refers to. The book is scanned here, so that the planner scans only the
@@ -62,9 +69,13 @@ function getParentId(book: Book, kind: Collection, id: string): string | null | 
  */
 export function* prepareImportUndo(initialBook: Book, importId: string): IncrementalTask<Planner> {
 	const checksums = getChecksums(initialBook, importId);
-	const getChecksum = memoizeByReference(computeChecksum);
+	const matchesChecksum = memoizeByReference((record: Versioned) =>
+		listPreMergeVariants(initialBook, record).some(
+			(variant) => computeChecksum(variant) === checksums.get(record.id),
+		),
+	);
 	const isUnedited = (record: Versioned): boolean =>
-		checksums.has(record.id) && checksums.get(record.id) === getChecksum(record);
+		checksums.has(record.id) && matchesChecksum(record);
 	const scanShard = memoizeByReference((shard: Shard<Versioned>): ShardScan => {
 		const scan: ShardScan = { unedited: [], referencedIds: new Set() };
 		for (const record of shard.values()) {

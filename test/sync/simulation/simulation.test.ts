@@ -5,18 +5,19 @@ import { planners } from "./workload/planners";
 
 const SEEDS_PER_TEST = 25;
 const firstSeeds = Array.from({ length: 12 }, (_, index) => 1 + index * SEEDS_PER_TEST);
+const MAX_SEED = 200;
+/** By seed, up to `MAX_SEED`, so that the workload tests need not run those seeds again. */
+const histories = [];
 
 test.each(firstSeeds)("three phones lose nothing under faults, from seed %i", async (first) => {
 	for (let seed = first; seed < first + SEEDS_PER_TEST; seed++) {
-		const { problems } = await simulate(seed);
+		const { problems, history } = await simulate(seed);
+		if (seed <= MAX_SEED) histories[seed] = history;
 		expect({ seed, problems }).toEqual({ seed, problems: [] });
 	}
 });
 
 describe("the simulated workload", () => {
-	const MAX_SEED = 200;
-	const histories = [];
-
 	/** The `names` that `listExercised` finds in no run's history. Runs only the seeds that it needs. */
 	async function listUnexercised(names, listExercised) {
 		const remaining = new Set(names);

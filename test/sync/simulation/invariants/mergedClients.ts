@@ -1,7 +1,8 @@
 import { collections } from "@halfmoon/domain/records/collections";
 
+/** An import batch lists the ids that it created, which a merge must leave alone. */
 const MERGED_COLLECTIONS = collections.filter(
-	(kind) => kind !== "clientMerges" && kind !== "conflicts",
+	(kind) => kind !== "clientMerges" && kind !== "conflicts" && kind !== "importBatches",
 );
 
 /** The sets of client ids that `merges` connect. */
