@@ -31,6 +31,7 @@ function createEntry(
 		clientId,
 		...fields,
 		toClientId: null,
+		openingBalance: null,
 		note: null,
 		occurredAt: createdAt,
 		updatedAt: createdAt,
@@ -98,16 +99,14 @@ export function addPayments(
 		...noShows.filter(() => random.chance(40)),
 		...upcoming.filter((_, index) => index % 4 === 1).slice(0, DEPOSITS_HELD),
 	];
-	const vouchers = upcoming
-		.slice(2, 3)
-		.map((appointment) =>
-			createEntry(random, appointment, {
-				type: "voucher",
-				amountCents: 10_000,
-				method: "card",
-				appointmentId: null,
-			}),
-		);
+	const vouchers = upcoming.slice(2, 3).map((appointment) =>
+		createEntry(random, appointment, {
+			type: "voucher",
+			amountCents: 10_000,
+			method: "card",
+			appointmentId: null,
+		}),
+	);
 	return {
 		accountEntries: [
 			...deposited.map((appointment) => addDeposit(random, appointment)),

@@ -1,12 +1,12 @@
 import { minutesOfLines, priceOfLines, snapshotOf } from "../appointments/lines";
 import { createAppointment } from "../appointments/revise";
-import { emptyBook, type Book } from "../book/book";
-import { applyChanges, put, type Change, type EditContext } from "../book/changes";
+import { put, type Change, type EditContext } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { toLocalDate } from "../calendar/days";
-import { planAccountEntry } from "../payments/accountEntries";
+import { createRecordBase } from "../payments/moneyRequest";
 import type { Appointment, AppointmentService, Status } from "../records/appointment";
 import type { Client } from "../records/client";
+import { toMonthShardKey } from "../records/declaration";
 import { limits } from "../records/limits";
 import type { Service } from "../records/service";
 import { validateRecord } from "../records/validate";
@@ -132,31 +132,27 @@ export function buildAppointment(
 	);
 }
 
-/** Adds `appointment` and, if it is scheduled, its deposit, dated the day that it was booked. */
+/** Adds `appointment` and, if it is scheduled, its deposit: on the day of booking, or as an opening balance. */
 export function planImportedBooking(
-	book: Book,
 	context: EditContext,
-	event: ImportEvent,
+	{ depositCents, bookedOn }: ImportEvent,
 	appointment: Appointment,
 	client: Client | undefined,
-): readonly Change[] {
-	const creation = put("appointments", appointment);
-	const { depositCents, bookedOn } = event;
-	if (!client || !depositCents || appointment.status !== "scheduled") return [creation];
+): Change[] {
+	if (!client || !depositCents || appointment.status !== "scheduled")
+		return [put("appointments", appointment)];
 
-	// A book of only these records spares a copy of the month's shard for each deposit.
-	const partialBook = applyChanges(
-		{ ...emptyBook(book.owner), accountEntries: book.accountEntries },
-		[put("clients", client), creation],
+	const day = bookedOn && bookedOn <= toLocalDate(context.now) ? bookedOn : undefined;
+	const deposit = requireValid(
+		validateRecord("accountEntries", {
+			...createRecordBase(context, { id: deriveId("importedDeposit", appointment.id), day }),
+			type: "deposit",
+			clientId: client.id,
+			appointmentId: appointment.id,
+			amountCents: depositCents,
+			openingBalance: day ? null : true,
+		}),
 	);
-	const plan = planAccountEntry(partialBook, context, {
-		id: deriveId("importedDeposit", appointment.id),
-		type: "deposit",
-		clientId: client.id,
-		appointmentId: appointment.id,
-		amountCents: depositCents,
-		day: bookedOn && bookedOn < toLocalDate(context.now) ? bookedOn : undefined,
-	});
-	if ("error" in plan) throw new EventError("valueOutOfRange");
-	return plan.length > 0 ? plan : [creation];
+	const depositMonth = toMonthShardKey(deposit.occurredAt);
+	return [put("accountEntries", deposit), put("appointments", { ...appointment, depositMonth })];
 }

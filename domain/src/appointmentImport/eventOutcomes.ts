@@ -188,7 +188,7 @@ export function createEventResolver(
 		const booking = { appointment, clientName: client?.name, member };
 		const blocking = findBlocking(booking);
 		if (blocking) return { type: "overlap", booking, blocking };
-		const changes = planImportedBooking(book, context, event, appointment, client);
+		const changes = planImportedBooking(context, event, appointment, client);
 		if (holdsSlot(appointment)) latestByMember.set(member.id, booking);
 		return { type: "new", booking, changes };
 	}

@@ -75,7 +75,15 @@ export function planEntryCorrection(
 	const entry = book.accountEntries.get(id);
 	if (!entry) return RECORD_CHANGED;
 	const occurredAt = moveToDay(context, entry.occurredAt, day);
-	const result = validateRecord("accountEntries", { ...entry, ...fields, occurredAt });
+	// An opening balance that is given its real day was received on that day.
+	const openingBalance =
+		toLocalDate(occurredAt) === toLocalDate(entry.occurredAt) ? entry.openingBalance : null;
+	const result = validateRecord("accountEntries", {
+		...entry,
+		...fields,
+		occurredAt,
+		openingBalance,
+	});
 	if (!result.ok) return { error: result.errors };
 
 	const error = findEntryErrors(book, entry, result.value);

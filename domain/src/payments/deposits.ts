@@ -71,6 +71,7 @@ export function payBackDeposit(deposit: AccountEntry, now: Instant): Change {
 		...deposit,
 		id,
 		type: "payback",
+		openingBalance: null,
 		note: null,
 		occurredAt: now,
 		updatedAt: now,

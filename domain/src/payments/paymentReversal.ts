@@ -80,6 +80,7 @@ function createCreditEntries(book: Book, visit: Appointment, isDeleted: boolean)
 	const shared = {
 		clientId: visit.clientId,
 		toClientId: null,
+		openingBalance: null,
 		note: null,
 		updatedAt: visit.updatedAt,
 	};
@@ -135,6 +136,7 @@ function planKeptTip(book: Book, visit: Appointment): Change[] {
 			method: tipMethod,
 			appointmentId: visit.id,
 			toClientId: null,
+			openingBalance: null,
 			note: null,
 			occurredAt: visit.start,
 			updatedAt: visit.updatedAt,

@@ -24,7 +24,7 @@ interface PostingSource {
 	visitId: string | null;
 }
 
-/** `receivedCents` always equals `incomeCents` plus `accountCents`. */
+/** `receivedCents` equals `incomeCents` plus `accountCents`, except in a transfer or opening balance. */
 export interface Posting extends PostingSource {
 	method: PaymentMethod | null;
 	/** Money in, or out if negative. */
@@ -148,7 +148,9 @@ function postEntry(entry: AccountEntry): Posting[] {
 		case "tip":
 			return [{ ...source, ...NO_AMOUNTS, method, tipCents: amountCents }];
 		default:
-			return postAccountPayment(source, entry);
+			return entry.openingBalance
+				? [{ ...source, ...NO_AMOUNTS, accountCents: amountCents }]
+				: postAccountPayment(source, entry);
 	}
 }
 

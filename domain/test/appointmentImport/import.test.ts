@@ -1,10 +1,14 @@
 import { applyChanges, remove } from "../../src/book/changes";
 import { movedTo } from "../../src/appointments/revise";
-import { planAccountEntry } from "../../src/payments/accountEntries";
+import { resolveClientMerges } from "../../src/clientMerges/resolveBook";
+import { planAccountEntry, planDepositPayback } from "../../src/payments/accountEntries";
+import { planEntryCorrection } from "../../src/payments/corrections";
 import { getDepositCents } from "../../src/payments/deposits";
 import { collections } from "../../src/records/collections";
 import { buildAppointment, builders, createEditContext } from "../builders";
+import { mergeClients } from "../clientMerges/helpers";
 import { applyPlan, listAppointments, listField, listStarts, putRecord } from "../helpers";
+import { getTill } from "../payments/helpers";
 import { buildCalendar, buildEvent } from "./calendars";
 import {
 	ana,
@@ -42,6 +46,28 @@ describe("money", () => {
 		const book = importFile(buildSheet("2027-01-11 10:00,Ana Ruiz,Brows,,,,5,2026-12-20"));
 		expect(getDepositCents(book, listAppointments(book)[0])).toBe(500);
 		expect(book.accountEntries.all()).toMatchObject([{ occurredAt: "2026-12-20T12:00:00.000Z" }]);
+	});
+
+	describe("a deposit without a day of booking", () => {
+		const book = importFile(buildSheet("2027-01-11 10:00,Ana Ruiz,Brows,,,,5"));
+		const [appointment] = listAppointments(book);
+		const [deposit] = book.accountEntries.all();
+
+		test("is held for its appointment, and is not received today", () => {
+			expect([getDepositCents(book, appointment), getTill(book, "2027-01-07")]).toEqual([500, {}]);
+		});
+
+		test("leaves the till when it is paid back", () => {
+			const plan = planDepositPayback(book, createEditContext(), appointment.id);
+			expect(getTill(applyPlan(book, plan), "2027-01-07")).toEqual({ none: -500 });
+		});
+
+		test("is received on the day that the owner gives it", () => {
+			const plan = planEntryCorrection(book, createEditContext(), deposit.id, {
+				day: "2027-01-04",
+			});
+			expect(getTill(applyPlan(book, plan), "2027-01-04")).toEqual({ none: 500 });
+		});
 	});
 
 	test("a cancelled appointment's deposit is a note, not credit", () => {
@@ -193,6 +219,27 @@ describe("after an import", () => {
 
 	test("undo removes all that was added", () => {
 		expect(countRecords(undoImport(imported))).toEqual(countRecords(buildSalon()));
+	});
+
+	test("undo removes the appointment and deposit of a client who was merged since", () => {
+		const merged = applyPlan(
+			imported,
+			mergeClients(ana, { id: zoes.clientId })(imported, createEditContext()),
+		);
+		const book = undoImport(resolveClientMerges(merged));
+		expect([book.appointments.size, book.accountEntries.size, listClientNames(book)]).toEqual([
+			0,
+			0,
+			["Ana Ruiz", "Cora Diaz"],
+		]);
+	});
+
+	test("undo keeps an imported client into whom another was merged", () => {
+		const merged = applyPlan(
+			imported,
+			mergeClients({ id: zoes.clientId }, ana)(imported, createEditContext()),
+		);
+		expect(listClientNames(undoImport(resolveClientMerges(merged)))).toEqual(["Cora Diaz", "Zoe"]);
 	});
 
 	test("importing after an undo adds everything again", () => {

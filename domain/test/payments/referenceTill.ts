@@ -52,7 +52,7 @@ function listMovements(records) {
 		...visits.flatMap((visit) => listVisitMovements(records, visit)),
 		...records.productSales.filter((sale) => isStandalone(sale) && sale.method !== "account"),
 		...records.accountEntries
-			.filter(isStandalone)
+			.filter((entry) => isStandalone(entry) && !entry.openingBalance)
 			.map((entry) => ({ ...entry, amountCents: entry.amountCents * ENTRY_SIGNS[entry.type] })),
 		...records.refunds.map((refund) => ({ ...refund, amountCents: -refund.amountCents })),
 	];

@@ -13,6 +13,7 @@ import { timeOffAgreements } from "./012-time-off-agreements";
 import { importBatches } from "./013-import-batches";
 import { serviceGroups } from "./014-service-groups";
 import { clientMerges } from "./015-client-merges";
+import { openingBalances } from "./016-opening-balances";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
@@ -32,4 +33,5 @@ export const migrations: Migration[] = [
 	importBatches,
 	serviceGroups,
 	clientMerges,
+	openingBalances,
 ];

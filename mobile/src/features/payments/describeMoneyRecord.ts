@@ -26,6 +26,8 @@ export function describeProduct({ name, quantity }: ProductSale, { t, format }: 
 function describeMethod(book: Book, item: MoneyRecord, { t }: Locale): string | null {
 	const { method } = item.record;
 	if (findBillingVisit(book, item)) return t("payments.withVisit");
+	if (item.kind === "accountEntries" && item.record.openingBalance)
+		return t("ledger.fields.openingBalance");
 	return method && t(`finance.methods.${method}`);
 }
 

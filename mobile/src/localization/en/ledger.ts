@@ -38,6 +38,7 @@ export const ledger = {
 		type: "Type",
 		recipient: "Passed to",
 		paymentParts: "Paid in parts",
+		openingBalance: "Paid before the import",
 		paysLater: "Pays later",
 		tipMethod: "Tip paid by",
 		visitNote: "Note for next time",

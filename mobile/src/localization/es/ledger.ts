@@ -40,6 +40,7 @@ export const ledger: Dictionary["ledger"] = {
 		type: "Tipo",
 		recipient: "Traspasado a",
 		paymentParts: "Pago en partes",
+		openingBalance: "Pagado antes de importar",
 		paysLater: "Paga después",
 		tipMethod: "Forma de pago de la propina",
 		visitNote: "Nota para la próxima vez",

@@ -40,6 +40,7 @@ export const ledger: Dictionary["ledger"] = {
 		type: "Tipo",
 		recipient: "Repassado para",
 		paymentParts: "Pagamento dividido",
+		openingBalance: "Pago antes da importação",
 		paysLater: "Paga depois",
 		tipMethod: "Gorjeta paga com",
 		visitNote: "Anotação para a próxima vez",
