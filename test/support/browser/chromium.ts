@@ -1,6 +1,7 @@
 import which from "which";
 
-const USUAL_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first, because it starts no browser UI for each page.
+const USUAL_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
 	const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : USUAL_NAMES;
