@@ -1,12 +1,13 @@
 import { addStyleRule } from "./styleRule";
 
+const COVERED_SCREEN = `div[aria-hidden="true"][style*="display: none"]`;
+
 /**
  * On a phone, a covered screen keeps its layout. React Navigation's web stack sets `display: none`
  * instead, under which FlashList measures each row as 0 px and renders the entire list.
  */
 export function keepCoveredScreenLayout(): void {
-	addStyleRule(`div[aria-hidden="true"][style*="display: none"] {
-		display: flex !important;
-		content-visibility: hidden;
-	}`);
+	addStyleRule(`${COVERED_SCREEN} { display: flex !important; }`);
+	// On the screen's own element, Chromium can keep this value after Back, which leaves it blank.
+	addStyleRule(`${COVERED_SCREEN} > * { content-visibility: hidden; }`);
 }
