@@ -7,7 +7,7 @@ import { spaceClickTimestamps } from "./tapTiming";
 
 export { expect, signIn };
 
-async function connect(context, api, faults) {
+export async function connectContext(context, api, faults) {
 	await pointAtApi(context, api.url);
 	await spaceClickTimestamps(context);
 	watchForFaults(context, api.url, faults);
@@ -32,7 +32,7 @@ export const test = base.extend({
 		expect(faults, "console errors, uncaught errors and outside calls").toEqual([]);
 	},
 
-	context: async ({ context, api, faults }, use) => use(await connect(context, api, faults)),
+	context: async ({ context, api, faults }, use) => use(await connectContext(context, api, faults)),
 
 	createAccount: ({ api }, use) => use((seed) => createAccount(api, seed)),
 
@@ -48,7 +48,7 @@ export const test = base.extend({
 	openDevice: async ({ browser, api, faults }, use) => {
 		const contexts = [];
 		await use(async (login, contextOptions) => {
-			const context = await connect(await browser.newContext(contextOptions), api, faults);
+			const context = await connectContext(await browser.newContext(contextOptions), api, faults);
 			contexts.push(context);
 			const page = await context.newPage();
 			await page.goto("/");

@@ -6,12 +6,12 @@ import { extractCommit, readManifest, REPOSITORY_ROOT, resolveCommit } from "./c
 
 export const FIRST_RELEASE = "a6ce03b";
 
-// Bundles leave the API's dependencies external, and these resolve from here. Jest workers build at
+// Bundles leave the API's dependencies external, and these resolve from here. Test workers build at
 // the same time, so each has its own directory.
 const BUILD_ROOT = path.join(
 	REPOSITORY_ROOT,
 	"api/node_modules/.cache/revisions",
-	process.env.JEST_WORKER_ID ?? "",
+	process.env.JEST_WORKER_ID ?? process.env.TEST_PARALLEL_INDEX ?? "",
 );
 
 /** A version of the whole repository, whose app and API can be built and run. */
