@@ -1,6 +1,7 @@
 import { sumOf } from "../money/sum";
 import type { Versioned } from "../records/declaration";
 import { compareStrings } from "../text/order";
+import { countLeadingItems } from "./binarySearch";
 
 export type Shard<T> = ReadonlyMap<string, T>;
 export type KeyedShard<T> = readonly [key: string, shard: Shard<T>];
@@ -52,7 +53,10 @@ export class Table<T extends Versioned> {
 	listShards(range: ShardRange = ALL_SHARDS): KeyedShard<T>[] {
 		this.onRead?.(range);
 		this.sortedShards ??= [...this.shardsByKey].sort(([a], [b]) => compareStrings(a, b));
-		return this.sortedShards.filter(([key]) => range.first <= key && key <= range.last);
+		return this.sortedShards.slice(
+			countLeadingItems(this.sortedShards, ([key]) => key < range.first),
+			countLeadingItems(this.sortedShards, ([key]) => key <= range.last),
+		);
 	}
 
 	/** A table with these records put, by id. Null removes one. */

@@ -7,7 +7,7 @@ import { getNetExpenseCents } from "../finance/expenses";
 import { findCustomTemplate } from "../messages/templates";
 import type { CsvCell } from "../csv/write";
 import { getAccount } from "../payments/accounts";
-import { getBill, listBillPayments } from "../payments/bill";
+import { getBill, getTipMethod, listBillPayments } from "../payments/bill";
 import { getFeeCents } from "../payments/postings";
 import type { Appointment, AppointmentService } from "../records/appointment";
 import type { RecordOf } from "../records/collections";
@@ -134,7 +134,7 @@ export function defineSheets(
 				[
 					formatHeader("tipMethod"),
 					(visit) =>
-						visit.tipCents ? labels.formatPaymentMethod(getBill(book, visit).tipMethod) : null,
+						visit.tipCents ? labels.formatPaymentMethod(getTipMethod(book, visit)) : null,
 				],
 				[formatHeader("fee"), (appointment) => toMajorUnits(getFeeCents(appointment)) || null],
 				...createAssigneeColumns(book, labels),

@@ -130,6 +130,11 @@ export function getBill(book: Book, visit: Appointment): Bill {
 	return buildBill(findMonthRecords(book, visit.start), visit);
 }
 
+/** `Bill.tipMethod`, without building the bill of a visit that names a method. */
+export function getTipMethod(book: Book, visit: Appointment): PaymentMethod | null {
+	return visit.tipMethod ?? visit.paymentMethod ?? getBill(book, visit).tipMethod;
+}
+
 /** True if `changes` reopen or delete a completed visit, and leave a product or debt of its bill. */
 export function orphansBillItems(book: Book, changes: readonly Change[]): boolean {
 	return changes.some((change) => {

@@ -68,10 +68,15 @@ export const title = line(limits.nameLength, "nameTooLong");
 export const name = title.check(filled);
 export const notes = paragraphs(limits.notesLength, "notesTooLong");
 
+/** Skips the `Date` for text that is already normal, as every instant in a download is. */
+function normalizeInstant(text: string): string {
+	return /\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString();
+}
+
 /** Always UTC with milliseconds, so that instants compare as strings. */
 export const instant = z.pipe(
 	z.iso.datetime({ offset: true, error: problem("dateInvalid") }),
-	z.transform((text: string) => new Date(text).toISOString()).check(inCalendarRange),
+	z.transform(normalizeInstant).check(inCalendarRange),
 );
 export const day = z.iso.date(problem("dateInvalid")).check(inCalendarRange);
 export const month = z

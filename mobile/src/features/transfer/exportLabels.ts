@@ -1,3 +1,4 @@
+import { memoizeByKey } from "@halfmoon/domain/book/memoize";
 import type { ExportLabels } from "@halfmoon/domain/export/labels";
 import type { Locale } from "../../localization/locale";
 import { getMemberName } from "../team/memberName";
@@ -25,6 +26,6 @@ export function createExportLabels({ t, format }: Locale): ExportLabels {
 		formatTheme: (theme) => t(`settings.themes.${theme}`),
 		formatWeekday: (weekday) => format.weekday(weekday, "long"),
 		formatBirthday: format.birthday,
-		formatNumber: format.numberInput,
+		formatNumber: memoizeByKey(format.numberInput),
 	};
 }
