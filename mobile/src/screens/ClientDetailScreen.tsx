@@ -14,7 +14,7 @@ import { Tiles } from "../components/ui/Figures";
 import { DeleteButton, IconButton } from "../components/ui/IconButton";
 import { StackScreen } from "../components/ui/Screen";
 import { useLocale } from "../context/LocaleContext";
-import { useBook, useBookIsWhole } from "../features/book/useBook";
+import { useBookPart, useBookIsWhole } from "../features/book/useBook";
 import { useNow } from "../features/book/useNow";
 import { useDeleteClient } from "../features/clients/useDeleteClient";
 import { useSingleFlight } from "../features/editing/useSingleFlight";
@@ -25,7 +25,9 @@ export function ClientDetailScreen({
 	route,
 }: BookScreenProps<"ClientDetail">): ReactNode {
 	const { t, format } = useLocale();
-	const { clients, clientMerges, appointments } = useBook();
+	const clients = useBookPart("clients");
+	const clientMerges = useBookPart("clientMerges");
+	const appointments = useBookPart("appointments");
 	const id = resolveClientId({ clients, clientMerges }, route.params.id);
 	const isFullyLoaded = useBookIsWhole();
 	const deleteClient = useDeleteClient();

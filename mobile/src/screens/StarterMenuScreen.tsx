@@ -8,13 +8,13 @@ import { Panel } from "../components/ui/Panel";
 import { ListRow, RowGroup } from "../components/ui/Rows";
 import { Hint, Text } from "../components/ui/Text";
 import { useText } from "../context/LocaleContext";
-import { useBook } from "../features/book/useBook";
+import { useBookPart } from "../features/book/useBook";
 import { useStarterMenu } from "../features/business/useStarterMenu";
 import type { BookScreenProps } from "../navigation/routes";
 
 export function StarterMenuScreen({ navigation }: BookScreenProps<"StarterMenu">): ReactNode {
 	const t = useText();
-	const { currency } = useBook().owner;
+	const { currency } = useBookPart("owner");
 	const editor = useStarterMenu();
 	const servicesByGroup = groupBy(
 		starterServices.filter(({ trade }) => trade === editor.trade),

@@ -11,7 +11,7 @@ import { Hint } from "../components/ui/Text";
 import { TextField } from "../components/ui/TextField";
 import { useLocale } from "../context/LocaleContext";
 import { usePrompts } from "../context/PromptContext";
-import { useBook } from "../features/book/useBook";
+import { useBookPart } from "../features/book/useBook";
 import { useCommit } from "../features/editing/useCommit";
 import { useSingleFlight } from "../features/editing/useSingleFlight";
 import { describeTimeZone, searchTimeZones } from "../features/settings/searchTimeZones";
@@ -26,7 +26,7 @@ export function TimeZoneScreen({ navigation }: BookScreenProps<"TimeZone">): Rea
 	const runSingleFlight = useSingleFlight();
 	const [query, setQuery] = useState("");
 	const phoneZone = getTimeZoneName();
-	const salonZone = useBook().owner.timeZone ?? phoneZone;
+	const salonZone = useBookPart("owner").timeZone ?? phoneZone;
 	const pinnedZones = query.trim() ? [] : [salonZone, phoneZone];
 
 	const selectTimeZone = async (timeZone: string): Promise<void> => {

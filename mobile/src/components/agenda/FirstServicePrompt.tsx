@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { usePreferences } from "../../features/account/usePreferences";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
 import { layout } from "../ui/layout";
@@ -13,7 +13,7 @@ import { Hint, Text } from "../ui/Text";
 export function FirstServicePrompt(): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
-	const { services } = useBook();
+	const services = useBookPart("services");
 	const [{ promptFirstService }, setPreferences] = usePreferences();
 	if (!promptFirstService || services.size > 0) return null;
 

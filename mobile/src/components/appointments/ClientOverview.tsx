@@ -8,7 +8,7 @@ import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
-import { useBook, useBookIsWhole } from "../../features/book/useBook";
+import { useBook, useBookPart, useBookIsWhole } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { describeBalance } from "../../features/payments/describeBalance";
 import { useBookNavigation } from "../../navigation/routes";
@@ -29,7 +29,7 @@ const NOTE_MAX_LINES = 6;
 /** Such as "14 visits · 1 no-show". */
 function ClientAttendance({ clientId }: { clientId: string }): ReactNode {
 	const t = useText();
-	const history = appointmentsOfClient(useBook().appointments, clientId);
+	const history = appointmentsOfClient(useBookPart("appointments"), clientId);
 	const countStatus = (expected: Status): number =>
 		history.filter(({ status }) => status === expected).length;
 	const [visitCount, noShowCount] = [countStatus("completed"), countStatus("no_show")];
@@ -58,7 +58,7 @@ function ClientBalance({ clientId }: { clientId: string }): ReactNode {
 
 function LastVisitNote({ clientId, before }: { clientId: string; before: Instant }): ReactNode {
 	const { t, format } = useLocale();
-	const visit = lastVisitOf(useBook().appointments, clientId, before);
+	const visit = lastVisitOf(useBookPart("appointments"), clientId, before);
 	if (!visit) return null;
 	const note = visit.visitNote ?? visit.notes;
 	return (

@@ -5,7 +5,7 @@ import { type MenuSection, sortByPopularity } from "@halfmoon/domain/services/me
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { getSectionTitle } from "../../features/business/sectionTitle";
 import { space } from "../../theme/tokens";
 import { Chip } from "../ui/Chip";
@@ -44,7 +44,7 @@ export function ServiceCarousel({
 	const t = useText();
 	const { height, fontScale } = useWindowDimensions();
 	// Fixed at mount, so that a sync does not reorder the services under the owner's finger.
-	const [appointments] = useState(useBook().appointments);
+	const [appointments] = useState(useBookPart("appointments"));
 	const [sectionKey, setSectionKey] = useState<string | null>(null);
 
 	const selectedSection = sections.find(({ key }) => key === sectionKey);

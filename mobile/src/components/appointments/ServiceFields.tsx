@@ -6,7 +6,7 @@ import { useWatch } from "react-hook-form";
 import { useText } from "../../context/LocaleContext";
 import { createDraftLine, type DraftLine } from "../../features/appointments/appointmentDraft";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { newId } from "../../services/ids";
 import { Button } from "../ui/Button";
 import { FormProblem, FormText } from "../ui/FormText";
@@ -16,7 +16,7 @@ import { ServicePicker } from "./ServicePicker";
 export function ServiceFields({ editor }: { editor: AppointmentEditor }): ReactNode {
 	const { form, set, stored } = editor;
 	const t = useText();
-	const { services } = useBook();
+	const services = useBookPart("services");
 	const lines = useWatch({ control: form.control, name: "services" });
 	const [isEditingMinutes, setIsEditingMinutes] = useState(false);
 

@@ -6,7 +6,7 @@ import { listMenuSections } from "@halfmoon/domain/services/menuSections";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
 import { space } from "../../theme/tokens";
 import { Button } from "../ui/Button";
@@ -32,7 +32,7 @@ interface ServicePickerProps {
 export function ServicePicker({ lines, action, onChangeCount }: ServicePickerProps): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
-	const { services } = useBook();
+	const services = useBookPart("services");
 	// Prefilled services lead the carousel. From the first tap on, its order stays.
 	const [frozenIds, setFrozenIds] = useState<string[] | null>(null);
 	const leadingIds = frozenIds ?? lines.map(({ serviceId }) => serviceId);

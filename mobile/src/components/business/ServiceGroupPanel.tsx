@@ -2,7 +2,7 @@ import { listMenuSections } from "@halfmoon/domain/services/menuSections";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import type { ServiceEditor } from "../../features/business/useServiceEditor";
 import { ChipChoice } from "../ui/Chip";
 import { FormText } from "../ui/FormText";
@@ -12,7 +12,9 @@ import { SwitchRow } from "../ui/Rows";
 export function ServiceGroupPanel({ editor: { form, set } }: { editor: ServiceEditor }): ReactNode {
 	const t = useText();
 	const [groupName, isAddOn] = useWatch({ control: form.control, name: ["groupName", "addOn"] });
-	const groups = listMenuSections(useBook().services.all()).filter(({ kind }) => kind === "group");
+	const groups = listMenuSections(useBookPart("services").all()).filter(
+		({ kind }) => kind === "group",
+	);
 
 	return (
 		<Panel>

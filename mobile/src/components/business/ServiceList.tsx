@@ -3,7 +3,7 @@ import { listMenuSections } from "@halfmoon/domain/services/menuSections";
 import { sortedByName } from "@halfmoon/domain/text/order";
 import type { ReactElement, ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { getSectionTitle } from "../../features/business/sectionTitle";
 import { usePullToSync } from "../../features/sync/usePullToSync";
 import { useBookNavigation } from "../../navigation/routes";
@@ -20,7 +20,7 @@ export function ServiceList(): ReactNode {
 	const { colors } = useTheme();
 	const navigation = useBookNavigation();
 	const refreshControl = usePullToSync();
-	const allServices = useBook().services.all();
+	const allServices = useBookPart("services").all();
 	const sections = listMenuSections(allServices);
 	const services = [
 		...sections.flatMap((section) => section.services),

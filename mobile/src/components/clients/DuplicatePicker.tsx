@@ -3,7 +3,7 @@ import { searchClients } from "@halfmoon/domain/clients/search";
 import type { Client } from "@halfmoon/domain/records/client";
 import { type ReactNode, useMemo, useState } from "react";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { CardList } from "../ui/CardList";
 import { EmptyState } from "../ui/EmptyState";
 import { Panel } from "../ui/Panel";
@@ -19,7 +19,7 @@ interface DuplicatePickerProps {
 /** Lists every other client, the likely duplicates of `client` first. */
 export function DuplicatePicker({ client, onSelect }: DuplicatePickerProps): ReactNode {
 	const t = useText();
-	const { clients } = useBook();
+	const clients = useBookPart("clients");
 	const [query, setQuery] = useState("");
 	const likelyClients = useMemo(
 		() => new Set(listLikelyDuplicates(clients, client)),

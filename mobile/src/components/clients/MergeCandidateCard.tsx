@@ -3,7 +3,7 @@ import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Client } from "@halfmoon/domain/records/client";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { Initials } from "../ui/Initials";
 import { RecordCard, type RecordCardProps } from "../ui/RecordCard";
 
@@ -14,7 +14,7 @@ interface MergeCandidateCardProps extends Pick<RecordCardProps, "onPress" | "tra
 /** A client, with what tells her apart from another of the same name. */
 export function MergeCandidateCard({ client, ...card }: MergeCandidateCardProps): ReactNode {
 	const { t, format } = useLocale();
-	const { appointments } = useBook();
+	const appointments = useBookPart("appointments");
 	const { id, name, phone } = client;
 	const lastVisit = lastVisitOf(appointments, id);
 	return (

@@ -3,7 +3,7 @@ import type { SearchLine } from "@halfmoon/domain/openings/timeSearch";
 import { setLineCount } from "@halfmoon/domain/services/lineCounts";
 import type { ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { ExpandableRow } from "../appointments/ExpandableRow";
 import { ServicePicker } from "../appointments/ServicePicker";
 
@@ -14,7 +14,7 @@ interface ServicesRowProps {
 
 export function ServicesRow({ lines, onChange }: ServicesRowProps): ReactNode {
 	const t = useText();
-	const { services } = useBook();
+	const services = useBookPart("services");
 	const isEmpty = lines.length === 0;
 
 	const changeCount = (serviceId: string, count: number): void => {

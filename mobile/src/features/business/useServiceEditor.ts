@@ -10,7 +10,7 @@ import { useAppStore } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { serviceColors } from "../../theme/tokens";
-import { useBook, useBookIsWhole } from "../book/useBook";
+import { useBookPart, useBookIsWhole } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
 import { useRecordEditor, type RecordEditor } from "../editing/useRecordEditor";
 
@@ -36,7 +36,9 @@ export function useServiceEditor(id: string | undefined): ServiceEditor {
 	const { confirm } = usePrompts();
 	const appStore = useAppStore();
 	const commit = useCommit();
-	const { services, supplies, appointments } = useBook();
+	const services = useBookPart("services");
+	const supplies = useBookPart("supplies");
+	const appointments = useBookPart("appointments");
 	const isFullyLoaded = useBookIsWhole();
 
 	const editor = useRecordEditor<"services", ServiceDraft>({

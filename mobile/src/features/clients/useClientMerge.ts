@@ -10,7 +10,7 @@ import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { useBookNavigation } from "../../navigation/routes";
 import { useUndoSnackbar } from "../appointments/useUndoSnackbar";
-import { useBook } from "../book/useBook";
+import { useBookPart } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
 import { useSingleFlight } from "../editing/useSingleFlight";
 
@@ -26,7 +26,7 @@ interface ClientMergeControls {
 /** At first it keeps the client with more appointments. */
 export function useClientMerge([first, second]: ClientPair): ClientMergeControls {
 	const { t, format } = useLocale();
-	const { appointments } = useBook();
+	const appointments = useBookPart("appointments");
 	const { showDialog } = usePrompts();
 	const navigation = useBookNavigation();
 	const commit = useCommit();
