@@ -41,6 +41,15 @@ describe("date filters", () => {
 		});
 	});
 
+	test("datedFrom allows a page of more than 500 changes", async () => {
+		await storeRecords(
+			"clients",
+			times(500, () => buildClient()),
+		);
+		const page = await ana.pull("", { datedFrom: BOUNDARY, maxBytes: pageLimits.maxBytes });
+		expect(page.clients).toHaveLength(501);
+	});
+
 	test("datedBefore returns exactly what datedFrom omits", async () => {
 		expect(await ana.pull("", { datedBefore: BOUNDARY })).toMatchObject({
 			owner: null,
