@@ -1,8 +1,11 @@
 import { defineConfig } from "@playwright/test";
 import { launchOptions, phone } from "./support/browser/chromium";
+import { resetClock } from "./support/browser/clock";
 
 // Records that a test builds then fall at the wall-clock times that the browser shows.
 process.env.TZ = phone.timezoneId;
+// Journey files read the date while they load.
+resetClock();
 
 export default defineConfig({
 	testDir: "journeys",

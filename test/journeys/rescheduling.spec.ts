@@ -15,6 +15,7 @@ import {
 	pressButton,
 } from "../support/browser/actions";
 import { expandRow, fillNewAppointment, saveEditor } from "../support/browser/bookingActions";
+import { setClock } from "../support/browser/clock";
 import { expect, test } from "../support/browser/fixtures";
 import { trackInput } from "../support/browser/inputCounts";
 import { buildAppointmentFor, buildSeed, getDay } from "../support/browser/seedData";
@@ -30,7 +31,7 @@ const noor = buildTeamMember({ name: "Noor" });
 const buildDay = (times, fields = {}) =>
 	times.map((time, index) => buildAppointmentFor(clients[index], 0, time, fields));
 
-const setTime = (page, time) => page.clock.setSystemTime(new Date(`${getDay(0)}T${time}`));
+const setTime = (page, time) => setClock(`${getDay(0)}T${time}`, page);
 
 async function openFromMenu(page, name) {
 	await getButton(page, "More").tap();
@@ -49,8 +50,6 @@ async function sendSms(page, expectedText) {
 	await getButton(composer, "Send").press("Enter");
 	await expect(composer).toBeHidden();
 }
-
-test.beforeEach(({ page }) => setTime(page, "08:00"));
 
 test("running 20 minutes late takes 4 taps and 1 for each message, offline", async ({
 	page,

@@ -28,9 +28,6 @@ async function openSeriesCards(page) {
 	return getButton(page, /Gel nails/);
 }
 
-// Keeps today's 10:00 appointment upcoming, whenever the tests run.
-test.beforeEach(({ page }) => page.clock.install({ time: new Date(`${getDay(0)}T08:00`) }));
-
 async function submitSeries(page) {
 	await fillNewAppointment(page, "Ana Test", "10:00");
 	await getSwitch(page, /^Standing appointment/).click();

@@ -19,6 +19,7 @@ import {
 	saveEditor,
 	startCheckout,
 } from "../support/browser/bookingActions";
+import { setClock } from "../support/browser/clock";
 import { expect, test } from "../support/browser/fixtures";
 import { pickClient, savePayment } from "../support/browser/paymentActions";
 import { goOffline } from "../support/browser/syncActions";
@@ -37,12 +38,6 @@ const records = {
 		buildService({ name: service, durationMin: 60, priceCents }),
 	),
 };
-
-async function setClock(page, localTime) {
-	await page.clock.setSystemTime(new Date(localTime));
-	// Fires the timer on which the app reads the date.
-	await page.clock.fastForward("01:00");
-}
 
 async function expectFigures(scope, valuesByLabel) {
 	for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -67,13 +62,11 @@ test("a month of deposits, a voucher, a split payment and a debt adds up", async
 	page,
 	openBook,
 }) => {
-	await page.clock.install();
+	await setClock("2021-01-05T10:00", page);
 	await openBook({ records });
-	// Online, the app would correct the device's clock by the server's.
 	await goOffline(page);
 
 	await test.step("January 5: five bookings and two deposits", async () => {
-		await setClock(page, "2021-01-05T10:00");
 		await pickValue(page, "Go to date", VISIT_DAY);
 		for (const { client, time, service } of bookings) {
 			await fillNewAppointment(page, client, time, service);
@@ -84,7 +77,7 @@ test("a month of deposits, a voucher, a split payment and a debt adds up", async
 	});
 
 	await test.step("January 8: a gift voucher", async () => {
-		await setClock(page, "2021-01-08T10:00");
+		await setClock("2021-01-08T10:00", page);
 		await openTab(page, "Finance");
 		await pressButton(page, /^Sales and payments/);
 		await pressButton(page, "Gift voucher");
@@ -94,7 +87,7 @@ test("a month of deposits, a voucher, a split payment and a debt adds up", async
 	});
 
 	await test.step("January 12: four checkouts and a no-show", async () => {
-		await setClock(page, `${VISIT_DAY}T15:00`);
+		await setClock(`${VISIT_DAY}T15:00`, page);
 		await openTab(page, "Agenda");
 		await startCheckout(page, "Lucía");
 		await pressButton(page, "Add product");
@@ -136,13 +129,13 @@ test("a month of deposits, a voucher, a split payment and a debt adds up", async
 	});
 
 	await test.step("January 31: the balances", async () => {
-		await setClock(page, "2021-01-31T18:00");
+		await setClock("2021-01-31T18:00", page);
 		await expectBalance(page, "Mia", "$60.00 credit");
 		await expectBalance(page, "Carla", "Owes $55.00");
 	});
 
 	await test.step("February 2: a debt is received, and is no revenue", async () => {
-		await setClock(page, "2021-02-02T10:00");
+		await setClock("2021-02-02T10:00", page);
 		await openTab(page, "Agenda");
 		await pressButton(page, /^Follow-ups/);
 		await pressButton(page, / owes? you/);

@@ -1,6 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 import { startTestApi } from "../api";
 import { createAccount, signIn } from "./accounts";
+import { resetClock, shareClock } from "./clock";
 import { watchForFaults } from "./faults";
 import { pointAtApi } from "./preview";
 import { spaceClickTimestamps } from "./tapTiming";
@@ -9,12 +10,22 @@ export { expect, signIn };
 
 export async function connectContext(context, api, faults) {
 	await pointAtApi(context, api.url);
+	await shareClock(context);
 	await spaceClickTimestamps(context);
 	watchForFaults(context, api.url, faults);
 	return context;
 }
 
 export const test = base.extend({
+	/** Returns the worker's clock to the start time for the next test. */
+	clockReset: [
+		async ({}, use) => {
+			await use();
+			resetClock();
+		},
+		{ auto: true },
+	],
+
 	/** The real API, on a database that lasts as long as the worker. */
 	api: [
 		async ({}, use) => {

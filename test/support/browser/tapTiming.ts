@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { getSystemTimeMs } from "./clock";
 
 const DOUBLE_TAP_INTERVAL_MS = 180;
 const DOUBLE_TAP_DRIFT = 4;
@@ -39,7 +40,7 @@ export async function doubleTap(locator, { afterFirstTap } = {}) {
 		await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
 	};
 
-	const firstTapTimeMs = Date.now();
+	const firstTapTimeMs = getSystemTimeMs();
 	await dispatchTap(firstTapTimeMs, 0);
 	await afterFirstTap?.();
 	await page.evaluate("globalThis.isSecondTap = true");
