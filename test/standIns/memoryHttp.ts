@@ -14,6 +14,7 @@ export function parseCall(url, { method, headers, body: text }) {
 		"POST /auth/logout": ["logout", token],
 		"DELETE /account": ["deleteAccount", token],
 		"GET /health": ["checkHealth"],
+		"HEAD /health": ["checkHealth"],
 		"GET /sync": ["sync", token, { ...query, maxBytes: Number(query.maxBytes) || undefined }],
 		"GET /sync/wait": ["waitForChanges", token, query.since],
 		"POST /sync/batch": ["writeBatch", token, body?.actions],

@@ -1,3 +1,4 @@
+import { LONG_POLL_MS } from "@halfmoon/domain/wire/pullQuery";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions, StyleSheet } from "react-native";
 import { buildAppointment, buildClient } from "../../../domain/test/builders";
@@ -8,7 +9,6 @@ import { advanceTime, pressButton, queryButton } from "../setup/userActions";
 setUpPhoneTests();
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
-const SYNC_INTERVAL_MS = 11_000;
 const ana = buildClient({ name: "Ana Test" });
 const buildVisit = (start) => buildAppointment({ clientId: ana.id, start });
 
@@ -69,10 +69,12 @@ test("switching to Week renders none of its columns", async () => {
 });
 
 test("an edit renders only the column that it changes", async () => {
+	// A new account saves its time zone after a sync, and that edit of the owner renders every column.
+	await advanceTime(LONG_POLL_MS);
 	await pressButton("Week");
 	columnRenders.mockClear();
 	putServerRecords({ appointments: [buildVisit("2027-01-05T10:00")] });
-	await advanceTime(SYNC_INTERVAL_MS);
+	await advanceTime();
 	await advanceTime();
 
 	expect(listRenderedDays()).toEqual(["2027-01-05"]);

@@ -1,15 +1,17 @@
 import { screen } from "@testing-library/react-native";
-import { buildClient, buildAppointment, buildService } from "../../../domain/test/builders";
+import { buildClient, buildAppointment } from "../../../domain/test/builders";
 import {
 	credentials,
 	launchApp,
 	launchSignedIn,
 	listServerRecords,
+	putServerRecords,
 	restartApp,
 	setNetworkConnected,
 	setUpPhoneTests,
 } from "../setup/phoneApp";
 import {
+	advanceTime,
 	fillFields,
 	openTab,
 	pickValue,
@@ -70,17 +72,18 @@ test("a new owner books and completes a visit, and finds it after an offline res
 	expect(queryButton(/^Ana Test, 10:00–11:00.*, Completed$/)).toBeVisible();
 });
 
-test("undoing a cancellation is blocked once its time is taken", async () => {
+test("undoing a cancellation is blocked once another device has booked its time", async () => {
 	const client = buildClient({ name: "Ana Test" });
 	const appointment = buildAppointment({ clientId: client.id, start: "2027-01-07T10:00" });
-	await launchSignedIn({
-		clients: [client],
-		services: [buildService()],
-		appointments: [appointment],
-	});
+	await launchSignedIn({ clients: [client], appointments: [appointment] });
 	await pressButton(/^Ana Test, /);
 	await pressButton("Cancel appointment");
-	await bookNewClient("Bea Test", new Date(2027, 0, 7, 10, 30));
+	const otherClient = buildClient({ name: "Bea Test" });
+	putServerRecords({
+		clients: [otherClient],
+		appointments: [buildAppointment({ clientId: otherClient.id, start: "2027-01-07T10:30" })],
+	});
+	await advanceTime();
 
 	await pressButton("Undo");
 

@@ -1,3 +1,4 @@
+import "@testing-library/react-native/dont-cleanup-after-each";
 import { generateBook } from "@halfmoon/dev/sampleBook/generateBook";
 import { OWNER_MEMBER_ID } from "@halfmoon/domain/records/teamMember";
 import { act, screen } from "@testing-library/react-native";
@@ -17,11 +18,9 @@ import {
 	buildWaitlistEntry,
 } from "../../../domain/test/builders";
 import { AgendaScreen } from "../../src/screens/AgendaScreen";
-import { credentials, launchApp, launchSignedIn, setUpPhoneTests } from "../setup/phoneApp";
-import { advanceTime, openTab, pressButton, queryButton, queryHeading } from "../setup/userActions";
+import { credentials, launchApp, launchSignedIn, setUpSharedApp } from "../setup/phoneApp";
+import { advanceTime, goBackNatively, openTab, pressButton, queryButton, queryHeading } from "../setup/userActions";
 import { getVisibleText } from "../setup/visibleText";
-
-setUpPhoneTests();
 
 const month = "2027-01";
 const client = buildClient({ name: "Ana Test", phone: "202-555-0100", notes: "Almond shape" });
@@ -54,6 +53,17 @@ const records = {
 		buildVisit("2027-01-07T10:00", "scheduled"),
 		buildVisit("2027-01-08T10:00", "scheduled"),
 	],
+};
+
+/** Each tab or segment, with the text that it must show for `records`. */
+const tabViews = {
+	"Agenda > Day": ["Ana Test", "Silk wrap", "School run"],
+	"Agenda > Week": ["Ana"],
+	Clients: ["Ana Test", "202-555-0100"],
+	Finance: ["$82.50", "$41.25"],
+	"Business > Services": ["Silk wrap", "$41.25"],
+	"Business > Supplies": ["Cuticle oil", "17"],
+	Settings: [credentials.email],
 };
 
 /** Every route of the stack, with the text that it must show for `records`. */
@@ -124,89 +134,122 @@ function expectTexts(texts) {
 	for (const text of texts) expect(visibleText).toContain(text);
 }
 
-const getStack = () => screen.UNSAFE_getByType(AgendaScreen).props.navigation.getParent();
-
-async function openScreen(routeName, params) {
-	await act(async () => getStack().navigate(routeName, params));
-	await advanceTime();
-}
-
-test.each(["Sign up", "Reset password"])("the %s screen asks for an email", async (title) => {
-	await launchApp();
-	await pressButton(title);
-
-	expect(queryHeading(title)).toBeVisible();
-	expectTexts(["Email"]);
-});
-
-test.each([
-	["Agenda", ["No appointments this day"]],
-	["Clients", ["Add your first client"]],
-	["Finance", ["$0.00"]],
-	["Business", ["0 services"]],
-])("the %s tab shows its empty state", async (tab, texts) => {
-	await launchSignedIn();
-	await openTab(tab);
-
-	expectTexts(texts);
-});
-
-test.each([
-	["Agenda", ["Ana Test", "Silk wrap", "School run"]],
-	["Agenda > Week", ["Ana"]],
-	["Clients", ["Ana Test", "202-555-0100"]],
-	["Finance", ["$82.50", "$41.25"]],
-	["Business", ["Silk wrap", "$41.25"]],
-	["Business > Supplies", ["Cuticle oil", "17"]],
-	["Settings", [credentials.email]],
-])("%s shows %j", async (path, texts) => {
-	const [tab, segment] = path.split(" > ");
-	await launchSignedIn(records);
-	await openTab(tab);
-	if (segment) await pressButton(segment);
-
-	expectTexts(texts);
-});
-
-test("Agenda > Month counts a day's appointments", async () => {
-	await launchSignedIn(records);
-	await pressButton("Month");
-
-	expect(queryButton(/^Friday, January 8, 1 appointment/)).toBeVisible();
-});
-
-test.each(Object.entries(stackScreens))(
-	"the %s screen shows its content",
-	async (routeName, { params, texts }) => {
-		await launchSignedIn(records);
-		await openScreen(routeName, params);
-
-		expectTexts(texts);
-	},
-);
-
-test("`stackScreens` lists every route", async () => {
-	await launchSignedIn();
-	const { routeNames } = getStack().getState();
-
-	expect(new Set(routeNames)).toEqual(new Set(["Tabs", ...Object.keys(stackScreens)]));
-});
-
-test("no screen logs an error or renders a bare string with a full book", async () => {
+/** Adds a generated book to `records`. */
+function buildFullBook() {
 	const sample = generateBook({ seed: 1, clients: 20, appointments: 120, today: "2027-01-07" });
 	const entries = Object.entries(sample.records).map(([name, list]) => [
 		name,
 		[...list, ...(records[name] ?? [])],
 	]);
-	await launchSignedIn(Object.fromEntries(entries));
+	return Object.fromEntries(entries);
+}
 
-	await pressButton("Week");
-	await pressButton("Month");
-	for (const tab of ["Clients", "Finance", "Settings", "Business"]) await openTab(tab);
-	await pressButton("Supplies");
-	for (const [routeName, { params }] of Object.entries(stackScreens)) {
-		await openScreen(routeName, params);
-		expect({ routeName, errors: console.error.mock.calls }).toEqual({ routeName, errors: [] });
-		await pressButton("Back");
-	}
+async function openTabView(path) {
+	const [tab, segment] = path.split(" > ");
+	await openTab(tab);
+	if (segment) await pressButton(segment);
+}
+
+let stack;
+
+async function launchStack(recordsByCollection) {
+	await launchSignedIn(recordsByCollection);
+	stack = screen.UNSAFE_getByType(AgendaScreen).props.navigation.getParent();
+}
+
+async function openScreen(routeName, params) {
+	await act(async () => stack.navigate(routeName, params));
+	await advanceTime();
+}
+
+async function returnToTabs() {
+	await act(async () => stack.popTo("Tabs"));
+}
+
+describe("signed out", () => {
+	setUpSharedApp(launchApp);
+	afterEach(goBackNatively);
+
+	test.each(["Sign up", "Reset password"])("the %s screen asks for an email", async (title) => {
+		await pressButton(title);
+
+		expect(queryHeading(title)).toBeVisible();
+		expectTexts(["Email"]);
+	});
+});
+
+describe("the tabs of an empty book", () => {
+	setUpSharedApp(launchSignedIn);
+
+	test.each([
+		["Agenda", ["No appointments this day"]],
+		["Clients", ["Add your first client"]],
+		["Finance", ["$0.00"]],
+		["Business", ["0 services"]],
+	])("%s shows its empty state", async (tab, texts) => {
+		await openTab(tab);
+
+		expectTexts(texts);
+	});
+});
+
+describe("the tabs", () => {
+	setUpSharedApp(() => launchSignedIn(records));
+
+	test.each(Object.entries(tabViews))("%s shows %j", async (path, texts) => {
+		await openTabView(path);
+
+		expectTexts(texts);
+	});
+
+	test("Agenda > Month counts a day's appointments", async () => {
+		await openTabView("Agenda > Month");
+
+		expect(queryButton(/^Friday, January 8, \d+% booked, 1 appointment$/)).toBeVisible();
+	});
+});
+
+describe("the stack", () => {
+	setUpSharedApp(() => launchStack(records));
+	beforeEach(returnToTabs);
+
+	test.each(Object.entries(stackScreens))(
+		"%s shows its content",
+		async (routeName, { params, texts }) => {
+			await openScreen(routeName, params);
+
+			expectTexts(texts);
+		},
+	);
+
+	test("`stackScreens` lists every route", () => {
+		const { routeNames } = stack.getState();
+
+		expect(new Set(routeNames)).toEqual(new Set(["Tabs", ...Object.keys(stackScreens)]));
+	});
+});
+
+// `setUpSharedApp` fails a test on a logged error, and each action fails it on a bare string.
+describe("the tabs of a full book", () => {
+	setUpSharedApp(() => launchSignedIn(buildFullBook()));
+
+	test.each([...Object.keys(tabViews), "Agenda > Month"])(
+		"%s logs no error and renders no bare string",
+		(path) => openTabView(path),
+	);
+});
+
+describe("the stack of a full book", () => {
+	setUpSharedApp(() => launchStack(buildFullBook()));
+	beforeEach(returnToTabs);
+
+	test.each(Object.entries(stackScreens))(
+		"%s opens and closes with no logged error or bare string",
+		async (routeName, { params }) => {
+			await openScreen(routeName, params);
+			await pressButton("Back");
+
+			expect(stack.getState().routes).toMatchObject([{ name: "Tabs" }]);
+		},
+	);
 });

@@ -1,8 +1,10 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { LONG_POLL_MS } from "@halfmoon/domain/wire/pullQuery";
+import { fireEventAsync, screen, within } from "@testing-library/react-native";
 import { NativeModules, Platform, RefreshControl } from "react-native";
 import { buildClient, buildAppointment, buildService } from "../../../domain/test/builders";
 import { nativePicker } from "../setup/nativePicker";
 import {
+	getServer,
 	launchSignedIn,
 	listServerRecords,
 	putServerRecords,
@@ -13,15 +15,16 @@ import { advanceTime, pressButton, queryButton, setAppState } from "../setup/use
 
 setUpPhoneTests();
 
-const POLL_INTERVAL_MS = 10_000;
 const client = buildClient();
 const booking = { clients: [client], appointments: [buildAppointment({ clientId: client.id })] };
+const getRefreshControl = () =>
+	within(screen.getByTestId("agendaPage")).UNSAFE_getByType(RefreshControl);
 
 test("returning to the foreground syncs at once", async () => {
 	await launchSignedIn();
 	await setAppState("background");
 	putServerRecords(booking);
-	await advanceTime(3 * POLL_INTERVAL_MS);
+	await advanceTime(3 * LONG_POLL_MS);
 	expect(queryButton(/^Ana Test, /)).toBeNull();
 
 	await setAppState("active");
@@ -29,13 +32,18 @@ test("returning to the foreground syncs at once", async () => {
 });
 
 test("pull-to-refresh syncs and then stops its spinner", async () => {
+	// An answered long poll would bring the booking without a refresh.
+	jest.spyOn(getServer().calls, "waitForChanges").mockReturnValue(new Promise(() => {}));
 	await launchSignedIn();
 	putServerRecords(booking);
-	await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), "refresh");
+	await advanceTime();
+	expect(queryButton(/^Ana Test, /)).toBeNull();
+
+	await fireEventAsync(getRefreshControl(), "refresh");
 	await advanceTime();
 
 	expect(queryButton(/^Ana Test, /)).toBeVisible();
-	expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+	expect(getRefreshControl().props.refreshing).toBe(false);
 });
 
 test("an edit made in airplane mode is sent when the connection returns", async () => {
@@ -57,7 +65,7 @@ describe("when a sync re-renders the editor under an open date picker", () => {
 		await pressButton("Add appointment");
 		await pressButton("Date: Thu, Jan 7");
 		putServerRecords({ services: [buildService()] });
-		await advanceTime(POLL_INTERVAL_MS);
+		await advanceTime();
 		expect(screen.getByText(/^Gel nails/, { includeHiddenElements: true })).toBeOnTheScreen();
 	});
 

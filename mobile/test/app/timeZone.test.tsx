@@ -79,6 +79,8 @@ describe("an editor that was open during the change", () => {
 	beforeEach(async () => {
 		await launchInNewYork();
 		await pressButton(/Ana Test/);
+		await pressButton(/^12:20/);
+		await pressButton("Notes");
 		await fillFields({ Notes: "Almond shape" });
 		await returnInTimeZone("America/Denver");
 	});

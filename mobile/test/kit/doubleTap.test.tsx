@@ -90,7 +90,7 @@ test.each([
 	[
 		"a snackbar's action",
 		"Undo",
-		<Notice message="Moved" action={{ label: "Undo", onPress() {} }} onDismiss={onPress} />,
+		<Notice message="Moved" actions={[{ label: "Undo", onPress() {} }]} onDismiss={onPress} />,
 	],
 	[
 		"a segment",

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { renderAsync, screen } from "@testing-library/react-native";
+import { cleanupAsync, renderAsync, screen } from "@testing-library/react-native";
 import { keychain } from "expo-secure-store";
 import { AppState, Dimensions } from "react-native";
 import { parseCall, toResponse } from "../../../test/standIns/memoryHttp";
@@ -17,27 +17,67 @@ export const credentials = { email: "owner@halfmoon.test", password: "gel-and-ac
 // The preset's window is 750 by 1,334 points, which is a tablet.
 Dimensions.set({ window: { ...Dimensions.get("window"), width: 390, height: 844 } });
 
-let server;
+// React's development build captures a stack trace for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;
 
-async function handleRequest(url, request) {
-	return toResponse(server.handleCall(parseCall(url, request)));
+const createNetworkError = () => new TypeError("Network request failed");
+
+let server;
+/** Rejects each request of this test that is still pending, such as the long poll. */
+let requestRejecters = [];
+
+function handleRequest(url, request) {
+	return new Promise((resolve, reject) => {
+		requestRejecters.push(reject);
+		request.signal?.addEventListener("abort", () => reject(new Error("Aborted")));
+		toResponse(server.handleCall(parseCall(url, request))).then(resolve, reject);
+	});
 }
+
+function dropConnections() {
+	fetch.mockRejectedValue(createNetworkError());
+	for (const rejectRequest of requestRejecters) rejectRequest(createNetworkError());
+}
+
+async function resetPhoneAndServer() {
+	jest.useFakeTimers({ now: START_TIME });
+	jest.spyOn(console, "error").mockImplementation(() => {});
+	server = createMemoryServer();
+	requestRejecters = [];
+	fetch.mockImplementation(handleRequest);
+	AppState.currentState = "active";
+	keychain.clear();
+	await AsyncStorage.clear();
+}
+
+const expectNoLoggedErrors = () => expect(console.error.mock.calls).toEqual([]);
 
 /** Gives each test a new install and an empty server, and fails it on any `console.error`. */
 export function setUpPhoneTests() {
-	beforeEach(async () => {
-		jest.useFakeTimers({ now: START_TIME });
-		jest.spyOn(console, "error").mockImplementation(() => {});
-		server = createMemoryServer();
-		fetch.mockImplementation(handleRequest);
-		AppState.currentState = "active";
-		keychain.clear();
-		await AsyncStorage.clear();
-	});
+	beforeEach(resetPhoneAndServer);
 
 	afterEach(() => {
 		jest.clearAllTimers();
-		expect(console.error.mock.calls).toEqual([]);
+		expectNoLoggedErrors();
+	});
+}
+
+/**
+ * Like `setUpPhoneTests`, but calls `launch` once for a `describe` block, whose tests must save
+ * nothing. The file's first import must be the testing library's `dont-cleanup-after-each`.
+ */
+export function setUpSharedApp(launch) {
+	beforeAll(async () => {
+		await resetPhoneAndServer();
+		await launch();
+		expectNoLoggedErrors();
+	});
+
+	afterEach(expectNoLoggedErrors);
+
+	afterAll(async () => {
+		jest.clearAllTimers();
+		await cleanupAsync();
 	});
 }
 
@@ -57,7 +97,7 @@ export async function restartApp() {
 /** Switches both `fetch` and the state that NetInfo's native module reports. */
 export async function setNetworkConnected(isConnected) {
 	if (isConnected) fetch.mockImplementation(handleRequest);
-	else fetch.mockRejectedValue(new TypeError("Network request failed"));
+	else dropConnections();
 	const type = isConnected ? "cellular" : "none";
 	await emitNativeEvent("netInfo.networkStatusDidChange", { type, isConnected });
 }

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Platform } from "react-native";
 import { listBareStrings } from "./bareStrings";
 import { nativePicker } from "./nativePicker";
 
-/** Long enough for storage, requests and transitions, and well under the sync poll interval. */
+/** Long enough for storage, requests and transitions, and well under a long poll. */
 const STEP_DURATION_MS = 300;
 
 export async function advanceTime(durationMs = STEP_DURATION_MS) {
