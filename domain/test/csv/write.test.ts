@@ -48,6 +48,6 @@ test("reading takes off exactly the guard that writing put on", () => {
 		fc.property(fc.string({ unit: pieces, maxLength: 5 }), (text) => {
 			expect(unguardText(guardText(text))).toBe(text);
 		}),
-		{ numRuns: 2000 },
+		{ seed: 1, numRuns: 2000 },
 	);
 });

@@ -150,7 +150,7 @@ function checkHistories(check) {
 			check({ book, records, period, interval: spanOfDays(...period) });
 		},
 	);
-	fc.assert(property, { numRuns: RUN_COUNT });
+	fc.assert(property, { seed: 1, numRuns: RUN_COUNT });
 }
 
 /** Revenue, and with it products + fees − refunds − write-offs, straight from the records. */

@@ -87,6 +87,7 @@ test("the statements of any period add up to its commission in Finance", () => {
 				summarizePeriod(book, range.firstDay, range.lastDay).earnings.commissionCents,
 			);
 		}),
+		{ seed: 1 },
 	);
 });
 
@@ -107,6 +108,6 @@ test("once everything is settled, the recorded payouts add up to Finance's commi
 				commissionCents + tipsCents,
 			);
 		}),
-		{ numRuns: 300 },
+		{ seed: 1, numRuns: 300 },
 	);
 });

@@ -91,6 +91,6 @@ test.each(Object.keys(CANDIDATE_VALUES))(
 				stored = version;
 			}
 		});
-		fc.assert(property, { numRuns: 500 });
+		fc.assert(property, { seed: 1, numRuns: 500 });
 	},
 );

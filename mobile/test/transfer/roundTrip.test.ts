@@ -46,7 +46,7 @@ describe.each(languages)("clients exported in %s", (language) => {
 			const importedBook = importFile(exportSheet(buildBook({ clients }), "clients", language));
 			expect(serializeClients(importedBook.clients.all())).toEqual(serializeClients(clients));
 		});
-		fc.assert(property, { numRuns: RUN_COUNT });
+		fc.assert(property, { seed: 1, numRuns: RUN_COUNT });
 	});
 
 	test("add no client to the book that they came from", () => {
@@ -54,6 +54,6 @@ describe.each(languages)("clients exported in %s", (language) => {
 			const book = buildBook({ clients });
 			expect(importFile(exportSheet(book, "clients", language), book)).toBe(book);
 		});
-		fc.assert(property, { numRuns: RUN_COUNT });
+		fc.assert(property, { seed: 1, numRuns: RUN_COUNT });
 	});
 });
