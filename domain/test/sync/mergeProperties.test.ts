@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { declarations, recordTypes } from "../../src/records/collections";
 import { limits } from "../../src/records/limits";
@@ -10,6 +9,7 @@ import { buildDeletion, buildEdit, buildVersion } from "./writes";
 
 const TIMES = ["08:00", "11:00", "15:00", "20:00"];
 const DAYS = ["2026-11-01", "2027-01-15", "2027-03-01"];
+const CLIENT_IDS = [randomUUID(), randomUUID()];
 
 /** Values that are each valid, but of which some combinations break a rule across fields. */
 const CANDIDATE_VALUES = {
@@ -24,13 +24,13 @@ const CANDIDATE_VALUES = {
 		templates: [null, { reminder: "Hi", comeBack: null, birthday: null }],
 	},
 	clients: { name: ["Ana", "Bea"], notes: [null, "Allergic"] },
+	clientMerges: { clientId: CLIENT_IDS, duplicateId: CLIENT_IDS },
 	appointments: {
 		start: DAYS.map((day) => `${day}T10:00:00.000Z`),
 		services: [[buildLine()], [buildLine(), buildLine()]],
 		status: ["scheduled", "completed", "cancelled"],
-		priceCents: [0, 2 * limits.maxPriceCents],
+		priceCents: [0, 4000, 150_000_000, 2 * limits.maxPriceCents],
 		paymentMethod: [null, "cash"],
-		priceCents: [4000, 150_000_000],
 	},
 	teamMembers: { name: [null, "Bea", "Kim"], archived: [true, false] },
 	timeOff: { firstDay: DAYS, lastDay: [null, ...DAYS], startTime: TIMES, endTime: TIMES },
@@ -43,9 +43,7 @@ const CANDIDATE_VALUES = {
 		endTime: TIMES,
 	},
 	expenses: { date: DAYS, monthly: [true, false], lastMonth: [null, "2026-12", "2027-02"] },
-	accountEntries: { type: ["prepayment", "transfer"], toClientId: [null, randomUUID()] },
-	productSales: { method: ["cash", "account"], clientId: [null, randomUUID()] },
-	accountEntries: { type: ["voucher", "transfer"], toClientId: [null, randomUUID()] },
+	accountEntries: { type: ["prepayment", "voucher", "transfer"], toClientId: [null, randomUUID()] },
 	productSales: { method: ["cash", "account"], clientId: [null, randomUUID()] },
 	conflicts: { fields: [[], ["notes"]] },
 };

@@ -19,7 +19,14 @@ import {
 } from "../../../domain/test/builders";
 import { AgendaScreen } from "../../src/screens/AgendaScreen";
 import { credentials, launchApp, launchSignedIn, setUpSharedApp } from "../setup/phoneApp";
-import { advanceTime, goBackNatively, openTab, pressButton, queryButton, queryHeading } from "../setup/userActions";
+import {
+	advanceTime,
+	goBackNatively,
+	openTab,
+	pressButton,
+	queryButton,
+	queryHeading,
+} from "../setup/userActions";
 import { getVisibleText } from "../setup/visibleText";
 
 const month = "2027-01";
