@@ -10,6 +10,7 @@ import type { Owner } from "../records/owner";
 import type { TeamMember } from "../records/teamMember";
 import type { TimeOff } from "../records/timeOff";
 import { getAppointmentColor } from "../services/services";
+import { isSalonOpen } from "../team/assignment";
 import { type CardMark, listCardMarks } from "./cardMarks";
 import { type FreedMarker, placeCards, type PlacedCard, placeFreedMarkers } from "./cardPlacement";
 import { getHoursRange, getRangeOnDay, type MinuteRange, subtractRanges } from "./minuteRange";
@@ -33,6 +34,8 @@ export interface ColumnLayout {
 	member: TeamMember;
 	/** Null on a closed day. */
 	open: MinuteRange | null;
+	/** True if `open` is null while a colleague has working hours. */
+	isDayOff: boolean;
 	unavailable: UnavailableRange[];
 	cards: PlacedCard[];
 	markers: FreedMarker[];
@@ -105,6 +108,7 @@ export function layOutColumn(
 		column,
 		member: calendar.member,
 		open: firstOpen ? { from: firstOpen.from, to: (secondOpen ?? firstOpen).to } : null,
+		isDayOff: !firstOpen && isSalonOpen(book, day),
 		unavailable: listUnavailableRanges(calendar, day, openRanges),
 		cards,
 		markers: placeFreedMarkers(freed, cards, day),

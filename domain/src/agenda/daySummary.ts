@@ -8,6 +8,7 @@ import { sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
 import { getMemberId } from "../records/teamMember";
 import type { TimeOff } from "../records/timeOff";
+import { isSalonOpen } from "../team/assignment";
 import { listMembers } from "../team/members";
 
 /** What a Month cell shows. */
@@ -15,7 +16,7 @@ export interface DaySummary {
 	count: number;
 	/** The share of the working time that is booked, from 0 to 100. */
 	bookedPercent: number;
-	/** Why the day has no working time, or null if it has some. */
+	/** Why the day has no working time, or null if it has some. One person's day off is "timeOff". */
 	closure: "closed" | "timeOff" | null;
 	timeOffLabel: string | null;
 }
@@ -47,7 +48,8 @@ export function summarizeDay(book: Book, day: Day, memberId: string | null = nul
 	const openCalendars = (memberId ? [memberId] : listMembers(book).map(({ id }) => id))
 		.map((id) => getCalendar(book, id))
 		.filter((calendar) => calendar.getWorkingHours(day));
-	if (openCalendars.length === 0) return { ...summary, closure: "closed" };
+	if (openCalendars.length === 0)
+		return { ...summary, closure: isSalonOpen(book, day) ? "timeOff" : "closed" };
 
 	let workingMinutes = 0;
 	let freeMinutes = 0;

@@ -185,6 +185,21 @@ export function findEarliestTeamStarts(book: Book, query: SlotQuery, now: Instan
 	return offers.sort((a, b) => compareStrings(a.start, b.start)).slice(0, OFFERED);
 }
 
+/** The first start on `day` at which `visit` fits. Without minutes, it takes `SHORT_VISIT_MIN`. */
+export function findFirstFittingStart(
+	book: Book,
+	day: Day,
+	now: Instant,
+	visit: Omit<SlotQuery, "start">,
+): Instant | undefined {
+	const isToday = day === toLocalDate(now);
+	const minutes = visit.minutes > 0 ? visit.minutes : SHORT_VISIT_MIN;
+	const startMs = listFittingStarts(book, day, { ...visit, minutes }).find(
+		(start) => !isToday || start >= Date.parse(now),
+	);
+	return startMs === undefined ? undefined : new Date(startMs).toISOString();
+}
+
 /** The default start of a new appointment on `day`: the first at which `visit` fits, if any. */
 export function findFirstFreeStart(
 	book: Book,
@@ -192,19 +207,15 @@ export function findFirstFreeStart(
 	now: Instant,
 	visit: Omit<SlotQuery, "start"> = { minutes: 0, services: [] },
 ): Instant {
-	const isToday = day === toLocalDate(now);
-	const minutes = visit.minutes > 0 ? visit.minutes : SHORT_VISIT_MIN;
-	const free = listFittingStarts(book, day, { ...visit, minutes }).find(
-		(start) => !isToday || start >= Date.parse(now),
-	);
-	if (free) return new Date(free).toISOString();
+	const fittingStart = findFirstFittingStart(book, day, now, visit);
+	if (fittingStart) return fittingStart;
 
 	const { slotMinutes, workStart } = book.owner;
 	const nextSlot = Math.min(
 		Math.ceil(wallMinutesOf(now) / slotMinutes) * slotMinutes,
 		MINUTES_IN_DAY - slotMinutes,
 	);
-	if (isToday) return instantAt(day, nextSlot);
+	if (day === toLocalDate(now)) return instantAt(day, nextSlot);
 	const openingTime = getCalendar(book, visit.memberId).getWorkingHours(day)?.start ?? workStart;
 	return fromSalonTime(book.owner, day, minutesOf(openingTime));
 }

@@ -54,14 +54,7 @@ export function findUsualMemberId(
 	return latestId && findCommonest([latestId, ...earlierIds], (id) => id);
 }
 
-/** Whom a new appointment starts with: the client's usual person, or else someone working on `day`. */
-export function findDefaultMemberId(
-	book: CalendarSource,
-	{ clientId, services, day }: { clientId: string | null; services: Lines; day: Day },
-): string {
-	const usualId = clientId && findUsualMemberId(book, clientId, services);
-	if (usualId) return usualId;
-	const qualified = listQualifiedMembers(book, services);
-	const working = listWorkingMembers(book, day).find((member) => qualified.includes(member));
-	return (working ?? qualified[0] ?? listActiveMembers(book)[0]).id;
+/** True if anyone has working hours on `day`, whatever their time off. */
+export function isSalonOpen(book: CalendarSource, day: Day): boolean {
+	return listMembers(book).some(({ id }) => getCalendar(book, id).getWorkingHours(day));
 }

@@ -89,3 +89,25 @@ describe("a Month cell", () => {
 		});
 	});
 });
+
+describe("a day on which one person has no working hours", () => {
+	const day = "2027-01-09";
+	const hours = { workStart: "09:00", workEnd: "18:00", weekHours: CLOSED_WEEKENDS };
+	const openSalon = buildSalon({ teamMembers: [{ ...bea, hours }] });
+
+	test("is a day off in her column while a colleague works", () => {
+		expect(layOutColumn(openSalon, { day, memberId: bea.id }).isDayOff).toBe(true);
+	});
+
+	test("is a day off in her month while a colleague works", () => {
+		expect(summarizeDay(openSalon, day, bea.id).closure).toBe("timeOff");
+	});
+
+	test("is not a day off if the salon is closed", () => {
+		const book = buildSalon({ owner: buildOwner(hours) });
+		expect(layOutColumn(book, { day, memberId: bea.id })).toMatchObject({
+			open: null,
+			isDayOff: false,
+		});
+	});
+});

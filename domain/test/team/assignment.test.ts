@@ -1,10 +1,7 @@
 import { findEarliestTeamStarts } from "../../src/appointments/freeTimes";
 import { OWNER_MEMBER_ID } from "../../src/records/teamMember";
-import {
-	findDefaultMemberId,
-	findUsualMemberId,
-	listMembersOnDay,
-} from "../../src/team/assignment";
+import { findUsualMemberId, listMembersOnDay } from "../../src/team/assignment";
+import { findDefaultMemberId } from "../../src/team/defaultMember";
 import { buildLine, buildTeamMember, buildTimeOff } from "../builders";
 import { toInstant, toLocalTime, WHOLE_DAY } from "../helpers";
 import { bea, brows, buildAppointmentWith, buildSalon, client, gel, kim, NOW } from "./teamHelpers";
@@ -51,14 +48,33 @@ describe("a client's usual person", () => {
 	});
 });
 
-test("a new client starts with someone who works that day and does the services", () => {
-	const book = buildSalon({
-		teamMembers: [{ ...bea, serviceIds: [brows.id] }, kim],
-		timeOff: [buildDayOff(owner)],
+describe("a new client starts with", () => {
+	const query = { clientId: null, services: [buildLine(gel)], minutes: 60, day: DAY };
+	const buildFullDay = (member) =>
+		["09", "10", "11", "12", "13", "14", "15", "16", "17"].map((hour) =>
+			buildAppointmentWith(member, `${DAY}T${hour}:00`),
+		);
+
+	test("someone who works that day and does the services", () => {
+		const book = buildSalon({
+			teamMembers: [{ ...bea, serviceIds: [brows.id] }, kim],
+			timeOff: [buildDayOff(owner)],
+		});
+		expect(findDefaultMemberId(book, query, NOW)).toBe(kim.id);
 	});
-	expect(findDefaultMemberId(book, { clientId: null, services: [buildLine(gel)], day: DAY })).toBe(
-		kim.id,
-	);
+
+	test("someone who is not fully booked", () => {
+		const book = buildSalon({ appointments: buildFullDay(owner) });
+		expect(findDefaultMemberId(book, query, NOW)).toBe(bea.id);
+	});
+
+	test("the first person working if everyone is fully booked", () => {
+		const book = buildSalon({
+			appointments: [bea, kim].flatMap(buildFullDay),
+			timeOff: [buildDayOff(owner)],
+		});
+		expect(findDefaultMemberId(book, query, NOW)).toBe(bea.id);
+	});
 });
 
 test("the earliest team starts are those of the people who do the services", () => {

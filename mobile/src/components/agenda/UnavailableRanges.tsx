@@ -20,12 +20,13 @@ interface UnavailableRangesProps {
 /** A column's closed hours and time off. */
 export function UnavailableRanges({ column, scale }: UnavailableRangesProps): ReactNode {
 	const t = useText();
-	const { open, unavailable } = column.layout;
+	const { open, isDayOff, unavailable } = column.layout;
 	const isNarrow = column.width < MEDIUM_CARD_MIN_WIDTH;
 
 	const getLabel = ({ timeOff }: UnavailableRange): string | null => {
 		if (timeOff) return timeOff.label ?? t("settings.timeOff");
-		return open || column.isCollapsed ? null : t("agenda.closed");
+		if (open || column.isCollapsed) return null;
+		return t(isDayOff ? "agenda.dayOff" : "agenda.closed");
 	};
 
 	const renderRange = (range: UnavailableRange): ReactNode => {

@@ -26,14 +26,19 @@ export const WeekHeader = memo(function WeekHeader({
 	const { t, format } = useLocale();
 	const styles = useStyles();
 
-	const renderDay = ({ layout: { column, open }, width, isCollapsed }: GridColumn): ReactNode => {
+	const renderDay = ({
+		layout: { column, open, isDayOff },
+		width,
+		isCollapsed,
+	}: GridColumn): ReactNode => {
 		const { day } = column;
 		const isToday = day === today;
+		const closedLabel = t(isDayOff ? "agenda.dayOff" : "agenda.closed");
 		const maxFontScale = isCollapsed ? 1 : TIGHT_TEXT_SCALE;
 		return (
 			<Touchable
 				key={day}
-				aria-label={open ? format.fullDay(day) : `${format.fullDay(day)}, ${t("agenda.closed")}`}
+				aria-label={open ? format.fullDay(day) : `${format.fullDay(day)}, ${closedLabel}`}
 				onPress={() => onOpenDay(day)}
 				style={[layout.centered, { width }]}
 			>

@@ -18,7 +18,7 @@ import type { Appointment, AppointmentService } from "@halfmoon/domain/records/a
 import type { SeriesPattern } from "@halfmoon/domain/records/seriesPattern";
 import type { Service } from "@halfmoon/domain/records/service";
 import { type Assigned, getMemberId } from "@halfmoon/domain/records/teamMember";
-import { findDefaultMemberId } from "@halfmoon/domain/team/assignment";
+import { findDefaultMemberId } from "@halfmoon/domain/team/defaultMember";
 import { getMember } from "@halfmoon/domain/team/members";
 import type { Formats } from "../../localization/locale";
 import type { AppointmentEditorParams } from "../../navigation/routes";
@@ -83,7 +83,9 @@ function getFollowingMemberId(
 	start: Instant,
 ): string {
 	const { id, archived } = getMember(book, getMemberId(source));
-	return archived ? findDefaultMemberId(book, { ...source, day: toLocalDate(start) }) : id;
+	return archived
+		? findDraftMemberId(book, source.clientId, toLocalDate(start), source.services.map(toDraftLine))
+		: id;
 }
 
 function createExtensionDraft(
@@ -109,6 +111,17 @@ function createExtensionDraft(
 export function getDefaultStartDay(params: AppointmentEditorParams): Day | null {
 	if (params.start || params.rebook || params.extendFromId) return null;
 	return params.day ?? toLocalDate(new Date());
+}
+
+export function findDraftMemberId(
+	book: Book,
+	clientId: string | null,
+	day: Day,
+	lines: readonly DraftLine[],
+): string {
+	const now = new Date().toISOString();
+	const minutes = minutesIn(spanOfLines(now, parseDraftLines(lines)));
+	return findDefaultMemberId(book, { clientId, day, minutes, services: lines }, now);
 }
 
 export function findDefaultStart(
@@ -147,9 +160,7 @@ export function createNewAppointmentDraft(
 	const services = serviceIds?.flatMap((id) => book.services.get(id) ?? []) ?? usualServices;
 	const lines = services.map((service) => createDraftLine(service));
 	const draftDay = start ? toLocalDate(start) : (day ?? today);
-	const draftMemberId =
-		memberId ??
-		findDefaultMemberId(book, { clientId: clientId ?? null, services: lines, day: draftDay });
+	const draftMemberId = memberId ?? findDraftMemberId(book, clientId ?? null, draftDay, lines);
 	return createBlankDraft({
 		clientId: clientId ?? null,
 		memberId: draftMemberId,

@@ -1,11 +1,10 @@
 import type { Day } from "@halfmoon/domain/calendar/days";
-import { findDefaultMemberId } from "@halfmoon/domain/team/assignment";
 import { hasTeam } from "@halfmoon/domain/team/members";
 import { useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useAppStore } from "../../context/AppStoreContext";
 import type { DraftControls } from "../editing/useDraft";
-import type { AppointmentDraft } from "./appointmentDraft";
+import { type AppointmentDraft, findDraftMemberId } from "./appointmentDraft";
 
 /**
  * Keeps the draft with the default person for its client and services on `day`, until the returned
@@ -24,7 +23,7 @@ export function useDefaultMember(
 		// Not a dependency: saving the draft changes the book, and must not change the person.
 		const { book } = appStore.book.getState();
 		if (book && hasTeam(book) && day && !isMemberPicked.current)
-			form.setValue("memberId", findDefaultMemberId(book, { clientId, services, day }));
+			form.setValue("memberId", findDraftMemberId(book, clientId, day, services));
 	}, [appStore, form, day, clientId, services]);
 
 	return (memberId) => {
