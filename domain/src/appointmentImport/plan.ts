@@ -6,6 +6,7 @@ import { groupBy } from "../book/groupBy";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
 import { MAX_BATCH_ENTRIES, type ImportEntry } from "../records/importBatch";
 import { getPatternId } from "../records/seriesPattern";
+import { planOwnerTimeOff } from "../team/ownerTimeOff";
 import { planTimeOff, truncateTitle } from "./buildTimeOff";
 import type { AppointmentPreview } from "./preview";
 import { collectDerivedIds, computeChecksum } from "./recordContents";
@@ -100,9 +101,11 @@ export function* prepareAppointmentImport(
 		),
 	);
 	const entries = [...checksumsById].map(([id, checksum]) => ({ id, checksum }));
+	const addsMember = creations.some(({ kind }) => kind === "teamMembers");
 
-	return (currentBook, context) =>
-		isOutdated(currentBook, context, creations)
-			? { error: "previewOutdated" }
-			: [...creations, ...planBatches(context, details, entries)];
+	return (currentBook, context) => {
+		if (isOutdated(currentBook, context, creations)) return { error: "previewOutdated" };
+		const timeOffChanges = addsMember ? planOwnerTimeOff(currentBook, context.now) : [];
+		return [...creations, ...timeOffChanges, ...planBatches(context, details, entries)];
+	};
 }

@@ -1,6 +1,6 @@
 import { takesNewTime } from "../appointments/clashes";
 import type { Book } from "../book/book";
-import type { Change } from "../book/changes";
+import { put, type Change } from "../book/changes";
 import { listTimeOffDuring } from "../calendar/availability";
 import { appliesToMember } from "../calendar/memberCalendar";
 import type { Salon } from "../calendar/salonTime";
@@ -50,5 +50,18 @@ export function recordTimeOffAgreements(book: Book, changes: readonly Change[]):
 		if (change.kind !== "appointments" || !change.record) return change;
 		if (!takesNewTime(book.appointments.get(change.id), change.record)) return change;
 		return { ...change, record: agreeToTimeOff(book, change.record) };
+	});
+}
+
+/** Stores the agreements that version 1.0 left implicit, which an edit of the time off would end. */
+export function planLegacyAgreements(book: Book, appointments: readonly Appointment[]): Change[] {
+	const all = book.timeOff.all();
+	return appointments.flatMap((appointment) => {
+		const agreedTimeOffIds = listCoveringTimeOff(book.owner, all, appointment)
+			.filter((timeOff) => isAgreed(appointment, timeOff))
+			.map(({ id }) => id)
+			.slice(0, limits.timeOffPerAppointment);
+		const isStored = agreedTimeOffIds.every((id) => appointment.agreedTimeOffIds?.includes(id));
+		return isStored ? [] : put("appointments", { ...appointment, agreedTimeOffIds });
 	});
 }

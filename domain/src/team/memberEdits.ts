@@ -18,6 +18,7 @@ import { validateRecord } from "../records/validate";
 import type { WeeklyHours } from "../records/weeklyHours";
 import { listUpcomingAppointments } from "./handOver";
 import { DEFAULT_OWNER_MEMBER, getMember, listActiveMembers, type Team } from "./members";
+import { planOwnerTimeOff } from "./ownerTimeOff";
 
 export type MemberError = "teamFull" | "lastMember" | "hasUpcoming" | "hasHistory";
 
@@ -53,7 +54,8 @@ export function planMemberEdit(
 	if (!current && isTeamFull(book)) return { error: { name: "teamFull" } };
 	const base = current ?? { id, createdAt: now, updatedAt: now };
 	const result = validateRecord("teamMembers", { ...base, ...fields });
-	return result.ok ? [putMember(book, result.value)] : { error: result.errors };
+	if (!result.ok) return { error: result.errors };
+	return [putMember(book, result.value), ...(current ? [] : planOwnerTimeOff(book, now))];
 }
 
 /** Archives a member, or hides the owner. Her hours end yesterday, or today if she had clients. */

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { getCalendar } from "../../src/calendar/memberCalendar";
 import { OWNER_MEMBER_ID } from "../../src/records/teamMember";
+import { listUnagreedTimeOff } from "../../src/rescheduling/timeOffAgreement";
 import { planHandOver, previewHandOver } from "../../src/team/handOver";
 import {
 	planMemberArchival,
@@ -27,6 +28,39 @@ const planAddition = (book, name = "Noor") => planMemberEdit(book, context, rand
 
 test("a member needs a name", () => {
 	expect(planAddition(buildSalon(), " ").error).toEqual({ name: "required" });
+});
+
+describe("time off without a person", () => {
+	const lunch = buildTimeOff({
+		firstDay: "2027-01-01",
+		lastDay: null,
+		startTime: "13:00",
+		endTime: "14:00",
+	});
+	function addMember(records) {
+		const book = buildSalon({ timeOff: [lunch], ...records });
+		return applyPlan(book, planAddition(book));
+	}
+
+	test("becomes the owner's when she adds her first member", () => {
+		expect(addMember({ teamMembers: [] }).timeOff.get(lunch.id).memberId).toBe(OWNER_MEMBER_ID);
+	});
+
+	test("stays everyone's when a team grows", () => {
+		expect(addMember({ teamMembers: [bea] }).timeOff.get(lunch.id).memberId).toBeNull();
+	});
+
+	test("keeps the agreement of a booking that version 1.0 made in it", () => {
+		const legacyLunch = { ...lunch, createdAt: null, updatedAt: "2026-01-01T00:00:00.000Z" };
+		const booking = buildAppointmentWith({ id: null }, "2027-06-01T13:00", {
+			createdAt: "2026-02-01T00:00:00.000Z",
+		});
+		const book = addMember({ teamMembers: [], timeOff: [legacyLunch], appointments: [booking] });
+		const savedLunch = { ...book.timeOff.get(lunch.id), updatedAt: context.now };
+		expect(
+			listUnagreedTimeOff(book.owner, [savedLunch], book.appointments.get(booking.id)),
+		).toEqual([]);
+	});
 });
 
 describe("the limit of 20 calendars", () => {
