@@ -12,6 +12,7 @@ import { compareStrings } from "../text/order";
 import { getDepositCents, getDepositCentsBefore, groupDepositsByAppointment } from "./deposits";
 import { listMonthRecords, type MonthRecords } from "./monthRecords";
 import { buildPostings, getFeeCents, type Posting } from "./postings";
+import { findWriteOffExcess, toAccountPosting, type AccountPosting } from "./writeOffExcess";
 
 export interface Account {
 	/** Positive if the owner holds the client's money, deposits included. */
@@ -44,13 +45,14 @@ export interface Debtor {
 }
 
 /** Skips the appointments that cannot touch an account, which are nearly all. */
-const listAccountPostings = memoizeByReference((month: MonthRecords): Posting[] => {
+const listAccountPostings = memoizeByReference((month: MonthRecords): AccountPosting[] => {
 	const appointments = [...month.appointments.values()].filter(
 		({ id, paysLater, paymentParts, feeCents }) =>
 			paysLater || paymentParts || feeCents || month.entriesByAppointment.has(id),
 	);
 	return buildPostings(month, appointments)
 		.filter(({ accountCents }) => accountCents !== 0)
+		.map((posting) => toAccountPosting(month, posting))
 		.sort(
 			(a, b) =>
 				compareStrings(a.occurredAt, b.occurredAt) ||
@@ -67,11 +69,39 @@ const listPostingIndexes = memoizeByReference((book: Book) =>
 	listMonthRecords(book).map(groupPostingsByClient),
 );
 
-/** Oldest first. */
-function listClientPostings(book: Book, clientId: string): Posting[] {
+function listRecordedPostings(book: Book, clientId: string | null): AccountPosting[] {
 	return listPostingIndexes(book).flatMap(
 		(postingsByClient) => postingsByClient.get(clientId) ?? [],
 	);
+}
+
+const listMonthWriteOffs = memoizeByReference((month: MonthRecords) =>
+	listAccountPostings(month).filter(({ type }) => type === "writeOff"),
+);
+
+/** For each write-off that exceeds its debt, a posting that reverses the excess. Reads every month. */
+export const listWriteOffReversals = memoizeByReference((book: Book): readonly Posting[] => {
+	const writeOffs = listMonthRecords(book).flatMap(listMonthWriteOffs);
+	return [...groupBy(writeOffs, ({ clientId }) => clientId)].flatMap(
+		([clientId, clientWriteOffs]) => {
+			const excessById = findWriteOffExcess(listRecordedPostings(book, clientId));
+			return clientWriteOffs.flatMap((writeOff) => {
+				const cents = excessById.get(writeOff.sourceId);
+				return cents ? { ...writeOff, incomeCents: cents, accountCents: -cents } : [];
+			});
+		},
+	);
+});
+
+/** Oldest first, with each write-off net of its reversal. */
+function listClientPostings(book: Book, clientId: string): Posting[] {
+	const reversals = listWriteOffReversals(book);
+	return listRecordedPostings(book, clientId).map((posting) => {
+		const reversal = reversals.find(({ sourceId }) => sourceId === posting.sourceId);
+		if (!reversal) return posting;
+		const accountCents = posting.accountCents + reversal.accountCents;
+		return { ...posting, accountCents, incomeCents: -accountCents };
+	});
 }
 
 /** By client id. Zero balances are omitted, which keeps it small however long the history is. */
@@ -171,7 +201,10 @@ function findOldestUnpaid(postings: readonly Posting[], debtCents: number): Post
 
 /** The clients whose balance is less than their held deposits. Cheap enough for every render. */
 export const getDebtorIds = memoizeByReference((book: Book): ReadonlySet<string> => {
-	const balances = getClosingBalances(listMonthRecords(book));
+	const balances = addPostings(
+		getClosingBalances(listMonthRecords(book)),
+		listWriteOffReversals(book),
+	);
 	const deposited = groupDepositedByClient(book);
 	const hasDebt = (clientId: string): boolean =>
 		(balances.get(clientId) ?? 0) <
@@ -208,10 +241,10 @@ function listDepositedBefore(book: Book, instant: Instant): Appointment[] {
  */
 export function sumBalancesBefore(book: Book, instant: Instant): BalanceTotals {
 	const months = listMonthRecords(book, { ...ALL_SHARDS, last: toMonthShardKey(instant) });
-	const lastPostings = months
-		.slice(-1)
-		.flatMap(listAccountPostings)
-		.filter(({ occurredAt }) => occurredAt < instant);
+	const lastPostings = [
+		...months.slice(-1).flatMap(listAccountPostings),
+		...listWriteOffReversals(book),
+	].filter(({ occurredAt }) => occurredAt < instant);
 	const balances = addPostings(getClosingBalances(months.slice(0, -1)), lastPostings);
 
 	const freeBalances = new Map(balances);

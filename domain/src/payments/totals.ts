@@ -3,6 +3,7 @@ import { groupBy } from "../book/groupBy";
 import type { Interval } from "../calendar/interval";
 import { sumOf } from "../money/sum";
 import { paymentMethods, type PaymentMethod } from "../records/appointment";
+import { listWriteOffReversals } from "./accounts";
 import { listPostings, type Posting, type PostingType } from "./postings";
 
 interface TillTotals {
@@ -33,8 +34,17 @@ function sumTill(postings: readonly Posting[]): TillTotals {
 	};
 }
 
+/** Reads other months only if `postings` hold a write-off. */
+function addWriteOffReversals(book: Book, postings: Posting[]): Posting[] {
+	const ids = postings.filter(({ type }) => type === "writeOff").map(({ sourceId }) => sourceId);
+	if (ids.length === 0) return postings;
+	return postings.concat(
+		listWriteOffReversals(book).filter(({ sourceId }) => ids.includes(sourceId)),
+	);
+}
+
 export function getMoneyTotals(book: Book, interval: Interval): MoneyTotals {
-	const postings = listPostings(book, interval);
+	const postings = addWriteOffReversals(book, listPostings(book, interval));
 	const byType = groupBy(postings, ({ type }) => type);
 	const byMethod = groupBy(
 		postings.filter(({ receivedCents, tipCents }) => receivedCents !== 0 || tipCents !== 0),

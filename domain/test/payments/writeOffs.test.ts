@@ -4,10 +4,10 @@ import { planUndo } from "../../src/appointments/undo";
 import { inverseOf } from "../../src/book/changes";
 import { earningsIn } from "../../src/finance/profit";
 import { planFee } from "../../src/payments/accountEntries";
-import { getAccount } from "../../src/payments/accounts";
+import { getAccount, getDebtorIds, sumBalancesBefore } from "../../src/payments/accounts";
 import { planProductSale, planSaleDeletion } from "../../src/payments/productSales";
 import { buildAppointment, buildBook, buildClient, createEditContext } from "../builders";
-import { applyPlan, buildVisit, putRecord } from "../helpers";
+import { applyPlan, buildVisit, putRecord, toInstant } from "../helpers";
 import {
 	addDeposit,
 	addEntry,
@@ -108,4 +108,42 @@ test("Undo of a reopening restores the write-off", () => {
 	const { undo } = summarizeBooking(reopenedBook, request, inverseOf(writtenOffBook, plan));
 	const book = applyPlan(reopenedBook, planUndo(reopenedBook, reopenedBook, undo, context.now));
 	expect(getFigures(book)).toEqual({ balanceCents: 0, writeOffsCents: 4000 });
+});
+
+describe("a debt that one device writes off", () => {
+	/** Applies both plans, each made without the other. */
+	function mergeWithWriteOff(book, planner, now = NOW) {
+		const plan = planner(book, createEditContext(now));
+		return applyPlan(runPlanners(book, [addEntry(ana, "writeOff", 4000)]), plan);
+	}
+	const deletedBook = mergeWithWriteOff(owingBook, deleteAppointment(unpaidVisit));
+
+	test.each([
+		["deletes", deleteAppointment(unpaidVisit), NOW, 0],
+		["collects earlier", addEntry(ana, "debtPayment", 4000), "2027-01-10T10:00", 0],
+		["collects in a later month", addEntry(ana, "debtPayment", 4000), "2027-02-02T10:00", 0],
+		["collects in part", addEntry(ana, "debtPayment", 2500), NOW, 1500],
+	])("and another %s leaves no credit", (_title, planner, now, writeOffsCents) => {
+		expect(getFigures(mergeWithWriteOff(owingBook, planner, now))).toEqual({
+			balanceCents: 0,
+			writeOffsCents,
+		});
+	});
+
+	test("and another deletes leaves a held deposit whole", () => {
+		const depositedBook = runPlanners(owingBook, [addDeposit(appointment, 1500)]);
+		const book = mergeWithWriteOff(depositedBook, deleteAppointment(unpaidVisit));
+		expect(getFigures(book)).toEqual({ balanceCents: 1500, writeOffsCents: 0 });
+	});
+
+	test("and another deletes adds nothing to the credit held", () => {
+		expect(sumBalancesBefore(deletedBook, toInstant("2027-02-01T00:00")).creditCents).toBe(0);
+	});
+
+	test("and another deletes does not settle a later debt", () => {
+		const start = "2027-03-01T10:00";
+		const fields = { clientId: ana.id, paysLater: true, updatedAt: toInstant(start) };
+		const book = putRecord(deletedBook, "appointments", buildVisit(start, fields));
+		expect([...getDebtorIds(book)]).toEqual([ana.id]);
+	});
 });
