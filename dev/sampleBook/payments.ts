@@ -31,6 +31,7 @@ function createEntry(
 		clientId,
 		...fields,
 		toClientId: null,
+		memberId: null,
 		openingBalance: null,
 		note: null,
 		occurredAt: createdAt,

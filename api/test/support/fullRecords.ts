@@ -72,6 +72,7 @@ const optionalFields = {
 		amountCents: 5_000_000_000,
 		appointmentId: randomUUID(),
 		toClientId: randomUUID(),
+		memberId: randomUUID(),
 		openingBalance: true,
 		note: "For Mia",
 	},

@@ -150,6 +150,7 @@ export function planImportedBooking(
 			clientId: client.id,
 			appointmentId: appointment.id,
 			amountCents: depositCents,
+			memberId: null,
 			openingBalance: day ? null : true,
 		}),
 	);

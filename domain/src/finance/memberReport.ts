@@ -6,6 +6,7 @@ import { daysOfMonth, spanOfMonth, type Month } from "../calendar/days";
 import { minutesIn } from "../calendar/interval";
 import { getCalendar } from "../calendar/memberCalendar";
 import { sumOf } from "../money/sum";
+import { listKeptTips, sumMemberTips } from "../payments/keptTips";
 import { getMemberId, type TeamMember } from "../records/teamMember";
 import { getMember, listMembers } from "../team/members";
 import { sumCommission } from "./commission";
@@ -43,15 +44,17 @@ export function getBookedShare(times: readonly WorkingTime[]): number | null {
 	return workingMinutes > 0 ? 1 - sumOf(times, (time) => time.freeMinutes) / workingMinutes : null;
 }
 
-/** Everyone with working time or a booking in `month`, in the order of `listMembers`. */
+/** Everyone with working time, a booking or a tip in `month`, in the order of `listMembers`. */
 export function listMemberFigures(book: Book, month: Month): MemberFigures[] {
 	const appointmentsByMember = groupBy(
 		startingIn(book.appointments, spanOfMonth(month)),
 		getMemberId,
 	);
+	const keptTips = listKeptTips(book, spanOfMonth(month));
 	const memberIds = new Set([
 		...listMembers(book).map(({ id }) => id),
 		...appointmentsByMember.keys(),
+		...keptTips.map(getMemberId),
 	]);
 	return [...memberIds]
 		.map((memberId) => {
@@ -63,10 +66,13 @@ export function listMemberFigures(book: Book, month: Month): MemberFigures[] {
 				member: getMember(book, memberId),
 				visitCount: visits.length,
 				revenueCents,
-				tipsCents,
+				tipsCents: tipsCents + sumMemberTips(keptTips, memberId),
 				commissionCents: sumCommission(book, visits),
 				bookedHours: Number((bookedMinutes / 60).toFixed(2)),
 			};
 		})
-		.filter(({ workingMinutes, bookedHours }) => workingMinutes > 0 || bookedHours > 0);
+		.filter(
+			({ workingMinutes, bookedHours, tipsCents }) =>
+				workingMinutes > 0 || bookedHours > 0 || tipsCents > 0,
+		);
 }

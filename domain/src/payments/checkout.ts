@@ -131,6 +131,7 @@ function planDebtCollection(
 			method: null,
 			appointmentId: visit.id,
 			toClientId: null,
+			memberId: null,
 			openingBalance: null,
 			note: null,
 			occurredAt: visit.start,

@@ -42,19 +42,27 @@ const joinShards = memoizeByReference((appointments: Shard<Appointment>) =>
 	),
 );
 
-/** The months within `range` that have any record, oldest first. */
-export function listMonthRecords(book: Book, range: ShardRange = ALL_SHARDS): MonthRecords[] {
+export const EMPTY_MONTH = joinShards(EMPTY_SHARD)(EMPTY_SHARD)(EMPTY_SHARD)(EMPTY_SHARD);
+
+/** The months within `range` that have any record, by shard key and oldest first. */
+export function indexMonthRecords(book: Book, range: ShardRange): Map<string, MonthRecords> {
 	const appointments = new Map(book.appointments.listShards(range));
 	const entries = new Map(book.accountEntries.listShards(range));
 	const sales = new Map(book.productSales.listShards(range));
 	const refunds = new Map(book.refunds.listShards(range));
 	const keys = new Set([appointments, entries, sales, refunds].flatMap((map) => [...map.keys()]));
-	return [...keys].sort().map((key) => {
+	const months = new Map<string, MonthRecords>();
+	for (const key of [...keys].sort()) {
 		const joinEntries = joinShards(appointments.get(key) ?? EMPTY_SHARD);
 		const joinSales = joinEntries(entries.get(key) ?? EMPTY_SHARD);
 		const joinRefunds = joinSales(sales.get(key) ?? EMPTY_SHARD);
-		return joinRefunds(refunds.get(key) ?? EMPTY_SHARD);
-	});
+		months.set(key, joinRefunds(refunds.get(key) ?? EMPTY_SHARD));
+	}
+	return months;
+}
+
+export function listMonthRecords(book: Book, range: ShardRange = ALL_SHARDS): MonthRecords[] {
+	return [...indexMonthRecords(book, range).values()];
 }
 
 export function findMonthRecords(book: Book, instant: Instant): MonthRecords | undefined {

@@ -80,6 +80,7 @@ function createCreditEntries(book: Book, visit: Appointment, isDeleted: boolean)
 	const shared = {
 		clientId: visit.clientId,
 		toClientId: null,
+		memberId: null,
 		openingBalance: null,
 		note: null,
 		updatedAt: visit.updatedAt,
@@ -136,6 +137,7 @@ function planKeptTip(book: Book, visit: Appointment): Change[] {
 			method: tipMethod,
 			appointmentId: visit.id,
 			toClientId: null,
+			memberId: visit.memberId,
 			openingBalance: null,
 			note: null,
 			occurredAt: visit.start,

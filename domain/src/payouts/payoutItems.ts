@@ -2,11 +2,13 @@ import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
-import type { Shard, ShardRange } from "../book/table";
+import type { ShardRange } from "../book/table";
 import { toLocalDate, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { getCommissionCents, type CommissionSource } from "../finance/commission";
 import { sumOf } from "../money/sum";
+import { listMonthKeptTips } from "../payments/keptTips";
+import { EMPTY_MONTH, indexMonthRecords, type MonthRecords } from "../payments/monthRecords";
 import type { Appointment } from "../records/appointment";
 import { getMemberId } from "../records/teamMember";
 import { compareStrings } from "../text/order";
@@ -28,8 +30,10 @@ interface ItemSubject {
 	appointmentId: string;
 	clientId: string;
 	start: Instant;
-	/** Null if it was paid, and then deleted, reopened, moved to another day or handed over. */
+	/** Null if it has been deleted, reopened, moved to another day or handed over. */
 	visit: Appointment | null;
+	/** The tip that stayed in the till when the visit was reopened or deleted. */
+	keptTipCents: number;
 }
 
 /** What one member has earned from one visit, beside what she was paid for it. */
@@ -49,7 +53,7 @@ interface MonthItems {
 	unsettled: ReadonlyMap<string, PayoutItem[]>;
 }
 
-const NO_APPOINTMENTS: Shard<Appointment> = new Map();
+const NO_WORK = { visit: null, keptTipCents: 0 };
 const NO_LINES: PaidLines = [];
 
 export function sumPay(parts: readonly Pay[]): Pay {
@@ -68,10 +72,10 @@ export function isUnsettled({ earned, paid }: PayoutItem): boolean {
 }
 
 function buildItem(source: CommissionSource, subject: ItemSubject, lines: PaidLines): PayoutItem {
-	const { visit, start } = subject;
+	const { visit, start, keptTipCents } = subject;
 	const earned = {
 		commissionCents: visit ? getCommissionCents(source, visit) : 0,
-		tipCents: visit?.tipCents ?? 0,
+		tipCents: (visit?.tipCents ?? 0) + keptTipCents,
 	};
 	const paid = sumPay(lines);
 	return {
@@ -84,27 +88,41 @@ function buildItem(source: CommissionSource, subject: ItemSubject, lines: PaidLi
 	};
 }
 
-function buildMonthItems(
-	source: CommissionSource,
-	appointments: Shard<Appointment>,
-	paidLines: PaidLines,
-): MonthItems {
-	const unmatchedLines = groupBy(deduplicateLines(paidLines), getLineKey);
-	const items: PayoutItem[] = [];
-	for (const visit of [...appointments.values()].filter(isCompleted)) {
+/** The visits and kept tips of `month`, by item key. */
+function indexSubjects(month: MonthRecords): Map<string, ItemSubject> {
+	const subjects = new Map<string, ItemSubject>();
+	for (const visit of [...month.appointments.values()].filter(isCompleted)) {
 		const { id: appointmentId, clientId, start } = visit;
 		const memberId = getMemberId(visit);
 		const key = getItemKey(memberId, appointmentId, start);
-		const subject = { memberId, appointmentId, clientId, start, visit };
-		items.push(buildItem(source, subject, unmatchedLines.get(key) ?? NO_LINES));
-		unmatchedLines.delete(key);
+		subjects.set(key, { memberId, appointmentId, clientId, start, visit, keptTipCents: 0 });
 	}
-	for (const lines of unmatchedLines.values()) {
-		const [{ payout, appointmentId, clientId, start }] = lines;
-		const subject = { memberId: payout.memberId, appointmentId, clientId, start, visit: null };
-		items.push(buildItem(source, subject, lines));
+	for (const tip of listMonthKeptTips(month)) {
+		const { clientId, occurredAt: start } = tip;
+		const appointmentId = tip.appointmentId ?? tip.id;
+		const memberId = getMemberId(tip);
+		const key = getItemKey(memberId, appointmentId, start);
+		const subject = subjects.get(key) ?? { memberId, appointmentId, clientId, start, ...NO_WORK };
+		subjects.set(key, { ...subject, keptTipCents: subject.keptTipCents + tip.amountCents });
+	}
+	return subjects;
+}
+
+function buildMonthItems(
+	source: CommissionSource,
+	month: MonthRecords,
+	paidLines: PaidLines,
+): MonthItems {
+	const linesByKey = groupBy(deduplicateLines(paidLines), getLineKey);
+	const subjects = indexSubjects(month);
+	for (const [key, [{ payout, appointmentId, clientId, start }]] of linesByKey) {
+		if (!subjects.has(key))
+			subjects.set(key, { memberId: payout.memberId, appointmentId, clientId, start, ...NO_WORK });
 	}
 
+	const items = Array.from(subjects, ([key, subject]) =>
+		buildItem(source, subject, linesByKey.get(key) ?? NO_LINES),
+	);
 	items.sort(
 		(a, b) => compareStrings(a.start, b.start) || compareStrings(a.appointmentId, b.appointmentId),
 	);
@@ -116,23 +134,23 @@ function buildMonthItems(
 
 const getMonthItemsCache = memoizeByReference((owner: Book["owner"]) =>
 	memoizeByReference((commissionRates: Book["commissionRates"]) =>
-		memoizeByReference((appointments: Shard<Appointment>) =>
+		memoizeByReference((month: MonthRecords) =>
 			memoizeByReference((paidLines: PaidLines) =>
-				buildMonthItems({ owner, commissionRates }, appointments, paidLines),
+				buildMonthItems({ owner, commissionRates }, month, paidLines),
 			),
 		),
 	),
 );
 
-/** The months within `range` that have an appointment or a paid line, oldest first. */
+/** The months within `range` that have a record or a paid line, oldest first. */
 export function listMonthItems(book: Book, range: ShardRange): MonthItems[] {
 	const getMonthItems = getMonthItemsCache(book.owner)(book.commissionRates);
-	const shards = new Map(book.appointments.listShards(range));
+	const recordsByMonth = indexMonthRecords(book, range);
 	const linesByMonth = indexPaidLines(book.payouts);
-	return [...new Set([...shards.keys(), ...linesByMonth.keys()])]
+	return [...new Set([...recordsByMonth.keys(), ...linesByMonth.keys()])]
 		.filter((month) => range.first <= month && month <= range.last)
 		.sort()
 		.map((month) =>
-			getMonthItems(shards.get(month) ?? NO_APPOINTMENTS)(linesByMonth.get(month) ?? NO_LINES),
+			getMonthItems(recordsByMonth.get(month) ?? EMPTY_MONTH)(linesByMonth.get(month) ?? NO_LINES),
 		);
 }

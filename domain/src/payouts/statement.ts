@@ -87,7 +87,10 @@ export function getPayoutStatement(book: Book, memberId: string, range: DayRange
 	const payouts = listMemberPayouts(book, memberId);
 	const items = listMonthItems(book, toShardRange(range))
 		.flatMap(({ all }) => all.get(memberId) ?? [])
-		.filter((item) => includesDay(range, item.day) && (item.visit || isUnsettled(item)));
+		.filter(
+			(item) =>
+				includesDay(range, item.day) && (item.visit || item.keptTipCents > 0 || isUnsettled(item)),
+		);
 	const carriedItems = (payouts.length > 0 ? listMonthItems(book, ALL_SHARDS) : [])
 		.flatMap(({ unsettled }) => unsettled.get(memberId) ?? [])
 		.filter((item) => !includesDay(range, item.day) && wasMarkedPaid(item, payouts));

@@ -30,6 +30,8 @@ export const accountEntrySchema = z
 		appointmentId: field.orNull(field.id),
 		/** The recipient of a transfer. */
 		toClientId: field.orNull(field.id),
+		/** Who earned a tip. Null is the owner. */
+		memberId: field.orNull(field.id),
 		/** Paid on an unknown day before an import. It raises the balance, and no day's till. */
 		openingBalance: field.orNull(z.boolean()),
 		note: field.notes,

@@ -1,4 +1,5 @@
 import { applyChanges, put, remove } from "../../src/book/changes";
+import { listMemberFigures } from "../../src/finance/memberReport";
 import { planPayout, planPayoutDeletion } from "../../src/payouts/payoutEdits";
 import {
 	getPayoutStatement,
@@ -10,7 +11,7 @@ import { validateRecord } from "../../src/records/validate";
 import { MAX_BODY_BYTES } from "../../src/wire/actions";
 import { buildBook, buildCommissionRate, buildTeamMember, createEditContext } from "../builders";
 import { buildVisit, putRecord, toInstant } from "../helpers";
-import { runPlanners } from "../payments/helpers";
+import { deleteAppointment, runPlanners, saveAppointment } from "../payments/helpers";
 import { markPaid } from "./helpers";
 
 const WEEK = { firstDay: "2027-01-04", lastDay: "2027-01-10" };
@@ -180,4 +181,34 @@ test("an archived member is listed only for periods with something to show", () 
 			.map(({ member }) => member.name)
 			.sort();
 	expect([WEEK, MARCH].map(listNames)).toEqual([["Bea", "Kim"], ["Kim"]]);
+});
+
+describe("a kept tip", () => {
+	const deleteVisit = deleteAppointment(visit, "credit");
+	const deletedBook = runPlanners(unpaidBook, [deleteVisit]);
+
+	test("of a deleted visit is due to its member", () => {
+		expect(getStatement(deletedBook)).toMatchObject({ visitCount: 0, dueCents: 500 });
+	});
+
+	test("stays with its member and day when the reopened visit moves to a colleague", () => {
+		const reopenedBook = runPlanners(unpaidBook, [
+			saveAppointment(visit, { status: "scheduled", paymentOutcome: "credit" }),
+		]);
+		const movedVisit = buildVisit("2027-03-02T10:00", { id: visit.id, memberId: kim.id });
+		expect(getStatement(putRecord(reopenedBook, "appointments", movedVisit)).dueCents).toBe(500);
+	});
+
+	test("that was paid out is not taken back with the commission", () => {
+		expect(getStatement(runPlanners(paidBook, [deleteVisit])).dueCents).toBe(-2000);
+	});
+
+	test("counts once if a merge restores its visit", () => {
+		expect(getStatement(putRecord(deletedBook, "appointments", visit)).earned.tipCents).toBe(500);
+	});
+
+	test("counts in its member's report", () => {
+		const figures = listMemberFigures(deletedBook, "2027-01");
+		expect(figures.find(({ member }) => member.id === bea.id).tipsCents).toBe(500);
+	});
 });

@@ -3,8 +3,9 @@ import { applyChanges } from "../../src/book/changes";
 import { instantAt, shiftDay, spanOfDays } from "../../src/calendar/days";
 import { planClientDeletion } from "../../src/clients/clients";
 import { summarizePeriod } from "../../src/finance/period";
+import { sumAmounts } from "../../src/money/sum";
 import { planFee } from "../../src/payments/accountEntries";
-import { sumBalancesBefore } from "../../src/payments/accounts";
+import { getStatement, sumBalancesBefore } from "../../src/payments/accounts";
 import { planProductSale } from "../../src/payments/productSales";
 import { accountEntryTypes } from "../../src/records/accountEntry";
 import { paymentMethods, statuses, tenders } from "../../src/records/appointment";
@@ -153,8 +154,14 @@ function checkHistories(check) {
 	fc.assert(property, { seed: 1, numRuns: RUN_COUNT });
 }
 
-/** Revenue, and with it products + fees − refunds − write-offs, straight from the records. */
-function sumIncome({ appointments, productSales, refunds, accountEntries }, { start, end }) {
+/** The statement of each client who has an account entry. */
+function listStatements(book) {
+	const clientIds = new Set(book.accountEntries.all().map(({ clientId }) => clientId));
+	return [...clientIds].map((clientId) => getStatement(book, clientId));
+}
+
+/** Revenue, and with it products + fees − refunds from the records, less the statements' write-offs. */
+function sumIncome(book, { appointments, productSales, refunds }, { start, end }) {
 	const sumField = (list, field, dateField = "occurredAt") =>
 		list
 			.filter((record) => start <= record[dateField] && record[dateField] < end)
@@ -164,7 +171,9 @@ function sumIncome({ appointments, productSales, refunds, accountEntries }, { st
 		"priceCents",
 		"start",
 	);
-	const writeOffs = accountEntries.filter(({ type }) => type === "writeOff");
+	const writeOffs = listStatements(book)
+		.flat()
+		.filter(({ type }) => type === "writeOff");
 	const gains = sumField(productSales, "amountCents") + sumField(appointments, "feeCents", "start");
 	return { revenue, income: revenue + gains - sumField([...refunds, ...writeOffs], "amountCents") };
 }
@@ -177,14 +186,14 @@ describe("for any history and period,", () => {
 			const creditRise = closing.creditCents - opening.creditCents;
 			const debtRise = closing.debtCents - opening.debtCents;
 			expect(earnings.receivedCents).toBe(
-				sumIncome(records, interval).income + creditRise - debtRise,
+				sumIncome(book, records, interval).income + creditRise - debtRise,
 			);
 		});
 	});
 
 	test("profit equals income less expenses, the salon's share and commission", () => {
 		checkHistories(({ book, records, period: [firstDay, lastDay], interval }) => {
-			const { revenue, income } = sumIncome(records, interval);
+			const { revenue, income } = sumIncome(book, records, interval);
 			const expenses = 2500 * DAYS.filter((day) => firstDay <= day && day <= lastDay).length;
 			const commission = records.appointments
 				.filter(({ status, memberId }) => status === "completed" && memberId === member.id)
@@ -199,6 +208,17 @@ describe("for any history and period,", () => {
 	test("each method received what an independent till counts", () => {
 		checkHistories(({ book, records, period, interval }) => {
 			expect(getTill(book, ...period)).toEqual(countTill(records, interval));
+		});
+	});
+
+	test("no client's write-offs exceed her charges", () => {
+		checkHistories(({ book }) => {
+			for (const lines of listStatements(book)) {
+				const chargesAndWriteOffs = lines.filter(
+					({ type, amountCents }) => type === "writeOff" || amountCents < 0,
+				);
+				expect(sumAmounts(chargesAndWriteOffs)).toBeLessThanOrEqual(0);
+			}
 		});
 	});
 

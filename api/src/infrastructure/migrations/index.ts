@@ -14,6 +14,7 @@ import { importBatches } from "./013-import-batches";
 import { serviceGroups } from "./014-service-groups";
 import { clientMerges } from "./015-client-merges";
 import { openingBalances } from "./016-opening-balances";
+import { tipMembers } from "./017-tip-members";
 import type { Migration } from "./migration";
 
 /** In order. A released migration is never edited: add another. */
@@ -34,4 +35,5 @@ export const migrations: Migration[] = [
 	serviceGroups,
 	clientMerges,
 	openingBalances,
+	tipMembers,
 ];

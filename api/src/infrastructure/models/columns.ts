@@ -145,6 +145,7 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 		method: TEXT,
 		appointmentId: UUID,
 		toClientId: UUID,
+		memberId: UUID,
 		openingBalance: BOOLEAN,
 		note: TEXT,
 		occurredAt: DATE,

@@ -56,7 +56,7 @@ export function CloseOutSummary({ day, tally, onSelect }: CloseOutSummaryProps):
 					{ label: t("finance.stillOpen"), value: format.money(priceOfAll(open)) },
 				]}
 			/>
-			<MemberTallyPanel visits={visits} />
+			<MemberTallyPanel day={day} visits={visits} />
 			{open.length > 1 && day <= today && (
 				<Button
 					kind="primary"

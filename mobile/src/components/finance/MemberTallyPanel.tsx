@@ -1,5 +1,7 @@
 import { groupBy } from "@halfmoon/domain/book/groupBy";
+import { type Day, spanOfDays } from "@halfmoon/domain/calendar/days";
 import { tallyOf } from "@halfmoon/domain/finance/tally";
+import { listKeptTips, sumMemberTips } from "@halfmoon/domain/payments/keptTips";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { getMemberId } from "@halfmoon/domain/records/teamMember";
 import { hasTeam } from "@halfmoon/domain/team/members";
@@ -10,14 +12,25 @@ import { getAssigneeName } from "../../features/team/memberName";
 import { Panel } from "../ui/Panel";
 import { ListRow, RowGroup } from "../ui/Rows";
 
-/** The revenue and tips of `visits` for each person. Renders nothing without a team. */
-export function MemberTallyPanel({ visits }: { visits: readonly Appointment[] }): ReactNode {
+interface MemberTallyPanelProps {
+	day: Day;
+	visits: readonly Appointment[];
+}
+
+/** The revenue and tips of `day` for each person. Renders nothing without a team. */
+export function MemberTallyPanel({ day, visits }: MemberTallyPanelProps): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
-	if (!hasTeam(book) || visits.length === 0) return null;
+	const keptTips = listKeptTips(book, spanOfDays(day));
+	const memberIds = new Set([...visits, ...keptTips].map(getMemberId));
+	if (!hasTeam(book) || memberIds.size === 0) return null;
 
-	const tallies = [...groupBy(visits, getMemberId)]
-		.map(([memberId, memberVisits]) => ({ memberId, ...tallyOf(memberVisits) }))
+	const visitsByMember = groupBy(visits, getMemberId);
+	const tallies = [...memberIds]
+		.map((memberId) => {
+			const tally = tallyOf(visitsByMember.get(memberId) ?? []);
+			return { ...tally, memberId, tipsCents: tally.tipsCents + sumMemberTips(keptTips, memberId) };
+		})
 		.sort((a, b) => b.revenueCents - a.revenueCents);
 	return (
 		<Panel title={t("reports.byPerson")} aside={t("finance.figures.revenueCents")}>

@@ -17,7 +17,7 @@ function isChangedSincePaid(item: PayoutItem): boolean {
 	return item.nextSequence > 0 && isUnsettled(item);
 }
 
-/** The visit's services, or what has become of it since it was paid. */
+/** The visit's services, or what has become of it. */
 export function describeWork({ t, format }: Locale, book: Book, item: PayoutItem): string {
 	if (item.visit) return namesOfLines(item.visit.services);
 	const appointment = book.appointments.get(item.appointmentId);
@@ -35,14 +35,15 @@ export function describeEarnings(
 	item: PayoutItem,
 ): string | null {
 	const { visit, memberId, day, earned } = item;
-	if (!visit) return null;
+	const tip =
+		earned.tipCents > 0 ? t("payouts.tip", { amount: format.money(earned.tipCents) }) : null;
+	if (!visit) return tip;
 	const commission = t("payouts.commissionOf", {
 		percent: formatBasisPoints(format, getCommissionBasisPoints(book, memberId, day)),
 		price: format.money(visit.priceCents),
 		amount: format.money(earned.commissionCents),
 	});
-	if (earned.tipCents === 0) return commission;
-	return `${commission} · ${t("payouts.tip", { amount: format.money(earned.tipCents) })}`;
+	return tip ? `${commission} · ${tip}` : commission;
 }
 
 export function describeDifference({ t, format }: Locale, item: PayoutItem): string | null {

@@ -309,6 +309,7 @@ const fieldDisplays: FieldDisplays = {
 		method: ["booking.payment", formatMethod, "finance.methods.none"],
 		appointmentId: ["sync.kinds.appointments", formatAppointment, "common.none"],
 		toClientId: ["ledger.fields.recipient", formatClientName, "common.none"],
+		memberId: assigneeDisplay,
 		openingBalance: ["ledger.fields.openingBalance", formatBoolean, "sync.no"],
 		note: ["finance.note", formatText],
 		occurredAt: ["common.date", formatInstant],
