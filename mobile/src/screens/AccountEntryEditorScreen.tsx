@@ -59,6 +59,7 @@ function RecipientPanel({
 				isRequired
 				clientId={clientId}
 				newClient={newClient}
+				excludedId={name === "toClientId" ? form.getValues("clientId") : null}
 				onChange={(id, client) => {
 					set(name, id);
 					set("newClient", client);

@@ -17,14 +17,23 @@ const MAX_CLIENT_COUNT = 4;
 
 interface ClientSearchProps {
 	day: Day;
+	/** A client who is never offered. */
+	excludedId?: string | null;
 	onSelect(client: Client): void;
 	onCreate(query: string): void;
 }
 
-function LikelyClients({ day, onSelect }: ClientSearchProps): ReactNode {
+function pickOfferedClients(clients: readonly Client[], excludedId?: string | null): Client[] {
+	return clients.filter(({ id }) => id !== excludedId).slice(0, MAX_CLIENT_COUNT);
+}
+
+function LikelyClients({ day, excludedId, onSelect }: ClientSearchProps): ReactNode {
 	const t = useText();
 	const book = useBook();
-	const clients = useMemo(() => likelyClients(book, day, MAX_CLIENT_COUNT), [book, day]);
+	const clients = useMemo(
+		() => pickOfferedClients(likelyClients(book, day, MAX_CLIENT_COUNT), excludedId),
+		[book, day, excludedId],
+	);
 	if (clients.length === 0) return null;
 
 	return (
@@ -38,11 +47,12 @@ function LikelyClients({ day, onSelect }: ClientSearchProps): ReactNode {
 
 function SearchResults({
 	query,
+	excludedId,
 	onSelect,
 	onCreate,
 }: ClientSearchProps & { query: string }): ReactNode {
 	const t = useText();
-	const clients = searchClients(useBookPart("clients"), query).slice(0, MAX_CLIENT_COUNT);
+	const clients = pickOfferedClients(searchClients(useBookPart("clients"), query), excludedId);
 
 	return (
 		<View>

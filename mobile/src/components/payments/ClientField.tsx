@@ -15,6 +15,8 @@ interface ClientFieldProps {
 	newClient: NewClient | null;
 	/** A required field shows the search while it is empty. An optional one shows it on request. */
 	isRequired?: boolean;
+	/** A client who is never offered. */
+	excludedId?: string | null;
 	onChange(clientId: string | null, newClient: NewClient | null): void;
 }
 
@@ -22,6 +24,7 @@ export function ClientField({
 	clientId,
 	newClient,
 	isRequired = false,
+	excludedId,
 	onChange,
 }: ClientFieldProps): ReactNode {
 	const t = useText();
@@ -59,7 +62,12 @@ export function ClientField({
 		);
 	}
 	return isSearchOpen ? (
-		<ClientSearch day={today} onSelect={({ id }) => onChange(id, null)} onCreate={addClient} />
+		<ClientSearch
+			day={today}
+			excludedId={excludedId}
+			onSelect={({ id }) => onChange(id, null)}
+			onCreate={addClient}
+		/>
 	) : (
 		<RowGroup>
 			<ListRow
