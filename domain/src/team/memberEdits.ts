@@ -97,9 +97,16 @@ const collectMemberIds = memoizeByReference(
 	(shard: Shard<Assigned>) => new Set([...shard.values()].map(getMemberId)),
 );
 
-/** True for a member other than the owner whom no appointment or payout names. */
-export function canDeleteMember({ appointments, payouts }: Book, id: string): boolean {
-	const shards = [...appointments.shards.values(), ...payouts.shards.values()];
+/** True for a member other than the owner whom no appointment, kept tip or payout names. */
+export function canDeleteMember(
+	{ appointments, accountEntries, payouts }: Book,
+	id: string,
+): boolean {
+	const shards = [
+		...appointments.shards.values(),
+		...accountEntries.shards.values(),
+		...payouts.shards.values(),
+	];
 	return id !== OWNER_MEMBER_ID && !shards.some((shard) => collectMemberIds(shard).has(id));
 }
 
