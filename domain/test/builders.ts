@@ -188,7 +188,7 @@ export const builders = {
 	conflicts: buildConflict,
 };
 
-/** `aBook({ owner, clients: [...], appointments: [...] })` */
+/** `buildBook({ owner, clients: [...], appointments: [...] })` */
 export function buildBook({ owner = buildOwner(), ...records } = {}) {
 	const changes = Object.entries(records).flatMap(([kind, list]) =>
 		list.map((record) => put(kind, record)),

@@ -14,18 +14,13 @@ import type { RecordOf } from "../records/collections";
 import { messageKinds, type Owner } from "../records/owner";
 import type { SupplyUse } from "../records/supply";
 import { computeStock } from "../supplies/stock";
-import { hasTeam } from "../team/members";
 import { foldText } from "../text/clean";
 import { defineFollowUpSheets } from "./followUpSheets";
 import type { ExportLabels } from "./labels";
 import { definePaymentSheets } from "./paymentSheets";
+import { listScheduleColumns } from "./scheduleColumns";
 import type { SheetType } from "./sheetTypes";
-import {
-	createAssigneeColumns,
-	createHoursColumns,
-	createMemberColumn,
-	defineTeamSheets,
-} from "./teamSheets";
+import { createAssigneeColumns, createHoursColumns, defineTeamSheets } from "./teamSheets";
 import { defineWaitlistSheet } from "./waitlistSheet";
 
 export type SheetColumn<T> = readonly [header: string, getCell: (record: T) => CsvCell];
@@ -186,19 +181,7 @@ export function defineSheets(
 		},
 		timeOff: {
 			getSortKey: ({ firstDay, startTime }) => firstDay + startTime,
-			columns: [
-				[formatHeader("name"), ({ label }) => label],
-				...(hasTeam(book) ? [createMemberColumn(book, labels)] : []),
-				[formatHeader("firstDay"), ({ firstDay }) => firstDay],
-				[formatHeader("lastDay"), ({ lastDay }) => lastDay],
-				[formatHeader("start"), ({ startTime }) => startTime],
-				[formatHeader("end"), ({ endTime }) => (endTime === "00:00" ? "24:00" : endTime)],
-				[
-					formatHeader("weekdays"),
-					({ weekdays }) =>
-						weekdays?.map((day) => labels.formatWeekday(day)).join(", ") ?? labels.everyDay,
-				],
-			],
+			columns: [[formatHeader("name"), ({ label }) => label], ...listScheduleColumns(book, labels)],
 		},
 		owner: {
 			getSortKey: ({ id }) => id,

@@ -3,10 +3,9 @@ import type { Book } from "../book/book";
 import { toLocalDate } from "../calendar/days";
 import type { Appointment } from "../records/appointment";
 import type { WaitlistEntry } from "../records/waitlistEntry";
-import { hasTeam } from "../team/members";
 import type { ExportLabels } from "./labels";
+import { listScheduleColumns } from "./scheduleColumns";
 import type { Sheet } from "./sheets";
-import { createMemberColumn } from "./teamSheets";
 
 export function defineWaitlistSheet(book: Book, labels: ExportLabels): Sheet<WaitlistEntry> {
 	const { formatHeader } = labels;
@@ -33,16 +32,7 @@ export function defineWaitlistSheet(book: Book, labels: ExportLabels): Sheet<Wai
 			],
 			[formatHeader("services"), formatServices],
 			[formatHeader("appointment"), formatAppointmentDay],
-			...(hasTeam(book) ? [createMemberColumn(book, labels)] : []),
-			[formatHeader("firstDay"), ({ firstDay }) => firstDay],
-			[formatHeader("lastDay"), ({ lastDay }) => lastDay],
-			[formatHeader("start"), ({ startTime }) => startTime],
-			[formatHeader("end"), ({ endTime }) => (endTime === "00:00" ? "24:00" : endTime)],
-			[
-				formatHeader("weekdays"),
-				({ weekdays }) =>
-					weekdays?.map((day) => labels.formatWeekday(day)).join(", ") ?? labels.everyDay,
-			],
+			...listScheduleColumns(book, labels),
 		],
 	};
 }

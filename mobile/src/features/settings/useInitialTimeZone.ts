@@ -1,6 +1,6 @@
 import { planInitialTimeZone } from "@halfmoon/domain/calendar/salonTime";
 import { useEffect } from "react";
-import { useAppStore } from "../../context/AppStoreContext";
+import { useAppStore, usePlatform } from "../../context/AppStoreContext";
 
 /**
  * Gives an account without a time zone this phone's. It waits for a sync, which shows that no other
@@ -8,14 +8,17 @@ import { useAppStore } from "../../context/AppStoreContext";
  */
 export function useInitialTimeZone(): void {
 	const appStore = useAppStore();
+	const { logger } = usePlatform();
 	useEffect(
 		() =>
 			appStore.sync.subscribe(({ lastSyncAt }, previous) => {
 				const { book } = appStore.book.getState();
 				if (lastSyncAt === previous.lastSyncAt || !book || book.owner.timeZone) return;
 				// A commit that fails is retried after the next sync.
-				appStore.commit(planInitialTimeZone).catch(() => undefined);
+				appStore
+					.commit(planInitialTimeZone)
+					.catch((error: unknown) => logger.error("Saving the initial time zone failed", error));
 			}),
-		[appStore],
+		[appStore, logger],
 	);
 }

@@ -7,7 +7,8 @@ import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { differsInGroup, getFieldValue, listFieldGroups } from "@halfmoon/domain/sync/fieldGroups";
 import { getTypedRecord, type FieldValues } from "@halfmoon/domain/sync/version";
 import { getRecordTitle } from "./describeEdit";
-import { formatFieldValue, getFieldLabel, type DisplayContext } from "./fieldDisplays";
+import { formatFieldValue, getFieldLabel } from "./fieldDisplays";
+import type { DisplayContext } from "./fieldFormatters";
 
 /** The two values of a field, for all records of a conflict that differ in the same way. */
 export interface ComparisonRow {

@@ -17,7 +17,7 @@ import {
 	type ComparisonRow,
 	type DetailRow,
 } from "./conflictRows";
-import { formatClientName, type DisplayContext } from "./fieldDisplays";
+import { formatClientName, type DisplayContext } from "./fieldFormatters";
 
 const MAX_TITLE_NAMES = 3;
 

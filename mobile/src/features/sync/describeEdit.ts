@@ -6,13 +6,8 @@ import { CLOCK_FIELDS } from "@halfmoon/domain/sync/fieldGroups";
 import type { ErrorCode } from "@halfmoon/domain/wire/messages";
 import type { TextKey } from "../../localization/translator";
 import type { RejectedEdit } from "../../store/appStore.types";
-import {
-	formatClientName,
-	formatFieldValue,
-	formatMemberName,
-	getFieldLabel,
-	type DisplayContext,
-} from "./fieldDisplays";
+import { formatFieldValue, getFieldLabel } from "./fieldDisplays";
+import { formatClientName, formatMemberName, type DisplayContext } from "./fieldFormatters";
 
 const rejectionTexts: Partial<Record<ErrorCode, TextKey>> = {
 	too_large: "sync.rejections.tooLarge",
@@ -40,7 +35,7 @@ export function getRecordTitle(context: DisplayContext, { kind, id, record }: Ch
 	return kindName;
 }
 
-export function describeFieldErrors(
+function describeFieldErrors(
 	context: DisplayContext,
 	kind: RecordType,
 	errors: FieldErrors,

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook } from "../book/useBook";
-import type { DisplayContext } from "./fieldDisplays";
+import type { DisplayContext } from "./fieldFormatters";
 
 export function useDisplayContext(): DisplayContext {
 	const { t, format } = useLocale();
