@@ -3,7 +3,7 @@ import { openDatabase } from "./infrastructure/database";
 import { settings } from "./settings";
 import { exitWith } from "./setupError";
 
-async function afterRestore(): Promise<void> {
+async function runAfterRestore(): Promise<void> {
 	// No query timeout: single statements cover every account and session.
 	const database = await openDatabase(settings.databaseUrl(), 0);
 	const accounts = await beginNewEpoch(database);
@@ -13,4 +13,4 @@ async function afterRestore(): Promise<void> {
 	);
 }
 
-afterRestore().catch(exitWith);
+runAfterRestore().catch(exitWith);

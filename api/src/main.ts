@@ -4,7 +4,7 @@ import { startServer } from "./server";
 import { settings } from "./settings";
 import { exitWith } from "./setupError";
 
-async function serve(): Promise<void> {
+async function runServer(): Promise<void> {
 	const log = createLog();
 	const server = await startServer({
 		databaseUrl: settings.databaseUrl(),
@@ -25,4 +25,4 @@ async function serve(): Promise<void> {
 	process.exit(0);
 }
 
-serve().catch(exitWith);
+runServer().catch(exitWith);

@@ -1,4 +1,4 @@
-import { newAccount } from "@halfmoon/api/application/accounts/accounts";
+import { buildAccount } from "@halfmoon/api/application/accounts/accounts";
 import { getTableStatements } from "@halfmoon/api/infrastructure/book/statements";
 import type { RunningServer } from "@halfmoon/api/server";
 import {
@@ -27,7 +27,7 @@ export async function seedAccount(
 	const form = signUpSchema.parse(credentials);
 	if (await database.accounts.count({ where: { email: form.email } })) return false;
 
-	const account = { ...(await newAccount(form)), ...settings };
+	const account = { ...(await buildAccount(form)), ...settings };
 	// Each row has a stamp of its own, and they lead up to the account's head.
 	let stamp = account.head.getTime() - Object.values(records).flat().length;
 

@@ -1,6 +1,6 @@
-import { allClashes } from "@halfmoon/domain/appointments/clashes";
+import { listAllClashes } from "@halfmoon/domain/appointments/clashes";
 import { hoursConflict } from "@halfmoon/domain/calendar/availability";
-import { toLocalDate, daysBetween, instantAt } from "@halfmoon/domain/calendar/days";
+import { toLocalDate, countDaysBetween, instantAt } from "@halfmoon/domain/calendar/days";
 import { validateRecord } from "@halfmoon/domain/records/validate";
 import { buildBook, buildOwner } from "../../domain/test/builders";
 import { generateBook } from "../sampleBook/generateBook";
@@ -63,12 +63,12 @@ describe("a salon of five", () => {
 	});
 
 	test("double-books nobody, and books nobody outside her hours", () => {
-		expect(allClashes(book.appointments)).toEqual([]);
+		expect(listAllClashes(book.appointments)).toEqual([]);
 		expect(records.appointments.filter((visit) => hoursConflict(book, visit))).toEqual([]);
 	});
 
 	test("makes about one year of 10,000 appointments", () => {
-		const years = daysBetween(toLocalDate(records.appointments[0].start), usual.today) / 365;
+		const years = countDaysBetween(toLocalDate(records.appointments[0].start), usual.today) / 365;
 		expect(years).toBeCloseTo(1, 0);
 	});
 });
@@ -80,6 +80,6 @@ test("the seed decides the book", () => {
 
 test("20,000 appointments make about ten years", () => {
 	const { records } = generateBook({ ...usual, clients: 3000, appointments: 20_000 });
-	const years = daysBetween(toLocalDate(records.appointments[0].start), usual.today) / 365;
+	const years = countDaysBetween(toLocalDate(records.appointments[0].start), usual.today) / 365;
 	expect(years).toBeCloseTo(10, 0);
 });

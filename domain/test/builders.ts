@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { endOfLines, priceOfLines, snapshotOf } from "../src/appointments/lines";
-import { emptyBook } from "../src/book/book";
+import { createEmptyBook } from "../src/book/book";
 import { applyChanges, put } from "../src/book/changes";
 import { declarations } from "../src/records/collections";
 import { defaultOwnerSettings } from "../src/records/owner";
@@ -193,7 +193,7 @@ export function buildBook({ owner = buildOwner(), ...records } = {}) {
 	const changes = Object.entries(records).flatMap(([kind, list]) =>
 		list.map((record) => put(kind, record)),
 	);
-	return applyChanges(emptyBook(owner), changes);
+	return applyChanges(createEmptyBook(owner), changes);
 }
 
 export const createEditContext = (now = "2027-01-07T08:00") => ({

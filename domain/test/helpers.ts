@@ -2,7 +2,7 @@ import { planBooking } from "../src/appointments/booking";
 import { byStart } from "../src/appointments/lookup";
 import { applyChanges, put } from "../src/book/changes";
 import { clockTimeAt } from "../src/calendar/clock";
-import { toLocalDate, wallMinutesOf } from "../src/calendar/days";
+import { toLocalDate, getWallMinutes } from "../src/calendar/days";
 import { buildLine, buildAppointment, buildService, createEditContext } from "./builders";
 
 /** Santiago and Havana change their clocks at midnight, and Lord Howe by 30 minutes. */
@@ -23,7 +23,7 @@ export const CLOSED_WEEKENDS = ["closed", null, null, null, null, null, "closed"
 /** Converts a local time such as "2027-01-07T10:00" to UTC. `toLocalTime` is its inverse. */
 export const toInstant = (localTime) => new Date(localTime).toISOString();
 export const toLocalTime = (instant) =>
-	`${toLocalDate(instant)}T${clockTimeAt(wallMinutesOf(instant))}`;
+	`${toLocalDate(instant)}T${clockTimeAt(getWallMinutes(instant))}`;
 
 export function buildAppointmentAt(start, { durationMin = 60, ...fields } = {}) {
 	return buildAppointment({

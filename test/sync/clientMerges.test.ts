@@ -1,5 +1,5 @@
 import { planBooking, planDeletion } from "@halfmoon/domain/appointments/booking";
-import { appointmentsOfClient } from "@halfmoon/domain/appointments/lookup";
+import { listClientAppointments } from "@halfmoon/domain/appointments/lookup";
 import { planUndo } from "@halfmoon/domain/appointments/undo";
 import { put } from "@halfmoon/domain/book/changes";
 import { shiftInstant } from "@halfmoon/domain/calendar/interval";
@@ -42,7 +42,7 @@ const addDuplicateEntry = (fields) => (book, context) =>
 	});
 
 const listClientIds = (book) => book.clients.all().map(({ id }) => id);
-const countAppointments = (book, { id }) => appointmentsOfClient(book.appointments, id).length;
+const countAppointments = (book, { id }) => listClientAppointments(book.appointments, id).length;
 
 async function commitAndUndo(phone, planner, runBetween = async () => {}) {
 	const { undo } = await phone.runPlanner(planner);

@@ -1,5 +1,5 @@
 import { listTotals, planChange, rent } from "../../domain/test/finance/expenseHelpers";
-import { expensesIn } from "@halfmoon/domain/finance/expenses";
+import { listMonthExpenses } from "@halfmoon/domain/finance/expenses";
 import { createDevicePair, MINUTE } from "./harness";
 
 describe.each(["a", "b"])("when phone %s syncs first, and b edited later,", (firstPhone) => {
@@ -31,7 +31,9 @@ describe.each(["a", "b"])("when phone %s syncs first, and b edited later,", (fir
 			"thisAndLater",
 			{ note: "Chair" },
 		])) {
-			expect(expensesIn(book, "2027-03")).toMatchObject([{ amountCents: 600, note: "Chair" }]);
+			expect(listMonthExpenses(book, "2027-03")).toMatchObject([
+				{ amountCents: 600, note: "Chair" },
+			]);
 			expect(book.conflicts.size).toBe(0);
 		}
 	});

@@ -4,7 +4,7 @@ import type { Dependencies } from "../application/dependencies";
 import { writeRecord } from "../application/sync/write";
 import { authorizeRequest, parsePutBody } from "./request";
 
-export function accountRoutes(dependencies: Dependencies): Router {
+export function createAccountRoutes(dependencies: Dependencies): Router {
 	const { database } = dependencies;
 	return Router()
 		.put("/", async (request, response) => {

@@ -4,9 +4,9 @@ import express, { type Express, type Router } from "express";
 import helmet from "helmet";
 import { collections } from "@halfmoon/domain/records/collections";
 import type { Dependencies } from "../application/dependencies";
-import { accountRoutes } from "./accountRoutes";
-import { authRoutes } from "./authRoutes";
-import { collectionRoutes } from "./collectionRoutes";
+import { createAccountRoutes } from "./accountRoutes";
+import { createAuthRoutes } from "./authRoutes";
+import { createCollectionRoutes } from "./collectionRoutes";
 import { healthRoutes } from "./healthRoutes";
 import { createAddressLimits } from "./middleware/addressLimits";
 import { errorReplies, notFound } from "./middleware/errorReplies";
@@ -19,9 +19,11 @@ export function createRouters(dependencies: Dependencies): Record<string, Router
 	const { database } = dependencies;
 	return {
 		sync: syncRoutes(dependencies),
-		...Object.fromEntries(collections.map((name) => [name, collectionRoutes(dependencies, name)])),
-		account: accountRoutes(dependencies),
-		auth: authRoutes(dependencies),
+		...Object.fromEntries(
+			collections.map((name) => [name, createCollectionRoutes(dependencies, name)]),
+		),
+		account: createAccountRoutes(dependencies),
+		auth: createAuthRoutes(dependencies),
 		health: healthRoutes(database),
 	};
 }

@@ -14,7 +14,7 @@ import { endSession, refreshSession } from "../application/accounts/sessions";
 import type { Dependencies } from "../application/dependencies";
 import { authorizeRequest, getClientAddress, getBearerToken, parseBody } from "./request";
 
-export function authRoutes(dependencies: Dependencies): Router {
+export function createAuthRoutes(dependencies: Dependencies): Router {
 	const { database, throttle } = dependencies;
 	return Router()
 		.post("/signup", async (request, response) => {

@@ -10,7 +10,7 @@ import { authorizeRequest, parseBody, parseId, parsePutBody, parseQuery } from "
 const deleteQuerySchema = z.object({ updatedAt: z.optional(field.instant) });
 const deleteBodySchema = z.optional(z.object({ edit: z.optional(editSchema) }));
 
-export function collectionRoutes(dependencies: Dependencies, kind: Collection): Router {
+export function createCollectionRoutes(dependencies: Dependencies, kind: Collection): Router {
 	const { database } = dependencies;
 	return Router()
 		.put("/:id", async (request, response) => {

@@ -1,4 +1,4 @@
-import { type Appointments, holdsSlot, startingIn } from "../appointments/lookup";
+import { type Appointments, holdsSlot, listStartingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { listTimeOffSpans, listWorkingIntervals, withoutSpans } from "../calendar/availability";
 import { type Day, spanOfDays } from "../calendar/days";
@@ -27,7 +27,7 @@ export function listCountedAppointments(
 	interval: Interval,
 	memberId: string | null = null,
 ): Appointment[] {
-	const counted = startingIn(appointments, interval).filter(holdsSlot);
+	const counted = listStartingIn(appointments, interval).filter(holdsSlot);
 	return memberId ? counted.filter((each) => getMemberId(each) === memberId) : counted;
 }
 

@@ -1,5 +1,5 @@
 import { endMinutesOf, MINUTES_IN_DAY, minutesOf } from "../calendar/clock";
-import { type Day, toLocalDate, wallMinutesOf } from "../calendar/days";
+import { type Day, toLocalDate, getWallMinutes } from "../calendar/days";
 import { type Interval, minutesIn } from "../calendar/interval";
 import type { OpenHours } from "../records/owner";
 
@@ -15,8 +15,8 @@ export function getHoursRange({ start, end }: OpenHours): MinuteRange {
 
 /** The part of `interval` that falls on `day`. */
 export function getRangeOnDay(day: Day, interval: Interval): MinuteRange {
-	const from = toLocalDate(interval.start) < day ? 0 : wallMinutesOf(interval.start);
-	const to = toLocalDate(interval.end) > day ? MINUTES_IN_DAY : wallMinutesOf(interval.end);
+	const from = toLocalDate(interval.start) < day ? 0 : getWallMinutes(interval.start);
+	const to = toLocalDate(interval.end) > day ? MINUTES_IN_DAY : getWallMinutes(interval.end);
 	// When daylight saving ends, an interval can end at an earlier wall-clock time than it starts.
 	return { from, to: to > from ? to : from + minutesIn(interval) };
 }

@@ -1,4 +1,4 @@
-import { toLocalDate, wallMinutesOf } from "../calendar/days";
+import { toLocalDate, getWallMinutes } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { compareStrings } from "../text/order";
 import type { PlacedCard } from "./cardPlacement";
@@ -25,7 +25,7 @@ export function findOpeningMinute(
 	now: Instant,
 ): number {
 	const todayLayouts = layouts.filter(({ column }) => column.day === toLocalDate(now));
-	const currentTime = { from: wallMinutesOf(now), to: wallMinutesOf(now) };
+	const currentTime = { from: getWallMinutes(now), to: getWallMinutes(now) };
 	const [firstCard] = listCardsFromTop(layouts);
 	const first = firstCard ?? (todayLayouts.length > 0 ? currentTime : unscrolled);
 	const target = listCardsFromTop(todayLayouts).find((card) => card.appointment.end > now) ?? first;

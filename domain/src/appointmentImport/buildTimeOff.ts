@@ -3,11 +3,11 @@ import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
 import { clockTimeAt, MINUTES_IN_DAY, type ClockTime } from "../calendar/clock";
 import {
-	daysBetween,
+	countDaysBetween,
 	daysFrom,
 	shiftDay,
 	toLocalDate,
-	wallMinutesOf,
+	getWallMinutes,
 	weekdayOf,
 	type Day,
 } from "../calendar/days";
@@ -40,7 +40,10 @@ export function buildTimeOff(
 		throw new EventError("lengthOutOfRange");
 	const end = shiftInstant(start, durationMin);
 	const [startDay, endDay] = [toLocalDate(start), toLocalDate(end)];
-	const [startTime, endTime] = [clockTimeAt(wallMinutesOf(start)), clockTimeAt(wallMinutesOf(end))];
+	const [startTime, endTime] = [
+		clockTimeAt(getWallMinutes(start)),
+		clockTimeAt(getWallMinutes(end)),
+	];
 
 	const parts: TimeOff[] = [];
 	function addPart(firstDay: Day, lastDay: Day, from: ClockTime, to: ClockTime): void {
@@ -64,7 +67,7 @@ export function buildTimeOff(
 function joinRuns(days: readonly TimeOff[]): TimeOff[] {
 	const weekdays = [...new Set(days.map(({ firstDay }) => weekdayOf(firstDay)))].sort();
 	function isNextDate(lastDay: Day, day: Day): boolean {
-		const gap = daysBetween(lastDay, day);
+		const gap = countDaysBetween(lastDay, day);
 		return (
 			gap <= 7 &&
 			!daysFrom(shiftDay(lastDay, 1), gap - 1).some((skipped) =>

@@ -1,5 +1,5 @@
 import { NIL as NIL_UUID } from "uuid";
-import { holdsSlot, isUpcoming, startingIn } from "../appointments/lookup";
+import { holdsSlot, isUpcoming, listStartingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import type { Change } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
@@ -131,7 +131,7 @@ export function createEventResolver(
 
 	/** True if the client has an appointment at this start that no other event accounts for. */
 	function isAlreadyBooked({ start }: ImportEvent, clientId: string | undefined): boolean {
-		return startingIn(book.appointments, { start, end: shiftInstant(start, 1) })
+		return listStartingIn(book.appointments, { start, end: shiftInstant(start, 1) })
 			.filter(
 				(other) =>
 					other.clientId === clientId ||

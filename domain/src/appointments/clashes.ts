@@ -89,7 +89,10 @@ const scanShard = memoizeByReference((shard: Shard<Appointment>) =>
 );
 
 /** Every flagged appointment in the months of `range`, in order. */
-export function allClashes(appointments: Appointments, range: ShardRange = ALL_SHARDS): Clash[] {
+export function listAllClashes(
+	appointments: Appointments,
+	range: ShardRange = ALL_SHARDS,
+): Clash[] {
 	let latestEnds: LatestEnds = new Map();
 	return appointments.listShards(range).flatMap(([month, shard]) => {
 		const spillsIn = [...latestEnds.values()].some((end) => end > month);

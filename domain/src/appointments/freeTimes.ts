@@ -3,10 +3,10 @@ import { listWorkingIntervals } from "../calendar/availability";
 import { MINUTE_MS, MINUTES_IN_DAY, minutesOf } from "../calendar/clock";
 import {
 	toLocalDate,
-	daysBetween,
+	countDaysBetween,
 	instantAt,
 	shiftDay,
-	wallMinutesOf,
+	getWallMinutes,
 	type Day,
 } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
@@ -85,7 +85,7 @@ function* iterateSearchDays(requestedDay: Day, today: Day): Generator<Day> {
 	if (origin !== requestedDay) yield origin;
 	for (let offset = 1; offset <= DAYS_SEARCHED; offset++) {
 		yield shiftDay(origin, offset);
-		if (offset <= daysBetween(today, origin)) yield shiftDay(origin, -offset);
+		if (offset <= countDaysBetween(today, origin)) yield shiftDay(origin, -offset);
 	}
 }
 
@@ -212,7 +212,7 @@ export function findFirstFreeStart(
 
 	const { slotMinutes, workStart } = book.owner;
 	const nextSlot = Math.min(
-		Math.ceil(wallMinutesOf(now) / slotMinutes) * slotMinutes,
+		Math.ceil(getWallMinutes(now) / slotMinutes) * slotMinutes,
 		MINUTES_IN_DAY - slotMinutes,
 	);
 	if (day === toLocalDate(now)) return instantAt(day, nextSlot);

@@ -1,7 +1,7 @@
 import type { Book } from "../book/book";
 import { applyChanges, type Change } from "../book/changes";
 import type { Instant } from "../calendar/interval";
-import { upcomingOf } from "../clients/clients";
+import { listClientUpcoming } from "../clients/clients";
 import { clashMadeBy, type Clash } from "./clashes";
 import { isUpcoming } from "./lookup";
 
@@ -11,7 +11,7 @@ export type IntegrityError = { kind: "clash"; clash: Clash } | { kind: "clientDe
 export function orphansAppointment(book: Book, changes: readonly Change[], now: Instant): boolean {
 	const result = applyChanges(book, changes);
 	return changes.some(({ kind, id, record }) => {
-		if (kind === "clients" && !record) return upcomingOf(result, id, now).length > 0;
+		if (kind === "clients" && !record) return listClientUpcoming(result, id, now).length > 0;
 		if (kind !== "appointments" || !record || result.clients.get(record.clientId)) return false;
 		const stored = book.appointments.get(id);
 		const wasOrphaned = stored?.clientId === record.clientId && isUpcoming(stored, now);

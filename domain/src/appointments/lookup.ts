@@ -64,7 +64,10 @@ function findLowerBound(sorted: readonly Appointment[], instant: Instant): numbe
 }
 
 /** Appointments of any status that start within the span, in order. */
-export function startingIn(appointments: Appointments, { start, end }: Interval): Appointment[] {
+export function listStartingIn(
+	appointments: Appointments,
+	{ start, end }: Interval,
+): Appointment[] {
 	const range = { first: toMonthShardKey(start), last: toMonthShardKey(end) };
 	return appointments.listShards(range).flatMap(([, shard]) => {
 		const sorted = sortedShard(shard);
@@ -73,7 +76,7 @@ export function startingIn(appointments: Appointments, { start, end }: Interval)
 }
 
 export function startingFrom(appointments: Appointments, start: Instant): Appointment[] {
-	return startingIn(appointments, { start, end: END_OF_TIME });
+	return listStartingIn(appointments, { start, end: END_OF_TIME });
 }
 
 /** The starts of all appointments that could overlap the span. */
@@ -83,7 +86,7 @@ function reachOf({ start, end }: Interval): Interval {
 
 /** Appointments of any status that overlap the span, in order. */
 export function overlapping(appointments: Appointments, span: Interval): Appointment[] {
-	return startingIn(appointments, reachOf(span)).filter(({ end }) => end > span.start);
+	return listStartingIn(appointments, reachOf(span)).filter(({ end }) => end > span.start);
 }
 
 /** Appointments of any status that overlap `slot` in the same person's calendar, in order. */
@@ -102,7 +105,10 @@ const groupShardByClient = memoizeByReference((shard: Shard<Appointment>) =>
 );
 
 /** A client's appointments of any status, oldest first. */
-export function appointmentsOfClient(appointments: Appointments, clientId: string): Appointment[] {
+export function listClientAppointments(
+	appointments: Appointments,
+	clientId: string,
+): Appointment[] {
 	return shardsInOrder(appointments)
 		.flatMap(([, shard]) => groupShardByClient(shard).get(clientId) ?? [])
 		.sort(byStart);
@@ -123,7 +129,7 @@ const listClientIndexes = memoizeByReference((appointments: Appointments) =>
 );
 
 /** A client's latest completed appointment that starts earlier than `before`. */
-export function lastVisitOf(
+export function findLastVisit(
 	appointments: Appointments,
 	clientId: string,
 	before: Instant = END_OF_TIME,

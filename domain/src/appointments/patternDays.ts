@@ -1,15 +1,15 @@
-import { daysBetween, shiftDay, spanOfDays, toLocalDate, type Day } from "../calendar/days";
+import { countDaysBetween, shiftDay, spanOfDays, toLocalDate, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import type { SeriesPattern } from "../records/seriesPattern";
-import { startingIn, type Appointments } from "./lookup";
+import { listStartingIn, type Appointments } from "./lookup";
 
 /** Earlier than any valid date, so that phases are never negative. */
 const PHASE_ORIGIN: Day = "1899-01-01";
 
 /** The position of `start` in a cycle of `everyWeeks`, in days. A pattern's days share one phase. */
 export function getPhase(start: Instant, everyWeeks: number): number {
-	return daysBetween(PHASE_ORIGIN, toLocalDate(start)) % (everyWeeks * 7);
+	return countDaysBetween(PHASE_ORIGIN, toLocalDate(start)) % (everyWeeks * 7);
 }
 
 /**
@@ -27,7 +27,7 @@ export function findPatternDay(
 	if (daysLate === 0) return day;
 
 	const [earlier, later] = [shiftDay(day, -daysLate), shiftDay(day, step - daysLate)];
-	const bookedDays = startingIn(
+	const bookedDays = listStartingIn(
 		appointments,
 		spanOfDays(shiftDay(earlier, -step), shiftDay(later, step)),
 	)
@@ -38,7 +38,7 @@ export function findPatternDay(
 		[-step, step].some((offset) => bookedDays.includes(shiftDay(candidate, offset)));
 
 	const [nearer, farther] = daysLate * 2 <= step ? [earlier, later] : [later, earlier];
-	const isSmallMove = Math.abs(daysBetween(nearer, day)) * 3 < step;
+	const isSmallMove = Math.abs(countDaysBetween(nearer, day)) * 3 < step;
 	if (isSmallMove && !bookedDays.includes(nearer)) return nearer;
 	return [nearer, farther].find(isGap) ?? nearer;
 }

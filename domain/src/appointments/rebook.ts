@@ -1,4 +1,4 @@
-import { type Day, toLocalDate, daysBetween, sameTimeInDays } from "../calendar/days";
+import { type Day, toLocalDate, countDaysBetween, sameTimeInDays } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 
 /**
@@ -6,6 +6,9 @@ import type { Instant } from "../calendar/interval";
  * counted from the occurrence of its weekday that is nearest to `today`.
  */
 export function getRebookStart(sourceStart: Instant, weeks: number, today: Day): Instant {
-	const elapsedWeeks = Math.max(0, Math.round(daysBetween(toLocalDate(sourceStart), today) / 7));
+	const elapsedWeeks = Math.max(
+		0,
+		Math.round(countDaysBetween(toLocalDate(sourceStart), today) / 7),
+	);
 	return sameTimeInDays(sourceStart, (elapsedWeeks + weeks) * 7);
 }

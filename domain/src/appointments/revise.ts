@@ -31,13 +31,13 @@ export function spanOfLines(start: Instant, lines: readonly TypedLine[]): Interv
 	return { start, end: endOfLines(start, valid) };
 }
 
-export function fieldsOf(appointment: Appointment): BookingFields {
+export function toBookingFields(appointment: Appointment): BookingFields {
 	const { clientId, memberId, start, services, notes, paymentMethod, tipCents } = appointment;
 	const customPriceCents = getCustomPrice(appointment);
 	return { clientId, memberId, start, services, customPriceCents, notes, paymentMethod, tipCents };
 }
 
-function assemble(
+function assembleAppointment(
 	base: Partial<Appointment>,
 	fields: Partial<BookingFields>,
 ): ValidationResult<Appointment> {
@@ -64,7 +64,7 @@ export function createAppointment(
 	identity: Pick<Appointment, "id"> & Partial<Pick<Appointment, "seriesId" | "seriesEveryWeeks">>,
 ): ValidationResult<Appointment> {
 	const services = fields.services?.map((line) => ({ ...line, id: newId() }));
-	return assemble(
+	return assembleAppointment(
 		{ ...identity, status: "scheduled", createdAt: now, updatedAt: now },
 		{ ...fields, services },
 	);
@@ -74,7 +74,7 @@ export function reviseAppointment(
 	appointment: Appointment,
 	fields: Partial<BookingFields>,
 ): ValidationResult<Appointment> {
-	return assemble(appointment, { ...fieldsOf(appointment), ...fields });
+	return assembleAppointment(appointment, { ...toBookingFields(appointment), ...fields });
 }
 
 export function movedTo(appointment: Appointment, start: Instant): Appointment {

@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { toLocalDate, daysBetween, sameTimeInDays, shiftDayByMonths } from "../calendar/days";
+import { toLocalDate, countDaysBetween, sameTimeInDays, shiftDayByMonths } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { repeatWeeksSchema, type Appointment } from "../records/appointment";
 import { wholeNumber } from "../records/fields";
@@ -31,7 +31,7 @@ export function isSeriesDate(appointment: Appointment): appointment is SeriesDat
 
 /** The starts that follow `first`, at the same local time across daylight-saving changes. */
 export function listRepeatStarts(first: Instant, { everyWeeks, months }: Repeat): Instant[] {
-	const days = daysBetween(toLocalDate(first), shiftDayByMonths(toLocalDate(first), months));
+	const days = countDaysBetween(toLocalDate(first), shiftDayByMonths(toLocalDate(first), months));
 	const step = everyWeeks * 7;
 	return Array.from({ length: Math.floor(days / step) }, (_, index) =>
 		sameTimeInDays(first, (index + 1) * step),

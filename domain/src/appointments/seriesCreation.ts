@@ -1,12 +1,12 @@
 import type { Book } from "../book/book";
 import type { EditContext } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
-import { daysBetween, spanOfDays, toLocalDate, type Day } from "../calendar/days";
+import { countDaysBetween, spanOfDays, toLocalDate, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import type { SeriesPattern } from "../records/seriesPattern";
 import type { ValidationResult } from "../records/validate";
-import { startingIn, type Appointments } from "./lookup";
+import { listStartingIn, type Appointments } from "./lookup";
 import { createAppointment } from "./revise";
 
 export function deriveSeriesId(firstDate: Appointment): string {
@@ -22,14 +22,14 @@ function getNewDateId(
 	{ seriesId, everyWeeks }: SeriesPattern,
 	day: Day,
 ): string | null {
-	if (startingIn(appointments, spanOfDays(day)).some((other) => other.seriesId === seriesId))
+	if (listStartingIn(appointments, spanOfDays(day)).some((other) => other.seriesId === seriesId))
 		return null;
 	for (let attempt = 0; ; attempt++) {
 		const id = deriveId("seriesDate", seriesId, day, String(attempt));
 		const existing = appointments.get(id);
 		if (!existing) return id;
 		// A date that moved by a whole interval stands for another day, although it keeps this id.
-		if (Math.abs(daysBetween(day, toLocalDate(existing.start))) < everyWeeks * 7) return null;
+		if (Math.abs(countDaysBetween(day, toLocalDate(existing.start))) < everyWeeks * 7) return null;
 	}
 }
 

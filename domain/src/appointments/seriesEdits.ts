@@ -1,6 +1,12 @@
 import type { Book } from "../book/book";
 import type { EditContext } from "../book/changes";
-import { daysBetween, instantAt, shiftDay, toLocalDate, wallMinutesOf } from "../calendar/days";
+import {
+	countDaysBetween,
+	instantAt,
+	shiftDay,
+	toLocalDate,
+	getWallMinutes,
+} from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import type { Appointment, AppointmentService } from "../records/appointment";
 import type { SeriesPattern } from "../records/seriesPattern";
@@ -108,21 +114,21 @@ function getMovedStart(
 	date: Appointment,
 ): Instant {
 	if (before.start === after.start) return date.start;
-	const [newDay, newMinutes] = [toLocalDate(after.start), wallMinutesOf(after.start)];
+	const [newDay, newMinutes] = [toLocalDate(after.start), getWallMinutes(after.start)];
 	if (newDay === toLocalDate(before.start)) return instantAt(toLocalDate(date.start), newMinutes);
 
-	const dayShift = daysBetween(findPatternDay(appointments, pattern, before), newDay);
-	const isSameTime = [before, pattern].every(({ start }) => wallMinutesOf(start) === newMinutes);
+	const dayShift = countDaysBetween(findPatternDay(appointments, pattern, before), newDay);
+	const isSameTime = [before, pattern].every(({ start }) => getWallMinutes(start) === newMinutes);
 	return instantAt(
 		shiftDay(findPatternDay(appointments, pattern, date), dayShift),
-		isSameTime ? wallMinutesOf(date.start) : newMinutes,
+		isSameTime ? getWallMinutes(date.start) : newMinutes,
 	);
 }
 
 function getMovedPatternStart(pattern: SeriesPattern, { before, after }: DateEdit): Instant {
 	if (before.start === after.start) return pattern.start;
 	if (toLocalDate(before.start) !== toLocalDate(after.start)) return after.start;
-	return instantAt(toLocalDate(pattern.start), wallMinutesOf(after.start));
+	return instantAt(toLocalDate(pattern.start), getWallMinutes(after.start));
 }
 
 /** Applies `edit` to `pattern` and to `laterDates`. */
@@ -140,7 +146,7 @@ export function reviseSeries(
 	);
 	const alignedPattern = {
 		...pattern,
-		start: instantAt(toLocalDate(anchor), wallMinutesOf(pattern.start)),
+		start: instantAt(toLocalDate(anchor), getWallMinutes(pattern.start)),
 	};
 	return {
 		pattern: validateRecord("seriesPatterns", {

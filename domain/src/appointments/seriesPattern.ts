@@ -6,7 +6,7 @@ import {
 	shiftDay,
 	shiftDayByMonths,
 	toLocalDate,
-	wallMinutesOf,
+	getWallMinutes,
 } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import type { Appointment, AppointmentService } from "../records/appointment";
@@ -32,7 +32,7 @@ export function findCommonest<Item>(
 export function derivePattern(seriesId: string, dates: NonEmptyList<Appointment>): SeriesPattern {
 	const everyWeeks = findCommonest(dates, (date) => date.seriesEveryWeeks).seriesEveryWeeks ?? 1;
 	const day = toLocalDate(findCommonest(dates, ({ start }) => getPhase(start, everyWeeks)).start);
-	const minutes = wallMinutesOf(findCommonest(dates, ({ start }) => wallMinutesOf(start)).start);
+	const minutes = getWallMinutes(findCommonest(dates, ({ start }) => getWallMinutes(start)).start);
 	return {
 		id: getPatternId(seriesId),
 		seriesId,
@@ -86,7 +86,7 @@ function refreshLines(book: Book, lines: readonly AppointmentService[]): Appoint
 
 function getNextStart(book: Book, pattern: SeriesPattern, date: SeriesDate): Instant {
 	const lastDay = findPatternDay(book.appointments, pattern, findLastDate(book.appointments, date));
-	return instantAt(shiftDay(lastDay, pattern.everyWeeks * 7), wallMinutesOf(pattern.start));
+	return instantAt(shiftDay(lastDay, pattern.everyWeeks * 7), getWallMinutes(pattern.start));
 }
 
 /** The pattern that extends the series of `date`. Its `start` is the first date to add. */

@@ -1,7 +1,7 @@
 import type { Book } from "../book/book";
 import type { Appointment } from "../records/appointment";
 import type { Service } from "../records/service";
-import { appointmentsOfClient, holdsSlot, lastVisitOf } from "./lookup";
+import { listClientAppointments, holdsSlot, findLastVisit } from "./lookup";
 
 /** A visit's services as they are offered today. Archived and deleted ones are left out. */
 export function servicesAsOfToday(book: Book, { services }: Appointment): Service[] {
@@ -13,7 +13,7 @@ export function servicesAsOfToday(book: Book, { services }: Appointment): Servic
 /** Those of the client's last visit or, where none was ever marked completed, their latest booking. */
 export function usualServicesOf(book: Book, clientId: string): Service[] {
 	const visit =
-		lastVisitOf(book.appointments, clientId) ??
-		appointmentsOfClient(book.appointments, clientId).filter(holdsSlot).at(-1);
+		findLastVisit(book.appointments, clientId) ??
+		listClientAppointments(book.appointments, clientId).filter(holdsSlot).at(-1);
 	return visit ? servicesAsOfToday(book, visit) : [];
 }

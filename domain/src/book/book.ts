@@ -18,7 +18,7 @@ export interface Book extends Tables {
 	readonly storedBook?: Book;
 }
 
-export function emptyBook(owner: Owner): Book {
+export function createEmptyBook(owner: Owner): Book {
 	const tables = collections.map((name) => {
 		const declaration: Pick<Declaration<Versioned>, "getShardKey"> = declarations[name];
 		return [name, new Table(declaration.getShardKey)];

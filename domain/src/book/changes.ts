@@ -54,7 +54,7 @@ export function applyChanges(book: Book, changes: readonly Change[]): Book {
 }
 
 /** The changes that bring `book` back once `changes` have been applied to it. */
-export function inverseOf(book: Book, changes: readonly Omit<Change, "record">[]): Change[] {
+export function invertChanges(book: Book, changes: readonly Omit<Change, "record">[]): Change[] {
 	return changes.map(
 		({ kind, id, derivedRecord }) =>
 			({ kind, id, record: findRecord(book, kind, id) ?? derivedRecord ?? null }) as Change,

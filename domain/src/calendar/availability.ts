@@ -4,7 +4,7 @@ import type { Slot } from "../appointments/lookup";
 import type { OpenHours } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
 import { endMinutesOf, minutesOf } from "./clock";
-import { daysBetween, daysFrom, weekdayOf, type Day } from "./days";
+import { countDaysBetween, daysFrom, weekdayOf, type Day } from "./days";
 import { minutesIn, overlaps, type Interval } from "./interval";
 import { getCalendar, type Calendar, type CalendarSource } from "./memberCalendar";
 import { fromSalonTime, toSalonTime, type Salon } from "./salonTime";
@@ -42,7 +42,7 @@ export function listTimeOffDuring(
 	span: Interval,
 ): TimeOff[] {
 	const firstDay = toSalonTime(salon, span.start).day;
-	return daysFrom(firstDay, daysBetween(firstDay, toSalonTime(salon, span.end).day) + 1)
+	return daysFrom(firstDay, countDaysBetween(firstDay, toSalonTime(salon, span.end).day) + 1)
 		.flatMap((day) => listTimeOffSpans(salon, all, day))
 		.filter((timeOffSpan) => overlaps(timeOffSpan, span))
 		.sort((a, b) => minutesIn(b) - minutesIn(a))

@@ -19,12 +19,12 @@ function formatUtcDay(date: Date): Day {
 }
 
 /** The moment at which the wall clock reads `minutes` on that day. Noon exists on every day. */
-export function dateAt(day: Day, minutes: number = NOON): Date {
+export function toZonedDate(day: Day, minutes: number = NOON): Date {
 	return fromWallClock(Date.parse(day) + minutes * MINUTE_MS);
 }
 
 export function instantAt(day: Day, minutes: number): Instant {
-	return dateAt(day, minutes).toISOString();
+	return toZonedDate(day, minutes).toISOString();
 }
 
 export function toLocalDate(moment: Instant | Date): Day {
@@ -32,7 +32,7 @@ export function toLocalDate(moment: Instant | Date): Day {
 }
 
 /** What the wall clock reads, in minutes, which is not the time since midnight when clocks change. */
-export function wallMinutesOf(moment: Instant | Date): number {
+export function getWallMinutes(moment: Instant | Date): number {
 	const wallClock = toWallClock(new Date(moment).getTime());
 	return wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
 }
@@ -86,10 +86,10 @@ export function daysOfMonth(month: Month): Day[] {
 
 /** The same time on the wall clock, some days on. */
 export function sameTimeInDays(instant: Instant, days: number): Instant {
-	return instantAt(shiftDay(toLocalDate(instant), days), wallMinutesOf(instant));
+	return instantAt(shiftDay(toLocalDate(instant), days), getWallMinutes(instant));
 }
 
-export function daysBetween(earlier: Day, later: Day): number {
+export function countDaysBetween(earlier: Day, later: Day): number {
 	// A date without a time parses as UTC, where every day has 24 hours.
 	return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
 }

@@ -8,7 +8,7 @@ import { cascadeToWaitlist } from "../openings/entryRemoval";
 import type { Appointment } from "../records/appointment";
 import { cleanFigures } from "../text/clean";
 
-export function upcomingOf(book: Book, clientId: string, now: Instant): Appointment[] {
+export function listClientUpcoming(book: Book, clientId: string, now: Instant): Appointment[] {
 	return startingFrom(book.appointments, now).filter(
 		(appointment) => appointment.clientId === clientId && isUpcoming(appointment, now),
 	);
@@ -18,7 +18,7 @@ export function upcomingOf(book: Book, clientId: string, now: Instant): Appointm
 export function planClientDeletion(book: Book, clientId: string, now: Instant): Change[] {
 	return cascadeToWaitlist(book, [
 		...listMergedIds(book, clientId).map((id) => remove("clients", id)),
-		...upcomingOf(book, clientId, now).map(({ id }) => remove("appointments", id)),
+		...listClientUpcoming(book, clientId, now).map(({ id }) => remove("appointments", id)),
 		...book.seriesPatterns
 			.all()
 			.filter((pattern) => pattern.clientId === clientId)

@@ -2,7 +2,7 @@ import { isCompleted, isScheduled, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { MINUTE_MS, MINUTES_IN_DAY } from "../calendar/clock";
-import { toLocalDate, daysBetween, instantAt, shiftDay, type Day } from "../calendar/days";
+import { toLocalDate, countDaysBetween, instantAt, shiftDay, type Day } from "../calendar/days";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
 import { compareStrings } from "../text/order";
@@ -51,7 +51,7 @@ function unbookedRhythms(book: Book, day: Day): Rhythm[] {
 		return {
 			client,
 			lastVisit,
-			daysSince: daysBetween(toLocalDate(lastVisit.start), day),
+			daysSince: countDaysBetween(toLocalDate(lastVisit.start), day),
 			usualDays: computeUsualGap(visits),
 		};
 	});

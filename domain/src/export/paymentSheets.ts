@@ -1,7 +1,7 @@
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { clockTimeAt } from "../calendar/clock";
-import { toLocalDate, wallMinutesOf } from "../calendar/days";
+import { toLocalDate, getWallMinutes } from "../calendar/days";
 import { listVisitPostings } from "../payments/postings";
 import type { Tender } from "../records/appointment";
 import type { RecordOf } from "../records/collections";
@@ -44,7 +44,7 @@ export function definePaymentSheets(
 			formatHeader("appointment"),
 			({ appointmentId }) => {
 				const start = appointmentId && book.appointments.get(appointmentId)?.start;
-				return start ? `${toLocalDate(start)} ${clockTimeAt(wallMinutesOf(start))}` : null;
+				return start ? `${toLocalDate(start)} ${clockTimeAt(getWallMinutes(start))}` : null;
 			},
 		],
 	];

@@ -2,7 +2,7 @@ import { minutesOfLines, namesOfLines } from "../appointments/lines";
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { clockTimeAt } from "../calendar/clock";
-import { toLocalDate, wallMinutesOf } from "../calendar/days";
+import { toLocalDate, getWallMinutes } from "../calendar/days";
 import { getNetExpenseCents } from "../finance/expenses";
 import { findCustomTemplate } from "../messages/templates";
 import type { CsvCell } from "../csv/write";
@@ -33,7 +33,7 @@ export interface Sheet<T> {
 const LIST_SEPARATOR = " · ";
 
 const toMajorUnits = (cents: number): number => cents / 100;
-const formatTime = (instant: string): string => clockTimeAt(wallMinutesOf(instant));
+const formatTime = (instant: string): string => clockTimeAt(getWallMinutes(instant));
 const getNameSortKey = ({ name }: { name: string }): string => foldText(name);
 
 /** The return type makes a collection without a sheet a compile error. */

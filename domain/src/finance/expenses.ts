@@ -36,7 +36,7 @@ export function getPaymentDate(
  * The payments of `month`, newest first, for display and totals: `date` is in that month, and
  * `amountCents` is net, so negative for a refund.
  */
-export function expensesIn(book: Pick<Book, "expenses">, month: Month): Expense[] {
+export function listMonthExpenses(book: Pick<Book, "expenses">, month: Month): Expense[] {
 	return book.expenses
 		.all()
 		.filter((expense) => coversMonth(expense, month))

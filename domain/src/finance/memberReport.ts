@@ -1,4 +1,4 @@
-import { holdsSlot, startingIn } from "../appointments/lookup";
+import { holdsSlot, listStartingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { listWorkingIntervals, withoutSpans } from "../calendar/availability";
@@ -10,7 +10,7 @@ import { listKeptTips, sumMemberTips } from "../payments/keptTips";
 import { getMemberId, type TeamMember } from "../records/teamMember";
 import { getMember, listMembers } from "../team/members";
 import { sumCommission } from "./commission";
-import { tallyOf } from "./tally";
+import { tallyAppointments } from "./tally";
 
 interface WorkingTime {
 	/** Working hours less time off. */
@@ -47,7 +47,7 @@ export function getBookedShare(times: readonly WorkingTime[]): number | null {
 /** Everyone with working time, a booking or a tip in `month`, in the order of `listMembers`. */
 export function listMemberFigures(book: Book, month: Month): MemberFigures[] {
 	const appointmentsByMember = groupBy(
-		startingIn(book.appointments, spanOfMonth(month)),
+		listStartingIn(book.appointments, spanOfMonth(month)),
 		getMemberId,
 	);
 	const keptTips = listKeptTips(book, spanOfMonth(month));
@@ -59,7 +59,7 @@ export function listMemberFigures(book: Book, month: Month): MemberFigures[] {
 	return [...memberIds]
 		.map((memberId) => {
 			const appointments = appointmentsByMember.get(memberId) ?? [];
-			const { visits, revenueCents, tipsCents } = tallyOf(appointments);
+			const { visits, revenueCents, tipsCents } = tallyAppointments(appointments);
 			const bookedMinutes = sumOf(appointments.filter(holdsSlot), minutesIn);
 			return {
 				...measureWorkingTime(book, memberId, month),

@@ -13,7 +13,7 @@ import { sumAmounts } from "../money/sum";
 import { sumBalancesBefore, type BalanceTotals } from "../payments/accounts";
 import { getMoneyTotals, type MoneyTotals } from "../payments/totals";
 import type { ExpenseCategory } from "../records/expense";
-import { expensesIn } from "./expenses";
+import { listMonthExpenses } from "./expenses";
 import { earningsIn, sumEarnings, type Earnings } from "./profit";
 
 export interface PeriodSummary {
@@ -48,7 +48,7 @@ export function summarizePeriod(book: Book, firstDay: Day, lastDay: Day): Period
 		}),
 	);
 	const expenses = months
-		.flatMap((month) => expensesIn(book, month))
+		.flatMap((month) => listMonthExpenses(book, month))
 		.filter(({ date }) => firstDay <= date && date <= lastDay);
 	const interval = spanOfDays(firstDay, lastDay);
 	return {

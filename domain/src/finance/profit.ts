@@ -1,4 +1,4 @@
-import { isCompleted, startingIn } from "../appointments/lookup";
+import { isCompleted, listStartingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import {
 	firstDayOf,
@@ -14,7 +14,7 @@ import { roundMoney } from "../money/rounding";
 import { sumAmounts, sumOf } from "../money/sum";
 import { getMoneyTotals } from "../payments/totals";
 import { sumCommission } from "./commission";
-import { expensesIn } from "./expenses";
+import { listMonthExpenses } from "./expenses";
 import { shareIn, WHOLE_IN_BASIS_POINTS } from "./salonShare";
 
 export const earningsFigures = [
@@ -56,13 +56,13 @@ export function earningsIn(
 		tipsCents,
 	} = getMoneyTotals(book, interval);
 	const expensesCents = sumAmounts(
-		expensesIn(book, month).filter(({ date }) => firstDay <= date && date <= lastDay),
+		listMonthExpenses(book, month).filter(({ date }) => firstDay <= date && date <= lastDay),
 	);
 	const salonShareCents = roundMoney(
 		(revenueCents * (shareIn(book, month)?.basisPoints ?? 0)) / WHOLE_IN_BASIS_POINTS,
 		book.owner.currency,
 	);
-	const visits = startingIn(book.appointments, interval).filter(isCompleted);
+	const visits = listStartingIn(book.appointments, interval).filter(isCompleted);
 	const commissionCents = sumCommission(book, visits);
 	const incomeCents = revenueCents + productsCents + feesCents - refundsCents - writeOffsCents;
 	return {
@@ -123,7 +123,7 @@ export interface YearSummary {
 }
 
 /** The year so far: a month to come counts only once it has a completed visit. */
-export function summaryOfYear(book: Book, year: number, thisMonth: Month): YearSummary {
+export function summarizeYear(book: Book, year: number, thisMonth: Month): YearSummary {
 	const months = Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index))
 		.map((month) => ({ month, ...earningsIn(book, month) }))
 		.filter(({ month, visitCount }) => month <= thisMonth || visitCount > 0);

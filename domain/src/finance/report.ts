@@ -1,5 +1,5 @@
 import { minutesOfLines } from "../appointments/lines";
-import { lastVisitOf } from "../appointments/lookup";
+import { findLastVisit } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { toLocalDate, spanOfMonth, weekdayOf, type Month, type Weekday } from "../calendar/days";
@@ -56,7 +56,7 @@ function rank(visits: readonly Appointment[]): Ranked {
 	return { count: visits.length, revenueCents: priceOfAll(visits) };
 }
 
-function serviceFigures(book: Book, visits: readonly Appointment[]): ServiceFigures[] {
+function listServiceFigures(book: Book, visits: readonly Appointment[]): ServiceFigures[] {
 	const earned = visits.flatMap(({ services, priceCents }) => {
 		const parts = allocateMoney(
 			priceCents,
@@ -85,7 +85,7 @@ export function reportOf(book: Book, month: Month): Report {
 	const clients = [...groupBy(tally.visits, ({ clientId }) => clientId)].map(([id, visits]) => ({
 		id,
 		...rank(visits),
-		isNew: !lastVisitOf(book.appointments, id, start),
+		isNew: !findLastVisit(book.appointments, id, start),
 	}));
 	const weekdays = groupBy(tally.visits, (visit) => weekdayOf(toLocalDate(visit.start)));
 	const members = listMemberFigures(book, month);
@@ -93,7 +93,7 @@ export function reportOf(book: Book, month: Month): Report {
 
 	return {
 		...tally,
-		services: serviceFigures(book, tally.visits).sort(byRevenue),
+		services: listServiceFigures(book, tally.visits).sort(byRevenue),
 		clients: clients.sort(byRevenue),
 		weekdays: [...weekdays]
 			.map(([weekday, visits]) => ({ weekday, ...rank(visits) }))

@@ -3,7 +3,7 @@ import {
 	isScheduled,
 	shardsInOrder,
 	sortedShard,
-	startingIn,
+	listStartingIn,
 	type Appointments,
 } from "../appointments/lookup";
 import type { Shard } from "../book/table";
@@ -28,7 +28,7 @@ export function priceOfAll(appointments: readonly Appointment[]): number {
 	return sumOf(appointments, ({ priceCents }) => priceCents);
 }
 
-export function tallyOf(appointments: readonly Appointment[]): Tally {
+export function tallyAppointments(appointments: readonly Appointment[]): Tally {
 	const visits = appointments.filter(isCompleted);
 	const noShows = appointments.filter(({ status }) => status === "no_show");
 	return {
@@ -45,7 +45,7 @@ export function tallyOf(appointments: readonly Appointment[]): Tally {
 }
 
 export function tallyOfMonth(appointments: Appointments, month: Month): Tally {
-	return tallyOf(startingIn(appointments, spanOfMonth(month)));
+	return tallyAppointments(listStartingIn(appointments, spanOfMonth(month)));
 }
 
 /** Null without visits. */
@@ -57,7 +57,7 @@ export function getAverageTicketCents(
 }
 
 /** Every month from the first visit to this month or the last visit, newest first. */
-export function billingMonths(appointments: Appointments, thisMonth: Month): Month[] {
+export function listBillingMonths(appointments: Appointments, thisMonth: Month): Month[] {
 	const shards = shardsInOrder(appointments).map(([, shard]) => shard);
 	const hasVisit = (shard: Shard<Appointment>): boolean => sortedShard(shard).some(isCompleted);
 	const [firstShard, lastShard] = [shards.find(hasVisit), [...shards].reverse().find(hasVisit)];

@@ -1,4 +1,4 @@
-import { allClashes, type Clash } from "../appointments/clashes";
+import { listAllClashes, type Clash } from "../appointments/clashes";
 import {
 	allScheduled,
 	holdsSlot,
@@ -20,7 +20,7 @@ import type { Supply } from "../records/supply";
 import { listCoveredAppointments } from "../rescheduling/coveredAppointments";
 import { isLow, computeStock } from "../supplies/stock";
 import { listUnassignedAppointments } from "../team/unassigned";
-import { sortedByName } from "../text/order";
+import { sortByName } from "../text/order";
 import { isMarked, type Mark } from "./marks";
 import { listReminders, type Reminder } from "./reminders";
 
@@ -49,7 +49,7 @@ function listClashes(book: Book): FollowUp[] {
 	const [firstScheduled] = allScheduled(book.appointments);
 	if (!firstScheduled) return [];
 	const [firstMonth] = monthsRead(firstScheduled);
-	return allClashes(book.appointments, { ...ALL_SHARDS, first: firstMonth })
+	return listAllClashes(book.appointments, { ...ALL_SHARDS, first: firstMonth })
 		.filter(
 			({ appointment, conflictingAppointment }) =>
 				isScheduled(appointment) || isScheduled(conflictingAppointment),
@@ -118,7 +118,7 @@ function listBirthdays(book: Book, today: Day): FollowUp[] {
 }
 
 function listLowStock(book: Book): FollowUp[] {
-	return sortedByName(
+	return sortByName(
 		book.supplies.all().filter(({ lowStockThreshold }) => lowStockThreshold !== null),
 	)
 		.map((supply) => ({ kind: "lowStock" as const, supply, stock: computeStock(book, supply) }))

@@ -1,6 +1,6 @@
 import { cleanLine, foldText } from "../text/clean";
 import type { Language } from "../text/languages";
-import { sortedByName } from "../text/order";
+import { sortByName } from "../text/order";
 import names from "./currencyNames.json";
 
 // ISO 4217's currencies by code, with their names from the Unicode CLDR.
@@ -58,5 +58,5 @@ export function searchCurrencies(
 		const text = `${code.toLowerCase()} ${getSearchableNames(code)}`;
 		return queryForms.every((forms) => forms.some((form) => text.includes(form)));
 	});
-	return sortedByName(matches.map(([code, name]) => ({ code, name: name[language] })));
+	return sortByName(matches.map(([code, name]) => ({ code, name: name[language] })));
 }

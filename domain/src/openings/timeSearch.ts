@@ -1,6 +1,6 @@
 import type { Book } from "../book/book";
 import type { ClockTime } from "../calendar/clock";
-import { daysBetween, daysFrom, weekdayOf, type Day, type Weekday } from "../calendar/days";
+import { countDaysBetween, daysFrom, weekdayOf, type Day, type Weekday } from "../calendar/days";
 import type { AppointmentService } from "../records/appointment";
 import { listQualifiedMembers, listWorkingMembers } from "../team/assignment";
 import { getMember } from "../team/members";
@@ -56,7 +56,7 @@ export function includesDay({ firstDay, lastDay, weekdays }: TimePreferences, da
 
 function listPeriodDays({ firstDay, lastDay }: TimePreferences, today: Day, limit: number): Day[] {
 	const startDay = firstDay > today ? firstDay : today;
-	return daysFrom(startDay, Math.min(daysBetween(startDay, lastDay) + 1, limit));
+	return daysFrom(startDay, Math.min(countDaysBetween(startDay, lastDay) + 1, limit));
 }
 
 /** The days that `preferences` allow, from `today` on, within a year of the first. */

@@ -1,4 +1,4 @@
-import { holdsSlot, isScheduled, startingIn } from "../appointments/lookup";
+import { holdsSlot, isScheduled, listStartingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { spanOfDays, toLocalDate } from "../calendar/days";
@@ -44,7 +44,7 @@ export function getJointBill(book: Book, visits: readonly Appointment[]): JointB
 /** The client's other bookings on the day of `visit`, except visits already paid in another way. */
 export function listJoinableAppointments(book: Book, visit: Appointment): Appointment[] {
 	const joinableMethods = [null, getBill(book, visit).remainderMethod];
-	return startingIn(book.appointments, spanOfDays(toLocalDate(visit.start)))
+	return listStartingIn(book.appointments, spanOfDays(toLocalDate(visit.start)))
 		.filter(
 			(other) => other.id !== visit.id && other.clientId === visit.clientId && holdsSlot(other),
 		)

@@ -1,5 +1,5 @@
 import type { EditContext } from "../book/changes";
-import { dateAt, toLocalDate, type Day } from "../calendar/days";
+import { toZonedDate, toLocalDate, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 
 /** What the requests for a new account entry, product sale or refund share. */
@@ -15,6 +15,6 @@ export function createRecordBase(
 	{ now, newId }: EditContext,
 	{ id = newId(), day }: MoneyRequest,
 ): { id: string; occurredAt: Instant; updatedAt: Instant } {
-	const occurredAt = !day || day === toLocalDate(now) ? now : dateAt(day).toISOString();
+	const occurredAt = !day || day === toLocalDate(now) ? now : toZonedDate(day).toISOString();
 	return { id, occurredAt, updatedAt: now };
 }

@@ -3,7 +3,7 @@ import { roundMoney } from "../money/rounding";
 import type { ParsedNumber } from "../money/typedNumbers";
 import type { ProductSale } from "../records/productSale";
 import { cleanLine, foldText } from "../text/clean";
-import { sortedByName } from "../text/order";
+import { sortByName } from "../text/order";
 import { listRecentProducts } from "./productSales";
 
 export interface ProductSuggestion {
@@ -36,7 +36,7 @@ export function suggestProducts(book: Book, query: string): ProductSuggestion[] 
 		supplyId: sale.supplyId && book.supplies.get(sale.supplyId) ? sale.supplyId : null,
 	}));
 	const soldNames = new Set(sold.map(({ name }) => foldText(name)));
-	const unsold = sortedByName(book.supplies.all())
+	const unsold = sortByName(book.supplies.all())
 		.filter(({ name }) => !soldNames.has(foldText(name)))
 		.map(({ id, name }) => ({ name, unitPriceCents: null, supplyId: id }));
 	const foldedQuery = foldText(cleanLine(query));

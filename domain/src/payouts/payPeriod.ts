@@ -1,6 +1,6 @@
 import type { Book } from "../book/book";
 import {
-	daysBetween,
+	countDaysBetween,
 	firstDayOf,
 	lastDayOf,
 	shiftDay,
@@ -31,7 +31,7 @@ export function includesDay({ firstDay, lastDay }: DayRange, day: Day): boolean 
 }
 
 function countDays({ firstDay, lastDay }: DayRange): number {
-	return daysBetween(firstDay, lastDay) + 1;
+	return countDaysBetween(firstDay, lastDay) + 1;
 }
 
 function getCalendarPeriod(unit: "month" | "halfMonth", day: Day): PayPeriod {
@@ -63,7 +63,7 @@ function movePayPeriod(period: PayPeriod, day: Day): PayPeriod {
 	const { unit, firstDay, lastDay } = period;
 	if (unit === "month" || unit === "halfMonth") return getCalendarPeriod(unit, day);
 	const dayCount = countDays(period);
-	const offset = Math.floor(daysBetween(firstDay, day) / dayCount) * dayCount;
+	const offset = Math.floor(countDaysBetween(firstDay, day) / dayCount) * dayCount;
 	return { unit, firstDay: shiftDay(firstDay, offset), lastDay: shiftDay(lastDay, offset) };
 }
 

@@ -4,7 +4,7 @@ import { InputProblem, problemKeys, type FieldErrors, type ProblemKey } from "./
 
 export type ValidationResult<T> = { ok: true; value: T } | { ok: false; errors: FieldErrors };
 
-function problemOf(issue: z.core.$ZodIssue): ProblemKey {
+function toProblemKey(issue: z.core.$ZodIssue): ProblemKey {
 	if (issue.input instanceof InputProblem) return issue.input.key;
 	if (issue.input === undefined || issue.input === null) return "required";
 	return problemKeys.find((key) => key === issue.message) ?? "invalid";
@@ -17,7 +17,7 @@ export function validateInput<T>(schema: z.ZodMiniType<T>, input: unknown): Vali
 
 	const errors: FieldErrors = {};
 	for (const issue of result.error.issues) {
-		errors[issue.path.join(".") || "body"] ??= problemOf(issue);
+		errors[issue.path.join(".") || "body"] ??= toProblemKey(issue);
 	}
 	return { ok: false, errors };
 }

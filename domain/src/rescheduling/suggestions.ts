@@ -5,7 +5,7 @@ import { movedTo } from "../appointments/revise";
 import type { Book } from "../book/book";
 import { put } from "../book/changes";
 import { listHoursConflicts } from "../calendar/availability";
-import { wallMinutesOf } from "../calendar/days";
+import { getWallMinutes } from "../calendar/days";
 import { minutesIn, type Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import { getMemberId, type TeamMember } from "../records/teamMember";
@@ -16,7 +16,7 @@ const SUGGESTED_START_COUNT = 4;
 /** Free starts with the same person, nearest to the client's own time of day, in order. */
 export function suggestStarts(book: Book, appointment: Appointment, now: Instant): Instant[] {
 	const getDistance = (start: Instant): number =>
-		Math.abs(wallMinutesOf(start) - wallMinutesOf(appointment.start));
+		Math.abs(getWallMinutes(start) - getWallMinutes(appointment.start));
 	return findFreeTimesNear(book, { ...appointment, minutes: minutesIn(appointment) }, now)
 		.filter((start) => !findClientOverlap(book, [put("appointments", movedTo(appointment, start))]))
 		.sort((a, b) => getDistance(a) - getDistance(b))

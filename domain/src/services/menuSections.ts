@@ -8,7 +8,7 @@ import type { Appointment } from "../records/appointment";
 import { toMonthShardKey } from "../records/declaration";
 import type { Service } from "../records/service";
 import { foldText } from "../text/clean";
-import { sortedByName } from "../text/order";
+import { sortByName } from "../text/order";
 
 export interface MenuSection {
 	key: string;
@@ -20,7 +20,7 @@ export interface MenuSection {
 
 /** The active services: groups by name, ignoring case and accents, then the rest, then add-ons. */
 export function listMenuSections(services: readonly Service[]): MenuSection[] {
-	const active = sortedByName(services.filter(({ archived }) => !archived));
+	const active = sortByName(services.filter(({ archived }) => !archived));
 	const servicesByGroup = groupBy(
 		active.filter(({ addOn }) => !addOn),
 		({ groupName }) => foldText(groupName ?? ""),
@@ -30,7 +30,7 @@ export function listMenuSections(services: readonly Service[]): MenuSection[] {
 		return name ? [{ key: `group/${key}`, kind: "group", name, services: members }] : [];
 	});
 	const sections: MenuSection[] = [
-		...sortedByName(groups),
+		...sortByName(groups),
 		{ key: "ungrouped", kind: "ungrouped", name: "", services: servicesByGroup.get("") ?? [] },
 		{ key: "addOns", kind: "addOns", name: "", services: active.filter(({ addOn }) => addOn) },
 	];

@@ -8,7 +8,7 @@ import type { Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import type { Service } from "../records/service";
-import { sortedByName } from "../text/order";
+import { sortByName } from "../text/order";
 
 const servicesInShard = memoizeByReference(
 	(shard: Shard<Appointment>) =>
@@ -20,7 +20,7 @@ export function isServiceInUse(appointments: Appointments, serviceId: string): b
 }
 
 export function listServicesUsingSupply({ services }: Book, supplyId: string): Service[] {
-	return sortedByName(
+	return sortByName(
 		services.all().filter(({ supplyUse }) => supplyUse?.some((use) => use.supplyId === supplyId)),
 	);
 }

@@ -3,7 +3,7 @@ import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { toLocalDate, instantAt, shiftDay, type Day } from "../calendar/days";
 import type { Supply } from "../records/supply";
-import { sortedByName } from "../text/order";
+import { sortByName } from "../text/order";
 import { computeStock, isLow, roundQuantity } from "./stock";
 import { listSuppliesUsed } from "./supplyUse";
 
@@ -35,7 +35,7 @@ export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
 			.flatMap(({ supplyUse }) => supplyUse?.map(({ supplyId }) => supplyId) ?? []),
 	);
 
-	return sortedByName(book.supplies.all()).map((supply) => {
+	return sortByName(book.supplies.all()).map((supply) => {
 		const stock = computeStock(book, supply);
 		const low = isLow(supply, stock);
 		const outlook: SupplyOutlook = {

@@ -1,4 +1,4 @@
-import { appointmentsOfClient, holdsSlot, overlapping } from "../appointments/lookup";
+import { listClientAppointments, holdsSlot, overlapping } from "../appointments/lookup";
 import { findCommonest } from "../appointments/seriesPattern";
 import { listWorkingIntervals } from "../calendar/availability";
 import { spanOfDays, type Day } from "../calendar/days";
@@ -45,7 +45,7 @@ export function findUsualMemberId(
 	lines: Lines = [],
 ): string | undefined {
 	const qualifiedIds = listQualifiedMembers(book, lines).map(({ id }) => id);
-	const [latestId, ...earlierIds] = appointmentsOfClient(book.appointments, clientId)
+	const [latestId, ...earlierIds] = listClientAppointments(book.appointments, clientId)
 		.filter(holdsSlot)
 		.map(getMemberId)
 		.filter((id) => qualifiedIds.includes(id))

@@ -19,7 +19,7 @@ export function toNaturalSortKey(text: string): string {
 	);
 }
 
-export function sortedByName<T extends { name: string }>(records: readonly T[]): T[] {
+export function sortByName<T extends { name: string }>(records: readonly T[]): T[] {
 	return records
 		.map((record) => ({ record, sortKey: toNaturalSortKey(foldText(record.name)) }))
 		.sort((a, b) => compareStrings(a.sortKey, b.sortKey))

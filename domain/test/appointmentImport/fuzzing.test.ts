@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { allClashes } from "../../src/appointments/clashes";
+import { listAllClashes } from "../../src/appointments/clashes";
 import { ImportFileError } from "../../src/csv/fileError";
 import { collections } from "../../src/records/collections";
 import { validateRecord } from "../../src/records/validate";
@@ -76,7 +76,7 @@ test.each(Object.entries(files))(
 					book[kind].all(),
 				);
 			}
-			expect(allClashes(book.appointments)).toEqual([]);
+			expect(listAllClashes(book.appointments)).toEqual([]);
 		});
 		fc.assert(property, FUZZ_OPTIONS);
 		expect(importedCount).toBeGreaterThan(0);

@@ -1,7 +1,7 @@
 import { planBooking } from "../../src/appointments/booking";
 import { summarizeBooking } from "../../src/appointments/bookingResult";
 import { planUndo } from "../../src/appointments/undo";
-import { inverseOf } from "../../src/book/changes";
+import { invertChanges } from "../../src/book/changes";
 import { createEditContext } from "../builders";
 import { applyPlan, listAppointments, listStarts, toInstant } from "../helpers";
 import { addOtherAppointment, buildMove, buildSeries, buildSeriesEdit } from "./seriesHelpers";
@@ -11,7 +11,7 @@ function saveAndUndo(book, request) {
 	const context = createEditContext("2027-03-12T08:00");
 	const plan = planBooking(book, context, request);
 	const saved = applyPlan(book, plan);
-	const result = summarizeBooking(saved, request, inverseOf(book, plan));
+	const result = summarizeBooking(saved, request, invertChanges(book, plan));
 	return { result, undone: applyPlan(saved, planUndo(saved, saved, result.undo, context.now)) };
 }
 

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { clashMadeBy, findClash, flaggedClash } from "../../src/appointments/clashes";
-import { lastVisitOf, overlapping } from "../../src/appointments/lookup";
+import { findLastVisit, overlapping } from "../../src/appointments/lookup";
 import { put } from "../../src/book/changes";
 import { spanOfDays } from "../../src/calendar/days";
 import { shiftInstant } from "../../src/calendar/interval";
@@ -55,7 +55,7 @@ test("the last visit is the latest completed one", () => {
 		at("2026-03-05T10:00", 60, { clientId, status: "completed" }),
 		at("2027-01-05T10:00", 60, { clientId, status: "no_show" }),
 	];
-	expect(lastVisitOf(tableOf(visit, ...others), clientId)).toBe(visit);
+	expect(findLastVisit(tableOf(visit, ...others), clientId)).toBe(visit);
 });
 
 test("the sharded lookup finds what comparing every pair finds", () => {

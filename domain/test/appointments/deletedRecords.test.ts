@@ -1,6 +1,6 @@
 import { planBooking, planDeletion } from "../../src/appointments/booking";
 import { planUndo } from "../../src/appointments/undo";
-import { inverseOf } from "../../src/book/changes";
+import { invertChanges } from "../../src/book/changes";
 import { planClientDeletion } from "../../src/clients/clients";
 import { buildBook, createEditContext } from "../builders";
 import { applyPlan, buildAppointmentAt, getPlanError, listField, saveBooking } from "../helpers";
@@ -53,7 +53,7 @@ describe("after a client is deleted", () => {
 		],
 	])("undoing an earlier %s is refused", (_, plan) => {
 		const afterAction = applyPlan(original, plan);
-		const undo = inverseOf(original, plan);
+		const undo = invertChanges(original, plan);
 		expect(planUndo(deleteAna(afterAction), afterAction, undo, context.now).error).toEqual({
 			kind: "clientDeleted",
 		});

@@ -1,7 +1,7 @@
 import { planBooking, planDeletion } from "../../src/appointments/booking";
 import { movedTo } from "../../src/appointments/revise";
 import { planUndo } from "../../src/appointments/undo";
-import { inverseOf } from "../../src/book/changes";
+import { invertChanges } from "../../src/book/changes";
 import { buildBook, buildClient, createEditContext } from "../builders";
 import { applyPlan, buildAppointmentAt, listAppointments, putRecord, toInstant } from "../helpers";
 
@@ -23,7 +23,7 @@ function attemptUndo(plan, interleave = (book) => book) {
 	const book = interleave(afterAction);
 	return {
 		book,
-		undo: planUndo(book, afterAction, inverseOf(original, plan), createEditContext().now),
+		undo: planUndo(book, afterAction, invertChanges(original, plan), createEditContext().now),
 	};
 }
 

@@ -1,4 +1,4 @@
-import { applyChanges, inverseOf, put, remove } from "../../src/book/changes";
+import { applyChanges, invertChanges, put, remove } from "../../src/book/changes";
 import { buildBook, buildClient, buildAppointment } from "../builders";
 
 test("a move to another month leaves one copy and shares what it did not touch", () => {
@@ -24,7 +24,7 @@ test("the inverse of some changes brings the book back", () => {
 		put("clients", buildClient()),
 		put("owner", { ...book.owner, theme: "dark" }),
 	];
-	const back = applyChanges(applyChanges(book, changes), inverseOf(book, changes));
+	const back = applyChanges(applyChanges(book, changes), invertChanges(book, changes));
 
 	expect(new Set(back.clients.all())).toEqual(new Set([edited, deleted]));
 	expect(back.owner).toBe(book.owner);

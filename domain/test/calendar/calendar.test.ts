@@ -5,7 +5,7 @@ import {
 	instantAt,
 	shiftDay,
 	spanOfMonth,
-	wallMinutesOf,
+	getWallMinutes,
 	weekOf,
 } from "../../src/calendar/days";
 import { buildBook, buildAppointment, buildOwner, buildTimeOff } from "../builders";
@@ -13,7 +13,7 @@ import { buildBook, buildAppointment, buildOwner, buildTimeOff } from "../builde
 test("10:00 stays on the 10:00 row on the day the clocks go forward", () => {
 	setTimeZone("America/New_York");
 	expect(instantAt("2027-03-14", 600)).toBe("2027-03-14T14:00:00.000Z");
-	expect(wallMinutesOf("2027-03-14T14:00:00.000Z")).toBe(600);
+	expect(getWallMinutes("2027-03-14T14:00:00.000Z")).toBe(600);
 });
 
 test("a day without a midnight is still one day", () => {
@@ -53,7 +53,7 @@ describe("with Sundays closed, short Saturdays and lunch off", () => {
 
 	test("working time leaves out lunch and closed days", () => {
 		const hours = listWorkingIntervals(getCalendar(book, null), "2027-01-09").map(
-			({ start, end }) => [wallMinutesOf(start) / 60, wallMinutesOf(end) / 60],
+			({ start, end }) => [getWallMinutes(start) / 60, getWallMinutes(end) / 60],
 		);
 		expect(hours).toEqual([
 			[10, 12],

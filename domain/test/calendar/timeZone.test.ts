@@ -4,7 +4,7 @@ import {
 	instantAt,
 	shiftDayByMonths,
 	toLocalDate,
-	wallMinutesOf,
+	getWallMinutes,
 } from "../../src/calendar/days";
 import { refreshTimeZone } from "../../src/calendar/timeZone";
 
@@ -41,7 +41,7 @@ describe.each([
 	test("has the same wall clock reading as in Node's Date", () => {
 		const mismatches = listSamples().filter(
 			({ date }) =>
-				wallMinutesOf(date) !== date.getHours() * 60 + date.getMinutes() ||
+				getWallMinutes(date) !== date.getHours() * 60 + date.getMinutes() ||
 				Number(toLocalDate(date).slice(8)) !== date.getDate(),
 		);
 		expect(mismatches).toEqual([]);

@@ -3,7 +3,7 @@ import { buildBook, buildClient, createEditContext } from "../builders";
 import { applyPlan } from "../helpers";
 import { mergeClients } from "./helpers";
 
-function planMergeOf(clientFields, duplicateFields) {
+function planPairMerge(clientFields, duplicateFields) {
 	const clients = [buildClient(clientFields), buildClient(duplicateFields)];
 	return mergeClients(...clients)(buildBook({ clients }), createEditContext());
 }
@@ -21,7 +21,9 @@ test.each([
 	[{ birthday: "1990-03-25" }, { birthday: "--03-25" }, { birthday: "1990-03-25", notes: null }],
 	[{ birthday: "--03-25" }, { birthday: "1990-04-01" }, { notes: "Other birthday: 1990-04-01" }],
 ])("%j merged with %j gives %j", (clientFields, duplicateFields, expected) => {
-	const change = planMergeOf(clientFields, duplicateFields).find(({ kind }) => kind === "clients");
+	const change = planPairMerge(clientFields, duplicateFields).find(
+		({ kind }) => kind === "clients",
+	);
 	expect(change.record).toMatchObject(expected);
 });
 
@@ -29,7 +31,7 @@ test.each([
 	["alert", 150, "alertTooLong"],
 	["notes", 3_000, "notesTooLong"],
 ])("a merge is rejected if the combined %s would exceed the limit", (field, length, error) => {
-	expect(planMergeOf({ [field]: "a".repeat(length) }, { [field]: "b".repeat(length) })).toEqual({
+	expect(planPairMerge({ [field]: "a".repeat(length) }, { [field]: "b".repeat(length) })).toEqual({
 		error,
 	});
 });

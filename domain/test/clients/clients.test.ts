@@ -1,11 +1,11 @@
-import { appointmentsOfClient } from "../../src/appointments/lookup";
+import { listClientAppointments } from "../../src/appointments/lookup";
 import {
 	dialable,
 	joinBirthday,
 	planClientDeletion,
 	splitBirthday,
 } from "../../src/clients/clients";
-import { tallyOf } from "../../src/finance/tally";
+import { tallyAppointments } from "../../src/finance/tally";
 import { buildBook, buildClient } from "../builders";
 import { applyPlan, buildAppointmentAt, buildVisit, listAppointments, toInstant } from "../helpers";
 
@@ -22,11 +22,11 @@ const otherClients = buildAppointmentAt("2027-02-02T10:00");
 const book = buildBook({ clients: [ana], appointments: [upcoming, otherClients, ...history] });
 
 test("a client's history lists every status in order", () => {
-	expect(appointmentsOfClient(book.appointments, clientId)).toEqual([...history, upcoming]);
+	expect(listClientAppointments(book.appointments, clientId)).toEqual([...history, upcoming]);
 });
 
 test("visits and total spent count completed appointments, without tips", () => {
-	expect(tallyOf(appointmentsOfClient(book.appointments, clientId))).toMatchObject({
+	expect(tallyAppointments(listClientAppointments(book.appointments, clientId))).toMatchObject({
 		visits: [history[0]],
 		revenueCents: 4000,
 		noShowCount: 1,

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { applyChanges, inverseOf } from "../../src/book/changes";
+import { applyChanges, invertChanges } from "../../src/book/changes";
 import { listConflictChoices } from "../../src/conflicts/choices";
 import {
 	countConflictGroups,
@@ -164,7 +164,7 @@ describe("a field conflict", () => {
 	test("the inverse of a resolution restores the value and the conflict", () => {
 		const book = buildClientConflictBook({ notes: "Allergic" });
 		const plan = planChoice(book, "useOther");
-		const reverted = applyChanges(applyPlan(book, plan), inverseOf(book, plan));
+		const reverted = applyChanges(applyPlan(book, plan), invertChanges(book, plan));
 		expect(listConflictGroups(reverted)).toEqual(listConflictGroups(book));
 	});
 });

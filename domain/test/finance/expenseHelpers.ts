@@ -1,5 +1,5 @@
 import { planExpenseDeletion, planExpenseEdit } from "../../src/finance/expenseEdits";
-import { expensesIn } from "../../src/finance/expenses";
+import { listMonthExpenses } from "../../src/finance/expenses";
 import { sumOf } from "../../src/money/sum";
 import { buildExpense, createEditContext } from "../builders";
 import { applyPlan } from "../helpers";
@@ -13,10 +13,12 @@ export const rent = buildExpense({
 });
 
 export const listTotals = (book) =>
-	MONTHS.map((month) => sumOf(expensesIn(book, month), ({ amountCents }) => amountCents));
+	MONTHS.map((month) => sumOf(listMonthExpenses(book, month), ({ amountCents }) => amountCents));
 export const listDueDays = (book) =>
-	MONTHS.flatMap((month) => expensesIn(book, month).map(({ date }) => Number(date.slice(8))));
-export const openExpense = (book, month) => book.expenses.get(expensesIn(book, month)[0].id);
+	MONTHS.flatMap((month) =>
+		listMonthExpenses(book, month).map(({ date }) => Number(date.slice(8))),
+	);
+export const openExpense = (book, month) => book.expenses.get(listMonthExpenses(book, month)[0].id);
 
 export const planChange = (book, month, scope, fields, originalRecord = openExpense(book, month)) =>
 	planExpenseEdit(

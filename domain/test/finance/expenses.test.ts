@@ -1,7 +1,11 @@
 import fc from "fast-check";
 import { listExpenseScopes } from "../../src/finance/expenseEdits";
 import { coversMonth } from "../../src/finance/expenseParts";
-import { expensesIn, isExpenseDeleted, toExpenseAmountFields } from "../../src/finance/expenses";
+import {
+	listMonthExpenses,
+	isExpenseDeleted,
+	toExpenseAmountFields,
+} from "../../src/finance/expenses";
 import { buildBook, buildExpense } from "../builders";
 import { applyPlan, putRecord } from "../helpers";
 import {
@@ -62,7 +66,10 @@ describe("a supplier's refund", () => {
 
 test("a month's expenses are listed newest first", () => {
 	const book = putRecord(initial, "expenses", buildExpense({ date: "2027-03-02" }));
-	expect(expensesIn(book, "2027-03").map(({ date }) => date)).toEqual(["2027-03-05", "2027-03-02"]);
+	expect(listMonthExpenses(book, "2027-03").map(({ date }) => date)).toEqual([
+		"2027-03-05",
+		"2027-03-02",
+	]);
 });
 
 test("a monthly expense counts from its first month to its last", () => {
@@ -104,7 +111,9 @@ describe("a rent that rises in May", () => {
 
 	test("keeps its amounts when the note of every month changes", () => {
 		const book = editExpense(withRiseInMay, "2027-02", "all", { note: "Chair 2" });
-		expect(expensesIn(book, "2027-05")).toMatchObject([{ amountCents: 700, note: "Chair 2" }]);
+		expect(listMonthExpenses(book, "2027-05")).toMatchObject([
+			{ amountCents: 700, note: "Chair 2" },
+		]);
 	});
 });
 
@@ -117,13 +126,13 @@ describe("changing the rent from March", () => {
 
 	test("links the new part to the original record", () => {
 		const book = setAmount(initial, "2027-03", "thisAndLater", 600);
-		expect(expensesIn(book, "2027-03")).toMatchObject([{ originalExpenseId: rent.id }]);
+		expect(listMonthExpenses(book, "2027-03")).toMatchObject([{ originalExpenseId: rent.id }]);
 	});
 
 	test("keeps a note that synced in while the editor was open", () => {
 		const synced = putRecord(initial, "expenses", { ...rent, note: "Chair 2" });
 		const plan = planChange(synced, "2027-03", "thisAndLater", { amountCents: 600 }, rent);
-		expect(expensesIn(applyPlan(synced, plan), "2027-03")).toMatchObject([
+		expect(listMonthExpenses(applyPlan(synced, plan), "2027-03")).toMatchObject([
 			{ amountCents: 600, note: "Chair 2" },
 		]);
 	});

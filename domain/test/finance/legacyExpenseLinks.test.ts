@@ -1,4 +1,4 @@
-import { expensesIn } from "../../src/finance/expenses";
+import { listMonthExpenses } from "../../src/finance/expenses";
 import { buildBook } from "../builders";
 import { putRecord } from "../helpers";
 import {
@@ -64,5 +64,5 @@ test("monthly expenses with consecutive ids are separate expenses", () => {
 		...rent,
 		id: `00000000-0000-4000-8000-00000000000${digit}`,
 	}));
-	expect(expensesIn(buildBook({ expenses }), "2027-01")).toHaveLength(2);
+	expect(listMonthExpenses(buildBook({ expenses }), "2027-01")).toHaveLength(2);
 });

@@ -1,4 +1,4 @@
-import { changeOnMonthBefore, earningsIn, summaryOfYear } from "../../src/finance/profit";
+import { changeOnMonthBefore, earningsIn, summarizeYear } from "../../src/finance/profit";
 import { planShare } from "../../src/finance/salonShare";
 import { buildBook, buildExpense, buildSalonShare, createEditContext } from "../builders";
 import { applyPlan, buildVisit, putRecord } from "../helpers";
@@ -137,7 +137,7 @@ describe("the year summary", () => {
 	});
 
 	test("of this year leaves out the rent of months to come", () => {
-		expect(summaryOfYear(book, 2027, "2027-03")).toMatchObject({
+		expect(summarizeYear(book, 2027, "2027-03")).toMatchObject({
 			months: [
 				{ month: "2027-01", profitCents: 700 },
 				{ month: "2027-02", profitCents: -300 },
@@ -148,7 +148,7 @@ describe("the year summary", () => {
 	});
 
 	test("of a past year has twelve months", () => {
-		const { months, total } = summaryOfYear(book, 2026, "2027-03");
+		const { months, total } = summarizeYear(book, 2026, "2027-03");
 		expect(months).toHaveLength(12);
 		expect(total.profitCents).toBe(7400);
 	});

@@ -1,4 +1,4 @@
-import { billingMonths, getAverageTicketCents, tallyOfMonth } from "../../src/finance/tally";
+import { listBillingMonths, getAverageTicketCents, tallyOfMonth } from "../../src/finance/tally";
 import { buildBook } from "../builders";
 import { buildAppointmentAt, buildVisit } from "../helpers";
 
@@ -66,18 +66,18 @@ describe("billing history", () => {
 			buildVisit("2026-11-05T10:00"),
 			buildAppointmentAt("2027-05-01T10:00"),
 		);
-		expect(billingMonths(table, "2027-01")).toEqual(["2027-01", "2026-12", "2026-11"]);
+		expect(listBillingMonths(table, "2027-01")).toEqual(["2027-01", "2026-12", "2026-11"]);
 	});
 
 	test("reaches a visit completed ahead of its month", () => {
-		expect(billingMonths(buildTable(buildVisit("2027-02-01T10:00")), "2027-01")).toEqual([
+		expect(listBillingMonths(buildTable(buildVisit("2027-02-01T10:00")), "2027-01")).toEqual([
 			"2027-02",
 		]);
 	});
 
 	test("is empty without visits", () => {
-		expect(billingMonths(buildTable(buildAppointmentAt("2027-01-07T10:00")), "2027-01")).toEqual(
-			[],
-		);
+		expect(
+			listBillingMonths(buildTable(buildAppointmentAt("2027-01-07T10:00")), "2027-01"),
+		).toEqual([]);
 	});
 });

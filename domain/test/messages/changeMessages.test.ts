@@ -1,5 +1,5 @@
 import { movedTo } from "../../src/appointments/revise";
-import { applyChanges, inverseOf, put, remove } from "../../src/book/changes";
+import { applyChanges, invertChanges, put, remove } from "../../src/book/changes";
 import { listMessageKinds } from "../../src/messages/appointmentMessages";
 import { listChangeMessages } from "../../src/messages/changeMessages";
 import { buildBook, buildClient, buildTeamMember } from "../builders";
@@ -16,7 +16,7 @@ const book = buildBook({ clients: [ana, bea], appointments: [past, next, later] 
 const putVisit = (visit, fields?) => put("appointments", { ...visit, ...fields });
 const moveVisit = (visit, start) => putVisit(movedTo(visit, toInstant(start)));
 const listMessages = (...changes) =>
-	listChangeMessages(applyChanges(book, changes), inverseOf(book, changes), NOW);
+	listChangeMessages(applyChanges(book, changes), invertChanges(book, changes), NOW);
 
 test.each([
 	["a booking", ["booked"], putVisit(buildForAna("2027-01-09T10:00"))],

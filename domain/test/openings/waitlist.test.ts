@@ -1,7 +1,7 @@
 import { planBooking, planDeletion } from "../../src/appointments/booking";
 import { summarizeBooking } from "../../src/appointments/bookingResult";
 import { planUndo } from "../../src/appointments/undo";
-import { inverseOf } from "../../src/book/changes";
+import { invertChanges } from "../../src/book/changes";
 import { planClientDeletion } from "../../src/clients/clients";
 import { listActiveEntries } from "../../src/openings/waitlist";
 import { validateRecord } from "../../src/records/validate";
@@ -38,7 +38,7 @@ const buildMove = (originalRecord, start) => ({
 function saveAndUndo(book, request) {
 	const plan = planBooking(book, createEditContext(), request);
 	const saved = applyPlan(book, plan);
-	const { undo } = summarizeBooking(saved, request, inverseOf(book, plan));
+	const { undo } = summarizeBooking(saved, request, invertChanges(book, plan));
 	return applyPlan(saved, planUndo(saved, saved, undo, now));
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { summarizeBooking } from "../../src/appointments/bookingResult";
 import { planUndo } from "../../src/appointments/undo";
-import { inverseOf } from "../../src/book/changes";
+import { invertChanges } from "../../src/book/changes";
 import { earningsIn } from "../../src/finance/profit";
 import { getAccount } from "../../src/payments/accounts";
 import { datedCollections } from "../../src/records/collections";
@@ -298,7 +298,7 @@ describe("Undo", () => {
 		const { undo } = summarizeBooking(
 			savedBook,
 			{ originalRecord: visit, ...request },
-			inverseOf(book, plan),
+			invertChanges(book, plan),
 		);
 		return { savedBook, undoPlanner: (current) => planUndo(current, savedBook, undo, context.now) };
 	}

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { summarizeBooking } from "../../src/appointments/bookingResult";
 import { planUndo } from "../../src/appointments/undo";
-import { inverseOf } from "../../src/book/changes";
+import { invertChanges } from "../../src/book/changes";
 import { earningsIn } from "../../src/finance/profit";
 import { planFee } from "../../src/payments/accountEntries";
 import { getAccount, getDebtorIds, sumBalancesBefore } from "../../src/payments/accounts";
@@ -105,7 +105,7 @@ test("Undo of a reopening restores the write-off", () => {
 	const request = { originalRecord: unpaidVisit, status: "scheduled" };
 	const plan = saveAppointment(unpaidVisit, request)(writtenOffBook, context);
 	const reopenedBook = applyPlan(writtenOffBook, plan);
-	const { undo } = summarizeBooking(reopenedBook, request, inverseOf(writtenOffBook, plan));
+	const { undo } = summarizeBooking(reopenedBook, request, invertChanges(writtenOffBook, plan));
 	const book = applyPlan(reopenedBook, planUndo(reopenedBook, reopenedBook, undo, context.now));
 	expect(getFigures(book)).toEqual({ balanceCents: 0, writeOffsCents: 4000 });
 });

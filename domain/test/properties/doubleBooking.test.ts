@@ -3,7 +3,7 @@ import { planBooking, planDeletion } from "../../src/appointments/booking";
 import { editScopes } from "../../src/appointments/series";
 import { planUndo } from "../../src/appointments/undo";
 import { servicesAsOfToday } from "../../src/appointments/usualServices";
-import { applyChanges, inverseOf, put } from "../../src/book/changes";
+import { applyChanges, invertChanges, put } from "../../src/book/changes";
 import { groupBy } from "../../src/book/groupBy";
 import { instantAt, sameTimeInDays, shiftDay, toLocalDate } from "../../src/calendar/days";
 import { shiftInstant } from "../../src/calendar/interval";
@@ -216,7 +216,7 @@ function runSteps(steps, teamMembers) {
 			history,
 		});
 		if ("error" in plan) continue;
-		const inverse = inverseOf(book, plan);
+		const inverse = invertChanges(book, plan);
 		book = applyChanges(book, plan);
 		history.push({ afterAction: book, inverse });
 	}

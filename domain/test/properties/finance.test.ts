@@ -1,12 +1,12 @@
 import fc from "fast-check";
-import { startingIn } from "../../src/appointments/lookup";
+import { listStartingIn } from "../../src/appointments/lookup";
 import { daysOfMonth, instantAt, lastDayOf, shiftMonth, spanOfDays } from "../../src/calendar/days";
 import { planExpenseDeletion, planExpenseEdit } from "../../src/finance/expenseEdits";
-import { expensesIn } from "../../src/finance/expenses";
-import { earningsIn, summaryOfYear } from "../../src/finance/profit";
+import { listMonthExpenses } from "../../src/finance/expenses";
+import { earningsIn, summarizeYear } from "../../src/finance/profit";
 import { reportOf } from "../../src/finance/report";
 import { planShare } from "../../src/finance/salonShare";
-import { tallyOf, tallyOfMonth } from "../../src/finance/tally";
+import { tallyAppointments, tallyOfMonth } from "../../src/finance/tally";
 import { paymentMethods } from "../../src/records/appointment";
 import {
 	buildBook,
@@ -99,7 +99,7 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
 		checkBooks((book) => {
 			for (const month of MONTHS) {
 				const days = daysOfMonth(month).map((day) =>
-					tallyOf(startingIn(book.appointments, spanOfDays(day))),
+					tallyAppointments(listStartingIn(book.appointments, spanOfDays(day))),
 				);
 				const { revenueCents, tipsCents } = tallyOfMonth(book.appointments, month);
 				expect(revenueCents).toBe(computeRevenue(book, month));
@@ -111,7 +111,7 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
 
 	test("months add up to the year", () => {
 		checkBooks((book) => {
-			const { total } = summaryOfYear(book, 2027, "2028-01");
+			const { total } = summarizeYear(book, 2027, "2028-01");
 			const months = MONTHS.map((month) => earningsIn(book, month));
 			expect(total.revenueCents).toBe(computeRevenue(book, "2027"));
 			expect(total.profitCents).toBe(
@@ -147,7 +147,7 @@ test("a change to the rent or the share never rewrites another past month's earn
 
 	function planChange(book, thisMonth, { action, month, value }) {
 		const context = createEditContext(`${thisMonth}-15T12:00`);
-		const originalRecord = book.expenses.get(expensesIn(book, month)[0]?.id);
+		const originalRecord = book.expenses.get(listMonthExpenses(book, month)[0]?.id);
 		if (action === "editShare" || !originalRecord)
 			return planShare(book, context, thisMonth, value);
 		const selection = { month, scope: month < thisMonth ? "thisMonth" : "thisAndLater" };

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { getSeriesPattern } from "../../src/appointments/seriesPattern";
 import { planUndo } from "../../src/appointments/undo";
-import { inverseOf } from "../../src/book/changes";
+import { invertChanges } from "../../src/book/changes";
 import { listCoveredAppointments } from "../../src/rescheduling/coveredAppointments";
 import {
 	canDelay,
@@ -129,7 +129,10 @@ describe("a delay into time off", () => {
 	test("is reverted by one undo", () => {
 		const changes = planFirstDelay(book, 20, { warningsAgreed: true });
 		const delayed = applyPlan(book, changes);
-		const restored = applyPlan(delayed, planUndo(delayed, delayed, inverseOf(book, changes), NOW));
+		const restored = applyPlan(
+			delayed,
+			planUndo(delayed, delayed, invertChanges(book, changes), NOW),
+		);
 		expect(listAppointments(restored)).toEqual(listAppointments(book));
 	});
 });

@@ -1,9 +1,9 @@
 import { planBooking } from "../../src/appointments/booking";
 import { summarizeBooking } from "../../src/appointments/bookingResult";
-import { allClashes } from "../../src/appointments/clashes";
+import { listAllClashes } from "../../src/appointments/clashes";
 import { getDefaultDecisions } from "../../src/appointments/seriesConflicts";
 import { planUndo } from "../../src/appointments/undo";
-import { inverseOf } from "../../src/book/changes";
+import { invertChanges } from "../../src/book/changes";
 import { OWNER_MEMBER_ID } from "../../src/records/teamMember";
 import { buildTimeOff, createEditContext } from "../builders";
 import {
@@ -57,7 +57,7 @@ test("only overlaps in one person's calendar are flagged, across months too", ()
 	const { appointments } = buildSalon({
 		appointments: [earlier, buildAppointmentWith(kim, "2027-02-01T00:00Z"), later],
 	});
-	expect(allClashes(appointments)).toEqual([
+	expect(listAllClashes(appointments)).toEqual([
 		{ appointment: later, conflictingAppointment: earlier },
 	]);
 });
@@ -100,7 +100,7 @@ test("undoing a hand-over returns the appointment to its person", () => {
 	const request = { originalRecord, fields: { memberId: kim.id } };
 	const plan = planBooking(book, createEditContext(), request);
 	const handedOver = applyPlan(book, plan);
-	const { action, undo } = summarizeBooking(handedOver, request, inverseOf(book, plan));
+	const { action, undo } = summarizeBooking(handedOver, request, invertChanges(book, plan));
 
 	expect(action).toBe("handedOver");
 	const undone = applyPlan(handedOver, planUndo(handedOver, handedOver, undo, NOW));

@@ -1,5 +1,5 @@
 import { searchClients } from "../../src/clients/search";
-import { sortedByName } from "../../src/text/order";
+import { sortByName } from "../../src/text/order";
 import { buildBook, buildClient } from "../builders";
 
 test.each([
@@ -10,7 +10,7 @@ test.each([
 	[["acrylic", "Épilation", "Facial"]],
 ])("names sort as %j", (expected) => {
 	const records = [...expected].reverse().map((name) => ({ name }));
-	expect(sortedByName(records).map(({ name }) => name)).toEqual(expected);
+	expect(sortByName(records).map(({ name }) => name)).toEqual(expected);
 });
 
 test("clients are listed in natural order", () => {

@@ -5,7 +5,7 @@ import {
 	firstDayOf,
 	getCurrentYear,
 	toYearMonth,
-	wallMinutesOf,
+	getWallMinutes,
 	type Day,
 	type Month,
 } from "@halfmoon/domain/calendar/days";
@@ -57,7 +57,7 @@ function compactPortugueseDate(text: string): string {
 	return text.replace(/\.| de(?= )/g, "");
 }
 
-export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormats {
+export function createDateFormats(locale: string, uses24Hours: boolean): DateFormats {
 	const formatters = new Map<string, Intl.DateTimeFormat>();
 	// Local values are written as if in UTC, so a kept formatter outlives a change of time zone.
 	const write = (utcMs: number, options: Intl.DateTimeFormatOptions): string => {
@@ -104,7 +104,7 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 	};
 	const formatMonth = (month: Month): string =>
 		write(Date.parse(firstDayOf(month)), { month: "long", year: "numeric" });
-	const time = (instant: Instant): string => clock(wallMinutesOf(instant));
+	const time = (instant: Instant): string => clock(getWallMinutes(instant));
 
 	return {
 		clock,
@@ -115,7 +115,7 @@ export function dateFormatsFor(locale: string, uses24Hours: boolean): DateFormat
 			uses24Hours
 				? clock(hour * 60)
 				: write(hour * 60 * MINUTE_MS, { hour: "numeric", hourCycle: "h12" }),
-		times: ({ start, end }) => range(wallMinutesOf(start), wallMinutesOf(end)),
+		times: ({ start, end }) => range(getWallMinutes(start), getWallMinutes(end)),
 		hours: ({ start, end }) => range(minutesOf(start), minutesOf(end)),
 		date,
 		dateWithYear: (value) => writeDay(value, { month: "short", year: "numeric" }),

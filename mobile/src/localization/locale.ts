@@ -1,9 +1,9 @@
 import type { Weekday } from "@halfmoon/domain/calendar/days";
 import { languages, type Language } from "@halfmoon/domain/text/languages";
 import type { Calendar, Locale as PhoneLocale } from "expo-localization";
-import { dateFormatsFor, type DateFormats } from "./dateFormats";
-import { numberFormatsFor, type NumberFormats } from "./numberFormats";
-import { translatorFor, type Translator } from "./translator";
+import { createDateFormats, type DateFormats } from "./dateFormats";
+import { createNumberFormats, type NumberFormats } from "./numberFormats";
+import { createTranslator, type Translator } from "./translator";
 
 export type Formats = DateFormats & NumberFormats;
 
@@ -55,10 +55,10 @@ export function localeFor(
 		uses24Hours,
 		// The library counts from Sunday as 1.
 		weekStartsOn: calendar.firstWeekday ? ((calendar.firstWeekday - 1) as Weekday) : 1,
-		t: translatorFor(language, currency),
+		t: createTranslator(language, currency),
 		format: {
-			...dateFormatsFor(tag, uses24Hours),
-			...numberFormatsFor(phoneTag, separators, currency),
+			...createDateFormats(tag, uses24Hours),
+			...createNumberFormats(phoneTag, separators, currency),
 		},
 	};
 }

@@ -15,7 +15,7 @@ export interface NumberFormats {
 	numberInput(value: number | null): string;
 }
 
-export function numberFormatsFor(
+export function createNumberFormats(
 	locale: string,
 	style: NumberStyle,
 	currency: string,

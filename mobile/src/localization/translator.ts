@@ -26,7 +26,7 @@ const keyOverridesByCurrency: Record<string, Partial<Record<TextKey, TextKey>>> 
 	},
 };
 
-export function translatorFor(locale: Language, currency = ""): Translator {
+export function createTranslator(locale: Language, currency = ""): Translator {
 	const keyOverrides = keyOverridesByCurrency[currency];
 	const translate: Translator = (key, values) =>
 		phrases.t(keyOverrides?.[key] ?? key, { ...values, locale });

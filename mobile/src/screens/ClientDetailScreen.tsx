@@ -1,7 +1,7 @@
-import { appointmentsOfClient } from "@halfmoon/domain/appointments/lookup";
+import { listClientAppointments } from "@halfmoon/domain/appointments/lookup";
 import { resolveClientId } from "@halfmoon/domain/clientMerges/mergeGroups";
 import { buildTimeline, expandTimeline } from "@halfmoon/domain/clients/timeline";
-import { tallyOf } from "@halfmoon/domain/finance/tally";
+import { tallyAppointments } from "@halfmoon/domain/finance/tally";
 import { type ReactNode, useMemo, useState } from "react";
 import { AccountPanel } from "../components/clients/AccountPanel";
 import { ClientProfile } from "../components/clients/ClientProfile";
@@ -35,7 +35,7 @@ export function ClientDetailScreen({
 	const now = useNow();
 	const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(new Set());
 	const clientAppointments = useMemo(
-		() => appointmentsOfClient(appointments, id),
+		() => listClientAppointments(appointments, id),
 		[appointments, id],
 	);
 	const rows = useMemo(
@@ -43,7 +43,7 @@ export function ClientDetailScreen({
 		[clientAppointments, now, expandedIds],
 	);
 	const client = clients.get(id);
-	const { visits, revenueCents, noShowCount } = tallyOf(clientAppointments);
+	const { visits, revenueCents, noShowCount } = tallyAppointments(clientAppointments);
 
 	const toggleSeries = (appointmentId: string): void => {
 		const ids = new Set(expandedIds);

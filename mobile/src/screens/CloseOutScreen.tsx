@@ -1,6 +1,6 @@
-import { isScheduled, startingIn } from "@halfmoon/domain/appointments/lookup";
+import { isScheduled, listStartingIn } from "@halfmoon/domain/appointments/lookup";
 import { spanOfDays } from "@halfmoon/domain/calendar/days";
-import { tallyOf } from "@halfmoon/domain/finance/tally";
+import { tallyAppointments } from "@halfmoon/domain/finance/tally";
 import type { ReactNode } from "react";
 import { CloseOutCard } from "../components/finance/CloseOutCard";
 import { CloseOutSummary } from "../components/finance/CloseOutSummary";
@@ -20,7 +20,7 @@ export function CloseOutScreen({
 	},
 }: BookScreenProps<"CloseOut">): ReactNode {
 	const t = useText();
-	const tally = tallyOf(startingIn(useBookPart("appointments"), spanOfDays(day)));
+	const tally = tallyAppointments(listStartingIn(useBookPart("appointments"), spanOfDays(day)));
 
 	const header = (
 		<>

@@ -1,5 +1,5 @@
 import { shiftMonth } from "@halfmoon/domain/calendar/days";
-import { expensesIn } from "@halfmoon/domain/finance/expenses";
+import { listMonthExpenses } from "@halfmoon/domain/finance/expenses";
 import { earningsIn } from "@halfmoon/domain/finance/profit";
 import { shareIn, WHOLE_IN_BASIS_POINTS } from "@halfmoon/domain/finance/salonShare";
 import type { Expense } from "@halfmoon/domain/records/expense";
@@ -91,7 +91,7 @@ export function ExpensesScreen({
 			<HydrationGate>
 				<CardList
 					header={header}
-					items={expensesIn(book, month)}
+					items={listMonthExpenses(book, month)}
 					renderItem={renderItem}
 					empty={empty}
 				/>

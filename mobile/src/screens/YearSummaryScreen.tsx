@@ -1,5 +1,5 @@
 import { lastDayOf, toYearMonth } from "@halfmoon/domain/calendar/days";
-import { summaryOfYear } from "@halfmoon/domain/finance/profit";
+import { summarizeYear } from "@halfmoon/domain/finance/profit";
 import type { ReactNode } from "react";
 import { ProfitBreakdown } from "../components/finance/ProfitBreakdown";
 import { Ranking } from "../components/finance/Ranking";
@@ -25,7 +25,7 @@ export function YearSummaryScreen({
 	const { t, format } = useLocale();
 	const book = useBook();
 	const shareCsv = useShareCsv();
-	const summary = summaryOfYear(book, year, toYearMonth(useToday()));
+	const summary = summarizeYear(book, year, toYearMonth(useToday()));
 	const lastMonth = summary.months.at(-1)?.month;
 	const months = summary.months.map(({ month, profitCents }) => ({
 		label: format.monthName(month, "long"),

@@ -1,9 +1,9 @@
-import { dateFormatsFor } from "../../src/localization/dateFormats";
+import { createDateFormats } from "../../src/localization/dateFormats";
 
 // ICU versions differ in which space character precedes AM and PM.
 const normalizeSpaces = (text) => text.replace(/\s/g, " ");
-const english = dateFormatsFor("en-US", false);
-const spanish = dateFormatsFor("es-ES", true);
+const english = createDateFormats("en-US", false);
+const spanish = createDateFormats("es-ES", true);
 
 beforeAll(() => jest.useFakeTimers({ now: new Date("2027-01-07T12:00:00Z") }));
 afterAll(() => jest.useRealTimers());
@@ -22,7 +22,7 @@ test.each([
 test.each(["en-GB", "es-ES", "es-MX"])(
 	"a 12-hour phone in %s shows half past noon as 12:30",
 	(locale) => {
-		expect(dateFormatsFor(locale, false).bareClock(750)).toBe("12:30");
+		expect(createDateFormats(locale, false).bareClock(750)).toBe("12:30");
 	},
 );
 
@@ -44,7 +44,7 @@ test("a cached formatter follows a change of time zone", () => {
 
 test.each(["Pacific/Pago_Pago", "Pacific/Kiritimati"])("a day keeps its date in %s", (zone) => {
 	setTimeZone(zone);
-	expect(dateFormatsFor("en-US", false).fullDay("2027-01-07")).toBe("Thursday, January 7");
+	expect(createDateFormats("en-US", false).fullDay("2027-01-07")).toBe("Thursday, January 7");
 });
 
 test("the year is shown only if it is not the current one", () => {
@@ -85,5 +85,5 @@ test.each([
 	["month", ["2027-03"], "Março de 2027"],
 	["weekday", [6, "short"], "Sáb"],
 ])("in Portuguese, %s of %j is %j", (formatName, values, expected) => {
-	expect(dateFormatsFor("pt-BR", true)[formatName](...values)).toBe(expected);
+	expect(createDateFormats("pt-BR", true)[formatName](...values)).toBe(expected);
 });

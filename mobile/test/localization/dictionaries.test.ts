@@ -3,7 +3,7 @@ import { messageKinds } from "@halfmoon/domain/records/owner";
 import { problemKeys } from "@halfmoon/domain/records/problems";
 import { languages } from "@halfmoon/domain/text/languages";
 import { en } from "../../src/localization/en";
-import { dictionaries, translatorFor } from "../../src/localization/translator";
+import { dictionaries, createTranslator } from "../../src/localization/translator";
 
 const translatedLanguages = languages.filter((language) => language !== "en");
 
@@ -54,16 +54,16 @@ test.each([
 	["pt", 1, "1 visita"],
 	["pt", 2, "2 visitas"],
 ])("%s pluralises %i as %j", (language, count, expected) => {
-	expect(translatorFor(language)("reports.visits", { count })).toBe(expected);
+	expect(createTranslator(language)("reports.visits", { count })).toBe(expected);
 });
 
 test.each(["$& $1 $$", "%{count}", "<b>Ana</b>"])("the value %j is inserted as text", (name) => {
-	expect(translatorFor("en")("messages.to", { name })).toBe(`Message ${name}`);
+	expect(createTranslator("en")("messages.to", { name })).toBe(`Message ${name}`);
 });
 
 test.each(languages)("in %s, a transfer is named Pix only in reais", (language) => {
 	for (const key of ["finance.methods.transfer", "checkout.footer.by.transfer"]) {
-		expect(translatorFor(language, "BRL")(key)).toMatch(/Pix$/);
-		expect(translatorFor(language, "EUR")(key)).toMatch(/transfer/i);
+		expect(createTranslator(language, "BRL")(key)).toMatch(/Pix$/);
+		expect(createTranslator(language, "EUR")(key)).toMatch(/transfer/i);
 	}
 });

@@ -1,7 +1,7 @@
 import { searchCurrencies } from "@halfmoon/domain/money/currencies";
 import { parseMoney, parseQuantity } from "@halfmoon/domain/money/typedNumbers";
 import fc from "fast-check";
-import { numberFormatsFor } from "../../src/localization/numberFormats";
+import { createNumberFormats } from "../../src/localization/numberFormats";
 
 const STYLES = {
 	"en-US": { group: ",", decimal: "." },
@@ -12,7 +12,7 @@ const STYLES = {
 	"de-CH": { group: "’", decimal: "." },
 };
 const createFormats = (locale, currency = "USD") =>
-	numberFormatsFor(locale, STYLES[locale], currency);
+	createNumberFormats(locale, STYLES[locale], currency);
 
 test.each([
 	["en-US", "USD", 4000, "$40.00"],

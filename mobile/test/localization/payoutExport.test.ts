@@ -1,4 +1,4 @@
-import { summaryOfYear } from "@halfmoon/domain/finance/profit";
+import { summarizeYear } from "@halfmoon/domain/finance/profit";
 import { reportOf } from "@halfmoon/domain/finance/report";
 import { getPayoutStatement } from "@halfmoon/domain/payouts/statement";
 import {
@@ -98,7 +98,7 @@ test("the appointments sheet has the person and her commission", () => {
 
 test("the year's CSV has a commission column only with a team", () => {
 	const getHeaders = (source) =>
-		buildYearRows(locale.t, source, summaryOfYear(source, 2027, "2027-01"))[0];
+		buildYearRows(locale.t, source, summarizeYear(source, 2027, "2027-01"))[0];
 	expect(getHeaders(book)).toContain("Commission (USD)");
 	expect(getHeaders(buildBook())).not.toContain("Commission (USD)");
 });

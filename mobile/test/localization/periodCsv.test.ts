@@ -1,5 +1,5 @@
 import { summarizePeriod } from "@halfmoon/domain/finance/period";
-import { summaryOfYear } from "@halfmoon/domain/finance/profit";
+import { summarizeYear } from "@halfmoon/domain/finance/profit";
 import { buildBook, buildExpense, buildProductSale } from "../../../domain/test/builders";
 import { buildVisit } from "../../../domain/test/helpers";
 import { buildPeriodRows, buildYearRows } from "../../src/features/finance/csvRows";
@@ -34,7 +34,7 @@ test("a period's CSV lists the lines of its profit, then categories and methods"
 });
 
 test("the year's CSV has a column for each method in use and for its tips", () => {
-	const [headers, january] = buildYearRows(t, book, summaryOfYear(book, 2027, "2027-02"));
+	const [headers, january] = buildYearRows(t, book, summarizeYear(book, 2027, "2027-02"));
 	expect(
 		Object.fromEntries(headers.map((header, index) => [header, january[index]])),
 	).toMatchObject({

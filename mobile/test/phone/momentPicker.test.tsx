@@ -3,7 +3,7 @@ import { NativeModules, Platform, StyleSheet } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { MomentPicker } from "../../src/components/phone/MomentPicker";
 import { LocaleContext } from "../../src/context/LocaleContext";
-import { translatorFor } from "../../src/localization/translator";
+import { createTranslator } from "../../src/localization/translator";
 import { nativePicker } from "../setup/nativePicker";
 
 jest.useFakeTimers();
@@ -15,7 +15,7 @@ const onCancel = jest.fn();
 
 // Every draw makes new handlers, as a screen's does.
 const picker = (props) => (
-	<LocaleContext value={{ t: translatorFor("en") }}>
+	<LocaleContext value={{ t: createTranslator("en") }}>
 		<PaperProvider>
 			<MomentPicker
 				mode="date"

@@ -1,12 +1,12 @@
-import { dateFormatsFor } from "../../src/localization/dateFormats";
-import { numberFormatsFor } from "../../src/localization/numberFormats";
-import { translatorFor } from "../../src/localization/translator";
+import { createDateFormats } from "../../src/localization/dateFormats";
+import { createNumberFormats } from "../../src/localization/numberFormats";
+import { createTranslator } from "../../src/localization/translator";
 
 export const createDisplayContext = (book) => ({
 	book,
-	t: translatorFor("en"),
+	t: createTranslator("en"),
 	format: {
-		...dateFormatsFor("en-US", true),
-		...numberFormatsFor("en-US", { group: ",", decimal: "." }, "USD"),
+		...createDateFormats("en-US", true),
+		...createNumberFormats("en-US", { group: ",", decimal: "." }, "USD"),
 	},
 });

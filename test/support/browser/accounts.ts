@@ -1,6 +1,6 @@
 import { seedAccount } from "@halfmoon/dev/server/seedAccount";
 import { randomUUID } from "node:crypto";
-import { translatorFor } from "../../../mobile/src/localization/translator";
+import { createTranslator } from "../../../mobile/src/localization/translator";
 import { fillFields, pressButton } from "./actions";
 import { phone } from "./chromium";
 
@@ -22,7 +22,7 @@ export async function createAccount(api, seed = {}) {
 }
 
 /** Signs in through the form, opening the app first if the page is blank. */
-export async function signIn(page, { email, password }, t = translatorFor("en")) {
+export async function signIn(page, { email, password }, t = createTranslator("en")) {
 	if (page.url() === "about:blank") await page.goto("/");
 	await page.getByRole("textbox", { name: t("account.email"), exact: true }).fill(email);
 	await page.getByRole("textbox", { name: t("account.password"), exact: true }).fill(password);
@@ -31,7 +31,7 @@ export async function signIn(page, { email, password }, t = translatorFor("en"))
 }
 
 /** Creates an account through the form and returns its credentials. */
-export async function signUp(page, t = translatorFor("en")) {
+export async function signUp(page, t = createTranslator("en")) {
 	const login = generateLogin();
 	await page.goto("/");
 	await pressButton(page, t("account.signUp"));

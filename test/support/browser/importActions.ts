@@ -1,4 +1,4 @@
-import { translatorFor } from "../../../mobile/src/localization/translator";
+import { createTranslator } from "../../../mobile/src/localization/translator";
 import { getButton } from "./actions";
 import { getDay } from "./seedData";
 import { buildCalendar, buildEvent } from "../../../domain/test/appointmentImport/calendars";
@@ -14,7 +14,7 @@ export function generateCalendar(titles) {
 	return buildCalendar(...events);
 }
 
-export async function chooseFile(page, name, contents, t = translatorFor("en")) {
+export async function chooseFile(page, name, contents, t = createTranslator("en")) {
 	const fileChooser = page.waitForEvent("filechooser");
 	await getButton(page, t("transfer.chooseFile")).click();
 	await (

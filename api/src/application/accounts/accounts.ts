@@ -14,7 +14,7 @@ import { hashNewPassword } from "./passwords";
 import { digestOf } from "./secrets";
 import { openSession } from "./sessions";
 
-export async function newAccount(form: SignUp): Promise<Account> {
+export async function buildAccount(form: SignUp): Promise<Account> {
 	const now = new Date();
 	return {
 		...defaultOwnerSettings,
@@ -33,7 +33,7 @@ export async function newAccount(form: SignUp): Promise<Account> {
 }
 
 export async function signUp(database: Database, form: SignUp): Promise<SessionGrant> {
-	const account = await newAccount(form);
+	const account = await buildAccount(form);
 	try {
 		return await database.sequelize.transaction(async (transaction) => {
 			await database.accounts.create(account, { transaction });

@@ -1,7 +1,7 @@
 import { DataTypes, type Sequelize } from "sequelize";
 import type { Interval } from "@halfmoon/domain/calendar/interval";
 import type { OwnerSettings } from "@halfmoon/domain/records/owner";
-import { columnsOf, key, type Table } from "./columns";
+import { getTableColumns, key, type Table } from "./columns";
 
 const { DATE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 
@@ -74,7 +74,7 @@ export function defineAccountModels(sequelize: Sequelize): AccountModels {
 	return {
 		accounts: sequelize.define(
 			"accounts",
-			{ ...columnsOf("owner"), ...position, passwordHash: TEXT },
+			{ ...getTableColumns("owner"), ...position, passwordHash: TEXT },
 			{ tableName: "owners" },
 		),
 		sessions: sequelize.define("sessions", {

@@ -1,6 +1,6 @@
 import { DataTypes, Utils, type Model, type ModelStatic, type Sequelize } from "sequelize";
 import { collections, type RecordType } from "@halfmoon/domain/records/collections";
-import { columnsOf, key } from "./columns";
+import { getTableColumns, key } from "./columns";
 
 const { DATE, TEXT, UUID } = DataTypes;
 
@@ -14,14 +14,14 @@ export function defineBookModels(sequelize: Sequelize): BookModels {
 		collection,
 		sequelize.define(
 			collection,
-			{ ownerId: key(UUID), ...columnsOf(collection) },
+			{ ownerId: key(UUID), ...getTableColumns(collection) },
 			{ tableName: Utils.underscoredIf(collection, true) },
 		),
 	]);
 	return {
 		...Object.fromEntries(collectionModels),
 		// The account's row without its secrets, which so cannot reach a reply.
-		owner: sequelize.define("owner", columnsOf("owner")),
+		owner: sequelize.define("owner", getTableColumns("owner")),
 		deleted: sequelize.define("tombstones", {
 			ownerId: key(UUID),
 			collection: key(TEXT),

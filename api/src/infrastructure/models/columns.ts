@@ -203,7 +203,7 @@ const ownColumns: { [K in RecordType]: OwnColumns<K> } = {
 
 type Column = DataType | ModelAttributeColumnOptions;
 
-export function columnsOf<K extends RecordType>(
+export function getTableColumns<K extends RecordType>(
 	kind: K,
 ): OwnColumns<K> & Record<"id" | "updatedAt" | "fieldTimes" | "stamp", Column> {
 	return { id: key(UUID), ...ownColumns[kind], updatedAt: DATE, fieldTimes: JSONB, stamp: DATE };

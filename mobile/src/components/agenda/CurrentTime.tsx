@@ -1,4 +1,4 @@
-import { wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { getWallMinutes } from "@halfmoon/domain/calendar/days";
 import { sumOf } from "@halfmoon/domain/money/sum";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -28,7 +28,7 @@ function useCurrentTimePosition({
 	scale,
 	frames,
 }: CurrentTimeProps): (ColumnFrame & { top: number; minute: number }) | null {
-	const minute = wallMinutesOf(useNow());
+	const minute = getWallMinutes(useNow());
 	if (minute < scale.from || minute > scale.to) return null;
 	return {
 		minute,

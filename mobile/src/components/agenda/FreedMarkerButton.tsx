@@ -1,4 +1,4 @@
-import { wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { getWallMinutes } from "@halfmoon/domain/calendar/days";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
@@ -86,7 +86,7 @@ export function FreedMarkerButton({
 							tone="muted"
 							style={[layout.shrink, styles.struckOut]}
 						>
-							{`${first.clientName} ${format.bareClock(wallMinutesOf(start))}`}
+							{`${first.clientName} ${format.bareClock(getWallMinutes(start))}`}
 						</Text>
 						<Text {...singleLine} variant="tag" tone={tone} style={styles.status}>
 							{t(`booking.status.${status}`)}

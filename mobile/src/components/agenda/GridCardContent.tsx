@@ -1,5 +1,5 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { getWallMinutes } from "@halfmoon/domain/calendar/days";
 import type { Interval } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
@@ -36,7 +36,7 @@ function removeFontScale(height: number): number {
 
 /** Omits AM and PM, which the position on the grid shows. */
 function formatBareTimes(format: Formats, { start, end }: Interval): string {
-	return `${format.bareClock(wallMinutesOf(start))}–${format.bareClock(wallMinutesOf(end))}`;
+	return `${format.bareClock(getWallMinutes(start))}–${format.bareClock(getWallMinutes(end))}`;
 }
 
 export function WideCardContent({

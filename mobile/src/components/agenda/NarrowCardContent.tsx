@@ -1,4 +1,4 @@
-import { wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { getWallMinutes } from "@halfmoon/domain/calendar/days";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { clamp } from "react-native-reanimated";
@@ -50,7 +50,7 @@ export function NarrowCardContent({ entry, width, height }: GridCardContentProps
 	const { format } = useLocale();
 	const stripeHeight = getTopStripeHeight(height);
 	const textHeight = height - BORDERS_HEIGHT - stripeHeight;
-	const startText = format.bareClock(wallMinutesOf(entry.appointment.start));
+	const startText = format.bareClock(getWallMinutes(entry.appointment.start));
 	const maxLineCount = Math.floor(textHeight / MIN_LINE_HEIGHT);
 	const lines = listLines(entry.clientName, startText, maxLineCount);
 	const { marks } = entry;

@@ -1,4 +1,4 @@
-import { wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { getWallMinutes } from "@halfmoon/domain/calendar/days";
 import { Fragment, memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
@@ -29,7 +29,7 @@ export const TimeAxis = memo(function TimeAxis({
 }: TimeAxisProps): ReactNode {
 	const { format } = useLocale();
 	const styles = useStyles();
-	const currentTimeTop = getMinuteOffset(scale, wallMinutesOf(useNow()));
+	const currentTimeTop = getMinuteOffset(scale, getWallMinutes(useNow()));
 	const showsCurrentTime =
 		hasToday &&
 		!isCompact &&

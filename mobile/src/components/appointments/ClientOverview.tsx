@@ -1,5 +1,5 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { appointmentsOfClient, lastVisitOf } from "@halfmoon/domain/appointments/lookup";
+import { listClientAppointments, findLastVisit } from "@halfmoon/domain/appointments/lookup";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { resolveClientId } from "@halfmoon/domain/clientMerges/mergeGroups";
@@ -29,7 +29,7 @@ const NOTE_MAX_LINES = 6;
 /** Such as "14 visits · 1 no-show". */
 function ClientAttendance({ clientId }: { clientId: string }): ReactNode {
 	const t = useText();
-	const history = appointmentsOfClient(useBookPart("appointments"), clientId);
+	const history = listClientAppointments(useBookPart("appointments"), clientId);
 	const countStatus = (expected: Status): number =>
 		history.filter(({ status }) => status === expected).length;
 	const [visitCount, noShowCount] = [countStatus("completed"), countStatus("no_show")];
@@ -58,7 +58,7 @@ function ClientBalance({ clientId }: { clientId: string }): ReactNode {
 
 function LastVisitNote({ clientId, before }: { clientId: string; before: Instant }): ReactNode {
 	const { t, format } = useLocale();
-	const visit = lastVisitOf(useBookPart("appointments"), clientId, before);
+	const visit = findLastVisit(useBookPart("appointments"), clientId, before);
 	if (!visit) return null;
 	const note = visit.visitNote ?? visit.notes;
 	return (

@@ -1,6 +1,6 @@
 import { findFreeTimesNear, type SlotQuery } from "@halfmoon/domain/appointments/freeTimes";
 import type { Book } from "@halfmoon/domain/book/book";
-import { type Day, toLocalDate, daysBetween, weekdayOf } from "@halfmoon/domain/calendar/days";
+import { type Day, toLocalDate, countDaysBetween, weekdayOf } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
@@ -24,7 +24,7 @@ interface FreeTimesProps {
 export function formatOptionLabel(format: Formats, start: Instant, requestedDay: Day): string {
 	const day = toLocalDate(start);
 	if (day === requestedDay) return format.time(start);
-	if (Math.abs(daysBetween(requestedDay, day)) > SHORT_LABEL_MAX_DAYS)
+	if (Math.abs(countDaysBetween(requestedDay, day)) > SHORT_LABEL_MAX_DAYS)
 		return format.dayAndTime(start);
 	return `${format.weekday(weekdayOf(day), "short")} ${Number(day.slice(8))} · ${format.time(start)}`;
 }

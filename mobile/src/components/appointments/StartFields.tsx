@@ -1,5 +1,5 @@
 import { clockTimeAt, minutesOf } from "@halfmoon/domain/calendar/clock";
-import { instantAt, toLocalDate, wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { instantAt, toLocalDate, getWallMinutes } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -14,7 +14,7 @@ interface StartFieldsProps {
 
 export function StartFields({ start, onChange }: StartFieldsProps): ReactNode {
 	const t = useText();
-	const [day, minute] = [toLocalDate(start), wallMinutesOf(start)];
+	const [day, minute] = [toLocalDate(start), getWallMinutes(start)];
 	return (
 		<View style={layout.wrap}>
 			<DayField

@@ -1,6 +1,6 @@
 import type { Service } from "@halfmoon/domain/records/service";
 import { listMenuSections } from "@halfmoon/domain/services/menuSections";
-import { sortedByName } from "@halfmoon/domain/text/order";
+import { sortByName } from "@halfmoon/domain/text/order";
 import type { ReactElement, ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBookPart } from "../../features/book/useBook";
@@ -24,7 +24,7 @@ export function ServiceList(): ReactNode {
 	const sections = listMenuSections(allServices);
 	const services = [
 		...sections.flatMap((section) => section.services),
-		...sortedByName(allServices.filter(({ archived }) => archived)),
+		...sortByName(allServices.filter(({ archived }) => archived)),
 	];
 	const findSectionTitle = (service: Service): string => {
 		const section = sections.find((each) => each.services.includes(service));

@@ -1,4 +1,4 @@
-import { sortedByName } from "@halfmoon/domain/text/order";
+import { sortByName } from "@halfmoon/domain/text/order";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -22,7 +22,7 @@ export function SupplyUsePanel({ editor: { form, set } }: { editor: ServiceEdito
 			<Hint>{t("business.suppliesUsedHint")}</Hint>
 			<FormProblem form={form} name="supplyUse" />
 			<View style={layout.wrap}>
-				{sortedByName(supplies.all()).map(({ id, name }) => {
+				{sortByName(supplies.all()).map(({ id, name }) => {
 					const otherUsages = usages.filter(({ supplyId }) => supplyId !== id);
 					const isUsed = otherUsages.length < usages.length;
 					return (

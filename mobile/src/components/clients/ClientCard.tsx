@@ -1,4 +1,4 @@
-import { type Appointments, lastVisitOf } from "@halfmoon/domain/appointments/lookup";
+import { type Appointments, findLastVisit } from "@halfmoon/domain/appointments/lookup";
 import type { Book } from "@halfmoon/domain/book/book";
 import { type Day, toLocalDate } from "@halfmoon/domain/calendar/days";
 import { findNoteMatch } from "@halfmoon/domain/clients/noteSearch";
@@ -38,7 +38,7 @@ export const ClientCard = memo(function ClientCard({
 	const { id, name, phone, alert } = client;
 	const rejectedEdit = useRejectedEdit(id);
 	const match = noteQuery ? findNoteMatch(client, noteQuery) : undefined;
-	const visit = appointments && lastVisitOf(appointments, id);
+	const visit = appointments && findLastVisit(appointments, id);
 	const color = (visit && getAppointmentColor(services, visit)) ?? colors.gold;
 	const day = visit && toLocalDate(visit.start);
 	const lastVisit = day

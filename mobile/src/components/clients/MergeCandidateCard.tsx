@@ -1,4 +1,4 @@
-import { appointmentsOfClient, lastVisitOf } from "@halfmoon/domain/appointments/lookup";
+import { listClientAppointments, findLastVisit } from "@halfmoon/domain/appointments/lookup";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Client } from "@halfmoon/domain/records/client";
 import type { ReactNode } from "react";
@@ -16,7 +16,7 @@ export function MergeCandidateCard({ client, ...card }: MergeCandidateCardProps)
 	const { t, format } = useLocale();
 	const appointments = useBookPart("appointments");
 	const { id, name, phone } = client;
-	const lastVisit = lastVisitOf(appointments, id);
+	const lastVisit = findLastVisit(appointments, id);
 	return (
 		<RecordCard
 			{...card}
@@ -24,7 +24,7 @@ export function MergeCandidateCard({ client, ...card }: MergeCandidateCardProps)
 			leading={<Initials name={name} />}
 			lines={[
 				phone ?? t("clients.noPhone"),
-				t("clientMerge.appointments", { count: appointmentsOfClient(appointments, id).length }),
+				t("clientMerge.appointments", { count: listClientAppointments(appointments, id).length }),
 				lastVisit && t("clients.lastVisit", { day: format.date(toLocalDate(lastVisit.start)) }),
 			]}
 		/>

@@ -1,5 +1,5 @@
 import type { Month } from "@halfmoon/domain/calendar/days";
-import { billingMonths, tallyOfMonth } from "@halfmoon/domain/finance/tally";
+import { listBillingMonths, tallyOfMonth } from "@halfmoon/domain/finance/tally";
 import { type ReactNode, useMemo, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBookPart } from "../../features/book/useBook";
@@ -17,7 +17,7 @@ export function BillingHistory({ currentMonth }: { currentMonth: Month }): React
 	const appointments = useBookPart("appointments");
 	const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 	const months = useMemo(
-		() => billingMonths(appointments, currentMonth),
+		() => listBillingMonths(appointments, currentMonth),
 		[appointments, currentMonth],
 	);
 	if (months.length === 0) return <NoRevenue />;

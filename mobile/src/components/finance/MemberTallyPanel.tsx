@@ -1,6 +1,6 @@
 import { groupBy } from "@halfmoon/domain/book/groupBy";
 import { type Day, spanOfDays } from "@halfmoon/domain/calendar/days";
-import { tallyOf } from "@halfmoon/domain/finance/tally";
+import { tallyAppointments } from "@halfmoon/domain/finance/tally";
 import { listKeptTips, sumMemberTips } from "@halfmoon/domain/payments/keptTips";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { getMemberId } from "@halfmoon/domain/records/teamMember";
@@ -28,7 +28,7 @@ export function MemberTallyPanel({ day, visits }: MemberTallyPanelProps): ReactN
 	const visitsByMember = groupBy(visits, getMemberId);
 	const tallies = [...memberIds]
 		.map((memberId) => {
-			const tally = tallyOf(visitsByMember.get(memberId) ?? []);
+			const tally = tallyAppointments(visitsByMember.get(memberId) ?? []);
 			return { ...tally, memberId, tipsCents: tally.tipsCents + sumMemberTips(keptTips, memberId) };
 		})
 		.sort((a, b) => b.revenueCents - a.revenueCents);

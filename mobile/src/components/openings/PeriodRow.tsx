@@ -1,5 +1,5 @@
 import { isSameValue } from "@halfmoon/domain/book/equality";
-import { daysBetween, shiftDay, type Day } from "@halfmoon/domain/calendar/days";
+import { countDaysBetween, shiftDay, type Day } from "@halfmoon/domain/calendar/days";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
@@ -27,7 +27,7 @@ export function PeriodRow({ firstDay, lastDay, onChange }: PeriodRowProps): Reac
 	const setFirstDay = (day: Day): void =>
 		onChange({
 			firstDay: day,
-			lastDay: day > lastDay ? shiftDay(day, daysBetween(firstDay, lastDay)) : lastDay,
+			lastDay: day > lastDay ? shiftDay(day, countDaysBetween(firstDay, lastDay)) : lastDay,
 		});
 	const setLastDay = (day: Day): void =>
 		onChange({ firstDay: day < firstDay ? day : firstDay, lastDay: day });

@@ -1,5 +1,5 @@
 import { type ProductSuggestion, suggestProducts } from "@halfmoon/domain/payments/products";
-import { sortedByName } from "@halfmoon/domain/text/order";
+import { sortByName } from "@halfmoon/domain/text/order";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
@@ -73,7 +73,7 @@ function SupplyField({ editor: { form, set } }: ProductPanelProps): ReactNode {
 					label={t("payments.stock")}
 					options={[
 						{ value: null, label: t("common.none") },
-						...sortedByName(supplies.all()).map(({ id, name }) => ({ value: id, label: name })),
+						...sortByName(supplies.all()).map(({ id, name }) => ({ value: id, label: name })),
 					]}
 					value={supply?.id ?? null}
 					onChange={selectSupply}

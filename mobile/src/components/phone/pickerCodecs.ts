@@ -1,4 +1,4 @@
-import { dateAt, toLocalDate } from "@halfmoon/domain/calendar/days";
+import { toZonedDate, toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { MomentPickerProps } from "../../services/platform";
 
 /** Converts a picker's value to and from the `Date` that the native picker takes. */
@@ -11,7 +11,7 @@ interface PickerCodec {
 
 export const pickerCodecs: Record<MomentPickerProps["mode"], PickerCodec> = {
 	// Local noon. In UTC, the iOS calendar would highlight the wrong day as today.
-	date: { toDate: dateAt, fromDate: toLocalDate },
+	date: { toDate: toZonedDate, fromDate: toLocalDate },
 	// In UTC every time exists, and no offset is applied on either side. The date is arbitrary.
 	time: {
 		timeZoneName: "UTC",

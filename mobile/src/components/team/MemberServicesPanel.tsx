@@ -1,4 +1,4 @@
-import { sortedByName } from "@halfmoon/domain/text/order";
+import { sortByName } from "@halfmoon/domain/text/order";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -17,7 +17,7 @@ export function MemberServicesPanel({
 	editor: MemberEditor;
 }): ReactNode {
 	const t = useText();
-	const services = sortedByName(
+	const services = sortByName(
 		useBookPart("services")
 			.all()
 			.filter(({ archived }) => !archived),

@@ -1,7 +1,7 @@
 import type { PlacedCard } from "@halfmoon/domain/agenda/cardPlacement";
 import { getColumnKey } from "@halfmoon/domain/agenda/columnLayout";
 import { isScheduled } from "@halfmoon/domain/appointments/lookup";
-import { toLocalDate, wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { toLocalDate, getWallMinutes } from "@halfmoon/domain/calendar/days";
 import { clamp } from "react-native-reanimated";
 import type { ColumnFrame, GridColumn } from "./gridGeometry";
 import type { GridLayout } from "./useGridLayout";
@@ -73,7 +73,7 @@ function findTargetColumn(
 export function computeDropTarget(drag: ActiveDrag, grid: GridLayout): DropTarget {
 	const { source, origin, pointer } = drag;
 	const { scale, slotMinutes } = grid;
-	const startMinute = wallMinutesOf(source.card.appointment.start);
+	const startMinute = getWallMinutes(source.card.appointment.start);
 	const draggedMinute = startMinute + (pointer.y - origin.y) / scale.minuteHeight;
 	const snappedMinute = Math.round(draggedMinute / slotMinutes) * slotMinutes;
 	const minute = hasMovedVertically(drag)

@@ -7,7 +7,7 @@ import type { Book } from "@halfmoon/domain/book/book";
 import { searchClients } from "@halfmoon/domain/clients/search";
 import { statuses } from "@halfmoon/domain/records/appointment";
 import { getMember, listActiveMembers } from "@halfmoon/domain/team/members";
-import { sortedByName } from "@halfmoon/domain/text/order";
+import { sortByName } from "@halfmoon/domain/text/order";
 import type { Translator } from "../../localization/translator";
 import { getMemberName } from "../team/memberName";
 
@@ -40,7 +40,7 @@ export function listOptionIds(
 				.slice(0, MAX_CLIENT_RESULTS)
 				.map(({ id }) => id);
 		case "service": {
-			const services = sortedByName(book.services.all().filter(({ archived }) => !archived));
+			const services = sortByName(book.services.all().filter(({ archived }) => !archived));
 			return [...new Set([...suggestedIds, ...services.map(({ id }) => id)])];
 		}
 		case "member":

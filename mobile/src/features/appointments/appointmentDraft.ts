@@ -3,7 +3,7 @@ import { snapshotOf } from "@halfmoon/domain/appointments/lines";
 import { getRebookStart } from "@halfmoon/domain/appointments/rebook";
 import {
 	type BookingFields,
-	fieldsOf,
+	toBookingFields,
 	spanOfLines,
 	type TypedLine,
 } from "@halfmoon/domain/appointments/revise";
@@ -57,7 +57,7 @@ export function createDraftFromAppointment(
 	appointment: Appointment,
 	format: Formats,
 ): AppointmentDraft {
-	const { clientId, start, customPriceCents, notes } = fieldsOf(appointment);
+	const { clientId, start, customPriceCents, notes } = toBookingFields(appointment);
 	return {
 		clientId,
 		start,

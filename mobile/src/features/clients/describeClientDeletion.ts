@@ -1,6 +1,6 @@
-import { appointmentsOfClient } from "@halfmoon/domain/appointments/lookup";
+import { listClientAppointments } from "@halfmoon/domain/appointments/lookup";
 import type { Book } from "@halfmoon/domain/book/book";
-import { upcomingOf } from "@halfmoon/domain/clients/clients";
+import { listClientUpcoming } from "@halfmoon/domain/clients/clients";
 import { getAccount } from "@halfmoon/domain/payments/accounts";
 import type { Locale } from "../../localization/locale";
 
@@ -10,8 +10,8 @@ export function describeClientDeletion(
 	book: Book,
 	clientId: string,
 ): string {
-	const upcomingCount = upcomingOf(book, clientId, new Date().toISOString()).length;
-	const retainedCount = appointmentsOfClient(book.appointments, clientId).length - upcomingCount;
+	const upcomingCount = listClientUpcoming(book, clientId, new Date().toISOString()).length;
+	const retainedCount = listClientAppointments(book.appointments, clientId).length - upcomingCount;
 	const { debtCents, creditCents, heldCents } = getAccount(book, clientId);
 	const prepaidCents = creditCents + heldCents;
 	const consequences = [

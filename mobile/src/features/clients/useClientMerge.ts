@@ -1,4 +1,4 @@
-import { appointmentsOfClient } from "@halfmoon/domain/appointments/lookup";
+import { listClientAppointments } from "@halfmoon/domain/appointments/lookup";
 import {
 	combineClients,
 	type NoteLineFormatter,
@@ -34,7 +34,7 @@ export function useClientMerge([first, second]: ClientPair): ClientMergeControls
 	const runSingleFlight = useSingleFlight();
 
 	const countAppointments = ({ id }: Client): number =>
-		appointmentsOfClient(appointments, id).length;
+		listClientAppointments(appointments, id).length;
 	const [keptId, setKeptId] = useState(() =>
 		countAppointments(second) > countAppointments(first) ? second.id : first.id,
 	);

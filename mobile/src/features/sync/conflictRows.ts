@@ -1,7 +1,7 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import type { Change } from "@halfmoon/domain/book/changes";
 import { groupBy } from "@halfmoon/domain/book/groupBy";
-import { toLocalDate, wallMinutesOf } from "@halfmoon/domain/calendar/days";
+import { toLocalDate, getWallMinutes } from "@halfmoon/domain/calendar/days";
 import type { ConflictEntry } from "@halfmoon/domain/conflicts/conflictGroups";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { differsInGroup, getFieldValue, listFieldGroups } from "@halfmoon/domain/sync/fieldGroups";
@@ -53,7 +53,7 @@ function describeDates(
 function getMoveKey(current: FieldValues, other: FieldValues): string {
 	const [from, to] = [String(current.start), String(other.start)];
 	const dateShift = Date.parse(toLocalDate(to)) - Date.parse(toLocalDate(from));
-	return [dateShift, wallMinutesOf(from), wallMinutesOf(to)].join();
+	return [dateShift, getWallMinutes(from), getWallMinutes(to)].join();
 }
 
 export function listComparisonRows(
@@ -110,7 +110,7 @@ export function listAppointmentRows(
 	const getFoldKey = (appointment: Appointment): string =>
 		[
 			appointment.seriesId ?? appointment.id,
-			wallMinutesOf(appointment.start),
+			getWallMinutes(appointment.start),
 			summarizeAppointment(context, appointment),
 		].join();
 	return [...groupBy(appointments, getFoldKey).values()].map((dates) => {

@@ -1,5 +1,5 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
-import { upcomingOf } from "@halfmoon/domain/clients/clients";
+import { listClientUpcoming } from "@halfmoon/domain/clients/clients";
 import {
 	isHandOverOfCompletedVisit,
 	isMoveOfCompletedVisit,
@@ -97,7 +97,9 @@ function listSections(
 	}
 	if (kept.length > 0) {
 		const client = findClientEntry(kept);
-		const appointments = client ? upcomingOf(book, client.id, now) : listEntryAppointments(kept);
+		const appointments = client
+			? listClientUpcoming(book, client.id, now)
+			: listEntryAppointments(kept);
 		sections.push({
 			explanation: t(client ? "conflicts.clientKept" : "conflicts.kept"),
 			details: listAppointmentRows(context, appointments),

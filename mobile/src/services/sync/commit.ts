@@ -1,5 +1,5 @@
 import { findRecord } from "@halfmoon/domain/book/book";
-import { inverseOf, type Change, type Planner } from "@halfmoon/domain/book/changes";
+import { invertChanges, type Change, type Planner } from "@halfmoon/domain/book/changes";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { toShownChanges, toStoredChanges } from "@halfmoon/domain/clientMerges/storedChanges";
 import { listDifferingFields } from "@halfmoon/domain/sync/fieldGroups";
@@ -79,7 +79,7 @@ function listUndoChanges(
 	const changesByKey = new Map(plan.map((change) => [getRecordKey(change), change]));
 	const writtenChanges = writes.flatMap((write) => changesByKey.get(getRecordKey(write)) ?? []);
 	const deletedKeys = new Set(writes.filter(({ record }) => !record).map(getRecordKey));
-	return inverseOf(replica.book, writtenChanges).map((change) =>
+	return invertChanges(replica.book, writtenChanges).map((change) =>
 		deletedKeys.has(getRecordKey(change))
 			? ({ ...change, record: replica.getCurrentVersion(change)?.record ?? null } as Change)
 			: change,

@@ -1,4 +1,4 @@
-import { emptyBook, findRecord, type Book } from "@halfmoon/domain/book/book";
+import { createEmptyBook, findRecord, type Book } from "@halfmoon/domain/book/book";
 import { applyChanges, type Change } from "@halfmoon/domain/book/changes";
 import { isSameValue } from "@halfmoon/domain/book/equality";
 import { resolveClientMerges } from "@halfmoon/domain/clientMerges/resolveBook";
@@ -34,7 +34,7 @@ export class Replica {
 		readonly newId: () => string,
 	) {
 		this.database = database;
-		this.book = emptyBook(owner);
+		this.book = createEmptyBook(owner);
 	}
 
 	/** `book` as screens and planners read it, with merged clients as one. */

@@ -1,4 +1,4 @@
-import { dictionaries, translatorFor } from "../../../../mobile/src/localization/translator";
+import { dictionaries, createTranslator } from "../../../../mobile/src/localization/translator";
 import { getButton, openTab } from "../actions";
 
 export const PLACEHOLDER = /%\{\w+\}/g;
@@ -18,7 +18,7 @@ function buildTextPattern(language, key) {
  * button's name. The tour awaits `visitScreen(screenName)` on each screen.
  */
 export function createTourDriver(page, language, visitScreen) {
-	const t = translatorFor(language);
+	const t = createTranslator(language);
 	const findButton = (control) =>
 		getButton(page, typeof control === "string" ? t(control) : control).first();
 	const pressButton = (control) => findButton(control).click();

@@ -94,7 +94,7 @@ export function isHeldInConflict(conflict, saved) {
 }
 
 /** The `copies` that hold `saved`, and not an equal value from another edit. */
-export function filterCopiesOf(saved, copies) {
+export function filterMatchingCopies(saved, copies) {
 	const [group] = findFieldGroups(saved.kind, [saved.path]);
 	const getTime = ({ version }) => (group ? getFieldTime(version, group) : version.updatedAt);
 	const equalCopies = copies
@@ -116,7 +116,7 @@ export function filterCopiesOf(saved, copies) {
 export function listCopies(history, saved) {
 	const { byId, byConflictSubject } = indexCopies(history);
 	return {
-		inRecords: filterCopiesOf(saved, byId.get(saved.id) ?? []),
+		inRecords: filterMatchingCopies(saved, byId.get(saved.id) ?? []),
 		inConflicts: (byConflictSubject.get(saved.id) ?? []).filter(({ version }) =>
 			isHeldInConflict(version.record, saved),
 		),

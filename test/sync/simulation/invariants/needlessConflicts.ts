@@ -12,7 +12,7 @@ function listClientIds({ kind, id, before, after }) {
 }
 
 /** True if `edit` cannot stand together with the concurrent `other`, as to `fields`. */
-function contradicts(edit, other, fields) {
+function contradictsEdit(edit, other, fields) {
 	if (!edit.after || !other.after) return edit.after !== other.after;
 	const listValues = (each) => listChangedValues(each).filter(({ path }) => fields.includes(path));
 	const setsEveryField = !other.before || other.after.status === "completed";
@@ -28,7 +28,7 @@ function hasConcurrentPair(edits, matches) {
 
 function isJustified({ recordId, fields }, allEdits) {
 	const edits = allEdits.filter(({ id }) => id === recordId);
-	return hasConcurrentPair(edits, (a, b) => contradicts(a, b, fields));
+	return hasConcurrentPair(edits, (a, b) => contradictsEdit(a, b, fields));
 }
 
 /** True if one phone deleted the client while another edited or booked her. */

@@ -3,7 +3,7 @@ import { groupBy } from "@halfmoon/domain/book/groupBy";
 import { declarations } from "@halfmoon/domain/records/collections";
 import { findFieldGroups } from "@halfmoon/domain/sync/fieldGroups";
 import { formatValue } from "../trace";
-import { filterCopiesOf, isHeldInConflict } from "./copies";
+import { filterMatchingCopies, isHeldInConflict } from "./copies";
 import { hasValue, listChangedValues } from "./fieldValues";
 import { isReportedLoss } from "./reportedLosses";
 
@@ -53,7 +53,7 @@ function listLostValues(world, values, rows, conflicts) {
 	const currentRow = rows.find(({ endTick }) => endTick === Infinity);
 	const isPresent = (saved) => currentRow && hasValue(currentRow.version.record, saved);
 	const isHeld = (saved) => conflicts.some((shown) => isOffered(shown, saved));
-	const wasStored = (saved) => filterCopiesOf(saved, rows).length > 0;
+	const wasStored = (saved) => filterMatchingCopies(saved, rows).length > 0;
 
 	/** False if `other` is part of what the saver of `saved` built on. */
 	const mayFollow = ({ action: other }, { action }) =>
