@@ -119,7 +119,8 @@ test.describe("a new appointment", () => {
 		await expect(getGroup(page, "Ana Test")).toBeVisible();
 		await goBack(page);
 		await pressButton(page, "Discard");
-		await expect(page.getByText("No appointments this day")).toBeVisible();
+		await expect(getAgendaCard(page, "Bea Test")).toBeVisible();
+		await expect(getAgendaCard(page, "Ana Test")).toHaveCount(0);
 	});
 });
 

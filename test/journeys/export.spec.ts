@@ -34,7 +34,7 @@ test("every collection exports while offline", async ({ page, context, openBook 
 		Supplies: "Top coat,10,bottles",
 		Expenses: "2027-01-01,Supplies,25,USD",
 		"Salon share": "2027-01,30",
-		"Time off": "Lunch,2020-01-01,,12:00,13:00",
+		"Time off": "Lunch,,2020-01-01,,12:00,13:00",
 		"Handled follow-ups": "Overdue client messaged or snoozed",
 		Settings: "USD,09:00–18:00",
 	};
@@ -72,7 +72,9 @@ test("exported clients import into another account unchanged", async ({
 		buildClient({ name: "João", phone: "+1 202-555-0100", birthday: "1990-03-04" }),
 		buildClient({ name: "Ruiz, Ana", notes: '- "short"; square\nColour 214' }),
 	];
-	await openBook({ records: { clients } });
+	// The file has the day on which each client was added, which is today after an import.
+	const createdAt = new Date().toISOString();
+	await openBook({ records: { clients: clients.map((client) => ({ ...client, createdAt })) } });
 	await openExport(page);
 	const original = await downloadSheet(page, "Clients");
 
@@ -85,8 +87,5 @@ test("exported clients import into another account unchanged", async ({
 	await pressButton(secondDevice, "Done");
 	await openExport(secondDevice);
 	const reexported = await downloadSheet(secondDevice, "Clients");
-
-	// The last column is the day on which the client was added to that account.
-	const removeAddedDates = (text) => text.replace(/,[\d-]{10}\r\n/g, "\r\n");
-	expect(removeAddedDates(reexported.text)).toBe(removeAddedDates(original.text));
+	expect(reexported.text).toBe(original.text);
 });

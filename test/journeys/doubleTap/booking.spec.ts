@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { buildWaitlistEntry } from "../../../domain/test/builders";
+import { buildAccountEntry, buildWaitlistEntry } from "../../../domain/test/builders";
 import {
 	getAgendaCard,
 	getButton,
@@ -9,7 +9,7 @@ import {
 	getSwitch,
 	pickValue,
 } from "../../support/browser/actions";
-import { expandRow, fillNewAppointment } from "../../support/browser/bookingActions";
+import { expandRow, fillNewAppointment, startCheckout } from "../../support/browser/bookingActions";
 import { expect, test } from "../../support/browser/fixtures";
 import {
 	ana,
@@ -68,9 +68,17 @@ testFlows({
 			tap("Back to scheduled", byDialog("Reopen this paid visit?")),
 			tap("Keep it as credit", byButton(/^Ana Test, .*Scheduled/)),
 			tap((page) => getAgendaCard(page, "Ana Test"), byButton("Notes")),
-			tap("Mark completed", byButton("Use credit")),
-			tap("Use credit", byGroup("To pay: $0.00")),
+			tap("Mark completed", byButton("Credit used: −$40.00")),
 		],
+	},
+	"a checkout with credit": {
+		records: {
+			appointments: buildPair(0),
+			accountEntries: [
+				buildAccountEntry({ clientId: ana.id, type: "voucher", amountCents: 10_000 }),
+			],
+		},
+		steps: [(page) => startCheckout(page, "Ana Test"), tap("Use credit", byGroup("To pay: $0.00"))],
 	},
 	"a new appointment": {
 		steps: [
