@@ -29,7 +29,7 @@ function preferredLanguage(locales: readonly PhoneLocale[]): Language {
 	return spoken[0] ?? "en";
 }
 
-export function localeFor(
+export function resolveLocale(
 	{ locales, calendar }: PhoneSettings,
 	chosen: Language | "system",
 	currency: string,

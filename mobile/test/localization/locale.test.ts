@@ -1,11 +1,11 @@
-import { localeFor } from "../../src/localization/locale";
+import { resolveLocale } from "../../src/localization/locale";
 
 function createLocale(tags, calendar = {}, language = "system") {
 	const locales = tags.map((tag) => {
 		const [languageCode, regionCode = null] = tag.split("-");
 		return { languageCode, regionCode };
 	});
-	return localeFor({ locales, calendar }, language, "EUR");
+	return resolveLocale({ locales, calendar }, language, "EUR");
 }
 
 test.each([

@@ -4,14 +4,14 @@ import { buildBook, buildExpense, buildProductSale } from "../../../domain/test/
 import { buildVisit } from "../../../domain/test/helpers";
 import { buildPeriodRows, buildYearRows } from "../../src/features/finance/csvRows";
 import { getPresetRange } from "../../src/features/finance/periodPresets";
-import { localeFor } from "../../src/localization/locale";
+import { resolveLocale } from "../../src/localization/locale";
 
 const book = buildBook({
 	appointments: [buildVisit("2027-01-07T10:00", { paymentMethod: "card", tipCents: 500 })],
 	productSales: [buildProductSale()],
 	expenses: [buildExpense()],
 });
-const { t } = localeFor({ locales: [{ languageCode: "en" }], calendar: {} }, "system", "USD");
+const { t } = resolveLocale({ locales: [{ languageCode: "en" }], calendar: {} }, "system", "USD");
 
 test("a period's CSV lists the lines of its profit, then categories and methods", () => {
 	const rows = buildPeriodRows(t, "USD", summarizePeriod(book, "2027-01-01", "2027-03-31"));

@@ -3,7 +3,7 @@ import { reportOf } from "@halfmoon/domain/finance/report";
 import { buildBook, buildClient, buildOwner } from "../../../domain/test/builders";
 import { buildVisit } from "../../../domain/test/helpers";
 import { buildReportRows } from "../../src/features/finance/csvRows";
-import { localeFor } from "../../src/localization/locale";
+import { resolveLocale } from "../../src/localization/locale";
 
 function exportReport(clientName, currency, priceCents, payment = {}) {
 	const client = buildClient({ name: clientName });
@@ -12,7 +12,11 @@ function exportReport(clientName, currency, priceCents, payment = {}) {
 		clients: [client],
 		appointments: [buildVisit("2027-01-07T10:00", { clientId: client.id, priceCents, ...payment })],
 	});
-	const locale = localeFor({ locales: [{ languageCode: "en" }], calendar: {} }, "system", currency);
+	const locale = resolveLocale(
+		{ locales: [{ languageCode: "en" }], calendar: {} },
+		"system",
+		currency,
+	);
 	return toCsv(buildReportRows(locale, book, reportOf(book, "2027-01")), locale.format.numberStyle);
 }
 

@@ -1,7 +1,7 @@
 import { exportCsv } from "@halfmoon/domain/export/exportCsv";
 import { runTask } from "../../../domain/test/import/helpers";
 import { createExportLabels } from "../../src/features/transfer/exportLabels";
-import { localeFor } from "../../src/localization/locale";
+import { resolveLocale } from "../../src/localization/locale";
 
 const regionSettings = {
 	en: { regionCode: "US", digitGroupingSeparator: ",", decimalSeparator: "." },
@@ -11,6 +11,6 @@ const regionSettings = {
 
 export function exportSheet(book, kind, languageCode = "en") {
 	const locales = [{ languageCode, ...regionSettings[languageCode] }];
-	const locale = localeFor({ locales, calendar: {} }, "system", book.owner.currency);
+	const locale = resolveLocale({ locales, calendar: {} }, "system", book.owner.currency);
 	return runTask(exportCsv(book, kind, createExportLabels(locale), locale.format.numberStyle));
 }

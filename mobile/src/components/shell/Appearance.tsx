@@ -8,7 +8,7 @@ import { useStore } from "zustand";
 import { useAppStore } from "../../context/AppStoreContext";
 import { LocaleContext } from "../../context/LocaleContext";
 import { useTimeZone } from "../../features/book/useTimeZone";
-import { localeFor } from "../../localization/locale";
+import { resolveLocale } from "../../localization/locale";
 import { paperThemeFor } from "../../theme/libraryThemes";
 import { SchemeContext } from "../../theme/theme";
 import { palettes } from "../../theme/tokens";
@@ -32,7 +32,7 @@ export function Appearance({ children }: { children: ReactNode }): ReactNode {
 	const paperTheme = useMemo(() => paperThemeFor(scheme), [scheme]);
 	// A new `timeZone` makes a new locale, which renders every component that formats a time.
 	const locale = useMemo(
-		() => localeFor({ locales, calendar: { ...calendar, timeZone } }, language, currency),
+		() => resolveLocale({ locales, calendar: { ...calendar, timeZone } }, language, currency),
 		[locales, calendar, timeZone, language, currency],
 	);
 
