@@ -23,6 +23,7 @@ export function endOfLines(start: Instant, lines: readonly { durationMin: number
 
 /** Each name once, in order, with its count where it repeats: "Nail art × 4". */
 export function listCountedNames(names: readonly string[]): string[] {
+	if (names.length === 1) return [...names];
 	return Array.from(
 		groupBy(names, (name) => name),
 		([name, { length }]) => (length > 1 ? `${name} × ${length}` : name),

@@ -4,6 +4,8 @@ const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/
 // Invisible marks that come along with pasted text. Joiners stay: emoji and some scripts need them.
 const PASTED_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
+// Any other character needs only a change of case.
+const NEEDS_FOLDING = /[`\u0080-\uffff]/;
 // Letters that NFD does not decompose, as they are typed on a keyboard that lacks them.
 const ASCII_SPELLINGS: Record<string, string> = {
 	ß: "ss",
@@ -44,6 +46,7 @@ export function cleanFigures(text: string): string {
 
 /** Text without case or accents, for searching and matching. */
 export function foldText(text: string): string {
+	if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
 	return normalizeText(text, "NFD")
 		.replace(/[\u0300-\u036f]/g, "")
 		.replace(/[‘’`´]/g, "'")

@@ -12,7 +12,7 @@ import { useBookNavigation } from "../../navigation/routes";
 import { systemClock, waitForDelay } from "../../services/clock";
 import type { CommitOutcome } from "../../store/appStore.types";
 import { useCommit } from "../editing/useCommit";
-import { useTaskRunner, type ProgressStore } from "./useTaskRunner";
+import { updateProgress, useTaskRunner, type ProgressStore } from "./useTaskRunner";
 
 interface PickedContents<Contents> {
 	fileName: string;
@@ -100,7 +100,7 @@ export function useImportSteps<Step extends { previousStep?: Step }>(
 		},
 		async commitInBulk(label, planner) {
 			const reportProgress = (fraction: number): void =>
-				progressStore.setState({ label, fraction });
+				updateProgress(progressStore, label, fraction);
 			isSaving.current = true;
 			reportProgress(0);
 			// Lets the progress bar render before the synchronous planning starts.

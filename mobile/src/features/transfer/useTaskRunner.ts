@@ -7,6 +7,16 @@ import { runInTimeSlices } from "../../services/timeSlicing";
 /** A store, so that an update re-renders only the progress bar and not the list above it. */
 export type ProgressStore = StoreApi<{ label: string; fraction: number } | null>;
 
+/** Each update renders and paints the bar, which takes that time from the task. */
+const MIN_PROGRESS_STEP = 0.1;
+
+/** Shows a new `label` at once, and then only advances of at least `MIN_PROGRESS_STEP`. */
+export function updateProgress(store: ProgressStore, label: string, fraction: number): void {
+	const shown = store.getState();
+	if (shown?.label === label && Math.abs(fraction - shown.fraction) < MIN_PROGRESS_STEP) return;
+	store.setState({ label, fraction });
+}
+
 interface TaskRunner {
 	/** Holds null while idle, and for a task that finishes within its first time slice. */
 	progressStore: ProgressStore;
@@ -34,7 +44,7 @@ export function useTaskRunner(): TaskRunner {
 		try {
 			return await runInTimeSlices(systemClock, task, (fraction) => {
 				const isActive = activeTask.current === task;
-				if (isActive) progressStore.setState({ label, fraction });
+				if (isActive) updateProgress(progressStore, label, fraction);
 				return isActive;
 			});
 		} finally {
