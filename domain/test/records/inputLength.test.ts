@@ -12,7 +12,7 @@ import {
 import { buildClient } from "../builders";
 
 // Alternating combining classes make normalization quadratic.
-const COMBINING_TEXT = `a${"\u0301\u0323".repeat(15_000)}`;
+const COMBINING_TEXT = `a${"\u0301\u0323".repeat(50_000)}`;
 
 afterEach(() => jest.restoreAllMocks());
 
