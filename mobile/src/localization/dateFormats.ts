@@ -44,6 +44,7 @@ export interface DateFormats {
 }
 
 type Width = "long" | "short" | "narrow";
+type DateFormatter = (utcMs: number) => string;
 
 const A_SUNDAY = Date.UTC(2023, 0, 1);
 const CLOCK_DIGITS = /\d+[:.]\d+/;
@@ -57,17 +58,24 @@ function compactPortugueseDate(text: string): string {
 	return text.replace(/\.| de(?= )/g, "");
 }
 
+/** Its results are memoized, because on Hermes each `Intl` call crosses to the platform. */
+function createDateFormatter(locale: string, options: Intl.DateTimeFormatOptions): DateFormatter {
+	// Local values are formatted as if in UTC, so the results stay valid after a change of time zone.
+	const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+	const isAbbreviated = options.month === "short" || options.weekday === "short";
+	return memoizeByKey((utcMs: number) => {
+		const text = formatter.format(utcMs);
+		return isAbbreviated && locale.startsWith("pt") ? compactPortugueseDate(text) : text;
+	});
+}
+
 export function createDateFormats(locale: string, uses24Hours: boolean): DateFormats {
-	const formatters = new Map<string, Intl.DateTimeFormat>();
-	// Local values are written as if in UTC, so a kept formatter outlives a change of time zone.
+	const formatters = new Map<string, DateFormatter>();
 	const write = (utcMs: number, options: Intl.DateTimeFormatOptions): string => {
 		const key = JSON.stringify(options);
-		const formatter =
-			formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+		const formatter = formatters.get(key) ?? createDateFormatter(locale, options);
 		formatters.set(key, formatter);
-		const text = formatter.format(utcMs);
-		const isAbbreviated = options.month === "short" || options.weekday === "short";
-		return isAbbreviated && locale.startsWith("pt") ? compactPortugueseDate(text) : text;
+		return formatter(utcMs);
 	};
 	const writeDay = (day: Day, options: Intl.DateTimeFormatOptions): string => {
 		const isThisYear = day.startsWith(String(getCurrentYear()));
@@ -77,7 +85,7 @@ export function createDateFormats(locale: string, uses24Hours: boolean): DateFor
 			...(!isThisYear && { year: "numeric" }),
 		});
 	};
-	// On Hermes each `Intl` call crosses to the platform, and a grid formats the same times often.
+	// A grid formats the same times often.
 	const clock = memoizeByKey((minutes: number) =>
 		uses24Hours
 			? clockTimeAt(minutes)

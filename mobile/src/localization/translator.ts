@@ -5,7 +5,18 @@ import { en, type Dictionary } from "./en";
 import { es } from "./es";
 import { pt } from "./pt";
 
-export const dictionaries: Record<Language, Dictionary> = { en, es, pt };
+/** With Metro's inline requires, the getters load only the languages that are read. */
+export const dictionaries: Readonly<Record<Language, Dictionary>> = {
+	get en() {
+		return en;
+	},
+	get es() {
+		return es;
+	},
+	get pt() {
+		return pt;
+	},
+};
 
 type Phrase = string | { one: string; other: string };
 type KeysOf<Tree> = {
@@ -16,7 +27,13 @@ export type TextKey = KeysOf<Dictionary>;
 export type Translator = (key: TextKey, values?: Record<string, string | number>) => string;
 
 // Only %{name} is ours: message templates keep their own {name} for the owner to edit.
-const phrases = new I18n(dictionaries, { placeholder: /%\{(\w+)\}/g });
+const PLACEHOLDER = /%\{(\w+)\}/g;
+
+/** One instance for each language, because the constructor copies every text that it is given. */
+const getI18n = memoizeByKey(
+	(language: Language) =>
+		new I18n({ [language]: dictionaries[language] }, { placeholder: PLACEHOLDER }),
+);
 
 /** Texts that a currency replaces in every language. A transfer in reais is a Pix. */
 const keyOverridesByCurrency: Record<string, Partial<Record<TextKey, TextKey>>> = {
@@ -29,7 +46,7 @@ const keyOverridesByCurrency: Record<string, Partial<Record<TextKey, TextKey>>> 
 export function createTranslator(locale: Language, currency = ""): Translator {
 	const keyOverrides = keyOverridesByCurrency[currency];
 	const translate: Translator = (key, values) =>
-		phrases.t(keyOverrides?.[key] ?? key, { ...values, locale });
+		getI18n(locale).t(keyOverrides?.[key] ?? key, { ...values, locale });
 	// An i18n-js lookup costs more than rendering its text.
 	const translateKey = memoizeByKey(translate);
 	return (key, values) => (values ? translate(key, values) : translateKey(key));
