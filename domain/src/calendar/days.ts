@@ -1,6 +1,7 @@
 import { UTCDateMini } from "@date-fns/utc/date/mini";
 import { addMonths } from "date-fns/addMonths";
 import { startOfWeek } from "date-fns/startOfWeek";
+import { memoizeByKey } from "../book/memoize";
 import { DAY_MS, MINUTE_MS, MINUTES_IN_DAY, twoDigits } from "./clock";
 import type { Instant, Interval } from "./interval";
 import { fromWallClock, toWallClock } from "./timeZone";
@@ -18,6 +19,10 @@ function formatUtcDay(date: Date): Day {
 	return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
 }
 
+const formatEpochDay = memoizeByKey((epochDay: number) =>
+	formatUtcDay(new Date(epochDay * DAY_MS)),
+);
+
 /** The moment at which the wall clock reads `minutes` on that day. Noon exists on every day. */
 export function toZonedDate(day: Day, minutes: number = NOON): Date {
 	return fromWallClock(Date.parse(day) + minutes * MINUTE_MS);
@@ -28,7 +33,8 @@ export function instantAt(day: Day, minutes: number): Instant {
 }
 
 export function toLocalDate(moment: Instant | Date): Day {
-	return formatUtcDay(toWallClock(new Date(moment).getTime()));
+	const wallClock = toWallClock(new Date(moment).getTime());
+	return formatEpochDay(Math.floor(wallClock.getTime() / DAY_MS));
 }
 
 /** What the wall clock reads, in minutes, which is not the time since midnight when clocks change. */

@@ -1,6 +1,7 @@
 import { minutesOfLines, namesOfLines } from "../appointments/lines";
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
+import { memoizeByKey } from "../book/memoize";
 import { clockTimeAt } from "../calendar/clock";
 import { toLocalDate, getWallMinutes } from "../calendar/days";
 import { getNetExpenseCents } from "../finance/expenses";
@@ -33,7 +34,8 @@ export interface Sheet<T> {
 const LIST_SEPARATOR = " · ";
 
 const toMajorUnits = (cents: number): number => cents / 100;
-const formatTime = (instant: string): string => clockTimeAt(getWallMinutes(instant));
+const formatMinutes = memoizeByKey(clockTimeAt);
+const formatTime = (instant: string): string => formatMinutes(getWallMinutes(instant));
 const getNameSortKey = ({ name }: { name: string }): string => foldText(name);
 
 /** The return type makes a collection without a sheet a compile error. */

@@ -1,7 +1,7 @@
 import type { Book } from "../book/book";
 import type { Change } from "../book/changes";
 import { groupBy } from "../book/groupBy";
-import { memoizeByReference } from "../book/memoize";
+import { memoizeByKey, memoizeByReference } from "../book/memoize";
 import { ALL_SHARDS, type Shard, type ShardRange } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import type { AccountEntry } from "../records/accountEntry";
@@ -65,7 +65,10 @@ export function listMonthRecords(book: Book, range: ShardRange = ALL_SHARDS): Mo
 	return [...indexMonthRecords(book, range).values()];
 }
 
+const getMonthLookup = memoizeByReference((book: Book) =>
+	memoizeByKey((key: string) => listMonthRecords(book, { first: key, last: key })[0]),
+);
+
 export function findMonthRecords(book: Book, instant: Instant): MonthRecords | undefined {
-	const key = toMonthShardKey(instant);
-	return listMonthRecords(book, { first: key, last: key })[0];
+	return getMonthLookup(book)(toMonthShardKey(instant));
 }

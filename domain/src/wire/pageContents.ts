@@ -22,7 +22,7 @@ export function buildPageContents(versions: readonly Version[], ownerId: string)
 			deleted.push({ collection: kind, id, updatedAt, stamp });
 		} else if (kind === "appointments") {
 			const { services, ...appointment } = record;
-			lists[kind]?.push({ ...appointment, ownerId, fieldTimes, stamp });
+			lists[kind]?.push(Object.assign(appointment, { ownerId, fieldTimes, stamp }));
 			for (const line of services as FieldValues[]) {
 				appointmentServices.push({ appointmentId: id, ...line });
 			}
