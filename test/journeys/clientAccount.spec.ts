@@ -121,7 +121,7 @@ test("a sale without a client lowers stock, and is refunded from Close-out", asy
 
 	await pressButton(page, /^Cuticle oil × 2.*\$16.00/);
 	await pressButton(page, "Refund");
-	await savePayment(page, { amount: "8", method: "Cash" });
+	await savePayment(page, { amount: "8" });
 	await goBack(page);
 	await expect(getButton(getGroup(page, "Sales and payments"), /^Refund/)).toContainText("-$8.00");
 	await goBack(page);

@@ -12,6 +12,7 @@ import type { FieldErrors } from "../records/problems";
 import type { Refund } from "../records/refund";
 import { validateRecord } from "../records/validate";
 import { getAccount, getStatement } from "./accounts";
+import { getBill } from "./bill";
 import { createRecordBase, type MoneyRequest } from "./moneyRequest";
 
 /** A completed visit's price, or a product sale. */
@@ -53,6 +54,16 @@ export function findCharge(book: Book, target: RefundTarget): Charge | undefined
 	const { id, clientId, priceCents, start, completedAt, paysLater } = visit;
 	const occurredAt = completedAt && completedAt < start ? completedAt : start;
 	return { id, clientId, amountCents: priceCents, occurredAt, usesAccount: paysLater === true };
+}
+
+/** The method that paid for `target`, or null if none or several did. */
+export function getDefaultRefundMethod(book: Book, target: RefundTarget): PaymentMethod | null {
+	const sale = "productSaleId" in target ? book.productSales.get(target.productSaleId) : undefined;
+	const visitId = "appointmentId" in target ? target.appointmentId : sale?.appointmentId;
+	const visit = visitId ? book.appointments.get(visitId) : undefined;
+	const payments = visit && isCompleted(visit) ? getBill(book, visit).received : [sale];
+	const [method = null, ...otherMethods] = new Set(payments.map((payment) => payment?.method));
+	return otherMethods.length > 0 || method === "account" ? null : method;
 }
 
 function getEarliestRefundTime({ occurredAt }: Charge): Instant {

@@ -6,6 +6,7 @@ import { getAccount } from "@halfmoon/domain/payments/accounts";
 import { planRefundCorrection, type RefundFields } from "@halfmoon/domain/payments/corrections";
 import {
 	findCharge,
+	getDefaultRefundMethod,
 	getRefundableCents,
 	getRefundTarget,
 	planRefund,
@@ -73,6 +74,7 @@ export function RefundEditorScreen({
 	const target = getRefundTarget(originalRefund ?? params);
 	const initialValues = originalRefund ?? {
 		amountCents: target && getRefundableCents(book, target),
+		method: target && getDefaultRefundMethod(book, target),
 	};
 
 	const editor = useMoneyEditor<PaymentDraft, RefundFields>({
