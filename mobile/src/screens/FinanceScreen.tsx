@@ -26,16 +26,18 @@ export function FinanceScreen(): ReactNode {
 	const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
 	const currentMonth = toYearMonth(today);
 	const month = selectedMonth ?? currentMonth;
+	// Null tracks the current month, so the screen advances on the 1st.
+	const selectMonth = (next: Month): void => setSelectedMonth(next === currentMonth ? null : next);
 
 	return (
 		<TabScreen wide>
 			<HydrationGate>
 				<Scroll
 					refreshControl={refreshControl}
-					header={<MonthSummary month={month} onSelect={setSelectedMonth} />}
+					header={<MonthSummary month={month} onSelect={selectMonth} />}
 				>
 					<PanelColumns>
-						<RevenueChart month={month} currentMonth={currentMonth} onSelect={setSelectedMonth} />
+						<RevenueChart month={month} currentMonth={currentMonth} onSelect={selectMonth} />
 						<MonthProfit month={month} today={today} />
 						<Panel>
 							<RowGroup>

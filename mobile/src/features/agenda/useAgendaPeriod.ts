@@ -85,7 +85,14 @@ export function useAgendaPeriod(request: AgendaRequest | undefined): AgendaPerio
 	const today = useToday();
 	const [selection, setSelection] = useState<Selection>({ view: "day", day: null });
 	const [appliedRequest, setAppliedRequest] = useState<AgendaRequest>();
+	const [appliedToday, setAppliedToday] = useState(today);
 	const { memberIds, selectMember } = useMemberFilter();
+
+	// The app can stay in memory for days, and must not open on a day that has since passed.
+	if (today !== appliedToday) {
+		setAppliedToday(today);
+		if (selection.day && selection.day <= today) setSelection({ view: selection.view, day: null });
+	}
 
 	if (request && request !== appliedRequest) {
 		setAppliedRequest(request);
