@@ -50,7 +50,15 @@ function PayoutList(): ReactNode {
 		<CardList
 			header={header}
 			items={statements}
-			renderItem={({ member, visitCount, revenueCents, earned, dueCents, status }) => (
+			renderItem={({
+				member,
+				visitCount,
+				revenueCents,
+				earned,
+				carriedCents,
+				dueCents,
+				status,
+			}) => (
 				<RecordCard
 					title={getMemberName(t, member)}
 					figure={format.money(dueCents)}
@@ -58,6 +66,7 @@ function PayoutList(): ReactNode {
 						`${t("reports.visits", { count: visitCount })} · ${format.money(revenueCents)}`,
 						t("reports.memberCommission", { amount: format.money(earned.commissionCents) }),
 						t("reports.memberTips", { amount: format.money(earned.tipCents) }),
+						carriedCents !== 0 && `${t("payouts.carried")}: ${format.money(carriedCents)}`,
 					]}
 					badges={<PayoutBadge status={status} />}
 					onPress={() => navigation.navigate("Payout", { memberId: member.id, period })}
