@@ -100,7 +100,7 @@ function FollowUpSections(): ReactNode {
 			)}
 			{(deferrable.length > 0 || waitingCount > 0) && (
 				<Section title={t("followUps.deferrable")}>
-					{!isOpeningUrgent && <OpeningRow openings={openings} />}
+					{!isOpeningUrgent && openings.length > 0 && <OpeningRow openings={openings} />}
 					{renderRows(deferrable)}
 					{waitingCount > 0 && (
 						<SummaryRow
