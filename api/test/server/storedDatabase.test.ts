@@ -6,7 +6,7 @@ import { outcomeOf, post, signIn } from "../support/calls";
 
 // Each fixture is a `pg_dump --inserts` and the pages that the API served from that database.
 // Fixtures are immutable: a release that changes the schema adds a new pair.
-const FIXTURE_NAMES = ["database-1"];
+const FIXTURE_NAMES = ["database-1", "database-2"];
 
 const readFixture = (fileName) => readFileSync(join(__dirname, "fixtures", fileName), "utf8");
 
@@ -39,7 +39,7 @@ describe.each(FIXTURE_NAMES)("%s after migration", (name) => {
 
 	test("merges an edit into a stored record and keeps its other fields", async () => {
 		const session = await signIn(api, account.email, account.password);
-		const [{ updatedAt, ...client }] = account.page.clients;
+		const [{ updatedAt, stamp, ...client }] = account.page.clients;
 		await session.put("clients", { id: client.id, notes: "Edited" });
 		const [stored] = (await session.pull(account.page.syncedAt)).clients;
 		expect(stored).toMatchObject({
