@@ -78,11 +78,9 @@ test("a horizontal drag in Week moves the card to another day", async ({ page })
 test("a vertical swipe that starts on a card scrolls the grid", async ({ page }) => {
 	await page.setViewportSize({ width: 390, height: 568 });
 	const card = getAgendaCard(page, "Bea Test");
-	let initialBox;
-	await dragByTouch(card, {
-		deltaY: -120,
-		afterTouchStart: async () => (initialBox = await card.boundingBox()),
-	});
+	await card.evaluate((element) => element.scrollIntoView({ block: "center" }));
+	const initialBox = await card.boundingBox();
+	await dragByTouch(card, { deltaY: -120 });
 	await expect.poll(async () => (await card.boundingBox()).y).toBeLessThan(initialBox.y - 60);
 	await expect(card).toHaveAccessibleName(/12:00–1:00 PM/);
 });

@@ -1,6 +1,8 @@
 /** The height of one hour on the agenda's grid at 390 by 844, in pixels. */
 export const HOUR_HEIGHT = 60;
 const MOVE_STEP_COUNT = 12;
+/** Takes a swipe of 120 pixels or more beyond the 15-pixel touch slop. */
+const FIRST_MOVE_STEP = 2;
 const MOVE_INTERVAL_MS = 16;
 
 /** Drags a real touch point from the centre of `locator` by `deltaX` and `deltaY`. */
@@ -18,9 +20,11 @@ export async function dragByTouch(
 		return session.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y }] });
 	};
 
-	await dispatchTouch("touchStart", 0);
-	await afterTouchStart?.();
-	for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
+	const touchStart = dispatchTouch("touchStart", 0);
+	if (afterTouchStart) await touchStart.then(afterTouchStart);
+	// A swipe's first move is sent with its start, because a delay would make it a long press.
+	await Promise.all([touchStart, dispatchTouch("touchMove", FIRST_MOVE_STEP / MOVE_STEP_COUNT)]);
+	for (let step = FIRST_MOVE_STEP + 1; step <= MOVE_STEP_COUNT; step++) {
 		await dispatchTouch("touchMove", step / MOVE_STEP_COUNT);
 		await page.waitForTimeout(MOVE_INTERVAL_MS);
 	}
