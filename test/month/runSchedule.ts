@@ -1,3 +1,4 @@
+import { getExpiryCutoff } from "@halfmoon/api/application/accounts/lifetimes";
 import { test } from "@playwright/test";
 import { setClock } from "../support/browser/clock";
 import * as agendaActions from "./actions/agenda";
@@ -10,6 +11,18 @@ import { toLocalTime } from "./dates";
 import { Ledger } from "./ledger";
 
 const screenActions = { ...agendaActions, ...deviceActions, ...moneyActions, ...recordActions };
+
+/**
+ * The server's clock jumps a moment before the pages'. Valid access tokens move with it, because a
+ * token that expired straight after its refresh would end the session.
+ */
+async function advanceClock({ pages, postgres }, localTime) {
+	await postgres.query("UPDATE grants SET issued_at = $1 WHERE issued_at > $2", [
+		new Date(localTime),
+		getExpiryCutoff("accessToken"),
+	]);
+	await setClock(localTime, ...Object.values(pages));
+}
 
 /**
  * Performs `schedule` on the screens and in a ledger, then compares the two on each device.
@@ -34,7 +47,8 @@ export async function runSchedule(deployment, schedule, { checkpointFile } = {})
 			const action = { day, ...parameters };
 			ledger[name]?.(action);
 			if (isRestored) continue;
-			await setClock(toLocalTime(day, time), ...Object.values(pages));
+			// A reply during the jump would skew the device's clock offset for as long as it is offline.
+			if (name !== "goOffline") await advanceClock(deployment, toLocalTime(day, time));
 			await test.step(`March ${day}, ${time}, ${device}: ${name}`, () =>
 				screenActions[name](pages[device], action, context));
 		}

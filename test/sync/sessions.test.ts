@@ -87,6 +87,22 @@ describe("an expired token", () => {
 		expect(a.state()).toMatchObject({ status: "signedIn", waitingCount: 0 });
 	});
 
+	test("signs nobody out when its replacement expires while the app is suspended", async () => {
+		const { a, server } = await createDevicePair();
+		a.api.intercept = async (call, sendCall) => {
+			const reply = await sendCall();
+			if (isRefresh(call) && a.callsTo("refresh").length === 1) {
+				a.clockErrorMs += 20 * MINUTE;
+				server.expireTokens();
+			}
+			return reply;
+		};
+		server.expireTokens();
+		await a.add("clients", client);
+		expect(a.state()).toMatchObject({ status: "signedIn", waitingCount: 0 });
+		expect(a.callsTo("refresh")).toHaveLength(2);
+	});
+
 	test("gets one refresh, then a return to sign-in", async () => {
 		const { a } = await createDevicePair();
 		a.api.intercept = (call, sendCall) =>

@@ -157,8 +157,8 @@ export class SessionManager {
 	}
 
 	private async openSession(stored: StoredBook, tokens: Tokens): Promise<void> {
-		const { api, tokenStore, stores, onOpened } = this.dependencies;
-		const authorized = createAuthorizer(api, tokens, {
+		const { api, clock, tokenStore, stores, onOpened } = this.dependencies;
+		const authorized = createAuthorizer(api, clock, tokens, {
 			onRefreshed: (nextTokens) =>
 				this.runExclusive(async () => {
 					if (this.current !== session) return;

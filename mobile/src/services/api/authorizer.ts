@@ -1,6 +1,11 @@
+import { MINUTE_MS } from "@halfmoon/domain/calendar/clock";
+import type { Clock } from "../clock";
 import type { ApiClient } from "./apiClient";
 import { hasCode } from "./errors";
 import { extractTokens, type Tokens } from "./tokens";
+
+/** Longer than a refresh and a retry take, and shorter than an access token lasts. */
+const FRESH_TOKEN_MS = 5 * MINUTE_MS;
 
 export type SessionEndCause = "expiry" | "deletion";
 
@@ -15,11 +20,13 @@ interface SessionEvents {
 
 export function createAuthorizer(
 	api: ApiClient,
+	clock: Clock,
 	initialTokens: Tokens,
 	events: SessionEvents,
 ): Authorized {
 	let tokens = initialTokens;
 	let pendingRefresh: Promise<void> | null = null;
+	let refreshStartedAt = 0;
 
 	function reportSessionEnd(error: unknown): void {
 		if (hasCode(error, "account_deleted")) events.onEnded("deletion");
@@ -27,6 +34,7 @@ export function createAuthorizer(
 	}
 
 	async function refreshTokens(): Promise<void> {
+		refreshStartedAt = clock.now();
 		try {
 			const next = extractTokens(await api.refresh(tokens.refreshToken));
 			await events.onRefreshed(next);
@@ -37,21 +45,23 @@ export function createAuthorizer(
 		}
 	}
 
-	async function sendCall<T>(call: (token: string) => Promise<T>, mayRefresh: boolean): Promise<T> {
+	async function sendCall<T>(call: (token: string) => Promise<T>, isRetry: boolean): Promise<T> {
 		const used = tokens;
 		try {
 			return await call(used.token);
 		} catch (error) {
 			const isCurrent = used === tokens;
+			// A new token expires unused if the system suspends the app before the retry.
+			const mayRefresh = !isRetry || clock.now() - refreshStartedAt > FRESH_TOKEN_MS;
 			if (!mayRefresh || !hasCode(error, "unauthorized")) {
 				if (isCurrent && !pendingRefresh) reportSessionEnd(error);
 				throw error;
 			}
 			if (isCurrent)
 				await (pendingRefresh ??= refreshTokens().finally(() => (pendingRefresh = null)));
-			return sendCall(call, false);
+			return sendCall(call, true);
 		}
 	}
 
-	return (call) => sendCall(call, true);
+	return (call) => sendCall(call, false);
 }
