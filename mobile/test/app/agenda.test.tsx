@@ -1,9 +1,13 @@
-import { LONG_POLL_MS } from "@halfmoon/domain/wire/pullQuery";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions, StyleSheet } from "react-native";
 import { buildAppointment, buildClient } from "../../../domain/test/builders";
 import * as unavailableRanges from "../../src/components/agenda/UnavailableRanges";
-import { launchSignedIn, putServerRecords, setUpPhoneTests } from "../setup/phoneApp";
+import {
+	launchSignedIn,
+	putServerRecords,
+	setUpPhoneTests,
+	waitForInitialTimeZone,
+} from "../setup/phoneApp";
 import { advanceTime, pressButton, queryButton } from "../setup/userActions";
 
 setUpPhoneTests();
@@ -69,8 +73,7 @@ test("switching to Week renders none of its columns", async () => {
 });
 
 test("an edit renders only the column that it changes", async () => {
-	// A new account saves its time zone after a sync, and that edit of the owner renders every column.
-	await advanceTime(LONG_POLL_MS);
+	await waitForInitialTimeZone();
 	await pressButton("Week");
 	columnRenders.mockClear();
 	putServerRecords({ appointments: [buildVisit("2027-01-05T10:00")] });

@@ -3,12 +3,16 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { buildAppointment, buildClient, buildTeamMember } from "../../../domain/test/builders";
 import * as unavailableRanges from "../../src/components/agenda/UnavailableRanges";
-import { launchSignedIn, putServerRecords, setUpPhoneTests } from "../setup/phoneApp";
+import {
+	launchSignedIn,
+	putServerRecords,
+	setUpPhoneTests,
+	waitForInitialTimeZone,
+} from "../setup/phoneApp";
 import { advanceTime } from "../setup/userActions";
 
 setUpPhoneTests();
 
-const SYNC_INTERVAL_MS = 11_000;
 /** Seventeen of the 20 columns lie beyond the 328 points that show three. */
 const MAX_OFFSET = (17 * 328) / 3;
 const client = buildClient({ name: "Ana Test" });
@@ -31,11 +35,13 @@ function scrollColumns(x) {
 }
 
 test("a booking renders one of 20 columns", async () => {
+	await waitForInitialTimeZone();
+	columnRenders.mockClear();
 	const memberId = teamMembers[7].id;
 	putServerRecords({
 		appointments: [buildAppointment({ clientId: client.id, start: "2027-01-07T10:00", memberId })],
 	});
-	await advanceTime(SYNC_INTERVAL_MS);
+	await advanceTime();
 	await advanceTime();
 
 	const rendered = columnRenders.mock.calls.map(([{ column }]) => column.layout.column);

@@ -1,3 +1,4 @@
+import { LONG_POLL_MS } from "@halfmoon/domain/wire/pullQuery";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanupAsync, renderAsync, screen } from "@testing-library/react-native";
 import { keychain } from "expo-secure-store";
@@ -126,4 +127,11 @@ export async function launchSignedIn(recordsByCollection = {}) {
 	await launchApp();
 	await fillFields({ Email: credentials.email, Password: credentials.password });
 	await pressButton("Sign in");
+}
+
+/** A new account saves its time zone after a sync, and that edit renders every agenda column. */
+export async function waitForInitialTimeZone() {
+	await advanceTime(LONG_POLL_MS);
+	await advanceTime();
+	expect(listServerRecords("owner")).toMatchObject([{ timeZone: expect.any(String) }]);
 }
