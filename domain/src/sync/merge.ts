@@ -47,6 +47,11 @@ function isFinal({ kind }: RecordRef, record: FieldValues): boolean {
 	return getDeclaration(kind).finalState?.isFinal(record) ?? false;
 }
 
+/** A record that is resent after a restore has field times if it was edited, and merges by them. */
+function isDerivedCreation({ id, base, fieldTimes }: Write): boolean {
+	return base === "absent" && isDerivedId(id) && fieldTimes === null;
+}
+
 /** The record as the writer saw it before the edit. */
 function getSeenRecord({ record, base }: Write): FieldValues {
 	return { ...record, ...(typeof base === "object" && base) };
@@ -84,9 +89,8 @@ function mergeDeletion(stored: Version, write: Write): MergeResult {
 }
 
 function mergeOverTombstone(tombstone: Version, write: Live<Write>): MergeResult {
-	const isRepeatedCreation = write.base === "absent" && isDerivedId(write.id);
 	const entersFinalState = isFinal(write, write.record) && !isFinal(write, getSeenRecord(write));
-	if (isRepeatedCreation || !(write.updatedAt > tombstone.updatedAt || entersFinalState)) {
+	if (isDerivedCreation(write) || !(write.updatedAt > tombstone.updatedAt || entersFinalState)) {
 		const loss = { record: write.record, fields: write.changedFields };
 		return { version: tombstone, applied: false, loss };
 	}
@@ -213,7 +217,7 @@ function mergeVersions(stored: Version | undefined, write: Write): MergeResult {
 	if (!stored) return { version: toVersion(write), applied: true };
 	if (!isLive(write)) return mergeDeletion(stored, write);
 	if (!isLive(stored)) return mergeOverTombstone(stored, write);
-	if (write.base === "deleted" || (write.base === "absent" && isDerivedId(write.id))) {
+	if (write.base === "deleted" || isDerivedCreation(write)) {
 		return mergeRepeatedCreation(stored, write);
 	}
 	return mergeFields(stored, write);

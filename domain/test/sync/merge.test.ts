@@ -109,3 +109,15 @@ test("a collection without reportsConflicts reports no loss", () => {
 	const editMark = (occasion, minute) => buildEdit("followUpMarks", mark, { occasion }, minute);
 	expect(mergeInOrder(mark, editMark("A", 1), editMark("B", 2)).loss).toBeUndefined();
 });
+
+test("an edited record with a derived id that is resent replaces its older copy", () => {
+	const record = buildAppointment({ id: deriveId("resent") });
+	const original = mergeWrite(undefined, buildCreation("appointments", record, 1)).version;
+	const edited = mergeWrite(
+		original,
+		buildEdit("appointments", original.record, { notes: "Chrome" }, 2),
+	).version;
+
+	const result = mergeWrite(original, { ...edited, changedFields: [], base: "absent" });
+	expect(result.version.record.notes).toBe("Chrome");
+});
