@@ -101,7 +101,18 @@ function mergeOverTombstone(tombstone: Version, write: Live<Write>): MergeResult
 	};
 }
 
-/** The record already exists, and may have been edited since, so the creation changes nothing. */
+/** `stored` with a later `updatedAt`, and with its values and field times unchanged. */
+function advanceUpdatedAt(stored: Live<Version>, updatedAt: string): Version {
+	if (updatedAt <= stored.updatedAt) return stored;
+	const { kind, id, record } = stored;
+	const fieldTimes = buildFieldTimes(kind, updatedAt, (group) => getFieldTime(stored, group));
+	return { kind, id, updatedAt, record: { ...record, updatedAt }, fieldTimes };
+}
+
+/**
+ * The record already exists, and may have been edited since, so the creation changes no field. One
+ * that undoes a deletion still advances `updatedAt`, because a restore can make that arrive later.
+ */
 function mergeRepeatedCreation(stored: Live<Version>, write: Live<Write>): MergeResult {
 	const lostGroups = listUnseenGroups(stored.record, write).filter((group) =>
 		group.some(
@@ -110,7 +121,8 @@ function mergeRepeatedCreation(stored: Live<Version>, write: Live<Write>): Merge
 	);
 	const record = copyFieldGroups(write.kind, stored.record, write.record, lostGroups);
 	const loss = lostGroups.length > 0 ? { record, fields: lostGroups.flat() } : undefined;
-	return { version: stored, applied: false, loss };
+	const version = write.base === "deleted" ? advanceUpdatedAt(stored, write.updatedAt) : stored;
+	return { version, applied: false, loss };
 }
 
 /** For two final sides. Returns `laterGroups`, with the charge and the state taken from one side. */

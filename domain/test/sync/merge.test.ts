@@ -121,3 +121,9 @@ test("an edited record with a derived id that is resent replaces its older copy"
 	const result = mergeWrite(original, { ...edited, changedFields: [], base: "absent" });
 	expect(result.version.record.notes).toBe("Chrome");
 });
+
+test("a deletion that arrives after its undo does not apply", () => {
+	const undo = { ...buildCreation("clients", client, 2), base: "deleted" };
+	const result = mergeInOrder(client, undo, buildDeletion("clients", client, 1));
+	expect(result.version.record).toMatchObject({ name: client.name });
+});
