@@ -2,7 +2,7 @@
 
 import { groupBy } from "@halfmoon/domain/book/groupBy";
 import { memoizeByReference } from "@halfmoon/domain/book/memoize";
-import { findFieldGroups, getFieldTime } from "@halfmoon/domain/sync/fieldGroups";
+import { CLOCK_FIELDS, findFieldGroups, getFieldTime } from "@halfmoon/domain/sync/fieldGroups";
 import { hasValue } from "./fieldValues";
 
 const CHUNK_KEY = /\/(?<table>[^/]+)\/[^/]+\/(?<number>\d+)\/(?<generation>\d+)[+-]?$/;
@@ -22,6 +22,12 @@ function listReadableChunks(values) {
 	});
 }
 
+/** A new time sets the values of its group again, as in `listChangedValues`. */
+function listWrittenPaths({ kind, changedFields }) {
+	const changedTimes = changedFields.filter((path) => CLOCK_FIELDS.includes(path));
+	return [...changedFields, ...findFieldGroups(kind, changedTimes).flat()];
+}
+
 /** A queued edit holds only the fields that it would set. */
 function parseChunk({ table, text }) {
 	const rows = JSON.parse(text) ?? [];
@@ -29,7 +35,7 @@ function parseChunk({ table, text }) {
 		return rows.flatMap(({ writes, origin }) =>
 			writes.map((write) => ({
 				version: write,
-				paths: write.record && typeof write.base === "object" ? write.changedFields : undefined,
+				paths: write.record && typeof write.base === "object" ? listWrittenPaths(write) : undefined,
 				isOwnEdit: origin !== "resend",
 			})),
 		);
