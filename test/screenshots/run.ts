@@ -3,6 +3,7 @@ import { testLoginBook } from "@halfmoon/dev/sampleBook/testLogin";
 import { createAccount, signIn } from "../support/browser/accounts";
 import { getGroup, openTab, pickValue, pressButton } from "../support/browser/actions";
 import { phone } from "../support/browser/chromium";
+import { setClock, shareClock } from "../support/browser/clock";
 import { pointAtApi } from "../support/browser/preview";
 import { runWithStack } from "../support/browser/stack";
 import { spaceClickTimestamps } from "../support/browser/tapTiming";
@@ -12,7 +13,7 @@ process.env.TZ = phone.timezoneId;
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../docs/screenshots");
 const ANIMATION_TIMEOUT_MS = 800;
 // A fixed time makes the sample book, and so each image, reproducible.
-const NOW = new Date("2026-11-19T11:40");
+const LOCAL_TIME = "2026-11-19T11:40";
 
 async function captureScreenshots({ browser, preview, api }) {
 	const context = await browser.newContext({
@@ -22,7 +23,8 @@ async function captureScreenshots({ browser, preview, api }) {
 	});
 	await pointAtApi(context, api.url);
 	await spaceClickTimestamps(context);
-	await context.clock.setSystemTime(NOW);
+	await setClock(LOCAL_TIME);
+	await shareClock(context);
 	const page = await context.newPage();
 
 	async function captureScreen(name, colorScheme) {
@@ -32,7 +34,7 @@ async function captureScreenshots({ browser, preview, api }) {
 		await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
 	}
 
-	await signIn(page, await createAccount(api, testLoginBook(NOW)));
+	await signIn(page, await createAccount(api, testLoginBook(new Date(LOCAL_TIME))));
 	await captureScreen("day", "dark");
 	await pressButton(page, "Week");
 	await captureScreen("week", "light");

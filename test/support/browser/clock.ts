@@ -9,11 +9,19 @@ let offsetMs = 0;
  */
 function setDateOffset(dateOffsetMs) {
 	const SystemDate = (globalThis.SystemDate ??= Date);
-	const getNow = () => SystemDate.now() + dateOffsetMs;
+	// Methods only: tsx wraps other named functions in a helper that the page does not have.
+	const clock = {
+		now() {
+			return SystemDate.now() + dateOffsetMs;
+		},
+	};
 	globalThis.Date = new Proxy(SystemDate, {
-		construct: (target, args, newTarget) =>
-			Reflect.construct(target, args.length > 0 ? args : [getNow()], newTarget),
-		get: (target, property) => (property === "now" ? getNow : Reflect.get(target, property)),
+		construct(target, args, newTarget) {
+			return Reflect.construct(target, args.length > 0 ? args : [clock.now()], newTarget);
+		},
+		get(target, property) {
+			return property === "now" ? clock.now : Reflect.get(target, property);
+		},
 	});
 }
 
