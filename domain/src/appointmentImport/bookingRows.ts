@@ -5,18 +5,29 @@ import { compareStrings } from "../text/order";
 import { EventError, type ImportEvent, type RejectedEvent } from "./events";
 
 type BookingRows = [ImportEvent, ...ImportEvent[]];
+type AmountGetter = (row: ImportEvent) => number;
+
+/** The amounts that `joinRows` adds up. */
+const AMOUNT_GETTERS: readonly AmountGetter[] = [
+	({ priceCents }) => priceCents ?? 0,
+	({ depositCents }) => depositCents ?? 0,
+	({ payment }) => payment?.tipCents ?? 0,
+];
+
+function rejectRow(
+	{ clientName, title, rowNumber }: ImportEvent,
+	error: EventError,
+): RejectedEvent {
+	return { label: clientName || title, rowNumber, error };
+}
 
 /** The returned function rejects a row that reads the same as one that it was given before. */
 export function createRepeatFilter(): (row: ImportEvent) => ImportEvent | RejectedEvent {
 	const rowsByContents = new Map<string, ImportEvent>();
 	return (row) => {
-		const { rowNumber, ...fields } = row;
-		const contents = JSON.stringify(fields);
+		const contents = JSON.stringify({ ...row, rowNumber: undefined });
 		const original = rowsByContents.get(contents);
-		if (original) {
-			const error = new EventError("rowRepeated", String(original.rowNumber));
-			return { label: row.clientName || row.title, rowNumber, error };
-		}
+		if (original) return rejectRow(row, new EventError("rowRepeated", String(original.rowNumber)));
 		rowsByContents.set(contents, row);
 		return row;
 	};
@@ -71,10 +82,10 @@ function joinRows(rows: BookingRows): ImportEvent {
 }
 
 /**
- * Joins the rows of a booking that has one row for each service. They share a key, and so a client
+ * Groups the rows of a booking that has one row for each service. They share a key, and so a client
  * and either a reference or a start. A gap between two services leaves two appointments.
  */
-export function joinBookingRows(rows: readonly ImportEvent[]): ImportEvent[] {
+export function groupBookingRows(rows: readonly ImportEvent[]): BookingRows[] {
 	const groups = groupBy(
 		rows,
 		({ key, title, phone, memberName, status, unknownStatus, payment }) =>
@@ -96,6 +107,24 @@ export function joinBookingRows(rows: readonly ImportEvent[]): ImportEvent[] {
 			if (booking && previous && continuesRow(row, previous)) booking.push(row);
 			else bookings.push([row]);
 		}
-		return bookings.map(joinRows);
+		return bookings;
+	});
+}
+
+/**
+ * Makes one event of each of a file's `bookings`. An amount that never differs between the rows of a
+ * booking may be its total or each row's part, so a booking that repeats one is rejected.
+ */
+export function joinBookings(bookings: readonly BookingRows[]): (ImportEvent | RejectedEvent)[] {
+	const ambiguousGetters = AMOUNT_GETTERS.filter((getAmount) =>
+		bookings.every((rows) => new Set(rows.map(getAmount)).size === 1),
+	);
+	return bookings.map((rows) => {
+		const [first] = rows;
+		const isAmbiguous =
+			rows.length > 1 && ambiguousGetters.some((getAmount) => getAmount(first) > 0);
+		if (!isAmbiguous) return joinRows(rows);
+		const rowNumbers = rows.map(({ rowNumber }) => rowNumber).join(", ");
+		return rejectRow(first, new EventError("amountRepeated", rowNumbers));
 	});
 }

@@ -53,6 +53,7 @@ export type EventErrorCode =
 	| "lengthInvalid"
 	| "lengthOutOfRange"
 	| "amountInvalid"
+	| "amountRepeated"
 	| "otherCurrency"
 	| "zoneUnknown"
 	| "ruleUnsupported"

@@ -13,7 +13,7 @@ import { parsePhones } from "../import/phones";
 import type { MoneyStyle } from "../money/typedNumbers";
 import { repeatWeeksSchema } from "../records/appointment";
 import { isClientColumn, type AppointmentTable } from "./appointmentTable";
-import { createRepeatFilter, joinBookingRows } from "./bookingRows";
+import { createRepeatFilter, groupBookingRows, joinBookings } from "./bookingRows";
 import { findTitleStatus, parseStatus } from "./cellValues";
 import { matchAppointmentHeader } from "./columnRoles";
 import {
@@ -98,6 +98,11 @@ function createEventReader(
 	};
 }
 
+function groupEventsByClient(results: readonly (ImportEvent | RejectedEvent)[]): ImportEvent[][] {
+	const events = results.filter((result) => "key" in result);
+	return [...groupBy(events, getClientKey).values()];
+}
+
 /** Gives one client's rows without a phone the number that all her other rows have. */
 function fillPhones(events: readonly ImportEvent[]): readonly ImportEvent[] {
 	const phones = events.flatMap(({ phone }) => phone ?? []);
@@ -135,19 +140,15 @@ export function* listSheetEvents(
 	const readEvent = createEventReader(table, inferredOrder ?? dateOrder, style);
 	const results = yield* scaleProgress(0.3, 1, mapIncrementally(table.dataRows, readEvent));
 
-	const eventsByClient = groupBy(
-		results.filter((result) => "key" in result),
-		getClientKey,
+	const bookings = joinBookings(
+		groupEventsByClient(results).map(fillPhones).flatMap(groupBookingRows),
 	);
-	const events = [...eventsByClient.values()]
-		.map(fillPhones)
-		.map(joinBookingRows)
-		.flatMap(assignSeriesKeys);
+	const events = groupEventsByClient(bookings).flatMap(assignSeriesKeys);
 	// A cancelled booking keeps its key when a later export also lists its replacement.
 	events.sort((a, b) => Number(b.status === "cancelled") - Number(a.status === "cancelled"));
 	return {
 		events: makeKeysUnique(events),
-		rejectedEvents: results.filter((result) => "error" in result),
+		rejectedEvents: [...results, ...bookings].filter((result) => "error" in result),
 		ambiguousDate: inferredOrder ? undefined : dates.find(isAmbiguous),
 		unknownZoneIds: [],
 	};

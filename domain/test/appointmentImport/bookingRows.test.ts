@@ -48,6 +48,25 @@ describe("a booking with one row for each service", () => {
 		expect([getDepositCents(book, appointment), appointment.notes]).toEqual([1500, "Red\nThin"]);
 	});
 
+	test.each(["Price", "Deposit", "Tip"])("is rejected if every row repeats one %s", (header) => {
+		const file = buildSheet(`Service,${header}`, "10:00,Gel nails,20", "10:00,Brows,20");
+		expect(readEvents(file)).toMatchObject({
+			events: [],
+			rejectedEvents: [{ rowNumber: 2, error: { code: "amountRepeated", text: "2, 3" } }],
+		});
+	});
+
+	test("adds up equal prices if another booking's rows have different ones", () => {
+		const file = buildSheet(
+			"Service,Price",
+			"10:00,Gel nails,30",
+			"10:00,Brows,30",
+			"14:00,Gel nails,45",
+			"14:00,Brows,25",
+		);
+		expect(readEvents(file).events).toMatchObject([{ priceCents: 6000 }, { priceCents: 7000 }]);
+	});
+
 	test("gives each new service the length and price of its row", () => {
 		const file = buildSheet("Service,Minutes,Price", "10:00,Lashes,75,55", "10:00,Tint,15,12");
 		const book = importFile(file, buildSalon({ services: [] }), { otherNames: "new" });

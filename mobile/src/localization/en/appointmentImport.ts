@@ -89,6 +89,8 @@ export const appointmentImport = {
 		lengthInvalid: "“%{text}” can't be read as a length.",
 		lengthOutOfRange: "Its length can't be used. A service takes from 5 minutes to 10 hours.",
 		amountInvalid: "“%{text}” can't be used as an amount.",
+		amountRepeated:
+			"Rows %{text} are one booking with the same price, deposit or tip on each, which could be its total or each part. Put it in one row, with its totals.",
 		otherCurrency:
 			"The price is in %{text}. Change your currency in Settings, or leave out the Currency column.",
 		zoneUnknown: "The time zone “%{text}” is unknown. Answer the question above.",

@@ -102,6 +102,8 @@ export const appointmentImport: Dictionary["appointmentImport"] = {
 		lengthInvalid: "«%{text}» no se puede leer como duración.",
 		lengthOutOfRange: "Su duración no sirve. Un servicio dura entre 5 minutos y 10 horas.",
 		amountInvalid: "«%{text}» no sirve como importe.",
+		amountRepeated:
+			"Las filas %{text} son una sola cita con el mismo precio, anticipo o propina en cada una, que puede ser el total o cada parte. Ponla en una sola fila, con sus totales.",
 		otherCurrency:
 			"El precio está en %{text}. Cambia tu moneda en Ajustes o no importes la columna Moneda.",
 		zoneUnknown: "No se conoce la zona horaria «%{text}». Responde a la pregunta de arriba.",
