@@ -74,16 +74,16 @@ export const appointmentSchema = z
 		updatedAt: field.instant,
 	})
 	.check(
-		z.refine(({ start, end, services }) => end === endOfLines(start, services), {
-			error: field.problem("endMismatch"),
-			path: ["end"],
-			when: ({ issues }) => issues.length === 0,
-		}),
-		z.refine(({ priceCents, services }) => priceCents <= limits.maxPriceCents * services.length, {
-			error: field.problem("priceRange"),
-			path: ["priceCents"],
-			when: ({ issues }) => issues.length === 0,
-		}),
+		field.ruleOnValidFields(
+			"end",
+			"endMismatch",
+			({ start, end, services }) => end === endOfLines(start, services),
+		),
+		field.ruleOnValidFields(
+			"priceCents",
+			"priceRange",
+			({ priceCents, services }) => priceCents <= limits.maxPriceCents * services.length,
+		),
 	);
 
 export type Appointment = z.output<typeof appointmentSchema>;

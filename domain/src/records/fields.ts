@@ -15,6 +15,18 @@ export function ruleOn<T>(
 	return z.refine<T>(holds, { error: key, path: [field] });
 }
 
+/** A `ruleOn` that is skipped once any issue is found. `z.compile` does not support the `when` option. */
+export function ruleOnValidFields<T>(
+	field: keyof T & string,
+	key: ProblemKey,
+	holds: (value: T) => boolean,
+): z.core.$ZodCheck<T> {
+	return z.check<T>(({ value, issues }) => {
+		if (issues.length > 0 || holds(value)) return;
+		issues.push({ code: "custom", message: key, path: [field], input: value });
+	});
+}
+
 /** A field that may be null or left out. */
 export function orNull<S extends z.ZodMiniType>(schema: S): z.ZodMiniType<z.output<S> | null> {
 	return z._default(z.nullable(schema), null);

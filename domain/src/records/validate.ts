@@ -1,5 +1,6 @@
 import type * as z from "zod/mini";
 import { declarations, type RecordType, type RecordOf } from "./collections";
+import { selectFastestSchema } from "./compiledSchemas";
 import { InputProblem, problemKeys, type FieldErrors, type ProblemKey } from "./problems";
 
 export type ValidationResult<T> = { ok: true; value: T } | { ok: false; errors: FieldErrors };
@@ -12,7 +13,7 @@ function toProblemKey(issue: z.core.$ZodIssue): ProblemKey {
 
 /** The cleaned value, or the first problem of each field. */
 export function validateInput<T>(schema: z.ZodMiniType<T>, input: unknown): ValidationResult<T> {
-	const result = schema.safeParse(input, { reportInput: true });
+	const result = selectFastestSchema(schema).safeParse(input, { reportInput: true });
 	if (result.success) return { ok: true, value: result.data };
 
 	const errors: FieldErrors = {};

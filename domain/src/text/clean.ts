@@ -3,6 +3,8 @@
 const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/gu;
 // Invisible marks that come along with pasted text. Joiners stay: emoji and some scripts need them.
 const PASTED_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+// Any other character is printable ASCII or a line feed, which cleaning keeps.
+const NEEDS_CLEANING = /[^ -~\n]/;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 // Any other character needs only a change of case.
 const NEEDS_FOLDING = /[`\u0080-\uffff]/;
@@ -31,6 +33,7 @@ export function normalizeText(text: string, form: "NFC" | "NFD" | "NFKC"): strin
 }
 
 export function cleanText(text: string): string {
+	if (!NEEDS_CLEANING.test(text)) return text.trim();
 	const storable = text.replace(UNSTORABLE, "").replace(PASTED_MARKS, "").replace(/\r\n?/g, "\n");
 	return normalizeText(storable, "NFC").trim();
 }
