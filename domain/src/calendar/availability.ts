@@ -3,8 +3,9 @@
 import type { Slot } from "../appointments/lookup";
 import type { OpenHours } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
+import { compareStrings } from "../text/order";
 import { endMinutesOf, minutesOf } from "./clock";
-import { countDaysBetween, daysFrom, weekdayOf, type Day } from "./days";
+import { countDaysBetween, shiftDay, weekdayOf, type Day } from "./days";
 import { minutesIn, overlaps, type Interval } from "./interval";
 import { getCalendar, type Calendar, type CalendarSource } from "./memberCalendar";
 import { fromSalonTime, toSalonTime, type Salon } from "./salonTime";
@@ -25,14 +26,15 @@ export function getHoursInterval(salon: Salon, day: Day, { start, end }: OpenHou
 }
 
 export function listTimeOffSpans(salon: Salon, all: readonly TimeOff[], day: Day): TimeOffSpan[] {
-	return all
-		.filter((off) => off.firstDay <= day && day <= (off.lastDay ?? day))
-		.filter((off) => off.weekdays?.includes(weekdayOf(day)) ?? true)
-		.map((timeOff) => ({
-			...getHoursInterval(salon, day, { start: timeOff.startTime, end: timeOff.endTime }),
-			timeOff,
-		}))
-		.filter(({ start, end }) => start < end);
+	const spans: TimeOffSpan[] = [];
+	for (const timeOff of all) {
+		if (day < timeOff.firstDay || day > (timeOff.lastDay ?? day)) continue;
+		if (timeOff.weekdays && !timeOff.weekdays.includes(weekdayOf(day))) continue;
+		const hours = { start: timeOff.startTime, end: timeOff.endTime };
+		const { start, end } = getHoursInterval(salon, day, hours);
+		if (start < end) spans.push({ start, end, timeOff });
+	}
+	return spans;
 }
 
 /** The time off that overlaps `span`, longest first, so that lunch never hides a day away. */
@@ -41,33 +43,36 @@ export function listTimeOffDuring(
 	all: readonly TimeOff[],
 	span: Interval,
 ): TimeOff[] {
+	if (all.length === 0) return [];
 	const firstDay = toSalonTime(salon, span.start).day;
-	return daysFrom(firstDay, countDaysBetween(firstDay, toSalonTime(salon, span.end).day) + 1)
-		.flatMap((day) => listTimeOffSpans(salon, all, day))
+	const dayCount = countDaysBetween(firstDay, toSalonTime(salon, span.end).day) + 1;
+	const timeOffSpans: TimeOffSpan[] = [];
+	for (let offset = 0; offset < dayCount; offset++)
+		timeOffSpans.push(...listTimeOffSpans(salon, all, shiftDay(firstDay, offset)));
+	return timeOffSpans
 		.filter((timeOffSpan) => overlaps(timeOffSpan, span))
 		.sort((a, b) => minutesIn(b) - minutesIn(a))
 		.map(({ timeOff }) => timeOff);
 }
 
-/** What is left of `spans` outside every one of `taken`. */
+/** What is left of `spans`, which must be in order, outside every one of `taken`. */
 export function withoutSpans(
 	spans: readonly Interval[],
 	taken: readonly Interval[],
 ): readonly Interval[] {
-	return taken.reduce(
-		(left, cut) =>
-			left
-				.flatMap((span) =>
-					overlaps(span, cut)
-						? [
-								{ start: span.start, end: cut.start },
-								{ start: cut.end, end: span.end },
-							]
-						: span,
-				)
-				.filter(({ start, end }) => start < end),
-		spans,
-	);
+	const cuts = [...taken].sort((a, b) => compareStrings(a.start, b.start));
+	const remainders: Interval[] = [];
+	let cutIndex = 0;
+	let freeFrom = "";
+	for (const { start, end } of spans) {
+		if (freeFrom < start) freeFrom = start;
+		for (let cut = cuts[cutIndex]; cut && cut.start < end; cut = cuts[++cutIndex]) {
+			if (freeFrom < cut.start) remainders.push({ start: freeFrom, end: cut.start });
+			if (freeFrom < cut.end) freeFrom = cut.end;
+		}
+		if (freeFrom < end) remainders.push({ start: freeFrom, end });
+	}
+	return remainders;
 }
 
 /** The day's working hours less its time off, in order. */

@@ -3,7 +3,7 @@ import { addMonths } from "date-fns/addMonths";
 import { startOfWeek } from "date-fns/startOfWeek";
 import { memoizeByKey } from "../book/memoize";
 import { DAY_MS, MINUTE_MS, MINUTES_IN_DAY, twoDigits } from "./clock";
-import type { Instant, Interval } from "./interval";
+import { toInstant, type Instant, type Interval } from "./interval";
 import { fromWallClock, toWallClock } from "./timeZone";
 
 /** A day in the device's time zone, `YYYY-MM-DD`. */
@@ -23,28 +23,43 @@ const formatEpochDay = memoizeByKey((epochDay: number) =>
 	formatUtcDay(new Date(epochDay * DAY_MS)),
 );
 
+/** The milliseconds of midnight on `day` in UTC, where every day has 24 hours. */
+export const parseDay = memoizeByKey((day: Day) => Date.parse(day));
+
+/** The date of a reading from `toWallClock`. */
+export function getWallClockDay(wallClockMs: number): Day {
+	return formatEpochDay(Math.floor(wallClockMs / DAY_MS));
+}
+
+/** The time of day of a reading from `toWallClock`, in minutes. */
+export function getWallClockMinutes(wallClockMs: number): number {
+	return Math.floor(wallClockMs / MINUTE_MS) - Math.floor(wallClockMs / DAY_MS) * MINUTES_IN_DAY;
+}
+
+function toEpochMs(moment: Instant | Date): number {
+	return typeof moment === "string" ? Date.parse(moment) : moment.valueOf();
+}
+
 /** The moment at which the wall clock reads `minutes` on that day. Noon exists on every day. */
 export function toZonedDate(day: Day, minutes: number = NOON): Date {
-	return fromWallClock(Date.parse(day) + minutes * MINUTE_MS);
+	return fromWallClock(parseDay(day) + minutes * MINUTE_MS);
 }
 
 export function instantAt(day: Day, minutes: number): Instant {
-	return toZonedDate(day, minutes).toISOString();
+	return toInstant(toZonedDate(day, minutes).getTime());
 }
 
 export function toLocalDate(moment: Instant | Date): Day {
-	const wallClock = toWallClock(new Date(moment).getTime());
-	return formatEpochDay(Math.floor(wallClock.getTime() / DAY_MS));
+	return getWallClockDay(toWallClock(toEpochMs(moment)));
 }
 
 /** What the wall clock reads, in minutes, which is not the time since midnight when clocks change. */
 export function getWallMinutes(moment: Instant | Date): number {
-	const wallClock = toWallClock(new Date(moment).getTime());
-	return wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes();
+	return getWallClockMinutes(toWallClock(toEpochMs(moment)));
 }
 
 export function getCurrentYear(): number {
-	return toWallClock(Date.now()).getUTCFullYear();
+	return new Date(toWallClock(Date.now())).getUTCFullYear();
 }
 
 export function toYearMonth(day: Day): Month {
@@ -56,11 +71,11 @@ export function firstDayOf(month: Month): Day {
 }
 
 export function weekdayOf(day: Day): Weekday {
-	return new Date(day).getUTCDay() as Weekday;
+	return new Date(parseDay(day)).getUTCDay() as Weekday;
 }
 
 export function shiftDay(day: Day, days: number): Day {
-	return formatUtcDay(new Date(Date.parse(day) + days * DAY_MS));
+	return getWallClockDay(parseDay(day) + days * DAY_MS);
 }
 
 /** The same date in another month, or that month's last where it is shorter. */
@@ -69,7 +84,8 @@ export function shiftDayByMonths(day: Day, months: number): Day {
 }
 
 export function shiftMonth(month: Month, months: number): Month {
-	return toYearMonth(shiftDayByMonths(firstDayOf(month), months));
+	const monthCount = Number(month.slice(0, -3)) * 12 + Number(month.slice(-2)) - 1 + months;
+	return `${Math.floor(monthCount / 12)}-${twoDigits((monthCount % 12) + 1)}`;
 }
 
 export function lastDayOf(month: Month): Day {
@@ -96,8 +112,7 @@ export function sameTimeInDays(instant: Instant, days: number): Instant {
 }
 
 export function countDaysBetween(earlier: Day, later: Day): number {
-	// A date without a time parses as UTC, where every day has 24 hours.
-	return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+	return (parseDay(later) - parseDay(earlier)) / DAY_MS;
 }
 
 export function listWeekdaysFrom(firstWeekday: Weekday): Weekday[] {

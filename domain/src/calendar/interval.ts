@@ -1,4 +1,5 @@
-import { MINUTE_MS } from "./clock";
+import { memoizeByKey } from "../book/memoize";
+import { clockTimeAt, DAY_MS, MINUTE_MS } from "./clock";
 
 /** ISO 8601 in UTC with milliseconds. Instants compare as strings. */
 export type Instant = string;
@@ -9,8 +10,21 @@ export interface Interval {
 	end: Instant;
 }
 
+const formatDatePart = memoizeByKey((epochDay: number) =>
+	new Date(epochDay * DAY_MS).toISOString().slice(0, -"T00:00:00.000Z".length),
+);
+
+const formatTimePart = memoizeByKey((minutes: number) => `T${clockTimeAt(minutes)}:00.000Z`);
+
+/** Equals `Date`'s `toISOString`, which takes several times as long as joining two cached parts. */
+export function toInstant(epochMs: number): Instant {
+	if (epochMs % MINUTE_MS !== 0) return new Date(epochMs).toISOString();
+	const epochDay = Math.floor(epochMs / DAY_MS);
+	return formatDatePart(epochDay) + formatTimePart((epochMs - epochDay * DAY_MS) / MINUTE_MS);
+}
+
 export function shiftInstant(instant: Instant, minutes: number): Instant {
-	return new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
+	return toInstant(Date.parse(instant) + minutes * MINUTE_MS);
 }
 
 export function minutesIn({ start, end }: Interval): number {

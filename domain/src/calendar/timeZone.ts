@@ -54,6 +54,12 @@ export function isKnownTimeZone(name: string): boolean {
 	return findTimeZone(name) !== null;
 }
 
+/** The device's zone if `name` is null or unknown. Creating a formatter is slow, so it is shared. */
+function resolveTimeZone(name: string | null): TimeZone {
+	const deviceZone = getTimeZone();
+	return (name && name !== deviceZone.name && findTimeZone(name)) || deviceZone;
+}
+
 function computeOffsetMs(zone: TimeZone, epochMs: number): number {
 	const text = zone.formatter.format(new Date(epochMs));
 	const [month = NaN, day, year = NaN, hour = NaN, minute] = text.split(/\D+/).map(Number);
@@ -62,10 +68,12 @@ function computeOffsetMs(zone: TimeZone, epochMs: number): number {
 }
 
 /** Finds the period's transition, if it has one, by binary search to the minute. */
-function computePeriodOffsets(zone: TimeZone, startMs: number): PeriodOffsets {
-	let [lowMs, highMs] = [startMs, startMs + PERIOD_MS];
-	const offsetBeforeMs = computeOffsetMs(zone, lowMs);
-	const offsetAfterMs = computeOffsetMs(zone, highMs);
+function computePeriodOffsets(zone: TimeZone, period: number): PeriodOffsets {
+	let [lowMs, highMs] = [period * PERIOD_MS, (period + 1) * PERIOD_MS];
+	const offsetBeforeMs =
+		zone.offsetsByPeriod.get(period - 1)?.offsetAfterMs ?? computeOffsetMs(zone, lowMs);
+	const offsetAfterMs =
+		zone.offsetsByPeriod.get(period + 1)?.offsetBeforeMs ?? computeOffsetMs(zone, highMs);
 	while (offsetBeforeMs !== offsetAfterMs && highMs - lowMs > MINUTE_MS) {
 		const middleMs = Math.floor((lowMs + highMs) / 2 / MINUTE_MS) * MINUTE_MS;
 		if (computeOffsetMs(zone, middleMs) === offsetBeforeMs) lowMs = middleMs;
@@ -74,12 +82,12 @@ function computePeriodOffsets(zone: TimeZone, startMs: number): PeriodOffsets {
 	return { transitionMs: highMs, offsetBeforeMs, offsetAfterMs };
 }
 
-function getOffsetMs(epochMs: number, zone: TimeZone = getTimeZone()): number {
+function getOffsetMs(epochMs: number, zone: TimeZone): number {
 	const { offsetsByPeriod } = zone;
 	const period = Math.floor(epochMs / PERIOD_MS);
 	let offsets = offsetsByPeriod.get(period);
 	if (!offsets) {
-		offsets = computePeriodOffsets(zone, period * PERIOD_MS);
+		offsets = computePeriodOffsets(zone, period);
 		offsetsByPeriod.set(period, offsets);
 	}
 	return epochMs < offsets.transitionMs ? offsets.offsetBeforeMs : offsets.offsetAfterMs;
@@ -97,15 +105,14 @@ export function refreshTimeZone(): boolean {
 	return hasChanged;
 }
 
-/** Returns a `Date` whose UTC fields are the wall clock's reading at `epochMs`. */
-export function toWallClock(epochMs: number): Date {
-	return new Date(epochMs + getOffsetMs(epochMs));
+/** The wall clock's reading at `epochMs`, as the milliseconds of the same reading in UTC. */
+export function toWallClock(epochMs: number): number {
+	return epochMs + getOffsetMs(epochMs, getTimeZone());
 }
 
 /** Like `toWallClock`, in the zone `name`. Uses the device's zone if `name` is null or unknown. */
-export function toWallClockIn(name: string | null, epochMs: number): Date {
-	const zone = (name && findTimeZone(name)) || getTimeZone();
-	return new Date(epochMs + getOffsetMs(epochMs, zone));
+export function toWallClockIn(name: string | null, epochMs: number): number {
+	return epochMs + getOffsetMs(epochMs, resolveTimeZone(name));
 }
 
 /** The inverse of `toWallClock`. A repeated time is its first occurrence, and a skipped one moves forward. */
@@ -115,9 +122,10 @@ export function fromWallClock(wallClockMs: number): Date {
 
 /** The inverse of `toWallClockIn`. */
 export function fromWallClockIn(name: string | null, wallClockMs: number): Date {
-	const zone = (name && findTimeZone(name)) || getTimeZone();
+	const zone = resolveTimeZone(name);
 	const offsetBeforeMs = getOffsetMs(wallClockMs - DAY_MS, zone);
 	const offsetAfterMs = getOffsetMs(wallClockMs + DAY_MS, zone);
+	if (offsetBeforeMs === offsetAfterMs) return new Date(wallClockMs - offsetBeforeMs);
 	const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
 		(offsetMs) => getOffsetMs(wallClockMs - offsetMs, zone) === offsetMs,
 	);
