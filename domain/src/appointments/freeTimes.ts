@@ -1,5 +1,4 @@
 import type { Book } from "../book/book";
-import { listWorkingIntervals } from "../calendar/availability";
 import { MINUTE_MS, MINUTES_IN_DAY, minutesOf } from "../calendar/clock";
 import {
 	toLocalDate,
@@ -9,13 +8,15 @@ import {
 	getWallMinutes,
 	type Day,
 } from "../calendar/days";
-import type { Instant } from "../calendar/interval";
-import { getCalendar, type Calendar } from "../calendar/memberCalendar";
-import { fromSalonTime, getSalonDayInterval, toSalonTime } from "../calendar/salonTime";
+import { toInstant, type Instant } from "../calendar/interval";
+import { getCalendar } from "../calendar/memberCalendar";
+import { fromSalonTime, toSalonTime } from "../calendar/salonTime";
 import type { Assigned } from "../records/teamMember";
 import { listQualifiedMembers } from "../team/assignment";
 import { compareStrings } from "../text/order";
-import { holdsSlot } from "./lookup";
+import { cleanupMs, getDaySchedule } from "./daySchedule";
+
+export { cleanupMs };
 
 const OFFERED = 6;
 const OFFERED_ON_REQUESTED_DAY = 3;
@@ -31,51 +32,39 @@ export interface SlotQuery extends Assigned {
 	services: readonly { serviceId: string }[];
 }
 
-/** One clean-up follows a visit: the longest that any of its services needs. */
-export function cleanupMs(book: Book, lines: SlotQuery["services"]): number {
-	return (
-		Math.max(0, ...lines.map(({ serviceId }) => book.services.get(serviceId)?.cleanupMin ?? 0)) *
-		MINUTE_MS
-	);
-}
-
-/** The starts, in milliseconds, of the cancelled and no-show appointments on `day`. */
-function listFreedStarts(calendar: Calendar, day: Day): number[] {
-	return calendar
-		.listAppointments(getSalonDayInterval(calendar.salon, day))
-		.filter((appointment) => !holdsSlot(appointment))
-		.map(({ start }) => Date.parse(start));
-}
-
 /** Each start on the salon's `day`, in milliseconds and in order, at which the visit fits. */
 export function listFittingStarts(book: Book, day: Day, query: Omit<SlotQuery, "start">): number[] {
-	const calendar = getCalendar(book, query.memberId);
-	const length = query.minutes * MINUTE_MS;
-	const cleanup = cleanupMs(book, query.services);
-	const taken = calendar
-		.listAppointments(getSalonDayInterval(calendar.salon, day))
-		.filter((other) => holdsSlot(other) && other.id !== query.id)
-		.map((other) => ({
-			from: Date.parse(other.start),
-			to: Date.parse(other.end) + cleanupMs(book, other.services),
-		}));
+	const schedule = getDaySchedule(book, query, day);
+	const lengthMs = query.minutes * MINUTE_MS;
+	const lengthWithCleanupMs = lengthMs + cleanupMs(book, query.services);
+	const slotMs = book.owner.slotMinutes * MINUTE_MS;
+	const taken = schedule.taken.filter(({ id }) => id !== query.id);
 	// Without these, a gap that fits exactly could fall between two slots.
-	const offSlotStarts = [...taken.map(({ to }) => to), ...listFreedStarts(calendar, day)];
+	const offSlotStarts = taken.map(({ endMs }) => endMs).concat(schedule.freedStartsMs);
 
-	return listWorkingIntervals(calendar, day).flatMap((span) => {
-		const [opens, closes] = [Date.parse(span.start), Date.parse(span.end)];
-		const starts = new Set(offSlotStarts.filter((start) => start >= opens));
-		for (let slot = opens; slot < closes; slot += book.owner.slotMinutes * MINUTE_MS)
-			starts.add(slot);
+	const candidates = new Set<number>();
+	for (const interval of schedule.workingIntervals) {
+		const firstStart = Date.parse(interval.start);
+		const closes = Date.parse(interval.end);
 		// Clean-up must end before the next visit, but may run past closing.
-		return [...starts]
-			.filter(
-				(start) =>
-					start + length <= closes &&
-					!taken.some(({ from, to }) => start < to && from < start + length + cleanup),
-			)
-			.sort((a, b) => a - b);
-	});
+		const lastStart = closes - lengthMs;
+		for (let start = firstStart; start <= lastStart && start < closes; start += slotMs)
+			candidates.add(start);
+		for (const start of offSlotStarts) {
+			if (firstStart <= start && start <= lastStart) candidates.add(start);
+		}
+	}
+
+	let takenIndex = 0;
+	let freeFrom = -Infinity;
+	return [...candidates]
+		.sort((a, b) => a - b)
+		.filter((start) => {
+			const end = start + lengthWithCleanupMs;
+			for (let next = taken[takenIndex]; next && next.startMs < end; next = taken[++takenIndex])
+				freeFrom = Math.max(freeFrom, next.endMs);
+			return freeFrom <= start;
+		});
 }
 
 /** `requestedDay`, then the days around it, nearest first. Other past days are left out. */
@@ -94,9 +83,9 @@ function listNearestStarts(book: Book, day: Day, query: SlotQuery, now: Instant)
 	const ideal = Date.parse(
 		fromSalonTime(book.owner, day, toSalonTime(book.owner, query.start).minutes),
 	);
-	const isToday = day === toSalonTime(book.owner, now).day;
+	const earliest = day === toSalonTime(book.owner, now).day ? Date.parse(now) : -Infinity;
 	return listFittingStarts(book, day, query)
-		.filter((start) => !isToday || start >= Date.parse(now))
+		.filter((start) => start >= earliest)
 		.sort((a, b) => Math.abs(a - ideal) - Math.abs(b - ideal));
 }
 
@@ -110,14 +99,14 @@ function addSpacedStarts(
 	const minSpacingMs = Math.max(minutes, SHORT_VISIT_MIN) * MINUTE_MS;
 	const starts = [...chosen];
 	for (const start of candidates) {
-		const isSpaced = starts.every((other) => Math.abs(other - start) >= minSpacingMs);
-		if (starts.length < maxCount && isSpaced) starts.push(start);
+		if (starts.length >= maxCount) break;
+		if (starts.every((other) => Math.abs(other - start) >= minSpacingMs)) starts.push(start);
 	}
 	return starts;
 }
 
 function toSortedInstants(starts: readonly number[]): Instant[] {
-	return [...starts].sort((a, b) => a - b).map((start) => new Date(start).toISOString());
+	return [...starts].sort((a, b) => a - b).map(toInstant);
 }
 
 /** A few free starts around `query.start`, in order. Only those on a past requested day are past. */
@@ -133,7 +122,7 @@ export function findFreeTimesNear(book: Book, query: SlotQuery, now: Instant): I
 			// The requested start and freed starts need no spacing.
 			const preferredStarts = [
 				Date.parse(query.start),
-				...listFreedStarts(getCalendar(book, query.memberId), day),
+				...getDaySchedule(book, query, day).freedStartsMs,
 			];
 			offered = nearestFirst.filter((start) => preferredStarts.includes(start)).slice(0, OFFERED);
 		}
@@ -197,7 +186,7 @@ export function findFirstFittingStart(
 	const startMs = listFittingStarts(book, day, { ...visit, minutes }).find(
 		(start) => !isToday || start >= Date.parse(now),
 	);
-	return startMs === undefined ? undefined : new Date(startMs).toISOString();
+	return startMs === undefined ? undefined : toInstant(startMs);
 }
 
 /** The default start of a new appointment on `day`: the first at which `visit` fits, if any. */

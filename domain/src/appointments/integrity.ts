@@ -9,10 +9,14 @@ export type IntegrityError = { kind: "clash"; clash: Clash } | { kind: "clientDe
 
 /** True if `changes` leave an upcoming appointment without its client that was not so before. */
 export function orphansAppointment(book: Book, changes: readonly Change[], now: Instant): boolean {
-	const result = applyChanges(book, changes);
+	const { clients } = applyChanges(
+		book,
+		changes.filter(({ kind }) => kind === "clients"),
+	);
 	return changes.some(({ kind, id, record }) => {
-		if (kind === "clients" && !record) return listClientUpcoming(result, id, now).length > 0;
-		if (kind !== "appointments" || !record || result.clients.get(record.clientId)) return false;
+		if (kind === "clients" && !record)
+			return listClientUpcoming(applyChanges(book, changes), id, now).length > 0;
+		if (kind !== "appointments" || !record || clients.get(record.clientId)) return false;
 		const stored = book.appointments.get(id);
 		const wasOrphaned = stored?.clientId === record.clientId && isUpcoming(stored, now);
 		return isUpcoming(record, now) && !wasOrphaned;

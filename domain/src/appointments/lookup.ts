@@ -1,6 +1,7 @@
+import { countLeadingItems } from "../book/binarySearch";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
-import type { KeyedShard, Shard, Table } from "../book/table";
+import { ALL_SHARDS, type KeyedShard, type Shard, type Table } from "../book/table";
 import { shiftInstant, type Instant, type Interval } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import { toMonthShardKey } from "../records/declaration";
@@ -14,15 +15,13 @@ export type Appointments = Table<Appointment>;
 export type Slot = Interval & Assigned;
 
 const LONGEST_VISIT_MIN = limits.servicesPerAppointment * limits.maxDurationMin;
+const NO_APPOINTMENTS: readonly Appointment[] = [];
 const END_OF_TIME: Instant = "9999-12-31T00:00:00.000Z";
 
 /** The one order of appointments, on which all devices agree. */
 export function byStart(a: Appointment, b: Appointment): number {
-	return (
-		compareStrings(a.start, b.start) ||
-		compareStrings(a.createdAt, b.createdAt) ||
-		compareStrings(a.id, b.id)
-	);
+	if (a.start !== b.start) return a.start < b.start ? -1 : 1;
+	return compareStrings(a.createdAt, b.createdAt) || compareStrings(a.id, b.id);
 }
 
 /** Scheduled and completed appointments take up their time; the others do not. */
@@ -52,15 +51,17 @@ export const shardsInOrder = memoizeByReference(
 	(appointments: Appointments): readonly KeyedShard<Appointment>[] => appointments.listShards(),
 );
 
-/** Binary search for the first index in `sorted` whose appointment starts at or after `instant`. */
+/** The first index in `sorted` whose appointment starts at or after `instant`. */
 function findLowerBound(sorted: readonly Appointment[], instant: Instant): number {
-	let [low, high] = [0, sorted.length];
-	while (low < high) {
-		const middle = Math.floor((low + high) / 2);
-		if ((sorted[middle]?.start ?? END_OF_TIME) < instant) low = middle + 1;
-		else high = middle;
-	}
-	return low;
+	return countLeadingItems(sorted, ({ start }) => start < instant);
+}
+
+/** Joins what `select` returns for each shard. `concat` copies in bulk, which `flatMap` does not. */
+function collectFromShards(
+	shards: readonly KeyedShard<Appointment>[],
+	select: (shard: Shard<Appointment>) => readonly Appointment[],
+): Appointment[] {
+	return NO_APPOINTMENTS.concat(...shards.map((keyedShard) => select(keyedShard[1])));
 }
 
 /** Appointments of any status that start within the span, in order. */
@@ -69,7 +70,7 @@ export function listStartingIn(
 	{ start, end }: Interval,
 ): Appointment[] {
 	const range = { first: toMonthShardKey(start), last: toMonthShardKey(end) };
-	return appointments.listShards(range).flatMap(([, shard]) => {
+	return collectFromShards(appointments.listShards(range), (shard) => {
 		const sorted = sortedShard(shard);
 		return sorted.slice(findLowerBound(sorted, start), findLowerBound(sorted, end));
 	});
@@ -84,9 +85,23 @@ function reachOf({ start, end }: Interval): Interval {
 	return { start: shiftInstant(start, -LONGEST_VISIT_MIN), end };
 }
 
+/** Entry `i` is the latest end among the first `i + 1` appointments of `sortedShard`. */
+const listLatestEnds = memoizeByReference((shard: Shard<Appointment>): readonly Instant[] => {
+	let latestEnd = "";
+	return sortedShard(shard).map(({ end }) => {
+		if (end > latestEnd) latestEnd = end;
+		return latestEnd;
+	});
+});
+
 /** Appointments of any status that overlap the span, in order. */
 export function overlapping(appointments: Appointments, span: Interval): Appointment[] {
-	return listStartingIn(appointments, reachOf(span)).filter(({ end }) => end > span.start);
+	const [first, last] = monthsRead(span);
+	return collectFromShards(appointments.listShards({ first, last }), (shard) => {
+		const sorted = sortedShard(shard);
+		const endedCount = countLeadingItems(listLatestEnds(shard), (end) => end <= span.start);
+		return sorted.slice(endedCount, findLowerBound(sorted, span.end));
+	}).filter(({ end }) => end > span.start);
 }
 
 /** Appointments of any status that overlap `slot` in the same person's calendar, in order. */
@@ -109,9 +124,10 @@ export function listClientAppointments(
 	appointments: Appointments,
 	clientId: string,
 ): Appointment[] {
-	return shardsInOrder(appointments)
-		.flatMap(([, shard]) => groupShardByClient(shard).get(clientId) ?? [])
-		.sort(byStart);
+	return collectFromShards(
+		shardsInOrder(appointments),
+		(shard) => groupShardByClient(shard).get(clientId) ?? NO_APPOINTMENTS,
+	).sort(byStart);
 }
 
 interface ClientIndex {
@@ -145,11 +161,41 @@ export function findLastVisit(
 	return undefined;
 }
 
-const scheduledInShard = memoizeByReference((shard: Shard<Appointment>) =>
-	[...shard.values()].filter(isScheduled).sort(byStart),
+/** Those of `clientIds` who have no completed appointment that starts earlier than `before`. */
+export function findNewClientIds(
+	appointments: Appointments,
+	clientIds: Iterable<string>,
+	before: Instant,
+): Set<string> {
+	const newIds = new Set(clientIds);
+	const earlierShards = appointments.listShards({ ...ALL_SHARDS, last: toMonthShardKey(before) });
+	for (const [, shard] of earlierShards.reverse()) {
+		if (newIds.size === 0) break;
+		shard.forEach((visit) => {
+			if (newIds.has(visit.clientId) && isCompleted(visit) && visit.start < before)
+				newIds.delete(visit.clientId);
+		});
+	}
+	return newIds;
+}
+
+/**
+ * Leaves out the visits that were paid in full by one method, which are most of a past month. Scans of
+ * the whole history start from this list, so that they read each record only once between them.
+ */
+export const listNonRoutineAppointments = memoizeByReference(
+	(shard: Shard<Appointment>): readonly Appointment[] =>
+		[...shard.values()].filter(
+			({ status, paysLater, paymentParts }) => status !== "completed" || paysLater || paymentParts,
+		),
+);
+
+const scheduledInShard = memoizeByReference((shard: Shard<Appointment>): readonly Appointment[] =>
+	listNonRoutineAppointments(shard).filter(isScheduled).sort(byStart),
 );
 
 /** Every scheduled appointment, past ones too, in order. */
-export function allScheduled(appointments: Appointments): Appointment[] {
-	return shardsInOrder(appointments).flatMap(([, shard]) => scheduledInShard(shard));
-}
+export const allScheduled = memoizeByReference(
+	(appointments: Appointments): readonly Appointment[] =>
+		collectFromShards(shardsInOrder(appointments), scheduledInShard),
+);

@@ -140,8 +140,9 @@ export function findDecisionErrors(
 	placement: SeriesPlacement,
 	decisions: DateDecisions,
 ): Map<string, DecisionError> {
-	const { appointments } = applyChanges(book, planPlacement(placement, decisions));
 	const errors = new Map<string, DecisionError>();
+	if (placement.conflicts.length === 0) return errors;
+	const { appointments } = applyChanges(book, planPlacement(placement, decisions));
 	for (const conflict of placement.conflicts) {
 		const { id } = conflict.appointment;
 		const decided = applyDecision(conflict, decisions[id]);

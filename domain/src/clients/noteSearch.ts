@@ -16,18 +16,30 @@ export interface NoteMatch {
 	excerpt: string;
 }
 
+function foldNote(text: string): string {
+	return foldText(text).replaceAll("'", "");
+}
+
 /** Folded, with a space before each word and no punctuation. */
 function toWords(text: string): string {
-	return ` ${foldText(text).replaceAll("'", "").replace(WORD_SEPARATORS, " ")}`;
+	return ` ${foldNote(text).replace(WORD_SEPARATORS, " ")}`;
 }
 
 function listWordPrefixes(query: string): string[] {
 	return toWords(cleanLine(query)).match(/ \S+/g) ?? [];
 }
 
-const indexClient = memoizeByReference((client: Client) => ({
+interface IndexEntry {
+	client: Client;
+	foldedText: string;
+	/** Split by the first query that `foldedText` contains. */
+	words: string | null;
+}
+
+const indexClient = memoizeByReference((client: Client): IndexEntry => ({
 	client,
-	words: toWords([client.name, client.alert, client.notes].join(" ")),
+	foldedText: foldNote([client.name, client.alert, client.notes].join(" ")),
+	words: null,
 }));
 
 /** In name order. Built on the first query that needs it, so opening the list does not pay for it. */
@@ -41,8 +53,13 @@ const indexTable = memoizeByReference((clients: Table<Client>) =>
 function searchClientNotes(clients: Table<Client>, query: string): Client[] {
 	const prefixes = listWordPrefixes(query);
 	if (prefixes.join("").trim().length < MIN_QUERY_LENGTH) return [];
+	const firstWord = prefixes[0]?.trim() ?? "";
 	return indexTable(clients)
-		.filter(({ words }) => prefixes.every((prefix) => words.includes(prefix)))
+		.filter(({ foldedText }) => foldedText.includes(firstWord))
+		.filter((entry) => {
+			const words = (entry.words ??= toWords(entry.foldedText));
+			return prefixes.every((prefix) => words.includes(prefix));
+		})
 		.map(({ client }) => client);
 }
 

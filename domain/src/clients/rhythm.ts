@@ -1,7 +1,7 @@
-import { isCompleted, isScheduled, startingFrom } from "../appointments/lookup";
+import { isCompleted, isScheduled, startingFrom, type Appointments } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { groupBy } from "../book/groupBy";
-import { MINUTE_MS, MINUTES_IN_DAY } from "../calendar/clock";
+import { memoizeByKey, memoizeByReference } from "../book/memoize";
+import { DAY_MS } from "../calendar/clock";
 import { toLocalDate, countDaysBetween, instantAt, shiftDay, type Day } from "../calendar/days";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
@@ -23,38 +23,63 @@ export interface Rhythm {
 }
 
 function computeUsualGap(visits: readonly Appointment[]): number | null {
-	const days = visits
-		.slice(-RECENT_GAP_COUNT - 1)
-		.map(({ start }) => Date.parse(start) / (MINUTES_IN_DAY * MINUTE_MS));
-	const gaps = days
-		.map((day, index) => Math.round(day - (days[index - 1] ?? day)))
-		.filter((gap) => gap > 0)
-		.sort((a, b) => a - b);
+	if (visits.length < 2) return null;
+	const gaps: number[] = [];
+	let previousMs: number | undefined;
+	for (const { start } of visits.slice(-RECENT_GAP_COUNT - 1)) {
+		const startMs = Date.parse(start);
+		const gap = Math.round((startMs - (previousMs ?? startMs)) / DAY_MS);
+		if (gap > 0) gaps.push(gap);
+		previousMs = startMs;
+	}
+	gaps.sort((a, b) => a - b);
 	const median = gaps[Math.floor(gaps.length / 2)] ?? 0;
 	// A single return within days is usually a repair.
 	return gaps.length > 1 || median >= MIN_SINGLE_GAP_DAYS ? median : null;
 }
 
-/** The clients seen within `HISTORY_DAYS` who have nothing booked after their last visit. */
-function unbookedRhythms(book: Book, day: Day): Rhythm[] {
-	const recent = startingFrom(book.appointments, instantAt(shiftDay(day, -HISTORY_DAYS), 0));
-	return [...groupBy(recent, ({ clientId }) => clientId)].flatMap(([clientId, appointments]) => {
-		const client = book.clients.get(clientId);
-		const visits = appointments.filter(isCompleted);
+interface ClientHistory {
+	visits: Appointment[];
+	lastScheduled: Appointment | null;
+}
+
+function listClientHistories(inOrder: readonly Appointment[]): ClientHistory[] {
+	const histories = new Map<string, ClientHistory>();
+	for (const appointment of inOrder) {
+		let history = histories.get(appointment.clientId);
+		if (!history) {
+			history = { visits: [], lastScheduled: null };
+			histories.set(appointment.clientId, history);
+		}
+		if (isCompleted(appointment)) history.visits.push(appointment);
+		else if (isScheduled(appointment)) history.lastScheduled = appointment;
+	}
+	return [...histories.values()];
+}
+
+function computeRhythms(appointments: Appointments, clients: Book["clients"], day: Day): Rhythm[] {
+	const recent = startingFrom(appointments, instantAt(shiftDay(day, -HISTORY_DAYS), 0));
+	const rhythms: Rhythm[] = [];
+	for (const { visits, lastScheduled } of listClientHistories(recent)) {
 		const lastVisit = visits.at(-1);
-		if (
-			!client ||
-			!lastVisit ||
-			appointments.some((each) => isScheduled(each) && each.start > lastVisit.start)
-		)
-			return [];
-		return {
-			client,
-			lastVisit,
-			daysSince: countDaysBetween(toLocalDate(lastVisit.start), day),
-			usualDays: computeUsualGap(visits),
-		};
-	});
+		if (!lastVisit || (lastScheduled && lastScheduled.start > lastVisit.start)) continue;
+		const client = clients.get(lastVisit.clientId);
+		if (!client) continue;
+		const daysSince = countDaysBetween(toLocalDate(lastVisit.start), day);
+		rhythms.push({ client, lastVisit, daysSince, usualDays: computeUsualGap(visits) });
+	}
+	return rhythms;
+}
+
+const getRhythmCache = memoizeByReference((appointments: Appointments) =>
+	memoizeByReference((clients: Book["clients"]) =>
+		memoizeByKey((day: Day) => computeRhythms(appointments, clients, day)),
+	),
+);
+
+/** The clients seen within `HISTORY_DAYS` who have nothing booked after their last visit. */
+function listUnbookedRhythms(book: Book, day: Day): readonly Rhythm[] {
+	return getRhythmCache(book.appointments)(book.clients)(day);
 }
 
 function getDaysLate({ daysSince, usualDays }: Rhythm): number {
@@ -63,7 +88,7 @@ function getDaysLate({ daysSince, usualDays }: Rhythm): number {
 
 /** Clients who are late by a quarter of their usual interval. The least late first. */
 export function listLateClients(book: Book, today: Day): Rhythm[] {
-	return unbookedRhythms(book, today)
+	return listUnbookedRhythms(book, today)
 		.filter((rhythm) => getDaysLate(rhythm) > Math.max(GRACE_DAYS, (rhythm.usualDays ?? 0) / 4))
 		.sort((a, b) => getDaysLate(a) - getDaysLate(b));
 }
@@ -77,7 +102,7 @@ export function isLapsed(rhythm: Rhythm): boolean {
 export function likelyClients(book: Book, day: Day, count: number): Client[] {
 	const daysOff = ({ daysSince, usualDays }: Rhythm): number =>
 		Math.abs(daysSince - (usualDays ?? COMMON_INTERVAL_DAYS));
-	const due = unbookedRhythms(book, day)
+	const due = [...listUnbookedRhythms(book, day)]
 		.sort((a, b) => daysOff(a) - daysOff(b))
 		.map(({ client }) => client);
 	const newest =

@@ -51,29 +51,41 @@ function includesAll(text: string, parts: readonly string[]): boolean {
 	return true;
 }
 
-/** Matches by name in any order, case and accents, by phone in any format, or by both. Best first. */
-export function searchClients(clients: Table<Client>, query: string): Client[] {
-	const words = splitWords(cleanLine(query));
-	const beginnings = words.map((word) => ` ${word}`);
-	const prefix = beginnings.join("");
-
+/** Matches the digits of `query` by phone and its other words by name. Undefined if it has no digit. */
+function createPhoneMatcher(query: string): ((entry: IndexEntry) => boolean) | undefined {
 	const tokens = cleanFigures(query).split(" ");
-	const phone = parseSearchPhone(tokens.filter((token) => PHONE_TOKEN.test(token)).join(""));
+	const phoneText = tokens.filter((token) => PHONE_TOKEN.test(token)).join("");
+	if (!/\d/.test(phoneText)) return undefined;
+	const phone = parseSearchPhone(phoneText);
 	const nameWords = splitWords(tokens.filter((token) => !PHONE_TOKEN.test(token)).join(" "));
-
-	const matchesByPhone = (entry: IndexEntry): boolean => {
+	return (entry) => {
 		entry.phone ??= parseSearchPhone(entry.client.phone ?? "");
 		return matchesPhone(entry.phone, phone) && includesAll(entry.words, nameWords);
 	};
+}
+
+/** Matches by name in any order, case and accents, by phone in any format, or by both. Best first. */
+export function searchClients(clients: Table<Client>, query: string): Client[] {
+	const words = splitWords(cleanLine(query));
+	const entries = indexTable(clients);
+	const [firstWord] = words;
+	if (!firstWord) return entries.map(({ client }) => client);
+
+	const beginnings = words.map((word) => ` ${word}`);
+	const prefix = beginnings.join("");
+	const matchesByPhone = createPhoneMatcher(query);
+	const candidates = matchesByPhone
+		? entries
+		: entries.filter((entry) => entry.words.includes(firstWord));
 
 	const prefixMatches: Client[] = [];
 	const wordMatches: Client[] = [];
 	const otherMatches: Client[] = [];
-	for (const entry of indexTable(clients)) {
-		if (!includesAll(entry.words, words)) {
-			if (phone.digits && matchesByPhone(entry)) otherMatches.push(entry.client);
-		} else if (entry.words.startsWith(prefix)) prefixMatches.push(entry.client);
-		else if (includesAll(entry.words, beginnings)) wordMatches.push(entry.client);
+	for (const entry of candidates) {
+		if (entry.words.startsWith(prefix)) prefixMatches.push(entry.client);
+		else if (!includesAll(entry.words, words)) {
+			if (matchesByPhone?.(entry)) otherMatches.push(entry.client);
+		} else if (includesAll(entry.words, beginnings)) wordMatches.push(entry.client);
 		else otherMatches.push(entry.client);
 	}
 	return prefixMatches.concat(wordMatches, otherMatches);

@@ -6,7 +6,7 @@ import type { Table } from "../book/table";
 import { lastDayOf, toYearMonth, type Day, type Month } from "../calendar/days";
 import type { Expense } from "../records/expense";
 import { compareStrings } from "../text/order";
-import { createLinkResolver } from "./legacyExpenseLinks";
+import { createLinkResolver, isLaterPart } from "./legacyExpenseLinks";
 
 export function getDayOfMonth(date: Day): number {
 	return Number(date.slice(8));
@@ -31,12 +31,18 @@ function getPrecedence({ date, updatedAt, id }: Expense): string {
 	return toYearMonth(date) + updatedAt + id;
 }
 
+function compareLatestFirst(a: Expense, b: Expense): number {
+	return compareStrings(getPrecedence(b), getPrecedence(a));
+}
+
 const indexPartsById = memoizeByReference((expenses: Table<Expense>) => {
-	const latestFirst = [...expenses.all()].sort((a, b) =>
-		compareStrings(getPrecedence(b), getPrecedence(a)),
-	);
-	const groups = [...groupBy(latestFirst, createLinkResolver(latestFirst)).values()];
-	return new Map(groups.flatMap((parts) => parts.map(({ id }) => [id, parts] as const)));
+	const laterParts = expenses.all().filter(isLaterPart).sort(compareLatestFirst);
+	const partsById = new Map<string, readonly Expense[]>();
+	for (const parts of groupBy(expenses.all(), createLinkResolver(laterParts)).values()) {
+		parts.sort(compareLatestFirst);
+		for (const { id } of parts) partsById.set(id, parts);
+	}
+	return partsById;
 });
 
 /** Every part of the expense that the record `id` belongs to, latest first. */

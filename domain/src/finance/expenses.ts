@@ -1,6 +1,8 @@
 import type { Book } from "../book/book";
 import { applyChanges, put } from "../book/changes";
-import type { Day, Month } from "../calendar/days";
+import { groupBy } from "../book/groupBy";
+import { memoizeByReference } from "../book/memoize";
+import { toYearMonth, type Day, type Month } from "../calendar/days";
 import type { ParsedNumber } from "../money/typedNumbers";
 import type { Expense } from "../records/expense";
 import { compareStrings } from "../text/order";
@@ -32,13 +34,18 @@ export function getPaymentDate(
 		: expense.date;
 }
 
+/** The monthly expenses are under null. */
+const groupByMonth = memoizeByReference((expenses: Book["expenses"]) =>
+	groupBy(expenses.all(), ({ monthly, date }) => (monthly ? null : toYearMonth(date))),
+);
+
 /**
  * The payments of `month`, newest first, for display and totals: `date` is in that month, and
  * `amountCents` is net, so negative for a refund.
  */
 export function listMonthExpenses(book: Pick<Book, "expenses">, month: Month): Expense[] {
-	return book.expenses
-		.all()
+	return [null, month]
+		.flatMap((key) => groupByMonth(book.expenses).get(key) ?? [])
 		.filter((expense) => coversMonth(expense, month))
 		.filter(({ id }) => findEffectivePart(listParts(book.expenses, id), month)?.id === id)
 		.map((expense) => ({

@@ -8,16 +8,21 @@ function getIdPrefix(id: string): string {
 	return id.slice(0, -6);
 }
 
+/** True if `expense` can have been split from another record, by either version. */
+export function isLaterPart({ id, originalExpenseId }: Expense): boolean {
+	return Boolean(originalExpenseId) || MONTH_SUFFIX.test(id.slice(-6));
+}
+
 /** Returns a function that gives all parts of an expense one key, whichever version wrote them. */
-export function createLinkResolver(expenses: readonly Expense[]): (part: Expense) => string {
+export function createLinkResolver(laterParts: readonly Expense[]): (part: Expense) => string {
 	const legacyPrefixes = new Set(
-		expenses
+		laterParts
 			.map(({ id, originalExpenseId }) => originalExpenseId ?? id)
 			.filter((id) => MONTH_SUFFIX.test(id))
 			.map(getIdPrefix),
 	);
 	const originalIdsByPrefix = new Map(
-		expenses.flatMap(({ id, originalExpenseId }) =>
+		laterParts.flatMap(({ id, originalExpenseId }) =>
 			originalExpenseId && legacyPrefixes.has(getIdPrefix(id))
 				? [[getIdPrefix(id), originalExpenseId] as const]
 				: [],

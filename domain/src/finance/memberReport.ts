@@ -32,9 +32,10 @@ export interface MemberFigures extends WorkingTime {
 function measureWorkingTime(book: Book, memberId: string, month: Month): WorkingTime {
 	const calendar = getCalendar(book, memberId);
 	const working = daysOfMonth(month).flatMap((day) => listWorkingIntervals(calendar, day));
-	const free = working.flatMap((interval) =>
-		withoutSpans([interval], calendar.listAppointments(interval).filter(holdsSlot)),
-	);
+	const [first, last] = [working[0], working.at(-1)];
+	if (!first || !last) return { workingMinutes: 0, freeMinutes: 0 };
+	const booked = calendar.listAppointments({ start: first.start, end: last.end }).filter(holdsSlot);
+	const free = withoutSpans(working, booked);
 	return { workingMinutes: sumOf(working, minutesIn), freeMinutes: sumOf(free, minutesIn) };
 }
 

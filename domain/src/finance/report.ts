@@ -1,10 +1,8 @@
-import { minutesOfLines } from "../appointments/lines";
-import { findLastVisit } from "../appointments/lookup";
+import { findNewClientIds } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { toLocalDate, spanOfMonth, weekdayOf, type Month, type Weekday } from "../calendar/days";
 import { allocateMoney, roundMoney } from "../money/rounding";
-import { sumOf } from "../money/sum";
 import { sumBalancesBefore, type BalanceTotals } from "../payments/accounts";
 import { getMoneyTotals, type MoneyTotals } from "../payments/totals";
 import type { Appointment } from "../records/appointment";
@@ -52,40 +50,60 @@ function byRevenue(a: Ranked, b: Ranked): number {
 	return b.revenueCents - a.revenueCents || b.count - a.count;
 }
 
-function rank(visits: readonly Appointment[]): Ranked {
-	return { count: visits.length, revenueCents: priceOfAll(visits) };
+type ServiceTotals = Ranked & { minutes: number; nameSnapshot: string };
+
+function sumByService(
+	visits: readonly Appointment[],
+	currency: string,
+): Map<string, ServiceTotals> {
+	const totalsById = new Map<string, ServiceTotals>();
+	for (const { services, priceCents } of visits) {
+		const linePrices = services.map((line) => line.priceCents);
+		const parts = allocateMoney(priceCents, linePrices, currency);
+		services.forEach(({ serviceId, nameSnapshot, durationMin }, index) => {
+			const totals = totalsById.get(serviceId) ?? {
+				nameSnapshot,
+				count: 0,
+				revenueCents: 0,
+				minutes: 0,
+			};
+			totals.count++;
+			totals.revenueCents += parts[index] ?? 0;
+			totals.minutes += durationMin;
+			totalsById.set(serviceId, totals);
+		});
+	}
+	return totalsById;
 }
 
 function listServiceFigures(book: Book, visits: readonly Appointment[]): ServiceFigures[] {
-	const earned = visits.flatMap(({ services, priceCents }) => {
-		const parts = allocateMoney(
-			priceCents,
-			services.map((line) => line.priceCents),
-			book.owner.currency,
-		);
-		return services.map((line, index) => ({ ...line, earnedCents: parts[index] ?? 0 }));
-	});
-	return [...groupBy(earned, ({ serviceId }) => serviceId)].map(([id, lines]) => {
-		const revenueCents = sumOf(lines, ({ earnedCents }) => earnedCents);
-		const name = book.services.get(id)?.name ?? lines[0].nameSnapshot;
-		return {
-			id,
-			name,
-			isAddOn: book.services.get(id)?.addOn === true,
-			count: lines.length,
-			revenueCents,
-			perHourCents: roundMoney((revenueCents * 60) / minutesOfLines(lines), book.owner.currency),
-		};
-	});
+	const { currency } = book.owner;
+	return Array.from(
+		sumByService(visits, currency),
+		([id, { nameSnapshot, count, revenueCents, minutes }]) => {
+			const service = book.services.get(id);
+			return {
+				id,
+				name: service?.name ?? nameSnapshot,
+				isAddOn: service?.addOn === true,
+				count,
+				revenueCents,
+				perHourCents: roundMoney((revenueCents * 60) / minutes, currency),
+			};
+		},
+	);
 }
 
 export function reportOf(book: Book, month: Month): Report {
 	const tally = tallyOfMonth(book.appointments, month);
 	const { start, end } = spanOfMonth(month);
-	const clients = [...groupBy(tally.visits, ({ clientId }) => clientId)].map(([id, visits]) => ({
+	const visitsByClient = groupBy(tally.visits, ({ clientId }) => clientId);
+	const newClientIds = findNewClientIds(book.appointments, visitsByClient.keys(), start);
+	const clients = Array.from(visitsByClient, ([id, visits]) => ({
 		id,
-		...rank(visits),
-		isNew: !findLastVisit(book.appointments, id, start),
+		count: visits.length,
+		revenueCents: priceOfAll(visits),
+		isNew: newClientIds.has(id),
 	}));
 	const weekdays = groupBy(tally.visits, (visit) => weekdayOf(toLocalDate(visit.start)));
 	const members = listMemberFigures(book, month);
@@ -96,9 +114,13 @@ export function reportOf(book: Book, month: Month): Report {
 		services: listServiceFigures(book, tally.visits).sort(byRevenue),
 		clients: clients.sort(byRevenue),
 		weekdays: [...weekdays]
-			.map(([weekday, visits]) => ({ weekday, ...rank(visits) }))
+			.map(([weekday, visits]) => ({
+				weekday,
+				count: visits.length,
+				revenueCents: priceOfAll(visits),
+			}))
 			.sort(byCount),
-		newClientCount: clients.filter(({ isNew }) => isNew).length,
+		newClientCount: newClientIds.size,
 		totals,
 		tipsCents: totals.tipsCents,
 		balances: sumBalancesBefore(book, end),

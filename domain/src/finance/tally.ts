@@ -1,11 +1,11 @@
 import {
 	isCompleted,
-	isScheduled,
 	shardsInOrder,
 	sortedShard,
 	listStartingIn,
 	type Appointments,
 } from "../appointments/lookup";
+import { memoizeByKey, memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
 import { toLocalDate, toYearMonth, shiftMonth, spanOfMonth, type Month } from "../calendar/days";
 import { roundMoney } from "../money/rounding";
@@ -29,23 +29,44 @@ export function priceOfAll(appointments: readonly Appointment[]): number {
 }
 
 export function tallyAppointments(appointments: readonly Appointment[]): Tally {
-	const visits = appointments.filter(isCompleted);
-	const noShows = appointments.filter(({ status }) => status === "no_show");
-	return {
-		visits,
-		open: appointments.filter(isScheduled),
-		cancelledCount: appointments.filter(({ status }) => status === "cancelled").length,
-		noShowCount: noShows.length,
-		revenueCents: priceOfAll(visits),
-		tipsCents: sumOf(visits, ({ tipCents }) => tipCents ?? 0),
-		noShowCents: sumOf(noShows, ({ priceCents, feeCents }) =>
-			Math.max(0, priceCents - (feeCents ?? 0)),
-		),
+	const tally: Tally = {
+		visits: [],
+		open: [],
+		cancelledCount: 0,
+		noShowCount: 0,
+		revenueCents: 0,
+		tipsCents: 0,
+		noShowCents: 0,
 	};
+	for (const appointment of appointments) {
+		switch (appointment.status) {
+			case "completed":
+				tally.visits.push(appointment);
+				tally.revenueCents += appointment.priceCents;
+				tally.tipsCents += appointment.tipCents ?? 0;
+				break;
+			case "scheduled":
+				tally.open.push(appointment);
+				break;
+			case "cancelled":
+				tally.cancelledCount++;
+				break;
+			case "no_show":
+				tally.noShowCount++;
+				tally.noShowCents += Math.max(0, appointment.priceCents - (appointment.feeCents ?? 0));
+		}
+	}
+	return tally;
 }
 
+const getMonthTallyCache = memoizeByReference((appointments: Appointments) =>
+	memoizeByKey((month: Month) =>
+		tallyAppointments(listStartingIn(appointments, spanOfMonth(month))),
+	),
+);
+
 export function tallyOfMonth(appointments: Appointments, month: Month): Tally {
-	return tallyAppointments(listStartingIn(appointments, spanOfMonth(month)));
+	return getMonthTallyCache(appointments)(month);
 }
 
 /** Null without visits. */

@@ -17,6 +17,7 @@ export function allocateMoney(
 	weights: readonly number[],
 	currency: string,
 ): number[] {
+	if (weights.length === 1) return [totalCents];
 	const shares = weights.some((weight) => weight > 0) ? weights : weights.map(() => 1);
 	const totalShares = sumOf(shares, (share) => share);
 	let cumulativeShares = 0;

@@ -1,9 +1,10 @@
-import { cleanupMs, listFittingStarts, SHORT_VISIT_MIN } from "../appointments/freeTimes";
+import { cleanupMs } from "../appointments/daySchedule";
+import { listFittingStarts, SHORT_VISIT_MIN } from "../appointments/freeTimes";
 import { minutesOfLines } from "../appointments/lines";
 import type { Book } from "../book/book";
 import { memoizeByReference } from "../book/memoize";
 import { endMinutesOf, MINUTE_MS, minutesOf } from "../calendar/clock";
-import { minutesIn, type Instant, type Interval } from "../calendar/interval";
+import { minutesIn, toInstant, type Instant, type Interval } from "../calendar/interval";
 import { fromSalonTime } from "../calendar/salonTime";
 import { sumOf } from "../money/sum";
 import { compareStrings } from "../text/order";
@@ -45,7 +46,7 @@ export function listPlacements(
 ): Placement[] {
 	const { day, memberId } = gap;
 	const minutes = minutesOfLines(search.lines);
-	if (minutes === 0 || minutes > minutesIn(gap) || !includesDay(search, day)) return [];
+	if (minutes === 0 || !includesDay(search, day) || minutes > minutesIn(gap)) return [];
 	if (!listSearchMemberIds(book, search).includes(memberId)) return [];
 
 	const startWindow = {
@@ -74,8 +75,8 @@ export function listPlacements(
 			.filter((remainder) => remainder > 0);
 		return {
 			memberId,
-			start: new Date(start).toISOString(),
-			end: new Date(end).toISOString(),
+			start: toInstant(start),
+			end: toInstant(end),
 			remainderCount: remainders.length,
 			unusableMinutes: sumOf(remainders, (each) => (each < minUsableMinutes ? each : 0)),
 		};

@@ -1,17 +1,19 @@
-import { byStart, isCompleted, isScheduled } from "../appointments/lookup";
+import { allScheduled, isCompleted, listNonRoutineAppointments } from "../appointments/lookup";
+import { countLeadingItems } from "../book/binarySearch";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
-import { ALL_SHARDS, type Shard, type ShardRange } from "../book/table";
+import { ALL_SHARDS, type Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import { sumAmounts, sumOf } from "../money/sum";
+import type { AccountEntry } from "../records/accountEntry";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
 import { toMonthShardKey } from "../records/declaration";
 import { compareStrings } from "../text/order";
 import { getDepositCents, getDepositCentsBefore, groupDepositsByAppointment } from "./deposits";
-import { listMonthRecords, type MonthRecords } from "./monthRecords";
-import { buildPostings, getFeeCents, type Posting } from "./postings";
+import { indexAllMonthRecords, listAllMonthRecords, type MonthRecords } from "./monthRecords";
+import { getFeeCents, listAccountPostings, type Posting } from "./postings";
 import { findWriteOffExcess, toAccountPosting, type AccountPosting } from "./writeOffExcess";
 
 export interface Account {
@@ -44,44 +46,40 @@ export interface Debtor {
 	since: Instant;
 }
 
-/** Skips the appointments that cannot touch an account, which are nearly all. */
-const listAccountPostings = memoizeByReference((month: MonthRecords): AccountPosting[] => {
-	const appointments = [...month.appointments.values()].filter(
-		({ id, paysLater, paymentParts, feeCents }) =>
-			paysLater || paymentParts || feeCents || month.entriesByAppointment.has(id),
+function comparePostings(a: Posting, b: Posting): number {
+	return (
+		compareStrings(a.occurredAt, b.occurredAt) ||
+		b.accountCents - a.accountCents ||
+		compareStrings(a.sourceId, b.sourceId)
 	);
-	return buildPostings(month, appointments)
-		.filter(({ accountCents }) => accountCents !== 0)
-		.map((posting) => toAccountPosting(month, posting))
-		.sort(
-			(a, b) =>
-				compareStrings(a.occurredAt, b.occurredAt) ||
-				b.accountCents - a.accountCents ||
-				compareStrings(a.sourceId, b.sourceId),
-		);
-});
+}
 
 const groupPostingsByClient = memoizeByReference((month: MonthRecords) =>
 	groupBy(listAccountPostings(month), ({ clientId }) => clientId),
 );
 
 const listPostingIndexes = memoizeByReference((book: Book) =>
-	listMonthRecords(book).map(groupPostingsByClient),
+	listAllMonthRecords(book).map((month) => ({ month, byClient: groupPostingsByClient(month) })),
 );
 
+/** Oldest first. */
 function listRecordedPostings(book: Book, clientId: string | null): AccountPosting[] {
-	return listPostingIndexes(book).flatMap(
-		(postingsByClient) => postingsByClient.get(clientId) ?? [],
-	);
+	const postings: AccountPosting[] = [];
+	for (const { month, byClient } of listPostingIndexes(book)) {
+		byClient.get(clientId)?.forEach((posting) => postings.push(toAccountPosting(month, posting)));
+	}
+	return postings.sort(comparePostings);
 }
 
-const listMonthWriteOffs = memoizeByReference((month: MonthRecords) =>
-	listAccountPostings(month).filter(({ type }) => type === "writeOff"),
+const hasWriteOff = memoizeByReference((entries: Shard<AccountEntry>) =>
+	[...entries.values()].some(({ type }) => type === "writeOff"),
 );
 
 /** For each write-off that exceeds its debt, a posting that reverses the excess. Reads every month. */
 export const listWriteOffReversals = memoizeByReference((book: Book): readonly Posting[] => {
-	const writeOffs = listMonthRecords(book).flatMap(listMonthWriteOffs);
+	const writeOffs = listAllMonthRecords(book)
+		.filter(({ entries }) => hasWriteOff(entries))
+		.flatMap((month) => listAccountPostings(month).filter(({ type }) => type === "writeOff"));
 	return [...groupBy(writeOffs, ({ clientId }) => clientId)].flatMap(
 		([clientId, clientWriteOffs]) => {
 			const excessById = findWriteOffExcess(listRecordedPostings(book, clientId));
@@ -134,32 +132,21 @@ function sumBalance(postings: readonly Posting[]): number {
 	return sumOf(postings, ({ accountCents }) => accountCents);
 }
 
-const listScheduled = memoizeByReference((shard: Shard<Appointment>) =>
-	[...shard.values()].filter(isScheduled),
-);
-
 /** The appointments that can have used a deposit, as part of the payment or as a fee. */
 const listCharged = memoizeByReference((shard: Shard<Appointment>) =>
-	[...shard.values()].filter((each) => (isCompleted(each) ? each.paymentParts : getFeeCents(each))),
+	listNonRoutineAppointments(shard).filter((each) =>
+		isCompleted(each) ? each.paymentParts : getFeeCents(each),
+	),
 );
 
-/** Those of the appointments from `selectAppointments` that a deposit was ever paid for. */
-function listDeposited(
-	book: Book,
-	selectAppointments: (shard: Shard<Appointment>) => Appointment[],
-	range?: ShardRange,
-): Appointment[] {
+/** Those of `appointments` that a deposit was ever paid for. */
+function filterDeposited(book: Book, appointments: readonly Appointment[]): Appointment[] {
 	const depositsByAppointment = groupDepositsByAppointment(book);
-	if (depositsByAppointment.size === 0) return [];
-	return book.appointments
-		.listShards(range)
-		.flatMap(([, shard]) =>
-			selectAppointments(shard).filter(({ id }) => depositsByAppointment.has(id)),
-		);
+	return appointments.filter(({ id }) => depositsByAppointment.has(id));
 }
 
 const groupDepositedByClient = memoizeByReference((book: Book) =>
-	groupBy(listDeposited(book, listScheduled).sort(byStart), ({ clientId }) => clientId),
+	groupBy(filterDeposited(book, allScheduled(book.appointments)), ({ clientId }) => clientId),
 );
 
 /** Reads every month. */
@@ -202,7 +189,7 @@ function findOldestUnpaid(postings: readonly Posting[], debtCents: number): Post
 /** The clients whose balance is less than their held deposits. Cheap enough for every render. */
 export const getDebtorIds = memoizeByReference((book: Book): ReadonlySet<string> => {
 	const balances = addPostings(
-		getClosingBalances(listMonthRecords(book)),
+		getClosingBalances(listAllMonthRecords(book)),
 		listWriteOffReversals(book),
 	);
 	const deposited = groupDepositedByClient(book);
@@ -229,10 +216,11 @@ export const listDebtors = memoizeByReference((book: Book): readonly Debtor[] =>
 /** The appointments whose deposits were still held just before `instant`. */
 function listDepositedBefore(book: Book, instant: Instant): Appointment[] {
 	const laterMonths = { ...ALL_SHARDS, first: toMonthShardKey(instant) };
-	return [
-		...listDeposited(book, listScheduled),
-		...listDeposited(book, listCharged, laterMonths).filter(({ start }) => start >= instant),
-	];
+	const chargedLater = book.appointments
+		.listShards(laterMonths)
+		.flatMap(([, shard]) => listCharged(shard))
+		.filter(({ start }) => start >= instant);
+	return filterDeposited(book, allScheduled(book.appointments).concat(chargedLater));
 }
 
 /**
@@ -240,7 +228,9 @@ function listDepositedBefore(book: Book, instant: Instant): Appointment[] {
  * As in `getAccount`, a held deposit settles no debt.
  */
 export function sumBalancesBefore(book: Book, instant: Instant): BalanceTotals {
-	const months = listMonthRecords(book, { ...ALL_SHARDS, last: toMonthShardKey(instant) });
+	const keys = [...indexAllMonthRecords(book).keys()];
+	const monthCount = countLeadingItems(keys, (key) => key <= toMonthShardKey(instant));
+	const months = listAllMonthRecords(book).slice(0, monthCount);
 	const lastPostings = [
 		...months.slice(-1).flatMap(listAccountPostings),
 		...listWriteOffReversals(book),

@@ -1,6 +1,6 @@
 import type { Book } from "../book/book";
 import { applyChanges, type Change } from "../book/changes";
-import { sumAmounts } from "../money/sum";
+import { sumAmounts, sumOf } from "../money/sum";
 import type { AccountEntry } from "../records/accountEntry";
 import type { Appointment, PaymentMethod, PaymentPart, Tender } from "../records/appointment";
 import type { ProductSale } from "../records/productSale";
@@ -43,7 +43,9 @@ export function isSplitPart(part: PaymentPart): part is Payment<PaymentMethod> {
 
 /** The part of `visit` that is stored as paid from the account, which may exceed its bill. */
 export function getAccountPartCents({ paymentParts }: Appointment): number {
-	return sumAmounts(paymentParts?.filter((part) => !isSplitPart(part)) ?? []);
+	return paymentParts
+		? sumOf(paymentParts, (part) => (isSplitPart(part) ? 0 : part.amountCents))
+		: 0;
 }
 
 /** The value of `paymentParts` for these parts. */
@@ -62,30 +64,38 @@ export function slicePayments<Method>(
 	offsetCents: number,
 	amountCents: number,
 ): Payment<Method>[] {
+	const slices: Payment<Method>[] = [];
 	let end = 0;
-	return payments.flatMap((payment) => {
+	for (const payment of payments) {
 		const start = end;
 		end += payment.amountCents;
 		const overlap = Math.min(end, offsetCents + amountCents) - Math.max(start, offsetCents);
-		return overlap > 0 ? { method: payment.method, amountCents: overlap } : [];
-	});
+		if (overlap > 0) slices.push({ method: payment.method, amountCents: overlap });
+	}
+	return slices;
+}
+
+function compareSales(a: ProductSale, b: ProductSale): number {
+	return compareStrings(a.name, b.name) || compareStrings(a.id, b.id);
 }
 
 /** `month` is the month of `visit`. Parts are cut to the bill, so no edit or merge can overpay it. */
 export function buildBill(month: MonthRecords | undefined, visit: Appointment): Bill {
 	const { id, priceCents, paymentMethod, paymentParts, paysLater } = visit;
-	const products = [...(month?.salesByAppointment.get(id) ?? [])].sort(
-		(a, b) => compareStrings(a.name, b.name) || compareStrings(a.id, b.id),
-	);
-	const debtPayments = (month?.entriesByAppointment.get(id) ?? [])
-		.filter(({ type }) => type === "debtPayment")
-		.sort((a, b) => compareStrings(a.id, b.id));
+	const products = month?.salesByAppointment.get(id)?.slice().sort(compareSales) ?? [];
+	const debtPayments =
+		month?.entriesByAppointment
+			.get(id)
+			?.filter(({ type }) => type === "debtPayment")
+			.sort((a, b) => compareStrings(a.id, b.id)) ?? [];
 	const chargeCents = priceCents + sumAmounts(products);
 	const debtCents = sumAmounts(debtPayments);
 	const accountCents = Math.min(getAccountPartCents(visit), chargeCents);
 	const dueCents = chargeCents + debtCents - accountCents;
 
-	const splitParts = slicePayments(paymentParts?.filter(isSplitPart) ?? [], 0, dueCents);
+	const splitParts = paymentParts
+		? slicePayments(paymentParts.filter(isSplitPart), 0, dueCents)
+		: [];
 	const remainderCents = dueCents - sumAmounts(splitParts);
 	// Version 1.0 of the app sets `paymentMethod` without clearing `paysLater`.
 	const isUnpaid = paysLater === true && paymentMethod === null;

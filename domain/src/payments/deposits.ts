@@ -2,7 +2,7 @@ import type { Book } from "../book/book";
 import { put, type Change } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
-import { memoizeByReference } from "../book/memoize";
+import { memoizeByKey, memoizeByReference } from "../book/memoize";
 import { ALL_SHARDS, type Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
 import { sumAmounts } from "../money/sum";
@@ -10,9 +10,8 @@ import type { AccountEntry } from "../records/accountEntry";
 import type { Appointment } from "../records/appointment";
 import { compareStrings } from "../text/order";
 
-export function getPaybackId(depositId: string): string {
-	return deriveId("payback", depositId);
-}
+/** Memoized, because each balance hashes the id of every held deposit. */
+export const getPaybackId = memoizeByKey((depositId: string) => deriveId("payback", depositId));
 
 const listShardDeposits = memoizeByReference((shard: Shard<AccountEntry>) =>
 	[...shard.values()].filter(({ type }) => type === "deposit"),

@@ -61,8 +61,17 @@ export function indexMonthRecords(book: Book, range: ShardRange): Map<string, Mo
 	return months;
 }
 
-export function listMonthRecords(book: Book, range: ShardRange = ALL_SHARDS): MonthRecords[] {
+export function listMonthRecords(book: Book, range: ShardRange): MonthRecords[] {
 	return [...indexMonthRecords(book, range).values()];
+}
+
+/** Every month that has a record, by shard key and oldest first. */
+export const indexAllMonthRecords = memoizeByReference(
+	(book: Book): ReadonlyMap<string, MonthRecords> => indexMonthRecords(book, ALL_SHARDS),
+);
+
+export function listAllMonthRecords(book: Book): MonthRecords[] {
+	return [...indexAllMonthRecords(book).values()];
 }
 
 const getMonthLookup = memoizeByReference((book: Book) =>

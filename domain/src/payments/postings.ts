@@ -1,15 +1,23 @@
 // Turns records into dated postings. Every figure about money received is a sum over these.
 
-import { isCompleted } from "../appointments/lookup";
+import { isCompleted, listNonRoutineAppointments } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { memoizeByReference } from "../book/memoize";
+import { memoizeByKey, memoizeByReference } from "../book/memoize";
 import type { Instant, Interval } from "../calendar/interval";
 import { sumAmounts } from "../money/sum";
 import type { AccountEntry, AccountEntryType } from "../records/accountEntry";
 import type { Appointment, PaymentMethod } from "../records/appointment";
 import { toMonthShardKey } from "../records/declaration";
+import type { ProductSale } from "../records/productSale";
 import type { Refund } from "../records/refund";
-import { buildBill, isVisitEntry, listBillPayments, slicePayments, type Payment } from "./bill";
+import {
+	buildBill,
+	getAccountPartCents,
+	isVisitEntry,
+	listBillPayments,
+	slicePayments,
+	type Payment,
+} from "./bill";
 import { findMonthRecords, listMonthRecords, type MonthRecords } from "./monthRecords";
 
 export type PostingType = "visit" | "product" | "fee" | "refund" | AccountEntryType;
@@ -36,7 +44,24 @@ export interface Posting extends PostingSource {
 	tipCents: number;
 }
 
-const NO_AMOUNTS = { method: null, receivedCents: 0, incomeCents: 0, accountCents: 0, tipCents: 0 };
+/** Names every field, because spreading `source` would take most of the time of a month's totals. */
+function createPosting(
+	source: PostingSource,
+	amounts: Partial<Omit<Posting, keyof PostingSource>>,
+): Posting {
+	return {
+		type: source.type,
+		sourceId: source.sourceId,
+		occurredAt: source.occurredAt,
+		clientId: source.clientId,
+		visitId: source.visitId,
+		method: amounts.method ?? null,
+		receivedCents: amounts.receivedCents ?? 0,
+		incomeCents: amounts.incomeCents ?? 0,
+		accountCents: amounts.accountCents ?? 0,
+		tipCents: amounts.tipCents ?? 0,
+	};
+}
 
 /** A fee counts only while the appointment is cancelled or a no-show. */
 export function getFeeCents({ status, feeCents }: Appointment): number {
@@ -51,18 +76,15 @@ function toSource(
 }
 
 function postCharge(source: PostingSource, { method, amountCents }: Payment): Posting {
-	const posting = { ...source, ...NO_AMOUNTS, incomeCents: amountCents };
 	return method === "account"
-		? { ...posting, accountCents: -amountCents }
-		: { ...posting, method, receivedCents: amountCents };
+		? createPosting(source, { incomeCents: amountCents, accountCents: -amountCents })
+		: createPosting(source, { incomeCents: amountCents, method, receivedCents: amountCents });
 }
 
 function postAccountPayment(source: PostingSource, { method, amountCents }: Payment): Posting[] {
 	// A debt on a bill that is itself left unpaid stays as it was.
 	if (method === "account") return [];
-	return [
-		{ ...source, ...NO_AMOUNTS, method, receivedCents: amountCents, accountCents: amountCents },
-	];
+	return [createPosting(source, { method, receivedCents: amountCents, accountCents: amountCents })];
 }
 
 function postVisit(month: MonthRecords | undefined, visit: Appointment): Posting[] {
@@ -99,7 +121,7 @@ function postVisit(month: MonthRecords | undefined, visit: Appointment): Posting
 			postings.push(...postAccountPayment(debtSource, payment));
 	}
 	const { tipCents, tipMethod: method } = bill;
-	if (tipCents > 0) postings.push({ ...source, ...NO_AMOUNTS, type: "tip", method, tipCents });
+	if (tipCents > 0) postings.push(createPosting({ ...source, type: "tip" }, { method, tipCents }));
 	return postings;
 }
 
@@ -124,11 +146,11 @@ function postReplacedPrepayments(month: MonthRecords, visit: Appointment): Posti
 }
 
 function postAppointment(month: MonthRecords, appointment: Appointment): Posting[] {
-	if (isCompleted(appointment))
-		return [...postVisit(month, appointment), ...postReplacedPrepayments(month, appointment)];
+	if (isCompleted(appointment)) return postVisit(month, appointment);
 	const amountCents = getFeeCents(appointment);
 	if (amountCents === 0) return [];
-	const source = toSource("fee", { ...appointment, occurredAt: appointment.start });
+	const { id, start, clientId } = appointment;
+	const source = toSource("fee", { id, occurredAt: start, clientId });
 	return [postCharge(source, { method: "account", amountCents })];
 }
 
@@ -140,16 +162,16 @@ function postEntry(entry: AccountEntry): Posting[] {
 			return [postCharge(source, { method: "account", amountCents: -amountCents })];
 		case "transfer":
 			return [
-				{ ...source, ...NO_AMOUNTS, accountCents: -amountCents },
-				{ ...source, ...NO_AMOUNTS, accountCents: amountCents, clientId: toClientId },
+				createPosting(source, { accountCents: -amountCents }),
+				createPosting({ ...source, clientId: toClientId }, { accountCents: amountCents }),
 			];
 		case "payback":
 			return postAccountPayment(source, { method, amountCents: -amountCents });
 		case "tip":
-			return [{ ...source, ...NO_AMOUNTS, method, tipCents: amountCents }];
+			return [createPosting(source, { method, tipCents: amountCents })];
 		default:
 			return entry.openingBalance
-				? [{ ...source, ...NO_AMOUNTS, accountCents: amountCents }]
+				? [createPosting(source, { accountCents: amountCents })]
 				: postAccountPayment(source, entry);
 	}
 }
@@ -158,36 +180,84 @@ function postRefund(refund: Refund): Posting {
 	return postCharge(toSource("refund", refund), { ...refund, amountCents: -refund.amountCents });
 }
 
-/** The postings of `month`, in no order. Of its appointments, only `appointments` are posted. */
-export function buildPostings(
-	month: MonthRecords,
-	appointments: readonly Appointment[],
-): Posting[] {
-	const findVisit = (appointmentId: string | null): Appointment | undefined => {
-		const appointment = appointmentId ? month.appointments.get(appointmentId) : undefined;
-		return appointment && isCompleted(appointment) ? appointment : undefined;
-	};
-	const isPostedByVisit = (entry: AccountEntry): boolean => {
-		const visit = findVisit(entry.appointmentId);
-		return visit !== undefined && isVisitEntry(entry, visit);
-	};
-	return [
-		...appointments.flatMap((appointment) => postAppointment(month, appointment)),
-		...[...month.entries.values()].filter((entry) => !isPostedByVisit(entry)).flatMap(postEntry),
-		...[...month.sales.values()]
-			.filter((sale) => !findVisit(sale.appointmentId))
-			.map((sale) => postCharge(toSource("product", sale), sale)),
-		...Array.from(month.refunds.values(), postRefund),
-	];
+function findVisit(month: MonthRecords, appointmentId: string | null): Appointment | undefined {
+	const appointment = appointmentId ? month.appointments.get(appointmentId) : undefined;
+	return appointment && isCompleted(appointment) ? appointment : undefined;
 }
 
-const listMonthPostings = memoizeByReference((month: MonthRecords) =>
-	buildPostings(month, [...month.appointments.values()]),
+/** The visit that posts the money of `entry`, if any. */
+function findPostingVisit(month: MonthRecords, entry: AccountEntry): Appointment | undefined {
+	const visit = findVisit(month, entry.appointmentId);
+	return visit && isVisitEntry(entry, visit) ? visit : undefined;
+}
+
+/** The postings of the entries that are on no bill, and the visits whose bills hold the others. */
+const postEntries = memoizeByReference((month: MonthRecords) => {
+	const postings: Posting[] = [];
+	const postingVisits = new Set<Appointment>();
+	for (const entry of month.entries.values()) {
+		const visit = findPostingVisit(month, entry);
+		if (visit) postingVisits.add(visit);
+		else postings.push(...postEntry(entry));
+	}
+	for (const visit of postingVisits) postings.push(...postReplacedPrepayments(month, visit));
+	return { postings, postingVisits };
+});
+
+/** Skips those of `sales` that are on a visit's bill. */
+function postSales(month: MonthRecords, sales: readonly ProductSale[]): Posting[] {
+	return sales
+		.filter((sale) => !findVisit(month, sale.appointmentId))
+		.map((sale) => postCharge(toSource("product", sale), sale));
+}
+
+function isOnAccount({ method }: ProductSale | Refund): boolean {
+	return method === "account";
+}
+
+function canChargeAccount(appointment: Appointment): boolean {
+	return Boolean(appointment.paysLater || appointment.feeCents || getAccountPartCents(appointment));
+}
+
+/** The postings of `month` that change a balance, in no order. Few of its records can have one. */
+export const listAccountPostings = memoizeByReference((month: MonthRecords): readonly Posting[] => {
+	const { postings: entryPostings, postingVisits } = postEntries(month);
+	const postings = entryPostings.concat(
+		postSales(month, [...month.sales.values()].filter(isOnAccount)),
+		[...month.refunds.values()].filter(isOnAccount).map(postRefund),
+	);
+	const charging = listNonRoutineAppointments(month.appointments).filter(canChargeAccount);
+	for (const appointment of new Set([...charging, ...postingVisits]))
+		postings.push(...postAppointment(month, appointment));
+	return postings.filter(({ accountCents }) => accountCents !== 0);
+});
+
+/** The postings of the entries, sales and refunds of `month` that are on no visit's bill. */
+const listUnbilledPostings = memoizeByReference((month: MonthRecords): readonly Posting[] =>
+	postEntries(month).postings.concat(
+		postSales(month, [...month.sales.values()]),
+		Array.from(month.refunds.values(), postRefund),
+	),
+);
+
+/** Posts each appointment on first use, since an interval often takes only a few hours of a month. */
+const getPostingCache = memoizeByReference((month: MonthRecords) =>
+	memoizeByKey((appointment: Appointment) => postAppointment(month, appointment)),
 );
 
 /** The postings dated within `interval`, in no order. */
 export function listPostings(book: Book, { start, end }: Interval): Posting[] {
-	return listMonthRecords(book, { first: toMonthShardKey(start), last: toMonthShardKey(end) })
-		.flatMap(listMonthPostings)
-		.filter(({ occurredAt }) => start <= occurredAt && occurredAt < end);
+	const postings: Posting[] = [];
+	const range = { first: toMonthShardKey(start), last: toMonthShardKey(end) };
+	for (const month of listMonthRecords(book, range)) {
+		const getPostings = getPostingCache(month);
+		month.appointments.forEach((appointment) => {
+			if (start <= appointment.start && appointment.start < end)
+				postings.push(...getPostings(appointment));
+		});
+		for (const posting of listUnbilledPostings(month)) {
+			if (start <= posting.occurredAt && posting.occurredAt < end) postings.push(posting);
+		}
+	}
+	return postings;
 }

@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { groupBy } from "../book/groupBy";
+import { memoizeByReference } from "../book/memoize";
 import type { Interval } from "../calendar/interval";
 import { sumOf } from "../money/sum";
 import { paymentMethods, type PaymentMethod } from "../records/appointment";
@@ -27,13 +27,6 @@ export interface MoneyTotals extends TillTotals {
 	byMethod: MethodTotals[];
 }
 
-function sumTill(postings: readonly Posting[]): TillTotals {
-	return {
-		receivedCents: sumOf(postings, ({ receivedCents }) => receivedCents),
-		tipsCents: sumOf(postings, ({ tipCents }) => tipCents),
-	};
-}
-
 /** Reads other months only if `postings` hold a write-off. */
 function addWriteOffReversals(book: Book, postings: Posting[]): Posting[] {
 	const ids = postings.filter(({ type }) => type === "writeOff").map(({ sourceId }) => sourceId);
@@ -43,24 +36,40 @@ function addWriteOffReversals(book: Book, postings: Posting[]): Posting[] {
 	);
 }
 
-export function getMoneyTotals(book: Book, interval: Interval): MoneyTotals {
-	const postings = addWriteOffReversals(book, listPostings(book, interval));
-	const byType = groupBy(postings, ({ type }) => type);
-	const byMethod = groupBy(
-		postings.filter(({ receivedCents, tipCents }) => receivedCents !== 0 || tipCents !== 0),
-		({ method }) => method,
-	);
-	const sumIncome = (type: PostingType): number =>
-		Math.abs(sumOf(byType.get(type) ?? [], ({ incomeCents }) => incomeCents));
+function computeMoneyTotals(book: Book, interval: Interval): MoneyTotals {
+	const incomeByType = new Map<PostingType, number>();
+	const totalsByMethod = new Map<PaymentMethod | null, MethodTotals>();
+	for (const posting of addWriteOffReversals(book, listPostings(book, interval))) {
+		const { type, method, incomeCents, receivedCents, tipCents } = posting;
+		if (incomeCents !== 0) incomeByType.set(type, (incomeByType.get(type) ?? 0) + incomeCents);
+		if (receivedCents === 0 && tipCents === 0) continue;
+		const totals = totalsByMethod.get(method);
+		if (totals) {
+			totals.receivedCents += receivedCents;
+			totals.tipsCents += tipCents;
+		} else totalsByMethod.set(method, { method, receivedCents, tipsCents: tipCents });
+	}
+
+	const getIncome = (type: PostingType): number => Math.abs(incomeByType.get(type) ?? 0);
+	const byMethod = [...paymentMethods, null].flatMap((method) => totalsByMethod.get(method) ?? []);
 	return {
-		...sumTill(postings),
-		revenueCents: sumIncome("visit"),
-		productsCents: sumIncome("product"),
-		feesCents: sumIncome("fee"),
-		refundsCents: sumIncome("refund"),
-		writeOffsCents: sumIncome("writeOff"),
-		byMethod: [...paymentMethods, null]
-			.filter((method) => byMethod.has(method))
-			.map((method) => ({ method, ...sumTill(byMethod.get(method) ?? []) })),
+		receivedCents: sumOf(byMethod, ({ receivedCents }) => receivedCents),
+		tipsCents: sumOf(byMethod, ({ tipsCents }) => tipsCents),
+		revenueCents: getIncome("visit"),
+		productsCents: getIncome("product"),
+		feesCents: getIncome("fee"),
+		refundsCents: getIncome("refund"),
+		writeOffsCents: getIncome("writeOff"),
+		byMethod,
 	};
+}
+
+const getTotalsCache = memoizeByReference<Book, Map<string, MoneyTotals>>(() => new Map());
+
+export function getMoneyTotals(book: Book, interval: Interval): MoneyTotals {
+	const cache = getTotalsCache(book);
+	const key = `${interval.start}/${interval.end}`;
+	const totals = cache.get(key) ?? computeMoneyTotals(book, interval);
+	cache.set(key, totals);
+	return totals;
 }

@@ -2,7 +2,7 @@ import type { Book } from "../book/book";
 import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
-import { listMonthRecords, type MonthRecords } from "../payments/monthRecords";
+import { listAllMonthRecords, type MonthRecords } from "../payments/monthRecords";
 import type { Appointment } from "../records/appointment";
 import type { SupplyUse } from "../records/supply";
 import { compareStrings } from "../text/order";
@@ -59,6 +59,7 @@ const indexVisitOutflows = memoizeByReference((visits: readonly StockVisit[]) =>
 
 const listMonthSales = memoizeByReference(({ sales, appointments }: MonthRecords): StockSale[] =>
 	[...sales.values()]
+		.filter(({ supplyId }) => supplyId)
 		.flatMap(({ id, supplyId, quantity, appointmentId, occurredAt }) => {
 			// A sale is dated with its visit, which may have been checked out before it starts.
 			const completedAt = appointmentId && appointments.get(appointmentId)?.completedAt;
@@ -70,17 +71,25 @@ const listMonthSales = memoizeByReference(({ sales, appointments }: MonthRecords
 
 /** The sales that took supplies, by month, in the order in which they did. */
 export function listStockSalesByMonth(book: Book): StockSale[][] {
-	return listMonthRecords(book).map(listMonthSales);
+	return listAllMonthRecords(book).map(listMonthSales);
 }
 
 const indexSaleOutflows = memoizeByReference(indexOutflows);
 
+const listSaleIndexes = memoizeByReference((book: Book) =>
+	listStockSalesByMonth(book)
+		.filter((sales) => sales.length > 0)
+		.map(indexSaleOutflows),
+);
+
+const listLastCompletions = memoizeByReference((appointments: Book["appointments"]) =>
+	Array.from(appointments.shards.values(), (shard) => ({ shard, time: getLastCompletion(shard) })),
+);
+
 /** What visits and sales took of `supplyId`. Months that took nothing later than `after` may be omitted. */
 export function listOutflows(book: Book, supplyId: string, after: Instant): Outflow[] {
-	const visitIndexes = [...book.appointments.shards.values()]
-		.filter((shard) => getLastCompletion(shard) > after)
-		.map(listStockVisits)
-		.map(indexVisitOutflows);
-	const saleIndexes = listStockSalesByMonth(book).map(indexSaleOutflows);
-	return [...visitIndexes, ...saleIndexes].flatMap((index) => index.get(supplyId) ?? []);
+	const visitIndexes = listLastCompletions(book.appointments)
+		.filter(({ time }) => time > after)
+		.map(({ shard }) => indexVisitOutflows(listStockVisits(shard)));
+	return [...visitIndexes, ...listSaleIndexes(book)].flatMap((index) => index.get(supplyId) ?? []);
 }
