@@ -5,11 +5,8 @@ import {
 	type Day,
 	type Weekday,
 } from "@halfmoon/domain/calendar/days";
-import {
-	defaultOwnerSettings,
-	type OpenHours,
-	type OwnerSettings,
-} from "@halfmoon/domain/records/owner";
+import { defaultOwnerSettings } from "@halfmoon/domain/records/defaultSettings";
+import type { OpenHours, OwnerSettings } from "@halfmoon/domain/records/owner";
 import type { TimeOff } from "@halfmoon/domain/records/timeOff";
 import type { Random } from "./random";
 

@@ -3,7 +3,7 @@ import { endOfLines, priceOfLines, snapshotOf } from "../src/appointments/lines"
 import { createEmptyBook } from "../src/book/book";
 import { applyChanges, put } from "../src/book/changes";
 import { declarations } from "../src/records/collections";
-import { defaultOwnerSettings } from "../src/records/owner";
+import { defaultOwnerSettings } from "../src/records/defaultSettings";
 import { getPatternId } from "../src/records/seriesPattern";
 
 const LONG_AGO = "2020-01-01T00:00:00.000Z";

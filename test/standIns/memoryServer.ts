@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from "node:crypto";
 import { validateInput } from "@halfmoon/domain/records/validate";
-import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
+import { defaultOwnerSettings } from "@halfmoon/domain/records/defaultSettings";
 import { batchLimits, batchSchema } from "@halfmoon/domain/wire/actions";
 import * as forms from "@halfmoon/domain/wire/credentials";
 import { systemClock } from "../../mobile/src/services/clock";

@@ -139,3 +139,12 @@ test("a damaged chunk is reported at each opening until it is deleted", async ()
 	await store.runTransaction(() => plain.deleteDamagedRows());
 	expect((await openStore(disk)).plain.listDamagedPartitions()).toEqual([]);
 });
+
+test("a rolled-back change to a table with one copy leaves nothing to write", async () => {
+	const disk = await createSeededDisk();
+	const { store, plain } = await openStore(disk);
+	disk.room = 0;
+	const transaction = store.runTransaction(() => plain.set({ id: "moved", partition: "b" }));
+	await expect(transaction).rejects.toThrow(StorageError);
+	await expect(store.runTransaction(() => "committed")).resolves.toBe("committed");
+});

@@ -1,5 +1,5 @@
 import { collections } from "@halfmoon/domain/records/collections";
-import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
+import { defaultOwnerSettings } from "@halfmoon/domain/records/defaultSettings";
 import {
 	newEmail,
 	outcomeOf,

@@ -5,9 +5,9 @@ import {
 	type RecordType,
 	type RecordOf,
 } from "../records/collections";
-import type { Declaration, Versioned } from "../records/declaration";
+import type { Versioned } from "../records/declaration";
 import type { Owner } from "../records/owner";
-import { Table } from "./table";
+import { Table, type Sharding } from "./table";
 
 export type Tables = { readonly [C in Collection]: Table<RecordOf<C>> };
 
@@ -20,8 +20,8 @@ export interface Book extends Tables {
 
 export function createEmptyBook(owner: Owner): Book {
 	const tables = collections.map((name) => {
-		const declaration: Pick<Declaration<Versioned>, "getShardKey"> = declarations[name];
-		return [name, new Table(declaration.getShardKey)];
+		const declaration: Sharding<Versioned> = declarations[name];
+		return [name, new Table(declaration)];
 	});
 	return { owner, ...(Object.fromEntries(tables) as Tables) };
 }

@@ -1,5 +1,5 @@
 import { sumOf } from "../money/sum";
-import type { Versioned } from "../records/declaration";
+import { toIdShardKey, type Versioned } from "../records/declaration";
 import { compareStrings } from "../text/order";
 import { countLeadingItems } from "./binarySearch";
 
@@ -12,6 +12,12 @@ export interface ShardRange {
 	last: string;
 }
 
+export interface Sharding<T> {
+	/** Without it, `getShardKey` must give the `toIdShardKey` of the record's id. */
+	dateField?: string;
+	getShardKey(record: T): string;
+}
+
 export const ALL_SHARDS: ShardRange = { first: "", last: "\uffff" };
 
 /** An immutable set of records. A change shares every shard that it does not touch. */
@@ -20,7 +26,7 @@ export class Table<T extends Versioned> {
 	private sortedShards: readonly KeyedShard<T>[] | undefined;
 
 	constructor(
-		private readonly getShardKey: (record: T) => string,
+		private readonly sharding: Sharding<T>,
 		private readonly shardsByKey: ReadonlyMap<string, Shard<T>> = new Map(),
 		readonly size: number = 0,
 		private readonly onRead?: (range: ShardRange) => void,
@@ -31,12 +37,19 @@ export class Table<T extends Versioned> {
 		return this.shardsByKey;
 	}
 
-	/** The shards that are in memory. Like `get`, it reports no read, so a planner waits for none. */
+	/** The shards that are in memory. It reports no read, so a planner waits for none. */
 	get loadedShards(): ReadonlyMap<string, Shard<T>> {
 		return this.shardsByKey;
 	}
 
+	/** A miss counts as a read of the id's shard. In a dated table that is unknown, so none is reported. */
 	get(id: string): T | undefined {
+		if (!this.sharding.dateField) {
+			const key = toIdShardKey(id);
+			const record = this.shardsByKey.get(key)?.get(id);
+			if (!record) this.onRead?.({ first: key, last: key });
+			return record;
+		}
 		for (const shard of this.shardsByKey.values()) {
 			const record = shard.get(id);
 			if (record) return record;
@@ -78,25 +91,28 @@ export class Table<T extends Versioned> {
 		const shards = Array.from(this.shardsByKey, ([key, shard]) => [key, transform(shard)] as const);
 		if (shards.every(([key, shard]) => shard === this.shardsByKey.get(key))) return this;
 		const size = sumOf(shards, ([, shard]) => shard.size);
-		return new Table(this.getShardKey, new Map(shards), size, this.onRead);
+		return new Table(this.sharding, new Map(shards), size, this.onRead);
 	}
 
 	clone(): Table<T> {
-		return new Table(this.getShardKey, this.shardsByKey, this.size, this.onRead);
+		return new Table(this.sharding, this.shardsByKey, this.size, this.onRead);
 	}
 
 	/** A copy that reports each scan of its shards to `onRead`, as do the tables derived from it. */
 	trackReads(onRead: (range: ShardRange) => void): Table<T> {
-		return new Table(this.getShardKey, this.shardsByKey, this.size, onRead);
+		return new Table(this.sharding, this.shardsByKey, this.size, onRead);
 	}
 
 	private replaceRecords(removed: readonly T[], added: readonly T[]): Table<T> {
 		if (removed.length + added.length === 0) return this;
 		const copies = new Map<string, Map<string, T>>();
 		const getWritableShard = (record: T): Map<string, T> => {
-			const key = this.getShardKey(record);
-			const copy = copies.get(key) ?? new Map(this.shardsByKey.get(key));
-			copies.set(key, copy);
+			const key = this.sharding.getShardKey(record);
+			let copy = copies.get(key);
+			if (!copy) {
+				copy = new Map(this.shardsByKey.get(key));
+				copies.set(key, copy);
+			}
 			return copy;
 		};
 		for (const record of removed) getWritableShard(record).delete(record.id);
@@ -108,6 +124,6 @@ export class Table<T extends Versioned> {
 			else shards.set(key, shard);
 		}
 		const size = this.size + added.length - removed.length;
-		return new Table(this.getShardKey, shards, size, this.onRead);
+		return new Table(this.sharding, shards, size, this.onRead);
 	}
 }

@@ -3,7 +3,8 @@ import type { Status, Tender } from "../records/appointment";
 import type { Channel } from "../records/clientChannel";
 import type { ExpenseCategory } from "../records/expense";
 import type { FollowUpMark } from "../records/followUpMark";
-import type { MessageKind, ThemeChoice } from "../records/owner";
+import type { MessageKind } from "../records/messageKinds";
+import type { ThemeChoice } from "../records/owner";
 import type { TeamMember } from "../records/teamMember";
 
 type HeaderKey =

@@ -4,7 +4,7 @@ import { toLocalDate } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { listReminders } from "../followUps/reminders";
 import type { Appointment } from "../records/appointment";
-import type { MessageKind } from "../records/owner";
+import type { MessageKind } from "../records/messageKinds";
 import { hasTeam } from "../team/members";
 
 /** The templates that apply to `appointment` as it stands, the likeliest first. */

@@ -1,7 +1,7 @@
 import type { Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import type { Client } from "../records/client";
-import type { MessageKind } from "../records/owner";
+import type { MessageKind } from "../records/messageKinds";
 import type { Assigned } from "../records/teamMember";
 
 export type Recipient = Pick<Client, "id" | "name" | "phone">;

@@ -1,7 +1,8 @@
 import type { Book } from "../book/book";
 import type { EditContext, Plan } from "../book/changes";
 import { planEdit } from "../book/edit";
-import { noticeKinds, type MessageKind, type Owner } from "../records/owner";
+import { noticeKinds, type MessageKind } from "../records/messageKinds";
+import type { Owner } from "../records/owner";
 import type { FieldErrors } from "../records/problems";
 import { foldText } from "../text/clean";
 import type { Language } from "../text/languages";

@@ -3,7 +3,7 @@ import { endOfLines } from "../appointments/lines";
 import * as field from "./fields";
 import { limits } from "./limits";
 import { supplyUseSchema } from "./supply";
-import { assigneeSchema } from "./teamMember";
+import { assigneeSchema } from "./teamMemberSchema";
 
 export const statuses = ["scheduled", "completed", "cancelled", "no_show"] as const;
 export const paymentMethods = ["cash", "card", "transfer", "other"] as const;

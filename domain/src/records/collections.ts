@@ -12,7 +12,8 @@ import { declareRecord, type Declaration } from "./declaration";
 import { expenseSchema } from "./expense";
 import { followUpMarkSchema } from "./followUpMark";
 import { importBatchSchema } from "./importBatch";
-import { followUpMessageKinds, noticeKinds, ownerSchema } from "./owner";
+import { followUpMessageKinds, noticeKinds } from "./messageKinds";
+import { ownerSchema } from "./owner";
 import { payoutSchema } from "./payout";
 import { productSaleSchema } from "./productSale";
 import { refundSchema } from "./refund";
@@ -21,14 +22,14 @@ import { seriesPatternSchema } from "./seriesPattern";
 import { serviceSchema } from "./service";
 import { stockMovementSchema } from "./stockMovement";
 import { supplySchema } from "./supply";
-import { teamMemberSchema } from "./teamMember";
+import { teamMemberSchema } from "./teamMemberSchema";
 import { timeOffSchema } from "./timeOff";
 import { waitlistEntrySchema } from "./waitlistEntry";
 import { pastHoursSchema } from "./weeklyHours";
 
 // Fields that share a validation rule must share a group, so that every merged record is valid.
 const editableRecords = {
-	owner: declareRecord(ownerSchema, {
+	owner: declareRecord(() => ownerSchema, {
 		fieldGroups: [["workStart", "workEnd"]],
 		nestedFields: {
 			weekHours: Array(7).fill(null),
@@ -38,16 +39,18 @@ const editableRecords = {
 		autoFilledFields: ["timeZone"],
 		fallbacks: { theme: "system" },
 	}),
-	clients: declareRecord(clientSchema),
-	clientMerges: declareRecord(clientMergeSchema, { fieldGroups: [["clientId", "duplicateId"]] }),
-	clientChannels: declareRecord(clientChannelSchema, {
+	clients: declareRecord(() => clientSchema),
+	clientMerges: declareRecord(() => clientMergeSchema, {
+		fieldGroups: [["clientId", "duplicateId"]],
+	}),
+	clientChannels: declareRecord(() => clientChannelSchema, {
 		reportsConflicts: false,
 		fallbacks: { channel: "shareSheet" },
 	}),
-	services: declareRecord(serviceSchema),
-	teamMembers: declareRecord(teamMemberSchema),
-	pastHours: declareRecord(pastHoursSchema, { reportsConflicts: false }),
-	appointments: declareRecord(appointmentSchema, {
+	services: declareRecord(() => serviceSchema),
+	teamMembers: declareRecord(() => teamMemberSchema),
+	pastHours: declareRecord(() => pastHoursSchema, { reportsConflicts: false }),
+	appointments: declareRecord(() => appointmentSchema, {
 		dateField: "start",
 		fieldGroups: [
 			["start", "memberId"],
@@ -71,39 +74,41 @@ const editableRecords = {
 			priceCents: 0,
 		},
 	}),
-	seriesPatterns: declareRecord(seriesPatternSchema, { fieldGroups: [["start", "everyWeeks"]] }),
-	supplies: declareRecord(supplySchema, { fieldGroups: [["quantity", "countedAt"]] }),
-	stockMovements: declareRecord(stockMovementSchema, {
+	seriesPatterns: declareRecord(() => seriesPatternSchema, {
+		fieldGroups: [["start", "everyWeeks"]],
+	}),
+	supplies: declareRecord(() => supplySchema, { fieldGroups: [["quantity", "countedAt"]] }),
+	stockMovements: declareRecord(() => stockMovementSchema, {
 		dateField: "occurredAt",
 		fallbacks: { reason: "adjustment" },
 	}),
-	timeOff: declareRecord(timeOffSchema, {
+	timeOff: declareRecord(() => timeOffSchema, {
 		fieldGroups: [
 			["firstDay", "lastDay", "weekdays"],
 			["startTime", "endTime"],
 		],
 	}),
-	waitlistEntries: declareRecord(waitlistEntrySchema, {
+	waitlistEntries: declareRecord(() => waitlistEntrySchema, {
 		fieldGroups: [
 			["appointmentId", "serviceIds", "firstDay", "lastDay"],
 			["startTime", "endTime"],
 		],
 	}),
-	followUpMarks: declareRecord(followUpMarkSchema, { reportsConflicts: false }),
-	expenses: declareRecord(expenseSchema, {
+	followUpMarks: declareRecord(() => followUpMarkSchema, { reportsConflicts: false }),
+	expenses: declareRecord(() => expenseSchema, {
 		fieldGroups: [
 			["date", "monthly", "lastMonth", "dueDay"],
 			["amountCents", "refundCents"],
 		],
 		fallbacks: { category: "other" },
 	}),
-	salonShares: declareRecord(salonShareSchema),
-	accountEntries: declareRecord(accountEntrySchema, {
+	salonShares: declareRecord(() => salonShareSchema),
+	accountEntries: declareRecord(() => accountEntrySchema, {
 		dateField: "occurredAt",
 		fieldGroups: [["type", "toClientId"]],
 		fallbacks: { method: "other" },
 	}),
-	productSales: declareRecord(productSaleSchema, {
+	productSales: declareRecord(() => productSaleSchema, {
 		dateField: "occurredAt",
 		fieldGroups: [
 			["amountCents", "quantity"],
@@ -111,13 +116,16 @@ const editableRecords = {
 		],
 		fallbacks: { method: "other" },
 	}),
-	refunds: declareRecord(refundSchema, { dateField: "occurredAt", fallbacks: { method: "other" } }),
-	commissionRates: declareRecord(commissionRateSchema),
-	payouts: declareRecord(payoutSchema, {
+	refunds: declareRecord(() => refundSchema, {
+		dateField: "occurredAt",
+		fallbacks: { method: "other" },
+	}),
+	commissionRates: declareRecord(() => commissionRateSchema),
+	payouts: declareRecord(() => payoutSchema, {
 		dateField: "lastDay",
 		fieldGroups: [["firstDay", "lastDay", "lines"]],
 	}),
-	importBatches: declareRecord(importBatchSchema, {
+	importBatches: declareRecord(() => importBatchSchema, {
 		dateField: "createdAt",
 		reportsConflicts: false,
 	}),
@@ -126,7 +134,9 @@ const editableRecords = {
 // The book, storage, sync and the API's routes all work from this one list.
 const declared = {
 	...editableRecords,
-	conflicts: declareRecord(createConflictSchema(editableRecords), { reportsConflicts: false }),
+	conflicts: declareRecord(() => createConflictSchema(editableRecords), {
+		reportsConflicts: false,
+	}),
 };
 
 /** Anything that syncs: the owner's own record, or a collection. */

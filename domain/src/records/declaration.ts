@@ -42,7 +42,7 @@ export interface RecordOptions<T> {
 }
 
 export interface Declaration<T> extends RecordOptions<T> {
-	schema: z.ZodMiniType<T> & { shape: object };
+	readonly schema: z.ZodMiniType<T> & { shape: object };
 	/** Records are grouped in shards so that an edit copies and recounts only one. */
 	getShardKey(record: T): string;
 }
@@ -52,15 +52,24 @@ export function toMonthShardKey(date: string): string {
 	return date.slice(0, 7);
 }
 
+/** The shard of an undated record. */
+export function toIdShardKey(id: string): string {
+	return String(id).charAt(0);
+}
+
+/** `loadSchema` runs on first use, since a launch validates nothing and building schemas is slow. */
 export function declareRecord<T extends Versioned>(
-	schema: Declaration<T>["schema"],
+	loadSchema: () => Declaration<T>["schema"],
 	options: RecordOptions<NoInfer<T>> = {},
 ): Declaration<T> {
 	const { dateField } = options;
+	let schema: Declaration<T>["schema"] | undefined;
 	return {
 		...options,
-		schema,
+		get schema() {
+			return (schema ??= loadSchema());
+		},
 		getShardKey: (record) =>
-			dateField ? toMonthShardKey(String(record[dateField])) : record.id.slice(0, 1),
+			dateField ? toMonthShardKey(String(record[dateField])) : toIdShardKey(record.id),
 	};
 }

@@ -7,19 +7,6 @@ import { limits } from "./limits";
 import { openHoursSchema, weekHoursSchema } from "./weeklyHours";
 
 export const themeChoices = ["light", "dark", "system"] as const;
-/** The keys of `templates`. */
-export const followUpMessageKinds = ["reminder", "comeBack", "birthday"] as const;
-/** The keys of `noticeTemplates`. */
-export const noticeKinds = [
-	"booked",
-	"moved",
-	"handedOver",
-	"cancelled",
-	"late",
-	"opening",
-	"debt",
-] as const;
-export const messageKinds = [...followUpMessageKinds, ...noticeKinds] as const;
 
 export const currencySchema = z
 	.string()
@@ -74,21 +61,4 @@ export const ownerSchema = z
 export type Owner = z.output<typeof ownerSchema>;
 export type OpenHours = z.output<typeof openHoursSchema>;
 export type ThemeChoice = (typeof themeChoices)[number];
-export type MessageKind = (typeof messageKinds)[number];
 export type OwnerSettings = Omit<Owner, "id" | "email" | "createdAt" | "updatedAt">;
-
-export const defaultOwnerSettings: OwnerSettings = {
-	businessName: "",
-	businessAddress: null,
-	businessPhone: null,
-	taxNumber: null,
-	currency: "USD",
-	workStart: "09:00",
-	workEnd: "18:00",
-	slotMinutes: 15,
-	theme: "system",
-	weekHours: null,
-	templates: null,
-	noticeTemplates: null,
-	timeZone: null,
-};

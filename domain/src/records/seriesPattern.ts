@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 import { deriveId } from "../book/derivedIds";
 import { appointmentServicesSchema, repeatWeeksSchema } from "./appointment";
 import * as field from "./fields";
-import { assigneeSchema } from "./teamMember";
+import { assigneeSchema } from "./teamMemberSchema";
 
 /** What a standing appointment repeats. A date that differs from it has a one-off change. */
 export const seriesPatternSchema = z.object({

@@ -1,4 +1,4 @@
-import type * as z from "zod/mini";
+import * as z from "zod/mini";
 import { declarations, type RecordType, type RecordOf } from "./collections";
 import { selectFastestSchema } from "./compiledSchemas";
 import { InputProblem, problemKeys, type FieldErrors, type ProblemKey } from "./problems";
@@ -28,4 +28,9 @@ export function validateRecord<K extends RecordType>(
 	input: unknown,
 ): ValidationResult<RecordOf<K>> {
 	return validateInput(declarations[kind].schema, input);
+}
+
+/** Quicker than `validateRecord`, since it builds neither the cleaned value nor the errors. */
+export function isValidRecord(kind: RecordType, input: unknown): boolean {
+	return z.validate(selectFastestSchema<z.ZodMiniType>(declarations[kind].schema), input);
 }

@@ -6,7 +6,8 @@ import { isSameValue } from "../book/equality";
 import { listHoursConflicts } from "../calendar/availability";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
-import { assigneeSchema, getMemberId } from "../records/teamMember";
+import { getMemberId } from "../records/teamMember";
+import { assigneeSchema } from "../records/teamMemberSchema";
 import { getMember, offersServices } from "./members";
 
 export interface HandOver {

@@ -5,7 +5,7 @@ import {
 	listUnknownBlanks,
 	planTemplate,
 } from "../../src/messages/templates";
-import { messageKinds } from "../../src/records/owner";
+import { messageKinds } from "../../src/records/messageKinds";
 import { buildBook, createEditContext } from "../builders";
 import { applyPlan } from "../helpers";
 

@@ -5,7 +5,7 @@ import type { PayPeriod } from "@halfmoon/domain/payouts/payPeriod";
 import type { FollowUpKind } from "@halfmoon/domain/followUps/followUps";
 import type { TimePreferences } from "@halfmoon/domain/openings/timeSearch";
 import type { AccountEntryType } from "@halfmoon/domain/records/accountEntry";
-import type { MessageKind } from "@halfmoon/domain/records/owner";
+import type { MessageKind } from "@halfmoon/domain/records/messageKinds";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation, type NavigatorScreenParams } from "@react-navigation/native";
 import type {

@@ -1,5 +1,5 @@
 import { findCustomTemplate } from "@halfmoon/domain/messages/templates";
-import type { MessageKind } from "@halfmoon/domain/records/owner";
+import type { MessageKind } from "@halfmoon/domain/records/messageKinds";
 import { hasTeam } from "@halfmoon/domain/team/members";
 import type { ReactNode } from "react";
 import type { IconName } from "../components/ui/Icon";

@@ -51,8 +51,7 @@ export function createAppStore(dependencies: AppStoreDependencies): AppStore {
 		async start() {
 			isStarted = true;
 			sessions.current?.book.loop.start(isForeground);
-			await logoutQueue.start();
-			await sessions.restoreSession();
+			await Promise.all([logoutQueue.start(), sessions.restoreSession()]);
 		},
 		stop() {
 			isStarted = false;

@@ -46,7 +46,7 @@ export interface SessionState {
 export interface BookState {
 	/** Null while signed out. */
 	book: Book | null;
-	/** The months, as shard keys, that are still to be read from disk. */
+	/** What is still to be read from disk: months, as shard keys, and `deferred` for undated records. */
 	unreadMonths: ReadonlySet<string>;
 	/** Set while the book lacks records that a download has yet to bring, across restarts too. */
 	download: { received: number; total: number | null } | null;

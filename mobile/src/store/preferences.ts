@@ -1,5 +1,4 @@
 import { languages } from "@halfmoon/domain/text/languages";
-import * as z from "zod/mini";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { createMutex } from "../services/mutex";
 import type { NamespacedStorage } from "../services/storage/namespacedStorage";
@@ -9,11 +8,14 @@ import { setIfChanged } from "./stores";
 /** Preferences are still stored in format 1. */
 const PREFERENCES_KEY = "1/preferences";
 
-const preferencesSchema = z.object({
-	language: z.catch(z.enum(["system", ...languages]), "system"),
-	appLock: z.catch(z.boolean(), false),
-	promptFirstService: z.catch(z.boolean(), false),
-});
+/** A value that is missing or invalid gets its default. */
+function parsePreferences(stored: Partial<Record<keyof Preferences, unknown>>): Preferences {
+	return {
+		language: languages.find((language) => language === stored.language) ?? "system",
+		appLock: stored.appLock === true,
+		promptFirstService: stored.promptFirstService === true,
+	};
+}
 
 export interface StoredPreferences {
 	store: StoreApi<Preferences>;
@@ -23,13 +25,13 @@ export interface StoredPreferences {
 }
 
 export function createPreferences(storage: NamespacedStorage): StoredPreferences {
-	const store = createStore<Preferences>(() => preferencesSchema.parse({}));
+	const store = createStore<Preferences>(() => parsePreferences({}));
 	const runExclusive = createMutex();
 	return {
 		store,
 		async load() {
 			const stored = await storage.readJson(PREFERENCES_KEY);
-			setIfChanged(store, preferencesSchema.safeParse(stored).data ?? {});
+			if (stored) setIfChanged(store, parsePreferences(stored));
 		},
 		set(changed) {
 			setIfChanged(store, changed);

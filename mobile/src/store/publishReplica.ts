@@ -5,8 +5,8 @@ import { isRecordType } from "@halfmoon/domain/records/collections";
 import { toReadableRecord } from "@halfmoon/domain/sync/unknownData";
 import { getRecordKey, type Write } from "@halfmoon/domain/sync/version";
 import { SCHEMA_VERSION } from "@halfmoon/domain/wire/messages";
-import { shallow } from "zustand/vanilla/shallow";
 import type { BookDatabase } from "../services/sync/database/bookDatabase";
+import { TOMBSTONE_PARTITION } from "../services/sync/database/recordTable";
 import type { QueuedAction } from "../services/sync/queue/queuedAction";
 import { listDiscardedFields } from "../services/sync/queue/rejections";
 import type { Replica } from "../services/sync/replica";
@@ -18,6 +18,10 @@ export const WAITING_PREVIEW_COUNT = 20;
 
 function reuseIfEqual<T>(previous: T, next: T, isEqual: (a: T, b: T) => boolean = isSameValue): T {
 	return isEqual(previous, next) ? previous : next;
+}
+
+function hasSameItems<T>(a: ReadonlySet<T>, b: ReadonlySet<T>): boolean {
+	return a.size === b.size && [...a].every((item) => b.has(item));
 }
 
 function toChanges({ kind, id, record }: Write): Change[] {
@@ -60,13 +64,11 @@ export function publishReplica(stores: Stores, { shownBook: book, database }: Re
 	const { download, lastSyncAt } = database.cursor;
 	const isIncomplete = download !== null && download.missingPartitions.length > 0;
 	const progress = isIncomplete ? { received: download.received, total: download.total } : null;
+	const unreadMonths = new Set(database.listUnloadedPartitions());
+	unreadMonths.delete(TOMBSTONE_PARTITION);
 	setIfChanged(stores.book, {
 		book,
-		unreadMonths: reuseIfEqual(
-			previous.unreadMonths,
-			new Set(database.listUnloadedMonths()),
-			shallow,
-		),
+		unreadMonths: reuseIfEqual(previous.unreadMonths, unreadMonths, hasSameItems),
 		download: reuseIfEqual(previous.download, progress),
 	});
 

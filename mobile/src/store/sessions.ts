@@ -74,9 +74,14 @@ export class SessionManager {
 		const { books, tokenStore, preferences, stores, logger } = this.dependencies;
 		return this.runExclusive(async () => {
 			if (stores.session.getState().status !== "starting") return;
-			const [tokens] = await Promise.all([tokenStore.readSession(), preferences.load()]);
+			const [tokens, deviceKeys] = await Promise.all([
+				tokenStore.readSession(),
+				// `openBook` lists the keys again if this fails.
+				books.listDeviceKeys().catch(ignoreStorageError),
+				preferences.load(),
+			]);
 			try {
-				const stored = tokens && (await books.openBook(tokens.ownerId));
+				const stored = tokens && (await books.openBook(tokens.ownerId, deviceKeys));
 				if (stored) return await this.openSession(stored, tokens);
 				// The iOS keychain outlives an uninstall. A new install must still sign in.
 				if (tokens) await this.discardTokens(tokens.token);

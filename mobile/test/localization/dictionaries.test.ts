@@ -1,5 +1,5 @@
 import { blanksByKind, fillTemplate, listUnknownBlanks } from "@halfmoon/domain/messages/templates";
-import { messageKinds } from "@halfmoon/domain/records/owner";
+import { messageKinds } from "@halfmoon/domain/records/messageKinds";
 import { problemKeys } from "@halfmoon/domain/records/problems";
 import { languages } from "@halfmoon/domain/text/languages";
 import { en } from "../../src/localization/en";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { UniqueConstraintError } from "sequelize";
-import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
+import { defaultOwnerSettings } from "@halfmoon/domain/records/defaultSettings";
 import type { SignIn, SignUp } from "@halfmoon/domain/wire/credentials";
 import type { SessionGrant } from "@halfmoon/domain/wire/messages";
 import type { Database } from "../../infrastructure/database";

@@ -1,4 +1,4 @@
-import { defaultOwnerSettings } from "@halfmoon/domain/records/owner";
+import { defaultOwnerSettings } from "@halfmoon/domain/records/defaultSettings";
 import { useCalendars, useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useMemo, type ReactNode } from "react";

@@ -11,7 +11,8 @@ import {
 } from "@halfmoon/domain/messages/templates";
 import { sumOf } from "@halfmoon/domain/money/sum";
 import { getDepositCents } from "@halfmoon/domain/payments/deposits";
-import type { MessageKind, Owner } from "@halfmoon/domain/records/owner";
+import type { MessageKind } from "@halfmoon/domain/records/messageKinds";
+import type { Owner } from "@halfmoon/domain/records/owner";
 import { getMemberId } from "@halfmoon/domain/records/teamMember";
 import { getMember } from "@halfmoon/domain/team/members";
 import { joinList } from "../../localization/joinList";

@@ -1,7 +1,7 @@
 import type { Change } from "@halfmoon/domain/book/changes";
 import { listChangeMessages } from "@halfmoon/domain/messages/changeMessages";
 import type { Message } from "@halfmoon/domain/messages/message";
-import type { MessageKind } from "@halfmoon/domain/records/owner";
+import type { MessageKind } from "@halfmoon/domain/records/messageKinds";
 import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import type { NoticeAction } from "../../context/PromptContext";

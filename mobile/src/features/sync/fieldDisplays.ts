@@ -1,6 +1,6 @@
 import { sumOf } from "@halfmoon/domain/money/sum";
 import type { RecordOf, RecordType } from "@halfmoon/domain/records/collections";
-import type { MessageKind } from "@halfmoon/domain/records/owner";
+import type { MessageKind } from "@halfmoon/domain/records/messageKinds";
 import { OWNER_MEMBER_ID } from "@halfmoon/domain/records/teamMember";
 import { getFieldValue } from "@halfmoon/domain/sync/fieldGroups";
 import type { FieldValues } from "@halfmoon/domain/sync/version";

@@ -26,7 +26,7 @@ function toTableEntry({ id, name, phones, birthday }: PhoneContact): [string, Cl
 /** Filters and sorts `contacts` with the client search. */
 export function useContactSearch(contacts: readonly PhoneContact[], query: string): Client[] {
 	const table = useMemo(
-		() => new Table(declarations.clients.getShardKey).with(contacts.map(toTableEntry)),
+		() => new Table(declarations.clients).with(contacts.map(toTableEntry)),
 		[contacts],
 	);
 	return useMemo(() => searchClients(table, query), [table, query]);

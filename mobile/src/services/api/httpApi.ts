@@ -3,7 +3,15 @@ import { LONG_POLL_MS } from "@halfmoon/domain/wire/pullQuery";
 import type * as z from "zod/mini";
 import type { ApiClient } from "./apiClient";
 import { ApiError, UnreachableError } from "./errors";
-import * as replies from "./replySchemas";
+import {
+	batchResultSchema,
+	errorSchema,
+	grantSchema,
+	healthSchema,
+	pageSchema,
+	waitResultSchema,
+	writeResultSchema,
+} from "./replySchemas";
 
 const TIMEOUT_MS = 15_000;
 const PAGE_TIMEOUT_MS = 30_000;
@@ -81,8 +89,7 @@ export function createHttpApi(baseUrl: string, send: typeof fetch = fetch): ApiC
 	): Promise<Reply> {
 		const reply = await fetchReply(method, path, options);
 		if (reply.status >= 500) throw new UnreachableError();
-		if (reply.status >= 300)
-			throw new ApiError(reply.status, parseReply(replies.errorSchema, reply));
+		if (reply.status >= 300) throw new ApiError(reply.status, parseReply(errorSchema, reply));
 		return reply;
 	}
 
@@ -105,46 +112,41 @@ export function createHttpApi(baseUrl: string, send: typeof fetch = fetch): ApiC
 	}
 
 	return {
-		signup: (body) => requestJson(replies.grantSchema, "POST", "/auth/signup", { body }),
-		login: (body) => requestJson(replies.grantSchema, "POST", "/auth/login", { body }),
+		signup: (body) => requestJson(grantSchema, "POST", "/auth/signup", { body }),
+		login: (body) => requestJson(grantSchema, "POST", "/auth/login", { body }),
 		refresh: (refreshToken) =>
-			requestJson(replies.grantSchema, "POST", "/auth/refresh", { body: { refreshToken } }),
+			requestJson(grantSchema, "POST", "/auth/refresh", { body: { refreshToken } }),
 		logout: (token) => requestNoContent("POST", "/auth/logout", { token }),
 		requestReset: (body) => requestNoContent("POST", "/auth/reset", { body }),
 		confirmReset: (body) => requestNoContent("POST", "/auth/reset/confirm", { body }),
 		changePassword: (token, body) => requestNoContent("POST", "/auth/password", { token, body }),
 		deleteAccount: (token) => requestNoContent("DELETE", "/account", { token }),
 		async checkHealth() {
-			await requestJson(replies.healthSchema, "GET", "/health", { timeoutMs: HEALTH_TIMEOUT_MS });
+			await requestJson(healthSchema, "GET", "/health", { timeoutMs: HEALTH_TIMEOUT_MS });
 		},
 
 		sync(token, query, signal) {
 			const options = { token, signal, timeoutMs: PAGE_TIMEOUT_MS };
-			return requestJson(replies.pageSchema, "GET", buildDataPath("/sync", query), options);
+			return requestJson(pageSchema, "GET", buildDataPath("/sync", query), options);
 		},
 		waitForChanges(token, since, signal) {
 			const options = { token, signal, timeoutMs: LONG_POLL_MS + TIMEOUT_MS };
-			return requestJson(
-				replies.waitResultSchema,
-				"GET",
-				buildDataPath("/sync/wait", { since }),
-				options,
-			);
+			return requestJson(waitResultSchema, "GET", buildDataPath("/sync/wait", { since }), options);
 		},
 		put(token, kind, body, signal) {
 			const path = buildDataPath(
 				kind === "owner" ? "/account" : `/${kind}/${encodeURIComponent(body.id)}`,
 			);
-			return requestJson(replies.writeResultSchema, "PUT", path, { token, body, signal });
+			return requestJson(writeResultSchema, "PUT", path, { token, body, signal });
 		},
 		delete(token, kind, { id, updatedAt, edit }, signal) {
 			const path = buildDataPath(`/${kind}/${encodeURIComponent(id)}`, { updatedAt });
 			const options = { token, body: edit && { edit }, signal };
-			return requestJson(replies.writeResultSchema, "DELETE", path, options);
+			return requestJson(writeResultSchema, "DELETE", path, options);
 		},
 		writeBatch(token, actions, signal) {
 			const options = { token, body: { actions }, signal };
-			return requestJson(replies.batchResultSchema, "POST", buildDataPath("/sync/batch"), options);
+			return requestJson(batchResultSchema, "POST", buildDataPath("/sync/batch"), options);
 		},
 	};
 }

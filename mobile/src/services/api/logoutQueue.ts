@@ -30,8 +30,11 @@ export class LogoutQueue {
 	/** Resolves once the stored tokens are loaded, without waiting for the network. */
 	async start(): Promise<void> {
 		this.isRetryEnabled = true;
-		const storedTokens = await this.dependencies.tokenStore.readPendingLogouts();
-		for (const accessToken of storedTokens) this.accessTokens.add(accessToken);
+		// Holds the write lock, so that a token that is enqueued meanwhile cannot replace the stored ones.
+		await this.runExclusiveWrite(async () => {
+			const storedTokens = await this.dependencies.tokenStore.readPendingLogouts();
+			for (const accessToken of storedTokens) this.accessTokens.add(accessToken);
+		});
 		void this.flushTokens();
 	}
 

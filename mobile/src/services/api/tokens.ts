@@ -1,5 +1,4 @@
 import type { SessionGrant } from "@halfmoon/domain/wire/messages";
-import * as z from "zod/mini";
 import type { Logger } from "../logger";
 import type { SecretStore } from "../platform";
 import { parseStoredJson } from "../storage/namespacedStorage";
@@ -8,10 +7,20 @@ import { runStorageOperation } from "../storage/storageError";
 const SESSION_KEY = "halfmoon.session";
 const PENDING_LOGOUTS_KEY = "halfmoon.pendingLogouts";
 
-const tokensSchema = z.object({ ownerId: z.string(), token: z.string(), refreshToken: z.string() });
-const pendingLogoutsSchema = z.array(z.string());
+export interface Tokens {
+	ownerId: string;
+	token: string;
+	refreshToken: string;
+}
 
-export type Tokens = z.output<typeof tokensSchema>;
+function isStringList(value: unknown): value is string[] {
+	return Array.isArray(value) && value.every((item) => typeof item === "string");
+}
+
+function isTokens(value: unknown): value is Tokens {
+	const { ownerId, token, refreshToken } = Object(value);
+	return isStringList([ownerId, token, refreshToken]);
+}
 
 export function extractTokens({ owner, token, refreshToken }: SessionGrant): Tokens {
 	return { ownerId: owner.id, token, refreshToken };
@@ -25,7 +34,7 @@ export class TokenStore {
 	) {}
 
 	readSession(): Promise<Tokens | undefined> {
-		return this.readJson(SESSION_KEY, tokensSchema);
+		return this.readJson(SESSION_KEY, isTokens);
 	}
 
 	writeSession(tokens: Tokens): Promise<void> {
@@ -37,7 +46,7 @@ export class TokenStore {
 	}
 
 	async readPendingLogouts(): Promise<string[]> {
-		return (await this.readJson(PENDING_LOGOUTS_KEY, pendingLogoutsSchema)) ?? [];
+		return (await this.readJson(PENDING_LOGOUTS_KEY, isStringList)) ?? [];
 	}
 
 	writePendingLogouts(accessTokens: readonly string[]): Promise<void> {
@@ -49,9 +58,13 @@ export class TokenStore {
 	}
 
 	/** An unreadable value counts as missing: Android cannot decrypt one from another device's backup. */
-	private async readJson<T>(key: string, schema: z.ZodMiniType<T>): Promise<T | undefined> {
+	private async readJson<T>(
+		key: string,
+		isValid: (value: unknown) => value is T,
+	): Promise<T | undefined> {
 		try {
-			return schema.safeParse(parseStoredJson(await this.secrets.get(key))).data;
+			const value = parseStoredJson(await this.secrets.get(key));
+			return isValid(value) ? value : undefined;
 		} catch (error) {
 			this.logger.error(`Reading ${key} from the keychain failed`, error);
 			return undefined;

@@ -1,20 +1,23 @@
 import { groupBy } from "@halfmoon/domain/book/groupBy";
+import {
+	isChunkKey,
+	isDeletionKey,
+	isMarkerKey,
+	listCopyKeys,
+	readChunkNumber,
+	readGeneration,
+	readPartitionPath,
+	toDeletionKey,
+	toMarkerKey,
+	toPartitionPath,
+	type ChunkId,
+	type PartitionId,
+} from "./chunkKeys";
 import type { NamespacedStorage } from "./namespacedStorage";
 import { ignoreStorageError } from "./storageError";
 
-const CHUNKS_PER_WRITE = 12;
-const MARKER_PREFIX = "uncommitted/";
-const MIRROR_SUFFIX = "+";
-const DELETED_SUFFIX = "-";
-/** `<table>/<partition>/<number>/<generation>`, and an optional suffix. */
-const CHUNK_KEY = /^([^/]+)\/([^/]+)\/(\d+)\/(\d+)[+-]?$/;
-
-export interface ChunkId {
-	table: string;
-	partition: string;
-	/** Unique within the store. */
-	number: number;
-}
+/** In characters. It bounds the time that one call to the storage blocks the app. */
+const WRITE_BATCH_SIZE = 500_000;
 
 export interface ChunkWrite extends ChunkId {
 	isMirrored: boolean;
@@ -22,20 +25,16 @@ export interface ChunkWrite extends ChunkId {
 	serialize: (() => string) | null;
 }
 
-function parseChunkKey(key: string): (ChunkId & { key: string; generation: number })[] {
-	const [, table, partition, number, generation] = CHUNK_KEY.exec(key) ?? [];
-	if (!table || !partition) return [];
-	return [{ key, table, partition, number: Number(number), generation: Number(generation) }];
+interface PartitionIndex {
+	/** The keys of each chunk's latest generation. */
+	keysByNumber: Map<number, string[]>;
+	lastNumber: number;
 }
 
 function listChunkKeys(write: ChunkWrite, generation: number): string[] {
-	const key = `${write.table}/${write.partition}/${write.number}/${generation}`;
-	if (!write.serialize) return [key + DELETED_SUFFIX];
-	return write.isMirrored ? [key, key + MIRROR_SUFFIX] : [key];
-}
-
-function isDeletionKey(key: string): boolean {
-	return key.endsWith(DELETED_SUFFIX);
+	return write.serialize
+		? listCopyKeys(write, generation, write.isMirrored)
+		: [toDeletionKey(write, generation)];
 }
 
 /**
@@ -43,46 +42,57 @@ function isDeletionKey(key: string): boolean {
  * commit writes each chunk under a new generation, which counts only once its marker is removed.
  */
 export class ChunkFiles {
-	/** The chunks that were on disk when the store was opened. */
-	readonly initialChunks: ChunkId[] = [];
+	/** By table: the partitions that were on disk when the store was opened. */
+	readonly initialPartitions = new Map<string, string[]>();
 
-	private readonly keysByNumber = new Map<number, string[]>();
-	private obsoleteKeys: string[] = [];
-	private lastGeneration = 0;
-	private lastNumber = 0;
+	private readonly initialKeysByPath: ReadonlyMap<string, string[]>;
+	/** Filled on first use, so that opening a long book does not index its history. */
+	private readonly indexesByPath = new Map<string, PartitionIndex>();
+	private readonly obsoleteKeys: Set<string>;
+	private lastGeneration: number;
 
-	/** Picks the latest committed generation of each chunk from `keys`, the contents of `storage`. */
+	/** `keys` lists the contents of `storage`. */
 	constructor(
 		private readonly storage: NamespacedStorage,
 		keys: readonly string[],
 	) {
-		const markers = keys.filter((key) => key.startsWith(MARKER_PREFIX));
-		const uncommitted = markers.map((key) => Number(key.slice(MARKER_PREFIX.length)));
-		const files = keys.flatMap(parseChunkKey).sort((a, b) => b.generation - a.generation);
-		this.lastGeneration = Math.max(files[0]?.generation ?? 0, ...uncommitted);
-		this.obsoleteKeys = markers;
+		const markers = keys.filter(isMarkerKey);
+		const uncommitted = markers.map(readGeneration);
+		this.lastGeneration = Math.max(0, ...uncommitted);
+		this.obsoleteKeys = new Set(markers);
 
-		for (const [number, chunkFiles] of groupBy(files, (file) => file.number)) {
-			this.lastNumber = Math.max(this.lastNumber, number);
-			const latest = chunkFiles.find(({ generation }) => !uncommitted.includes(generation));
-			const liveKeys: string[] = [];
-			for (const { key, generation } of chunkFiles) {
-				if (generation === latest?.generation && !isDeletionKey(key)) liveKeys.push(key);
-				else this.obsoleteKeys.push(key);
-			}
-			if (!latest || liveKeys.length === 0) continue;
-			this.keysByNumber.set(number, liveKeys);
-			this.initialChunks.push({ table: latest.table, partition: latest.partition, number });
+		const committedKeys: string[] = [];
+		for (const key of keys.filter(isChunkKey)) {
+			const generation = readGeneration(key);
+			if (generation > this.lastGeneration) this.lastGeneration = generation;
+			if (uncommitted.includes(generation)) this.obsoleteKeys.add(key);
+			else committedKeys.push(key);
+		}
+		this.initialKeysByPath = groupBy(committedKeys, readPartitionPath);
+		for (const path of this.initialKeysByPath.keys()) {
+			const table = path.slice(0, path.indexOf("/"));
+			const partitions = this.initialPartitions.get(table) ?? [];
+			partitions.push(path.slice(table.length + 1));
+			this.initialPartitions.set(table, partitions);
 		}
 	}
 
-	allocateNumber(): number {
-		return ++this.lastNumber;
+	/** In the order in which they were created. */
+	listChunks({ table, partition }: PartitionId): ChunkId[] {
+		return [...this.getIndex({ table, partition }).keysByNumber.keys()]
+			.sort((a, b) => a - b)
+			.map((number) => ({ table, partition, number }));
+	}
+
+	allocateNumber(partition: PartitionId): number {
+		return ++this.getIndex(partition).lastNumber;
 	}
 
 	/** The text of each stored copy of each chunk. */
 	async readChunks(chunks: readonly ChunkId[]): Promise<(string | null)[][]> {
-		const keyLists = chunks.map(({ number }) => this.keysByNumber.get(number) ?? []);
+		const keyLists = chunks.map(
+			(chunk) => this.getIndex(chunk).keysByNumber.get(chunk.number) ?? [],
+		);
 		const texts = await this.storage.readTexts(keyLists.flat());
 		return keyLists.map(({ length }) => texts.splice(0, length));
 	}
@@ -93,12 +103,12 @@ export class ChunkFiles {
 		onProgress?: (fraction: number) => void,
 	): Promise<void> {
 		const writes = chunkWrites.filter(
-			(write) => write.serialize || this.keysByNumber.has(write.number),
+			(write) => write.serialize || this.getIndex(write).keysByNumber.has(write.number),
 		);
 		if (writes.length === 0) return;
 		const generation = ++this.lastGeneration;
 		// A single value is written atomically, and either copy of a mirrored chunk is enough.
-		const markers = writes.length > 1 ? [MARKER_PREFIX + generation] : [];
+		const markers = writes.length > 1 ? [toMarkerKey(generation)] : [];
 		try {
 			await this.storage.writeTexts(markers.map((key) => [key, "true"]));
 			await this.writeGeneration(writes, generation, onProgress);
@@ -106,7 +116,7 @@ export class ChunkFiles {
 			for (const write of writes) this.replaceKeys(write, listChunkKeys(write, generation));
 		} catch (error) {
 			const keys = writes.flatMap((write) => listChunkKeys(write, generation));
-			this.obsoleteKeys = [...this.obsoleteKeys, ...keys, ...markers];
+			this.markObsolete([...keys, ...markers]);
 			throw error;
 		} finally {
 			await this.removeObsoleteKeys();
@@ -115,16 +125,34 @@ export class ChunkFiles {
 
 	/** Markers and deletion keys go last, since they hide the other keys until those are gone. */
 	async removeObsoleteKeys(): Promise<void> {
-		const markers = this.obsoleteKeys.filter((key) => key.startsWith(MARKER_PREFIX));
-		const chunkKeys = this.obsoleteKeys.filter((key) => !markers.includes(key));
+		if (this.obsoleteKeys.size === 0) return;
+		const keys = [...this.obsoleteKeys];
 		try {
-			await this.storage.removeKeys(chunkKeys.filter((key) => !isDeletionKey(key)));
-			await this.storage.removeKeys(chunkKeys.filter(isDeletionKey));
-			await this.storage.removeKeys(markers);
-			this.obsoleteKeys = [];
+			await this.storage.removeKeys(keys.filter((key) => !isMarkerKey(key) && !isDeletionKey(key)));
+			await this.storage.removeKeys(keys.filter(isDeletionKey));
+			await this.storage.removeKeys(keys.filter(isMarkerKey));
+			for (const key of keys) this.obsoleteKeys.delete(key);
 		} catch (error) {
 			ignoreStorageError(error);
 		}
+	}
+
+	/** Picks the latest generation of each chunk, and marks the others as obsolete. */
+	private getIndex(partition: PartitionId): PartitionIndex {
+		const path = toPartitionPath(partition);
+		const existing = this.indexesByPath.get(path);
+		if (existing) return existing;
+
+		const index: PartitionIndex = { keysByNumber: new Map(), lastNumber: 0 };
+		for (const [number, keys] of groupBy(this.initialKeysByPath.get(path) ?? [], readChunkNumber)) {
+			const latest = Math.max(...keys.map(readGeneration));
+			const liveKeys = keys.filter((key) => readGeneration(key) === latest && !isDeletionKey(key));
+			this.markObsolete(keys.filter((key) => !liveKeys.includes(key)));
+			if (liveKeys.length > 0) index.keysByNumber.set(number, liveKeys);
+			index.lastNumber = Math.max(index.lastNumber, number);
+		}
+		this.indexesByPath.set(path, index);
+		return index;
 	}
 
 	private async writeGeneration(
@@ -132,24 +160,34 @@ export class ChunkFiles {
 		generation: number,
 		onProgress?: (fraction: number) => void,
 	): Promise<void> {
-		for (let start = 0; start < writes.length; start += CHUNKS_PER_WRITE) {
-			const batch = writes.slice(start, start + CHUNKS_PER_WRITE);
-			const entries = batch.flatMap((write) => {
-				const text = write.serialize?.() ?? "null";
-				return listChunkKeys(write, generation).map((key) => [key, text] as const);
-			});
+		let entries: [key: string, text: string][] = [];
+		let size = 0;
+		for (const [index, write] of writes.entries()) {
+			const text = write.serialize?.() ?? "null";
+			for (const key of listChunkKeys(write, generation)) {
+				entries.push([key, text]);
+				size += text.length;
+			}
+			if (size < WRITE_BATCH_SIZE && index < writes.length - 1) continue;
 			await this.storage.writeTexts(entries);
-			onProgress?.((start + batch.length) / writes.length);
+			onProgress?.((index + 1) / writes.length);
+			entries = [];
+			size = 0;
 		}
 	}
 
-	private replaceKeys({ number, serialize }: ChunkWrite, keys: string[]): void {
-		this.obsoleteKeys.push(...(this.keysByNumber.get(number) ?? []));
-		if (serialize) {
-			this.keysByNumber.set(number, keys);
+	private replaceKeys(write: ChunkWrite, keys: string[]): void {
+		const { keysByNumber } = this.getIndex(write);
+		this.markObsolete(keysByNumber.get(write.number) ?? []);
+		if (write.serialize) {
+			keysByNumber.set(write.number, keys);
 		} else {
-			this.keysByNumber.delete(number);
-			this.obsoleteKeys.push(...keys);
+			keysByNumber.delete(write.number);
+			this.markObsolete(keys);
 		}
+	}
+
+	private markObsolete(keys: readonly string[]): void {
+		for (const key of keys) this.obsoleteKeys.add(key);
 	}
 }

@@ -1,11 +1,12 @@
-import type { ChunkFiles, ChunkId, ChunkWrite } from "./chunkFiles";
+import type { ChunkFiles, ChunkWrite } from "./chunkFiles";
+import type { ChunkId } from "./chunkKeys";
 import { parseStoredJson } from "./namespacedStorage";
 import type { StoreTable, TableDefinition } from "./storeTable";
 
 /** In characters of JSON. Only a row that is longer by itself makes a larger chunk. */
 const CHUNK_SIZE = 32_000;
 const MIRRORED_CHUNK_SIZE = 8_000;
-const CHUNKS_PER_READ = 32;
+const CHUNKS_PER_READ = 64;
 
 interface Chunk<Row> extends ChunkId {
 	rows: Map<string, Row>;
@@ -17,11 +18,13 @@ interface Chunk<Row> extends ChunkId {
 export class ChunkedMap<Row extends { id: string }> implements StoreTable<Row> {
 	revision = 0;
 
-	private unloadedChunks: ChunkId[];
+	private readonly unloadedPartitions: Set<string>;
 	private damagedChunks: ChunkId[] = [];
 	private readonly chunkByKey = new Map<string, Chunk<Row>>();
-	private readonly lastChunkByPartition = new Map<string, Chunk<Row>>();
+	private readonly chunksByPartition = new Map<string, Chunk<Row>[]>();
 	private readonly dirtyChunks = new Set<Chunk<Row>>();
+	/** The JSON of the rows that were measured since the last commit, which then writes it. */
+	private readonly textsByRow = new Map<Row, string>();
 
 	constructor(
 		private readonly definition: TableDefinition<Row>,
@@ -29,48 +32,68 @@ export class ChunkedMap<Row extends { id: string }> implements StoreTable<Row> {
 		/** Called before each change, with the function that reverts it. */
 		private readonly onChange: (revert: () => void) => void,
 	) {
-		this.unloadedChunks = files.initialChunks
-			.filter(({ table }) => table === definition.name)
-			.sort((a, b) => a.number - b.number);
+		this.unloadedPartitions = new Set(files.initialPartitions.get(definition.name));
 	}
 
 	get(id: string): Row | undefined {
 		return this.chunkByKey.get(id)?.rows.get(id);
 	}
 
-	listRows(): Row[] {
-		return Array.from(this.chunkByKey, ([id, chunk]) => chunk.rows.get(id) as Row);
+	listRows(includesPartition: (partition: string) => boolean = () => true): Row[] {
+		const rows: Row[] = [];
+		for (const [partition, chunks] of this.chunksByPartition) {
+			if (!includesPartition(partition)) continue;
+			for (const chunk of chunks) rows.push(...chunk.rows.values());
+		}
+		return rows;
 	}
 
 	set(row: Row): void {
-		this.recordChange(row.id);
-		this.insertRow(row);
+		const previousChunk = this.chunkByKey.get(row.id);
+		this.delete(row.id);
+		const size = this.measureRow(row);
+		const chunk = this.selectChunk(this.definition.getPartition(row), size, previousChunk);
+		this.onChange(() => this.removeRow(chunk, row, size));
+		this.markDirty(chunk);
+		this.insertRow(chunk, row, size);
 	}
 
 	delete(id: string): void {
-		this.recordChange(id);
-		this.removeRow(id);
+		const chunk = this.chunkByKey.get(id);
+		const row = chunk?.rows.get(id);
+		if (!chunk || !row) return;
+		const size = this.measureRow(row);
+		this.onChange(() => this.insertRow(chunk, row, size));
+		this.markDirty(chunk);
+		this.removeRow(chunk, row, size);
 	}
 
 	listUnloadedPartitions(): string[] {
-		return [...new Set(this.unloadedChunks.map(({ partition }) => partition))];
+		return [...this.unloadedPartitions];
+	}
+
+	isPartitionLoaded(partition: string): boolean {
+		return !this.unloadedPartitions.has(partition);
 	}
 
 	async loadPartitions(
 		partitions: readonly string[] = this.listUnloadedPartitions(),
 	): Promise<Row[]> {
-		const chunks = this.unloadedChunks.filter(({ partition }) => partitions.includes(partition));
-		const rowLists: Row[][] = [];
+		const unloaded = partitions.filter((partition) => this.unloadedPartitions.has(partition));
+		if (unloaded.length === 0) return [];
+		const table = this.definition.name;
+		const chunks = unloaded.flatMap((partition) => this.files.listChunks({ table, partition }));
+		const rows: Row[] = [];
 		for (let start = 0; start < chunks.length; start += CHUNKS_PER_READ) {
 			const batch = chunks.slice(start, start + CHUNKS_PER_READ);
 			const copies = await this.files.readChunks(batch);
-			rowLists.push(...batch.map((id, index) => this.loadChunk(id, copies[index] ?? [])));
+			for (const [index, id] of batch.entries())
+				rows.push(...this.loadChunk(id, copies[index] ?? []));
 		}
-		this.unloadedChunks = this.unloadedChunks.filter(
-			({ partition }) => !partitions.includes(partition),
-		);
+		for (const partition of unloaded) this.unloadedPartitions.delete(partition);
 		this.revision++;
-		return rowLists.flat();
+		await this.files.removeObsoleteKeys();
+		return rows;
 	}
 
 	listDamagedPartitions(): string[] {
@@ -93,57 +116,62 @@ export class ChunkedMap<Row extends { id: string }> implements StoreTable<Row> {
 	}
 
 	listChunkWrites(): ChunkWrite[] {
-		const { isMirrored, encodeRow } = this.definition;
+		const { isMirrored } = this.definition;
 		return Array.from(this.dirtyChunks, ({ table, partition, number, rows }) => {
-			const serialize = (): string => JSON.stringify(Array.from(rows.values(), encodeRow));
+			const serialize = (): string =>
+				`[${Array.from(rows.values(), (row) => this.serializeRow(row)).join()}]`;
 			return { table, partition, number, isMirrored, serialize: rows.size > 0 ? serialize : null };
 		});
 	}
 
 	markClean(): void {
 		this.dirtyChunks.clear();
+		this.textsByRow.clear();
 	}
 
-	private recordChange(id: string): void {
-		const previous = this.get(id);
-		this.onChange(() => (previous ? this.insertRow(previous) : this.removeRow(id)));
+	private markDirty(chunk: Chunk<Row>): void {
+		if (this.dirtyChunks.has(chunk)) return;
+		// A rollback must not add to the next commit, except where one of two copies may have been written.
+		if (!this.definition.isMirrored) this.onChange(() => this.dirtyChunks.delete(chunk));
+		this.dirtyChunks.add(chunk);
 	}
 
-	private insertRow(row: Row): void {
-		const { isMirrored, getPartition } = this.definition;
-		const previousChunk = this.removeRow(row.id);
-		const partition = getPartition(row);
-		const size = this.measureRow(row);
-		const maxSize = isMirrored ? MIRRORED_CHUNK_SIZE : CHUNK_SIZE;
-		const hasRoom = (chunk: Chunk<Row> | undefined): boolean =>
-			chunk?.partition === partition && (chunk.rows.size === 0 || chunk.size + size <= maxSize);
-		const chunk =
-			[previousChunk, this.lastChunkByPartition.get(partition)].find(hasRoom) ??
-			this.createChunk(partition);
+	private selectChunk(partition: string, rowSize: number, preferred?: Chunk<Row>): Chunk<Row> {
+		if (preferred?.partition === partition && this.hasRoom(preferred, rowSize)) return preferred;
+		const last = this.chunksByPartition.get(partition)?.at(-1);
+		return last && this.hasRoom(last, rowSize) ? last : this.createChunk(partition);
+	}
 
+	private hasRoom({ rows, size }: Chunk<Row>, rowSize: number): boolean {
+		const maxSize = this.definition.isMirrored ? MIRRORED_CHUNK_SIZE : CHUNK_SIZE;
+		return rows.size === 0 || size + rowSize <= maxSize;
+	}
+
+	private insertRow(chunk: Chunk<Row>, row: Row, size: number): void {
 		chunk.rows.set(row.id, row);
 		chunk.size += size;
 		this.chunkByKey.set(row.id, chunk);
-		this.dirtyChunks.add(chunk);
 		this.revision++;
 	}
 
-	private removeRow(id: string): Chunk<Row> | undefined {
-		const chunk = this.chunkByKey.get(id);
-		const row = chunk?.rows.get(id);
-		if (!chunk || !row) return undefined;
+	private removeRow(chunk: Chunk<Row>, { id }: Row, size: number): void {
 		chunk.rows.delete(id);
-		chunk.size -= this.measureRow(row);
+		chunk.size -= size;
 		this.chunkByKey.delete(id);
-		this.dirtyChunks.add(chunk);
 		this.revision++;
-		return chunk;
 	}
 
 	private createChunk(partition: string): Chunk<Row> {
-		const id = { table: this.definition.name, partition, number: this.files.allocateNumber() };
-		const chunk: Chunk<Row> = { ...id, rows: new Map(), size: 0 };
-		this.lastChunkByPartition.set(partition, chunk);
+		const table = this.definition.name;
+		const number = this.files.allocateNumber({ table, partition });
+		return this.addChunk({ table, partition, number }, 0);
+	}
+
+	private addChunk({ table, partition, number }: ChunkId, size: number): Chunk<Row> {
+		const chunk: Chunk<Row> = { table, partition, number, rows: new Map(), size };
+		const chunks = this.chunksByPartition.get(partition) ?? [];
+		chunks.push(chunk);
+		this.chunksByPartition.set(partition, chunks);
 		return chunk;
 	}
 
@@ -154,12 +182,11 @@ export class ChunkedMap<Row extends { id: string }> implements StoreTable<Row> {
 			return [];
 		}
 		const size = Math.max(text?.length ?? 0, mirrorText?.length ?? 0);
-		const chunk: Chunk<Row> = { ...id, rows: new Map(), size };
+		const chunk = this.addChunk(id, size);
 		for (const row of rows) {
 			chunk.rows.set(row.id, row);
 			this.chunkByKey.set(row.id, chunk);
 		}
-		this.lastChunkByPartition.set(id.partition, chunk);
 		// One copy is damaged or was never written, so the next commit writes both again.
 		if (this.definition.isMirrored && text !== mirrorText) this.dirtyChunks.add(chunk);
 		return rows;
@@ -169,10 +196,19 @@ export class ChunkedMap<Row extends { id: string }> implements StoreTable<Row> {
 		const items = parseStoredJson(text);
 		if (!Array.isArray(items) || items.length === 0) return undefined;
 		const rows = items.map((item) => this.definition.decodeRow(Object(item)));
-		return rows.every((row) => row !== undefined) ? rows : undefined;
+		return rows.includes(undefined) ? undefined : (rows as Row[]);
 	}
 
 	private measureRow(row: Row): number {
-		return JSON.stringify(this.definition.encodeRow(row)).length + 1;
+		return this.serializeRow(row).length + 1;
+	}
+
+	private serializeRow(row: Row): string {
+		let text = this.textsByRow.get(row);
+		if (text === undefined) {
+			text = JSON.stringify(this.definition.encodeRow(row));
+			this.textsByRow.set(row, text);
+		}
+		return text;
 	}
 }

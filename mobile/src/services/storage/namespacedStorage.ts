@@ -21,11 +21,21 @@ export class NamespacedStorage {
 		return new NamespacedStorage(this.storage, `${this.prefix}${name}/`);
 	}
 
+	/** Every key of the underlying storage. One such list serves `selectKeys` of any namespace. */
+	listDeviceKeys(): Promise<readonly string[]> {
+		return runStorageOperation(() => this.storage.getAllKeys());
+	}
+
+	/** Those of `deviceKeys` that are in this namespace, without its prefix. */
+	selectKeys(deviceKeys: readonly string[]): string[] {
+		const { prefix } = this;
+		return deviceKeys
+			.filter((key) => key.startsWith(prefix))
+			.map((key) => key.slice(prefix.length));
+	}
+
 	async listKeys(): Promise<string[]> {
-		const keys = await runStorageOperation(() => this.storage.getAllKeys());
-		return keys
-			.filter((key) => key.startsWith(this.prefix))
-			.map((key) => key.slice(this.prefix.length));
+		return this.selectKeys(await this.listDeviceKeys());
 	}
 
 	async readJson(key: string): Promise<unknown> {

@@ -16,6 +16,6 @@ export async function runStorageOperation<T>(operation: () => Promise<T>): Promi
 }
 
 /** For a write that the app can go on without. Rethrows any other error. */
-export function ignoreStorageError(error: unknown): void {
+export function ignoreStorageError(error: unknown): undefined {
 	if (!(error instanceof StorageError)) throw error;
 }

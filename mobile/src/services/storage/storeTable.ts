@@ -17,11 +17,14 @@ export interface StoreTable<Row extends { id: string }> {
 	/** Increases whenever the rows change. */
 	readonly revision: number;
 	get(id: string): Row | undefined;
-	listRows(): Row[];
+	/** The rows of the partitions that `includesPartition` accepts, by default all. */
+	listRows(includesPartition?: (partition: string) => boolean): Row[];
 	set(row: Row): void;
 	delete(id: string): void;
 
 	listUnloadedPartitions(): string[];
+	/** True for a partition without rows too. */
+	isPartitionLoaded(partition: string): boolean;
 	/** Loads `partitions`, by default all, and returns the rows that were not loaded before. */
 	loadPartitions(partitions?: readonly string[]): Promise<Row[]>;
 	/** Partitions in which some rows could not be read. They are reported until deleted. */

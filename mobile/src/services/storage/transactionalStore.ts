@@ -45,7 +45,7 @@ export class TransactionalStore {
 
 	/** The tables that held rows when the store was opened. */
 	listStoredTables(): string[] {
-		return [...new Set(this.files.initialChunks.map(({ table }) => table))];
+		return [...this.files.initialPartitions.keys()];
 	}
 
 	/**

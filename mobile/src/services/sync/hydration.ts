@@ -1,99 +1,114 @@
 // Loads the book from disk: at launch only what the first screen needs, and the rest afterwards.
 
-import { getTable } from "@halfmoon/domain/book/book";
-import { collections, type Collection } from "@halfmoon/domain/records/collections";
-import type { Versioned } from "@halfmoon/domain/records/declaration";
+import { toMonthShardKey } from "@halfmoon/domain/records/declaration";
 import { waitForDelay } from "../clock";
-import type { StoreTable } from "../storage/storeTable";
-import { CURRENT_PARTITION, TOMBSTONE_PARTITION, type StoredVersion } from "./database/recordTable";
+import { ignoreStorageError } from "../storage/storageError";
+import {
+	deferUnneededRecords,
+	listRequiredClientIds,
+	type RecordState,
+} from "./database/deferredRecords";
+import { CURRENT_PARTITION, DEFERRED_PARTITION, TOMBSTONE_PARTITION } from "./database/recordTable";
+import { getMonthStart } from "./monthStart";
 import { listAllWrites } from "./queue/queuedAction";
 import type { Replica } from "./replica";
 
 const FIRST_RENDER_DELAY_MS = 500;
 const NOTIFY_INTERVAL_MS = 1_000;
 
-/** How many months `partition` is from the current one. Tombstones come after every month. */
-function getMonthDistance(partition: string, now: Date): number {
-	if (partition === CURRENT_PARTITION) return 0;
+/** Deferred records come first, then each month by its distance from `now`, and tombstones last. */
+function getLoadOrder(partition: string, now: Date): number {
+	if (partition === DEFERRED_PARTITION) return 0;
 	if (partition === TOMBSTONE_PARTITION) return Number.MAX_SAFE_INTEGER;
 	const years = Number(partition.slice(0, 4)) - now.getUTCFullYear();
 	return Math.abs(years * 12 + Number(partition.slice(5)) - 1 - now.getUTCMonth());
 }
 
-export function listUnloadedPartitions({ database }: Replica): string[] {
-	const tables = database.listRecordTables();
-	return [...new Set(tables.flatMap(([, table]) => table.listUnloadedPartitions()))];
+function getMonthPartition({ clock }: Replica, monthOffset: number): string {
+	return toMonthShardKey(getMonthStart(new Date(clock.now()), monthOffset));
 }
 
-/** Adds to the book the versions that `loadVersions` returns, none of which it may hold yet. */
-async function addToBook(
+/** Loads the deferred records if a client that `versions` require may be one. Returns true if so. */
+export async function loadRequiredClients(
 	replica: Replica,
-	loadVersions: (table: StoreTable<StoredVersion>) => Promise<StoredVersion[]>,
+	versions: readonly RecordState[],
+): Promise<boolean> {
+	const clients = replica.database.getRecordTable("clients");
+	if (clients.isPartitionLoaded(DEFERRED_PARTITION)) return false;
+	const isMissing = (id: string): boolean => !clients.get(id) && !replica.book.clients.get(id);
+	const missingIds = listRequiredClientIds(versions).filter(isMissing);
+	if (missingIds.length === 0) return false;
+
+	// A past visit outlives its client.
+	await replica.addVersions("clients", await clients.loadPartitions([TOMBSTONE_PARTITION]));
+	await replica.database.repairDamagedRecords();
+	if (!missingIds.some(isMissing)) return false;
+	await loadPartitions(replica, [DEFERRED_PARTITION]);
+	return true;
+}
+
+/** Adds `partitions` of every collection to the book. Call it within `runExclusive`. */
+export async function loadPartitions(
+	replica: Replica,
+	partitions: readonly string[],
 ): Promise<void> {
 	const { database } = replica;
 	const loadedTables = await Promise.all(
 		database.listRecordTables().map(async ([kind, table]) => ({
-			collection: kind as Collection,
-			versions: await loadVersions(table),
+			kind,
+			versions: await table.loadPartitions(partitions),
 		})),
 	);
-	const queuedIds = new Set(
-		database.queue
-			.listActions()
-			.flatMap(listAllWrites)
-			.map(({ id }) => id),
-	);
-	for (const { collection, versions } of loadedTables) {
-		if (versions.length === 0 || !collections.includes(collection)) continue;
-		const needsRefresh = versions.filter(
-			({ id, isUnverified }) => isUnverified || queuedIds.has(id),
-		);
-		const records = versions
-			.filter(({ id, record, isUnverified }) => record && !isUnverified && !queuedIds.has(id))
-			.map(({ record }) => record as unknown as Versioned);
-		replica.book = {
-			...replica.book,
-			[collection]: getTable(replica.book, collection).addRecords(records),
-		};
-		await replica.refreshRecords(needsRefresh);
-	}
+	const nonEmptyTables = loadedTables.filter(({ versions }) => versions.length > 0);
+	for (const { kind, versions } of nonEmptyTables) await replica.addVersions(kind, versions);
+	for (const { versions } of nonEmptyTables) await loadRequiredClients(replica, versions);
 	await database.repairDamagedRecords();
 }
 
-/** Adds `partitions` of every collection to the book. Call it within `runExclusive`. */
-export function loadPartitions(replica: Replica, partitions: readonly string[]): Promise<void> {
-	return addToBook(replica, (table) => table.loadPartitions(partitions));
-}
-
-/** Loads every record but tombstones and those dated more than a month from the current one. */
+/** Loads the current month, the two beside it, and the undated records that are not deferred. */
 export async function loadRecentRecords(replica: Replica): Promise<void> {
-	const now = new Date(replica.clock.now());
-	const partitions = listUnloadedPartitions(replica).filter(
-		(partition) => getMonthDistance(partition, now) <= 1,
-	);
-	await addToBook(replica, async (table) => {
-		await table.loadPartitions(partitions);
-		// Includes the rows that a migration has just left in memory.
-		return table.listRows();
-	});
-	await replica.refreshRecords([
-		{ kind: "owner", id: replica.book.owner.id },
-		...replica.database.queue.listActions().flatMap(listAllWrites),
-	]);
+	const { database } = replica;
+	// A migration leaves its rows in memory.
+	for (const [kind, table] of database.listRecordTables()) {
+		const versions = table.listRows();
+		if (versions.length > 0) await replica.addVersions(kind, versions);
+	}
+	const months = [-1, 0, 1].map((monthOffset) => getMonthPartition(replica, monthOffset));
+	await loadPartitions(replica, [CURRENT_PARTITION, ...months]);
+
+	const writes = database.queue.listActions().flatMap(listAllWrites);
+	if (writes.some((write) => write.base !== "absent" && database.mayBeDeferred(write))) {
+		await loadPartitions(replica, [DEFERRED_PARTITION]);
+	}
+	await replica.refreshRecords(writes);
+	await loadRequiredClients(replica, writes);
 }
 
-/** Loads the other partitions once the first screen has rendered, nearest month first. */
+/** Chooses what the next launch leaves for later. Call it once the whole book is loaded. */
+export function prepareNextLaunch(replica: Replica): Promise<void> {
+	const { database } = replica;
+	const { store } = database;
+	return replica.runExclusive(async () => {
+		// A download may yet bring records that require a client, and a full disk has no room to spare.
+		if (database.cursor.download || store.hasDeferredChanges) return;
+		await store
+			.runTransaction(() => deferUnneededRecords(database, getMonthPartition(replica, -1)))
+			.catch(ignoreStorageError);
+	});
+}
+
+/** Loads the other partitions once the first screen has rendered. */
 export async function loadHistory(replica: Replica): Promise<void> {
-	const { clock } = replica;
+	const { clock, database } = replica;
+	const partitions = database.listUnloadedPartitions();
+	if (partitions.some((partition) => partition !== TOMBSTONE_PARTITION)) {
+		await waitForDelay(clock, FIRST_RENDER_DELAY_MS);
+	}
 	const now = new Date(clock.now());
-	const partitions = listUnloadedPartitions(replica).sort(
-		(a, b) => getMonthDistance(a, now) - getMonthDistance(b, now),
-	);
-	let delayMs = partitions[0] === TOMBSTONE_PARTITION ? 0 : FIRST_RENDER_DELAY_MS;
+	partitions.sort((a, b) => getLoadOrder(a, now) - getLoadOrder(b, now));
 	let nextNotificationAt = 0;
 	for (const partition of partitions) {
-		await waitForDelay(clock, delayMs);
-		delayMs = 0;
+		await waitForDelay(clock, 0);
 		await replica.runExclusive(async () => {
 			await loadPartitions(replica, [partition]);
 			if (clock.monotonicNow() < nextNotificationAt && partition !== partitions.at(-1)) return;
@@ -101,4 +116,5 @@ export async function loadHistory(replica: Replica): Promise<void> {
 			replica.notifyListeners();
 		});
 	}
+	await prepareNextLaunch(replica);
 }

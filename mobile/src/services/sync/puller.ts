@@ -4,6 +4,8 @@ import type { Page } from "@halfmoon/domain/wire/messages";
 import { pageLimits, type PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import type { BookDatabase } from "./database/bookDatabase";
 import { restartDownload, type Download } from "./database/cursor";
+import { prepareNextLaunch } from "./hydration";
+import { getMonthStart } from "./monthStart";
 import { listPageVersions } from "./readPage";
 import { receiveVersions, resendMissingVersions } from "./receiveVersions";
 import type { Remote } from "./remote";
@@ -11,12 +13,6 @@ import type { Replica } from "./replica";
 import { correctClockOffset, getCorrectedNow } from "./serverClock";
 import { recordServerSchemaVersion } from "./serverVersion";
 import { TransferSize } from "./transferSize";
-
-/** The start of the previous UTC month, which covers this month in every time zone. */
-function getRecentFrom(now: Instant): Instant {
-	const date = new Date(now);
-	return new Date(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() - 1)).toISOString();
-}
 
 /** Restarts the download if `page` shows that the server was rolled back. Returns true if so. */
 function detectRollback(database: BookDatabase, { epoch, head, stampGaps }: Page): boolean {
@@ -75,14 +71,16 @@ export class Puller {
 		);
 	}
 
-	private pullDownloadPage(download: Download): Promise<Instant> {
+	private async pullDownloadPage(download: Download): Promise<Instant> {
 		const { database, clock } = this.replica;
-		const recentFrom = download.recentFrom ?? getRecentFrom(getCorrectedNow(clock, database));
+		const now = new Date(getCorrectedNow(clock, database));
+		// The previous UTC month covers the start of this one in every time zone.
+		const recentFrom = download.recentFrom ?? getMonthStart(now, -1);
 		const query = {
 			since: download.since ?? undefined,
 			...(download.phase === "recent" ? { datedFrom: recentFrom } : { datedBefore: recentFrom }),
 		};
-		return this.fetchPage(query, async (page, versions) => {
+		const head = await this.fetchPage(query, async (page, versions) => {
 			const since = database.cursor.since ?? page.head;
 			const next = advanceDownload({ ...download, recentFrom }, page, versions.length);
 			if (!next && since < page.head) {
@@ -93,6 +91,8 @@ export class Puller {
 			if (!next) await resendMissingVersions(this.replica);
 			database.updateCursor({ since, download: next });
 		});
+		if (!database.cursor.download) await prepareNextLaunch(this.replica);
+		return head;
 	}
 
 	private async fetchPage(
@@ -117,13 +117,13 @@ export class Puller {
 			if (detectRollback(database, page)) return [];
 
 			const versions = listPageVersions(page);
-			await receiveVersions(replica, versions);
+			const refs = await receiveVersions(replica, versions);
 			await advanceCursor(page, versions);
 			const { since, download } = database.cursor;
 			if (since === page.head && !download) {
 				database.updateCursor({ lastSyncAt: new Date(receivedAt).toISOString() });
 			}
-			return versions;
+			return refs;
 		});
 		return page.head;
 	}

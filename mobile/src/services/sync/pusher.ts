@@ -1,6 +1,6 @@
 import type { ActionErrorBody } from "@halfmoon/domain/wire/messages";
 import { getBackoffMs } from "../backoff";
-import { MAX_BATCH_BYTES } from "./queue/actionQueue";
+import { MAX_BATCH_BYTES } from "./queue/batchSize";
 import { attachDependencies } from "./queue/dependencies";
 import type { QueuedAction } from "./queue/queuedAction";
 import { recordRejection } from "./queue/rejections";

@@ -13,7 +13,7 @@ import type { Authorized } from "../api/authorizer";
 import { hasCode, UnreachableError } from "../api/errors";
 import type { ConnectivityMonitor } from "./connectivity";
 import { ServerOutdatedError } from "./errors";
-import { measureWrite } from "./queue/actionQueue";
+import { measureWrite } from "./queue/batchSize";
 import type { QueuedAction } from "./queue/queuedAction";
 import { readVersion } from "./readPage";
 import { MIN_SERVER_SCHEMA_VERSION } from "./serverVersion";

@@ -1,9 +1,10 @@
-import { createEmptyBook, findRecord, type Book } from "@halfmoon/domain/book/book";
+import { createEmptyBook, findRecord, getTable, type Book } from "@halfmoon/domain/book/book";
 import { applyChanges, type Change } from "@halfmoon/domain/book/changes";
 import { isSameValue } from "@halfmoon/domain/book/equality";
+import { groupBy } from "@halfmoon/domain/book/groupBy";
 import { resolveClientMerges } from "@halfmoon/domain/clientMerges/resolveBook";
 import { isRecordType } from "@halfmoon/domain/records/collections";
-import { fillDefaults, toReadableRecord } from "@halfmoon/domain/sync/unknownData";
+import type { Versioned } from "@halfmoon/domain/records/declaration";
 import {
 	getRecordKey,
 	type FieldValues,
@@ -15,9 +16,16 @@ import { createMutex, type RunExclusive } from "../mutex";
 import type { TransactionOptions } from "../storage/transactionalStore";
 import { mapInTimeSlices } from "../timeSlicing";
 import type { BookDatabase } from "./database/bookDatabase";
+import type { StoredVersion } from "./database/recordTable";
 import type { StoredBook } from "./database/storedBooks";
 import { BookClosedError } from "./errors";
 import { listAllWrites } from "./queue/queuedAction";
+import { verifyRecord } from "./verifyRecord";
+
+export interface ChangedRecord extends RecordRef {
+	/** The database held no version of the record before the transaction. */
+	isNew?: boolean;
+}
 
 /** The open book: the server's copy of each record, with the queued actions merged over it. */
 export class Replica {
@@ -62,22 +70,31 @@ export class Replica {
 	 * it returns, and of those whose queued actions it changed. Call it within `runExclusive`.
 	 */
 	async applyTransaction(
-		changeDatabase: () => readonly RecordRef[] | Promise<readonly RecordRef[]>,
+		changeDatabase: () => readonly ChangedRecord[] | Promise<readonly ChangedRecord[]>,
 		options?: TransactionOptions,
 	): Promise<void> {
 		const { queue, store } = this.database;
 		const previousActions = queue.listActions();
-		const refs = [
+		const refs: ChangedRecord[] = [
 			...(await store.runTransaction(changeDatabase, options)),
 			...queue.listActionsChangedSince(previousActions).flatMap(listAllWrites),
 		];
-		await this.refreshRecords([...new Map(refs.map((ref) => [getRecordKey(ref), ref])).values()]);
+		const replacedRefs = new Map(
+			refs.filter(({ isNew }) => !isNew).map((ref) => [getRecordKey(ref), ref]),
+		);
+		const newVersions = refs
+			.filter((ref) => replacedRefs.size === 0 || !replacedRefs.has(getRecordKey(ref)))
+			.flatMap((ref) => this.database.getVersion(ref) ?? []);
+		for (const [kind, versions] of groupBy(newVersions, (version) => version.kind)) {
+			await this.addVersions(kind, versions);
+		}
+		await this.refreshRecords([...replacedRefs.values()]);
 		this.notifyListeners();
 	}
 
 	/** For what the server sent, which can be pulled again, so a full disk does not stop sync. */
 	applyServerChanges(
-		changeDatabase: () => readonly RecordRef[] | Promise<readonly RecordRef[]>,
+		changeDatabase: () => readonly ChangedRecord[] | Promise<readonly ChangedRecord[]>,
 	): Promise<void> {
 		return this.runExclusive(() =>
 			this.applyTransaction(changeDatabase, { deferOnStorageError: true }),
@@ -87,6 +104,24 @@ export class Replica {
 	/** The server's copy of a record with the queued writes merged over it. */
 	getCurrentVersion(ref: RecordRef): Version | undefined {
 		return this.database.queue.overlayWrites(ref, this.database.getVersion(ref));
+	}
+
+	/**
+	 * Adds the stored `versions` of one collection to the book. It skips the lookups of
+	 * `refreshRecords`, so the book may hold one of them only through a queued write.
+	 */
+	async addVersions(kind: string, versions: readonly StoredVersion[]): Promise<void> {
+		if (!isRecordType(kind)) return;
+		if (kind === "owner") return this.refreshRecords(versions);
+		const queuedIds = this.database.queue.getRecordIds();
+		const records: Versioned[] = [];
+		const refsToRefresh: RecordRef[] = [];
+		for (const version of versions) {
+			if (version.isUnverified || queuedIds.has(version.id)) refsToRefresh.push(version);
+			else if (version.record) records.push(version.record as unknown as Versioned);
+		}
+		this.book = { ...this.book, [kind]: getTable(this.book, kind).addRecords(records) };
+		if (refsToRefresh.length > 0) await this.refreshRecords(refsToRefresh);
 	}
 
 	/** A record that is unchanged keeps its identity, so that nothing derived from it is recomputed. */
@@ -112,8 +147,6 @@ export class Replica {
 		const current = this.database.queue.overlayWrites(ref, stored);
 		if (!current?.record) return null;
 		const isVerified = current === stored && !stored.isUnverified;
-		return isVerified
-			? current.record
-			: toReadableRecord(ref.kind, fillDefaults(ref.kind, current.record));
+		return isVerified ? current.record : verifyRecord(ref.kind, current.record);
 	}
 }

@@ -49,8 +49,9 @@ function isRoundNeeded(
 export class SyncLoop {
 	private readonly connectivity: ConnectivityMonitor;
 	private readonly remote: Remote;
-	private readonly puller: Puller;
-	private readonly pusher: Pusher;
+	// The first round creates these two, which keeps their modules out of the launch.
+	private puller: Puller | undefined;
+	private pusher: Pusher | undefined;
 	private readonly runExclusive: RunExclusive = createMutex();
 	private pendingRound: Promise<void> | null = null;
 	private cancelRetryTimer: (() => void) | undefined;
@@ -78,8 +79,6 @@ export class SyncLoop {
 			},
 		});
 		this.remote = new Remote(api, authorized, this.connectivity);
-		this.puller = new Puller(replica, this.remote);
-		this.pusher = new Pusher(replica, this.remote);
 	}
 
 	start(isForeground: boolean): void {
@@ -108,7 +107,7 @@ export class SyncLoop {
 
 	/** Runs a round without waiting out any backoff. */
 	syncNow(): Promise<void> {
-		this.pusher.resetBackoff();
+		this.pusher?.resetBackoff();
 		return this.requestRound();
 	}
 
@@ -131,6 +130,8 @@ export class SyncLoop {
 	/** Resolves to the delay until the next round is due, which is Infinity if nothing failed. */
 	private async runRound(): Promise<number> {
 		const { database, clock } = this.replica;
+		const puller = (this.puller ??= new Puller(this.replica, this.remote));
+		const pusher = (this.pusher ??= new Pusher(this.replica, this.remote));
 		let failedBatchCount = 0;
 		let retryAt = Infinity;
 		let hasNewChanges = true;
@@ -138,22 +139,22 @@ export class SyncLoop {
 			const mayPush = failedBatchCount < MAX_FAILED_BATCHES;
 			let hasMoreToPush = this.isPushFailing || this.hasUnsentActions();
 			if (this.isServerKnown && mayPush) {
-				hasMoreToPush = await this.pushBatches().catch((error: unknown) => {
+				hasMoreToPush = await this.pushBatches(pusher).catch((error: unknown) => {
 					if (!isRequestError(error)) throw error;
 					this.isPushFailing = true;
 					failedBatchCount++;
 					return true;
 				});
 				// Read before the pull, during which a retry may fall due.
-				retryAt = clock.monotonicNow() + this.pusher.getRetryDelayMs();
+				retryAt = clock.monotonicNow() + pusher.getRetryDelayMs();
 			}
 			if (!this.isRunning) break;
 
 			const queueRevision = database.queue.table.revision;
 			const wasDownloading = database.cursor.download !== null;
-			const head = await this.puller.pullPage(hasNewChanges);
+			const head = await puller.pullPage(hasNewChanges);
 			// Actions that failed while the server was unreachable were not at fault.
-			if (!this.isServerKnown) this.pusher.resetBackoff();
+			if (!this.isServerKnown) pusher.resetBackoff();
 			this.isServerKnown = true;
 			hasNewChanges = head !== database.cursor.since;
 			// A download holds some actions back until it has brought their records.
@@ -168,10 +169,10 @@ export class SyncLoop {
 	}
 
 	/** Resolves to true if the queue may hold more to send. */
-	private async pushBatches(): Promise<boolean> {
+	private async pushBatches(pusher: Pusher): Promise<boolean> {
 		for (let count = 0; count < BATCHES_PER_PULL && this.isRunning; count++) {
-			const hasSentBatch = await this.pusher.pushBatch();
-			this.isPushFailing &&= this.pusher.getRetryDelayMs() < Infinity;
+			const hasSentBatch = await pusher.pushBatch();
+			this.isPushFailing &&= pusher.getRetryDelayMs() < Infinity;
 			if (!hasSentBatch) return false;
 		}
 		return true;

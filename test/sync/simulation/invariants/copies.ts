@@ -5,7 +5,7 @@ import { memoizeByReference } from "@halfmoon/domain/book/memoize";
 import { CLOCK_FIELDS, findFieldGroups, getFieldTime } from "@halfmoon/domain/sync/fieldGroups";
 import { hasValue } from "./fieldValues";
 
-const CHUNK_KEY = /\/(?<table>[^/]+)\/[^/]+\/(?<number>\d+)\/(?<generation>\d+)[+-]?$/;
+const CHUNK_KEY = /\/(?<chunkPath>(?<table>[^/]+)\/[^/]+\/\d+)\/(?<generation>\d+)[+-]?$/;
 const MARKER_KEY = /\/uncommitted\/(\d+)$/;
 
 /** The stored chunks that a launch would read: the latest committed generation of each. */
@@ -16,7 +16,7 @@ function listReadableChunks(values) {
 	const chunks = [...values.values()].filter(
 		({ generation }) => generation && !uncommitted.includes(generation),
 	);
-	return [...groupBy(chunks, ({ number }) => number).values()].flatMap((generations) => {
+	return [...groupBy(chunks, ({ chunkPath }) => chunkPath).values()].flatMap((generations) => {
 		const latest = Math.max(...generations.map(({ generation }) => Number(generation)));
 		return generations.filter(({ generation, fault }) => Number(generation) === latest && !fault);
 	});
@@ -46,10 +46,10 @@ function parseChunk({ table, text }) {
 }
 
 /** Removing a chunk whose commit failed goes back to the previous generation, which may be corrupt. */
-function findEarlierCorruption(values, { number, generation }) {
+function findEarlierCorruption(values, { chunkPath, generation }) {
 	return [...values.values()].find(
 		(other) =>
-			other.fault && other.number === number && Number(other.generation) < Number(generation),
+			other.fault && other.chunkPath === chunkPath && Number(other.generation) < Number(generation),
 	)?.fault;
 }
 

@@ -3,7 +3,7 @@
 import { put, remove } from "@halfmoon/domain/book/changes";
 import { clockTimeAt } from "@halfmoon/domain/calendar/clock";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
-import { followUpMessageKinds } from "@halfmoon/domain/records/owner";
+import { followUpMessageKinds } from "@halfmoon/domain/records/messageKinds";
 import { builders } from "../../../../domain/test/builders";
 import { LEDGER_SUPPLY } from "./initialRecords";
 

@@ -1,21 +1,20 @@
 import { isSameValue } from "@halfmoon/domain/book/equality";
-import { datedCollections, recordTypes } from "@halfmoon/domain/records/collections";
+import { recordTypes } from "@halfmoon/domain/records/collections";
 import type { RecordRef } from "@halfmoon/domain/sync/version";
 import type { NamespacedStorage } from "../../storage/namespacedStorage";
 import type { StoreTable } from "../../storage/storeTable";
 import { TransactionalStore } from "../../storage/transactionalStore";
 import { ActionQueue } from "../queue/actionQueue";
 import { isQueuedAction, type QueuedAction } from "../queue/queuedAction";
-import { cursorSchema, INITIAL_CURSOR, restartDownload, type Cursor } from "./cursor";
+import { INITIAL_CURSOR, isCursor, restartDownload, type Cursor } from "./cursor";
 import {
 	CURRENT_PARTITION,
+	DEFERRED_PARTITION,
 	defineRecordTable,
-	isMonthPartition,
 	RECORD_TABLE_PREFIX,
-	shareStrings,
 	type StoredVersion,
-	type StringPool,
 } from "./recordTable";
+import { StringPool } from "./stringPool";
 
 const MIRRORED_TABLE = {
 	isMirrored: true,
@@ -29,7 +28,7 @@ export class BookDatabase {
 
 	private readonly cursors: StoreTable<Cursor>;
 	private readonly recordTables = new Map<string, StoreTable<StoredVersion>>();
-	private readonly stringPool: StringPool = new Map();
+	private readonly stringPool = new StringPool();
 
 	private constructor(readonly store: TransactionalStore) {
 		const actions = store.openTable<QueuedAction>({
@@ -41,7 +40,7 @@ export class BookDatabase {
 		this.cursors = store.openTable<Cursor>({
 			...MIRRORED_TABLE,
 			name: "cursor",
-			decodeRow: (item) => cursorSchema.safeParse(item).data,
+			decodeRow: (item) => (isCursor(item) ? item : undefined),
 		});
 		const storedKinds = store
 			.listStoredTables()
@@ -88,15 +87,20 @@ export class BookDatabase {
 	}
 
 	setVersion(version: StoredVersion): void {
-		shareStrings(version, this.stringPool);
+		this.stringPool.shareStrings(version);
 		this.getRecordTable(version.kind).set(version);
 	}
 
-	listUnloadedMonths(): string[] {
-		const partitions = datedCollections.flatMap((name) =>
-			this.getRecordTable(name).listUnloadedPartitions(),
-		);
-		return partitions.filter(isMonthPartition);
+	/** The partitions that any collection has yet to load. */
+	listUnloadedPartitions(): string[] {
+		const tables = [...this.recordTables.values()];
+		return [...new Set(tables.flatMap((table) => table.listUnloadedPartitions()))];
+	}
+
+	/** True if `ref` is not in memory, but could be among the deferred records on disk. */
+	mayBeDeferred({ kind, id }: RecordRef): boolean {
+		const table = this.getRecordTable(kind);
+		return !table.isPartitionLoaded(DEFERRED_PARTITION) && !table.get(id);
 	}
 
 	/** True if unsent edits could not be read, until `forgetLostEdits` is called. */

@@ -1,39 +1,69 @@
-import { instant } from "@halfmoon/domain/records/fields";
-import * as z from "zod/mini";
+import type { Instant, Interval } from "@halfmoon/domain/calendar/interval";
 
 /** A pull of the whole book, in two phases, which runs beside the pull of new changes. */
-const downloadSchema = z.object({
-	phase: z.enum(["recent", "history"]),
+export interface Download {
+	phase: "recent" | "history";
 	/** The phase's own cursor. */
-	since: z.nullable(instant),
+	since: Instant | null;
 	/** Divides the phases. It is fixed by the first page. */
-	recentFrom: z.nullable(instant),
-	received: z.number(),
-	total: z.nullable(z.number()),
+	recentFrom: Instant | null;
+	received: number;
+	total: number | null;
 	/** The partitions that lack records until the download brings them. */
-	missingPartitions: z.union([z.literal("all"), z.array(z.string())]),
+	missingPartitions: "all" | string[];
 	/** The device may hold versions that the server has lost. */
-	mayResend: z.boolean(),
-});
+	mayResend: boolean;
+}
 
-export const cursorSchema = z.object({
-	id: z.literal("cursor"),
+export interface Cursor {
+	id: "cursor";
 	/** The stamp up to which new changes have been pulled. */
-	since: z.nullable(instant),
-	epoch: z.nullable(z.string()),
+	since: Instant | null;
+	epoch: string | null;
 	/** The server has lost the writes with these stamps. */
-	stampGaps: z.array(z.object({ start: instant, end: instant })),
-	download: z.nullable(downloadSchema),
+	stampGaps: Interval[];
+	download: Download | null;
 	/** The server's clock less the device's, in milliseconds. */
-	clockOffset: z.number(),
-	lastSyncAt: z.nullable(instant),
-	serverSchemaVersion: z.nullable(z.number()),
+	clockOffset: number;
+	lastSyncAt: Instant | null;
+	serverSchemaVersion: number | null;
 	/** Unsent edits were found unreadable in a book that this one was copied from. */
-	hasLostEdits: z.boolean(),
-});
+	hasLostEdits: boolean;
+}
 
-export type Cursor = z.output<typeof cursorSchema>;
-export type Download = z.output<typeof downloadSchema>;
+function isInstant(value: unknown): value is Instant {
+	return typeof value === "string" && new Date(value).toJSON() === value;
+}
+
+function isDownload(value: unknown): value is Download {
+	const { phase, since, recentFrom, received, total, missingPartitions, mayResend } = Object(value);
+	const isPartitionList =
+		Array.isArray(missingPartitions) && missingPartitions.every((name) => typeof name === "string");
+	return (
+		(phase === "recent" || phase === "history") &&
+		[since, recentFrom].every((time) => time === null || isInstant(time)) &&
+		typeof received === "number" &&
+		(total === null || typeof total === "number") &&
+		(missingPartitions === "all" || isPartitionList) &&
+		typeof mayResend === "boolean"
+	);
+}
+
+export function isCursor(value: unknown): value is Cursor {
+	const cursor = Object(value);
+	const { epoch, stampGaps, download, serverSchemaVersion } = cursor;
+	return (
+		cursor.id === "cursor" &&
+		[cursor.since, cursor.lastSyncAt].every((time) => time === null || isInstant(time)) &&
+		(epoch === null || typeof epoch === "string") &&
+		Array.isArray(stampGaps) &&
+		stampGaps.every((gap) => isInstant(gap?.start) && isInstant(gap?.end)) &&
+		(download === null || isDownload(download)) &&
+		typeof cursor.clockOffset === "number" &&
+		(serverSchemaVersion === null || typeof serverSchemaVersion === "number") &&
+		typeof cursor.hasLostEdits === "boolean"
+	);
+}
 
 /** Starts a download again, without forgetting what the `previous` one had yet to bring. */
 export function restartDownload(

@@ -21,8 +21,6 @@ import type { NewAction } from "../queue/queuedAction";
 import type { BookDatabase } from "./bookDatabase";
 import { restartDownload } from "./cursor";
 
-export const FORMAT_1_MANIFEST_KEY = "cover";
-
 const CHUNK_KEY = /^(records|queue|lost)\/([^/]+)\/(\d+)\+?$/;
 /** Marks the queue's chunks of an action that was not written to the end. */
 const UNFINISHED_KEY = /^queue\/unfinished\/(\d+)\/(\d+)$/;

@@ -4,12 +4,13 @@ import type { Clock } from "../../clock";
 import type { NamespacedStorage } from "../../storage/namespacedStorage";
 import { ignoreStorageError } from "../../storage/storageError";
 import { BookDatabase } from "./bookDatabase";
-import { FORMAT_1_MANIFEST_KEY, migrateFormat1 } from "./migrateFormat1";
+import { migrateFormat1 } from "./migrateFormat1";
 
 /** Raise it, and add a migration, when the layout changes. A new field or collection needs neither. */
 const FORMAT_VERSION = 2;
 /** The owner as of signing in. A book exists only while this key does, which makes a wipe atomic. */
 const MANIFEST_KEY = "manifest";
+const FORMAT_1_MANIFEST_KEY = "cover";
 const BOOK_KEY = /^\d+\/books\/([^/]+)\//;
 
 export interface StoredBook {
@@ -24,9 +25,14 @@ export class StoredBooks {
 		private readonly clock: Clock,
 	) {}
 
+	/** For `openBook`, so that a launch can list the keys while it reads the keychain. */
+	listDeviceKeys(): Promise<readonly string[]> {
+		return this.root.listDeviceKeys();
+	}
+
 	/** Null unless the device holds this owner's book and can tell who she is. */
-	async openBook(ownerId: string): Promise<StoredBook | null> {
-		const database = await this.openDatabase(ownerId);
+	async openBook(ownerId: string, deviceKeys?: readonly string[]): Promise<StoredBook | null> {
+		const database = await this.openDatabase(ownerId, deviceKeys);
 		if (!database) return null;
 		const owner = findStoredOwner(database, ownerId) ?? (await this.readManifest(ownerId));
 		return owner ? ensureOwnerRecord(database, owner) : null;
@@ -83,9 +89,13 @@ export class StoredBooks {
 	 * Migrates a book of format 1 first. Its keys are removed only once the migration's transaction is
 	 * on disk. Until then, as on a full disk, the book runs from memory and each launch migrates again.
 	 */
-	private async openDatabase(ownerId: string): Promise<BookDatabase | null> {
+	private async openDatabase(
+		ownerId: string,
+		deviceKeys?: readonly string[],
+	): Promise<BookDatabase | null> {
 		const [storage, format1] = [this.getBookStorage(ownerId), this.getBookStorage(ownerId, 1)];
-		const [keys, format1Keys] = await Promise.all([storage.listKeys(), format1.listKeys()]);
+		deviceKeys ??= await this.listDeviceKeys();
+		const [keys, format1Keys] = [storage.selectKeys(deviceKeys), format1.selectKeys(deviceKeys)];
 		const hasManifest = keys.includes(MANIFEST_KEY);
 		if (!hasManifest && !format1Keys.includes(FORMAT_1_MANIFEST_KEY)) return null;
 
@@ -106,8 +116,11 @@ export class StoredBooks {
 }
 
 function findStoredOwner(database: BookDatabase, id: string): Owner | undefined {
-	const record = database.getVersion({ kind: "owner", id })?.record;
-	return ((record && toReadableRecord("owner", record)) ?? undefined) as Owner | undefined;
+	const { record, stamp, isUnverified } = database.getVersion({ kind: "owner", id }) ?? {};
+	if (!record) return undefined;
+	const wasValidatedOnArrival = stamp !== undefined && !isUnverified;
+	const owner = wasValidatedOnArrival ? record : toReadableRecord("owner", record);
+	return (owner ?? undefined) as Owner | undefined;
 }
 
 async function ensureOwnerRecord(database: BookDatabase, owner: Owner): Promise<StoredBook> {

@@ -8,37 +8,15 @@ import {
 	type Version,
 	type Write,
 } from "@halfmoon/domain/sync/version";
-import { batchLimits } from "@halfmoon/domain/wire/actions";
-import { estimateJsonBytes } from "@halfmoon/domain/wire/jsonSize";
 import type { StoreTable } from "../../storage/storeTable";
-import { listAllWrites, type NewAction, type QueuedAction, type QueuedWrite } from "./queuedAction";
-
-/** Leaves room in a request for the ids and brackets around the writes. */
-export const MAX_BATCH_BYTES = batchLimits.bytes - 100 * batchLimits.writes;
-
-export const measureWrite = memoizeByReference((write: Version) => estimateJsonBytes(write));
+import { splitByBatchLimit } from "./batchSize";
+import { listAllWrites, type NewAction, type QueuedAction } from "./queuedAction";
 
 interface QueueIndex {
 	revision: number;
 	actions: readonly QueuedAction[];
 	writesByRecord: ReadonlyMap<string, readonly { action: QueuedAction; write: Write }[]>;
-}
-
-/** Splits `writes` into consecutive parts that each fit one batch. */
-export function splitByBatchLimit(writes: readonly QueuedWrite[]): QueuedWrite[][] {
-	const parts: QueuedWrite[][] = [];
-	let partBytes = 0;
-	for (const write of writes) {
-		const part = parts.at(-1);
-		partBytes += measureWrite(write);
-		if (part && part.length < batchLimits.writes && partBytes <= MAX_BATCH_BYTES) {
-			part.push(write);
-		} else {
-			parts.push([write]);
-			partBytes = measureWrite(write);
-		}
-	}
-	return parts;
+	recordIds?: ReadonlySet<string>;
 }
 
 /** Resends come first, because the device's other actions were made on top of what they restore. */
@@ -70,6 +48,12 @@ export class ActionQueue {
 			...previousActions.filter((action) => !current.has(action)),
 			...actions.filter((action) => !previous.has(action)),
 		];
+	}
+
+	/** The ids of the records that the queue writes to, in any collection. */
+	getRecordIds(): ReadonlySet<string> {
+		const index = this.getIndex();
+		return (index.recordIds ??= new Set(index.actions.flatMap(listAllWrites).map(({ id }) => id)));
 	}
 
 	listActionsForRecord(ref: RecordRef): QueuedAction[] {

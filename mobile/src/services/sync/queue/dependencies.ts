@@ -7,7 +7,7 @@ import {
 	type Version,
 } from "@halfmoon/domain/sync/version";
 import type { BookDatabase } from "../database/bookDatabase";
-import { MAX_BATCH_BYTES, measureWrite } from "./actionQueue";
+import { MAX_BATCH_BYTES, measureWrite } from "./batchSize";
 import { listClientIds, type QueuedAction } from "./queuedAction";
 
 /** By client id: her appointments that are scheduled on the server or in any queued write. */

@@ -8,7 +8,8 @@ import {
 } from "@halfmoon/domain/sync/fieldGroups";
 import { getRecordKey } from "@halfmoon/domain/sync/version";
 import type { ActionErrorBody } from "@halfmoon/domain/wire/messages";
-import { splitByBatchLimit, type ActionQueue } from "./actionQueue";
+import type { ActionQueue } from "./actionQueue";
+import { splitByBatchLimit } from "./batchSize";
 import type { QueuedAction, QueuedWrite } from "./queuedAction";
 
 /** One write with the effect of `first` and then `second`, both of one record. */

@@ -1,7 +1,7 @@
 import { sumOf } from "@halfmoon/domain/money/sum";
 import { getRecordKey } from "@halfmoon/domain/sync/version";
 import { batchLimits } from "@halfmoon/domain/wire/actions";
-import { measureWrite } from "./actionQueue";
+import { measureWrite } from "./batchSize";
 import { listClientIds, type QueuedAction } from "./queuedAction";
 
 /** Yields the ready actions that depend on no earlier action that is being held back. */
