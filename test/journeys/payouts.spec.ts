@@ -120,3 +120,18 @@ test("two visits are checked out with one payment, one receipt and a tip each", 
 		/Gel nails · Kim: \$40\.00\s+Brows · Noor: \$20\.00\s+Total: \$60\.00\s+Card: \$60\.00\s+Tip · Kim: \$7\.00\s+Tip · Noor: \$3\.50/,
 	);
 });
+
+test("a week's payout leads to an earlier week that is unpaid", async ({ page, openBook }) => {
+	const earlierVisit = buildCompletedAppointment(bea, -7, "10:00", { memberId: kim.id });
+	await openBook(buildSalonSeed([earlierVisit, buildTippedVisit()]));
+	await openTab(page, "Finance");
+	await pressButton(page, /^Payouts/);
+	await expect(getGroup(page, "Kim")).toContainText("$16.00 unpaid from earlier");
+	await openCard(page, "Kim");
+	await expect(getGroup(page, "To pay: $21.00")).toBeVisible();
+	await pressButton(page, /^\$16.00 unpaid from earlier/);
+	await expect(getGroup(page, "To pay: $16.00")).toBeVisible();
+	await pressButton(page, "Mark as paid");
+	await goBack(page);
+	await expect(getGroup(page, "Kim")).not.toContainText("unpaid");
+});

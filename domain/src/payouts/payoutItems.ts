@@ -72,14 +72,19 @@ export function isUnsettled({ earned, paid }: PayoutItem): boolean {
 }
 
 function buildItem(source: CommissionSource, subject: ItemSubject, lines: PaidLines): PayoutItem {
-	const { visit, start, keptTipCents } = subject;
+	const { memberId, appointmentId, clientId, start, visit, keptTipCents } = subject;
 	const earned = {
 		commissionCents: visit ? getCommissionCents(source, visit) : 0,
 		tipCents: (visit?.tipCents ?? 0) + keptTipCents,
 	};
 	const paid = sumPay(lines);
 	return {
-		...subject,
+		memberId,
+		appointmentId,
+		clientId,
+		start,
+		visit,
+		keptTipCents,
 		day: toLocalDate(start),
 		earned,
 		paid,

@@ -2,7 +2,7 @@ import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import { ALL_SHARDS, type ShardRange, type Table } from "../book/table";
-import { spanOfDays, toLocalDate } from "../calendar/days";
+import { shiftDay, spanOfDays, toLocalDate } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { sumOf } from "../money/sum";
 import { toMonthShardKey } from "../records/declaration";
@@ -21,6 +21,9 @@ import {
 } from "./payoutItems";
 import { includesDay, type DayRange } from "./payPeriod";
 
+/** Older visits from before the book's first payout are taken to have been paid outside the app. */
+const MIN_LOOKBACK_DAYS = 56;
+
 /** `dueCents` equals `earned`, less `paidCents`, plus `carriedCents`. */
 export interface PayoutStatement extends DayRange {
 	member: TeamMember;
@@ -36,6 +39,8 @@ export interface PayoutStatement extends DayRange {
 	paidCents: number;
 	carriedCents: number;
 	dueCents: number;
+	/** Earlier visits that were never marked paid, up to the day before the range. Not in `dueCents`. */
+	earlierUnpaid: (DayRange & { dueCents: number }) | null;
 	/** "changed" if anything unsettled had been marked paid. */
 	status: "empty" | "unpaid" | "paid" | "changed";
 }
@@ -82,6 +87,34 @@ function getStatus(
 	return items.some(({ nextSequence }) => nextSequence > 0) ? "paid" : "empty";
 }
 
+/** The days before `range` in which unpaid visits are looked for. */
+function getLookbackRange({ payouts }: Book, range: DayRange): DayRange {
+	let firstDay = shiftDay(range.firstDay, -MIN_LOOKBACK_DAYS);
+	for (const payout of payouts.all()) {
+		if (payout.firstDay < firstDay) firstDay = payout.firstDay;
+	}
+	return { firstDay, lastDay: shiftDay(range.firstDay, -1) };
+}
+
+function listUnsettledItems(book: Book, memberId: string, months: ShardRange): PayoutItem[] {
+	return listMonthItems(book, months).flatMap(({ unsettled }) => unsettled.get(memberId) ?? []);
+}
+
+function findEarlierUnpaid(
+	book: Book,
+	memberId: string,
+	range: DayRange,
+): PayoutStatement["earlierUnpaid"] {
+	const payouts = listMemberPayouts(book, memberId);
+	const lookback = getLookbackRange(book, range);
+	const items = listUnsettledItems(book, memberId, toShardRange(lookback)).filter(
+		(item) => includesDay(lookback, item.day) && !wasMarkedPaid(item, payouts),
+	);
+	if (!items[0]) return null;
+	const dueCents = sumOf(items, (item) => item.dueCents);
+	return { firstDay: items[0].day, lastDay: lookback.lastDay, dueCents };
+}
+
 /** Reads every month once the member has a payout. */
 export function getPayoutStatement(book: Book, memberId: string, range: DayRange): PayoutStatement {
 	const payouts = listMemberPayouts(book, memberId);
@@ -91,9 +124,9 @@ export function getPayoutStatement(book: Book, memberId: string, range: DayRange
 			(item) =>
 				includesDay(range, item.day) && (item.visit || item.keptTipCents > 0 || isUnsettled(item)),
 		);
-	const carriedItems = (payouts.length > 0 ? listMonthItems(book, ALL_SHARDS) : [])
-		.flatMap(({ unsettled }) => unsettled.get(memberId) ?? [])
-		.filter((item) => !includesDay(range, item.day) && wasMarkedPaid(item, payouts));
+	const carriedItems = (
+		payouts.length > 0 ? listUnsettledItems(book, memberId, ALL_SHARDS) : []
+	).filter((item) => !includesDay(range, item.day) && wasMarkedPaid(item, payouts));
 	const allItems = [...items, ...carriedItems];
 	const visits = items.flatMap(({ visit }) => visit ?? []);
 
@@ -110,21 +143,26 @@ export function getPayoutStatement(book: Book, memberId: string, range: DayRange
 		paidCents: sumOf(items, ({ paid }) => getPayCents(paid)),
 		carriedCents: sumOf(carriedItems, ({ dueCents }) => dueCents),
 		dueCents: sumOf(allItems, ({ dueCents }) => dueCents),
+		earlierUnpaid: findEarlierUnpaid(book, memberId, range),
 		status: getStatus(allItems, payouts),
 	};
 }
 
-/** The statements of everyone but the owner. An archived or deleted member's is omitted if empty. */
+/** The statements of everyone but the owner. An archived or deleted member's is omitted if it has nothing to show. */
 export function listPayoutStatements(book: Book, range: DayRange): PayoutStatement[] {
+	const months = toShardRange({ ...getLookbackRange(book, range), lastDay: range.lastDay });
 	const memberIds = new Set([
 		...listMembers(book).map(({ id }) => id),
-		...listMonthItems(book, toShardRange(range)).flatMap(({ all }) => [...all.keys()]),
+		...listMonthItems(book, months).flatMap(({ all }) => [...all.keys()]),
 		...indexPayoutsByMember(book.payouts).keys(),
 	]);
 	memberIds.delete(OWNER_MEMBER_ID);
 	return [...memberIds]
 		.map((memberId) => getPayoutStatement(book, memberId, range))
-		.filter(({ member, status }) => !member.archived || status !== "empty");
+		.filter(
+			({ member, status, earlierUnpaid }) =>
+				!member.archived || status !== "empty" || earlierUnpaid,
+		);
 }
 
 /** The member's payouts that overlap `range`, newest first, without those that only repeat another. */

@@ -175,7 +175,8 @@ describe("a payout with more visits than one record holds", () => {
 });
 
 test("an archived member is listed only for periods with something to show", () => {
-	const book = putRecord(unpaidBook, "teamMembers", { ...bea, archived: true });
+	const settledBook = runPlanners(unpaidBook, [markPaid(bea, JANUARY)]);
+	const book = putRecord(settledBook, "teamMembers", { ...bea, archived: true });
 	const listNames = (range) =>
 		listPayoutStatements(book, range)
 			.map(({ member }) => member.name)

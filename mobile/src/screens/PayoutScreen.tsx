@@ -1,6 +1,7 @@
 import { includesDay } from "@halfmoon/domain/payouts/payPeriod";
 import { getPayoutStatement } from "@halfmoon/domain/payouts/statement";
 import type { ReactNode } from "react";
+import { EarlierUnpaidPanel } from "../components/payouts/EarlierUnpaidPanel";
 import { PayoutItemCard } from "../components/payouts/PayoutItemCard";
 import { PayoutSummary } from "../components/payouts/PayoutSummary";
 import { PayPeriodPanel } from "../components/payouts/PayPeriodPanel";
@@ -23,6 +24,10 @@ export function PayoutScreen({ navigation, route }: BookScreenProps<"Payout">): 
 			<PayPeriodPanel
 				period={period}
 				onChange={(selected) => navigation.setParams({ period: selected })}
+			/>
+			<EarlierUnpaidPanel
+				earlierUnpaid={statement.earlierUnpaid}
+				onOpen={(range) => navigation.setParams({ period: { ...range, unit: "custom" } })}
 			/>
 			<PayoutSummary statement={statement} />
 		</>

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from "react";
 import { PayoutBadge } from "../components/payouts/PayoutBadge";
 import { PayPeriodPanel } from "../components/payouts/PayPeriodPanel";
 import { HydrationGate } from "../components/shell/HydrationGate";
+import { Badge } from "../components/ui/Badge";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Tiles } from "../components/ui/Figures";
@@ -57,6 +58,7 @@ function PayoutList(): ReactNode {
 				earned,
 				carriedCents,
 				dueCents,
+				earlierUnpaid,
 				status,
 			}) => (
 				<RecordCard
@@ -68,7 +70,19 @@ function PayoutList(): ReactNode {
 						t("reports.memberTips", { amount: format.money(earned.tipCents) }),
 						carriedCents !== 0 && `${t("payouts.carried")}: ${format.money(carriedCents)}`,
 					]}
-					badges={<PayoutBadge status={status} />}
+					badges={
+						<>
+							<PayoutBadge status={status} />
+							{earlierUnpaid && (
+								<Badge
+									tone="warning"
+									label={t("payouts.earlierUnpaid", {
+										amount: format.money(earlierUnpaid.dueCents),
+									})}
+								/>
+							)}
+						</>
+					}
 					onPress={() => navigation.navigate("Payout", { memberId: member.id, period })}
 				/>
 			)}

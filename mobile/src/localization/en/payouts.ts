@@ -15,6 +15,8 @@ export const payouts = {
 	overpaid: "Overpaid",
 	alreadyPaid: "Already paid",
 	carried: "Changes to other payouts",
+	earlierUnpaid: "%{amount} unpaid from earlier",
+	earlierUnpaidHint: "Since %{date}. Not included in the amount below.",
 	status: { paid: "Paid", changed: "Changed since paid" },
 	changedHint: "Something changed after it was marked paid. The difference is included.",
 	nobody: "Nobody to pay for these dates",

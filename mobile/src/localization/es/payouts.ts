@@ -17,6 +17,8 @@ export const payouts: Dictionary["payouts"] = {
 	overpaid: "Pagado de más",
 	alreadyPaid: "Ya pagado",
 	carried: "Cambios en otras liquidaciones",
+	earlierUnpaid: "%{amount} sin pagar de antes",
+	earlierUnpaidHint: "Desde el %{date}. No se incluye en el importe de abajo.",
 	status: { paid: "Pagado", changed: "Cambió tras el pago" },
 	changedHint: "Algo cambió después de marcarlo como pagado. La diferencia está incluida.",
 	nobody: "Nadie a quien pagar en estas fechas",
