@@ -178,3 +178,13 @@ test("the billing history pages back beyond twelve months", async ({ page, openB
 	await pressButton(page, "Earlier months");
 	await expect(getButton(page, /1 completed \$40.00/)).toBeVisible();
 });
+
+test("client accounts are dated today until their month has ended", async ({ page, openBook }) => {
+	const unpaidVisit = buildCompletedAppointment(ana, -21, "10:00", { paysLater: true });
+	await openBook(buildSeed({ appointments: [unpaidVisit] }));
+	await openTab(page, "Finance");
+	const panelHeader = page.getByRole("heading", { name: "Client accounts" }).locator("..");
+	await expect(panelHeader).toContainText("Jan 9");
+	await pressButton(page, "Previous month");
+	await expect(panelHeader).toContainText("Dec 31");
+});
