@@ -18,6 +18,7 @@ import {
 	toggleService,
 } from "../support/browser/bookingActions";
 import { expect, test } from "../support/browser/fixtures";
+import { savePayment } from "../support/browser/paymentActions";
 import {
 	ana,
 	buildAppointmentFor,
@@ -123,5 +124,32 @@ test.describe("the checkout of a $40 visit paid by card", () => {
 		await pressButton(page, "Undo");
 		await getAgendaCard(page, "Ana Test").click();
 		await expect(getGroup(page, "Total")).toHaveText("$40.00by card");
+	});
+});
+
+test.describe("a visit that is paid later, after part of the debt is collected,", () => {
+	test.beforeEach(async ({ page, openBook }) => {
+		const visit = buildCompletedAppointment(ana, 0, "10:00", { paysLater: true });
+		const payment = buildAccountEntry({
+			clientId: ana.id,
+			type: "debtPayment",
+			amountCents: 2500,
+			occurredAt: visit.end,
+		});
+		await openBook(buildSeed({ appointments: [visit], accountEntries: [payment] }));
+		await getAgendaCard(page, "Ana Test").click();
+	});
+
+	test("shows what is still owed, and no method that would pay it twice", async ({ page }) => {
+		await expect(getGroup(page, "Total")).toHaveText("$15.00still owed");
+		await expect(getGroup(page, "Bill")).toContainText("Already paid−$25.00");
+		await expect(getRadio(page, "Cash")).toBeHidden();
+	});
+
+	test("reads as paid once the rest is collected", async ({ page }) => {
+		await pressButton(page, "Collect");
+		await savePayment(page, { method: "Cash" });
+		await expect(getGroup(page, "Total")).toHaveText("$0.00left to pay");
+		await expect(getCheckbox(page, "Paid later")).toBeChecked();
 	});
 });

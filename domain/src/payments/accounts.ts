@@ -14,7 +14,9 @@ import { compareStrings } from "../text/order";
 import { getDepositCents, getDepositCentsBefore, groupDepositsByAppointment } from "./deposits";
 import { indexAllMonthRecords, listAllMonthRecords, type MonthRecords } from "./monthRecords";
 import { getFeeCents, listAccountPostings, type Posting } from "./postings";
-import { findWriteOffExcess, toAccountPosting, type AccountPosting } from "./writeOffExcess";
+import { settleCharges, type SettledCharge } from "./settlement";
+import { toAccountPosting, type AccountPosting } from "./settlementOrder";
+import { findWriteOffExcess } from "./writeOffExcess";
 
 export interface Account {
 	/** Positive if the owner holds the client's money, deposits included. */
@@ -92,7 +94,7 @@ export const listWriteOffReversals = memoizeByReference((book: Book): readonly P
 });
 
 /** Oldest first, with each write-off net of its reversal. */
-function listClientPostings(book: Book, clientId: string): Posting[] {
+function listClientPostings(book: Book, clientId: string): AccountPosting[] {
 	const reversals = listWriteOffReversals(book);
 	return listRecordedPostings(book, clientId).map((posting) => {
 		const reversal = reversals.find(({ sourceId }) => sourceId === posting.sourceId);
@@ -177,13 +179,14 @@ export function getStatement(book: Book, clientId: string): StatementLine[] {
 	}).reverse();
 }
 
-/** Payments settle the oldest charges first, so `debtCents` is made of the newest ones. */
-function findOldestUnpaid(postings: readonly Posting[], debtCents: number): Posting | undefined {
-	let chargedCents = 0;
-	return [...postings].reverse().find(({ accountCents }) => {
-		chargedCents += Math.max(0, -accountCents);
-		return chargedCents >= debtCents;
-	});
+/** What became of each charge to the client's account, oldest first. Reads every month. */
+export function listClientCharges(book: Book, clientId: string): SettledCharge[] {
+	const heldIds = getAccount(book, clientId).heldDeposits.map(({ appointment }) => appointment.id);
+	return settleCharges(
+		listClientPostings(book, clientId).filter(
+			({ heldForId }) => !heldForId || !heldIds.includes(heldForId),
+		),
+	);
 }
 
 /** The clients whose balance is less than their held deposits. Cheap enough for every render. */
@@ -206,8 +209,9 @@ export const listDebtors = memoizeByReference((book: Book): readonly Debtor[] =>
 			const client = book.clients.get(clientId);
 			if (!client) return [];
 			const { debtCents } = getAccount(book, clientId);
-			const postings = listClientPostings(book, clientId);
-			const oldest = findOldestUnpaid(postings, debtCents) ?? postings[0];
+			const oldest =
+				listClientCharges(book, clientId).find(({ owedCents }) => owedCents > 0)?.posting ??
+				listClientPostings(book, clientId)[0];
 			return oldest ? { client, debtCents, since: oldest.occurredAt } : [];
 		})
 		.sort((a, b) => compareStrings(a.since, b.since)),

@@ -4,14 +4,14 @@ import { put, type EditContext, type Plan } from "../book/changes";
 import { ALL_SHARDS } from "../book/table";
 import { instantAt, toLocalDate } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
-import { sumAmounts } from "../money/sum";
+import { sumAmounts, sumOf } from "../money/sum";
 import type { ParsedNumber } from "../money/typedNumbers";
 import type { PaymentMethod } from "../records/appointment";
 import { toMonthShardKey } from "../records/declaration";
 import type { FieldErrors } from "../records/problems";
 import type { Refund } from "../records/refund";
 import { validateRecord } from "../records/validate";
-import { getAccount, getStatement } from "./accounts";
+import { listClientCharges } from "./accounts";
 import { getBill } from "./bill";
 import { createRecordBase, type MoneyRequest } from "./moneyRequest";
 
@@ -79,16 +79,12 @@ export function listRefunds(book: Book, target: RefundTarget): Refund[] {
 		.filter(({ productSaleId, appointmentId }) => (productSaleId ?? appointmentId) === charge.id);
 }
 
-/** Payments settle the oldest charges first, so a debt reaches `chargeId` only after the newer ones. */
+/** What is still owed of the charge `chargeId`, or was written off. */
 function getUnpaidCents(book: Book, clientId: string, chargeId: string): number {
-	let { debtCents } = getAccount(book, clientId);
-	for (const { type, sourceId, amountCents } of getStatement(book, clientId)) {
-		if (type === "writeOff") debtCents += amountCents;
-		const unpaidCents = Math.min(debtCents, Math.max(0, -amountCents));
-		if (sourceId === chargeId) return unpaidCents;
-		debtCents -= unpaidCents;
-	}
-	return 0;
+	const charges = listClientCharges(book, clientId).filter(
+		({ posting }) => posting.sourceId === chargeId,
+	);
+	return sumOf(charges, ({ owedCents, writtenOffCents }) => owedCents + writtenOffCents);
 }
 
 /** What `target` cost, less its refunds and what is still owed for it or was written off. */

@@ -1,6 +1,6 @@
 // A till that shares no code with the app's postings. `records` holds a list for each collection.
 
-const sumAmounts = (items) => items.reduce((sum, { amountCents }) => sum + amountCents, 0);
+export const sumAmounts = (items) => items.reduce((sum, { amountCents }) => sum + amountCents, 0);
 
 const ENTRY_SIGNS = {
 	deposit: 1,
@@ -13,13 +13,13 @@ const ENTRY_SIGNS = {
 	tip: 0,
 };
 
-const isOnBill = (record, visit) =>
+export const isOnBill = (record, visit) =>
 	record.appointmentId === visit.id &&
 	record.occurredAt.slice(0, 7) === visit.start.slice(0, 7) &&
 	!["deposit", "payback"].includes(record.type);
 
 /** Takes each part from what is due, as a cashier would, and the rest by the visit's method. */
-function listVisitMovements({ accountEntries, productSales }, visit) {
+export function listVisitMovements({ accountEntries, productSales }, visit) {
 	const entries = accountEntries.filter((entry) => isOnBill(entry, visit));
 	const parts = visit.paymentParts ?? [];
 	const chargeCents =

@@ -1,17 +1,23 @@
 import fc from "fast-check";
-import { applyChanges } from "../../src/book/changes";
+import { applyChanges, put } from "../../src/book/changes";
 import { instantAt, shiftDay, spanOfDays } from "../../src/calendar/days";
 import { planClientDeletion } from "../../src/clients/clients";
 import { summarizePeriod } from "../../src/finance/period";
-import { sumAmounts } from "../../src/money/sum";
+import { sumAmounts, sumOf } from "../../src/money/sum";
 import { planFee } from "../../src/payments/accountEntries";
-import { getStatement, sumBalancesBefore } from "../../src/payments/accounts";
+import {
+	getAccount,
+	getStatement,
+	listClientCharges,
+	sumBalancesBefore,
+} from "../../src/payments/accounts";
 import { planProductSale } from "../../src/payments/productSales";
 import { accountEntryTypes } from "../../src/records/accountEntry";
 import { paymentMethods, statuses, tenders } from "../../src/records/appointment";
 import { collections } from "../../src/records/collections";
 import { validateRecord } from "../../src/records/validate";
 import {
+	buildAccountEntry,
 	buildAppointment,
 	buildBook,
 	buildClient,
@@ -34,6 +40,7 @@ import {
 	saveAppointment,
 } from "../payments/helpers";
 import { countTill } from "../payments/referenceTill";
+import { listEffectiveWriteOffs } from "../payments/referenceWriteOffs";
 
 const RUN_COUNT = 300;
 const NOW = "2027-02-05T12:00";
@@ -64,6 +71,22 @@ const actions = {
 	addDeposit: ({ visit, cents, method, day }) => addDeposit(visit, cents, { method, day }),
 	addEntry: ({ visit, client, type, cents, method, day }) =>
 		addEntry(client, type, cents, { method, day, toClientId: visit.clientId }),
+	// No planner checks it against this book's debts.
+	syncWriteOff:
+		({ client, cents, day, minutes }) =>
+		(_book, { now }) => [
+			put(
+				"accountEntries",
+				buildAccountEntry({
+					clientId: client.id,
+					type: "writeOff",
+					method: null,
+					amountCents: cents,
+					occurredAt: instantAt(day, minutes),
+					updatedAt: now,
+				}),
+			),
+		],
 	refund: ({ visit, cents, method, day }) => refundVisit(visit, cents, { method, day }),
 	chargeFee:
 		({ visit, cents }) =>
@@ -139,6 +162,9 @@ function playHistory(steps) {
 	return { book, appliedActions };
 }
 
+const listRecords = (book) =>
+	Object.fromEntries(collections.map((name) => [name, book[name].all()]));
+
 function checkHistories(check) {
 	const property = fc.property(
 		fc.constantFrom(...TIME_ZONES),
@@ -147,8 +173,7 @@ function checkHistories(check) {
 		(timeZone, steps, period) => {
 			setTimeZone(timeZone);
 			const { book } = playHistory(steps);
-			const records = Object.fromEntries(collections.map((name) => [name, book[name].all()]));
-			check({ book, records, period, interval: spanOfDays(...period) });
+			check({ book, records: listRecords(book), period, interval: spanOfDays(...period) });
 		},
 	);
 	fc.assert(property, { seed: 1, numRuns: RUN_COUNT });
@@ -160,8 +185,11 @@ function listStatements(book) {
 	return [...clientIds].map((clientId) => getStatement(book, clientId));
 }
 
-/** Revenue, and with it products + fees − refunds from the records, less the statements' write-offs. */
-function sumIncome(book, { appointments, productSales, refunds }, { start, end }) {
+const listWriteOffs = (records) => listEffectiveWriteOffs(records, instantAt(NOW.slice(0, 10), 0));
+
+/** Revenue, and with it products + fees − refunds − write-offs, from the records alone. */
+function sumIncome(records, { start, end }) {
+	const { appointments, productSales, refunds } = records;
 	const sumField = (list, field, dateField = "occurredAt") =>
 		list
 			.filter((record) => start <= record[dateField] && record[dateField] < end)
@@ -171,9 +199,7 @@ function sumIncome(book, { appointments, productSales, refunds }, { start, end }
 		"priceCents",
 		"start",
 	);
-	const writeOffs = listStatements(book)
-		.flat()
-		.filter(({ type }) => type === "writeOff");
+	const writeOffs = listWriteOffs(records);
 	const gains = sumField(productSales, "amountCents") + sumField(appointments, "feeCents", "start");
 	return { revenue, income: revenue + gains - sumField([...refunds, ...writeOffs], "amountCents") };
 }
@@ -186,14 +212,14 @@ describe("for any history and period,", () => {
 			const creditRise = closing.creditCents - opening.creditCents;
 			const debtRise = closing.debtCents - opening.debtCents;
 			expect(earnings.receivedCents).toBe(
-				sumIncome(book, records, interval).income + creditRise - debtRise,
+				sumIncome(records, interval).income + creditRise - debtRise,
 			);
 		});
 	});
 
 	test("profit equals income less expenses, the salon's share and commission", () => {
 		checkHistories(({ book, records, period: [firstDay, lastDay], interval }) => {
-			const { revenue, income } = sumIncome(book, records, interval);
+			const { revenue, income } = sumIncome(records, interval);
 			const expenses = 2500 * DAYS.filter((day) => firstDay <= day && day <= lastDay).length;
 			const commission = records.appointments
 				.filter(({ status, memberId }) => status === "completed" && memberId === member.id)
@@ -222,6 +248,15 @@ describe("for any history and period,", () => {
 		});
 	});
 
+	test("what is owed of a client's charges adds up to her debt", () => {
+		checkHistories(({ book }) => {
+			for (const { id } of clients) {
+				const owedCents = sumOf(listClientCharges(book, id), (charge) => charge.owedCents);
+				expect(owedCents).toBe(getAccount(book, id).debtCents);
+			}
+		});
+	});
+
 	test("every record is valid", () => {
 		checkHistories(({ records }) => {
 			const invalid = collections.flatMap((name) =>
@@ -236,4 +271,15 @@ test("the histories apply every action", () => {
 	const histories = fc.sample(historyArbitrary, { numRuns: 100, seed: 1 });
 	const applied = histories.flatMap((steps) => playHistory(steps).appliedActions);
 	expect(new Set(applied)).toEqual(new Set(Object.keys(actions)));
+});
+
+test("the histories have write-offs that count in full, in part and not at all", () => {
+	const outcomes = fc.sample(historyArbitrary, { numRuns: 100, seed: 1 }).flatMap((steps) => {
+		const { book } = playHistory(steps);
+		return listWriteOffs(listRecords(book)).map(({ id, amountCents }) => {
+			if (amountCents === 0) return "none";
+			return amountCents < book.accountEntries.get(id).amountCents ? "part" : "full";
+		});
+	});
+	expect(new Set(outcomes)).toEqual(new Set(["full", "part", "none"]));
 });

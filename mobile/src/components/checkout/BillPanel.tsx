@@ -35,7 +35,7 @@ export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode 
 	const isFullyLoaded = useBookIsWhole();
 	const navigation = useBookNavigation();
 
-	const { visits, bill, bindAmount } = checkout;
+	const { visits, bill, settlement, bindAmount } = checkout;
 	// A product goes on the first visit, so that two devices derive the same id for its sale.
 	const [firstVisit] = visits;
 	const { depositCents, creditCents } = splitAccountPart(book, visits);
@@ -110,6 +110,18 @@ export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode 
 				<Text variant="title">{t("checkout.toPay")}</Text>
 				<Text variant="title">{dueText}</Text>
 			</View>
+			{settlement.paidCents > 0 && (
+				<BillLine
+					label={t("payouts.alreadyPaid")}
+					value={formatDeduction(format, settlement.paidCents)}
+				/>
+			)}
+			{settlement.writtenOffCents > 0 && (
+				<BillLine
+					label={t("ledger.types.writeOff")}
+					value={formatDeduction(format, settlement.writtenOffCents)}
+				/>
+			)}
 			<MoneyRecordRows
 				items={visits
 					.flatMap((visit) => listBillRefunds(book, visit))

@@ -98,7 +98,7 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 			onDelete={isJoint ? undefined : () => runAfterAutosave(deleteVisit)}
 			button={{ label: t("common.done") }}
 			onSave={() => runAfterAutosave(onClose)}
-			summary={<FooterTotal {...describePayment(locale, checkout.bill)} />}
+			summary={<FooterTotal {...describePayment(locale, checkout.bill, checkout.settlement)} />}
 			header={header}
 		>
 			<Panel>

@@ -8,9 +8,11 @@ import { useBookPart } from "../../features/book/useBook";
 import type { CheckoutControls } from "../../features/checkout/useCheckout";
 import type { FieldBinding } from "../../features/editing/useAutosave";
 import { space } from "../../theme/tokens";
+import { EntryButton } from "../payments/EntryButton";
 import { MethodChips } from "../payments/MethodChips";
 import { Chip } from "../ui/Chip";
 import { layout } from "../ui/layout";
+import { ListRow } from "../ui/Rows";
 import { Hint, Text } from "../ui/Text";
 import { TextField } from "../ui/TextField";
 
@@ -18,7 +20,7 @@ import { TextField } from "../ui/TextField";
 export function PaidByFields({ checkout }: { checkout: CheckoutControls }): ReactNode {
 	const { t, format } = useLocale();
 	const clients = useBookPart("clients");
-	const { visits, bill, bindAmount, resetFields, saveFields } = checkout;
+	const { visits, bill, settlement, bindAmount, resetFields, saveFields } = checkout;
 	const { splitParts, remainderCents, remainderMethod } = bill;
 
 	// Null until Split is pressed. Clearing the last amount must not hide the fields.
@@ -26,6 +28,10 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 	const [wasSplitOnOpen] = useState(splitParts.length > 0);
 	const isSplit = splitParts.length > 0 || (splitChoice ?? wasSplitOnOpen);
 	const paysLater = remainderMethod === "account";
+	const owedCents = bill.unpaidCents - settlement.paidCents - settlement.writtenOffCents;
+	// A method would record the whole remainder as received, on top of what has been paid since.
+	const hasLaterPayment = paysLater && settlement.paidCents > 0;
+	const client = clients.get(visits[0].clientId);
 
 	const toggleSplit = (): void => {
 		setSplitChoice(!isSplit);
@@ -70,7 +76,15 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 						: t("checkout.noRemainder")}
 				</Hint>
 			)}
-			{remainderCents > 0 && (
+			{hasLaterPayment && owedCents > 0 && (
+				<ListRow
+					icon="wallet-outline"
+					tone="warning"
+					label={t("checkout.stillOwed", { amount: format.money(owedCents) })}
+					trailing={client && <EntryButton clientId={client.id} type="debtPayment" />}
+				/>
+			)}
+			{remainderCents > 0 && !hasLaterPayment && (
 				<MethodChips
 					label={t("payments.paidBy")}
 					value={paysLater ? null : remainderMethod}
@@ -86,12 +100,14 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 					checked={isSplit}
 					onPress={toggleSplit}
 				/>
-				{remainderCents > 0 && (paysLater || clients.get(visits[0].clientId)) && (
+				{remainderCents > 0 && (paysLater || client) && (
 					<Chip
 						plain
 						role="checkbox"
 						icon="time-outline"
-						label={t("ledger.fields.paysLater")}
+						label={t(
+							hasLaterPayment && owedCents === 0 ? "checkout.paidLater" : "ledger.fields.paysLater",
+						)}
 						checked={paysLater}
 						onPress={() => saveFields({ remainderMethod: paysLater ? null : "account" })}
 					/>

@@ -3,6 +3,7 @@ import { sumAmounts, sumOf } from "@halfmoon/domain/money/sum";
 import { getBill } from "@halfmoon/domain/payments/bill";
 import { getDepositCents } from "@halfmoon/domain/payments/deposits";
 import type { JointBill } from "@halfmoon/domain/payments/jointBill";
+import type { LaterSettlement } from "@halfmoon/domain/payments/laterSettlement";
 import type { Appointment, PaymentMethod } from "@halfmoon/domain/records/appointment";
 import type { Formats, Locale } from "../../localization/locale";
 import type { Translator } from "../../localization/translator";
@@ -34,11 +35,15 @@ function describeMethods(t: Translator, methods: readonly (PaymentMethod | null)
 export function describePayment(
 	{ t, format }: Locale,
 	bill: JointBill,
+	{ paidCents, writtenOffCents }: LaterSettlement,
 ): { amount: string; detail: string } {
 	const { received, unpaidCents, tips } = bill;
 	const payments = [...received, ...tips];
-	if (payments.length === 0 && unpaidCents > 0)
-		return { amount: format.money(unpaidCents), detail: t("checkout.footer.later") };
+	const owedCents = unpaidCents - paidCents - writtenOffCents;
+	const amount = format.money(owedCents);
+	const isReduced = owedCents < unpaidCents;
+	if (payments.length === 0 && owedCents > 0)
+		return { amount, detail: t(isReduced ? "checkout.footer.owed" : "checkout.footer.later") };
 
 	const details = [
 		describeMethods(
@@ -46,7 +51,7 @@ export function describePayment(
 			payments.map(({ method }) => method),
 		),
 		tips.length > 0 && t("checkout.footer.withTip"),
-		unpaidCents > 0 && t("checkout.footer.restLater", { amount: format.money(unpaidCents) }),
+		owedCents > 0 && t(isReduced ? "checkout.stillOwed" : "checkout.footer.restLater", { amount }),
 	];
 	return { amount: format.money(sumAmounts(payments)), detail: details.filter(Boolean).join(", ") };
 }

@@ -4,10 +4,15 @@ import { type ParsedNumber, parseMoney } from "@halfmoon/domain/money/typedNumbe
 import { type CheckoutFields, planCheckout, type Visits } from "@halfmoon/domain/payments/checkout";
 import { getJointBill, type JointBill } from "@halfmoon/domain/payments/jointBill";
 import { type JointPaymentFields, planJointPayment } from "@halfmoon/domain/payments/jointCheckout";
+import {
+	getLaterSettlement,
+	type LaterSettlement,
+	NO_SETTLEMENT,
+} from "@halfmoon/domain/payments/laterSettlement";
 import type { FieldErrors } from "@halfmoon/domain/records/problems";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
-import { useBook } from "../book/useBook";
+import { useBook, useBookIsWhole } from "../book/useBook";
 import { type Autosave, type FieldBinding, useAutosave } from "../editing/useAutosave";
 import { useCommit } from "../editing/useCommit";
 
@@ -29,6 +34,8 @@ export interface CheckoutControls
 	extends FieldControls<JointPaymentFields>, Pick<Autosave, "flushOrDiscard"> {
 	visits: Visits;
 	bill: JointBill;
+	/** Zero until the whole book is loaded. */
+	settlement: LaterSettlement;
 	/** For what each visit keeps to itself: its price, tip and note. */
 	getVisitControls(visitId: string): FieldControls<Partial<CheckoutFields>>;
 }
@@ -38,6 +45,7 @@ export function useCheckout(visits: Visits): CheckoutControls {
 	const { t, format } = useLocale();
 	const { showDialog } = usePrompts();
 	const book = useBook();
+	const isFullyLoaded = useBookIsWhole();
 	const commit = useCommit();
 	const { bindField, resetFields, flushEdits, flushOrDiscard } = useAutosave();
 	const visitIds = visits.map(({ id }) => id);
@@ -83,6 +91,7 @@ export function useCheckout(visits: Visits): CheckoutControls {
 		),
 		visits,
 		bill: getJointBill(book, visits),
+		settlement: isFullyLoaded ? getLaterSettlement(book, visits) : NO_SETTLEMENT,
 		flushOrDiscard,
 		getVisitControls: (visitId) =>
 			createControls(visitId, (currentBook, context, fields) =>

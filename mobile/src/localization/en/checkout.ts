@@ -15,6 +15,8 @@ export const checkout = {
 	split: "Split",
 	remainder: "The rest, %{amount}",
 	noRemainder: "That covers the whole bill.",
+	stillOwed: "%{amount} still owed",
+	paidLater: "Paid later",
 	together: "Check out together",
 	joined: {
 		one: "1 more visit completed and on this bill",
@@ -32,6 +34,7 @@ export const checkout = {
 		price: "price",
 		fee: "kept as a fee",
 		later: "to pay later",
+		owed: "still owed",
 		restLater: "%{amount} later",
 		split: "split",
 		withTip: "with tip",

@@ -17,6 +17,8 @@ export const checkout: Dictionary["checkout"] = {
 	split: "Dividir",
 	remainder: "El resto, %{amount}",
 	noRemainder: "Con eso se cubre toda la cuenta.",
+	stillOwed: "%{amount} aún por pagar",
+	paidLater: "Pagó después",
 	together: "Cobrar todo junto",
 	joined: {
 		one: "1 visita más completada y en esta cuenta",
@@ -34,6 +36,7 @@ export const checkout: Dictionary["checkout"] = {
 		price: "precio",
 		fee: "de penalización",
 		later: "a pagar después",
+		owed: "aún por pagar",
 		restLater: "%{amount} después",
 		split: "pago dividido",
 		withTip: "con propina",

@@ -17,6 +17,8 @@ export const checkout: Dictionary["checkout"] = {
 	split: "Dividir",
 	remainder: "O restante, %{amount}",
 	noRemainder: "Isso cobre a conta toda.",
+	stillOwed: "%{amount} ainda a pagar",
+	paidLater: "Pagou depois",
 	together: "Pagar junto",
 	joined: {
 		one: "Mais 1 atendimento concluído nesta comanda",
@@ -34,6 +36,7 @@ export const checkout: Dictionary["checkout"] = {
 		price: "preço",
 		fee: "retido como taxa",
 		later: "para pagar depois",
+		owed: "ainda a pagar",
 		restLater: "%{amount} depois",
 		split: "dividido",
 		withTip: "com gorjeta",
