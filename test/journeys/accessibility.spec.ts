@@ -26,7 +26,16 @@ import {
 	tourStarterMenu,
 } from "../support/browser/tour/businessTours";
 import { tourClientAccount, tourClients } from "../support/browser/tour/clientTours";
+import {
+	buildCrowdedSeed,
+	tourCrowdedFinance,
+	tourCrowdedRecords,
+	tourFollowUpLists,
+} from "../support/browser/tour/crowdedTours";
 import { createTourDriver } from "../support/browser/tour/driver";
+import { buildMinimalSeed, tourEmptyRecords } from "../support/browser/tour/emptyTours";
+import { saveScreenshots } from "../support/browser/tour/screenshots";
+import { waitForStableDom } from "../support/browser/tour/stableDom";
 import {
 	buildCheckoutSeed,
 	tourCheckout,
@@ -68,22 +77,6 @@ const sampleBookTours = {
 	lock: tourAppLock,
 };
 
-/** Runs in the page. A screen's body mounts after its first frame, and a dialog fades in. */
-function waitForStableDom() {
-	const QUIET_PERIOD_MS = 100;
-	return new Promise((resolve) => {
-		let hasMutated = true;
-		const observer = new MutationObserver(() => (hasMutated = true));
-		observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-		function checkMutations() {
-			if (!hasMutated) return resolve(observer.disconnect());
-			hasMutated = false;
-			setTimeout(() => requestIdleCallback(checkMutations, { timeout: 2_000 }), QUIET_PERIOD_MS);
-		}
-		checkMutations();
-	});
-}
-
 for (const variant of TOUR_VARIANTS.split(",")) {
 	const [language, viewportName, colorScheme] = variant.split("-");
 	const { locale, currency } = REGIONS[language];
@@ -96,9 +89,10 @@ for (const variant of TOUR_VARIANTS.split(",")) {
 		return createTourDriver(page, language, async (screenName) => {
 			await page.evaluate(waitForStableDom);
 			if (TOUR_SCREENSHOTS) {
-				await page.screenshot({
-					path: path.join(TOUR_SCREENSHOTS, variant, `${bookName}-${screenName}.png`),
-				});
+				await saveScreenshots(
+					page,
+					path.join(TOUR_SCREENSHOTS, variant, `${bookName}-${screenName}`),
+				);
 			}
 			expect.soft(await findTextFaults(page, language), screenName).toEqual([]);
 			expect.soft(await findAccessibilityViolations(page), screenName).toEqual([]);
@@ -145,14 +139,18 @@ for (const variant of TOUR_VARIANTS.split(",")) {
 			await tourTablet(await openAccount(page, salonLogin, "salon"));
 		});
 
-		for (const [title, buildSeed, runTour] of [
-			["the conflict cards", buildConflictSeed, tourConflicts],
-			["the checkout screens", buildCheckoutSeed, tourCheckout],
-			["a client's account and merge screens", buildCheckoutSeed, tourClientAccount],
+		for (const [title, bookName, buildSeed, runTour] of [
+			["the conflict cards", "seeded", buildConflictSeed, tourConflicts],
+			["the checkout screens", "seeded", buildCheckoutSeed, tourCheckout],
+			["a client's account and merge screens", "seeded", buildCheckoutSeed, tourClientAccount],
+			["the screens of records without history", "empty", buildMinimalSeed, tourEmptyRecords],
+			["every follow-up list", "crowded", buildCrowdedSeed, tourFollowUpLists],
+			["records with long names", "crowded", buildCrowdedSeed, tourCrowdedRecords],
+			["finance with large amounts", "crowded", buildCrowdedSeed, tourCrowdedFinance],
 		]) {
 			test(title, async ({ page, createAccount }) => {
 				const login = await createAccount(setCurrency(buildSeed()));
-				await runTour(await openAccount(page, login, "seeded"));
+				await runTour(await openAccount(page, login, bookName));
 			});
 		}
 	});

@@ -42,6 +42,8 @@ function measureTextNodes() {
 		const controlBox = element.closest(CONTROL)?.getBoundingClientRect() ?? box;
 		const exceeds = (inner, { left, right }) =>
 			inner.left < left - TOLERANCE_PX || inner.right > right + TOLERANCE_PX;
+		const isSplitAcrossLines = ({ 0: match, index }) =>
+			createRange(node, index, index + match.length).getClientRects().length > 1;
 		const viewport = { left: 0, right: document.documentElement.clientWidth };
 		return {
 			text: node.data,
@@ -52,10 +54,8 @@ function measureTextNodes() {
 				element.scrollWidth > element.clientWidth + TOLERANCE_PX ||
 				(getComputedStyle(element).webkitLineClamp !== "none" &&
 					element.scrollHeight > element.clientHeight * 1.2),
-			hasBrokenWord: [...node.data.matchAll(/\p{L}{2,}/gu)].some(
-				({ 0: word, index }) =>
-					createRange(node, index, index + word.length).getClientRects().length > 1,
-			),
+			hasBrokenWord: [...node.data.matchAll(/\p{L}{2,}/gu)].some(isSplitAcrossLines),
+			hasBrokenNumber: [...node.data.matchAll(/\d[\d.,]*\d/g)].some(isSplitAcrossLines),
 		};
 	}
 
@@ -96,6 +96,9 @@ export async function findTextFaults(page, language) {
 		...nodes.filter((node) => node.overflows).map(({ text }) => `overflow: ${text}`),
 		...appNodes.filter((node) => node.isClipped).map(({ text }) => `clipped: ${text}`),
 		...appNodes.filter((node) => node.hasBrokenWord).map(({ text }) => `broken word: ${text}`),
+		...nodes
+			.filter((node) => node.hasBrokenNumber && !node.isClipped)
+			.map(({ text }) => `broken number: ${text}`),
 		...[...nodes.map(({ text }) => text), ...labels]
 			.filter(isUntranslated)
 			.map((text) => `untranslated: ${text}`),
