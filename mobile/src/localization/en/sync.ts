@@ -94,6 +94,6 @@ export const sync = {
 		repeat: "Repeats every",
 		suppliesUsed: "Supplies used",
 		counted: "Counted quantity",
-		lastMonth: "Last month",
+		lastMonth: "Final month",
 	},
 };

@@ -20,8 +20,8 @@ export const agenda: Dictionary["agenda"] = {
 	count: { one: "1 cita", other: "%{count} citas" },
 	visitCount: { one: "1 cita", other: "%{count} citas" },
 	freedCount: {
-		one: "1 cita cancelada o no asistida",
-		other: "%{count} citas canceladas o no asistidas",
+		one: "1 cancelación o ausencia",
+		other: "%{count} cancelaciones o ausencias",
 	},
 	bookedPercent: "%{percent} % ocupado",
 	dayOff: "Ausente",

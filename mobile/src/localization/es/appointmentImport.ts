@@ -126,7 +126,7 @@ export const appointmentImport: Dictionary["appointmentImport"] = {
 	add: { one: "Añadir 1 cita", other: "Añadir %{formattedCount} citas" },
 	addTimeOff: "Añadir el tiempo libre",
 	nothingToAdd: "Nada que añadir",
-	keepOpen: "Deja Halfmoon abierto un momento",
+	keepOpen: "Deja Halfmoon abierta un momento",
 	preparing: "Preparando las citas…",
 	saving: "Guardando citas…",
 	previewOutdated:

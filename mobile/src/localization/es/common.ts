@@ -17,7 +17,7 @@ export const common: Dictionary["common"] = {
 	loading: "Cargando",
 	reveal: "Mostrar lo escrito",
 	conceal: "Ocultar lo escrito",
-	deleteNamed: "¿Eliminar %{name}?",
+	deleteNamed: "¿Eliminar «%{name}»?",
 	minutes: "%{count} min",
 	discardTitle: "¿Descartar los cambios?",
 	discard: "Descartar",

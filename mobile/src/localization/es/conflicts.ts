@@ -37,7 +37,7 @@ export const conflicts: Dictionary["conflicts"] = {
 		useOther: "Usar la otra versión",
 		handOverVisit: "Traspasar la visita completada",
 		moveVisit: "Mover la visita completada",
-		delete: "Eliminar igualmente",
+		delete: "Eliminar de todos modos",
 	},
 	done: {
 		keepBoth: "Se conservan ambas versiones",
@@ -56,7 +56,7 @@ export const conflicts: Dictionary["conflicts"] = {
 		other:
 			"Esas citas vuelven como canceladas, para que les busques otra hora. Lo demás vuelve como estaba.",
 	},
-	restoreAnyway: "Restaurar igualmente",
+	restoreAnyway: "Restaurar de todos modos",
 	tooLong:
 		"Los dos textos juntos son demasiado largos. Acorta el de tu agenda e inténtalo de nuevo.",
 	deletedWhileOpen: "Esto se eliminó en otro dispositivo",

@@ -2,7 +2,7 @@ import type { Dictionary } from "../en";
 
 export const payments: Dictionary["payments"] = {
 	account: "Cuenta",
-	startAccount: "Adelanto, vale o producto",
+	startAccount: "Pago adelantado, vale o producto",
 	owes: "Debe %{amount}",
 	credit: "%{amount} a favor",
 	settled: "No debe nada",
@@ -62,7 +62,7 @@ export const payments: Dictionary["payments"] = {
 	sale: "Venta de producto",
 	product: "Producto",
 	suggestions: "Productos sugeridos",
-	unitPrice: "Precio unitario",
+	unitPrice: "Precio/ud.",
 	quantity: "Cantidad",
 	productCount: "%{name} × %{quantity}",
 	stock: "Descontar de existencias",

@@ -24,12 +24,12 @@ export const rescheduling: Dictionary["rescheduling"] = {
 			clientOverlap: "También tiene cita con %{name} (%{time})",
 		},
 		empty: "Hoy no queda nada que mover",
-		emptyHint: "El retraso mueve las citas programadas de hoy.",
+		emptyHint: "El retraso mueve las citas agendadas de hoy.",
 	},
 	block: {
 		title: "Bloquear tiempo",
 		extent: "Cuánto tiempo",
-		extents: { day: "Este día", rest: "El resto del día", range: "Un periodo" },
+		extents: { day: "Este día", rest: "Resto del día", range: "Un periodo" },
 		covers: { one: "Afecta a 1 cita", other: "Afecta a %{count} citas" },
 	},
 	covered: {

@@ -71,7 +71,7 @@ export const team: Dictionary["team"] = {
 		other: "%{name}: %{count} citas ahora con %{member}",
 	},
 	notHandedOver: "%{count} sin traspasar",
-	clientOverlap: "¿Reservar con dos personas a la vez?",
+	clientOverlap: "¿Agendar con dos personas a la vez?",
 	clientOverlapHint: "Este cliente ya tiene una cita con otra persona a esa hora.",
-	bookBoth: "Reservar ambas",
+	bookBoth: "Agendar ambas",
 };

@@ -93,7 +93,7 @@ export const transfer: Dictionary["transfer"] = {
 	dateOrderHint:
 		"Tu respuesta vale para todos los cumpleaños así. Sin ella, pasan a las notas tal cual.",
 	notSure: "No lo sé",
-	showPreview: "Ver vista previa",
+	showPreview: "Revisar la lista",
 	preview: "Vista previa",
 	groups: { new: "Nuevos", existing: "Ya están", problems: "Problemas" },
 	emptyGroups: {
