@@ -123,7 +123,7 @@ test("a sale without a client lowers stock, and is refunded from Close-out", asy
 	await pressButton(page, "Refund");
 	await savePayment(page, { amount: "8" });
 	await goBack(page);
-	await expect(getButton(getGroup(page, "Sales and payments"), /^Refund/)).toContainText("-$8.00");
+	await expect(getButton(getGroup(page, "Sales and payments"), /^Refund/)).toContainText("−$8.00");
 	await goBack(page);
 	await openSupplies(page);
 	await expect(getGroup(page, "Cuticle oil")).toContainText("15 bottles");

@@ -30,7 +30,7 @@ test.describe("the $15 cash deposit of a cancellation", () => {
 	test("leaves today's till when it is paid back", async ({ page }) => {
 		await pressButton(page, "Pay it back");
 		await pressButton(page, "Close-out");
-		await expect(getGroup(page, "Cash: -$15.00")).toBeVisible();
+		await expect(getGroup(page, "Cash: −$15.00")).toBeVisible();
 	});
 
 	test("becomes credit when its fee is switched off", async ({ page }) => {

@@ -120,7 +120,7 @@ test.describe("offline, with two completed visits today", () => {
 		await fillFields(page, { "Share of revenue (%)": "25" });
 		await saveEditor(page);
 		await goBack(page);
-		await expect(getGroup(page, "Salon's share: − $15.00")).toBeVisible();
+		await expect(getGroup(page, "Salon's share: −$15.00")).toBeVisible();
 		await expect(getGroup(page, "Profit: $45.00")).toBeVisible();
 	});
 
@@ -154,9 +154,9 @@ test("changing a monthly rent leaves last month unchanged on a second device", a
 
 	const secondDevice = await openDevice(login);
 	await openTab(secondDevice, "Finance");
-	await expect(getGroup(secondDevice, "Expenses: − $600.00")).toBeVisible();
+	await expect(getGroup(secondDevice, "Expenses: −$600.00")).toBeVisible();
 	await pressButton(secondDevice, "Previous month");
-	await expect(getGroup(secondDevice, "Expenses: − $500.00")).toBeVisible();
+	await expect(getGroup(secondDevice, "Expenses: −$500.00")).toBeVisible();
 });
 
 test("Finance compares revenue with the same part of last month", async ({ page, openBook }) => {
@@ -169,7 +169,7 @@ test("Finance compares revenue with the same part of last month", async ({ page,
 		buildSeed({ appointments: [lastMonthVisit, buildCompletedAppointment(ana, 0, "10:00")] }),
 	);
 	await openTab(page, "Finance");
-	await expect(getGroup(getGroup(page, /^Against/), "Revenue: + $20.00")).toBeVisible();
+	await expect(getGroup(getGroup(page, /^Against/), "Revenue: +$20.00")).toBeVisible();
 });
 
 test("the billing history pages back beyond twelve months", async ({ page, openBook }) => {

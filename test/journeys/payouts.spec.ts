@@ -54,7 +54,7 @@ test.describe("a payout", () => {
 
 	test("is due again after Undo", async ({ page }) => {
 		await pressButton(page, "Mark as paid");
-		await expect(getGroup(page, "Already paid: -$21.00")).toBeVisible();
+		await expect(getGroup(page, "Already paid: −$21.00")).toBeVisible();
 		await pressButton(page, "Undo");
 		await expect(getGroup(page, "To pay: $21.00")).toBeVisible();
 	});

@@ -139,7 +139,7 @@ test("stock changes on two offline devices add up, and a typed quantity replaces
 	}
 	await openCard(page, "Files");
 	await expect(getGroup(page, "Stock changes")).toContainText(
-		/Taken out.*− 1.*Restocked.*\+ 5.*Counted.*10/,
+		/Taken out.*−1.*Restocked.*\+5.*Counted.*10/,
 	);
 });
 
@@ -193,7 +193,7 @@ test("restocking adds to the stock and records the cost as an expense", async ({
 	await saveEditor(page);
 	await expectStock(page, "25 ml");
 	await openTab(page, "Finance");
-	await expect(getGroup(page, "Expenses: − $12.50")).toBeVisible();
+	await expect(getGroup(page, "Expenses: −$12.50")).toBeVisible();
 });
 
 test("deleting a supply names the services that use it", async ({ page, openBook }) => {

@@ -197,7 +197,7 @@ test("a month of deposits, a voucher, a split payment and a debt adds up", async
 
 	await test.step("January's commission and payout", async () => {
 		await openTab(page, "Finance");
-		await expectFigures(page, { Commission: "− $46.00", Profit: "$177.00" });
+		await expectFigures(page, { Commission: "−$46.00", Profit: "$177.00" });
 		await pressButton(page, /^Payouts/);
 		await getRadio(page, "Month").click();
 		await pressButton(page, "Previous period");

@@ -13,14 +13,14 @@ import { getReviewBanner } from "../support/browser/syncActions";
 import { formatMoney, getMonthFigures, getPayoutFigures } from "./expectedFigures";
 import { getDetailPane, openPayouts } from "./navigation";
 
-/** A figure that the screen omits counts as zero, and a cost is compared without its sign. */
+/** A figure that the screen omits counts as zero. */
 export async function expectFigures(scope, expected) {
 	async function readFigures() {
 		const names = await scope
 			.getByRole("group")
 			.evaluateAll((groups) => groups.map((group) => group.ariaLabel ?? ""));
 		// The first of a label counts: the comparison with last month repeats Revenue and Profit.
-		const shown = Object.fromEntries(names.reverse().map((name) => name.split(/: (?:− )?/)));
+		const shown = Object.fromEntries(names.reverse().map((name) => name.split(": ")));
 		return Object.fromEntries(
 			Object.keys(expected).map((label) => [label, shown[label] ?? formatMoney(0)]),
 		);

@@ -3,11 +3,13 @@ import { SALON_SHARE_PERCENT } from "./openingBook";
 const METHODS = ["Cash", "Card", "Transfer", "Not recorded"];
 const OTHER_INCOME = ["Products", "Fees", "Refunds", "Written off"];
 
-export const formatMoney = new Intl.NumberFormat("en-US", {
+const dollarFormat = new Intl.NumberFormat("en-US", {
 	style: "currency",
 	currency: "USD",
 	signDisplay: "negative",
-}).format;
+});
+
+export const formatMoney = (amount) => dollarFormat.format(amount).replace("-", "−");
 
 const sumBy = (items, getAmount) => items.reduce((total, item) => total + getAmount(item), 0);
 const takePercent = (amount, percent) => Math.round(amount * percent) / 100;
@@ -57,9 +59,12 @@ export function getMonthFigures(ledger) {
 		Completed: String(visits.length),
 		Cancelled: String(countStatus("cancelled")),
 		"No-shows": String(countStatus("noShow")),
-		Expenses: formatMoney(expenses),
-		"Salon's share": formatMoney(share),
-		Commission: formatMoney(commission),
+		// Finance lists these two as deductions, and Close-out as totals.
+		Refunds: formatMoney(-refunds),
+		"Written off": formatMoney(-writeOffs),
+		Expenses: formatMoney(-expenses),
+		"Salon's share": formatMoney(-share),
+		Commission: formatMoney(-commission),
 		Profit: formatMoney(
 			revenue + products + fees - refunds - writeOffs - expenses - share - commission,
 		),

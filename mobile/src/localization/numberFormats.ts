@@ -6,13 +6,25 @@ export interface NumberFormats {
 	/** For reading what the owner types. */
 	numberStyle: MoneyStyle;
 	money(cents: number): string;
+	/** For a change: a positive amount has a plus sign. */
+	signedMoney(cents: number): string;
 	/** Rounds `cents` to the currency's minor unit, for averages and rates. */
 	roundedMoney(cents: number): string;
 	number(value: number): string;
+	signedNumber(value: number): string;
 	percent(fraction: number, decimals?: number): string;
 	/** These two fill a field, in a form that reads back as the same value. */
 	moneyInput(cents: number | null): string;
 	numberInput(value: number | null): string;
+}
+
+/** Writes a minus sign for the hyphen of most locales, which is easy to miss, and none for -0. */
+function formatWithMinusSign(formatter: Intl.NumberFormat, value: number): string {
+	return formatter.format(value === 0 ? 0 : value).replace("-", "−");
+}
+
+function getPlusSign(value: number): string {
+	return value > 0 ? "+" : "";
 }
 
 export function createNumberFormats(
@@ -28,12 +40,16 @@ export function createNumberFormats(
 		return formatter;
 	};
 	const formatMoney = (cents: number, decimals: number): string =>
-		formatterFor({
-			style: "currency",
-			currency,
-			minimumFractionDigits: decimals,
-			maximumFractionDigits: decimals,
-		}).format(cents / 100);
+		formatWithMinusSign(
+			formatterFor({
+				style: "currency",
+				currency,
+				minimumFractionDigits: decimals,
+				maximumFractionDigits: decimals,
+			}),
+			cents / 100,
+		);
+	const formatNumber = (value: number): string => formatWithMinusSign(formatterFor({}), value);
 	const currencyDecimals = getCurrencyDecimals(currency);
 	// Amounts from before a change to a currency without decimals still show in full.
 	const getDecimals = (cents: number): number =>
@@ -48,8 +64,10 @@ export function createNumberFormats(
 			currencyMark: formatMoney(100, 0).replace("1", "").trim(),
 		},
 		money: (cents) => formatMoney(cents, getDecimals(cents)),
+		signedMoney: (cents) => getPlusSign(cents) + formatMoney(cents, getDecimals(cents)),
 		roundedMoney: (cents) => formatMoney(roundMoney(cents, currency), currencyDecimals),
-		number: (value) => formatterFor({}).format(value),
+		number: formatNumber,
+		signedNumber: (value) => getPlusSign(value) + formatNumber(value),
 		percent: (fraction, decimals = 0) =>
 			formatterFor({ style: "percent", maximumFractionDigits: decimals }).format(fraction),
 		moneyInput: (cents) =>

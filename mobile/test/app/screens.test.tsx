@@ -113,7 +113,7 @@ const stackScreens = {
 	Expenses: { params: { month }, texts: ["$12.75"] },
 	ExpenseEditor: { params: { id: expense.id, month }, texts: ["12.75"] },
 	SalonShare: { texts: ["36"] },
-	Payouts: { texts: ["Changed since paid", "-$21.00"] },
+	Payouts: { texts: ["Changed since paid", "−$21.00"] },
 	Payout: {
 		params: { memberId, period: { unit: "week", firstDay: "2027-01-04", lastDay: "2027-01-10" } },
 		texts: ["Overpaid", "Paid $21.00, now $0.00"],

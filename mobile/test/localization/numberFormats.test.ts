@@ -17,14 +17,32 @@ const createFormats = (locale, currency = "USD") =>
 test.each([
 	["en-US", "USD", 4000, "$40.00"],
 	["en-US", "USD", 0, "$0.00"],
-	["en-US", "USD", -2550, "-$25.50"],
+	["en-US", "USD", -0, "$0.00"],
+	["en-US", "USD", -2550, "−$25.50"],
 	["en-US", "USD", 100_000_000, "$1,000,000.00"],
 	["es-ES", "EUR", 1_234_550, "12.345,50\u00a0€"],
+	["es-ES", "EUR", -2550, "−25,50\u00a0€"],
 	["es-ES", "COP", 150_000_000, "1.500.000\u00a0COP"],
 	["en-US", "JOD", 1250, "JOD\u00a012.500"],
 	["en-US", "JPY", 1250, "¥12.50"],
 ])("%s shows %s %i as %s", (locale, currency, cents, expected) => {
 	expect(createFormats(locale, currency).money(cents)).toBe(expected);
+});
+
+test.each([
+	[2550, "+$25.50"],
+	[0, "$0.00"],
+	[-2550, "−$25.50"],
+])("a change of %i cents shows as %s", (cents, expected) => {
+	expect(createFormats("en-US").signedMoney(cents)).toBe(expected);
+});
+
+test.each([
+	[1.5, "+1.5"],
+	[0, "0"],
+	[-1.5, "−1.5"],
+])("a change of %d in a quantity shows as %s", (value, expected) => {
+	expect(createFormats("en-US").signedNumber(value)).toBe(expected);
 });
 
 test("5000 typed in yen shows as ¥5,000 and is edited as 5000", () => {

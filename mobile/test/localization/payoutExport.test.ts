@@ -52,7 +52,7 @@ test("the text lists each visit, each difference and the totals", () => {
 		"Jan 12 · Lucía · Gel nails\n40% of $60.00: $24.00 · Tip $10.00",
 		"Changes to other payouts",
 		"Jan 7 · Lucía · Deleted\nPaid $21.00, now $0.00",
-		"Commission: $24.00\nTips: $10.00\nChanges to other payouts: -$21.00\nTo pay: $13.00",
+		"Commission: $24.00\nTips: $10.00\nChanges to other payouts: −$21.00\nTo pay: $13.00",
 	]);
 });
 

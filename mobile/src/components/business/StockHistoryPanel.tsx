@@ -32,9 +32,9 @@ export function StockHistoryPanel({ supplyId }: { supplyId: string }): ReactNode
 			? t("business.beforeCount", { when })
 			: when;
 	};
-	const getSign = ({ type, quantity }: StockEvent): string => {
-		if (type === "count") return "";
-		return quantity < 0 ? "− " : "+ ";
+	const formatQuantity = ({ type, quantity }: StockEvent): string => {
+		if (type === "count") return formatStock(format, { supply, stock: quantity });
+		return `${format.signedNumber(quantity)} ${supply.unit}`.trim();
 	};
 
 	return (
@@ -45,9 +45,7 @@ export function StockHistoryPanel({ supplyId }: { supplyId: string }): ReactNode
 						key={event.id}
 						label={getLabel(event)}
 						detail={getDetail(event)}
-						figure={
-							getSign(event) + formatStock(format, { supply, stock: Math.abs(event.quantity) })
-						}
+						figure={formatQuantity(event)}
 					/>
 				))}
 			</RowGroup>

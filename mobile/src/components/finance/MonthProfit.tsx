@@ -9,12 +9,11 @@ import { ProfitBreakdown } from "./ProfitBreakdown";
 
 function ChangeRow({ label, cents }: { label: string; cents: number }): ReactNode {
 	const { format } = useLocale();
-	const isDecrease = cents < 0;
 	return (
 		<FigureRow
 			label={label}
-			value={`${isDecrease ? "−" : "+"} ${format.money(Math.abs(cents))}`}
-			tone={isDecrease ? "error" : "completed"}
+			value={format.signedMoney(cents)}
+			tone={cents < 0 ? "error" : "completed"}
 		/>
 	);
 }

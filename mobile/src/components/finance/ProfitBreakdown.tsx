@@ -7,11 +7,7 @@ import { FigureRow } from "../ui/Figures";
 export function ProfitLineRows({ lines }: { lines: readonly ProfitLine[] }): ReactNode {
 	const { t, format } = useLocale();
 	return lines.map(({ figure, cents }) => (
-		<FigureRow
-			key={figure}
-			label={t(`finance.figures.${figure}`)}
-			value={(cents < 0 ? "− " : "") + format.money(Math.abs(cents))}
-		/>
+		<FigureRow key={figure} label={t(`finance.figures.${figure}`)} value={format.money(cents)} />
 	));
 }
 

@@ -38,7 +38,7 @@ export function StatementCard({ line }: { line: StatementLine }): ReactNode {
 	return (
 		<RecordCard
 			title={text?.title ?? t(`ledger.types.${type}`)}
-			figure={`${amountCents > 0 ? "+" : ""}${format.money(amountCents)}`}
+			figure={format.signedMoney(amountCents)}
 			lines={[
 				joinDetails(format.date(toLocalDate(occurredAt)), text?.method),
 				appointment && namesOfLines(appointment.services),
