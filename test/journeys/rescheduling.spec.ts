@@ -124,6 +124,34 @@ test("moving and telling six clients on a sick day takes 15 taps, offline", asyn
 	expect((await getInputCounts()).tapCount).toBe(15);
 });
 
+test("a covered appointment's same-day times come before those of other days", async ({
+	page,
+	openBook,
+}) => {
+	await openBook(
+		buildSeed({
+			clients,
+			timeOff: [buildTimeOff({ firstDay: getDay(3), lastDay: getDay(3) })],
+			appointments: [buildAppointmentFor(clients[0], 3, "12:00")],
+		}),
+	);
+	await pressButton(page, /^Follow-ups/);
+	await pressButton(page, /^1 appointment in time off/);
+	await expect(getButton(page, /^Move to/)).toHaveText([
+		"11:00 AM",
+		"1:00 PM",
+		"Mon 11 · 12:00 PM",
+		"Wed 13 · 12:00 PM",
+	]);
+});
+
+test("Running late with nothing to move leads back to the agenda", async ({ page, openBook }) => {
+	await openBook(buildSeed());
+	await openFromMenu(page, "Running late");
+	await pressButton(page, "Open the agenda");
+	await expect(getButton(page, "Go to today")).toBeVisible();
+});
+
 test("the rest of a member's day is handed over, and what is left waits on a second device", async ({
 	page,
 	openBook,

@@ -8,6 +8,7 @@ import { EditorScreen } from "../components/ui/EditorScreen";
 import { FormProblem } from "../components/ui/FormText";
 import { Panel } from "../components/ui/Panel";
 import { RecordCard } from "../components/ui/RecordCard";
+import { Hint } from "../components/ui/Text";
 import { useLocale, useText } from "../context/LocaleContext";
 import { useBook, useBookIsWhole } from "../features/book/useBook";
 import { getClientName } from "../features/clients/clientName";
@@ -51,7 +52,8 @@ function RecipientPanel({
 	editor: { form, set },
 	name,
 	title,
-}: EditorProps & { name: "clientId" | "toClientId"; title: string }): ReactNode {
+	hint,
+}: EditorProps & { name: "clientId" | "toClientId"; title: string; hint: string }): ReactNode {
 	const [clientId, newClient] = useWatch({ control: form.control, name: [name, "newClient"] });
 	return (
 		<Panel title={title}>
@@ -68,6 +70,7 @@ function RecipientPanel({
 			/>
 			<FormProblem form={form} name={name} />
 			<FormProblem form={form} name="newClient" />
+			<Hint>{hint}</Hint>
 		</Panel>
 	);
 }
@@ -79,6 +82,8 @@ export function AccountEntryEditorScreen({
 	const editor = useAccountEntryEditor(params);
 	const { type, originalEntry } = editor;
 	const movesMoney = type !== "writeOff" && type !== "transfer";
+	const hasRecipient = type === "voucher" || type === "transfer";
+	const hint = t(`payments.hints.${type}`);
 	const methodLabel = t(type === "payback" ? "payments.paidBackBy" : "payments.paidBy");
 
 	return (
@@ -89,16 +94,26 @@ export function AccountEntryEditorScreen({
 		>
 			<SyncErrorNotice id={editor.id} />
 			{type === "voucher" ? (
-				<RecipientPanel editor={editor} name="clientId" title={t("payments.voucherHolder")} />
+				<RecipientPanel
+					editor={editor}
+					name="clientId"
+					title={t("payments.voucherHolder")}
+					hint={hint}
+				/>
 			) : (
 				<AccountCard editor={editor} />
 			)}
 			{type === "transfer" && (
-				<RecipientPanel editor={editor} name="toClientId" title={t("payments.recipient")} />
+				<RecipientPanel
+					editor={editor}
+					name="toClientId"
+					title={t("payments.recipient")}
+					hint={hint}
+				/>
 			)}
 			<PaymentFields
 				editor={editor}
-				hint={t(`payments.hints.${type}`)}
+				hint={hasRecipient ? undefined : hint}
 				methodLabel={movesMoney ? methodLabel : null}
 				autoFocus={
 					params.clientId !== undefined && !editor.form.formState.defaultValues?.amountCents

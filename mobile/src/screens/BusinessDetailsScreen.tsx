@@ -18,7 +18,7 @@ export function BusinessDetailsScreen(): ReactNode {
 		toFields: (draft) => draft,
 	});
 	return (
-		<EditorScreen title={t("settings.yourBusiness")} onSave={save}>
+		<EditorScreen title={t("settings.businessDetails")} onSave={save}>
 			<Panel>
 				<FormText
 					form={form}

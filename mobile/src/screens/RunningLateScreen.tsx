@@ -7,6 +7,7 @@ import {
 import { type ReactNode, useState } from "react";
 import { DelayMoveCard } from "../components/rescheduling/DelayMoveCard";
 import { DelayStartPanel } from "../components/rescheduling/DelayStartPanel";
+import { Button } from "../components/ui/Button";
 import { ChipChoice } from "../components/ui/Chip";
 import { EditorScreen } from "../components/ui/EditorScreen";
 import { EmptyState } from "../components/ui/EmptyState";
@@ -54,7 +55,12 @@ export function RunningLateScreen({
 					icon="hourglass-outline"
 					title={t("rescheduling.late.empty")}
 					hint={t("rescheduling.late.emptyHint")}
-				/>
+				>
+					<Button
+						label={t("finance.openAgenda")}
+						onPress={() => navigation.navigate("Tabs", { screen: "Agenda" }, { pop: true })}
+					/>
+				</EmptyState>
 			</StackScreen>
 		);
 	}

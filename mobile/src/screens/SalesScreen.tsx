@@ -30,11 +30,10 @@ export function SalesScreen({ route }: BookScreenProps<"Sales">): ReactNode {
 				actions={
 					<PeriodStepper unit="month" onStep={(delta) => setMonth(shiftMonth(month, delta))} />
 				}
-			>
-				<SaleButtons day={month === toYearMonth(today) ? today : firstDayOf(month)} />
-			</SummaryPanel>
+			/>
 			<HydrationGate>
 				<CardList
+					header={<SaleButtons day={month === toYearMonth(today) ? today : firstDayOf(month)} />}
 					items={items}
 					query={month}
 					renderItem={(item) => <MoneyRecordCard item={item} />}

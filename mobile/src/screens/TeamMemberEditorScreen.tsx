@@ -112,7 +112,7 @@ export function TeamMemberEditorScreen({
 						<ListRow
 							icon="trending-up-outline"
 							label={t("finance.figures.commissionCents")}
-							figure={basisPoints > 0 ? formatBasisPoints(format, basisPoints) : t("common.none")}
+							figure={formatBasisPoints(format, basisPoints)}
 							onPress={() => openScreen("Commission")}
 						/>
 					</RowGroup>

@@ -11,3 +11,9 @@ test.each([
 test("a zone's country is named in the given language", () => {
 	expect(describeTimeZone("Europe/Berlin", "pt")).toMatch(/^Alemanha · /);
 });
+
+test("a zone's description omits the city in its name", () => {
+	expect(describeTimeZone("America/Sao_Paulo", "en")).toBe(
+		"Brazil · Rio de Janeiro, Belo Horizonte",
+	);
+});

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useText } from "../../context/LocaleContext";
+import { useIsTablet } from "../../theme/breakpoints";
 import { themedStyles, useTheme } from "../../theme/theme";
 import { space } from "../../theme/tokens";
 import { layout } from "../ui/layout";
@@ -12,8 +13,9 @@ import { Text } from "../ui/Text";
 
 // Room beneath the focused field for the button that follows it.
 const BUTTON_ROOM = 120;
+const SHEET_RADIUS = 28;
 
-/** The frame of the signed-out screens: the brand above, the form within a thumb's reach. */
+/** The frame of the signed-out screens. The form is at the bottom of a phone, and centred on a tablet. */
 export function WelcomeFrame({
 	title,
 	children,
@@ -25,6 +27,7 @@ export function WelcomeFrame({
 	const styles = useStyles();
 	const { colors } = useTheme();
 	const { top, bottom } = useSafeAreaInsets();
+	const isTablet = useIsTablet();
 	return (
 		<View role="main" style={layout.fill}>
 			<LinearGradient colors={[colors.goldWash, colors.page]} style={styles.glow} />
@@ -32,9 +35,9 @@ export function WelcomeFrame({
 				bottomOffset={BUTTON_ROOM}
 				keyboardShouldPersistTaps="handled"
 				style={{ marginTop: top }}
-				contentContainerStyle={styles.page}
+				contentContainerStyle={[styles.page, isTablet && styles.tabletPage]}
 			>
-				<View style={styles.hero}>
+				<View style={[styles.hero, isTablet && styles.tabletHero]}>
 					<View style={styles.brand}>
 						<Mark height={40} />
 						<Text variant="heading" tone="goldText" style={styles.name}>
@@ -46,7 +49,12 @@ export function WelcomeFrame({
 					</Text>
 					<Text tone="muted">{t("account.pitch")}</Text>
 				</View>
-				<View style={[styles.sheet, { paddingBottom: bottom + space.lg }]}>
+				<View
+					style={[
+						styles.sheet,
+						isTablet ? styles.tabletSheet : { paddingBottom: bottom + space.lg },
+					]}
+				>
 					<Text variant="title" role="heading">
 						{title}
 					</Text>
@@ -68,9 +76,12 @@ const useStyles = themedStyles((colors) => ({
 		padding: space.lg,
 		borderWidth: 1,
 		borderBottomWidth: 0,
-		borderTopLeftRadius: 28,
-		borderTopRightRadius: 28,
+		borderTopLeftRadius: SHEET_RADIUS,
+		borderTopRightRadius: SHEET_RADIUS,
 		borderColor: colors.border,
 		backgroundColor: colors.card,
 	},
+	tabletPage: { justifyContent: "center", paddingBottom: space.xl },
+	tabletHero: { flexGrow: 0, paddingTop: space.lg },
+	tabletSheet: { borderBottomWidth: 1, borderRadius: SHEET_RADIUS },
 }));

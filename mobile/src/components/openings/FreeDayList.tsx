@@ -22,7 +22,7 @@ interface FreeDayListProps {
 
 /** Shows the salon's dates and times, like the filters and the shared message. */
 export function FreeDayList({ freeDays, showsMembers, onSelect }: FreeDayListProps): ReactNode {
-	const { t, format } = useLocale();
+	const { t, format, uses24Hours } = useLocale();
 	const book = useBook();
 	const hasMemberNames = showsMembers && listActiveMembers(book).length > 1;
 	const formatTime = ({ start, memberId }: Placement): string => {
@@ -55,7 +55,11 @@ export function FreeDayList({ freeDays, showsMembers, onSelect }: FreeDayListPro
 								label={formatTime(time)}
 								accessibilityLabel={`${format.day(day)}, ${formatTime(time)}`}
 								onPress={() => onSelect(time)}
-								style={[styles.time, hasMemberNames && styles.memberTime]}
+								style={[
+									styles.time,
+									uses24Hours && styles.shortTime,
+									hasMemberNames && styles.memberTime,
+								]}
 							/>
 						))}
 					</View>
@@ -72,5 +76,6 @@ const styles = StyleSheet.create({
 	day: { gap: 6 },
 	times: { gap: space.xs },
 	time: { minWidth: 78, paddingHorizontal: space.sm },
+	shortTime: { minWidth: 64 },
 	memberTime: { minWidth: "49%", paddingHorizontal: space.xs },
 });

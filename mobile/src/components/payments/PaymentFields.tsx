@@ -11,7 +11,7 @@ import { MethodChips } from "./MethodChips";
 
 interface PaymentFieldsProps {
 	editor: DraftControls<PaymentDraft>;
-	hint: string;
+	hint?: string;
 	/** Null for an entry that moves no money. */
 	methodLabel: string | null;
 	autoFocus: boolean;

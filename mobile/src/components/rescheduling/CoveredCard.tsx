@@ -1,5 +1,6 @@
 import type { BookingRequest } from "@halfmoon/domain/appointments/bookingRequest";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
+import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { suggestColleagues, suggestStarts } from "@halfmoon/domain/rescheduling/suggestions";
 import type { ReactNode } from "react";
@@ -31,7 +32,12 @@ export function CoveredCard({ appointment }: { appointment: Appointment }): Reac
 	const keepAppointments = useKeepAppointments();
 
 	const { id } = appointment;
-	const starts = suggestStarts(book, appointment, now);
+	const day = toLocalDate(appointment.start);
+	const isOnOtherDay = (start: Instant): boolean => toLocalDate(start) !== day;
+	// A start on `day` is labelled without a date, so after another day's it would read as that day's.
+	const starts = suggestStarts(book, appointment, now).sort(
+		(a, b) => Number(isOnOtherDay(a)) - Number(isOnOtherDay(b)),
+	);
 	const colleagues = suggestColleagues(book, appointment, now);
 	const saveChange = (change: Pick<BookingRequest, "fields" | "status">): void =>
 		void commitBooking(
@@ -46,7 +52,7 @@ export function CoveredCard({ appointment }: { appointment: Appointment }): Reac
 				{starts.map((start) => (
 					<Chip
 						key={start}
-						label={formatOptionLabel(format, start, toLocalDate(appointment.start))}
+						label={formatOptionLabel(format, start, day)}
 						accessibilityLabel={t("rescheduling.covered.moveToTime", {
 							when: format.dayAndTime(start),
 						})}

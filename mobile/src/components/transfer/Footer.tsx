@@ -23,4 +23,6 @@ export function TaskFooter({ progressStore, children }: TaskFooterProps): ReactN
 	return <Footer>{progress ? <Progress {...progress} /> : children}</Footer>;
 }
 
-const styles = StyleSheet.create({ footer: { marginBottom: space.sm } });
+const styles = StyleSheet.create({
+	footer: { marginBottom: space.sm, paddingVertical: space.sm, paddingHorizontal: space.sm },
+});

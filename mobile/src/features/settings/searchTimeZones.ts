@@ -12,7 +12,7 @@ const zones = rawTimeZones.map(
 		name,
 		group,
 		countryCode,
-		cities: mainCities.slice(0, 2).join(", "),
+		mainCities,
 		searchText: foldText(
 			[
 				name,
@@ -34,9 +34,15 @@ export function searchTimeZones(query: string): string[] {
 		.map(({ name }) => name);
 }
 
+/** The country and two main cities, without the city that the zone is named after. */
 export function describeTimeZone(timeZone: string, language: Language): string | undefined {
 	const zone =
 		zones.find(({ name }) => name === timeZone) ??
 		zones.find(({ group }) => group.includes(timeZone));
-	return zone && [countries[zone.countryCode]?.[language], zone.cities].filter(Boolean).join(" · ");
+	if (!zone) return undefined;
+	const zoneCity = foldText(getTimeZoneCity(timeZone));
+	const otherCities = zone.mainCities.filter((city) => foldText(city) !== zoneCity).slice(0, 2);
+	return [countries[zone.countryCode]?.[language], otherCities.join(", ")]
+		.filter(Boolean)
+		.join(" · ");
 }
