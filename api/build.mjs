@@ -4,7 +4,8 @@ import { build } from "esbuild";
 
 const { dependencies } = createRequire(import.meta.url)("./package.json");
 
-// The domain package is bundled in, so the output runs without the rest of the repository.
+// The domain package is bundled in, so the output runs without the rest of the repository. So is
+// zod, because bundling drops the locales and features that would otherwise stay in memory.
 await build({
 	absWorkingDir: import.meta.dirname,
 	entryPoints: ["src/main.ts", "src/afterRestore.ts"],
@@ -12,5 +13,5 @@ await build({
 	bundle: true,
 	platform: "node",
 	target: "node20",
-	external: Object.keys(dependencies),
+	external: Object.keys(dependencies).filter((name) => name !== "zod"),
 });
