@@ -5,10 +5,11 @@ import { batchLimits, batchSchema, type ActionRequest } from "@halfmoon/domain/w
 import { pullQuerySchema } from "@halfmoon/domain/wire/pullQuery";
 import { ApiError } from "../application/apiError";
 import type { Dependencies } from "../application/dependencies";
-import { pullPage } from "../application/sync/pull";
+import { pullPageJson } from "../application/sync/pull";
 import { writeBatch } from "../application/sync/write";
 import { readBatchBody } from "./middleware/jsonBody";
 import { authorizeRequest, parseBody, parseQuery } from "./request";
+import { sendJsonFragments } from "./sendJson";
 
 const waitQuerySchema = z.object({ since: field.instant });
 
@@ -37,7 +38,8 @@ export function syncRoutes(dependencies: Dependencies): Router {
 	return Router()
 		.get("/", async (request, response) => {
 			const access = await authorizeRequest(request, database);
-			response.json(await pullPage(database, access, parseQuery(request, pullQuerySchema)));
+			const query = parseQuery(request, pullQuerySchema);
+			sendJsonFragments(response, await pullPageJson(database, access, query));
 		})
 		.get("/wait", async (request, response) => {
 			const disconnection = new AbortController();

@@ -185,6 +185,12 @@ test("text that PostgreSQL cannot hold is cleaned, in columns and in JSON", asyn
 	});
 });
 
+test("a null JSON field is stored as SQL NULL", async () => {
+	const { id } = await ana.put("services", buildService({ supplyUse: null }));
+	const sql = "SELECT id FROM services WHERE id = $1 AND supply_use IS NULL";
+	expect(await api.postgres.query(sql, [id])).toEqual([{ id }]);
+});
+
 test("the largest valid appointment fits in a request", async () => {
 	const name = "💅".repeat(limits.nameLength);
 	const appointment = fullRecord("appointments", {

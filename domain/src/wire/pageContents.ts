@@ -5,11 +5,15 @@ import type { Page } from "./messages";
 
 type PageContents = Pick<Page, Collection | "owner" | "appointmentServices" | "deleted">;
 
-/** The longest prefix of `versions` within about `maxBytes` of JSON, and at least the first. */
-export function takeWithinBytes(versions: readonly Version[], maxBytes: number): Version[] {
+/** The longest prefix of `changes` within `maxBytes`, and at least the first. */
+export function takeWithinBytes<Change>(
+	changes: readonly Change[],
+	maxBytes: number,
+	getBytes: (change: Change) => number = estimateJsonBytes,
+): Change[] {
 	let bytes = 0;
-	const count = versions.findIndex((version) => (bytes += estimateJsonBytes(version)) > maxBytes);
-	return versions.slice(0, count === -1 ? versions.length : Math.max(1, count));
+	const count = changes.findIndex((change) => (bytes += getBytes(change)) > maxBytes);
+	return changes.slice(0, count === -1 ? changes.length : Math.max(1, count));
 }
 
 /** Sorts `versions` into a page's lists. An appointment's services go in a list of their own. */

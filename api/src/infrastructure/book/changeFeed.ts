@@ -1,10 +1,11 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { declarations, recordTypes } from "@halfmoon/domain/records/collections";
-import type { FieldValues, Version } from "@halfmoon/domain/sync/version";
 import { compareStrings } from "@halfmoon/domain/text/order";
+import { takeWithinBytes } from "@halfmoon/domain/wire/pageContents";
 import type { PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import type { Source } from "../models/bookModels";
-import { toVersion, type BindValue, type OwnerRows } from "./ownerRows";
+import type { BindValue, OwnerRows } from "./ownerRows";
+import { readPageEntries, type PageEntry } from "./pageEntries";
 import { formatAsInstant, getTableStatements } from "./statements";
 
 /** Selects the stamps later than `since`, up to and including `until`. */
@@ -12,10 +13,7 @@ export interface ChangeFilter extends Omit<PullQuery, "maxBytes"> {
 	until: Instant;
 }
 
-interface Change {
-	source: Source;
-	stamp: Instant;
-}
+type Change = Pick<PageEntry, "source" | "stamp">;
 
 const SOURCES: readonly Source[] = [...recordTypes, "deleted"];
 
@@ -75,17 +73,13 @@ function listFirstChanges(rows: OwnerRows, filter: ChangeFilter, count: number):
 	});
 }
 
-/** Omits the changes that cannot fit in `maxBytes`, so that their rows are not read in vain. */
-function takeCandidates({ tables }: OwnerRows, changes: Change[], maxBytes: number): Change[] {
-	let bytes = 0;
-	return changes.filter(({ source }) => {
-		bytes += getTableStatements(tables[source]).columnCount * MIN_BYTES_PER_COLUMN;
-		return bytes <= maxBytes;
-	});
+/** The last stamp of `prefix`, unless it holds all of `changes`. */
+function findCutStamp(changes: readonly Change[], prefix: readonly Change[]): Instant | undefined {
+	return prefix.length < changes.length ? prefix.at(-1)?.stamp : undefined;
 }
 
 /**
- * Reads the first changes across all tables, oldest first: at most `maxCount`, and enough to fill
+ * Reads the first changes across all tables, oldest first: at most `maxCount`, and as many as fit in
  * `maxBytes`. `until` is the stamp up to which they are complete. A row written meanwhile has left
  * the range for a later one.
  */
@@ -93,20 +87,24 @@ export async function readChanges(
 	rows: OwnerRows,
 	filter: ChangeFilter,
 	{ maxCount, maxBytes }: { maxCount: number; maxBytes: number },
-): Promise<{ versions: Version[]; until: Instant }> {
+): Promise<{ entries: PageEntry[]; until: Instant }> {
 	const changes = await listFirstChanges(rows, filter, maxCount + 1);
-	const candidates = takeCandidates(rows, changes.slice(0, maxCount), maxBytes);
-	const lastStamp = candidates.length < changes.length ? candidates.at(-1)?.stamp : undefined;
-	const range = { ...filter, until: lastStamp ?? filter.until };
+	// The rows of the changes that cannot fit are not read.
+	const candidates = takeWithinBytes(
+		changes.slice(0, maxCount),
+		maxBytes,
+		({ source }) => getTableStatements(rows.tables[source]).columnCount * MIN_BYTES_PER_COLUMN,
+	);
+	const range = { ...filter, until: findCutStamp(changes, candidates) ?? filter.until };
 
-	const versions: Version[] = [];
+	const found: PageEntry[] = [];
 	for (const source of new Set(candidates.map((change) => change.source))) {
-		const { select } = getTableStatements(rows.tables[source]);
-		const found = await rows.runQuery<FieldValues>(
-			(bindValue) => `${select} AND ${buildCondition(rows, source, range, bindValue)}`,
+		const sourceEntries = await readPageEntries(rows, source, (bindValue) =>
+			buildCondition(rows, source, range, bindValue),
 		);
-		versions.push(...found.map((row) => toVersion(source, row)));
+		found.push(...sourceEntries);
 	}
-	versions.sort((a, b) => compareStrings(a.stamp ?? "", b.stamp ?? ""));
-	return { versions, until: range.until };
+	found.sort((a, b) => compareStrings(a.stamp, b.stamp));
+	const entries = takeWithinBytes(found, maxBytes, ({ bytes }) => bytes);
+	return { entries, until: findCutStamp(found, entries) ?? range.until };
 }

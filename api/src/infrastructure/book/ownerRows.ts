@@ -1,10 +1,4 @@
-import {
-	DataTypes,
-	QueryTypes,
-	type Sequelize,
-	type Transaction,
-	type WhereAttributeHash,
-} from "sequelize";
+import { DataTypes, type Sequelize, type Transaction, type WhereAttributeHash } from "sequelize";
 import { collections, type RecordType } from "@halfmoon/domain/records/collections";
 import type { FieldValues, Version } from "@halfmoon/domain/sync/version";
 import type { BookModels, Source } from "../models/bookModels";
@@ -53,13 +47,15 @@ export class OwnerRows {
 	}
 
 	/** Runs the SQL that `buildSql` returns, in which `$1` is the owner's id. */
-	runQuery<Row extends object>(
+	async runQuery<Row extends object>(
 		buildSql: (bindValue: BindValue) => string,
 		transaction?: Transaction,
 	): Promise<Row[]> {
 		const bind: unknown[] = [this.ownerId];
 		const sql = buildSql((value) => `$${bind.push(value)}`);
-		return this.tables.sequelize.query<Row>(sql, { type: QueryTypes.SELECT, bind, transaction });
+		// With `QueryTypes.SELECT`, Sequelize would copy every row.
+		const [rows] = await this.tables.sequelize.query(sql, { bind, transaction });
+		return rows as Row[];
 	}
 
 	async findVersions(

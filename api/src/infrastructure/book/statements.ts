@@ -2,7 +2,7 @@
 // UNION or of a data-modifying WITH. Only model definitions reach the text. `$1` is the owner's id.
 
 import { DataTypes, type DataType, type Model, type ModelStatic } from "sequelize";
-import { memoizeByReference } from "@halfmoon/domain/book/memoize";
+import { memoizeByKey } from "@halfmoon/domain/book/memoize";
 import type { FieldValues } from "@halfmoon/domain/sync/version";
 
 interface TableStatements {
@@ -10,8 +10,11 @@ interface TableStatements {
 	select: string;
 	/** The FROM and WHERE clauses that match the owner's rows. Append conditions with `AND`. */
 	from: string;
+	/** An SQL expression for the current row as JSON text, without `omittedAttributes`. */
+	buildRowJson(omittedAttributes: readonly string[]): string;
 	/** `parameter` is the placeholder of a result of `serializeRows`. */
 	buildUpsert(parameter: string): string;
+	/** Serializes each row as an array of its values, in column order. */
 	serializeRows(rows: readonly FieldValues[]): string;
 	columnCount: number;
 }
@@ -22,38 +25,47 @@ export function formatAsInstant(column: string): string {
 }
 
 function selectColumn(column: string, type: DataType): string {
-	if (type instanceof DataTypes.DATE) return formatAsInstant(column);
-	// The driver returns a bigint as a string. A double holds every valid amount exactly.
-	return type instanceof DataTypes.BIGINT ? `${column}::float8` : column;
+	return type instanceof DataTypes.DATE ? formatAsInstant(column) : column;
 }
 
-export const getTableStatements = memoizeByReference(
-	(model: ModelStatic<Model>): TableStatements => {
-		const table = model.tableName;
-		const attributes = Object.entries(model.getAttributes()).map(([name, attribute]) => ({
-			...attribute,
-			name,
-			field: attribute.field ?? name,
-		}));
-		const columns = attributes.map(({ field }) => `"${field}"`);
-		const keyColumns = attributes.filter((each) => each.primaryKey).map(({ field }) => field);
-		const ownerCondition = keyColumns.includes("owner_id") ? "owner_id = $1" : "id = $1";
-		const aliases = attributes
-			.filter(({ name }) => name !== "ownerId")
-			.map(({ name, field, type }) => `${selectColumn(`"${field}"`, type)} AS "${name}"`);
-		const assignments = columns.map((column) => `${column} = excluded.${column}`);
-		const toColumnValues = (row: FieldValues): FieldValues =>
-			Object.fromEntries(attributes.map(({ name, field }) => [field, row[name]]));
+/** An SQL expression for element `index` of the JSON array `row_values`, as a value of `type`. */
+function selectRowValue(index: number, type: DataType): string {
+	if (type instanceof DataTypes.JSONB) return `nullif(row_values -> ${index}, 'null')`;
+	return `(row_values ->> ${index})::${String(type)}`;
+}
 
-		return {
-			select: `SELECT ${aliases.join()} FROM ${table} WHERE ${ownerCondition}`,
-			from: `FROM ${table} WHERE ${ownerCondition}`,
-			buildUpsert: (parameter) => `
-				INSERT INTO ${table} (${columns.join()})
-				SELECT ${columns.join()} FROM jsonb_populate_recordset(NULL::${table}, ${parameter})
-				ON CONFLICT (${keyColumns.join()}) DO UPDATE SET ${assignments.join()}`,
-			serializeRows: (rows) => JSON.stringify(rows.map(toColumnValues)),
-			columnCount: columns.length,
-		};
-	},
-);
+// `memoizeByReference` reads the time zone, which loads about 8 MB of ICU data into the process.
+export const getTableStatements = memoizeByKey((model: ModelStatic<Model>): TableStatements => {
+	const table = model.tableName;
+	const attributes = Object.entries(model.getAttributes()).map(([name, attribute]) => ({
+		...attribute,
+		name,
+		field: attribute.field ?? name,
+	}));
+	const columns = attributes.map(({ field }) => `"${field}"`);
+	const keyColumns = attributes.filter((each) => each.primaryKey).map(({ field }) => field);
+	const ownerCondition = keyColumns.includes("owner_id") ? "owner_id = $1" : "id = $1";
+	const buildSelectList = (omittedAttributes: readonly string[]): string =>
+		attributes
+			.filter(({ name }) => !omittedAttributes.includes(name))
+			.map(({ name, field, type }) => `${selectColumn(`"${field}"`, type)} AS "${name}"`)
+			.join();
+	const assignments = columns.map((column) => `${column} = excluded.${column}`);
+	const values = attributes.map(({ type }, index) => selectRowValue(index, type));
+
+	return {
+		select: `SELECT ${buildSelectList(["ownerId"])} FROM ${table} WHERE ${ownerCondition}`,
+		from: `FROM ${table} WHERE ${ownerCondition}`,
+		buildRowJson: (omittedAttributes) => `(
+			SELECT row_to_json(selected.*)::text
+			FROM (SELECT ${buildSelectList(omittedAttributes)}) AS selected
+		)`,
+		buildUpsert: (parameter) => `
+			INSERT INTO ${table} (${columns.join()})
+			SELECT ${values.join()} FROM jsonb_array_elements(${parameter}) AS row_values
+			ON CONFLICT (${keyColumns.join()}) DO UPDATE SET ${assignments.join()}`,
+		serializeRows: (rows) =>
+			JSON.stringify(rows.map((row) => attributes.map(({ name }) => row[name]))),
+		columnCount: columns.length,
+	};
+});
