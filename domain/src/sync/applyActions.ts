@@ -78,7 +78,7 @@ async function applyAction(
 	const mergesByKey: PendingMerges = new Map();
 	for (const write of [...dependencies, ...writes]) {
 		const stored = records.get(write);
-		mergesByKey.set(getRecordKey(write), { ...mergeWrite(stored, write), stored, write });
+		mergesByKey.set(getRecordKey(write), { stored, write, ...mergeWrite(stored, write) });
 	}
 	if (action.id) {
 		const hasDependencies = action.dependencies !== undefined;

@@ -1,8 +1,7 @@
 import { isSameValue } from "../book/equality";
-import { memoizeByReference } from "../book/memoize";
+import { memoizeByKey } from "../book/memoize";
 import type { Instant } from "../calendar/interval";
 import type { RecordType } from "../records/collections";
-import type { Declaration } from "../records/declaration";
 import { getDeclaration, type FieldTimes, type FieldValues, type Version } from "./version";
 
 /** The paths of fields that merge as one, such as `["workStart", "workEnd"]` or `["weekHours.3"]`. */
@@ -17,26 +16,25 @@ export const CLOCK_FIELDS = ["createdAt", "completedAt", "countedAt", "occurredA
  */
 const GENERATED_FIELDS = ["id", "createdAt", "completedAt", "countedAt"];
 
-const buildFieldGroups = memoizeByReference(
-	(declaration: Declaration<FieldValues>): FieldGroup[] => {
-		const { schema, fieldGroups = [], nestedFields = {}, derivedFields = {} } = declaration;
-		const excluded = ["id", "updatedAt", ...Object.keys(derivedFields), ...fieldGroups.flat()];
-		const singleFields = Object.keys(schema.shape)
-			.filter((name) => !excluded.includes(name))
-			.flatMap((name) => {
-				const entries = nestedFields[name];
-				return entries ? Object.keys(entries).map((key) => `${name}.${key}`) : [name];
-			});
-		return [...(fieldGroups as FieldGroup[]), ...singleFields.map((path): FieldGroup => [path])];
-	},
-);
+export const listFieldGroups = memoizeByKey((kind: RecordType): readonly FieldGroup[] => {
+	const { schema, fieldGroups = [], nestedFields = {}, derivedFields = {} } = getDeclaration(kind);
+	const excluded = ["id", "updatedAt", ...Object.keys(derivedFields), ...fieldGroups.flat()];
+	const singleFields = Object.keys(schema.shape)
+		.filter((name) => !excluded.includes(name))
+		.flatMap((name) => {
+			const entries = nestedFields[name];
+			return entries ? Object.keys(entries).map((key) => `${name}.${key}`) : [name];
+		});
+	return [...(fieldGroups as FieldGroup[]), ...singleFields.map((path): FieldGroup => [path])];
+});
 
-export function listFieldGroups(kind: RecordType): readonly FieldGroup[] {
-	return buildFieldGroups(getDeclaration(kind));
+/** Most paths have no key, and `includes` costs far less than `split`. */
+function splitPath(path: string): [name: string, key?: string] {
+	return path.includes(".") ? (path.split(".") as [string, string]) : [path];
 }
 
 export function getTopLevelField(path: string): string {
-	return path.split(".")[0] ?? path;
+	return splitPath(path)[0];
 }
 
 /** The groups that hold any of `paths`. A top-level field selects all of its entries. */
@@ -47,7 +45,7 @@ export function findFieldGroups(kind: RecordType, paths: readonly string[]): Fie
 }
 
 export function getFieldValue(record: FieldValues, path: string): unknown {
-	const [name = path, key] = path.split(".");
+	const [name, key] = splitPath(path);
 	const value = record[name];
 	return (key === undefined ? value : (value as FieldValues | null)?.[key]) ?? null;
 }
@@ -77,11 +75,13 @@ export function copyFieldGroups(
 ): FieldValues {
 	const { nestedFields = {}, derivedFields = {} } = getDeclaration(kind);
 	const result = { ...target };
-	for (const path of groups.flat()) {
-		const [name = path, key] = path.split(".");
-		const value = getFieldValue(source, path);
-		result[name] =
-			key === undefined ? value : replaceEntry(result[name] ?? nestedFields[name], key, value);
+	for (const group of groups) {
+		for (const path of group) {
+			const [name, key] = splitPath(path);
+			const value = getFieldValue(source, path);
+			result[name] =
+				key === undefined ? value : replaceEntry(result[name] ?? nestedFields[name], key, value);
+		}
 	}
 	for (const [name, deriveValue] of Object.entries(derivedFields)) {
 		result[name] = deriveValue?.(result);

@@ -79,5 +79,5 @@ export function validateWrite(
 	}
 	const sentFields = Object.keys(record ?? {}).filter((name) => name in (request.record ?? {}));
 	const { fieldTimes = null, changedFields = sentFields, base } = request;
-	return { ...ref, updatedAt, record, fieldTimes, changedFields, base };
+	return { kind: ref.kind, id: ref.id, updatedAt, record, fieldTimes, changedFields, base };
 }

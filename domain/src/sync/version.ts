@@ -60,6 +60,12 @@ export function createTombstone({ kind, id }: RecordRef, updatedAt: Instant): Ve
 	return { kind, id, updatedAt, record: null, fieldTimes: null };
 }
 
+/** Lists each field, because V8 is slow to add a property to a spread copy. */
+export function stampVersion(version: Version, stamp: Instant): Version {
+	const { kind, id, updatedAt, record, fieldTimes } = version;
+	return { kind, id, updatedAt, record, fieldTimes, stamp };
+}
+
 /** `time`, or 1 ms after the latest of `earlierTimes` if `time` is not later than all of them. */
 export function getTimeAfter(
 	time: Instant,

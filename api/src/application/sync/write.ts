@@ -37,12 +37,11 @@ async function applyToBook(
 	});
 	const appliedIds = listActionIds(actions.slice(0, outcome.appliedCount));
 	const newIds = appliedIds.filter((id) => !repeatedIds.has(id));
-	const stamps = await book.storeChanges(outcome.changes, newIds);
+	const storedVersions = await book.storeChanges(outcome.changes, newIds);
 
-	const versions = outcome.versions.map((version) => ({
-		...version,
-		stamp: stamps.get(getRecordKey(version)) ?? version.stamp,
-	}));
+	const versions = outcome.versions.map(
+		(version) => storedVersions.get(getRecordKey(version)) ?? version,
+	);
 	const syncedRange = findSyncedRange(book.previousHead, { ...outcome, versions });
 	return { ...outcome, versions, syncedRange };
 }

@@ -3,6 +3,7 @@ import { groupBy } from "@halfmoon/domain/book/groupBy";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import {
 	getRecordKey,
+	stampVersion,
 	type FieldValues,
 	type RecordRef,
 	type Version,
@@ -27,8 +28,11 @@ function getSource({ kind, record }: Version): Source {
 	return record ? kind : "deleted";
 }
 
-function toRow({ kind, id, updatedAt, record, fieldTimes, stamp }: Version): FieldValues {
-	return record ? { ...record, fieldTimes, stamp } : { collection: kind, id, updatedAt, stamp };
+function toRow(
+	{ kind, id, updatedAt, record, fieldTimes, stamp }: Version,
+	ownerId: string,
+): FieldValues {
+	return { ownerId, fieldTimes, stamp, ...(record ?? { collection: kind, id, updatedAt }) };
 }
 
 /** Matches the rows of `source` that hold `refs`, which are all of one kind. */
@@ -118,17 +122,17 @@ export class BookTransaction implements RecordSource {
 
 	/**
 	 * Stores `changes` under consecutive stamps, marks `actionIds` as applied, and updates the owner's
-	 * head and storage usage, in one statement. Returns the stamps by record key. Call it once.
+	 * head and storage usage, in one statement. Returns the stamped versions by record key. Call it
+	 * once.
 	 */
 	async storeChanges(
 		changes: readonly VersionChange[],
 		actionIds: readonly string[] = [],
-	): Promise<Map<string, Instant>> {
+	): Promise<Map<string, Version>> {
 		if (changes.length === 0 && actionIds.length === 0) return new Map();
-		const versions = changes.map(({ after }, index) => ({
-			...after,
-			stamp: new Date(this.firstStamp.getTime() + index).toISOString(),
-		}));
+		const versions = changes.map(({ after }, index) =>
+			stampVersion(after, new Date(this.firstStamp.getTime() + index).toISOString()),
+		);
 		const addedBytes = changes.reduce(
 			(sum, { before, after }) => sum + getStoredBytes(after) - getStoredBytes(before),
 			0,
@@ -147,7 +151,7 @@ export class BookTransaction implements RecordSource {
 			];
 			return `WITH ${statements.map((sql, index) => `step${index} AS (${sql})`).join()} SELECT`;
 		}, this.transaction);
-		return new Map(versions.map((version) => [getRecordKey(version), version.stamp]));
+		return new Map(versions.map((version) => [getRecordKey(version), version]));
 	}
 
 	/** The settings share a row with the head, and one statement cannot update a row twice. */
@@ -156,7 +160,7 @@ export class BookTransaction implements RecordSource {
 		const owner = versions.find(({ kind }) => kind === "owner");
 		if (!owner) return;
 		const options = { where: rows.scope("owner"), transaction, validate: false };
-		await rows.tables.owner.update(toRow(owner), options);
+		await rows.tables.owner.update(toRow(owner, rows.ownerId), options);
 	}
 
 	/** A record and its tombstone are in different tables, so each replaces the other's row. */
@@ -177,7 +181,7 @@ export class BookTransaction implements RecordSource {
 		const collectionVersions = versions.filter(({ kind }) => kind !== "owner");
 		return Array.from(groupBy(collectionVersions, getSource), ([source, group]) => {
 			const { buildUpsert, serializeRows } = getTableStatements(tables[source]);
-			const json = serializeRows(group.map((version) => ({ ...toRow(version), ownerId })));
+			const json = serializeRows(group.map((version) => toRow(version, ownerId)));
 			return buildUpsert(bindValue(json));
 		});
 	}
