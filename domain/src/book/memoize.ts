@@ -31,3 +31,13 @@ export function memoizeByKey<Key, Result>(compute: (key: Key) => Result): (key: 
 		return result;
 	};
 }
+
+/** `memoizeByKey` for two primitive keys. */
+export function memoizeByKeyPair<First, Second, Result>(
+	compute: (first: First, second: Second) => Result,
+): (first: First, second: Second) => Result {
+	const getByFirst = memoizeByKey((first: First) =>
+		memoizeByKey((second: Second) => compute(first, second)),
+	);
+	return (first, second) => getByFirst(first)(second);
+}

@@ -10,23 +10,29 @@ export type CsvRows = readonly (readonly CsvCell[])[];
 // Without it, Excel reads UTF-8 in the computer's own code page.
 const BYTE_ORDER_MARK = "\ufeff";
 
-/**
- * Returns a function that serializes rows, for appending to a file begun by `toCsv`. It escapes each
- * distinct cell once, since most cells of a long sheet are repeats.
- */
-export function createCsvSerializer(style: NumberStyle): (rows: CsvRows) => string {
+export interface CsvWriter {
+	/** Escapes each distinct value once, since most cells of a long sheet are repeats. */
+	serializeCell(cell: CsvCell): string;
+	joinRow(serializedCells: readonly string[]): string;
+}
+
+/** For appending rows to a file begun by `toCsv`. */
+export function createCsvWriter(style: NumberStyle): CsvWriter {
 	// Where the comma is the decimal mark, spreadsheets expect semicolons between cells.
 	const [decimal, delimiter] = style.decimal === "," ? [",", ";"] : [".", ","];
 	const otherSeparators = delimiter === "," ? /[;\t|]/ : /[\t|]|,(?!\d+$)/;
 	const options = { delimiter, quotes: (text: string) => otherSeparators.test(text) };
-	const serializeCell = memoizeByKey((cell: CsvCell) => {
-		const text =
-			typeof cell === "number" ? String(cell).replace(".", decimal) : guardText(cell ?? "");
-		return Papa.unparse([[text]], options);
-	});
-	return (rows) => rows.map((row) => `${row.map(serializeCell).join(delimiter)}\r\n`).join("");
+	return {
+		serializeCell: memoizeByKey((cell: CsvCell) => {
+			const text =
+				typeof cell === "number" ? String(cell).replace(".", decimal) : guardText(cell ?? "");
+			return Papa.unparse([[text]], options);
+		}),
+		joinRow: (serializedCells) => `${serializedCells.join(delimiter)}\r\n`,
+	};
 }
 
 export function toCsv(rows: CsvRows, style: NumberStyle): string {
-	return BYTE_ORDER_MARK + createCsvSerializer(style)(rows);
+	const { serializeCell, joinRow } = createCsvWriter(style);
+	return BYTE_ORDER_MARK + rows.map((row) => joinRow(row.map(serializeCell))).join("");
 }

@@ -1,6 +1,6 @@
 import type { Book } from "../book/book";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
-import { createCsvSerializer, toCsv } from "../csv/write";
+import { createCsvWriter, toCsv } from "../csv/write";
 import type { NumberStyle } from "../money/typedNumbers";
 import type { Collection, RecordOf } from "../records/collections";
 import { compareStrings } from "../text/order";
@@ -32,14 +32,23 @@ export function* exportCsv<K extends SheetType>(
 	entries.sort((a, b) => compareStrings(a.sortKey, b.sortKey));
 
 	const cellGetters = columns.map(([, getCell]) => getCell);
-	const serializeRows = createCsvSerializer(numberStyle);
+	const { serializeCell, joinRow } = createCsvWriter(numberStyle);
+	const serializeRow = ({ record }: { record: RecordOf<K> }): string =>
+		joinRow(
+			cellGetters.map((getCell) => {
+				const cell = getCell(record);
+				return cell === null ? "" : serializeCell(cell);
+			}),
+		);
 	const chunks = [toCsv([columns.map(([header]) => header)], numberStyle)];
 	for (let offset = 0; offset < entries.length; offset += ROWS_PER_BATCH) {
 		yield SORT_PROGRESS + (1 - SORT_PROGRESS) * (offset / entries.length);
-		const rows = entries
-			.slice(offset, offset + ROWS_PER_BATCH)
-			.map(({ record }) => cellGetters.map((getCell) => getCell(record)));
-		chunks.push(serializeRows(rows));
+		chunks.push(
+			entries
+				.slice(offset, offset + ROWS_PER_BATCH)
+				.map(serializeRow)
+				.join(""),
+		);
 	}
 	const csvText = chunks.join("");
 	yield 1;

@@ -1,7 +1,7 @@
 import { minutesOfLines, namesOfLines } from "../appointments/lines";
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { memoizeByKey } from "../book/memoize";
+import { memoizeByKey, memoizeByKeyPair } from "../book/memoize";
 import { clockTimeAt } from "../calendar/clock";
 import { toLocalDate, getWallMinutes } from "../calendar/days";
 import { getNetExpenseCents } from "../finance/expenses";
@@ -50,13 +50,19 @@ export function defineSheets(
 		() => book.owner.currency,
 	];
 	const formatBoolean = (value: boolean): string => (value ? labels.yes : labels.no);
-	const getClientName = (id: string): string => book.clients.get(id)?.name ?? labels.deletedClient;
+	const findClient = memoizeByKey((id: string) => book.clients.get(id));
+	const getClientName = (id: string): string => findClient(id)?.name ?? labels.deletedClient;
+	const formatNamedPrice = memoizeByKeyPair(
+		(name: string, cents: number) => `${name}: ${labels.formatNumber(toMajorUnits(cents))}`,
+	);
 	const formatServicePrice = ({ nameSnapshot, priceCents }: AppointmentService): string =>
-		`${nameSnapshot}: ${labels.formatNumber(toMajorUnits(priceCents))}`;
-	const formatSupplyUse = ({ supplyId, quantity }: SupplyUse): string => {
+		formatNamedPrice(nameSnapshot, priceCents);
+	const formatSupplyQuantity = memoizeByKeyPair((supplyId: string, quantity: number) => {
 		const { name = labels.deletedSupply, unit = "" } = book.supplies.get(supplyId) ?? {};
 		return `${name}: ${labels.formatNumber(quantity)} ${unit}`.trim();
-	};
+	});
+	const formatSupplyUse = ({ supplyId, quantity }: SupplyUse): string =>
+		formatSupplyQuantity(supplyId, quantity);
 	const supplyUseColumn: SheetColumn<{ supplyUse: SupplyUse[] | null }> = [
 		formatHeader("suppliesUsed"),
 		({ supplyUse }) => supplyUse?.map(formatSupplyUse).join(LIST_SEPARATOR) ?? null,
@@ -103,7 +109,7 @@ export function defineSheets(
 				[formatHeader("start"), ({ start }) => formatTime(start)],
 				[formatHeader("end"), ({ end }) => formatTime(end)],
 				[formatHeader("client"), ({ clientId }) => getClientName(clientId)],
-				[formatHeader("phone"), ({ clientId }) => book.clients.get(clientId)?.phone ?? null],
+				[formatHeader("phone"), ({ clientId }) => findClient(clientId)?.phone ?? null],
 				[formatHeader("services"), ({ services }) => namesOfLines(services)],
 				[formatHeader("minutes"), ({ services }) => minutesOfLines(services)],
 				[

@@ -14,8 +14,8 @@ export function createExportLabels({ t, format }: Locale): ExportLabels {
 		formatHeader: (key) => t(`transfer.headers.${key}`),
 		formatTemplateHeader: (kind) => `${t("messages.message")}: ${t(`messages.kinds.${kind}`)}`,
 		formatMember: (member) => getMemberName(t, member),
-		formatStatus: (status) => t(`booking.status.${status}`),
-		formatPaymentMethod: (method) => t(`finance.methods.${method ?? "none"}`),
+		formatStatus: memoizeByKey((status) => t(`booking.status.${status}`)),
+		formatPaymentMethod: memoizeByKey((method) => t(`finance.methods.${method ?? "none"}`)),
 		formatEntryType: (type) => t(`ledger.types.${type}`),
 		formatCategory: (category) => t(`finance.categories.${category}`),
 		formatFollowUp: ({ kind, outcome }) =>
