@@ -162,3 +162,45 @@ test("clashing appointments with equal starts are ordered by createdAt, then id"
 	await a.remove("appointments", appointments[0]);
 	expect(appointments.slice(1).map(isFlagged)).toEqual([false, true]);
 });
+
+describe("a first download of many pages", () => {
+	const history = buildList(100, () => buildAppointment({ start: "2025-03-15T10:00Z" }));
+
+	async function createScene() {
+		const harness = createHarness({ pageSize: 5, appointments: history });
+		return { ...harness, phone: await harness.addPhone(null) };
+	}
+
+	test("requests the next page before it stores the previous one", async () => {
+		const { phone } = await createScene();
+		const hasStoredHistory = [];
+		phone.api.intercept = ({ args }, sendCall) => {
+			const keys = [...phone.disk.values.keys()];
+			if (args[1]?.datedBefore) hasStoredHistory.push(keys.some((key) => key.includes("2025-03")));
+			return sendCall();
+		};
+		await phone.signIn(ANA);
+		expect(hasStoredHistory.slice(0, 3)).toEqual([false, false, true]);
+	});
+
+	test("updates the screens about once a second", async () => {
+		const { phone, clock } = await createScene();
+		const sizes = new Set();
+		phone.appStore.book.subscribe(({ book }) => sizes.add(book.appointments.size));
+		phone.api.delayMs = 90;
+		await phone.signIn(ANA);
+		await clock.pass(5_000);
+		expect([...sizes]).toEqual([0, 60, 100]);
+	});
+
+	test("pauses to send an edit", async () => {
+		const { phone, clock, serverBook } = await createScene();
+		phone.api.delayMs = 100;
+		await phone.signIn(ANA);
+		await clock.pass(500);
+		await phone.add("clients", client);
+		await clock.pass(300);
+		expect(serverBook.get("clients", client.id)).toMatchObject({ name: client.name });
+		expect(phone.state().download).not.toBeNull();
+	});
+});

@@ -14,7 +14,6 @@ import { listAllWrites } from "./queue/queuedAction";
 import type { Replica } from "./replica";
 
 const FIRST_RENDER_DELAY_MS = 500;
-const NOTIFY_INTERVAL_MS = 1_000;
 
 /** Deferred records come first, then each month by its distance from `now`, and tombstones last. */
 function getLoadOrder(partition: string, now: Date): number {
@@ -85,10 +84,12 @@ export async function loadRecentRecords(replica: Replica): Promise<void> {
 }
 
 /** Chooses what the next launch leaves for later. Call it once the whole book is loaded. */
-export function prepareNextLaunch(replica: Replica): Promise<void> {
+export async function prepareNextLaunch(replica: Replica): Promise<void> {
 	const { database } = replica;
 	const { store } = database;
-	return replica.runExclusive(async () => {
+	// Lets the screens show the whole book first.
+	await waitForDelay(replica.clock, 0);
+	await replica.runExclusive(async () => {
 		// A download may yet bring records that require a client, and a full disk has no room to spare.
 		if (database.cursor.download || store.hasDeferredChanges) return;
 		await store
@@ -106,14 +107,12 @@ export async function loadHistory(replica: Replica): Promise<void> {
 	}
 	const now = new Date(clock.now());
 	partitions.sort((a, b) => getLoadOrder(a, now) - getLoadOrder(b, now));
-	let nextNotificationAt = 0;
 	for (const partition of partitions) {
 		await waitForDelay(clock, 0);
 		await replica.runExclusive(async () => {
 			await loadPartitions(replica, [partition]);
-			if (clock.monotonicNow() < nextNotificationAt && partition !== partitions.at(-1)) return;
-			nextNotificationAt = clock.monotonicNow() + NOTIFY_INTERVAL_MS;
-			replica.notifyListeners();
+			if (partition === partitions[0] || partition === partitions.at(-1)) replica.notifyListeners();
+			else replica.scheduleNotification();
 		});
 	}
 	await prepareNextLaunch(replica);

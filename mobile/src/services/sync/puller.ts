@@ -1,18 +1,30 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
-import { getTimeAfter, type Version } from "@halfmoon/domain/sync/version";
+import { getTimeAfter } from "@halfmoon/domain/sync/version";
 import type { Page } from "@halfmoon/domain/wire/messages";
 import { pageLimits, type PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import type { BookDatabase } from "./database/bookDatabase";
-import { restartDownload, type Download } from "./database/cursor";
+import { restartDownload, type Cursor, type Download } from "./database/cursor";
 import { prepareNextLaunch } from "./hydration";
 import { getMonthStart } from "./monthStart";
 import { listPageVersions } from "./readPage";
 import { receiveVersions, resendMissingVersions } from "./receiveVersions";
 import type { Remote } from "./remote";
-import type { Replica } from "./replica";
+import type { ChangedRecord, Replica } from "./replica";
 import { correctClockOffset, getCorrectedNow } from "./serverClock";
 import { recordServerSchemaVersion } from "./serverVersion";
 import { TransferSize } from "./transferSize";
+
+/** The times are the device's clock. */
+interface PageReply {
+	page: Page;
+	sentAt: number;
+	receivedAt: number;
+}
+
+/** False if `page` shows a new change or a rollback. */
+function isServerUnchanged({ since, epoch }: Cursor, page: Page): boolean {
+	return (since ?? page.head) === page.head && (epoch ?? page.epoch) === page.epoch;
+}
 
 /** Restarts the download if `page` shows that the server was rolled back. Returns true if so. */
 function detectRollback(database: BookDatabase, { epoch, head, stampGaps }: Page): boolean {
@@ -57,32 +69,61 @@ export class Puller {
 		private readonly remote: Remote,
 	) {}
 
-	/** Pulls one page: of new changes if `preferChanges` or no download is running. Returns its head. */
-	pullPage(preferChanges: boolean): Promise<Instant> {
+	/**
+	 * Pulls a page of new changes if `preferChanges` or no download is running, or else pages of the
+	 * download for as long as `shouldContinue` allows. Returns the head of the last page.
+	 */
+	pullPages(preferChanges: boolean, shouldContinue: () => boolean): Promise<Instant> {
 		const { since, download } = this.replica.database.cursor;
 		return download && !(preferChanges && since)
-			? this.pullDownloadPage(download)
+			? this.pullDownloadPages(download, shouldContinue)
 			: this.pullChanges(since);
 	}
 
-	private pullChanges(since: Instant | null): Promise<Instant> {
-		return this.fetchPage({ since: since ?? undefined }, (page) =>
-			this.replica.database.updateCursor({ since: page.syncedAt }),
-		);
+	private async pullChanges(since: Instant | null): Promise<Instant> {
+		const reply = await this.requestPage({ since: since ?? undefined });
+		const { syncedAt, head } = reply.page;
+		await this.storePage(reply, () => this.replica.database.updateCursor({ since: syncedAt }));
+		return head;
 	}
 
-	private async pullDownloadPage(download: Download): Promise<Instant> {
+	/** Requests each page while it stores the one before, so one request is still in flight at most. */
+	private async pullDownloadPages(
+		download: Download,
+		shouldContinue: () => boolean,
+	): Promise<Instant> {
 		const { database, clock } = this.replica;
 		const now = new Date(getCorrectedNow(clock, database));
 		// The previous UTC month covers the start of this one in every time zone.
 		const recentFrom = download.recentFrom ?? getMonthStart(now, -1);
-		const query = {
-			since: download.since ?? undefined,
-			...(download.phase === "recent" ? { datedFrom: recentFrom } : { datedBefore: recentFrom }),
-		};
-		const head = await this.fetchPage(query, async (page, versions) => {
+		const range =
+			download.phase === "recent" ? { datedFrom: recentFrom } : { datedBefore: recentFrom };
+
+		let reply = await this.requestPage({ ...range, since: download.since ?? undefined });
+		while (
+			reply.page.hasMore &&
+			isServerUnchanged(database.cursor, reply.page) &&
+			shouldContinue()
+		) {
+			const nextReply = this.requestPage({ ...range, since: reply.page.syncedAt });
+			// Its failure is thrown below, once this page is stored.
+			nextReply.catch(() => undefined);
+			await this.storeDownloadPage(reply, recentFrom);
+			reply = await nextReply;
+		}
+		await this.storeDownloadPage(reply, recentFrom);
+		if (!database.cursor.download) await prepareNextLaunch(this.replica);
+		return reply.page.head;
+	}
+
+	private storeDownloadPage(reply: PageReply, recentFrom: Instant): Promise<void> {
+		const { database } = this.replica;
+		const { page } = reply;
+		return this.storePage(reply, async (versionCount) => {
+			const { download } = database.cursor;
+			if (!download) return;
 			const since = database.cursor.since ?? page.head;
-			const next = advanceDownload({ ...download, recentFrom }, page, versions.length);
+			const next = advanceDownload({ ...download, recentFrom }, page, versionCount);
 			if (!next && since < page.head) {
 				// A record may have moved between the phases, so new changes are pulled before it ends.
 				database.updateCursor({ download: { ...download, since: page.syncedAt } });
@@ -91,16 +132,11 @@ export class Puller {
 			if (!next) await resendMissingVersions(this.replica);
 			database.updateCursor({ since, download: next });
 		});
-		if (!database.cursor.download) await prepareNextLaunch(this.replica);
-		return head;
 	}
 
-	private async fetchPage(
-		query: PullQuery,
-		advanceCursor: (page: Page, versions: readonly Version[]) => void | Promise<void>,
-	): Promise<Instant> {
-		const { replica, pageSize } = this;
-		const { database, clock } = replica;
+	private async requestPage(query: PullQuery): Promise<PageReply> {
+		const { pageSize } = this;
+		const { clock } = this.replica;
 		const sentAt = clock.now();
 		const page = await this.remote
 			.pullPage({ ...query, maxBytes: pageSize.bytes })
@@ -110,21 +146,30 @@ export class Puller {
 			});
 		const receivedAt = clock.now();
 		if (page.hasMore) pageSize.recordDuration(receivedAt - sentAt);
+		return { page, sentAt, receivedAt };
+	}
 
-		await replica.applyServerChanges(async () => {
+	private storePage(
+		{ page, sentAt, receivedAt }: PageReply,
+		advanceCursor: (versionCount: number) => void | Promise<void>,
+	): Promise<void> {
+		const { replica } = this;
+		const { database } = replica;
+		const isHistoryPage = page.hasMore && database.cursor.download?.phase === "history";
+		const storeVersions = async (): Promise<ChangedRecord[]> => {
 			correctClockOffset(database, { serverTime: page.serverTime, sentAt, receivedAt });
 			recordServerSchemaVersion(database, page.schemaVersion);
 			if (detectRollback(database, page)) return [];
 
 			const versions = listPageVersions(page);
 			const refs = await receiveVersions(replica, versions);
-			await advanceCursor(page, versions);
+			await advanceCursor(versions.length);
 			const { since, download } = database.cursor;
 			if (since === page.head && !download) {
 				database.updateCursor({ lastSyncAt: new Date(receivedAt).toISOString() });
 			}
 			return refs;
-		});
-		return page.head;
+		};
+		return replica.applyServerChanges(storeVersions, { delaysNotification: isHistoryPage });
 	}
 }

@@ -18,22 +18,23 @@ function hasIdentity({ kind, id, updatedAt }: Version): boolean {
 	return COLLECTION_NAME.test(kind) && typeof id === "string" && typeof updatedAt === "string";
 }
 
+/** Gives each appointment among `versions` its `lines`, in place. */
+function attachServices(versions: readonly Version[], lines: Page["appointmentServices"]): void {
+	const linesByAppointment = groupBy(lines, (line) => line.appointmentId);
+	for (const { kind, id, record } of versions) {
+		if (kind !== "appointments" || !record) continue;
+		record.services = linesByAppointment.get(id)?.map(({ appointmentId, ...line }) => line) ?? [];
+	}
+}
+
 export function listPageVersions(page: Page): Version[] {
-	const linesByAppointment = groupBy(page.appointmentServices ?? [], (line) => line.appointmentId);
-	const lists = {
-		...page,
-		owner: page.owner ? [page.owner] : [],
-		appointments: page.appointments?.map((appointment) => ({
-			...appointment,
-			services:
-				linesByAppointment.get(appointment.id)?.map(({ appointmentId, ...line }) => line) ?? [],
-		})),
-	};
+	const lists = { ...page, owner: page.owner ? [page.owner] : [] };
 	const records = Object.entries(lists).flatMap(([kind, list]) =>
 		Array.isArray(list) && !OTHER_LISTS.includes(kind)
 			? list.map((item) => readVersion(kind, Object(item)))
 			: [],
 	);
+	attachServices(records, page.appointmentServices ?? []);
 	const tombstones = (page.deleted ?? []).map(
 		({ collection: kind, id, updatedAt, stamp }): Version => ({
 			kind,

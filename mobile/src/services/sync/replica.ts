@@ -22,6 +22,13 @@ import { BookClosedError } from "./errors";
 import { listAllWrites } from "./queue/queuedAction";
 import { verifyRecord } from "./verifyRecord";
 
+const NOTIFICATION_DELAY_MS = 1_000;
+
+interface ChangeOptions extends TransactionOptions {
+	/** For one of many steps: notifies through `scheduleNotification`. */
+	delaysNotification?: boolean;
+}
+
 export interface ChangedRecord extends RecordRef {
 	/** The database held no version of the record before the transaction. */
 	isNew?: boolean;
@@ -33,6 +40,7 @@ export class Replica {
 	book: Book;
 
 	private isClosed = false;
+	private cancelNotificationTimer: (() => void) | undefined;
 	private readonly mutex: RunExclusive = createMutex();
 	private readonly listeners = new Set<() => void>();
 
@@ -57,7 +65,16 @@ export class Replica {
 	}
 
 	notifyListeners(): void {
+		this.cancelNotificationTimer?.();
+		this.cancelNotificationTimer = undefined;
 		for (const listener of [...this.listeners]) listener();
+	}
+
+	/** Notifies within a second, once for all the calls made meanwhile, since each notification renders. */
+	scheduleNotification(): void {
+		this.cancelNotificationTimer ??= this.clock.after(NOTIFICATION_DELAY_MS, () => {
+			if (!this.isClosed) void this.mutex(() => this.notifyListeners());
+		});
 	}
 
 	/** Everything that reads or changes the database goes through here, so that nothing interleaves. */
@@ -71,7 +88,7 @@ export class Replica {
 	 */
 	async applyTransaction(
 		changeDatabase: () => readonly ChangedRecord[] | Promise<readonly ChangedRecord[]>,
-		options?: TransactionOptions,
+		options: ChangeOptions = {},
 	): Promise<void> {
 		const { queue, store } = this.database;
 		const previousActions = queue.listActions();
@@ -83,21 +100,25 @@ export class Replica {
 			refs.filter(({ isNew }) => !isNew).map((ref) => [getRecordKey(ref), ref]),
 		);
 		const newVersions = refs
-			.filter((ref) => replacedRefs.size === 0 || !replacedRefs.has(getRecordKey(ref)))
+			.filter(
+				(ref) => ref.isNew && (replacedRefs.size === 0 || !replacedRefs.has(getRecordKey(ref))),
+			)
 			.flatMap((ref) => this.database.getVersion(ref) ?? []);
 		for (const [kind, versions] of groupBy(newVersions, (version) => version.kind)) {
 			await this.addVersions(kind, versions);
 		}
 		await this.refreshRecords([...replacedRefs.values()]);
-		this.notifyListeners();
+		if (options.delaysNotification) this.scheduleNotification();
+		else this.notifyListeners();
 	}
 
 	/** For what the server sent, which can be pulled again, so a full disk does not stop sync. */
 	applyServerChanges(
 		changeDatabase: () => readonly ChangedRecord[] | Promise<readonly ChangedRecord[]>,
+		options?: ChangeOptions,
 	): Promise<void> {
 		return this.runExclusive(() =>
-			this.applyTransaction(changeDatabase, { deferOnStorageError: true }),
+			this.applyTransaction(changeDatabase, { ...options, deferOnStorageError: true }),
 		);
 	}
 
@@ -113,11 +134,11 @@ export class Replica {
 	async addVersions(kind: string, versions: readonly StoredVersion[]): Promise<void> {
 		if (!isRecordType(kind)) return;
 		if (kind === "owner") return this.refreshRecords(versions);
-		const queuedIds = this.database.queue.getRecordIds();
+		const { queue } = this.database;
 		const records: Versioned[] = [];
 		const refsToRefresh: RecordRef[] = [];
 		for (const version of versions) {
-			if (version.isUnverified || queuedIds.has(version.id)) refsToRefresh.push(version);
+			if (version.isUnverified || queue.hasWritesTo(version.id)) refsToRefresh.push(version);
 			else if (version.record) records.push(version.record as unknown as Versioned);
 		}
 		this.book = { ...this.book, [kind]: getTable(this.book, kind).addRecords(records) };
@@ -130,10 +151,13 @@ export class Replica {
 		const changes = await mapInTimeSlices(this.clock, knownRefs, ({ kind, id }) => {
 			const record = this.readRecord({ kind, id });
 			return isSameValue(findRecord(this.book, kind, id), record)
-				? []
-				: [{ kind, id, record } as Change];
+				? undefined
+				: ({ kind, id, record } as Change);
 		});
-		this.book = applyChanges(this.book, changes.flat());
+		this.book = applyChanges(
+			this.book,
+			changes.filter((change) => change !== undefined),
+		);
 	}
 
 	/** Rejects later tasks with `BookClosedError`, and resolves once the earlier ones have ended. */

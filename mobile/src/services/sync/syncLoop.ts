@@ -152,7 +152,10 @@ export class SyncLoop {
 
 			const queueRevision = database.queue.table.revision;
 			const wasDownloading = database.cursor.download !== null;
-			const head = await puller.pullPage(hasNewChanges);
+			const head = await puller.pullPages(
+				hasNewChanges,
+				() => this.isRunning && !this.hasUnsentActions(),
+			);
 			// Actions that failed while the server was unreachable were not at fault.
 			if (!this.isServerKnown) pusher.resetBackoff();
 			this.isServerKnown = true;

@@ -1,22 +1,20 @@
 import { deriveId } from "@halfmoon/domain/book/derivedIds";
 import { groupBy } from "@halfmoon/domain/book/groupBy";
-import { memoizeByReference } from "@halfmoon/domain/book/memoize";
 import { mergeWrite } from "@halfmoon/domain/sync/merge";
-import {
-	getRecordKey,
-	type RecordRef,
-	type Version,
-	type Write,
-} from "@halfmoon/domain/sync/version";
+import type { RecordRef, Version, Write } from "@halfmoon/domain/sync/version";
 import type { StoreTable } from "../../storage/storeTable";
 import { splitByBatchLimit } from "./batchSize";
 import { listAllWrites, type NewAction, type QueuedAction } from "./queuedAction";
 
+interface IndexEntry {
+	action: QueuedAction;
+	write: Write;
+}
+
 interface QueueIndex {
 	revision: number;
 	actions: readonly QueuedAction[];
-	writesByRecord: ReadonlyMap<string, readonly { action: QueuedAction; write: Write }[]>;
-	recordIds?: ReadonlySet<string>;
+	entriesById: ReadonlyMap<string, readonly IndexEntry[]>;
 }
 
 /** Resends come first, because the device's other actions were made on top of what they restore. */
@@ -24,9 +22,9 @@ function compareActions(a: QueuedAction, b: QueuedAction): number {
 	return Number(b.origin === "resend") - Number(a.origin === "resend") || a.sequence - b.sequence;
 }
 
-const listIndexEntries = memoizeByReference((action: QueuedAction) =>
-	listAllWrites(action).map((write) => ({ action, write, key: getRecordKey(write) })),
-);
+function listIndexEntries(action: QueuedAction): IndexEntry[] {
+	return listAllWrites(action).map((write) => ({ action, write }));
+}
 
 /** The actions that the server has not acknowledged, in the order in which they apply. */
 export class ActionQueue {
@@ -50,18 +48,13 @@ export class ActionQueue {
 		];
 	}
 
-	/** The ids of the records that the queue writes to, in any collection. */
-	getRecordIds(): ReadonlySet<string> {
-		const index = this.getIndex();
-		return (index.recordIds ??= new Set(index.actions.flatMap(listAllWrites).map(({ id }) => id)));
+	/** True if a queued write, in any collection, is to a record with this `id`. */
+	hasWritesTo(id: string): boolean {
+		return this.getIndex().entriesById.has(id);
 	}
 
 	listActionsForRecord(ref: RecordRef): QueuedAction[] {
-		return (
-			this.getIndex()
-				.writesByRecord.get(getRecordKey(ref))
-				?.map(({ action }) => action) ?? []
-		);
+		return this.listEntries(ref).map(({ action }) => action);
 	}
 
 	/** `stored` with the queued writes merged over it: all of them, or those before `untilAction`. */
@@ -71,7 +64,7 @@ export class ActionQueue {
 		untilAction?: QueuedAction,
 	): Version | undefined {
 		let version = stored;
-		for (const { action, write } of this.getIndex().writesByRecord.get(getRecordKey(ref)) ?? []) {
+		for (const { action, write } of this.listEntries(ref)) {
 			if (untilAction && compareActions(action, untilAction) >= 0) break;
 			version = mergeWrite(version, write).version;
 		}
@@ -90,12 +83,17 @@ export class ActionQueue {
 		}
 	}
 
+	private listEntries({ kind, id }: RecordRef): IndexEntry[] {
+		const entries = this.getIndex().entriesById.get(id) ?? [];
+		return entries.filter(({ write }) => write.kind === kind);
+	}
+
 	private getIndex(): QueueIndex {
 		const { revision } = this.table;
 		if (this.index?.revision === revision) return this.index;
 		const actions = this.table.listRows().sort(compareActions);
-		const writesByRecord = groupBy(actions.flatMap(listIndexEntries), ({ key }) => key);
-		this.index = { revision, actions, writesByRecord };
+		const entriesById = groupBy(actions.flatMap(listIndexEntries), ({ write }) => write.id);
+		this.index = { revision, actions, entriesById };
 		return this.index;
 	}
 }
