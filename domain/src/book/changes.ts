@@ -1,10 +1,7 @@
-import {
-	collections,
-	type Collection,
-	type RecordType,
-	type RecordOf,
-} from "../records/collections";
+import type { Collection, RecordType, RecordOf } from "../records/collections";
+import type { Owner } from "../records/owner";
 import { findRecord, getTable, type Book } from "./book";
+import { groupBy } from "./groupBy";
 
 /** A record put or, where `record` is null, deleted. */
 export type Change<K extends RecordType = RecordType> = {
@@ -41,14 +38,13 @@ export function remove(kind: Collection, id: string): Change {
 
 export function applyChanges(book: Book, changes: readonly Change[]): Book {
 	let next = book;
-	for (const change of changes) {
-		if (change.kind === "owner" && change.record) next = { ...next, owner: change.record };
-	}
-	for (const name of collections) {
-		const edits = changes
-			.filter((change) => change.kind === name)
-			.map(({ id, record }) => [id, record] as const);
-		if (edits.length > 0) next = { ...next, [name]: getTable(book, name).with(edits) };
+	for (const [kind, kindChanges] of groupBy(changes, (change) => change.kind)) {
+		if (kind === "owner") {
+			for (const { record } of kindChanges) if (record) next = { ...next, owner: record as Owner };
+		} else {
+			const edits = kindChanges.map(({ id, record }) => [id, record] as const);
+			next = { ...next, [kind]: getTable(book, kind).with(edits) };
+		}
 	}
 	return next;
 }

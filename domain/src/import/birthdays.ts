@@ -1,5 +1,6 @@
 import { twoDigits } from "../calendar/clock";
 import { birthdaySchema } from "../records/client";
+import { selectFastestSchema } from "../records/compiledSchemas";
 import { cleanFigures, foldText } from "../text/clean";
 import { formatSerialDate } from "../xlsx/cellText";
 import { MONTH_NAMES, splitDate, type DateOrder, type DateReadings } from "./dateOrder";
@@ -27,7 +28,7 @@ function listPossibleYears(yearText: string, currentYear: number): number[] {
 
 function buildBirthday(year: number | undefined, month: number, day: number): string | null {
 	const birthday = `${year ?? "-"}-${twoDigits(month)}-${twoDigits(day)}`;
-	return birthdaySchema.safeParse(birthday).data ?? null;
+	return selectFastestSchema(birthdaySchema).safeParse(birthday).data ?? null;
 }
 
 /** Joins the cells of separate columns into text that `parseBirthday` reads in only one order. */

@@ -2,29 +2,51 @@ import { getPhoneKey, isSamePhone } from "../clients/duplicates";
 import { foldText } from "../text/clean";
 import type { ClientDetails } from "./candidates";
 
-/** A client is identified by name and phone or, without a phone, by all the other fields. */
-function getIdentityKey({ name, phone, birthday, alert, notes }: ClientDetails): string {
-	return [foldText(name), ...(phone ? [getPhoneKey(phone)] : [birthday, alert, notes])].join("\n");
+/** Namesakes are told apart by phone or, without a phone, by all the other fields. */
+function getDetailsKey({ phone, birthday, alert, notes }: ClientDetails): string {
+	return phone ? getPhoneKey(phone) : [birthday, alert, notes].join("\n");
+}
+
+/** The clients who share a folded name. */
+interface Namesakes {
+	/** The first with a phone or, if none has a phone, the first. */
+	preferred: ClientDetails;
+	hasClientWithoutPhone: boolean;
+	/** Most names are never looked up, so clients move from here to `clientsByDetails` on demand. */
+	unindexedClients: ClientDetails[];
+	clientsByDetails?: Map<string, ClientDetails[]>;
+}
+
+function indexByDetails(namesakes: Namesakes): ReadonlyMap<string, ClientDetails[]> {
+	const index = (namesakes.clientsByDetails ??= new Map());
+	for (const client of namesakes.unindexedClients.splice(0)) {
+		const key = getDetailsKey(client);
+		index.set(key, [...(index.get(key) ?? []), client]);
+	}
+	return index;
 }
 
 /** Hash lookups for duplicate detection. */
 export class ClientIndex {
-	private readonly clientsByIdentity = new Map<string, ClientDetails[]>();
-	private readonly clientsByName = new Map<string, ClientDetails>();
-	private readonly namesWithoutPhone = new Set<string>();
+	private readonly namesakesByName = new Map<string, Namesakes>();
 
 	addClient(client: ClientDetails): void {
-		const key = getIdentityKey(client);
-		this.clientsByIdentity.set(key, [...(this.clientsByIdentity.get(key) ?? []), client]);
 		const name = foldText(client.name);
-		const namesake = this.clientsByName.get(name);
-		if (!namesake || (client.phone && !namesake.phone)) this.clientsByName.set(name, client);
-		if (!client.phone) this.namesWithoutPhone.add(name);
+		let namesakes = this.namesakesByName.get(name);
+		if (!namesakes) {
+			namesakes = { preferred: client, hasClientWithoutPhone: false, unindexedClients: [] };
+			this.namesakesByName.set(name, namesakes);
+		}
+		namesakes.unindexedClients.push(client);
+		if (!client.phone) namesakes.hasClientWithoutPhone = true;
+		else if (!namesakes.preferred.phone) namesakes.preferred = client;
 	}
 
 	/** A matching phone alone is not a duplicate, because relatives share numbers. */
 	findDuplicates(client: ClientDetails): ClientDetails[] {
-		return (this.clientsByIdentity.get(getIdentityKey(client)) ?? []).filter(
+		const namesakes = this.namesakesByName.get(foldText(client.name));
+		if (!namesakes) return [];
+		return (indexByDetails(namesakes).get(getDetailsKey(client)) ?? []).filter(
 			({ phone }) => !phone || isSamePhone(phone, client.phone ?? ""),
 		);
 	}
@@ -35,11 +57,12 @@ export class ClientIndex {
 
 	/** Returns the first client with this name and a phone or, if none has a phone, the first. */
 	findByName(name: string): ClientDetails | undefined {
-		return this.clientsByName.get(foldText(name));
+		return this.namesakesByName.get(foldText(name))?.preferred;
 	}
 
 	/** True if an indexed client has the same name, and either of the two has no phone to compare. */
 	hasNameMatch({ name, phone }: ClientDetails): boolean {
-		return (phone ? this.namesWithoutPhone : this.clientsByName).has(foldText(name));
+		const namesakes = this.namesakesByName.get(foldText(name));
+		return namesakes !== undefined && (!phone || namesakes.hasClientWithoutPhone);
 	}
 }

@@ -19,7 +19,14 @@ export function createNameReader(
 	columns: readonly Column[],
 	isVerbatim: boolean,
 ): (cells: readonly string[]) => RowName {
-	const hasFirstNameColumn = columns.some(({ role }) => role === "firstName");
+	const listColumns = (...roles: ColumnRole[]): Column[] =>
+		roles.flatMap((role) => columns.filter((column) => column.role === role));
+	const nameColumns = listColumns("name");
+	const companyColumns = listColumns("company");
+	const firstNameColumns = listColumns("firstName");
+	const laterPartColumns = listColumns("middleName", "lastName", "nameSuffix");
+	const noteColumns = listColumns("name", "company");
+	const hasFirstNameColumn = firstNameColumns.length > 0;
 
 	/** `name` may be the full name, which repeats the parts, or only a first name ("Nombre"). */
 	function isPartRepeated(name: string, part: string): boolean {
@@ -32,21 +39,20 @@ export function createNameReader(
 			const cell = cells[index] ?? "";
 			return isVerbatim || !isNamePlaceholder(cell) ? cell : "";
 		}
-		const listFilledColumns = (...roles: ColumnRole[]): Column[] =>
-			roles.flatMap((role) => columns.filter((column) => column.role === role && getValue(column)));
-		const listValues = (...roles: ColumnRole[]): string[] =>
-			listFilledColumns(...roles).map(getValue);
+		const listValues = (selected: readonly Column[]): string[] =>
+			selected.map(getValue).filter(Boolean);
 
-		const [nameCell = ""] = listValues("name");
-		const [company = ""] = listValues("company");
+		const [nameCell = ""] = listValues(nameColumns);
+		const [company = ""] = listValues(companyColumns);
 		const isMissing = (part: string): boolean => !isPartRepeated(nameCell, part);
 		const parts = [
-			...listValues("firstName").filter(isMissing),
+			...listValues(firstNameColumns).filter(isMissing),
 			nameCell,
-			...listValues("middleName", "lastName", "nameSuffix").filter(isMissing),
+			...listValues(laterPartColumns).filter(isMissing),
 		];
 		const name = parts.filter(Boolean).join(" ") || company;
-		const notes = listFilledColumns("name", "company")
+		const notes = noteColumns
+			.filter(getValue)
 			.filter((column) => !containsWords(name, getValue(column)))
 			.map((column) => prefixWithHeader(column, getValue(column)));
 		return { name, notes };

@@ -1,5 +1,6 @@
 import { isSamePhone } from "../clients/duplicates";
 import { phoneSchema } from "../records/client";
+import { selectFastestSchema } from "../records/compiledSchemas";
 import { cleanFigures } from "../text/clean";
 
 export interface ParsedPhones {
@@ -30,7 +31,7 @@ function parsePhone(text: string): string | null {
 		// A numeric column appends a zero fraction.
 		.replace(/^(\d{6,})[.,]0+$/, "$1")
 		.replace(/([\d)]) ?\/ ?(?=\d)/g, "$1-");
-	const phone = phoneSchema.safeParse(normalized).data;
+	const phone = selectFastestSchema(phoneSchema).safeParse(normalized).data;
 	return phone && countDigits(phone) <= MAX_DIGITS ? phone : null;
 }
 
@@ -61,8 +62,9 @@ function splitNumbers(text: string): string[] {
 	const listItems = text.split(LIST_SEPARATOR);
 	if (listItems.length > 1 && listItems.every(parsePhone)) return listItems;
 
-	// Slashes and spaces also occur inside one number.
 	const cleaned = cleanFigures(text);
+	if (countDigits(cleaned) < 2 * MIN_NATIONAL_DIGITS) return [text];
+	// Slashes and spaces also occur inside one number.
 	for (const parts of [cleaned.split("/"), cleaned.split(" ")]) {
 		if (parts.length > 1 && parts.every(isCompleteNumber)) return parts;
 	}
@@ -92,6 +94,6 @@ export function parsePhones(cells: readonly string[]): ParsedPhones {
 
 /** Keeps a number that the client schema accepts as it is, even if it looks like two. */
 export function parseExportedPhones(cells: readonly string[]): ParsedPhones {
-	const phone = cells.length === 1 && phoneSchema.safeParse(cells[0]).data;
+	const phone = cells.length === 1 && selectFastestSchema(phoneSchema).safeParse(cells[0]).data;
 	return phone ? { valid: [phone], invalid: [] } : parsePhones(cells);
 }

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { cleanFigures } from "../text/clean";
+import { selectFastestSchema } from "./compiledSchemas";
 import * as field from "./fields";
 import { limits } from "./limits";
 
@@ -26,7 +27,7 @@ export const birthdaySchema = z
 	.string()
 	.check(
 		z.refine(
-			(text) => field.day.safeParse(text.replace(/^-(?=-)/, LEAP_YEAR)).success,
+			(text) => z.validate(selectFastestSchema(field.day), text.replace(/^-(?=-)/, LEAP_YEAR)),
 			field.problem("dateInvalid"),
 		),
 	);

@@ -5,6 +5,7 @@ const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/
 const PASTED_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 // Any other character is printable ASCII or a line feed, which cleaning keeps.
 const NEEDS_CLEANING = /[^ -~\n]/;
+const NEEDS_LINE_CLEANING = /[^ -~]|^ | $| {2}/;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 // Any other character needs only a change of case.
 const NEEDS_FOLDING = /[`\u0080-\uffff]/;
@@ -39,11 +40,13 @@ export function cleanText(text: string): string {
 }
 
 export function cleanLine(text: string): string {
+	if (!NEEDS_LINE_CLEANING.test(text)) return text;
 	return cleanText(text).replace(/\s+/g, " ");
 }
 
 /** A phone number or an amount, with full-width digits and typographic dashes made plain. */
 export function cleanFigures(text: string): string {
+	if (!NEEDS_LINE_CLEANING.test(text)) return text;
 	return cleanLine(normalizeText(text, "NFKC")).replace(DASHES, "-");
 }
 

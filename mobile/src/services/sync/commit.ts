@@ -41,49 +41,56 @@ function toDerivedVersion({ kind, id, derivedRecord }: Change): Version | undefi
 	};
 }
 
-/** Leaves out the changes that change nothing. All writes of an action share one time. */
-async function createWrites(
-	replica: Replica,
-	changes: readonly Change[],
+/** A change that alters its record, with the record's state before it. */
+interface Edit extends Pick<Version, "kind" | "id" | "record"> {
+	change: Change;
+	shown: FieldValues | undefined;
+	current: Version | undefined;
+}
+
+function toEdit(replica: Replica, change: Change): Edit | undefined {
+	const { kind, id } = change;
+	const shown = findRecord(replica.book, kind, id) as FieldValues | undefined;
+	const record = restoreUnknownFields(shown, change.record) as FieldValues | null;
+	const isChanged =
+		shown && record ? listDifferingFields(kind, shown, record).length > 0 : shown || record;
+	if (!isChanged) return undefined;
+	const current = replica.getCurrentVersion(change) ?? toDerivedVersion(change);
+	return { kind, id, record, change, shown, current };
+}
+
+/** Takes the last change to each record, and leaves out those that change nothing. */
+async function listEdits(replica: Replica, changes: readonly Change[]): Promise<Edit[]> {
+	const lastChanges = new Map<string, Change>();
+	for (const change of changes) lastChanges.set(getRecordKey(change), change);
+	const edits = await mapInTimeSlices(replica.clock, [...lastChanges.values()], (change) =>
+		toEdit(replica, change),
+	);
+	return edits.filter((edit) => edit !== undefined);
+}
+
+/** All writes of an action share one time. */
+function createWrites(
+	{ clock }: Replica,
+	edits: readonly Edit[],
 	now: Instant,
 ): Promise<QueuedWrite[]> {
-	const lastChanges = [
-		...new Map(changes.map((change) => [getRecordKey(change), change])).values(),
-	];
-	const candidates = await mapInTimeSlices(replica.clock, lastChanges, (change) => {
-		const { kind, id } = change;
-		const shown = findRecord(replica.book, kind, id) as FieldValues | undefined;
-		const record = restoreUnknownFields(shown, change.record) as FieldValues | null;
-		const isChanged =
-			shown && record ? listDifferingFields(kind, shown, record).length > 0 : shown || record;
-		const edit = { kind, id, record };
-		const current = replica.getCurrentVersion(edit) ?? toDerivedVersion(change);
-		return isChanged ? [{ edit, shown, current }] : [];
-	});
-	const edits = candidates.flat();
 	const time = getTimeAfter(
 		now,
 		edits.map(({ current }) => current?.updatedAt),
 	);
-	return mapInTimeSlices(replica.clock, edits, ({ edit, shown, current }) =>
-		createWrite(current, edit, time, shown),
-	);
+	return mapInTimeSlices(clock, edits, (edit) => createWrite(edit.current, edit, time, edit.shown));
 }
 
 /** A deleted record comes back as it was stored, not with the fallbacks shown for unknown values. */
-function listUndoChanges(
-	replica: Replica,
-	plan: readonly Change[],
-	writes: readonly QueuedWrite[],
-): Change[] {
-	const changesByKey = new Map(plan.map((change) => [getRecordKey(change), change]));
-	const writtenChanges = writes.flatMap((write) => changesByKey.get(getRecordKey(write)) ?? []);
-	const deletedKeys = new Set(writes.filter(({ record }) => !record).map(getRecordKey));
-	return invertChanges(replica.book, writtenChanges).map((change) =>
-		deletedKeys.has(getRecordKey(change))
-			? ({ ...change, record: replica.getCurrentVersion(change)?.record ?? null } as Change)
-			: change,
-	);
+function listUndoChanges({ book }: Replica, edits: readonly Edit[]): Change[] {
+	const changes = edits.map(({ change }) => change);
+	return invertChanges(book, changes).map((inverse, index) => {
+		const edit = edits[index];
+		return edit?.record
+			? inverse
+			: ({ ...inverse, record: edit?.current?.record ?? null } as Change);
+	});
 }
 
 async function planAndQueue<PlanError>(
@@ -98,15 +105,17 @@ async function planAndQueue<PlanError>(
 	if ("error" in plan) return { ok: false, error: plan.error };
 
 	const { shownBook } = replica;
-	const writes = await createWrites(replica, toStoredChanges(shownBook, plan), now);
-	const undo = toShownChanges(shownBook, listUndoChanges(replica, plan, writes));
+	const edits = await listEdits(replica, toStoredChanges(shownBook, plan));
+	const writes = await createWrites(replica, edits, now);
+	const undo = toShownChanges(shownBook, listUndoChanges(replica, edits));
 	const rejectedIds = plan
+		.filter(({ id }) => queue.hasWritesTo(id))
 		.flatMap((change) => queue.listActionsForRecord(change))
 		.filter(({ error }) => error)
 		.map(({ id }) => id);
 	if (writes.length + rejectedIds.length === 0) return { ok: true, undo };
 
-	const queueWrites = async (): Promise<QueuedWrite[]> => {
+	const queueWrites = async (): Promise<[]> => {
 		const origin = bulk ? "import" : "edit";
 		await mapInTimeSlices(clock, bulk ? writes.map((write) => [write]) : [writes], (actionWrites) =>
 			queue.addAction({ id: newId(), origin, madeAt, writes: actionWrites }),
@@ -117,7 +126,7 @@ async function planAndQueue<PlanError>(
 			queue,
 			rejectedIds.flatMap((id) => queue.table.get(id) ?? []),
 		);
-		return writes;
+		return [];
 	};
 	await replica.applyTransaction(queueWrites, { onProgress });
 	return { ok: true, undo };

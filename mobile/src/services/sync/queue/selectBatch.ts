@@ -47,6 +47,7 @@ export function selectBatch(
 ): QueuedAction[] {
 	const isReadyEdit = (action: QueuedAction): boolean =>
 		action.origin !== "import" && isReady(action);
-	const edits = fillBatch(iterateSendableActions(actions, isReadyEdit), maxBytes);
+	const hasEdits = actions.some(({ origin }) => origin !== "import");
+	const edits = hasEdits ? fillBatch(iterateSendableActions(actions, isReadyEdit), maxBytes) : [];
 	return edits.length > 0 ? edits : fillBatch(iterateSendableActions(actions, isReady), maxBytes);
 }
