@@ -1,6 +1,7 @@
 import { findNewClientIds } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
+import { memoizeByKey, memoizeByReference } from "../book/memoize";
 import { toLocalDate, spanOfMonth, weekdayOf, type Month, type Weekday } from "../calendar/days";
 import { allocateMoney, roundMoney } from "../money/rounding";
 import { sumBalancesBefore, type BalanceTotals } from "../payments/accounts";
@@ -94,7 +95,7 @@ function listServiceFigures(book: Book, visits: readonly Appointment[]): Service
 	);
 }
 
-export function reportOf(book: Book, month: Month): Report {
+function buildReport(book: Book, month: Month): Report {
 	const tally = tallyOfMonth(book.appointments, month);
 	const { start, end } = spanOfMonth(month);
 	const visitsByClient = groupBy(tally.visits, ({ clientId }) => clientId);
@@ -127,4 +128,12 @@ export function reportOf(book: Book, month: Month): Report {
 		members,
 		bookedShare: getBookedShare(members),
 	};
+}
+
+const getReportCache = memoizeByReference((book: Book) =>
+	memoizeByKey((month: Month) => buildReport(book, month)),
+);
+
+export function reportOf(book: Book, month: Month): Report {
+	return getReportCache(book)(month);
 }

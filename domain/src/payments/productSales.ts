@@ -3,7 +3,7 @@ import type { Book } from "../book/book";
 import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
-import { memoizeByReference } from "../book/memoize";
+import { memoizeByKey, memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
 import { resolveClientId } from "../clientMerges/mergeGroups";
 import type { ParsedNumber } from "../money/typedNumbers";
@@ -92,22 +92,26 @@ export function planSaleDeletion(book: Book, productSaleId: string): Change[] {
 	]);
 }
 
+function compareNewestFirst(a: ProductSale, b: ProductSale): number {
+	return compareStrings(b.occurredAt, a.occurredAt) || compareStrings(a.id, b.id);
+}
+
 const sortNewestFirst = memoizeByReference((shard: Shard<ProductSale>) =>
-	[...shard.values()].sort(
-		(a, b) => compareStrings(b.occurredAt, a.occurredAt) || compareStrings(a.id, b.id),
+	[...shard.values()].sort(compareNewestFirst),
+);
+
+const getClientSalesCache = memoizeByReference((sales: Book["productSales"]) =>
+	memoizeByKey((clientId: string) =>
+		sales
+			.all()
+			.filter((sale) => sale.clientId === clientId)
+			.sort(compareNewestFirst),
 	),
 );
 
-const groupSalesByClient = memoizeByReference((shard: Shard<ProductSale>) =>
-	groupBy(sortNewestFirst(shard), ({ clientId }) => clientId),
-);
-
 /** Newest first. */
-export function listClientSales(book: Book, clientId: string): ProductSale[] {
-	return book.productSales
-		.listShards()
-		.reverse()
-		.flatMap(([, shard]) => groupSalesByClient(shard).get(clientId) ?? []);
+export function listClientSales(book: Book, clientId: string): readonly ProductSale[] {
+	return getClientSalesCache(book.productSales)(clientId);
 }
 
 const RECENT_PRODUCT_MONTHS = 12;
