@@ -29,11 +29,12 @@ export type Translator = (key: TextKey, values?: Record<string, string | number>
 // Only %{name} is ours: message templates keep their own {name} for the owner to edit.
 const PLACEHOLDER = /%\{(\w+)\}/g;
 
-/** One instance for each language, because the constructor copies every text that it is given. */
-const getI18n = memoizeByKey(
-	(language: Language) =>
-		new I18n({ [language]: dictionaries[language] }, { placeholder: PLACEHOLDER }),
-);
+const getI18n = memoizeByKey((language: Language) => {
+	const i18n = new I18n({}, { placeholder: PLACEHOLDER });
+	// Assigned, because the constructor would deep-copy every text at launch.
+	i18n.translations = { [language]: dictionaries[language] };
+	return i18n;
+});
 
 /** Texts that a currency replaces in every language. A transfer in reais is a Pix. */
 const keyOverridesByCurrency: Record<string, Partial<Record<TextKey, TextKey>>> = {

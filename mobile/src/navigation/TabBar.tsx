@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { memo, type ReactNode, useCallback } from "react";
 import { View } from "react-native";
 import { Icon } from "../components/ui/Icon";
 import { layout } from "../components/ui/layout";
@@ -20,17 +20,52 @@ const icons = {
 	Settings: { selected: "settings", unselected: "settings-outline" },
 } as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabButtonProps {
+	name: keyof TabRoutes;
+	isSelected: boolean;
+	onSelect(name: keyof TabRoutes): void;
+}
+
+const TabButton = memo(function TabButton({
+	name,
+	isSelected,
+	onSelect,
+}: TabButtonProps): ReactNode {
 	const t = useText();
+	const styles = useStyles();
+	const tone = isSelected ? "goldText" : "muted";
+	const label = t(`common.tabs.${name}`);
+	return (
+		<Touchable
+			role="tab"
+			aria-label={label}
+			aria-selected={isSelected}
+			onPress={() => onSelect(name)}
+			style={styles.tab}
+		>
+			<View style={[layout.centered, styles.pill, isSelected && styles.selected]}>
+				<Icon name={isSelected ? icons[name].selected : icons[name].unselected} tone={tone} />
+			</View>
+			<Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+				{label}
+			</Text>
+		</Touchable>
+	);
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 	const styles = useStyles();
 	const stack = useBookNavigation();
 	const isSplit = useIsSplitLayout();
 
-	const selectTab = (name: keyof TabRoutes): void => {
-		// Closing the detail pane in the same action lets an unsaved draft cancel both.
-		if (stack.isFocused()) navigation.navigate(name);
-		else stack.popTo("Tabs", { screen: name });
-	};
+	const selectTab = useCallback(
+		(name: keyof TabRoutes): void => {
+			// Closing the detail pane in the same action lets an unsaved draft cancel both.
+			if (stack.isFocused()) navigation.navigate(name);
+			else stack.popTo("Tabs", { screen: name });
+		},
+		[navigation, stack],
+	);
 
 	return (
 		<View
@@ -43,34 +78,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 			]}
 		>
 			<Panel role="tablist" style={styles.bar}>
-				{state.routes.map((route, index) => {
-					const name = route.name as keyof TabRoutes;
-					const selected = index === state.index;
-					const tone = selected ? "goldText" : "muted";
-					const label = t(`common.tabs.${name}`);
-					return (
-						<Touchable
-							key={route.key}
-							role="tab"
-							aria-label={label}
-							aria-selected={selected}
-							onPress={() => selectTab(name)}
-							style={styles.tab}
-						>
-							<View style={[layout.centered, styles.pill, selected && styles.selected]}>
-								<Icon name={selected ? icons[name].selected : icons[name].unselected} tone={tone} />
-							</View>
-							<Text
-								variant="tag"
-								tone={tone}
-								numberOfLines={1}
-								maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-							>
-								{label}
-							</Text>
-						</Touchable>
-					);
-				})}
+				{state.routes.map((route, index) => (
+					<TabButton
+						key={route.key}
+						name={route.name as keyof TabRoutes}
+						isSelected={index === state.index}
+						onSelect={selectTab}
+					/>
+				))}
 			</Panel>
 		</View>
 	);

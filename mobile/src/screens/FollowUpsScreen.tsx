@@ -81,8 +81,8 @@ function FollowUpSections(): ReactNode {
 			</EmptyState>
 		);
 	}
-	return (
-		<Scroll>
+	const sections = (
+		<>
 			{hasUrgentTasks && (
 				<Section title={t("followUps.urgent")}>
 					{reviewCount > 0 && (
@@ -112,9 +112,9 @@ function FollowUpSections(): ReactNode {
 					)}
 				</Section>
 			)}
-			{waitingCount === 0 && startWaitlistButton}
-		</Scroll>
+		</>
 	);
+	return <Scroll header={sections}>{waitingCount === 0 && startWaitlistButton}</Scroll>;
 }
 
 export function FollowUpsScreen(): ReactNode {

@@ -2,6 +2,7 @@ import { shiftMonth } from "@halfmoon/domain/calendar/days";
 import { reportOf } from "@halfmoon/domain/finance/report";
 import { type ReactNode, useMemo } from "react";
 import { ReportPanels } from "../components/finance/ReportPanels";
+import { TopRankings } from "../components/finance/TopRankings";
 import { HydrationGate } from "../components/shell/HydrationGate";
 import { Button } from "../components/ui/Button";
 import { SummaryPanel } from "../components/ui/Panel";
@@ -25,28 +26,32 @@ export function ReportsScreen({
 	const shareCsv = useShareCsv();
 	const report = useMemo(() => reportOf(book, month), [book, month]);
 
+	const firstPanels = (
+		<>
+			<SummaryPanel
+				eyebrow={t("finance.completedCount", { count: report.visits.length })}
+				title={format.month(month)}
+				actions={
+					<PeriodStepper
+						unit="month"
+						onStep={(delta) => navigation.setParams({ month: shiftMonth(month, delta) })}
+					/>
+				}
+			>
+				<Button
+					icon="share-outline"
+					label={t("finance.exportCsv")}
+					onPress={() => shareCsv(`halfmoon-${month}.csv`, buildReportRows(locale, book, report))}
+				/>
+			</SummaryPanel>
+			<TopRankings report={report} />
+		</>
+	);
+
 	return (
 		<StackScreen title={t("reports.title")}>
 			<HydrationGate>
-				<Scroll>
-					<SummaryPanel
-						eyebrow={t("finance.completedCount", { count: report.visits.length })}
-						title={format.month(month)}
-						actions={
-							<PeriodStepper
-								unit="month"
-								onStep={(delta) => navigation.setParams({ month: shiftMonth(month, delta) })}
-							/>
-						}
-					>
-						<Button
-							icon="share-outline"
-							label={t("finance.exportCsv")}
-							onPress={() =>
-								shareCsv(`halfmoon-${month}.csv`, buildReportRows(locale, book, report))
-							}
-						/>
-					</SummaryPanel>
+				<Scroll header={firstPanels}>
 					<ReportPanels month={month} report={report} />
 				</Scroll>
 			</HydrationGate>

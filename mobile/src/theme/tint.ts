@@ -1,3 +1,4 @@
+import { memoizeByKey } from "@halfmoon/domain/book/memoize";
 import type { Scheme } from "./theme";
 import { palettes } from "./tokens";
 
@@ -29,11 +30,20 @@ function blendColors(foreground: string, background: string, opacity: number): s
 	return `#${channels.join("")}`;
 }
 
+function blendCardTint(scheme: Scheme, color: string): CardTint {
+	const { card } = palettes[scheme];
+	return {
+		backgroundColor: blendColors(color, card, FILL_OPACITY[scheme]),
+		borderColor: blendColors(color, card, BORDER_OPACITY),
+	};
+}
+
+const tintGetters: Record<Scheme, (color: string) => CardTint> = {
+	light: memoizeByKey((color) => blendCardTint("light", color)),
+	dark: memoizeByKey((color) => blendCardTint("dark", color)),
+};
+
 /** Returns the opaque fill and border of a card tinted with `color`, or with gold if it has none. */
 export function getCardTint(scheme: Scheme, color: string | null | undefined): CardTint {
-	const { card, gold } = palettes[scheme];
-	return {
-		backgroundColor: blendColors(color ?? gold, card, FILL_OPACITY[scheme]),
-		borderColor: blendColors(color ?? gold, card, BORDER_OPACITY),
-	};
+	return tintGetters[scheme](color ?? palettes[scheme].gold);
 }

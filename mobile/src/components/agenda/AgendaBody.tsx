@@ -33,7 +33,7 @@ export function AgendaBody({ period, width, height, onLayout }: AgendaBodyProps)
 	const book = useBook();
 	const isFocused = useIsFocused();
 	const isLoaded = useSpanIsRead(getPeriodSpan(period));
-	const preloaded = usePreloadedPages(period.nearbyPages, book);
+	const preloaded = usePreloadedPages(period.nearbyPages, book, isFocused);
 
 	const otherPages = preloaded.pages.filter((page) => getPageKey(page) !== getPageKey(period));
 	// A stable order prevents React from moving views when the visible page changes.

@@ -30,6 +30,10 @@ interface CardIconsProps {
 	size: number;
 }
 
+export function hasStatusIcons({ appointment, warning }: GridEntry): boolean {
+	return warning !== null || appointment.status !== "scheduled";
+}
+
 /** The warning, and the status unless it is scheduled. */
 export function StatusIcons({ entry: { appointment, warning }, size }: CardIconsProps): ReactNode {
 	const { icon, tone } = statusStyles[appointment.status];

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { usePreferences } from "../../features/account/usePreferences";
@@ -10,7 +10,7 @@ import { Panel } from "../ui/Panel";
 import { Hint, Text } from "../ui/Text";
 
 /** Shown after sign-up until it is accepted or dismissed. */
-export function FirstServicePrompt(): ReactNode {
+export const FirstServicePrompt = memo(function FirstServicePrompt(): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
 	const services = useBookPart("services");
@@ -37,4 +37,4 @@ export function FirstServicePrompt(): ReactNode {
 			</View>
 		</Panel>
 	);
-}
+});

@@ -16,6 +16,8 @@ import { Touchable } from "../ui/Touchable";
 import { type GridCardContentProps, MediumCardContent, WideCardContent } from "./GridCardContent";
 import { getTopStripeHeight, NarrowCardContent } from "./NarrowCardContent";
 
+const NARROW_PADDING = 1.5;
+
 type CardVariant = "narrow" | "medium" | "wide";
 
 const contentByVariant: Record<CardVariant, ComponentType<GridCardContentProps>> = {
@@ -65,9 +67,8 @@ export const GridCard = memo(function GridCard({
 		>
 			<View
 				style={[
-					styles.stripe,
 					variant === "narrow"
-						? { right: 0, height: getTopStripeHeight(rect.height) }
+						? [styles.topStripe, { height: getTopStripeHeight(rect.height) }]
 						: styles.leftStripe,
 					{ backgroundColor: colors[statusStyles[entry.appointment.status].tone] },
 				]}
@@ -79,9 +80,9 @@ export const GridCard = memo(function GridCard({
 
 const styles = StyleSheet.create({
 	card: { position: "absolute", overflow: "hidden", borderWidth: 1 },
-	narrow: { paddingLeft: 1.5, borderRadius: 5 },
+	narrow: { paddingLeft: NARROW_PADDING, borderRadius: 5 },
 	medium: { paddingLeft: space.sm, paddingRight: 2, borderRadius: radius.small },
 	wide: { paddingLeft: 13, paddingRight: 10, borderRadius: 10 },
-	stripe: { position: "absolute", top: 0, left: 0 },
-	leftStripe: { bottom: 0, width: 4 },
+	topStripe: { marginLeft: -NARROW_PADDING },
+	leftStripe: { position: "absolute", top: 0, bottom: 0, left: 0, width: 4 },
 });

@@ -6,7 +6,7 @@ import { useLocale } from "../../context/LocaleContext";
 import { getFirstName } from "../../features/clients/clientName";
 import { layout } from "../ui/layout";
 import { Text, type TextProps } from "../ui/Text";
-import { MarkIcons, StatusIcons } from "./CardIcons";
+import { hasStatusIcons, MarkIcons, StatusIcons } from "./CardIcons";
 import type { GridCardContentProps } from "./GridCardContent";
 
 /** The card width that fits a nine-letter name such as "Stephanie", per point of font size. */
@@ -56,6 +56,7 @@ export function NarrowCardContent({ entry, width, height }: GridCardContentProps
 	const { marks } = entry;
 	const hasMarkLine = marks.length > 0 && maxLineCount > lines.length;
 	const inlineMarks = hasMarkLine ? [] : marks.slice(0, 1);
+	const hasInlineIcons = inlineMarks.length > 0 || hasStatusIcons(entry);
 	const canTruncate = entry.warning !== null || inlineMarks.some((mark) => mark !== "deposit");
 	const lineCount = hasMarkLine ? lines.length + 1 : lines.length;
 	const lineHeight = clamp(textHeight / lineCount, MIN_LINE_HEIGHT, MAX_LINE_HEIGHT);
@@ -75,19 +76,23 @@ export function NarrowCardContent({ entry, width, height }: GridCardContentProps
 	));
 
 	return (
-		<View style={{ marginTop: stripeHeight }}>
+		<>
 			{texts.slice(0, -1)}
-			<View style={[styles.lastRow, { height: lineHeight }]}>
-				{texts.at(-1)}
-				<MarkIcons marks={inlineMarks} size={10} />
-				<StatusIcons entry={entry} size={10} />
-			</View>
+			{hasInlineIcons ? (
+				<View style={[styles.lastRow, { height: lineHeight }]}>
+					{texts.at(-1)}
+					<MarkIcons marks={inlineMarks} size={10} />
+					<StatusIcons entry={entry} size={10} />
+				</View>
+			) : (
+				texts.at(-1)
+			)}
 			{hasMarkLine && (
 				<View style={[styles.lastRow, { height: lineHeight }]}>
 					<MarkIcons marks={marks} size={11} />
 				</View>
 			)}
-		</View>
+		</>
 	);
 }
 

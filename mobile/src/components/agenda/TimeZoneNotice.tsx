@@ -1,5 +1,5 @@
 import { hasSalonOffset } from "@halfmoon/domain/calendar/salonTime";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBookPart } from "../../features/book/useBook";
 import { useNow } from "../../features/book/useNow";
@@ -14,7 +14,7 @@ import { Text, TIGHT_TEXT_SCALE } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 /** Shown while the phone's UTC offset differs from the salon's. Opens the setting. */
-export function TimeZoneNotice(): ReactNode {
+export const TimeZoneNotice = memo(function TimeZoneNotice(): ReactNode {
 	const locale = useLocale();
 	const styles = useStyles();
 	const navigation = useBookNavigation();
@@ -39,7 +39,7 @@ export function TimeZoneNotice(): ReactNode {
 			<Icon name="chevron-forward" size={16} />
 		</Touchable>
 	);
-}
+});
 
 const useStyles = themedStyles((colors) => ({
 	notice: {

@@ -3,9 +3,9 @@ import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { getAppointmentColor } from "@halfmoon/domain/services/services";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBook, useBookFields } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { appendAssigneeName } from "../../features/team/memberName";
 import { useBookNavigation } from "../../navigation/routes";
@@ -22,31 +22,35 @@ interface AppointmentCardProps extends Partial<RecordCardProps> {
 }
 
 /** A list item that opens the appointment editor when pressed. */
-export function AppointmentCard({
+export const AppointmentCard = memo(function AppointmentCard({
 	appointment,
 	isHistoryItem,
 	...card
 }: AppointmentCardProps): ReactNode {
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
-	const book = useBook();
 	const navigation = useBookNavigation();
 	const { id, clientId, start, status, services, notes, visitNote, priceCents } = appointment;
 	const startLabel = format.dayAndTime(start);
-	const servicesLabel = appendAssigneeName(t, book, appointment, namesOfLines(services));
+	const { clientName, servicesLabel, color, isClash } = useBookFields((book) => ({
+		clientName: getClientName(t, book, clientId),
+		servicesLabel: appendAssigneeName(t, book, appointment, namesOfLines(services)),
+		color: getAppointmentColor(book.services, appointment),
+		isClash: flaggedClash(book.appointments, appointment) !== undefined,
+	}));
 
 	return (
 		<RecordCard
-			title={isHistoryItem ? startLabel : getClientName(t, book, clientId)}
+			title={isHistoryItem ? startLabel : clientName}
 			figure={format.money(priceCents)}
 			lines={isHistoryItem ? [servicesLabel, visitNote, notes] : [startLabel, servicesLabel]}
 			lineRows={isHistoryItem ? 4 : 2}
-			tint={getAppointmentColor(book.services, appointment) ?? colors.gold}
+			tint={color ?? colors.gold}
 			stripe={colors[statusStyles[status].tone]}
 			badges={
 				<>
 					{(isHistoryItem || status !== "scheduled") && <StatusBadge status={status} />}
-					{flaggedClash(book.appointments, appointment) && <ClashBadge />}
+					{isClash && <ClashBadge />}
 					<SyncErrorBadge id={id} />
 				</>
 			}
@@ -54,7 +58,7 @@ export function AppointmentCard({
 			{...card}
 		/>
 	);
-}
+});
 
 /** Shows the existing appointment that a booking overlaps. */
 export function ClashingAppointmentCard({ appointment, ...card }: AppointmentCardProps): ReactNode {

@@ -57,7 +57,7 @@ export function AppointmentSummary({
 	const rejectedEdit = useRejectedEdit(appointment.id);
 	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 	const headerHeight = useRef(0);
-	const editor = useAppointmentEditor({
+	const { editor, finish, commitDraft, commitStatus } = useAppointmentEditor({
 		stored: appointment,
 		scrollToSection: (section) => {
 			Keyboard.dismiss();
@@ -74,18 +74,16 @@ export function AppointmentSummary({
 	const saveLabel = t(needsSave ? "common.save" : "checkout.open");
 
 	const saveDraft = (): void =>
-		void editor.finish(editor.commitDraft, isCompleted(appointment) ? onOpenCheckout : onClose);
+		void finish(commitDraft, isCompleted(appointment) ? onOpenCheckout : onClose);
 	const changeStatus = (nextStatus: Status): void =>
-		void editor.finish(
-			() => editor.commitStatus(nextStatus),
+		void finish(
+			() => commitStatus(nextStatus),
 			nextStatus === "completed" ? onOpenCheckout : onClose,
 		);
 	const rebookAppointment = (weeks: number): void =>
-		void editor.finish(editor.commitDraft, () => onReplace({ rebook: { id, weeks } }));
+		void finish(commitDraft, () => onReplace({ rebook: { id, weeks } }));
 	const openRunningLate = (): void =>
-		void editor.finish(editor.commitDraft, () =>
-			navigation.replace("RunningLate", { appointmentId: id }),
-		);
+		void finish(commitDraft, () => navigation.replace("RunningLate", { appointmentId: id }));
 	const changeClient = (): void => {
 		selectClient(null);
 		scrollRef.current?.scrollTo({ y: 0 });
@@ -106,7 +104,7 @@ export function AppointmentSummary({
 		<EditorScreen
 			title={t("booking.title")}
 			badge={<StatusBadge status={status} />}
-			onDelete={() => void editor.finish(() => deleteAppointment(appointment), onClose)}
+			onDelete={() => void finish(() => deleteAppointment(appointment), onClose)}
 			button={{ label: mainStatus ? t(`booking.setStatus.${mainStatus}`) : saveLabel }}
 			onSave={mainStatus ? () => changeStatus(mainStatus) : saveDraft}
 			summary={

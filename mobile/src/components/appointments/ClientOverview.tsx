@@ -8,7 +8,7 @@ import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
-import { useBook, useBookPart, useBookIsWhole } from "../../features/book/useBook";
+import { useBookIsWhole, useBookPart, useBookSelector } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { describeBalance } from "../../features/payments/describeBalance";
 import { useBookNavigation } from "../../navigation/routes";
@@ -42,7 +42,8 @@ function ClientAttendance({ clientId }: { clientId: string }): ReactNode {
 /** The client's debt or credit, without the deposits that her appointments hold. */
 function ClientBalance({ clientId }: { clientId: string }): ReactNode {
 	const locale = useLocale();
-	const { creditCents, debtCents } = getAccount(useBook(), clientId);
+	const creditCents = useBookSelector((book) => getAccount(book, clientId).creditCents);
+	const debtCents = useBookSelector((book) => getAccount(book, clientId).debtCents);
 	const text = describeBalance(creditCents - debtCents, locale);
 	if (!text) return null;
 	const tone = debtCents > 0 ? "warning" : "completed";
@@ -91,12 +92,11 @@ export function ClientOverview({
 	onClear,
 }: ClientOverviewProps): ReactNode {
 	const t = useText();
-	const book = useBook();
 	const isFullyLoaded = useBookIsWhole();
 	const navigation = useBookNavigation();
-	const clientId = resolveClientId(book, chosenId);
-	const client = book.clients.get(clientId);
-	const name = getClientName(t, book, clientId);
+	const clientId = useBookSelector((book) => resolveClientId(book, chosenId));
+	const client = useBookSelector((book) => book.clients.get(clientId));
+	const name = useBookSelector((book) => getClientName(t, book, clientId));
 
 	return (
 		<View role="group" aria-label={name} style={layout.stack}>

@@ -1,6 +1,6 @@
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { buildClientFromQuery } from "@halfmoon/domain/clients/search";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
@@ -13,7 +13,7 @@ import { Panel } from "../ui/Panel";
 import { ClientOverview } from "./ClientOverview";
 import { ClientSearch } from "./ClientSearch";
 
-export function ClientPanel({
+export const ClientPanel = memo(function ClientPanel({
 	editor: { form, set, stored },
 	onSelect,
 }: {
@@ -80,4 +80,4 @@ export function ClientPanel({
 			/>
 		</Panel>
 	);
-}
+});

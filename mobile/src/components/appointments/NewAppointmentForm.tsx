@@ -19,7 +19,7 @@ export function NewAppointmentForm({ params }: { params: AppointmentEditorParams
 	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 	const headerHeight = useRef(0);
 	const servicesHeight = useRef(0);
-	const editor = useAppointmentEditor({
+	const { editor, finish, commitDraft } = useAppointmentEditor({
 		params,
 		scrollToSection: (section) => {
 			Keyboard.dismiss();
@@ -39,7 +39,7 @@ export function NewAppointmentForm({ params }: { params: AppointmentEditorParams
 	return (
 		<EditorScreen
 			title={t("booking.newTitle")}
-			onSave={() => void editor.finish(editor.commitDraft)}
+			onSave={() => void finish(commitDraft)}
 			header={header}
 			summary={<DraftSummary editor={editor} />}
 			scrollRef={scrollRef}

@@ -1,6 +1,6 @@
 import { listRepeatStarts } from "@halfmoon/domain/appointments/series";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useLocale } from "../../context/LocaleContext";
 import { DEFAULT_REPEAT } from "../../features/appointments/appointmentDraft";
@@ -12,7 +12,11 @@ import { Hint } from "../ui/Text";
 const INTERVAL_WEEK_OPTIONS = [1, 2, 3, 4, 5, 6, 7, 8];
 const DURATION_MONTH_OPTIONS = [3, 6, 12];
 
-export function RepeatFields({ editor: { form, set } }: { editor: AppointmentEditor }): ReactNode {
+export const RepeatFields = memo(function RepeatFields({
+	editor: { form, set },
+}: {
+	editor: AppointmentEditor;
+}): ReactNode {
 	const { t, format } = useLocale();
 	const [repeat, start] = useWatch({ control: form.control, name: ["repeat", "start"] });
 	// Switching an extension off and on again must keep its series and interval.
@@ -59,4 +63,4 @@ export function RepeatFields({ editor: { form, set } }: { editor: AppointmentEdi
 			)}
 		</>
 	);
-}
+});

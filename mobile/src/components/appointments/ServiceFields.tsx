@@ -1,7 +1,7 @@
 import { groupLines } from "@halfmoon/domain/appointments/lines";
 import type { Service } from "@halfmoon/domain/records/service";
 import { setLineCount } from "@halfmoon/domain/services/lineCounts";
-import { Fragment, type ReactNode, useState } from "react";
+import { memo, Fragment, type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useText } from "../../context/LocaleContext";
 import { createDraftLine, type DraftLine } from "../../features/appointments/appointmentDraft";
@@ -13,7 +13,11 @@ import { FormProblem, FormText } from "../ui/FormText";
 import { TextField } from "../ui/TextField";
 import { ServicePicker } from "./ServicePicker";
 
-export function ServiceFields({ editor }: { editor: AppointmentEditor }): ReactNode {
+export const ServiceFields = memo(function ServiceFields({
+	editor,
+}: {
+	editor: AppointmentEditor;
+}): ReactNode {
 	const { form, set, stored } = editor;
 	const t = useText();
 	const services = useBookPart("services");
@@ -81,4 +85,4 @@ export function ServiceFields({ editor }: { editor: AppointmentEditor }): ReactN
 			{isEditingMinutes && groupLines(lines).map(renderMinutesField)}
 		</>
 	);
-}
+});

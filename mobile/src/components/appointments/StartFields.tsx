@@ -1,7 +1,7 @@
 import { clockTimeAt, minutesOf } from "@halfmoon/domain/calendar/clock";
 import { instantAt, toLocalDate, getWallMinutes } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { layout } from "../ui/layout";
@@ -12,7 +12,10 @@ interface StartFieldsProps {
 	onChange(start: Instant): void;
 }
 
-export function StartFields({ start, onChange }: StartFieldsProps): ReactNode {
+export const StartFields = memo(function StartFields({
+	start,
+	onChange,
+}: StartFieldsProps): ReactNode {
 	const t = useText();
 	const [day, minute] = [toLocalDate(start), getWallMinutes(start)];
 	return (
@@ -29,4 +32,4 @@ export function StartFields({ start, onChange }: StartFieldsProps): ReactNode {
 			/>
 		</View>
 	);
-}
+});

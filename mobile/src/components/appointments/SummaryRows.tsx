@@ -5,7 +5,7 @@ import { minutesIn } from "@halfmoon/domain/calendar/interval";
 import { listDeposits } from "@halfmoon/domain/payments/deposits";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { hasTeam } from "@halfmoon/domain/team/members";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useLocale } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
@@ -29,7 +29,10 @@ interface SummaryRowsProps {
 	appointment: Appointment;
 }
 
-export function SummaryRows({ editor, appointment }: SummaryRowsProps): ReactNode {
+export const SummaryRows = memo(function SummaryRows({
+	editor,
+	appointment,
+}: SummaryRowsProps): ReactNode {
 	const locale = useLocale();
 	const { t, format } = locale;
 	const book = useBook();
@@ -106,4 +109,4 @@ export function SummaryRows({ editor, appointment }: SummaryRowsProps): ReactNod
 			</RowGroup>
 		</Panel>
 	);
-}
+});

@@ -2,15 +2,19 @@ import { isScheduled } from "@halfmoon/domain/appointments/lookup";
 import { getDepositCents } from "@halfmoon/domain/payments/deposits";
 import { getFeeCents } from "@halfmoon/domain/payments/postings";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookSelector } from "../../features/book/useBook";
 import { FooterTotal } from "./FooterTotal";
 
 /** The footer amount of an unedited appointment. */
-export function SummaryTotal({ appointment }: { appointment: Appointment }): ReactNode {
+export const SummaryTotal = memo(function SummaryTotal({
+	appointment,
+}: {
+	appointment: Appointment;
+}): ReactNode {
 	const { t, format } = useLocale();
-	const depositCents = getDepositCents(useBook(), appointment);
+	const depositCents = useBookSelector((book) => getDepositCents(book, appointment));
 	const feeCents = getFeeCents(appointment);
 	const { priceCents } = appointment;
 
@@ -24,4 +28,4 @@ export function SummaryTotal({ appointment }: { appointment: Appointment }): Rea
 			detail={t(depositCents > 0 ? "checkout.footer.leftToPay" : "checkout.footer.toPay")}
 		/>
 	);
-}
+});

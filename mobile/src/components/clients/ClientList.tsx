@@ -8,6 +8,7 @@ import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
 import { CardList } from "../ui/CardList";
 import { EmptyState, Loading } from "../ui/EmptyState";
+import { useSearchRows } from "../../features/clients/useSearchRows";
 import { ClientCard } from "./ClientCard";
 
 function EmptyClientList(): ReactNode {
@@ -50,12 +51,13 @@ export const ClientList = memo(function ClientList({ query }: { query: string })
 	const isDownloading = useIsDownloading();
 	const refreshControl = usePullToSync();
 	const results = useMemo(() => searchClientsAndNotes(clients, query), [clients, query]);
+	const rows = useSearchRows(results.clients, query);
 	const emptyState =
 		clients.size > 0 ? <NoSearchResults query={query.trim()} /> : <EmptyClientList />;
 
 	return (
 		<CardList
-			items={results.clients}
+			items={rows}
 			query={query}
 			renderItem={(client) => (
 				<ClientCard

@@ -1,5 +1,5 @@
 import type { Client } from "@halfmoon/domain/records/client";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { useBookNavigation } from "../../navigation/routes";
@@ -13,7 +13,11 @@ import { Hint, Text } from "../ui/Text";
 import { AlertBanner } from "./AlertBanner";
 import { CallButton } from "./CallButton";
 
-export function ClientProfile({ client }: { client: Client }): ReactNode {
+export const ClientProfile = memo(function ClientProfile({
+	client,
+}: {
+	client: Client;
+}): ReactNode {
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
 	const { id, name, phone, alert, notes, birthday } = client;
@@ -45,6 +49,6 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
 			</View>
 		</Panel>
 	);
-}
+});
 
 const styles = StyleSheet.create({ panel: { gap: space.gutter } });

@@ -1,6 +1,6 @@
 import type { Month } from "@halfmoon/domain/calendar/days";
 import { listBillingMonths, tallyOfMonth } from "@halfmoon/domain/finance/tally";
-import { type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactNode, useMemo, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBookPart } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
@@ -11,7 +11,11 @@ import { NoRevenue } from "./NoRevenue";
 
 const PAGE_SIZE = 12;
 
-export function BillingHistory({ currentMonth }: { currentMonth: Month }): ReactNode {
+export const BillingHistory = memo(function BillingHistory({
+	currentMonth,
+}: {
+	currentMonth: Month;
+}): ReactNode {
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
 	const appointments = useBookPart("appointments");
@@ -47,4 +51,4 @@ export function BillingHistory({ currentMonth }: { currentMonth: Month }): React
 			)}
 		</Panel>
 	);
-}
+});

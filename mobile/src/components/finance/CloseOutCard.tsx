@@ -3,10 +3,10 @@ import { isScheduled } from "@halfmoon/domain/appointments/lookup";
 import { getBill, type Bill } from "@halfmoon/domain/payments/bill";
 import { planCheckout } from "@halfmoon/domain/payments/checkout";
 import type { Appointment, PaymentMethod } from "@halfmoon/domain/records/appointment";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookFields } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { useCommit } from "../../features/editing/useCommit";
 import { appendAssigneeName } from "../../features/team/memberName";
@@ -41,13 +41,25 @@ function describePayment({ t, format }: Locale, bill: Bill): string {
 }
 
 /** Shows attendance buttons while `appointment` is scheduled, then the methods for what is left to pay. */
-export function CloseOutCard({ appointment }: { appointment: Appointment }): ReactNode {
+export const CloseOutCard = memo(function CloseOutCard({
+	appointment,
+}: {
+	appointment: Appointment;
+}): ReactNode {
 	const locale = useLocale();
 	const { t, format } = locale;
-	const book = useBook();
 	const commit = useCommit();
 	const { id, start, services, clientId, paymentMethod } = appointment;
-	const summary = `${format.time(start)} · ${appendAssigneeName(t, book, appointment, namesOfLines(services))}`;
+	const { clientName, summary, paymentText, hasPaidRemainder } = useBookFields((book) => {
+		const bill = getBill(book, appointment);
+		return {
+			clientName: getClientName(t, book, clientId),
+			summary: `${format.time(start)} · ${appendAssigneeName(t, book, appointment, namesOfLines(services))}`,
+			paymentText: describePayment(locale, bill),
+			// A debt is settled on the day that it is paid, from the client's account, and not on this card.
+			hasPaidRemainder: bill.remainderCents > bill.unpaidCents,
+		};
+	});
 	if (isScheduled(appointment)) {
 		return (
 			<AppointmentCard
@@ -58,17 +70,14 @@ export function CloseOutCard({ appointment }: { appointment: Appointment }): Rea
 		);
 	}
 
-	const bill = getBill(book, appointment);
 	const saveMethod = (remainderMethod: PaymentMethod | null): void =>
 		void commit((currentBook, context) =>
 			planCheckout(currentBook, context, id, { remainderMethod }),
 		);
-	// A debt is settled on the day that it is paid, from the client's account, and not on this card.
-	const hasPaidRemainder = bill.remainderCents > bill.unpaidCents;
 	const methodChips = (
 		<View style={layout.fill}>
 			<MethodChips
-				label={t("finance.paidBy", { name: getClientName(t, book, clientId) })}
+				label={t("finance.paidBy", { name: clientName })}
 				value={paymentMethod}
 				onChange={saveMethod}
 			/>
@@ -77,8 +86,8 @@ export function CloseOutCard({ appointment }: { appointment: Appointment }): Rea
 	return (
 		<AppointmentCard
 			appointment={appointment}
-			lines={[summary, describePayment(locale, bill) || null]}
+			lines={[summary, paymentText]}
 			footer={hasPaidRemainder ? methodChips : undefined}
 		/>
 	);
-}
+});

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/Rows";
 
@@ -21,11 +20,5 @@ export function SummaryRow({ actionLabel, onAction, ...row }: SummaryRowProps): 
 			onPress={onAction ?? row.onPress}
 		/>
 	) : undefined;
-	return (
-		<View style={styles.row}>
-			<ListRow {...row} trailing={button} />
-		</View>
-	);
+	return <ListRow {...row} isSpacious trailing={button} />;
 }
-
-const styles = StyleSheet.create({ row: { paddingVertical: 6 } });

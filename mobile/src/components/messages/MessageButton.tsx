@@ -5,7 +5,7 @@ import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { Client } from "@halfmoon/domain/records/client";
 import type { ReactNode } from "react";
 import { useText } from "../../context/LocaleContext";
-import { useBook, useBookIsWhole } from "../../features/book/useBook";
+import { useBookReader, useBookIsWhole } from "../../features/book/useBook";
 import { useFollowUpActions } from "../../features/followUps/useFollowUpActions";
 import type { QueuedMessage } from "../../features/messages/messageQueue";
 import { useSendMessage } from "../../features/messages/useSendMessage";
@@ -19,14 +19,14 @@ interface MessageButtonProps {
 /** Offers the templates that apply to `appointment`, free text, and the client's debt if she has one. */
 export function MessageButton({ client, appointment }: MessageButtonProps): ReactNode {
 	const t = useText();
-	const book = useBook();
+	const readBook = useBookReader();
 	const isFullyLoaded = useBookIsWhole();
 	const sendMessage = useSendMessage();
 	const { saveMarks } = useFollowUpActions();
 
 	const listVisitMessages = (visit: Appointment): QueuedMessage[] => {
 		const markReminded = (): Promise<unknown> => saveMarks([buildReminderMark(visit)], "messaged");
-		return listMessageKinds(book, visit, new Date().toISOString()).map((kind) => ({
+		return listMessageKinds(readBook(), visit, new Date().toISOString()).map((kind) => ({
 			client,
 			kind,
 			visits: [visit],
@@ -37,7 +37,7 @@ export function MessageButton({ client, appointment }: MessageButtonProps): Reac
 	const openMessageDialog = (): void => {
 		const messages = appointment?.clientId === client.id ? listVisitMessages(appointment) : [];
 		messages.push({ client });
-		const debtCents = isFullyLoaded ? getAccount(book, client.id).debtCents : 0;
+		const debtCents = isFullyLoaded ? getAccount(readBook(), client.id).debtCents : 0;
 		if (debtCents > 0) messages.push({ client, kind: "debt", amountCents: debtCents });
 		const [first, ...alternatives] = messages;
 		if (first) void sendMessage(first, ...alternatives);

@@ -8,6 +8,7 @@ import {
 	type Question,
 } from "../../context/PromptContext";
 import { Button } from "../ui/Button";
+import { DeferredMount } from "../ui/DeferredMount";
 import { Dialog } from "../ui/Dialog";
 import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
@@ -91,12 +92,13 @@ export function PromptHost({ children }: { children: ReactNode }): ReactNode {
 		<PromptContext value={prompts}>
 			{children}
 			{notice && (
-				<Notice
-					key={notice.key}
-					message={notice.message}
-					actions={notice.actions}
-					onDismiss={() => setNotice((shown) => (shown === notice ? null : shown))}
-				/>
+				<DeferredMount key={notice.key}>
+					<Notice
+						message={notice.message}
+						actions={notice.actions}
+						onDismiss={() => setNotice((shown) => (shown === notice ? null : shown))}
+					/>
+				</DeferredMount>
 			)}
 			{dialog && <Fragment key={dialog.key}>{dialog.content}</Fragment>}
 		</PromptContext>

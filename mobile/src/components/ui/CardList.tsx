@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, type RefreshControlProps, StyleSheet, View } from "react-native";
 import { space } from "../../theme/tokens";
-import { DeferredMount } from "./DeferredMount";
+import { useIsAfterFirstFrame } from "./DeferredMount";
 import { ADD_BUTTON_CLEARANCE } from "./IconButton";
 import { SectionTitle } from "./Panel";
 
@@ -15,7 +15,7 @@ interface CardListProps<Item> {
 	getSectionTitle?(item: Item): string;
 	/** The active filter. Changing it scrolls to the top. */
 	query?: string;
-	/** Scrolls with the cards. */
+	/** Scrolls with the cards. It is rendered in the first frame, and they mount after it. */
 	header?: ReactNode;
 	empty?: ReactElement;
 	refreshControl?: ReactElement<RefreshControlProps>;
@@ -31,6 +31,7 @@ export function CardList<Item>({
 	empty,
 	refreshControl,
 }: CardListProps<Item>): ReactNode {
+	const isAfterFirstFrame = useIsAfterFirstFrame();
 	const listRef = useRef<FlashListRef<Item>>(null);
 	useEffect(() => {
 		if (query) listRef.current?.scrollToTop({ animated: false });
@@ -48,24 +49,23 @@ export function CardList<Item>({
 		);
 	};
 
+	if (!isAfterFirstFrame && !header) return null;
 	return (
-		<DeferredMount>
-			<FlashList
-				ref={listRef}
-				data={items}
-				renderItem={renderRow}
-				drawDistance={OVERSCAN_HEIGHT}
-				getItemType={getSectionTitle}
-				ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
-				ListEmptyComponent={empty}
-				refreshControl={refreshControl}
-				// Left on, it would scroll past a card that is added above the first one.
-				maintainVisibleContentPosition={{ disabled: true }}
-				keyboardShouldPersistTaps="handled"
-				onScrollBeginDrag={Keyboard.dismiss}
-				contentContainerStyle={styles.content}
-			/>
-		</DeferredMount>
+		<FlashList
+			ref={listRef}
+			data={isAfterFirstFrame ? items : []}
+			renderItem={renderRow}
+			drawDistance={OVERSCAN_HEIGHT}
+			getItemType={getSectionTitle}
+			ListHeaderComponent={header ? <View style={styles.row}>{header}</View> : null}
+			ListEmptyComponent={isAfterFirstFrame ? empty : null}
+			refreshControl={refreshControl}
+			// Left on, it would scroll past a card that is added above the first one.
+			maintainVisibleContentPosition={{ disabled: true }}
+			keyboardShouldPersistTaps="handled"
+			onScrollBeginDrag={Keyboard.dismiss}
+			contentContainerStyle={styles.content}
+		/>
 	);
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { themedStyles } from "../../theme/theme";
 import { radius, space, type Tone } from "../../theme/tokens";
 import { layout } from "./layout";
@@ -8,6 +8,7 @@ import { Hint, Text } from "./Text";
 
 /** A longer amount would wrap mid-number in the display size on a narrow screen. */
 const DISPLAY_MAX_LENGTH = 13;
+const BAR_HEIGHT = 8;
 
 export interface Figure {
 	label: string;
@@ -15,7 +16,7 @@ export interface Figure {
 }
 
 /** A screen reader says a figure and its label as one. */
-function spoken({ label, value }: Figure): {
+function getAccessibilityProps({ label, value }: Figure): {
 	accessible: true;
 	role: "group";
 	"aria-label": string;
@@ -25,7 +26,7 @@ function spoken({ label, value }: Figure): {
 
 export function Headline(figure: Figure): ReactNode {
 	return (
-		<View {...spoken(figure)} style={layout.shrink}>
+		<View {...getAccessibilityProps(figure)} style={layout.shrink}>
 			<Hint>{figure.label}</Hint>
 			<Text
 				variant={figure.value.length > DISPLAY_MAX_LENGTH ? "title" : "display"}
@@ -42,7 +43,7 @@ export function Tiles({ figures }: { figures: readonly Figure[] }): ReactNode {
 	return (
 		<View style={layout.wrap}>
 			{figures.map((figure) => (
-				<Panel key={figure.label} {...spoken(figure)} style={styles.tile}>
+				<Panel key={figure.label} {...getAccessibilityProps(figure)} style={styles.tile}>
 					<Hint>{figure.label}</Hint>
 					<Text variant="title">{figure.value}</Text>
 				</Panel>
@@ -61,28 +62,25 @@ interface FigureRowProps extends Figure {
 
 export function FigureRow({ total, tone, fraction, ...figure }: FigureRowProps): ReactNode {
 	const styles = useStyles();
+	const hasBar = fraction !== undefined;
 	return (
-		<View {...spoken(figure)} style={[styles.figure, total && styles.total]}>
-			<View style={layout.spread}>
-				<Text variant={total ? "heading" : "body"} numberOfLines={2} style={styles.label}>
-					{figure.label}
-				</Text>
-				<Text variant={total ? "heading" : "subheading"} tone={tone} style={layout.shrink}>
-					{figure.value}
-				</Text>
-			</View>
-			{fraction !== undefined && <Bar fraction={fraction} />}
+		<View
+			{...getAccessibilityProps(figure)}
+			style={[layout.spread, hasBar && styles.aboveBar, total && styles.total]}
+		>
+			<Text variant={total ? "heading" : "body"} numberOfLines={2} style={styles.label}>
+				{figure.label}
+			</Text>
+			<Text variant={total ? "heading" : "subheading"} tone={tone} style={layout.shrink}>
+				{figure.value}
+			</Text>
+			{hasBar && <View style={[styles.bar, getBarWidth(fraction)]} />}
 		</View>
 	);
 }
 
-function Bar({ fraction }: { fraction: number }): ReactNode {
-	const styles = useStyles();
-	return (
-		<View style={styles.track}>
-			<View style={[styles.bar, { width: `${Math.min(1, fraction || 0) * 100}%` }]} />
-		</View>
-	);
+function getBarWidth(fraction: number): ViewStyle {
+	return { width: `${Math.min(1, fraction || 0) * 100}%` };
 }
 
 export function Progress({ label, fraction }: { label: string; fraction: number }): ReactNode {
@@ -95,24 +93,33 @@ export function Progress({ label, fraction }: { label: string; fraction: number 
 			aria-valuemin={0}
 			aria-valuemax={100}
 			aria-valuenow={Math.round(Math.min(1, fraction) * 100)}
-			style={styles.figure}
+			style={styles.progress}
 		>
 			<Text variant="label">{label}</Text>
-			<Bar fraction={fraction} />
+			<View style={styles.track}>
+				<View style={[styles.bar, getBarWidth(fraction)]} />
+			</View>
 		</View>
 	);
 }
 
 const useStyles = themedStyles((colors) => ({
 	tile: { flexGrow: 1, gap: 0, paddingHorizontal: space.gutter },
-	figure: { gap: space.xs },
+	progress: { gap: space.xs },
+	aboveBar: { paddingBottom: space.xs + BAR_HEIGHT },
 	label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 	total: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.divider },
 	track: {
-		height: 8,
-		overflow: "hidden",
+		height: BAR_HEIGHT,
 		borderRadius: radius.round,
 		backgroundColor: colors.goldWash,
 	},
-	bar: { height: 8, borderRadius: radius.round, backgroundColor: colors.gold },
+	bar: {
+		position: "absolute",
+		left: 0,
+		bottom: 0,
+		height: BAR_HEIGHT,
+		borderRadius: radius.round,
+		backgroundColor: colors.gold,
+	},
 }));

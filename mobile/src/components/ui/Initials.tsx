@@ -13,7 +13,7 @@ interface InitialsProps {
 
 export function Initials({ name, large, small }: InitialsProps): ReactNode {
 	const styles = useStyles();
-	const [first = "", ...others] = name.split(" ").map((word) => [...word][0]);
+	const [first = "", ...others] = name.split(" ").map(([initial]) => initial);
 	const regularVariant = small ? "tag" : "label";
 	return (
 		<View

@@ -13,6 +13,11 @@ interface PanelProps extends ViewProps {
 
 export function Panel({ title, aside, style, children, ...rest }: PanelProps): ReactNode {
 	const styles = useStyles();
+	const heading = title ? (
+		<Text variant="eyebrow" role="heading">
+			{title}
+		</Text>
+	) : null;
 	return (
 		<View
 			role={title ? "group" : undefined}
@@ -20,14 +25,14 @@ export function Panel({ title, aside, style, children, ...rest }: PanelProps): R
 			{...rest}
 			style={[styles.panel, style]}
 		>
-			{title ? (
+			{aside ? (
 				<View style={layout.spread}>
-					<Text variant="eyebrow" role="heading">
-						{title}
-					</Text>
-					{aside ? <Hint>{aside}</Hint> : null}
+					{heading}
+					<Hint>{aside}</Hint>
 				</View>
-			) : null}
+			) : (
+				heading
+			)}
 			{children}
 		</View>
 	);

@@ -1,10 +1,10 @@
 import { type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card } from "react-native-paper";
 import { OpenRecordIdContext } from "../../context/PaneContext";
 import { themedStyles, useTheme } from "../../theme/theme";
 import { getCardTint } from "../../theme/tint";
 import { radius, size, space } from "../../theme/tokens";
+import { CardFrame } from "./CardFrame";
 import { ControlFillContext } from "./controlFill";
 import { layout } from "./layout";
 import { Hint, Text } from "./Text";
@@ -89,11 +89,15 @@ export function RecordCard({
 	);
 
 	return (
-		<Card mode="contained" style={[styles.frame, tint ? getCardTint(scheme, tint) : null]}>
+		<CardFrame>
 			<View
 				role="group"
 				aria-label={title}
-				style={[styles.main, footer ? styles.withFooter : null]}
+				style={[
+					styles.card,
+					tint ? getCardTint(scheme, tint) : null,
+					footer ? styles.withFooter : null,
+				]}
 			>
 				<View style={[styles.stripe, stripe ? { backgroundColor: stripe } : null]} />
 				{onPress ? (
@@ -111,12 +115,15 @@ export function RecordCard({
 					<View testID="openRecordOutline" style={[StyleSheet.absoluteFill, styles.outline]} />
 				)}
 			</View>
-		</Card>
+		</CardFrame>
 	);
 }
 
 const useStyles = themedStyles((colors) => ({
-	frame: {
+	card: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingRight: space.xs,
 		overflow: "hidden",
 		borderWidth: 1,
 		borderRadius: radius.card,
@@ -137,7 +144,6 @@ const useStyles = themedStyles((colors) => ({
 		width: 4,
 		backgroundColor: colors.gold,
 	},
-	main: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
 	body: {
 		flex: 1,
 		flexDirection: "row",

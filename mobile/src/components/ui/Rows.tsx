@@ -20,21 +20,34 @@ interface RowContentProps {
 	figure?: string;
 }
 
-function RowContent({ label, detail, icon, tone, figure }: RowContentProps): ReactNode {
+function LabelAndFigure({ figure, children }: { figure: string; children: ReactNode }): ReactNode {
 	const styles = useStyles();
 	const { fontScale } = useWindowDimensions();
 	return (
+		<View style={[layout.fill, layout.spread]}>
+			<View style={[styles.text, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>{children}</View>
+			<Text variant="subheading">{figure}</Text>
+		</View>
+	);
+}
+
+function RowContent({ label, detail, icon, tone, figure }: RowContentProps): ReactNode {
+	const texts = (
+		<>
+			<Text variant="subheading" tone={tone}>
+				{label}
+			</Text>
+			{detail ? <Hint>{detail}</Hint> : null}
+		</>
+	);
+	return (
 		<>
 			{icon && <Icon name={icon} tone={tone} />}
-			<View style={[layout.fill, layout.spread]}>
-				<View style={[styles.text, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
-					<Text variant="subheading" tone={tone}>
-						{label}
-					</Text>
-					{detail ? <Hint>{detail}</Hint> : null}
-				</View>
-				{figure ? <Text variant="subheading">{figure}</Text> : null}
-			</View>
+			{figure ? (
+				<LabelAndFigure figure={figure}>{texts}</LabelAndFigure>
+			) : (
+				<View style={layout.fill}>{texts}</View>
+			)}
 		</>
 	);
 }
@@ -44,30 +57,37 @@ interface ListRowProps extends RowContentProps {
 	trailing?: ReactNode;
 	/** Set on a row that shows and hides content beneath it. */
 	isExpanded?: boolean;
+	/** Doubles the vertical padding. */
+	isSpacious?: boolean;
 	onPress?(): void;
 }
 
 /** A plain row of a panel. Put several in a `RowGroup`. */
-export function ListRow({ trailing, isExpanded, onPress, ...content }: ListRowProps): ReactNode {
+export function ListRow({
+	trailing,
+	isExpanded,
+	isSpacious,
+	onPress,
+	...content
+}: ListRowProps): ReactNode {
 	const styles = useStyles();
+	const style = [styles.row, isSpacious && styles.spacious, trailing ? layout.fill : null];
+	const row = onPress ? (
+		<Touchable aria-expanded={isExpanded} onPress={() => onPress()} style={style}>
+			<RowContent {...content} />
+			{!trailing && (
+				<Icon name={isExpanded ? "chevron-down" : "chevron-forward"} tone="muted" size={16} />
+			)}
+		</Touchable>
+	) : (
+		<View style={style}>
+			<RowContent {...content} />
+		</View>
+	);
+	if (!trailing) return row;
 	return (
 		<View style={layout.row}>
-			{onPress ? (
-				<Touchable
-					aria-expanded={isExpanded}
-					onPress={() => onPress()}
-					style={[layout.fill, styles.row]}
-				>
-					<RowContent {...content} />
-					{!trailing && (
-						<Icon name={isExpanded ? "chevron-down" : "chevron-forward"} tone="muted" size={16} />
-					)}
-				</Touchable>
-			) : (
-				<View style={[layout.fill, styles.row]}>
-					<RowContent {...content} />
-				</View>
-			)}
+			{row}
 			{trailing}
 		</View>
 	);
@@ -120,6 +140,7 @@ const useStyles = themedStyles((colors) => ({
 		minHeight: 48,
 		paddingVertical: 6,
 	},
+	spacious: { minHeight: 60, paddingVertical: space.gutter },
 	text: { flexGrow: 1, flexShrink: 1 },
 	switch: { pointerEvents: "none" },
 	// The rows' own padding replaces part of the panel's.

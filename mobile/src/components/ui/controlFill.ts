@@ -1,10 +1,15 @@
 import { createContext, useContext } from "react";
-import { useTheme } from "../../theme/theme";
+import { themedStyles } from "../../theme/theme";
 
 /** A tinted card provides `card`, because soft gold would not show on it. */
 export const ControlFillContext = createContext<"goldWash" | "card">("goldWash");
 
 /** Returns the background style of a chip, an icon button or a secondary button. */
 export function useControlFill(): { backgroundColor: string } {
-	return { backgroundColor: useTheme().colors[useContext(ControlFillContext)] };
+	return useFills()[useContext(ControlFillContext)];
 }
+
+const useFills = themedStyles((colors) => ({
+	goldWash: { backgroundColor: colors.goldWash },
+	card: { backgroundColor: colors.card },
+}));

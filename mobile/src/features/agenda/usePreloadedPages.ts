@@ -10,15 +10,23 @@ interface PreloadedPages {
 	book: Book;
 }
 
-/** Returns `pages` and `book` after a delay, in an interruptible render. At first it has no pages. */
-export function usePreloadedPages(pages: readonly AgendaPage[], book: Book): PreloadedPages {
+/**
+ * Returns `pages` and `book` after a delay, in an interruptible render. At first it has no pages.
+ * Without `isFocused` it keeps its last result, so that hidden pages never delay another screen.
+ */
+export function usePreloadedPages(
+	pages: readonly AgendaPage[],
+	book: Book,
+	isFocused: boolean,
+): PreloadedPages {
 	const [preloaded, setPreloaded] = useState<PreloadedPages>({ pages: [], book });
 
 	useEffect(() => {
+		if (!isFocused) return;
 		const preload = (): void => startTransition(() => setPreloaded({ pages, book }));
 		const timer = setTimeout(preload, PRELOAD_DELAY_MS);
 		return () => clearTimeout(timer);
-	}, [pages, book]);
+	}, [pages, book, isFocused]);
 
 	return preloaded;
 }

@@ -8,12 +8,12 @@ import { isSameValue } from "@halfmoon/domain/book/equality";
 import { toLocalDate, type Day } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
-import { useLayoutEffect, useState } from "react";
+import { useLayoutEffect, useMemo, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import type { AppointmentEditorParams } from "../../navigation/routes";
 import { newId } from "../../services/ids";
-import { useBook } from "../book/useBook";
+import { useBookReader } from "../book/useBook";
 import { showFieldErrors } from "../editing/showFieldErrors";
 import { type DraftControls, useDraft } from "../editing/useDraft";
 import {
@@ -27,13 +27,18 @@ import { useCommitBooking } from "./useCommitBooking";
 import { useDefaultMember } from "./useDefaultMember";
 import { useDefaultStart } from "./useDefaultStart";
 
-export interface AppointmentEditor extends DraftControls<AppointmentDraft> {
+/** What the fields need. It keeps its identity while `stored` does, so that they can be memoized. */
+export interface AppointmentEditor extends Pick<DraftControls<AppointmentDraft>, "form" | "set"> {
 	id: string;
 	/** The current stored version. Undefined for a new appointment. */
 	stored: Appointment | undefined;
 	pickStart(start: Instant): void;
 	pickMember(memberId: string): void;
 	pickSlot(slot: MemberStart): void;
+}
+
+interface AppointmentEditorControls extends Pick<DraftControls<AppointmentDraft>, "finish"> {
+	editor: AppointmentEditor;
 	/** These two resolve to true if saved. Pass them to `finish`. */
 	commitDraft(): Promise<boolean>;
 	commitStatus(status: Status): Promise<boolean>;
@@ -67,10 +72,10 @@ export function useAppointmentEditor({
 	stored,
 	params = {},
 	scrollToSection,
-}: AppointmentEditorOptions): AppointmentEditor {
+}: AppointmentEditorOptions): AppointmentEditorControls {
 	const { t, format } = useLocale();
 	const { choose } = usePrompts();
-	const book = useBook();
+	const readBook = useBookReader();
 	const commitBooking = useCommitBooking();
 
 	const [id] = useState(() => stored?.id ?? newId());
@@ -78,10 +83,10 @@ export function useAppointmentEditor({
 		originalRecord: stored,
 		initial: stored
 			? createDraftFromAppointment(stored, format)
-			: createNewAppointmentDraft(book, params, format),
+			: createNewAppointmentDraft(readBook(), params, format),
 	}));
 	const draft = useDraft(initial);
-	const { form } = draft;
+	const { form, set, finish } = draft;
 
 	// An unedited draft follows `stored`, which a sync or an Undo can change while it is open.
 	if (stored && stored !== originalRecord && !form.formState.isDirty)
@@ -93,10 +98,13 @@ export function useAppointmentEditor({
 	const defaultDay = stored ? null : getDefaultStartDay(params);
 	const pickMember = useDefaultMember(draft, params.memberId ? null : defaultDay);
 	const pickStart = useDefaultStart(draft, defaultDay);
-	const pickSlot = ({ memberId, start }: MemberStart): void => {
-		pickStart(start);
-		pickMember(memberId);
-	};
+	const editor = useMemo((): AppointmentEditor => {
+		const pickSlot = ({ memberId, start }: MemberStart): void => {
+			pickStart(start);
+			pickMember(memberId);
+		};
+		return { form, set, id, stored, pickStart, pickMember, pickSlot };
+	}, [form, set, id, stored, pickStart, pickMember]);
 
 	const showInlineError = (planError: BookingError): boolean => {
 		if (planError.kind === "invalid") {
@@ -153,5 +161,5 @@ export function useAppointmentEditor({
 		return choice === "save" ? commitDraft(status) : commitBooking({ originalRecord, status });
 	};
 
-	return { ...draft, id, stored, pickStart, pickMember, pickSlot, commitDraft, commitStatus };
+	return { editor, finish, commitDraft, commitStatus };
 }

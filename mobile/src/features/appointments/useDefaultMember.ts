@@ -1,6 +1,6 @@
 import type { Day } from "@halfmoon/domain/calendar/days";
 import { hasTeam } from "@halfmoon/domain/team/members";
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useAppStore } from "../../context/AppStoreContext";
 import type { DraftControls } from "../editing/useDraft";
@@ -26,8 +26,11 @@ export function useDefaultMember(
 			form.setValue("memberId", findDraftMemberId(book, clientId, day, services));
 	}, [appStore, form, day, clientId, services]);
 
-	return (memberId) => {
-		isMemberPicked.current = true;
-		set("memberId", memberId);
-	};
+	return useCallback(
+		(memberId) => {
+			isMemberPicked.current = true;
+			set("memberId", memberId);
+		},
+		[set],
+	);
 }

@@ -1,6 +1,6 @@
 import type { Day } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useAppStore } from "../../context/AppStoreContext";
 import type { DraftControls } from "../editing/useDraft";
@@ -26,8 +26,11 @@ export function useDefaultStart(
 			form.setValue("start", findDefaultStart(book, memberId, day, lines));
 	}, [appStore, form, memberId, day, lines]);
 
-	return (start) => {
-		isStartPicked.current = true;
-		set("start", start);
-	};
+	return useCallback(
+		(start) => {
+			isStartPicked.current = true;
+			set("start", start);
+		},
+		[set],
+	);
 }

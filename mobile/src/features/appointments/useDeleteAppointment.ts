@@ -8,7 +8,7 @@ import { getFeeCents } from "@halfmoon/domain/payments/postings";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
-import { useBook } from "../book/useBook";
+import { useBookReader } from "../book/useBook";
 import { getClientName } from "../clients/clientName";
 import { useCommit } from "../editing/useCommit";
 import { useTellActions } from "../messages/useTellActions";
@@ -19,13 +19,14 @@ import { useUndoSnackbar } from "./useUndoSnackbar";
 export function useDeleteAppointment(): (appointment: Appointment) => Promise<boolean> {
 	const { t, format } = useLocale();
 	const { choose } = usePrompts();
-	const book = useBook();
+	const readBook = useBookReader();
 	const commit = useCommit();
 	const showUndoSnackbar = useUndoSnackbar();
 	const buildTellActions = useTellActions();
 	const { promptForPayment } = useMoneyPrompts();
 
 	const promptForScope = (appointment: Appointment): Promise<EditScope | null> => {
+		const book = readBook();
 		const laterDates = listLaterDates(book.appointments, appointment);
 		const hasDeposit = [appointment, ...laterDates].some((each) => getDepositCents(book, each) > 0);
 		const feeCents = getFeeCents(appointment);
@@ -62,7 +63,7 @@ export function useDeleteAppointment(): (appointment: Appointment) => Promise<bo
 		if (!outcome.ok) return deletePaidVisit(appointment, outcome.error);
 
 		const count = outcome.undo.filter(({ kind }) => kind === "appointments").length;
-		const name = getClientName(t, book, appointment.clientId);
+		const name = getClientName(t, readBook(), appointment.clientId);
 		const message = t("booking.result.deleted", { name, count });
 		if (count > 0) showUndoSnackbar(message, outcome.undo, ...buildTellActions(outcome.undo));
 		return true;
@@ -75,7 +76,7 @@ export function useDeleteAppointment(): (appointment: Appointment) => Promise<bo
 
 	return async (appointment) => {
 		// The question about a paid visit's money is also its confirmation.
-		const preview = planDeletion(book, appointment.id, "thisOne");
+		const preview = planDeletion(readBook(), appointment.id, "thisOne");
 		if ("error" in preview) return deletePaidVisit(appointment, preview.error);
 
 		const scope = await promptForScope(appointment);

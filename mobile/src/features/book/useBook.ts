@@ -2,10 +2,16 @@ import type { Book } from "@halfmoon/domain/book/book";
 import { monthsRead } from "@halfmoon/domain/appointments/lookup";
 import type { Interval } from "@halfmoon/domain/calendar/interval";
 import { NavigationContext } from "@react-navigation/native";
-import { useCallback, useContext, useSyncExternalStore } from "react";
+import { useCallback, useContext, useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { useAppStore } from "../../context/AppStoreContext";
 import { IsAlwaysVisibleContext } from "../../context/PaneContext";
+
+function requireBook(book: Book | null): Book {
+	if (!book) throw new Error("The book is read while signed out");
+	return book;
+}
 
 /**
  * Renders when the result of `select` changes, so that must be a primitive or keep its identity. A
@@ -28,11 +34,20 @@ export function useBookSelector<Selected>(select: (book: Book) => Selected): Sel
 		},
 		[store, screen, isAlwaysVisible],
 	);
-	return useSyncExternalStore(subscribe, () => {
-		const { book } = store.getState();
-		if (!book) throw new Error("The book is read while signed out");
-		return select(book);
-	});
+	return useSyncExternalStore(subscribe, () => select(requireBook(store.getState().book)));
+}
+
+/** As `useBookSelector`, for an object whose fields are primitives or keep their identity. */
+export function useBookFields<Fields extends object>(select: (book: Book) => Fields): Fields {
+	return useBookSelector(useShallow(select));
+}
+
+/** Returns a function that reads the current book, for event handlers. It causes no render. */
+export function useBookReader(): () => Book {
+	const store = useAppStore().book;
+	// A handler that awaits a dialog can resume after the session has ended.
+	const [initialBook] = useState(() => requireBook(store.getState().book));
+	return useCallback(() => store.getState().book ?? initialBook, [store, initialBook]);
 }
 
 /** Renders on every edit. For what is derived from several tables. */

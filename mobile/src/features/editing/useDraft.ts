@@ -1,7 +1,7 @@
 import type { Change, Planner } from "@halfmoon/domain/book/changes";
 import type { FieldErrors } from "@halfmoon/domain/records/problems";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useCallback, useRef } from "react";
 import {
 	type DefaultValues,
 	type FieldPath,
@@ -46,12 +46,17 @@ export function useDraft<Draft extends FieldValues>(initial: Draft): DraftContro
 		if (finished.current || (await confirmDiscard())) navigation.dispatch(data.action);
 	});
 
-	return {
-		form,
-		set: (name, value) => {
+	const set = useCallback<DraftControls<Draft>["set"]>(
+		(name, value) => {
 			form.setValue(name, value, { shouldDirty: true });
 			form.clearErrors(name);
 		},
+		[form],
+	);
+
+	return {
+		form,
+		set,
 		commitPlan: async (planner, onCommit) => {
 			const outcome = await commit(planner);
 			if (outcome?.ok === false) {

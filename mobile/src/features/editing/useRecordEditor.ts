@@ -14,7 +14,7 @@ import type { FieldValues } from "react-hook-form";
 import { useText } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
 import { newId } from "../../services/ids";
-import { useBook } from "../book/useBook";
+import { useBookReader } from "../book/useBook";
 import { useDraft, type DraftControls } from "./useDraft";
 
 interface RecordEditorOptions<K extends RecordType, Draft> {
@@ -57,10 +57,10 @@ export function useRecordEditor<K extends RecordType, Draft extends FieldValues>
 	isDeleted = (book, record) => !findRecord(book, kind, record.id),
 }: RecordEditorOptions<K, Draft>): RecordEditor<K, Draft> {
 	const t = useText();
-	const book = useBook();
+	const readBook = useBookReader();
 	const { confirm } = usePrompts();
 	const [id] = useState(() => existingId ?? newId());
-	const [originalRecord] = useState(() => findRecord(book, kind, id));
+	const [originalRecord] = useState(() => findRecord(readBook(), kind, id));
 	const [initial] = useState(() => toDraft(originalRecord));
 	const draft = useDraft(initial);
 

@@ -4,11 +4,10 @@ import { type Mark, planMarks } from "@halfmoon/domain/followUps/marks";
 import { findCurrentReminder, type Reminder } from "@halfmoon/domain/followUps/reminders";
 import type { Message } from "@halfmoon/domain/messages/message";
 import type { MarkOutcome } from "@halfmoon/domain/records/followUpMark";
-import { useAppStore } from "../../context/AppStoreContext";
 import { useLocale } from "../../context/LocaleContext";
 import type { CommitOutcome } from "../../store/appStore.types";
 import { useUndoSnackbar } from "../appointments/useUndoSnackbar";
-import { useBook } from "../book/useBook";
+import { useBookReader } from "../book/useBook";
 import { useCommit } from "../editing/useCommit";
 import type { QueuedMessage } from "../messages/messageQueue";
 import { useMessageQueue } from "../messages/useMessageQueue";
@@ -25,8 +24,7 @@ interface FollowUpActions {
 
 export function useFollowUpActions(): FollowUpActions {
 	const { t, format } = useLocale();
-	const renderedBook = useBook();
-	const appStore = useAppStore();
+	const readBook = useBookReader();
 	const commit = useCommit();
 	const sendMessage = useSendMessage();
 	const sendMessages = useMessageQueue();
@@ -56,8 +54,7 @@ export function useFollowUpActions(): FollowUpActions {
 	};
 
 	const buildCurrentMessage = (reminder: Reminder): QueuedMessage | undefined => {
-		const { book } = appStore.book.getState();
-		if (!book) return undefined;
+		const book = readBook();
 		const current = findCurrentReminder(book, reminder, toLocalDate(new Date()));
 		return current && buildReminderMessage(book, current);
 	};
@@ -65,7 +62,7 @@ export function useFollowUpActions(): FollowUpActions {
 	const sendReminders = (reminders: readonly Reminder[]): Promise<void> =>
 		sendMessages(
 			reminders.flatMap((reminder) => {
-				const message = buildReminderMessage(renderedBook, reminder);
+				const message = buildReminderMessage(readBook(), reminder);
 				return message ? { ...message, rebuildMessage: () => buildCurrentMessage(reminder) } : [];
 			}),
 		);

@@ -1,6 +1,6 @@
 import { type MessageChoice, MessageDialog } from "../../components/messages/MessageDialog";
 import { usePrompts } from "../../context/PromptContext";
-import { useBook } from "../book/useBook";
+import { useBookReader } from "../book/useBook";
 import type { QueuedMessage } from "./messageQueue";
 import { useComposer } from "./useComposer";
 
@@ -9,7 +9,7 @@ export function useSendMessage(): (
 	message: QueuedMessage,
 	...alternatives: QueuedMessage[]
 ) => Promise<void> {
-	const book = useBook();
+	const readBook = useBookReader();
 	const { open } = usePrompts();
 	const { compose, confirmSent, rememberChannel } = useComposer();
 
@@ -23,7 +23,7 @@ export function useSendMessage(): (
 	// Not single-flight: on iOS, a share that is cancelled inside the chosen app may never settle.
 	return async (...messages) => {
 		const choice = await open<MessageChoice>((answer) => (
-			<MessageDialog book={book} messages={messages} onAnswer={answer} />
+			<MessageDialog book={readBook()} messages={messages} onAnswer={answer} />
 		));
 		if (choice) await sendChoice(choice);
 	};

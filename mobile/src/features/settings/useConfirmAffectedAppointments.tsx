@@ -3,7 +3,7 @@ import { ListRow, RowGroup } from "../../components/ui/Rows";
 import { Hint } from "../../components/ui/Text";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
-import { useBook } from "../book/useBook";
+import { useBookReader } from "../book/useBook";
 import { getClientName } from "../clients/clientName";
 import { appendAssigneeName } from "../team/memberName";
 
@@ -17,10 +17,11 @@ export function useConfirmAffectedAppointments(): (
 ) => Promise<boolean> {
 	const { t, format } = useLocale();
 	const { confirm } = usePrompts();
-	const book = useBook();
+	const readBook = useBookReader();
 
 	return async (appointments, question) => {
 		if (appointments.length === 0) return true;
+		const book = readBook();
 		const unlistedCount = appointments.length - MAX_LISTED_COUNT;
 		const detail = (
 			<>
