@@ -145,10 +145,9 @@ test("several freed visits under one card are offered as a list", async ({ page,
 	await expect(getButton(page, "Back to scheduled")).toBeVisible();
 });
 
-test("More opens the day's close-out", async ({ page, openBook }) => {
+test("the foot of Day opens its close-out", async ({ page, openBook }) => {
 	await openBook();
-	await pressButton(page, "More");
-	await pressButton(page.getByRole("dialog"), "Close-out");
+	await pressButton(page, "Close-out");
 	await expect(page.getByRole("heading", { name: "Close-out" })).toBeVisible();
 });
 

@@ -8,30 +8,32 @@ import { SummaryPanel } from "../components/ui/Panel";
 import { TabScreen } from "../components/ui/Screen";
 import { Segmented } from "../components/ui/Segmented";
 import { useText } from "../context/LocaleContext";
-import { useBook } from "../features/book/useBook";
+import { useBookFields } from "../features/book/useBook";
 
 const sections = ["services", "supplies", "team"] as const;
 
 export function BusinessScreen(): ReactNode {
 	const t = useText();
-	const book = useBook();
+	const { serviceCount, supplyCount, memberCount } = useBookFields((book) => ({
+		serviceCount: book.services.all().filter(({ archived }) => !archived).length,
+		supplyCount: book.supplies.size,
+		memberCount: listActiveMembers(book).length,
+	}));
 	const [section, setSection] = useState<(typeof sections)[number]>("services");
 	const views = {
 		services: {
 			label: t("business.services"),
-			title: t("business.serviceCount", {
-				count: book.services.all().filter(({ archived }) => !archived).length,
-			}),
+			title: t("business.serviceCount", { count: serviceCount }),
 			list: <ServiceList />,
 		},
 		supplies: {
 			label: t("business.supplies"),
-			title: t("business.supplyCount", { count: book.supplies.size }),
+			title: t("business.supplyCount", { count: supplyCount }),
 			list: <SupplyList />,
 		},
 		team: {
 			label: t("team.title"),
-			title: t("team.count", { count: listActiveMembers(book).length }),
+			title: t("team.count", { count: memberCount }),
 			list: <TeamList />,
 		},
 	};

@@ -1,9 +1,11 @@
 import { firstDayOf, lastDayOf, type Month, toYearMonth } from "@halfmoon/domain/calendar/days";
+import { listBillingMonths } from "@halfmoon/domain/finance/tally";
 import { hasTeam } from "@halfmoon/domain/team/members";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { BillingHistory } from "../components/finance/BillingHistory";
 import { MonthProfit } from "../components/finance/MonthProfit";
 import { MonthSummary } from "../components/finance/MonthSummary";
+import { NoRevenue } from "../components/finance/NoRevenue";
 import { ReceivedPanels } from "../components/finance/ReceivedPanels";
 import { RevenueChart } from "../components/finance/RevenueChart";
 import { HydrationGate } from "../components/shell/HydrationGate";
@@ -12,7 +14,7 @@ import { PanelColumns } from "../components/ui/PanelColumns";
 import { ListRow, RowGroup } from "../components/ui/Rows";
 import { Scroll, TabScreen } from "../components/ui/Screen";
 import { useText } from "../context/LocaleContext";
-import { useBook } from "../features/book/useBook";
+import { useBookPart, useBookSelector } from "../features/book/useBook";
 import { useToday } from "../features/book/useNow";
 import { usePullToSync } from "../features/sync/usePullToSync";
 import { useBookNavigation } from "../navigation/routes";
@@ -21,11 +23,17 @@ export function FinanceScreen(): ReactNode {
 	const t = useText();
 	const { navigate } = useBookNavigation();
 	const refreshControl = usePullToSync();
-	const book = useBook();
+	const isTeam = useBookSelector(hasTeam);
+	const appointments = useBookPart("appointments");
 	const today = useToday();
 	const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
 	const currentMonth = toYearMonth(today);
 	const month = selectedMonth ?? currentMonth;
+	const billingMonths = useMemo(
+		() => listBillingMonths(appointments, currentMonth),
+		[appointments, currentMonth],
+	);
+	const hasVisits = billingMonths.length > 0;
 	// Null tracks the current month, so the screen advances on the 1st.
 	const selectMonth = (next: Month): void => setSelectedMonth(next === currentMonth ? null : next);
 
@@ -37,7 +45,11 @@ export function FinanceScreen(): ReactNode {
 					header={<MonthSummary month={month} onSelect={selectMonth} />}
 				>
 					<PanelColumns>
-						<RevenueChart month={month} currentMonth={currentMonth} onSelect={selectMonth} />
+						{hasVisits ? (
+							<RevenueChart month={month} currentMonth={currentMonth} onSelect={selectMonth} />
+						) : (
+							<NoRevenue />
+						)}
 						<MonthProfit month={month} today={today} />
 						<Panel>
 							<RowGroup>
@@ -46,7 +58,7 @@ export function FinanceScreen(): ReactNode {
 									label={t("finance.closeOutToday")}
 									onPress={() => navigate("CloseOut", { day: today })}
 								/>
-								{hasTeam(book) && (
+								{isTeam && (
 									<ListRow
 										icon="people-outline"
 										label={t("payouts.title")}
@@ -79,7 +91,7 @@ export function FinanceScreen(): ReactNode {
 							</RowGroup>
 						</Panel>
 						<ReceivedPanels firstDay={firstDayOf(month)} lastDay={lastDayOf(month)} />
-						<BillingHistory currentMonth={currentMonth} />
+						{hasVisits && <BillingHistory months={billingMonths} />}
 					</PanelColumns>
 				</Scroll>
 			</HydrationGate>

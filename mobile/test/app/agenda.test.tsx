@@ -83,6 +83,14 @@ test("an edit renders only the column that it changes", async () => {
 	expect(listRenderedDays()).toEqual(["2027-01-05"]);
 });
 
+test("no page is preloaded while the editor covers the agenda", async () => {
+	fireEvent.press(queryButton("Next day"));
+	await pressButton("Add appointment");
+	await advanceTime();
+
+	expect(listRenderedDays()).toEqual([]);
+});
+
 test("the columns fill the measured width, not the window's", async () => {
 	await layOutBody(400, 600);
 	const { width } = getButtonRect(/^Ana Test, /);

@@ -27,22 +27,16 @@ function MoreButton({ day, memberId }: { day: Day; memberId?: string }): ReactNo
 	const navigation = useBookNavigation();
 
 	const showMenu = async (): Promise<void> => {
-		const screen = await choose<
-			"RunningLate" | "TimeOffEditor" | "FindTime" | "CloseOut" | "TimeOff" | "WorkingHours"
-		>({
+		const screen = await choose<"RunningLate" | "TimeOffEditor" | "FindTime">({
 			title: format.dayTitle(day),
 			dismissLabel: t("agenda.dismiss"),
 			choices: [
 				{ value: "FindTime", label: t("openings.findTime") },
 				{ value: "RunningLate", label: t("rescheduling.late.title") },
 				{ value: "TimeOffEditor", label: t("rescheduling.block.title") },
-				{ value: "CloseOut", label: t("finance.closeOut") },
-				{ value: "TimeOff", label: t("settings.timeOff") },
-				{ value: "WorkingHours", label: t("settings.workingHours") },
 			],
 		});
-		if (screen === "CloseOut") navigation.navigate(screen, { day });
-		else if (screen === "RunningLate") navigation.navigate(screen, { memberId });
+		if (screen === "RunningLate") navigation.navigate(screen, { memberId });
 		else if (screen === "TimeOffEditor") navigation.navigate(screen, { day, memberId });
 		else if (screen) navigation.navigate(screen);
 	};

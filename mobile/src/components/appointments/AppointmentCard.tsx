@@ -31,7 +31,7 @@ export const AppointmentCard = memo(function AppointmentCard({
 	const { colors } = useTheme();
 	const navigation = useBookNavigation();
 	const { id, clientId, start, status, services, notes, visitNote, priceCents } = appointment;
-	const startLabel = format.dayAndTime(start);
+	const startLabel = `${format.dayTitle(toLocalDate(start))} · ${format.time(start)}`;
 	const { clientName, servicesLabel, color, isClash } = useBookFields((book) => ({
 		clientName: getClientName(t, book, clientId),
 		servicesLabel: appendAssigneeName(t, book, appointment, namesOfLines(services)),

@@ -2,9 +2,16 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import type { Tone } from "../../theme/tokens";
-import { Hint, Text, TIGHT_TEXT_SCALE } from "../ui/Text";
+import { Hint, Text, type TextProps, TIGHT_TEXT_SCALE } from "../ui/Text";
 
-const TITLE_MAX_LENGTH = 11;
+/** The longest amounts that fit one line beside the widest main button, at 320 points. */
+const TITLE_MAX_LENGTH = 8;
+const HEADING_MAX_LENGTH = 11;
+
+function selectAmountVariant({ length }: string): TextProps["variant"] {
+	if (length <= TITLE_MAX_LENGTH) return "title";
+	return length <= HEADING_MAX_LENGTH ? "heading" : "label";
+}
 
 interface FooterTotalProps {
 	amount: string;
@@ -17,10 +24,7 @@ export function FooterTotal({ amount, detail, tone = "muted" }: FooterTotalProps
 	const t = useText();
 	return (
 		<View role="group" aria-label={t("booking.total")}>
-			<Text
-				variant={amount.length > TITLE_MAX_LENGTH ? "heading" : "title"}
-				maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-			>
+			<Text variant={selectAmountVariant(amount)} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
 				{amount}
 			</Text>
 			<Hint tone={tone} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>

@@ -20,7 +20,7 @@ export function RebookChips({ onRebook }: { onRebook(weeks: number): void }): Re
 						label={t("booking.weeksShort", { count })}
 						accessibilityLabel={t("booking.rebookIn", { count })}
 						onPress={() => onRebook(count)}
-						style={layout.grow}
+						style={styles.chip}
 					/>
 				))}
 			</View>
@@ -28,4 +28,7 @@ export function RebookChips({ onRebook }: { onRebook(weeks: number): void }): Re
 	);
 }
 
-const styles = StyleSheet.create({ chips: { flexGrow: 1, gap: space.xs } });
+const styles = StyleSheet.create({
+	chips: { flexGrow: 1, gap: space.xs },
+	chip: { flexGrow: 1, paddingHorizontal: space.xs },
+});

@@ -54,9 +54,10 @@ const useStyles = themedStyles((colors) => ({
 		minHeight: size.touch,
 		paddingVertical: space.xs,
 		paddingHorizontal: 10,
-		borderWidth: 1,
+		borderWidth: 1.5,
 		borderRadius: radius.card,
-		borderColor: colors.outline,
+		borderColor: "transparent",
+		backgroundColor: colors.goldWash,
 	},
-	selected: { backgroundColor: colors.gold, borderColor: colors.gold },
+	selected: { backgroundColor: colors.gold, borderColor: colors.goldText },
 }));

@@ -1,6 +1,7 @@
+import { isSameValue } from "@halfmoon/domain/book/equality";
 import { planMovement } from "@halfmoon/domain/supplies/counting";
 import type { SupplyOutlook } from "@halfmoon/domain/supplies/outlook";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { formatStock } from "../../features/business/formatStock";
 import { useCommit } from "../../features/editing/useCommit";
@@ -12,7 +13,12 @@ import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { RecordCard } from "../ui/RecordCard";
 
-export function SupplyCard({ outlook }: { outlook: SupplyOutlook }): ReactNode {
+/** Props are compared by value, so adjusting a stock renders only its card. */
+export const SupplyCard = memo(function SupplyCard({
+	outlook,
+}: {
+	outlook: SupplyOutlook;
+}): ReactNode {
 	const { t, format } = useLocale();
 	const { colors } = useTheme();
 	const navigation = useBookNavigation();
@@ -70,4 +76,4 @@ export function SupplyCard({ outlook }: { outlook: SupplyOutlook }): ReactNode {
 			}
 		/>
 	);
-}
+}, isSameValue);

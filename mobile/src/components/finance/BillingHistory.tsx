@@ -1,30 +1,24 @@
 import type { Month } from "@halfmoon/domain/calendar/days";
-import { listBillingMonths, tallyOfMonth } from "@halfmoon/domain/finance/tally";
-import { memo, type ReactNode, useMemo, useState } from "react";
+import { tallyOfMonth } from "@halfmoon/domain/finance/tally";
+import { memo, type ReactNode, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBookPart } from "../../features/book/useBook";
 import { useBookNavigation } from "../../navigation/routes";
 import { Button } from "../ui/Button";
 import { Panel } from "../ui/Panel";
 import { ListRow, RowGroup } from "../ui/Rows";
-import { NoRevenue } from "./NoRevenue";
 
 const PAGE_SIZE = 12;
 
 export const BillingHistory = memo(function BillingHistory({
-	currentMonth,
+	months,
 }: {
-	currentMonth: Month;
+	months: readonly Month[];
 }): ReactNode {
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
 	const appointments = useBookPart("appointments");
 	const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-	const months = useMemo(
-		() => listBillingMonths(appointments, currentMonth),
-		[appointments, currentMonth],
-	);
-	if (months.length === 0) return <NoRevenue />;
 
 	return (
 		<Panel title={t("finance.history")}>

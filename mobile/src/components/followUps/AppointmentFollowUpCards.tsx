@@ -4,7 +4,7 @@ import { getMemberId } from "@halfmoon/domain/records/teamMember";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { DEFAULT_REPEAT } from "../../features/appointments/appointmentDraft";
-import { useBook } from "../../features/book/useBook";
+import { useBookFields, useBookSelector } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { useFollowUpActions } from "../../features/followUps/useFollowUpActions";
 import { joinList } from "../../localization/joinList";
@@ -18,10 +18,10 @@ export function ClashCard({
 	item: { appointment, conflictingAppointment },
 }: FollowUpCardProps<"clash">): ReactNode {
 	const { t, format } = useLocale();
-	const book = useBook();
+	const name = useBookSelector((book) => getClientName(t, book, conflictingAppointment.clientId));
 	const navigation = useBookNavigation();
 	const description = t("booking.clashesWith", {
-		name: getClientName(t, book, conflictingAppointment.clientId),
+		name,
 		time: format.times(conflictingAppointment),
 	});
 
@@ -62,15 +62,19 @@ export function ReminderCard({
 	item: { appointments, sent, marks },
 }: FollowUpCardProps<"reminder">): ReactNode {
 	const { t, format } = useLocale();
-	const book = useBook();
 	const { saveMarks, sendAndMark } = useFollowUpActions();
-	const client = book.clients.get(appointments[0].clientId);
-	const names = appointments.map(({ clientId }) => getClientName(t, book, clientId));
+	const { client, title } = useBookFields((book) => ({
+		client: book.clients.get(appointments[0].clientId),
+		title: joinList(
+			t,
+			appointments.map(({ clientId }) => getClientName(t, book, clientId)),
+		),
+	}));
 
 	return (
 		<AppointmentCard
 			appointment={appointments[0]}
-			title={joinList(t, names)}
+			title={title}
 			figure={format.money(sumOf(appointments, ({ priceCents }) => priceCents))}
 			lines={appointments.map(
 				({ start, services }) => `${format.dayAndTime(start)} · ${namesOfLines(services)}`,

@@ -1,5 +1,6 @@
+import { isSameValue } from "@halfmoon/domain/book/equality";
 import type { FollowUp } from "@halfmoon/domain/followUps/followUps";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { formatStock } from "../../features/business/formatStock";
 import { useBookNavigation } from "../../navigation/routes";
@@ -40,7 +41,8 @@ function LowStockCard({ item }: FollowUpCardProps<"lowStock">): ReactNode {
 	);
 }
 
-export function FollowUpCard({ item }: { item: FollowUp }): ReactNode {
+/** Props are compared by value, because the list is derived again after each edit. */
+export const FollowUpCard = memo(function FollowUpCard({ item }: { item: FollowUp }): ReactNode {
 	switch (item.kind) {
 		case "clash":
 			return <ClashCard item={item} />;
@@ -69,4 +71,4 @@ export function FollowUpCard({ item }: { item: FollowUp }): ReactNode {
 		case "lowStock":
 			return <LowStockCard item={item} />;
 	}
-}
+}, isSameValue);

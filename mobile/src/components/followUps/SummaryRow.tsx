@@ -2,6 +2,8 @@ import type { ComponentProps, ReactNode } from "react";
 import { Button } from "../ui/Button";
 import { ListRow } from "../ui/Rows";
 
+const MAX_DETAIL_LINES = 3;
+
 interface SummaryRowProps extends Pick<
 	ComponentProps<typeof ListRow>,
 	"icon" | "tone" | "label" | "detail"
@@ -20,5 +22,5 @@ export function SummaryRow({ actionLabel, onAction, ...row }: SummaryRowProps): 
 			onPress={onAction ?? row.onPress}
 		/>
 	) : undefined;
-	return <ListRow {...row} isSpacious trailing={button} />;
+	return <ListRow {...row} isSpacious maxDetailLines={MAX_DETAIL_LINES} trailing={button} />;
 }

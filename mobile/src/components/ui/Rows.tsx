@@ -14,6 +14,7 @@ const MIN_LABEL_WIDTH = 110;
 interface RowContentProps {
 	label: string;
 	detail?: string;
+	maxDetailLines?: number;
 	icon?: IconName;
 	tone?: Tone;
 	/** An amount or a short setting, opposite the label. */
@@ -31,13 +32,20 @@ function LabelAndFigure({ figure, children }: { figure: string; children: ReactN
 	);
 }
 
-function RowContent({ label, detail, icon, tone, figure }: RowContentProps): ReactNode {
+function RowContent({
+	label,
+	detail,
+	maxDetailLines,
+	icon,
+	tone,
+	figure,
+}: RowContentProps): ReactNode {
 	const texts = (
 		<>
 			<Text variant="subheading" tone={tone}>
 				{label}
 			</Text>
-			{detail ? <Hint>{detail}</Hint> : null}
+			{detail ? <Hint numberOfLines={maxDetailLines}>{detail}</Hint> : null}
 		</>
 	);
 	return (
