@@ -32,15 +32,25 @@ test("every collection exports while offline", async ({ page, context, openBook 
 		Appointments: "Completed,40,5.5,USD,Card",
 		Services: "Gel nails,60,,40,USD",
 		Supplies: "Top coat,10,bottles",
+		"Deposits, credit and debts": "Prepayment,20,USD,Cash",
+		"Product sales": "Cuticle oil,1,8,USD,Cash",
+		Refunds: "2027-01-07,,10,USD,Cash",
 		Expenses: "2027-01-01,Supplies,25,USD",
 		"Salon share": "2027-01,30",
+		Team: "Bea,,,,,,,,,No",
+		"Commission rates": "2020-01-01,Team member,40",
+		Payouts: "2027-01-04,2027-01-10,16,5,USD",
+		"Earlier working hours": "2026-12-31,,10:00–16:00",
+		Waitlist: "2027-01-07,2027-01-31,00:00,24:00,Every day",
 		"Time off": "Lunch,,2020-01-01,,12:00,13:00",
 		"Handled follow-ups": "Overdue client messaged or snoozed",
+		"How clients are messaged": "Text message",
 		Settings: "USD,09:00–18:00",
 	};
 	await openBook({ records });
 	await openExport(page);
-	await page.getByRole("group", { name: "CSV files" }).waitFor();
+	const sheetButtons = page.getByRole("group", { name: "CSV files" }).getByRole("button");
+	await expect(sheetButtons).toHaveCount(Object.keys(expectedTextBySheet).length);
 	await context.setOffline(true);
 
 	for (const [sheetName, expectedText] of Object.entries(expectedTextBySheet)) {
