@@ -7,9 +7,12 @@ import { EventError, type ImportEvent, type RejectedEvent } from "./events";
 type BookingRows = [ImportEvent, ...ImportEvent[]];
 type AmountGetter = (row: ImportEvent) => number;
 
+const getPriceCents: AmountGetter = ({ priceCents }) => priceCents ?? 0;
+const hasPrice = ({ priceCents }: ImportEvent): boolean => priceCents !== undefined;
+
 /** The amounts that `joinRows` adds up. */
 const AMOUNT_GETTERS: readonly AmountGetter[] = [
-	({ priceCents }) => priceCents ?? 0,
+	getPriceCents,
 	({ depositCents }) => depositCents ?? 0,
 	({ payment }) => payment?.tipCents ?? 0,
 ];
@@ -60,7 +63,6 @@ function joinRows(rows: BookingRows): ImportEvent {
 	const [first, second] = rows;
 	if (!second) return first;
 	const repeatsTimes = second.hasEndTime && second.start === first.start;
-	const hasAllPrices = rows.every(({ priceCents }) => priceCents !== undefined);
 	return {
 		...first,
 		durationMin: getTotalMinutes(rows),
@@ -70,7 +72,7 @@ function joinRows(rows: BookingRows): ImportEvent {
 			priceCents,
 			durationMin: repeatsTimes ? null : durationMin,
 		})),
-		priceCents: hasAllPrices ? sumOf(rows, ({ priceCents }) => priceCents ?? 0) : undefined,
+		priceCents: rows.every(hasPrice) ? sumOf(rows, getPriceCents) : undefined,
 		depositCents: sumOf(rows, ({ depositCents }) => depositCents ?? 0) || undefined,
 		payment: first.payment && {
 			...first.payment,
@@ -112,19 +114,25 @@ export function groupBookingRows(rows: readonly ImportEvent[]): BookingRows[] {
 }
 
 /**
- * Makes one event of each of a file's `bookings`. An amount that never differs between the rows of a
- * booking may be its total or each row's part, so a booking that repeats one is rejected.
+ * Makes one event of each of a file's `bookings`. An amount that a booking repeats, or a price that
+ * only some of its rows have, may be its total or a part. Such a booking is rejected, unless another
+ * one shows that the file has an amount for each row.
  */
 export function joinBookings(bookings: readonly BookingRows[]): (ImportEvent | RejectedEvent)[] {
 	const ambiguousGetters = AMOUNT_GETTERS.filter((getAmount) =>
-		bookings.every((rows) => new Set(rows.map(getAmount)).size === 1),
+		bookings.every((rows) => new Set(rows.map(getAmount).filter(Boolean)).size <= 1),
 	);
+	const isPricedByRow = !ambiguousGetters.includes(getPriceCents);
+
 	return bookings.map((rows) => {
 		const [first] = rows;
-		const isAmbiguous =
-			rows.length > 1 && ambiguousGetters.some((getAmount) => getAmount(first) > 0);
-		if (!isAmbiguous) return joinRows(rows);
-		const rowNumbers = rows.map(({ rowNumber }) => rowNumber).join(", ");
-		return rejectRow(first, new EventError("amountRepeated", rowNumbers));
+		const rejectBooking = (code: "amountRepeated" | "pricePartial"): RejectedEvent =>
+			rejectRow(first, new EventError(code, rows.map(({ rowNumber }) => rowNumber).join(", ")));
+		const isRepeated = (getAmount: AmountGetter): boolean => rows.filter(getAmount).length > 1;
+
+		if (ambiguousGetters.some(isRepeated)) return rejectBooking("amountRepeated");
+		if (!isPricedByRow && rows.some(hasPrice) && !rows.every(hasPrice))
+			return rejectBooking("pricePartial");
+		return joinRows(rows);
 	});
 }

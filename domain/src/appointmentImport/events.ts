@@ -54,6 +54,7 @@ export type EventErrorCode =
 	| "lengthOutOfRange"
 	| "amountInvalid"
 	| "amountRepeated"
+	| "pricePartial"
 	| "otherCurrency"
 	| "zoneUnknown"
 	| "ruleUnsupported"

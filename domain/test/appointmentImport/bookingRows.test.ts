@@ -56,6 +56,30 @@ describe("a booking with one row for each service", () => {
 		});
 	});
 
+	test("is rejected if only its first row has a price", () => {
+		const file = buildSheet("Service,Price", "10:00,Gel nails,70", "10:00,Brows,");
+		expect(readEvents(file)).toMatchObject({
+			events: [],
+			rejectedEvents: [{ rowNumber: 2, error: { code: "pricePartial", text: "2, 3" } }],
+		});
+	});
+
+	test("takes the first row's price as its total if the others are zero", () => {
+		const file = buildSheet("Service,Price", "10:00,Gel nails,70", "10:00,Brows,0");
+		expect(readEvents(file).events).toMatchObject([{ priceCents: 7000 }]);
+	});
+
+	test("accepts a row without a price if another booking has one for each row", () => {
+		const file = buildSheet(
+			"Service,Price",
+			"10:00,Gel nails,45",
+			"10:00,Brows,",
+			"14:00,Gel nails,45",
+			"14:00,Brows,25",
+		);
+		expect(readEvents(file).events).toHaveLength(2);
+	});
+
 	test("adds up equal prices if another booking's rows have different ones", () => {
 		const file = buildSheet(
 			"Service,Price",

@@ -89,6 +89,8 @@ export const appointmentImport = {
 		lengthInvalid: "“%{text}” can't be read as a length.",
 		lengthOutOfRange: "Its length can't be used. A service takes from 5 minutes to 10 hours.",
 		amountInvalid: "“%{text}” can't be used as an amount.",
+		pricePartial:
+			"Rows %{text} are one booking and only some have a price, which could be its total or a part. Put it in one row, with its totals.",
 		amountRepeated:
 			"Rows %{text} are one booking with the same price, deposit or tip on each, which could be its total or each part. Put it in one row, with its totals.",
 		otherCurrency:

@@ -102,6 +102,8 @@ export const appointmentImport: Dictionary["appointmentImport"] = {
 		lengthInvalid: "«%{text}» no se puede leer como duración.",
 		lengthOutOfRange: "Su duración no sirve. Un servicio dura entre 5 minutos y 10 horas.",
 		amountInvalid: "«%{text}» no sirve como importe.",
+		pricePartial:
+			"Las filas %{text} son una sola cita y solo algunas tienen precio, que puede ser el total o una parte. Ponla en una sola fila, con sus totales.",
 		amountRepeated:
 			"Las filas %{text} son una sola cita con el mismo precio, anticipo o propina en cada una, que puede ser el total o cada parte. Ponla en una sola fila, con sus totales.",
 		otherCurrency:

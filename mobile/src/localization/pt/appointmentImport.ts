@@ -98,6 +98,8 @@ export const appointmentImport: Dictionary["appointmentImport"] = {
 		lengthInvalid: "Não dá para ler “%{text}” como duração.",
 		lengthOutOfRange: "A duração não é válida. Um serviço leva de 5 minutos a 10 horas.",
 		amountInvalid: "“%{text}” não é um valor válido.",
+		pricePartial:
+			"As linhas %{text} são um só agendamento e só algumas têm preço, que pode ser o total ou uma parte. Coloque-o em uma linha só, com os totais.",
 		amountRepeated:
 			"As linhas %{text} são um só agendamento com o mesmo preço, sinal ou gorjeta em cada uma, que pode ser o total ou cada parte. Coloque-o em uma linha só, com os totais.",
 		otherCurrency:
