@@ -9,5 +9,6 @@ const COVERED_SCREEN = `div[aria-hidden="true"][style*="display: none"]`;
 export function keepCoveredScreenLayout(): void {
 	addStyleRule(`${COVERED_SCREEN} { display: flex !important; }`);
 	// On the screen's own element, Chromium can keep this value after Back, which leaves it blank.
-	addStyleRule(`${COVERED_SCREEN} > * { content-visibility: hidden; }`);
+	// With `> *`, it restyles the whole subtree of any element whose inline style changes.
+	addStyleRule(`${COVERED_SCREEN} :is(main, nav, section) { content-visibility: hidden; }`);
 }

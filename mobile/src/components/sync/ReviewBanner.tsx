@@ -26,7 +26,7 @@ export function ReviewBanner(): ReactNode {
 	if (!message) return null;
 
 	return (
-		<View style={[layout.readable, styles.area]}>
+		<View role="region" aria-label={t("sync.review")} style={[layout.readable, styles.area]}>
 			<Touchable
 				aria-label={message}
 				onPress={() => navigation.navigate("SyncStatus")}
