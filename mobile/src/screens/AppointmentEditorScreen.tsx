@@ -1,16 +1,16 @@
 import { type ReactNode, useState } from "react";
 import { AppointmentView } from "../components/appointments/AppointmentView";
 import { NewAppointmentForm } from "../components/appointments/NewAppointmentForm";
-import { useBookPart } from "../features/book/useBook";
+import { useBookReader } from "../features/book/useBook";
 import type { BookScreenProps } from "../navigation/routes";
 
 export function AppointmentEditorScreen({
 	navigation,
 	route: { params },
 }: BookScreenProps<"AppointmentEditor">): ReactNode {
-	const appointments = useBookPart("appointments");
+	const readBook = useBookReader();
 	const [initialAppointment] = useState(() =>
-		params.id ? appointments.get(params.id) : undefined,
+		params.id ? readBook().appointments.get(params.id) : undefined,
 	);
 	if (!initialAppointment) return <NewAppointmentForm params={params} />;
 	return (
