@@ -184,10 +184,14 @@ export function findNewClientIds(
  * the whole history start from this list, so that they read each record only once between them.
  */
 export const listNonRoutineAppointments = memoizeByReference(
-	(shard: Shard<Appointment>): readonly Appointment[] =>
-		[...shard.values()].filter(
-			({ status, paysLater, paymentParts }) => status !== "completed" || paysLater || paymentParts,
-		),
+	(shard: Shard<Appointment>): readonly Appointment[] => {
+		const appointments: Appointment[] = [];
+		shard.forEach((each) => {
+			if (each.status !== "completed" || each.paysLater || each.paymentParts)
+				appointments.push(each);
+		});
+		return appointments;
+	},
 );
 
 const scheduledInShard = memoizeByReference((shard: Shard<Appointment>): readonly Appointment[] =>

@@ -10,14 +10,7 @@ import type { Appointment, PaymentMethod } from "../records/appointment";
 import { toMonthShardKey } from "../records/declaration";
 import type { ProductSale } from "../records/productSale";
 import type { Refund } from "../records/refund";
-import {
-	buildBill,
-	getAccountPartCents,
-	isVisitEntry,
-	listBillPayments,
-	slicePayments,
-	type Payment,
-} from "./bill";
+import { buildBill, isVisitEntry, listBillPayments, slicePayments, type Payment } from "./bill";
 import { findMonthRecords, listMonthRecords, type MonthRecords } from "./monthRecords";
 
 export type PostingType = "visit" | "product" | "fee" | "refund" | AccountEntryType;
@@ -211,12 +204,12 @@ function postSales(month: MonthRecords, sales: readonly ProductSale[]): Posting[
 		.map((sale) => postCharge(toSource("product", sale), sale));
 }
 
-function isOnAccount({ method }: ProductSale | Refund): boolean {
+function isOnAccount({ method }: Payment): boolean {
 	return method === "account";
 }
 
-function canChargeAccount(appointment: Appointment): boolean {
-	return Boolean(appointment.paysLater || appointment.feeCents || getAccountPartCents(appointment));
+function canChargeAccount({ paysLater, feeCents, paymentParts }: Appointment): boolean {
+	return Boolean(paysLater || feeCents || paymentParts?.some(isOnAccount));
 }
 
 /** The postings of `month` that change a balance, in no order. Few of its records can have one. */
