@@ -1,19 +1,18 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { declarations, recordTypes } from "@halfmoon/domain/records/collections";
-import { compareStrings } from "@halfmoon/domain/text/order";
 import { takeWithinBytes } from "@halfmoon/domain/wire/pageContents";
 import type { PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import type { Source } from "../models/bookModels";
 import type { BindValue, OwnerRows } from "./ownerRows";
 import { readPageEntries, type PageEntry } from "./pageEntries";
-import { formatAsInstant, getTableStatements } from "./statements";
+import { getTableStatements, STAMP_MS } from "./statements";
 
 /** Selects the stamps later than `since`, up to and including `until`. */
 export interface ChangeFilter extends Omit<PullQuery, "maxBytes"> {
 	until: Instant;
 }
 
-type Change = Pick<PageEntry, "source" | "stamp">;
+type Change = Pick<PageEntry, "source" | "stampMs">;
 
 const SOURCES: readonly Source[] = [...recordTypes, "deleted"];
 
@@ -64,18 +63,30 @@ export async function countChanges(rows: OwnerRows, filter: ChangeFilter): Promi
 	return result?.count ?? 0;
 }
 
-function listFirstChanges(rows: OwnerRows, filter: ChangeFilter, count: number): Promise<Change[]> {
-	return rows.runQuery<Change>((bindValue) => {
+function compareChanges(a: Change, b: Change): number {
+	return a.stampMs - b.stampMs;
+}
+
+async function listFirstChanges(
+	rows: OwnerRows,
+	filter: ChangeFilter,
+	count: number,
+): Promise<Change[]> {
+	const groups = await rows.runQuery<{ source: Source; stamps: number[] }>((bindValue) => {
 		const limit = `ORDER BY stamp LIMIT ${bindValue(count)}`;
 		const queries = buildStampQueries(rows, filter, bindValue).map((sql) => `(${sql} ${limit})`);
-		return `SELECT source, ${formatAsInstant("stamp")} AS stamp
-			FROM (${queries.join(" UNION ALL ")} ${limit}) AS changes ORDER BY changes.stamp`;
+		return `SELECT source, json_agg(${STAMP_MS}) AS stamps
+			FROM (${queries.join(" UNION ALL ")} ${limit}) AS changes GROUP BY source`;
 	});
+	return groups
+		.flatMap(({ source, stamps }) => stamps.map((stampMs) => ({ source, stampMs })))
+		.sort(compareChanges);
 }
 
 /** The last stamp of `prefix`, unless it holds all of `changes`. */
 function findCutStamp(changes: readonly Change[], prefix: readonly Change[]): Instant | undefined {
-	return prefix.length < changes.length ? prefix.at(-1)?.stamp : undefined;
+	const lastChange = prefix.length < changes.length ? prefix.at(-1) : undefined;
+	return lastChange && new Date(lastChange.stampMs).toISOString();
 }
 
 /**
@@ -104,7 +115,7 @@ export async function readChanges(
 		);
 		found.push(...sourceEntries);
 	}
-	found.sort((a, b) => compareStrings(a.stamp, b.stamp));
+	found.sort(compareChanges);
 	const entries = takeWithinBytes(found, maxBytes, ({ bytes }) => bytes);
 	return { entries, until: findCutStamp(found, entries) ?? range.until };
 }

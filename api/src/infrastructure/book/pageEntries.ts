@@ -1,15 +1,14 @@
 // PostgreSQL serializes a page's records, so that this process need not parse them.
 
-import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { AppointmentService } from "@halfmoon/domain/records/appointment";
 import type { Source } from "../models/bookModels";
 import type { BindValue, OwnerRows } from "./ownerRows";
-import { formatAsInstant, getTableStatements } from "./statements";
+import { getTableStatements, STAMP_MS } from "./statements";
 
 /** A record or a tombstone, as a page lists it. */
 export interface PageEntry {
 	source: Source;
-	stamp: Instant;
+	stampMs: number;
 	json: string;
 	/** The JSON of each item that an appointment adds to `appointmentServices`. */
 	serviceItems: string[];
@@ -17,7 +16,9 @@ export interface PageEntry {
 	bytes: number;
 }
 
-interface EntryRow extends Pick<PageEntry, "stamp" | "json"> {
+interface EntryRow {
+	stampMs: string;
+	json: string;
 	appointmentId?: string;
 	services?: AppointmentService[];
 }
@@ -28,13 +29,13 @@ const OMITTED_ATTRIBUTES: Partial<Record<Source, string[]>> = {
 };
 
 function toPageEntry(source: Source, row: EntryRow): PageEntry {
-	const { stamp, json, appointmentId, services = [] } = row;
+	const { stampMs, json, appointmentId, services = [] } = row;
 	const serviceItems = services.map((service) => JSON.stringify({ appointmentId, ...service }));
 	const bytes = [json, ...serviceItems].reduce(
 		(sum, item) => sum + Buffer.byteLength(item) + ",".length,
 		0,
 	);
-	return { source, stamp, json, serviceItems, bytes };
+	return { source, stampMs: Number(stampMs), json, serviceItems, bytes };
 }
 
 /** Reads the owner's rows of `source` that match the SQL from `buildCondition`. */
@@ -45,7 +46,7 @@ export async function readPageEntries(
 ): Promise<PageEntry[]> {
 	const { buildRowJson, from } = getTableStatements(rows.tables[source]);
 	const columns = [
-		`${formatAsInstant("stamp")} AS stamp`,
+		`${STAMP_MS} AS "stampMs"`,
 		`${buildRowJson(OMITTED_ATTRIBUTES[source] ?? [])} AS json`,
 		...(source === "appointments" ? ['id AS "appointmentId"', "services"] : []),
 	];

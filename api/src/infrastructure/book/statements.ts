@@ -19,13 +19,27 @@ interface TableStatements {
 	columnCount: number;
 }
 
+/** A row's stamp in epoch milliseconds, which cost less to produce and compare than text. */
+export const STAMP_MS = "(date_part('epoch', stamp) * 1000)::bigint";
+
 /** An SQL expression for `column` as ISO 8601 text, which costs far less than a `Date` for each value. */
-export function formatAsInstant(column: string): string {
+function formatAsInstant(column: string): string {
 	return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 function selectColumn(column: string, type: DataType): string {
 	return type instanceof DataTypes.DATE ? formatAsInstant(column) : column;
+}
+
+/** An SQL expression whose text is the JSON of `column`. It is null where the column is. */
+function formatAsJson(column: string, type: DataType): string {
+	const { BIGINT, BOOLEAN, DATE, INTEGER, JSONB, UUID } = DataTypes;
+	const isJsonText = [BIGINT, BOOLEAN, INTEGER, JSONB].some((each) => type instanceof each);
+	if (isJsonText) return `${column}::text`;
+	const needsOnlyQuotes = type instanceof DATE || type instanceof UUID;
+	return needsOnlyQuotes
+		? `'"' || ${selectColumn(column, type)}::text || '"'`
+		: `to_json(${column})`;
 }
 
 /** An SQL expression for element `index` of the JSON array `row_values`, as a value of `type`. */
@@ -45,21 +59,26 @@ export const getTableStatements = memoizeByKey((model: ModelStatic<Model>): Tabl
 	const columns = attributes.map(({ field }) => `"${field}"`);
 	const keyColumns = attributes.filter((each) => each.primaryKey).map(({ field }) => field);
 	const ownerCondition = keyColumns.includes("owner_id") ? "owner_id = $1" : "id = $1";
-	const buildSelectList = (omittedAttributes: readonly string[]): string =>
-		attributes
-			.filter(({ name }) => !omittedAttributes.includes(name))
-			.map(({ name, field, type }) => `${selectColumn(`"${field}"`, type)} AS "${name}"`)
-			.join();
+	const aliases = attributes
+		.filter(({ name }) => name !== "ownerId")
+		.map(({ name, field, type }) => `${selectColumn(`"${field}"`, type)} AS "${name}"`);
 	const assignments = columns.map((column) => `${column} = excluded.${column}`);
 	const values = attributes.map(({ type }, index) => selectRowValue(index, type));
 
 	return {
-		select: `SELECT ${buildSelectList(["ownerId"])} FROM ${table} WHERE ${ownerCondition}`,
+		select: `SELECT ${aliases.join()} FROM ${table} WHERE ${ownerCondition}`,
 		from: `FROM ${table} WHERE ${ownerCondition}`,
-		buildRowJson: (omittedAttributes) => `(
-			SELECT row_to_json(selected.*)::text
-			FROM (SELECT ${buildSelectList(omittedAttributes)}) AS selected
-		)`,
+		// `row_to_json` would look up each column's type and escape its name again for every row.
+		// `concat` takes 100 arguments, which is enough for 49 columns.
+		buildRowJson(omittedAttributes) {
+			const members = attributes
+				.filter(({ name }) => !omittedAttributes.includes(name))
+				.map(({ name, field, type }, index) => {
+					const prefix = `${index === 0 ? "{" : ","}"${name}":`;
+					return `'${prefix}', coalesce(${formatAsJson(`"${field}"`, type)}, 'null')`;
+				});
+			return `concat(${members.join()}, '}')`;
+		},
 		buildUpsert: (parameter) => `
 			INSERT INTO ${table} (${columns.join()})
 			SELECT ${values.join()} FROM jsonb_array_elements(${parameter}) AS row_values
