@@ -98,3 +98,19 @@ test("an import of 20,000 clients stays in small values and draws the book once"
 	expect(onBook).toHaveBeenCalledTimes(1);
 	expect(onSync.mock.calls.length).toBeLessThan(500);
 });
+
+test("a month that has grown old is rewritten whole in fewer values", async () => {
+	const appointments = buildList(170, () => buildAppointment({ start: "2027-01-05T10:00Z" }));
+	const { addPhone, clock } = createHarness({ appointments });
+	const phone = await addPhone();
+	const countValues = () =>
+		[...phone.disk.values.keys()].filter((key) => key.includes("/2027-01/")).length;
+	expect(countValues()).toBe(5);
+
+	phone.api.offline = true;
+	clock.skip(YEAR);
+	await phone.restart();
+	expect(countValues()).toBe(1);
+	await phone.restart();
+	expect(new Set(phone.state().book.appointments.all())).toEqual(new Set(appointments));
+});

@@ -15,6 +15,7 @@ async function openStore(disk, survivesWrite) {
 			name,
 			isMirrored: name === "mirrored",
 			getPartition: ({ partition }) => partition,
+			getMaxChunkSize: () => 8_000,
 			encodeRow: (row) => row,
 			decodeRow: (item) => (item.id ? item : undefined),
 		}),

@@ -1,16 +1,15 @@
 import { groupBy } from "@halfmoon/domain/book/groupBy";
 import {
-	isChunkKey,
 	isDeletionKey,
 	isMarkerKey,
 	listCopyKeys,
-	readChunkNumber,
-	readGeneration,
-	readPartitionPath,
+	parseChunkKey,
+	readMarkerGeneration,
 	toDeletionKey,
 	toMarkerKey,
 	toPartitionPath,
 	type ChunkId,
+	type ChunkKey,
 	type PartitionId,
 } from "./chunkKeys";
 import type { NamespacedStorage } from "./namespacedStorage";
@@ -45,7 +44,7 @@ export class ChunkFiles {
 	/** By table: the partitions that were on disk when the store was opened. */
 	readonly initialPartitions = new Map<string, string[]>();
 
-	private readonly initialKeysByPath: ReadonlyMap<string, string[]>;
+	private readonly initialKeysByPath: ReadonlyMap<string, ChunkKey[]>;
 	/** Filled on first use, so that opening a long book does not index its history. */
 	private readonly indexesByPath = new Map<string, PartitionIndex>();
 	private readonly obsoleteKeys: Set<string>;
@@ -57,18 +56,19 @@ export class ChunkFiles {
 		keys: readonly string[],
 	) {
 		const markers = keys.filter(isMarkerKey);
-		const uncommitted = markers.map(readGeneration);
+		const uncommitted = markers.map(readMarkerGeneration);
 		this.lastGeneration = Math.max(0, ...uncommitted);
 		this.obsoleteKeys = new Set(markers);
 
-		const committedKeys: string[] = [];
-		for (const key of keys.filter(isChunkKey)) {
-			const generation = readGeneration(key);
-			if (generation > this.lastGeneration) this.lastGeneration = generation;
-			if (uncommitted.includes(generation)) this.obsoleteKeys.add(key);
-			else committedKeys.push(key);
+		const committedKeys: ChunkKey[] = [];
+		for (const key of keys) {
+			const chunkKey = parseChunkKey(key);
+			if (!chunkKey) continue;
+			this.lastGeneration = Math.max(this.lastGeneration, chunkKey.generation);
+			if (uncommitted.includes(chunkKey.generation)) this.obsoleteKeys.add(key);
+			else committedKeys.push(chunkKey);
 		}
-		this.initialKeysByPath = groupBy(committedKeys, readPartitionPath);
+		this.initialKeysByPath = groupBy(committedKeys, ({ partitionPath }) => partitionPath);
 		for (const path of this.initialKeysByPath.keys()) {
 			const table = path.slice(0, path.indexOf("/"));
 			const partitions = this.initialPartitions.get(table) ?? [];
@@ -144,10 +144,14 @@ export class ChunkFiles {
 		if (existing) return existing;
 
 		const index: PartitionIndex = { keysByNumber: new Map(), lastNumber: 0 };
-		for (const [number, keys] of groupBy(this.initialKeysByPath.get(path) ?? [], readChunkNumber)) {
-			const latest = Math.max(...keys.map(readGeneration));
-			const liveKeys = keys.filter((key) => readGeneration(key) === latest && !isDeletionKey(key));
-			this.markObsolete(keys.filter((key) => !liveKeys.includes(key)));
+		const partitionKeys = this.initialKeysByPath.get(path) ?? [];
+		for (const [number, chunkKeys] of groupBy(partitionKeys, (chunkKey) => chunkKey.number)) {
+			const latest = Math.max(...chunkKeys.map(({ generation }) => generation));
+			const liveKeys: string[] = [];
+			for (const { key, generation } of chunkKeys) {
+				if (generation === latest && !isDeletionKey(key)) liveKeys.push(key);
+				else this.obsoleteKeys.add(key);
+			}
 			if (liveKeys.length > 0) index.keysByNumber.set(number, liveKeys);
 			index.lastNumber = Math.max(index.lastNumber, number);
 		}

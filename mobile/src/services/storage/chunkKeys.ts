@@ -3,7 +3,7 @@
 const MARKER_PREFIX = "uncommitted/";
 const MIRROR_SUFFIX = "+";
 const DELETED_SUFFIX = "-";
-const CHUNK_KEY = /^[^/]+\/[^/]+\/\d+\/\d+[+-]?$/;
+const CHUNK_KEY = /^([^/]+\/[^/]+)\/(\d+)\/(\d+)[+-]?$/;
 
 export interface PartitionId {
 	table: string;
@@ -15,8 +15,18 @@ export interface ChunkId extends PartitionId {
 	number: number;
 }
 
-export function isChunkKey(key: string): boolean {
-	return CHUNK_KEY.test(key);
+export interface ChunkKey {
+	key: string;
+	partitionPath: string;
+	number: number;
+	generation: number;
+}
+
+/** Undefined if `key` is not a chunk's. */
+export function parseChunkKey(key: string): ChunkKey | undefined {
+	const match = CHUNK_KEY.exec(key);
+	if (!match?.[1]) return undefined;
+	return { key, partitionPath: match[1], number: Number(match[2]), generation: Number(match[3]) };
 }
 
 export function isMarkerKey(key: string): boolean {
@@ -31,6 +41,10 @@ export function toMarkerKey(generation: number): string {
 	return MARKER_PREFIX + generation;
 }
 
+export function readMarkerGeneration(markerKey: string): number {
+	return Number(markerKey.slice(MARKER_PREFIX.length));
+}
+
 export function toPartitionPath({ table, partition }: PartitionId): string {
 	return `${table}/${partition}`;
 }
@@ -43,17 +57,4 @@ export function toDeletionKey(chunk: ChunkId, generation: number): string {
 export function listCopyKeys(chunk: ChunkId, generation: number, isMirrored: boolean): string[] {
 	const key = `${toPartitionPath(chunk)}/${chunk.number}/${generation}`;
 	return isMirrored ? [key, key + MIRROR_SUFFIX] : [key];
-}
-
-export function readPartitionPath(chunkKey: string): string {
-	return chunkKey.slice(0, chunkKey.indexOf("/", chunkKey.indexOf("/") + 1));
-}
-
-export function readChunkNumber(chunkKey: string): number {
-	return Number(chunkKey.split("/")[2]);
-}
-
-/** `key` is a chunk's or a marker's. */
-export function readGeneration(key: string): number {
-	return parseInt(key.slice(key.lastIndexOf("/") + 1), 10);
 }

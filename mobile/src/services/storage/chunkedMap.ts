@@ -1,11 +1,9 @@
+import { sumOf } from "@halfmoon/domain/money/sum";
 import type { ChunkFiles, ChunkWrite } from "./chunkFiles";
 import type { ChunkId } from "./chunkKeys";
 import { parseStoredJson } from "./namespacedStorage";
 import type { StoreTable, TableDefinition } from "./storeTable";
 
-/** In characters of JSON. Only a row that is longer by itself makes a larger chunk. */
-const CHUNK_SIZE = 32_000;
-const MIRRORED_CHUNK_SIZE = 8_000;
 const CHUNKS_PER_READ = 64;
 
 interface Chunk<Row> extends ChunkId {
@@ -66,6 +64,22 @@ export class ChunkedMap<Row extends { id: string }> implements StoreTable<Row> {
 		this.onChange(() => this.insertRow(chunk, row, size));
 		this.markDirty(chunk);
 		this.removeRow(chunk, row, size);
+	}
+
+	compactPartition(partition: string): boolean {
+		const chunks = this.chunksByPartition.get(partition)?.filter(({ rows }) => rows.size > 0) ?? [];
+		const totalSize = sumOf(chunks, ({ size }) => size);
+		const neededCount = Math.ceil(totalSize / this.definition.getMaxChunkSize(partition));
+		if (chunks.length === 0 || chunks.length < 2 * neededCount) return false;
+
+		const rows = this.listRows((name) => name === partition);
+		for (const { id } of rows) this.delete(id);
+		for (const row of rows) this.set(row);
+		return true;
+	}
+
+	listLoadedPartitions(): string[] {
+		return [...this.chunksByPartition.keys()];
 	}
 
 	listUnloadedPartitions(): string[] {
@@ -142,9 +156,8 @@ export class ChunkedMap<Row extends { id: string }> implements StoreTable<Row> {
 		return last && this.hasRoom(last, rowSize) ? last : this.createChunk(partition);
 	}
 
-	private hasRoom({ rows, size }: Chunk<Row>, rowSize: number): boolean {
-		const maxSize = this.definition.isMirrored ? MIRRORED_CHUNK_SIZE : CHUNK_SIZE;
-		return rows.size === 0 || size + rowSize <= maxSize;
+	private hasRoom({ partition, rows, size }: Chunk<Row>, rowSize: number): boolean {
+		return rows.size === 0 || size + rowSize <= this.definition.getMaxChunkSize(partition);
 	}
 
 	private insertRow(chunk: Chunk<Row>, row: Row, size: number): void {

@@ -4,6 +4,8 @@ export interface TableDefinition<Row> {
 	isMirrored: boolean;
 	/** A partition can be loaded without the others. */
 	getPartition: (row: Row) => string;
+	/** In characters of JSON. Only a row that is longer by itself makes a larger chunk. */
+	getMaxChunkSize: (partition: string) => number;
 	encodeRow: (row: Row) => unknown;
 	/** Undefined if `item` is not an encoded row. */
 	decodeRow: (item: Record<string, unknown>) => Row | undefined;
@@ -21,7 +23,10 @@ export interface StoreTable<Row extends { id: string }> {
 	listRows(includesPartition?: (partition: string) => boolean): Row[];
 	set(row: Row): void;
 	delete(id: string): void;
+	/** Rewrites a loaded partition if that would at least halve its chunks. Returns true if so. */
+	compactPartition(partition: string): boolean;
 
+	listLoadedPartitions(): string[];
 	listUnloadedPartitions(): string[];
 	/** True for a partition without rows too. */
 	isPartitionLoaded(partition: string): boolean;

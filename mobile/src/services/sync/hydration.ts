@@ -1,6 +1,5 @@
 // Loads the book from disk: at launch only what the first screen needs, and the rest afterwards.
 
-import { toMonthShardKey } from "@halfmoon/domain/records/declaration";
 import { waitForDelay } from "../clock";
 import { ignoreStorageError } from "../storage/storageError";
 import {
@@ -9,9 +8,9 @@ import {
 	type RecordState,
 } from "./database/deferredRecords";
 import { CURRENT_PARTITION, DEFERRED_PARTITION, TOMBSTONE_PARTITION } from "./database/recordTable";
-import { getMonthStart } from "./monthStart";
 import { listAllWrites } from "./queue/queuedAction";
 import type { Replica } from "./replica";
+import { getMonthPartition } from "./utcMonths";
 
 const FIRST_RENDER_DELAY_MS = 500;
 
@@ -21,10 +20,6 @@ function getLoadOrder(partition: string, now: Date): number {
 	if (partition === TOMBSTONE_PARTITION) return Number.MAX_SAFE_INTEGER;
 	const years = Number(partition.slice(0, 4)) - now.getUTCFullYear();
 	return Math.abs(years * 12 + Number(partition.slice(5)) - 1 - now.getUTCMonth());
-}
-
-function getMonthPartition({ clock }: Replica, monthOffset: number): string {
-	return toMonthShardKey(getMonthStart(new Date(clock.now()), monthOffset));
 }
 
 /** Loads the deferred records if a client that `versions` require may be one. Returns true if so. */
@@ -72,7 +67,7 @@ export async function loadRecentRecords(replica: Replica): Promise<void> {
 		const versions = table.listRows();
 		if (versions.length > 0) await replica.addVersions(kind, versions);
 	}
-	const months = [-1, 0, 1].map((monthOffset) => getMonthPartition(replica, monthOffset));
+	const months = [-1, 0, 1].map((monthOffset) => getMonthPartition(replica.clock, monthOffset));
 	await loadPartitions(replica, [CURRENT_PARTITION, ...months]);
 
 	const writes = database.queue.listActions().flatMap(listAllWrites);
@@ -83,7 +78,7 @@ export async function loadRecentRecords(replica: Replica): Promise<void> {
 	await loadRequiredClients(replica, writes);
 }
 
-/** Chooses what the next launch leaves for later. Call it once the whole book is loaded. */
+/** Rearranges the disk so that the next launch reads less. Call it once the whole book is loaded. */
 export async function prepareNextLaunch(replica: Replica): Promise<void> {
 	const { database } = replica;
 	const { store } = database;
@@ -93,7 +88,10 @@ export async function prepareNextLaunch(replica: Replica): Promise<void> {
 		// A download may yet bring records that require a client, and a full disk has no room to spare.
 		if (database.cursor.download || store.hasDeferredChanges) return;
 		await store
-			.runTransaction(() => deferUnneededRecords(database, getMonthPartition(replica, -1)))
+			.runTransaction(() => {
+				deferUnneededRecords(database);
+				database.compactOldMonth();
+			})
 			.catch(ignoreStorageError);
 	});
 }

@@ -5,7 +5,6 @@ import { pageLimits, type PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import type { BookDatabase } from "./database/bookDatabase";
 import { restartDownload, type Cursor, type Download } from "./database/cursor";
 import { prepareNextLaunch } from "./hydration";
-import { getMonthStart } from "./monthStart";
 import { listPageVersions } from "./readPage";
 import { receiveVersions, resendMissingVersions } from "./receiveVersions";
 import type { Remote } from "./remote";
@@ -13,6 +12,7 @@ import type { ChangedRecord, Replica } from "./replica";
 import { correctClockOffset, getCorrectedNow } from "./serverClock";
 import { recordServerSchemaVersion } from "./serverVersion";
 import { TransferSize } from "./transferSize";
+import { getMonthStart } from "./utcMonths";
 
 /** The times are the device's clock. */
 interface PageReply {

@@ -1,9 +1,11 @@
 import { isSameValue } from "@halfmoon/domain/book/equality";
 import { recordTypes } from "@halfmoon/domain/records/collections";
 import type { RecordRef } from "@halfmoon/domain/sync/version";
+import type { Clock } from "../../clock";
 import type { NamespacedStorage } from "../../storage/namespacedStorage";
 import type { StoreTable } from "../../storage/storeTable";
 import { TransactionalStore } from "../../storage/transactionalStore";
+import { getMonthPartition } from "../utcMonths";
 import { ActionQueue } from "../queue/actionQueue";
 import { isQueuedAction, type QueuedAction } from "../queue/queuedAction";
 import { INITIAL_CURSOR, isCursor, restartDownload, type Cursor } from "./cursor";
@@ -11,14 +13,16 @@ import {
 	CURRENT_PARTITION,
 	DEFERRED_PARTITION,
 	defineRecordTable,
+	isOldMonth,
 	RECORD_TABLE_PREFIX,
 	type StoredVersion,
 } from "./recordTable";
-import { StringPool } from "./stringPool";
+import { ValuePool } from "./valuePool";
 
 const MIRRORED_TABLE = {
 	isMirrored: true,
 	getPartition: () => CURRENT_PARTITION,
+	getMaxChunkSize: () => 8_000,
 	encodeRow: (row: unknown) => row,
 };
 
@@ -28,9 +32,13 @@ export class BookDatabase {
 
 	private readonly cursors: StoreTable<Cursor>;
 	private readonly recordTables = new Map<string, StoreTable<StoredVersion>>();
-	private readonly stringPool = new StringPool();
+	private readonly valuePool = new ValuePool();
 
-	private constructor(readonly store: TransactionalStore) {
+	private constructor(
+		readonly store: TransactionalStore,
+		/** The month before the one in which the book was opened. */
+		readonly firstRecentMonth: string,
+	) {
 		const actions = store.openTable<QueuedAction>({
 			...MIRRORED_TABLE,
 			name: "queue",
@@ -50,8 +58,13 @@ export class BookDatabase {
 	}
 
 	/** Loads the queue, the cursor and the owner's record. `keys` lists the contents of `storage`. */
-	static async open(storage: NamespacedStorage, keys: readonly string[]): Promise<BookDatabase> {
-		const database = new BookDatabase(await TransactionalStore.open(storage, keys));
+	static async open(
+		storage: NamespacedStorage,
+		keys: readonly string[],
+		clock: Clock,
+	): Promise<BookDatabase> {
+		const store = await TransactionalStore.open(storage, keys);
+		const database = new BookDatabase(store, getMonthPartition(clock, -1));
 		const tables = [database.queue.table, database.cursors, database.getRecordTable("owner")];
 		await Promise.all(tables.map((table) => table.loadPartitions()));
 		return database;
@@ -71,7 +84,7 @@ export class BookDatabase {
 	getRecordTable(kind: string): StoreTable<StoredVersion> {
 		let table = this.recordTables.get(kind);
 		if (!table) {
-			table = this.store.openTable(defineRecordTable(kind, this.stringPool));
+			table = this.store.openTable(defineRecordTable(kind, this.valuePool, this.firstRecentMonth));
 			this.recordTables.set(kind, table);
 		}
 		return table;
@@ -87,7 +100,7 @@ export class BookDatabase {
 	}
 
 	setVersion(version: StoredVersion): void {
-		this.stringPool.shareStrings(version);
+		this.valuePool.shareValues(version);
 		this.getRecordTable(version.kind).set(version);
 	}
 
@@ -101,6 +114,16 @@ export class BookDatabase {
 	mayBeDeferred({ kind, id }: RecordRef): boolean {
 		const table = this.getRecordTable(kind);
 		return !table.isPartitionLoaded(DEFERRED_PARTITION) && !table.get(id);
+	}
+
+	/** Merges the small chunks of one old month, if any has them. Call it within a transaction. */
+	compactOldMonth(): void {
+		for (const table of this.recordTables.values()) {
+			for (const partition of table.listLoadedPartitions()) {
+				if (isOldMonth(partition, this.firstRecentMonth) && table.compactPartition(partition))
+					return;
+			}
+		}
 	}
 
 	/** True if unsent edits could not be read, until `forgetLostEdits` is called. */

@@ -4,7 +4,7 @@
 import { datedCollections, type Collection } from "@halfmoon/domain/records/collections";
 import type { FieldValues, Version } from "@halfmoon/domain/sync/version";
 import type { BookDatabase } from "./bookDatabase";
-import { CURRENT_PARTITION, isMonthPartition, type StoredVersion } from "./recordTable";
+import { CURRENT_PARTITION, isOldMonth, type StoredVersion } from "./recordTable";
 
 /** Fewer records than this are quicker to load than to move. */
 export const MIN_DEFERRED_RECORDS = 200;
@@ -40,10 +40,10 @@ export function undeferRequiredClients(database: BookDatabase, versions: readonl
 	}
 }
 
-/** The queued writes, and the stored records that are undated or from `firstMonth` on. */
-function listDependentVersions(database: BookDatabase, firstMonth: string): Version[] {
+/** The queued writes, and the stored records that are undated or from last month on. */
+function listDependentVersions(database: BookDatabase): Version[] {
 	const isRecent = (partition: string): boolean =>
-		!isMonthPartition(partition) || partition >= firstMonth;
+		!isOldMonth(partition, database.firstRecentMonth);
 	const stored = [...DEPENDENT_KINDS].flatMap((kind) =>
 		database.getRecordTable(kind).listRows(isRecent),
 	);
@@ -64,11 +64,11 @@ function deferRecords(
 }
 
 /**
- * Defers the expenses, and the clients that no record from `firstMonth` on requires. Call it within a
+ * Defers the expenses, and the clients that no record from last month on requires. Call it within a
  * transaction, once the whole book is loaded.
  */
-export function deferUnneededRecords(database: BookDatabase, firstMonth: string): void {
-	const versions = listDependentVersions(database, firstMonth);
+export function deferUnneededRecords(database: BookDatabase): void {
+	const versions = listDependentVersions(database);
 	const requiredIds = new Set(listRequiredClientIds(versions));
 	undeferRequiredClients(database, versions);
 	deferRecords(database, "clients", ({ id }) => requiredIds.has(id));

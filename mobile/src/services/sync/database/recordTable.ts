@@ -3,7 +3,7 @@ import { fillDefaults } from "@halfmoon/domain/sync/unknownData";
 import { getDeclaration, type Version } from "@halfmoon/domain/sync/version";
 import { SCHEMA_VERSION } from "@halfmoon/domain/wire/messages";
 import type { TableDefinition } from "../../storage/storeTable";
-import type { StringPool } from "./stringPool";
+import type { ValuePool } from "./valuePool";
 
 export const RECORD_TABLE_PREFIX = "records.";
 /** Loaded at launch. A dated collection's other partitions are its months. */
@@ -12,8 +12,17 @@ export const CURRENT_PARTITION = "current";
 export const DEFERRED_PARTITION = "deferred";
 export const TOMBSTONE_PARTITION = "deleted";
 
+const CHUNK_SIZE = 32_000;
+/** Old months are seldom edited, and each launch lists the key of every chunk. */
+const OLD_MONTH_CHUNK_SIZE = 160_000;
+
 export function isMonthPartition(partition: string): boolean {
 	return /^\d{4}-\d\d$/.test(partition);
+}
+
+export function isOldMonth(partition: string, firstRecentMonth: string): boolean {
+	// The names of the other partitions sort after every month.
+	return partition < firstRecentMonth;
 }
 
 /** The server's copy of a record, with any fields and values that this app does not know. */
@@ -33,12 +42,18 @@ function getPartition({ kind, record, isUnverified, isDeferred }: StoredVersion)
 }
 
 /** `kind` may name a collection that only a later release knows. */
-export function defineRecordTable(kind: string, pool: StringPool): TableDefinition<StoredVersion> {
+export function defineRecordTable(
+	kind: string,
+	pool: ValuePool,
+	firstRecentMonth: string,
+): TableDefinition<StoredVersion> {
 	const knownKind = isRecordType(kind) ? kind : undefined;
 	return {
 		name: RECORD_TABLE_PREFIX + kind,
 		isMirrored: false,
 		getPartition,
+		getMaxChunkSize: (partition) =>
+			isOldMonth(partition, firstRecentMonth) ? OLD_MONTH_CHUNK_SIZE : CHUNK_SIZE,
 		encodeRow: ({ id, updatedAt, record, fieldTimes, stamp, isUnverified, isDeferred }) =>
 			record
 				? { record, fieldTimes, stamp, schema: SCHEMA_VERSION, isUnverified, isDeferred }
@@ -52,7 +67,7 @@ export function defineRecordTable(kind: string, pool: StringPool): TableDefiniti
 			const version = { kind, id, updatedAt, record, fieldTimes, stamp } as StoredVersion;
 			if (item.isUnverified) version.isUnverified = true;
 			if (item.isDeferred) version.isDeferred = true;
-			pool.shareStrings(version);
+			pool.shareValues(version);
 			return version;
 		},
 	};

@@ -45,7 +45,7 @@ export class StoredBooks {
 			const storage = this.getBookStorage(owner.id);
 			await this.wipeBook(owner.id);
 			await storage.writeJson(MANIFEST_KEY, owner);
-			database = await BookDatabase.open(storage, []);
+			database = await BookDatabase.open(storage, [], this.clock);
 		}
 		return ensureOwnerRecord(database, findStoredOwner(database, owner.id) ?? owner);
 	}
@@ -99,7 +99,7 @@ export class StoredBooks {
 		const hasManifest = keys.includes(MANIFEST_KEY);
 		if (!hasManifest && !format1Keys.includes(FORMAT_1_MANIFEST_KEY)) return null;
 
-		const database = await BookDatabase.open(storage, keys);
+		const database = await BookDatabase.open(storage, keys, this.clock);
 		if (!hasManifest && database.store.listStoredTables().length === 0) {
 			await migrateFormat1(format1, format1Keys, database, this.clock);
 		}

@@ -1,13 +1,15 @@
 import { memoizeByKey } from "@halfmoon/domain/book/memoize";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
+import type { SupplyUse } from "@halfmoon/domain/records/supply";
 import type { Version } from "@halfmoon/domain/sync/version";
 
-/** Makes equal strings share memory. Their copies would be a third of a large book's heap. */
-export class StringPool {
+/** Makes equal values share memory. Their copies would be over a third of a large book's heap. */
+export class ValuePool {
 	private readonly internString = memoizeByKey((text: string) => text);
+	private readonly parseSupplyUse = memoizeByKey((json: string): SupplyUse[] => JSON.parse(json));
 
 	/** Changes `version` in place. Its record need not be valid. */
-	shareStrings({ kind, updatedAt, record, fieldTimes }: Version): void {
+	shareValues({ kind, updatedAt, record, fieldTimes }: Version): void {
 		if (!record) return;
 		if (record.createdAt === updatedAt) record.createdAt = updatedAt;
 		const createdAt = record.createdAt as string;
@@ -16,10 +18,10 @@ export class StringPool {
 			if (time === updatedAt) fieldTimes[name] = updatedAt;
 			else if (time === createdAt) fieldTimes[name] = createdAt;
 		}
-		if (kind === "appointments") this.shareAppointmentStrings(record as Appointment);
+		if (kind === "appointments") this.shareAppointmentValues(record as Appointment);
 	}
 
-	private shareAppointmentStrings(appointment: Appointment): void {
+	private shareAppointmentValues(appointment: Appointment): void {
 		const { internString } = this;
 		const { updatedAt, services, supplyUse } = appointment;
 		if (appointment.completedAt === updatedAt) appointment.completedAt = updatedAt;
@@ -30,8 +32,6 @@ export class StringPool {
 			if (line?.serviceId) line.serviceId = internString(line.serviceId);
 			if (line?.nameSnapshot) line.nameSnapshot = internString(line.nameSnapshot);
 		}
-		for (const use of Array.isArray(supplyUse) ? supplyUse : []) {
-			if (use?.supplyId) use.supplyId = internString(use.supplyId);
-		}
+		if (supplyUse) appointment.supplyUse = this.parseSupplyUse(JSON.stringify(supplyUse));
 	}
 }
