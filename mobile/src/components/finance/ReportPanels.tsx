@@ -69,6 +69,7 @@ export function ReportPanels({ month, report }: { month: Month; report: Report }
 					label={t("reports.booked")}
 					value={bookedShare === null ? "—" : format.percent(bookedShare)}
 					fraction={bookedShare ?? 0}
+					hasTrack
 				/>
 				<FigureRow
 					label={t("reports.noShowCost")}

@@ -58,9 +58,17 @@ interface FigureRowProps extends Figure {
 	tone?: Tone;
 	/** Draws a bar of this length, 0 to 1, beneath. */
 	fraction?: number;
+	/** Draws the whole length behind the bar, for a share of a whole. */
+	hasTrack?: boolean;
 }
 
-export function FigureRow({ total, tone, fraction, ...figure }: FigureRowProps): ReactNode {
+export function FigureRow({
+	total,
+	tone,
+	fraction,
+	hasTrack,
+	...figure
+}: FigureRowProps): ReactNode {
 	const styles = useStyles();
 	const hasBar = fraction !== undefined;
 	return (
@@ -74,6 +82,7 @@ export function FigureRow({ total, tone, fraction, ...figure }: FigureRowProps):
 			<Text variant={total ? "heading" : "subheading"} tone={tone} style={layout.shrink}>
 				{figure.value}
 			</Text>
+			{hasTrack && <View style={[styles.bar, styles.track]} />}
 			{hasBar && <View style={[styles.bar, getBarWidth(fraction)]} />}
 		</View>
 	);
@@ -93,27 +102,20 @@ export function Progress({ label, fraction }: { label: string; fraction: number 
 			aria-valuemin={0}
 			aria-valuemax={100}
 			aria-valuenow={Math.round(Math.min(1, fraction) * 100)}
-			style={styles.progress}
+			style={styles.aboveBar}
 		>
 			<Text variant="label">{label}</Text>
-			<View style={styles.track}>
-				<View style={[styles.bar, getBarWidth(fraction)]} />
-			</View>
+			<View style={[styles.bar, styles.track]} />
+			<View style={[styles.bar, getBarWidth(fraction)]} />
 		</View>
 	);
 }
 
 const useStyles = themedStyles((colors) => ({
 	tile: { flexGrow: 1, gap: 0, paddingHorizontal: space.gutter },
-	progress: { gap: space.xs },
 	aboveBar: { paddingBottom: space.xs + BAR_HEIGHT },
 	label: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 	total: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.divider },
-	track: {
-		height: BAR_HEIGHT,
-		borderRadius: radius.round,
-		backgroundColor: colors.goldWash,
-	},
 	bar: {
 		position: "absolute",
 		left: 0,
@@ -122,4 +124,5 @@ const useStyles = themedStyles((colors) => ({
 		borderRadius: radius.round,
 		backgroundColor: colors.gold,
 	},
+	track: { width: "100%", backgroundColor: colors.goldWash },
 }));
