@@ -16,8 +16,6 @@ import { listQualifiedMembers } from "../team/assignment";
 import { compareStrings } from "../text/order";
 import { cleanupMs, getDaySchedule } from "./daySchedule";
 
-export { cleanupMs };
-
 const OFFERED = 6;
 const OFFERED_ON_REQUESTED_DAY = 3;
 const OFFERED_ON_OTHER_DAY = 2;

@@ -4,7 +4,6 @@ import { groupBy } from "../book/groupBy";
 import { memoizeByKey, memoizeByReference } from "../book/memoize";
 import { toLocalDate, spanOfMonth, weekdayOf, type Month, type Weekday } from "../calendar/days";
 import { allocateMoney, roundMoney } from "../money/rounding";
-import { sumBalancesBefore, type BalanceTotals } from "../payments/accounts";
 import { getMoneyTotals, type MoneyTotals } from "../payments/totals";
 import type { Appointment } from "../records/appointment";
 import { getBookedShare, listMemberFigures, type MemberFigures } from "./memberReport";
@@ -30,6 +29,7 @@ export interface ClientFigures extends Ranked {
 }
 
 export interface Report extends Tally {
+	month: Month;
 	/** Services and clients are in order of revenue, weekdays of visits. */
 	services: ServiceFigures[];
 	clients: ClientFigures[];
@@ -37,8 +37,6 @@ export interface Report extends Tally {
 	members: MemberFigures[];
 	newClientCount: number;
 	totals: MoneyTotals;
-	/** At the end of the month. */
-	balances: BalanceTotals;
 	/** Null in a month without working time. */
 	bookedShare: number | null;
 }
@@ -112,6 +110,7 @@ function buildReport(book: Book, month: Month): Report {
 
 	return {
 		...tally,
+		month,
 		services: listServiceFigures(book, tally.visits).sort(byRevenue),
 		clients: clients.sort(byRevenue),
 		weekdays: [...weekdays]
@@ -124,7 +123,6 @@ function buildReport(book: Book, month: Month): Report {
 		newClientCount: newClientIds.size,
 		totals,
 		tipsCents: totals.tipsCents,
-		balances: sumBalancesBefore(book, end),
 		members,
 		bookedShare: getBookedShare(members),
 	};

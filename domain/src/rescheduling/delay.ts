@@ -1,5 +1,5 @@
 import { findClientOverlap } from "../appointments/clientOverlap";
-import { cleanupMs } from "../appointments/freeTimes";
+import { cleanupMs } from "../appointments/daySchedule";
 import { findIntegrityError, type IntegrityError } from "../appointments/integrity";
 import { byStart, isScheduled, listMemberAppointments, overlapping } from "../appointments/lookup";
 import { movedTo } from "../appointments/revise";

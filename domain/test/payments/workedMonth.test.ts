@@ -1,9 +1,14 @@
 import { applyChanges, put } from "../../src/book/changes";
-import { spanOfDays } from "../../src/calendar/days";
+import { spanOfDays, spanOfMonth } from "../../src/calendar/days";
 import { earningsIn } from "../../src/finance/profit";
 import { reportOf } from "../../src/finance/report";
 import { getAverageTicketCents } from "../../src/finance/tally";
-import { getAccount, getStatement, listDebtors } from "../../src/payments/accounts";
+import {
+	getAccount,
+	getStatement,
+	listDebtors,
+	sumBalancesBefore,
+} from "../../src/payments/accounts";
 import { getBill } from "../../src/payments/bill";
 import { getMoneyTotals } from "../../src/payments/totals";
 import { getPayoutStatement } from "../../src/payouts/statement";
@@ -97,7 +102,10 @@ test("at the end of January, Mia has 60 of credit and Carla owes 55", () => {
 	expect(listDebtors(january)).toEqual([
 		{ client: carla, debtCents: 5500, since: carlaVisit.start },
 	]);
-	expect(report.balances).toEqual({ creditCents: 6000, debtCents: 5500 });
+	expect(sumBalancesBefore(january, spanOfMonth("2027-01").end)).toEqual({
+		creditCents: 6000,
+		debtCents: 5500,
+	});
 });
 
 test("February has no revenue, and received 55", () => {

@@ -1,11 +1,12 @@
 import type { Book } from "@halfmoon/domain/book/book";
-import { firstDayOf, lastDayOf, type Month } from "@halfmoon/domain/calendar/days";
+import { firstDayOf, lastDayOf, spanOfMonth, type Month } from "@halfmoon/domain/calendar/days";
 import type { CsvRows } from "@halfmoon/domain/csv/write";
 import type { MemberFigures } from "@halfmoon/domain/finance/memberReport";
 import { summarizePeriod, type PeriodSummary } from "@halfmoon/domain/finance/period";
 import { earningsFigures, type YearSummary } from "@halfmoon/domain/finance/profit";
 import type { Report } from "@halfmoon/domain/finance/report";
 import { getAverageTicketCents } from "@halfmoon/domain/finance/tally";
+import { sumBalancesBefore } from "@halfmoon/domain/payments/accounts";
 import { hasTeam } from "@halfmoon/domain/team/members";
 import type { Locale } from "../../localization/locale";
 import type { TextKey, Translator } from "../../localization/translator";
@@ -27,7 +28,7 @@ interface AmountLine {
 /** The figures of `ReceivedPanels` that are not zero: each method, its tips, and the balances. */
 function listReceivedLines(
 	t: Translator,
-	{ totals, balances }: Report | PeriodSummary,
+	{ totals, balances }: Pick<PeriodSummary, "totals" | "balances">,
 ): AmountLine[] {
 	const listByMethod = (section: TextKey, figure: "receivedCents" | "tipsCents"): AmountLine[] =>
 		totals.byMethod.map((each) => ({
@@ -57,6 +58,7 @@ function buildMemberRows(t: Translator, figures: MemberFigures): CsvRows {
 }
 
 export function buildReportRows({ t, format }: Locale, book: Book, report: Report): CsvRows {
+	const balances = sumBalancesBefore(book, spanOfMonth(report.month).end);
 	const amountHeader = `${t("finance.amount")} (${book.owner.currency})`;
 	const buildRow = (
 		section: TextKey,
@@ -116,7 +118,7 @@ export function buildReportRows({ t, format }: Locale, book: Book, report: Repor
 		...report.weekdays.map(({ weekday, count, revenueCents }) =>
 			buildRow("reports.weekdays", format.weekday(weekday, "long"), count, revenueCents),
 		),
-		...listReceivedLines(t, report).map(({ section, name, cents }) =>
+		...listReceivedLines(t, { totals: report.totals, balances }).map(({ section, name, cents }) =>
 			buildRow(section, name, null, cents),
 		),
 	];
