@@ -28,10 +28,7 @@ test.describe("with the rose services Gel 10 and Gel 2", () => {
 	});
 
 	test("a service's card is tinted rose", async ({ page }) => {
-		await expect(page.getByTestId("card-container").first()).toHaveCSS(
-			"background-color",
-			ROSE_TINT,
-		);
+		await expect(getGroup(page, "Gel 2")).toHaveCSS("background-color", ROSE_TINT);
 	});
 
 	test("a new service is offered coral", async ({ page }) => {

@@ -30,9 +30,9 @@ export const FirstServicePrompt = memo(function FirstServicePrompt(): ReactNode 
 		<Panel>
 			<Text variant="heading">{t("agenda.firstServiceTitle")}</Text>
 			<Hint>{t("agenda.firstServiceHint")}</Hint>
-			<Button kind="primary" label={t("menu.starter.open")} onPress={openStarterMenu} />
 			<View style={layout.wrap}>
-				<Button label={t("business.addService")} onPress={openServiceEditor} style={layout.grow} />
+				<Button kind="primary" label={t("menu.starter.open")} onPress={openStarterMenu} />
+				<Button label={t("business.addService")} onPress={openServiceEditor} />
 				<Button kind="plain" label={t("agenda.notNow")} onPress={dismissPrompt} />
 			</View>
 		</Panel>

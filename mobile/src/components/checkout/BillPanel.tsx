@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { useBook, useBookIsWhole } from "../../features/book/useBook";
-import { formatDeduction, splitAccountPart } from "../../features/checkout/describeBill";
+import { splitAccountPart } from "../../features/checkout/describeBill";
 import type { CheckoutControls } from "../../features/checkout/useCheckout";
 import { describeProduct } from "../../features/payments/describeMoneyRecord";
 import { appendAssigneeName } from "../../features/team/memberName";
@@ -85,15 +85,12 @@ export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode 
 					field={bindAmount("debt", bill.debtCents || null, (debtCents) => ({ debtCents }))}
 				/>
 				{depositCents > 0 && (
-					<BillLine
-						label={t("ledger.types.deposit")}
-						value={formatDeduction(format, depositCents)}
-					/>
+					<BillLine label={t("ledger.types.deposit")} value={format.money(-depositCents)} />
 				)}
 				<EditableBillLine
 					isEmpty={creditCents === 0}
 					label={t("checkout.creditUsed")}
-					value={formatDeduction(format, creditCents)}
+					value={format.money(-creditCents)}
 					fieldLabel={t("checkout.creditToUse")}
 					field={bindAmount("credit", creditCents || null, (cents) => ({
 						accountCents:
@@ -111,15 +108,12 @@ export function BillPanel({ checkout, onEditVisit }: BillPanelProps): ReactNode 
 				<Text variant="title">{dueText}</Text>
 			</View>
 			{settlement.paidCents > 0 && (
-				<BillLine
-					label={t("payouts.alreadyPaid")}
-					value={formatDeduction(format, settlement.paidCents)}
-				/>
+				<BillLine label={t("payouts.alreadyPaid")} value={format.money(-settlement.paidCents)} />
 			)}
 			{settlement.writtenOffCents > 0 && (
 				<BillLine
 					label={t("ledger.types.writeOff")}
-					value={formatDeduction(format, settlement.writtenOffCents)}
+					value={format.money(-settlement.writtenOffCents)}
 				/>
 			)}
 			<MoneyRecordRows

@@ -131,6 +131,7 @@ export function Checkout({ visit, onEditVisit, onClose, onReplace }: CheckoutPro
 				{!isJoint && getRefundableCents(book, { appointmentId: id }) > 0 && (
 					<Button
 						kind="plain"
+						icon="cash-outline"
 						label={t("ledger.types.refund")}
 						onPress={() =>
 							runAfterAutosave(() => navigation.navigate("RefundEditor", { appointmentId: id }))

@@ -20,10 +20,6 @@ export function splitAccountPart(
 	return { depositCents, creditCents: sumOf(visits, getAccountCents) - depositCents };
 }
 
-export function formatDeduction(format: Formats, cents: number): string {
-	return `−${format.money(cents)}`;
-}
-
 function describeMethods(t: Translator, methods: readonly (PaymentMethod | null)[]): string {
 	const [method, ...otherMethods] = new Set(methods);
 	if (method === undefined) return t("checkout.footer.leftToPay");

@@ -57,5 +57,5 @@ export function describeDifference({ t, format }: Locale, item: PayoutItem): str
 /** What the item earned, or its signed difference if it has changed since it was paid. */
 export function formatItemAmount({ format }: Locale, item: PayoutItem): string {
 	if (!isChangedSincePaid(item)) return format.money(getPayCents(item.earned));
-	return (item.dueCents > 0 ? "+" : "") + format.money(item.dueCents);
+	return format.signedMoney(item.dueCents);
 }
