@@ -41,3 +41,12 @@ export function memoizeByKeyPair<First, Second, Result>(
 	);
 	return (first, second) => getByFirst(first)(second);
 }
+
+/** Keeps only the latest result, for a key that is asked for several times in a row. */
+export function memoizeLastCall<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+	let last: { key: Key; result: Result } | undefined;
+	return (key) => {
+		if (!last || last.key !== key) last = { key, result: compute(key) };
+		return last.result;
+	};
+}

@@ -1,6 +1,6 @@
 import type { Book } from "../book/book";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
-import { createCsvWriter, toCsv } from "../csv/write";
+import { createRowSerializer, toCsv } from "../csv/write";
 import type { NumberStyle } from "../money/typedNumbers";
 import type { Collection, RecordOf } from "../records/collections";
 import { compareStrings } from "../text/order";
@@ -32,23 +32,12 @@ export function* exportCsv<K extends SheetType>(
 	entries.sort((a, b) => compareStrings(a.sortKey, b.sortKey));
 
 	const cellGetters = columns.map(([, getCell]) => getCell);
-	const { serializeCell, joinRow } = createCsvWriter(numberStyle);
-	const serializeRow = ({ record }: { record: RecordOf<K> }): string =>
-		joinRow(
-			cellGetters.map((getCell) => {
-				const cell = getCell(record);
-				return cell === null ? "" : serializeCell(cell);
-			}),
-		);
+	const serializeRow = createRowSerializer(cellGetters, numberStyle);
 	const chunks = [toCsv([columns.map(([header]) => header)], numberStyle)];
 	for (let offset = 0; offset < entries.length; offset += ROWS_PER_BATCH) {
 		yield SORT_PROGRESS + (1 - SORT_PROGRESS) * (offset / entries.length);
-		chunks.push(
-			entries
-				.slice(offset, offset + ROWS_PER_BATCH)
-				.map(serializeRow)
-				.join(""),
-		);
+		const batch = entries.slice(offset, offset + ROWS_PER_BATCH);
+		chunks.push(batch.map(({ record }) => serializeRow(record)).join(""));
 	}
 	const csvText = chunks.join("");
 	yield 1;

@@ -1,9 +1,15 @@
 import { minutesOfLines, namesOfLines } from "../appointments/lines";
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { memoizeByKey, memoizeByKeyPair } from "../book/memoize";
+import {
+	memoizeByKey,
+	memoizeByKeyPair,
+	memoizeByReference,
+	memoizeLastCall,
+} from "../book/memoize";
 import { clockTimeAt } from "../calendar/clock";
-import { toLocalDate, getWallMinutes } from "../calendar/days";
+import { getWallClockDay, getWallClockMinutes, toLocalDate } from "../calendar/days";
+import { toWallClock } from "../calendar/timeZone";
 import { getNetExpenseCents } from "../finance/expenses";
 import { findCustomTemplate } from "../messages/templates";
 import type { CsvCell } from "../csv/write";
@@ -36,8 +42,13 @@ const LIST_SEPARATOR = " · ";
 
 const toMajorUnits = (cents: number): number => cents / 100;
 const formatMinutes = memoizeByKey(clockTimeAt);
-const formatTime = (instant: string): string => formatMinutes(getWallMinutes(instant));
 const getNameSortKey = ({ name }: { name: string }): string => foldText(name);
+
+function formatList<Item>(items: readonly Item[], formatItem: (item: Item) => string): string {
+	return items.length === 1
+		? formatItem(items[0] as Item)
+		: items.map(formatItem).join(LIST_SEPARATOR);
+}
 
 /** The return type makes a collection without a sheet a compile error. */
 export function defineSheets(
@@ -49,6 +60,9 @@ export function defineSheets(
 		formatHeader("currency"),
 		() => book.owner.currency,
 	];
+	const readWallClock = memoizeLastCall((instant: string) => toWallClock(Date.parse(instant)));
+	const formatTime = (instant: string): string =>
+		formatMinutes(getWallClockMinutes(readWallClock(instant)));
 	const formatBoolean = (value: boolean): string => (value ? labels.yes : labels.no);
 	const findClient = memoizeByKey((id: string) => book.clients.get(id));
 	const getClientName = (id: string): string => findClient(id)?.name ?? labels.deletedClient;
@@ -57,15 +71,17 @@ export function defineSheets(
 	);
 	const formatServicePrice = ({ nameSnapshot, priceCents }: AppointmentService): string =>
 		formatNamedPrice(nameSnapshot, priceCents);
-	const formatSupplyQuantity = memoizeByKeyPair((supplyId: string, quantity: number) => {
+	const formatSupplyUse = ({ supplyId, quantity }: SupplyUse): string => {
 		const { name = labels.deletedSupply, unit = "" } = book.supplies.get(supplyId) ?? {};
 		return `${name}: ${labels.formatNumber(quantity)} ${unit}`.trim();
-	});
-	const formatSupplyUse = ({ supplyId, quantity }: SupplyUse): string =>
-		formatSupplyQuantity(supplyId, quantity);
+	};
+	// The store gives visits with equal supplies the same array.
+	const formatSupplies = memoizeByReference((supplyUse: SupplyUse[]) =>
+		formatList(supplyUse, formatSupplyUse),
+	);
 	const supplyUseColumn: SheetColumn<{ supplyUse: SupplyUse[] | null }> = [
 		formatHeader("suppliesUsed"),
-		({ supplyUse }) => supplyUse?.map(formatSupplyUse).join(LIST_SEPARATOR) ?? null,
+		({ supplyUse }) => supplyUse && formatSupplies(supplyUse),
 	];
 	const formatPaymentParts = (visit: Appointment): string | null => {
 		if (!isCompleted(visit) || !visit.paymentParts) return null;
@@ -105,17 +121,18 @@ export function defineSheets(
 		appointments: {
 			getSortKey: ({ start }) => start,
 			columns: [
-				[formatHeader("date"), ({ start }) => toLocalDate(start)],
+				[formatHeader("date"), ({ start }) => getWallClockDay(readWallClock(start))],
 				[formatHeader("start"), ({ start }) => formatTime(start)],
 				[formatHeader("end"), ({ end }) => formatTime(end)],
 				[formatHeader("client"), ({ clientId }) => getClientName(clientId)],
 				[formatHeader("phone"), ({ clientId }) => findClient(clientId)?.phone ?? null],
-				[formatHeader("services"), ({ services }) => namesOfLines(services)],
-				[formatHeader("minutes"), ({ services }) => minutesOfLines(services)],
 				[
-					formatHeader("servicePrices"),
-					({ services }) => services.map(formatServicePrice).join(LIST_SEPARATOR),
+					formatHeader("services"),
+					({ services }) =>
+						services.length === 1 ? (services[0]?.nameSnapshot ?? "") : namesOfLines(services),
 				],
+				[formatHeader("minutes"), ({ services }) => minutesOfLines(services)],
+				[formatHeader("servicePrices"), ({ services }) => formatList(services, formatServicePrice)],
 				[formatHeader("status"), ({ status }) => labels.formatStatus(status)],
 				[formatHeader("price"), ({ priceCents }) => toMajorUnits(priceCents)],
 				[
