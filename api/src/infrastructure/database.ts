@@ -1,12 +1,11 @@
 import { BaseError, type Sequelize } from "sequelize";
-import { MigrationError } from "umzug";
 import { SetupError } from "../setupError";
 import { OwnerRows } from "./book/ownerRows";
 import { createCallerLoader, type CallerLoader } from "./callerLoader";
 import { createConnectionPool, DEFAULT_QUERY_TIMEOUT_MS } from "./connectionPool";
 import { checkDatabaseSettings } from "./databaseSettings";
 import { KeyedQueue } from "./keyedQueue";
-import { migrate } from "./migrate";
+import { isMigrationError, migrate } from "./migrate";
 import { defineAccountModels, type AccountModels } from "./models/accountModels";
 import { defineBookModels } from "./models/bookModels";
 
@@ -29,7 +28,7 @@ async function prepareDatabase(url: string): Promise<void> {
 		await checkDatabaseSettings(sequelize);
 		await migrate(sequelize);
 	} catch (error) {
-		if (!(error instanceof BaseError || error instanceof MigrationError)) throw error;
+		if (!(error instanceof BaseError || isMigrationError(error))) throw error;
 		const { host, pathname } = new URL(url);
 		throw new SetupError(
 			`Can't use the database at ${host}${pathname} (${error.message || "no answer"}). ` +

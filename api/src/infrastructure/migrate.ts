@@ -1,5 +1,5 @@
 import { DataTypes, type Sequelize, type Transaction } from "sequelize";
-import { Umzug, type UmzugStorage } from "umzug";
+import type { UmzugStorage } from "umzug";
 import { migrations } from "./migrations";
 import type { Table } from "./models/columns";
 
@@ -20,11 +20,17 @@ async function historyIn(sequelize: Sequelize, transaction: Transaction): Promis
 export async function migrate(sequelize: Sequelize): Promise<void> {
 	await sequelize.transaction(async (transaction) => {
 		await sequelize.query("SELECT pg_advisory_xact_lock(hashtext('migrations'))", { transaction });
-		await new Umzug({
-			migrations,
-			context: { schema: sequelize.getQueryInterface(), transaction },
-			storage: await historyIn(sequelize, transaction),
-			logger: undefined,
-		}).up();
+		const storage = await historyIn(sequelize, transaction);
+		const context = { schema: sequelize.getQueryInterface(), transaction };
+		const executedNames = await storage.executed({ context });
+		if (migrations.every(({ name }) => executedNames.includes(name))) return;
+
+		// Most starts have nothing to migrate, and a loaded module stays in memory.
+		const { Umzug } = await import("umzug");
+		await new Umzug({ migrations, context, storage, logger: undefined }).up();
 	});
+}
+
+export function isMigrationError(error: unknown): error is Error {
+	return error instanceof Error && error.name === "MigrationError";
 }

@@ -8,12 +8,12 @@ import { ApiError } from "../apiError";
 import { withAccount } from "./lock";
 import { digestOf } from "./secrets";
 
-const commonPasswords = new Set(dictionary["passwords-common"]);
+const commonPasswords = dictionary["passwords-common"];
 // The list leaves out repeats such as 11111111 and 12341234, which are as common as any.
 const SHORT_REPEAT = /^(.{1,4})\1+$/u;
 
 export async function hashNewPassword(password: string): Promise<string> {
-	if (commonPasswords.has(password.toLowerCase()) || SHORT_REPEAT.test(password)) {
+	if (commonPasswords.includes(password.toLowerCase()) || SHORT_REPEAT.test(password)) {
 		throw new ApiError("invalid", { fields: { password: "passwordCommon" } });
 	}
 	return hashSecret(password);
