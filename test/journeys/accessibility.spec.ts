@@ -25,7 +25,11 @@ import {
 	tourFinance,
 	tourStarterMenu,
 } from "../support/browser/tour/businessTours";
-import { tourClientAccount, tourClients } from "../support/browser/tour/clientTours";
+import {
+	tourClientAccount,
+	tourClientFileImport,
+	tourClients,
+} from "../support/browser/tour/clientTours";
 import {
 	buildCrowdedSeed,
 	tourCrowdedFinance,
@@ -144,6 +148,7 @@ for (const variant of TOUR_VARIANTS.split(",")) {
 			["the checkout screens", "seeded", buildCheckoutSeed, tourCheckout],
 			["a client's account and merge screens", "seeded", buildCheckoutSeed, tourClientAccount],
 			["the screens of records without history", "empty", buildMinimalSeed, tourEmptyRecords],
+			["the import of a client file", "seeded", buildMinimalSeed, tourClientFileImport],
 			["every follow-up list", "crowded", buildCrowdedSeed, tourFollowUpLists],
 			["records with long names", "crowded", buildCrowdedSeed, tourCrowdedRecords],
 			["finance with large amounts", "crowded", buildCrowdedSeed, tourCrowdedFinance],

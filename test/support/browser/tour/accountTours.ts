@@ -1,4 +1,4 @@
-import { getGroup, getSwitch, pressButton } from "../actions";
+import { getField, getGroup, getSwitch, pressButton } from "../actions";
 import { chooseFile, generateCalendar } from "../importActions";
 
 export async function tourSignedOutScreens(app) {
@@ -8,6 +8,8 @@ export async function tourSignedOutScreens(app) {
 	await app.openScreen("account.create", "sign-up-errors");
 	await app.pressButton("account.backToSignIn");
 	await app.openScreen("account.resetPassword", "reset-password");
+	await getField(app.page, app.t("account.email")).fill("owner@halfmoon.test");
+	await app.openScreen("account.haveCode", "reset-code");
 }
 
 export async function tourSettings(app) {

@@ -1,4 +1,5 @@
 import { getSwitch, openCard, pressButton } from "../actions";
+import { chooseFile } from "../importActions";
 
 export async function tourClients(app) {
 	const { page, t } = app;
@@ -16,6 +17,23 @@ export async function tourClients(app) {
 	await getSwitch(page, t("clients.birthday")).click();
 	await app.visitScreen("client-new");
 	await app.goBack();
+}
+
+export async function tourClientFileImport(app) {
+	await app.openTab("Clients");
+	await app.pressButton("transfer.importClients");
+	await chooseFile(
+		app.page,
+		"clients.csv",
+		"Name,Phone,Birthday\nZuleika Test,202 555 0111,03/04/1990\n",
+		app.t,
+	);
+	await app.findButton(app.matchPrefix("transfer.add")).waitFor();
+	await app.visitScreen("file-preview");
+	await app.visitChildScreen(app.matchPrefix("transfer.columns"), "file-columns");
+	await app.pressButton(app.matchPrefix("transfer.add"));
+	await app.findButton("common.done").waitFor();
+	await app.visitScreen("file-imported");
 }
 
 /** Requires `buildCheckoutSeed`. */

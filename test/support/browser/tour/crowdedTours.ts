@@ -85,6 +85,7 @@ export async function tourFollowUpLists(app) {
 export async function tourCrowdedRecords(app) {
 	await app.visitScreen("agenda-day");
 	await app.visitChildScreen(new RegExp(`^${LONG_NAME}, `), "appointment");
+	await app.visitChildScreen(/^Ana Test, .*Gel nails/, "appointment-clash");
 	await app.pressButton("agenda.more");
 	await app.visitChildScreen("rescheduling.late.title", "running-late");
 
@@ -105,6 +106,9 @@ export async function tourCrowdedRecords(app) {
 	await app.openTab("Settings");
 	await app.visitScreen("settings");
 	await app.openScreen("settings.timeOff", "time-off");
+	await app.page.context().setOffline(true);
+	await app.page.getByText(app.t("sync.offline")).first().waitFor();
+	await app.visitScreen("offline-banner");
 }
 
 /** Requires `buildCrowdedSeed`. */
