@@ -43,7 +43,7 @@ export async function tourBusinessRecords(app) {
 /** Starts from the prompt that a new account gets. */
 export async function tourStarterMenu(app) {
 	await app.findButton("menu.starter.open").waitFor();
-	await app.visitScreen("first-service-dialog");
+	await app.visitScreen("first-service-prompt");
 	await app.pressButton("menu.starter.open");
 	const checkbox = getCheckbox(app.page, app.t("menu.starter.services.gelManicure"));
 	await checkbox.check();

@@ -20,12 +20,13 @@ export async function tourClients(app) {
 }
 
 export async function tourClientFileImport(app) {
+	const headers = ["name", "phone", "birthday"].map((role) => app.t(`transfer.roles.${role}`));
 	await app.openTab("Clients");
 	await app.pressButton("transfer.importClients");
 	await chooseFile(
 		app.page,
 		"clients.csv",
-		"Name,Phone,Birthday\nZuleika Test,202 555 0111,03/04/1990\n",
+		`${headers.join()}\nZuleika Test,202 555 0111,03/04/1990\n`,
 		app.t,
 	);
 	await app.findButton(app.matchPrefix("transfer.add")).waitFor();

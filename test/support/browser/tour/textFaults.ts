@@ -68,6 +68,19 @@ function measureTextNodes() {
 		.map(measureNode);
 }
 
+/** Runs in the page. A placeholder has no text node, so a canvas measures it. */
+function listClippedPlaceholders(inputs) {
+	const context = document.createElement("canvas").getContext("2d");
+	return inputs
+		.filter((input) => {
+			const { fontSize, fontFamily, paddingLeft, paddingRight } = getComputedStyle(input);
+			context.font = `${fontSize} ${fontFamily}`;
+			const contentWidth = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+			return context.measureText(input.placeholder).width > contentWidth;
+		})
+		.map((input) => input.placeholder);
+}
+
 /** Returns one line for each text on the page that overflows, is clipped or is not in `language`. */
 export async function findTextFaults(page, language) {
 	const appTexts = new Set(listTexts(dictionaries[language]).map(maskNumbers));
@@ -90,11 +103,15 @@ export async function findTextFaults(page, language) {
 	const labels = await page
 		.locator("[aria-label]")
 		.evaluateAll((elements) => elements.map((element) => element.ariaLabel));
+	const clippedPlaceholders = await page
+		.locator("input[placeholder]:visible")
+		.evaluateAll(listClippedPlaceholders);
 	// The owner's own text, such as a long name, is truncated by design.
 	const appNodes = nodes.filter(({ text }) => isAppText(text) && !sampleTexts.includes(text));
 	return [
 		...nodes.filter((node) => node.overflows).map(({ text }) => `overflow: ${text}`),
 		...appNodes.filter((node) => node.isClipped).map(({ text }) => `clipped: ${text}`),
+		...clippedPlaceholders.map((text) => `clipped: ${text}`),
 		...appNodes.filter((node) => node.hasBrokenWord).map(({ text }) => `broken word: ${text}`),
 		...nodes
 			.filter((node) => node.hasBrokenNumber && !node.isClipped)
