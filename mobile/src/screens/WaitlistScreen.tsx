@@ -7,7 +7,6 @@ import { SyncErrorBadge } from "../components/sync/SyncErrorBadge";
 import { Button } from "../components/ui/Button";
 import { CardList } from "../components/ui/CardList";
 import { EmptyState } from "../components/ui/EmptyState";
-import { AddButton } from "../components/ui/IconButton";
 import { Panel } from "../components/ui/Panel";
 import { RecordCard } from "../components/ui/RecordCard";
 import { RowGroup } from "../components/ui/Rows";
@@ -16,9 +15,9 @@ import { useLocale, useText } from "../context/LocaleContext";
 import { useBook } from "../features/book/useBook";
 import { useNow, useToday } from "../features/book/useNow";
 import { describeEntry } from "../features/openings/describeOpenings";
-import { useBookNavigation, type BookScreenProps } from "../navigation/routes";
+import { useBookNavigation } from "../navigation/routes";
 
-function EntryList({ onAdd }: { onAdd(): void }): ReactNode {
+function EntryList(): ReactNode {
 	const locale = useLocale();
 	const { t } = locale;
 	const navigation = useBookNavigation();
@@ -26,6 +25,14 @@ function EntryList({ onAdd }: { onAdd(): void }): ReactNode {
 	const now = useNow();
 	const today = useToday();
 	const openings = listOpenings(book, now);
+	const entries = listActiveEntries(book, now);
+	const addButton = (
+		<Button
+			kind="primary"
+			label={t("openings.add")}
+			onPress={() => navigation.navigate("WaitlistEditor", {})}
+		/>
+	);
 
 	const renderItem = (active: ActiveEntry): ReactElement => {
 		const { entry, client, appointment } = active;
@@ -44,15 +51,18 @@ function EntryList({ onAdd }: { onAdd(): void }): ReactNode {
 	return (
 		<CardList
 			header={
-				openings.length > 0 && (
-					<Panel>
-						<RowGroup>
-							<OpeningRow openings={openings} />
-						</RowGroup>
-					</Panel>
-				)
+				<>
+					{openings.length > 0 && (
+						<Panel>
+							<RowGroup>
+								<OpeningRow openings={openings} />
+							</RowGroup>
+						</Panel>
+					)}
+					{entries.length > 0 && addButton}
+				</>
 			}
-			items={listActiveEntries(book, now)}
+			items={entries}
 			renderItem={renderItem}
 			empty={
 				<EmptyState
@@ -60,22 +70,20 @@ function EntryList({ onAdd }: { onAdd(): void }): ReactNode {
 					title={t("openings.empty")}
 					hint={t("openings.emptyHint")}
 				>
-					<Button label={t("openings.add")} onPress={onAdd} />
+					{addButton}
 				</EmptyState>
 			}
 		/>
 	);
 }
 
-export function WaitlistScreen({ navigation }: BookScreenProps<"Waitlist">): ReactNode {
+export function WaitlistScreen(): ReactNode {
 	const t = useText();
-	const openNewEditor = (): void => navigation.navigate("WaitlistEditor", {});
 	return (
 		<StackScreen title={t("openings.waitlist")}>
 			<HydrationGate>
-				<EntryList onAdd={openNewEditor} />
+				<EntryList />
 			</HydrationGate>
-			<AddButton withoutTabBar label={t("openings.add")} onPress={openNewEditor} />
 		</StackScreen>
 	);
 }
