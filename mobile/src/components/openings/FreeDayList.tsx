@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
 	day: { gap: 6 },
 	times: { gap: space.xs },
 	time: { minWidth: 78, paddingHorizontal: space.sm },
-	shortTime: { minWidth: 64 },
+	shortTime: { minWidth: 62 },
 	memberTime: { minWidth: "49%", paddingHorizontal: space.xs },
 });

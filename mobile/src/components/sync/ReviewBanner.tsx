@@ -5,6 +5,7 @@ import { useAppStore } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
 import { useReviewCount } from "../../features/sync/useRejectedEdits";
 import { useBookNavigation } from "../../navigation/routes";
+import { useIsTablet } from "../../theme/breakpoints";
 import { themedStyles } from "../../theme/theme";
 import { radius, size, space } from "../../theme/tokens";
 import { Icon } from "../ui/Icon";
@@ -18,6 +19,7 @@ export function ReviewBanner(): ReactNode {
 	const t = useText();
 	const styles = useStyles();
 	const navigation = useBookNavigation();
+	const isTablet = useIsTablet();
 	const count = useReviewCount();
 	const outdated = useStore(useAppStore().sync, (sync) => sync.outdated);
 	const message =
@@ -26,7 +28,11 @@ export function ReviewBanner(): ReactNode {
 	if (!message) return null;
 
 	return (
-		<View role="region" aria-label={t("sync.review")} style={[layout.readable, styles.area]}>
+		<View
+			role="region"
+			aria-label={t("sync.review")}
+			style={[layout.readable, styles.area, isTablet && styles.wide]}
+		>
 			<Touchable
 				aria-label={message}
 				onPress={() => navigation.navigate("SyncStatus")}
@@ -44,6 +50,7 @@ export function ReviewBanner(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
 	area: { paddingTop: space.sm, paddingHorizontal: space.gutter },
+	wide: { maxWidth: size.wide },
 	banner: {
 		minHeight: size.touch,
 		paddingHorizontal: 14,

@@ -47,6 +47,7 @@ export function PreviewStep({ flow, source, preview }: PreviewStepProps): ReactN
 			)}
 			<ChipChoice
 				label={t("transfer.preview")}
+				columnCount={previewGroups.length}
 				options={previewGroups.map((value) => ({
 					value,
 					label: `${t(`transfer.groups.${value}`)} · ${format.number(groups[value].length)}`,
