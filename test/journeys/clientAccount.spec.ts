@@ -35,7 +35,7 @@ test("an alert is found by search, and marked on the agenda without its text", a
 	await fillFields(page, { "Alert (optional)": "Allergic to HEMA" });
 	await saveEditor(page);
 	await goBack(page);
-	await fillFields(page, { "Search name, phone or notes": "hema" });
+	await fillFields(page, { "Search name, phone, notes": "hema" });
 	await expect(getGroup(page, /Test$/)).toHaveText([/Ana Test.*Alert: Allergic to HEMA/]);
 
 	await openTab(page, "Agenda");

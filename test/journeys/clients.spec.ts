@@ -40,7 +40,7 @@ for (const [query, expectedName] of [
 	test(`searching for "${query}" finds only ${expectedName}`, async ({ page, openBook }) => {
 		await openBook(buildSeed({ clients: [ana, bea, buildClient({ name: "Álvaro Test" })] }));
 		await openTab(page, "Clients");
-		await fillFields(page, { "Search name, phone or notes": query });
+		await fillFields(page, { "Search name, phone, notes": query });
 		await expect(getGroup(page, /Test$/)).toHaveCount(1);
 		await expect(getGroup(page, expectedName)).toBeVisible();
 	});

@@ -59,7 +59,7 @@ export function ServiceEditorScreen({ route }: BookScreenProps<"ServiceEditor">)
 			<Panel title={t("business.color")}>
 				<ChipChoice
 					label={t("business.color")}
-					options={[{ value: null, label: t("common.none") }, ...colors]}
+					options={[{ value: null, label: t("business.noColor") }, ...colors]}
 					value={color}
 					onChange={(selected) => editor.set("color", selected)}
 				/>

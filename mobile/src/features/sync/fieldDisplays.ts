@@ -111,7 +111,7 @@ const fieldDisplays: FieldDisplays = {
 		name: ["common.name", formatText],
 		durationMin: ["sync.fields.duration", formatMinutes],
 		priceCents: ["business.price", formatMoney],
-		color: ["business.color", formatColor, "common.none"],
+		color: ["business.color", formatColor, "business.noColor"],
 		archived: ["business.archived", formatBoolean],
 		groupName: ["transfer.headers.group", formatText, "common.none"],
 		addOn: ["menu.addOn", formatBoolean, "sync.no"],

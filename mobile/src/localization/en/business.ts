@@ -10,6 +10,7 @@ export const business = {
 	duration: "Duration (minutes)",
 	price: "Price",
 	color: "Colour",
+	noColor: "None",
 	colors: {
 		rose: "Rose",
 		coral: "Coral",

@@ -1,6 +1,6 @@
 export const clients = {
 	count: { one: "1 client", other: "%{count} clients" },
-	search: "Search name, phone or notes",
+	search: "Search name, phone, notes",
 	empty: "Add your first client",
 	emptyHint: "Type them in, or bring your list from your contacts or a file.",
 	noMatch: "Nobody matches “%{query}”",

@@ -13,6 +13,7 @@ export const business: Dictionary["business"] = {
 	duration: "Duración (minutos)",
 	price: "Precio",
 	color: "Color",
+	noColor: "Ninguno",
 	colors: {
 		rose: "Rosa",
 		coral: "Coral",

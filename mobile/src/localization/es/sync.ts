@@ -9,7 +9,7 @@ export const sync: Dictionary["sync"] = {
 		"Hacen falta fechas que aún no han llegado a este teléfono. Inténtalo cuando termine de descargarse tu agenda.",
 	sessionEnded: "Tu sesión se cerró antes de poder guardarlo.",
 	title: "Sincronización",
-	lastSync: "Última sincronización: %{when}",
+	lastSync: "Sincronizado: %{when}",
 	never: "Aún sin sincronizar",
 	upToDate: "Nada por enviar",
 	waiting: { one: "1 cambio por enviar", other: "%{count} cambios por enviar" },

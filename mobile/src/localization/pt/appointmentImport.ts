@@ -115,7 +115,7 @@ export const appointmentImport: Dictionary["appointmentImport"] = {
 		valueOutOfRange: "Um valor é alto demais, ou há mais de 20 serviços.",
 	},
 	noUpcoming: "Tudo neste arquivo já passou",
-	notAdded: "Ficam de fora: %{reasons}",
+	notAdded: "De fora: %{reasons}",
 	omissions: {
 		unanswered: { one: "1 aguarda sua resposta", other: "%{formattedCount} aguardam sua resposta" },
 		overlap: { one: "1 conflito", other: "%{formattedCount} conflitos" },

@@ -13,7 +13,7 @@ export const common: Dictionary["common"] = {
 	name: "Nome",
 	notes: "Observações",
 	date: "Data",
-	none: "Sem",
+	none: "Nenhum",
 	loading: "Carregando",
 	reveal: "Mostrar o que digitei",
 	conceal: "Ocultar o que digitei",

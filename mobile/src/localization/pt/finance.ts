@@ -21,7 +21,7 @@ export const finance: Dictionary["finance"] = {
 		profitCents: "Lucro",
 		tipsCents: "Gorjetas",
 		productsCents: "Produtos",
-		feesCents: "Taxas",
+		feesCents: "Taxas cobradas",
 		refundsCents: "Reembolsos",
 		writeOffsCents: "Dívidas perdoadas",
 		receivedCents: "Recebido",

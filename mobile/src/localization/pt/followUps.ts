@@ -8,7 +8,7 @@ export const followUps: Dictionary["followUps"] = {
 	sections: {
 		covered: "Agendamentos na folga",
 		clash: "Conflitos",
-		unassigned: "Agendamentos para repassar",
+		unassigned: "Horários para repassar",
 		reminder: "Lembretes",
 		unfinished: "Atendimentos em aberto",
 		debt: "Clientes devendo",
@@ -36,8 +36,8 @@ export const followUps: Dictionary["followUps"] = {
 	details: {
 		reminder: "Para %{days}",
 		unfinished: "%{amount} ainda fora do faturamento",
-		birthday: "%{name}: %{day}",
-		birthdayToday: "%{name}: hoje",
+		birthday: "%{name} (%{day})",
+		birthdayToday: "%{name} (hoje)",
 		overdue: "Sem horário marcado",
 		lapsed: "Clientes fiéis que não vêm há meses",
 		more: "%{items} e mais %{count}",
@@ -58,5 +58,5 @@ export const followUps: Dictionary["followUps"] = {
 	extend: "Renovar",
 	letEnd: "Deixar terminar",
 	owesSince: "Deve %{amount} desde %{day}",
-	usually: "Costuma vir a cada %{usual} dias; já são %{since}",
+	usually: "Vem a cada %{usual} dias; já são %{since}",
 };

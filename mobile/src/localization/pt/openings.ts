@@ -11,7 +11,7 @@ export const openings: Dictionary["openings"] = {
 	},
 	anyDay: "Qualquer dia",
 	timeOfDay: "Período do dia",
-	windows: { any: "Qualquer", morning: "Manhã", midday: "Meio do dia", late: "Após as %{hour}" },
+	windows: { any: "Qualquer", morning: "Manhã", midday: "Meio do dia", late: "Após %{hour}h" },
 	otherHours: "Outro horário",
 	startsFrom: "A partir de",
 	startsBefore: "Antes de",

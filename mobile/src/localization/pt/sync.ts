@@ -9,7 +9,7 @@ export const sync: Dictionary["sync"] = {
 		"Isto depende de datas que ainda não chegaram a este celular. Tente de novo quando a agenda terminar de baixar.",
 	sessionEnded: "Sua sessão terminou antes de isto ser salvo.",
 	title: "Sincronização",
-	lastSync: "Última sincronização: %{when}",
+	lastSync: "Sincronizado: %{when}",
 	never: "Ainda não sincronizou",
 	upToDate: "Nada para enviar",
 	waiting: { one: "1 alteração aguardando envio", other: "%{count} alterações aguardando envio" },

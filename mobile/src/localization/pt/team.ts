@@ -49,7 +49,7 @@ export const team: Dictionary["team"] = {
 		},
 		finished: "%{name} não tem horários marcados",
 		obstacles: {
-			clash: "%{name} já tem cliente nesse horário",
+			clash: "%{name} já tem cliente",
 			hours: "%{name} não trabalha nesse horário",
 			services: "%{name} não faz esse serviço",
 		},
