@@ -11,7 +11,7 @@ export const finance: Dictionary["finance"] = {
 	history: "Historial de facturación",
 	earlierMonths: "Meses anteriores",
 	noRevenue: "No hay citas completadas",
-	noRevenueHint: "Abre una cita y márcala como completada para que cuente aquí.",
+	noRevenueHint: "Abre una cita y toca Completar para que cuente aquí.",
 	openAgenda: "Abrir la agenda",
 	figures: {
 		revenueCents: "Ingresos",

@@ -57,7 +57,7 @@ export const payments: Dictionary["payments"] = {
 	salesHint: "Productos, vales, anticipos y reembolsos",
 	noSales: "No hay ventas ni pagos este mes",
 	noSalesHint: "Aquí verás productos, vales de regalo, anticipos y reembolsos.",
-	sellProduct: "Vender un producto",
+	sellProduct: "Vender producto",
 	addProduct: "Añadir producto",
 	sale: "Venta de producto",
 	product: "Producto",

@@ -1,7 +1,7 @@
 import type { Dictionary } from "../en";
 
 export const sync: Dictionary["sync"] = {
-	offline: "Sem internet – as alterações serão sincronizadas",
+	offline: "Sem internet – vai sincronizar depois",
 	storageFull: "O celular está cheio. Libere espaço para continuar sincronizando",
 	downloading: "Baixando sua agenda…",
 	totalsWait: "Isto aparece quando toda a agenda for baixada",
