@@ -131,6 +131,13 @@ testFlows({
 			tap("Save new times", byButton("Undo")),
 		],
 	},
+	"running late with nothing to move": {
+		steps: [
+			tap("More", byButton("Running late")),
+			tap("Running late", "Running late"),
+			tap("Open the agenda", byButton("Go to today")),
+		],
+	},
 	"blocking time": {
 		records: { appointments: buildPair(0) },
 		steps: [
