@@ -5,7 +5,7 @@ import { getDepositCents } from "@halfmoon/domain/payments/deposits";
 import type { JointBill } from "@halfmoon/domain/payments/jointBill";
 import type { LaterSettlement } from "@halfmoon/domain/payments/laterSettlement";
 import type { Appointment, PaymentMethod } from "@halfmoon/domain/records/appointment";
-import type { Formats, Locale } from "../../localization/locale";
+import type { Locale } from "../../localization/locale";
 import type { Translator } from "../../localization/translator";
 
 /** Divides what `visits` take from the account into their deposits and other credit. */
