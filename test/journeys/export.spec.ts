@@ -3,6 +3,9 @@ import { buildClient, buildAppointment, builders } from "../../domain/test/build
 import { openTab, pressButton } from "../support/browser/actions";
 import { expect, test } from "../support/browser/fixtures";
 
+/** Chromium drops a page's downloads after the tenth in one second. */
+const DOWNLOAD_INTERVAL_MS = 110;
+
 async function openExport(page) {
 	await openTab(page, "Settings");
 	await pressButton(page, /Export my book/);
@@ -55,6 +58,7 @@ test("every collection exports while offline", async ({ page, context, openBook 
 
 	for (const [sheetName, expectedText] of Object.entries(expectedTextBySheet)) {
 		expect((await downloadSheet(page, sheetName)).text).toContain(expectedText);
+		await page.waitForTimeout(DOWNLOAD_INTERVAL_MS);
 	}
 });
 
