@@ -3,11 +3,12 @@ import { applyActions } from "@halfmoon/domain/sync/applyActions";
 import { createRestoreNotice } from "@halfmoon/domain/sync/recordConflicts";
 import { getRecordKey } from "@halfmoon/domain/sync/version";
 import { SCHEMA_VERSION } from "@halfmoon/domain/wire/messages";
-import { buildPageContents, takeWithinBytes } from "@halfmoon/domain/wire/pageContents";
+import { takeWithinBytes } from "@halfmoon/domain/wire/jsonSize";
 import { LONG_POLL_MS, pageLimits } from "@halfmoon/domain/wire/pullQuery";
 import { findSyncedRange } from "@halfmoon/domain/wire/syncedRange";
 import { ApiError } from "../../mobile/src/services/api/errors";
 import { createMutex } from "../../mobile/src/services/mutex";
+import { buildPageContents } from "./pageContents";
 
 export const toInstant = (ms) => new Date(ms).toISOString();
 

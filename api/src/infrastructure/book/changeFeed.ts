@@ -1,6 +1,6 @@
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { declarations, recordTypes } from "@halfmoon/domain/records/collections";
-import { takeWithinBytes } from "@halfmoon/domain/wire/pageContents";
+import { takeWithinBytes } from "@halfmoon/domain/wire/jsonSize";
 import type { PullQuery } from "@halfmoon/domain/wire/pullQuery";
 import type { Source } from "../models/bookModels";
 import type { BindValue, OwnerRows } from "./ownerRows";
