@@ -11,9 +11,6 @@ async function openExport(page) {
 	await pressButton(page, /Export my book/);
 }
 
-/** Chromium drops a download that is the eleventh within a second. */
-const DOWNLOAD_INTERVAL_MS = 100;
-
 async function downloadSheet(page, sheetName) {
 	const pendingDownload = page.waitForEvent("download");
 	await pressButton(page, new RegExp(`^${sheetName} `));
@@ -61,7 +58,6 @@ test("every collection exports while offline", async ({ page, context, openBook 
 
 	for (const [sheetName, expectedText] of Object.entries(expectedTextBySheet)) {
 		expect((await downloadSheet(page, sheetName)).text).toContain(expectedText);
-		await page.waitForTimeout(DOWNLOAD_INTERVAL_MS);
 		await page.waitForTimeout(DOWNLOAD_INTERVAL_MS);
 	}
 });
