@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { collections } from "@halfmoon/domain/records/collections";
 import { builders } from "../../../domain/test/builders";
+import { BookTransaction } from "../../src/infrastructure/book/bookTransaction";
 import { call, minutesFromNow, outcomeOf, PASSWORD, signIn, signUp } from "../support/calls";
 import { fullRecord, fullSettings } from "../support/fullRecords";
 import { allRows } from "../support/postgres";
@@ -90,6 +91,19 @@ test.each(collections)("two owners' %s with one id lead separate lives", async (
 	expect((await bea.pull()).total).toBe(2);
 	expect(await cleo.book()).toEqual({ [key]: null });
 	expect(await anasRows()).toEqual(before);
+});
+
+test("a row is stored for the locked owner even if its record has another ownerId", async () => {
+	const bea = await signUp(api);
+	const client = builders.clients();
+	const record = { ...client, ownerId: ana.owner.id };
+	const after = { kind: "clients", id: client.id, updatedAt: client.updatedAt, record };
+	const { sequelize, getOwnerRows } = api.database;
+	await sequelize.transaction(async (transaction) => {
+		const book = await BookTransaction.lockBook(getOwnerRows(bea.owner.id), transaction);
+		await book.storeChanges([{ after }]);
+	});
+	expect((await bea.pull()).clients).toMatchObject([{ ...client, ownerId: bea.owner.id }]);
 });
 
 test("no reply carries the owner's secrets", async () => {

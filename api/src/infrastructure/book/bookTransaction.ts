@@ -28,11 +28,8 @@ function getSource({ kind, record }: Version): Source {
 	return record ? kind : "deleted";
 }
 
-function toRow(
-	{ kind, id, updatedAt, record, fieldTimes, stamp }: Version,
-	ownerId: string,
-): FieldValues {
-	return { ownerId, fieldTimes, stamp, ...(record ?? { collection: kind, id, updatedAt }) };
+function toRow({ kind, id, updatedAt, record, fieldTimes, stamp }: Version): FieldValues {
+	return { fieldTimes, stamp, ...(record ?? { collection: kind, id, updatedAt }) };
 }
 
 /** Matches the rows of `source` that hold `refs`, which are all of one kind. */
@@ -160,7 +157,7 @@ export class BookTransaction implements RecordSource {
 		const owner = versions.find(({ kind }) => kind === "owner");
 		if (!owner) return;
 		const options = { where: rows.scope("owner"), transaction, validate: false };
-		await rows.tables.owner.update(toRow(owner, rows.ownerId), options);
+		await rows.tables.owner.update(toRow(owner), options);
 	}
 
 	/** A record and its tombstone are in different tables, so each replaces the other's row. */
@@ -177,11 +174,11 @@ export class BookTransaction implements RecordSource {
 	}
 
 	private buildUpserts(versions: readonly Version[], bindValue: BindValue): string[] {
-		const { tables, ownerId } = this.rows;
+		const { tables } = this.rows;
 		const collectionVersions = versions.filter(({ kind }) => kind !== "owner");
 		return Array.from(groupBy(collectionVersions, getSource), ([source, group]) => {
 			const { buildUpsert, serializeRows } = getTableStatements(tables[source]);
-			const json = serializeRows(group.map((version) => toRow(version, ownerId)));
+			const json = serializeRows(group.map(toRow));
 			return buildUpsert(bindValue(json));
 		});
 	}
