@@ -14,6 +14,10 @@ module.exports = {
 		"no-restricted-syntax": [
 			"error",
 			{
+				selector: "CallExpression[callee.name='memo'] CallExpression[callee.name='useEffectEvent']",
+				message: "In React 19.2, useEffectEvent keeps its first closure inside a memo component.",
+			},
+			{
 				selector: "ObjectExpression > Property[key.name='hour12']",
 				message: "Use hourCycle. With hour12, Hermes formats 12:30 as 0:30 in 24-hour locales.",
 			},

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { useDraftTime } from "../../features/appointments/useDraftTime";
@@ -17,7 +17,10 @@ interface WhenFieldsProps {
 	isAnyone?: boolean;
 }
 
-export function WhenFields({ editor, isAnyone }: WhenFieldsProps): ReactNode {
+export const WhenFields = memo(function WhenFields({
+	editor,
+	isAnyone,
+}: WhenFieldsProps): ReactNode {
 	const locale = useLocale();
 	const { t } = locale;
 	const book = useBook();
@@ -47,4 +50,4 @@ export function WhenFields({ editor, isAnyone }: WhenFieldsProps): ReactNode {
 			{query.minutes > 0 && freeTimes}
 		</>
 	);
-}
+});

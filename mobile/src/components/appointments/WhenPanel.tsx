@@ -1,7 +1,7 @@
 import { findEarliestTeamStarts } from "@halfmoon/domain/appointments/freeTimes";
 import { getMemberId } from "@halfmoon/domain/records/teamMember";
 import { getMember, listActiveMembers } from "@halfmoon/domain/team/members";
-import { memo, type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useText } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { useDraftTime } from "../../features/appointments/useDraftTime";
@@ -13,11 +13,7 @@ import { MemberFields } from "./MemberFields";
 import { WhenFields } from "./WhenFields";
 
 /** The time of a new appointment and, in a team, its person. */
-export const WhenPanel = memo(function WhenPanel({
-	editor,
-}: {
-	editor: AppointmentEditor;
-}): ReactNode {
+export function WhenPanel({ editor }: { editor: AppointmentEditor }): ReactNode {
 	const t = useText();
 	const book = useBook();
 	const { query } = useDraftTime(editor);
@@ -57,4 +53,4 @@ export const WhenPanel = memo(function WhenPanel({
 			<WhenFields editor={editor} isAnyone={isAnyone} />
 		</Panel>
 	);
-});
+}
