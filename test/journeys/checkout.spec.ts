@@ -153,3 +153,22 @@ test.describe("a visit that is paid later, after part of the debt is collected,"
 		await expect(getCheckbox(page, "Paid later")).toBeChecked();
 	});
 });
+
+test("a payment towards an unpaid visit does not lower the client's other debt", async ({
+	page,
+	openBook,
+}) => {
+	const visit = buildCompletedAppointment(ana, -1, "10:00", { paysLater: true });
+	const laterVisit = buildCompletedAppointment(ana, 0, "06:00", { paysLater: true });
+	const payment = buildAccountEntry({
+		clientId: ana.id,
+		type: "debtPayment",
+		amountCents: 2500,
+		occurredAt: laterVisit.end,
+	});
+	await openBook(buildSeed({ appointments: [visit, laterVisit], accountEntries: [payment] }));
+	await pressButton(page, "Previous day");
+	await getAgendaCard(page, "Ana Test").click();
+	await expect(getGroup(page, "Total")).toHaveText("$15.00still owed");
+	await expect(getGroup(page, "Bill")).toContainText("Also owes $40.00");
+});

@@ -1,9 +1,8 @@
-import type { Posting } from "./postings";
 import { orderForSettlement, type AccountPosting } from "./settlementOrder";
 
 /** A charge to a client's account. What is neither owed nor written off has been paid. */
 export interface SettledCharge {
-	posting: Posting;
+	posting: AccountPosting;
 	owedCents: number;
 	writtenOffCents: number;
 }

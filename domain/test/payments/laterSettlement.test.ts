@@ -72,15 +72,45 @@ test("a write-off stays with the visit that was owed when it was made", () => {
 	expect(getSettlement(book, next)).toEqual({ paidCents: 4000, writtenOffCents: 0 });
 });
 
-test("an old debt on a bill that is left unpaid is not settled", () => {
+describe("an old debt on a bill that is left unpaid", () => {
 	const book = runPlanners(owingBook, [
 		...leaveNextUnpaid,
 		editCheckout(next, { debtCents: 4000 }),
 	]);
-	expect([visit, next].map((each) => getSettlement(book, each))).toEqual([
-		NO_SETTLEMENT,
-		NO_SETTLEMENT,
-	]);
+
+	test("is not settled", () => {
+		expect([visit, next].map((each) => getSettlement(book, each))).toEqual([
+			NO_SETTLEMENT,
+			NO_SETTLEMENT,
+		]);
+	});
+
+	test.each([
+		["a part payment", [addEntry(ana, "debtPayment", 2500)], 2500, 0],
+		["a payment of the whole bill", [addEntry(ana, "debtPayment", 8000)], 8000, 0],
+		["a write-off of the whole bill", [addEntry(ana, "writeOff", 8000)], 0, 8000],
+		[
+			"a payment of what a split left",
+			[
+				editCheckout(next, { splitParts: [{ method: "cash", amountCents: 5000 }] }),
+				addEntry(ana, "debtPayment", 3000),
+			],
+			3000,
+			0,
+		],
+	])("is settled by %s", (_title, planners, paidCents, writtenOffCents) => {
+		expect(getSettlement(runPlanners(book, planners), next)).toEqual({
+			paidCents,
+			writtenOffCents,
+		});
+	});
+
+	test("stays paid when a later visit is left unpaid", () => {
+		const paidBook = runPlanners(book, [addEntry(ana, "debtPayment", 8000)]);
+		const later = buildVisit("2027-01-20T10:00", { clientId: ana.id, paysLater: true });
+		const laterBook = putRecord(paidBook, "appointments", { ...later, updatedAt: later.end });
+		expect(getSettlement(laterBook, next).paidCents).toBe(8000);
+	});
 });
 
 test("a visit that is written off before its start cannot be refunded", () => {

@@ -1,5 +1,6 @@
 import { sumAmounts } from "@halfmoon/domain/money/sum";
 import { getJointBill } from "@halfmoon/domain/payments/jointBill";
+import { getOwedCents } from "@halfmoon/domain/payments/laterSettlement";
 import { type PaymentMethod, paymentMethods } from "@halfmoon/domain/records/appointment";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -28,7 +29,7 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 	const [wasSplitOnOpen] = useState(splitParts.length > 0);
 	const isSplit = splitParts.length > 0 || (splitChoice ?? wasSplitOnOpen);
 	const paysLater = remainderMethod === "account";
-	const owedCents = bill.unpaidCents - settlement.paidCents - settlement.writtenOffCents;
+	const owedCents = getOwedCents(bill, settlement);
 	// A method would record the whole remainder as received, on top of what has been paid since.
 	const hasLaterPayment = paysLater && settlement.paidCents > 0;
 	const client = clients.get(visits[0].clientId);

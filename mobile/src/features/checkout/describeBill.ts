@@ -3,7 +3,7 @@ import { sumAmounts, sumOf } from "@halfmoon/domain/money/sum";
 import { getBill } from "@halfmoon/domain/payments/bill";
 import { getDepositCents } from "@halfmoon/domain/payments/deposits";
 import type { JointBill } from "@halfmoon/domain/payments/jointBill";
-import type { LaterSettlement } from "@halfmoon/domain/payments/laterSettlement";
+import { getOwedCents, type LaterSettlement } from "@halfmoon/domain/payments/laterSettlement";
 import type { Appointment, PaymentMethod } from "@halfmoon/domain/records/appointment";
 import type { Locale } from "../../localization/locale";
 import type { Translator } from "../../localization/translator";
@@ -31,11 +31,11 @@ function describeMethods(t: Translator, methods: readonly (PaymentMethod | null)
 export function describePayment(
 	{ t, format }: Locale,
 	bill: JointBill,
-	{ paidCents, writtenOffCents }: LaterSettlement,
+	settlement: LaterSettlement,
 ): { amount: string; detail: string } {
 	const { received, unpaidCents, tips } = bill;
 	const payments = [...received, ...tips];
-	const owedCents = unpaidCents - paidCents - writtenOffCents;
+	const owedCents = getOwedCents(bill, settlement);
 	const amount = format.money(owedCents);
 	const isReduced = owedCents < unpaidCents;
 	if (payments.length === 0 && owedCents > 0)
