@@ -28,8 +28,12 @@ function getSource({ kind, record }: Version): Source {
 	return record ? kind : "deleted";
 }
 
-function toRow({ kind, id, updatedAt, record, fieldTimes, stamp }: Version): FieldValues {
-	return { fieldTimes, stamp, ...(record ?? { collection: kind, id, updatedAt }) };
+/** `ownerId` comes last, so that no key of `record` can override it. */
+function toRow(
+	{ kind, id, updatedAt, record, fieldTimes, stamp }: Version,
+	ownerId: string,
+): FieldValues {
+	return { fieldTimes, stamp, ...(record ?? { collection: kind, id, updatedAt }), ownerId };
 }
 
 /** Matches the rows of `source` that hold `refs`, which are all of one kind. */
@@ -157,7 +161,7 @@ export class BookTransaction implements RecordSource {
 		const owner = versions.find(({ kind }) => kind === "owner");
 		if (!owner) return;
 		const options = { where: rows.scope("owner"), transaction, validate: false };
-		await rows.tables.owner.update(toRow(owner), options);
+		await rows.tables.owner.update(toRow(owner, rows.ownerId), options);
 	}
 
 	/** A record and its tombstone are in different tables, so each replaces the other's row. */
@@ -174,11 +178,11 @@ export class BookTransaction implements RecordSource {
 	}
 
 	private buildUpserts(versions: readonly Version[], bindValue: BindValue): string[] {
-		const { tables } = this.rows;
+		const { tables, ownerId } = this.rows;
 		const collectionVersions = versions.filter(({ kind }) => kind !== "owner");
 		return Array.from(groupBy(collectionVersions, getSource), ([source, group]) => {
 			const { buildUpsert, serializeRows } = getTableStatements(tables[source]);
-			const json = serializeRows(group.map(toRow));
+			const json = serializeRows(group.map((version) => toRow(version, ownerId)));
 			return buildUpsert(bindValue(json));
 		});
 	}

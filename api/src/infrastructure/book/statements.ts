@@ -12,7 +12,7 @@ interface TableStatements {
 	from: string;
 	/** An SQL expression for the current row as JSON text, without `omittedAttributes`. */
 	buildRowJson(omittedAttributes: readonly string[]): string;
-	/** `parameter` is the placeholder of a result of `serializeRows`. A row's `ownerId` is ignored. */
+	/** `parameter` is the placeholder of a result of `serializeRows`. */
 	buildUpsert(parameter: string): string;
 	/** Serializes each row as an array of its values, in column order. */
 	serializeRows(rows: readonly FieldValues[]): string;
@@ -63,9 +63,7 @@ export const getTableStatements = memoizeByKey((model: ModelStatic<Model>): Tabl
 		.filter(({ name }) => name !== "ownerId")
 		.map(({ name, field, type }) => `${selectColumn(`"${field}"`, type)} AS "${name}"`);
 	const assignments = columns.map((column) => `${column} = excluded.${column}`);
-	const values = attributes.map(({ name, type }, index) =>
-		name === "ownerId" ? "$1::uuid" : selectRowValue(index, type),
-	);
+	const values = attributes.map(({ type }, index) => selectRowValue(index, type));
 
 	return {
 		select: `SELECT ${aliases.join()} FROM ${table} WHERE ${ownerCondition}`,
