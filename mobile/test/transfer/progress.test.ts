@@ -1,5 +1,5 @@
 import { createStore } from "zustand";
-import { updateProgress } from "../../src/features/transfer/useTaskRunner";
+import { createProgressReporter, updateProgress } from "../../src/features/transfer/useTaskRunner";
 
 test("a hundred small advances update the progress bar at most ten times", () => {
 	const store = createStore(() => null);
@@ -18,4 +18,18 @@ test("a new label is shown without an advance", () => {
 	updateProgress(store, "Saving", 0);
 
 	expect(store.getState()).toEqual({ label: "Saving", fraction: 0 });
+});
+
+test("a task that reports every 100 ms updates the progress bar every 300 ms", () => {
+	const store = createStore(() => null);
+	const shownFractions = [];
+	store.subscribe(({ fraction }) => shownFractions.push(fraction));
+	let elapsedMs = 0;
+	const reportProgress = createProgressReporter(store, "Reading", {
+		monotonicNow: () => elapsedMs,
+	});
+
+	for (; elapsedMs < 1_000; elapsedMs += 100) reportProgress(elapsedMs / 1_000);
+
+	expect(shownFractions).toEqual([0, 0.3, 0.6, 0.9]);
 });

@@ -12,7 +12,7 @@ import { useBookNavigation } from "../../navigation/routes";
 import { systemClock, waitForDelay } from "../../services/clock";
 import type { CommitOutcome } from "../../store/appStore.types";
 import { useCommit } from "../editing/useCommit";
-import { updateProgress, useTaskRunner, type ProgressStore } from "./useTaskRunner";
+import { createProgressReporter, useTaskRunner, type ProgressStore } from "./useTaskRunner";
 
 interface PickedContents<Contents> {
 	fileName: string;
@@ -99,8 +99,7 @@ export function useImportSteps<Step extends { previousStep?: Step }>(
 			}
 		},
 		async commitInBulk(label, planner) {
-			const reportProgress = (fraction: number): void =>
-				updateProgress(progressStore, label, fraction);
+			const reportProgress = createProgressReporter(progressStore, label);
 			isSaving.current = true;
 			reportProgress(0);
 			// Lets the progress bar render before the synchronous planning starts.

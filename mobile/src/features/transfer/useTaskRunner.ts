@@ -1,7 +1,7 @@
 import type { IncrementalTask } from "@halfmoon/domain/csv/incrementalTask";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
-import { systemClock } from "../../services/clock";
+import { systemClock, type Clock } from "../../services/clock";
 import { runInTimeSlices } from "../../services/timeSlicing";
 
 /** A store, so that an update re-renders only the progress bar and not the list above it. */
@@ -9,12 +9,27 @@ export type ProgressStore = StoreApi<{ label: string; fraction: number } | null>
 
 /** Each update renders and paints the bar, which takes that time from the task. */
 const MIN_PROGRESS_STEP = 0.1;
+const MIN_PROGRESS_INTERVAL_MS = 300;
 
 /** Shows a new `label` at once, and then only advances of at least `MIN_PROGRESS_STEP`. */
 export function updateProgress(store: ProgressStore, label: string, fraction: number): void {
 	const shown = store.getState();
 	if (shown?.label === label && Math.abs(fraction - shown.fraction) < MIN_PROGRESS_STEP) return;
 	store.setState({ label, fraction });
+}
+
+/** Returns an `updateProgress` for one task, which skips calls that follow one another too closely. */
+export function createProgressReporter(
+	store: ProgressStore,
+	label: string,
+	clock: Clock = systemClock,
+): (fraction: number) => void {
+	let nextUpdateAt = -Infinity;
+	return (fraction) => {
+		if (clock.monotonicNow() < nextUpdateAt) return;
+		nextUpdateAt = clock.monotonicNow() + MIN_PROGRESS_INTERVAL_MS;
+		updateProgress(store, label, fraction);
+	};
 }
 
 interface TaskRunner {
@@ -41,10 +56,11 @@ export function useTaskRunner(): TaskRunner {
 		task: IncrementalTask<Result>,
 	): Promise<Result | null> {
 		activeTask.current = task;
+		const reportProgress = createProgressReporter(progressStore, label);
 		try {
 			return await runInTimeSlices(systemClock, task, (fraction) => {
 				const isActive = activeTask.current === task;
-				if (isActive) updateProgress(progressStore, label, fraction);
+				if (isActive) reportProgress(fraction);
 				return isActive;
 			});
 		} finally {
