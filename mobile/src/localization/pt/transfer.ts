@@ -96,7 +96,7 @@ export const transfer: Dictionary["transfer"] = {
 	notSure: "Não sei",
 	showPreview: "Ver prévia",
 	preview: "Prévia",
-	groups: { new: "Novos", existing: "Com cadastro", problems: "Problemas" },
+	groups: { new: "Novos", existing: "Existentes", problems: "Problemas" },
 	emptyGroups: {
 		new: "Nenhum nome novo aqui",
 		existing: "Ninguém daqui tem cadastro ainda",
