@@ -6,20 +6,21 @@ import { SummaryPanel } from "../components/ui/Panel";
 import { TabScreen } from "../components/ui/Screen";
 import { TextField } from "../components/ui/TextField";
 import { useText } from "../context/LocaleContext";
-import { useBookPart } from "../features/book/useBook";
+import { useBookPart, useIsLoadingDeferredRecords } from "../features/book/useBook";
 import { useBookNavigation } from "../navigation/routes";
 
 export function ClientsScreen(): ReactNode {
 	const t = useText();
 	const navigation = useBookNavigation();
 	const clients = useBookPart("clients");
+	const isLoadingClients = useIsLoadingDeferredRecords();
 	const [query, setQuery] = useState("");
 
 	return (
 		<TabScreen>
 			<SummaryPanel
 				eyebrow={t("common.tabs.Clients")}
-				title={t("clients.count", { count: clients.size })}
+				title={isLoadingClients ? t("common.loading") : t("clients.count", { count: clients.size })}
 				actions={
 					<IconButton
 						icon="download-outline"

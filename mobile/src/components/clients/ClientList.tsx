@@ -1,7 +1,12 @@
 import { searchClientsAndNotes } from "@halfmoon/domain/clients/noteSearch";
 import { memo, type ReactNode, useMemo } from "react";
 import { useText } from "../../context/LocaleContext";
-import { useBookPart, useBookIsWhole, useIsDownloading } from "../../features/book/useBook";
+import {
+	useBookPart,
+	useBookIsWhole,
+	useIsDownloading,
+	useIsLoadingDeferredRecords,
+} from "../../features/book/useBook";
 import { useToday } from "../../features/book/useNow";
 import { usePullToSync } from "../../features/sync/usePullToSync";
 import { useBookNavigation } from "../../navigation/routes";
@@ -49,6 +54,7 @@ export const ClientList = memo(function ClientList({ query }: { query: string })
 	const services = useBookPart("services");
 	const isFullyLoaded = useBookIsWhole();
 	const isDownloading = useIsDownloading();
+	const isLoadingClients = useIsLoadingDeferredRecords();
 	const refreshControl = usePullToSync();
 	const results = useMemo(() => searchClientsAndNotes(clients, query), [clients, query]);
 	const rows = useSearchRows(results.clients, query);
@@ -68,7 +74,7 @@ export const ClientList = memo(function ClientList({ query }: { query: string })
 					noteQuery={results.noteMatches.has(client) ? query : null}
 				/>
 			)}
-			empty={isDownloading ? <Loading /> : emptyState}
+			empty={isDownloading || isLoadingClients ? <Loading /> : emptyState}
 			refreshControl={refreshControl}
 		/>
 	);

@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useAppStore } from "../../context/AppStoreContext";
 import { IsAlwaysVisibleContext } from "../../context/PaneContext";
+import { DEFERRED_PARTITION } from "../../services/sync/database/recordTable";
 
 function requireBook(book: Book | null): Book {
 	if (!book) throw new Error("The book is read while signed out");
@@ -66,6 +67,11 @@ export function useBookIsWhole(): boolean {
 		useAppStore().book,
 		({ unreadMonths, download }) => unreadMonths.size === 0 && !download,
 	);
+}
+
+/** True just after a launch, while the book lacks the clients and expenses that were deferred. */
+export function useIsLoadingDeferredRecords(): boolean {
+	return useStore(useAppStore().book, ({ unreadMonths }) => unreadMonths.has(DEFERRED_PARTITION));
 }
 
 export function useIsDownloading(): boolean {
