@@ -146,6 +146,18 @@ test.describe("a visit that is paid later, after part of the debt is collected,"
 		await expect(getRadio(page, "Cash")).toBeHidden();
 	});
 
+	test("stays owed if the owner cancels unticking Pays later", async ({ page }) => {
+		await getCheckbox(page, "Pays later").click();
+		await pressButton(getDialog(page, "Was it paid at the visit too?"), "Cancel");
+		await expect(getGroup(page, "Total")).toHaveText("$15.00still owed");
+	});
+
+	test("turns the payment into credit once unticking Pays later is confirmed", async ({ page }) => {
+		await getCheckbox(page, "Pays later").click();
+		await pressButton(page, "Yes, paid at the visit");
+		await expect(getGroup(page, "Bill")).toContainText("$25.00 credit");
+	});
+
 	test("reads as paid once the rest is collected", async ({ page }) => {
 		await pressButton(page, "Collect");
 		await savePayment(page, { method: "Cash" });

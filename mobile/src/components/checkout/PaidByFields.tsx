@@ -5,6 +5,7 @@ import { type PaymentMethod, paymentMethods } from "@halfmoon/domain/records/app
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
+import { usePrompts } from "../../context/PromptContext";
 import { useBookPart } from "../../features/book/useBook";
 import type { CheckoutControls } from "../../features/checkout/useCheckout";
 import type { FieldBinding } from "../../features/editing/useAutosave";
@@ -20,6 +21,7 @@ import { TextField } from "../ui/TextField";
 /** How the bill is paid: an optional amount for each method, and one method for the rest. */
 export function PaidByFields({ checkout }: { checkout: CheckoutControls }): ReactNode {
 	const { t, format } = useLocale();
+	const { confirm } = usePrompts();
 	const clients = useBookPart("clients");
 	const { visits, bill, settlement, bindAmount, resetFields, saveFields } = checkout;
 	const { splitParts, remainderCents, remainderMethod } = bill;
@@ -39,6 +41,18 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 		if (!isSplit) return;
 		resetFields(paymentMethods);
 		saveFields({ splitParts: [] });
+	};
+
+	const confirmPaidTwice = (): Promise<boolean> =>
+		confirm({
+			title: t("checkout.paidTwice.title"),
+			message: t("checkout.paidTwice.message", { amount: format.money(settlement.paidCents) }),
+			label: t("checkout.paidTwice.confirm"),
+		});
+
+	const togglePaysLater = async (): Promise<void> => {
+		if (hasLaterPayment && !(await confirmPaidTwice())) return;
+		saveFields({ remainderMethod: paysLater ? null : "account" });
 	};
 
 	const bindPart = (method: PaymentMethod): FieldBinding => {
@@ -110,7 +124,7 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 							hasLaterPayment && owedCents === 0 ? "checkout.paidLater" : "ledger.fields.paysLater",
 						)}
 						checked={paysLater}
-						onPress={() => saveFields({ remainderMethod: paysLater ? null : "account" })}
+						onPress={() => void togglePaysLater()}
 					/>
 				)}
 			</View>

@@ -16,6 +16,11 @@ export const checkout = {
 	remainder: "The rest, %{amount}",
 	noRemainder: "That covers the whole bill.",
 	stillOwed: "%{amount} still owed",
+	paidTwice: {
+		title: "Was it paid at the visit too?",
+		message: "The %{amount} paid since will become the client's credit.",
+		confirm: "Yes, paid at the visit",
+	},
 	paidLater: "Paid later",
 	together: "Check out together",
 	joined: {

@@ -18,6 +18,11 @@ export const checkout: Dictionary["checkout"] = {
 	remainder: "El resto, %{amount}",
 	noRemainder: "Con eso se cubre toda la cuenta.",
 	stillOwed: "%{amount} aún por pagar",
+	paidTwice: {
+		title: "¿También se pagó en la visita?",
+		message: "Los %{amount} pagados después quedarán como saldo a favor.",
+		confirm: "Sí, se pagó en la visita",
+	},
 	paidLater: "Pagó después",
 	together: "Cobrar todo junto",
 	joined: {

@@ -18,6 +18,11 @@ export const checkout: Dictionary["checkout"] = {
 	remainder: "O restante, %{amount}",
 	noRemainder: "Isso cobre a conta toda.",
 	stillOwed: "%{amount} ainda a pagar",
+	paidTwice: {
+		title: "Também foi pago no atendimento?",
+		message: "Os %{amount} pagos depois viram crédito.",
+		confirm: "Sim, pago no atendimento",
+	},
 	paidLater: "Pagou depois",
 	together: "Pagar junto",
 	joined: {
