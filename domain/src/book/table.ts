@@ -24,6 +24,8 @@ export const ALL_SHARDS: ShardRange = { first: "", last: "\uffff" };
 export class Table<T extends Versioned> {
 	private records: readonly T[] | undefined;
 	private sortedShards: readonly KeyedShard<T>[] | undefined;
+	/** A miss in a dated table scans every shard, and a commit looks up each new id several times. */
+	private readonly missingIds = new Set<string>();
 
 	constructor(
 		private readonly sharding: Sharding<T>,
@@ -50,10 +52,12 @@ export class Table<T extends Versioned> {
 			if (!record) this.onRead?.({ first: key, last: key });
 			return record;
 		}
+		if (this.missingIds.has(id)) return undefined;
 		for (const shard of this.shardsByKey.values()) {
 			const record = shard.get(id);
 			if (record) return record;
 		}
+		this.missingIds.add(id);
 		return undefined;
 	}
 

@@ -1,10 +1,13 @@
 import { searchClients } from "@halfmoon/domain/clients/search";
 import { useEffect, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
-import { useBook } from "../../features/book/useBook";
+import { useBookPart } from "../../features/book/useBook";
 import { formatCount } from "../../features/transfer/formatCount";
 import type { ProgressStore } from "../../features/transfer/useTaskRunner";
 import { ResultStep } from "./ResultStep";
+
+/** Lets the result paint first. */
+const INDEX_DELAY_MS = 200;
 
 interface DoneStepProps {
 	addedCount: number;
@@ -13,9 +16,12 @@ interface DoneStepProps {
 
 export function DoneStep({ addedCount, progressStore }: DoneStepProps): ReactNode {
 	const locale = useLocale();
-	const { clients } = useBook();
+	const clients = useBookPart("clients");
 	// Builds the cached search index now, so that returning to the Clients tab does not have to.
-	useEffect(() => void searchClients(clients, ""), [clients]);
+	useEffect(() => {
+		const timer = setTimeout(() => searchClients(clients, ""), INDEX_DELAY_MS);
+		return () => clearTimeout(timer);
+	}, [clients]);
 
 	return (
 		<ResultStep
