@@ -48,6 +48,15 @@ async function finishImport(page, addButtonName) {
 }
 
 test.describe("a CSV file", () => {
+	test("that has accents and is not Unicode asks the owner to check them", async ({
+		page,
+		openBook,
+	}) => {
+		await openBook();
+		await openFile(page, Buffer.from("Name\nMar\x92a Ruiz", "latin1"));
+		await expect(page.getByText("This file isn't UTF-8")).toBeVisible();
+	});
+
 	for (const fileName of ["google.csv", "outlook.csv", "square.csv", "excel-es.csv"]) {
 		test(`${fileName} imports as expected.json`, async ({ page, openBook }) => {
 			await openBook();

@@ -2,7 +2,7 @@ import { ensureString } from "ensure-string";
 import Papa from "papaparse";
 import { ImportFileError } from "./fileError";
 import type { IncrementalTask } from "./incrementalTask";
-import { appendRow, type SheetRow } from "./sheet";
+import { appendRow, type Sheet, type SheetRow } from "./sheet";
 
 interface DelimiterScore {
 	delimiter: string;
@@ -21,6 +21,7 @@ const CHUNK_LENGTH = 32_768;
 const CONTROL_CHARACTERS = /[\x00-\x08\x0e-\x1a]/g;
 /** PDF, iCalendar, HTML or XML, RTF and JSON. */
 const DOCUMENT_SIGNATURE = /^\s*(%PDF|BEGIN:|<[?!a-z]|\{\s*["\\]|\[\s*[{["])/i;
+const NON_ASCII = /[\u0080-\uffff]/;
 /** What Windows-1252 makes of the accents of Mac Roman and MS-DOS text, as in "JosŽ" and "L¢pez". */
 const MOJIBAKE = /[\x81\x8d\x8f\x90\x9d]|[a-z][ŽŸÆ]|[A-Za-z][‚‡¤]|[A-Za-z][¡¢£‰‹›™][a-z]/;
 
@@ -89,8 +90,8 @@ function* parseRows(text: string, delimiter: string, maxRows: number): Increment
 	return rows;
 }
 
-/** Returns the non-empty rows. Throws `ImportFileError`. */
-export function* readCsv(bytes: Uint8Array, maxRows: number): IncrementalTask<SheetRow[]> {
+/** Throws `ImportFileError`. */
+export function* readCsv(bytes: Uint8Array, maxRows: number): IncrementalTask<Sheet> {
 	const decodedText = ensureString(bytes);
 	assertCsvFormat(decodedText.slice(0, SAMPLE_LENGTH));
 	const isSingleByte = decodedText.length === bytes.length;
@@ -103,5 +104,7 @@ export function* readCsv(bytes: Uint8Array, maxRows: number): IncrementalTask<Sh
 		.replace(/^sep=.\n/i, "")
 		.replace(/^```\w*\n([^]*)```\s*$/, "$1");
 	const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH));
-	return yield* parseRows(`${trimBeforeQuotes(text, delimiter)}\n`, delimiter, maxRows);
+	const rows = yield* parseRows(`${trimBeforeQuotes(text, delimiter)}\n`, delimiter, maxRows);
+	const isEncodingAmbiguous = isSingleByte && NON_ASCII.test(text);
+	return { rows, skippedSheetNames: [], isEncodingAmbiguous };
 }

@@ -27,5 +27,5 @@ export function* readSheet(bytes: Uint8Array, maxRows: number): IncrementalTask<
 	if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE))
 		throw new ImportFileError("unsupportedWorkbook");
 	if (hasSignature(bytes, ZIP_SIGNATURE)) return yield* readXlsx(bytes, maxRows);
-	return { rows: yield* readCsv(bytes, maxRows), skippedSheetNames: [] };
+	return yield* readCsv(bytes, maxRows);
 }

@@ -12,6 +12,8 @@ export interface Sheet {
 	rows: readonly SheetRow[];
 	/** A workbook's other visible, non-empty sheets. */
 	skippedSheetNames: readonly string[];
+	/** True for a non-Unicode CSV with accents. It is read as Windows-1252, which it may not be. */
+	isEncodingAmbiguous?: boolean;
 }
 
 export const MAX_COLUMNS = 500;

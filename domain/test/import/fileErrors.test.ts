@@ -32,6 +32,15 @@ test("accepts 20,000 data rows below a title and a header", () => {
 	expect(readTable(file).dataRows).toHaveLength(20_000);
 });
 
+test.each([
+	["Mac Roman", true, Buffer.from("Name\nMar\x92a", "latin1")],
+	["Windows-1252", true, Buffer.from("Name\nMaría", "latin1")],
+	["UTF-8", false, Buffer.from("Name\nMaría")],
+	["ASCII", false, Buffer.from("Name\nMaria")],
+])("for a file in %s, isEncodingAmbiguous is %s", (_encoding, expected, bytes) => {
+	expect(readTable(bytes).sheet.isEncodingAmbiguous).toBe(expected);
+});
+
 test.each(["Mar\ufffda", "Mu–oz"])("the damaged name %s is a problem, and is not added", (name) => {
 	expect(previewFile(`Name\n${name}`).groups).toMatchObject({
 		new: [],

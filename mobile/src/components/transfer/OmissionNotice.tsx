@@ -9,7 +9,7 @@ export function formatColumnTitle(t: Translator, { header, index }: Column<strin
 	return header || t("transfer.column", { columnNumber: index + 1 });
 }
 
-/** Names the filled columns and the sheets that the import leaves out. */
+/** Names the filled columns and the sheets that the import leaves out, and warns if it may lose accents. */
 export function OmissionNotice({ table }: { table: ImportTable<string> }): ReactNode {
 	const t = useText();
 	const omissions = [
@@ -20,11 +20,16 @@ export function OmissionNotice({ table }: { table: ImportTable<string> }): React
 		{ key: "skippedSheets", names: table.sheet.skippedSheetNames },
 	] as const;
 
-	return omissions
+	const notices = omissions
 		.filter(({ names }) => names.length > 0)
-		.map(({ key, names }) => (
-			<Text key={key} variant="label" tone="warning">
-				{t(`transfer.${key}`, { count: names.length, names: names.join(", ") })}
-			</Text>
-		));
+		.map(({ key, names }) =>
+			t(`transfer.${key}`, { count: names.length, names: names.join(", ") }),
+		);
+	if (table.sheet.isEncodingAmbiguous) notices.push(t("transfer.checkAccents"));
+
+	return notices.map((notice) => (
+		<Text key={notice} variant="label" tone="warning">
+			{notice}
+		</Text>
+	));
 }

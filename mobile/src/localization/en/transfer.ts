@@ -66,6 +66,8 @@ export const transfer = {
 	roleQuestion: "What is in “%{name}”?",
 	nameColumnRequired: "Choose the column that holds the names.",
 	ignoredColumns: { one: "Column left out: %{names}", other: "Columns left out: %{names}" },
+	checkAccents:
+		"This file isn't UTF-8, so check the accents. If they look wrong, save it as .xlsx or CSV UTF-8.",
 	skippedSheets: {
 		one: "Sheet left out: %{names}. To import it, make it the first sheet.",
 		other: "Sheets left out: %{names}. To import one, make it the first sheet.",

@@ -71,6 +71,8 @@ export const transfer: Dictionary["transfer"] = {
 		one: "Columna sin importar: %{names}",
 		other: "Columnas sin importar: %{names}",
 	},
+	checkAccents:
+		"Este archivo no es UTF-8: revisa los acentos. Si se ven mal, guárdalo como .xlsx o CSV UTF-8.",
 	skippedSheets: {
 		one: "Hoja sin importar: %{names}. Para importarla, ponla como primera hoja.",
 		other: "Hojas sin importar: %{names}. Para importar una, ponla como primera hoja.",

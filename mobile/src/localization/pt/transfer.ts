@@ -72,6 +72,8 @@ export const transfer: Dictionary["transfer"] = {
 		one: "Coluna que fica de fora: %{names}",
 		other: "Colunas que ficam de fora: %{names}",
 	},
+	checkAccents:
+		"Este arquivo não é UTF-8: confira os acentos. Se estiverem errados, salve como .xlsx ou CSV UTF-8.",
 	skippedSheets: {
 		one: "Aba que fica de fora: %{names}. Para importá-la, coloque-a em primeiro lugar.",
 		other: "Abas que ficam de fora: %{names}. Para importar uma, coloque-a em primeiro lugar.",
