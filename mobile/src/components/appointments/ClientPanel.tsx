@@ -1,6 +1,7 @@
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { buildClientFromQuery } from "@halfmoon/domain/clients/search";
-import { memo, type ReactNode } from "react";
+import type { Client } from "@halfmoon/domain/records/client";
+import { memo, type ReactNode, useCallback } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
@@ -25,10 +26,14 @@ export const ClientPanel = memo(function ClientPanel({
 		control: form.control,
 		name: ["clientId", "newClient", "start"],
 	});
-	const startNewClient = (query: string): void => {
-		set("newClient", buildClientFromQuery(query));
-		form.clearErrors("clientId");
-	};
+	const startNewClient = useCallback(
+		(query: string): void => {
+			set("newClient", buildClientFromQuery(query));
+			form.clearErrors("clientId");
+		},
+		[form, set],
+	);
+	const selectFoundClient = useCallback(({ id }: Client) => onSelect(id), [onSelect]);
 	const selectExistingClient = (id: string): void => {
 		set("newClient", null);
 		onSelect(id);
@@ -75,7 +80,7 @@ export const ClientPanel = memo(function ClientPanel({
 			<FormProblem form={form} name="clientId" />
 			<ClientSearch
 				day={toLocalDate(start)}
-				onSelect={({ id }) => onSelect(id)}
+				onSelect={selectFoundClient}
 				onCreate={startNewClient}
 			/>
 		</Panel>

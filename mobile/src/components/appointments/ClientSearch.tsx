@@ -3,7 +3,7 @@ import { likelyClients } from "@halfmoon/domain/clients/rhythm";
 import { searchClients } from "@halfmoon/domain/clients/search";
 import type { Client } from "@halfmoon/domain/records/client";
 import { cleanLine } from "@halfmoon/domain/text/clean";
-import { type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useText } from "../../context/LocaleContext";
 import { useBook, useBookPart } from "../../features/book/useBook";
@@ -75,7 +75,7 @@ function SearchResults({
 	);
 }
 
-export function ClientSearch(props: ClientSearchProps): ReactNode {
+export const ClientSearch = memo(function ClientSearch(props: ClientSearchProps): ReactNode {
 	const t = useText();
 	const [input, setInput] = useState("");
 	const query = cleanLine(input);
@@ -94,4 +94,4 @@ export function ClientSearch(props: ClientSearchProps): ReactNode {
 			</DeferredMount>
 		</>
 	);
-}
+});

@@ -1,7 +1,7 @@
 import { groupLines } from "@halfmoon/domain/appointments/lines";
 import type { Service } from "@halfmoon/domain/records/service";
 import { setLineCount } from "@halfmoon/domain/services/lineCounts";
-import { memo, Fragment, type ReactNode, useState } from "react";
+import { memo, Fragment, type ReactNode, useCallback, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useText } from "../../context/LocaleContext";
 import { createDraftLine, type DraftLine } from "../../features/appointments/appointmentDraft";
@@ -24,12 +24,16 @@ export const ServiceFields = memo(function ServiceFields({
 	const lines = useWatch({ control: form.control, name: "services" });
 	const [isEditingMinutes, setIsEditingMinutes] = useState(false);
 
-	/** A repeat of an add-on has the minutes and price of its first line. */
-	const createLine = (service: Service, firstLine: DraftLine | undefined): DraftLine =>
-		firstLine ? { ...firstLine, id: newId() } : createDraftLine(service, stored?.services);
-
-	const changeCount = (serviceId: string, count: number): void =>
-		set("services", setLineCount(services, lines, { serviceId, count }, createLine));
+	const changeCount = useCallback(
+		(serviceId: string, count: number): void => {
+			// A repeat of an add-on has the minutes and price of its first line.
+			const createLine = (service: Service, firstLine: DraftLine | undefined): DraftLine =>
+				firstLine ? { ...firstLine, id: newId() } : createDraftLine(service, stored?.services);
+			const currentLines = form.getValues("services");
+			set("services", setLineCount(services, currentLines, { serviceId, count }, createLine));
+		},
+		[form, set, services, stored],
+	);
 
 	const renderMinutesField = (group: [DraftLine, ...DraftLine[]]): ReactNode => {
 		const [{ id, nameSnapshot: name, durationMin }] = group;

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { themedStyles } from "../../theme/theme";
@@ -7,22 +7,24 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 interface ServiceOptionProps {
+	serviceId: string;
 	name: string;
 	durationMin: number | string;
 	priceCents: number;
 	isSelected: boolean;
 	disabled?: boolean;
-	onToggle(): void;
+	onChangeCount(serviceId: string, count: number): void;
 	style?: StyleProp<ViewStyle>;
 }
 
-export function ServiceOption({
+export const ServiceOption = memo(function ServiceOption({
+	serviceId,
 	name,
 	durationMin,
 	priceCents,
 	isSelected,
 	disabled,
-	onToggle,
+	onChangeCount,
 	style,
 }: ServiceOptionProps): ReactNode {
 	const { t, format } = useLocale();
@@ -35,7 +37,7 @@ export function ServiceOption({
 			aria-label={`${name}, ${detail}`}
 			aria-checked={isSelected}
 			disabled={disabled}
-			onPress={onToggle}
+			onPress={() => onChangeCount(serviceId, isSelected ? 0 : 1)}
 			style={[styles.option, isSelected && styles.selected, style]}
 		>
 			<Text variant="label" tone={isSelected ? "onGold" : "text"} numberOfLines={3}>
@@ -46,7 +48,7 @@ export function ServiceOption({
 			</Text>
 		</Touchable>
 	);
-}
+});
 
 const useStyles = themedStyles((colors) => ({
 	option: {

@@ -56,19 +56,21 @@ export function ServicePicker({ lines, action, onChangeCount }: ServicePickerPro
 			? t("menu.chosen", { names: namesOfLines(mainLines) })
 			: null;
 
-	const changeCount = (serviceId: string, count: number): void => {
+	const changeCarouselCount = (serviceId: string, count: number): void => {
 		setFrozenIds(leadingIds);
 		onChangeCount(serviceId, count);
 	};
+	const changeCount = isLongMenu ? changeCarouselCount : onChangeCount;
 
 	const renderLine = (line: PickerLine, style: ViewStyle): ReactNode => (
 		<ServiceOption
 			key={line.serviceId}
+			serviceId={line.serviceId}
 			name={line.nameSnapshot}
 			durationMin={line.durationMin}
 			priceCents={line.priceCents}
 			isSelected
-			onToggle={() => changeCount(line.serviceId, 0)}
+			onChangeCount={changeCount}
 			style={style}
 		/>
 	);
@@ -82,12 +84,13 @@ export function ServicePicker({ lines, action, onChangeCount }: ServicePickerPro
 		return (
 			<ServiceOption
 				key={id}
+				serviceId={id}
 				name={name}
 				durationMin={durationMin}
 				priceCents={priceCents}
 				isSelected={false}
 				disabled={isFull}
-				onToggle={() => changeCount(id, 1)}
+				onChangeCount={changeCount}
 				style={style}
 			/>
 		);
