@@ -1,6 +1,6 @@
 import {
 	firstDayOf,
-	instantAt,
+	getInstantAt,
 	toYearMonth,
 	shiftDay,
 	type Day,
@@ -36,7 +36,7 @@ export function createExpenses(random: Random, firstDay: Day, today: Day): Expen
 		dueDay: null,
 		originalExpenseId: null,
 		refundCents: null,
-		updatedAt: instantAt(date, 0),
+		updatedAt: getInstantAt(date, 0),
 	});
 
 	const opening = firstDayOf(toYearMonth(firstDay));

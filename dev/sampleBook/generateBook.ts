@@ -1,5 +1,5 @@
-import { byStart } from "@halfmoon/domain/appointments/lookup";
-import { instantAt, shiftDay, type Day } from "@halfmoon/domain/calendar/days";
+import { compareByStart } from "@halfmoon/domain/appointments/lookup";
+import { getInstantAt, shiftDay, type Day } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import type { Client } from "@halfmoon/domain/records/client";
@@ -41,7 +41,7 @@ const DAYS_OF_NOTICE = 7;
 
 /** The same options give the same book. Its times are in this process's time zone. */
 export function generateBook(options: BookOptions): SampleBook {
-	const { today, now = instantAt(today, 0), people = 1 } = options;
+	const { today, now = getInstantAt(today, 0), people = 1 } = options;
 	if (people > MAX_PEOPLE)
 		throw new RangeError(`people must be at most ${MAX_PEOPLE}, not ${people}.`);
 	const clientCounts = splitAmongPeople(options.clients, people);
@@ -56,7 +56,7 @@ export function generateBook(options: BookOptions): SampleBook {
 	const plans = visitCounts.map((count, index) =>
 		planDays(random, count, today, getWeekdayOff(index, today)),
 	);
-	const daysAgo = (days: number): Instant => instantAt(shiftDay(today, -days), 0);
+	const daysAgo = (days: number): Instant => getInstantAt(shiftDay(today, -days), 0);
 	const bookingTimeOf = (offset: number): Instant => daysAgo(Math.max(1, DAYS_OF_NOTICE - offset));
 	const firstOffset = Math.min(...plans.map((plan) => plan[0]?.offset ?? 0));
 	const firstDay = shiftDay(today, firstOffset);
@@ -101,7 +101,7 @@ export function generateBook(options: BookOptions): SampleBook {
 	}
 
 	const calendars = plans.map(fillCalendar);
-	const appointments = calendars.flatMap((calendar) => calendar.appointments).sort(byStart);
+	const appointments = calendars.flatMap((calendar) => calendar.appointments).sort(compareByStart);
 	const clients = calendars.flatMap((calendar) => calendar.clients);
 	clients.slice(0, 2).forEach((client, index) => {
 		client.birthday = `-${shiftDay(today, index * 2).slice(4)}`;

@@ -1,7 +1,7 @@
 import {
-	instantAt,
+	getInstantAt,
 	shiftDay,
-	weekdayOf,
+	getWeekday,
 	type Day,
 	type Weekday,
 } from "@halfmoon/domain/calendar/days";
@@ -28,7 +28,7 @@ const VISITS_TODAY = 6;
 const VISITS_A_DAY = [5.7, 5.9, 6.1, 6.3, 6.6, 6.9, 6.8, 6.3, 6.2, 6.3, 6.6, 7];
 
 function closedWeekday(today: Day): Weekday {
-	return weekdayOf(today) === 0 ? 1 : 0;
+	return getWeekday(today) === 0 ? 1 : 0;
 }
 
 const courseDay = (today: Day): Day => shiftDay(today, 21);
@@ -58,7 +58,7 @@ export function createTimeOff(random: Random, firstDay: Day, today: Day): TimeOf
 		endTime: "00:00",
 		weekdays: null,
 	};
-	const updatedAt = instantAt(firstDay, 0);
+	const updatedAt = getInstantAt(firstDay, 0);
 	return [lunch, course].map((timeOff) => ({
 		id: random.id(),
 		memberId: null,
@@ -69,7 +69,7 @@ export function createTimeOff(random: Random, firstDay: Day, today: Day): TimeOf
 }
 
 export function isWorked(day: Day, today: Day): boolean {
-	return weekdayOf(day) !== closedWeekday(today) && day !== courseDay(today);
+	return getWeekday(day) !== closedWeekday(today) && day !== courseDay(today);
 }
 
 function visitsOn(random: Random, day: Day, offset: number): number {
@@ -91,7 +91,7 @@ export function planDays(
 	let offset = Math.min(DAYS_BOOKED_AHEAD, Math.floor(total / 20));
 	for (let left = total; left > 0; offset--) {
 		const day = shiftDay(today, offset);
-		if (!isWorked(day, today) || weekdayOf(day) === weekdayOff) continue;
+		if (!isWorked(day, today) || getWeekday(day) === weekdayOff) continue;
 		const visits = Math.min(left, visitsOn(random, day, offset));
 		plan.push({ day, offset, visits });
 		left -= visits;

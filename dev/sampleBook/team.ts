@@ -1,4 +1,4 @@
-import { toLocalDate, weekdayOf, type Day, type Weekday } from "@halfmoon/domain/calendar/days";
+import { toLocalDate, getWeekday, type Day, type Weekday } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { sumOf } from "@halfmoon/domain/money/sum";
 import type { CommissionRate } from "@halfmoon/domain/records/commissionRate";
@@ -30,7 +30,7 @@ export function splitAmongPeople(total: number, peopleCount: number): number[] {
 /** The weekday on which the salon is open but the person at `index` is off. It is never today's. */
 export function getWeekdayOff(index: number, today: Day): Weekday | null {
 	if (PEOPLE[index]!.daysPerWeek === 6) return null;
-	return weekdayOf(today) === 3 ? 2 : 3;
+	return getWeekday(today) === 3 ? 2 : 3;
 }
 
 function createHours(index: number, today: Day): TeamMember["hours"] {

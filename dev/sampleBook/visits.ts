@@ -1,5 +1,5 @@
 import { endOfLines, priceOfLines, snapshotOf } from "@halfmoon/domain/appointments/lines";
-import { instantAt, type Day } from "@halfmoon/domain/calendar/days";
+import { getInstantAt, type Day } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { Appointment, PaymentMethod } from "@halfmoon/domain/records/appointment";
 import type { Random } from "./random";
@@ -19,7 +19,7 @@ export function bookVisit(
 	{ visitor, services, startMinutes }: Sitting,
 	bookedAt: Instant,
 ): Appointment {
-	const start = instantAt(day, startMinutes);
+	const start = getInstantAt(day, startMinutes);
 	const lines = services.map((service) => snapshotOf(service, random.id()));
 	const priceChange = random.chance(6) ? random.oneOf([-500, 500, 1000]) : 0;
 	return {

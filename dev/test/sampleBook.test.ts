@@ -1,6 +1,6 @@
 import { listAllClashes } from "@halfmoon/domain/appointments/clashes";
 import { hoursConflict } from "@halfmoon/domain/calendar/availability";
-import { toLocalDate, countDaysBetween, instantAt } from "@halfmoon/domain/calendar/days";
+import { toLocalDate, countDaysBetween, getInstantAt } from "@halfmoon/domain/calendar/days";
 import { validateRecord } from "@halfmoon/domain/records/validate";
 import { buildBook, buildOwner } from "../../domain/test/builders";
 import { generateBook } from "../sampleBook/generateBook";
@@ -27,7 +27,7 @@ describe.each([
 		for (const [collection, list] of Object.entries(records)) {
 			for (const record of list) {
 				expect(validateRecord(collection, record)).toEqual({ ok: true, value: record });
-				expect(record.updatedAt <= instantAt(options.today, 0)).toBe(true);
+				expect(record.updatedAt <= getInstantAt(options.today, 0)).toBe(true);
 			}
 		}
 	});

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { endOfLines, priceOfLines, snapshotOf } from "../src/appointments/lines";
 import { createEmptyBook } from "../src/book/book";
-import { applyChanges, put } from "../src/book/changes";
+import { applyChanges, createPutChange } from "../src/book/changes";
 import { declarations } from "../src/records/collections";
 import { defaultOwnerSettings } from "../src/records/defaultSettings";
 import { getPatternId } from "../src/records/seriesPattern";
@@ -191,7 +191,7 @@ export const builders = {
 /** `buildBook({ owner, clients: [...], appointments: [...] })` */
 export function buildBook({ owner = buildOwner(), ...records } = {}) {
 	const changes = Object.entries(records).flatMap(([kind, list]) =>
-		list.map((record) => put(kind, record)),
+		list.map((record) => createPutChange(kind, record)),
 	);
 	return applyChanges(createEmptyBook(owner), changes);
 }

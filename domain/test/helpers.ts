@@ -1,6 +1,6 @@
 import { planBooking } from "../src/appointments/booking";
-import { byStart } from "../src/appointments/lookup";
-import { applyChanges, put } from "../src/book/changes";
+import { compareByStart } from "../src/appointments/lookup";
+import { applyChanges, createPutChange } from "../src/book/changes";
 import { clockTimeAt } from "../src/calendar/clock";
 import { toLocalDate, getWallMinutes } from "../src/calendar/days";
 import { buildLine, buildAppointment, buildService, createEditContext } from "./builders";
@@ -41,7 +41,8 @@ export function applyPlan(book, plan) {
 	return applyChanges(book, plan);
 }
 
-export const putRecord = (book, kind, record) => applyChanges(book, [put(kind, record)]);
+export const putRecord = (book, kind, record) =>
+	applyChanges(book, [createPutChange(kind, record)]);
 
 export const saveBooking = (book, request, now?) =>
 	applyPlan(book, planBooking(book, createEditContext(now), request));
@@ -49,6 +50,6 @@ export const saveBooking = (book, request, now?) =>
 export const getPlanError = (book, request) =>
 	planBooking(book, createEditContext(), request).error;
 
-export const listAppointments = (book) => [...book.appointments.all()].sort(byStart);
+export const listAppointments = (book) => [...book.appointments.all()].sort(compareByStart);
 export const listField = (book, name) => listAppointments(book).map((record) => record[name]);
 export const listStarts = (book) => listField(book, "start").map(toLocalTime);

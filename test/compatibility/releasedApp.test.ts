@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { generateBook } from "@halfmoon/dev/sampleBook/generateBook";
-import { put, remove } from "@halfmoon/domain/book/changes";
+import { createPutChange, createRemoveChange } from "@halfmoon/domain/book/changes";
 import { shiftDay, toLocalDate } from "@halfmoon/domain/calendar/days";
 import { collections } from "@halfmoon/domain/records/collections";
 import { fullRecord, fullSettings } from "../../api/test/support/fullRecords";
@@ -70,7 +70,7 @@ const buildReadableRecord = (collection) => ({
 });
 
 async function addRecord(device, collection, record = buildReadableRecord(collection)) {
-	await device.appStore.commit(() => [put(collection, record)]);
+	await device.appStore.commit(() => [createPutChange(collection, record)]);
 	await syncBothApps();
 	return record;
 }
@@ -155,7 +155,7 @@ describe("the released app against the current API", () => {
 		expect(releasedApp.getBook().expenses.get(id)).toBeUndefined();
 		expect(currentApp.getBook().expenses.get(id)).toMatchObject({ amountCents });
 		// Later tests share the book and expect both apps to hold the same records.
-		await currentApp.appStore.commit(() => [remove("expenses", id)]);
+		await currentApp.appStore.commit(() => [createRemoveChange("expenses", id)]);
 	});
 
 	test("uploads a deletion", async () => {
@@ -196,7 +196,7 @@ describe("the released app against the current API", () => {
 
 	test("pulls a page that holds collections added after the release", async () => {
 		const changes = collections.map((collection) =>
-			put(collection, buildReadableRecord(collection)),
+			createPutChange(collection, buildReadableRecord(collection)),
 		);
 
 		await currentApp.appStore.commit(() => changes);

@@ -1,6 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 import { generateBook } from "@halfmoon/dev/sampleBook/generateBook";
-import { put, remove } from "@halfmoon/domain/book/changes";
+import { createPutChange, createRemoveChange } from "@halfmoon/domain/book/changes";
 import { shiftDay, shiftMonth, toLocalDate, toYearMonth } from "@halfmoon/domain/calendar/days";
 import { earningsIn } from "@halfmoon/domain/finance/profit";
 import { computeStock } from "@halfmoon/domain/supplies/stock";
@@ -47,7 +47,9 @@ async function signInReleasedPhone() {
 	});
 	phone.sendRequest = fetch;
 	phone.editClient = async ({ id }, fields) => {
-		await phone.device.commit(({ clients }) => [put("clients", { ...clients.get(id), ...fields })]);
+		await phone.device.commit(({ clients }) => [
+			createPutChange("clients", { ...clients.get(id), ...fields }),
+		]);
 		await phone.device.syncNow();
 		// Gives the next edit a later time.
 		await setTimeout(2);
@@ -67,7 +69,11 @@ async function makeOfflineEdits({ device, editClient }) {
 		(start) => released.anAppointment({ clientId: newClient.id, start, services: [line] }),
 	);
 	const planners = [
-		() => [put("clients", newClient), put("appointments", visit), put("appointments", booking)],
+		() => [
+			createPutChange("clients", newClient),
+			createPutChange("appointments", visit),
+			createPutChange("appointments", booking),
+		],
 		(book, context) =>
 			released.planRestock(book, context, supplies.all()[0].id, { added: 4, costCents: 1800 }),
 		(book, context) =>
@@ -77,13 +83,16 @@ async function makeOfflineEdits({ device, editClient }) {
 				fields: { paymentMethod: "card", tipCents: 500 },
 			}),
 		() => [
-			remove("appointments", appointments.all().find(({ status }) => status === "completed").id),
+			createRemoveChange(
+				"appointments",
+				appointments.all().find(({ status }) => status === "completed").id,
+			),
 		],
 	];
 	for (const planner of planners) expect(await device.commit(planner)).toMatchObject({ ok: true });
 	await editClient(newClient, { notes: "Edited after her booking" });
 	await editClient(edited, { notes: "Allergic to acetone" });
-	const imported = Array.from({ length: 60 }, () => put("clients", released.aClient()));
+	const imported = Array.from({ length: 60 }, () => createPutChange("clients", released.aClient()));
 	await device.commit(() => imported, { bulk: true });
 }
 

@@ -1,4 +1,4 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { buildClient, buildAppointment } from "../../domain/test/builders";
 import { UnreachableError } from "../../mobile/src/services/api/errors";
 import { createHttpApi } from "../../mobile/src/services/api/httpApi";
@@ -40,7 +40,10 @@ beforeEach(async () => {
 	await phone.launch();
 	({ appStore, disk } = phone);
 	await appStore.account.signUp({ ...ANA, currency: "EUR" });
-	await appStore.commit(() => [put("clients", client), put("appointments", appointment)]);
+	await appStore.commit(() => [
+		createPutChange("clients", client),
+		createPutChange("appointments", appointment),
+	]);
 	await appStore.syncNow();
 	appStore.stop();
 });
@@ -65,8 +68,8 @@ describe("after a restore drops the account", () => {
 
 	test("signing up again uploads the queued edits", async () => {
 		await appStore.commit(({ owner }) => [
-			put("owner", { ...owner, theme: "dark" }),
-			put("clients", { ...client, name: "Renamed" }),
+			createPutChange("owner", { ...owner, theme: "dark" }),
+			createPutChange("clients", { ...client, name: "Renamed" }),
 		]);
 		await restoreEmptyBackup();
 		await signUpAndSync(ANA);

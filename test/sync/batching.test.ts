@@ -1,11 +1,11 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { batchLimits } from "@halfmoon/domain/wire/actions";
 import { buildClient } from "../../domain/test/builders";
 import { waitForDelay } from "../../mobile/src/services/clock";
 import { buildList, createDevicePair, createHarness, isWrite, MINUTE } from "./harness";
 
 const buildCreations = (count, fields) =>
-	buildList(count, () => put("clients", buildClient(fields)));
+	buildList(count, () => createPutChange("clients", buildClient(fields)));
 const listBatches = (phone) => phone.callsTo("writeBatch").map(({ args }) => args[1]);
 
 test("3,000 queued edits take at most 12 requests, and 3 s at a 150 ms round trip", async () => {
@@ -14,7 +14,7 @@ test("3,000 queued edits take at most 12 requests, and 3 s at a 150 ms round tri
 	const phone = await addPhone();
 	phone.api.offline = true;
 	await phone.commit(
-		clients.map((client) => put("clients", { ...client, notes: "Almond" })),
+		clients.map((client) => createPutChange("clients", { ...client, notes: "Almond" })),
 		{ bulk: true },
 	);
 	phone.api.calls.length = 0;

@@ -1,7 +1,7 @@
 import { planBooking, planDeletion } from "@halfmoon/domain/appointments/booking";
 import { listClientAppointments } from "@halfmoon/domain/appointments/lookup";
 import { planUndo } from "@halfmoon/domain/appointments/undo";
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { shiftInstant } from "@halfmoon/domain/calendar/interval";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
 import { listConflictGroups } from "@halfmoon/domain/conflicts/conflictGroups";
@@ -23,7 +23,7 @@ const MERGED_NOTES = "Almond\nOther phone: 202-555-0199";
 const merge = mergeClients(ana, duplicate);
 const editClient =
 	({ id }, fields) =>
-	(book) => [put("clients", { ...book.clients.get(id), ...fields })];
+	(book) => [createPutChange("clients", { ...book.clients.get(id), ...fields })];
 const deleteClient =
 	({ id }) =>
 	(book, { now }) =>

@@ -1,4 +1,4 @@
-import { put, remove } from "@halfmoon/domain/book/changes";
+import { createPutChange, createRemoveChange } from "@halfmoon/domain/book/changes";
 import { collections } from "@halfmoon/domain/records/collections";
 import { buildClient, buildAppointment, builders } from "../../domain/test/builders";
 import { StorageError } from "../../mobile/src/services/storage/storageError";
@@ -11,9 +11,9 @@ test("edits of every kind outlast a restart offline, then reach the other phone"
 	const { a, b } = await createDevicePair();
 	a.api.offline = true;
 	const changes = collections.map((kind) =>
-		put(kind, kind === "clients" ? client : builders[kind]({ clientId: client.id })),
+		createPutChange(kind, kind === "clients" ? client : builders[kind]({ clientId: client.id })),
 	);
-	changes.push(put("owner", { ...a.state().book.owner, theme: "dark" }));
+	changes.push(createPutChange("owner", { ...a.state().book.owner, theme: "dark" }));
 	await a.commit(changes);
 	await a.restart();
 	expect(a.state()).toMatchObject({ waitingCount: changes.length, offline: true });
@@ -37,7 +37,9 @@ test.each([
 	const { a, serverBook } = await createDevicePair();
 	const { book } = a.state();
 	a.disk.room = room;
-	const changes = buildList(30, () => put("clients", buildClient({ notes: "x".repeat(5_000) })));
+	const changes = buildList(30, () =>
+		createPutChange("clients", buildClient({ notes: "x".repeat(5_000) })),
+	);
 	await expect(a.commit(changes, options)).rejects.toThrow(StorageError);
 	expect(a.state().book).toBe(book);
 
@@ -51,7 +53,7 @@ test.each([
 test("planners run one at a time, each on the other's result", async () => {
 	const { a, settle } = await createDevicePair();
 	const addOnce = (book) =>
-		book.clients.size ? { error: "taken" } : [put("clients", buildClient())];
+		book.clients.size ? { error: "taken" } : [createPutChange("clients", buildClient())];
 	expect(await settle(Promise.all(buildList(2, () => a.appStore.commit(addOnce))))).toMatchObject([
 		{ ok: true },
 		{ ok: false, error: "taken" },
@@ -73,9 +75,17 @@ test("a planner waits for the months that are still on disk", async () => {
 test("a plan that changes nothing writes and sends nothing", async () => {
 	const { a } = await createDevicePair({ clients: [client] });
 	const [{ bytesWritten }, { book }] = [a.disk, a.state()];
-	const unchanged = put("clients", { ...client, updatedAt: "2027-01-01T00:00:00.000Z" });
-	const thereAndBack = [remove("clients", client.id), unchanged];
-	for (const plan of [[], [unchanged], [remove("clients", buildClient().id)], thereAndBack]) {
+	const unchanged = createPutChange("clients", {
+		...client,
+		updatedAt: "2027-01-01T00:00:00.000Z",
+	});
+	const thereAndBack = [createRemoveChange("clients", client.id), unchanged];
+	for (const plan of [
+		[],
+		[unchanged],
+		[createRemoveChange("clients", buildClient().id)],
+		thereAndBack,
+	]) {
 		expect(await a.commit(plan)).toEqual({ ok: true, undo: [] });
 	}
 	expect([a.disk.bytesWritten, a.api.calls]).toEqual([bytesWritten, []]);

@@ -1,5 +1,5 @@
 import { findRecord } from "@halfmoon/domain/book/book";
-import { put, remove } from "@halfmoon/domain/book/changes";
+import { createPutChange, createRemoveChange } from "@halfmoon/domain/book/changes";
 import { UnreachableError } from "../../mobile/src/services/api/errors";
 import { createMemoryApi } from "../standIns/memoryApi";
 import { createMemoryServer } from "../standIns/memoryServer";
@@ -56,9 +56,9 @@ export function createHarness({ pageSize = 500, ...records } = {}) {
 			callsTo: (name) => api.calls.filter((call) => call.name === name),
 			commit: (changes, options) => settle(phone.appStore.commit(() => changes, options)),
 			runPlanner: (planner) => settle(phone.appStore.commit(planner)),
-			add: (kind, record) => phone.commit([put(kind, record)]),
+			add: (kind, record) => phone.commit([createPutChange(kind, record)]),
 			edit: (kind, record, fields) => phone.add(kind, { ...phone.get(kind, record), ...fields }),
-			remove: (kind, { id }) => phone.commit([remove(kind, id)]),
+			remove: (kind, { id }) => phone.commit([createRemoveChange(kind, id)]),
 			signIn: (details) => settle(phone.appStore.account.signIn(details)),
 			signOut: () => settle(phone.appStore.account.signOut()),
 			restart: () => clock.until(phone.launch()).then(() => clock.pass(1_000)),

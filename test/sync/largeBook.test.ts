@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { isSameValue } from "@halfmoon/domain/book/equality";
 import { buildClient, buildLine, buildAppointment } from "../../domain/test/builders";
 import { STORAGE_SIZE_MB } from "../../mobile/plugins/withStorageSize";
@@ -84,7 +84,9 @@ test("an import of 20,000 clients stays in small values and draws the book once"
 	const [onProgress, onBook, onSync, client] = [jest.fn(), jest.fn(), jest.fn(), buildClient()];
 	phone.api.offline = true;
 	phone.appStore.book.subscribe(onBook);
-	const changes = buildList(20_000, () => put("clients", { ...client, id: randomUUID() }));
+	const changes = buildList(20_000, () =>
+		createPutChange("clients", { ...client, id: randomUUID() }),
+	);
 	await phone.commit(changes, { bulk: true, onProgress });
 	expect(onProgress.mock.calls.length).toBeGreaterThan(5);
 	expect(onProgress).toHaveBeenLastCalledWith(1);

@@ -1,5 +1,5 @@
 import { planBooking } from "@halfmoon/domain/appointments/booking";
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { shiftInstant } from "@halfmoon/domain/calendar/interval";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
 import { listConflictChoices } from "@halfmoon/domain/conflicts/choices";
@@ -95,7 +95,9 @@ describe.each(["a", "b"])("when phone %s syncs first, and b edited later,", (fir
 			}),
 		);
 		const editDates = (getFields) => (phone) =>
-			phone.commit(dates.map((date) => put("appointments", { ...date, ...getFields(date) })));
+			phone.commit(
+				dates.map((date) => createPutChange("appointments", { ...date, ...getFields(date) })),
+			);
 		const getMovedTimes = ({ start, end }) => ({
 			start: shiftInstant(start, 60),
 			end: shiftInstant(end, 60),

@@ -1,4 +1,4 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { buildClient } from "../../domain/test/builders";
 import { createApiError } from "../standIns/memoryBook";
 import { dropRequests, isWrite, dropReplies, buildList, MINUTE, createDevicePair } from "./harness";
@@ -76,8 +76,8 @@ test("a pull does not overwrite a queued edit", async () => {
 test.each([1, 100])("%i actions that keep failing block no other", async (count) => {
 	const { a, clock, serverBook } = await createDevicePair();
 	a.api.intercept = dropRequests(({ args }) => JSON.stringify(args).includes("Stuck"));
-	const stuck = buildList(count, () => put("clients", buildClient({ name: "Stuck" })));
-	await a.commit([...stuck, put("clients", client)], { bulk: true });
+	const stuck = buildList(count, () => createPutChange("clients", buildClient({ name: "Stuck" })));
+	await a.commit([...stuck, createPutChange("clients", client)], { bulk: true });
 	await clock.pass(20_000);
 	expect(serverBook.get("clients", client.id)).toBeDefined();
 	expect(a.state().waitingCount).toBe(count);

@@ -1,4 +1,4 @@
-import { put, remove } from "@halfmoon/domain/book/changes";
+import { createPutChange, createRemoveChange } from "@halfmoon/domain/book/changes";
 import { collections } from "@halfmoon/domain/records/collections";
 import { buildClient, builders } from "../../domain/test/builders";
 import { createHttpApi } from "../../mobile/src/services/api/httpApi";
@@ -36,9 +36,9 @@ test("two phones share a book through the real API, from sign-up to deletion", a
 
 	await a.account.signUp(ANA);
 	await a.commit(({ owner }) => [
-		put("owner", { ...owner, theme: "dark" }),
+		createPutChange("owner", { ...owner, theme: "dark" }),
 		...collections.map((kind) =>
-			put(kind, kind === "clients" ? client : builders[kind]({ clientId: client.id })),
+			createPutChange(kind, kind === "clients" ? client : builders[kind]({ clientId: client.id })),
 		),
 	]);
 	const saved = getBook(a);
@@ -48,12 +48,14 @@ test("two phones share a book through the real API, from sign-up to deletion", a
 
 	await server.letTimePass(ANA.email, 16);
 	phones[1].clockErrorMs = YEAR;
-	await b.commit(({ supplies }) => [remove("supplies", supplies.all()[0].id)]);
+	await b.commit(({ supplies }) => [createRemoveChange("supplies", supplies.all()[0].id)]);
 	await expectConvergence();
 	expect(getBook(a).supplies.size).toBe(0);
 	expect(getBook(a).conflicts).toBe(saved.conflicts);
 
-	await a.commit(({ clients }) => [put("clients", { ...clients.all()[0], phone: "1" })]);
+	await a.commit(({ clients }) => [
+		createPutChange("clients", { ...clients.all()[0], phone: "1" }),
+	]);
 	await a.syncNow();
 	expect(a.sync.getState().rejected).toMatchObject([{ fieldErrors: { phone: "phoneInvalid" } }]);
 

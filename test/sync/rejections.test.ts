@@ -1,4 +1,4 @@
-import { put, remove } from "@halfmoon/domain/book/changes";
+import { createPutChange, createRemoveChange } from "@halfmoon/domain/book/changes";
 import { buildAppointment, buildClient } from "../../domain/test/builders";
 import { createApiError } from "../standIns/memoryBook";
 import { createDevicePair, isWrite, MINUTE } from "./harness";
@@ -85,7 +85,10 @@ test.each([
 test("one rejected record holds back its whole action until it is discarded", async () => {
 	const { a, serverBook, discardEdit } = await createRejectingPair();
 	const valid = buildClient();
-	await a.commit([put("clients", valid), put("clients", buildClient({ name: "Bad" }))]);
+	await a.commit([
+		createPutChange("clients", valid),
+		createPutChange("clients", buildClient({ name: "Bad" })),
+	]);
 	expect(serverBook.get("clients", valid.id)).toBeUndefined();
 	await discardEdit();
 	expect(serverBook.get("clients", valid.id)).toBeDefined();
@@ -129,8 +132,14 @@ test("discarding the edit of a deleted client sends the rest of its action", asy
 	const newClient = buildClient();
 	await b.add("appointments", booking);
 	a.api.offline = true;
-	await b.commit([remove("clients", client.id), remove("appointments", booking.id)]);
-	await a.commit([put("clients", { ...client, name: "Bad" }), put("clients", newClient)]);
+	await b.commit([
+		createRemoveChange("clients", client.id),
+		createRemoveChange("appointments", booking.id),
+	]);
+	await a.commit([
+		createPutChange("clients", { ...client, name: "Bad" }),
+		createPutChange("clients", newClient),
+	]);
 	await a.reconnect();
 	await discardEdit();
 	expect(a.state().rejected).toEqual([]);

@@ -1,4 +1,4 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { buildClient } from "../../domain/test/builders";
 import { createHttpApi } from "../../mobile/src/services/api/httpApi";
 import { systemClock, waitForDelay } from "../../mobile/src/services/clock";
@@ -31,7 +31,7 @@ async function signIn() {
 	await Promise.all([phone.appStore.account.signIn(ANA), jest.advanceTimersByTimeAsync(1_000)]);
 }
 
-const addClient = () => phone.appStore.commit(() => [put("clients", buildClient())]);
+const addClient = () => phone.appStore.commit(() => [createPutChange("clients", buildClient())]);
 
 beforeEach(() => {
 	jest.useFakeTimers();

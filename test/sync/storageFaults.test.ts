@@ -1,4 +1,4 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { buildClient, buildAppointment } from "../../domain/test/builders";
 import { buildList, MINUTE, createDevicePair } from "./harness";
 
@@ -32,7 +32,10 @@ test.each([{ bulk: false }, { bulk: true }])(
 	(options) =>
 		killAtEveryWrite({
 			act: ({ a }) =>
-				a.appStore.commit(() => buildList(20, () => put("clients", buildLargeClient())), options),
+				a.appStore.commit(
+					() => buildList(20, () => createPutChange("clients", buildLargeClient())),
+					options,
+				),
 			async check({ a, serverBook, hasEnded }) {
 				const { size } = a.state().book.clients;
 				expect(hasEnded ? [20] : [0, 20]).toContain(size);
@@ -69,9 +72,9 @@ test("a kill while storing a pull loses no record, even as two swap months", () 
 		async prepare({ a, b }) {
 			a.appStore.stop();
 			await b.commit([
-				put("appointments", moved),
-				put("appointments", { ...visit, id: other.id }),
-				put("clients", client),
+				createPutChange("appointments", moved),
+				createPutChange("appointments", { ...visit, id: other.id }),
+				createPutChange("clients", client),
 			]);
 		},
 		act: ({ a }) => a.appStore.start(),

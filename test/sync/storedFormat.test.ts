@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { findRecord } from "@halfmoon/domain/book/book";
 import { listConflictGroups } from "@halfmoon/domain/conflicts/conflictGroups";
 import { planConflictResolution } from "@halfmoon/domain/conflicts/resolveConflict";
@@ -154,7 +154,7 @@ describe("a phone stored in format 1", () => {
 		expect(phone.appStore.sync.getState().storageFull).toBe(true);
 
 		phone.disk.room = Infinity;
-		await phone.appStore.commit(() => [put("expenses", buildExpense())]);
+		await phone.appStore.commit(() => [createPutChange("expenses", buildExpense())]);
 		await phone.restart();
 		expect(phone.appStore.book.getState().book.expenses.size).toBe(
 			shown.records.expenses.length + 1,

@@ -12,13 +12,13 @@ import { createAddressLimits } from "./middleware/addressLimits";
 import { errorReplies, notFound } from "./middleware/errorReplies";
 import { jsonBody } from "./middleware/jsonBody";
 import { noStore } from "./middleware/noStore";
-import { syncRoutes } from "./syncRoutes";
+import { createSyncRouter } from "./syncRoutes";
 
 /** By the first segment of the path. */
 export function createRouters(dependencies: Dependencies): Record<string, Router> {
 	const { database } = dependencies;
 	return {
-		sync: syncRoutes(dependencies),
+		sync: createSyncRouter(dependencies),
 		...Object.fromEntries(
 			collections.map((name) => [name, createCollectionRoutes(dependencies, name)]),
 		),

@@ -33,7 +33,7 @@ function parseBatch(request: Request): ActionRequest[] {
 	return parseBody(request, batchSchema).actions;
 }
 
-export function syncRoutes(dependencies: Dependencies): Router {
+export function createSyncRouter(dependencies: Dependencies): Router {
 	const { database, changeWaiter } = dependencies;
 	return Router()
 		.get("/", async (request, response) => {

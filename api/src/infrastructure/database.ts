@@ -5,7 +5,7 @@ import { createCallerLoader, type CallerLoader } from "./callerLoader";
 import { createConnectionPool, DEFAULT_QUERY_TIMEOUT_MS } from "./connectionPool";
 import { checkDatabaseSettings } from "./databaseSettings";
 import { KeyedQueue } from "./keyedQueue";
-import { isMigrationError, migrate } from "./migrate";
+import { isMigrationError, runMigrations } from "./migrate";
 import { defineAccountModels, type AccountModels } from "./models/accountModels";
 import { defineBookModels } from "./models/bookModels";
 
@@ -26,7 +26,7 @@ async function prepareDatabase(url: string): Promise<void> {
 	const sequelize = createConnectionPool(url, 0);
 	try {
 		await checkDatabaseSettings(sequelize);
-		await migrate(sequelize);
+		await runMigrations(sequelize);
 	} catch (error) {
 		if (!(error instanceof BaseError || isMigrationError(error))) throw error;
 		const { host, pathname } = new URL(url);

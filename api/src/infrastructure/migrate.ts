@@ -17,7 +17,7 @@ async function historyIn(sequelize: Sequelize, transaction: Transaction): Promis
 }
 
 /** Runs the pending migrations, all or none. Processes that start together take turns. */
-export async function migrate(sequelize: Sequelize): Promise<void> {
+export async function runMigrations(sequelize: Sequelize): Promise<void> {
 	await sequelize.transaction(async (transaction) => {
 		await sequelize.query("SELECT pg_advisory_xact_lock(hashtext('migrations'))", { transaction });
 		const storage = await historyIn(sequelize, transaction);

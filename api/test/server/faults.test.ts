@@ -79,7 +79,7 @@ afterEach(() => load?.stop());
 
 /** A write whose reply was lost may have landed on top of an acknowledged one. */
 async function expectNoneLost(session, acknowledged) {
-	const pages = await session.pages();
+	const pages = await session.pullPages();
 	const book = pages.reduce(applyPage, {});
 	for (const { collection, id, updatedAt } of pages.flatMap((page) => page.deleted)) {
 		book[`${collection}/${id}`] = { updatedAt };

@@ -60,9 +60,9 @@ export function sessionOn(server, { token, refreshToken, owner }) {
 	const send = (line, body = undefined) => call(server, line, { token, body });
 	const pull = (since = "", query = {}) =>
 		okBody(send(`GET /sync?since=${since}&${new URLSearchParams(query)}`));
-	async function pages(since = "", query = {}) {
+	async function pullPages(since = "", query = {}) {
 		const page = await pull(since, query);
-		return page.hasMore ? [page, ...(await pages(page.syncedAt, query))] : [page];
+		return page.hasMore ? [page, ...(await pullPages(page.syncedAt, query))] : [page];
 	}
 	return {
 		token,
@@ -71,8 +71,8 @@ export function sessionOn(server, { token, refreshToken, owner }) {
 		email: owner.email,
 		send,
 		pull,
-		pages,
-		book: async () => (await pages()).reduce(applyPage, {}),
+		pullPages,
+		book: async () => (await pullPages()).reduce(applyPage, {}),
 		put: (collection, record) => okBody(send(`PUT /${collection}/${record.id}`, record)),
 		delete: (collection, id, updatedAt = "") =>
 			okBody(send(`DELETE /${collection}/${id}?updatedAt=${updatedAt}`)),

@@ -119,7 +119,7 @@ describe("a book of several pages, all with the same updatedAt", () => {
 	});
 
 	test("lists each record once, on pages that are limited across all tables", async () => {
-		const pages = await ana.pages("", { maxBytes: pageLimits.maxBytes });
+		const pages = await ana.pullPages("", { maxBytes: pageLimits.maxBytes });
 		expect(pages.flatMap(idsOn).sort()).toEqual([...ids].sort());
 		const pageCount = Math.ceil((ids.length + 1) / pageLimits.changes);
 		expect(pages.map((page) => [idsOn(page).length, page.total])).toEqual(
@@ -138,7 +138,7 @@ describe("a book of several pages, all with the same updatedAt", () => {
 		await ana.put("clients", { id: unseen.id, name: "Edited" });
 		await ana.delete("clients", seenThenDeleted.id);
 
-		const book = [first, ...(await ana.pages(first.syncedAt))].reduce(applyPage, {});
+		const book = [first, ...(await ana.pullPages(first.syncedAt))].reduce(applyPage, {});
 		expect(Object.keys(book)).toHaveLength(ids.length);
 		expect(book).toMatchObject({
 			[`clients/${seen.id}`]: { name: "Edited" },

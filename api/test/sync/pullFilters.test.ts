@@ -71,7 +71,7 @@ describe("maxBytes", () => {
 			"clients",
 			times(60, () => buildClient({ notes: "ñ".repeat(2000) })),
 		);
-		const pages = await ana.pages("", query);
+		const pages = await ana.pullPages("", query);
 		const sizes = pages.map((page) => Buffer.byteLength(JSON.stringify(page)));
 		expect(Math.max(...sizes)).toBeLessThanOrEqual(maxBytes);
 		expect(Object.keys(pages.reduce(applyPage, {}))).toHaveLength(60);
@@ -83,7 +83,7 @@ describe("maxBytes", () => {
 			"clients",
 			times(2, () => buildClient({ notes: "💅".repeat(5000) })),
 		);
-		const pages = await ana.pages(syncedAt, { maxBytes: pageLimits.minBytes });
+		const pages = await ana.pullPages(syncedAt, { maxBytes: pageLimits.minBytes });
 		expect(pages.map(({ clients }) => clients.length)).toEqual([1, 1]);
 	});
 

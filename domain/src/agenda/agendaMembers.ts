@@ -1,4 +1,4 @@
-import { overlapping } from "../appointments/lookup";
+import { listOverlapping } from "../appointments/lookup";
 import type { Day } from "../calendar/days";
 import type { Interval } from "../calendar/interval";
 import type { CalendarSource } from "../calendar/memberCalendar";
@@ -20,7 +20,7 @@ export function listSelectableMembers(
 ): TeamMember[] {
 	const ids = new Set([
 		...listActiveMembers(book).map(({ id }) => id),
-		...overlapping(book.appointments, interval).map(getMemberId),
+		...listOverlapping(book.appointments, interval).map(getMemberId),
 	]);
 	if (selectedId) ids.add(selectedId);
 	return [...ids].map((id) => getMember(book, id));

@@ -2,8 +2,8 @@ import { holdsSlot } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { getHoursInterval, listTimeOffSpans } from "../calendar/availability";
 import { MINUTES_IN_DAY } from "../calendar/clock";
-import { type Day, daysFrom, shiftDay, spanOfDays } from "../calendar/days";
-import { minutesIn, overlaps } from "../calendar/interval";
+import { type Day, daysFrom, shiftDay, getDaysSpan } from "../calendar/days";
+import { minutesIn, intersectsInterval } from "../calendar/interval";
 import { type Calendar, getCalendar } from "../calendar/memberCalendar";
 import type { Appointment } from "../records/appointment";
 import type { Owner } from "../records/owner";
@@ -52,7 +52,7 @@ export function getColumnKey({ day, memberId }: AgendaColumn): string {
 }
 
 function listColumnAppointments(book: Book, { day, memberId }: AgendaColumn): Appointment[] {
-	return getCalendar(book, memberId).listAppointments(spanOfDays(day));
+	return getCalendar(book, memberId).listAppointments(getDaysSpan(day));
 }
 
 /** The salon's days that can overlap the device's `day`. */
@@ -62,11 +62,13 @@ function listSalonDaysAround(day: Day): Day[] {
 
 /** In order. There are two if the salon is open at the device's midnight. */
 function listOpenRanges({ salon, getWorkingHours }: Calendar, day: Day): MinuteRange[] {
-	const dayInterval = spanOfDays(day);
+	const dayInterval = getDaysSpan(day);
 	return listSalonDaysAround(day).flatMap((salonDay) => {
 		const hours = getWorkingHours(salonDay);
 		const interval = hours && getHoursInterval(salon, salonDay, hours);
-		return interval && overlaps(interval, dayInterval) ? getRangeOnDay(day, interval) : [];
+		return interval && intersectsInterval(interval, dayInterval)
+			? getRangeOnDay(day, interval)
+			: [];
 	});
 }
 
@@ -80,10 +82,10 @@ function listUnavailableRanges(
 		...range,
 		timeOff: null,
 	}));
-	const dayInterval = spanOfDays(day);
+	const dayInterval = getDaysSpan(day);
 	const longestFirst = listSalonDaysAround(day)
 		.flatMap((salonDay) => listTimeOffSpans(salon, timeOff, salonDay))
-		.filter((interval) => overlaps(interval, dayInterval))
+		.filter((interval) => intersectsInterval(interval, dayInterval))
 		.sort((a, b) => minutesIn(b) - minutesIn(a));
 	for (const interval of longestFirst) {
 		const parts = subtractRanges(getRangeOnDay(day, interval), ranges);
@@ -142,7 +144,7 @@ function listLayoutInputs(
 		book.teamMembers,
 		book.pastHours,
 		book.timeOff,
-		spanOfDays(column.day).start,
+		getDaysSpan(column.day).start,
 		...appointmentInputs,
 	];
 }

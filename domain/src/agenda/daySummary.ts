@@ -1,7 +1,7 @@
 import { type Appointments, holdsSlot, listStartingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { listTimeOffSpans, listWorkingIntervals, withoutSpans } from "../calendar/availability";
-import { type Day, spanOfDays } from "../calendar/days";
+import { listTimeOffSpans, listWorkingIntervals, subtractSpans } from "../calendar/availability";
+import { type Day, getDaysSpan } from "../calendar/days";
 import { type Interval, minutesIn } from "../calendar/interval";
 import { type Calendar, getCalendar } from "../calendar/memberCalendar";
 import { sumOf } from "../money/sum";
@@ -38,7 +38,7 @@ function findLongestTimeOff({ salon, timeOff }: Calendar, day: Day): TimeOff | u
 
 /** A null `memberId` is everyone. Time off is named only if all of them are away for the same reason. */
 export function summarizeDay(book: Book, day: Day, memberId: string | null = null): DaySummary {
-	const appointments = listCountedAppointments(book.appointments, spanOfDays(day), memberId);
+	const appointments = listCountedAppointments(book.appointments, getDaysSpan(day), memberId);
 	const summary = {
 		count: appointments.length,
 		bookedPercent: 0,
@@ -57,7 +57,7 @@ export function summarizeDay(book: Book, day: Day, memberId: string | null = nul
 		const working = listWorkingIntervals(calendar, day);
 		const booked = appointments.filter((each) => getMemberId(each) === calendar.member.id);
 		workingMinutes += sumOf(working, minutesIn);
-		freeMinutes += sumOf(withoutSpans(working, booked), minutesIn);
+		freeMinutes += sumOf(subtractSpans(working, booked), minutesIn);
 	}
 	if (workingMinutes > 0) {
 		return { ...summary, bookedPercent: Math.round((1 - freeMinutes / workingMinutes) * 100) };

@@ -1,6 +1,6 @@
 import { minutesOfLines, priceOfLines, snapshotOf } from "../appointments/lines";
 import { createAppointment } from "../appointments/revise";
-import { put, type Change, type EditContext } from "../book/changes";
+import { createPutChange, type Change, type EditContext } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { toLocalDate } from "../calendar/days";
 import { createRecordBase } from "../payments/moneyRequest";
@@ -140,7 +140,7 @@ export function planImportedBooking(
 	client: Client | undefined,
 ): Change[] {
 	if (!client || !depositCents || appointment.status !== "scheduled")
-		return [put("appointments", appointment)];
+		return [createPutChange("appointments", appointment)];
 
 	const day = bookedOn && bookedOn <= toLocalDate(context.now) ? bookedOn : undefined;
 	const deposit = requireValid(
@@ -155,5 +155,8 @@ export function planImportedBooking(
 		}),
 	);
 	const depositMonth = toMonthShardKey(deposit.occurredAt);
-	return [put("accountEntries", deposit), put("appointments", { ...appointment, depositMonth })];
+	return [
+		createPutChange("accountEntries", deposit),
+		createPutChange("appointments", { ...appointment, depositMonth }),
+	];
 }

@@ -1,4 +1,4 @@
-import { put, type Change } from "../book/changes";
+import { createPutChange, type Change } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
 import { clockTimeAt, MINUTES_IN_DAY, type ClockTime } from "../calendar/clock";
@@ -8,7 +8,7 @@ import {
 	shiftDay,
 	toLocalDate,
 	getWallMinutes,
-	weekdayOf,
+	getWeekday,
 	type Day,
 } from "../calendar/days";
 import { shiftInstant, type Instant } from "../calendar/interval";
@@ -65,13 +65,13 @@ export function buildTimeOff(
 
 /** Joins the single `days` of one label and time wherever none of their weekdays is skipped. */
 function joinRuns(days: readonly TimeOff[]): TimeOff[] {
-	const weekdays = [...new Set(days.map(({ firstDay }) => weekdayOf(firstDay)))].sort();
+	const weekdays = [...new Set(days.map(({ firstDay }) => getWeekday(firstDay)))].sort();
 	function isNextDate(lastDay: Day, day: Day): boolean {
 		const gap = countDaysBetween(lastDay, day);
 		return (
 			gap <= 7 &&
 			!daysFrom(shiftDay(lastDay, 1), gap - 1).some((skipped) =>
-				weekdays.includes(weekdayOf(skipped)),
+				weekdays.includes(getWeekday(skipped)),
 			)
 		);
 	}
@@ -92,5 +92,7 @@ export function planTimeOff(parts: readonly TimeOff[]): Change[] {
 	const groups = groupBy(parts, ({ id, memberId, label, firstDay, lastDay, startTime, endTime }) =>
 		firstDay === lastDay ? [memberId, startTime, endTime, label].join("/") : id,
 	);
-	return [...groups.values()].flatMap(joinRuns).map((timeOff) => put("timeOff", timeOff));
+	return [...groups.values()]
+		.flatMap(joinRuns)
+		.map((timeOff) => createPutChange("timeOff", timeOff));
 }

@@ -1,5 +1,5 @@
 import { clockTimeAt, MINUTE_MS, MINUTES_IN_DAY, twoDigits } from "../calendar/clock";
-import { instantAt, type Day } from "../calendar/days";
+import { getInstantAt, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { splitDate, type DateReadings } from "../import/dateOrder";
 import * as field from "../records/fields";
@@ -106,6 +106,6 @@ export function parseDateTimeCell(cell: string): DateTimeCell {
 
 /** Without `offsetMin`, the time is in the book's own zone. */
 export function buildInstant(day: Day, minutes: number, offsetMin: number | undefined): Instant {
-	if (offsetMin === undefined) return instantAt(day, minutes);
+	if (offsetMin === undefined) return getInstantAt(day, minutes);
 	return new Date(Date.parse(day) + (minutes - offsetMin) * MINUTE_MS).toISOString();
 }

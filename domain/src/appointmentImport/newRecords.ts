@@ -1,5 +1,5 @@
 import { findRecord, type Book } from "../book/book";
-import { put, type Change } from "../book/changes";
+import { createPutChange, type Change } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import type { Instant } from "../calendar/interval";
 import type { RecordOf } from "../records/collections";
@@ -71,7 +71,7 @@ export class NewRecords {
 		);
 		if (kind === "teamMembers" && ++this.memberCount > limits.activeMembers)
 			throw new EventError("teamFull");
-		this.changesById.set(id, put(kind, record));
+		this.changesById.set(id, createPutChange(kind, record));
 		return record;
 	}
 

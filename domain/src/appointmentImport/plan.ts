@@ -1,7 +1,7 @@
 import { holdsSlot, isUpcoming, listMemberAppointments } from "../appointments/lookup";
 import { derivePattern } from "../appointments/seriesPattern";
 import { findRecord, type Book } from "../book/book";
-import { put, type Change, type EditContext, type Planner } from "../book/changes";
+import { createPutChange, type Change, type EditContext, type Planner } from "../book/changes";
 import { groupBy } from "../book/groupBy";
 import { mapIncrementally, scaleProgress, type IncrementalTask } from "../csv/incrementalTask";
 import { MAX_BATCH_ENTRIES, type ImportEntry } from "../records/importBatch";
@@ -30,7 +30,7 @@ function* listCreations(
 		0.2,
 		mapIncrementally([...groupBy(dates, ({ seriesId }) => seriesId)], ([seriesId, seriesDates]) =>
 			seriesId && !book.seriesPatterns.get(getPatternId(seriesId))
-				? [put("seriesPatterns", derivePattern(seriesId, seriesDates))]
+				? [createPutChange("seriesPatterns", derivePattern(seriesId, seriesDates))]
 				: [],
 		),
 	);
@@ -56,7 +56,7 @@ function planBatches(
 	entries: readonly ImportEntry[],
 ): Change[] {
 	return Array.from({ length: Math.ceil(entries.length / MAX_BATCH_ENTRIES) }, (_, index) =>
-		put("importBatches", {
+		createPutChange("importBatches", {
 			id: newId(),
 			importId,
 			fileName: truncateTitle(fileName),

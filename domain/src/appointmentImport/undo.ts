@@ -1,5 +1,5 @@
 import { getTable, type Book } from "../book/book";
-import { remove, type Change, type Planner } from "../book/changes";
+import { createRemoveChange, type Change, type Planner } from "../book/changes";
 import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
 import { listMergedIds } from "../clientMerges/mergeGroups";
@@ -106,13 +106,13 @@ export function* prepareImportUndo(initialBook: Book, importId: string): Increme
 				const isNeeded =
 					neededIds.has(record.id) || neededIds.has(getParentId(book, kind, record.id) ?? "");
 				if (isNeeded) collectDerivedIds(record, neededIds);
-				else deletions.push(remove(kind, record.id));
+				else deletions.push(createRemoveChange(kind, record.id));
 			}
 		}
 		// This includes the batches of another device that imported the same file while offline.
 		const batches = book.importBatches
 			.all()
 			.filter(({ entries }) => entries.every(({ id }) => checksums.has(id)));
-		return [...deletions, ...batches.map(({ id }) => remove("importBatches", id))];
+		return [...deletions, ...batches.map(({ id }) => createRemoveChange("importBatches", id))];
 	};
 }

@@ -1,5 +1,11 @@
 import type { Book } from "../book/book";
-import { applyChanges, put, remove, type EditContext, type Plan } from "../book/changes";
+import {
+	applyChanges,
+	createPutChange,
+	createRemoveChange,
+	type EditContext,
+	type Plan,
+} from "../book/changes";
 import { listHoursConflicts } from "../calendar/availability";
 import { toLocalDate } from "../calendar/days";
 import { cascadeToWaitlist, planFulfilledEntryRemoval } from "../openings/entryRemoval";
@@ -104,7 +110,7 @@ function planAppointments(booking: Booking): Plan<BookingError> {
 	const book = applyChanges(booking.book, booking.clientChanges);
 	if (request.repeat) return planRepeat(book, context, after, request.repeat, request.decisions);
 	if (seriesEdit) return planSeriesEdit(book, context, seriesEdit, request.decisions);
-	return [put("appointments", after)];
+	return [createPutChange("appointments", after)];
 }
 
 /** Returns the changes for `request`, or the first error or unanswered question. */
@@ -152,6 +158,8 @@ export function planDeletion(
 	if (!appointment) return [];
 	if (isCompleted(appointment)) return planVisitDeletion(book, appointment, paymentOutcome);
 	const later = scope === "thisAndLater" ? listLaterDates(book.appointments, appointment) : [];
-	const deletions = [appointment, ...later].map((each) => remove("appointments", each.id));
+	const deletions = [appointment, ...later].map((each) =>
+		createRemoveChange("appointments", each.id),
+	);
 	return cascadeToWriteOffs(book, cascadeToWaitlist(book, deletions));
 }

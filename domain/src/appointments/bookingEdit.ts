@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type Change, type EditContext } from "../book/changes";
+import { createPutChange, type Change, type EditContext } from "../book/changes";
 import { resolveClientId } from "../clientMerges/mergeGroups";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
@@ -72,9 +72,9 @@ export function buildBookingEdit(
 	if (isCompleted(after) && after.start !== base?.start)
 		after = { ...after, completedAt: after.start < context.now ? after.start : context.now };
 
-	const clientChanges = client ? [put("clients", client.value)] : [];
+	const clientChanges = client ? [createPutChange("clients", client.value)] : [];
 	const choseDeletedClient = !client && fields.clientId && !book.clients.get(fields.clientId);
-	const changes = [...clientChanges, put("appointments", after)];
+	const changes = [...clientChanges, createPutChange("appointments", after)];
 	if (choseDeletedClient || orphansAppointment(book, changes, context.now))
 		return { error: { kind: "clientDeleted" } };
 	return { before, after, clientChanges };

@@ -5,7 +5,7 @@ import type { Appointment, Status } from "../records/appointment";
 import { hasSameMember } from "../records/teamMember";
 import { findFieldGroups } from "../sync/fieldGroups";
 import type { BookingRequest } from "./bookingRequest";
-import { byStart } from "./lookup";
+import { compareByStart } from "./lookup";
 import type { DateDecision } from "./seriesConflicts";
 import { restrictUndo } from "./undo";
 
@@ -72,7 +72,7 @@ export function summarizeBooking(
 	const saved = undo
 		.filter(({ kind, id }) => kind === "appointments" && decisions[id]?.action !== "keep")
 		.flatMap(({ id }) => afterAction.appointments.get(id) ?? [])
-		.sort(byStart);
+		.sort(compareByStart);
 	const appointment = saved.find(({ id }) => id === originalRecord?.id) ?? saved[0];
 	if (!appointment) return null;
 

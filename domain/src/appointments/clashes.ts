@@ -6,7 +6,7 @@ import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import { hasSameMember } from "../records/teamMember";
 import {
-	byStart,
+	compareByStart,
 	holdsSlot,
 	listMemberAppointments,
 	sortedShard,
@@ -36,7 +36,7 @@ export function flaggedClash(
 	appointment: Appointment,
 ): Appointment | undefined {
 	const other = holdsSlot(appointment) ? findClash(appointments, appointment) : undefined;
-	return other && byStart(other, appointment) < 0 ? other : undefined;
+	return other && compareByStart(other, appointment) < 0 ? other : undefined;
 }
 
 export function takesNewTime(

@@ -1,14 +1,17 @@
 import type { Book } from "../book/book";
 import { applyChanges, type Change } from "../book/changes";
-import { overlaps } from "../calendar/interval";
+import { intersectsInterval } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import { hasSameMember } from "../records/teamMember";
 import { takesNewTime, type Clash } from "./clashes";
-import { holdsSlot, overlapping } from "./lookup";
+import { holdsSlot, listOverlapping } from "./lookup";
 
 function isClientOverlap(a: Appointment, b: Appointment): boolean {
 	return (
-		a.clientId === b.clientId && !hasSameMember(a, b) && [a, b].every(holdsSlot) && overlaps(a, b)
+		a.clientId === b.clientId &&
+		!hasSameMember(a, b) &&
+		[a, b].every(holdsSlot) &&
+		intersectsInterval(a, b)
 	);
 }
 
@@ -19,7 +22,7 @@ export function findClientOverlap(book: Book, changes: readonly Change[]): Clash
 		if (kind !== "appointments" || !record) continue;
 		const before = book.appointments.get(id);
 		if (before?.clientId === record.clientId && !takesNewTime(before, record)) continue;
-		const conflictingAppointment = overlapping(appointments, record).find(
+		const conflictingAppointment = listOverlapping(appointments, record).find(
 			(other) => isClientOverlap(record, other) && !(before && isClientOverlap(before, other)),
 		);
 		if (conflictingAppointment) return { appointment: record, conflictingAppointment };

@@ -26,7 +26,7 @@ const indexCleanupMinutes = memoizeByReference(
 );
 
 /** One clean-up follows a visit: the longest that any of its services needs. */
-export function cleanupMs(book: Book, lines: readonly { serviceId: string }[]): number {
+export function getCleanupMs(book: Book, lines: readonly { serviceId: string }[]): number {
 	const minutesById = indexCleanupMinutes(book.services);
 	let minutes = 0;
 	for (const { serviceId } of lines) minutes = Math.max(minutes, minutesById.get(serviceId) ?? 0);
@@ -42,7 +42,7 @@ function buildDaySchedule(book: Book, calendar: Calendar, day: Day): DaySchedule
 		taken: appointments.filter(holdsSlot).map(({ id, start, end, services }) => ({
 			id,
 			startMs: Date.parse(start),
-			endMs: Date.parse(end) + cleanupMs(book, services),
+			endMs: Date.parse(end) + getCleanupMs(book, services),
 		})),
 		freedStartsMs: appointments
 			.filter((appointment) => !holdsSlot(appointment))

@@ -3,7 +3,7 @@ import { MINUTE_MS, MINUTES_IN_DAY, minutesOf } from "../calendar/clock";
 import {
 	toLocalDate,
 	countDaysBetween,
-	instantAt,
+	getInstantAt,
 	shiftDay,
 	getWallMinutes,
 	type Day,
@@ -14,7 +14,7 @@ import { fromSalonTime, toSalonTime } from "../calendar/salonTime";
 import type { Assigned } from "../records/teamMember";
 import { listQualifiedMembers } from "../team/assignment";
 import { compareStrings } from "../text/order";
-import { cleanupMs, getDaySchedule } from "./daySchedule";
+import { getCleanupMs, getDaySchedule } from "./daySchedule";
 
 const OFFERED = 6;
 const OFFERED_ON_REQUESTED_DAY = 3;
@@ -34,7 +34,7 @@ export interface SlotQuery extends Assigned {
 export function listFittingStarts(book: Book, day: Day, query: Omit<SlotQuery, "start">): number[] {
 	const schedule = getDaySchedule(book, query, day);
 	const lengthMs = query.minutes * MINUTE_MS;
-	const lengthWithCleanupMs = lengthMs + cleanupMs(book, query.services);
+	const lengthWithCleanupMs = lengthMs + getCleanupMs(book, query.services);
 	const slotMs = book.owner.slotMinutes * MINUTE_MS;
 	const taken = schedule.taken.filter(({ id }) => id !== query.id);
 	// Without these, a gap that fits exactly could fall between two slots.
@@ -202,7 +202,7 @@ export function findFirstFreeStart(
 		Math.ceil(getWallMinutes(now) / slotMinutes) * slotMinutes,
 		MINUTES_IN_DAY - slotMinutes,
 	);
-	if (day === toLocalDate(now)) return instantAt(day, nextSlot);
+	if (day === toLocalDate(now)) return getInstantAt(day, nextSlot);
 	const openingTime = getCalendar(book, visit.memberId).getWorkingHours(day)?.start ?? workStart;
 	return fromSalonTime(book.owner, day, minutesOf(openingTime));
 }

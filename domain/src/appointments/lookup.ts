@@ -19,7 +19,7 @@ const NO_APPOINTMENTS: readonly Appointment[] = [];
 const END_OF_TIME: Instant = "9999-12-31T00:00:00.000Z";
 
 /** The one order of appointments, on which all devices agree. */
-export function byStart(a: Appointment, b: Appointment): number {
+export function compareByStart(a: Appointment, b: Appointment): number {
 	if (a.start !== b.start) return a.start < b.start ? -1 : 1;
 	return compareStrings(a.createdAt, b.createdAt) || compareStrings(a.id, b.id);
 }
@@ -43,7 +43,7 @@ export function isUpcoming(appointment: Appointment, now: Instant): boolean {
 }
 
 export const sortedShard = memoizeByReference((shard: Shard<Appointment>): readonly Appointment[] =>
-	[...shard.values()].sort(byStart),
+	[...shard.values()].sort(compareByStart),
 );
 
 /** Each month's shard with its key, oldest first. */
@@ -81,7 +81,7 @@ export function startingFrom(appointments: Appointments, start: Instant): Appoin
 }
 
 /** The starts of all appointments that could overlap the span. */
-function reachOf({ start, end }: Interval): Interval {
+function getOverlapSearchSpan({ start, end }: Interval): Interval {
 	return { start: shiftInstant(start, -LONGEST_VISIT_MIN), end };
 }
 
@@ -95,7 +95,7 @@ const listLatestEnds = memoizeByReference((shard: Shard<Appointment>): readonly 
 });
 
 /** Appointments of any status that overlap the span, in order. */
-export function overlapping(appointments: Appointments, span: Interval): Appointment[] {
+export function listOverlapping(appointments: Appointments, span: Interval): Appointment[] {
 	const [first, last] = monthsRead(span);
 	return collectFromShards(appointments.listShards({ first, last }), (shard) => {
 		const sorted = sortedShard(shard);
@@ -106,12 +106,12 @@ export function overlapping(appointments: Appointments, span: Interval): Appoint
 
 /** Appointments of any status that overlap `slot` in the same person's calendar, in order. */
 export function listMemberAppointments(appointments: Appointments, slot: Slot): Appointment[] {
-	return overlapping(appointments, slot).filter((other) => hasSameMember(other, slot));
+	return listOverlapping(appointments, slot).filter((other) => hasSameMember(other, slot));
 }
 
-/** The first and last shard that `overlapping` looks in. */
+/** The first and last shard that `listOverlapping` looks in. */
 export function monthsRead(span: Interval): [first: string, last: string] {
-	return [toMonthShardKey(reachOf(span).start), toMonthShardKey(span.end)];
+	return [toMonthShardKey(getOverlapSearchSpan(span).start), toMonthShardKey(span.end)];
 }
 
 /** Unsorted, so that finding one client's appointments does not sort every month. */
@@ -127,7 +127,7 @@ export function listClientAppointments(
 	return collectFromShards(
 		shardsInOrder(appointments),
 		(shard) => groupShardByClient(shard).get(clientId) ?? NO_APPOINTMENTS,
-	).sort(byStart);
+	).sort(compareByStart);
 }
 
 interface ClientIndex {
@@ -156,7 +156,7 @@ export function findLastVisit(
 		const visits = index.byClient
 			.get(clientId)
 			?.filter((visit) => isCompleted(visit) && visit.start < before);
-		if (visits?.length) return visits.sort(byStart).at(-1);
+		if (visits?.length) return visits.sort(compareByStart).at(-1);
 	}
 	return undefined;
 }
@@ -194,12 +194,13 @@ export const listNonRoutineAppointments = memoizeByReference(
 	},
 );
 
-const scheduledInShard = memoizeByReference((shard: Shard<Appointment>): readonly Appointment[] =>
-	listNonRoutineAppointments(shard).filter(isScheduled).sort(byStart),
+const listScheduledInShard = memoizeByReference(
+	(shard: Shard<Appointment>): readonly Appointment[] =>
+		listNonRoutineAppointments(shard).filter(isScheduled).sort(compareByStart),
 );
 
 /** Every scheduled appointment, past ones too, in order. */
-export const allScheduled = memoizeByReference(
+export const listAllScheduled = memoizeByReference(
 	(appointments: Appointments): readonly Appointment[] =>
-		collectFromShards(shardsInOrder(appointments), scheduledInShard),
+		collectFromShards(shardsInOrder(appointments), listScheduledInShard),
 );

@@ -1,4 +1,4 @@
-import { countDaysBetween, shiftDay, spanOfDays, toLocalDate, type Day } from "../calendar/days";
+import { countDaysBetween, shiftDay, getDaysSpan, toLocalDate, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import type { SeriesPattern } from "../records/seriesPattern";
@@ -29,7 +29,7 @@ export function findPatternDay(
 	const [earlier, later] = [shiftDay(day, -daysLate), shiftDay(day, step - daysLate)];
 	const bookedDays = listStartingIn(
 		appointments,
-		spanOfDays(shiftDay(earlier, -step), shiftDay(later, step)),
+		getDaysSpan(shiftDay(earlier, -step), shiftDay(later, step)),
 	)
 		.filter((other) => other.seriesId === seriesId)
 		.map((other) => toLocalDate(other.start));

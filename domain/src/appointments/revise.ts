@@ -24,7 +24,7 @@ export interface BookingFields {
 }
 
 /** The time that these lines take, leaving out minutes that are not yet valid. */
-export function spanOfLines(start: Instant, lines: readonly TypedLine[]): Interval {
+export function getLinesSpan(start: Instant, lines: readonly TypedLine[]): Interval {
 	const valid = lines.flatMap(({ durationMin }) =>
 		typeof durationMin === "number" && durationMin <= limits.maxDurationMin ? { durationMin } : [],
 	);
@@ -50,7 +50,7 @@ function assembleAppointment(
 	return validateRecord("appointments", {
 		...base,
 		...fields,
-		end: start && spanOfLines(start, services).end,
+		end: start && getLinesSpan(start, services).end,
 		priceCents: exceedsPriceLimit
 			? new InputProblem("priceRange")
 			: (customPriceCents ?? priceOfLines(services)),
@@ -78,5 +78,5 @@ export function reviseAppointment(
 }
 
 export function movedTo(appointment: Appointment, start: Instant): Appointment {
-	return { ...appointment, ...spanOfLines(start, appointment.services) };
+	return { ...appointment, ...getLinesSpan(start, appointment.services) };
 }

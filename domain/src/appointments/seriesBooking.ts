@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type Change, type EditContext, type Plan } from "../book/changes";
+import { createPutChange, type Change, type EditContext, type Plan } from "../book/changes";
 import { listHoursConflicts } from "../calendar/availability";
 import type { Appointment } from "../records/appointment";
 import type { ValidationResult } from "../records/validate";
@@ -72,7 +72,7 @@ export function planSeriesEdit(
 	const laterDates = listAffectedDates(book, edit);
 	if (after.status === "cancelled") {
 		return [after, ...laterDates].map((date) =>
-			put("appointments", { ...date, status: "cancelled" }),
+			createPutChange("appointments", { ...date, status: "cancelled" }),
 		);
 	}
 	const previousPattern = getSeriesPattern(book, edit.before);

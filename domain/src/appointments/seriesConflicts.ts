@@ -1,8 +1,8 @@
 import type { Book } from "../book/book";
-import { applyChanges, put, remove, type Change } from "../book/changes";
+import { applyChanges, createPutChange, createRemoveChange, type Change } from "../book/changes";
 import { isSameValue } from "../book/equality";
 import { listHoursConflicts, type HoursConflict } from "../calendar/availability";
-import { overlaps, type Instant } from "../calendar/interval";
+import { intersectsInterval, type Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import { hasSameMember } from "../records/teamMember";
 import { findClash, takesNewTime } from "./clashes";
@@ -37,7 +37,7 @@ export type DateDecisions = Readonly<Record<string, DateDecision>>;
 export type DecisionError = { kind: "choiceRequired" | "timeRequired" } | ClashReason;
 
 function sharesSlot(a: Appointment, b: Appointment): boolean {
-	return hasSameMember(a, b) && overlaps(a, b);
+	return hasSameMember(a, b) && intersectsInterval(a, b);
 }
 
 /** The edits of `proposed` in the slot of `stored`, without longer services if those do not fit. */
@@ -128,10 +128,10 @@ export function planPlacement(
 	const decidedChanges = conflicts.flatMap((conflict) => {
 		const { id } = conflict.appointment;
 		const decided = applyDecision(conflict, decisions[id]);
-		if (decided) return put("appointments", decided);
-		return decided === null && !conflict.isNew ? remove("appointments", id) : [];
+		if (decided) return createPutChange("appointments", decided);
+		return decided === null && !conflict.isNew ? createRemoveChange("appointments", id) : [];
 	});
-	return [...placedDates.map((date) => put("appointments", date)), ...decidedChanges];
+	return [...placedDates.map((date) => createPutChange("appointments", date)), ...decidedChanges];
 }
 
 /** Why `decisions` cannot be saved, by appointment id. */

@@ -1,7 +1,7 @@
 import type { Book } from "../book/book";
 import type { EditContext } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
-import { countDaysBetween, spanOfDays, toLocalDate, type Day } from "../calendar/days";
+import { countDaysBetween, getDaysSpan, toLocalDate, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
 import type { SeriesPattern } from "../records/seriesPattern";
@@ -22,7 +22,7 @@ function getNewDateId(
 	{ seriesId, everyWeeks }: SeriesPattern,
 	day: Day,
 ): string | null {
-	if (listStartingIn(appointments, spanOfDays(day)).some((other) => other.seriesId === seriesId))
+	if (listStartingIn(appointments, getDaysSpan(day)).some((other) => other.seriesId === seriesId))
 		return null;
 	for (let attempt = 0; ; attempt++) {
 		const id = deriveId("seriesDate", seriesId, day, String(attempt));

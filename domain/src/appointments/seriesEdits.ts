@@ -2,7 +2,7 @@ import type { Book } from "../book/book";
 import type { EditContext } from "../book/changes";
 import {
 	countDaysBetween,
-	instantAt,
+	getInstantAt,
 	shiftDay,
 	toLocalDate,
 	getWallMinutes,
@@ -115,11 +115,12 @@ function getMovedStart(
 ): Instant {
 	if (before.start === after.start) return date.start;
 	const [newDay, newMinutes] = [toLocalDate(after.start), getWallMinutes(after.start)];
-	if (newDay === toLocalDate(before.start)) return instantAt(toLocalDate(date.start), newMinutes);
+	if (newDay === toLocalDate(before.start))
+		return getInstantAt(toLocalDate(date.start), newMinutes);
 
 	const dayShift = countDaysBetween(findPatternDay(appointments, pattern, before), newDay);
 	const isSameTime = [before, pattern].every(({ start }) => getWallMinutes(start) === newMinutes);
-	return instantAt(
+	return getInstantAt(
 		shiftDay(findPatternDay(appointments, pattern, date), dayShift),
 		isSameTime ? getWallMinutes(date.start) : newMinutes,
 	);
@@ -128,7 +129,7 @@ function getMovedStart(
 function getMovedPatternStart(pattern: SeriesPattern, { before, after }: DateEdit): Instant {
 	if (before.start === after.start) return pattern.start;
 	if (toLocalDate(before.start) !== toLocalDate(after.start)) return after.start;
-	return instantAt(toLocalDate(pattern.start), getWallMinutes(after.start));
+	return getInstantAt(toLocalDate(pattern.start), getWallMinutes(after.start));
 }
 
 /** Applies `edit` to `pattern` and to `laterDates`. */
@@ -146,7 +147,7 @@ export function reviseSeries(
 	);
 	const alignedPattern = {
 		...pattern,
-		start: instantAt(toLocalDate(anchor), getWallMinutes(pattern.start)),
+		start: getInstantAt(toLocalDate(anchor), getWallMinutes(pattern.start)),
 	};
 	return {
 		pattern: validateRecord("seriesPatterns", {

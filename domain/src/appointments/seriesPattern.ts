@@ -2,7 +2,7 @@ import type { Book } from "../book/book";
 import type { Change } from "../book/changes";
 import { groupBy } from "../book/groupBy";
 import {
-	instantAt,
+	getInstantAt,
 	shiftDay,
 	shiftDayByMonths,
 	toLocalDate,
@@ -38,7 +38,7 @@ export function derivePattern(seriesId: string, dates: NonEmptyList<Appointment>
 		seriesId,
 		clientId: findCommonest(dates, ({ clientId }) => clientId).clientId,
 		memberId: findCommonest(dates, ({ memberId }) => memberId).memberId,
-		start: instantAt(day, minutes),
+		start: getInstantAt(day, minutes),
 		everyWeeks,
 		services: findCommonest(dates, ({ services }) => getLinesKey(services)).services,
 		customPriceCents: getCustomPrice(findCommonest(dates, getCustomPrice)),
@@ -57,7 +57,7 @@ export function getSeriesPattern(book: Book, date: SeriesDate): SeriesPattern {
 	if (stored) return stored;
 
 	const lastDay = toLocalDate(findLastDate(book.appointments, date).start);
-	const from = instantAt(shiftDayByMonths(lastDay, -limits.maxRepeatMonths), 0);
+	const from = getInstantAt(shiftDayByMonths(lastDay, -limits.maxRepeatMonths), 0);
 	const [first = date, ...others] = listSeriesDates(book.appointments, date.seriesId, from);
 	return derivePattern(date.seriesId, [first, ...others]);
 }
@@ -86,7 +86,7 @@ function refreshLines(book: Book, lines: readonly AppointmentService[]): Appoint
 
 function getNextStart(book: Book, pattern: SeriesPattern, date: SeriesDate): Instant {
 	const lastDay = findPatternDay(book.appointments, pattern, findLastDate(book.appointments, date));
-	return instantAt(shiftDay(lastDay, pattern.everyWeeks * 7), getWallMinutes(pattern.start));
+	return getInstantAt(shiftDay(lastDay, pattern.everyWeeks * 7), getWallMinutes(pattern.start));
 }
 
 /** The pattern that extends the series of `date`. Its `start` is the first date to add. */

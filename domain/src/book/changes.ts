@@ -28,11 +28,11 @@ export interface EditContext {
 export type Plan<PlanError = never> = readonly Change[] | { error: PlanError };
 export type Planner<PlanError = never> = (book: Book, context: EditContext) => Plan<PlanError>;
 
-export function put<K extends RecordType>(kind: K, record: RecordOf<K>): Change {
+export function createPutChange<K extends RecordType>(kind: K, record: RecordOf<K>): Change {
 	return { kind, id: record.id, record } as Change;
 }
 
-export function remove(kind: Collection, id: string): Change {
+export function createRemoveChange(kind: Collection, id: string): Change {
 	return { kind, id, record: null };
 }
 

@@ -2,7 +2,7 @@ import { validateRecord } from "../records/validate";
 import type { RecordType, RecordOf } from "../records/collections";
 import type { FieldErrors } from "../records/problems";
 import { findRecord, type Book } from "./book";
-import { put, type EditContext, type Plan } from "./changes";
+import { createPutChange, type EditContext, type Plan } from "./changes";
 import { isSameValue } from "./equality";
 
 /** A record's fields as an editor read them, not yet checked. */
@@ -32,5 +32,5 @@ export function planEdit<K extends RecordType>(
 		? (findRecord(book, kind, originalRecord.id) ?? originalRecord)
 		: { id: newId(), createdAt: now, updatedAt: now };
 	const checked = validateRecord(kind, { ...current, ...fields });
-	return checked.ok ? [put(kind, checked.value)] : { error: checked.errors };
+	return checked.ok ? [createPutChange(kind, checked.value)] : { error: checked.errors };
 }

@@ -5,8 +5,8 @@ import type { OpenHours } from "../records/owner";
 import type { TimeOff } from "../records/timeOff";
 import { compareStrings } from "../text/order";
 import { endMinutesOf, minutesOf } from "./clock";
-import { countDaysBetween, shiftDay, weekdayOf, type Day } from "./days";
-import { minutesIn, overlaps, type Interval } from "./interval";
+import { countDaysBetween, shiftDay, getWeekday, type Day } from "./days";
+import { minutesIn, intersectsInterval, type Interval } from "./interval";
 import { getCalendar, type Calendar, type CalendarSource } from "./memberCalendar";
 import { fromSalonTime, toSalonTime, type Salon } from "./salonTime";
 
@@ -29,7 +29,7 @@ export function listTimeOffSpans(salon: Salon, all: readonly TimeOff[], day: Day
 	const spans: TimeOffSpan[] = [];
 	for (const timeOff of all) {
 		if (day < timeOff.firstDay || day > (timeOff.lastDay ?? day)) continue;
-		if (timeOff.weekdays && !timeOff.weekdays.includes(weekdayOf(day))) continue;
+		if (timeOff.weekdays && !timeOff.weekdays.includes(getWeekday(day))) continue;
 		const hours = { start: timeOff.startTime, end: timeOff.endTime };
 		const { start, end } = getHoursInterval(salon, day, hours);
 		if (start < end) spans.push({ start, end, timeOff });
@@ -50,13 +50,13 @@ export function listTimeOffDuring(
 	for (let offset = 0; offset < dayCount; offset++)
 		timeOffSpans.push(...listTimeOffSpans(salon, all, shiftDay(firstDay, offset)));
 	return timeOffSpans
-		.filter((timeOffSpan) => overlaps(timeOffSpan, span))
+		.filter((timeOffSpan) => intersectsInterval(timeOffSpan, span))
 		.sort((a, b) => minutesIn(b) - minutesIn(a))
 		.map(({ timeOff }) => timeOff);
 }
 
 /** What is left of `spans`, which must be in order, outside every one of `taken`. */
-export function withoutSpans(
+export function subtractSpans(
 	spans: readonly Interval[],
 	taken: readonly Interval[],
 ): readonly Interval[] {
@@ -80,7 +80,10 @@ export function listWorkingIntervals(calendar: Calendar, day: Day): readonly Int
 	const hours = calendar.getWorkingHours(day);
 	if (!hours) return [];
 	const { salon, timeOff } = calendar;
-	return withoutSpans([getHoursInterval(salon, day, hours)], listTimeOffSpans(salon, timeOff, day));
+	return subtractSpans(
+		[getHoursInterval(salon, day, hours)],
+		listTimeOffSpans(salon, timeOff, day),
+	);
 }
 
 /** Every reason that booking `slot` needs confirmation, most significant first. */

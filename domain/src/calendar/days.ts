@@ -45,7 +45,7 @@ export function toZonedDate(day: Day, minutes: number = NOON): Date {
 	return fromWallClock(parseDay(day) + minutes * MINUTE_MS);
 }
 
-export function instantAt(day: Day, minutes: number): Instant {
+export function getInstantAt(day: Day, minutes: number): Instant {
 	return toInstant(toZonedDate(day, minutes).getTime());
 }
 
@@ -70,7 +70,7 @@ export function firstDayOf(month: Month): Day {
 	return `${month}-01`;
 }
 
-export function weekdayOf(day: Day): Weekday {
+export function getWeekday(day: Day): Weekday {
 	return new Date(parseDay(day)).getUTCDay() as Weekday;
 }
 
@@ -108,7 +108,7 @@ export function daysOfMonth(month: Month): Day[] {
 
 /** The same time on the wall clock, some days on. */
 export function sameTimeInDays(instant: Instant, days: number): Instant {
-	return instantAt(shiftDay(toLocalDate(instant), days), getWallMinutes(instant));
+	return getInstantAt(shiftDay(toLocalDate(instant), days), getWallMinutes(instant));
 }
 
 export function countDaysBetween(earlier: Day, later: Day): number {
@@ -123,13 +123,13 @@ export function weekOf(day: Day, weekStartsOn: Weekday): Day[] {
 	return daysFrom(formatUtcDay(startOfWeek(new UTCDateMini(day), { weekStartsOn })), 7);
 }
 
-export function spanOfDays(first: Day, last: Day = first): Interval {
-	return { start: instantAt(first, 0), end: instantAt(last, MINUTES_IN_DAY) };
+export function getDaysSpan(first: Day, last: Day = first): Interval {
+	return { start: getInstantAt(first, 0), end: getInstantAt(last, MINUTES_IN_DAY) };
 }
 
-export function spanOfMonth(month: Month): Interval {
+export function getMonthSpan(month: Month): Interval {
 	return {
-		start: instantAt(firstDayOf(month), 0),
-		end: instantAt(firstDayOf(shiftMonth(month, 1)), 0),
+		start: getInstantAt(firstDayOf(month), 0),
+		end: getInstantAt(firstDayOf(shiftMonth(month, 1)), 0),
 	};
 }

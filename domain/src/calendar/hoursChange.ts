@@ -2,8 +2,8 @@ import { isScheduled, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import {
 	applyChanges,
-	put,
-	remove,
+	createPutChange,
+	createRemoveChange,
 	type Change,
 	type EditContext,
 	type Plan,
@@ -65,8 +65,8 @@ function planFirstDayChange(
 	}
 	if (previous.lastDay < toLocalDate(now)) return [];
 	return [
-		put("pastHours", createPastHours({ ...previous, lastDay })),
-		remove("pastHours", previous.id),
+		createPutChange("pastHours", createPastHours({ ...previous, lastDay })),
+		createRemoveChange("pastHours", previous.id),
 	];
 }
 

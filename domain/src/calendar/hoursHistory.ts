@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, remove, type Change } from "../book/changes";
+import { createPutChange, createRemoveChange, type Change } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
@@ -7,14 +7,14 @@ import type { Table } from "../book/table";
 import type { OpenHours } from "../records/owner";
 import type { PastHours, WeeklyHours } from "../records/weeklyHours";
 import { compareStrings } from "../text/order";
-import { shiftDay, weekdayOf, type Day } from "./days";
+import { shiftDay, getWeekday, type Day } from "./days";
 import type { Instant } from "./interval";
 
 type HoursHistory = Pick<Book, "pastHours">;
 
 /** Null on a closed day. */
 export function getOpenHours(hours: WeeklyHours, day: Day): OpenHours | null {
-	const dayHours = hours.weekHours?.[weekdayOf(day)];
+	const dayHours = hours.weekHours?.[getWeekday(day)];
 	return dayHours === "closed"
 		? null
 		: (dayHours ?? { start: hours.workStart, end: hours.workEnd });
@@ -61,13 +61,13 @@ export function planHoursHistory(
 	const lastDay = shiftDay(firstDay, -1);
 	const removals = listPastHours(history, memberId)
 		.filter((record) => record.lastDay > lastDay)
-		.map(({ id }) => remove("pastHours", id));
+		.map(({ id }) => createRemoveChange("pastHours", id));
 	const covering = findPastHours(history, memberId, lastDay);
 	if (covering?.lastDay === lastDay) return removals;
 
 	const hours = covering ? covering.hours : latestHours;
 	return [
-		put("pastHours", createPastHours({ memberId, lastDay, hours, updatedAt: now })),
+		createPutChange("pastHours", createPastHours({ memberId, lastDay, hours, updatedAt: now })),
 		...removals,
 	];
 }

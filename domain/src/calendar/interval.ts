@@ -32,6 +32,6 @@ export function minutesIn({ start, end }: Interval): number {
 }
 
 /** Spans that merely touch do not overlap. */
-export function overlaps(a: Interval, b: Interval): boolean {
+export function intersectsInterval(a: Interval, b: Interval): boolean {
 	return a.start < b.end && b.start < a.end;
 }

@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type Change } from "../book/changes";
+import { createPutChange, type Change } from "../book/changes";
 import { timeZoneSchema, type Owner } from "../records/owner";
 import { MINUTE_MS, MINUTES_IN_DAY } from "./clock";
 import { getWallClockDay, getWallClockMinutes, parseDay, type Day } from "./days";
@@ -32,5 +32,5 @@ export function hasSalonOffset({ timeZone }: Salon, instant: Instant): boolean {
 /** Gives an account without a time zone the device's. */
 export function planInitialTimeZone({ owner }: Book): Change[] {
 	const timeZone = timeZoneSchema.safeParse(getTimeZoneName()).data;
-	return timeZone && !owner.timeZone ? [put("owner", { ...owner, timeZone })] : [];
+	return timeZone && !owner.timeZone ? [createPutChange("owner", { ...owner, timeZone })] : [];
 }

@@ -1,4 +1,4 @@
-import { type Day, countDaysBetween, daysFrom, type Weekday, weekdayOf } from "./days";
+import { type Day, countDaysBetween, daysFrom, type Weekday, getWeekday } from "./days";
 
 /**
  * Lists the weekdays that "Every week" repeats for time off from `firstDay` to `lastDay`. A range of
@@ -8,6 +8,6 @@ export function listRepeatedWeekdays(firstDay: Day, lastDay: Day): Weekday[] {
 	const dayCount = countDaysBetween(firstDay, lastDay) + 1;
 	const isPartOfWeek = dayCount >= 1 && dayCount < 7;
 	return daysFrom(firstDay, isPartOfWeek ? dayCount : 1)
-		.map(weekdayOf)
+		.map(getWeekday)
 		.sort((a, b) => a - b);
 }

@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type EditContext, type Plan } from "../book/changes";
+import { createPutChange, type EditContext, type Plan } from "../book/changes";
 import { validateRecord } from "../records/validate";
 import { getTimeAfter } from "../sync/version";
 import { combineClients, type NoteLineFormatter } from "./clientDetails";
@@ -35,7 +35,13 @@ export function planClientMerge(
 		book.clientMerges.all().map((merge) => merge.createdAt),
 	);
 	return [
-		put("clientMerges", { id: newId(), clientId, duplicateId, createdAt, updatedAt: now }),
-		put("clients", combined.value),
+		createPutChange("clientMerges", {
+			id: newId(),
+			clientId,
+			duplicateId,
+			createdAt,
+			updatedAt: now,
+		}),
+		createPutChange("clients", combined.value),
 	];
 }

@@ -1,7 +1,7 @@
 // Converts changes between the book that the app shows and the book as it is stored.
 
 import { findRecord, type Book } from "../book/book";
-import { applyChanges, put, type Change } from "../book/changes";
+import { applyChanges, createPutChange, type Change } from "../book/changes";
 import { isSameValue } from "../book/equality";
 import type { Client } from "../records/client";
 import type { FieldValues } from "../sync/version";
@@ -45,7 +45,7 @@ export function toStoredChanges(book: Book, changes: readonly Change[]): readonl
 	const changedBook = applyChanges(storedBook, [...mergeChanges, ...clientChanges]);
 	return changes.map((change) =>
 		change.kind === "clients" && change.record
-			? put("clients", toStoredClient(changedBook, change.record))
+			? createPutChange("clients", toStoredClient(changedBook, change.record))
 			: keepStoredClientIds(book, storedBook, change),
 	);
 }

@@ -1,6 +1,6 @@
 import { isUpcoming, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { remove, type Change } from "../book/changes";
+import { createRemoveChange, type Change } from "../book/changes";
 import { twoDigits } from "../calendar/clock";
 import type { Instant } from "../calendar/interval";
 import { listMergedIds } from "../clientMerges/mergeGroups";
@@ -17,12 +17,14 @@ export function listClientUpcoming(book: Book, clientId: string, now: Instant): 
 /** Merged duplicates, series patterns, waitlist entries and upcoming appointments go with the client. */
 export function planClientDeletion(book: Book, clientId: string, now: Instant): Change[] {
 	return cascadeToWaitlist(book, [
-		...listMergedIds(book, clientId).map((id) => remove("clients", id)),
-		...listClientUpcoming(book, clientId, now).map(({ id }) => remove("appointments", id)),
+		...listMergedIds(book, clientId).map((id) => createRemoveChange("clients", id)),
+		...listClientUpcoming(book, clientId, now).map(({ id }) =>
+			createRemoveChange("appointments", id),
+		),
 		...book.seriesPatterns
 			.all()
 			.filter((pattern) => pattern.clientId === clientId)
-			.map(({ id }) => remove("seriesPatterns", id)),
+			.map(({ id }) => createRemoveChange("seriesPatterns", id)),
 	]);
 }
 

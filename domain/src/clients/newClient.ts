@@ -1,4 +1,4 @@
-import { applyChanges, put, type Planner } from "../book/changes";
+import { applyChanges, createPutChange, type Planner } from "../book/changes";
 import type { Client } from "../records/client";
 import type { FieldErrors } from "../records/problems";
 import { validateRecord } from "../records/validate";
@@ -15,7 +15,7 @@ export function includeNewClient(
 		const { now } = context;
 		const client = validateRecord("clients", { ...newClient, createdAt: now, updatedAt: now });
 		if (!client.ok) return { error: { newClient: client.errors.name ?? "invalid" } };
-		const creation = put("clients", client.value);
+		const creation = createPutChange("clients", client.value);
 		const plan = planner(applyChanges(book, [creation]), context);
 		return "error" in plan ? plan : [creation, ...plan];
 	};

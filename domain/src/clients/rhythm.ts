@@ -2,7 +2,7 @@ import { isCompleted, isScheduled, startingFrom, type Appointments } from "../ap
 import type { Book } from "../book/book";
 import { memoizeByKey, memoizeByReference } from "../book/memoize";
 import { DAY_MS } from "../calendar/clock";
-import { toLocalDate, countDaysBetween, instantAt, shiftDay, type Day } from "../calendar/days";
+import { toLocalDate, countDaysBetween, getInstantAt, shiftDay, type Day } from "../calendar/days";
 import type { Appointment } from "../records/appointment";
 import type { Client } from "../records/client";
 import { compareStrings } from "../text/order";
@@ -58,7 +58,7 @@ function listClientHistories(inOrder: readonly Appointment[]): ClientHistory[] {
 }
 
 function computeRhythms(appointments: Appointments, clients: Book["clients"], day: Day): Rhythm[] {
-	const recent = startingFrom(appointments, instantAt(shiftDay(day, -HISTORY_DAYS), 0));
+	const recent = startingFrom(appointments, getInstantAt(shiftDay(day, -HISTORY_DAYS), 0));
 	const rhythms: Rhythm[] = [];
 	for (const { visits, lastScheduled } of listClientHistories(recent)) {
 		const lastVisit = visits.at(-1);
@@ -99,7 +99,7 @@ export function isLapsed(rhythm: Rhythm): boolean {
 }
 
 /** Those nearest to being due on that day, then the newest in the book. */
-export function likelyClients(book: Book, day: Day, count: number): Client[] {
+export function listLikelyClients(book: Book, day: Day, count: number): Client[] {
 	const daysOff = ({ daysSince, usualDays }: Rhythm): number =>
 		Math.abs(daysSince - (usualDays ?? COMMON_INTERVAL_DAYS));
 	const due = [...listUnbookedRhythms(book, day)]

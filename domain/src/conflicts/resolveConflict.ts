@@ -5,7 +5,13 @@ import { hasSameServices } from "../appointments/lines";
 import { isCompleted, isScheduled } from "../appointments/lookup";
 import { withStatus } from "../appointments/status";
 import type { Book } from "../book/book";
-import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
+import {
+	createPutChange,
+	createRemoveChange,
+	type Change,
+	type EditContext,
+	type Plan,
+} from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { planClientDeletion } from "../clients/clients";
 import {
@@ -49,7 +55,7 @@ function planOtherValues(book: Book, { now }: EditContext, entry: ConflictEntry)
 	const after = getTypedRecord("appointments", { kind, record });
 	// A completed visit with other services has used other supplies.
 	if (before && after && isCompleted(after) && !hasSameServices(before, after))
-		return put("appointments", withStatus(book, after, "completed", now));
+		return createPutChange("appointments", withStatus(book, after, "completed", now));
 	return toChange(entry, record);
 }
 
@@ -91,14 +97,15 @@ function planJoinedTexts(entry: ConflictEntry): Change[] {
 	};
 	const record = differingGroups.filter(isTextGroup).reduce(joinGroup, current ?? {});
 	const fields = differingGroups.filter((group) => !isTextGroup(group)).flat();
-	const remainingConflicts = fields.length > 0 ? [put("conflicts", { ...conflict, fields })] : [];
+	const remainingConflicts =
+		fields.length > 0 ? [createPutChange("conflicts", { ...conflict, fields })] : [];
 	return [toChange(entry, record), ...remainingConflicts];
 }
 
 /** A new, unpaid appointment at the time to which a completed visit was moved. */
 function planBookingAtOtherTime({ now, newId }: EditContext, entry: ConflictEntry): Change {
 	const moved = entry.other as Appointment;
-	return put("appointments", {
+	return createPutChange("appointments", {
 		id: deriveId("conflict booking", entry.conflict.id),
 		clientId: moved.clientId,
 		memberId: moved.memberId,
@@ -143,7 +150,7 @@ function planRestoration(
 			appointment && isScheduled(appointment) && findClash(appointments, appointment);
 		if (conflictingAppointment) {
 			clashes.push({ appointment, conflictingAppointment });
-			changes.push(put("appointments", { ...appointment, status: "cancelled" }));
+			changes.push(createPutChange("appointments", { ...appointment, status: "cancelled" }));
 		} else {
 			if (appointment) appointments = appointments.addRecords([appointment]);
 			changes.push(change);
@@ -169,7 +176,7 @@ function planDeletions(
 		if (kind === "services") return planServiceDeletion(book, id);
 		if (kind === "owner" || clientIds.has(current?.clientId)) return [];
 		if (kind === "appointments") return planDeletion(book, id, "thisOne", paymentOutcome);
-		return [remove(kind, id)];
+		return [createRemoveChange(kind, id)];
 	});
 	return (
 		plans.find((plan) => "error" in plan) ?? plans.flatMap((plan) => ("error" in plan ? [] : plan))
@@ -234,6 +241,6 @@ export function planConflictResolution(
 	const removals = entries
 		.filter((entry) => entry.state === "settled" || chosenEntries.includes(entry))
 		.filter(({ conflict }) => !changedIds.has(conflict.id))
-		.map(({ conflict }) => remove("conflicts", conflict.id));
+		.map(({ conflict }) => createRemoveChange("conflicts", conflict.id));
 	return [...changes, ...removals];
 }

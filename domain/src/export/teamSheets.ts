@@ -1,6 +1,6 @@
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { toLocalDate, weekdayOf, weekOf } from "../calendar/days";
+import { toLocalDate, getWeekday, weekOf } from "../calendar/days";
 import { getOpenHours } from "../calendar/hoursHistory";
 import { getCommissionCents } from "../finance/commission";
 import { listCountedLines } from "../payouts/paidLines";
@@ -23,7 +23,7 @@ export function createHoursColumns<T>(
 	getHours: (record: T) => WeeklyHours | null,
 ): SheetColumn<T>[] {
 	return MONDAY_TO_SUNDAY.map((day) => [
-		labels.formatWeekday(weekdayOf(day)),
+		labels.formatWeekday(getWeekday(day)),
 		(record) => {
 			const weeklyHours = getHours(record);
 			if (!weeklyHours) return null;

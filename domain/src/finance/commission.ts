@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { remove, type Change, type EditContext, type Plan } from "../book/changes";
+import { createRemoveChange, type Change, type EditContext, type Plan } from "../book/changes";
 import { planEdit } from "../book/edit";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
@@ -86,5 +86,5 @@ export function planCommissionRateDeletion(
 ): Change[] {
 	return listStoredRates(book, memberId)
 		.filter((rate) => rate.firstDay === firstDay)
-		.map(({ id }) => remove("commissionRates", id));
+		.map(({ id }) => createRemoveChange("commissionRates", id));
 }

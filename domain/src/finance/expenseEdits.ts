@@ -1,5 +1,11 @@
 import type { Book } from "../book/book";
-import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
+import {
+	createPutChange,
+	createRemoveChange,
+	type Change,
+	type EditContext,
+	type Plan,
+} from "../book/changes";
 import { planEdit, type Edit, type Fields } from "../book/edit";
 import { isSameValue } from "../book/equality";
 import { shiftMonth, toYearMonth, type Month } from "../calendar/days";
@@ -43,7 +49,7 @@ function isSelected({ date }: Expense, { month, scope }: ExpenseSelection): bool
 
 /** A new segment is an edit of the payments that it takes over, so two devices' merge by field. */
 function planSegmentWrite(parts: readonly Expense[], segment: Expense): Change {
-	if (parts.some(({ id }) => id === segment.id)) return put("expenses", segment);
+	if (parts.some(({ id }) => id === segment.id)) return createPutChange("expenses", segment);
 	const uneditedSegments = splitIntoSegments(parts, [toYearMonth(segment.date)]);
 	const derivedRecord = uneditedSegments.find(({ id }) => id === segment.id);
 	return { kind: "expenses", id: segment.id, record: segment, derivedRecord };
@@ -57,7 +63,9 @@ function planReplacement(
 ): Change[] {
 	const segmentIds = new Set(segments.map(({ id }) => id));
 	return [
-		...parts.filter(({ id }) => !segmentIds.has(id)).map(({ id }) => remove("expenses", id)),
+		...parts
+			.filter(({ id }) => !segmentIds.has(id))
+			.map(({ id }) => createRemoveChange("expenses", id)),
 		...segments
 			.filter((segment) => !isSameValue(segment, book.expenses.get(segment.id)))
 			.map((segment) => planSegmentWrite(parts, segment)),
@@ -66,7 +74,7 @@ function planReplacement(
 
 /** Deletes the selected months of the expense `id`, including those with another amount. */
 export function planExpenseDeletion(book: Book, id: string, selection: ExpenseSelection): Change[] {
-	if (book.expenses.get(id)?.monthly === false) return [remove("expenses", id)];
+	if (book.expenses.get(id)?.monthly === false) return [createRemoveChange("expenses", id)];
 	const parts = listParts(book.expenses, id);
 	const segments = splitIntoSegments(parts, listSplitMonths(selection));
 	return planReplacement(

@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { applyChanges, put } from "../book/changes";
+import { applyChanges, createPutChange } from "../book/changes";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import { toYearMonth, type Day, type Month } from "../calendar/days";
@@ -71,5 +71,5 @@ export function listStoredParts(book: Book, expense: Expense): readonly Expense[
 
 /** The parts that `expense` would have if it were written back to `book`. */
 export function listRestoredParts(book: Book, expense: Expense): readonly Expense[] {
-	return listParts(applyChanges(book, [put("expenses", expense)]).expenses, expense.id);
+	return listParts(applyChanges(book, [createPutChange("expenses", expense)]).expenses, expense.id);
 }

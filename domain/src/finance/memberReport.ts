@@ -1,8 +1,8 @@
 import { holdsSlot, listStartingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
-import { listWorkingIntervals, withoutSpans } from "../calendar/availability";
-import { daysOfMonth, spanOfMonth, type Month } from "../calendar/days";
+import { listWorkingIntervals, subtractSpans } from "../calendar/availability";
+import { daysOfMonth, getMonthSpan, type Month } from "../calendar/days";
 import { minutesIn } from "../calendar/interval";
 import { getCalendar } from "../calendar/memberCalendar";
 import { sumOf } from "../money/sum";
@@ -35,7 +35,7 @@ function measureWorkingTime(book: Book, memberId: string, month: Month): Working
 	const [first, last] = [working[0], working.at(-1)];
 	if (!first || !last) return { workingMinutes: 0, freeMinutes: 0 };
 	const booked = calendar.listAppointments({ start: first.start, end: last.end }).filter(holdsSlot);
-	const free = withoutSpans(working, booked);
+	const free = subtractSpans(working, booked);
 	return { workingMinutes: sumOf(working, minutesIn), freeMinutes: sumOf(free, minutesIn) };
 }
 
@@ -48,10 +48,10 @@ export function getBookedShare(times: readonly WorkingTime[]): number | null {
 /** Everyone with working time, a booking or a tip in `month`, in the order of `listMembers`. */
 export function listMemberFigures(book: Book, month: Month): MemberFigures[] {
 	const appointmentsByMember = groupBy(
-		listStartingIn(book.appointments, spanOfMonth(month)),
+		listStartingIn(book.appointments, getMonthSpan(month)),
 		getMemberId,
 	);
-	const keptTips = listKeptTips(book, spanOfMonth(month));
+	const keptTips = listKeptTips(book, getMonthSpan(month));
 	const memberIds = new Set([
 		...listMembers(book).map(({ id }) => id),
 		...appointmentsByMember.keys(),

@@ -4,7 +4,7 @@ import {
 	firstDayOf,
 	lastDayOf,
 	shiftMonth,
-	spanOfDays,
+	getDaysSpan,
 	toYearMonth,
 	type Day,
 	type Month,
@@ -50,7 +50,7 @@ export function summarizePeriod(book: Book, firstDay: Day, lastDay: Day): Period
 	const expenses = months
 		.flatMap((month) => listMonthExpenses(book, month))
 		.filter(({ date }) => firstDay <= date && date <= lastDay);
-	const interval = spanOfDays(firstDay, lastDay);
+	const interval = getDaysSpan(firstDay, lastDay);
 	return {
 		firstDay,
 		lastDay,

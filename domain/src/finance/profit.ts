@@ -6,7 +6,7 @@ import {
 	toYearMonth,
 	sameDateIn,
 	shiftMonth,
-	spanOfDays,
+	getDaysSpan,
 	type Day,
 	type Month,
 } from "../calendar/days";
@@ -45,7 +45,7 @@ export function earningsIn(
 		lastDay = lastDayOf(month),
 	}: { firstDay?: Day; lastDay?: Day } = {},
 ): Earnings {
-	const interval = spanOfDays(firstDay, lastDay);
+	const interval = getDaysSpan(firstDay, lastDay);
 	const {
 		revenueCents,
 		productsCents,

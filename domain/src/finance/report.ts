@@ -2,12 +2,12 @@ import { findNewClientIds } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByKey, memoizeByReference } from "../book/memoize";
-import { toLocalDate, spanOfMonth, weekdayOf, type Month, type Weekday } from "../calendar/days";
+import { toLocalDate, getMonthSpan, getWeekday, type Month, type Weekday } from "../calendar/days";
 import { allocateMoney, roundMoney } from "../money/rounding";
 import { getMoneyTotals, type MoneyTotals } from "../payments/totals";
 import type { Appointment } from "../records/appointment";
 import { getBookedShare, listMemberFigures, type MemberFigures } from "./memberReport";
-import { priceOfAll, tallyOfMonth, type Tally } from "./tally";
+import { priceOfAll, getMonthTally, type Tally } from "./tally";
 
 export interface Ranked {
 	count: number;
@@ -94,8 +94,8 @@ function listServiceFigures(book: Book, visits: readonly Appointment[]): Service
 }
 
 function buildReport(book: Book, month: Month): Report {
-	const tally = tallyOfMonth(book.appointments, month);
-	const { start, end } = spanOfMonth(month);
+	const tally = getMonthTally(book.appointments, month);
+	const { start, end } = getMonthSpan(month);
 	const visitsByClient = groupBy(tally.visits, ({ clientId }) => clientId);
 	const newClientIds = findNewClientIds(book.appointments, visitsByClient.keys(), start);
 	const clients = Array.from(visitsByClient, ([id, visits]) => ({
@@ -104,7 +104,7 @@ function buildReport(book: Book, month: Month): Report {
 		revenueCents: priceOfAll(visits),
 		isNew: newClientIds.has(id),
 	}));
-	const weekdays = groupBy(tally.visits, (visit) => weekdayOf(toLocalDate(visit.start)));
+	const weekdays = groupBy(tally.visits, (visit) => getWeekday(toLocalDate(visit.start)));
 	const members = listMemberFigures(book, month);
 	const totals = getMoneyTotals(book, { start, end });
 
@@ -132,6 +132,6 @@ const getReportCache = memoizeByReference((book: Book) =>
 	memoizeByKey((month: Month) => buildReport(book, month)),
 );
 
-export function reportOf(book: Book, month: Month): Report {
+export function getMonthReport(book: Book, month: Month): Report {
 	return getReportCache(book)(month);
 }

@@ -7,7 +7,7 @@ import {
 } from "../appointments/lookup";
 import { memoizeByKey, memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
-import { toLocalDate, toYearMonth, shiftMonth, spanOfMonth, type Month } from "../calendar/days";
+import { toLocalDate, toYearMonth, shiftMonth, getMonthSpan, type Month } from "../calendar/days";
 import { roundMoney } from "../money/rounding";
 import { sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
@@ -61,11 +61,11 @@ export function tallyAppointments(appointments: readonly Appointment[]): Tally {
 
 const getMonthTallyCache = memoizeByReference((appointments: Appointments) =>
 	memoizeByKey((month: Month) =>
-		tallyAppointments(listStartingIn(appointments, spanOfMonth(month))),
+		tallyAppointments(listStartingIn(appointments, getMonthSpan(month))),
 	),
 );
 
-export function tallyOfMonth(appointments: Appointments, month: Month): Tally {
+export function getMonthTally(appointments: Appointments, month: Month): Tally {
 	return getMonthTallyCache(appointments)(month);
 }
 

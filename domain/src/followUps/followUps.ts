@@ -1,6 +1,6 @@
 import { listAllClashes, type Clash } from "../appointments/clashes";
 import {
-	allScheduled,
+	listAllScheduled,
 	holdsSlot,
 	isScheduled,
 	monthsRead,
@@ -10,7 +10,7 @@ import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import { ALL_SHARDS, type Table } from "../book/table";
-import { toLocalDate, daysFrom, instantAt, shiftDay, type Day } from "../calendar/days";
+import { toLocalDate, daysFrom, getInstantAt, shiftDay, type Day } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { isLapsed, listLateClients, type Rhythm } from "../clients/rhythm";
 import { listDebtors, type Debtor } from "../payments/accounts";
@@ -46,7 +46,7 @@ export type FollowUpOf<Kind extends FollowUpKind> = Extract<FollowUp, { kind: Ki
 
 function listClashes(book: Book): FollowUp[] {
 	// Two visits that both took place leave nothing to resolve.
-	const [firstScheduled] = allScheduled(book.appointments);
+	const [firstScheduled] = listAllScheduled(book.appointments);
 	if (!firstScheduled) return [];
 	const [firstMonth] = monthsRead(firstScheduled);
 	return listAllClashes(book.appointments, { ...ALL_SHARDS, first: firstMonth })
@@ -61,7 +61,7 @@ function listClashes(book: Book): FollowUp[] {
 function listCovered(book: Book, now: Instant, priority: "urgent" | "deferrable"): FollowUp[] {
 	const today = toLocalDate(now);
 	const covered = listCoveredAppointments(book, today);
-	const noticeEnd = instantAt(shiftDay(today, COVERED_NOTICE_DAYS + 1), 0);
+	const noticeEnd = getInstantAt(shiftDay(today, COVERED_NOTICE_DAYS + 1), 0);
 	const actualPriority = covered.some(({ start }) => start < noticeEnd) ? "urgent" : "deferrable";
 	if (actualPriority !== priority) return [];
 	return covered.map((appointment) => ({ kind: "covered", appointment }));
@@ -73,13 +73,13 @@ function listUnassigned(book: Book, now: Instant): FollowUp[] {
 }
 
 function listUnfinished(book: Book, now: Instant): FollowUp[] {
-	return allScheduled(book.appointments)
+	return listAllScheduled(book.appointments)
 		.filter(({ end }) => end <= now)
 		.map((appointment) => ({ kind: "unfinished", appointment }));
 }
 
 function listEndingSeries(book: Book, today: Day): FollowUp[] {
-	const upcoming = startingFrom(book.appointments, instantAt(today, 0));
+	const upcoming = startingFrom(book.appointments, getInstantAt(today, 0));
 	const noticeEnds = shiftDay(today, SERIES_NOTICE_DAYS);
 	return [...groupBy(upcoming.reverse(), ({ seriesId }) => seriesId)].flatMap(
 		([subjectId, [last, previous]]): FollowUp[] => {

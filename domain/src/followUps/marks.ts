@@ -1,5 +1,10 @@
 import type { Book } from "../book/book";
-import { put, remove, type Change, type EditContext } from "../book/changes";
+import {
+	createPutChange,
+	createRemoveChange,
+	type Change,
+	type EditContext,
+} from "../book/changes";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import type { Table } from "../book/table";
@@ -40,8 +45,14 @@ export function planMarks(
 		.slice(0, EXPIRED_CLEARED_AT_ONCE);
 	return [
 		...marks.map((mark) =>
-			put("followUpMarks", { id: newId(), clientId: null, ...mark, outcome, updatedAt: now }),
+			createPutChange("followUpMarks", {
+				id: newId(),
+				clientId: null,
+				...mark,
+				outcome,
+				updatedAt: now,
+			}),
 		),
-		...expired.map(({ id }) => remove("followUpMarks", id)),
+		...expired.map(({ id }) => createRemoveChange("followUpMarks", id)),
 	];
 }

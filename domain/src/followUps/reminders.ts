@@ -1,7 +1,7 @@
 import { isScheduled, listStartingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
-import { daysFrom, shiftDay, spanOfDays, toLocalDate, type Day } from "../calendar/days";
+import { daysFrom, shiftDay, getDaysSpan, toLocalDate, type Day } from "../calendar/days";
 import { toSalonTime } from "../calendar/salonTime";
 import { isSamePhone } from "../clients/duplicates";
 import type { Appointment } from "../records/appointment";
@@ -38,7 +38,7 @@ export function listReminders(book: Book, today: Day): Reminder[] {
 	const nextWorkingDay = daysFrom(tomorrow, LONGEST_BREAK_DAYS).find(
 		(day) => listWorkingMembers(book, day).length > 0,
 	);
-	const due = listStartingIn(book.appointments, spanOfDays(tomorrow, nextWorkingDay)).filter(
+	const due = listStartingIn(book.appointments, getDaysSpan(tomorrow, nextWorkingDay)).filter(
 		(appointment) => isScheduled(appointment) && !isCovered(book, appointment),
 	);
 	const clients = due.flatMap(({ clientId }) => book.clients.get(clientId) ?? []);

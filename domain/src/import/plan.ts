@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type EditContext, type Plan } from "../book/changes";
+import { createPutChange, type EditContext, type Plan } from "../book/changes";
 import type { Table } from "../book/table";
 import type { Client } from "../records/client";
 import { ClientIndex } from "./clientIndex";
@@ -40,7 +40,7 @@ export function planImport(
 ): Plan {
 	const selectedRows = rows.filter((row) => isRowSelected(row, rowChoices));
 	return excludeSyncedClients(selectedRows, clients, clientsSnapshot).map(({ details }) =>
-		put("clients", {
+		createPutChange("clients", {
 			id: newId(),
 			...details,
 			omittedDetails: null,

@@ -1,4 +1,4 @@
-import { byStart, isScheduled, isUpcoming } from "../appointments/lookup";
+import { compareByStart, isScheduled, isUpcoming } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import type { Change } from "../book/changes";
 import { groupBy } from "../book/groupBy";
@@ -55,7 +55,7 @@ export function listChangeMessages(
 	const changes = inverse
 		.filter((change) => change.kind === "appointments")
 		.flatMap(({ id, record }) => listVisitChanges(record, afterAction.appointments.get(id), now))
-		.sort((a, b) => byStart(a.visit, b.visit));
+		.sort((a, b) => compareByStart(a.visit, b.visit));
 	return [...groupBy(changes, ({ visit }) => visit.clientId)].flatMap(([clientId, ofClient]) => {
 		const client = afterAction.clients.get(clientId);
 		return client ? [buildMessage(client, ofClient)] : [];

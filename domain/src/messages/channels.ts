@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type Change, type EditContext } from "../book/changes";
+import { createPutChange, type Change, type EditContext } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { memoizeByReference } from "../book/memoize";
 import type { Table } from "../book/table";
@@ -36,5 +36,12 @@ export function planChannel(
 	channel: Channel,
 ): Change[] {
 	if (findRememberedChannel(book, clientId) === channel) return [];
-	return [put("clientChannels", { id: getChannelId(clientId), clientId, channel, updatedAt: now })];
+	return [
+		createPutChange("clientChannels", {
+			id: getChannelId(clientId),
+			clientId,
+			channel,
+			updatedAt: now,
+		}),
+	];
 }

@@ -1,6 +1,6 @@
 import { holdsSlot } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { remove, type Change } from "../book/changes";
+import { createRemoveChange, type Change } from "../book/changes";
 import { toLocalDate } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
@@ -43,7 +43,7 @@ export function planFulfilledEntryRemoval(
 	);
 	return listActiveEntries(book, now)
 		.filter((active) => savedAppointments.some((saved) => fulfillsEntry(book, active, saved, now)))
-		.map(({ entry }) => remove("waitlistEntries", entry.id));
+		.map(({ entry }) => createRemoveChange("waitlistEntries", entry.id));
 }
 
 /** Adds to `deletions` the waitlist entries of the clients and appointments that they delete. */
@@ -54,5 +54,5 @@ export function cascadeToWaitlist(book: Book, deletions: readonly Change[]): Cha
 		.filter(
 			({ clientId, appointmentId }) => deletedIds.has(clientId) || deletedIds.has(appointmentId),
 		);
-	return [...deletions, ...entries.map(({ id }) => remove("waitlistEntries", id))];
+	return [...deletions, ...entries.map(({ id }) => createRemoveChange("waitlistEntries", id))];
 }

@@ -1,7 +1,7 @@
 import { getDaySchedule } from "../appointments/daySchedule";
 import type { Book } from "../book/book";
 import { memoizeByKey, memoizeByReference } from "../book/memoize";
-import { withoutSpans } from "../calendar/availability";
+import { subtractSpans } from "../calendar/availability";
 import type { Day } from "../calendar/days";
 import { toInstant, type Interval } from "../calendar/interval";
 import { listActiveMembers } from "../team/members";
@@ -19,7 +19,7 @@ function computeMemberGaps(book: Book, memberId: string, day: Day): Gap[] {
 		start: toInstant(startMs),
 		end: toInstant(endMs),
 	}));
-	return withoutSpans(workingIntervals, takenIntervals).map(({ start, end }) => ({
+	return subtractSpans(workingIntervals, takenIntervals).map(({ start, end }) => ({
 		start,
 		end,
 		memberId,

@@ -1,8 +1,8 @@
 import type { BookingRequest } from "../appointments/bookingRequest";
-import { holdsSlot, overlapping, startingFrom, type Slot } from "../appointments/lookup";
+import { holdsSlot, listOverlapping, startingFrom, type Slot } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import type { EditContext } from "../book/changes";
-import { overlaps, type Instant } from "../calendar/interval";
+import { intersectsInterval, type Instant } from "../calendar/interval";
 import { toSalonTime } from "../calendar/salonTime";
 import { hasSameMember } from "../records/teamMember";
 import { compareStrings } from "../text/order";
@@ -30,7 +30,7 @@ export interface Opening {
 }
 
 function overlapsAny(slot: Slot, others: readonly Slot[]): boolean {
-	return others.some((other) => hasSameMember(slot, other) && overlaps(slot, other));
+	return others.some((other) => hasSameMember(slot, other) && intersectsInterval(slot, other));
 }
 
 /** Leaves out the times at which the client has, or has cancelled, another appointment. */
@@ -42,12 +42,14 @@ export function listEntryPlacements(
 ): Placement[] {
 	const placements = listPlacements(book, gap, search, now);
 	if (placements.length === 0) return [];
-	const clientAppointments = overlapping(book.appointments, gap).filter(
+	const clientAppointments = listOverlapping(book.appointments, gap).filter(
 		({ clientId }) => clientId === client.id,
 	);
 	return placements
 		.filter(({ start }) => !appointment || start < appointment.start)
-		.filter((placement) => !clientAppointments.some((other) => overlaps(placement, other)));
+		.filter(
+			(placement) => !clientAppointments.some((other) => intersectsInterval(placement, other)),
+		);
 }
 
 /** Prefers the start of a freed slot, unless another time in that slot leaves less unusable time. */

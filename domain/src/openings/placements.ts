@@ -1,4 +1,4 @@
-import { cleanupMs } from "../appointments/daySchedule";
+import { getCleanupMs } from "../appointments/daySchedule";
 import { listFittingStarts, SHORT_VISIT_MIN } from "../appointments/freeTimes";
 import { minutesOfLines } from "../appointments/lines";
 import type { Book } from "../book/book";
@@ -65,7 +65,7 @@ export function listPlacements(
 	);
 	// Time that has passed is lost whichever start is chosen.
 	const usableStart = gap.start < now ? Math.min(...starts) : gapStart;
-	const usableEnd = gapEnd - cleanupMs(book, search.lines);
+	const usableEnd = gapEnd - getCleanupMs(book, search.lines);
 	const minUsableMinutes = getMinUsableMinutes(book.services);
 
 	const createPlacement = (start: number): Placement => {

@@ -1,6 +1,6 @@
 import type { Book } from "../book/book";
 import type { ClockTime } from "../calendar/clock";
-import { countDaysBetween, daysFrom, weekdayOf, type Day, type Weekday } from "../calendar/days";
+import { countDaysBetween, daysFrom, getWeekday, type Day, type Weekday } from "../calendar/days";
 import type { AppointmentService } from "../records/appointment";
 import { listQualifiedMembers, listWorkingMembers } from "../team/assignment";
 import { getMember } from "../team/members";
@@ -51,7 +51,7 @@ export function toSearchLines(book: Book, serviceIds: readonly string[]): Search
 }
 
 export function includesDay({ firstDay, lastDay, weekdays }: TimePreferences, day: Day): boolean {
-	return firstDay <= day && day <= lastDay && (weekdays?.includes(weekdayOf(day)) ?? true);
+	return firstDay <= day && day <= lastDay && (weekdays?.includes(getWeekday(day)) ?? true);
 }
 
 function listPeriodDays({ firstDay, lastDay }: TimePreferences, today: Day, limit: number): Day[] {
@@ -75,7 +75,7 @@ export function listWorkingWeekdays(
 	const workingDays = listPeriodDays(preferences, today, WEEKDAY_SAMPLE_DAYS).filter(
 		(day) => listWorkingMembers(book, day).length > 0,
 	);
-	return [...new Set(workingDays.map(weekdayOf))];
+	return [...new Set(workingDays.map(getWeekday))];
 }
 
 /** The requested member or, if there is none or she has left, everyone who does the services. */

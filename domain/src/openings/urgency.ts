@@ -1,4 +1,4 @@
-import { overlapping } from "../appointments/lookup";
+import { listOverlapping } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { shiftDay, type Day } from "../calendar/days";
 import type { Instant, Interval } from "../calendar/interval";
@@ -41,6 +41,6 @@ export function listUrgentOpeningInputs(book: Book, now: Instant): unknown[] {
 		book.services,
 		book.followUpMarks,
 		...entries.flatMap(({ entry, client, appointment }) => [entry, client, appointment]),
-		...overlapping(book.appointments, getUrgentPeriod(book, now)),
+		...listOverlapping(book.appointments, getUrgentPeriod(book, now)),
 	];
 }

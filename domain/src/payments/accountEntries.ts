@@ -1,6 +1,12 @@
 import { isScheduled } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
+import {
+	createPutChange,
+	createRemoveChange,
+	type Change,
+	type EditContext,
+	type Plan,
+} from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { resolveClientId } from "../clientMerges/mergeGroups";
 import type { ParsedNumber } from "../money/typedNumbers";
@@ -33,9 +39,9 @@ function planDeposit(book: Book, deposit: AccountEntry): Plan<FieldErrors> {
 		return { error: { appointmentId: "recordChanged" } };
 
 	const depositMonth = toMonthShardKey(deposit.occurredAt);
-	const changes = [put("accountEntries", deposit)];
+	const changes = [createPutChange("accountEntries", deposit)];
 	if (!appointment.depositMonth || depositMonth < appointment.depositMonth)
-		changes.push(put("appointments", { ...appointment, depositMonth }));
+		changes.push(createPutChange("appointments", { ...appointment, depositMonth }));
 	return changes;
 }
 
@@ -46,7 +52,7 @@ function planWriteOff(book: Book, writeOff: AccountEntry): Plan<FieldErrors> {
 	// Two devices that write off the same debt must not turn it into credit.
 	const sourceIds = getStatement(book, clientId).map(({ sourceId }) => sourceId);
 	const id = deriveId("writeOff", clientId, sourceIds.sort().join());
-	return [put("accountEntries", { ...writeOff, id })];
+	return [createPutChange("accountEntries", { ...writeOff, id })];
 }
 
 function planWithdrawal(book: Book, entry: AccountEntry): Plan<FieldErrors> {
@@ -56,7 +62,7 @@ function planWithdrawal(book: Book, entry: AccountEntry): Plan<FieldErrors> {
 		return { error: { toClientId: "recordChanged" } };
 	if (amountCents > getAccount(book, clientId).creditCents)
 		return { error: { amountCents: "exceedsCredit" } };
-	return [put("accountEntries", entry)];
+	return [createPutChange("accountEntries", entry)];
 }
 
 /** Adds an entry to a client's account. What a debt payment has above the debt becomes credit. */
@@ -82,7 +88,7 @@ export function planAccountEntry(
 	if (type === "deposit") return planDeposit(book, entry);
 	if (type === "writeOff") return planWriteOff(book, entry);
 	if (type === "payback" || type === "transfer") return planWithdrawal(book, entry);
-	return [put("accountEntries", entry)];
+	return [createPutChange("accountEntries", entry)];
 }
 
 /** Deletes an entry that was made by mistake. A deposit takes its payback with it. */
@@ -91,7 +97,7 @@ export function planEntryDeletion(book: Book, entryId: string): Change[] {
 	return book.accountEntries
 		.listShards()
 		.flatMap(([, shard]) => ids.filter((id) => shard.has(id)))
-		.map((id) => remove("accountEntries", id));
+		.map((id) => createRemoveChange("accountEntries", id));
 }
 
 /** Pays back the deposits of an appointment that stays scheduled. */
@@ -116,6 +122,6 @@ export function planFee(
 		return { error: { feeCents: "recordChanged" } };
 	const result = validateRecord("appointments", { ...appointment, feeCents: feeCents || null });
 	return result.ok
-		? cascadeToWriteOffs(book, [put("appointments", result.value)])
+		? cascadeToWriteOffs(book, [createPutChange("appointments", result.value)])
 		: { error: result.errors };
 }

@@ -1,4 +1,4 @@
-import { allScheduled, isCompleted, listNonRoutineAppointments } from "../appointments/lookup";
+import { listAllScheduled, isCompleted, listNonRoutineAppointments } from "../appointments/lookup";
 import { countLeadingItems } from "../book/binarySearch";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
@@ -148,7 +148,7 @@ function filterDeposited(book: Book, appointments: readonly Appointment[]): Appo
 }
 
 const groupDepositedByClient = memoizeByReference((book: Book) =>
-	groupBy(filterDeposited(book, allScheduled(book.appointments)), ({ clientId }) => clientId),
+	groupBy(filterDeposited(book, listAllScheduled(book.appointments)), ({ clientId }) => clientId),
 );
 
 /** Reads every month. */
@@ -224,7 +224,7 @@ function listDepositedBefore(book: Book, instant: Instant): Appointment[] {
 		.listShards(laterMonths)
 		.flatMap(([, shard]) => listCharged(shard))
 		.filter(({ start }) => start >= instant);
-	return filterDeposited(book, allScheduled(book.appointments).concat(chargedLater));
+	return filterDeposited(book, listAllScheduled(book.appointments).concat(chargedLater));
 }
 
 /**

@@ -1,7 +1,7 @@
 // What a change to an appointment does to its money, and the questions that it raises.
 
 import type { Book } from "../book/book";
-import { remove, type Change, type Plan } from "../book/changes";
+import { createRemoveChange, type Change, type Plan } from "../book/changes";
 import type { Instant } from "../calendar/interval";
 import { sumAmounts, sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
@@ -123,7 +123,7 @@ export function planVisitDeletion(
 	if (error) return { error };
 	const options = { outcome: outcome ?? "mistake", isDeleted: true };
 	return cascadeToWriteOffs(book, [
-		remove("appointments", visit.id),
+		createRemoveChange("appointments", visit.id),
 		...planVisitReversal(book, visit, options),
 	]);
 }

@@ -1,11 +1,11 @@
 import * as z from "zod/mini";
-import { byStart, isCompleted } from "../appointments/lookup";
+import { compareByStart, isCompleted } from "../appointments/lookup";
 import { reviseAppointment } from "../appointments/revise";
 import type { Book } from "../book/book";
 import {
 	applyChanges,
-	put,
-	remove,
+	createPutChange,
+	createRemoveChange,
 	type Change,
 	type EditContext,
 	type Plan,
@@ -119,11 +119,11 @@ function planDebtCollection(
 	const id = deriveId("debtPayment", visit.id);
 	const removals = getBill(book, visit)
 		.debtPayments.filter((entry) => amountCents === 0 || entry.id !== id)
-		.map((entry) => remove("accountEntries", entry.id));
+		.map((entry) => createRemoveChange("accountEntries", entry.id));
 	if (amountCents === 0) return removals;
 	return [
 		...removals,
-		put("accountEntries", {
+		createPutChange("accountEntries", {
 			id,
 			clientId: visit.clientId,
 			type: "debtPayment",
@@ -177,7 +177,7 @@ export function findVisits(book: Book, ids: readonly string[]): Visits | undefin
 	const [first, ...others] = ids
 		.flatMap((id) => book.appointments.get(id) ?? [])
 		.filter(isCompleted)
-		.sort(byStart);
+		.sort(compareByStart);
 	if (!first || others.length + 1 < ids.length) return undefined;
 	return others.every(({ clientId }) => clientId === first.clientId)
 		? [first, ...others]
@@ -201,7 +201,7 @@ export function planVisitEdit(
 		return { error: priceError ? { ...errors, customPriceCents: priceError } : errors };
 	}
 	return [
-		put("appointments", revised.value),
+		createPutChange("appointments", revised.value),
 		...(debtCents === undefined ? [] : planDebtCollection(book, context, visit, debtCents ?? 0)),
 	];
 }

@@ -3,8 +3,8 @@
 import type { Book } from "../book/book";
 import {
 	applyChanges,
-	put,
-	remove,
+	createPutChange,
+	createRemoveChange,
 	type Change,
 	type EditContext,
 	type Plan,
@@ -63,7 +63,7 @@ function planDepositMonth(book: Book, { type, appointmentId, occurredAt }: Accou
 	const depositMonth = toMonthShardKey(occurredAt);
 	if (!appointment || (appointment.depositMonth && appointment.depositMonth <= depositMonth))
 		return [];
-	return [put("appointments", { ...appointment, depositMonth })];
+	return [createPutChange("appointments", { ...appointment, depositMonth })];
 }
 
 export function planEntryCorrection(
@@ -88,7 +88,7 @@ export function planEntryCorrection(
 
 	const error = findEntryErrors(book, entry, result.value);
 	if (error) return { error };
-	return [put("accountEntries", result.value), ...planDepositMonth(book, result.value)];
+	return [createPutChange("accountEntries", result.value), ...planDepositMonth(book, result.value)];
 }
 
 /** The sale's refunds limit its amount and date, and follow it to another client. */
@@ -112,10 +112,10 @@ export function planSaleCorrection(
 	if (day && refunds.some((refund) => toLocalDate(refund.occurredAt) < day))
 		return { error: { day: "beforeSale" } };
 	return cascadeToWriteOffs(book, [
-		put("productSales", result.value),
+		createPutChange("productSales", result.value),
 		...refunds
 			.filter((refund) => refund.clientId !== clientId)
-			.map((refund) => put("refunds", { ...refund, clientId })),
+			.map((refund) => createPutChange("refunds", { ...refund, clientId })),
 	]);
 }
 
@@ -130,7 +130,7 @@ export function planRefundCorrection(
 	if (!refund || !target) return RECORD_CHANGED;
 	// Planned anew at its own time, against a book without it, so the limits of a new refund apply.
 	return planRefund(
-		applyChanges(book, [remove("refunds", id)]),
+		applyChanges(book, [createRemoveChange("refunds", id)]),
 		{ ...context, now: refund.occurredAt },
 		{ ...refund, ...fields, target },
 	);

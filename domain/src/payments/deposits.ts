@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type Change } from "../book/changes";
+import { createPutChange, type Change } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
 import { memoizeByKey, memoizeByReference } from "../book/memoize";
@@ -66,7 +66,7 @@ export function getDepositCents(book: Book, appointment: Appointment): number {
 /** Returns `deposit` by the method that it was paid with. */
 export function payBackDeposit(deposit: AccountEntry, now: Instant): Change {
 	const id = getPaybackId(deposit.id);
-	return put("accountEntries", {
+	return createPutChange("accountEntries", {
 		...deposit,
 		id,
 		type: "payback",
@@ -79,5 +79,5 @@ export function payBackDeposit(deposit: AccountEntry, now: Instant): Change {
 
 /** Detaches `deposit` from its appointment, which makes it credit. */
 export function releaseDeposit(deposit: AccountEntry): Change {
-	return put("accountEntries", { ...deposit, appointmentId: null });
+	return createPutChange("accountEntries", { ...deposit, appointmentId: null });
 }

@@ -1,7 +1,7 @@
 import { holdsSlot, isScheduled, listStartingIn } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
-import { spanOfDays, toLocalDate } from "../calendar/days";
+import { getDaysSpan, toLocalDate } from "../calendar/days";
 import { sumAmounts, sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
 import { getBill, type Bill, type Payment } from "./bill";
@@ -44,7 +44,7 @@ export function getJointBill(book: Book, visits: readonly Appointment[]): JointB
 /** The client's other bookings on the day of `visit`, except visits already paid in another way. */
 export function listJoinableAppointments(book: Book, visit: Appointment): Appointment[] {
 	const joinableMethods = [null, getBill(book, visit).remainderMethod];
-	return listStartingIn(book.appointments, spanOfDays(toLocalDate(visit.start)))
+	return listStartingIn(book.appointments, getDaysSpan(toLocalDate(visit.start)))
 		.filter(
 			(other) => other.id !== visit.id && other.clientId === visit.clientId && holdsSlot(other),
 		)

@@ -5,7 +5,13 @@ import { planBulkCompletion } from "../appointments/bulkCompletion";
 import type { BookingError } from "../appointments/bookingRequest";
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { applyChanges, put, type Change, type EditContext, type Plan } from "../book/changes";
+import {
+	applyChanges,
+	createPutChange,
+	type Change,
+	type EditContext,
+	type Plan,
+} from "../book/changes";
 import { sumOf } from "../money/sum";
 import type { Appointment } from "../records/appointment";
 import type { FieldErrors } from "../records/problems";
@@ -109,7 +115,7 @@ export function planJointCheckout(
 	const methodChanges = otherIds
 		.flatMap((id) => appointments.get(id) ?? [])
 		.filter((other) => isCompleted(other) && !other.paymentMethod && !other.paysLater)
-		.map((other) => put("appointments", { ...other, paymentMethod, paysLater }));
+		.map((other) => createPutChange("appointments", { ...other, paymentMethod, paysLater }));
 	const replacedIds = methodChanges.map(({ id }) => id);
 	return [...completion.filter(({ id }) => !replacedIds.includes(id)), ...methodChanges];
 }

@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, remove, type Change } from "../book/changes";
+import { createPutChange, createRemoveChange, type Change } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
 import { toLocalDate } from "../calendar/days";
@@ -118,10 +118,10 @@ export function planPaymentReversal(
 ): Change[] {
 	const entries = outcome === "credit" ? createCreditEntries(book, visit, isDeleted) : [];
 	return [
-		...getBill(book, visit).products.map(({ id }) => remove("productSales", id)),
-		...listVisitEntries(book, visit).map(({ id }) => remove("accountEntries", id)),
-		...listBillRefunds(book, visit).map(({ id }) => remove("refunds", id)),
-		...entries.map((entry) => put("accountEntries", entry)),
+		...getBill(book, visit).products.map(({ id }) => createRemoveChange("productSales", id)),
+		...listVisitEntries(book, visit).map(({ id }) => createRemoveChange("accountEntries", id)),
+		...listBillRefunds(book, visit).map(({ id }) => createRemoveChange("refunds", id)),
+		...entries.map((entry) => createPutChange("accountEntries", entry)),
 	];
 }
 
@@ -129,7 +129,7 @@ function planKeptTip(book: Book, visit: Appointment): Change[] {
 	const { tipCents, tipMethod } = getBill(book, visit);
 	if (tipCents === 0) return [];
 	return [
-		put("accountEntries", {
+		createPutChange("accountEntries", {
 			id: getKeptEntryId(book, visit, "tip"),
 			clientId: visit.clientId,
 			type: "tip",

@@ -1,6 +1,12 @@
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
+import {
+	createPutChange,
+	createRemoveChange,
+	type Change,
+	type EditContext,
+	type Plan,
+} from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import { groupBy } from "../book/groupBy";
 import { memoizeByKey, memoizeByReference } from "../book/memoize";
@@ -47,7 +53,7 @@ export function planProductSale(
 		clientId,
 		quantity: request.quantity ?? 1,
 	});
-	return result.ok ? [put("productSales", result.value)] : { error: result.errors };
+	return result.ok ? [createPutChange("productSales", result.value)] : { error: result.errors };
 }
 
 /** Adds a product to the bill of a completed visit. Adding it again raises its quantity and amount. */
@@ -80,15 +86,15 @@ export function planCheckoutProduct(
 		amountCents: added.value.amountCents + (existing?.amountCents ?? 0),
 		quantity: added.value.quantity + (existing?.quantity ?? 0),
 	});
-	return total.ok ? [put("productSales", total.value)] : { error: total.errors };
+	return total.ok ? [createPutChange("productSales", total.value)] : { error: total.errors };
 }
 
 /** Deletes a sale, on a bill or not, together with its refunds. */
 export function planSaleDeletion(book: Book, productSaleId: string): Change[] {
 	if (!book.productSales.get(productSaleId)) return [];
 	return cascadeToWriteOffs(book, [
-		remove("productSales", productSaleId),
-		...listRefunds(book, { productSaleId }).map(({ id }) => remove("refunds", id)),
+		createRemoveChange("productSales", productSaleId),
+		...listRefunds(book, { productSaleId }).map(({ id }) => createRemoveChange("refunds", id)),
 	]);
 }
 

@@ -1,8 +1,8 @@
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { put, type EditContext, type Plan } from "../book/changes";
+import { createPutChange, type EditContext, type Plan } from "../book/changes";
 import { ALL_SHARDS } from "../book/table";
-import { instantAt, toLocalDate } from "../calendar/days";
+import { getInstantAt, toLocalDate } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { sumAmounts, sumOf } from "../money/sum";
 import type { ParsedNumber } from "../money/typedNumbers";
@@ -67,7 +67,7 @@ export function getDefaultRefundMethod(book: Book, target: RefundTarget): Paymen
 }
 
 function getEarliestRefundTime({ occurredAt }: Charge): Instant {
-	return instantAt(toLocalDate(occurredAt), 0);
+	return getInstantAt(toLocalDate(occurredAt), 0);
 }
 
 export function listRefunds(book: Book, target: RefundTarget): Refund[] {
@@ -116,5 +116,5 @@ export function planRefund(
 	if (refund.occurredAt < getEarliestRefundTime(charge)) return { error: { day: "beforeSale" } };
 	if (refund.amountCents > getRefundableCents(book, request.target))
 		return { error: { amountCents: "exceedsRefundable" } };
-	return [put("refunds", refund)];
+	return [createPutChange("refunds", refund)];
 }

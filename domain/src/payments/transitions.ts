@@ -2,7 +2,7 @@
 
 import { holdsSlot, isCompleted, isScheduled } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { applyChanges, put, remove, type Change } from "../book/changes";
+import { applyChanges, createPutChange, createRemoveChange, type Change } from "../book/changes";
 import type { Instant } from "../calendar/interval";
 import { sumAmounts } from "../money/sum";
 import type { Appointment } from "../records/appointment";
@@ -67,7 +67,7 @@ const restoreTip: Step = (book, transition) => {
 	if (!tip) return {};
 	return {
 		fields: after.tipCents ? {} : { tipCents: tip.amountCents, tipMethod: tip.method },
-		changes: [remove("accountEntries", tip.id)],
+		changes: [createRemoveChange("accountEntries", tip.id)],
 	};
 };
 
@@ -91,9 +91,9 @@ const reassignMoney: Step = (book, transition, { clientChangeOutcome }) => {
 		: [[], []];
 	return {
 		changes: [
-			...deposits.map((deposit) => put("accountEntries", { ...deposit, clientId })),
-			...products.map((sale) => put("productSales", { ...sale, clientId })),
-			...refunds.map((refund) => put("refunds", { ...refund, clientId })),
+			...deposits.map((deposit) => createPutChange("accountEntries", { ...deposit, clientId })),
+			...products.map((sale) => createPutChange("productSales", { ...sale, clientId })),
+			...refunds.map((refund) => createPutChange("refunds", { ...refund, clientId })),
 		],
 	};
 };
@@ -103,9 +103,11 @@ const moveBill: Step = (book, { before, after }) => {
 	const occurredAt = after.start;
 	return {
 		changes: [
-			...getBill(book, before).products.map((sale) => put("productSales", { ...sale, occurredAt })),
+			...getBill(book, before).products.map((sale) =>
+				createPutChange("productSales", { ...sale, occurredAt }),
+			),
 			...listVisitEntries(book, before).map((entry) =>
-				put("accountEntries", { ...entry, occurredAt }),
+				createPutChange("accountEntries", { ...entry, occurredAt }),
 			),
 		],
 	};
@@ -162,5 +164,5 @@ export function planTransition(
 		if (fields) after = { ...after, ...fields };
 		for (const change of changes) changesById.set(change.id, change);
 	}
-	return [put("appointments", after), ...changesById.values()];
+	return [createPutChange("appointments", after), ...changesById.values()];
 }

@@ -1,8 +1,8 @@
 import { isCompleted } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { applyChanges, put, remove, type Change } from "../book/changes";
+import { applyChanges, createPutChange, createRemoveChange, type Change } from "../book/changes";
 import { ALL_SHARDS } from "../book/table";
-import { instantAt, toLocalDate } from "../calendar/days";
+import { getInstantAt, toLocalDate } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import type { AccountEntry } from "../records/accountEntry";
 import type { Appointment } from "../records/appointment";
@@ -51,7 +51,7 @@ function listChargeIds(book: Book, changes: readonly Change[]): string[] {
 
 /** The client's write-offs from the day of `charge` on, oldest first. */
 function listLaterWriteOffs(book: Book, charge: UnpaidCharge): AccountEntry[] {
-	const dayStart = instantAt(toLocalDate(charge.occurredAt), 0);
+	const dayStart = getInstantAt(toLocalDate(charge.occurredAt), 0);
 	return book.accountEntries
 		.listShards({ ...ALL_SHARDS, first: toMonthShardKey(dayStart) })
 		.flatMap(([, shard]) => [...shard.values()])
@@ -68,8 +68,8 @@ function reduceWriteOffs(writeOffs: readonly AccountEntry[], reductionCents: num
 		const amountCents = writeOff.amountCents - remainingCents;
 		changes.push(
 			amountCents > 0
-				? put("accountEntries", { ...writeOff, amountCents })
-				: remove("accountEntries", writeOff.id),
+				? createPutChange("accountEntries", { ...writeOff, amountCents })
+				: createRemoveChange("accountEntries", writeOff.id),
 		);
 		remainingCents -= writeOff.amountCents;
 	}

@@ -1,5 +1,11 @@
 import type { Book } from "../book/book";
-import { put, remove, type Change, type EditContext, type Plan } from "../book/changes";
+import {
+	createPutChange,
+	createRemoveChange,
+	type Change,
+	type EditContext,
+	type Plan,
+} from "../book/changes";
 import { limits } from "../records/limits";
 import type { Payout, PayoutLine } from "../records/payout";
 import { getPaymentKey } from "./paidLines";
@@ -44,15 +50,17 @@ export function planPayout(
 	const changes: Change[] = [];
 	for (let offset = 0; offset < unsettledItems.length; offset += limits.linesPerPayout) {
 		const lines = unsettledItems.slice(offset, offset + limits.linesPerPayout).map(toPayoutLine);
-		changes.push(put("payouts", { ...fields, id: newId(), lines }));
+		changes.push(createPutChange("payouts", { ...fields, id: newId(), lines }));
 	}
 	return changes;
 }
 
 function planLineRemoval(payout: Payout, paymentKeys: ReadonlySet<string>): Change[] {
 	const lines = payout.lines.filter((line) => !paymentKeys.has(getPaymentKey({ ...line, payout })));
-	if (lines.length === 0) return [remove("payouts", payout.id)];
-	return lines.length < payout.lines.length ? [put("payouts", { ...payout, lines })] : [];
+	if (lines.length === 0) return [createRemoveChange("payouts", payout.id)];
+	return lines.length < payout.lines.length
+		? [createPutChange("payouts", { ...payout, lines })]
+		: [];
 }
 
 /** Deletes the payouts `ids` of `memberId`, and the copies of their lines that other devices recorded. */

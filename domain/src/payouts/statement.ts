@@ -2,7 +2,7 @@ import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
 import { memoizeByReference } from "../book/memoize";
 import { ALL_SHARDS, type ShardRange, type Table } from "../book/table";
-import { shiftDay, spanOfDays, toLocalDate } from "../calendar/days";
+import { shiftDay, getDaysSpan, toLocalDate } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
 import { sumOf } from "../money/sum";
 import { toMonthShardKey } from "../records/declaration";
@@ -65,7 +65,7 @@ export function listMemberPayouts({ payouts }: Book, memberId: string): readonly
 }
 
 function toShardRange({ firstDay, lastDay }: DayRange): ShardRange {
-	const { start, end } = spanOfDays(firstDay, lastDay);
+	const { start, end } = getDaysSpan(firstDay, lastDay);
 	return { first: toMonthShardKey(start), last: toMonthShardKey(end) };
 }
 

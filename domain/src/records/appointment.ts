@@ -74,12 +74,12 @@ export const appointmentSchema = z
 		updatedAt: field.instant,
 	})
 	.check(
-		field.ruleOnValidFields(
+		field.createValidFieldsRule(
 			"end",
 			"endMismatch",
 			({ start, end, services }) => end === endOfLines(start, services),
 		),
-		field.ruleOnValidFields(
+		field.createValidFieldsRule(
 			"priceCents",
 			"priceRange",
 			({ priceCents, services }) => priceCents <= limits.maxPriceCents * services.length,

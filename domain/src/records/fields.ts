@@ -16,7 +16,7 @@ export function ruleOn<T>(
 }
 
 /** A `ruleOn` that is skipped once any issue is found. `z.compile` does not support the `when` option. */
-export function ruleOnValidFields<T>(
+export function createValidFieldsRule<T>(
 	field: keyof T & string,
 	key: ProblemKey,
 	holds: (value: T) => boolean,

@@ -2,9 +2,9 @@
 
 import { isScheduled, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { put, type Change } from "../book/changes";
+import { createPutChange, type Change } from "../book/changes";
 import { memoizeByReference } from "../book/memoize";
-import { instantAt, type Day } from "../calendar/days";
+import { getInstantAt, type Day } from "../calendar/days";
 import type { Salon } from "../calendar/salonTime";
 import type { Appointment } from "../records/appointment";
 import type { TimeOff } from "../records/timeOff";
@@ -33,7 +33,7 @@ export function listCoveredAppointments(
 	timeOff: readonly TimeOff[] = book.timeOff.all(),
 ): Appointment[] {
 	if (timeOff.length === 0) return [];
-	return startingFrom(book.appointments, instantAt(today, 0)).filter((appointment) =>
+	return startingFrom(book.appointments, getInstantAt(today, 0)).filter((appointment) =>
 		isCovered(book, appointment, timeOff),
 	);
 }
@@ -43,5 +43,5 @@ export function planKeepAppointments(book: Book, appointmentIds: readonly string
 	return appointmentIds
 		.flatMap((id) => book.appointments.get(id) ?? [])
 		.filter((appointment) => isCovered(book, appointment))
-		.map((appointment) => put("appointments", agreeToTimeOff(book, appointment)));
+		.map((appointment) => createPutChange("appointments", agreeToTimeOff(book, appointment)));
 }

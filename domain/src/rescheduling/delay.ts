@@ -1,19 +1,24 @@
 import { findClientOverlap } from "../appointments/clientOverlap";
-import { cleanupMs } from "../appointments/daySchedule";
+import { getCleanupMs } from "../appointments/daySchedule";
 import { findIntegrityError, type IntegrityError } from "../appointments/integrity";
-import { byStart, isScheduled, listMemberAppointments, overlapping } from "../appointments/lookup";
+import {
+	compareByStart,
+	isScheduled,
+	listMemberAppointments,
+	listOverlapping,
+} from "../appointments/lookup";
 import { movedTo } from "../appointments/revise";
 import { isSeriesDate } from "../appointments/series";
 import { getSeriesPattern, planPatternUpdate } from "../appointments/seriesPattern";
 import type { Book } from "../book/book";
-import { applyChanges, put, type Change, type Plan } from "../book/changes";
+import { applyChanges, createPutChange, type Change, type Plan } from "../book/changes";
 import { isSameValue } from "../book/equality";
 import { listHoursConflicts, type HoursConflict } from "../calendar/availability";
 import { MINUTE_MS } from "../calendar/clock";
-import { spanOfDays, toLocalDate } from "../calendar/days";
+import { getDaysSpan, toLocalDate } from "../calendar/days";
 import {
 	minutesIn,
-	overlaps,
+	intersectsInterval,
 	shiftInstant,
 	type Instant,
 	type Interval,
@@ -47,18 +52,18 @@ export type DelayError =
 	IntegrityError | { kind: "appointmentChanged" } | { kind: "askWarnings"; moves: DelayMove[] };
 
 function getDelayWindow(now: Instant): Interval {
-	const today = spanOfDays(toLocalDate(now));
+	const today = getDaysSpan(toLocalDate(now));
 	const lookaheadEnd = shiftInstant(now, LOOKAHEAD_MIN);
 	return { start: today.start, end: lookaheadEnd > today.end ? lookaheadEnd : today.end };
 }
 
 export function canDelay(appointment: Appointment, now: Instant): boolean {
-	return isScheduled(appointment) && overlaps(appointment, getDelayWindow(now));
+	return isScheduled(appointment) && intersectsInterval(appointment, getDelayWindow(now));
 }
 
 /** Everyone's appointments that a delay can start with, in order. */
 export function listDelayCandidates(book: Book, now: Instant): Appointment[] {
-	return overlapping(book.appointments, getDelayWindow(now)).filter(isScheduled);
+	return listOverlapping(book.appointments, getDelayWindow(now)).filter(isScheduled);
 }
 
 /** The one of `candidates` that is in progress or next or, when all have ended, the last. */
@@ -71,10 +76,10 @@ export function findCurrentCandidate(
 
 /** The move that `previous` forces on the same person's next scheduled appointment, if any. */
 function findNextMove(book: Book, { before, after }: Move): Move | undefined {
-	const cleanupMin = cleanupMs(book, before.services) / MINUTE_MS;
+	const cleanupMin = getCleanupMs(book, before.services) / MINUTE_MS;
 	const occupiedSlot = { ...before, end: shiftInstant(after.end, cleanupMin) };
 	const next = listMemberAppointments(book.appointments, occupiedSlot).find(
-		(other) => isScheduled(other) && byStart(before, other) < 0,
+		(other) => isScheduled(other) && compareByStart(before, other) < 0,
 	);
 	if (!next) return undefined;
 
@@ -92,7 +97,7 @@ function listWarnings(book: Book, { before, after }: Move): DelayWarning[] {
 			? unagreedTimeOff.includes(conflict.timeOff)
 			: !earlierConflicts.some((earlier) => isSameValue(earlier, conflict)),
 	);
-	const overlap = findClientOverlap(book, [put("appointments", after)]);
+	const overlap = findClientOverlap(book, [createPutChange("appointments", after)]);
 	if (overlap)
 		warnings.push({ kind: "clientOverlap", otherAppointment: overlap.conflictingAppointment });
 	return warnings;
@@ -135,7 +140,7 @@ export function planDelay(book: Book, request: DelayRequest, now: Instant): Plan
 		return { error: { kind: "appointmentChanged" } };
 
 	const moves = previewDelay(book, first, minutes);
-	const changes = moves.map(({ after }) => put("appointments", after));
+	const changes = moves.map(({ after }) => createPutChange("appointments", after));
 	const error = findIntegrityError(book, changes, now);
 	if (error) return { error };
 

@@ -3,7 +3,7 @@ import { findClientOverlap } from "../appointments/clientOverlap";
 import { findFreeTimesNear } from "../appointments/freeTimes";
 import { movedTo } from "../appointments/revise";
 import type { Book } from "../book/book";
-import { put } from "../book/changes";
+import { createPutChange } from "../book/changes";
 import { listHoursConflicts } from "../calendar/availability";
 import { getWallMinutes } from "../calendar/days";
 import { minutesIn, type Instant } from "../calendar/interval";
@@ -18,7 +18,10 @@ export function suggestStarts(book: Book, appointment: Appointment, now: Instant
 	const getDistance = (start: Instant): number =>
 		Math.abs(getWallMinutes(start) - getWallMinutes(appointment.start));
 	return findFreeTimesNear(book, { ...appointment, minutes: minutesIn(appointment) }, now)
-		.filter((start) => !findClientOverlap(book, [put("appointments", movedTo(appointment, start))]))
+		.filter(
+			(start) =>
+				!findClientOverlap(book, [createPutChange("appointments", movedTo(appointment, start))]),
+		)
 		.sort((a, b) => getDistance(a) - getDistance(b))
 		.slice(0, SUGGESTED_START_COUNT)
 		.sort();

@@ -1,6 +1,6 @@
 import { takesNewTime } from "../appointments/clashes";
 import type { Book } from "../book/book";
-import { put, type Change } from "../book/changes";
+import { createPutChange, type Change } from "../book/changes";
 import { listTimeOffDuring } from "../calendar/availability";
 import { appliesToMember } from "../calendar/memberCalendar";
 import type { Salon } from "../calendar/salonTime";
@@ -62,6 +62,6 @@ export function planLegacyAgreements(book: Book, appointments: readonly Appointm
 			.map(({ id }) => id)
 			.slice(0, limits.timeOffPerAppointment);
 		const isStored = agreedTimeOffIds.every((id) => appointment.agreedTimeOffIds?.includes(id));
-		return isStored ? [] : put("appointments", { ...appointment, agreedTimeOffIds });
+		return isStored ? [] : createPutChange("appointments", { ...appointment, agreedTimeOffIds });
 	});
 }

@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type EditContext, type Plan } from "../book/changes";
+import { createPutChange, type EditContext, type Plan } from "../book/changes";
 import { deriveId } from "../book/derivedIds";
 import type { ParsedNumber } from "../money/typedNumbers";
 import type { FieldErrors } from "../records/problems";
@@ -59,5 +59,5 @@ export function planStarterMenu(
 	}
 	return Object.keys(errors).length > 0
 		? { error: errors }
-		: added.map((service) => put("services", service));
+		: added.map((service) => createPutChange("services", service));
 }

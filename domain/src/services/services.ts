@@ -2,7 +2,7 @@ import { hasCustomPrice } from "../appointments/lines";
 import { isScheduled, startingFrom, type Appointments } from "../appointments/lookup";
 import { reviseAppointment } from "../appointments/revise";
 import type { Book } from "../book/book";
-import { put, remove, type Change } from "../book/changes";
+import { createPutChange, createRemoveChange, type Change } from "../book/changes";
 import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
 import type { Instant } from "../calendar/interval";
@@ -53,8 +53,8 @@ export function planServiceDeletion(book: Book, id: string): Change[] {
 	if (!service) return [];
 	return [
 		isServiceInUse(book.appointments, id)
-			? put("services", { ...service, archived: true })
-			: remove("services", id),
+			? createPutChange("services", { ...service, archived: true })
+			: createRemoveChange("services", id),
 	];
 }
 
@@ -73,6 +73,6 @@ export function planRepricing(book: Book, serviceId: string, now: Instant): Chan
 				line.serviceId === serviceId ? { ...line, priceCents } : line,
 			);
 			const repriced = reviseAppointment(appointment, { services });
-			return repriced.ok ? put("appointments", repriced.value) : [];
+			return repriced.ok ? createPutChange("appointments", repriced.value) : [];
 		});
 }

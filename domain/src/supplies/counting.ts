@@ -1,6 +1,12 @@
 import * as z from "zod/mini";
 import type { Book } from "../book/book";
-import { applyChanges, put, type Change, type EditContext, type Plan } from "../book/changes";
+import {
+	applyChanges,
+	createPutChange,
+	type Change,
+	type EditContext,
+	type Plan,
+} from "../book/changes";
 import { planEdit, type Edit } from "../book/edit";
 import { toLocalDate } from "../calendar/days";
 import type { Instant } from "../calendar/interval";
@@ -36,9 +42,11 @@ function planEventTimeRepairs(book: Book, supplyId: string, now: Instant): Chang
 		({ occurredAt, updatedAt }) => occurredAt > now && occurredAt > updatedAt,
 	);
 	return [
-		...visits.map((visit) => put("appointments", { ...visit, completedAt: visit.start })),
+		...visits.map((visit) =>
+			createPutChange("appointments", { ...visit, completedAt: visit.start }),
+		),
 		...movements.map((movement) =>
-			put("stockMovements", { ...movement, occurredAt: movement.updatedAt }),
+			createPutChange("stockMovements", { ...movement, occurredAt: movement.updatedAt }),
 		),
 	];
 }
@@ -75,7 +83,9 @@ export function planMovement(
 		getCountTime(supply),
 		getLastEventTime(book, supply.id, now),
 	]);
-	return [put("stockMovements", { ...movement, id: newId(), occurredAt, updatedAt: now })];
+	return [
+		createPutChange("stockMovements", { ...movement, id: newId(), occurredAt, updatedAt: now }),
+	];
 }
 
 /** Adds what was bought and, where it has a cost, today's expense for it. */

@@ -1,7 +1,7 @@
 import { isScheduled, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import { groupBy } from "../book/groupBy";
-import { toLocalDate, instantAt, shiftDay, type Day } from "../calendar/days";
+import { toLocalDate, getInstantAt, shiftDay, type Day } from "../calendar/days";
 import type { Supply } from "../records/supply";
 import { sortByName } from "../text/order";
 import { computeStock, isLow, roundQuantity } from "./stock";
@@ -22,8 +22,8 @@ export interface SupplyOutlook {
 
 /** Each supply, by name, with what the appointments already booked will do to it. */
 export function supplyOutlooks(book: Book, today: Day): SupplyOutlook[] {
-	const soon = instantAt(shiftDay(today, SOON_DAYS + 1), 0);
-	const booked = startingFrom(book.appointments, instantAt(today, 0))
+	const soon = getInstantAt(shiftDay(today, SOON_DAYS + 1), 0);
+	const booked = startingFrom(book.appointments, getInstantAt(today, 0))
 		.filter(isScheduled)
 		.flatMap((visit) =>
 			listSuppliesUsed(book, visit).map((use) => ({ ...use, start: visit.start })),

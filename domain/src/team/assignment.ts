@@ -1,7 +1,7 @@
-import { listClientAppointments, holdsSlot, overlapping } from "../appointments/lookup";
+import { listClientAppointments, holdsSlot, listOverlapping } from "../appointments/lookup";
 import { findCommonest } from "../appointments/seriesPattern";
 import { listWorkingIntervals } from "../calendar/availability";
-import { spanOfDays, type Day } from "../calendar/days";
+import { getDaysSpan, type Day } from "../calendar/days";
 import { getCalendar, type CalendarSource } from "../calendar/memberCalendar";
 import { getMemberId, type TeamMember } from "../records/teamMember";
 import { getMember, listActiveMembers, listMembers, offersServices, type Team } from "./members";
@@ -24,7 +24,7 @@ export function listWorkingMembers(book: CalendarSource, day: Day): TeamMember[]
 export function listMembersOnDay(book: CalendarSource, day: Day): TeamMember[] {
 	const presentIds = [
 		...listWorkingMembers(book, day).map(({ id }) => id),
-		...overlapping(book.appointments, spanOfDays(day)).map(getMemberId),
+		...listOverlapping(book.appointments, getDaysSpan(day)).map(getMemberId),
 	].sort();
 	const orderedIds = new Set([...listMembers(book).map(({ id }) => id), ...presentIds]);
 	return [...orderedIds].filter((id) => presentIds.includes(id)).map((id) => getMember(book, id));

@@ -1,7 +1,7 @@
 import { findClash } from "../appointments/clashes";
 import { isUpcoming, startingFrom } from "../appointments/lookup";
 import type { Book } from "../book/book";
-import { put, type Change } from "../book/changes";
+import { createPutChange, type Change } from "../book/changes";
 import { isSameValue } from "../book/equality";
 import { listHoursConflicts } from "../calendar/availability";
 import type { Instant } from "../calendar/interval";
@@ -84,7 +84,9 @@ export function planHandOver(book: Book, handOver: HandOver, now: Instant): Chan
 		.filter((pattern) => getMemberId(pattern) === handOver.fromMemberId)
 		.filter((pattern) => canTakeSeries(items, pattern.seriesId));
 	return [
-		...appointments.map((appointment) => put("appointments", { ...appointment, memberId })),
-		...patterns.map((pattern) => put("seriesPatterns", { ...pattern, memberId })),
+		...appointments.map((appointment) =>
+			createPutChange("appointments", { ...appointment, memberId }),
+		),
+		...patterns.map((pattern) => createPutChange("seriesPatterns", { ...pattern, memberId })),
 	];
 }

@@ -1,9 +1,9 @@
 import type { Book } from "../book/book";
-import { remove, type Change, type EditContext, type Plan } from "../book/changes";
+import { createRemoveChange, type Change, type EditContext, type Plan } from "../book/changes";
 import type { Fields } from "../book/edit";
 import { memoizeByReference } from "../book/memoize";
 import type { Shard } from "../book/table";
-import { shiftDay, spanOfDays, toLocalDate } from "../calendar/days";
+import { shiftDay, getDaysSpan, toLocalDate } from "../calendar/days";
 import { planHoursHistory } from "../calendar/hoursHistory";
 import { getCalendar } from "../calendar/memberCalendar";
 import { limits } from "../records/limits";
@@ -70,7 +70,7 @@ export function planMemberArchival(
 	if (listUpcomingAppointments(book, id, now).length > 0) return { error: "hasUpcoming" };
 
 	const today = toLocalDate(now);
-	const firstDay = listAppointments(spanOfDays(today)).length > 0 ? shiftDay(today, 1) : today;
+	const firstDay = listAppointments(getDaysSpan(today)).length > 0 ? shiftDay(today, 1) : today;
 	return [
 		putMember(book, { ...member, archived: true }),
 		...planHoursHistory(book, now, { memberId: id, latestHours: member.hours, firstDay }),
@@ -115,7 +115,9 @@ export function planMemberDeletion(book: Book, id: string): Plan<MemberError> {
 	if (!canDeleteMember(book, id)) return { error: "hasHistory" };
 	if (isLastActiveMember(book, id)) return { error: "lastMember" };
 	const dependents = (["pastHours", "timeOff", "commissionRates"] as const).flatMap((kind) =>
-		book[kind].all().flatMap((record) => (record.memberId === id ? remove(kind, record.id) : [])),
+		book[kind]
+			.all()
+			.flatMap((record) => (record.memberId === id ? createRemoveChange(kind, record.id) : [])),
 	);
-	return [remove("teamMembers", id), ...dependents];
+	return [createRemoveChange("teamMembers", id), ...dependents];
 }

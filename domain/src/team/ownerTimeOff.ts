@@ -1,5 +1,5 @@
 import type { Book } from "../book/book";
-import { put, type Change } from "../book/changes";
+import { createPutChange, type Change } from "../book/changes";
 import type { Instant } from "../calendar/interval";
 import { OWNER_MEMBER_ID } from "../records/teamMember";
 import { planLegacyAgreements } from "../rescheduling/timeOffAgreement";
@@ -11,7 +11,9 @@ export function planOwnerTimeOff(book: Book, now: Instant): Change[] {
 	const unassigned = book.timeOff.all().filter(({ memberId }) => memberId === null);
 	if (hasTeam(book) || unassigned.length === 0) return [];
 	return [
-		...unassigned.map((timeOff) => put("timeOff", { ...timeOff, memberId: OWNER_MEMBER_ID })),
+		...unassigned.map((timeOff) =>
+			createPutChange("timeOff", { ...timeOff, memberId: OWNER_MEMBER_ID }),
+		),
 		...planLegacyAgreements(book, listUpcomingAppointments(book, OWNER_MEMBER_ID, now)),
 	];
 }

@@ -1,7 +1,7 @@
 // An upcoming appointment is unassigned if its member is archived or deleted. Booking never makes
 // one, but a merge can: one device books a member while another archives her.
 
-import { allScheduled, isUpcoming } from "../appointments/lookup";
+import { listAllScheduled, isUpcoming } from "../appointments/lookup";
 import type { Book } from "../book/book";
 import type { Instant } from "../calendar/interval";
 import type { Appointment } from "../records/appointment";
@@ -13,7 +13,7 @@ function isUnassigned(team: Team, appointment: Appointment, now: Instant): boole
 }
 
 export function listUnassignedAppointments(book: Book, now: Instant): Appointment[] {
-	return allScheduled(book.appointments).filter((each) => isUnassigned(book, each, now));
+	return listAllScheduled(book.appointments).filter((each) => isUnassigned(book, each, now));
 }
 
 /** True if saving `appointment` gives an archived member an upcoming one that she did not have. */

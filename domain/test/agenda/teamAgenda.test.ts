@@ -1,7 +1,7 @@
 import { listDayColumnMembers, listSelectableMembers } from "../../src/agenda/agendaMembers";
 import { createColumnLayoutCache, layOutColumn } from "../../src/agenda/columnLayout";
 import { summarizeDay } from "../../src/agenda/daySummary";
-import { spanOfDays } from "../../src/calendar/days";
+import { getDaysSpan } from "../../src/calendar/days";
 import { OWNER_MEMBER_ID } from "../../src/records/teamMember";
 import { buildBook, buildOwner, buildPastHours, buildTeamMember, buildTimeOff } from "../builders";
 import { buildAppointmentAt, CLOSED_WEEKENDS, putRecord, WHOLE_DAY } from "../helpers";
@@ -33,8 +33,8 @@ describe("Day's columns", () => {
 
 test("an archived member can be selected only in a period that has her appointments", () => {
 	const book = buildSalon({ appointments: [buildBooking(archived.id)] });
-	expect(listSelectableMembers(book, spanOfDays(DAY), null)).toContain(archived);
-	expect(listSelectableMembers(book, spanOfDays("2027-01-08"), null)).not.toContain(archived);
+	expect(listSelectableMembers(book, getDaysSpan(DAY), null)).toContain(archived);
+	expect(listSelectableMembers(book, getDaysSpan("2027-01-08"), null)).not.toContain(archived);
 });
 
 describe("a person's column", () => {

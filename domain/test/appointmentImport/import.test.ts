@@ -1,4 +1,4 @@
-import { applyChanges, remove } from "../../src/book/changes";
+import { applyChanges, createRemoveChange } from "../../src/book/changes";
 import { movedTo } from "../../src/appointments/revise";
 import { resolveClientMerges } from "../../src/clientMerges/resolveBook";
 import { planAccountEntry, planDepositPayback } from "../../src/payments/accountEntries";
@@ -202,7 +202,7 @@ describe("after an import", () => {
 
 	test("importing again adds nothing, even if appointments were moved or deleted", () => {
 		const moved = putRecord(imported, "appointments", movedTo(zoes, "2027-02-01T10:00:00.000Z"));
-		const book = applyChanges(moved, [remove("appointments", yaras.id)]);
+		const book = applyChanges(moved, [createRemoveChange("appointments", yaras.id)]);
 		expect(listOutcomes(file, book, options)).toEqual(Array(4).fill("existing"));
 	});
 

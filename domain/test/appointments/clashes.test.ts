@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { clashMadeBy, findClash, flaggedClash } from "../../src/appointments/clashes";
-import { findLastVisit, overlapping } from "../../src/appointments/lookup";
-import { put } from "../../src/book/changes";
-import { spanOfDays } from "../../src/calendar/days";
+import { findLastVisit, listOverlapping } from "../../src/appointments/lookup";
+import { createPutChange } from "../../src/book/changes";
+import { getDaysSpan } from "../../src/calendar/days";
 import { shiftInstant } from "../../src/calendar/interval";
 import { buildBook, buildLine, buildAppointment, buildService } from "../builders";
 
@@ -30,8 +30,8 @@ test.each([
 test("a visit past midnight is on both days, even across months", () => {
 	const late = at("2027-01-31T23:30", 90);
 	expect(findClash(tableOf(late), at("2027-02-01T00:30"))).toBe(late);
-	expect(overlapping(tableOf(late), spanOfDays("2027-02-01"))).toEqual([late]);
-	expect(overlapping(tableOf(at("2027-01-31T23:00")), spanOfDays("2027-02-01"))).toEqual([]);
+	expect(listOverlapping(tableOf(late), getDaysSpan("2027-02-01"))).toEqual([late]);
+	expect(listOverlapping(tableOf(at("2027-01-31T23:00")), getDaysSpan("2027-02-01"))).toEqual([]);
 });
 
 test("a clash from another device flags the later one and blocks only edits that take new time", () => {
@@ -40,11 +40,12 @@ test("a clash from another device flags the later one and blocks only edits that
 	expect(flaggedClash(book.appointments, first)).toBeUndefined();
 	expect(flaggedClash(book.appointments, second)).toBe(first);
 	expect(
-		clashMadeBy(book, [put("appointments", { ...second, status: "completed" })]),
+		clashMadeBy(book, [createPutChange("appointments", { ...second, status: "completed" })]),
 	).toBeUndefined();
 	expect(
-		clashMadeBy(book, [put("appointments", at("2027-01-07T10:15", 60, { id: second.id }))])
-			.conflictingAppointment,
+		clashMadeBy(book, [
+			createPutChange("appointments", at("2027-01-07T10:15", 60, { id: second.id })),
+		]).conflictingAppointment,
 	).toBe(first);
 });
 
@@ -65,7 +66,7 @@ test("the sharded lookup finds what comparing every pair finds", () => {
 	fc.assert(
 		fc.property(fc.array(visit), visit, (all, probe) => {
 			const expected = all.filter((other) => other.start < probe.end && probe.start < other.end);
-			expect(new Set(overlapping(tableOf(...all), probe))).toEqual(new Set(expected));
+			expect(new Set(listOverlapping(tableOf(...all), probe))).toEqual(new Set(expected));
 		}),
 		{ seed: 2 },
 	);

@@ -1,11 +1,16 @@
-import { applyChanges, invertChanges, put, remove } from "../../src/book/changes";
+import {
+	applyChanges,
+	invertChanges,
+	createPutChange,
+	createRemoveChange,
+} from "../../src/book/changes";
 import { buildBook, buildClient, buildAppointment } from "../builders";
 
 test("a move to another month leaves one copy and shares what it did not touch", () => {
 	const [moved, still] = [buildAppointment(), buildAppointment({ start: "2026-05-01T10:00" })];
 	const book = buildBook({ appointments: [moved, still] });
 	const next = applyChanges(book, [
-		put("appointments", buildAppointment({ id: moved.id, start: "2027-03-01T10:00" })),
+		createPutChange("appointments", buildAppointment({ id: moved.id, start: "2027-03-01T10:00" })),
 	]);
 
 	expect([...next.appointments.shards.keys()].sort()).toEqual(["2026-05", "2027-03"]);
@@ -19,10 +24,10 @@ test("the inverse of some changes brings the book back", () => {
 	const [edited, deleted] = [buildClient(), buildClient()];
 	const book = buildBook({ clients: [edited, deleted] });
 	const changes = [
-		put("clients", { ...edited, name: "Bea" }),
-		remove("clients", deleted.id),
-		put("clients", buildClient()),
-		put("owner", { ...book.owner, theme: "dark" }),
+		createPutChange("clients", { ...edited, name: "Bea" }),
+		createRemoveChange("clients", deleted.id),
+		createPutChange("clients", buildClient()),
+		createPutChange("owner", { ...book.owner, theme: "dark" }),
 	];
 	const back = applyChanges(applyChanges(book, changes), invertChanges(book, changes));
 

@@ -2,9 +2,9 @@ import { hoursConflict, listWorkingIntervals } from "../../src/calendar/availabi
 import { getCalendar } from "../../src/calendar/memberCalendar";
 import {
 	toLocalDate,
-	instantAt,
+	getInstantAt,
 	shiftDay,
-	spanOfMonth,
+	getMonthSpan,
 	getWallMinutes,
 	weekOf,
 } from "../../src/calendar/days";
@@ -12,19 +12,19 @@ import { buildBook, buildAppointment, buildOwner, buildTimeOff } from "../builde
 
 test("10:00 stays on the 10:00 row on the day the clocks go forward", () => {
 	setTimeZone("America/New_York");
-	expect(instantAt("2027-03-14", 600)).toBe("2027-03-14T14:00:00.000Z");
+	expect(getInstantAt("2027-03-14", 600)).toBe("2027-03-14T14:00:00.000Z");
 	expect(getWallMinutes("2027-03-14T14:00:00.000Z")).toBe(600);
 });
 
 test("a day without a midnight is still one day", () => {
 	setTimeZone("America/Santiago");
 	expect(shiftDay("2027-09-04", 1)).toBe("2027-09-05");
-	expect(toLocalDate(instantAt("2027-09-05", 0))).toBe("2027-09-05");
+	expect(toLocalDate(getInstantAt("2027-09-05", 0))).toBe("2027-09-05");
 });
 
 test("a month runs in the device's time zone", () => {
 	setTimeZone("America/Sao_Paulo");
-	expect(spanOfMonth("2027-01")).toEqual({
+	expect(getMonthSpan("2027-01")).toEqual({
 		start: "2027-01-01T03:00:00.000Z",
 		end: "2027-02-01T03:00:00.000Z",
 	});

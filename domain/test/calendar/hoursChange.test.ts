@@ -1,4 +1,4 @@
-import { put } from "../../src/book/changes";
+import { createPutChange } from "../../src/book/changes";
 import { listExcludedAppointments } from "../../src/calendar/hoursChange";
 import { buildAppointment, buildBook, buildOwner } from "../builders";
 import { toInstant } from "../helpers";
@@ -10,7 +10,8 @@ function isListed(appointmentFields, ownerEdit, owner = buildOwner()) {
 	const book = buildBook({ owner, appointments: [buildAppointment(appointmentFields)] });
 	const now = toInstant("2027-01-07T08:00");
 	return (
-		listExcludedAppointments(book, [put("owner", { ...owner, ...ownerEdit })], now).length === 1
+		listExcludedAppointments(book, [createPutChange("owner", { ...owner, ...ownerEdit })], now)
+			.length === 1
 	);
 }
 

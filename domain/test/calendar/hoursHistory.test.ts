@@ -1,6 +1,6 @@
 import { planHoursChange } from "../../src/calendar/hoursChange";
 import { getCalendar } from "../../src/calendar/memberCalendar";
-import { reportOf } from "../../src/finance/report";
+import { getMonthReport } from "../../src/finance/report";
 import { buildBook, buildTeamMember, createEditContext } from "../builders";
 import { applyPlan, buildVisit, putRecord } from "../helpers";
 
@@ -79,6 +79,6 @@ describe("a past month's booked share", () => {
 			() => putRecord(book, "teamMembers", { ...bea, createdAt: createEditContext().now }),
 		],
 	])("is not changed by %s", (_, editBook) => {
-		expect(reportOf(editBook(), "2026-12").bookedShare).toBeCloseTo(1 / (31 * 9), 10);
+		expect(getMonthReport(editBook(), "2026-12").bookedShare).toBeCloseTo(1 / (31 * 9), 10);
 	});
 });

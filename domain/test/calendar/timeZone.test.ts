@@ -1,7 +1,7 @@
 import { memoizeByReference } from "../../src/book/memoize";
 import {
 	daysFrom,
-	instantAt,
+	getInstantAt,
 	shiftDayByMonths,
 	toLocalDate,
 	getWallMinutes,
@@ -33,7 +33,7 @@ describe.each([
 
 	test("converts to the same instant as in Node's Date", () => {
 		const mismatches = listSamples().filter(
-			({ day, minutes, date }) => instantAt(day, minutes) !== date.toISOString(),
+			({ day, minutes, date }) => getInstantAt(day, minutes) !== date.toISOString(),
 		);
 		expect(mismatches).toEqual([]);
 	});
@@ -57,7 +57,7 @@ test("midnight formatted as 24:00 gives the same offset", () => {
 		);
 	setTimeZone("Europe/London");
 
-	expect(instantAt("2027-01-07", 600)).toBe("2027-01-07T10:00:00.000Z");
+	expect(getInstantAt("2027-01-07", 600)).toBe("2027-01-07T10:00:00.000Z");
 });
 
 test("refreshing an unchanged zone reports no change", () => {

@@ -1,5 +1,5 @@
 import { shiftDay } from "../../src/calendar/days";
-import { isLapsed, likelyClients, listLateClients } from "../../src/clients/rhythm";
+import { isLapsed, listLikelyClients, listLateClients } from "../../src/clients/rhythm";
 import { buildBook, buildClient } from "../builders";
 import { buildAppointmentAt, buildVisit } from "../helpers";
 
@@ -63,5 +63,5 @@ test("likely clients are those nearest to being due, then the newest", () => {
 		clients: [ana, newest, seenYesterday, due],
 		appointments: [...buildVisits(seenYesterday, [43, 22, 1]), ...buildVisits(due, [28, 14])],
 	});
-	expect(likelyClients(book, TODAY, 3)).toEqual([due, seenYesterday, newest]);
+	expect(listLikelyClients(book, TODAY, 3)).toEqual([due, seenYesterday, newest]);
 });

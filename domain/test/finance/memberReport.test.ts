@@ -1,9 +1,9 @@
-import { reportOf } from "../../src/finance/report";
+import { getMonthReport } from "../../src/finance/report";
 import { buildBook, buildCommissionRate, buildOwner, buildTeamMember } from "../builders";
 import { buildAppointmentAt, buildVisit } from "../helpers";
 
 const bea = buildTeamMember();
-const report = reportOf(
+const report = getMonthReport(
 	buildBook({
 		owner: buildOwner({ workStart: "09:00", workEnd: "17:00" }),
 		teamMembers: [bea, buildTeamMember({ name: "Kim", archived: true })],

@@ -1,4 +1,4 @@
-import { spanOfMonth } from "../../src/calendar/days";
+import { getMonthSpan } from "../../src/calendar/days";
 import { earningsIn } from "../../src/finance/profit";
 import { getMoneyTotals } from "../../src/payments/totals";
 import { buildAppointment, buildBook, buildExpense, buildSalonShare } from "../builders";
@@ -26,7 +26,7 @@ describe("a book with only the fields of version 1.0", () => {
 	});
 
 	test("received each visit's price and tip by the visit's method", () => {
-		expect(getMoneyTotals(book, spanOfMonth("2027-01")).byMethod).toEqual([
+		expect(getMoneyTotals(book, getMonthSpan("2027-01")).byMethod).toEqual([
 			{ method: "cash", receivedCents: 4000, tipsCents: 300 },
 			{ method: "card", receivedCents: 5555, tipsCents: 500 },
 			{ method: null, receivedCents: 4000, tipsCents: 200 },

@@ -1,4 +1,4 @@
-import { byCount, reportOf } from "../../src/finance/report";
+import { byCount, getMonthReport } from "../../src/finance/report";
 import {
 	buildBook,
 	buildClient,
@@ -14,7 +14,7 @@ const brows = buildService({ name: "Brows", durationMin: 10, priceCents: 1000 })
 const [ana, bea] = [buildClient(), buildClient()];
 
 const buildReport = (appointments, records = {}) =>
-	reportOf(buildBook({ appointments, ...records }), "2027-02");
+	getMonthReport(buildBook({ appointments, ...records }), "2027-02");
 const buildServiceVisit = (services, fields = {}) =>
 	buildVisit("2027-02-01T10:00", { services: services.map(buildLine), ...fields });
 

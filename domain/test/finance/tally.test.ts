@@ -1,4 +1,4 @@
-import { listBillingMonths, getAverageTicketCents, tallyOfMonth } from "../../src/finance/tally";
+import { listBillingMonths, getAverageTicketCents, getMonthTally } from "../../src/finance/tally";
 import { buildBook } from "../builders";
 import { buildAppointmentAt, buildVisit } from "../helpers";
 
@@ -6,7 +6,7 @@ const buildTable = (...appointments) => buildBook({ appointments }).appointments
 
 describe("a month with every status", () => {
 	const open = buildAppointmentAt("2027-01-20T10:00");
-	const tally = tallyOfMonth(
+	const tally = getMonthTally(
 		buildTable(
 			buildVisit("2027-01-01T00:00", { priceCents: 4000, tipCents: 500 }),
 			buildVisit("2027-01-15T10:00", { priceCents: 0 }),
@@ -42,21 +42,21 @@ describe("a month with every status", () => {
 });
 
 test("a month without visits has no average ticket", () => {
-	expect(getAverageTicketCents(tallyOfMonth(buildTable(), "2027-01"), "USD")).toBeNull();
+	expect(getAverageTicketCents(getMonthTally(buildTable(), "2027-01"), "USD")).toBeNull();
 });
 
 test("a visit on 31 January at 22:00 in São Paulo is January's revenue", () => {
 	setTimeZone("America/Sao_Paulo");
 	const table = buildTable(buildVisit("2027-02-01T01:00Z"));
-	expect(tallyOfMonth(table, "2027-01").revenueCents).toBe(4000);
-	expect(tallyOfMonth(table, "2027-02").revenueCents).toBe(0);
+	expect(getMonthTally(table, "2027-01").revenueCents).toBe(4000);
+	expect(getMonthTally(table, "2027-02").revenueCents).toBe(0);
 });
 
 test("months follow a change of the device's time zone", () => {
 	const table = buildTable(buildVisit("2027-02-01T01:00Z"));
-	expect(tallyOfMonth(table, "2027-01").revenueCents).toBe(0);
+	expect(getMonthTally(table, "2027-01").revenueCents).toBe(0);
 	setTimeZone("America/New_York");
-	expect(tallyOfMonth(table, "2027-01").revenueCents).toBe(4000);
+	expect(getMonthTally(table, "2027-01").revenueCents).toBe(4000);
 });
 
 describe("billing history", () => {

@@ -1,5 +1,10 @@
 import { movedTo } from "../../src/appointments/revise";
-import { applyChanges, invertChanges, put, remove } from "../../src/book/changes";
+import {
+	applyChanges,
+	invertChanges,
+	createPutChange,
+	createRemoveChange,
+} from "../../src/book/changes";
 import { listMessageKinds } from "../../src/messages/appointmentMessages";
 import { listChangeMessages } from "../../src/messages/changeMessages";
 import { buildBook, buildClient, buildTeamMember } from "../builders";
@@ -13,7 +18,7 @@ const [past, next, later] = ["2027-01-06T10:00", "2027-01-08T10:00", "2027-01-22
 );
 const book = buildBook({ clients: [ana, bea], appointments: [past, next, later] });
 
-const putVisit = (visit, fields?) => put("appointments", { ...visit, ...fields });
+const putVisit = (visit, fields?) => createPutChange("appointments", { ...visit, ...fields });
 const moveVisit = (visit, start) => putVisit(movedTo(visit, toInstant(start)));
 const listMessages = (...changes) =>
 	listChangeMessages(applyChanges(book, changes), invertChanges(book, changes), NOW);
@@ -24,7 +29,7 @@ test.each([
 	["a move", ["moved"], moveVisit(next, "2027-01-08T12:00")],
 	["a hand-over", ["handedOver"], putVisit(next, { memberId: buildTeamMember().id })],
 	["a cancellation", ["cancelled"], putVisit(next, { status: "cancelled" })],
-	["a deletion", ["cancelled"], remove("appointments", next.id)],
+	["a deletion", ["cancelled"], createRemoveChange("appointments", next.id)],
 	["a cancellation in the past", [], putVisit(past, { status: "cancelled" })],
 	["a no-show", [], putVisit(next, { status: "no_show" })],
 	["an edited note", [], putVisit(next, { notes: "Chrome" })],
@@ -41,7 +46,7 @@ test("a change of client tells both clients", () => {
 
 test("a move that drops a later date is one message", () => {
 	expect(
-		listMessages(moveVisit(next, "2027-01-08T12:00"), remove("appointments", later.id)),
+		listMessages(moveVisit(next, "2027-01-08T12:00"), createRemoveChange("appointments", later.id)),
 	).toMatchObject([{ kind: "moved", visits: [{ id: next.id }], cancelledVisits: [later] }]);
 });
 

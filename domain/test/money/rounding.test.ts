@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { earningsIn } from "../../src/finance/profit";
-import { reportOf } from "../../src/finance/report";
+import { getMonthReport } from "../../src/finance/report";
 import { allocateMoney, roundMoney } from "../../src/money/rounding";
 import { buildBook, buildLine, buildOwner, buildSalonShare, buildService } from "../builders";
 import { buildVisit } from "../helpers";
@@ -54,7 +54,7 @@ describe("a visit of ¥8,980 for two services, with a 33% share", () => {
 	});
 
 	test("has revenue by service in whole yen", () => {
-		expect(reportOf(book, "2027-01").services).toMatchObject([
+		expect(getMonthReport(book, "2027-01").services).toMatchObject([
 			{ revenueCents: 567_200 },
 			{ revenueCents: 330_800 },
 		]);

@@ -1,5 +1,5 @@
 import { planBulkCompletion } from "../../src/appointments/bulkCompletion";
-import { spanOfDays } from "../../src/calendar/days";
+import { getDaysSpan } from "../../src/calendar/days";
 import { getAccount } from "../../src/payments/accounts";
 import { getCheckoutAccount } from "../../src/payments/checkout";
 import { getMoneyTotals } from "../../src/payments/totals";
@@ -62,7 +62,7 @@ test("a cash tip on a card payment counts under cash", () => {
 	const book = runPlanners(completedBook, [
 		editCheckout(visit, { remainderMethod: "card", tipCents: 500, tipMethod: "cash" }),
 	]);
-	expect(getMoneyTotals(book, spanOfDays(DAY)).byMethod).toEqual([
+	expect(getMoneyTotals(book, getDaysSpan(DAY)).byMethod).toEqual([
 		{ method: "cash", receivedCents: 0, tipsCents: 500 },
 		{ method: "card", receivedCents: 4000, tipsCents: 0 },
 	]);

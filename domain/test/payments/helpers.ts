@@ -1,5 +1,5 @@
 import { planBooking, planDeletion } from "../../src/appointments/booking";
-import { spanOfDays } from "../../src/calendar/days";
+import { getDaysSpan } from "../../src/calendar/days";
 import { planAccountEntry } from "../../src/payments/accountEntries";
 import { planCheckout } from "../../src/payments/checkout";
 import { planCheckoutProduct } from "../../src/payments/productSales";
@@ -71,7 +71,7 @@ export const getError = (book, planner) => planner(book, createEditContext(NOW))
 
 /** What was received from `firstDay` to `lastDay`, as `{ cash: 2000 }`, without tips. */
 export function getTill(book, firstDay, lastDay = firstDay) {
-	const { byMethod } = getMoneyTotals(book, spanOfDays(firstDay, lastDay));
+	const { byMethod } = getMoneyTotals(book, getDaysSpan(firstDay, lastDay));
 	const used = byMethod.filter(({ receivedCents }) => receivedCents !== 0);
 	return Object.fromEntries(
 		used.map(({ method, receivedCents }) => [method ?? "none", receivedCents]),
@@ -80,7 +80,7 @@ export function getTill(book, firstDay, lastDay = firstDay) {
 
 /** The tips of `day`, as `{ card: 500 }`. */
 export function getTips(book, day) {
-	const used = getMoneyTotals(book, spanOfDays(day)).byMethod.filter(
+	const used = getMoneyTotals(book, getDaysSpan(day)).byMethod.filter(
 		({ tipsCents }) => tipsCents > 0,
 	);
 	return Object.fromEntries(used.map(({ method, tipsCents }) => [method ?? "none", tipsCents]));

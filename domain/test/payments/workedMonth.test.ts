@@ -1,7 +1,7 @@
-import { applyChanges, put } from "../../src/book/changes";
-import { spanOfDays, spanOfMonth } from "../../src/calendar/days";
+import { applyChanges, createPutChange } from "../../src/book/changes";
+import { getDaysSpan, getMonthSpan } from "../../src/calendar/days";
 import { earningsIn } from "../../src/finance/profit";
-import { reportOf } from "../../src/finance/report";
+import { getMonthReport } from "../../src/finance/report";
 import { getAverageTicketCents } from "../../src/finance/tally";
 import {
 	getAccount,
@@ -53,7 +53,7 @@ const january = runPlanners(buildBook({ clients, appointments }), [
 	saveAppointment(ivyVisit, { status: "no_show", depositOutcome: "fee" }),
 ]);
 const february = runPlanners(january, [addEntry(carla, "debtPayment", 5500)], "2027-02-02T10:00");
-const report = reportOf(february, "2027-01");
+const report = getMonthReport(february, "2027-01");
 
 test("Lucía pays 48 for a visit of 60 and a product of 8, less her deposit of 20", () => {
 	const bill = getBill(january, january.appointments.get(luciaVisit.id));
@@ -88,7 +88,7 @@ test("January received 228", () => {
 });
 
 test("12 January received 93, and a card tip of 10", () => {
-	expect(getMoneyTotals(february, spanOfDays("2027-01-12"))).toMatchObject({
+	expect(getMoneyTotals(february, getDaysSpan("2027-01-12"))).toMatchObject({
 		receivedCents: 9300,
 		byMethod: [
 			{ method: "cash", receivedCents: 2000, tipsCents: 0 },
@@ -102,7 +102,7 @@ test("at the end of January, Mia has 60 of credit and Carla owes 55", () => {
 	expect(listDebtors(january)).toEqual([
 		{ client: carla, debtCents: 5500, since: carlaVisit.start },
 	]);
-	expect(sumBalancesBefore(january, spanOfMonth("2027-01").end)).toEqual({
+	expect(sumBalancesBefore(january, getMonthSpan("2027-01").end)).toEqual({
 		creditCents: 6000,
 		debtCents: 5500,
 	});
@@ -122,10 +122,13 @@ test("Carla's statement runs to a balance of zero, newest first", () => {
 describe("if a team member on 40% served Lucía and Carla,", () => {
 	const member = buildTeamMember();
 	const book = applyChanges(february, [
-		put("teamMembers", member),
-		put("commissionRates", buildCommissionRate({ memberId: member.id, basisPoints: 4000 })),
+		createPutChange("teamMembers", member),
+		createPutChange(
+			"commissionRates",
+			buildCommissionRate({ memberId: member.id, basisPoints: 4000 }),
+		),
 		...[luciaVisit, carlaVisit].map(({ id }) =>
-			put("appointments", { ...february.appointments.get(id), memberId: member.id }),
+			createPutChange("appointments", { ...february.appointments.get(id), memberId: member.id }),
 		),
 	]);
 

@@ -1,4 +1,4 @@
-import { applyChanges, put, remove } from "../../src/book/changes";
+import { applyChanges, createPutChange, createRemoveChange } from "../../src/book/changes";
 import { listMemberFigures } from "../../src/finance/memberReport";
 import { planPayout, planPayoutDeletion } from "../../src/payouts/payoutEdits";
 import {
@@ -31,7 +31,7 @@ const unpaidBook = buildBook({
 const paidBook = runPlanners(unpaidBook, [markPaid(bea, WEEK)], "2027-01-10T18:00");
 
 const getStatement = (book, range = WEEK) => getPayoutStatement(book, bea.id, range);
-const editVisit = (fields) => put("appointments", { ...visit, ...fields });
+const editVisit = (fields) => createPutChange("appointments", { ...visit, ...fields });
 const listPaidAmounts = (book) =>
 	listRecordedPayouts(book, bea.id, JANUARY).map(({ amountCents }) => amountCents);
 
@@ -64,14 +64,17 @@ test("a payout is refused if the amount is not the one that was shown", () => {
 describe.each([
 	["a higher price", editVisit({ priceCents: 6000 }), 400],
 	["a removed tip", editVisit({ tipCents: null }), -500],
-	["a deletion", remove("appointments", visit.id), -2500],
+	["a deletion", createRemoveChange("appointments", visit.id), -2500],
 	["a reopening", editVisit({ status: "scheduled" }), -2500],
 	["a hand-over", editVisit({ memberId: kim.id }), -2500],
 	["a move to another month", editVisit({ start: toInstant("2027-02-10T10:00") }), -2500],
-	["a backdated rate", put("commissionRates", { ...rate, basisPoints: 5000 }), 500],
+	["a backdated rate", createPutChange("commissionRates", { ...rate, basisPoints: 5000 }), 500],
 	[
 		"a late completion",
-		put("appointments", buildVisit("2027-01-08T10:00", { memberId: bea.id, priceCents: 2000 })),
+		createPutChange(
+			"appointments",
+			buildVisit("2027-01-08T10:00", { memberId: bea.id, priceCents: 2000 }),
+		),
 		800,
 	],
 ])("%s after the payout", (_name, change, dueCents) => {

@@ -3,9 +3,9 @@ import { planBooking, planDeletion } from "../../src/appointments/booking";
 import { editScopes } from "../../src/appointments/series";
 import { planUndo } from "../../src/appointments/undo";
 import { servicesAsOfToday } from "../../src/appointments/usualServices";
-import { applyChanges, invertChanges, put } from "../../src/book/changes";
+import { applyChanges, invertChanges, createPutChange } from "../../src/book/changes";
 import { groupBy } from "../../src/book/groupBy";
-import { instantAt, sameTimeInDays, shiftDay, toLocalDate } from "../../src/calendar/days";
+import { getInstantAt, sameTimeInDays, shiftDay, toLocalDate } from "../../src/calendar/days";
 import { shiftInstant } from "../../src/calendar/interval";
 import { findTimes } from "../../src/openings/findTimes";
 import { createCandidateRequest, listOpenings } from "../../src/openings/openings";
@@ -39,7 +39,7 @@ const TEAM = [buildTeamMember(), buildTeamMember()];
 const anyStart = fc
 	.tuple(fc.nat(4), fc.constantFrom(11 * 60, 23 * 60), fc.nat(8))
 	.map(([week, baseMinute, slot]) =>
-		instantAt(shiftDay(FIRST_SATURDAY, week * 7), baseMinute + slot * 15),
+		getInstantAt(shiftDay(FIRST_SATURDAY, week * 7), baseMinute + slot * 15),
 	);
 
 /** Answers each question of `planBooking` with the step's own choices, which may be taken times. */
@@ -124,7 +124,7 @@ const ACTIONS = {
 			firstDay: day,
 			lastDay: day,
 		};
-		return [put("timeOff", buildTimeOff({ ...WHOLE_DAY, ...fields }))];
+		return [createPutChange("timeOff", buildTimeOff({ ...WHOLE_DAY, ...fields }))];
 	},
 	keepInTimeOff: ({ book, target }) => planKeepAppointments(book, [target.id]),
 	moveToSuggestedStart(step) {
@@ -156,9 +156,9 @@ const ACTIONS = {
 		const fields = { clientId: client.id, start, memberId, services: lines };
 		return planOfferedTime(step, { fields, clientOverlapAgreed: true });
 	},
-	addToWaitlist: (step) => [put("waitlistEntries", buildStepEntry(step))],
+	addToWaitlist: (step) => [createPutChange("waitlistEntries", buildStepEntry(step))],
 	requestSoonerTime: (step) => [
-		put("waitlistEntries", buildStepEntry(step, { appointmentId: step.target.id })),
+		createPutChange("waitlistEntries", buildStepEntry(step, { appointmentId: step.target.id })),
 	],
 	bookFromWaitlist(step) {
 		const candidates = listOpenings(step.book, NOW).flatMap((opening) => opening.candidates);
@@ -167,7 +167,7 @@ const ACTIONS = {
 		return planOfferedTime(step, createCandidateRequest(candidate, step.context.newId));
 	},
 	reprice({ book, services: [service], priceCents }) {
-		const change = put("services", { ...service, priceCents });
+		const change = createPutChange("services", { ...service, priceCents });
 		return [change, ...planRepricing(applyChanges(book, [change]), service.id, NOW)];
 	},
 	undo({ book, history, index }) {

@@ -1,12 +1,18 @@
 import fc from "fast-check";
 import { listStartingIn } from "../../src/appointments/lookup";
-import { daysOfMonth, instantAt, lastDayOf, shiftMonth, spanOfDays } from "../../src/calendar/days";
+import {
+	daysOfMonth,
+	getInstantAt,
+	lastDayOf,
+	shiftMonth,
+	getDaysSpan,
+} from "../../src/calendar/days";
 import { planExpenseDeletion, planExpenseEdit } from "../../src/finance/expenseEdits";
 import { listMonthExpenses } from "../../src/finance/expenses";
 import { earningsIn, summarizeYear } from "../../src/finance/profit";
-import { reportOf } from "../../src/finance/report";
+import { getMonthReport } from "../../src/finance/report";
 import { planShare } from "../../src/finance/salonShare";
-import { tallyAppointments, tallyOfMonth } from "../../src/finance/tally";
+import { tallyAppointments, getMonthTally } from "../../src/finance/tally";
 import { paymentMethods } from "../../src/records/appointment";
 import {
 	buildBook,
@@ -37,7 +43,7 @@ const anyDay = fc.oneof(
 // Elapsed time from midnight, unlike a clock reading, reaches both occurrences of a repeated hour.
 const anyStart = fc
 	.tuple(anyDay, fc.oneof(generateInteger(-8, 8), fc.nat(96)))
-	.map(([day, quarters]) => Date.parse(instantAt(day, 0)) + quarters * 15 * 60_000);
+	.map(([day, quarters]) => Date.parse(getInstantAt(day, 0)) + quarters * 15 * 60_000);
 const anyLine = fc
 	.tuple(
 		fc.constantFrom(buildService(), buildService(), buildService()),
@@ -99,9 +105,9 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
 		checkBooks((book) => {
 			for (const month of MONTHS) {
 				const days = daysOfMonth(month).map((day) =>
-					tallyAppointments(listStartingIn(book.appointments, spanOfDays(day))),
+					tallyAppointments(listStartingIn(book.appointments, getDaysSpan(day))),
 				);
-				const { revenueCents, tipsCents } = tallyOfMonth(book.appointments, month);
+				const { revenueCents, tipsCents } = getMonthTally(book.appointments, month);
 				expect(revenueCents).toBe(computeRevenue(book, month));
 				expect(sumField(days, "revenueCents")).toBe(revenueCents);
 				expect(sumField(days, "tipsCents")).toBe(tipsCents);
@@ -125,7 +131,7 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
 	test("the splits by service, client, weekday and payment method each equal revenue", () => {
 		checkBooks((book) => {
 			for (const month of MONTHS) {
-				const { services, clients, weekdays, totals } = reportOf(book, month);
+				const { services, clients, weekdays, totals } = getMonthReport(book, month);
 				const sums = [services, clients, weekdays].map((split) => sumField(split, "revenueCents"));
 				sums.push(sumField(totals.byMethod, "receivedCents"));
 				expect(sums).toEqual(Array(4).fill(computeRevenue(book, month)));

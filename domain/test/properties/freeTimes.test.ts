@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { findFreeTimesNear } from "../../src/appointments/freeTimes";
-import { instantAt } from "../../src/calendar/days";
+import { getInstantAt } from "../../src/calendar/days";
 import { buildBook, buildClient, buildLine, buildService } from "../builders";
 import { buildAppointmentAt, getPlanError, TIME_ZONES } from "../helpers";
 import { anyOwner, anyStatus, generateInteger, generateTimeOff } from "./arbitraries";
@@ -20,7 +20,7 @@ const anyDay = fc.constantFrom(
 );
 const anyStart = fc
 	.tuple(anyDay, fc.nat(24 * 12 - 1))
-	.map(([day, step]) => instantAt(day, step * 5));
+	.map(([day, step]) => getInstantAt(day, step * 5));
 const anyAppointment = fc
 	.tuple(anyStart, fc.record({ durationMin: generateInteger(5, 300), status: anyStatus }))
 	.map(([start, fields]) => buildAppointmentAt(start, fields));

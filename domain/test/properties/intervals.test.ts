@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { byStart, overlapping } from "../../src/appointments/lookup";
-import { withoutSpans } from "../../src/calendar/availability";
+import { compareByStart, listOverlapping } from "../../src/appointments/lookup";
+import { subtractSpans } from "../../src/calendar/availability";
 import { MINUTE_MS } from "../../src/calendar/clock";
 import { shiftMonth } from "../../src/calendar/days";
 import { toInstant } from "../../src/calendar/interval";
@@ -45,10 +45,10 @@ test("shiftMonth agrees with Date.UTC", () => {
 	});
 });
 
-test("withoutSpans returns each hour of the spans that is not taken, once and in order", () => {
+test("subtractSpans returns each hour of the spans that is not taken, once and in order", () => {
 	checkProperty(anyDisjointIntervals, fc.array(anyInterval), (spans, taken) => {
 		const takenHours = listCoveredHours(taken);
-		expect(withoutSpans(spans, taken).flatMap((interval) => listCoveredHours([interval]))).toEqual(
+		expect(subtractSpans(spans, taken).flatMap((interval) => listCoveredHours([interval]))).toEqual(
 			listCoveredHours(spans).filter((hour) => !takenHours.includes(hour)),
 		);
 	});
@@ -59,8 +59,10 @@ test("overlapping finds what a scan of every appointment finds", () => {
 		.tuple(fc.nat(HOUR_COUNT), generateInteger(5, 600))
 		.map(([hour, durationMin]) => buildAppointmentAt(getHourStart(hour), { durationMin }));
 	checkProperty(fc.array(anyAppointment, { maxLength: 20 }), anyInterval, (appointments, span) => {
-		expect(overlapping(buildBook({ appointments }).appointments, span)).toEqual(
-			appointments.filter(({ start, end }) => start < span.end && span.start < end).sort(byStart),
+		expect(listOverlapping(buildBook({ appointments }).appointments, span)).toEqual(
+			appointments
+				.filter(({ start, end }) => start < span.end && span.start < end)
+				.sort(compareByStart),
 		);
 	});
 });

@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { applyChanges, put } from "../../src/book/changes";
-import { instantAt, shiftDay, spanOfDays } from "../../src/calendar/days";
+import { applyChanges, createPutChange } from "../../src/book/changes";
+import { getInstantAt, shiftDay, getDaysSpan } from "../../src/calendar/days";
 import { planClientDeletion } from "../../src/clients/clients";
 import { summarizePeriod } from "../../src/finance/period";
 import { sumAmounts, sumOf } from "../../src/money/sum";
@@ -54,7 +54,7 @@ const actions = {
 	complete: ({ visit }) => completeVisit(visit),
 	setStatus: ({ visit, status, answers }) => saveAppointment(visit, { status, ...answers }),
 	move: ({ visit, day, minutes }) =>
-		saveAppointment(visit, { fields: { start: instantAt(day, minutes) } }),
+		saveAppointment(visit, { fields: { start: getInstantAt(day, minutes) } }),
 	changeClient: ({ visit, client, answers }) =>
 		saveAppointment(visit, { fields: { clientId: client.id }, ...answers }),
 	deleteVisit: ({ visit, answers }) => deleteAppointment(visit, answers.paymentOutcome),
@@ -75,14 +75,14 @@ const actions = {
 	syncWriteOff:
 		({ client, cents, day, minutes }) =>
 		(_book, { now }) => [
-			put(
+			createPutChange(
 				"accountEntries",
 				buildAccountEntry({
 					clientId: client.id,
 					type: "writeOff",
 					method: null,
 					amountCents: cents,
-					occurredAt: instantAt(day, minutes),
+					occurredAt: getInstantAt(day, minutes),
 					updatedAt: now,
 				}),
 			),
@@ -135,7 +135,7 @@ function playHistory(steps) {
 	const appointments = Array.from({ length: 8 }, (_, index) =>
 		buildAppointment({
 			clientId: clients[index % 3].id,
-			start: instantAt(DAYS[index % 4], index < 4 ? 30 : 1350),
+			start: getInstantAt(DAYS[index % 4], index < 4 ? 30 : 1350),
 			memberId: index % 3 === 0 ? null : member.id,
 			status: index % 2 === 0 ? "scheduled" : "completed",
 		}),
@@ -173,7 +173,7 @@ function checkHistories(check) {
 		(timeZone, steps, period) => {
 			setTimeZone(timeZone);
 			const { book } = playHistory(steps);
-			check({ book, records: listRecords(book), period, interval: spanOfDays(...period) });
+			check({ book, records: listRecords(book), period, interval: getDaysSpan(...period) });
 		},
 	);
 	fc.assert(property, { seed: 1, numRuns: RUN_COUNT });
@@ -185,7 +185,8 @@ function listStatements(book) {
 	return [...clientIds].map((clientId) => getStatement(book, clientId));
 }
 
-const listWriteOffs = (records) => listEffectiveWriteOffs(records, instantAt(NOW.slice(0, 10), 0));
+const listWriteOffs = (records) =>
+	listEffectiveWriteOffs(records, getInstantAt(NOW.slice(0, 10), 0));
 
 /** Revenue, and with it products + fees − refunds − write-offs, from the records alone. */
 function sumIncome(records, { start, end }) {

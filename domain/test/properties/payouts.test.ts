@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { applyChanges, put, remove } from "../../src/book/changes";
-import { daysFrom, instantAt } from "../../src/calendar/days";
+import { applyChanges, createPutChange, createRemoveChange } from "../../src/book/changes";
+import { daysFrom, getInstantAt } from "../../src/calendar/days";
 import { planCommissionRate } from "../../src/finance/commission";
 import { summarizePeriod } from "../../src/finance/period";
 import { sumAmounts, sumOf } from "../../src/money/sum";
@@ -25,12 +25,12 @@ const visitIds = DAYS.map((day) => buildVisit(`${day}T10:00`).id);
 /** Each takes the values of one step and every version of the book so far, and returns changes. */
 const actions = {
 	saveVisit: ({ id, member, range, minutes, fields }) => [
-		put(
+		createPutChange(
 			"appointments",
-			buildVisit(instantAt(range.lastDay, minutes), { id, memberId: member.id, ...fields }),
+			buildVisit(getInstantAt(range.lastDay, minutes), { id, memberId: member.id, ...fields }),
 		),
 	],
-	deleteVisit: ({ id }) => [remove("appointments", id)],
+	deleteVisit: ({ id }) => [createRemoveChange("appointments", id)],
 	setRate: ({ member, range, basisPoints }, books, context) =>
 		planCommissionRate(books.at(-1), context, {
 			memberId: member.id,
@@ -73,7 +73,7 @@ function playHistory({ timeZone, currency, steps }) {
 		buildBook({ owner: buildOwner({ currency }), teamMembers: members, commissionRates }),
 	];
 	for (const step of steps) {
-		const context = createEditContext(instantAt("2027-02-02", books.length));
+		const context = createEditContext(getInstantAt("2027-02-02", books.length));
 		books.push(applyChanges(books.at(-1), actions[step.action](step, books, context)));
 	}
 	return books.at(-1);

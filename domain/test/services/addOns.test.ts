@@ -1,5 +1,5 @@
 import { namesOfLines } from "../../src/appointments/lines";
-import { reportOf } from "../../src/finance/report";
+import { getMonthReport } from "../../src/finance/report";
 import { setLineCount } from "../../src/services/lineCounts";
 import { buildSeries, editLater, gel } from "../appointments/seriesHelpers";
 import { buildAppointment, buildBook, buildLine, buildService } from "../builders";
@@ -47,7 +47,7 @@ test("a report counts each time that an add-on was sold", () => {
 		services: buildLines(4),
 	});
 	expect(
-		reportOf(buildBook({ services: [gel, art], appointments: [visit] }), "2027-01").services,
+		getMonthReport(buildBook({ services: [gel, art], appointments: [visit] }), "2027-01").services,
 	).toMatchObject([
 		{ name: "Gel nails", isAddOn: false, count: 1, revenueCents: 4000 },
 		{ name: "Nail art", isAddOn: true, count: 4, revenueCents: 1200 },

@@ -1,5 +1,5 @@
 import { isScheduled, listStartingIn } from "@halfmoon/domain/appointments/lookup";
-import { spanOfDays } from "@halfmoon/domain/calendar/days";
+import { getDaysSpan } from "@halfmoon/domain/calendar/days";
 import { tallyAppointments } from "@halfmoon/domain/finance/tally";
 import type { ReactNode } from "react";
 import { CloseOutCard } from "../components/finance/CloseOutCard";
@@ -20,7 +20,7 @@ export function CloseOutScreen({
 	},
 }: BookScreenProps<"CloseOut">): ReactNode {
 	const t = useText();
-	const tally = tallyAppointments(listStartingIn(useBookPart("appointments"), spanOfDays(day)));
+	const tally = tallyAppointments(listStartingIn(useBookPart("appointments"), getDaysSpan(day)));
 
 	const header = (
 		<>

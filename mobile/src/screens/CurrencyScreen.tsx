@@ -1,4 +1,4 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { searchCurrencies } from "@halfmoon/domain/money/currencies";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -34,7 +34,8 @@ export function CurrencyScreen({ navigation }: BookScreenProps<"Currency">): Rea
 			label: t("settings.changeCurrency"),
 		};
 		if (currency !== currentCurrency && !(await confirm(question))) return;
-		if (await commit(({ owner }) => [put("owner", { ...owner, currency })])) navigation.goBack();
+		if (await commit(({ owner }) => [createPutChange("owner", { ...owner, currency })]))
+			navigation.goBack();
 	};
 
 	return (

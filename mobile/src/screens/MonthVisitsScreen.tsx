@@ -1,4 +1,4 @@
-import { tallyOfMonth } from "@halfmoon/domain/finance/tally";
+import { getMonthTally } from "@halfmoon/domain/finance/tally";
 import type { ReactNode } from "react";
 import { AppointmentCard } from "../components/appointments/AppointmentCard";
 import { NoRevenue } from "../components/finance/NoRevenue";
@@ -16,7 +16,7 @@ export function MonthVisitsScreen({
 	},
 }: BookScreenProps<"MonthVisits">): ReactNode {
 	const { t, format } = useLocale();
-	const { visits, revenueCents } = tallyOfMonth(useBookPart("appointments"), month);
+	const { visits, revenueCents } = getMonthTally(useBookPart("appointments"), month);
 	const figures = [
 		{ label: t("finance.figures.revenueCents"), value: format.money(revenueCents) },
 		{ label: t("finance.completed"), value: format.number(visits.length) },

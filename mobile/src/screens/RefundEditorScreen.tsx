@@ -1,5 +1,5 @@
 import { namesOfLines } from "@halfmoon/domain/appointments/lines";
-import { remove } from "@halfmoon/domain/book/changes";
+import { createRemoveChange } from "@halfmoon/domain/book/changes";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { parseMoney } from "@halfmoon/domain/money/typedNumbers";
 import { getAccount } from "@halfmoon/domain/payments/accounts";
@@ -92,7 +92,7 @@ export function RefundEditorScreen({
 				? planRefund(currentBook, context, { ...request, target })
 				: { error: { amountCents: "recordChanged" } },
 		planCorrection: planRefundCorrection,
-		planDeletion: (_book, id) => [remove("refunds", id)],
+		planDeletion: (_book, id) => [createRemoveChange("refunds", id)],
 	});
 
 	return (

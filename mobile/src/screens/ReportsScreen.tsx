@@ -1,5 +1,5 @@
 import { shiftMonth } from "@halfmoon/domain/calendar/days";
-import { reportOf } from "@halfmoon/domain/finance/report";
+import { getMonthReport } from "@halfmoon/domain/finance/report";
 import { type ReactNode, useMemo } from "react";
 import { ReportPanels } from "../components/finance/ReportPanels";
 import { TopRankings } from "../components/finance/TopRankings";
@@ -24,7 +24,7 @@ export function ReportsScreen({
 	const { t, format } = locale;
 	const book = useBook();
 	const shareCsv = useShareCsv();
-	const report = useMemo(() => reportOf(book, month), [book, month]);
+	const report = useMemo(() => getMonthReport(book, month), [book, month]);
 
 	const firstPanels = (
 		<>

@@ -1,4 +1,4 @@
-import { firstDayOf, shiftMonth, spanOfMonth, toYearMonth } from "@halfmoon/domain/calendar/days";
+import { firstDayOf, shiftMonth, getMonthSpan, toYearMonth } from "@halfmoon/domain/calendar/days";
 import { listMoneyRecords } from "@halfmoon/domain/payments/moneyRecords";
 import { type ReactNode, useMemo, useState } from "react";
 import { MoneyRecordCard } from "../components/payments/MoneyRecordCard";
@@ -20,7 +20,7 @@ export function SalesScreen({ route }: BookScreenProps<"Sales">): ReactNode {
 	const book = useBook();
 	const today = useToday();
 	const [month, setMonth] = useState(route.params.month);
-	const items = useMemo(() => listMoneyRecords(book, spanOfMonth(month)), [book, month]);
+	const items = useMemo(() => listMoneyRecords(book, getMonthSpan(month)), [book, month]);
 
 	return (
 		<StackScreen title={t("payments.sales")}>

@@ -1,4 +1,4 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { getTimeZoneName, isKnownTimeZone } from "@halfmoon/domain/calendar/timeZone";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -31,7 +31,8 @@ export function TimeZoneScreen({ navigation }: BookScreenProps<"TimeZone">): Rea
 
 	const selectTimeZone = async (timeZone: string): Promise<void> => {
 		if (!isKnownTimeZone(timeZone)) return showDialog({ title: t("settings.timeZone.unknown") });
-		if (await commit(({ owner }) => [put("owner", { ...owner, timeZone })])) navigation.goBack();
+		if (await commit(({ owner }) => [createPutChange("owner", { ...owner, timeZone })]))
+			navigation.goBack();
 	};
 
 	return (

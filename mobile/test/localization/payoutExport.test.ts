@@ -1,5 +1,5 @@
 import { summarizeYear } from "@halfmoon/domain/finance/profit";
-import { reportOf } from "@halfmoon/domain/finance/report";
+import { getMonthReport } from "@halfmoon/domain/finance/report";
 import { getPayoutStatement } from "@halfmoon/domain/payouts/statement";
 import {
 	buildBook,
@@ -83,7 +83,7 @@ test("the file name has no punctuation from the member's name", () => {
 });
 
 test("the report's CSV names the person", () => {
-	expect(buildReportRows(locale, book, reportOf(book, "2027-01"))).toContainEqual([
+	expect(buildReportRows(locale, book, getMonthReport(book, "2027-01"))).toContainEqual([
 		"Inés/B",
 		"Revenue",
 		1,

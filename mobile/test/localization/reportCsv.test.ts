@@ -1,5 +1,5 @@
 import { toCsv } from "@halfmoon/domain/csv/write";
-import { reportOf } from "@halfmoon/domain/finance/report";
+import { getMonthReport } from "@halfmoon/domain/finance/report";
 import { buildBook, buildClient, buildOwner } from "../../../domain/test/builders";
 import { buildVisit } from "../../../domain/test/helpers";
 import { buildReportRows } from "../../src/features/finance/csvRows";
@@ -17,7 +17,10 @@ function exportReport(clientName, currency, priceCents, payment = {}) {
 		"system",
 		currency,
 	);
-	return toCsv(buildReportRows(locale, book, reportOf(book, "2027-01")), locale.format.numberStyle);
+	return toCsv(
+		buildReportRows(locale, book, getMonthReport(book, "2027-01")),
+		locale.format.numberStyle,
+	);
 }
 
 test.each([

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { ana, bea, getDay } from "../../support/browser/seedData";
-import { buildPair, byButton, tap, tapForSystemSheet, testFlows } from "./steps";
+import { buildPair, byButton, createTapStep, tapForSystemSheet, testFlows } from "./steps";
 
 const buildFollowUpFlow = (listTitle, buttonName, records) => ({
 	records,
 	steps: [
-		tap(/^Follow-ups/, "Follow-ups"),
-		tap(/^2 /, listTitle),
-		tap(buttonName, byButton(buttonName)),
+		createTapStep(/^Follow-ups/, "Follow-ups"),
+		createTapStep(/^2 /, listTitle),
+		createTapStep(buttonName, byButton(buttonName)),
 	],
 });
 
@@ -35,10 +35,10 @@ testFlows({
 	"Follow-ups: Send": {
 		records: { appointments: buildPair(1) },
 		steps: [
-			tap(/^Follow-ups/, "Follow-ups"),
+			createTapStep(/^Follow-ups/, "Follow-ups"),
 			tapForSystemSheet("Send: 2 reminders", /^SMS to/),
 			tapForSystemSheet("Another app", "Share sheet"),
-			tap(/^Reminders sent/, "Reminders"),
+			createTapStep(/^Reminders sent/, "Reminders"),
 		],
 	},
 });

@@ -11,7 +11,7 @@ import { expectSecondTapIgnored } from "../../support/browser/tapTiming";
 
 /**
  * Defines one test for each of `flowsByName`. A flow has the account's `records`, and `steps`, each a
- * function of the page and the login. To cover a new button, add a `tap` step.
+ * function of the page and the login. To cover a new button, call `createTapStep`.
  */
 export function testFlows(flowsByName) {
 	for (const [name, { records, steps }] of Object.entries(flowsByName)) {
@@ -26,7 +26,7 @@ export function testFlows(flowsByName) {
  * Double-taps `control`, a button's name by default. The first tap must leave exactly one match of
  * `result`, a heading's name by default, and the second tap must change nothing.
  */
-export function tap(control, result) {
+export function createTapStep(control, result) {
 	return (page) =>
 		expectSecondTapIgnored(
 			(typeof control === "function" ? control(page) : getButton(page, control)).first(),
@@ -41,9 +41,10 @@ export const byText = (text) => (page) => page.getByText(text, { exact: true });
 export const byDialog = (name) => (page) => getDialog(page, name);
 export const byDialogButton = (name) => (page) => getButton(page.getByRole("dialog"), name);
 export const byTab = (name) => (page) => page.getByRole("tab", { name, selected: true });
-export const tapTab = (name) => tap((page) => page.getByRole("tab", { name }), byTab(name));
+export const tapTab = (name) =>
+	createTapStep((page) => page.getByRole("tab", { name }), byTab(name));
 export const tapChoice = (getChoice, name) =>
-	tap(
+	createTapStep(
 		(page) => getChoice(page, name),
 		(page) => getChoice(page, name).and(page.locator("[aria-checked=true]")),
 	);
@@ -64,7 +65,7 @@ export function tapForSystemSheet(control, title) {
 				},
 			};
 		});
-		await tap(control, () => page.locator("dialog"))(page);
+		await createTapStep(control, () => page.locator("dialog"))(page);
 		await deferredModal.evaluate((modal) => modal.show());
 		await getDialog(page, title).getByRole("button").last().click();
 		await expect(page.locator("dialog")).toHaveCount(0);
@@ -77,7 +78,7 @@ export function tapForDownload(control) {
 		let downloadCount = 0;
 		const countDownload = () => downloadCount++;
 		page.on("download", countDownload);
-		await tap(control, byButton(control))(page);
+		await createTapStep(control, byButton(control))(page);
 		await expect.poll(() => downloadCount).toBe(1);
 		page.off("download", countDownload);
 	};
@@ -87,7 +88,7 @@ export function tapForDownload(control) {
 export function tapForFile(name, contents) {
 	return async (page) => {
 		const pendingChooser = page.waitForEvent("filechooser");
-		await tap("Choose a file", () => page.locator("input[type=file]"))(page);
+		await createTapStep("Choose a file", () => page.locator("input[type=file]"))(page);
 		const chooser = await pendingChooser;
 		await chooser.setFiles({ name, mimeType: "text/plain", buffer: Buffer.from(contents) });
 	};

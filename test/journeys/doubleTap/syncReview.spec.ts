@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { buildLostDeletion, buildLostValues } from "../../../domain/test/conflicts/builders";
 import { ana, bea } from "../../support/browser/seedData";
-import { byButton, byDialog, byDialogButton, tap, testFlows } from "./steps";
+import { byButton, byDialog, byDialogButton, createTapStep, testFlows } from "./steps";
 
 /** Two alike conflicts, so that the second one's card slides under the finger. */
 const buildConflictFlow = (buildConflictFor, ...steps) => ({
@@ -11,13 +11,13 @@ const buildConflictFlow = (buildConflictFor, ...steps) => ({
 			actionId: randomUUID(),
 		})),
 	},
-	steps: [tap("2 edits to review", "To review"), ...steps],
+	steps: [createTapStep("2 edits to review", "To review"), ...steps],
 });
 
 const buildLostNotes = (client) =>
 	buildLostValues("clients", { ...client, notes: "Almond" }, ["notes"]);
 
-const tapFirstOfTwo = (buttonName) => tap(buttonName, byButton(buttonName));
+const tapFirstOfTwo = (buttonName) => createTapStep(buttonName, byButton(buttonName));
 
 testFlows({
 	"Sync: Keep current version": buildConflictFlow(
@@ -31,7 +31,7 @@ testFlows({
 	),
 	"Sync: Delete anyway": buildConflictFlow(
 		(client) => buildLostDeletion("clients", client),
-		tap("Delete anyway", byDialog(/^Delete/)),
-		tap(byDialogButton("Delete"), byButton("Delete anyway")),
+		createTapStep("Delete anyway", byDialog(/^Delete/)),
+		createTapStep(byDialogButton("Delete"), byButton("Delete anyway")),
 	),
 });

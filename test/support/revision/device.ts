@@ -26,7 +26,7 @@ export const bundleApp = memoizeByReference((revision: Revision) =>
 
 async function loadAppModules(revision: Revision) {
 	const modules = createRequire(__filename)(await bundleApp(revision));
-	return { createAppStore: modules.createDevice, ...modules };
+	return { createAppStore: modules.createDevice, createPutChange: modules.put, ...modules };
 }
 
 /** The revision's real store and HTTP client, without screens. Its disk outlives each launch. */
@@ -35,7 +35,7 @@ export async function createHeadlessDevice(
 	apiUrl: string,
 	{ timeoutMs = DEFAULT_TIMEOUT_MS } = {},
 ) {
-	const { createAppStore, createHttpApi, planBooking, planDeletion, put } =
+	const { createAppStore, createHttpApi, planBooking, planDeletion, createPutChange } =
 		await loadAppModules(revision);
 	const diskContents = { values: new Map(), secrets: new Map() };
 	const disk = createOffHeapDisk(diskContents);
@@ -115,14 +115,17 @@ export async function createHeadlessDevice(
 		/** Queues one edit for each record, in a single commit. */
 		editAllRecords: (collection, fields) =>
 			device.appStore.commit(
-				(book) => book[collection].all().map((record) => put(collection, { ...record, ...fields })),
+				(book) =>
+					book[collection]
+						.all()
+						.map((record) => createPutChange(collection, { ...record, ...fields })),
 				{ bulk: true },
 			),
 
 		editRecord: (recordType, id, fields) =>
 			device.appStore.commit((book) => {
 				const record = recordType === "owner" ? book.owner : book[recordType].get(id);
-				return [put(recordType, { ...record, ...fields })];
+				return [createPutChange(recordType, { ...record, ...fields })];
 			}),
 	};
 	return device;

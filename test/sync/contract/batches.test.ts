@@ -7,7 +7,7 @@ import {
 	buildAction,
 	buildWrite,
 	expectApiError,
-	inMinutes,
+	getInstantInMinutes,
 	setUpBackend,
 } from "./support";
 
@@ -51,7 +51,7 @@ describe.each(backendNames)("%s", (name) => {
 	test("a batch that makes a conflict replaces no pull", async () => {
 		const client = buildClient({ notes: "Theirs" });
 		await api.put(token, "clients", client);
-		const edit = { ...client, notes: "Mine", updatedAt: inMinutes(0) };
+		const edit = { ...client, notes: "Mine", updatedAt: getInstantInMinutes(0) };
 		const write = {
 			...buildWrite("clients", edit),
 			changedFields: ["notes"],

@@ -3,7 +3,7 @@ import { collections } from "@halfmoon/domain/records/collections";
 import { SCHEMA_VERSION } from "@halfmoon/domain/wire/messages";
 import { buildClient, buildAppointment } from "../../../domain/test/builders";
 import { buildList } from "../harness";
-import { backendNames, buildAction, inMinutes, setUpBackend } from "./support";
+import { backendNames, buildAction, getInstantInMinutes, setUpBackend } from "./support";
 
 describe.each(backendNames)("%s", (name) => {
 	let backend, api, login, grant, token;
@@ -30,7 +30,7 @@ describe.each(backendNames)("%s", (name) => {
 	test("a long pull comes in pages, in the order of arrival", async () => {
 		const ids = buildList(501, () => randomUUID());
 		for (const [index, id] of ids.entries())
-			await api.delete(token, "clients", { id, updatedAt: inMinutes(-index) });
+			await api.delete(token, "clients", { id, updatedAt: getInstantInMinutes(-index) });
 		const first = await api.sync(token, {});
 		const second = await api.sync(token, { since: first.syncedAt });
 		expect([first.total, first.hasMore, second.hasMore]).toEqual([502, true, false]);
@@ -49,7 +49,7 @@ describe.each(backendNames)("%s", (name) => {
 		for (const appointment of [old, recent]) await api.put(token, "appointments", appointment);
 		const { id } = await api.delete(token, "clients", {
 			id: randomUUID(),
-			updatedAt: inMinutes(0),
+			updatedAt: getInstantInMinutes(0),
 		});
 		expect(await api.sync(token, { datedFrom: boundary })).toMatchObject({
 			owner: grant.owner,

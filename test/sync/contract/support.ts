@@ -5,7 +5,8 @@ import { createMemoryServer } from "../../standIns/memoryServer";
 import { startTestApi } from "../../support/api";
 import { ANA, MINUTE } from "../harness";
 
-export const inMinutes = (minutes) => new Date(Date.now() + minutes * MINUTE).toISOString();
+export const getInstantInMinutes = (minutes) =>
+	new Date(Date.now() + minutes * MINUTE).toISOString();
 export const expectApiError = (call, status, code, details = {}) =>
 	expect(call).rejects.toMatchObject({ name: "ApiError", status, code, ...details });
 export const buildWrite = (kind, record) => ({

@@ -1,4 +1,4 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { buildClient } from "../../../domain/test/builders";
 import { waitForDelay } from "../../../mobile/src/services/clock";
 import { ANA, BEA, buildList, createDevicePair, createHarness, MINUTE } from "../harness";
@@ -36,7 +36,7 @@ describe("assessing a sign-out", () => {
 	test("counts every write of a rejected action", async () => {
 		const harness = await createDevicePair();
 		harness.a.api.validateRecord = () => ({ name: "invalid" });
-		await harness.a.commit(buildList(3, () => put("clients", buildClient())));
+		await harness.a.commit(buildList(3, () => createPutChange("clients", buildClient())));
 		expect(await assessSignOut(harness)).toMatchObject({ unsentEditCount: 3 });
 	});
 });
@@ -106,7 +106,9 @@ describe("signing out", () => {
 			server.expireTokens();
 			a.api.intercept = ({ name }, sendCall) =>
 				sendCall().finally(() => name === heldCall && waitForDelay(clock, 5_000));
-			await a.commit(buildList(20, () => put("clients", buildClient({ name: client.name }))));
+			await a.commit(
+				buildList(20, () => createPutChange("clients", buildClient({ name: client.name }))),
+			);
 			await a.signOut();
 			await a.signIn(BEA);
 			await clock.pass(MINUTE);

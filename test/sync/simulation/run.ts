@@ -1,6 +1,6 @@
 import cluster from "node:cluster";
 import { availableParallelism } from "node:os";
-import { simulate } from "./simulate";
+import { runSimulation } from "./simulate";
 
 const PROGRESS_INTERVAL = 1_000;
 
@@ -11,7 +11,7 @@ async function runWorker() {
 	const printTrace = seedCount === 1 ? console.log : undefined;
 	for (let index = cluster.worker.id - 1; index < seedCount; index += workerCount) {
 		const seed = firstSeed + index;
-		const { problems } = await simulate(seed, printTrace);
+		const { problems } = await runSimulation(seed, printTrace);
 		process.send({ seed, problems });
 	}
 	cluster.worker.disconnect();

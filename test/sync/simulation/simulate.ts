@@ -130,7 +130,7 @@ async function checkRestart(world) {
  * Runs three phones on one book through the faults that `seed` selects. Returns the violated
  * invariants as `problems`, and the run's `history`. `print` receives a trace.
  */
-export async function simulate(seed, print = undefined) {
+export async function runSimulation(seed, print = undefined) {
 	const world = createWorld(seed, print);
 	await waitUntilIdle(world);
 	await runRandomSteps(world);

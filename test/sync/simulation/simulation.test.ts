@@ -1,6 +1,6 @@
 import { collections, recordTypes } from "@halfmoon/domain/records/collections";
 import { faults } from "./faults";
-import { simulate } from "./simulate";
+import { runSimulation } from "./simulate";
 import { planners } from "./workload/planners";
 
 const SEEDS_PER_TEST = 25;
@@ -11,7 +11,7 @@ const histories = [];
 
 test.each(firstSeeds)("three phones lose nothing under faults, from seed %i", async (first) => {
 	for (let seed = first; seed < first + SEEDS_PER_TEST; seed++) {
-		const { problems, history } = await simulate(seed);
+		const { problems, history } = await runSimulation(seed);
 		if (seed <= MAX_SEED) histories[seed] = history;
 		expect({ seed, problems }).toEqual({ seed, problems: [] });
 	}
@@ -22,7 +22,7 @@ describe("the simulated workload", () => {
 	async function listUnexercised(names, listExercised) {
 		const remaining = new Set(names);
 		for (let seed = 1; seed <= MAX_SEED && remaining.size > 0; seed++) {
-			histories[seed] ??= (await simulate(seed)).history;
+			histories[seed] ??= (await runSimulation(seed)).history;
 			for (const name of listExercised(histories[seed])) remaining.delete(name);
 		}
 		return [...remaining];

@@ -1,6 +1,6 @@
 import { findTappedStart, listFreeRanges } from "@halfmoon/domain/agenda/freeRanges";
 import type { MinuteRange } from "@halfmoon/domain/agenda/minuteRange";
-import { instantAt } from "@halfmoon/domain/calendar/days";
+import { getInstantAt } from "@halfmoon/domain/calendar/days";
 import { type ReactNode, useRef, useState } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
@@ -56,7 +56,7 @@ function RangeButton({
 
 	const handlePress = ({ nativeEvent: { pageY } }: GestureResponderEvent): void => {
 		const { day } = column.layout.column;
-		onBook(pageY ? { start: instantAt(day, touchedMinute.current) } : defaultParams);
+		onBook(pageY ? { start: getInstantAt(day, touchedMinute.current) } : defaultParams);
 	};
 
 	return (
@@ -110,7 +110,7 @@ export function BookingButtons({
 			{...props}
 			range={range}
 			label={t(labelKey, { time: format.clock(range.from), name })}
-			defaultParams={{ start: instantAt(day, range.from) }}
+			defaultParams={{ start: getInstantAt(day, range.from) }}
 		/>
 	));
 }

@@ -1,4 +1,4 @@
-import { instantAt } from "@halfmoon/domain/calendar/days";
+import { getInstantAt } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { hasSameMember } from "@halfmoon/domain/records/teamMember";
 import type { ReactNode } from "react";
@@ -23,7 +23,7 @@ interface CardDragLayerProps {
 }
 
 function getTargetStart({ column, minute }: DropTarget): Instant {
-	return instantAt(column.layout.column.day, minute);
+	return getInstantAt(column.layout.column.day, minute);
 }
 
 /** Handles card drags. It fills the grid, so gesture coordinates equal grid coordinates. */

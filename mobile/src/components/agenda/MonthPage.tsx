@@ -5,7 +5,7 @@ import {
 	listWeekdaysFrom,
 	toYearMonth,
 	type Weekday,
-	weekdayOf,
+	getWeekday,
 } from "@halfmoon/domain/calendar/days";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -51,7 +51,7 @@ const WeekdayHeader = memo(function WeekdayHeader(): ReactNode {
 
 /** The number of cells that precede `firstDay` in its week. */
 function countLeadingCells(firstDay: Day, weekStartsOn: Weekday): number {
-	return listWeekdaysFrom(weekStartsOn).indexOf(weekdayOf(firstDay));
+	return listWeekdaysFrom(weekStartsOn).indexOf(getWeekday(firstDay));
 }
 
 export const MonthPage = memo(function MonthPage({

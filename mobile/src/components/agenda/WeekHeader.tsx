@@ -1,4 +1,4 @@
-import { type Day, weekdayOf } from "@halfmoon/domain/calendar/days";
+import { type Day, getWeekday } from "@halfmoon/domain/calendar/days";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
@@ -48,7 +48,7 @@ export const WeekHeader = memo(function WeekHeader({
 					tone={isToday ? "onGold" : "muted"}
 					maxFontSizeMultiplier={maxFontScale}
 				>
-					{format.weekday(weekdayOf(day), isCollapsed ? "narrow" : "short")}
+					{format.weekday(getWeekday(day), isCollapsed ? "narrow" : "short")}
 				</Text>
 				<Text
 					variant="heading"

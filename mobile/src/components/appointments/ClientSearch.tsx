@@ -1,5 +1,5 @@
 import type { Day } from "@halfmoon/domain/calendar/days";
-import { likelyClients } from "@halfmoon/domain/clients/rhythm";
+import { listLikelyClients } from "@halfmoon/domain/clients/rhythm";
 import { searchClients } from "@halfmoon/domain/clients/search";
 import type { Client } from "@halfmoon/domain/records/client";
 import { cleanLine } from "@halfmoon/domain/text/clean";
@@ -31,7 +31,7 @@ function LikelyClients({ day, excludedId, onSelect }: ClientSearchProps): ReactN
 	const t = useText();
 	const book = useBook();
 	const clients = useMemo(
-		() => pickOfferedClients(likelyClients(book, day, MAX_CLIENT_COUNT), excludedId),
+		() => pickOfferedClients(listLikelyClients(book, day, MAX_CLIENT_COUNT), excludedId),
 		[book, day, excludedId],
 	);
 	if (clients.length === 0) return null;

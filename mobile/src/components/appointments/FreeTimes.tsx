@@ -1,6 +1,11 @@
 import { findFreeTimesNear, type SlotQuery } from "@halfmoon/domain/appointments/freeTimes";
 import type { Book } from "@halfmoon/domain/book/book";
-import { type Day, toLocalDate, countDaysBetween, weekdayOf } from "@halfmoon/domain/calendar/days";
+import {
+	type Day,
+	toLocalDate,
+	countDaysBetween,
+	getWeekday,
+} from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
@@ -26,7 +31,7 @@ export function formatOptionLabel(format: Formats, start: Instant, requestedDay:
 	if (day === requestedDay) return format.time(start);
 	if (Math.abs(countDaysBetween(requestedDay, day)) > SHORT_LABEL_MAX_DAYS)
 		return format.dayAndTime(start);
-	return `${format.weekday(weekdayOf(day), "short")} ${Number(day.slice(8))} · ${format.time(start)}`;
+	return `${format.weekday(getWeekday(day), "short")} ${Number(day.slice(8))} · ${format.time(start)}`;
 }
 
 export function FreeTimes({

@@ -1,5 +1,5 @@
 import { clockTimeAt, minutesOf } from "@halfmoon/domain/calendar/clock";
-import { instantAt, toLocalDate, getWallMinutes } from "@halfmoon/domain/calendar/days";
+import { getInstantAt, toLocalDate, getWallMinutes } from "@halfmoon/domain/calendar/days";
 import type { Instant } from "@halfmoon/domain/calendar/interval";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
@@ -23,12 +23,12 @@ export const StartFields = memo(function StartFields({
 			<DayField
 				label={t("common.date")}
 				value={day}
-				onChange={(picked) => onChange(instantAt(picked, minute))}
+				onChange={(picked) => onChange(getInstantAt(picked, minute))}
 			/>
 			<TimeField
 				label={t("booking.start")}
 				value={clockTimeAt(minute)}
-				onChange={(picked) => onChange(instantAt(day, minutesOf(picked)))}
+				onChange={(picked) => onChange(getInstantAt(day, minutesOf(picked)))}
 			/>
 		</View>
 	);

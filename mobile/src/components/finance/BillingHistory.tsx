@@ -1,5 +1,5 @@
 import type { Month } from "@halfmoon/domain/calendar/days";
-import { tallyOfMonth } from "@halfmoon/domain/finance/tally";
+import { getMonthTally } from "@halfmoon/domain/finance/tally";
 import { memo, type ReactNode, useState } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import { useBookPart } from "../../features/book/useBook";
@@ -24,7 +24,7 @@ export const BillingHistory = memo(function BillingHistory({
 		<Panel title={t("finance.history")}>
 			<RowGroup>
 				{months.slice(0, visibleCount).map((month) => {
-					const { revenueCents, visits } = tallyOfMonth(appointments, month);
+					const { revenueCents, visits } = getMonthTally(appointments, month);
 					return (
 						<ListRow
 							key={month}

@@ -1,4 +1,4 @@
-import { shiftDay, spanOfDays, type Day } from "@halfmoon/domain/calendar/days";
+import { shiftDay, getDaysSpan, type Day } from "@halfmoon/domain/calendar/days";
 import { priceOfAll, type Tally } from "@halfmoon/domain/finance/tally";
 import { getMoneyTotals } from "@halfmoon/domain/payments/totals";
 import type { ReactNode } from "react";
@@ -24,7 +24,7 @@ export function CloseOutSummary({ day, tally, onSelect }: CloseOutSummaryProps):
 	const { t, format } = useLocale();
 	const today = useToday();
 	const completeAll = useCompleteAll();
-	const totals = getMoneyTotals(useBook(), spanOfDays(day));
+	const totals = getMoneyTotals(useBook(), getDaysSpan(day));
 	const { visits, open } = tally;
 	const optionalFigures = [
 		...listOtherIncomeLines(totals),

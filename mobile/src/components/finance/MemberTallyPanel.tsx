@@ -1,5 +1,5 @@
 import { groupBy } from "@halfmoon/domain/book/groupBy";
-import { type Day, spanOfDays } from "@halfmoon/domain/calendar/days";
+import { type Day, getDaysSpan } from "@halfmoon/domain/calendar/days";
 import { tallyAppointments } from "@halfmoon/domain/finance/tally";
 import { listKeptTips, sumMemberTips } from "@halfmoon/domain/payments/keptTips";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
@@ -21,7 +21,7 @@ interface MemberTallyPanelProps {
 export function MemberTallyPanel({ day, visits }: MemberTallyPanelProps): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
-	const keptTips = listKeptTips(book, spanOfDays(day));
+	const keptTips = listKeptTips(book, getDaysSpan(day));
 	const memberIds = new Set([...visits, ...keptTips].map(getMemberId));
 	if (!hasTeam(book) || memberIds.size === 0) return null;
 

@@ -1,5 +1,5 @@
 import { type Month, shiftMonth } from "@halfmoon/domain/calendar/days";
-import { getAverageTicketCents, tallyOfMonth } from "@halfmoon/domain/finance/tally";
+import { getAverageTicketCents, getMonthTally } from "@halfmoon/domain/finance/tally";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
@@ -23,7 +23,7 @@ export function MonthSummary({
 	const { t, format } = useLocale();
 	const navigation = useBookNavigation();
 	const book = useBook();
-	const tally = tallyOfMonth(book.appointments, month);
+	const tally = getMonthTally(book.appointments, month);
 	const { revenueCents, visits, cancelledCount, noShowCount } = tally;
 	const averageTicketCents = getAverageTicketCents(tally, book.owner.currency);
 

@@ -1,4 +1,4 @@
-import { spanOfDays } from "@halfmoon/domain/calendar/days";
+import { getDaysSpan } from "@halfmoon/domain/calendar/days";
 import { sumBalancesBefore } from "@halfmoon/domain/payments/accounts";
 import { getMoneyTotals } from "@halfmoon/domain/payments/totals";
 import type { DayRange } from "@halfmoon/domain/payouts/payPeriod";
@@ -15,7 +15,7 @@ export function ReceivedPanels({ firstDay, lastDay }: DayRange): ReactNode {
 	const { t, format } = useLocale();
 	const book = useBook();
 	const today = useToday();
-	const interval = spanOfDays(firstDay, lastDay);
+	const interval = getDaysSpan(firstDay, lastDay);
 	const { receivedCents, revenueCents, byMethod } = getMoneyTotals(book, interval);
 	const { creditCents, debtCents } = sumBalancesBefore(book, interval.end);
 	const hasPaymentDetail = receivedCents !== revenueCents || byMethod.some(({ method }) => method);

@@ -1,5 +1,5 @@
 import { shiftMonth, type Month } from "@halfmoon/domain/calendar/days";
-import { tallyOfMonth } from "@halfmoon/domain/finance/tally";
+import { getMonthTally } from "@halfmoon/domain/finance/tally";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
@@ -41,7 +41,7 @@ export function RevenueChart({
 		shiftMonth(lastMonth, index + 1 - MONTH_COUNT),
 	).map((barMonth) => ({
 		month: barMonth,
-		value: tallyOfMonth(appointments, barMonth).revenueCents,
+		value: getMonthTally(appointments, barMonth).revenueCents,
 	}));
 	const maxRevenueCents = Math.max(...bars.map(({ value }) => value));
 

@@ -1,5 +1,5 @@
 import { isScheduled } from "@halfmoon/domain/appointments/lookup";
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { listChangeMessages } from "@halfmoon/domain/messages/changeMessages";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { hasSameMember } from "@halfmoon/domain/records/teamMember";
@@ -48,7 +48,7 @@ export function ResolvedCard({ original, wasComposed, onComposed }: ResolvedCard
 	const now = useNow();
 	const sendMessages = useMessageQueue();
 	const current = book.appointments.get(original.id);
-	const messages = listChangeMessages(book, [put("appointments", original)], now);
+	const messages = listChangeMessages(book, [createPutChange("appointments", original)], now);
 
 	const tellClient = (): void =>
 		void sendMessages(messages.map((message) => ({ ...message, onComposed })));

@@ -6,7 +6,7 @@ import {
 	toYearMonth,
 	shiftDay,
 	shiftDayByMonths,
-	spanOfDays,
+	getDaysSpan,
 	type Weekday,
 	weekOf,
 } from "@halfmoon/domain/calendar/days";
@@ -138,5 +138,5 @@ export function useAgendaPeriod(request: AgendaRequest | undefined): AgendaPerio
 }
 
 export function getPeriodSpan(page: PageDates): Interval {
-	return spanOfDays(page.firstDay, listPageDays(page).at(-1));
+	return getDaysSpan(page.firstDay, listPageDays(page).at(-1));
 }

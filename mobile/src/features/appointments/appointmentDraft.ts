@@ -4,7 +4,7 @@ import { getRebookStart } from "@halfmoon/domain/appointments/rebook";
 import {
 	type BookingFields,
 	toBookingFields,
-	spanOfLines,
+	getLinesSpan,
 	type TypedLine,
 } from "@halfmoon/domain/appointments/revise";
 import { isSeriesDate, type Repeat } from "@halfmoon/domain/appointments/series";
@@ -120,7 +120,7 @@ export function findDraftMemberId(
 	lines: readonly DraftLine[],
 ): string {
 	const now = new Date().toISOString();
-	const minutes = minutesIn(spanOfLines(now, parseDraftLines(lines)));
+	const minutes = minutesIn(getLinesSpan(now, parseDraftLines(lines)));
 	return findDefaultMemberId(book, { clientId, day, minutes, services: lines }, now);
 }
 
@@ -131,7 +131,7 @@ export function findDefaultStart(
 	lines: readonly DraftLine[],
 ): Instant {
 	const now = new Date().toISOString();
-	const minutes = minutesIn(spanOfLines(now, parseDraftLines(lines)));
+	const minutes = minutesIn(getLinesSpan(now, parseDraftLines(lines)));
 	return findFirstFreeStart(book, day, now, { memberId, minutes, services: lines });
 }
 

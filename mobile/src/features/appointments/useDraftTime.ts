@@ -1,6 +1,6 @@
 import { takesNewTime } from "@halfmoon/domain/appointments/clashes";
 import type { SlotQuery } from "@halfmoon/domain/appointments/freeTimes";
-import { spanOfLines } from "@halfmoon/domain/appointments/revise";
+import { getLinesSpan } from "@halfmoon/domain/appointments/revise";
 import { findBlockingAppointment } from "@halfmoon/domain/appointments/series";
 import { type Interval, minutesIn } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
@@ -25,7 +25,7 @@ export function useDraftTime({ form, id, stored }: AppointmentEditor): DraftTime
 		control: form.control,
 		name: ["memberId", "start", "services"],
 	});
-	const span = spanOfLines(start, parseDraftLines(services));
+	const span = getLinesSpan(start, parseDraftLines(services));
 	const isLoaded = useSpanIsRead(span);
 	const current = appointments.get(id);
 	const needsClashCheck =

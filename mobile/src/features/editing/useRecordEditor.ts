@@ -1,6 +1,6 @@
 import { findRecord, type Book } from "@halfmoon/domain/book/book";
 import {
-	remove,
+	createRemoveChange,
 	type Change,
 	type EditContext,
 	type Plan,
@@ -96,7 +96,10 @@ export function useRecordEditor<K extends RecordType, Draft extends FieldValues>
 		originalRecord,
 		commitDraft,
 		save: () => draft.finish(commitDraft),
-		confirmDelete: (name, { message, planDelete = () => [remove(kind as Collection, id)] } = {}) =>
+		confirmDelete: (
+			name,
+			{ message, planDelete = () => [createRemoveChange(kind as Collection, id)] } = {},
+		) =>
 			draft.finish(async () => {
 				const confirmed = await confirm({
 					title: t("common.deleteNamed", { name }),

@@ -1,5 +1,5 @@
 import type { Book } from "@halfmoon/domain/book/book";
-import { firstDayOf, lastDayOf, spanOfMonth, type Month } from "@halfmoon/domain/calendar/days";
+import { firstDayOf, lastDayOf, getMonthSpan, type Month } from "@halfmoon/domain/calendar/days";
 import type { CsvRows } from "@halfmoon/domain/csv/write";
 import type { MemberFigures } from "@halfmoon/domain/finance/memberReport";
 import { summarizePeriod, type PeriodSummary } from "@halfmoon/domain/finance/period";
@@ -58,7 +58,7 @@ function buildMemberRows(t: Translator, figures: MemberFigures): CsvRows {
 }
 
 export function buildReportRows({ t, format }: Locale, book: Book, report: Report): CsvRows {
-	const balances = sumBalancesBefore(book, spanOfMonth(report.month).end);
+	const balances = sumBalancesBefore(book, getMonthSpan(report.month).end);
 	const amountHeader = `${t("finance.amount")} (${book.owner.currency})`;
 	const buildRow = (
 		section: TextKey,

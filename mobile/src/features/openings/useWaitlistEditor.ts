@@ -1,5 +1,5 @@
 import { usualServicesOf } from "@halfmoon/domain/appointments/usualServices";
-import { remove } from "@halfmoon/domain/book/changes";
+import { createRemoveChange } from "@halfmoon/domain/book/changes";
 import { planEdit, type Fields } from "@halfmoon/domain/book/edit";
 import { toLocalDate } from "@halfmoon/domain/calendar/days";
 import { includeNewClient, type NewClient } from "@halfmoon/domain/clients/newClient";
@@ -108,7 +108,7 @@ export function useWaitlistEditor(params: BookRoutes["WaitlistEditor"]): Waitlis
 
 	const commitRemoval = (): Promise<boolean> =>
 		commitPlan(
-			() => [remove("waitlistEntries", id)],
+			() => [createRemoveChange("waitlistEntries", id)],
 			(undo) => showUndoSnackbar(t("openings.removed", { name: getDraftClientName() }), undo),
 		);
 

@@ -1,4 +1,4 @@
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import type { ThemeChoice } from "@halfmoon/domain/records/owner";
 import { usePlatform } from "../../context/AppStoreContext";
 import { useText } from "../../context/LocaleContext";
@@ -31,7 +31,8 @@ export function useSettingsActions(): SettingsActions {
 	};
 
 	return {
-		setTheme: (theme) => void commit(({ owner }) => [put("owner", { ...owner, theme })]),
+		setTheme: (theme) =>
+			void commit(({ owner }) => [createPutChange("owner", { ...owner, theme })]),
 		setAppLock: (isEnabled) => void runSingleFlight(() => setAppLock(isEnabled)),
 		signOut: () => void runSingleFlight(signOut),
 	};

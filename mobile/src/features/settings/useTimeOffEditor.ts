@@ -1,5 +1,5 @@
 import { clockTimeAt } from "@halfmoon/domain/calendar/clock";
-import { listWeekdaysFrom, type Day, weekdayOf } from "@halfmoon/domain/calendar/days";
+import { listWeekdaysFrom, type Day, getWeekday } from "@halfmoon/domain/calendar/days";
 import { toSalonTime } from "@halfmoon/domain/calendar/salonTime";
 import { listRepeatedWeekdays } from "@halfmoon/domain/calendar/weeklyTimeOff";
 import { validateRecord } from "@halfmoon/domain/records/validate";
@@ -119,8 +119,8 @@ export function useTimeOffEditor(params: BookRoutes["TimeOffEditor"]): TimeOffEd
 		const { firstDay, lastDay, weekly, weekdays } = editor.form.getValues();
 		editor.set("firstDay", day);
 		editor.set("lastDay", lastDay === firstDay || lastDay < day ? day : lastDay);
-		if (weekly && weekdays.length === 1 && weekdays[0] === weekdayOf(firstDay))
-			editor.set("weekdays", [weekdayOf(day)]);
+		if (weekly && weekdays.length === 1 && weekdays[0] === getWeekday(firstDay))
+			editor.set("weekdays", [getWeekday(day)]);
 	};
 
 	const setWeekly = (isWeekly: boolean): void => {

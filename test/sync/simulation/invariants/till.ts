@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { spanOfDays, toLocalDate } from "@halfmoon/domain/calendar/days";
+import { getDaysSpan, toLocalDate } from "@halfmoon/domain/calendar/days";
 import { getTill } from "../../../../domain/test/payments/helpers";
 import { countTill } from "../../../../domain/test/payments/referenceTill";
 
@@ -18,7 +18,7 @@ export function* findTillErrors({ phones, serverBook }) {
 	);
 	const days = new Set(rows.map(({ record }) => toLocalDate(record.occurredAt ?? record.start)));
 	for (const day of days) {
-		const expected = countTill(records, spanOfDays(day));
+		const expected = countTill(records, getDaysSpan(day));
 		for (const { name, appStore } of phones) {
 			const actual = getTill(appStore.book.getState().book, day);
 			if (!isDeepStrictEqual(actual, expected))

@@ -1,4 +1,4 @@
-import { remove } from "@halfmoon/domain/book/changes";
+import { createRemoveChange } from "@halfmoon/domain/book/changes";
 import { mergeClients } from "../../../../domain/test/clientMerges/helpers";
 
 export const clientMergePlanners = {
@@ -11,6 +11,6 @@ export const clientMergePlanners = {
 
 	deleteClientMerge({ pickRecord }) {
 		const merge = pickRecord("clientMerges");
-		return merge ? [remove("clientMerges", merge.id)] : [];
+		return merge ? [createRemoveChange("clientMerges", merge.id)] : [];
 	},
 };

@@ -1,5 +1,5 @@
 import { isCompleted, isScheduled } from "@halfmoon/domain/appointments/lookup";
-import { remove } from "@halfmoon/domain/book/changes";
+import { createRemoveChange } from "@halfmoon/domain/book/changes";
 import { planAccountEntry, planEntryDeletion } from "@halfmoon/domain/payments/accountEntries";
 import { planCheckout } from "@halfmoon/domain/payments/checkout";
 import { listJoinableAppointments } from "@halfmoon/domain/payments/jointBill";
@@ -115,7 +115,7 @@ export const paymentPlanners = {
 		const [refund, sale, entry] = ["refunds", "productSales", "accountEntries"].map((kind) =>
 			pickRecord(kind),
 		);
-		if (refund) return [remove("refunds", refund.id)];
+		if (refund) return [createRemoveChange("refunds", refund.id)];
 		if (sale) return planSaleDeletion(book, sale.id);
 		return entry ? planEntryDeletion(book, entry.id) : [];
 	},

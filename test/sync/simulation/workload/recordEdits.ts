@@ -1,6 +1,6 @@
 // Creates, edits and deletes single records of any kind, without a planner.
 
-import { put, remove } from "@halfmoon/domain/book/changes";
+import { createPutChange, createRemoveChange } from "@halfmoon/domain/book/changes";
 import { clockTimeAt } from "@halfmoon/domain/calendar/clock";
 import { planClientDeletion } from "@halfmoon/domain/clients/clients";
 import { followUpMessageKinds } from "@halfmoon/domain/records/messageKinds";
@@ -54,7 +54,10 @@ const FIELD_EDITS = {
 export const editableKinds = Object.keys(FIELD_EDITS);
 
 export function editRecord({ random, nextSerial }, kind, record) {
-	return put(kind, { ...record, ...random.pick(FIELD_EDITS[kind](nextSerial(), record)) });
+	return createPutChange(kind, {
+		...record,
+		...random.pick(FIELD_EDITS[kind](nextSerial(), record)),
+	});
 }
 
 export function createRecord(user, kind, fields = {}) {
@@ -73,5 +76,7 @@ export function planRecordChange(user, book, { now }, kind) {
 	if (!record) return [];
 	if (record.id === LEDGER_SUPPLY.id || random.chance(0.85))
 		return [editRecord(user, kind, record)];
-	return kind === "clients" ? planClientDeletion(book, record.id, now) : [remove(kind, record.id)];
+	return kind === "clients"
+		? planClientDeletion(book, record.id, now)
+		: [createRemoveChange(kind, record.id)];
 }

@@ -1,5 +1,5 @@
 import { planUndo } from "@halfmoon/domain/appointments/undo";
-import { put } from "@halfmoon/domain/book/changes";
+import { createPutChange } from "@halfmoon/domain/book/changes";
 import { REJECTED_NOTES } from "../network";
 import { commitAction } from "./commit";
 import { importAppointments, undoAppointmentImport } from "./importSteps";
@@ -50,7 +50,7 @@ function saveInvalidClient(world, phone) {
 		const client = world.random.chance(0.8) && user.pickRecord("clients");
 		const { record } = client ? editRecord(user, "clients", client) : createRecord(user, "clients");
 		const others = world.random.chance(0.3) ? [createRecord(user, "expenses")] : [];
-		return [put("clients", { ...record, notes: REJECTED_NOTES }), ...others];
+		return [createPutChange("clients", { ...record, notes: REJECTED_NOTES }), ...others];
 	});
 }
 
@@ -61,7 +61,9 @@ export async function reviewRejectedEdit(world, phone) {
 	if (edit.fieldErrors.notes && world.random.chance(0.5)) {
 		await commitAction(world, phone, "fixRejectedEdit", ({ nextSerial }, book) => {
 			const client = book.clients.get(edit.id);
-			return client ? [put("clients", { ...client, notes: `Note ${nextSerial()}` })] : [];
+			return client
+				? [createPutChange("clients", { ...client, notes: `Note ${nextSerial()}` })]
+				: [];
 		});
 		return;
 	}
