@@ -31,7 +31,7 @@ export const AppointmentCard = memo(function AppointmentCard({
 	const { colors } = useTheme();
 	const navigation = useBookNavigation();
 	const { id, clientId, start, status, services, notes, visitNote, priceCents } = appointment;
-	const startLabel = `${format.dayTitle(toLocalDate(start))} · ${format.time(start)}`;
+	const historyTitle = `${format.dayTitle(toLocalDate(start))} · ${format.time(start)}`;
 	const { clientName, servicesLabel, color, isClash } = useBookFields((book) => ({
 		clientName: getClientName(t, book, clientId),
 		servicesLabel: appendAssigneeName(t, book, appointment, namesOfLines(services)),
@@ -41,9 +41,13 @@ export const AppointmentCard = memo(function AppointmentCard({
 
 	return (
 		<RecordCard
-			title={isHistoryItem ? startLabel : clientName}
+			title={isHistoryItem ? historyTitle : clientName}
 			figure={format.money(priceCents)}
-			lines={isHistoryItem ? [servicesLabel, visitNote, notes] : [startLabel, servicesLabel]}
+			lines={
+				isHistoryItem
+					? [servicesLabel, visitNote, notes]
+					: [format.dayAndTime(start), servicesLabel]
+			}
 			lineRows={isHistoryItem ? 4 : 2}
 			tint={color ?? colors.gold}
 			stripe={colors[statusStyles[status].tone]}

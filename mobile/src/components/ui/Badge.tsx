@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/theme";
 import { radius, space, type Tone } from "../../theme/tokens";
 import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
 import { Text } from "./Text";
 
 export interface BadgeProps {
@@ -16,7 +17,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
 	return (
 		<View style={[styles.badge, { borderColor: colors[tone], backgroundColor: colors.card }]}>
 			{icon && <Icon name={icon} tone={tone} size={12} />}
-			<Text variant="tag" tone={tone}>
+			<Text variant="tag" tone={tone} style={layout.shrink}>
 				{label}
 			</Text>
 		</View>
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: space.xs,
+		maxWidth: "100%",
 		paddingHorizontal: space.sm,
 		paddingVertical: 1,
 		borderWidth: 1,

@@ -155,7 +155,7 @@ const useStyles = themedStyles((colors) => ({
 		paddingRight: space.sm,
 	},
 	lead: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-	badges: { alignItems: "flex-end", gap: 2, paddingTop: 2 },
+	badges: { maxWidth: "100%", alignItems: "flex-end", gap: 2, paddingTop: 2 },
 	withFooter: { flexWrap: "wrap" },
 	footer: { width: "100%", paddingLeft: space.md, paddingRight: space.gutter, paddingBottom: 10 },
 }));

@@ -17,7 +17,7 @@ export const payouts: Dictionary["payouts"] = {
 	overpaid: "Pagado de más",
 	alreadyPaid: "Ya pagado",
 	carried: "Cambios en otras liquidaciones",
-	earlierUnpaid: "%{amount} sin pagar de antes",
+	earlierUnpaid: "Pendiente anterior: %{amount}",
 	earlierUnpaidHint: "Desde el %{date}. No se incluye en el importe de abajo.",
 	status: { paid: "Pagado", changed: "Cambió tras el pago" },
 	changedHint: "Algo cambió después de marcarlo como pagado. La diferencia está incluida.",

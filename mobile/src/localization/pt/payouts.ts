@@ -17,7 +17,7 @@ export const payouts: Dictionary["payouts"] = {
 	overpaid: "Pago a mais",
 	alreadyPaid: "Já pago",
 	carried: "Ajustes de outros acertos",
-	earlierUnpaid: "%{amount} em aberto de antes",
+	earlierUnpaid: "Saldo anterior: %{amount}",
 	earlierUnpaidHint: "Desde %{date}. Não está incluído no valor abaixo.",
 	status: { paid: "Pago", changed: "Mudou depois de pago" },
 	changedHint: "Algo mudou depois de marcado como pago. A diferença já está incluída.",
