@@ -2,7 +2,7 @@ import { namesOfLines } from "@halfmoon/domain/appointments/lines";
 import { getWallMinutes } from "@halfmoon/domain/calendar/days";
 import type { Interval } from "@halfmoon/domain/calendar/interval";
 import type { ReactNode } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { PixelRatio, type StyleProp, StyleSheet, type TextStyle, View } from "react-native";
 import { clamp } from "react-native-reanimated";
 import { useLocale } from "../../context/LocaleContext";
 import type { GridEntry } from "../../features/agenda/describeAppointment";
@@ -22,6 +22,8 @@ const MIN_HEIGHTS = {
 	medium: { secondRow: 36, thirdRow: 50 },
 };
 const HEADING_MIN_WIDTH = 290;
+/** A shorter card would clip the descenders of the smallest text variants. */
+const TAG_MIN_HEIGHT = 14;
 
 const singleLine = { numberOfLines: 1, maxFontSizeMultiplier: GRID_MAX_FONT_SCALE };
 
@@ -32,6 +34,10 @@ export interface GridCardContentProps extends Size {
 
 function removeFontScale(height: number): number {
 	return height / clamp(PixelRatio.getFontScale(), 1, GRID_MAX_FONT_SCALE);
+}
+
+function getShortCardTextStyle(height: number): StyleProp<TextStyle> {
+	return removeFontScale(height) < TAG_MIN_HEIGHT && styles.shortCardText;
 }
 
 /** Omits AM and PM, which the position on the grid shows. */
@@ -52,6 +58,7 @@ export function WideCardContent({
 	const details = `${namesOfLines(appointment.services)} · ${format.money(appointment.priceCents)}`;
 	const strongVariant = fits("regularText") ? "label" : "tag";
 	const markerStyle = hasMarker && styles.besideMarker;
+	const shortCardStyle = getShortCardTextStyle(height);
 	const iconSize = fits("regularText") ? 14 : 11;
 	const hasAlertRow = fits("thirdRow") && marks.includes("alert");
 	const inlineMarks = hasAlertRow ? marks.filter((mark) => mark !== "alert") : marks;
@@ -68,7 +75,7 @@ export function WideCardContent({
 				<Text
 					{...singleLine}
 					variant={fits("heading") && width >= HEADING_MIN_WIDTH ? "heading" : strongVariant}
-					style={layout.shrink}
+					style={[layout.shrink, shortCardStyle]}
 				>
 					{clientName}
 				</Text>
@@ -79,12 +86,12 @@ export function WideCardContent({
 					<Hint
 						{...singleLine}
 						variant={fits("regularText") ? "small" : "caption"}
-						style={layout.fill}
+						style={[layout.fill, shortCardStyle]}
 					>
 						{details}
 					</Hint>
 				)}
-				<Text {...singleLine} variant={strongVariant} style={styles.trailing}>
+				<Text {...singleLine} variant={strongVariant} style={[styles.trailing, shortCardStyle]}>
 					{formatBareTimes(format, appointment)}
 				</Text>
 			</View>
@@ -121,7 +128,7 @@ export function MediumCardContent({ entry, height }: GridCardContentProps): Reac
 	if (!fits("secondRow")) {
 		return (
 			<View style={[styles.row, layout.fill]}>
-				<Text {...singleLine} variant="tag" style={layout.shrink}>
+				<Text {...singleLine} variant="tag" style={[layout.shrink, getShortCardTextStyle(height)]}>
 					{clientName}
 				</Text>
 				<MarkIcons marks={marks} size={11} />
@@ -153,6 +160,7 @@ export function MediumCardContent({ entry, height }: GridCardContentProps): Reac
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", gap: space.xs },
+	shortCardText: { fontSize: 10, lineHeight: 10 },
 	padded: { marginTop: 5 },
 	besideMarker: { marginRight: MARKER_CLEARANCE },
 	price: { flexGrow: 1, flexShrink: 0 },
