@@ -8,7 +8,7 @@ import type { Appointment, Status } from "@halfmoon/domain/records/appointment";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale, useText } from "../../context/LocaleContext";
-import { useBookIsWhole, useBookPart, useBookSelector } from "../../features/book/useBook";
+import { useBookFields, useBookIsWhole, useBookSelector } from "../../features/book/useBook";
 import { getClientName } from "../../features/clients/clientName";
 import { describeBalance } from "../../features/payments/describeBalance";
 import { useBookNavigation } from "../../navigation/routes";
@@ -29,10 +29,12 @@ const NOTE_MAX_LINES = 6;
 /** Such as "14 visits · 1 no-show". */
 function ClientAttendance({ clientId }: { clientId: string }): ReactNode {
 	const t = useText();
-	const history = listClientAppointments(useBookPart("appointments"), clientId);
-	const countStatus = (expected: Status): number =>
-		history.filter(({ status }) => status === expected).length;
-	const [visitCount, noShowCount] = [countStatus("completed"), countStatus("no_show")];
+	const { visitCount, noShowCount } = useBookFields(({ appointments }) => {
+		const history = listClientAppointments(appointments, clientId);
+		const countStatus = (expected: Status): number =>
+			history.filter(({ status }) => status === expected).length;
+		return { visitCount: countStatus("completed"), noShowCount: countStatus("no_show") };
+	});
 	const visits =
 		visitCount > 0 ? t("reports.visits", { count: visitCount }) : t("booking.noVisitsYet");
 	const noShows = t("booking.noShows", { count: noShowCount });
@@ -42,8 +44,10 @@ function ClientAttendance({ clientId }: { clientId: string }): ReactNode {
 /** The client's debt or credit, without the deposits that her appointments hold. */
 function ClientBalance({ clientId }: { clientId: string }): ReactNode {
 	const locale = useLocale();
-	const creditCents = useBookSelector((book) => getAccount(book, clientId).creditCents);
-	const debtCents = useBookSelector((book) => getAccount(book, clientId).debtCents);
+	const { creditCents, debtCents } = useBookFields((book) => {
+		const account = getAccount(book, clientId);
+		return { creditCents: account.creditCents, debtCents: account.debtCents };
+	});
 	const text = describeBalance(creditCents - debtCents, locale);
 	if (!text) return null;
 	const tone = debtCents > 0 ? "warning" : "completed";
@@ -59,7 +63,9 @@ function ClientBalance({ clientId }: { clientId: string }): ReactNode {
 
 function LastVisitNote({ clientId, before }: { clientId: string; before: Instant }): ReactNode {
 	const { t, format } = useLocale();
-	const visit = findLastVisit(useBookPart("appointments"), clientId, before);
+	const visit = useBookSelector(({ appointments }) =>
+		findLastVisit(appointments, clientId, before),
+	);
 	if (!visit) return null;
 	const note = visit.visitNote ?? visit.notes;
 	return (

@@ -1,8 +1,8 @@
-import { memo, type ReactNode } from "react";
+import { type ComponentProps, memo, type ReactNode } from "react";
 import { useLocale } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { useDraftTime } from "../../features/appointments/useDraftTime";
-import { useBook } from "../../features/book/useBook";
+import { useBook, useBookPart } from "../../features/book/useBook";
 import { describeSalonTime } from "../../features/settings/describeSalonTime";
 import { FormProblem } from "../ui/FormText";
 import { ErrorText, Text } from "../ui/Text";
@@ -10,6 +10,10 @@ import { ClashingAppointmentCard } from "./AppointmentCard";
 import { FreeTimes } from "./FreeTimes";
 import { StartFields } from "./StartFields";
 import { TeamFreeTimes } from "./TeamFreeTimes";
+
+function CurrentFreeTimes(props: Omit<ComponentProps<typeof FreeTimes>, "book">): ReactNode {
+	return <FreeTimes {...props} book={useBook()} />;
+}
 
 interface WhenFieldsProps {
 	editor: AppointmentEditor;
@@ -23,13 +27,13 @@ export const WhenFields = memo(function WhenFields({
 }: WhenFieldsProps): ReactNode {
 	const locale = useLocale();
 	const { t } = locale;
-	const book = useBook();
+	const owner = useBookPart("owner");
 	const { span, query, clashingAppointment } = useDraftTime(editor);
-	const salonTime = describeSalonTime(locale, book.owner, span.start);
+	const salonTime = describeSalonTime(locale, owner, span.start);
 	const freeTimes = isAnyone ? (
 		<TeamFreeTimes query={query} onSelect={editor.pickSlot} />
 	) : (
-		<FreeTimes book={book} query={query} selected={span.start} onSelect={editor.pickStart} />
+		<CurrentFreeTimes query={query} selected={span.start} onSelect={editor.pickStart} />
 	);
 
 	return (

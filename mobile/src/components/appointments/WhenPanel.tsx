@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useText } from "../../context/LocaleContext";
 import type { AppointmentEditor } from "../../features/appointments/useAppointmentEditor";
 import { useDraftTime } from "../../features/appointments/useDraftTime";
-import { useBook } from "../../features/book/useBook";
+import { useBookFields, useBookReader } from "../../features/book/useBook";
 import { getMemberName } from "../../features/team/memberName";
 import { Panel } from "../ui/Panel";
 import { WarningText } from "../ui/Text";
@@ -15,15 +15,20 @@ import { WhenFields } from "./WhenFields";
 /** The time of a new appointment and, in a team, its person. */
 export function WhenPanel({ editor }: { editor: AppointmentEditor }): ReactNode {
 	const t = useText();
-	const book = useBook();
+	const readBook = useBookReader();
 	const { query } = useDraftTime(editor);
 	const [isAnyone, setIsAnyone] = useState(false);
-	// Another device can archive the draft's member.
-	const member = getMember(book, getMemberId(query));
-	const hasMemberChoice = listActiveMembers(book).length > 1 || member.archived;
+	const { archivedName, hasMemberChoice } = useBookFields((book) => {
+		// Another device can archive the draft's member.
+		const member = getMember(book, getMemberId(query));
+		return {
+			archivedName: member.archived ? getMemberName(t, member) : null,
+			hasMemberChoice: listActiveMembers(book).length > 1 || member.archived,
+		};
+	});
 
 	const pickEarliestSlot = useEffectEvent(() => {
-		const [earliest] = findEarliestTeamStarts(book, query, new Date().toISOString());
+		const [earliest] = findEarliestTeamStarts(readBook(), query, new Date().toISOString());
 		if (earliest) editor.pickSlot(earliest);
 	});
 	// "Anyone" can be selected before or after the services.
@@ -47,8 +52,8 @@ export function WhenPanel({ editor }: { editor: AppointmentEditor }): ReactNode 
 					groupOption={{ label: t("team.anyone"), onSelect: () => setIsAnyone(true) }}
 				/>
 			)}
-			{member.archived && (
-				<WarningText>{t("team.archivedNotice", { name: getMemberName(t, member) })}</WarningText>
+			{archivedName !== null && (
+				<WarningText>{t("team.archivedNotice", { name: archivedName })}</WarningText>
 			)}
 			<WhenFields editor={editor} isAnyone={isAnyone} />
 		</Panel>

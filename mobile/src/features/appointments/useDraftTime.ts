@@ -5,7 +5,7 @@ import { findBlockingAppointment } from "@halfmoon/domain/appointments/series";
 import { type Interval, minutesIn } from "@halfmoon/domain/calendar/interval";
 import type { Appointment } from "@halfmoon/domain/records/appointment";
 import { useWatch } from "react-hook-form";
-import { useBookPart, useSpanIsRead } from "../book/useBook";
+import { useBookSelector, useSpanIsRead } from "../book/useBook";
 import { parseDraftLines, type DraftLine } from "./appointmentDraft";
 import type { AppointmentEditor } from "./useAppointmentEditor";
 
@@ -20,22 +20,23 @@ interface DraftTime {
 
 /** The draft's time span and clash, recomputed on each edit. */
 export function useDraftTime({ form, id, stored }: AppointmentEditor): DraftTime {
-	const appointments = useBookPart("appointments");
 	const [memberId, start, services] = useWatch({
 		control: form.control,
 		name: ["memberId", "start", "services"],
 	});
 	const span = getLinesSpan(start, parseDraftLines(services));
 	const isLoaded = useSpanIsRead(span);
-	const current = appointments.get(id);
-	const needsClashCheck =
-		isLoaded && takesNewTime(current, { ...span, memberId, status: stored?.status ?? "scheduled" });
+	const slot = { ...span, memberId, status: stored?.status ?? "scheduled" };
+	const clashingAppointment = useBookSelector(({ appointments }) => {
+		const current = appointments.get(id);
+		return isLoaded && takesNewTime(current, slot)
+			? findBlockingAppointment(appointments, current, slot)
+			: undefined;
+	});
 	return {
 		span,
 		services,
 		query: { id, memberId, start, minutes: minutesIn(span), services },
-		clashingAppointment: needsClashCheck
-			? findBlockingAppointment(appointments, current, { ...span, memberId })
-			: undefined,
+		clashingAppointment,
 	};
 }
