@@ -37,4 +37,8 @@ export function seedInitialRecords({ random, serverBook }) {
 		const services = [{ ...snapshotOf(service, random.id()), priceCents: 3500 }];
 		seedRecord("appointments", { clientId: seedRecord("clients").id, start, services });
 	}
+	// No planner deletes these, and a run seldom both creates and deletes one.
+	for (const kind of ["followUpMarks", "clientChannels", "commissionRates", "salonShares"]) {
+		seedRecord(kind);
+	}
 }
