@@ -97,7 +97,7 @@ function mergeOverTombstone(tombstone: Version, write: Live<Write>): MergeResult
 	return {
 		version: toVersion(write, getTimeAfter(write.updatedAt, [tombstone.updatedAt])),
 		applied: true,
-		loss: typeof write.base === "object" ? { record: null, fields: [] } : undefined,
+		loss: write.base === "deleted" ? undefined : { record: null, fields: [] },
 	};
 }
 

@@ -127,3 +127,9 @@ test("a deletion that arrives after its undo does not apply", () => {
 	const result = mergeInOrder(client, undo, buildDeletion("clients", client, 1));
 	expect(result.version.record).toMatchObject({ name: client.name });
 });
+
+test("a deletion is the loss when a record that is resent after a restore is later", () => {
+	const deletion = buildDeletion("appointments", visit, 1);
+	const result = mergeInOrder(visit, deletion, buildCreation("appointments", visit, 2));
+	expect(result).toMatchObject({ applied: true, loss: { record: null } });
+});
