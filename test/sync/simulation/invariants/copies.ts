@@ -28,6 +28,11 @@ function listWrittenPaths({ kind, changedFields }) {
 	return [...changedFields, ...findFieldGroups(kind, changedTimes).flat()];
 }
 
+/** A resend over a tombstone names no field, and holds the whole record. */
+function isPartialWrite({ record, base, changedFields }, origin) {
+	return record && typeof base === "object" && (origin !== "resend" || changedFields.length > 0);
+}
+
 /** A queued edit holds only the fields that it would set. */
 function parseChunk({ table, text }) {
 	const rows = JSON.parse(text) ?? [];
@@ -35,7 +40,7 @@ function parseChunk({ table, text }) {
 		return rows.flatMap(({ writes, origin }) =>
 			writes.map((write) => ({
 				version: write,
-				paths: write.record && typeof write.base === "object" ? listWrittenPaths(write) : undefined,
+				paths: isPartialWrite(write, origin) ? listWrittenPaths(write) : undefined,
 				isOwnEdit: origin !== "resend",
 			})),
 		);
