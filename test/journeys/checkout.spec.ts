@@ -128,6 +128,8 @@ test.describe("the checkout of a $40 visit paid by card", () => {
 });
 
 test.describe("a visit that is paid later, after part of the debt is collected,", () => {
+	let login;
+
 	test.beforeEach(async ({ page, openBook }) => {
 		const visit = buildCompletedAppointment(ana, 0, "10:00", { paysLater: true });
 		const payment = buildAccountEntry({
@@ -136,7 +138,7 @@ test.describe("a visit that is paid later, after part of the debt is collected,"
 			amountCents: 2500,
 			occurredAt: visit.end,
 		});
-		await openBook(buildSeed({ appointments: [visit], accountEntries: [payment] }));
+		login = await openBook(buildSeed({ appointments: [visit], accountEntries: [payment] }));
 		await getAgendaCard(page, "Ana Test").click();
 	});
 
@@ -156,6 +158,38 @@ test.describe("a visit that is paid later, after part of the debt is collected,"
 		await getCheckbox(page, "Pays later").click();
 		await pressButton(page, "Yes, paid at the visit");
 		await expect(getGroup(page, "Bill")).toContainText("$25.00 credit");
+	});
+
+	test("keeps the method that another device chose while the question was open", async ({
+		page,
+		openDevice,
+	}) => {
+		await getCheckbox(page, "Pays later").click();
+		const otherDevice = await openDevice(login);
+		await getAgendaCard(otherDevice, "Ana Test").click();
+		await getCheckbox(otherDevice, "Pays later").click();
+		await pressButton(otherDevice, "Yes, paid at the visit");
+		await getRadio(otherDevice, "Card").click();
+		await expect(page.getByText("by card")).toBeAttached();
+
+		await pressButton(page, "Yes, paid at the visit");
+		await closeCheckout(page);
+		await getAgendaCard(page, "Ana Test").click();
+		await expect(getRadio(page, "Card")).toBeChecked();
+	});
+
+	test("offers no payment control on a device that is still downloading", async ({
+		openDevice,
+	}) => {
+		const newDevice = await openDevice();
+		// Never answered, so the older months do not arrive.
+		await newDevice.route(/datedBefore/, () => {});
+		await fillFields(newDevice, { Email: login.email, Password: login.password });
+		await pressButton(newDevice, "Sign in");
+		await getAgendaCard(newDevice, "Ana Test").click();
+
+		await expect(newDevice.getByText("You can change this once")).toBeVisible();
+		await expect(getRadio(newDevice, "Cash")).toBeHidden();
 	});
 
 	test("reads as paid once the rest is collected", async ({ page }) => {

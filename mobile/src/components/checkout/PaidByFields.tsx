@@ -1,12 +1,17 @@
+import type { Book } from "@halfmoon/domain/book/book";
 import { sumAmounts } from "@halfmoon/domain/money/sum";
 import { getJointBill } from "@halfmoon/domain/payments/jointBill";
-import { getOwedCents } from "@halfmoon/domain/payments/laterSettlement";
-import { type PaymentMethod, paymentMethods } from "@halfmoon/domain/records/appointment";
+import { getLaterSettlement, getOwedCents } from "@halfmoon/domain/payments/laterSettlement";
+import {
+	type Appointment,
+	type PaymentMethod,
+	paymentMethods,
+} from "@halfmoon/domain/records/appointment";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../context/LocaleContext";
 import { usePrompts } from "../../context/PromptContext";
-import { useBookPart } from "../../features/book/useBook";
+import { useBookIsWhole, useBookPart, useBookReader } from "../../features/book/useBook";
 import type { CheckoutControls } from "../../features/checkout/useCheckout";
 import type { FieldBinding } from "../../features/editing/useAutosave";
 import { space } from "../../theme/tokens";
@@ -22,6 +27,8 @@ import { TextField } from "../ui/TextField";
 export function PaidByFields({ checkout }: { checkout: CheckoutControls }): ReactNode {
 	const { t, format } = useLocale();
 	const { confirm } = usePrompts();
+	const readBook = useBookReader();
+	const isFullyLoaded = useBookIsWhole();
 	const clients = useBookPart("clients");
 	const { visits, bill, settlement, bindAmount, resetFields, saveFields } = checkout;
 	const { splitParts, remainderCents, remainderMethod } = bill;
@@ -43,28 +50,47 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 		saveFields({ splitParts: [] });
 	};
 
-	const confirmPaidTwice = (): Promise<boolean> =>
-		confirm({
+	const listSavedVisits = (book: Book): Appointment[] =>
+		visits.map((visit) => book.appointments.get(visit.id) ?? visit);
+
+	/** Reads the book again after each answer, since a sync can change it while the dialog is open. */
+	const clearPaysLater = async (confirmedCents = 0): Promise<void> => {
+		const book = readBook();
+		const savedVisits = listSavedVisits(book);
+		if (getJointBill(book, savedVisits).remainderMethod !== "account") return;
+		const { paidCents } = getLaterSettlement(book, savedVisits);
+		if (paidCents <= confirmedCents) return saveFields({ remainderMethod: null });
+
+		const isConfirmed = await confirm({
 			title: t("checkout.paidTwice.title"),
-			message: t("checkout.paidTwice.message", { amount: format.money(settlement.paidCents) }),
+			message: t("checkout.paidTwice.message", { amount: format.money(paidCents) }),
 			label: t("checkout.paidTwice.confirm"),
 		});
-
-	const togglePaysLater = async (): Promise<void> => {
-		if (hasLaterPayment && !(await confirmPaidTwice())) return;
-		saveFields({ remainderMethod: paysLater ? null : "account" });
+		if (isConfirmed) await clearPaysLater(paidCents);
 	};
+
+	const togglePaysLater = (): void =>
+		paysLater ? void clearPaysLater() : saveFields({ remainderMethod: "account" });
 
 	const bindPart = (method: PaymentMethod): FieldBinding => {
 		const storedCents = sumAmounts(splitParts.filter((part) => part.method === method));
 		return bindAmount(method, storedCents || null, (amountCents, book) => {
-			const savedVisits = visits.map((visit) => book.appointments.get(visit.id) ?? visit);
-			const savedParts = getJointBill(book, savedVisits).splitParts;
+			const savedParts = getJointBill(book, listSavedVisits(book)).splitParts;
 			const otherParts = savedParts.filter((part) => part.method !== method);
 			return { splitParts: amountCents ? [...otherParts, { method, amountCents }] : otherParts };
 		});
 	};
 
+	// A later payment is unknown until the whole book is loaded, so a change here could record the money twice.
+	if (paysLater && !isFullyLoaded) {
+		return (
+			<ListRow
+				icon="time-outline"
+				label={t("ledger.fields.paysLater")}
+				detail={t("checkout.paymentsLoading")}
+			/>
+		);
+	}
 	return (
 		<View style={layout.stack}>
 			<Text variant="eyebrow" role="heading">
@@ -124,7 +150,7 @@ export function PaidByFields({ checkout }: { checkout: CheckoutControls }): Reac
 							hasLaterPayment && owedCents === 0 ? "checkout.paidLater" : "ledger.fields.paysLater",
 						)}
 						checked={paysLater}
-						onPress={() => void togglePaysLater()}
+						onPress={togglePaysLater}
 					/>
 				)}
 			</View>

@@ -16,9 +16,11 @@ export const checkout = {
 	remainder: "The rest, %{amount}",
 	noRemainder: "That covers the whole bill.",
 	stillOwed: "%{amount} still owed",
+	paymentsLoading: "You can change this once your whole book has loaded",
 	paidTwice: {
 		title: "Was it paid at the visit too?",
-		message: "The %{amount} paid since will become the client's credit.",
+		message:
+			"The %{amount} paid since will go towards anything else the client owes. The rest becomes credit.",
 		confirm: "Yes, paid at the visit",
 	},
 	paidLater: "Paid later",

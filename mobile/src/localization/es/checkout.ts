@@ -18,9 +18,11 @@ export const checkout: Dictionary["checkout"] = {
 	remainder: "El resto, %{amount}",
 	noRemainder: "Con eso se cubre toda la cuenta.",
 	stillOwed: "%{amount} aún por pagar",
+	paymentsLoading: "Podrás cambiarlo cuando se haya cargado toda tu agenda",
 	paidTwice: {
 		title: "¿También se pagó en la visita?",
-		message: "Los %{amount} pagados después quedarán como saldo a favor.",
+		message:
+			"Los %{amount} pagados después cubrirán otras deudas del cliente. El resto queda como saldo a favor.",
 		confirm: "Sí, se pagó en la visita",
 	},
 	paidLater: "Pagó después",

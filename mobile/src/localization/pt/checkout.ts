@@ -18,9 +18,10 @@ export const checkout: Dictionary["checkout"] = {
 	remainder: "O restante, %{amount}",
 	noRemainder: "Isso cobre a conta toda.",
 	stillOwed: "%{amount} ainda a pagar",
+	paymentsLoading: "Você poderá alterar quando toda a agenda carregar",
 	paidTwice: {
 		title: "Também foi pago no atendimento?",
-		message: "Os %{amount} pagos depois viram crédito.",
+		message: "Os %{amount} pagos depois abatem outras dívidas. O resto vira crédito.",
 		confirm: "Sim, pago no atendimento",
 	},
 	paidLater: "Pagou depois",
